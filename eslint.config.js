@@ -1,0 +1,74 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const APP_LAYERS = ['app', 'src/components', 'src/hooks', 'src/services', 'src/database'];
+const SERVER_LAYERS = ['server/src/routes', 'server/src/services', 'server/src/repositories'];
+const RELEASE_CODE = ['index.js', 'app', 'src', 'domain', 'server'];
+
+/** Returns the zones that stop each layer from importing a layer listed before it. */
+function forbidUpwardImports(layers) {
+  return layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
+}
+
+const zones = [
+  ...forbidUpwardImports(APP_LAYERS),
+  ...forbidUpwardImports(SERVER_LAYERS),
+  { target: ['app', 'src/components'], from: ['src/services', 'src/database'] },
+  { target: 'src/hooks', from: 'src/database' },
+  { target: ['src/utils', 'src/i18n', 'src/store'], from: APP_LAYERS },
+  { target: 'server/src/routes', from: 'server/src/repositories' },
+  {
+    target: [...APP_LAYERS, 'src/utils', 'src/i18n', 'src/store', 'src/AppRoot.js'],
+    from: 'src/adapters',
+  },
+  { target: ['index.js', 'app', 'src'], from: 'server' },
+  { target: 'server', from: ['app', 'src'] },
+  { target: RELEASE_CODE, from: ['dev', 'test', 'benchmarks'] },
+];
+
+function restrictImports(regex, message) {
+  return { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] };
+}
+
+export default defineConfig([
+  globalIgnores(['**/.expo/', '**/dist/', 'ios/', 'android/', 'screenshots/', '**/test-results/']),
+  expoConfig,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['domain/**'],
+    rules: restrictImports(
+      '^(?!(\\./|dayjs|zod$|uuid$))',
+      'domain/ imports only dayjs, zod and uuid.',
+    ),
+  },
+  {
+    files: ['src/services/**', 'src/database/**'],
+    rules: restrictImports(
+      '^(react|expo|@expo|@react|@tanstack|zustand)|/store/',
+      'Services contain no React, and reach native modules through adapters.',
+    ),
+  },
+  {
+    files: ['server/**', 'dev/**', 'test/**', 'benchmarks/**', 'scripts/**', 'plugins/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+]);
