@@ -1,0 +1,20 @@
+import { addMonths, splitDate } from './calendarDate.js';
+
+export const ADULT_AGE_YEARS = 18;
+
+/** Returns the whole months from `birthDate` to `date`, clamped at the end of the month. */
+export function getAgeInMonths(birthDate, date) {
+  const birth = splitDate(birthDate);
+  const target = splitDate(date);
+  const monthCount = (target.year - birth.year) * 12 + (target.month - birth.month);
+  return addMonths(birthDate, monthCount) <= date ? monthCount : monthCount - 1;
+}
+
+export function getAgeInYears(birthDate, date) {
+  return Math.floor(getAgeInMonths(birthDate, date) / 12);
+}
+
+/** A child born on 29 February has a birthday on 28 February in common years. */
+export function getBirthday(birthDate, ageInYears) {
+  return addMonths(birthDate, ageInYears * 12);
+}

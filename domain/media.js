@@ -1,0 +1,27 @@
+export const MAX_VOICE_DURATION_SEC = 600;
+export const MAX_MEDIA_BYTES = 2 * 1024 ** 3;
+export const MAX_MEDIA_ITEM_COUNT = 30;
+
+const FILE_EXTENSIONS = {
+  'image/jpeg': 'jpg',
+  'video/mp4': 'mp4',
+  'video/quicktime': 'mov',
+  'video/3gpp': '3gp',
+  'video/webm': 'webm',
+  'audio/mp4': 'm4a',
+  'audio/webm': 'weba',
+};
+
+/** The iOS players choose a decoder by extension, so an unlisted type is named as MPEG-4. */
+export function getFileExtension(contentType) {
+  return FILE_EXTENSIONS[contentType] ?? 'mp4';
+}
+
+export function filterMediaByType(media, type) {
+  return media.filter((item) => item.type === type);
+}
+
+/** Returns the photos and videos. */
+export function filterVisualMedia(media) {
+  return media.filter((item) => item.type !== 'audio');
+}

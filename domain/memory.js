@@ -1,0 +1,69 @@
+import { AppError } from './errors.js';
+import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from './media.js';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from './recordSchemas.js';
+import { validatePastDate, validateRequiredText, validateTextLength } from './validation.js';
+
+export const MEDIA_TYPES_BY_KIND = {
+  text: [],
+  quote: [],
+  photo: ['photo'],
+  video: ['video'],
+  voice: ['audio'],
+  milestone: ['photo', 'video', 'audio'],
+  occasion: ['photo', 'video', 'audio'],
+};
+
+const KINDS_WITH_REQUIRED_BODY = ['text', 'quote'];
+const KINDS_WITH_REQUIRED_MEDIA = ['photo', 'video', 'voice', 'occasion'];
+
+/** Only an occasion holds several videos or recordings. The plan limits the number of photos. */
+export function listAddableMediaTypes({ kind, media }) {
+  return MEDIA_TYPES_BY_KIND[kind].filter(
+    (type) =>
+      kind === 'occasion' || type === 'photo' || filterMediaByType(media, type).length === 0,
+  );
+}
+
+/** Returns the items of `media` that a memory of `kind` can hold. */
+export function filterMediaForKind(media, kind) {
+  const acceptedMedia = [];
+  for (const item of media) {
+    if (listAddableMediaTypes({ kind, media: acceptedMedia }).includes(item.type)) {
+      acceptedMedia.push(item);
+    }
+  }
+  return acceptedMedia;
+}
+
+export function validateMemoryDate(date, { birthDate, today }) {
+  validatePastDate('date', date, today);
+  if (date >= birthDate) return;
+  throw new AppError('date_before_birth', `date ${date} is before birthDate ${birthDate}`, {
+    field: 'date',
+    date,
+    birthDate,
+  });
+}
+
+export function validateMediaCount(itemCount) {
+  if (itemCount <= MAX_MEDIA_ITEM_COUNT) return;
+  throw new AppError(
+    'limit_exceeded',
+    `itemCount ${itemCount} exceeds the maximum ${MAX_MEDIA_ITEM_COUNT}`,
+    { reason: 'mediaItems', maximum: MAX_MEDIA_ITEM_COUNT },
+  );
+}
+
+export function validateMemory({ kind, date, title, body, media }, { birthDate, today }) {
+  if (KINDS_WITH_REQUIRED_MEDIA.includes(kind) && media.length === 0) {
+    throw new AppError('media_required', `media is empty for kind ${kind}`, {
+      field: 'media',
+      reason: kind,
+    });
+  }
+  if (KINDS_WITH_REQUIRED_BODY.includes(kind)) validateRequiredText('body', body);
+  validateMediaCount(media.length);
+  validateMemoryDate(date, { birthDate, today });
+  validateTextLength('title', title, MAX_TITLE_LENGTH);
+  validateTextLength('body', body, MAX_BODY_LENGTH);
+}

@@ -1,0 +1,17 @@
+/** Normalizes a name or title to NFC with single spaces. */
+export function normalizeLine(text) {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Normalizes multi-line text to NFC with LF line breaks. */
+export function normalizeParagraphs(text) {
+  return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+}
+
+/**
+ * Folds case, white space and the curly quotes that phone keyboards insert. The letters å, ä and ö
+ * stay distinct from a and o.
+ */
+export function normalizeSearchText(text) {
+  return normalizeLine(text).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+}
