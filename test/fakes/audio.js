@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand/react';
+import { createStore } from 'zustand/vanilla';
+import { createAudioAsset } from './assets.js';
+
+const IDLE_RECORDER = { isRecording: false, durationSec: 0, level: 0 };
+
+/** A recording starts at 1 second, and grows only through `advanceRecording`. */
+export function createFakeAudio(disk) {
+  const recorder = createStore(() => IDLE_RECORDER);
+  const interruptListeners = new Set();
+  const playedUris = [];
+
+  async function startRecording() {
+    recorder.setState({ isRecording: true, durationSec: 1, level: 0.5 });
+  }
+
+  async function stopRecording() {
+    const { isRecording, durationSec } = recorder.getState();
+    if (!isRecording) throw new Error('stopRecording was called without an active recording');
+    recorder.setState(IDLE_RECORDER);
+    return createAudioAsset({ disk }, { durationSec });
+  }
+
+  function useRecorder({ onInterrupt }) {
+    const { durationSec, level } = useStore(recorder);
+    useEffect(() => {
+      interruptListeners.add(onInterrupt);
+      return () => interruptListeners.delete(onInterrupt);
+    }, [onInterrupt]);
+    return { durationSec, level, startRecording, stopRecording };
+  }
+
+  function usePlayer(uri) {
+    const [isPlaying, setIsPlaying] = useState(false);
+    return {
+      isPlaying,
+      positionSec: 0,
+      async startPlayback() {
+        playedUris.push(uri);
+        setIsPlaying(true);
+      },
+      pausePlayback: async () => setIsPlaying(false),
+    };
+  }
+
+  return {
+    useRecorder,
+    usePlayer,
+
+    playedUris,
+    isRecording: () => recorder.getState().isRecording,
+    advanceRecording(elapsedSec) {
+      recorder.setState(({ durationSec }) => ({ durationSec: durationSec + elapsedSec }));
+    },
+    async interruptRecording() {
+      const asset = await stopRecording();
+      for (const listener of [...interruptListeners]) listener(asset);
+    },
+  };
+}

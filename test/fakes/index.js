@@ -1,0 +1,67 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createFakeArchiver } from './archiver.js';
+import { createFakeBilling } from './billing.js';
+import { createFakeClock } from './clock.js';
+import { createFakeCrypto } from './crypto.js';
+import { createFakeDisk } from './disk.js';
+import { createFakeDocumentPicker } from './documentPicker.js';
+import { createFakeFiles } from './files.js';
+import { createFakeFonts } from './fonts.js';
+import { createFakeLocale } from './locale.js';
+import { createFakeMediaPicker } from './mediaPicker.js';
+import { createFakeMediaProcessor } from './mediaProcessor.js';
+import { createFakeNetwork } from './network.js';
+import { createFakePermissions } from './permissions.js';
+import { createFakePrinter } from './printer.js';
+import { createFakeSecureStore } from './secureStore.js';
+import { createFakeSharing } from './sharing.js';
+import { createFakeSqlite } from './sqlite.js';
+import { createFakeTextModel } from './textModel.js';
+
+/**
+ * Returns every adapter that needs no React, on a new temporary directory. `disk` and `dispose` are
+ * not adapters: the first controls the storage, and the second deletes it.
+ */
+export function createFakeAdapters({
+  plan = 'free',
+  language = 'en',
+  region = null,
+  now,
+  apiUrl = null,
+  isOnline = true,
+} = {}) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'minnebo-device-'));
+  const disk = createFakeDisk(directory);
+  const clock = createFakeClock(now);
+  const network = createFakeNetwork({ apiUrl, isOnline });
+  const files = createFakeFiles(disk, network);
+  const sqlite = createFakeSqlite(directory);
+
+  return {
+    archiver: createFakeArchiver(disk),
+    billing: createFakeBilling({ plan, clock }),
+    clock,
+    crypto: createFakeCrypto(),
+    documentPicker: createFakeDocumentPicker(files),
+    files,
+    fonts: createFakeFonts(),
+    locale: createFakeLocale({ language, region }),
+    mediaPicker: createFakeMediaPicker(),
+    mediaProcessor: createFakeMediaProcessor(disk),
+    network,
+    permissions: createFakePermissions(),
+    printer: createFakePrinter(disk),
+    secureStore: createFakeSecureStore(),
+    sharing: createFakeSharing(),
+    sqlite,
+    textModel: createFakeTextModel(),
+
+    disk,
+    dispose() {
+      sqlite.terminateConnections();
+      rmSync(directory, { recursive: true, force: true });
+    },
+  };
+}

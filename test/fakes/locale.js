@@ -1,0 +1,10 @@
+export function createFakeLocale({ language, region }) {
+  let languageCodes = [language];
+  return {
+    getLanguageCodes: () => languageCodes,
+    getRegionCode: () => region,
+    setLanguageCodes(value) {
+      languageCodes = value;
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import { createFakeAudio } from './audio.js';
+import DatePicker from './DatePicker.js';
+import { createFakeVideoCamera } from './videoCamera.js';
+import VideoPlayer from './VideoPlayer.js';
+
+/** Returns the component and hook adapters, which `createFakeAdapters` leaves out. */
+export function createFakeReactAdapters(disk) {
+  return { audio: createFakeAudio(disk), DatePicker, VideoPlayer, ...createFakeVideoCamera(disk) };
+}

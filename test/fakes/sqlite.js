@@ -1,0 +1,80 @@
+import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+
+export function createFakeSqlite(directory) {
+  const openDatabases = new Set();
+  const terminatedDatabases = new WeakSet();
+  let isDiskFull = false;
+
+  async function runOperation(database, operation) {
+    while (!terminatedDatabases.has(database)) {
+      try {
+        return operation();
+      } catch (error) {
+        if (error.code !== 'SQLITE_BUSY') throw new Error(error.message, { cause: error });
+        // A test and the app hold a connection each on one thread, so a blocking wait deadlocks.
+        await setImmediate();
+      }
+    }
+    return new Promise(() => {});
+  }
+
+  function createConnection(database) {
+    // Rows are copied because better-sqlite3 creates them outside Jest's realm.
+    return {
+      execAsync: (sql) =>
+        runOperation(database, () => {
+          database.exec(sql);
+        }),
+      runAsync: (sql, parameters = []) =>
+        runOperation(database, () => {
+          if (isDiskFull) throw new Error('Error code 13: database or disk is full');
+          const result = database.prepare(sql).run(parameters.map(convertParameter));
+          return { changes: result.changes, lastInsertRowId: result.lastInsertRowid };
+        }),
+      getAllAsync: (sql, parameters = []) =>
+        runOperation(database, () => {
+          const rows = database.prepare(sql).all(parameters.map(convertParameter));
+          return Array.from(rows, (row) => ({ ...row }));
+        }),
+      getFirstAsync: (sql, parameters = []) =>
+        runOperation(database, () => {
+          const row = database.prepare(sql).get(parameters.map(convertParameter));
+          return row ? { ...row } : null;
+        }),
+      async closeAsync() {
+        openDatabases.delete(database);
+        database.close();
+      },
+    };
+  }
+
+  const getDatabasePath = (fileName) => path.join(directory, fileName);
+
+  return {
+    async openDatabase(fileName) {
+      const database = new Database(getDatabasePath(fileName), { timeout: 0 });
+      // better-sqlite3 enables foreign keys by default, and expo-sqlite does not.
+      database.pragma('foreign_keys = OFF');
+      openDatabases.add(database);
+      return createConnection(database);
+    },
+    getDatabasePath,
+    setDiskFull(value) {
+      isDiskFull = value;
+    },
+    /** Simulates process termination: open transactions roll back, and later calls never settle. */
+    terminateConnections() {
+      for (const database of openDatabases) {
+        terminatedDatabases.add(database);
+        database.close();
+      }
+      openDatabases.clear();
+    },
+  };
+}
+
+function convertParameter(value) {
+  return typeof value === 'boolean' ? Number(value) : (value ?? null);
+}
