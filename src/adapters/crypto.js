@@ -1,0 +1,46 @@
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESKeySize,
+  AESSealedData,
+  CryptoDigestAlgorithm,
+  CryptoEncoding,
+  digestStringAsync,
+  getRandomValues,
+} from 'expo-crypto';
+
+// expo-crypto's own getRandomBytes falls back to Math.random in a development build.
+function getRandomBytes(byteCount) {
+  return getRandomValues(new Uint8Array(byteCount));
+}
+
+async function generateKey() {
+  const key = await AESEncryptionKey.generate(AESKeySize.AES256);
+  return key.encoded('base64');
+}
+
+function deriveKey(secret) {
+  return digestStringAsync(CryptoDigestAlgorithm.SHA256, secret, {
+    encoding: CryptoEncoding.BASE64,
+  });
+}
+
+function importKey(key) {
+  return AESEncryptionKey.import(key, 'base64');
+}
+
+async function encryptText(text, key) {
+  // aesEncryptAsync reads a string as base64.
+  const sealedData = await aesEncryptAsync(new TextEncoder().encode(text), await importKey(key));
+  return sealedData.combined('base64');
+}
+
+async function decryptText(ciphertext, key) {
+  // On Android, fromCombined throws on a base64 string.
+  const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
+  const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(bytes), await importKey(key));
+  return new TextDecoder().decode(plaintext);
+}
+
+export const crypto = { getRandomBytes, generateKey, deriveKey, encryptText, decryptText };

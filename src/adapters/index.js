@@ -1,0 +1,49 @@
+import { archiver } from './archiver.js';
+import { billing } from './billing.js';
+import { clock } from './clock.js';
+import { crypto } from './crypto.js';
+import DatePicker from './DatePicker.js';
+import { documentPicker } from './documentPicker.js';
+import { files } from './files.js';
+import { fonts } from './fonts.js';
+import { locale } from './locale.js';
+import { mediaPicker } from './mediaPicker.js';
+import { mediaProcessor } from './mediaProcessor.js';
+import { createNetwork } from './network.js';
+import { permissions } from './permissions.js';
+import { printer } from './printer.js';
+import { secureStore } from './secureStore.js';
+import { sharing } from './sharing.js';
+import { sqlite } from './sqlite.js';
+import { textModel } from './textModel.js';
+import { usePlayer } from './usePlayer.js';
+import { useRecorder } from './useRecorder.js';
+import VideoCamera from './VideoCamera.js';
+import VideoPlayer from './VideoPlayer.js';
+
+/** Returns the device implementation of every contract in docs/adapters.md. Call it once. */
+export function createDeviceAdapters() {
+  return {
+    archiver,
+    audio: { usePlayer, useRecorder },
+    billing,
+    clock,
+    crypto,
+    documentPicker,
+    files,
+    fonts,
+    locale,
+    mediaPicker,
+    mediaProcessor,
+    network: createNetwork(process.env.EXPO_PUBLIC_API_URL),
+    permissions,
+    printer,
+    secureStore,
+    sharing,
+    sqlite,
+    textModel,
+    DatePicker,
+    VideoCamera,
+    VideoPlayer,
+  };
+}

@@ -1,0 +1,50 @@
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useEffect } from 'react';
+
+// On iOS, setAudioModeAsync resets every field that a mode omits.
+export const PLAYBACK_AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'doNotMix' };
+
+// Without keepAudioSessionActive, iOS deactivates the audio session 100 ms after a pause, which
+// stops a recording that has just started.
+const PLAYER_OPTIONS = { updateInterval: 200, keepAudioSessionActive: true };
+// The final position can fall a few milliseconds short of the duration.
+const END_TOLERANCE_SEC = 0.1;
+
+let activePlayer = null;
+
+/** Only one recording plays at a time, and none while the microphone is recording. */
+export function pauseActivePlayer() {
+  activePlayer?.pause();
+  activePlayer = null;
+}
+
+function clearActivePlayer(player) {
+  if (activePlayer === player) activePlayer = null;
+}
+
+async function startPlayer(player) {
+  pauseActivePlayer();
+  activePlayer = player;
+  const hasEnded = player.duration > 0 && player.currentTime >= player.duration - END_TOLERANCE_SEC;
+  if (hasEnded) await player.seekTo(0);
+  await setAudioModeAsync(PLAYBACK_AUDIO_MODE);
+  // In the meantime the player can have been released, or another one started.
+  if (activePlayer === player) player.play();
+}
+
+export function usePlayer(uri) {
+  const player = useAudioPlayer(uri, PLAYER_OPTIONS);
+  const latestStatus = useAudioPlayerStatus(player);
+  // When `uri` changes, as in a recycled list row, the hook keeps the previous player's status.
+  const status = latestStatus.id === player.id ? latestStatus : player.currentStatus;
+
+  // Calling a released player throws.
+  useEffect(() => () => clearActivePlayer(player), [player]);
+
+  return {
+    isPlaying: status.playing,
+    positionSec: status.currentTime,
+    startPlayback: () => startPlayer(player),
+    pausePlayback: async () => player.pause(),
+  };
+}
