@@ -1,0 +1,22 @@
+import { defineTable, selectById } from './table.js';
+
+const draftTable = defineTable({
+  name: 'drafts',
+  fields: ['id', 'childId', 'content'],
+  jsonFields: ['content'],
+});
+
+export async function selectDraft(database, id) {
+  const row = await selectById(database, draftTable, id);
+  return row?.content ?? null;
+}
+
+export function upsertDraft(transaction, draft) {
+  return draftTable.upsertRows(transaction, [
+    { id: draft.id, childId: draft.childId, content: draft },
+  ]);
+}
+
+export function deleteDraftRow(transaction, id) {
+  return draftTable.deleteRows(transaction, [id]);
+}

@@ -1,0 +1,85 @@
+import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
+import { normalizeSearchText } from '@minnebo/domain/text.js';
+import { defineTableWithMedia } from './mediaItems.js';
+
+const SYNC_STATE = `coalesce((
+  SELECT CASE
+    WHEN NOT EXISTS (SELECT 1 FROM settings WHERE id = 'isSyncEnabled' AND value = 'true')
+      THEN 'local'
+    WHEN error_code IS NULL THEN 'pending'
+    ELSE 'error'
+  END FROM outbox WHERE outbox.id = memories.id
+), 'synced')`;
+
+const AUTHOR_NAME = `(
+  SELECT display_name FROM members
+  WHERE members.child_id = memories.child_id AND user_id = memories.author_id
+)`;
+
+const table = defineTableWithMedia({
+  name: 'memories',
+  fields: [
+    'id',
+    'childId',
+    'authorId',
+    'kind',
+    'date',
+    'title',
+    'titleSuggested',
+    'body',
+    'isPrivate',
+    'isConflictCopy',
+    'milestoneId',
+    'updatedAt',
+    'deletedAt',
+  ],
+  booleanFields: ['titleSuggested', 'isPrivate', 'isConflictCopy'],
+  writeOnlyFields: ['hasVisualMedia', 'hasAudio', 'searchText'],
+  computedFields: { syncState: SYNC_STATE, authorName: AUTHOR_NAME },
+});
+
+export const memoryTable = {
+  ...table,
+  upsertRows: (transaction, memories) =>
+    table.upsertRows(transaction, memories.map(addFilterFields)),
+};
+
+function addFilterFields(memory) {
+  return {
+    ...memory,
+    hasVisualMedia: Number(filterVisualMedia(memory.media).length > 0),
+    hasAudio: Number(filterMediaByType(memory.media, 'audio').length > 0),
+    searchText: `${normalizeSearchText(memory.title)}\n${normalizeSearchText(memory.body)}`,
+  };
+}
+
+/** Returns the undeleted memories from `start` through `end`, oldest first. */
+export function selectMemoriesInRange(database, { childId, start, end }) {
+  return memoryTable.selectRows(
+    database,
+    'WHERE child_id = ? AND deleted_at IS NULL AND date BETWEEN ? AND ? ORDER BY date, id',
+    [childId, start, end],
+  );
+}
+
+/** Includes Recently deleted, because those memories can be restored. Null without memories. */
+export async function selectEarliestMemoryDate(database, childId) {
+  const { date } = await database.getRow(
+    `SELECT min(date) AS date FROM (
+       SELECT min(date) AS date FROM memories WHERE child_id = ? AND deleted_at IS NULL
+       UNION ALL
+       SELECT min(date) FROM memories WHERE child_id = ? AND deleted_at IS NOT NULL
+     )`,
+    [childId, childId],
+  );
+  return date;
+}
+
+export async function countVoiceMemories(database, childId) {
+  const { rowCount } = await database.getRow(
+    `SELECT count(*) AS rowCount FROM memories
+     WHERE child_id = ? AND deleted_at IS NULL AND has_audio = 1`,
+    [childId],
+  );
+  return rowCount;
+}

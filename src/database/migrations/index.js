@@ -1,0 +1,26 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { runAtomically } from '../atomic.js';
+import journal from './001-journal.js';
+import collections from './002-collections.js';
+import letters from './003-letters.js';
+import sync from './004-sync.js';
+import family from './005-family.js';
+
+// The schema version is the number of applied migrations. A released migration never changes.
+const MIGRATIONS = [journal, collections, letters, sync, family];
+
+export async function applyMigrations(connection) {
+  const { user_version: schemaVersion } = await connection.getFirstAsync('PRAGMA user_version', []);
+  if (schemaVersion > MIGRATIONS.length) {
+    throw new AppError(
+      'database_too_new',
+      `schemaVersion ${schemaVersion} exceeds the supported version ${MIGRATIONS.length}`,
+    );
+  }
+  if (schemaVersion === MIGRATIONS.length) return;
+
+  await runAtomically(connection, async () => {
+    for (const sql of MIGRATIONS.slice(schemaVersion)) await connection.execAsync(sql);
+    await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}

@@ -1,0 +1,30 @@
+import { listIds } from '../utils/collections.js';
+import { childTable } from './children.js';
+import { letterTable } from './letters.js';
+import { memoryTable } from './memories.js';
+import { milestoneTable } from './milestones.js';
+import { enqueueChanges } from './outbox.js';
+import { recapTable } from './recaps.js';
+import { yearbookTable } from './yearbooks.js';
+
+/** The tables that are synced and exported, by record type. */
+export const RECORD_TABLES = {
+  child: childTable,
+  memory: memoryTable,
+  milestone: milestoneTable,
+  recap: recapTable,
+  yearbook: yearbookTable,
+  letter: letterTable,
+};
+
+/** Stores a local change together with its outbox entry. */
+export async function saveRecords(transaction, type, rows) {
+  await RECORD_TABLES[type].upsertRows(transaction, rows);
+  await enqueueChanges(transaction, type, rows);
+}
+
+/** Deletes `rows` permanently, and queues their deletion on the server. */
+export async function purgeRecords(transaction, type, rows) {
+  await RECORD_TABLES[type].deleteRows(transaction, listIds(rows));
+  await enqueueChanges(transaction, type, rows);
+}

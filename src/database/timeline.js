@@ -1,0 +1,43 @@
+import { normalizeSearchText } from '@minnebo/domain/text.js';
+import { memoryTable } from './memories.js';
+import { IN_LIST } from './table.js';
+
+// Each condition repeats the WHERE clause of a partial index, which lets SQLite use that index.
+const FILTER_CONDITIONS = {
+  all: 'deleted_at IS NULL',
+  photos: 'deleted_at IS NULL AND has_visual_media = 1',
+  quotes: "deleted_at IS NULL AND kind = 'quote'",
+  voice: 'deleted_at IS NULL AND has_audio = 1',
+  milestones: "deleted_at IS NULL AND kind = 'milestone'",
+};
+
+/** Returns up to `limit` memories that follow `cursor` (`{ date, id }` or null), newest first. */
+export function selectTimelinePage(database, query, { cursor, limit }) {
+  const conditions = listQueryConditions(query);
+  if (cursor) conditions.push(['(date, id) < (?, ?)', cursor.date, cursor.id]);
+  return selectMatchingMemories(database, conditions, `ORDER BY date DESC, id DESC LIMIT ${limit}`);
+}
+
+/** Returns the memories among `ids` that match `query`. */
+export function selectTimelineMemoriesByIds(database, query, ids) {
+  const conditions = [[`id ${IN_LIST}`, JSON.stringify(ids)], ...listQueryConditions(query)];
+  return selectMatchingMemories(database, conditions);
+}
+
+/** A condition is an array of its SQL and its parameters. */
+function listQueryConditions({ childId, filter = 'all', searchText = '', range = null }) {
+  const conditions = [['child_id = ?', childId], [FILTER_CONDITIONS[filter]]];
+  if (range) conditions.push(['date BETWEEN ? AND ?', range.start, range.end]);
+  for (const word of normalizeSearchText(searchText).split(' ').filter(Boolean)) {
+    conditions.push(['instr(search_text, ?)', word]);
+  }
+  return conditions;
+}
+
+function selectMatchingMemories(database, conditions, orderClause = '') {
+  return memoryTable.selectRows(
+    database,
+    `WHERE ${conditions.map(([sql]) => sql).join(' AND ')} ${orderClause}`,
+    conditions.flatMap(([, ...parameters]) => parameters),
+  );
+}

@@ -1,0 +1,43 @@
+import { formatPossessive } from '@minnebo/domain/possessive.js';
+import dayjs from 'dayjs';
+import 'dayjs/locale/sv.js';
+import { createInstance } from 'i18next';
+import englishBundles from './locales/en.js';
+import swedishBundles from './locales/sv.js';
+
+const BUNDLES_BY_LANGUAGE = { en: englishBundles, sv: swedishBundles };
+
+// Used in translations as `{{date, longDate}}`. The value is a calendar date or a timestamp.
+const DATE_PATTERNS = {
+  longDate: { en: 'MMMM D, YYYY', sv: 'D MMMM YYYY' },
+  shortDate: { en: 'MMM D, YYYY', sv: 'D MMM YYYY' },
+  dayAndMonth: { en: 'MMMM D', sv: 'D MMMM' },
+  monthAndYear: { en: 'MMMM YYYY', sv: 'MMMM YYYY' },
+  monthName: { en: 'MMMM', sv: 'MMMM' },
+  clockTime: { en: 'h:mm A', sv: 'HH:mm' },
+};
+
+export const LANGUAGES = Object.keys(BUNDLES_BY_LANGUAGE);
+
+export const i18n = createInstance();
+
+// Interpolated values stay plain text. Code that builds HTML escapes the translated string.
+i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: {},
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+for (const [language, bundles] of Object.entries(BUNDLES_BY_LANGUAGE)) {
+  // The deep merge lets each feature add its own keys under `errors`.
+  for (const bundle of bundles) i18n.addResourceBundle(language, 'translation', bundle, true);
+}
+
+const { formatter } = i18n.services;
+formatter.add('possessive', (name, language) => formatPossessive(name, language));
+formatter.add('capitalized', (text) => text.charAt(0).toUpperCase() + text.slice(1));
+for (const [name, patterns] of Object.entries(DATE_PATTERNS)) {
+  formatter.add(name, (date, language) => dayjs(date).locale(language).format(patterns[language]));
+}

@@ -1,0 +1,39 @@
+import account from './en/account.js';
+import backup from './en/backup.js';
+import children from './en/children.js';
+import collections from './en/collections.js';
+import common from './en/common.js';
+import errors from './en/errors.js';
+import family from './en/family.js';
+import letters from './en/letters.js';
+import memory from './en/memory.js';
+import milestones from './en/milestones.js';
+import photoImport from './en/photoImport.js';
+import premium from './en/premium.js';
+import privacy from './en/privacy.js';
+import recaps from './en/recaps.js';
+import recentlyDeleted from './en/recentlyDeleted.js';
+import settings from './en/settings.js';
+import timeline from './en/timeline.js';
+import yearbooks from './en/yearbooks.js';
+
+export default [
+  account,
+  backup,
+  children,
+  collections,
+  common,
+  errors,
+  family,
+  letters,
+  memory,
+  milestones,
+  photoImport,
+  premium,
+  privacy,
+  recaps,
+  recentlyDeleted,
+  settings,
+  timeline,
+  yearbooks,
+];

@@ -1,0 +1,48 @@
+export default {
+  errors: {
+    unexpected: 'Something went wrong. What you have saved is safe. Please try again.',
+    timeout: 'This took too long. Please try again.',
+    disk_full: 'There is not enough space on this phone. Free up some space and try again.',
+    database_too_new:
+      'This journal was saved by a newer version of Minnebo. Update the app to open it. Nothing has been changed.',
+    not_found: 'This is no longer in the journal.',
+    not_found_memory: 'This memory has been deleted or is no longer shared with you.',
+    not_found_route: 'This link does not lead anywhere in Minnebo.',
+    forbidden: 'Your role in this journal does not allow that.',
+    name_required: 'Enter a name.',
+    title_required: 'Enter a title.',
+    body_required: 'Write a few words first.',
+    text_too_long: 'This is {{length}} characters long. The limit is {{maxLength}}.',
+    confirmation_mismatch: 'Type “{{expectedText}}” to confirm.',
+    date_invalid: 'Choose a valid date.',
+    date_in_future: 'The date cannot be in the future.',
+    date_before_birth: 'The date cannot be before the birth date, {{birthDate, longDate}}.',
+    birth_date_after_memory:
+      'The birth date cannot be after the earliest memory, {{date, longDate}}.',
+    media_required_photo: 'Add a photo, or choose Text to save only words.',
+    media_required_video: 'Add a video first.',
+    media_required_voice: 'Make a recording first.',
+    media_required_occasion: 'Add at least one photo, video or recording.',
+    media_too_large: 'This file is larger than 2 GB and cannot be added.',
+    media_unreadable_photo: 'This photo could not be read. Try another one.',
+    media_unreadable_video: 'This video could not be read. Try another one.',
+    media_unreadable_audio: 'The recording could not be read. Please record it again.',
+    permission_denied_camera:
+      'Minnebo needs the camera to take photos and videos. You can allow it in your phone’s settings, or write the memory instead.',
+    permission_denied_microphone:
+      'Minnebo needs the microphone to record sound. You can allow it in your phone’s settings, or write the memory instead.',
+    limit_exceeded_children: 'A journal can hold up to {{maximum}} children.',
+    limit_exceeded_photos: 'A memory can hold up to {{maximum}} photos.',
+    limit_exceeded_mediaItems: 'A memory can hold up to {{maximum}} photos, videos and recordings.',
+    limit_exceeded_videoDurationSec:
+      'This video is longer than {{maximum}} seconds. Trim it in your photo app and try again.',
+    limit_exceeded_voiceMemories: 'A child can have up to {{maximum}} voice memories.',
+    limit_exceeded_members: 'A child’s journal can be shared with up to {{maximum}} people.',
+    owner_premium_required: 'This needs Premium, which the journal’s owner does not have.',
+    owner_premium_required_photos: 'The owner’s plan allows one photo per memory.',
+    owner_premium_required_videoDurationSec:
+      'The owner’s plan allows videos of up to {{maximum}} seconds.',
+    owner_premium_required_voiceMemories:
+      'The owner’s plan allows {{maximum}} voice memories per child.',
+  },
+};

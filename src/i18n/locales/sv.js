@@ -1,0 +1,39 @@
+import account from './sv/account.js';
+import backup from './sv/backup.js';
+import children from './sv/children.js';
+import collections from './sv/collections.js';
+import common from './sv/common.js';
+import errors from './sv/errors.js';
+import family from './sv/family.js';
+import letters from './sv/letters.js';
+import memory from './sv/memory.js';
+import milestones from './sv/milestones.js';
+import photoImport from './sv/photoImport.js';
+import premium from './sv/premium.js';
+import privacy from './sv/privacy.js';
+import recaps from './sv/recaps.js';
+import recentlyDeleted from './sv/recentlyDeleted.js';
+import settings from './sv/settings.js';
+import timeline from './sv/timeline.js';
+import yearbooks from './sv/yearbooks.js';
+
+export default [
+  account,
+  backup,
+  children,
+  collections,
+  common,
+  errors,
+  family,
+  letters,
+  memory,
+  milestones,
+  photoImport,
+  premium,
+  privacy,
+  recaps,
+  recentlyDeleted,
+  settings,
+  timeline,
+  yearbooks,
+];

@@ -1,0 +1,50 @@
+export default {
+  errors: {
+    unexpected: 'Något gick fel. Det du har sparat finns kvar. Försök igen.',
+    timeout: 'Det tog för lång tid. Försök igen.',
+    disk_full:
+      'Det finns inte tillräckligt med utrymme på telefonen. Frigör utrymme och försök igen.',
+    database_too_new:
+      'Dagboken har sparats med en nyare version av Minnebo. Uppdatera appen för att öppna den. Inget har ändrats.',
+    not_found: 'Det här finns inte längre i dagboken.',
+    not_found_memory: 'Minnet har raderats eller delas inte längre med dig.',
+    not_found_route: 'Länken leder inte någonstans i Minnebo.',
+    forbidden: 'Din roll i den här dagboken tillåter inte det.',
+    name_required: 'Skriv ett namn.',
+    title_required: 'Skriv en rubrik.',
+    body_required: 'Skriv några ord först.',
+    text_too_long: 'Texten är {{length}} tecken lång. Gränsen är {{maxLength}}.',
+    confirmation_mismatch: 'Skriv ”{{expectedText}}” för att bekräfta.',
+    date_invalid: 'Välj ett giltigt datum.',
+    date_in_future: 'Datumet kan inte ligga i framtiden.',
+    date_before_birth: 'Datumet kan inte ligga före födelsedatumet, {{birthDate, longDate}}.',
+    birth_date_after_memory:
+      'Födelsedatumet kan inte ligga efter det tidigaste minnet, {{date, longDate}}.',
+    media_required_photo: 'Lägg till ett foto, eller välj Text för att bara spara ord.',
+    media_required_video: 'Lägg till en video först.',
+    media_required_voice: 'Gör en inspelning först.',
+    media_required_occasion: 'Lägg till minst ett foto, en video eller en inspelning.',
+    media_too_large: 'Filen är större än 2 GB och kan inte läggas till.',
+    media_unreadable_photo: 'Fotot gick inte att läsa. Prova ett annat.',
+    media_unreadable_video: 'Videon gick inte att läsa. Prova en annan.',
+    media_unreadable_audio: 'Inspelningen gick inte att läsa. Spela in den igen.',
+    permission_denied_camera:
+      'Minnebo behöver kameran för att ta foton och filma. Du kan tillåta det i telefonens inställningar, eller skriva ner minnet i stället.',
+    permission_denied_microphone:
+      'Minnebo behöver mikrofonen för att spela in ljud. Du kan tillåta det i telefonens inställningar, eller skriva ner minnet i stället.',
+    limit_exceeded_children: 'En dagbok rymmer upp till {{maximum}} barn.',
+    limit_exceeded_photos: 'Ett minne rymmer upp till {{maximum}} foton.',
+    limit_exceeded_mediaItems:
+      'Ett minne rymmer upp till {{maximum}} foton, videor och inspelningar.',
+    limit_exceeded_videoDurationSec:
+      'Videon är längre än {{maximum}} sekunder. Korta den i din bildapp och försök igen.',
+    limit_exceeded_voiceMemories: 'Ett barn kan ha upp till {{maximum}} röstminnen.',
+    limit_exceeded_members: 'Ett barns dagbok kan delas med upp till {{maximum}} personer.',
+    owner_premium_required: 'Det här kräver Premium, vilket dagbokens ägare inte har.',
+    owner_premium_required_photos: 'Ägarens abonnemang tillåter ett foto per minne.',
+    owner_premium_required_videoDurationSec:
+      'Ägarens abonnemang tillåter videor på upp till {{maximum}} sekunder.',
+    owner_premium_required_voiceMemories:
+      'Ägarens abonnemang tillåter {{maximum}} röstminnen per barn.',
+  },
+};

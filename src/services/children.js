@@ -1,0 +1,100 @@
+import { validateChild } from '@minnebo/domain/child.js';
+import { AppError } from '@minnebo/domain/errors.js';
+import { canAddMemory, canManageChild } from '@minnebo/domain/permissions.js';
+import { assertWithinLimit } from '@minnebo/domain/plans.js';
+import { normalizeLine, normalizeSearchText } from '@minnebo/domain/text.js';
+import { selectChildren } from '../database/children.js';
+import { selectEarliestMemoryDate } from '../database/memories.js';
+import { purgeRecords, saveRecords } from '../database/records.js';
+import { getActiveRole, getManagedChild } from './access.js';
+import { createId } from './ids.js';
+import { runInTransaction } from './journal.js';
+import { deleteMediaFiles, deleteReleasedFiles, listMediaPaths } from './mediaFiles.js';
+import { importAsset } from './mediaImport.js';
+import { getChildPlan, getEntitlement } from './plans.js';
+import { getSetting, updateSettings } from './settings.js';
+import { getTimestamp, getToday } from './time.js';
+
+/** Returns every child with its `plan`, the user's permissions, and whether it `isSelected`. */
+export async function listChildren(context) {
+  const children = await selectChildren(context.database);
+  const selectedChildId = await getSetting(context, 'selectedChildId');
+  const selectedChild = children.find((child) => child.id === selectedChildId) ?? children[0];
+  return Promise.all(
+    children.map(async (child) => ({
+      ...child,
+      plan: await getChildPlan(context, child),
+      canManage: canManageChild(getActiveRole(child)),
+      canAddMemory: canAddMemory(getActiveRole(child)),
+      isSelected: child === selectedChild,
+    })),
+  );
+}
+
+/** Children that the user joined do not count toward the limit. */
+export async function assertCanAddChild(context) {
+  const { plan } = await getEntitlement(context);
+  const children = await selectChildren(context.database);
+  const ownedChildCount = children.filter((child) => canManageChild(child.role)).length;
+  assertWithinLimit(plan, 'children', ownedChildCount + 1);
+}
+
+/**
+ * Creates and selects a child, or updates the one with `id`. `avatarAsset` is a picked photo, null to
+ * remove the avatar, or undefined to keep it.
+ */
+export async function saveChild(context, { id, name, birthDate, avatarAsset }) {
+  const media = avatarAsset ? [await importAsset(context, avatarAsset)] : [];
+  const changes = {
+    name: normalizeLine(name),
+    birthDate,
+    ...(avatarAsset !== undefined && { media }),
+  };
+  const child = await runInTransaction(context, (transactionContext) =>
+    writeChild(transactionContext, id, changes),
+  ).catch(async (error) => {
+    await deleteMediaFiles(context, listMediaPaths(media));
+    throw error;
+  });
+  await deleteReleasedFiles(context);
+  return child;
+}
+
+/** `confirmationText` must be the child's name. */
+export async function deleteChild(context, { id, confirmationText }) {
+  const child = await getManagedChild(context, id);
+  if (normalizeSearchText(confirmationText) !== normalizeSearchText(child.name)) {
+    throw new AppError('confirmation_mismatch', 'confirmationText differs from child.name', {
+      field: 'confirmationText',
+      expectedText: child.name,
+    });
+  }
+  await context.database.runTransaction((transaction) =>
+    purgeRecords(transaction, 'child', [child]),
+  );
+  await deleteReleasedFiles(context);
+}
+
+async function writeChild(context, id, changes) {
+  const storedChild = id ? await getManagedChild(context, id) : await createOwnedChild(context);
+  const child = { ...storedChild, ...changes, updatedAt: getTimestamp(context) };
+  const earliestMemoryDate = await selectEarliestMemoryDate(context.database, child.id);
+  validateChild(child, { today: getToday(context), earliestMemoryDate });
+  await saveRecords(context.database, 'child', [child]);
+  if (!id) await updateSettings(context, { selectedChildId: child.id });
+  return child;
+}
+
+async function createOwnedChild(context) {
+  await assertCanAddChild(context);
+  return {
+    id: createId(context),
+    ownerId: await getSetting(context, 'journalAccountId'),
+    createdAt: getTimestamp(context),
+    media: [],
+    role: 'owner',
+    accessStatus: 'active',
+    ownerPlan: 'free',
+    sharedCloud: false,
+  };
+}

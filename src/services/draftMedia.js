@@ -1,0 +1,115 @@
+import { parseCaptureDate } from '@minnebo/domain/captureDate.js';
+import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from '@minnebo/domain/media.js';
+import { listAddableMediaTypes, validateMediaCount } from '@minnebo/domain/memory.js';
+import { assertWithinLimit, PLAN_LIMITS } from '@minnebo/domain/plans.js';
+import { selectDraft } from '../database/drafts.js';
+import { getChild } from './access.js';
+import { requirePermissions } from './devicePermissions.js';
+import { saveDraft } from './drafts.js';
+import { importAsset } from './mediaImport.js';
+import { checkMemoryPlan } from './memories.js';
+import { getChildPlan } from './plans.js';
+import { getSetting, updateSettings } from './settings.js';
+import { getToday } from './time.js';
+
+const CAPTURE_PERMISSIONS = {
+  photo: ['camera'],
+  video: ['camera', 'microphone'],
+  audio: ['microphone'],
+};
+
+/** Throws unless the plan and the system permissions allow capturing one more item of `type`. */
+export async function prepareCapture(context, draft, type) {
+  await assertCanAddMedia(context, draft.memory, type);
+  await requirePermissions(context, CAPTURE_PERMISSIONS[type]);
+}
+
+export async function captureDraftPhoto(context, draft) {
+  await prepareCapture(context, draft, 'photo');
+  return runSystemPicker(context, draft, () => context.mediaPicker.capturePhoto());
+}
+
+export async function pickDraftAssets(context, draft) {
+  const types = listAddableMediaTypes(draft.memory).filter((type) => type !== 'audio');
+  // The last type is video where the memory can take one, so a full photo quota does not block it.
+  await assertCanAddMedia(context, draft.memory, types.at(-1));
+  const selectionLimit = await getSelectionLimit(context, draft.memory);
+  return runSystemPicker(context, draft, () =>
+    context.mediaPicker.pickAssets({ types, selectionLimit }),
+  );
+}
+
+/**
+ * Stores `asset` if Premium allows it in `memory`. The plan is checked afterwards, so media that
+ * needs Premium is still in the draft after the purchase. Returns the argument for `addImportToDraft`.
+ */
+export async function importDraftAsset(context, memory, asset) {
+  const media = [...memory.media, asset];
+  validateMediaCount(media.length);
+  assertWithinLimit('premium', 'photos', filterMediaByType(media, 'photo').length);
+  const { birthDate } = await getChild(context, memory.childId);
+  const captureDate = parseCaptureDate(asset);
+  return {
+    item: await importAsset(context, asset),
+    captureDate,
+    isCaptureDateValid:
+      captureDate !== null && captureDate >= birthDate && captureDate <= getToday(context),
+  };
+}
+
+/** Adds the item, and proposes its capture date unless the draft's date is already chosen. */
+export function addImportToDraft(draft, { item, captureDate, isCaptureDateValid }) {
+  const memory = { ...draft.memory, media: [...draft.memory.media, item] };
+  if (draft.isDateChosen || !captureDate) return { ...draft, memory };
+  if (!isCaptureDateValid) return { ...draft, memory, rejectedCaptureDate: captureDate };
+  return setDraftDate({ ...draft, memory }, captureDate);
+}
+
+export function setDraftDate(draft, date) {
+  return {
+    ...draft,
+    memory: { ...draft.memory, date },
+    isDateChosen: true,
+    rejectedCaptureDate: null,
+  };
+}
+
+/**
+ * Android can destroy the app while the system picker is open. Adds what the user picked to the
+ * draft that opened the picker, and returns that draft, or null.
+ */
+export async function recoverPickedAssets(context) {
+  const draftId = await getSetting(context, 'pickerDraftId');
+  if (!draftId) return null;
+  await updateSettings(context, { pickerDraftId: null });
+  let draft = await selectDraft(context.database, draftId);
+  if (!draft) return null;
+  for (const asset of await context.mediaPicker.getPendingAssets()) {
+    draft = addImportToDraft(draft, await importDraftAsset(context, draft.memory, asset));
+    await saveDraft(context, draft);
+  }
+  return draft;
+}
+
+async function runSystemPicker(context, draft, openPicker) {
+  await saveDraft(context, draft);
+  await updateSettings(context, { pickerDraftId: draft.id });
+  try {
+    return await openPicker();
+  } finally {
+    await updateSettings(context, { pickerDraftId: null });
+  }
+}
+
+function assertCanAddMedia(context, memory, type) {
+  const media = [...memory.media, { id: null, type, durationSec: 0 }];
+  validateMediaCount(media.length);
+  return checkMemoryPlan(context, { ...memory, media });
+}
+
+async function getSelectionLimit(context, { childId, kind, media }) {
+  if (kind === 'video') return 1;
+  if (kind === 'occasion') return MAX_MEDIA_ITEM_COUNT - media.length;
+  const plan = await getChildPlan(context, await getChild(context, childId));
+  return Math.max(1, PLAN_LIMITS[plan].photos - filterMediaByType(media, 'photo').length);
+}

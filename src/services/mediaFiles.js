@@ -1,0 +1,47 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { getFileExtension } from '@minnebo/domain/media.js';
+import { deleteReleasedFileRows, selectReleasedFiles } from '../database/releasedFiles.js';
+import { createId } from './ids.js';
+
+export const MEDIA_DIRECTORY = 'media';
+
+// Leaves room for the database, so that text can still be saved after media is refused.
+const RESERVED_BYTES = 20 * 1024 ** 2;
+
+/** Returns an unused relative path. It is never derived from a key that another device chose. */
+export function createMediaPath(context, contentType) {
+  return `${MEDIA_DIRECTORY}/${createId(context)}.${getFileExtension(contentType)}`;
+}
+
+export function listMediaPaths(media) {
+  return media.flatMap((item) => [item.localPath, item.thumbnailPath]).filter(Boolean);
+}
+
+export async function assertFreeSpace({ files }, requiredBytes) {
+  const availableBytes = (await files.getAvailableBytes()) - RESERVED_BYTES;
+  if (requiredBytes <= availableBytes) return;
+  throw new AppError(
+    'disk_full',
+    `requiredBytes ${requiredBytes} exceeds availableBytes ${availableBytes}`,
+  );
+}
+
+/** Only for files that were never committed to a row or a draft. */
+export async function deleteMediaFiles({ files }, paths) {
+  for (const path of paths) await files.deleteFile(files.getDocumentUri(path));
+}
+
+/** Deletes the files that no row or draft uses any more. Call it after the transaction commits. */
+export async function deleteReleasedFiles(context) {
+  const releasedFiles = await selectReleasedFiles(context.database);
+  if (releasedFiles.length === 0) return;
+  const unusedFiles = releasedFiles.filter((file) => !file.isReferenced);
+  await deleteMediaFiles(context, unusedFiles.map(getPath));
+  await context.database.runTransaction((transaction) =>
+    deleteReleasedFileRows(transaction, releasedFiles.map(getPath)),
+  );
+}
+
+function getPath(file) {
+  return file.path;
+}

@@ -1,0 +1,95 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { MAX_MEDIA_BYTES, MAX_VOICE_DURATION_SEC } from '@minnebo/domain/media.js';
+import { assertWithinLimit, DURATION_TOLERANCE_SEC } from '@minnebo/domain/plans.js';
+import { getErrorCode } from '../utils/errors.js';
+import { createId } from './ids.js';
+import {
+  assertFreeSpace,
+  createMediaPath,
+  deleteMediaFiles,
+  listMediaPaths,
+} from './mediaFiles.js';
+import { eraseVideoLocation } from './videoLocation.js';
+
+const JPEG_CONTENT_TYPE = 'image/jpeg';
+const PHOTO_ENCODING = { maxDimension: 4096, quality: 0.88 };
+// Sharp on a full-width card at three pixels per point.
+const THUMBNAIL_ENCODING = { maxDimension: 1280, quality: 0.72 };
+
+const FILE_WRITERS = { photo: writePhotoFiles, video: writeVideoFiles, audio: writeAudioFile };
+
+/**
+ * Stores a picked or recorded asset in the document directory, without its location, and returns
+ * the media item. A failure leaves no file behind.
+ */
+export async function importAsset(context, asset) {
+  const { files } = context;
+  const item = createMediaItem(context, asset);
+  try {
+    await validateAssetSize(context, asset);
+    const properties = await FILE_WRITERS[asset.type](context, asset, item);
+    const bytes = await files.getFileSize(files.getDocumentUri(item.localPath));
+    return { ...item, ...properties, bytes };
+  } catch (error) {
+    await deleteMediaFiles(context, listMediaPaths([item]));
+    if (getErrorCode(error) !== 'unexpected') throw error;
+    throw new AppError('media_unreadable', `${asset.type} import failed: ${error.message}`, {
+      reason: asset.type,
+    });
+  }
+}
+
+function createMediaItem(context, asset) {
+  const contentType = asset.type === 'photo' ? JPEG_CONTENT_TYPE : asset.contentType;
+  const hasThumbnail = asset.type !== 'audio';
+  return {
+    id: createId(context),
+    type: asset.type,
+    contentType,
+    remoteKey: createId(context),
+    localPath: createMediaPath(context, contentType),
+    thumbnailKey: hasThumbnail ? createId(context) : null,
+    thumbnailPath: hasThumbnail ? createMediaPath(context, JPEG_CONTENT_TYPE) : null,
+    width: null,
+    height: null,
+    durationSec: null,
+    sourceHash: null,
+  };
+}
+
+async function validateAssetSize(context, asset) {
+  const bytes = await context.files.getFileSize(asset.uri);
+  if (!bytes) throw new Error('asset.uri is missing or empty');
+  if (bytes > MAX_MEDIA_BYTES) {
+    throw new AppError('media_too_large', `bytes ${bytes} exceeds the maximum ${MAX_MEDIA_BYTES}`);
+  }
+  await assertFreeSpace(context, bytes);
+}
+
+async function writePhotoFiles({ files, mediaProcessor }, asset, item) {
+  const photo = await mediaProcessor.encodeJpeg(asset.uri, PHOTO_ENCODING);
+  const thumbnail = await mediaProcessor.encodeJpeg(photo.uri, THUMBNAIL_ENCODING);
+  await files.moveFile(photo.uri, files.getDocumentUri(item.localPath));
+  await files.moveFile(thumbnail.uri, files.getDocumentUri(item.thumbnailPath));
+  const sourceHash = asset.sourceHash ?? (await files.getFileHash(asset.uri));
+  return { width: photo.width, height: photo.height, sourceHash };
+}
+
+async function writeVideoFiles({ files, mediaProcessor }, asset, item) {
+  const { durationSec, thumbnail } = await mediaProcessor.inspectVideo(
+    asset.uri,
+    THUMBNAIL_ENCODING,
+  );
+  await files.moveFile(thumbnail.uri, files.getDocumentUri(item.thumbnailPath));
+  assertWithinLimit('premium', 'videoDurationSec', durationSec - DURATION_TOLERANCE_SEC);
+  const videoUri = files.getDocumentUri(item.localPath);
+  await files.copyFile(asset.uri, videoUri);
+  await eraseVideoLocation(files, videoUri);
+  return { width: thumbnail.width, height: thumbnail.height, durationSec };
+}
+
+async function writeAudioFile({ files }, asset, item) {
+  await files.copyFile(asset.uri, files.getDocumentUri(item.localPath));
+  // A recorder that overshoots must not produce a record that the server rejects.
+  return { durationSec: Math.min(asset.durationSec, MAX_VOICE_DURATION_SEC) };
+}

@@ -1,0 +1,24 @@
+import { normalizeParagraphs } from '@minnebo/domain/text.js';
+import { awaitWithTimeout } from '../utils/timeout.js';
+
+const REFUSAL_PATTERN =
+  /^(sorry|i['’]m sorry|i am sorry|i apologi|i can['’]t|i cannot|i['’]m unable|as an ai|tyvärr|jag är ledsen|jag beklagar|jag kan (tyvärr )?inte)/i;
+const ENCLOSING_QUOTES_PATTERN = /^["“”]([^"“”]*)["“”]$/;
+
+/**
+ * Asks the on-device model. Returns null if it is unavailable, slow or refusing, or if its answer is
+ * empty or longer than `maxLength`. `request` is `{ instructions, prompt, maxTokens }`.
+ */
+export async function generateText({ textModel }, request, { maxLength, timeoutMs }) {
+  // Every model failure has the same result: the caller uses its template.
+  const answer = await awaitWithTimeout(requestAnswer(textModel, request), timeoutMs).catch(
+    () => '',
+  );
+  const text = normalizeParagraphs(answer).replace(ENCLOSING_QUOTES_PATTERN, '$1').trim();
+  const isUsable = text.length > 0 && text.length <= maxLength && !REFUSAL_PATTERN.test(text);
+  return isUsable ? text : null;
+}
+
+async function requestAnswer(textModel, request) {
+  return (await textModel.isAvailable()) ? textModel.generateText(request) : '';
+}

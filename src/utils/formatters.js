@@ -1,0 +1,22 @@
+import { getAgeInMonths } from '@minnebo/domain/age.js';
+
+const MAX_AGE_SHOWN_IN_MONTHS = 23;
+
+export function formatAge(t, birthDate, date) {
+  // A relative in an earlier time zone can view the journal on the day before the birth date.
+  const monthCount = Math.max(0, getAgeInMonths(birthDate, date));
+  return monthCount <= MAX_AGE_SHOWN_IN_MONTHS
+    ? t('format.months', { count: monthCount })
+    : t('format.years', { count: Math.floor(monthCount / 12) });
+}
+
+/** Formats 83 seconds as `1:23`. */
+export function formatDuration(durationSec) {
+  const secondCount = Math.round(durationSec);
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+}
+
+/** Returns the text that stands for a memory in a list or an accessibility label. */
+export function getMemoryLabel(t, { kind, title, body }) {
+  return title || body.split('\n')[0] || t(`memory.kinds.${kind}`);
+}
