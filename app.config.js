@@ -1,0 +1,85 @@
+const COLORS = {
+  light: { background: '#F5F5F5', accent: '#975479' },
+  dark: { background: '#121316', accent: '#C47EA3' },
+};
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription:
+      'Minnebo uses the camera when you take a photo or record a video for your child’s journal.',
+    NSMicrophoneUsageDescription:
+      'Minnebo uses the microphone when you record a voice memory or a video.',
+    NSPhotoLibraryUsageDescription:
+      'Minnebo adds the photos and videos that you choose to your child’s journal.',
+  },
+  sv: {
+    NSCameraUsageDescription:
+      'Minnebo använder kameran när du tar ett foto eller spelar in en video till ditt barns dagbok.',
+    NSMicrophoneUsageDescription:
+      'Minnebo använder mikrofonen när du spelar in ett röstminne eller en video.',
+    NSPhotoLibraryUsageDescription:
+      'Minnebo lägger till de foton och videor som du väljer i ditt barns dagbok.',
+  },
+};
+
+export default {
+  name: 'Minnebo',
+  slug: 'minnebo',
+  scheme: 'minnebo',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: COLORS.light.accent,
+  icon: './assets/icon.png',
+  locales: { en: { ios: PERMISSION_TEXTS.en }, sv: { ios: PERMISSION_TEXTS.sv } },
+  ios: {
+    bundleIdentifier: 'app.minnebo',
+    // The app's only cryptography is the operating system's: HTTPS and CryptoKit.
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...PERMISSION_TEXTS.en },
+  },
+  android: {
+    package: 'app.minnebo',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      backgroundColor: '#784163',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+    },
+    // Expo's template and the libraries declare these. The system pickers need no permission.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.VIBRATE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    'expo-image-picker',
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    // On Android this takes effect because package.json builds expo-camera from source.
+    ['expo-camera', { barcodeScannerEnabled: false }],
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    // The plugin's own backup rules leave the journal out of a phone-to-phone transfer.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: COLORS.light.background,
+        dark: { image: './assets/splash-dark.png', backgroundColor: COLORS.dark.background },
+      },
+    ],
+    [
+      './plugins/withAndroidAccentColor.js',
+      { light: COLORS.light.accent, dark: COLORS.dark.accent },
+    ],
+    './plugins/withAndroidBackupRules.js',
+    './plugins/withAndroidCameraStorage.js',
+  ],
+};
