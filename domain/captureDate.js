@@ -1,22 +1,43 @@
 import { isCalendarDate } from './calendarDate.js';
 
 const YEAR = '((?:19|20)\\d{2})';
-// 2025:12:18 (EXIF), 2025-12-18, 2025_12_18, 2025.12.18, 2025-1-8
-const YEAR_FIRST_PATTERN = new RegExp(
-  `(?<!\\d)${YEAR}([-_.: ])(\\d{1,2})\\2(\\d{1,2})(?!\\d)`,
-  'g',
-);
-// 20251218, alone or followed by HHmm, HHmmss or HHmmssSSS
-const COMPACT_PATTERN = new RegExp(
-  `(?<!\\d)${YEAR}(\\d{2})(\\d{2})(?:\\d{4}|\\d{6}|\\d{9})?(?!\\d)`,
-  'g',
-);
-// 18-12-2025, 12.18.2025
-const YEAR_LAST_PATTERN = new RegExp(`(?<!\\d)(\\d{1,2})([-_.])(\\d{1,2})\\2${YEAR}(?!\\d)`);
-// 18 Dec 2025, 18 december 2025
-const DAY_MONTH_NAME_PATTERN = new RegExp(`(?<!\\d)(\\d{1,2})[-_. ]*([a-z]{3,9})[-_., ]*${YEAR}`);
-// Dec 18, 2025
-const MONTH_NAME_DAY_PATTERN = new RegExp(`([a-z]{3,9})[-_. ]+(\\d{1,2})[-_, ]+${YEAR}`);
+const NUMBER = '(\\d{1,2})';
+const DAY = `${NUMBER}(?:st|nd|rd|th)?`;
+const MONTH_NAME = '([a-z]{3,9})';
+const SEPARATOR = '([-_.:/ ])';
+const OPTIONAL_SEPARATORS = '[-_., ]*';
+
+// `listDates` receives a match and returns each reading of it, as a date or null.
+const DATE_FORMATS = [
+  {
+    // 2025:12:18 (EXIF), 2025-12-18, 2025_12_18, 2025.12.18, 2025-1-8
+    pattern: `${YEAR}${SEPARATOR}${NUMBER}\\2${NUMBER}`,
+    listDates: ([, year, , month, day]) => [buildDate(year, month, day)],
+  },
+  {
+    // 20251218, alone or followed by HHmm, HHmmss or HHmmssSSS
+    pattern: `${YEAR}(\\d{2})(\\d{2})(?:\\d{4}|\\d{6}|\\d{9})?`,
+    listDates: ([, year, month, day]) => [buildDate(year, month, day)],
+  },
+  {
+    // 18-12-2025, 12.18.2025
+    pattern: `${NUMBER}${SEPARATOR}${NUMBER}\\2${YEAR}`,
+    listDates: ([, first, , second, year]) => [
+      buildDate(year, second, first),
+      buildDate(year, first, second),
+    ],
+  },
+  {
+    // 18 Dec 2025, 18 december 2025
+    pattern: [DAY, MONTH_NAME, YEAR].join(OPTIONAL_SEPARATORS),
+    listDates: ([, day, name, year]) => [buildDate(year, getMonthNumber(name), day)],
+  },
+  {
+    // Dec 18, 2025, December 18th 2025
+    pattern: [MONTH_NAME, DAY, YEAR].join(OPTIONAL_SEPARATORS),
+    listDates: ([, name, day, year]) => [buildDate(year, getMonthNumber(name), day)],
+  },
+];
 // Digits inside a UUID or a hash can spell a date by chance.
 const RANDOM_ID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|[\da-f]{24,}/g;
 
@@ -38,48 +59,27 @@ const MONTH_NAMES = [
 /** Returns the EXIF wall-clock date, else the date in `fileName`, else null. */
 export function parseCaptureDate({ exif, fileName }) {
   return (
-    parseYearFirstDate(exif?.DateTimeOriginal ?? '') ??
-    parseYearFirstDate(exif?.DateTimeDigitized ?? '') ??
-    parseFileNameDate(fileName ?? '')
+    parseFirstDate(exif?.DateTimeOriginal ?? '') ??
+    parseFirstDate(exif?.DateTimeDigitized ?? '') ??
+    parseFirstDate((fileName ?? '').toLowerCase().replace(RANDOM_ID_PATTERN, ''))
   );
 }
 
-function parseFileNameDate(fileName) {
-  const text = fileName.toLowerCase().replace(RANDOM_ID_PATTERN, '');
-  // Checked first: in `03-09-2025-10-11-12`, the year and the time also spell a year-first date.
-  if (YEAR_LAST_PATTERN.test(text)) return parseYearLastDate(text);
-  return parseMonthNameDate(text) ?? parseCompactDate(text) ?? parseYearFirstDate(text);
-}
-
-function parseYearFirstDate(text) {
-  const dates = [...text.matchAll(YEAR_FIRST_PATTERN)].map(([, year, , month, day]) =>
-    buildDate(year, month, day),
+/**
+ * The leftmost date counts, because the time after it can spell another: `2025-12-18-1930` also
+ * contains `12-18-1930`. Returns null if day-first and month-first order give different dates.
+ */
+function parseFirstDate(text) {
+  const [firstMatch] = DATE_FORMATS.flatMap((format) => findMatches(text, format)).sort(
+    (left, right) => left.index - right.index,
   );
-  return dates.find(Boolean) ?? null;
+  return firstMatch?.dates.length === 1 ? firstMatch.dates[0] : null;
 }
 
-function parseCompactDate(text) {
-  const dates = [...text.matchAll(COMPACT_PATTERN)].map(([, year, month, day]) =>
-    buildDate(year, month, day),
-  );
-  return dates.find(Boolean) ?? null;
-}
-
-/** Returns null when day-first and month-first order give two different valid dates. */
-function parseYearLastDate(text) {
-  const [, first, , second, year] = text.match(YEAR_LAST_PATTERN);
-  const dayFirstDate = buildDate(year, second, first);
-  const monthFirstDate = buildDate(year, first, second);
-  const isAmbiguous = dayFirstDate && monthFirstDate && dayFirstDate !== monthFirstDate;
-  return isAmbiguous ? null : (dayFirstDate ?? monthFirstDate);
-}
-
-function parseMonthNameDate(text) {
-  const dayFirst = text.match(DAY_MONTH_NAME_PATTERN);
-  if (dayFirst) return buildDate(dayFirst[3], getMonthNumber(dayFirst[2]), dayFirst[1]);
-  const monthFirst = text.match(MONTH_NAME_DAY_PATTERN);
-  if (monthFirst) return buildDate(monthFirst[3], getMonthNumber(monthFirst[1]), monthFirst[2]);
-  return null;
+function findMatches(text, { pattern, listDates }) {
+  return [...text.matchAll(new RegExp(`(?<!\\d)${pattern}(?!\\d)`, 'g'))]
+    .map((match) => ({ index: match.index, dates: [...new Set(listDates(match))].filter(Boolean) }))
+    .filter(({ dates }) => dates.length > 0);
 }
 
 /** Returns 1 to 12 for a month name or its abbreviation, and 0 for any other word. */
