@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { INVITE_ROLES } from './permissions.js';
+import {
+  idSchema,
+  MAX_BODY_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+  RECORD_SCHEMAS,
+} from './recordSchemas.js';
+import { normalizeLine } from './text.js';
+
+// The inputs of the HTTP API. Parsing normalizes what people type.
+
+export const SIGN_IN_CODE_LENGTH = 8;
+export const INVITE_CODE_LENGTH = 8;
+export const MAX_PUSH_CHANGE_COUNT = 200;
+export const MAX_PUSH_BYTES = 4 * 1024 ** 2;
+export const MAX_MEDIA_URL_COUNT = 200;
+export const MAX_REPORT_THUMBNAIL_LENGTH = 1024 ** 2;
+export const REPORT_REASONS = ['inappropriate', 'wrong', 'other'];
+
+const MAX_RECEIPT_LENGTH = 32 * 1024;
+
+/** Invite codes are Crockford base32, which reads O as 0, and I and L as 1. */
+export function normalizeInviteCode(code) {
+  return code
+    .toUpperCase()
+    .replace(/[\s\u2010-\u2015-]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+}
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const languageSchema = z.enum(['en', 'sv']);
+const typedCodeSchema = z.string().max(64);
+const roleSchema = z.enum(INVITE_ROLES);
+
+export const codeRequestSchema = z.object({
+  email: emailSchema,
+  language: languageSchema.optional(),
+});
+
+export const codeVerificationSchema = z.object({
+  email: emailSchema,
+  code: typedCodeSchema.overwrite((code) => code.replace(/\s/g, '')),
+});
+
+export const accountUpdateSchema = z.object({
+  displayName: z.string().overwrite(normalizeLine).min(1).max(MAX_NAME_LENGTH).optional(),
+  language: languageSchema.optional(),
+});
+
+export const entitlementRequestSchema = z
+  .object({
+    store: z.enum(['apple', 'google']).optional(),
+    receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH).optional(),
+  })
+  .refine(
+    ({ store, receipt }) => Boolean(store) === Boolean(receipt),
+    'store and receipt must be given together',
+  );
+
+export const changeSchema = z.object({
+  operation: z.enum(['put', 'delete', 'move']),
+  type: z.enum(Object.keys(RECORD_SCHEMAS)),
+  id: idSchema,
+  baseRevision: z.int().min(0),
+  authorId: idSchema.nullish(),
+  data: z.unknown().optional(),
+});
+
+// Only changeId is checked here, so that an invalid change is rejected without its neighbours.
+export const privatePushSchema = z.object({
+  changes: z
+    .array(z.looseObject({ changeId: z.string().min(1).max(128) }))
+    .max(MAX_PUSH_CHANGE_COUNT),
+});
+export const sharedPushSchema = privatePushSchema.extend({ childId: idSchema });
+
+export const privatePullSchema = z.object({ since: z.coerce.number().int().min(0).default(0) });
+export const sharedPullSchema = privatePullSchema.extend({ childId: idSchema });
+
+export const mediaUrlRequestSchema = z.object({
+  childId: idSchema.nullish(),
+  remoteKeys: z.array(idSchema).max(MAX_MEDIA_URL_COUNT),
+});
+
+export const childReferenceSchema = z.object({ childId: idSchema });
+export const inviteRequestSchema = z.object({ childId: idSchema, role: roleSchema });
+export const joinRequestSchema = z.object({ code: typedCodeSchema.overwrite(normalizeInviteCode) });
+export const memberUpdateSchema = z.object({ role: roleSchema });
+
+export const reportSchema = z.object({
+  id: idSchema,
+  memoryId: idSchema,
+  reason: z.enum(REPORT_REASONS),
+  note: z.string().max(MAX_BODY_LENGTH).default(''),
+  content: z.object({
+    title: z.string().max(MAX_TITLE_LENGTH),
+    body: z.string().max(MAX_BODY_LENGTH),
+    thumbnailBase64: z.base64().max(MAX_REPORT_THUMBNAIL_LENGTH).nullish(),
+  }),
+});

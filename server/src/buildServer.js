@@ -1,0 +1,62 @@
+import Fastify from 'fastify';
+import { closeContext, openContext } from './context.js';
+import { handleError, handleNotFound } from './http/errorHandler.js';
+import { buildLogOptions } from './http/logging.js';
+import { addRequestGuard } from './http/requestGuard.js';
+import { registerAccountRoutes } from './routes/accounts.js';
+import { registerFamilyRoutes } from './routes/family.js';
+import { registerMediaRoutes } from './routes/media.js';
+import { registerSyncRoutes } from './routes/sync.js';
+import { registerUploadRoutes } from './routes/uploads.js';
+import { createCleanupJob } from './services/cleanup.js';
+import { createReceiptVerifiers } from './stores/index.js';
+
+// Closes the socket of a phone that lost its network, which releases the upload that it held.
+const SOCKET_INACTIVITY_TIMEOUT_MS = 30_000;
+
+/**
+ * Returns a Fastify instance that is neither listening nor ready. `getNow` returns a Date, and
+ * `logger` is false or Fastify's logger options.
+ */
+export async function buildServer({
+  config,
+  receiptVerifiers = createReceiptVerifiers(config.stores),
+  getNow = () => new Date(),
+  logger = false,
+}) {
+  const server = Fastify({
+    ...buildLogOptions(logger),
+    trustProxy: config.trustProxy,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
+    frameworkErrors: handleError,
+    // Fastify's own 503 body does not have the API's error shape.
+    return503OnClosing: false,
+  });
+  const context = openContext({ config, receiptVerifiers, getNow, log: server.log });
+  const cleanupJob = createCleanupJob(context);
+
+  server.decorate('context', context);
+  server.decorateReply('errorCode', null);
+  server.addHook('onReady', async () => cleanupJob.startJob());
+  server.addHook('preClose', async () => {
+    // A connection that is active now would otherwise stay open, idle, after its response.
+    server.server.keepAliveTimeout = 1;
+  });
+  server.addHook('onClose', async () => {
+    await cleanupJob.stopJob();
+    closeContext(context);
+  });
+
+  server.removeContentTypeParser('text/plain');
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleNotFound);
+  await addRequestGuard(server);
+
+  server.get('/health', { config: { isPublic: true } }, () => ({ status: 'ok' }));
+  server.register(registerAccountRoutes);
+  server.register(registerSyncRoutes);
+  server.register(registerUploadRoutes);
+  server.register(registerMediaRoutes);
+  server.register(registerFamilyRoutes);
+  return server;
+}

@@ -1,0 +1,55 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { loadStoreConfig } from './stores/index.js';
+import { parseInput } from './utils/parseInput.js';
+
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'expected an IP address or a CIDR range',
+});
+
+const environmentSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string({ error: 'expected an email address' }).includes('@'),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(z.array(proxyAddressSchema))
+    .optional(),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
+  STORAGE_QUOTA_BYTES: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .default(100 * 1024 ** 3),
+  LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export function getDataDirectory(env) {
+  return path.resolve(env.DATA_DIRECTORY || './data');
+}
+
+/** Throws an error that names each missing or invalid variable. An empty variable is unset. */
+export function loadConfig(env) {
+  const definedEntries = Object.entries(env).filter(([, value]) => value !== '');
+  const variables = parseInput(
+    environmentSchema,
+    Object.fromEntries(definedEntries),
+    'invalid_config',
+  );
+  return {
+    host: variables.HOST,
+    port: variables.PORT,
+    dataDirectory: getDataDirectory(env),
+    publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    trustProxy: variables.TRUST_PROXY ?? false,
+    rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+    storageQuotaBytes: variables.STORAGE_QUOTA_BYTES,
+    logLevel: variables.LOG_LEVEL,
+    stores: loadStoreConfig(env),
+  };
+}

@@ -1,0 +1,52 @@
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { AppError } from '@minnebo/domain/errors.js';
+import { authenticateToken } from '../services/tokens.js';
+import { MINUTE_MS } from '../utils/time.js';
+
+export function getBearerToken(request) {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+function getAddressKey(request) {
+  return normalizeIP(request.ip);
+}
+
+async function enforceRateLimit(checkLimit, request) {
+  const { isExceeded, max, ttl } = await checkLimit(request);
+  if (!isExceeded) return;
+  throw new AppError('rate_limited', `request count exceeds ${max} per minute`, {
+    retryAfterMs: ttl,
+  });
+}
+
+/**
+ * Sets `request.accountId` and applies the rate limits before a body is read. A route needs a token
+ * unless its config has `isPublic`. Routes with `hasStrictLimit` share 1% of the limit per address.
+ */
+export async function addRequestGuard(server) {
+  const { context } = server;
+  const { rateLimitPerMinute } = context.config;
+
+  await server.register(rateLimit, { global: false, timeWindow: MINUTE_MS });
+  const checkGeneralLimit = server.createRateLimit({
+    max: rateLimitPerMinute,
+    keyGenerator: (request) => request.accountId ?? getAddressKey(request),
+  });
+  const checkStrictLimit = server.createRateLimit({
+    max: Math.ceil(rateLimitPerMinute / 100),
+    keyGenerator: getAddressKey,
+  });
+
+  server.decorateRequest('accountId', null);
+  server.addHook('preParsing', async (request) => {
+    const { isPublic, hasStrictLimit } = request.routeOptions.config;
+    const token = getBearerToken(request);
+    if (token) request.accountId = authenticateToken(context, token);
+
+    await enforceRateLimit(checkGeneralLimit, request);
+    if (hasStrictLimit) await enforceRateLimit(checkStrictLimit, request);
+    if (!request.accountId && !isPublic && !request.is404) {
+      throw new AppError('unauthenticated', 'Authorization holds no valid bearer token');
+    }
+  });
+}

@@ -1,0 +1,29 @@
+const SELECT_ACCOUNTS = 'SELECT id, email, display_name AS displayName, language FROM accounts';
+
+export function findAccount(database, id) {
+  return database.getStatement(`${SELECT_ACCOUNTS} WHERE id = ?`).get(id);
+}
+
+export function findAccountByEmail(database, email) {
+  return database.getStatement(`${SELECT_ACCOUNTS} WHERE email = ?`).get(email);
+}
+
+export function insertAccount(database, account) {
+  const sql = `
+    INSERT INTO accounts (id, email, language, created_at)
+    VALUES (:id, :email, :language, :createdAt)`;
+  database.getStatement(sql).run(account);
+}
+
+/** An omitted field keeps its value. */
+export function updateAccount(database, id, { displayName = null, language = null }) {
+  const sql = `
+    UPDATE accounts SET display_name = coalesce(?, display_name), language = coalesce(?, language)
+    WHERE id = ?`;
+  database.getStatement(sql).run(displayName, language, id);
+}
+
+/** Cascades to the account's tokens, purchases, memberships and recap deliveries. */
+export function deleteAccount(database, id) {
+  database.getStatement('DELETE FROM accounts WHERE id = ?').run(id);
+}

@@ -1,0 +1,86 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { MIGRATIONS } from '../migrations/index.js';
+import { createGroupCommit } from './groupCommit.js';
+
+export const DATABASE_FILES = [
+  { schema: 'main', fileName: 'shared.db' },
+  { schema: 'private', fileName: 'private.db' },
+];
+
+// A commit waits this long for the read lock of create-backup.
+const BUSY_TIMEOUT_MS = 20_000;
+
+function configureConnection(connection) {
+  for (const { schema } of DATABASE_FILES) {
+    // Under WAL, a transaction across two files is not atomic, and a crash could tear a move.
+    connection.pragma(`${schema}.journal_mode = TRUNCATE`);
+    connection.pragma(`${schema}.synchronous = FULL`);
+    // Without this, the text of a memory that became private stays in the free pages of shared.db.
+    connection.pragma(`${schema}.secure_delete = ON`);
+  }
+  connection.pragma('foreign_keys = ON');
+  connection.pragma('temp_store = MEMORY');
+}
+
+function applyMigrations(connection) {
+  const version = connection.pragma('user_version', { simple: true });
+  if (version === MIGRATIONS.length) return;
+  if (version > MIGRATIONS.length) {
+    throw new Error(`schema version ${version} exceeds the supported version ${MIGRATIONS.length}`);
+  }
+  connection.transaction(() => {
+    for (const script of MIGRATIONS.slice(version)) connection.exec(script);
+    connection.pragma(`user_version = ${MIGRATIONS.length}`);
+  })();
+}
+
+/** Opens shared.db with private.db attached, and migrates both. */
+export function openDatabase(dataDirectory) {
+  const [sharedPath, privatePath] = DATABASE_FILES.map(({ fileName }) =>
+    path.join(dataDirectory, fileName),
+  );
+  const connection = new Database(sharedPath, { timeout: BUSY_TIMEOUT_MS });
+  try {
+    connection.prepare('ATTACH DATABASE ? AS private').run(privatePath);
+    configureConnection(connection);
+    applyMigrations(connection);
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+
+  const statements = new Map();
+  function getStatement(sql) {
+    let statement = statements.get(sql);
+    if (!statement) {
+      statement = connection.prepare(sql);
+      statements.set(sql, statement);
+    }
+    return statement;
+  }
+
+  return {
+    connection,
+    getStatement,
+    runTransaction: createGroupCommit(connection),
+    // Runs several synchronous reads under one file lock instead of one lock each.
+    readSnapshot: connection.transaction((task) => task()),
+  };
+}
+
+/** Runs `task` on an existing database, and closes it afterwards. */
+export async function withDatabase(dataDirectory, task) {
+  for (const { fileName } of DATABASE_FILES) {
+    if (!existsSync(path.join(dataDirectory, fileName))) {
+      throw new Error(`DATA_DIRECTORY ${dataDirectory} holds no ${fileName}`);
+    }
+  }
+  const database = openDatabase(dataDirectory);
+  try {
+    return await task(database);
+  } finally {
+    database.connection.close();
+  }
+}

@@ -1,0 +1,86 @@
+import fs from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+// An upload is written to `<remoteKey>.part`, and hard-linked to `<remoteKey>` once it is complete.
+// A complete file is never opened for writing, so scopes and backups can share its inode.
+
+export const MEDIA_DIRECTORY_NAME = 'media';
+const WRITE_BUFFER_BYTES = 1024 ** 2;
+const PARTIAL_EXTENSION = '.part';
+
+export function getPartitionDirectory(dataDirectory, { scope, id }) {
+  return path.join(dataDirectory, MEDIA_DIRECTORY_NAME, scope, id);
+}
+
+export function getMediaPath(dataDirectory, partition, remoteKey) {
+  return path.join(getPartitionDirectory(dataDirectory, partition), remoteKey);
+}
+
+export function getPartialPath(dataDirectory, partition, remoteKey) {
+  return getMediaPath(dataDirectory, partition, remoteKey) + PARTIAL_EXTENSION;
+}
+
+/** Writes `chunks` at `startOffset`, flushes them to disk and returns their byte count. */
+export async function writeChunks(partialPath, startOffset, chunks) {
+  if (startOffset === 0) {
+    await mkdir(path.dirname(partialPath), { recursive: true });
+    // After a crash, partialPath can share its inode with a complete file, so it is not truncated.
+    await rm(partialPath, { force: true });
+  }
+  const output = fs.createWriteStream(partialPath, {
+    flags: startOffset === 0 ? 'wx' : 'r+',
+    start: startOffset,
+    highWaterMark: WRITE_BUFFER_BYTES,
+    flush: true,
+  });
+  await pipeline(chunks, output);
+  return output.bytesWritten;
+}
+
+/** Replaces `targetPath`. It is synchronous so that it can run inside a transaction. */
+export function linkFile(sourcePath, targetPath) {
+  fs.mkdirSync(path.dirname(targetPath), { recursive: true });
+  fs.rmSync(targetPath, { force: true });
+  fs.linkSync(sourcePath, targetPath);
+}
+
+/** Calls fsync on a file or directory. */
+export function flushPath(entryPath) {
+  const descriptor = fs.openSync(entryPath, 'r');
+  try {
+    fs.fsyncSync(descriptor);
+  } finally {
+    fs.closeSync(descriptor);
+  }
+}
+
+/** Makes the partition's directory and its entries durable, before a commit refers to them. */
+export function flushPartitionDirectory(dataDirectory, partition) {
+  const directory = getPartitionDirectory(dataDirectory, partition);
+  flushPath(directory);
+  flushPath(path.dirname(directory));
+}
+
+async function listEntryNames(directory) {
+  try {
+    return await readdir(directory);
+  } catch (error) {
+    if (error.code === 'ENOENT') return [];
+    throw error;
+  }
+}
+
+export async function listStoredPartitions(dataDirectory, scope) {
+  const names = await listEntryNames(path.join(dataDirectory, MEDIA_DIRECTORY_NAME, scope));
+  return names.map((id) => ({ scope, id }));
+}
+
+export async function listStoredFiles(dataDirectory, partition) {
+  const names = await listEntryNames(getPartitionDirectory(dataDirectory, partition));
+  return names.map((name) => ({
+    remoteKey: path.basename(name, PARTIAL_EXTENSION),
+    isPartial: name.endsWith(PARTIAL_EXTENSION),
+  }));
+}

@@ -1,0 +1,36 @@
+export function findPurchaseAccountId(database, store, purchaseId) {
+  const sql = 'SELECT account_id FROM purchases WHERE store = ? AND purchase_id = ?';
+  return database.getStatement(sql).pluck().get(store, purchaseId);
+}
+
+/** Returns the unexpired purchase that lasts longest. */
+export function findActivePurchase(database, accountId, nowMs) {
+  const sql = `
+    SELECT period, expires_at AS expiresAt FROM purchases
+    WHERE account_id = ? AND expires_at > ? ORDER BY expires_at DESC LIMIT 1`;
+  return database.getStatement(sql).get(accountId, nowMs);
+}
+
+export function listReceipts(database, accountId) {
+  const sql = 'SELECT store, receipt FROM purchases WHERE account_id = ? AND receipt IS NOT NULL';
+  return database.getStatement(sql).all(accountId);
+}
+
+export function savePurchase(database, purchase) {
+  const sql = `
+    REPLACE INTO purchases (store, purchase_id, account_id, period, expires_at, receipt)
+    VALUES (:store, :purchaseId, :accountId, :period, :expiresAt, :receipt)`;
+  database.getStatement(sql).run(purchase);
+}
+
+export function isPurchaseReplaced(database, store, purchaseId) {
+  const sql = 'SELECT 1 FROM replaced_purchases WHERE store = ? AND purchase_id = ?';
+  return database.getStatement(sql).get(store, purchaseId) !== undefined;
+}
+
+export function markPurchaseReplaced(database, store, purchaseId) {
+  const deleteSql = 'DELETE FROM purchases WHERE store = ? AND purchase_id = ?';
+  const insertSql = 'INSERT OR IGNORE INTO replaced_purchases (store, purchase_id) VALUES (?, ?)';
+  database.getStatement(deleteSql).run(store, purchaseId);
+  database.getStatement(insertSql).run(store, purchaseId);
+}

@@ -1,0 +1,83 @@
+import { incrementRevision } from './partitions.js';
+
+const RECORD_COLUMNS = 'type, id, revision, author_id AS authorId, data';
+
+// By the scope of a tombstone: selects its live record in the other scope, if the caller can read it.
+const SELECT_MOVED_RECORD = {
+  shared: `
+    SELECT 1 FROM private_records AS moved
+    WHERE moved.id = record.id AND moved.partition_id = :accountId AND moved.data IS NOT NULL`,
+  private: `
+    SELECT 1 FROM shared_records AS moved JOIN memberships ON child_id = moved.partition_id
+    WHERE moved.id = record.id AND moved.data IS NOT NULL
+      AND account_id = :accountId AND status = 'active'`,
+};
+
+function parseRecord(row) {
+  return { ...row, data: JSON.parse(row.data) };
+}
+
+/** A tombstone has `data: null`. */
+export function findRecord(database, partition, id) {
+  const sql = `SELECT ${RECORD_COLUMNS} FROM ${partition.scope}_records WHERE id = ? AND partition_id = ?`;
+  const row = database.getStatement(sql).get(id, partition.id);
+  return row && parseRecord(row);
+}
+
+/** Lists the partitions of both scopes that hold a record or tombstone with this ID. */
+export function listPartitionsOfRecord(database, id) {
+  const sql = `
+    SELECT 'shared' AS scope, partition_id AS id FROM shared_records WHERE shared_records.id = ?
+    UNION ALL
+    SELECT 'private', partition_id FROM private_records WHERE private_records.id = ?`;
+  return database.getStatement(sql).all(id, id);
+}
+
+export function findBirthDate(database, childId) {
+  const sql = "SELECT data ->> 'birthDate' FROM shared_records WHERE id = ? AND partition_id = ?";
+  return database.getStatement(sql).pluck().get(childId, childId);
+}
+
+/** Creates or replaces the record under the partition's next revision, and returns that revision. */
+export function saveRecord(database, partition, { type, id, authorId, data }) {
+  const revision = incrementRevision(database, partition);
+  const sql = `
+    INSERT INTO ${partition.scope}_records (id, partition_id, revision, type, author_id, data)
+    VALUES (?, ?, ?, ?, ?, ?)
+    ON CONFLICT DO UPDATE SET revision = excluded.revision, data = excluded.data`;
+  const dataJson = data && JSON.stringify(data);
+  database.getStatement(sql).run(id, partition.id, revision, type, authorId, dataJson);
+  return revision;
+}
+
+/**
+ * Yields `[revision, recordJson]` for each record after `since`, without parsing the stored data.
+ * The other columns hold only validated UUIDs and type names, which need no JSON escaping.
+ */
+export function iterateRecordJson(database, partition, { accountId, since }) {
+  const sql = `
+    SELECT revision, concat(
+      '{"type":"', type, '","id":"', id, '","revision":', revision,
+      ',"authorId":"', author_id, '","data":', coalesce(data, 'null'), '}')
+    FROM ${partition.scope}_records AS record
+    WHERE partition_id = :partitionId AND revision > :since
+      AND (data IS NOT NULL OR NOT EXISTS (${SELECT_MOVED_RECORD[partition.scope]}))
+    ORDER BY revision`;
+  return database.getStatement(sql).raw().iterate({ partitionId: partition.id, accountId, since });
+}
+
+export function listSentRecapsOfMemory(database, childId, memoryId) {
+  const sql = `
+    SELECT ${RECORD_COLUMNS} FROM shared_records INDEXED BY shared_recaps
+    WHERE partition_id = ? AND type = 'recap'
+      AND ? IN (SELECT value FROM json_each(data, '$.memoryIds'))`;
+  return database.getStatement(sql).all(childId, memoryId).map(parseRecord);
+}
+
+/** Returns the deleted records. */
+export function deletePrivateRecordsOfChild(database, accountId, childId) {
+  const sql = `
+    DELETE FROM private_records WHERE partition_id = ? AND data ->> 'childId' = ?
+    RETURNING ${RECORD_COLUMNS}`;
+  return database.getStatement(sql).all(accountId, childId).map(parseRecord);
+}

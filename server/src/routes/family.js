@@ -1,0 +1,77 @@
+import { idSchema } from '@minnebo/domain/recordSchemas.js';
+import {
+  childReferenceSchema,
+  inviteRequestSchema,
+  joinRequestSchema,
+  MAX_REPORT_THUMBNAIL_LENGTH,
+  memberUpdateSchema,
+  reportSchema,
+} from '@minnebo/domain/requestSchemas.js';
+import { z } from 'zod';
+import { renderInvitePage } from '../mail/invitePage.js';
+import { createInvite, joinChild } from '../services/invites.js';
+import { changeMemberRole, listMembers, removeMember } from '../services/members.js';
+import { emailRecap } from '../services/recapEmails.js';
+import { submitReport } from '../services/reports.js';
+import { parseInput } from '../utils/parseInput.js';
+
+const INVITE_PAGE_HEADERS = {
+  'Content-Type': 'text/html; charset=utf-8',
+  'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'",
+  'Cache-Control': 'no-store',
+  'Referrer-Policy': 'no-referrer',
+};
+const REPORT_OPTIONS = {
+  bodyLimit: 2 * MAX_REPORT_THUMBNAIL_LENGTH,
+  config: { isPublic: true, hasStrictLimit: true },
+};
+const idParameterSchema = z.object({ id: idSchema });
+
+function getPageLanguage(headers) {
+  return /^sv\b/i.test(headers['accept-language'] ?? '') ? 'sv' : 'en';
+}
+
+export async function registerFamilyRoutes(server) {
+  const { context } = server;
+
+  server.post('/invites', ({ accountId, body }) =>
+    createInvite(context, accountId, parseInput(inviteRequestSchema, body)),
+  );
+
+  // The page never looks the code up, so it cannot be used to guess codes.
+  server.get('/invites/:inviteCode', { config: { isPublic: true } }, (request, reply) => {
+    const { inviteCode } = request.params;
+    reply.headers(INVITE_PAGE_HEADERS);
+    return renderInvitePage({ language: getPageLanguage(request.headers), inviteCode });
+  });
+
+  server.post('/invites/join', ({ accountId, body }) =>
+    joinChild(context, accountId, parseInput(joinRequestSchema, body).code),
+  );
+
+  server.get('/members', ({ accountId, query }) => ({
+    members: listMembers(context, accountId, parseInput(childReferenceSchema, query).childId),
+  }));
+
+  server.patch('/members/:id', ({ accountId, params, body }) => {
+    const { id } = parseInput(idParameterSchema, params);
+    const { role } = parseInput(memberUpdateSchema, body);
+    return changeMemberRole(context, accountId, id, role);
+  });
+
+  server.delete('/members/:id', async ({ accountId, params }, reply) => {
+    await removeMember(context, accountId, parseInput(idParameterSchema, params).id);
+    return reply.code(204).send();
+  });
+
+  server.post('/recaps/:id/email', ({ accountId, params, body }) => {
+    const { id } = parseInput(idParameterSchema, params);
+    const { childId } = parseInput(childReferenceSchema, body);
+    return emailRecap(context, accountId, { childId, recapId: id });
+  });
+
+  server.post('/reports', REPORT_OPTIONS, async ({ accountId, body }, reply) => {
+    await submitReport(context, accountId, parseInput(reportSchema, body));
+    return reply.code(204).send();
+  });
+}

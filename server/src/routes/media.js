@@ -1,0 +1,35 @@
+import send from '@fastify/send';
+import { AppError } from '@minnebo/domain/errors.js';
+import { mediaUrlRequestSchema } from '@minnebo/domain/requestSchemas.js';
+import { createSignedUrls, resolveSignedUrl } from '../services/signedUrls.js';
+import { parseInput } from '../utils/parseInput.js';
+
+const SEND_OPTIONS = { cacheControl: false, contentType: false, highWaterMark: 1024 ** 2 };
+const MEDIA_HEADERS = {
+  'Cache-Control': 'private, no-store',
+  'X-Content-Type-Options': 'nosniff',
+  // A browser renders a subtype such as video/x+xml as a document, which must not run scripts.
+  'Content-Security-Policy': "script-src 'none'",
+};
+
+export async function registerMediaRoutes(server) {
+  const { context } = server;
+
+  server.post('/media/urls', ({ accountId, body }) => ({
+    urls: createSignedUrls(context, accountId, parseInput(mediaUrlRequestSchema, body)),
+  }));
+
+  server.get('/media/:remoteKey', { config: { isPublic: true } }, async (request, reply) => {
+    const { remoteKey } = request.params;
+    const { directory, contentType } = resolveSignedUrl(context, remoteKey, request.query);
+    const file = await send(request.raw, remoteKey, { ...SEND_OPTIONS, root: directory });
+    // The library's own 404 error names the path on disk.
+    if (file.statusCode === 404) throw new AppError('not_found', `file ${remoteKey} was not found`);
+    if (file.type === 'error') {
+      reply.headers(file.metadata.error.headers ?? {});
+      throw file.metadata.error;
+    }
+    reply.code(file.statusCode).headers(file.headers).headers(MEDIA_HEADERS).type(contentType);
+    return file.stream;
+  });
+}

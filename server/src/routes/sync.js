@@ -1,0 +1,33 @@
+import {
+  MAX_PUSH_BYTES,
+  privatePullSchema,
+  privatePushSchema,
+  sharedPullSchema,
+  sharedPushSchema,
+} from '@minnebo/domain/requestSchemas.js';
+import { pullPageJson } from '../services/sync/pull.js';
+import { pushChanges } from '../services/sync/push.js';
+import { getSyncStatus } from '../services/sync/status.js';
+import { parseInput } from '../utils/parseInput.js';
+
+const SCOPE_ROUTES = [
+  { prefix: '/sync', pushSchema: sharedPushSchema, pullSchema: sharedPullSchema },
+  { prefix: '/sync/private', pushSchema: privatePushSchema, pullSchema: privatePullSchema },
+];
+
+export async function registerSyncRoutes(server) {
+  const { context } = server;
+
+  server.get('/sync/status', ({ accountId }) => getSyncStatus(context, accountId));
+
+  for (const { prefix, pushSchema, pullSchema } of SCOPE_ROUTES) {
+    server.post(`${prefix}/push`, { bodyLimit: MAX_PUSH_BYTES }, ({ accountId, body }) =>
+      pushChanges(context, accountId, parseInput(pushSchema, body)),
+    );
+
+    server.get(`${prefix}/pull`, ({ accountId, query }, reply) => {
+      reply.type('application/json');
+      return pullPageJson(context, accountId, parseInput(pullSchema, query));
+    });
+  }
+}

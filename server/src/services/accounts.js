@@ -1,0 +1,64 @@
+import { v7 as createUuid } from 'uuid';
+import {
+  deleteAccount,
+  findAccount,
+  findAccountByEmail,
+  insertAccount,
+  updateAccount,
+} from '../repositories/accounts.js';
+import { deleteAppliedChanges } from '../repositories/appliedChanges.js';
+import { listChildrenOfAccount } from '../repositories/children.js';
+import {
+  deletePartition,
+  getPrivatePartition,
+  insertPartition,
+} from '../repositories/partitions.js';
+import { deleteReportsOfAccount } from '../repositories/reports.js';
+import { deleteSignInState } from '../repositories/signInStates.js';
+import { authorizePrivateScope } from './access.js';
+import { deleteChild } from './children.js';
+import { runMediaTransaction } from './mediaTransaction.js';
+
+export const DEFAULT_LANGUAGE = 'en';
+
+function getProfile(database, accountId) {
+  const { id, email, displayName } = findAccount(database, accountId);
+  return { id, email, displayName };
+}
+
+/** Runs inside the caller's transaction. A null `language` keeps that of an existing account. */
+export function upsertAccount({ database, getNowMs }, { email, language }) {
+  const existingAccount = findAccountByEmail(database, email);
+  const id = existingAccount?.id ?? createUuid();
+  if (!existingAccount) {
+    insertAccount(database, { id, email, language: DEFAULT_LANGUAGE, createdAt: getNowMs() });
+    insertPartition(database, getPrivatePartition(id));
+  }
+  updateAccount(database, id, { language });
+  return getProfile(database, id);
+}
+
+export function updateProfile({ database }, accountId, fields) {
+  return database.runTransaction(() => {
+    authorizePrivateScope(database, accountId);
+    updateAccount(database, accountId, fields);
+    return getProfile(database, accountId);
+  });
+}
+
+/** Memories that the account contributed to other owners' children stay with those owners. */
+export function deleteAccountData(context, accountId) {
+  const { database } = context;
+  return runMediaTransaction(context, (transaction) => {
+    const { partition } = authorizePrivateScope(database, accountId);
+    for (const child of listChildrenOfAccount(database, accountId)) {
+      if (child.ownerId === accountId) deleteChild(transaction, child.id, accountId);
+    }
+    deletePartition(database, partition);
+    transaction.deletedPartitions.push(partition);
+    deleteAppliedChanges(database, accountId);
+    deleteReportsOfAccount(database, accountId);
+    deleteSignInState(database, findAccount(database, accountId).email);
+    deleteAccount(database, accountId);
+  });
+}

@@ -1,0 +1,90 @@
+import { calendarDateSchema } from '@minnebo/domain/calendarDate.js';
+import { AppError } from '@minnebo/domain/errors.js';
+import { emailSchema } from '@minnebo/domain/requestSchemas.js';
+import { z } from 'zod';
+import { findAccountByEmail } from '../repositories/accounts.js';
+import {
+  findActivePurchase,
+  findPurchaseAccountId,
+  isPurchaseReplaced,
+  listReceipts,
+  markPurchaseReplaced,
+  savePurchase,
+} from '../repositories/purchases.js';
+import { parseInput } from '../utils/parseInput.js';
+import { formatTimestamp } from '../utils/time.js';
+
+const grantSchema = z.object({ email: emailSchema, date: calendarDateSchema });
+
+export function getEntitlement({ database, getNowMs }, accountId) {
+  const purchase = findActivePurchase(database, accountId, getNowMs());
+  if (!purchase) return { plan: 'free', period: null, expiresAt: null };
+  return {
+    plan: 'premium',
+    period: purchase.period,
+    expiresAt: formatTimestamp(purchase.expiresAt),
+  };
+}
+
+function assertPurchaseAvailable(database, accountId, store, purchaseId) {
+  if (isPurchaseReplaced(database, store, purchaseId)) {
+    throw new AppError('invalid_receipt', 'receipt was replaced by a newer purchase');
+  }
+  const boundAccountId = findPurchaseAccountId(database, store, purchaseId);
+  if (boundAccountId && boundAccountId !== accountId) {
+    throw new AppError('invalid_receipt', 'receipt belongs to another account');
+  }
+}
+
+async function redeemReceipt({ database, receiptVerifiers }, accountId, { store, receipt }) {
+  const verifier = receiptVerifiers[store];
+  if (!verifier) throw new AppError('invalid_receipt', `store ${store} is not configured`);
+  const { purchaseId, period, expiresAt, replacedPurchaseId } =
+    await verifier.verifyReceipt(receipt);
+
+  await database.runTransaction(() => {
+    assertPurchaseAvailable(database, accountId, store, purchaseId);
+    if (replacedPurchaseId) markPurchaseReplaced(database, store, replacedPurchaseId);
+    savePurchase(database, {
+      store,
+      purchaseId,
+      accountId,
+      period,
+      expiresAt: Date.parse(expiresAt),
+      receipt,
+    });
+  });
+}
+
+async function recheckReceipts(context, accountId) {
+  for (const storedReceipt of listReceipts(context.database, accountId)) {
+    try {
+      await redeemReceipt(context, accountId, storedReceipt);
+    } catch (error) {
+      // A store stops recognizing old receipts. Such a purchase keeps its last verified expiry.
+      if (error.code !== 'invalid_receipt') throw error;
+    }
+  }
+}
+
+/** Verifies `receipt` or, without one, the account's stored receipts. */
+export async function verifyEntitlement(context, accountId, { store, receipt }) {
+  if (receipt) await redeemReceipt(context, accountId, { store, receipt });
+  else await recheckReceipts(context, accountId);
+  return getEntitlement(context, accountId);
+}
+
+/** Replaces the account's grant with one that lasts through the UTC `date`. */
+export function grantPremium(database, grant) {
+  const { email, date } = parseInput(grantSchema, grant);
+  const account = findAccountByEmail(database, email);
+  if (!account) throw new AppError('not_found', `no account has email ${email}`);
+  savePurchase(database, {
+    store: 'operator',
+    purchaseId: account.id,
+    accountId: account.id,
+    period: null,
+    expiresAt: Date.parse(`${date}T23:59:59.999Z`),
+    receipt: null,
+  });
+}

@@ -1,0 +1,94 @@
+import { randomInt } from 'node:crypto';
+import { AppError } from '@minnebo/domain/errors.js';
+import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
+import { INVITE_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
+import { v7 as createUuid } from 'uuid';
+import { markChildShared } from '../repositories/children.js';
+import {
+  acceptInvite,
+  findMembershipByCode,
+  findRoleAndStatus,
+  insertInvite,
+  listMemberships,
+} from '../repositories/memberships.js';
+import { DAY_MS, formatTimestamp } from '../utils/time.js';
+import { authorizeOwner } from './access.js';
+import { getEntitlement } from './entitlements.js';
+import { assertBelowHourlyLimit, recordAttempt } from './hourlyLimits.js';
+
+const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const INVITE_LIFETIME_MS = 7 * DAY_MS;
+const FAILED_JOIN_LIMIT = { name: 'failed join count', maxCount: 10 };
+const REJECTION_MESSAGES = {
+  unknown: 'code matches no invite',
+  used: 'code was already used or cancelled',
+  expired: 'code has expired',
+  alreadyMember: 'caller is already a member of the child',
+};
+
+function generateInviteCode() {
+  const getRandomCharacter = () => CROCKFORD_ALPHABET[randomInt(CROCKFORD_ALPHABET.length)];
+  return Array.from({ length: INVITE_CODE_LENGTH }, getRandomCharacter).join('');
+}
+
+/** Pending invites count as members. */
+function assertBelowMemberLimit(context, ownerId, childId) {
+  const { plan } = getEntitlement(context, ownerId);
+  const maximum = PLAN_LIMITS[plan].members;
+  const members = listMemberships(context.database, childId, context.getNowMs()).filter(
+    ({ role, status }) => role !== 'owner' && status !== 'removed',
+  );
+  if (members.length < maximum) return;
+  const message = `memberCount ${members.length} reached the maximum ${maximum} of plan ${plan}`;
+  throw new AppError('plan_limit_exceeded', message, { plan, maximum });
+}
+
+export function formatInvite({ config }, { id, inviteCode, inviteExpiresAt }) {
+  const inviteUrl = `${config.publicUrl}/invites/${inviteCode}`;
+  return { id, inviteCode, inviteUrl, expiresAt: formatTimestamp(inviteExpiresAt) };
+}
+
+export function createInvite(context, accountId, { childId, role }) {
+  const { database, getNowMs } = context;
+  return database.runTransaction(() => {
+    authorizeOwner(database, accountId, childId);
+    assertBelowMemberLimit(context, accountId, childId);
+    const createdAt = getNowMs();
+    const invite = {
+      id: createUuid(),
+      childId,
+      role,
+      inviteCode: generateInviteCode(),
+      inviteExpiresAt: createdAt + INVITE_LIFETIME_MS,
+      createdAt,
+    };
+    insertInvite(database, invite);
+    markChildShared(database, childId);
+    return formatInvite(context, invite);
+  });
+}
+
+/** Returns a key of REJECTION_MESSAGES, or null if the join succeeds. */
+function getRejectionReason({ database, getNowMs }, accountId, invite) {
+  if (!invite) return 'unknown';
+  if (invite.status === 'active' && invite.accountId === accountId) return null;
+  if (invite.status !== 'invited') return 'used';
+  if (invite.inviteExpiresAt <= getNowMs()) return 'expired';
+  const membership = findRoleAndStatus(database, accountId, invite.childId);
+  return membership?.status === 'active' ? 'alreadyMember' : null;
+}
+
+export async function joinChild(context, accountId, code) {
+  const { database } = context;
+  const { invite, reason } = await database.runTransaction(() => {
+    assertBelowHourlyLimit(context, FAILED_JOIN_LIMIT, accountId);
+    const invite = findMembershipByCode(database, code);
+    const reason = getRejectionReason(context, accountId, invite);
+    // Throwing here would roll back the attempt.
+    if (reason) recordAttempt(context, FAILED_JOIN_LIMIT, accountId);
+    else if (invite.status === 'invited') acceptInvite(database, invite, accountId);
+    return { invite, reason };
+  });
+  if (reason) throw new AppError('invalid_invite', REJECTION_MESSAGES[reason], { reason });
+  return { id: invite.id, childId: invite.childId, role: invite.role };
+}

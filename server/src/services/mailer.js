@@ -1,0 +1,26 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import nodemailer from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+export function createMailer({ smtpUrl, mailFrom }, log) {
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+
+  async function sendMessage(email, message) {
+    try {
+      await transport.sendMail({ ...message, from: mailFrom, to: email });
+    } catch (error) {
+      // error.message can quote the recipient's address.
+      log.error({ code: error.code, responseCode: error.responseCode }, 'SMTP delivery failed');
+      throw new AppError('service_unavailable', 'the mail server did not accept the message');
+    }
+  }
+
+  return { sendMessage };
+}

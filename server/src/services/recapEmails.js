@@ -1,0 +1,69 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { buildRecapMessage, MAX_THUMBNAIL_COUNT } from '../mail/recapMessage.js';
+import { getMediaPath } from '../repositories/mediaFiles.js';
+import { findMediaRow } from '../repositories/mediaRows.js';
+import { listMemberships } from '../repositories/memberships.js';
+import { hasRecapDelivery, insertRecapDelivery } from '../repositories/recapDeliveries.js';
+import { findRecord } from '../repositories/records.js';
+import { authorizeOwner } from './access.js';
+
+// thumbnailKey can name any upload, and a mail server rejects an oversized message.
+const MAX_THUMBNAIL_BYTES = 2 * 1024 ** 2;
+
+function isAttachable(row) {
+  return row?.contentType === 'image/jpeg' && row.totalBytes <= MAX_THUMBNAIL_BYTES;
+}
+
+/** Prefers each memory's first thumbnail, so that one occasion does not fill the message. */
+function listThumbnailPaths({ database, config }, partition, memoryIds) {
+  const keysByMemory = memoryIds.map((memoryId) => {
+    const media = findRecord(database, partition, memoryId)?.data?.media ?? [];
+    return media
+      .map(({ thumbnailKey }) => thumbnailKey)
+      .filter((remoteKey) => isAttachable(findMediaRow(database, partition, remoteKey)));
+  });
+  const firstKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(0, 1));
+  const otherKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(1));
+  return [...firstKeys, ...otherKeys]
+    .slice(0, MAX_THUMBNAIL_COUNT)
+    .map((remoteKey) => getMediaPath(config.dataDirectory, partition, remoteKey));
+}
+
+function listPendingRecipients({ database, getNowMs }, childId, recap) {
+  return listMemberships(database, childId, getNowMs())
+    .filter(({ role, status }) => role !== 'owner' && status === 'active')
+    .filter(({ accountId }) => !hasRecapDelivery(database, accountId, recap));
+}
+
+async function sendPendingMessages(context, accountId, { childId, recapId }) {
+  const { database, mailer } = context;
+  const { partition } = authorizeOwner(database, accountId, childId);
+  const recap = findRecord(database, partition, recapId);
+  if (recap?.type !== 'recap' || !recap.data) {
+    throw new AppError('not_found', `sent recap ${recapId} was not found`);
+  }
+
+  const content = {
+    childName: findRecord(database, partition, childId).data.name,
+    recap: recap.data,
+    thumbnailPaths: listThumbnailPaths(context, partition, recap.data.memoryIds),
+  };
+  const outcomes = await Promise.allSettled(
+    listPendingRecipients(context, childId, recap).map(async (recipient) => {
+      const message = buildRecapMessage({ ...content, language: recipient.language });
+      await mailer.sendMessage(recipient.email, message);
+      await database.runTransaction(() =>
+        insertRecapDelivery(database, recipient.accountId, recap),
+      );
+    }),
+  );
+  const failure = outcomes.find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
+  return { recipientCount: outcomes.length };
+}
+
+/** Emails the members who lack this revision. The mutex keeps a concurrent retry from repeating. */
+export function emailRecap(context, accountId, target) {
+  const key = `recap ${target.recapId}`;
+  return context.mutex.runExclusive(key, () => sendPendingMessages(context, accountId, target));
+}

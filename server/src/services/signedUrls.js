@@ -1,0 +1,49 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { getPartitionDirectory } from '../repositories/mediaFiles.js';
+import { findMediaRow } from '../repositories/mediaRows.js';
+import { createSignature, isValidSignature } from '../utils/signatures.js';
+import { MINUTE_MS } from '../utils/time.js';
+import { authorizeRead } from './access.js';
+
+const URL_LIFETIME_MS = 15 * MINUTE_MS;
+
+function listSignedValues(remoteKey, { accountId, childId, expires }) {
+  return ['media URL', remoteKey, accountId, childId, expires];
+}
+
+function buildSignedUrl({ config, signingSecret }, remoteKey, parameters) {
+  const signature = createSignature(signingSecret, listSignedValues(remoteKey, parameters));
+  const query = new URLSearchParams({ ...parameters, signature });
+  return `${config.publicUrl}/media/${remoteKey}?${query}`;
+}
+
+/** Omits each key that no record of the partition references. */
+export function createSignedUrls(context, accountId, { childId, remoteKeys }) {
+  const { database, getNowMs } = context;
+  const referencedKeys = database.readSnapshot(() => {
+    const { partition } = authorizeRead(database, accountId, childId);
+    return remoteKeys.filter((remoteKey) => findMediaRow(database, partition, remoteKey)?.recordId);
+  });
+  const parameters = { accountId, expires: String(getNowMs() + URL_LIFETIME_MS) };
+  if (childId) parameters.childId = childId;
+  return Object.fromEntries(
+    referencedKeys.map((remoteKey) => [remoteKey, buildSignedUrl(context, remoteKey, parameters)]),
+  );
+}
+
+/** Rechecks the membership and the file, so a removal or a privacy change revokes issued URLs. */
+export function resolveSignedUrl({ database, config, signingSecret, getNowMs }, remoteKey, query) {
+  const signedValues = listSignedValues(remoteKey, query);
+  if (!isValidSignature(signingSecret, signedValues, String(query.signature))) {
+    throw new AppError('forbidden', 'signature does not match the URL');
+  }
+  if (Number(query.expires) <= getNowMs()) throw new AppError('forbidden', 'URL has expired');
+
+  const { partition } = authorizeRead(database, query.accountId, query.childId);
+  const row = findMediaRow(database, partition, remoteKey);
+  if (!row?.recordId) throw new AppError('not_found', `remoteKey ${remoteKey} was not found`);
+  return {
+    directory: getPartitionDirectory(config.dataDirectory, partition),
+    contentType: row.contentType,
+  };
+}

@@ -1,0 +1,57 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { findAppliedRevision, insertAppliedChange } from '../../repositories/appliedChanges.js';
+import { flushPartitionDirectory } from '../../repositories/mediaFiles.js';
+import { hasPartition } from '../../repositories/partitions.js';
+import { authorizeChildCreation, authorizeWrite } from '../access.js';
+import { runMediaTransaction } from '../mediaTransaction.js';
+import { OPERATIONS } from './operations.js';
+import { parseChange } from './validation.js';
+
+function isChildCreation(change) {
+  return change?.operation === 'put' && change.type === 'child' && change.baseRevision === 0;
+}
+
+/** Returns the revision that the change got, now or in an earlier push. */
+function applyChange(transaction, access, input) {
+  const { database } = transaction;
+  const { accountId, partition } = access;
+  const { changeId } = input;
+  const appliedRevision = findAppliedRevision(database, partition.scope, accountId, changeId);
+  if (appliedRevision) return appliedRevision;
+
+  const change = parseChange(input, partition);
+  // An earlier change of this push can have deleted the child, or failed to create it.
+  if (!isChildCreation(change) && !hasPartition(database, partition)) {
+    throw new AppError('invalid_record', `child ${partition.id} does not exist`);
+  }
+  const revision = OPERATIONS[change.operation](transaction, access, change);
+  insertAppliedChange(database, partition.scope, { accountId, changeId, revision });
+  return revision;
+}
+
+function processChange(transaction, access, input) {
+  const { changeId } = input;
+  try {
+    return { changeId, status: 'applied', revision: applyChange(transaction, access, input) };
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    if (error.code === 'conflict') return { changeId, status: 'conflict' };
+    return { changeId, status: 'rejected', error: { code: error.code, message: error.message } };
+  }
+}
+
+/** Without `childId`, the changes go to the caller's private scope. */
+export function pushChanges(context, accountId, { childId, changes }) {
+  const { database, config } = context;
+  return runMediaTransaction(context, (transaction) => {
+    const access =
+      childId && isChildCreation(changes[0])
+        ? authorizeChildCreation(database, accountId, childId)
+        : authorizeWrite(database, accountId, childId);
+    const results = changes.map((change) => processChange(transaction, access, change));
+    if (transaction.affectedFiles.some(({ isLinked }) => isLinked)) {
+      flushPartitionDirectory(config.dataDirectory, access.partition);
+    }
+    return { results };
+  });
+}

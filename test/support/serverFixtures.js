@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+
+export const TIMESTAMP = '2026-01-02T10:00:00.000Z';
+
+/** The clock starts at 2026-06-15T09:00:00Z, and moves only when it is advanced. */
+export function createClock() {
+  let nowMs = Date.parse('2026-06-15T09:00:00.000Z');
+  return {
+    getNow: () => new Date(nowMs),
+    advanceTime(durationMs) {
+      nowMs += durationMs;
+    },
+  };
+}
+
+/** Returns the change that creates a record. */
+export function buildCreation(type, data, id = randomUUID()) {
+  return { changeId: randomUUID(), operation: 'put', type, id, baseRevision: 0, data };
+}
+
+/** Returns a change to a stored `record`, with `fields` merged into its data. */
+export function buildChange(operation, { type, id, revision, data }, fields = {}) {
+  const change = { changeId: randomUUID(), operation, type, id, baseRevision: revision };
+  return operation === 'delete' ? change : { ...change, data: { ...data, ...fields } };
+}
+
+export function buildChild(childId, fields = {}) {
+  const data = { name: 'Mira', birthDate: '2025-03-14', createdAt: TIMESTAMP, media: [] };
+  return buildCreation('child', { ...data, ...fields }, childId);
+}
+
+export function buildMemory(childId, fields = {}) {
+  return buildCreation('memory', {
+    childId,
+    kind: 'text',
+    date: '2026-01-02',
+    title: 'First snow',
+    titleSuggested: false,
+    body: 'She tasted it.',
+    isPrivate: false,
+    milestoneId: null,
+    updatedAt: TIMESTAMP,
+    deletedAt: null,
+    media: [],
+    ...fields,
+  });
+}
+
+export function buildRecap(childId, fields = {}) {
+  return buildCreation('recap', {
+    childId,
+    period: 'week',
+    start: '2025-12-29',
+    end: '2026-01-04',
+    story: 'A week of snow.',
+    memoryIds: [],
+    sentAt: TIMESTAMP,
+    ...fields,
+  });
+}
+
+export function buildLetter(childId) {
+  return buildCreation('letter', {
+    childId,
+    unlockDate: '2043-03-14',
+    createdAt: TIMESTAMP,
+    ciphertext: 'Y2lwaGVydGV4dA==',
+    key: 'a2V5',
+  });
+}
+
+export function buildPhotoItem(remoteKey, thumbnailKey = null) {
+  return {
+    id: randomUUID(),
+    type: 'photo',
+    remoteKey,
+    thumbnailKey,
+    contentType: 'image/jpeg',
+    bytes: 10,
+    width: 4,
+    height: 3,
+    durationSec: null,
+  };
+}
