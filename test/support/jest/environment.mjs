@@ -6,7 +6,7 @@ export default class AppEnvironment extends ReactNativeEnvironment {
 
   constructor(config, context) {
     super(config, context);
-    this.global.nodeRuntime = { fetch, importServerSupport: () => import('../server.js') };
+    this.global.nodeRuntime = { fetch, importServerModules };
     // Cache and retry timers last minutes, and would keep the process running after the last test.
     this.global.setTimeout = (...parameters) => {
       const timer = setTimeout(...parameters);
@@ -19,4 +19,11 @@ export default class AppEnvironment extends ReactNativeEnvironment {
     this.#timers.forEach(clearTimeout);
     await super.teardown();
   }
+}
+
+async function importServerModules() {
+  return {
+    ...(await import('../server.js')),
+    ...(await import('../../fakes/receiptVerifiers.js')),
+  };
 }

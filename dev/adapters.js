@@ -1,0 +1,22 @@
+import { Platform } from 'react-native';
+import { createDeviceAdapters } from '../src/adapters/index.js';
+import { createFakeBilling } from '../test/fakes/billing.js';
+import { loadDemoJournal } from './demo/loadDemoJournal.js';
+
+export async function createDevAdapters() {
+  const adapters = createDeviceAdapters();
+  const options = {
+    plan: process.env.EXPO_PUBLIC_PLAN ?? 'free',
+    demo: process.env.EXPO_PUBLIC_DEMO,
+  };
+
+  if (Platform.OS === 'web') {
+    const { createBrowserAdapters, readUrlOptions } = await import('./browser/index.js');
+    Object.assign(options, readUrlOptions());
+    Object.assign(adapters, await createBrowserAdapters(adapters));
+  }
+
+  adapters.billing = createFakeBilling({ plan: options.plan, clock: adapters.clock });
+  if (options.demo === '1') await loadDemoJournal(adapters);
+  return adapters;
+}

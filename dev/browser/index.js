@@ -1,0 +1,29 @@
+import { archiver } from './archiver.js';
+import DatePicker from './DatePicker.js';
+import { files, startFileWorker } from './files.js';
+import { inspectVideo } from './inspectVideo.js';
+import { mediaPicker } from './mediaPicker.js';
+import { printer } from './printer.js';
+import { secureStore } from './secureStore.js';
+import { sharing } from './sharing.js';
+import { useRecorder } from './useRecorder.js';
+import VideoCamera from './VideoCamera.js';
+
+export { readUrlOptions } from './urlOptions.js';
+
+/** Returns stand-ins for the device adapters that do not work in a browser. */
+export async function createBrowserAdapters(deviceAdapters) {
+  await startFileWorker();
+  return {
+    archiver,
+    audio: { ...deviceAdapters.audio, useRecorder },
+    files,
+    mediaPicker,
+    mediaProcessor: { ...deviceAdapters.mediaProcessor, inspectVideo },
+    printer,
+    secureStore,
+    sharing,
+    DatePicker,
+    VideoCamera,
+  };
+}

@@ -1,0 +1,13 @@
+import { readBlob } from './files.js';
+
+async function shareFile(uri) {
+  const blob = await readBlob(uri);
+  const fileName = decodeURIComponent(uri.split('/').at(-1));
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  // printer.js writes HTML, which the app names as a PDF.
+  link.download = blob.type === 'text/html' ? fileName.replace(/\.pdf$/, '.html') : fileName;
+  link.click();
+}
+
+export const sharing = { shareFile, shareText: (text) => navigator.clipboard.writeText(text) };

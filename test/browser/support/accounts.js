@@ -1,0 +1,26 @@
+import { randomBytes } from 'node:crypto';
+import { fetchLatestCode } from '../../../dev/server/devClient.js';
+import { seedDemoFamily } from '../../../dev/server/seedDemoFamily.js';
+import { API_URL } from './environment.js';
+
+/** Returns an unused address. Tests share one server, which sends an address 10 codes an hour. */
+export function createEmail(name) {
+  return `${name}.${randomBytes(3).toString('hex')}@example.test`;
+}
+
+/** Creates three accounts that share a demo journal, and returns their addresses by role. */
+export async function createDemoFamily(language) {
+  const emails = {
+    owner: createEmail('elin'),
+    contributor: createEmail('jonas'),
+    viewer: createEmail('birgitta'),
+  };
+  await seedDemoFamily({ apiUrl: API_URL, emails, language });
+  return emails;
+}
+
+/** Clicks `control`, which requests a sign-in code for `email`, and returns that code. */
+export async function requestSignInCode(control, email) {
+  await Promise.all([control.page().waitForResponse('**/auth/request'), control.click()]);
+  return fetchLatestCode(API_URL, email);
+}
