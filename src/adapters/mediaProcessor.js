@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
-import { rejectAfterTimeout } from './timeout.js';
+import { awaitWithTimeout } from '../utils/timeout.js';
 
 const VIDEO_LOAD_TIMEOUT_MS = 20_000;
 // The first frame of a recording is often dark, because the exposure has not settled.
@@ -43,7 +43,7 @@ async function inspectVideo(uri, thumbnailOptions) {
   let frame;
   try {
     // On iOS, generateThumbnailsAsync returns no frames until the source has loaded.
-    const durationSec = await rejectAfterTimeout(waitForDuration(player), VIDEO_LOAD_TIMEOUT_MS);
+    const durationSec = await awaitWithTimeout(waitForDuration(player), VIDEO_LOAD_TIMEOUT_MS);
     // An unknown duration, NaN on iOS and negative on Android, would pass as a short video.
     if (!(durationSec > 0)) throw new Error(`durationSec ${durationSec} of ${uri} is not positive`);
     [frame] = await player.generateThumbnailsAsync([Math.min(THUMBNAIL_TIME_SEC, durationSec / 2)]);

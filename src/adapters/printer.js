@@ -1,5 +1,5 @@
 import { printToFileAsync } from 'expo-print';
-import { rejectAfterTimeout } from './timeout.js';
+import { awaitWithTimeout } from '../utils/timeout.js';
 
 // A WebView that runs out of memory never answers.
 const PRINT_TIMEOUT_MS = 120_000;
@@ -14,7 +14,7 @@ async function printToPdf(html, { width, height }) {
     // Android otherwise scales the text by the system font size.
     textZoom: 100,
   };
-  const { uri } = await rejectAfterTimeout(printToFileAsync(options), PRINT_TIMEOUT_MS);
+  const { uri } = await awaitWithTimeout(printToFileAsync(options), PRINT_TIMEOUT_MS);
   return uri;
 }
 

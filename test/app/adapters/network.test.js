@@ -1,0 +1,66 @@
+import './nativeMocks/install.js';
+import { DeviceEventEmitter } from 'react-native';
+import { createNetwork } from '../../../src/adapters/network.js';
+
+function emitConnection(isConnected, type = 'wifi') {
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type, isConnected });
+}
+
+beforeEach(() => {
+  globalThis.fetch = jest.fn(async () => ({ status: 204 }));
+});
+
+test('NetInfo sends no reachability request', () => {
+  createNetwork();
+
+  emitConnection(true);
+
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test.each([
+  [true, true],
+  [false, false],
+  [null, true],
+])('isConnected %p makes isOnline return %p', (isConnected, expected) => {
+  const network = createNetwork();
+
+  emitConnection(isConnected);
+
+  expect(network.isOnline()).toBe(expected);
+});
+
+test('a listener is called only when the online state changes', () => {
+  const listener = jest.fn();
+  createNetwork().addOnlineListener(listener);
+
+  emitConnection(false, 'none');
+  emitConnection(true, 'cellular');
+  emitConnection(true, 'wifi');
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('a removed listener is not called', () => {
+  const listener = jest.fn();
+  const removeListener = createNetwork().addOnlineListener(listener);
+
+  removeListener();
+  emitConnection(false);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test.each([
+  [undefined, null],
+  ['', null],
+  [' https://example.test/api/ ', 'https://example.test/api'],
+])('the setting %p gives apiUrl %p', (setting, expected) => {
+  expect(createNetwork(setting).apiUrl).toBe(expected);
+});
+
+test('sendRequest calls fetch', async () => {
+  await createNetwork().sendRequest('https://example.test/reports', { method: 'POST' });
+
+  expect(fetch).toHaveBeenCalledWith('https://example.test/reports', { method: 'POST' });
+});
