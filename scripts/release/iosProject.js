@@ -1,0 +1,30 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const EXPECTED_PERMISSION_KEYS = [
+  'NSCameraUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+// A build phase of expo-dev-client removes this key from a release build.
+const DEVELOPMENT_PERMISSION_KEY = 'NSLocalNetworkUsageDescription';
+
+function listPermissionKeys(text) {
+  const keys = text.match(/NS\w+UsageDescription/g) ?? [];
+  return keys.filter((key) => key !== DEVELOPMENT_PERMISSION_KEY).sort();
+}
+
+export function checkIosProject(iosDirectory) {
+  const readText = (filePath) => readFileSync(path.join(iosDirectory, 'Minnebo', filePath), 'utf8');
+
+  const infoPlist = readText('Info.plist');
+  assert.deepEqual(listPermissionKeys(infoPlist), EXPECTED_PERMISSION_KEYS);
+  assert.ok(!infoPlist.includes('UIBackgroundModes'), 'Info.plist declares UIBackgroundModes');
+  assert.ok(!infoPlist.includes('Allow $(PRODUCT_NAME)'), "Info.plist has a plugin's default text");
+
+  for (const language of ['en', 'sv']) {
+    const strings = readText(`Supporting/${language}.lproj/InfoPlist.strings`);
+    assert.deepEqual(listPermissionKeys(strings), EXPECTED_PERMISSION_KEYS);
+  }
+}
