@@ -1,11 +1,6 @@
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-import {
-  API_PORT,
-  findChromiumPath,
-  METRO_PORT,
-  PREVIEW_URL,
-} from './test/browser/support/environment.js';
+import { findChromiumPath, PREVIEW_URL } from './test/browser/support/environment.js';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -33,7 +28,7 @@ export default defineConfig({
     cwd: import.meta.dirname,
     url: `${PREVIEW_URL}/status`,
     // CI turns off Metro's file watcher.
-    env: { API_PORT, METRO_PORT, DEV_HOST: '127.0.0.1', CI: '1' },
+    env: { CI: '1' },
     reuseExistingServer: !process.env.CI,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
     timeout: 180_000,
