@@ -1,7 +1,7 @@
 // Renders the PNG files in assets/ from assets/source/. Run it after changing an SVG or a colour.
-import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
+import { findChromiumPath } from '../test/browser/support/environment.js';
 
 const ASSET_DIRECTORY = new URL('../assets/', import.meta.url);
 const SIZE = 1024;
@@ -32,9 +32,7 @@ const IMAGES = {
   'splash-dark.png': createLayer('nest.svg', DARK_COLORS),
 };
 
-const executablePath =
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await chromium.launch({ executablePath: findChromiumPath() });
 const page = await browser.newPage({ viewport: { width: SIZE, height: SIZE } });
 for (const [fileName, html] of Object.entries(IMAGES)) {
   await page.setContent(html);
