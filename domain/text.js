@@ -15,3 +15,7 @@ export function normalizeParagraphs(text) {
 export function normalizeSearchText(text) {
   return normalizeLine(text).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 }
+
+export function stripEnclosingQuotes(text) {
+  return text.replace(/^["“”]([^"“”]*)["“”]$/, '$1').trim();
+}

@@ -1,5 +1,6 @@
 import { isCalendarDate } from './calendarDate.js';
 import { AppError } from './errors.js';
+import { normalizeSearchText } from './text.js';
 
 export function validateRequiredText(field, text) {
   if (text.length > 0) return;
@@ -26,4 +27,13 @@ export function validatePastDate(field, date, today) {
   validateCalendarDate(field, date);
   if (date <= today) return;
   throw new AppError('date_in_future', `${field} ${date} is after today ${today}`, { field, date });
+}
+
+/** Ignores case and surrounding spaces. */
+export function validateConfirmationText(confirmationText, expectedText) {
+  if (normalizeSearchText(confirmationText) === normalizeSearchText(expectedText)) return;
+  throw new AppError('confirmation_mismatch', 'confirmationText differs from expectedText', {
+    field: 'confirmationText',
+    expectedText,
+  });
 }

@@ -19,6 +19,12 @@ const DATE_PATTERNS = {
 
 export const LANGUAGES = Object.keys(BUNDLES_BY_LANGUAGE);
 
+/** Each language is named in itself, so that it can be found from any other. */
+export const LANGUAGE_OPTIONS = [
+  { value: 'en', label: 'English' },
+  { value: 'sv', label: 'Svenska' },
+];
+
 export const i18n = createInstance();
 
 // Interpolated values stay plain text. Code that builds HTML escapes the translated string.

@@ -1,8 +1,8 @@
 import { validateChild } from '@minnebo/domain/child.js';
-import { AppError } from '@minnebo/domain/errors.js';
 import { canAddMemory, canManageChild } from '@minnebo/domain/permissions.js';
 import { assertWithinLimit } from '@minnebo/domain/plans.js';
-import { normalizeLine, normalizeSearchText } from '@minnebo/domain/text.js';
+import { normalizeLine } from '@minnebo/domain/text.js';
+import { validateConfirmationText } from '@minnebo/domain/validation.js';
 import { selectChildren } from '../database/children.js';
 import { selectEarliestMemoryDate } from '../database/memories.js';
 import { purgeRecords, saveRecords } from '../database/records.js';
@@ -39,6 +39,12 @@ export async function assertCanAddChild(context) {
   assertWithinLimit(plan, 'children', ownedChildCount + 1);
 }
 
+/** Returns the picked photo, or null if the user cancels. */
+export async function pickAvatarAsset({ mediaPicker }) {
+  const [asset = null] = await mediaPicker.pickAssets({ types: ['photo'], selectionLimit: 1 });
+  return asset;
+}
+
 /**
  * Creates and selects a child, or updates the one with `id`. `avatarAsset` is a picked photo, null to
  * remove the avatar, or undefined to keep it.
@@ -63,12 +69,7 @@ export async function saveChild(context, { id, name, birthDate, avatarAsset }) {
 /** `confirmationText` must be the child's name. */
 export async function deleteChild(context, { id, confirmationText }) {
   const child = await getManagedChild(context, id);
-  if (normalizeSearchText(confirmationText) !== normalizeSearchText(child.name)) {
-    throw new AppError('confirmation_mismatch', 'confirmationText differs from child.name', {
-      field: 'confirmationText',
-      expectedText: child.name,
-    });
-  }
+  validateConfirmationText(confirmationText, child.name);
   await context.database.runTransaction((transaction) =>
     purgeRecords(transaction, 'child', [child]),
   );

@@ -5,7 +5,7 @@ import { assertWithinLimit, PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { selectDraft } from '../database/drafts.js';
 import { getChild } from './access.js';
 import { requirePermissions } from './devicePermissions.js';
-import { saveDraft } from './drafts.js';
+import { saveDraft, setDraftDate } from './drafts.js';
 import { importAsset } from './mediaImport.js';
 import { checkMemoryPlan } from './memories.js';
 import { getChildPlan } from './plans.js';
@@ -63,15 +63,6 @@ export function addImportToDraft(draft, { item, captureDate, isCaptureDateValid 
   if (draft.isDateChosen || !captureDate) return { ...draft, memory };
   if (!isCaptureDateValid) return { ...draft, memory, rejectedCaptureDate: captureDate };
   return setDraftDate({ ...draft, memory }, captureDate);
-}
-
-export function setDraftDate(draft, date) {
-  return {
-    ...draft,
-    memory: { ...draft.memory, date },
-    isDateChosen: true,
-    rejectedCaptureDate: null,
-  };
 }
 
 /**

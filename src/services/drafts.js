@@ -6,19 +6,19 @@ import { runInTransaction } from './journal.js';
 import { deleteReleasedFiles, listMediaPaths } from './mediaFiles.js';
 import { buildMemory, getMemory, saveMemory } from './memories.js';
 
-// A draft is `{ id, childId, isNew, initialMemory, memory, isDateChosen }`. There is one per edited
-// memory, one per milestone being recorded, and one per child for any other new memory.
+// A draft is `{ id, target, childId, isNew, initialMemory, memory, isDateChosen }`. There is one per
+// edited memory, one per milestone being recorded, and one per child for any other new memory.
 
 /**
  * Returns the stored draft, or a new one. `target` is `{ memoryId }` to edit a memory, and otherwise
  * `{ childId, milestoneId, title }`, where only `childId` is required.
  */
-export async function openDraft(context, { memoryId, ...fields }) {
-  const draft = memoryId
-    ? await createEditDraft(context, memoryId)
-    : await createNewDraft(context, fields);
+export async function openDraft(context, target) {
+  const draft = target.memoryId
+    ? await createEditDraft(context, target.memoryId)
+    : await createNewDraft(context, target);
   const storedDraft = await selectDraft(context.database, draft.id);
-  return storedDraft && hasDraftChanges(storedDraft) ? storedDraft : draft;
+  return storedDraft && hasDraftChanges(storedDraft) ? storedDraft : { ...draft, target };
 }
 
 export function hasDraftChanges({ isNew, initialMemory, memory }) {
@@ -26,6 +26,15 @@ export function hasDraftChanges({ isNew, initialMemory, memory }) {
   return (
     !isNew && ['kind', 'date', 'isPrivate'].some((field) => memory[field] !== initialMemory[field])
   );
+}
+
+export function setDraftDate(draft, date) {
+  return {
+    ...draft,
+    memory: { ...draft.memory, date },
+    isDateChosen: true,
+    rejectedCaptureDate: null,
+  };
 }
 
 export async function saveDraft(context, draft) {

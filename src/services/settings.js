@@ -10,10 +10,12 @@ export function updateSettings({ database }, valuesByKey) {
   return database.runTransaction((transaction) => upsertSettings(transaction, valuesByKey));
 }
 
-/** Returns the chosen language, else the first supported device language, else English. */
+export function getDeviceLanguage({ locale }) {
+  return locale.getLanguageCodes().find((code) => LANGUAGES.includes(code)) ?? 'en';
+}
+
 export async function getLanguage(context) {
-  const deviceLanguage = context.locale.getLanguageCodes().find((code) => LANGUAGES.includes(code));
-  return (await getSetting(context, 'language')) ?? deviceLanguage ?? 'en';
+  return (await getSetting(context, 'language')) ?? getDeviceLanguage(context);
 }
 
 /** Returns i18next's `t` for the app's language. */

@@ -1,9 +1,8 @@
-import { normalizeParagraphs } from '@minnebo/domain/text.js';
+import { normalizeParagraphs, stripEnclosingQuotes } from '@minnebo/domain/text.js';
 import { awaitWithTimeout } from '../utils/timeout.js';
 
 const REFUSAL_PATTERN =
   /^(sorry|i['’]m sorry|i am sorry|i apologi|i can['’]t|i cannot|i['’]m unable|as an ai|tyvärr|jag är ledsen|jag beklagar|jag kan (tyvärr )?inte)/i;
-const ENCLOSING_QUOTES_PATTERN = /^["“”]([^"“”]*)["“”]$/;
 
 /**
  * Asks the on-device model. Returns null if it is unavailable, slow or refusing, or if its answer is
@@ -14,7 +13,7 @@ export async function generateText({ textModel }, request, { maxLength, timeoutM
   const answer = await awaitWithTimeout(requestAnswer(textModel, request), timeoutMs).catch(
     () => '',
   );
-  const text = normalizeParagraphs(answer).replace(ENCLOSING_QUOTES_PATTERN, '$1').trim();
+  const text = stripEnclosingQuotes(normalizeParagraphs(answer));
   const isUsable = text.length > 0 && text.length <= maxLength && !REFUSAL_PATTERN.test(text);
   return isUsable ? text : null;
 }

@@ -1,4 +1,5 @@
 import { getAgeInMonths } from '@minnebo/domain/age.js';
+import { stripEnclosingQuotes } from '@minnebo/domain/text.js';
 
 const MAX_AGE_SHOWN_IN_MONTHS = 23;
 
@@ -19,4 +20,9 @@ export function formatDuration(durationSec) {
 /** Returns the text that stands for a memory in a list or an accessibility label. */
 export function getMemoryLabel(t, { kind, title, body }) {
   return title || body.split('\n')[0] || t(`memory.kinds.${kind}`);
+}
+
+/** Puts `text` in the language's quotation marks, once, whether or not the user typed any. */
+export function formatQuote(t, text) {
+  return t('format.quote', { text: stripEnclosingQuotes(text) });
 }

@@ -28,7 +28,15 @@ export default {
     unsavedMessage: 'What you changed here has not been saved.',
     keepEditing: 'Keep editing',
   },
+  deletion: {
+    warningTitle: 'This cannot be undone',
+    exportFirst: 'Export first',
+    exportHint: 'Keep a copy outside Minnebo',
+    confirmationLabel: 'Type “{{expectedText}}” to confirm',
+    submit: 'Delete permanently',
+  },
   format: {
+    quote: '“{{text}}”',
     date: '{{date, longDate}}',
     shortDate: '{{date, shortDate}}',
     month: '{{date, monthAndYear, capitalized}}',

@@ -13,7 +13,7 @@ export default {
     title_required: 'Enter a title.',
     body_required: 'Write a few words first.',
     text_too_long: 'This is {{length}} characters long. The limit is {{maxLength}}.',
-    confirmation_mismatch: 'Type “{{expectedText}}” to confirm.',
+    confirmation_mismatch: 'That does not match “{{expectedText}}”.',
     date_invalid: 'Choose a valid date.',
     date_in_future: 'The date cannot be in the future.',
     date_before_birth: 'The date cannot be before the birth date, {{birthDate, longDate}}.',

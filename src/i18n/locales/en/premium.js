@@ -1,1 +1,42 @@
-export default {};
+export default {
+  premium: {
+    title: 'Minnebo Premium',
+    yourPlan: 'Your plan',
+    status: {
+      free: { title: 'Free', subtitle: 'See what Premium adds' },
+      premium: { title: 'Premium', subtitle: 'Active until {{date, longDate}}' },
+      lapsed: {
+        title: 'Free',
+        subtitle: 'Premium ended on {{date, longDate}}. Everything you saved is still here.',
+      },
+    },
+    reasons: {
+      children: 'The free plan has room for one child.',
+      photos: 'The free plan allows one photo per memory.',
+      videoDurationSec: 'This video is longer than the free plan’s {{videoDurationSec}} seconds.',
+      voiceMemories: 'The free plan has room for {{voiceMemories}} voice memories per child.',
+      members: 'The free plan lets you invite one family member.',
+      occasions:
+        'Occasions gather photos, videos and sound in one memory. They are part of Premium.',
+      onThisDay: 'On This Day is part of Premium.',
+      customMilestones: 'Your own milestones are part of Premium.',
+      recaps: 'Recaps are part of Premium.',
+      yearbooks: 'Yearbooks are part of Premium.',
+      letters: 'Letters are part of Premium.',
+    },
+    benefits: {
+      media: 'Occasions, and {{photos}} photos per memory',
+      recordings: 'Videos of {{videoDurationMin}} minutes and {{voiceMemories}} voice memories',
+      stories: 'Recaps, yearbooks and On This Day',
+      letters: 'Time-capsule letters and your own milestones',
+      family: 'Up to {{children}} children and {{members}} family members',
+    },
+    products: { monthly: 'Monthly · {{priceText}}', annual: 'Annual · {{priceText}}' },
+    restore: 'Restore purchase',
+    nothingToRestore: 'No active subscription was found.',
+    activated: 'Premium is active',
+    storeUnavailable: 'Purchases are not available in this version of Minnebo.',
+    terms:
+      'Renews until you cancel it in the app store. Everything you save stays if Premium ends.',
+  },
+};

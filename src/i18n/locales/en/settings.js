@@ -1,1 +1,27 @@
-export default {};
+export default {
+  settings: {
+    preferences: 'Preferences',
+    language: 'Language',
+    theme: 'Theme',
+    followSystem: 'Same as the phone',
+    light: 'Light',
+    dark: 'Dark',
+    journal: 'Journal',
+    recentlyDeleted: 'Recently deleted',
+    deleteAllData: 'Delete all data',
+    privacy: 'Privacy',
+  },
+  about: {
+    title: 'About Minnebo',
+    appName: 'Minnebo',
+    version: 'Version {{version}}',
+    purposeTitle: 'From birth to 18',
+    purpose:
+      'Minnebo keeps the photos, words and sounds of a childhood in one place. There is no public feed and no advertising. You decide who is invited.',
+    nameTitle: 'The name',
+    name: 'In Swedish, “minne” means memory and “bo” means nest.',
+    creditsTitle: 'Credits',
+    credits:
+      'The typeface is Work Sans, under the SIL Open Font License. The icons are Ionicons, under the MIT License.',
+  },
+};

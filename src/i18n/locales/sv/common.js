@@ -28,7 +28,15 @@ export default {
     unsavedMessage: 'Det du har ändrat här är inte sparat.',
     keepEditing: 'Fortsätt redigera',
   },
+  deletion: {
+    warningTitle: 'Det här går inte att ångra',
+    exportFirst: 'Exportera först',
+    exportHint: 'Spara en kopia utanför Minnebo',
+    confirmationLabel: 'Skriv ”{{expectedText}}” för att bekräfta',
+    submit: 'Radera permanent',
+  },
   format: {
+    quote: '”{{text}}”',
     date: '{{date, longDate}}',
     shortDate: '{{date, shortDate}}',
     month: '{{date, monthAndYear, capitalized}}',

@@ -14,7 +14,7 @@ export default {
     title_required: 'Skriv en rubrik.',
     body_required: 'Skriv några ord först.',
     text_too_long: 'Texten är {{length}} tecken lång. Gränsen är {{maxLength}}.',
-    confirmation_mismatch: 'Skriv ”{{expectedText}}” för att bekräfta.',
+    confirmation_mismatch: 'Det stämmer inte med ”{{expectedText}}”.',
     date_invalid: 'Välj ett giltigt datum.',
     date_in_future: 'Datumet kan inte ligga i framtiden.',
     date_before_birth: 'Datumet kan inte ligga före födelsedatumet, {{birthDate, longDate}}.',

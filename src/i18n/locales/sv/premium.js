@@ -1,1 +1,40 @@
-export default {};
+export default {
+  premium: {
+    title: 'Minnebo Premium',
+    yourPlan: 'Ditt abonnemang',
+    status: {
+      free: { title: 'Gratis', subtitle: 'Se vad du får med Premium' },
+      premium: { title: 'Premium', subtitle: 'Gäller till {{date, longDate}}' },
+      lapsed: {
+        title: 'Gratis',
+        subtitle: 'Premium upphörde den {{date, longDate}}. Allt du har sparat finns kvar.',
+      },
+    },
+    reasons: {
+      children: 'Gratisversionen har plats för ett barn.',
+      photos: 'Gratisversionen tillåter ett foto per minne.',
+      videoDurationSec: 'Videon är längre än gratisversionens {{videoDurationSec}} sekunder.',
+      voiceMemories: 'Gratisversionen har plats för {{voiceMemories}} röstminnen per barn.',
+      members: 'Med gratisversionen kan du bjuda in en familjemedlem.',
+      occasions: 'En händelse samlar foton, videor och ljud i ett minne. Det ingår i Premium.',
+      onThisDay: 'Den här dagen ingår i Premium.',
+      customMilestones: 'Egna milstolpar ingår i Premium.',
+      recaps: 'Återblickar ingår i Premium.',
+      yearbooks: 'Årsböcker ingår i Premium.',
+      letters: 'Brev ingår i Premium.',
+    },
+    benefits: {
+      media: 'Händelser och {{photos}} foton per minne',
+      recordings: 'Videor på {{videoDurationMin}} minuter och {{voiceMemories}} röstminnen',
+      stories: 'Återblickar, årsböcker och Den här dagen',
+      letters: 'Brev till framtiden och egna milstolpar',
+      family: 'Upp till {{children}} barn och {{members}} familjemedlemmar',
+    },
+    products: { monthly: 'Per månad · {{priceText}}', annual: 'Per år · {{priceText}}' },
+    restore: 'Återställ köp',
+    nothingToRestore: 'Ingen aktiv prenumeration hittades.',
+    activated: 'Premium är aktivt',
+    storeUnavailable: 'Det går inte att göra köp i den här versionen av Minnebo.',
+    terms: 'Förnyas tills du avslutar i appbutiken. Allt du sparar finns kvar om Premium upphör.',
+  },
+};

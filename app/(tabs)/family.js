@@ -1,0 +1,3 @@
+export default function FamilyRoute() {
+  return null;
+}

@@ -1,0 +1,31 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppLogo from '../src/components/common/AppLogo.js';
+import AppText from '../src/components/common/AppText.js';
+import ScrollScreen from '../src/components/common/ScrollScreen.js';
+import TextCard from '../src/components/common/TextCard.js';
+import { SPACING } from '../src/utils/theme.js';
+
+export default function AboutRoute() {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollScreen title={t('about.title')}>
+      <View style={styles.header}>
+        <AppLogo size={88} />
+        <AppText variant="title">{t('about.appName')}</AppText>
+        <AppText variant="small" color="textMuted">
+          {t('about.version', { version: Constants.expoConfig?.version })}
+        </AppText>
+      </View>
+      <TextCard icon="book-outline" title={t('about.purposeTitle')} text={t('about.purpose')} />
+      <TextCard icon="egg-outline" title={t('about.nameTitle')} text={t('about.name')} />
+      <TextCard icon="heart-outline" title={t('about.creditsTitle')} text={t('about.credits')} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.md },
+});

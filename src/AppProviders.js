@@ -1,0 +1,33 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import JournalProvider from './components/root/JournalProvider.js';
+import PreferencesProvider from './components/root/PreferencesProvider.js';
+import RenderErrorBoundary from './components/root/RenderErrorBoundary.js';
+import { createQueryClient } from './hooks/useLocalQuery.js';
+import { i18n } from './i18n/index.js';
+
+export default function AppProviders({ adapters, children }) {
+  const [queryClient] = useState(createQueryClient);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <QueryClientProvider client={queryClient}>
+              <RenderErrorBoundary>
+                <JournalProvider adapters={adapters}>
+                  <PreferencesProvider>{children}</PreferencesProvider>
+                </JournalProvider>
+              </RenderErrorBoundary>
+            </QueryClientProvider>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/useToday.js';
+import DateField from '../common/DateField.js';
+import TextField from '../common/TextField.js';
+import AvatarField from './AvatarField.js';
+
+/** `form` comes from `useChildForm`. */
+export default function ChildFields({ form }) {
+  const { t } = useTranslation();
+  const today = useToday();
+
+  return (
+    <>
+      <AvatarField
+        uri={form.avatarUri}
+        onPick={form.pickAvatar}
+        onRemove={() => form.updateValues({ avatarAsset: null })}
+      />
+      <TextField
+        label={t('child.name')}
+        placeholder={t('child.namePlaceholder')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={form.values.name}
+        error={form.getFieldError('name')}
+        onChangeText={(name) => form.updateValues({ name })}
+      />
+      <DateField
+        label={t('child.birthDate')}
+        value={form.values.birthDate}
+        maximumDate={today}
+        error={form.getFieldError('birthDate')}
+        onChange={(birthDate) => form.updateValues({ birthDate })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useChildForm } from '../../hooks/useChildForm.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { navigateBack } from '../../utils/navigation.js';
+import Button from '../common/Button.js';
+import FormScreen from '../common/FormScreen.js';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+import ChildFields from './ChildFields.js';
+
+/** Edits `child`, or creates one if it is undefined. */
+export default function ChildForm({ child }) {
+  const { t } = useTranslation();
+  const form = useChildForm(child);
+  const allowNavigation = useDiscardGuard(form.hasChanges);
+
+  function closeForm() {
+    allowNavigation();
+    navigateBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(child ? 'child.editTitle' : 'child.add')}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={form.isSaving}
+          onPress={() => form.saveForm(closeForm)}
+        />
+      }
+    >
+      <ChildFields form={form} />
+      {child && (
+        <ListSection>
+          <ListRow
+            icon="trash-outline"
+            color="danger"
+            title={t('child.deleteJournal', { name: child.name })}
+            onPress={() => router.navigate(`/child/delete?childId=${child.id}`)}
+          />
+        </ListSection>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useChildren, useSelectChild, useStartAddChild } from '../../hooks/useChildren.js';
+import { useToday } from '../../hooks/useToday.js';
+import { formatAge } from '../../utils/formatters.js';
+import { SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import AppText from '../common/AppText.js';
+import BottomSheet from '../common/BottomSheet.js';
+import Button from '../common/Button.js';
+import Icon from '../common/Icon.js';
+import ListSection from '../common/ListSection.js';
+import RadioRow from '../common/RadioRow.js';
+import ChildAvatar from './ChildAvatar.js';
+
+/** Shows the selected `child`, and opens a sheet to switch or add one. */
+export default function ChildSwitcher({ child }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const children = useChildren();
+  const selectMutation = useSelectChild();
+  const addMutation = useStartAddChild();
+  const sheetRef = useRef(null);
+
+  async function selectChild(childId) {
+    await sheetRef.current.closeSheet();
+    selectMutation.mutate(childId);
+  }
+
+  async function addChild() {
+    await sheetRef.current.closeSheet();
+    addMutation.mutate();
+  }
+
+  return (
+    <>
+      <AppPressable
+        label={t('child.switchLabel', { name: child.name })}
+        onPress={() => sheetRef.current.openSheet()}
+        style={styles.button}
+      >
+        <ChildAvatar child={child} size={48} />
+        <View style={styles.shrinking}>
+          <View style={styles.nameRow}>
+            <AppText variant="heading" weight="bold" numberOfLines={1} style={styles.shrinking}>
+              {child.name}
+            </AppText>
+            <Icon name="chevron-down" size={16} color="textMuted" />
+          </View>
+          <AppText variant="small" color="textMuted">
+            {formatAge(t, child.birthDate, today)}
+          </AppText>
+        </View>
+      </AppPressable>
+      <BottomSheet ref={sheetRef} title={t('child.sectionTitle')}>
+        <ListSection>
+          {children.map((option) => (
+            <RadioRow
+              key={option.id}
+              leading={<ChildAvatar child={option} />}
+              title={option.name}
+              subtitle={formatAge(t, option.birthDate, today)}
+              isSelected={option.isSelected}
+              onPress={() => selectChild(option.id)}
+            />
+          ))}
+        </ListSection>
+        <Button variant="secondary" icon="add" label={t('child.add')} onPress={addChild} />
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,71 @@
+import { useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { usePalette } from '../../hooks/usePalette.js';
+import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+
+/**
+ * `ref` has `openSheet()` and `closeSheet()`. iOS presents one modal at a time, so await
+ * `closeSheet()` before opening a dialog, another sheet or a system picker.
+ */
+export default function BottomSheet({ ref, title, onClose, children }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const sheetRef = useRef(null);
+  const resolveCloseRef = useRef(null);
+
+  function closeSheet() {
+    if (!sheetRef.current?.isOpen()) return Promise.resolve();
+    return new Promise((resolve) => {
+      resolveCloseRef.current = resolve;
+      sheetRef.current.hide();
+    });
+  }
+
+  function handleClose() {
+    onClose?.();
+    resolveCloseRef.current?.();
+  }
+
+  useImperativeHandle(ref, () => ({ openSheet: () => sheetRef.current.show(), closeSheet }));
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      defaultOverlayOpacity={0.55}
+      onClose={handleClose}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      indicatorStyle={{ ...styles.indicator, backgroundColor: palette.outline }}
+      containerStyle={{ ...styles.sheet, backgroundColor: palette.background }}
+    >
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: CORNER_RADII.sheet, borderTopRightRadius: CORNER_RADII.sheet },
+  indicator: { width: 40, height: 4, marginTop: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,72 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette.js';
+import { closeDialog, useDialogStore } from '../../store/dialog.js';
+import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+import Card from './Card.js';
+import IconBadge from './IconBadge.js';
+
+/** Renders the dialog of `showDialog`. */
+export default function DialogHost() {
+  const palette = usePalette();
+  const dialog = useDialogStore((state) => state.dialog);
+  if (!dialog) return null;
+  const { icon, title, message, confirmLabel, cancelLabel, isDestructive } = dialog;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => closeDialog(false)}
+    >
+      <ScrollView
+        style={{ backgroundColor: palette.scrim }}
+        contentContainerStyle={styles.backdrop}
+        alwaysBounceVertical={false}
+      >
+        <Card role="alertdialog" aria-label={title ?? message} style={styles.dialog}>
+          <IconBadge icon={icon} color={isDestructive ? 'danger' : 'accent'} size={56} />
+          {title && (
+            <AppText role="heading" variant="heading" align="center">
+              {title}
+            </AppText>
+          )}
+          <AppText color={title ? 'textMuted' : 'text'} align="center">
+            {message}
+          </AppText>
+          <View style={styles.buttons}>
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => closeDialog(true)}
+            />
+            {cancelLabel && (
+              <Button variant="secondary" label={cancelLabel} onPress={() => closeDialog(false)} />
+            )}
+          </View>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: 64,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xl,
+    borderRadius: CORNER_RADII.sheet,
+  },
+  buttons: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.sm },
+});

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from './Button.js';
+import FormScreen from './FormScreen.js';
+import ListRow from './ListRow.js';
+import ListSection from './ListSection.js';
+import TextCard from './TextCard.js';
+import TextField from './TextField.js';
+
+/** Warns, offers an export, and asks the user to type `expectedText`. `children` follow the warning. */
+export default function PermanentDeletionForm({
+  title,
+  warning,
+  expectedText,
+  mutation,
+  onSubmit,
+  children,
+}) {
+  const { t } = useTranslation();
+  const [confirmationText, setConfirmationText] = useState('');
+
+  return (
+    <FormScreen
+      title={title}
+      footer={
+        <Button
+          variant="danger"
+          label={t('deletion.submit')}
+          isLoading={mutation.isPending}
+          onPress={() => onSubmit(confirmationText)}
+        />
+      }
+    >
+      <TextCard
+        icon="warning-outline"
+        color="danger"
+        title={t('deletion.warningTitle')}
+        text={warning}
+      />
+      {children}
+      <ListSection>
+        <ListRow
+          icon="download-outline"
+          title={t('deletion.exportFirst')}
+          subtitle={t('deletion.exportHint')}
+          onPress={() => router.navigate('/export')}
+        />
+      </ListSection>
+      <TextField
+        label={t('deletion.confirmationLabel', { expectedText })}
+        autoCorrect={false}
+        value={confirmationText}
+        error={mutation.getFieldError('confirmationText')}
+        onChangeText={setConfirmationText}
+      />
+    </FormScreen>
+  );
+}

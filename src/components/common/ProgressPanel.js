@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette.js';
+import { SPACING } from '../../utils/theme.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+import Card from './Card.js';
+import ProgressBar from './ProgressBar.js';
+
+/** Shows a running `useCancellableMutation`. */
+export default function ProgressPanel({ label, mutation }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+
+  return (
+    <Card style={styles.panel}>
+      <View style={styles.row}>
+        <ActivityIndicator aria-hidden color={palette.accent} />
+        <AppText variant="small" weight="semiBold" style={styles.label}>
+          {label}
+        </AppText>
+        <Button variant="text" label={t('common.cancel')} onPress={mutation.cancelMutation} />
+      </View>
+      <ProgressBar label={label} progress={mutation.progress} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: SPACING.lg, paddingTop: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginRight: -SPACING.lg },
+  label: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { showDialog } from '../../store/dialog.js';
+import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import IconButton from '../common/IconButton.js';
+import MediaThumbnail from '../media/MediaThumbnail.js';
+import MediaViewer from '../media/MediaViewer.js';
+import VoicePlayer from '../media/VoicePlayer.js';
+
+export default function DraftMediaList({ media, onRemove }) {
+  const { t } = useTranslation();
+  const [viewerIndex, setViewerIndex] = useState(null);
+  const visualMedia = filterVisualMedia(media);
+
+  // What the app recorded exists nowhere else.
+  async function confirmRemoval({ id, type }) {
+    const isConfirmed = await showDialog({
+      icon: 'trash-outline',
+      title: t('composer.removeTitle', { context: type }),
+      message: t('composer.removeMessage'),
+      confirmLabel: t('composer.removeConfirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onRemove(id);
+  }
+
+  function renderRemoveButton(item, props) {
+    return (
+      <IconButton
+        icon="close"
+        label={t('composer.remove', { context: item.type })}
+        onPress={() => confirmRemoval(item)}
+        {...props}
+      />
+    );
+  }
+
+  return (
+    <>
+      {visualMedia.length > 0 && (
+        <View style={styles.grid}>
+          {visualMedia.map((item, index) => (
+            <View key={item.id} style={[styles.tile, visualMedia.length === 1 && styles.onlyTile]}>
+              <AppPressable
+                label={t('media.open', {
+                  context: item.type,
+                  number: index + 1,
+                  total: visualMedia.length,
+                })}
+                onPress={() => setViewerIndex(index)}
+              >
+                <MediaThumbnail item={item} style={styles.thumbnail} />
+              </AppPressable>
+              {renderRemoveButton(item, { variant: 'overlay', style: styles.removeButton })}
+            </View>
+          ))}
+        </View>
+      )}
+      {filterMediaByType(media, 'audio').map((item) => (
+        <View key={item.id} style={styles.recording}>
+          <View style={styles.player}>
+            <VoicePlayer item={item} />
+          </View>
+          {renderRemoveButton(item)}
+        </View>
+      ))}
+      {viewerIndex !== null && (
+        <MediaViewer
+          items={visualMedia}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  tile: { width: '50%', padding: SPACING.xs },
+  onlyTile: { width: '100%' },
+  thumbnail: { aspectRatio: 4 / 3, borderRadius: CORNER_RADII.tile },
+  removeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  recording: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  player: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export default function AccessRemovedView() {
+  return null;
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../../utils/theme.js';
+import ShareMediaButton from '../backup/ShareMediaButton.js';
+import AppPressable from '../common/AppPressable.js';
+import { getFrameAspectRatio } from './aspectRatio.js';
+import MediaPager from './MediaPager.js';
+import MediaThumbnail from './MediaThumbnail.js';
+import MediaViewer from './MediaViewer.js';
+import PageIndicator from './PageIndicator.js';
+
+/** The photos and videos at the top of Memory Detail. A tap opens the full-screen viewer. */
+export default function MediaGallery({ memory, items }) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const [scrolledIndex, setScrolledIndex] = useState(0);
+  const [viewerIndex, setViewerIndex] = useState(null);
+  // An edit can remove the item that is showing.
+  const pageIndex = items[scrolledIndex] ? scrolledIndex : 0;
+
+  function renderPage(item, index) {
+    return (
+      <AppPressable
+        label={t('media.open', { context: item.type, number: index + 1, total: items.length })}
+        onPress={() => setViewerIndex(index)}
+        style={styles.page}
+      >
+        <MediaThumbnail item={item} style={styles.page} />
+      </AppPressable>
+    );
+  }
+
+  return (
+    <View>
+      <MediaPager
+        items={items}
+        height={width / getFrameAspectRatio(items[0])}
+        renderPage={renderPage}
+        onIndexChange={setScrolledIndex}
+      />
+      <PageIndicator pageIndex={pageIndex} pageCount={items.length} style={styles.indicator} />
+      <View style={styles.shareButton}>
+        <ShareMediaButton memory={memory} item={items[pageIndex]} />
+      </View>
+      {viewerIndex !== null && (
+        <MediaViewer
+          items={items}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  indicator: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
+  shareButton: { position: 'absolute', top: SPACING.md, right: SPACING.lg },
+});

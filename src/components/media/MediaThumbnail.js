@@ -1,0 +1,52 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { useMediaUri } from '../../hooks/useMediaFiles.js';
+import { usePalette } from '../../hooks/usePalette.js';
+import { formatDuration } from '../../utils/formatters.js';
+import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import Icon from '../common/Icon.js';
+
+/** The thumbnail of a photo or video, sized by `style`. An icon stands in until it is downloaded. */
+export default function MediaThumbnail({ item, contentFit = 'cover', hasPlayBadge = true, style }) {
+  const palette = usePalette();
+  const uri = useMediaUri(item.thumbnailPath);
+
+  return (
+    <View style={[styles.frame, { backgroundColor: palette.surfaceMuted }, style]}>
+      {uri ? (
+        // A disk cache would keep a copy after the file is deleted.
+        <Image
+          alt=""
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          contentFit={contentFit}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="cloud-download-outline" size={24} color="textMuted" />
+      )}
+      {item.type === 'video' && hasPlayBadge && (
+        <View style={[styles.playBadge, { backgroundColor: palette.scrim }]}>
+          <Icon name="play" color="onStrong" />
+          <AppText variant="small" weight="semiBold" color="onStrong">
+            {formatDuration(item.durationSec)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  playBadge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: CORNER_RADII.pill,
+  },
+});

@@ -1,0 +1,23 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import OriginalFile from './OriginalFile.js';
+import PlaybackControls from './PlaybackControls.js';
+import VoicePlayback from './VoicePlayback.js';
+
+/**
+ * Creates its native player on the first tap and releases it when the screen loses focus, because
+ * Android allows only a few players at a time. In a list, give it the item's ID as its `key`.
+ */
+export default function VoicePlayer({ item }) {
+  const isFocused = useIsFocused();
+  const [isStarted, setIsStarted] = useState(false);
+  if (isStarted && !isFocused) setIsStarted(false);
+
+  if (!isStarted)
+    return <PlaybackControls durationSec={item.durationSec} onToggle={() => setIsStarted(true)} />;
+  return (
+    <OriginalFile item={item}>
+      {(uri) => <VoicePlayback uri={uri} durationSec={item.durationSec} />}
+    </OriginalFile>
+  );
+}

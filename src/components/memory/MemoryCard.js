@@ -1,0 +1,65 @@
+import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMemoryBadges } from '../../hooks/useMemoryBadges.js';
+import { formatAge, getMemoryLabel } from '../../utils/formatters.js';
+import { openMemory } from '../../utils/navigation.js';
+import { SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import AppText from '../common/AppText.js';
+import Card from '../common/Card.js';
+import MediaCollage from '../media/MediaCollage.js';
+import VoicePlayer from '../media/VoicePlayer.js';
+import BadgeRow from './BadgeRow.js';
+import QuoteBlock from './QuoteBlock.js';
+
+function MemoryCard({ memory, birthDate }) {
+  const { t } = useTranslation();
+  const badges = useMemoryBadges(memory);
+  const { kind, title, body, date, media } = memory;
+  const visualMedia = filterVisualMedia(media);
+  const [recording] = filterMediaByType(media, 'audio');
+  const facts = [t('format.shortDate', { date }), formatAge(t, birthDate, date)];
+  const label = [getMemoryLabel(t, memory), ...facts, ...badges.map((badge) => badge.label)].join(
+    ', ',
+  );
+
+  return (
+    <Card>
+      <AppPressable label={label} onPress={() => openMemory(memory.id)}>
+        {visualMedia.length > 0 && <MediaCollage items={visualMedia} />}
+        {kind === 'quote' && <QuoteBlock text={body} numberOfLines={6} />}
+        <View style={styles.text}>
+          {title !== '' && (
+            <AppText weight="semiBold" numberOfLines={2}>
+              {title}
+            </AppText>
+          )}
+          {body !== '' && kind !== 'quote' && (
+            <AppText variant={title ? 'small' : 'body'} numberOfLines={media.length > 0 ? 2 : 5}>
+              {body}
+            </AppText>
+          )}
+          <AppText variant="small" color="textMuted">
+            {facts.join(' · ')}
+          </AppText>
+          <BadgeRow badges={badges} />
+        </View>
+      </AppPressable>
+      {/* Outside the pressable, where a screen reader can reach the play button. */}
+      {recording && (
+        <View style={styles.player}>
+          <VoicePlayer key={recording.id} item={recording} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export default memo(MemoryCard);
+
+const styles = StyleSheet.create({
+  text: { gap: SPACING.xs, padding: SPACING.lg },
+  player: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

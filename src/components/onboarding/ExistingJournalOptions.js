@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+
+export default function ExistingJournalOptions() {
+  const { t } = useTranslation();
+
+  return (
+    <ListSection>
+      <ListRow
+        icon="people-outline"
+        title={t('onboarding.join')}
+        onPress={() => router.navigate('/join')}
+      />
+      <ListRow
+        icon="cloud-outline"
+        title={t('onboarding.signIn')}
+        onPress={() => router.navigate('/sign-in?intent=sync')}
+      />
+      <ListRow
+        icon="archive-outline"
+        title={t('onboarding.restore')}
+        onPress={() => router.navigate('/restore')}
+      />
+    </ListSection>
+  );
+}

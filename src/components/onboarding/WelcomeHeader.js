@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUpdateSettings } from '../../hooks/useSettings.js';
+import { LANGUAGE_OPTIONS } from '../../i18n/index.js';
+import { SPACING } from '../../utils/theme.js';
+import AppLogo from '../common/AppLogo.js';
+import AppText from '../common/AppText.js';
+import ChipGroup from '../common/ChipGroup.js';
+
+export default function WelcomeHeader() {
+  const { t, i18n } = useTranslation();
+  const settingsMutation = useUpdateSettings();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.topRow}>
+        <AppLogo size={52} />
+        <ChipGroup
+          label={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={i18n.language}
+          onChange={(language) => settingsMutation.mutate({ language })}
+        />
+      </View>
+      <AppText role="heading" variant="title">
+        {t('onboarding.title')}
+      </AppText>
+      <AppText color="textMuted">{t('onboarding.subtitle')}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs },
+  topRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    marginBottom: SPACING.lg,
+  },
+});

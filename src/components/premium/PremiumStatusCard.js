@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useEntitlement } from '../../hooks/usePremium.js';
+import { openPremiumSheet } from '../../store/premiumSheet.js';
+import GradientCard from '../common/GradientCard.js';
+import QueryView from '../common/QueryView.js';
+
+export default function PremiumStatusCard() {
+  const { t } = useTranslation();
+  const entitlementQuery = useEntitlement();
+
+  return (
+    <QueryView query={entitlementQuery}>
+      {(entitlement) => (
+        <GradientCard
+          icon="sparkles-outline"
+          overline={t('premium.yourPlan')}
+          title={t(`premium.status.${getPlanStatus(entitlement)}.title`)}
+          subtitle={t(`premium.status.${getPlanStatus(entitlement)}.subtitle`, {
+            date: entitlement.expiresAt,
+          })}
+          onPress={openPremiumSheet}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function getPlanStatus({ plan, expiresAt }) {
+  return plan === 'free' && expiresAt ? 'lapsed' : plan;
+}

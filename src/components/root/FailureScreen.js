@@ -1,0 +1,24 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../utils/errors.js';
+import MessageView from '../common/MessageView.js';
+import Screen from '../common/Screen.js';
+
+/** Replaces the whole app. It needs neither the database nor the router. */
+export default function FailureScreen({ titleKey, error, onRetry }) {
+  const { t } = useTranslation();
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <Screen>
+      <MessageView
+        icon="alert-circle-outline"
+        color="danger"
+        title={t(titleKey)}
+        message={getErrorMessage(t, error)}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </Screen>
+  );
+}

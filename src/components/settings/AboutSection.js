@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+
+export default function AboutSection() {
+  const { t } = useTranslation();
+
+  return (
+    <ListSection title={t('about.appName')}>
+      <ListRow
+        icon="shield-checkmark-outline"
+        title={t('settings.privacy')}
+        onPress={() => router.navigate('/privacy')}
+      />
+      <ListRow
+        icon="information-circle-outline"
+        title={t('about.title')}
+        onPress={() => router.navigate('/about')}
+      />
+    </ListSection>
+  );
+}

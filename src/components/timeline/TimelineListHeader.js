@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
+import { SPACING } from '../../utils/theme.js';
+import SyncBanner from '../account/SyncBanner.js';
+import BackupReminder from '../backup/BackupReminder.js';
+import ChipGroup from '../common/ChipGroup.js';
+
+const FILTERS = ['all', 'photos', 'quotes', 'voice', 'milestones'];
+
+export default function TimelineListHeader({ child }) {
+  const { t } = useTranslation();
+  const query = useTimelineQueryStore();
+
+  return (
+    <View style={styles.header}>
+      <SyncBanner />
+      {child.canManage && <BackupReminder />}
+      <ChipGroup
+        isScrollable
+        label={t('timeline.filterLabel')}
+        options={FILTERS.map((value) => ({ value, label: t(`timeline.filters.${value}`) }))}
+        value={query.filter}
+        onChange={(filter) => updateTimelineQuery({ filter })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { usePickAvatar, useSaveChild } from './useChildren.js';
+import { useMediaUri } from './useMediaFiles.js';
+
+/** The state of the form that edits `child`, or that creates a child if it is undefined. */
+export function useChildForm(child) {
+  const [changes, setChanges] = useState({});
+  const saveMutation = useSaveChild();
+  const pickMutation = usePickAvatar();
+  const storedAvatarUri = useMediaUri(child?.media[0]?.thumbnailPath);
+  const values = {
+    id: child?.id,
+    name: child?.name ?? '',
+    birthDate: child?.birthDate ?? null,
+    ...changes,
+  };
+
+  function updateValues(newValues) {
+    if (saveMutation.isError) saveMutation.reset();
+    setChanges((current) => ({ ...current, ...newValues }));
+  }
+
+  return {
+    values,
+    avatarUri: values.avatarAsset === undefined ? storedAvatarUri : values.avatarAsset?.uri,
+    hasChanges: Object.keys(changes).length > 0,
+    // Stays true after a success, so that a second tap cannot create a second child.
+    isSaving: saveMutation.isPending || saveMutation.isSuccess,
+    getFieldError: saveMutation.getFieldError,
+    updateValues,
+    pickAvatar: () =>
+      pickMutation.mutate(undefined, {
+        onSuccess: (avatarAsset) => avatarAsset && updateValues({ avatarAsset }),
+      }),
+    saveForm: (onSuccess) => saveMutation.mutate(values, { onSuccess }),
+  };
+}

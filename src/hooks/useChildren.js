@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import {
+  assertCanAddChild,
+  deleteChild,
+  listChildren,
+  pickAvatarAsset,
+  saveChild,
+} from '../services/children.js';
+import { updateSettings } from '../services/settings.js';
+import { resetTimelineQuery } from '../store/timelineQuery.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+
+export function useChildrenQuery() {
+  return useLocalQuery({
+    queryKey: ['children'],
+    tables: ['children', 'settings'],
+    queryFn: listChildren,
+  });
+}
+
+/** The routes mount only after the children have loaded, so this never returns undefined. */
+export function useChildren() {
+  return useChildrenQuery().data;
+}
+
+/** Returns undefined while the journal has no child. */
+export function useSelectedChild() {
+  return useChildren().find((child) => child.isSelected);
+}
+
+export function useSelectChild() {
+  return useServiceMutation(
+    (context, selectedChildId) => updateSettings(context, { selectedChildId }),
+    {
+      onSuccess: resetTimelineQuery,
+    },
+  );
+}
+
+/** Opens the form for a new child, or the Premium sheet at the plan's limit. */
+export function useStartAddChild() {
+  return useServiceMutation(assertCanAddChild, { onSuccess: () => router.navigate('/child/form') });
+}
+
+export function usePickAvatar() {
+  return useServiceMutation(pickAvatarAsset);
+}
+
+export function useSaveChild() {
+  return useServiceMutation(saveChild, { onSuccess: resetTimelineQuery });
+}
+
+export function useDeleteChild() {
+  return useServiceMutation(deleteChild, { onSuccess: () => router.dismissTo('/') });
+}

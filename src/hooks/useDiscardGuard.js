@@ -1,0 +1,34 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showDialog } from '../store/dialog.js';
+
+/**
+ * Asks before any way of leaving the screen discards unsaved input. Returns `allowNavigation()`,
+ * which a form calls after it has saved.
+ */
+export function useDiscardGuard(hasUnsavedChanges) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAllowedRef = useRef(false);
+
+  function confirmDiscard() {
+    return showDialog({
+      icon: 'create-outline',
+      title: t('common.unsavedTitle'),
+      message: t('common.unsavedMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+  }
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isAllowedRef.current = true;
+  };
+}

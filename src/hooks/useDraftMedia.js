@@ -1,0 +1,83 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  addImportToDraft,
+  captureDraftPhoto,
+  importDraftAsset,
+  pickDraftAssets,
+  prepareCapture,
+  recoverPickedAssets,
+} from '../services/draftMedia.js';
+import { checkMemoryPlan } from '../services/memories.js';
+import { getErrorCode } from '../utils/errors.js';
+import { openComposer } from '../utils/navigation.js';
+import { useCancellableMutation } from './useCancellableMutation.js';
+import { useServiceMutation } from './useServiceMutation.js';
+
+/** Adds picked and recorded media to the draft of `editor`. */
+export function useDraftMedia({ getDraft, updateDraft }) {
+  // `video` or `audio` while that recorder is open.
+  const [recorderType, setRecorderType] = useState(null);
+  // A recording exists nowhere else, so an asset that met a full disk is kept for a retry.
+  const [unstoredAssets, setUnstoredAssets] = useState([]);
+
+  const importMutation = useCancellableMutation(async (context, assets, { signal, onProgress }) => {
+    const errors = [];
+    for (const [index, asset] of assets.entries()) {
+      if (signal.aborted) break;
+      try {
+        const result = await importDraftAsset(context, getDraft().memory, asset);
+        updateDraft((draft) => addImportToDraft(draft, result));
+      } catch (error) {
+        errors.push(error);
+        if (getErrorCode(error) === 'disk_full') setUnstoredAssets((kept) => [...kept, asset]);
+      }
+      onProgress((index + 1) / assets.length);
+    }
+    if (errors.length > 0) throw errors[0];
+    await checkMemoryPlan(context, getDraft().memory);
+  });
+
+  function importAssets(assets) {
+    if (assets.length > 0) importMutation.mutate(assets);
+  }
+
+  const pickMutation = useServiceMutation(
+    (context, openPicker) => openPicker(context, getDraft()),
+    {
+      onSuccess: importAssets,
+    },
+  );
+  const recorderMutation = useServiceMutation(
+    (context, type) => prepareCapture(context, getDraft(), type),
+    {
+      onSuccess: (result, type) => setRecorderType(type),
+    },
+  );
+
+  return {
+    importMutation,
+    recorderType,
+    hasUnstoredAssets: unstoredAssets.length > 0,
+    pickFromLibrary: () => pickMutation.mutate(pickDraftAssets),
+    capturePhoto: () => pickMutation.mutate(captureDraftPhoto),
+    openRecorder: (type) => recorderMutation.mutate(type),
+    /** `asset` is null if nothing was recorded. */
+    closeRecorder(asset) {
+      setRecorderType(null);
+      if (asset) importAssets([asset]);
+    },
+    retryImport() {
+      setUnstoredAssets([]);
+      importAssets(unstoredAssets);
+    },
+  };
+}
+
+/** Reopens the Composer if the app was destroyed while its system picker was open. */
+export function usePickerRecovery() {
+  const mutation = useServiceMutation(recoverPickedAssets, {
+    onSuccess: (draft) => draft && openComposer(draft.target),
+  });
+  const startRecovery = useEffectEvent(() => mutation.mutate());
+  useEffect(() => startRecovery(), []);
+}

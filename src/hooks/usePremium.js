@@ -1,0 +1,26 @@
+import { getEntitlement } from '../services/plans.js';
+import { listProducts, purchasePremium, restorePremium } from '../services/premium.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+
+export function useEntitlement() {
+  return useLocalQuery({
+    queryKey: ['entitlement'],
+    tables: ['settings'],
+    queryFn: getEntitlement,
+  });
+}
+
+export function useProducts() {
+  return useLocalQuery({ queryKey: ['products'], tables: [], queryFn: listProducts });
+}
+
+export function usePurchasePremium(options) {
+  return useServiceMutation(purchasePremium, options);
+}
+
+export function useRestorePremium(options) {
+  return useServiceMutation(restorePremium, options);
+}
+
+export function useEntitlementRefresh() {}

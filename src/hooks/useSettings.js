@@ -1,0 +1,20 @@
+import { getLanguage, getSetting, updateSettings } from '../services/settings.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+
+/** Returns the value: undefined while it loads, and null if it was never written. */
+export function useSetting(key) {
+  return useLocalQuery({
+    queryKey: ['setting', key],
+    tables: ['settings'],
+    queryFn: (context) => getSetting(context, key),
+  }).data;
+}
+
+export function useLanguage() {
+  return useLocalQuery({ queryKey: ['language'], tables: ['settings'], queryFn: getLanguage }).data;
+}
+
+export function useUpdateSettings() {
+  return useServiceMutation(updateSettings);
+}

@@ -1,0 +1,47 @@
+import { filterMediaByType } from '@minnebo/domain/media.js';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { generateTitle, getFallbackTitle } from '../services/titleSuggestion.js';
+import { useJournal } from './useJournal.js';
+
+/**
+ * Suggests a title when the draft gains a photo or changes its date: the fallback at once, and the
+ * model's title when it arrives. Returns `setTypedTitle(title)`, which ends the suggestions.
+ */
+export function useTitleSuggestion({ draft, getDraft, updateDraft, updateMemory }) {
+  const { t } = useTranslation();
+  const context = useJournal();
+  const suggestionKey = getSuggestionKey(draft.memory);
+
+  const refreshSuggestion = useEffectEvent(async () => {
+    const previousKey = draft.suggestionKey ?? getSuggestionKey(draft.initialMemory);
+    if (suggestionKey === previousKey || !acceptsSuggestion(draft)) return;
+    updateDraft((current) => ({ ...current, suggestionKey }));
+    if (!suggestionKey) return updateMemory({ title: '', titleSuggested: false });
+
+    updateMemory({ title: getFallbackTitle(t, draft.memory.date), titleSuggested: true });
+    const title = await generateTitle(context, draft.memory);
+    const isCurrent = getDraft().suggestionKey === suggestionKey && acceptsSuggestion(getDraft());
+    if (title && isCurrent) updateMemory({ title });
+  });
+
+  useEffect(() => {
+    refreshSuggestion();
+  }, [suggestionKey]);
+
+  return (title) =>
+    updateDraft((current) => ({
+      ...current,
+      isTitleTyped: true,
+      memory: { ...current.memory, title, titleSuggested: false },
+    }));
+}
+
+/** A suggestion is made for a date, and only for a memory with a photo. */
+function getSuggestionKey({ media, date }) {
+  return filterMediaByType(media, 'photo').length > 0 ? date : '';
+}
+
+function acceptsSuggestion({ memory, isTitleTyped }) {
+  return !isTitleTyped && (memory.titleSuggested || memory.title === '');
+}

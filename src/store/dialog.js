@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+
+export const useDialogStore = create(() => ({ dialog: null }));
+
+/**
+ * Resolves to true if the user confirms. `options` is `{ icon, title, message, confirmLabel,
+ * cancelLabel, isDestructive }`. Without `cancelLabel`, the dialog has one button.
+ */
+export function showDialog(options) {
+  closeDialog(false);
+  return new Promise((resolve) => useDialogStore.setState({ dialog: { ...options, resolve } }));
+}
+
+export function closeDialog(isConfirmed) {
+  useDialogStore.getState().dialog?.resolve(isConfirmed);
+  useDialogStore.setState({ dialog: null });
+}
