@@ -1,5 +1,6 @@
-import { openDatabase } from './repositories/database.js';
+import { assertDatabaseExists, openDatabase } from './repositories/database.js';
 import { loadSigningSecret, lockDataDirectory } from './repositories/dataDirectory.js';
+import { hasMediaDirectory } from './repositories/mediaFiles.js';
 import { createMailer } from './services/mailer.js';
 import { createKeyedMutex } from './utils/keyedMutex.js';
 
@@ -7,6 +8,8 @@ import { createKeyedMutex } from './utils/keyedMutex.js';
 export function openContext({ config, receiptVerifiers, getNow, log }) {
   const directoryLock = lockDataDirectory(config.dataDirectory);
   try {
+    // With a new, empty database, the cleanup job would delete every existing media file.
+    if (hasMediaDirectory(config.dataDirectory)) assertDatabaseExists(config.dataDirectory);
     return {
       config,
       receiptVerifiers,

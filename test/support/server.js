@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildServer } from '../../server/src/buildServer.js';
 import { loadConfig } from '../../server/src/config.js';
+import { createSession } from '../../server/src/services/accounts.js';
 import { restoreBackup } from '../../server/src/services/backups.js';
 import { grantPremium } from '../../server/src/services/entitlements.js';
 import { startInbox } from './serverInbox.js';
@@ -59,6 +60,11 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
     getLatestCode: inbox.getLatestCode,
     getDatabase: () => server.context.database,
     signIn: (email) => signInByEmail(url, inbox, email),
+    /** Gives the result of signIn without its email round trip. */
+    createSession(email) {
+      const { context } = server;
+      return context.database.runTransaction(() => createSession(context, { email }));
+    },
     grantPremium: async (email, date) => grantPremium(server.context.database, { email, date }),
 
     /** Returns the backup's directory. */

@@ -135,7 +135,7 @@ export function createClient(url, { token, account } = {}) {
 }
 
 export async function signInClient(server, email = createEmail()) {
-  return createClient(server.url, await server.signIn(email));
+  return createClient(server.url, await server.createSession(email));
 }
 
 /** Returns a new account and a child that it owns. */

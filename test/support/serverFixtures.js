@@ -82,3 +82,14 @@ export function buildPhotoItem(remoteKey, thumbnailKey = null) {
     durationSec: null,
   };
 }
+
+export function buildReport(fields = {}) {
+  return {
+    id: randomUUID(),
+    memoryId: randomUUID(),
+    reason: 'wrong',
+    note: 'This is another child.',
+    content: { title: 'First snow', body: 'She tasted it.' },
+    ...fields,
+  };
+}

@@ -70,13 +70,17 @@ export function openDatabase(dataDirectory) {
   };
 }
 
-/** Runs `task` on an existing database, and closes it afterwards. */
-export async function withDatabase(dataDirectory, task) {
+export function assertDatabaseExists(dataDirectory) {
   for (const { fileName } of DATABASE_FILES) {
     if (!existsSync(path.join(dataDirectory, fileName))) {
       throw new Error(`DATA_DIRECTORY ${dataDirectory} holds no ${fileName}`);
     }
   }
+}
+
+/** Runs `task` on an existing database, and closes it afterwards. */
+export async function withDatabase(dataDirectory, task) {
+  assertDatabaseExists(dataDirectory);
   const database = openDatabase(dataDirectory);
   try {
     return await task(database);

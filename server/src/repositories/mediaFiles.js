@@ -10,6 +10,10 @@ export const MEDIA_DIRECTORY_NAME = 'media';
 const WRITE_BUFFER_BYTES = 1024 ** 2;
 const PARTIAL_EXTENSION = '.part';
 
+export function hasMediaDirectory(dataDirectory) {
+  return fs.existsSync(path.join(dataDirectory, MEDIA_DIRECTORY_NAME));
+}
+
 export function getPartitionDirectory(dataDirectory, { scope, id }) {
   return path.join(dataDirectory, MEDIA_DIRECTORY_NAME, scope, id);
 }

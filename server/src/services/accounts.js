@@ -18,6 +18,7 @@ import { deleteSignInState } from '../repositories/signInStates.js';
 import { authorizePrivateScope } from './access.js';
 import { deleteChild } from './children.js';
 import { runMediaTransaction } from './mediaTransaction.js';
+import { createToken } from './tokens.js';
 
 export const DEFAULT_LANGUAGE = 'en';
 
@@ -26,8 +27,9 @@ function getProfile(database, accountId) {
   return { id, email, displayName };
 }
 
-/** Runs inside the caller's transaction. A null `language` keeps that of an existing account. */
-export function upsertAccount({ database, getNowMs }, { email, language }) {
+/** Returns `{ token, account }`, and creates a missing account. Runs in the caller's transaction. */
+export function createSession(context, { email, language }) {
+  const { database, getNowMs } = context;
   const existingAccount = findAccountByEmail(database, email);
   const id = existingAccount?.id ?? createUuid();
   if (!existingAccount) {
@@ -35,7 +37,7 @@ export function upsertAccount({ database, getNowMs }, { email, language }) {
     insertPartition(database, getPrivatePartition(id));
   }
   updateAccount(database, id, { language });
-  return getProfile(database, id);
+  return { token: createToken(context, id), account: getProfile(database, id) };
 }
 
 export function updateProfile({ database }, accountId, fields) {

@@ -86,6 +86,11 @@ export function createBackup(dataDirectory, backupDirectory) {
   });
 }
 
+function assertIntegrity({ connection }) {
+  const result = connection.pragma('quick_check', { simple: true });
+  if (result !== 'ok') throw new Error(`backup is corrupt: ${result}`);
+}
+
 /** A backup predates later sign-outs, removals and privacy changes, so it grants no access. */
 function revokeRestoredAccess(database) {
   return database.runTransaction(() => {
@@ -111,7 +116,7 @@ async function replaceEntries(stagingDirectory, dataDirectory) {
   flushPath(dataDirectory);
 }
 
-/** The current data is replaced only after the backup has been copied and opened. */
+/** The current data is replaced only after the backup has been copied and checked. */
 export async function restoreBackup(dataDirectory, backupDirectory) {
   if (!existsSync(path.join(backupDirectory, MANIFEST_NAME))) {
     throw new Error(`directory ${backupDirectory} is not a complete backup: no ${MANIFEST_NAME}`);
@@ -120,6 +125,7 @@ export async function restoreBackup(dataDirectory, backupDirectory) {
   try {
     await withStagingDirectory(dataDirectory, async (stagingDirectory) => {
       await copyEntries(backupDirectory, stagingDirectory);
+      await withDatabase(stagingDirectory, assertIntegrity);
       await withDatabase(stagingDirectory, revokeRestoredAccess);
       await replaceEntries(stagingDirectory, dataDirectory);
     });

@@ -11,9 +11,8 @@ import {
 } from '../repositories/signInStates.js';
 import { createSignature, isValidSignature } from '../utils/signatures.js';
 import { MINUTE_MS } from '../utils/time.js';
-import { DEFAULT_LANGUAGE, upsertAccount } from './accounts.js';
+import { createSession, DEFAULT_LANGUAGE } from './accounts.js';
 import { assertBelowHourlyLimit, recordAttempt } from './hourlyLimits.js';
-import { createToken } from './tokens.js';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const LOCK_DURATION_MS = 15 * MINUTE_MS;
@@ -110,8 +109,7 @@ export async function verifyCode(context, { email, code }) {
       return null;
     }
     deleteSignInState(database, email);
-    const account = upsertAccount(context, { email, language: state.language });
-    return { token: createToken(context, account.id), account };
+    return createSession(context, { email, language: state.language });
   });
   if (!session) throw new AppError('invalid_code', 'code is wrong, expired or already used');
   return session;

@@ -1,5 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { findAppliedRevision, insertAppliedChange } from '../../repositories/appliedChanges.js';
+import { findChild } from '../../repositories/children.js';
 import { flushPartitionDirectory } from '../../repositories/mediaFiles.js';
 import { hasPartition } from '../../repositories/partitions.js';
 import { authorizeChildCreation, authorizeWrite } from '../access.js';
@@ -11,6 +12,13 @@ function isChildCreation(change) {
   return change?.operation === 'put' && change.type === 'child' && change.baseRevision === 0;
 }
 
+// An earlier change of the same push can have deleted the child, or failed to create it.
+function assertPartitionWritable(database, partition, change) {
+  if (hasPartition(database, partition)) return;
+  if (isChildCreation(change) && !findChild(database, partition.id)) return;
+  throw new AppError('invalid_record', `child ${partition.id} does not exist`);
+}
+
 /** Returns the revision that the change got, now or in an earlier push. */
 function applyChange(transaction, access, input) {
   const { database } = transaction;
@@ -20,10 +28,7 @@ function applyChange(transaction, access, input) {
   if (appliedRevision) return appliedRevision;
 
   const change = parseChange(input, partition);
-  // An earlier change of this push can have deleted the child, or failed to create it.
-  if (!isChildCreation(change) && !hasPartition(database, partition)) {
-    throw new AppError('invalid_record', `child ${partition.id} does not exist`);
-  }
+  assertPartitionWritable(database, partition, change);
   const revision = OPERATIONS[change.operation](transaction, access, change);
   insertAppliedChange(database, partition.scope, { accountId, changeId, revision });
   return revision;

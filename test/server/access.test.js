@@ -1,0 +1,200 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, describe, test } from 'node:test';
+import { startTestServer } from '../support/server.js';
+import {
+  addMember,
+  createClient,
+  createEmail,
+  createOwner,
+  getOutcome,
+  signInClient,
+} from '../support/serverClient.js';
+import { buildMemory, buildRecap, buildReport } from '../support/serverFixtures.js';
+import { sendRequest } from '../support/serverRequests.js';
+
+const server = await startTestServer();
+after(server.stopServer);
+
+const OK = '200';
+const NO_CONTENT = '204';
+const NO_TOKEN = '401 unauthenticated';
+const FORBIDDEN = '403 forbidden';
+const REMOVED = '403 access_removed';
+const NOT_FOUND = '404 not_found';
+const BAD_INVITE = '400 invalid_invite';
+
+// Each list of outcomes is in the order of CALLERS.
+const CALLERS = [
+  'owner',
+  'contributor',
+  'viewer',
+  'removed member',
+  'unrelated account',
+  'no token',
+];
+const PUBLIC = [OK, OK, OK, OK, OK, OK];
+const ACCOUNTS = [OK, OK, OK, OK, OK, NO_TOKEN];
+const MEMBERS = [OK, OK, OK, REMOVED, NOT_FOUND, NO_TOKEN];
+const WRITERS = [OK, OK, FORBIDDEN, REMOVED, NOT_FOUND, NO_TOKEN];
+const OWNER = [OK, FORBIDDEN, FORBIDDEN, REMOVED, NOT_FOUND, NO_TOKEN];
+
+function withNoContent(outcomes) {
+  return outcomes.map((outcome) => (outcome === OK ? NO_CONTENT : outcome));
+}
+
+const ROUTES = [
+  ['GET /health', PUBLIC, (caller) => caller.callApi('GET', '/health')],
+  [
+    'POST /auth/request',
+    withNoContent(PUBLIC),
+    (caller) => caller.callApi('POST', '/auth/request', { email: createEmail() }),
+  ],
+  [
+    'POST /auth/verify',
+    PUBLIC,
+    async (caller) => {
+      const email = createEmail();
+      await caller.fetchBody('POST', '/auth/request', { email });
+      return caller.callApi('POST', '/auth/verify', { email, code: server.getLatestCode(email) });
+    },
+  ],
+  [
+    'DELETE /auth/token',
+    withNoContent(ACCOUNTS),
+    (caller) => caller.callApi('DELETE', '/auth/token'),
+  ],
+  ['PATCH /account', ACCOUNTS, (caller) => caller.callApi('PATCH', '/account', { language: 'sv' })],
+  [
+    'DELETE /account/data',
+    withNoContent(ACCOUNTS),
+    (caller) => caller.callApi('DELETE', '/account/data'),
+  ],
+  [
+    'POST /entitlement/verify',
+    ACCOUNTS,
+    (caller) => caller.callApi('POST', '/entitlement/verify', {}),
+  ],
+  ['GET /sync/status', ACCOUNTS, (caller) => caller.callApi('GET', '/sync/status')],
+  [
+    'POST /sync/push',
+    WRITERS,
+    (caller, { childId }) => caller.pushChanges(childId, [buildMemory(childId)]),
+  ],
+  [
+    'GET /sync/pull',
+    MEMBERS,
+    (caller, { childId }) => caller.callApi('GET', `/sync/pull?childId=${childId}&since=0`),
+  ],
+  [
+    'POST /sync/private/push',
+    ACCOUNTS,
+    (caller, { childId }) => caller.pushChanges(null, [buildMemory(childId, { isPrivate: true })]),
+  ],
+  ['GET /sync/private/pull', ACCOUNTS, (caller) => caller.callApi('GET', '/sync/private/pull')],
+  [
+    'PUT /media/:remoteKey (shared)',
+    WRITERS,
+    (caller, { childId }) => caller.putMedia(childId, randomUUID()),
+  ],
+  ['PUT /media/:remoteKey (private)', ACCOUNTS, (caller) => caller.putMedia(null, randomUUID())],
+  [
+    'POST /media/urls (shared)',
+    MEMBERS,
+    (caller, { childId }) => caller.callApi('POST', '/media/urls', { childId, remoteKeys: [] }),
+  ],
+  [
+    'POST /media/urls (private)',
+    ACCOUNTS,
+    (caller) => caller.callApi('POST', '/media/urls', { remoteKeys: [] }),
+  ],
+  [
+    'GET /media/:remoteKey (signed)',
+    PUBLIC,
+    async ({ token }, { owner, childId }) => {
+      const { remoteKey } = await owner.createPhotoMemory(childId);
+      return sendRequest(await owner.fetchMediaUrl(childId, remoteKey), { token });
+    },
+  ],
+  [
+    'GET /media/:remoteKey (unsigned)',
+    CALLERS.map(() => FORBIDDEN),
+    async (caller, { owner, childId }) => {
+      const { remoteKey } = await owner.createPhotoMemory(childId);
+      return caller.callApi('GET', `/media/${remoteKey}?childId=${childId}`);
+    },
+  ],
+  [
+    'POST /invites',
+    OWNER,
+    (caller, { childId }) => caller.callApi('POST', '/invites', { childId, role: 'viewer' }),
+  ],
+  ['GET /invites/:inviteCode', PUBLIC, (caller) => caller.callApi('GET', '/invites/ABCD2345')],
+  [
+    'POST /invites/join',
+    [BAD_INVITE, BAD_INVITE, BAD_INVITE, OK, OK, NO_TOKEN],
+    async (caller, { owner, childId }) => {
+      const { inviteCode } = await owner.createInvite(childId);
+      return caller.joinChild(inviteCode);
+    },
+  ],
+  [
+    'GET /members',
+    MEMBERS,
+    (caller, { childId }) => caller.callApi('GET', `/members?childId=${childId}`),
+  ],
+  [
+    'PATCH /members/:id',
+    OWNER,
+    async (caller, family) => {
+      const { membershipId } = await addMember(server, family, 'viewer');
+      return caller.callApi('PATCH', `/members/${membershipId}`, { role: 'contributor' });
+    },
+  ],
+  [
+    'DELETE /members/:id',
+    withNoContent(OWNER),
+    async (caller, family) => {
+      const { membershipId } = await addMember(server, family, 'viewer');
+      return caller.callApi('DELETE', `/members/${membershipId}`);
+    },
+  ],
+  [
+    'POST /recaps/:id/email',
+    OWNER,
+    async (caller, { owner, childId }) => {
+      const recap = await owner.applyChange(childId, buildRecap(childId));
+      return caller.callApi('POST', `/recaps/${recap.id}/email`, { childId });
+    },
+  ],
+  [
+    'POST /reports',
+    withNoContent(PUBLIC),
+    (caller) => caller.callApi('POST', '/reports', buildReport()),
+  ],
+];
+
+async function createCaller(callerName, family) {
+  if (callerName === 'owner') return family.owner;
+  if (callerName === 'no token') return createClient(server.url);
+  if (callerName === 'unrelated account') return signInClient(server);
+  if (callerName !== 'removed member') return addMember(server, family, callerName);
+  const member = await addMember(server, family, 'contributor');
+  await family.owner.fetchBody('DELETE', `/members/${member.membershipId}`);
+  return member;
+}
+
+for (const [route, expectedOutcomes, callRoute] of ROUTES) {
+  describe(route, () => {
+    for (const [index, callerName] of CALLERS.entries()) {
+      test(`${callerName}: ${expectedOutcomes[index]}`, async () => {
+        const family = await createOwner(server, { isPremium: true });
+        const caller = await createCaller(callerName, family);
+
+        const response = await callRoute(caller, family);
+
+        assert.equal(getOutcome(response), expectedOutcomes[index]);
+      });
+    }
+  });
+}

@@ -1,0 +1,187 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, describe, test } from 'node:test';
+import { startTestServer } from '../support/server.js';
+import {
+  addMember,
+  createOwner,
+  getChangeOutcome,
+  getOutcome,
+  PHOTO_CONTENT,
+  signInClient,
+} from '../support/serverClient.js';
+import {
+  buildChange,
+  buildChild,
+  buildLetter,
+  buildMemory,
+  buildPhotoItem,
+} from '../support/serverFixtures.js';
+import { hasMediaEntry } from '../support/serverInspection.js';
+
+const server = await startTestServer();
+after(server.stopServer);
+
+function buildChildDeletion(childId) {
+  return buildChange('delete', { type: 'child', id: childId, revision: 1 });
+}
+
+describe('creating a child', () => {
+  test('the first push makes the caller the owner', async () => {
+    const client = await signInClient(server);
+    const childId = randomUUID();
+
+    await client.pushChanges(childId, [buildChild(childId), buildMemory(childId)]);
+
+    assert.deepEqual((await client.fetchStatus()).children, [
+      {
+        id: childId,
+        role: 'owner',
+        status: 'active',
+        revision: 2,
+        ownerPlan: 'free',
+        sharedCloud: false,
+      },
+    ]);
+  });
+
+  test('a first push that does not start with the child is not_found', async () => {
+    const client = await signInClient(server);
+    const childId = randomUUID();
+
+    const response = await client.pushChanges(childId, [buildMemory(childId), buildChild(childId)]);
+
+    assert.equal(getOutcome(response), '404 not_found');
+  });
+
+  test('a rejected child record creates nothing', async () => {
+    const client = await signInClient(server);
+    const childId = randomUUID();
+    const childWithAvatar = buildChild(childId, { media: [buildPhotoItem(randomUUID())] });
+
+    const { body } = await client.pushChanges(childId, [childWithAvatar, buildMemory(childId)]);
+
+    assert.deepEqual(body.results.map(getChangeOutcome), [
+      'rejected media_missing',
+      'rejected invalid_record',
+    ]);
+    assert.deepEqual((await client.fetchStatus()).children, []);
+  });
+
+  test('the avatar follows in a later change', async () => {
+    const { owner, childId } = await createOwner(server);
+    const remoteKey = await owner.uploadPhoto(childId);
+    const change = buildChild(childId, { media: [buildPhotoItem(remoteKey)] });
+
+    await owner.applyChange(childId, { ...change, baseRevision: 1 });
+
+    assert.equal(await owner.downloadText(childId, remoteKey), PHOTO_CONTENT);
+  });
+
+  test("another family's childId is a child_id_conflict", async () => {
+    const { childId } = await createOwner(server);
+    const unrelatedClient = await signInClient(server);
+
+    const response = await unrelatedClient.pushChanges(childId, [buildChild(childId)]);
+
+    assert.equal(getOutcome(response), '409 child_id_conflict');
+  });
+
+  test("a deleted child's ID is a child_id_conflict", async () => {
+    const { owner, childId } = await createOwner(server);
+    await owner.applyChange(childId, buildChildDeletion(childId));
+
+    const response = await owner.pushChanges(childId, [buildChild(childId)]);
+
+    assert.equal(getOutcome(response), '409 child_id_conflict');
+  });
+
+  test("creating one's own child again is an ordinary conflict", async () => {
+    const { owner, childId } = await createOwner(server);
+
+    const result = await owner.pushChange(childId, buildChild(childId));
+
+    assert.equal(getChangeOutcome(result), 'conflict');
+  });
+});
+
+describe('deleting a child', () => {
+  test('removes every member, the owner included', async () => {
+    const { owner, childId } = await createOwner(server);
+    const viewer = await addMember(server, { owner, childId }, 'viewer');
+
+    await owner.applyChange(childId, buildChildDeletion(childId));
+
+    for (const client of [owner, viewer]) {
+      assert.deepEqual((await client.fetchStatus()).children, [{ id: childId, status: 'removed' }]);
+    }
+  });
+
+  test('a later edit of the child gets access_removed', async () => {
+    const { owner, childId } = await createOwner(server);
+    await owner.applyChange(childId, buildChildDeletion(childId));
+
+    const response = await owner.pushChanges(childId, [
+      { ...buildChild(childId), baseRevision: 1 },
+    ]);
+
+    assert.equal(getOutcome(response), '403 access_removed');
+  });
+
+  test('rejects the later changes of the same push', async () => {
+    const { owner, childId } = await createOwner(server);
+    const changes = [buildChildDeletion(childId), buildMemory(childId), buildChild(childId)];
+
+    const { body } = await owner.pushChanges(childId, changes);
+
+    assert.deepEqual(
+      body.results.map(({ status }) => status),
+      ['applied', 'rejected', 'rejected'],
+    );
+  });
+
+  test("deletes the owner's private records of that child only", async () => {
+    const { owner, childId } = await createOwner(server);
+    await owner.applyChange(null, buildLetter(childId));
+    const siblingLetter = await owner.applyChange(null, buildLetter(await owner.createChild()));
+
+    await owner.applyChange(childId, buildChildDeletion(childId));
+
+    const records = await owner.pullRecords(null);
+    assert.deepEqual(
+      records.map(({ id }) => id),
+      [siblingLetter.id],
+    );
+  });
+
+  test("keeps a contributor's private memories", async () => {
+    const { owner, childId } = await createOwner(server);
+    const contributor = await addMember(server, { owner, childId }, 'contributor');
+    const memory = await contributor.applyChange(null, buildMemory(childId, { isPrivate: true }));
+
+    await owner.applyChange(childId, buildChildDeletion(childId));
+
+    assert.deepEqual((await contributor.pullRecord(null, memory.id)).data, memory.data);
+  });
+
+  test('deletes its media in both scopes', async () => {
+    const { owner, childId } = await createOwner(server);
+    await owner.createPhotoMemory(childId);
+    const { remoteKey } = await owner.createPhotoMemory(childId, { isPrivate: true });
+
+    await owner.applyChange(childId, buildChildDeletion(childId));
+
+    assert.equal(hasMediaEntry(server, 'shared', childId), false);
+    assert.equal(hasMediaEntry(server, 'private', owner.id, remoteKey), false);
+  });
+
+  test('cancels its pending invites', async () => {
+    const { owner, childId } = await createOwner(server);
+    const { inviteCode } = await owner.createInvite(childId);
+    const relative = await signInClient(server);
+
+    await owner.applyChange(childId, buildChildDeletion(childId));
+
+    assert.equal(getOutcome(await relative.joinChild(inviteCode)), '400 invalid_invite');
+  });
+});

@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, describe, test } from 'node:test';
+import { startTestServer } from '../support/server.js';
+import { addMember, createOwner, getChangeOutcome, getOutcome } from '../support/serverClient.js';
+import {
+  buildChange,
+  buildMemory,
+  buildPhotoItem,
+  buildRecap,
+  TIMESTAMP,
+} from '../support/serverFixtures.js';
+
+const server = await startTestServer();
+after(server.stopServer);
+
+async function createFamily() {
+  const family = await createOwner(server, { isPremium: true });
+  return { ...family, member: await addMember(server, family, 'contributor') };
+}
+
+function emailRecap(owner, { id, data }) {
+  return owner.callApi('POST', `/recaps/${id}/email`, { childId: data.childId });
+}
+
+function listMessages({ email }) {
+  return server.messages.filter(({ recipient }) => recipient === email);
+}
+
+describe('a sent recap', () => {
+  const MEMORY_REMOVALS = {
+    'becomes private': (client, memory) =>
+      client.applyChange(null, buildChange('move', memory, { isPrivate: true })),
+    'is deleted': (client, memory) =>
+      client.applyChange(memory.data.childId, buildChange('delete', memory)),
+  };
+  for (const [event, removeMemory] of Object.entries(MEMORY_REMOVALS)) {
+    test(`returns to the owner's private scope when its memory ${event}`, async () => {
+      const { owner, member, childId } = await createFamily();
+      const memory = await member.applyChange(childId, buildMemory(childId));
+      const recap = await owner.applyChange(
+        childId,
+        buildRecap(childId, { memoryIds: [memory.id] }),
+      );
+
+      await removeMemory(member, memory);
+
+      assert.equal((await member.pullRecord(childId, recap.id)).data, null);
+      assert.deepEqual((await owner.pullRecord(null, recap.id)).data, {
+        ...recap.data,
+        sentAt: null,
+      });
+    });
+  }
+
+  test('stays shared when a memory that it does not list is deleted', async () => {
+    const { owner, member, childId } = await createFamily();
+    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const recap = await owner.applyChange(
+      childId,
+      buildRecap(childId, { memoryIds: [randomUUID()] }),
+    );
+
+    await owner.applyChange(childId, buildChange('delete', memory));
+
+    assert.deepEqual((await member.pullRecord(childId, recap.id)).data, recap.data);
+  });
+
+  test('cannot list a private memory', async () => {
+    const { owner, childId } = await createFamily();
+    const memory = await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    const recap = await owner.applyChange(
+      null,
+      buildRecap(childId, { memoryIds: [memory.id], sentAt: null }),
+    );
+
+    const result = await owner.pushChange(
+      childId,
+      buildChange('move', recap, { sentAt: TIMESTAMP }),
+    );
+
+    assert.equal(getChangeOutcome(result), 'rejected invalid_record');
+  });
+});
+
+describe('the recap email', () => {
+  test('goes to each active member except the owner', async () => {
+    const { owner, member, childId } = await createFamily();
+    const viewer = await addMember(server, { owner, childId }, 'viewer');
+    const removedMember = await addMember(server, { owner, childId }, 'viewer');
+    await owner.fetchBody('DELETE', `/members/${removedMember.membershipId}`);
+    await owner.createInvite(childId);
+    const recap = await owner.applyChange(childId, buildRecap(childId));
+
+    const { body } = await emailRecap(owner, recap);
+
+    const messageCounts = [owner, member, viewer, removedMember].map(
+      (client) => listMessages(client).length,
+    );
+    assert.deepEqual(messageCounts, [0, 1, 1, 0]);
+    assert.deepEqual(body, { recipientCount: 2 });
+  });
+
+  test("uses the recipient's language", async () => {
+    const { owner, member, childId } = await createFamily();
+    await member.fetchBody('PATCH', '/account', { language: 'sv' });
+
+    await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId)));
+
+    assert.match(listMessages(member)[0].subject, /^Miras vecka/);
+  });
+
+  test('keeps markup in the story as text', async () => {
+    const { owner, member, childId } = await createFamily();
+    const story = '<b>Åsa & "Bo"</b>';
+
+    await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId, { story })));
+
+    const [{ text, html }] = listMessages(member);
+    assert.match(text, /<b>Åsa & "Bo"<\/b>/);
+    assert.match(html, /&lt;b&gt;Åsa &amp; &quot;Bo&quot;&lt;\/b&gt;/);
+  });
+
+  test("attaches 6 thumbnails, starting with each memory's first", async () => {
+    const { owner, member, childId } = await createFamily();
+    async function createOccasion(thumbnails) {
+      const media = [];
+      for (const thumbnail of thumbnails) {
+        const thumbnailKey = await owner.uploadPhoto(childId, thumbnail);
+        media.push(buildPhotoItem(await owner.uploadPhoto(childId), thumbnailKey));
+      }
+      return (await owner.applyChange(childId, buildMemory(childId, { kind: 'occasion', media })))
+        .id;
+    }
+    const memoryIds = [
+      await createOccasion(['a1', 'a2', 'a3', 'a4', 'a5', 'a6']),
+      await createOccasion(['b1']),
+    ];
+
+    await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId, { memoryIds })));
+
+    const contents = listMessages(member)[0].attachments.map(({ content }) => content.toString());
+    assert.deepEqual(contents, ['a1', 'b1', 'a2', 'a3', 'a4', 'a5']);
+  });
+
+  test('is sent once for two concurrent requests', async () => {
+    const { owner, member, childId } = await createFamily();
+    const recap = await owner.applyChange(childId, buildRecap(childId));
+
+    await Promise.all([emailRecap(owner, recap), emailRecap(owner, recap)]);
+
+    assert.equal(listMessages(member).length, 1);
+  });
+
+  test('is sent again for a new revision', async () => {
+    const { owner, member, childId } = await createFamily();
+    const recap = await owner.applyChange(childId, buildRecap(childId));
+    await emailRecap(owner, recap);
+    await owner.applyChange(childId, buildChange('put', recap, { story: 'Edited' }));
+
+    await emailRecap(owner, recap);
+
+    assert.equal(listMessages(member).length, 2);
+  });
+
+  test('a retry after a partial failure reaches only the remaining recipient', async () => {
+    const { owner, member, childId } = await createFamily();
+    const viewer = await addMember(server, { owner, childId }, 'viewer');
+    const recap = await owner.applyChange(childId, buildRecap(childId));
+    server.inbox.rejectedRecipients.add(viewer.email);
+    const failedResponse = await emailRecap(owner, recap);
+    server.inbox.rejectedRecipients.delete(viewer.email);
+
+    await emailRecap(owner, recap);
+
+    assert.equal(getOutcome(failedResponse), '503 service_unavailable');
+    assert.deepEqual([listMessages(member).length, listMessages(viewer).length], [1, 1]);
+  });
+
+  test('an unsent recap is not_found', async () => {
+    const { owner, childId } = await createFamily();
+    const recap = await owner.applyChange(null, buildRecap(childId, { sentAt: null }));
+
+    assert.equal(getOutcome(await emailRecap(owner, recap)), '404 not_found');
+  });
+});
