@@ -34,7 +34,9 @@ export async function createDevice({ server, ...options } = {}) {
     /** Terminates the app without warning, and opens a new `context` on the same files. */
     async restartApp() {
       terminateApp();
-      device.context = await openJournal(adapters);
+      // openJournal keeps one context per adapters object.
+      device.adapters = { ...device.adapters };
+      device.context = await openJournal(device.adapters);
     },
   };
   return device;
