@@ -1,16 +1,33 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { resetTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
+import { resetTimelineQuery, updateTimelineQuery } from '../../store/timelineQuery.js';
 import { openComposer } from '../../utils/navigation.js';
 import Button from '../common/Button.js';
 import MessageView from '../common/MessageView.js';
 
-export default function EmptyTimeline({ child }) {
+export default function EmptyTimeline({ child, query }) {
   const { t } = useTranslation();
-  const { filter } = useTimelineQueryStore();
+  const { filter, range, searchText } = query;
   const { name } = child;
+  const isFiltered = filter !== 'all' || range !== null;
 
-  if (filter !== 'all') {
+  if (searchText !== '') {
+    return (
+      <MessageView
+        icon="search-outline"
+        title={t('timeline.noMatchTitle')}
+        message={t(isFiltered ? 'timeline.noMatchFiltered' : 'timeline.noMatchMessage')}
+        action={
+          isFiltered && {
+            variant: 'secondary',
+            label: t('timeline.searchAll'),
+            onPress: () => updateTimelineQuery({ filter: 'all', ageInYears: null }),
+          }
+        }
+      />
+    );
+  }
+  if (isFiltered) {
     return (
       <MessageView
         icon="funnel-outline"

@@ -1,22 +1,52 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { SPACING } from '../../utils/theme.js';
 import ChildSwitcher from '../children/ChildSwitcher.js';
+import IconButton from '../common/IconButton.js';
+import SearchBar from './SearchBar.js';
+import YearFilter from './YearFilter.js';
 
+/** The part of the Timeline that does not scroll. */
 export default function TimelineHeader({ child }) {
+  const { t } = useTranslation();
+  const isSearchOpen = useTimelineQueryStore((query) => query.searchText !== null);
+
   return (
     <View style={styles.header}>
-      <ChildSwitcher child={child} />
+      {isSearchOpen ? (
+        <View style={styles.row}>
+          <SearchBar />
+        </View>
+      ) : (
+        <View style={styles.row}>
+          <View style={styles.switcher}>
+            <ChildSwitcher child={child} />
+          </View>
+          {child.canAddMemory && (
+            <IconButton
+              icon="images-outline"
+              label={t('timeline.importPhotos')}
+              onPress={() => router.navigate('/photo-import')}
+            />
+          )}
+          {child.accessStatus === 'active' && (
+            <IconButton
+              icon="search-outline"
+              label={t('timeline.search')}
+              onPress={() => updateTimelineQuery({ searchText: '' })}
+            />
+          )}
+        </View>
+      )}
+      <YearFilter child={child} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  switcher: { flex: 1, flexDirection: 'row' },
 });

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/useSync.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
-import { useTimelineQueryStore } from '../../store/timelineQuery.js';
+import { useTimelineQuery } from '../../hooks/useTimelineQuery.js';
 import { groupByKey } from '../../utils/collections.js';
 import { FLOATING_BUTTON_INSET, SPACING } from '../../utils/theme.js';
 import QueryView from '../common/QueryView.js';
@@ -14,13 +14,16 @@ import MonthHeading from './MonthHeading.js';
 import TimelineListHeader from './TimelineListHeader.js';
 
 export default function TimelineList({ child }) {
-  const { filter } = useTimelineQueryStore();
-  const timelineQuery = useTimeline({ childId: child.id, filter });
+  const query = useTimelineQuery(child);
+  const pagesQuery = useTimeline(query);
   const refreshProps = usePullToRefresh();
   const listRef = useRef(null);
   useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
-  const { data, hasNextPage, fetchNextPage } = timelineQuery;
+  const { data, hasNextPage, fetchNextPage } = pagesQuery;
   const rows = useMemo(() => listRows(data?.pages ?? []), [data]);
   const renderRow = useCallback(
     ({ item }) => (
@@ -47,11 +50,15 @@ export default function TimelineList({ child }) {
       // Anchoring the first visible card would leave a newly saved memory above the screen.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={<TimelineListHeader child={child} />}
       ListFooterComponent={
-        <QueryView query={timelineQuery}>
-          {() => rows.length === 0 && <EmptyTimeline child={child} />}
+        <QueryView query={pagesQuery}>
+          {() =>
+            rows.length === 0 &&
+            !pagesQuery.isPlaceholderData && <EmptyTimeline child={child} query={query} />
+          }
         </QueryView>
       }
       {...refreshProps}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePalette } from '../../hooks/usePalette.js';
+import { useTimelineQuery } from '../../hooks/useTimelineQuery.js';
+import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
+import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import AppText from '../common/AppText.js';
+import Icon from '../common/Icon.js';
+
+/** Names the year of life that the Timeline is limited to. A tap removes the limit. */
+export default function YearFilter({ child }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { ageInYears } = useTimelineQueryStore();
+  const { range } = useTimelineQuery(child);
+  if (!range) return null;
+
+  const yearName = t('timeline.yearOfLife', { count: ageInYears });
+  return (
+    <AppPressable
+      label={t('timeline.clearYear', { yearName })}
+      onPress={() => updateTimelineQuery({ ageInYears: null })}
+      style={[styles.pill, { backgroundColor: getTint(palette.accent) }]}
+    >
+      <AppText variant="small" style={styles.text}>
+        <AppText variant="small" weight="bold">
+          {yearName}
+        </AppText>
+        {` · ${t('timeline.yearRange', range)}`}
+      </AppText>
+      <Icon name="close-circle" color="accent" />
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: CORNER_RADII.pill,
+  },
+  text: { flexShrink: 1 },
+});
