@@ -1,1 +1,98 @@
-export default {};
+export default {
+  letters: {
+    title: 'Letters',
+    count_zero: 'No letters yet',
+    count_one: '{{count}} letter',
+    count_other: '{{count}} letters',
+    write: 'Write a letter',
+    emptyTitle: 'A letter for later',
+    emptyMessage:
+      'Tell {{name}} what life is like today. The letter stays locked until the day you choose.',
+    openHeading: 'Ready to read',
+    lockedHeading: 'Waiting for their day',
+    draftWaiting: 'You have a letter that is not finished.',
+    continueDraft: 'Keep writing',
+    untitled: 'Letter to {{name}}',
+    locked: 'Locked',
+    opensOn: 'Opens {{date, longDate}}',
+    openedOn: 'Unlocked {{date, longDate}}',
+    remaining: {
+      day_one: 'Tomorrow',
+      day_other: 'In {{count}} days',
+      month_one: 'In {{count}} month',
+      month_other: 'In {{count}} months',
+      year_one: 'In {{count}} year',
+      year_other: 'In {{count}} years',
+    },
+    lockedMessage: '{{name}} will be {{age}} old. Until then, the letter is not shown to anyone.',
+    keyless: 'Needs the recovery code',
+    keylessMessage:
+      'The key to this letter is not on this phone. Your recovery code brings it back.',
+    damaged: 'This letter cannot be read',
+    damagedMessage:
+      'Its stored text is damaged. A backup or another of your phones may hold an intact copy.',
+    detailTitle: 'Letter',
+    writtenOn: 'Written',
+    ageThen: '{{name}} was',
+    formTitle: 'New letter',
+    titleLabel: 'Title',
+    titlePlaceholder: 'Optional',
+    bodyLabel: 'Your letter',
+    bodyPlaceholder: 'Dear {{name}},',
+    unlockDate: 'Unlock date',
+    unlockDateHint: '{{name}} will be {{age}} old.',
+    nextBirthday: 'Next birthday',
+    adultBirthday: '18th birthday',
+    shortcuts: 'Suggested dates',
+    lock: 'Lock letter',
+    lockTitle: 'Lock until {{date, longDate}}?',
+    lockMessage:
+      'Not even you can read the letter before then, and neither the text nor the date can be changed.',
+    lockConfirm: 'Lock it',
+    lockedUntil: 'Locked until {{date, longDate}}',
+    discardMessage: 'What you have written will be deleted.',
+    deleteTitle: 'Delete this letter?',
+    deleteMessage: 'It is deleted for good, and does not go to Recently deleted.',
+    deleteConfirm: 'Delete letter',
+  },
+  recoveryCode: {
+    title: 'Recovery code',
+    rowTitle: 'Recovery code for letters',
+    rowHint: 'Opens your letters on a new phone',
+    rowMissing: 'Enter it to keep your letters readable',
+    explanation:
+      'This code opens your letters on a new phone or from a backup. Keep it somewhere other than this phone. It is not included in an export.',
+    share: 'Save a copy',
+    sharedText: 'Recovery code for my letters in Minnebo: {{code}}',
+    confirm: 'I have saved the code',
+    reasons: {
+      locked: 'Your letter is locked. Save this code, so that it can be opened when the day comes.',
+      replaced:
+        'From now on, this phone’s code opens those letters too. Older backups still need the old code.',
+    },
+    whenTitle: 'When will I need it?',
+    whenText:
+      'Each letter has a key that does not follow when you change phones or restore a backup. With sync on, signing in brings the keys back. Otherwise only this code does. It never opens a letter early.',
+    missing_one: 'One letter needs the recovery code from the phone it came from.',
+    missing_other: '{{count}} letters need the recovery code from the phone they came from.',
+    enter: 'Enter code',
+    enterTitle: 'Enter recovery code',
+    enterIntroduction:
+      'Your letters are here, but their keys stayed on the old phone. Enter the code that you were shown when you locked your first letter or made the backup.',
+    enterHint: 'Capitals, spaces and hyphens do not matter.',
+    submit: 'Use code',
+    accepted_one: 'One letter has its key back',
+    accepted_other: '{{count}} letters have their keys back',
+    lostTitle: 'Can’t find the code?',
+    lostText:
+      'On the old phone, it is in Settings. The letters stay here for as long as you keep them, so you can enter the code at any time.',
+  },
+  errors: {
+    unlockDate_required: 'Choose the day when the letter opens.',
+    unlock_date_passed: 'Choose a date after today.',
+    recovery_code_length:
+      'A recovery code has {{expectedLength}} characters. You have entered {{length}}.',
+    recovery_code_rejected:
+      'This code opens none of the letters that need one. Check it and try again. Nothing has been changed.',
+  },
+};

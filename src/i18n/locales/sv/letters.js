@@ -1,1 +1,98 @@
-export default {};
+export default {
+  letters: {
+    title: 'Brev',
+    count_zero: 'Inga brev än',
+    count_one: '{{count}} brev',
+    count_other: '{{count}} brev',
+    write: 'Skriv ett brev',
+    emptyTitle: 'Ett brev till framtiden',
+    emptyMessage:
+      'Berätta för {{name}} hur livet ser ut i dag. Brevet är låst fram till den dag du väljer.',
+    openHeading: 'Dags att läsa',
+    lockedHeading: 'Väntar på sin dag',
+    draftWaiting: 'Du har ett påbörjat brev.',
+    continueDraft: 'Skriv vidare',
+    untitled: 'Brev till {{name}}',
+    locked: 'Låst',
+    opensOn: 'Öppnas {{date, longDate}}',
+    openedOn: 'Låstes upp {{date, longDate}}',
+    remaining: {
+      day_one: 'I morgon',
+      day_other: 'Om {{count}} dagar',
+      month_one: 'Om {{count}} månad',
+      month_other: 'Om {{count}} månader',
+      year_one: 'Om {{count}} år',
+      year_other: 'Om {{count}} år',
+    },
+    lockedMessage: 'Då är {{name}} {{age}}. Fram till dess visas brevet inte för någon.',
+    keyless: 'Kräver återställningskoden',
+    keylessMessage:
+      'Nyckeln till brevet finns inte på den här telefonen. Med återställningskoden får du tillbaka den.',
+    damaged: 'Brevet går inte att läsa',
+    damagedMessage:
+      'Den sparade texten är skadad. Brevet kan finnas oskadat i en säkerhetskopia eller på en annan av dina telefoner.',
+    detailTitle: 'Brev',
+    writtenOn: 'Skrivet',
+    ageThen: '{{name}} var',
+    formTitle: 'Nytt brev',
+    titleLabel: 'Rubrik',
+    titlePlaceholder: 'Valfritt',
+    bodyLabel: 'Ditt brev',
+    bodyPlaceholder: 'Kära {{name}},',
+    unlockDate: 'Öppnas den',
+    unlockDateHint: 'Då är {{name}} {{age}}.',
+    nextBirthday: 'Nästa födelsedag',
+    adultBirthday: '18-årsdagen',
+    shortcuts: 'Förslag på datum',
+    lock: 'Lås brevet',
+    lockTitle: 'Vill du låsa brevet till den {{date, longDate}}?',
+    lockMessage:
+      'Inte ens du kan läsa brevet före den dagen, och varken texten eller datumet går att ändra.',
+    lockConfirm: 'Lås',
+    lockedUntil: 'Låst till den {{date, longDate}}',
+    discardMessage: 'Det du har skrivit raderas.',
+    deleteTitle: 'Vill du radera brevet?',
+    deleteMessage: 'Det raderas för gott och hamnar inte i Senast raderade.',
+    deleteConfirm: 'Radera brevet',
+  },
+  recoveryCode: {
+    title: 'Återställningskod',
+    rowTitle: 'Återställningskod för brev',
+    rowHint: 'Öppnar dina brev på en ny telefon',
+    rowMissing: 'Ange den så att dina brev går att läsa',
+    explanation:
+      'Koden öppnar dina brev på en ny telefon eller från en säkerhetskopia. Förvara den någon annanstans än i den här telefonen. Den följer inte med i en export.',
+    share: 'Spara en kopia',
+    sharedText: 'Återställningskod för mina brev i Minnebo: {{code}}',
+    confirm: 'Jag har sparat koden',
+    reasons: {
+      locked: 'Brevet är låst. Spara koden, så att brevet går att öppna när dagen kommer.',
+      replaced:
+        'Från och med nu öppnar den här telefonens kod även de breven. Äldre säkerhetskopior kräver fortfarande den gamla koden.',
+    },
+    whenTitle: 'När behöver jag den?',
+    whenText:
+      'Varje brev har en nyckel som inte följer med när du byter telefon eller återställer en säkerhetskopia. Med synk på får du tillbaka nycklarna när du loggar in. Annars behövs koden. Den öppnar aldrig ett brev i förtid.',
+    missing_one: 'Ett brev kräver återställningskoden från telefonen det kom ifrån.',
+    missing_other: '{{count}} brev kräver återställningskoden från telefonen de kom ifrån.',
+    enter: 'Ange kod',
+    enterTitle: 'Ange koden',
+    enterIntroduction:
+      'Dina brev finns här, men nycklarna blev kvar på den gamla telefonen. Ange koden som visades när du låste ditt första brev eller gjorde säkerhetskopian.',
+    enterHint: 'Versaler, mellanslag och bindestreck spelar ingen roll.',
+    submit: 'Använd koden',
+    accepted_one: 'Ett brev har fått tillbaka sin nyckel',
+    accepted_other: '{{count}} brev har fått tillbaka sina nycklar',
+    lostTitle: 'Hittar du inte koden?',
+    lostText:
+      'På den gamla telefonen finns den under Inställningar. Breven ligger kvar här så länge du vill, så du kan ange koden när som helst.',
+  },
+  errors: {
+    unlockDate_required: 'Välj vilken dag brevet ska öppnas.',
+    unlock_date_passed: 'Välj ett datum efter i dag.',
+    recovery_code_length:
+      'En återställningskod har {{expectedLength}} tecken. Du har skrivit {{length}}.',
+    recovery_code_rejected:
+      'Koden öppnar inget av breven som saknar nyckel. Kontrollera den och försök igen. Ingenting har ändrats.',
+  },
+};

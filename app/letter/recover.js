@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../src/components/common/AppText.js';
+import Button from '../../src/components/common/Button.js';
+import FormScreen from '../../src/components/common/FormScreen.js';
+import TextCard from '../../src/components/common/TextCard.js';
+import TextField from '../../src/components/common/TextField.js';
+import { useRecoverLetters } from '../../src/hooks/useLetters.js';
+import { showSnackbar } from '../../src/store/snackbar.js';
+import { navigateBack } from '../../src/utils/navigation.js';
+
+export default function RecoverLettersRoute() {
+  const { t } = useTranslation();
+  const [typedCode, setTypedCode] = useState('');
+  const recoverMutation = useRecoverLetters();
+
+  function closeScreen({ letterCount, isCurrentCode }) {
+    showSnackbar(t('recoveryCode.accepted', { count: letterCount }));
+    if (isCurrentCode) navigateBack();
+    else router.dismissTo('/letter/recovery-code?reason=replaced');
+  }
+
+  function updateTypedCode(text) {
+    if (recoverMutation.isError) recoverMutation.reset();
+    setTypedCode(text);
+  }
+
+  const submitCode = () => recoverMutation.mutate(typedCode, { onSuccess: closeScreen });
+
+  return (
+    <FormScreen
+      title={t('recoveryCode.enterTitle')}
+      footer={
+        <Button
+          label={t('recoveryCode.submit')}
+          isLoading={recoverMutation.isPending || recoverMutation.isSuccess}
+          onPress={submitCode}
+        />
+      }
+    >
+      <AppText color="textMuted">{t('recoveryCode.enterIntroduction')}</AppText>
+      <TextField
+        label={t('recoveryCode.title')}
+        hint={t('recoveryCode.enterHint')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        value={typedCode}
+        error={recoverMutation.getFieldError('code')}
+        onChangeText={updateTypedCode}
+        onSubmitEditing={submitCode}
+      />
+      <TextCard
+        icon="help-circle-outline"
+        title={t('recoveryCode.lostTitle')}
+        text={t('recoveryCode.lostText')}
+      />
+    </FormScreen>
+  );
+}

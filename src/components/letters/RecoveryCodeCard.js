@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRecoveryState, useShareRecoveryCode } from '../../hooks/useLetters.js';
+import { usePalette } from '../../hooks/usePalette.js';
+import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import Card from '../common/Card.js';
+import MissingKeyNotice from './MissingKeyNotice.js';
+
+/** The code, and a warning about letters that it does not open. Renders nothing without letters. */
+export default function RecoveryCodeCard() {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { code, keylessLetterCount } = useRecoveryState().data ?? {};
+  const shareMutation = useShareRecoveryCode();
+
+  return (
+    <>
+      {code && (
+        <Card isPadded>
+          <AppText role="heading" weight="semiBold">
+            {t('recoveryCode.rowTitle')}
+          </AppText>
+          <View style={[styles.frame, { backgroundColor: getTint(palette.accent) }]}>
+            <AppText selectable variant="heading" align="center" style={styles.code}>
+              {splitIntoTwoLines(code)}
+            </AppText>
+          </View>
+          <AppText variant="small" color="textMuted">
+            {t('recoveryCode.explanation')}
+          </AppText>
+          <Button
+            variant="secondary"
+            isCompact
+            icon="share-outline"
+            label={t('recoveryCode.share')}
+            onPress={() => shareMutation.mutate(t('recoveryCode.sharedText', { code }))}
+          />
+        </Card>
+      )}
+      {keylessLetterCount > 0 && (
+        <MissingKeyNotice message={t('recoveryCode.missing', { count: keylessLetterCount })} />
+      )}
+    </>
+  );
+}
+
+function splitIntoTwoLines(code) {
+  const groups = code.split('-');
+  const middleIndex = groups.length / 2;
+  return `${groups.slice(0, middleIndex).join('-')}\n${groups.slice(middleIndex).join('-')}`;
+}
+
+const styles = StyleSheet.create({
+  frame: { padding: SPACING.lg, borderRadius: CORNER_RADII.input },
+  code: { letterSpacing: 1.5 },
+});

@@ -1,0 +1,76 @@
+import { hasLetterText, openLetterDraft } from '../services/letterDrafts.js';
+import {
+  confirmRecoveryCode,
+  countKeylessLetters,
+  deleteReleasedLetterKeys,
+  getRecoveryCode,
+  recoverLetterKeys,
+} from '../services/letterKeys.js';
+import { deleteLetter, getLetter, listLetters } from '../services/letters.js';
+import { navigateBack } from '../utils/navigation.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+import { useToday } from './useToday.js';
+
+// Today's date is part of these two keys, so a letter unlocks at midnight on an open screen.
+
+export function useLetters(childId) {
+  return useLocalQuery({
+    queryKey: ['letters', childId, useToday()],
+    tables: ['letters'],
+    queryFn: (context) => listLetters(context, childId),
+  });
+}
+
+export function useLetter(id) {
+  return useLocalQuery({
+    queryKey: ['letter', id, useToday()],
+    tables: ['letters', 'children'],
+    queryFn: (context) => getLetter(context, id),
+  });
+}
+
+export function useHasLetterDraft(childId) {
+  return useLocalQuery({
+    queryKey: ['hasLetterDraft', childId],
+    tables: ['letters', 'letter_drafts'],
+    queryFn: async (context) => hasLetterText(await openLetterDraft(context, childId)),
+  }).data;
+}
+
+export function useDeleteLetter() {
+  return useServiceMutation(deleteLetter, { onSuccess: navigateBack });
+}
+
+/** The data is `{ code, keylessLetterCount }`. */
+export function useRecoveryState() {
+  return useLocalQuery({
+    queryKey: ['letterRecovery'],
+    tables: ['letters', 'children'],
+    queryFn: async (context) => ({
+      code: await getRecoveryCode(context),
+      keylessLetterCount: await countKeylessLetters(context),
+    }),
+  });
+}
+
+export function useConfirmRecoveryCode() {
+  return useServiceMutation(confirmRecoveryCode, { onSuccess: navigateBack });
+}
+
+export function useShareRecoveryCode() {
+  return useServiceMutation(({ sharing }, text) => sharing.shareText(text));
+}
+
+export function useRecoverLetters() {
+  return useServiceMutation(recoverLetterKeys);
+}
+
+/** Deletes the keys of letters that went with their child or by sync. A failure waits for the next run. */
+export function useLetterKeyCleanup() {
+  useLocalQuery({
+    queryKey: ['letterKeyCleanup'],
+    tables: ['letters', 'children'],
+    queryFn: (context) => deleteReleasedLetterKeys(context).then(() => null),
+  });
+}

@@ -1,0 +1,49 @@
+import { letterDraftTable, selectLetterDrafts } from '../database/letters.js';
+import { getManagedChild } from './access.js';
+import { createEncryptedRow, decryptContent, replaceContent } from './letterContent.js';
+import { deleteReleasedLetterKeys, getLetterKey } from './letterKeys.js';
+
+const EMPTY_DRAFT = { title: '', body: '', unlockDate: null };
+
+export function hasLetterText({ title, body }) {
+  return `${title}${body}`.trim() !== '';
+}
+
+/** Returns the child's `{ childId, title, body, unlockDate }`, which is empty without a draft. */
+export async function openLetterDraft(context, childId) {
+  await getManagedChild(context, childId);
+  const row = await findDraftRow(context, childId);
+  return { childId, ...(row ? await decryptContent(context, row) : EMPTY_DRAFT) };
+}
+
+/** Calls for one child must not overlap, or an older text could be stored last. */
+export async function saveLetterDraft(context, { childId, ...content }) {
+  const storedRow = await findDraftRow(context, childId);
+  const row = storedRow
+    ? await replaceContent(context, storedRow, content)
+    : await createEncryptedRow(context, content);
+  await context.database.runTransaction((transaction) =>
+    letterDraftTable.upsertRows(transaction, [{ ...row, childId }]),
+  );
+}
+
+export async function discardLetterDraft(context, { childId }) {
+  await deleteDraftRow(context, childId);
+  await deleteReleasedLetterKeys(context);
+}
+
+export async function deleteDraftRow(context, childId) {
+  const row = await findDraftRow(context, childId);
+  if (!row) return;
+  await context.database.runTransaction((transaction) =>
+    letterDraftTable.deleteRows(transaction, [row.id]),
+  );
+}
+
+/** A draft from another device stays untouched until the recovery code provides its key. */
+async function findDraftRow(context, childId) {
+  for (const row of await selectLetterDrafts(context.database, childId)) {
+    if (await getLetterKey(context, row)) return row;
+  }
+  return null;
+}

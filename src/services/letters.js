@@ -1,0 +1,77 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { isLetterLocked, validateLetter } from '@minnebo/domain/letter.js';
+import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
+import { letterTable, selectLetters } from '../database/letters.js';
+import { purgeRecords, saveRecords } from '../database/records.js';
+import { selectById } from '../database/table.js';
+import { getManagedChild } from './access.js';
+import { runInTransaction } from './journal.js';
+import { createEncryptedRow, readLetterContent } from './letterContent.js';
+import { deleteDraftRow } from './letterDrafts.js';
+import { deleteReleasedLetterKeys, getLetterKey, isRecoveryCodeConfirmed } from './letterKeys.js';
+import { assertChildHasFeature } from './plans.js';
+import { getTimestamp, getToday } from './time.js';
+
+// A described letter is `{ id, childId, unlockDate, createdAt, hasKey, status }`. `status` is
+// locked, keyless, damaged or open, and only an open letter has `title` and `body`.
+
+/** Returns the child's described letters in the order of their unlock dates. */
+export async function listLetters(context, childId) {
+  await getManagedChild(context, childId);
+  const letters = await selectLetters(context.database, childId);
+  return Promise.all(letters.map((letter) => describeLetter(context, letter)));
+}
+
+export async function getLetter(context, id) {
+  return describeLetter(context, await getManagedLetter(context, id));
+}
+
+/** Returns the normalized draft, or throws if it cannot be locked. */
+export async function checkLetterDraft(context, { childId, title, body, unlockDate }) {
+  const child = await getManagedChild(context, childId);
+  await assertChildHasFeature(context, child, 'letters');
+  const fields = { title: normalizeLine(title), body: normalizeParagraphs(body), unlockDate };
+  validateLetter(fields, getToday(context));
+  return { childId, ...fields };
+}
+
+/** Replaces the child's draft with a locked letter. Returns `{ id, isCodeConfirmed }`. */
+export async function lockLetter(context, draft) {
+  const { childId, unlockDate, title, body } = await checkLetterDraft(context, draft);
+  const row = await createEncryptedRow(context, { title, body });
+  const isCodeConfirmed = await isRecoveryCodeConfirmed(context);
+  await runInTransaction(context, async (transactionContext) => {
+    await deleteDraftRow(transactionContext, childId);
+    await saveRecords(transactionContext.database, 'letter', [
+      { ...row, childId, unlockDate, createdAt: getTimestamp(context) },
+    ]);
+  });
+  await deleteReleasedLetterKeys(context);
+  return { id: row.id, isCodeConfirmed };
+}
+
+export async function deleteLetter(context, id) {
+  const letter = await getManagedLetter(context, id);
+  await context.database.runTransaction((transaction) =>
+    purgeRecords(transaction, 'letter', [letter]),
+  );
+  await deleteReleasedLetterKeys(context);
+}
+
+async function getManagedLetter(context, id) {
+  const letter = await selectById(context.database, letterTable, id);
+  if (!letter) throw new AppError('not_found', `letterId ${id} does not exist`);
+  await getManagedChild(context, letter.childId);
+  return letter;
+}
+
+async function describeLetter(context, letter) {
+  const { id, childId, unlockDate, createdAt } = letter;
+  const hasKey = (await getLetterKey(context, letter)) !== null;
+  const facts = { id, childId, unlockDate, createdAt, hasKey };
+  if (isLetterLocked(letter, getToday(context))) return { ...facts, status: 'locked' };
+  if (!hasKey) return { ...facts, status: 'keyless' };
+  // One ciphertext that fails authentication must not hide the other letters.
+  const content = await readLetterContent(context, letter).catch(() => null);
+  return { ...content, ...facts, status: content ? 'open' : 'damaged' };
+}
