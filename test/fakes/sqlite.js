@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { setImmediate } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 
 export function createFakeSqlite(directory) {
@@ -8,16 +7,13 @@ export function createFakeSqlite(directory) {
   let isDiskFull = false;
 
   async function runOperation(database, operation) {
-    while (!terminatedDatabases.has(database)) {
-      try {
-        return operation();
-      } catch (error) {
-        if (error.code !== 'SQLITE_BUSY') throw new Error(error.message, { cause: error });
-        // A test and the app hold a connection each on one thread, so a blocking wait deadlocks.
-        await setImmediate();
-      }
+    if (terminatedDatabases.has(database)) return new Promise(() => {});
+    try {
+      return operation();
+    } catch (error) {
+      // expo-sqlite's errors have no SQLite code.
+      throw new Error(error.message, { cause: error });
     }
-    return new Promise(() => {});
   }
 
   function createConnection(database) {

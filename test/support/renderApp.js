@@ -2,6 +2,7 @@ import { configure, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import AppProviders from '../../src/AppProviders.js';
+import { resetAppState } from './appState.js';
 import { resetStores } from './stores.js';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -15,6 +16,7 @@ let unmountCurrentApp = null;
 export async function renderApp(device, { initialUrl = '/' } = {}) {
   unmountCurrentApp?.();
   resetStores();
+  resetAppState();
   // Real I/O settles at any time, so updates cannot all be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
