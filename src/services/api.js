@@ -1,0 +1,77 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { throwIfAborted } from '../utils/cancellation.js';
+import { expireSession, getToken } from './session.js';
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+const HTTP_NO_CONTENT = 204;
+const HTTP_INSUFFICIENT_STORAGE = 507;
+
+/**
+ * Returns the response's JSON, or null for a 204. `request` is `{ method, path, query, body, bytes,
+ * headers, timeoutMs, signal }`, where `body` is sent as JSON and `bytes` as they are. Unless
+ * `isPublic`, the call needs a session. Rejects with the server's error code, or with `offline`,
+ * `server_unreachable`, `server_not_configured` or `cancelled`.
+ */
+export async function sendApiRequest(context, { isPublic = false, ...request }) {
+  if (!context.network.apiUrl) throw new AppError('server_not_configured', 'apiUrl is not set');
+  const token = await getToken(context);
+  try {
+    if (!token && !isPublic) throw new AppError('unauthenticated', 'no session token is stored');
+    const { status, json } = await fetchJson(context, request, token);
+    if (status >= 400) throw createResponseError(status, json?.error);
+    return json;
+  } catch (error) {
+    if (error.code === 'unauthenticated') await expireSession(context, token);
+    throw error;
+  }
+}
+
+/** Describes a request that got no usable response. */
+export function createConnectionError({ network }, cause) {
+  return new AppError(network.isOnline() ? 'server_unreachable' : 'offline', cause.message);
+}
+
+async function fetchJson(context, request, token) {
+  const { network } = context;
+  const { method = 'GET', body, bytes, headers, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
+  throwIfAborted(signal);
+  if (!network.isOnline()) throw new AppError('offline', 'device has no network connection');
+
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timerId = setTimeout(abortRequest, timeoutMs);
+  signal?.addEventListener('abort', abortRequest);
+  try {
+    const response = await network.sendRequest(buildUrl(network.apiUrl, request), {
+      method,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(body && { 'Content-Type': 'application/json' }),
+        ...headers,
+      },
+      body: body ? JSON.stringify(body) : bytes,
+      signal: controller.signal,
+    });
+    const { status } = response;
+    return { status, json: status === HTTP_NO_CONTENT ? null : JSON.parse(await response.text()) };
+  } catch (error) {
+    // A body that is not JSON comes from a proxy or a captive portal, so it also ends here.
+    throwIfAborted(signal);
+    throw createConnectionError(context, error);
+  } finally {
+    clearTimeout(timerId);
+    signal?.removeEventListener('abort', abortRequest);
+  }
+}
+
+function buildUrl(apiUrl, { path, query = {} }) {
+  const search = new URLSearchParams(query).toString();
+  return `${apiUrl}${path}${search && `?${search}`}`;
+}
+
+function createResponseError(status, error) {
+  const { code = 'server_unreachable', message = `status is ${status}`, ...details } = error ?? {};
+  if (status === HTTP_INSUFFICIENT_STORAGE) return new AppError('server_storage_full', message);
+  if (details.retryAfterMs) details.retryAfterMinutes = Math.ceil(details.retryAfterMs / 60_000);
+  return new AppError(code, message, details);
+}
