@@ -112,6 +112,14 @@ describe('joining', () => {
     assert.deepEqual(body, { id: invite.id, childId, role: 'contributor' });
   });
 
+  test('reads O as 0, and I and L as 1', async () => {
+    const { invite, relative } = await inviteRelative();
+    const sql = "UPDATE memberships SET invite_code = '011ABCDE' WHERE id = ?";
+    server.getDatabase().getStatement(sql).run(invite.id);
+
+    assert.equal(getOutcome(await relative.joinChild('oIlabcde')), '200');
+  });
+
   test("repeating one's own join succeeds", async () => {
     const { childId, invite, relative } = await inviteRelative('viewer');
     await relative.joinChild(invite.inviteCode);

@@ -189,6 +189,15 @@ describe('validation', () => {
     assert.match(error.message, /^title: /);
   });
 
+  test('reports a million invalid memoryIds as one error', async () => {
+    const { owner, childId } = await createOwner(server);
+    const memoryIds = Array(1_000_000).fill(0);
+
+    const { error } = await owner.pushChange(childId, buildRecap(childId, { memoryIds }));
+
+    assert.equal(error.message, 'memoryIds: expected an array of UUIDs');
+  });
+
   test('drops fields that the schema does not list', async () => {
     const { owner, childId } = await createOwner(server);
 

@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { validateMemoryDate } from '@minnebo/domain/memory.js';
-import { RECORD_SCHEMAS } from '@minnebo/domain/recordSchemas.js';
+import { idSchema, RECORD_SCHEMAS } from '@minnebo/domain/recordSchemas.js';
 import { changeSchema } from '@minnebo/domain/requestSchemas.js';
 import { findBirthDate, findRecord, listPartitionsOfRecord } from '../../repositories/records.js';
 import { parseInput } from '../../utils/parseInput.js';
@@ -26,10 +26,18 @@ function validatePartition({ type, id }, data, partition) {
   }
 }
 
+// memoryIds has no maximum length, and the schema reports every invalid element. For the millions
+// that fit in a push, that would block the server for seconds, so this stops at the first.
+function validateMemoryIds(memoryIds) {
+  if (Array.isArray(memoryIds) && memoryIds.every((id) => idSchema.validate(id))) return;
+  throw new AppError('invalid_record', 'memoryIds: expected an array of UUIDs');
+}
+
 /** Returns the change with validated `data`, which is null for a deletion. */
 export function parseChange(input, partition) {
   const change = parseInput(changeSchema, input, 'invalid_record');
   if (change.operation === 'delete') return { ...change, data: null };
+  if (change.type === 'recap') validateMemoryIds(change.data?.memoryIds);
   const data = parseInput(RECORD_SCHEMAS[change.type], change.data, 'invalid_record');
   validatePartition(change, data, partition);
   return { ...change, data };
