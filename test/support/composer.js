@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { MEDIA_DIRECTORY } from '../../src/services/mediaFiles.js';
+import { getTimelinePage } from '../../src/services/timeline.js';
+import { createDevice } from './device.js';
+import { addChild } from './fixtures.js';
+import { renderApp } from './renderApp.js';
+import { pressButton, selectOption } from './userActions.js';
+
+/** Starts the app, and opens the Composer from the Timeline with the kind named `kindLabel`. */
+export async function openComposer(device, kindLabel = 'Photo') {
+  await renderApp(device);
+  await pressButton('Add memory');
+  await selectOption(kindLabel);
+}
+
+/** `openComposer` on a new device with one child. */
+export async function openComposerOnNewDevice(kindLabel, deviceOptions) {
+  const device = await createDevice(deviceOptions);
+  const child = await addChild(device);
+  await openComposer(device, kindLabel);
+  return { device, child };
+}
+
+export function pickFromLibrary(device, assets) {
+  device.adapters.mediaPicker.queueAssets(assets);
+  return pressButton('Choose from library');
+}
+
+/** Presses Save, and waits for the confirmation. */
+export async function submitComposer() {
+  await pressButton('Save');
+  await screen.findByText(/^Saved under|^Changes saved/);
+}
+
+/** Returns the first page of the child's Timeline. */
+export async function listSavedMemories(device, child) {
+  return (await getTimelinePage(device.context, { childId: child.id })).memories;
+}
+
+export function listStoredFiles({ adapters: { files } }) {
+  return files.listDirectory(files.getDocumentUri(MEDIA_DIRECTORY));
+}
