@@ -1,0 +1,100 @@
+import { v5 as createUuidV5, NIL as NIL_UUID } from 'uuid';
+import { ADULT_AGE_YEARS, getAgeInYears } from './age.js';
+import { addDays, addMonths, splitDate } from './calendarDate.js';
+
+// A yearbook record stores only the owner's edits. Suggested text and photos are derived from the
+// memories on each read, so the record keeps no copy of a memory that is later private or deleted.
+
+export const CHAPTER_COUNT = 12;
+export const YEAR_TYPES = ['age', 'calendar'];
+/** In points. */
+export const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
+
+// An empty `photoIds` means "use the suggestion", so choosing no photos needs its own value.
+const EMPTY_PHOTO_SELECTION = [NIL_UUID];
+
+function listIntegers(first, last) {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+/** Returns the years that have begun, up to the age of 18. Years of life start at 1. */
+export function listYears({ yearType, birthDate, today }) {
+  if (yearType === 'age') {
+    return listIntegers(1, Math.min(getAgeInYears(birthDate, today) + 1, ADULT_AGE_YEARS));
+  }
+  const birthYear = splitDate(birthDate).year;
+  return listIntegers(birthYear, Math.min(splitDate(today).year, birthYear + ADULT_AGE_YEARS));
+}
+
+/** Returns `{ month, start, end }` for each chapter. `month` is 1 to 12, and `end` is inclusive. */
+export function listChapterRanges({ yearType, year }, birthDate) {
+  // Each start is counted from birthDate, so a clamped month end does not shift the later ones.
+  const getStart = (month) =>
+    yearType === 'age'
+      ? addMonths(birthDate, (year - 1) * CHAPTER_COUNT + month - 1)
+      : addMonths(`${year}-01-01`, month - 1);
+  return listIntegers(1, CHAPTER_COUNT).map((month) => ({
+    month,
+    start: getStart(month),
+    end: addDays(getStart(month + 1), -1),
+  }));
+}
+
+export function getYearbookRange(yearbook, birthDate) {
+  const ranges = listChapterRanges(yearbook, birthDate);
+  return { start: ranges[0].start, end: ranges[CHAPTER_COUNT - 1].end };
+}
+
+export function filterByDateRange(items, { start, end }) {
+  return items.filter(({ date }) => date >= start && date <= end);
+}
+
+/** Every device derives the same ID, so sync merges their yearbooks into one. */
+export function getYearbookId({ childId, yearType, year }) {
+  return createUuidV5(`yearbook/${yearType}/${year}`, childId);
+}
+
+/**
+ * The record of a deleted yearbook. The server never replaces a tombstone, so purging the record
+ * would prevent creating the same year again.
+ */
+export function createClearedYearbook({ id, childId, yearType, year }) {
+  return {
+    id,
+    childId,
+    yearType,
+    year,
+    coverTitle: '',
+    isCoverTitleEdited: false,
+    coverPhotoId: null,
+    chapters: listIntegers(1, CHAPTER_COUNT).map((month) =>
+      encodeChapter(month, { text: null, photoIds: null }),
+    ),
+  };
+}
+
+/** False again when sync merges in an edit that another device made during the deletion. */
+export function isYearbookCleared({ coverTitle, coverPhotoId, chapters }) {
+  const hasEditedChapter = chapters.some(
+    ({ isTextEdited, photoIds }) => isTextEdited || photoIds.length > 0,
+  );
+  return coverTitle === '' && coverPhotoId === null && !hasEditedChapter;
+}
+
+/** Returns the stored chapter. A null `text` or `photoIds` selects the suggestion. */
+export function encodeChapter(month, { text, photoIds }) {
+  return {
+    month,
+    text: text ?? '',
+    isTextEdited: text !== null,
+    photoIds: photoIds?.length === 0 ? EMPTY_PHOTO_SELECTION : (photoIds ?? []),
+  };
+}
+
+/** The inverse of `encodeChapter`. */
+export function decodeChapter({ text, isTextEdited, photoIds }) {
+  return {
+    text: isTextEdited ? text : null,
+    photoIds: photoIds.length > 0 ? photoIds.filter((id) => id !== NIL_UUID) : null,
+  };
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import AppText from '../common/AppText.js';
+import Card from '../common/Card.js';
+import StatusPill from '../common/StatusPill.js';
+import PickerModal from './PickerModal.js';
+import PrivatePill from './PrivatePill.js';
+
+/** Lists the month's `excerpts`. One that `text` already contains cannot be added again. */
+export default function ExcerptPicker({ excerpts, text, onAdd, onClose }) {
+  const { t } = useTranslation();
+
+  function renderExcerpt({ item: excerpt }) {
+    const isAdded = text.includes(excerpt.text);
+    const labelParts = [excerpt.text, excerpt.isPrivate && t('memory.private')];
+    return (
+      <AppPressable
+        label={labelParts.filter(Boolean).join(', ')}
+        disabled={isAdded}
+        onPress={() => onAdd(excerpt.text)}
+        style={styles.cell}
+      >
+        <Card isPadded>
+          <AppText>{excerpt.text}</AppText>
+          {excerpt.isPrivate && <PrivatePill />}
+          {isAdded && (
+            <StatusPill icon="checkmark" color="success" label={t('yearbook.inChapter')} />
+          )}
+        </Card>
+      </AppPressable>
+    );
+  }
+
+  return (
+    <PickerModal
+      title={t('yearbook.addFromJournal')}
+      subtitle={t('yearbook.addFromJournalHint')}
+      data={excerpts}
+      renderItem={renderExcerpt}
+      onClose={onClose}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ cell: { padding: SPACING.xs } });

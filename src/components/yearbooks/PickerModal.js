@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import FooterBar from '../common/FooterBar.js';
+import Screen from '../common/Screen.js';
+
+/** A full-screen list with a Done button. Takes the props of `FlashList`, for items with an `id`. */
+export default function PickerModal({ title, subtitle, onClose, ...listProps }) {
+  const { t } = useTranslation();
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      onRequestClose={onClose}
+    >
+      <Screen>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          {subtitle && (
+            <AppText aria-live="polite" variant="small" color="textMuted" align="center">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <FlashList
+          keyExtractor={(item) => item.id}
+          contentContainerStyle={styles.list}
+          {...listProps}
+        />
+        <FooterBar>
+          <Button label={t('common.done')} onPress={onClose} />
+        </FooterBar>
+      </Screen>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs, padding: SPACING.lg },
+  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});

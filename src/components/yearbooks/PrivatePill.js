@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import StatusPill from '../common/StatusPill.js';
+
+export default function PrivatePill() {
+  const { t } = useTranslation();
+  // StatusPill aligns itself to the start, so the wrapper lets the parent decide the alignment.
+  return (
+    <View>
+      <StatusPill icon="lock-closed" color="textMuted" label={t('memory.private')} />
+    </View>
+  );
+}

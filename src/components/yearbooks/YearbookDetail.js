@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDeleteYearbook, useExportYearbook } from '../../hooks/useYearbooks.js';
+import { SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import EditDeleteBar from '../common/EditDeleteBar.js';
+import FooterBar from '../common/FooterBar.js';
+import ListSection from '../common/ListSection.js';
+import ProgressPanel from '../common/ProgressPanel.js';
+import ScrollScreen from '../common/ScrollScreen.js';
+import BookCover from './BookCover.js';
+import ChapterRow from './ChapterRow.js';
+import PaperSizeRow from './PaperSizeRow.js';
+import PrivatePill from './PrivatePill.js';
+
+export default function YearbookDetail({ yearbook: { cover, chapters } }) {
+  const { id } = cover;
+  const { t } = useTranslation();
+  const exportMutation = useExportYearbook();
+  const confirmDeletion = useDeleteYearbook(id);
+
+  const footer = exportMutation.isPending ? (
+    <FooterBar>
+      <ProgressPanel label={t('yearbook.exporting')} mutation={exportMutation} />
+    </FooterBar>
+  ) : (
+    <EditDeleteBar
+      action={{
+        icon: 'share-outline',
+        label: t('yearbook.exportPdf'),
+        onPress: () => exportMutation.mutate({ id }),
+      }}
+      onDelete={confirmDeletion}
+    />
+  );
+
+  return (
+    <ScrollScreen title={t('yearbook.title')} footer={footer}>
+      <View style={styles.cover}>
+        <BookCover title={cover.title} photo={cover.photo} width={200} />
+        <AppText variant="small" color="textMuted" align="center">
+          {cover.subtitle}
+        </AppText>
+        {cover.isPrivate && <PrivatePill />}
+        <Button
+          variant="secondary"
+          isCompact
+          icon="create-outline"
+          label={t('yearbook.editCover')}
+          onPress={() => router.navigate({ pathname: '/yearbook/cover', params: { id } })}
+        />
+      </View>
+      <ListSection title={t('yearbook.chapters')}>
+        {chapters.map((chapter) => (
+          <ChapterRow key={chapter.month} yearbookId={id} chapter={chapter} />
+        ))}
+      </ListSection>
+      <ListSection>
+        <PaperSizeRow />
+      </ListSection>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { alignItems: 'center', gap: SPACING.md } });

@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { getChapter, getYearbook } from '../services/yearbook/content.js';
+import { exportYearbook, getPaperSize } from '../services/yearbook/exportPdf.js';
+import {
+  createYearbook,
+  deleteYearbook,
+  listCovers,
+  listYearbookRecords,
+  listYearOptions,
+} from '../services/yearbook/yearbooks.js';
+import { showDialog } from '../store/dialog.js';
+import { getErrorMessage } from '../utils/errors.js';
+import { navigateBack } from '../utils/navigation.js';
+import { useCancellableMutation } from './useCancellableMutation.js';
+import { useErrorPresenter } from './useErrorPresenter.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+
+const CONTENT_TABLES = ['yearbooks', 'memories', 'media_items', 'children'];
+
+export function useYearbookCount(childId) {
+  return useLocalQuery({
+    queryKey: ['yearbookCount', childId],
+    tables: ['yearbooks'],
+    queryFn: async (context) => (await listYearbookRecords(context, childId)).length,
+  });
+}
+
+export function useYearbookCovers(childId) {
+  return useLocalQuery({
+    queryKey: ['yearbookCovers', childId],
+    tables: CONTENT_TABLES,
+    queryFn: (context) => listCovers(context, childId),
+  });
+}
+
+export function useYearOptions(childId) {
+  return useLocalQuery({
+    queryKey: ['yearOptions', childId],
+    tables: CONTENT_TABLES,
+    queryFn: (context) => listYearOptions(context, childId),
+  });
+}
+
+export function useYearbook(id) {
+  return useLocalQuery({
+    queryKey: ['yearbook', id],
+    tables: CONTENT_TABLES,
+    queryFn: (context) => getYearbook(context, id),
+  });
+}
+
+// A form reads once. If it refreshed, a deletion on another device would close it with its text.
+
+export function useInitialYearbook(id) {
+  return useLocalQuery({
+    queryKey: ['initialYearbook', id],
+    tables: [],
+    queryFn: (context) => getYearbook(context, id),
+  });
+}
+
+export function useInitialChapter(id, month) {
+  return useLocalQuery({
+    queryKey: ['initialChapter', id, month],
+    tables: [],
+    queryFn: (context) => getChapter(context, { id, month }),
+  });
+}
+
+/** Replaces the form with the yearbook. */
+export function useCreateYearbook() {
+  return useServiceMutation(createYearbook, {
+    onSuccess: (id) => router.replace(`/yearbook/${id}`),
+  });
+}
+
+/** Returns `confirmDeletion()`, which asks, deletes the yearbook and leaves its screen. */
+export function useDeleteYearbook(id) {
+  const { t } = useTranslation();
+  const mutation = useServiceMutation(deleteYearbook, { onSuccess: navigateBack });
+
+  return async function confirmDeletion() {
+    const isConfirmed = await showDialog({
+      icon: 'trash-outline',
+      title: t('yearbook.deleteTitle'),
+      message: t('yearbook.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) mutation.mutate(id);
+  };
+}
+
+/** `mutate({ id })` exports the yearbook, and first asks if it has private content. */
+export function useExportYearbook() {
+  const { t } = useTranslation();
+  const presentError = useErrorPresenter();
+  const mutation = useCancellableMutation(exportYearbook, {
+    onError(error, variables) {
+      if (error.code === 'private_content') confirmPrivateContent(error, variables);
+      else presentError(error);
+    },
+  });
+
+  async function confirmPrivateContent(error, variables) {
+    const isConfirmed = await showDialog({
+      icon: 'lock-closed-outline',
+      title: t('yearbook.privateTitle'),
+      message: getErrorMessage(t, error),
+      confirmLabel: t('yearbook.includeAndExport'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) mutation.mutate({ ...variables, isPrivateContentConfirmed: true });
+  }
+
+  return mutation;
+}
+
+export function usePaperSize() {
+  return useLocalQuery({ queryKey: ['paperSize'], tables: ['settings'], queryFn: getPaperSize })
+    .data;
+}

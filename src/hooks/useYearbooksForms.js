@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { containsPassage } from '../services/yearbook/excerpts.js';
+import { saveChapter, saveCover } from '../services/yearbook/yearbooks.js';
+import { showDialog } from '../store/dialog.js';
+import { indexById, listIds } from '../utils/collections.js';
+import { navigateBack } from '../utils/navigation.js';
+import { useDiscardGuard } from './useDiscardGuard.js';
+import { useServiceMutation } from './useServiceMutation.js';
+
+/** Holds `values` that `saveValues` stores in `baseRecord`, and asks before they are discarded. */
+function useRecordForm(saveValues, baseRecord, initialValues) {
+  const [values, setValues] = useState(initialValues);
+  const allowNavigation = useDiscardGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
+  const mutation = useServiceMutation(saveValues, {
+    onSuccess() {
+      allowNavigation();
+      navigateBack();
+    },
+  });
+
+  return {
+    values,
+    isSaving: mutation.isPending,
+    getFieldError: mutation.getFieldError,
+    updateValues: (changes) => setValues((current) => ({ ...current, ...changes })),
+    saveForm: () => mutation.mutate({ ...values, baseRecord }),
+  };
+}
+
+export function useCoverForm({ record, cover, photos }) {
+  const form = useRecordForm(saveCover, record, {
+    title: cover.title,
+    photoId: record.coverPhotoId,
+  });
+  const photo = photos.find(({ id }) => id === form.values.photoId) ?? cover.suggestedPhoto;
+  return { ...form, photo };
+}
+
+export function useChapterForm(chapter) {
+  const { t } = useTranslation();
+  const form = useRecordForm(saveChapter, chapter.record, {
+    month: chapter.month,
+    ...chapter.edits,
+  });
+  const { values, updateValues } = form;
+  const photosById = indexById(chapter.candidatePhotos);
+  const text = values.text ?? chapter.suggestedText;
+
+  function setText(nextText) {
+    updateValues({ text: nextText === chapter.suggestedText ? null : nextText });
+  }
+
+  async function resetText() {
+    const isConfirmed = await showDialog({
+      icon: 'refresh-outline',
+      title: t('yearbook.replaceTextTitle'),
+      message: t('yearbook.replaceTextMessage'),
+      confirmLabel: t('yearbook.replace'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+    if (isConfirmed) updateValues({ text: null });
+  }
+
+  return {
+    ...form,
+    text,
+    hasPrivateText: values.text !== null && containsPassage(text, chapter.privatePassages),
+    photos:
+      values.photoIds?.map((id) => photosById.get(id)).filter(Boolean) ?? chapter.suggestedPhotos,
+    setText,
+    resetText,
+    appendText: (paragraph) => setText(`${text.trim()}\n\n${paragraph}`.trim()),
+    setPhotos: (photos) => updateValues({ photoIds: listIds(photos) }),
+    resetPhotos: () => updateValues({ photoIds: null }),
+  };
+}

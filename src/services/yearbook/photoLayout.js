@@ -1,0 +1,97 @@
+export const POINTS_PER_INCH = 72;
+export const MIN_DPI = 200;
+
+const PHOTO_GAP = 10;
+
+/**
+ * Returns a frame `{ photo, left, top, width, height }` in points for each photo, centred in `box`.
+ * It compares every division of the ordered photos into rows, and into columns. No photo is cropped
+ * or stretched, and none is enlarged below MIN_DPI.
+ */
+export function layOutPhotos(photos, box) {
+  if (photos.length === 0) return [];
+  const maxFrames = photos.map((photo) => ({
+    photo,
+    width: (photo.width / MIN_DPI) * POINTS_PER_INCH,
+    height: (photo.height / MIN_DPI) * POINTS_PER_INCH,
+  }));
+  const rowLayouts = listPartitions(maxFrames).map((rows) => layOutRows(rows, box));
+  const columnLayouts = listPartitions(maxFrames.map(transposeFrame)).map((columns) =>
+    layOutRows(columns, transposeFrame(box)).map(transposeFrame),
+  );
+  return [...rowLayouts, ...columnLayouts].reduce((bestFrames, frames) =>
+    scoreLayout(frames) > scoreLayout(bestFrames) ? frames : bestFrames,
+  );
+}
+
+/** Returns the rectangle that encloses `frames`. */
+export function getBounds(frames) {
+  const left = Math.min(...frames.map((frame) => frame.left));
+  const top = Math.min(...frames.map((frame) => frame.top));
+  const right = Math.max(...frames.map((frame) => frame.left + frame.width));
+  const bottom = Math.max(...frames.map((frame) => frame.top + frame.height));
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+export function sumAreas(frames) {
+  return sumValues(frames.map(({ width, height }) => width * height));
+}
+
+/** Returns every way to cut `items` into consecutive groups. */
+function listPartitions(items) {
+  if (items.length === 0) return [[]];
+  return items.flatMap((item, index) =>
+    listPartitions(items.slice(index + 1)).map((groups) => [items.slice(0, index + 1), ...groups]),
+  );
+}
+
+/** All rows have the same width: that of `box`, or less if they would otherwise be too tall. */
+function layOutRows(rows, box) {
+  const getGapWidth = (row) => (row.length - 1) * PHOTO_GAP;
+  const getRatio = (row) => sumValues(row.map(({ width, height }) => width / height));
+  // Solves sum((rowWidth - gapWidth) / ratio) + gaps between rows = box.height for rowWidth.
+  const widthAtFullHeight =
+    (box.height -
+      getGapWidth(rows) +
+      sumValues(rows.map((row) => getGapWidth(row) / getRatio(row)))) /
+    sumValues(rows.map((row) => 1 / getRatio(row)));
+  const rowWidth = Math.min(box.width, widthAtFullHeight);
+
+  const frames = [];
+  let top = 0;
+  for (const row of rows) {
+    const sizedRow = row.map((frame) =>
+      limitHeight(frame, (rowWidth - getGapWidth(row)) / getRatio(row)),
+    );
+    const rowHeight = Math.max(...sizedRow.map(({ height }) => height));
+    const usedWidth = sumValues(sizedRow.map(({ width }) => width)) + getGapWidth(row);
+    let left = box.left + (box.width - usedWidth) / 2;
+    for (const frame of sizedRow) {
+      frames.push({ ...frame, left, top: top + (rowHeight - frame.height) / 2 });
+      left += frame.width + PHOTO_GAP;
+    }
+    top += rowHeight + PHOTO_GAP;
+  }
+  const topOffset = box.top + (box.height - getBounds(frames).height) / 2;
+  return frames.map((frame) => ({ ...frame, top: frame.top + topOffset }));
+}
+
+function limitHeight(frame, maxHeight) {
+  const scale = Math.min(1, maxHeight / frame.height);
+  return { ...frame, width: frame.width * scale, height: frame.height * scale };
+}
+
+function transposeFrame({ photo, left, top, width, height }) {
+  return { photo, left: top, top: left, width: height, height: width };
+}
+
+// The geometric mean favours photos of similar size, and the coverage favours straight edges.
+function scoreLayout(frames) {
+  const logAreas = frames.map((frame) => Math.log(frame.width * frame.height));
+  const coverage = sumAreas(frames) / sumAreas([getBounds(frames)]);
+  return Math.round(Math.exp(sumValues(logAreas) / frames.length) * coverage);
+}
+
+function sumValues(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}

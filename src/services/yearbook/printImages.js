@@ -1,0 +1,57 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { throwIfAborted } from '../../utils/cancellation.js';
+import { getErrorCode } from '../../utils/errors.js';
+import { MIN_DPI, POINTS_PER_INCH, sumAreas } from './photoLayout.js';
+
+const MAX_DPI = 300;
+// The print WebView holds every image at once, and never answers if it runs out of memory.
+const PIXEL_BUDGET = 48_000_000;
+
+/** Rejects before any slow work if a photo's file is not on this device. */
+export async function assertPhotoFilesExist({ files }, t, photos) {
+  for (const photo of photos) {
+    if (!photo.localPath) throw createPhotoError(t, photo, 'notDownloaded');
+    const bytes = await files.getFileSize(files.getDocumentUri(photo.localPath));
+    if (!bytes || !photo.width || !photo.height) throw createPhotoError(t, photo, 'unreadable');
+  }
+}
+
+/**
+ * Returns a Map from frame to a base64 JPEG of the frame's printed size: at 300 dpi, or as low as
+ * 200 dpi if the book would exceed PIXEL_BUDGET. One photo is decoded at a time.
+ */
+export async function encodeImages(context, t, frames, { signal, onProgress }) {
+  const budgetDpi = POINTS_PER_INCH * Math.sqrt(PIXEL_BUDGET / sumAreas(frames));
+  const dpi = Math.max(MIN_DPI, Math.min(MAX_DPI, budgetDpi));
+  const imagesByFrame = new Map();
+  for (const frame of frames) {
+    throwIfAborted(signal);
+    imagesByFrame.set(frame, await encodeImage(context, t, frame, dpi));
+    onProgress(imagesByFrame.size / frames.length);
+  }
+  return imagesByFrame;
+}
+
+async function encodeImage({ files, mediaProcessor }, t, { photo, width, height }, dpi) {
+  // The short side is rounded up first, so that rounding takes neither side below `dpi`.
+  const shortSidePixels = Math.ceil((Math.min(width, height) / POINTS_PER_INCH) * dpi);
+  const maxDimension = Math.ceil(shortSidePixels * Math.max(width / height, height / width));
+  const { uri } = await mediaProcessor
+    .encodeJpeg(files.getDocumentUri(photo.localPath), { maxDimension, quality: 0.82 })
+    .catch((error) => {
+      throw getErrorCode(error) === 'unexpected' ? createPhotoError(t, photo, 'unreadable') : error;
+    });
+  try {
+    return await files.readBase64(uri);
+  } finally {
+    await files.deleteFile(uri);
+  }
+}
+
+function createPhotoError(t, { id, memory }, reason) {
+  return new AppError('photo_unavailable', `photoId ${id} is unavailable: ${reason}`, {
+    reason,
+    title: memory.title || t('memory.kinds.photo'),
+    date: memory.date,
+  });
+}

@@ -1,0 +1,173 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import {
+  MAX_BODY_LENGTH,
+  MAX_CHAPTER_PHOTO_COUNT,
+  MAX_TITLE_LENGTH,
+} from '@minnebo/domain/recordSchemas.js';
+import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
+import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
+import {
+  createClearedYearbook,
+  encodeChapter,
+  getYearbookId,
+  getYearbookRange,
+  isYearbookCleared,
+  listYears,
+  YEAR_TYPES,
+} from '@minnebo/domain/yearbook.js';
+import { saveRecords } from '../../database/records.js';
+import { selectById } from '../../database/table.js';
+import {
+  countMemoriesInRanges,
+  selectCoverPhoto,
+  selectYearbooks,
+  yearbookTable,
+} from '../../database/yearbooks.js';
+import { getManagedChild } from '../access.js';
+import { runInTransaction } from '../journal.js';
+import { assertChildHasFeature } from '../plans.js';
+import { getTranslator } from '../settings.js';
+import { getTimestamp, getToday } from '../time.js';
+import { formatDateRange, suggestCoverTitle } from './headings.js';
+
+/** Returns `{ record, child }` if the user owns the child. The record can be cleared. */
+export async function getYearbookRecord(context, id) {
+  const record = await selectById(context.database, yearbookTable, id);
+  if (!record) throw new AppError('not_found', `yearbookId ${id} does not exist`);
+  return { record, child: await getManagedChild(context, record.childId) };
+}
+
+export async function listYearbookRecords(context, childId) {
+  await getManagedChild(context, childId);
+  const records = await selectYearbooks(context.database, childId);
+  return records.filter((record) => !isYearbookCleared(record));
+}
+
+/** Returns `{ id, start, end, title, suggestedTitle, subtitle, photo }`. */
+export async function getCover(context, record, child) {
+  const t = await getTranslator(context);
+  const range = getYearbookRange(record, child.birthDate);
+  const suggestedTitle = suggestCoverTitle(t, record, child);
+  return {
+    ...range,
+    id: record.id,
+    title: record.isCoverTitleEdited ? normalizeLine(record.coverTitle) : suggestedTitle,
+    suggestedTitle,
+    subtitle: formatDateRange(t, range),
+    photo: await selectCoverPhoto(context.database, { ...record, ...range }),
+  };
+}
+
+/** Returns the cover of each of the child's yearbooks, newest year first. */
+export async function listCovers(context, childId) {
+  const child = await getManagedChild(context, childId);
+  const records = await listYearbookRecords(context, childId);
+  const covers = await Promise.all(records.map((record) => getCover(context, record, child)));
+  return covers.sort((first, second) => second.start.localeCompare(first.start));
+}
+
+/** Returns the years that a yearbook can cover, newest first within each `yearType`. */
+export async function listYearOptions(context, childId) {
+  const child = await getManagedChild(context, childId);
+  const t = await getTranslator(context);
+  const records = await listYearbookRecords(context, childId);
+  const years = listChildYears(context, child).reverse();
+  const ranges = years.map((year) => getYearbookRange(year, child.birthDate));
+  const memoryCounts = await countMemoriesInRanges(context.database, childId, ranges);
+  return years.map((year, index) => ({
+    ...year,
+    title: suggestCoverTitle(t, year, child),
+    memoryCount: memoryCounts[index],
+    yearbookId: findYear(records, year)?.id ?? null,
+  }));
+}
+
+/** Returns the ID of the child's yearbook for that year. One that exists is left unchanged. */
+export function createYearbook(context, { childId, yearType, year }) {
+  return runInTransaction(context, async (transactionContext) => {
+    const key = { childId, yearType, year };
+    const child = await getManagedChild(transactionContext, childId);
+    const record = findYear(await selectYearbooks(transactionContext.database, childId), key);
+    if (record && !isYearbookCleared(record)) return record.id;
+
+    await assertChildHasFeature(transactionContext, child, 'yearbooks');
+    if (!findYear(listChildYears(context, child), key)) {
+      throw new AppError('year_invalid', `year ${year} is out of range for yearType ${yearType}`);
+    }
+    const id = record?.id ?? getYearbookId(key);
+    const coverTitle = suggestCoverTitle(await getTranslator(transactionContext), key, child);
+    await writeRecord(transactionContext, { ...createClearedYearbook({ ...key, id }), coverTitle });
+    return id;
+  });
+}
+
+/**
+ * `baseRecord` is the record that the form was opened with. A null `text` or `photoIds` selects the
+ * suggestion. The plan never blocks an edit.
+ */
+export async function saveChapter(context, { baseRecord, month, text, photoIds }) {
+  const chapter = encodeChapter(month, { text: text && normalizeParagraphs(text), photoIds });
+  // A text that sync joined from two devices can exceed the limit, and must stay saveable.
+  const maxLength = Math.max(MAX_BODY_LENGTH, baseRecord.chapters[month - 1].text.length);
+  validateTextLength('text', chapter.text, maxLength);
+  validatePhotoCount(chapter.photoIds.length);
+  const chapters = baseRecord.chapters.map((other) => (other.month === month ? chapter : other));
+  await saveEdit(context, baseRecord, { chapters });
+}
+
+/** A null `photoId` selects the suggestion. */
+export async function saveCover(context, { baseRecord, title, photoId }) {
+  const coverTitle = normalizeLine(title);
+  validateRequiredText('title', coverTitle);
+  validateTextLength('title', coverTitle, MAX_TITLE_LENGTH);
+  const child = await getManagedChild(context, baseRecord.childId);
+  const suggestedTitle = suggestCoverTitle(await getTranslator(context), baseRecord, child);
+  await saveEdit(context, baseRecord, {
+    coverTitle,
+    isCoverTitleEdited: coverTitle !== suggestedTitle,
+    coverPhotoId: photoId,
+  });
+}
+
+/** Discards the owner's edits. The memories are not affected. */
+export function deleteYearbook(context, id) {
+  return updateRecord(context, id, createClearedYearbook);
+}
+
+// The merge keeps a change that sync stored while the form was open.
+function saveEdit(context, base, changes) {
+  return updateRecord(context, base.id, (remote) => ({ ...remote, ...changes }));
+}
+
+function updateRecord(context, id, getNextRecord) {
+  return runInTransaction(context, async (transactionContext) => {
+    const { record } = await getYearbookRecord(transactionContext, id);
+    await writeRecord(transactionContext, getNextRecord(record));
+  });
+}
+
+function writeRecord(context, record) {
+  return saveRecords(context.database, 'yearbook', [
+    { ...record, updatedAt: getTimestamp(context) },
+  ]);
+}
+
+function listChildYears(context, { birthDate }) {
+  const today = getToday(context);
+  return YEAR_TYPES.flatMap((yearType) =>
+    listYears({ yearType, birthDate, today }).map((year) => ({ yearType, year })),
+  );
+}
+
+function findYear(items, { yearType, year }) {
+  return items.find((item) => item.yearType === yearType && item.year === year);
+}
+
+function validatePhotoCount(photoCount) {
+  if (photoCount <= MAX_CHAPTER_PHOTO_COUNT) return;
+  throw new AppError(
+    'limit_exceeded',
+    `photoCount ${photoCount} exceeds the maximum ${MAX_CHAPTER_PHOTO_COUNT}`,
+    { reason: 'chapterPhotos', maximum: MAX_CHAPTER_PHOTO_COUNT },
+  );
+}
