@@ -28,6 +28,7 @@ export function createFakeAudio(disk) {
       interruptListeners.add(onInterrupt);
       return () => interruptListeners.delete(onInterrupt);
     }, [onInterrupt]);
+    useEffect(() => () => recorder.setState(IDLE_RECORDER), []);
     return { durationSec, level, startRecording, stopRecording };
   }
 

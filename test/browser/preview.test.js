@@ -1,0 +1,48 @@
+import { expect, test } from './support/fixtures.js';
+import { getDemoMediaPath, openPreview, pickFiles } from './support/preview.js';
+
+async function openComposer(page, kindLabel) {
+  await openPreview(page);
+  await page.getByLabel('Child’s name').fill('Mira');
+  await page.getByRole('button', { name: 'Birth date' }).click();
+  await page.getByTestId('date-picker').fill('2025-03-14');
+  await page.getByRole('button', { name: 'Start the journal' }).click();
+  await page.getByRole('button', { name: 'Add memory' }).first().click();
+  await page.getByText(kindLabel, { exact: true }).last().click();
+}
+
+async function saveLibraryFile(page, fileName, title) {
+  const libraryButton = page.getByRole('button', { name: 'Choose from library' });
+  await pickFiles(libraryButton, [getDemoMediaPath(fileName)]);
+  await page.getByRole('button', { name: 'Remove' }).waitFor();
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: title }).waitFor();
+}
+
+test('shows a picked photo after a reload', async ({ page }) => {
+  await openComposer(page, 'Photo');
+  await saveLibraryFile(page, 'snow.jpg', 'First snow');
+
+  await page.reload();
+
+  const thumbnail = page.getByRole('button', { name: 'First snow' }).locator('img');
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 1200);
+});
+
+test('plays a picked video after a reload', async ({ page }) => {
+  await openComposer(page, 'Video');
+  await saveLibraryFile(page, 'swing.mp4', 'On the swing');
+
+  await page.reload();
+  await page.getByRole('button', { name: 'On the swing' }).click();
+  await page.getByRole('button', { name: 'Play video 1 of 1' }).click();
+
+  await expect(page.locator('video')).toHaveJSProperty('ended', true);
+});
+
+test('loads the demo journal', async ({ page }) => {
+  await openPreview(page, { demo: true });
+
+  await expect(page.getByText('The tallest tower yet')).toBeVisible();
+});
