@@ -25,3 +25,9 @@ export function filterMediaByType(media, type) {
 export function filterVisualMedia(media) {
   return media.filter((item) => item.type !== 'audio');
 }
+
+/** Lists the originals and thumbnails that a record's `data` references. */
+export function listRemoteKeys(data) {
+  const remoteKeys = (data?.media ?? []).flatMap((item) => [item.remoteKey, item.thumbnailKey]);
+  return [...new Set(remoteKeys)].filter((remoteKey) => remoteKey !== null);
+}

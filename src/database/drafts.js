@@ -1,6 +1,6 @@
 import { defineTable, selectById } from './table.js';
 
-const draftTable = defineTable({
+export const draftTable = defineTable({
   name: 'drafts',
   fields: ['id', 'childId', 'content'],
   jsonFields: ['content'],

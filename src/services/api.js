@@ -2,6 +2,9 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { throwIfAborted } from '../utils/cancellation.js';
 import { expireSession, getToken } from './session.js';
 
+/** For a body of up to 4 MiB, which takes this long at 14 kB/s. */
+export const TRANSFER_TIMEOUT_MS = 300_000;
+
 const DEFAULT_TIMEOUT_MS = 30_000;
 const HTTP_NO_CONTENT = 204;
 const HTTP_INSUFFICIENT_STORAGE = 507;

@@ -1,11 +1,36 @@
 export default `
   -- One entry per record with changes that the server lacks. An entry without its record is a purge.
+  -- A rejected entry is not sent again until the record changes or the user retries.
   CREATE TABLE outbox (
     id TEXT PRIMARY KEY,
     type TEXT NOT NULL,
     child_id TEXT NOT NULL,
     version INTEGER NOT NULL DEFAULT 1,
     failure_count INTEGER NOT NULL DEFAULT 0,
-    error_code TEXT
+    error_code TEXT,
+    is_rejected INTEGER NOT NULL DEFAULT 0
   );
+
+  -- The server's version of each synced record, as this device last saw it.
+  CREATE TABLE sync_bases (
+    id TEXT PRIMARY KEY,
+    child_id TEXT NOT NULL,
+    scope TEXT NOT NULL,
+    revision INTEGER NOT NULL,
+    author_id TEXT,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX sync_bases_child ON sync_bases (child_id);
+
+  -- Changes whose result is unknown. id is the record, and version is that of its outbox entry.
+  CREATE TABLE sent_changes (
+    id TEXT PRIMARY KEY,
+    child_id TEXT NOT NULL,
+    scope TEXT NOT NULL,
+    version INTEGER,
+    change TEXT NOT NULL
+  );
+
+  -- id is a child for its shared partition, or 'private'.
+  CREATE TABLE sync_cursors (id TEXT PRIMARY KEY, revision INTEGER NOT NULL);
 `;

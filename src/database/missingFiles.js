@@ -1,0 +1,73 @@
+import { IN_LIST } from './table.js';
+
+// A file is one `variant` of a media item: its thumbnail or its original.
+const VARIANT_COLUMNS = {
+  thumbnail: {
+    key: 'thumbnail_key',
+    path: 'thumbnail_path',
+    contentType: "'image/jpeg'",
+    bytes: 0,
+  },
+  original: { key: 'remote_key', path: 'local_path', contentType: 'content_type', bytes: 'bytes' },
+};
+
+function selectSyncedFiles(database, variant, clauses, parameters) {
+  const { key, path, contentType, bytes } = VARIANT_COLUMNS[variant];
+  // CROSS JOIN makes SQLite start from the index on the path, so an idle run reads almost no rows.
+  return database.getRows(
+    `SELECT '${variant}' AS variant, record_id AS recordId, ${key} AS remoteKey, ${path} AS path,
+       ${contentType} AS contentType, ${bytes} AS bytes, sync_bases.child_id AS childId, scope
+     FROM media_items
+     CROSS JOIN sync_bases ON sync_bases.id = record_id
+     CROSS JOIN children ON children.id = sync_bases.child_id
+     LEFT JOIN memories ON memories.id = record_id
+     WHERE (access_status = 'active' OR scope = 'private') AND ${clauses}`,
+    parameters,
+  );
+}
+
+/** Returns avatars first, and then the newest memories. */
+export function selectMissingThumbnails(database, { skippedKeys, limit }) {
+  return selectSyncedFiles(
+    database,
+    'thumbnail',
+    `thumbnail_path IS NULL AND thumbnail_key IS NOT NULL AND thumbnail_key NOT ${IN_LIST}
+     ORDER BY date DESC NULLS FIRST, record_id DESC, item_index LIMIT ?`,
+    [JSON.stringify(skippedKeys), limit],
+  );
+}
+
+/** Covers what an export contains: the owned children, and the user's own memories of others. */
+export function selectMissingOriginals(database, { userId, skippedKeys, limit }) {
+  return selectSyncedFiles(
+    database,
+    'original',
+    `local_path IS NULL AND (role = 'owner' OR memories.author_id = ?)
+     AND remote_key NOT ${IN_LIST} LIMIT ?`,
+    [userId, JSON.stringify(skippedKeys), limit],
+  );
+}
+
+/** Returns null unless the item belongs to a synced record that the user can still read. */
+export async function selectOriginalFile(database, { recordId, remoteKey }) {
+  const clauses = 'record_id = ? AND remote_key = ?';
+  const [file = null] = await selectSyncedFiles(database, 'original', clauses, [
+    recordId,
+    remoteKey,
+  ]);
+  return file;
+}
+
+/** Returns false if the item is gone or already has a file. */
+export async function updateFilePath(transaction, { variant, recordId, childId, remoteKey }, path) {
+  const columns = VARIANT_COLUMNS[variant];
+  // The unary plus keeps SQLite off the path's index, where every missing file has the same NULL.
+  const { changes } = await transaction.runStatement(
+    `UPDATE media_items SET ${columns.path} = ?
+     WHERE record_id = ? AND ${columns.key} = ? AND +${columns.path} IS NULL`,
+    [path, recordId, remoteKey],
+  );
+  if (changes === 0) return false;
+  transaction.markChanged(recordId === childId ? 'children' : 'memories', [recordId]);
+  return true;
+}

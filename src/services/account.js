@@ -1,0 +1,101 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { MAX_NAME_LENGTH } from '@minnebo/domain/recordSchemas.js';
+import { emailSchema, SIGN_IN_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
+import { normalizeLine } from '@minnebo/domain/text.js';
+import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
+import { sendApiRequest } from './api.js';
+import { runInTransaction } from './journal.js';
+import { endSession, getAccount, startSession } from './session.js';
+import { getLanguage, getSetting, updateSettings } from './settings.js';
+import { cancelSyncRuns, stopSync } from './sync/index.js';
+import { requestMissingLetterKeys } from './sync/recovery.js';
+
+const SIGN_OUT_TIMEOUT_MS = 5000;
+
+/** Returns the address in the form that the code was sent to. */
+export async function requestSignInCode(context, typedEmail) {
+  const email = parseEmail(typedEmail);
+  const body = { email, language: await getLanguage(context) };
+  await sendApiRequest(context, { method: 'POST', path: '/auth/request', body, isPublic: true });
+  return email;
+}
+
+export function isCompleteSignInCode(typedCode) {
+  return extractDigits(typedCode).length === SIGN_IN_CODE_LENGTH;
+}
+
+/** Signs in and returns the account. Sync stays on only for the account that owns the journal. */
+export async function verifySignInCode(context, { email, code }) {
+  // An incomplete code is not sent, because it would count toward the five tries.
+  if (!isCompleteSignInCode(code)) {
+    throw new AppError('code_incomplete', `code does not have ${SIGN_IN_CODE_LENGTH} digits`, {
+      field: 'code',
+      length: SIGN_IN_CODE_LENGTH,
+    });
+  }
+  const { token, account } = await sendApiRequest(context, {
+    method: 'POST',
+    path: '/auth/verify',
+    body: { email: parseEmail(email), code: extractDigits(code) },
+    isPublic: true,
+  });
+  const isJournalAccount = account.id === (await getSetting(context, 'journalAccountId'));
+  await (isJournalAccount ? cancelSyncRuns(context) : stopSync(context));
+  await runInTransaction(context, requestMissingLetterKeys);
+
+  const previousAccountId = (await getSetting(context, 'lastAccountId')) ?? account.id;
+  await startSession(context, token, {
+    account,
+    lastAccountId: account.id,
+    accountLanguage: await getLanguage(context),
+    ...(previousAccountId !== account.id && { entitlement: null }),
+  });
+  return account;
+}
+
+/** Keeps the journal and its outbox. */
+export async function signOut(context) {
+  await stopSync(context);
+  const request = { method: 'DELETE', path: '/auth/token', timeoutMs: SIGN_OUT_TIMEOUT_MS };
+  // Signing out works offline too. The token is then deleted here without being revoked.
+  await sendApiRequest(context, request).catch(() => {});
+  await endSession(context);
+}
+
+/** Returns the updated account. */
+export async function updateDisplayName(context, typedName) {
+  const displayName = normalizeLine(typedName);
+  validateRequiredText('displayName', displayName);
+  validateTextLength('displayName', displayName, MAX_NAME_LENGTH);
+  return updateAccount(context, { displayName });
+}
+
+/** Tells the server which language to write emails in, if it has changed. */
+export async function sendChangedLanguage(context) {
+  const language = await getLanguage(context);
+  const isCurrent = language === (await getSetting(context, 'accountLanguage'));
+  if (isCurrent || !(await getAccount(context))) return;
+  await updateAccount(context, { language });
+  await updateSettings(context, { accountLanguage: language });
+}
+
+async function updateAccount(context, body) {
+  const account = await sendApiRequest(context, { method: 'PATCH', path: '/account', body });
+  await runInTransaction(context, async (transactionContext) => {
+    // The user can have signed out while the request was in transit.
+    const isSignedIn = (await getAccount(transactionContext))?.id === account.id;
+    if (isSignedIn) await updateSettings(transactionContext, { account });
+  });
+  return account;
+}
+
+function parseEmail(typedEmail) {
+  const { data: email } = emailSchema.safeParse(typedEmail);
+  if (!email) throw new AppError('email_invalid', 'email is not an address', { field: 'email' });
+  return email;
+}
+
+/** A pasted code can carry spaces, hyphens or the words around it. */
+function extractDigits(typedCode) {
+  return typedCode.replace(/\D/g, '');
+}

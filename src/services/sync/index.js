@@ -1,0 +1,66 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { clearOutboxErrors, hasOutboxEntries, selectOutboxSummary } from '../../database/outbox.js';
+import { runInTransaction } from '../journal.js';
+import { getAccount } from '../session.js';
+import { getSetting, updateSettings } from '../settings.js';
+import { getSyncEngine } from './engine.js';
+import { assignJournalToAccount } from './recovery.js';
+
+/** Turns sync on. A journal that has synced with another account needs the user's confirmation. */
+export function enableSync(context, { isAccountChangeConfirmed = false } = {}) {
+  return runInTransaction(context, async (transactionContext) => {
+    const account = await getAccount(transactionContext);
+    if (!account) throw new AppError('unauthenticated', 'no account is signed in');
+    const journalAccountId = await getSetting(transactionContext, 'journalAccountId');
+    if (journalAccountId !== account.id) {
+      if (journalAccountId && !isAccountChangeConfirmed) {
+        const message = `journalAccountId ${journalAccountId} is not account ${account.id}`;
+        throw new AppError('account_change_unconfirmed', message, { email: account.email });
+      }
+      await assignJournalToAccount(transactionContext, account.id);
+    }
+    await updateSettings(transactionContext, { isSyncEnabled: true });
+  });
+}
+
+/** Turns sync off, and resolves when no run is active. Local data and the outbox stay. */
+export async function stopSync(context) {
+  await updateSettings(context, { isSyncEnabled: false });
+  await cancelSyncRuns(context);
+}
+
+export async function cancelSyncRuns(context) {
+  const { records, downloads } = getSyncEngine(context);
+  await records.cancelRuns();
+  await downloads.cancelRuns();
+}
+
+/**
+ * Resolves when a run that started after this call has pulled and pushed the records, and rejects
+ * if that run failed. Files then download in the background. Does nothing while sync is off.
+ */
+export async function runSync(context) {
+  await getSyncEngine(context).records.requestRun();
+  // The engine's activity reports a failed download.
+  downloadMissingFiles(context).catch(() => {});
+}
+
+/** Resolves when the device has every file that it should hold. */
+export function downloadMissingFiles(context) {
+  return getSyncEngine(context).downloads.requestRun();
+}
+
+/** Sends the changes that are in the error state again. */
+export async function retrySync(context) {
+  await context.database.runTransaction(clearOutboxErrors);
+  await runSync(context);
+}
+
+/** Includes changes that the server has rejected. */
+export function hasUnsentChanges({ database }, childId) {
+  return hasOutboxEntries(database, childId);
+}
+
+export function getOutboxSummary({ database }) {
+  return selectOutboxSummary(database);
+}

@@ -1,0 +1,56 @@
+import { selectChildren } from '../../database/children.js';
+import { RECORD_TABLES } from '../../database/records.js';
+import { indexById } from '../../utils/collections.js';
+import { getLetterKey, storeLetterKey } from '../letterKeys.js';
+import { getTimestamp } from '../time.js';
+import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
+import { reconcilePulledRecord, reconcileTombstone } from './reconcile.js';
+
+/** Merges a page of `scope` into the journal, in the context's transaction. */
+export async function applyPulledRecords(context, scope, pulledRecords) {
+  // A newer server can hold record types that this version has no table for.
+  const records = pulledRecords.filter((record) => record.type in RECORD_TABLES);
+  const localRecords = await loadLocalRecords(context, records);
+  const childrenById = indexById(await selectChildren(context.database));
+  const updates = [];
+  for (const [index, record] of records.entries()) {
+    const localRecord = localRecords[index];
+    const childId = getChildId(record, localRecord);
+    if (isApplicable({ ...record, scope }, localRecord, childrenById.get(childId))) {
+      updates.push(await createUpdate(context, { ...record, scope, childId }, localRecord));
+    }
+  }
+  await storeLocalRecords(context, updates);
+}
+
+function getChildId(record, { row, base, entry }) {
+  return record.type === 'child' ? record.id : (record.data ?? row ?? base ?? entry)?.childId;
+}
+
+function isApplicable(record, { row, base }, child) {
+  // The private scope is pulled again from the start when the missing child arrives.
+  if (!child) return false;
+  // A removed member also gets the tombstones that moves to the shared scope left behind.
+  if (!record.data) return child.accessStatus === 'active';
+  const isKnown = base?.scope === record.scope && base.revision === record.revision;
+  // A known letter can bring a key that the secure store lost in a phone transfer.
+  return !isKnown || (record.type === 'letter' && row !== undefined);
+}
+
+function createUpdate(context, record, localRecord) {
+  if (!record.data) return reconcileTombstone(localRecord);
+  if (record.type === 'letter') return createLetterUpdate(context, record, localRecord);
+  return reconcilePulledRecord(localRecord, record, getTimestamp(context));
+}
+
+/** Moves the key to the secure store, so that no table holds it. */
+async function createLetterUpdate(context, record, localRecord) {
+  const { key, ...data } = record.data;
+  const update = reconcilePulledRecord(localRecord, { ...record, data }, getTimestamp(context));
+  if (key) {
+    const wrappedKey = await storeLetterKey(context, record.id, key);
+    return { ...update, row: { ...update.row, wrappedKey } };
+  }
+  const hasKeyToSend = (await getLetterKey(context, update.row)) !== null;
+  return { ...update, isPending: update.isPending || hasKeyToSend };
+}

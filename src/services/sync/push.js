@@ -1,0 +1,100 @@
+import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@minnebo/domain/requestSchemas.js';
+import { letterTable } from '../../database/letters.js';
+import { selectNextEntries } from '../../database/outbox.js';
+import { selectSentChanges } from '../../database/syncState.js';
+import { selectById } from '../../database/table.js';
+import { groupByKey } from '../../utils/collections.js';
+import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
+import { runInTransaction } from '../journal.js';
+import { getLetterKey } from '../letterKeys.js';
+import { stageChanges, withdrawRecaps } from './changes.js';
+import { isRejection } from './failures.js';
+import { loadLocalRecords } from './localRecords.js';
+import { getPartitionId, getPartitionParameters, getPartitionPath } from './partitions.js';
+import { applyResults } from './results.js';
+import { forgetUploads, needsUpload, uploadFiles } from './uploads.js';
+
+// A UTF-16 code unit takes up to 3 bytes in UTF-8. The fourth leaves room for the request's envelope.
+const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 4;
+
+/**
+ * Pushes the next queued records whose files the server has, and then uploads files for the others.
+ * Returns false if nothing was queued.
+ */
+export async function pushNextRecords(context, run) {
+  const { readyRecords, waitingRecords } = await runInTransaction(context, (transactionContext) =>
+    stageNextRecords(transactionContext, run),
+  );
+  forgetUploads(run, readyRecords);
+  await sendStagedChanges(context, run);
+  await uploadFiles(context, run, waitingRecords);
+  return readyRecords.length + waitingRecords.length > 0;
+}
+
+/** Sends every change that has no result yet. Returns false if there was none. */
+export async function sendStagedChanges(context, run) {
+  const sentChanges = await selectSentChanges(context.database);
+  for (const [partitionId, group] of groupByKey(sentChanges, getPartitionId)) {
+    for (const batch of splitIntoBatches(group)) {
+      const results = await fetchResults(context, run, partitionId, batch);
+      const answeredChanges = batch.map((sentChange, index) => ({
+        ...sentChange,
+        result: results[index],
+      }));
+      await runInTransaction(context, (transactionContext) =>
+        applyResults(transactionContext, partitionId, answeredChanges),
+      );
+    }
+  }
+  return sentChanges.length > 0;
+}
+
+async function stageNextRecords(context, run) {
+  await withdrawRecaps(context);
+  const entries = await selectNextEntries(context.database, MAX_PUSH_CHANGE_COUNT);
+  const localRecords = await loadLocalRecords(context, entries);
+  const readyRecords = localRecords.filter((localRecord) => !needsUpload(run, localRecord));
+  const waitingRecords = localRecords.filter((localRecord) => needsUpload(run, localRecord));
+  await stageChanges(context, readyRecords);
+  return { readyRecords, waitingRecords };
+}
+
+async function fetchResults(context, { signal }, partitionId, batch) {
+  const changes = await Promise.all(batch.map(({ change }) => addLetterKey(context, change)));
+  try {
+    const { results } = await sendApiRequest(context, {
+      method: 'POST',
+      path: getPartitionPath(partitionId, 'push'),
+      body: { ...getPartitionParameters(partitionId), changes },
+      timeoutMs: TRANSFER_TIMEOUT_MS,
+      signal,
+    });
+    return results;
+  } catch (error) {
+    if (!isRejection(error)) throw error;
+    return changes.map(() => ({ status: 'rejected', error }));
+  }
+}
+
+/** The key joins the change only in the request, so that no table holds it. */
+async function addLetterKey(context, change) {
+  if (change.type !== 'letter' || !change.data) return change;
+  const letter = await selectById(context.database, letterTable, change.id);
+  const key = await getLetterKey(context, letter ?? change);
+  return { ...change, data: { ...change.data, key } };
+}
+
+function splitIntoBatches(sentChanges) {
+  const batches = [];
+  let batchLength = Infinity;
+  for (const sentChange of sentChanges) {
+    const { length } = JSON.stringify(sentChange.change);
+    if (batchLength + length > MAX_BATCH_LENGTH) {
+      batches.push([]);
+      batchLength = 0;
+    }
+    batches[batches.length - 1].push(sentChange);
+    batchLength += length;
+  }
+  return batches;
+}

@@ -1,0 +1,46 @@
+import { QUEUED_RECORDS } from '../../database/outbox.js';
+import { getSyncEngine } from './engine.js';
+import { calculateRetryDelay } from './failures.js';
+import { runSync } from './index.js';
+
+const TRIGGER_SETTINGS = ['account', 'isSyncEnabled'];
+
+/** Starts a run that nobody awaits. The engine's activity reports its failure. */
+export function requestSync(context) {
+  runSync(context).catch(() => {});
+}
+
+/**
+ * Syncs after a write or a sign-in, when the network returns, and with backoff after a failure.
+ * Returns the function that stops it.
+ */
+export function startAutomaticSync(context) {
+  const engine = getSyncEngine(context);
+  let retryTimerId;
+
+  function handleCommit(changes) {
+    // A write during the backoff waits for the timer, or an import would use up the retries at once.
+    const isBackingOff = engine.getActivity().records.failureCount > 0;
+    const isSettingChanged = TRIGGER_SETTINGS.some((key) => changes.get('settings')?.has(key));
+    if (isSettingChanged || (changes.has(QUEUED_RECORDS) && !isBackingOff)) requestSync(context);
+  }
+
+  function scheduleRetry() {
+    const { records, downloads } = engine.getActivity();
+    const { isRunning, failureCount, error } = records.error ? records : downloads;
+    clearTimeout(retryTimerId);
+    if (records.isRunning || isRunning || failureCount === 0) return;
+    const delayMs = error.details?.retryAfterMs ?? calculateRetryDelay(failureCount, Math.random());
+    retryTimerId = setTimeout(() => requestSync(context), delayMs);
+  }
+
+  const removeListeners = [
+    context.database.addChangeListener(handleCommit),
+    context.network.addOnlineListener(() => requestSync(context)),
+    engine.addActivityListener(scheduleRetry),
+  ];
+  return () => {
+    clearTimeout(retryTimerId);
+    removeListeners.forEach((removeListener) => removeListener());
+  };
+}

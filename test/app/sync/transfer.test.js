@@ -1,0 +1,176 @@
+import { saveRecords } from '../../../src/database/records.js';
+import { saveChild } from '../../../src/services/children.js';
+import { buildMemory, deleteMemory } from '../../../src/services/memories.js';
+import { hasUnsentChanges, runSync, stopSync } from '../../../src/services/sync/index.js';
+import { startApiServer } from '../../support/apiServer.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
+import { signInDevice, syncDevice } from '../../support/sync.js';
+import {
+  addOwnerPhone,
+  expectConvergence,
+  findMemory,
+  getFileHash,
+  listRows,
+  listTitles,
+  OWNER_EMAIL,
+  purgeRow,
+  recordRequests,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
+
+async function recordChangedIds({ context }, tableNames, action) {
+  const ids = new Set();
+  const removeListener = context.database.addChangeListener((changes) => {
+    for (const tableName of tableNames) changes.get(tableName)?.forEach((id) => ids.add(id));
+  });
+  await action();
+  removeListener();
+  return [...ids];
+}
+
+const TIMELINE_TABLES = ['memories', 'outbox', 'children', 'members'];
+
+test('brings a journal that was written before sign-in to a second phone', async () => {
+  const server = await startApiServer();
+  const phone = await createDevice({ server });
+  const child = await addChild(phone);
+  await addMemory(phone, child, { title: 'Shared' });
+  await addMemory(phone, child, { title: 'Private', isPrivate: true });
+  await deleteMemory(phone.context, (await addMemory(phone, child, { title: 'Deleted' })).id);
+
+  const account = await signInDevice(phone, server, OWNER_EMAIL);
+  await syncDevice(phone);
+  const otherPhone = await addOwnerPhone(server);
+
+  expect(await listRows(otherPhone, 'memory')).toMatchObject([
+    { title: 'Shared', authorId: account.id },
+    { title: 'Private', isPrivate: true },
+    { title: 'Deleted', deletedAt: expect.any(String) },
+  ]);
+  await expectConvergence(phone, otherPhone);
+});
+
+test.each(['photo', 'video', 'voice'])('transfers the file of a %s memory', async (kind) => {
+  const { server, phone, child } = await startOwnerScenario();
+  const memory = await addMemory(phone, child, { kind });
+
+  await syncDevice(phone);
+  const otherPhone = await addOwnerPhone(server);
+
+  const [item] = (await findMemory(otherPhone, memory)).media;
+  expect(await getFileHash(otherPhone, item.localPath)).toBe(
+    await getFileHash(phone, memory.media[0].localPath),
+  );
+  await expectConvergence(phone, otherPhone);
+});
+
+test('transfers the avatar of a new child', async () => {
+  const { server, phone } = await startOwnerScenario();
+  await addChild(phone, { name: 'Noa', avatarAsset: createPhotoAsset(phone) });
+
+  await syncDevice(phone);
+  const otherPhone = await addOwnerPhone(server);
+
+  const [, noa] = await listRows(otherPhone, 'child');
+  expect(noa.media).toMatchObject([{ thumbnailPath: expect.any(String) }]);
+  await expectConvergence(phone, otherPhone);
+});
+
+test('pulls a journal whose child record is on a later page than its memories', async () => {
+  const { server, phone, child } = await startOwnerScenario();
+  const { updatedAt, authorId } = await addMemory(phone, child);
+  const memories = Array.from({ length: 600 }, () =>
+    buildMemory(phone.context, {
+      childId: child.id,
+      kind: 'text',
+      body: 'Hi',
+      updatedAt,
+      authorId,
+    }),
+  );
+  await phone.context.database.runTransaction((transaction) =>
+    saveRecords(transaction, 'memory', memories),
+  );
+  await syncDevice(phone);
+  await saveChild(phone.context, { ...child, name: 'Mira Lo' });
+  await syncDevice(phone);
+
+  const otherPhone = await addOwnerPhone(server);
+
+  expect(await listRows(otherPhone, 'memory')).toHaveLength(601);
+  await expectConvergence(phone, otherPhone);
+});
+
+test('sends nothing about a memory that was purged before it synced', async () => {
+  const { phone, child } = await startOwnerScenario();
+  await purgeRow(phone, 'memory', await addMemory(phone, child));
+
+  const requests = await recordRequests(phone, () => syncDevice(phone));
+
+  expect(requests.filter((request) => request !== 'GET /sync/status')).toEqual([]);
+  expect(await hasUnsentChanges(phone.context, child.id)).toBe(false);
+});
+
+test('drops the reference to a file that the phone has lost, and syncs the text', async () => {
+  const { server, phone, child } = await startOwnerScenario();
+  const { files } = phone.context;
+  const memory = await addMemory(phone, child, { kind: 'photo', title: 'First snow' });
+  await files.deleteFile(files.getDocumentUri(memory.media[0].localPath));
+
+  await syncDevice(phone);
+  const otherPhone = await addOwnerPhone(server);
+
+  expect(await findMemory(otherPhone, memory)).toMatchObject({ title: 'First snow', media: [] });
+  await expectConvergence(phone, otherPhone);
+});
+
+test('marks only the pushed memory as changed', async () => {
+  const { phone, child } = await startOwnerScenario();
+  await addMemory(phone, child);
+  await syncDevice(phone);
+  const memory = await addMemory(phone, child, { kind: 'photo' });
+
+  const changedIds = await recordChangedIds(phone, TIMELINE_TABLES, () => syncDevice(phone));
+
+  expect(changedIds).toEqual([memory.id]);
+});
+
+test('changes no Timeline row in an idle run', async () => {
+  const { phone, child } = await startOwnerScenario();
+  await addMemory(phone, child, { kind: 'photo' });
+  await syncDevice(phone);
+
+  const changedIds = await recordChangedIds(phone, TIMELINE_TABLES, () => syncDevice(phone));
+
+  expect(changedIds).toEqual([]);
+});
+
+test('runSync waits for a run that starts after the call', async () => {
+  const { server, phone, child } = await startOwnerScenario();
+  const otherPhone = await addOwnerPhone(server);
+  const heldStatus = phone.adapters.network.holdResponse('GET /sync/status');
+  const firstRun = runSync(phone.context);
+  await heldStatus.waitUntilHeld();
+  await addMemory(otherPhone, child, { title: 'After the status' });
+  await syncDevice(otherPhone);
+
+  const secondRun = runSync(phone.context);
+  heldStatus.releaseResponse();
+  await Promise.all([firstRun, secondRun]);
+
+  expect(await listTitles(phone)).toEqual(['After the status']);
+});
+
+test('stopSync ends a running sync, and later runs send nothing', async () => {
+  const { phone, child } = await startOwnerScenario();
+  await addMemory(phone, child);
+  const heldStatus = phone.adapters.network.holdResponse('GET /sync/status');
+  const runError = runSync(phone.context).catch((error) => error);
+  await heldStatus.waitUntilHeld();
+
+  await stopSync(phone.context);
+
+  expect(await runError).toMatchObject({ code: 'cancelled' });
+  expect(await recordRequests(phone, () => syncDevice(phone))).toEqual([]);
+});

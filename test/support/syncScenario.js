@@ -1,0 +1,122 @@
+import { memoryTable } from '../../src/database/memories.js';
+import { purgeRecords, RECORD_TABLES, saveRecords } from '../../src/database/records.js';
+import { selectById } from '../../src/database/table.js';
+import { sendApiRequest } from '../../src/services/api.js';
+import { deleteReleasedFiles, MEDIA_DIRECTORY } from '../../src/services/mediaFiles.js';
+import { importAsset } from '../../src/services/mediaImport.js';
+import { saveMemory } from '../../src/services/memories.js';
+import { extractRecordData } from '../../src/services/sync/localRecords.js';
+import { startApiServer } from './apiServer.js';
+import { addChild, createPhotoAsset } from './fixtures.js';
+import { createSyncedDevice, syncDevice, syncDevices } from './sync.js';
+
+export const OWNER_EMAIL = 'elin@example.test';
+
+/** Starts a server, and a Premium owner's `phone` with one synced `child`. */
+export async function startOwnerScenario(serverOptions) {
+  const server = await startApiServer(serverOptions);
+  const phone = await addOwnerPhone(server);
+  await server.grantPremium(OWNER_EMAIL, '2030-01-01');
+  const child = await addChild(phone);
+  await syncDevice(phone);
+  return { server, phone, child };
+}
+
+export function addOwnerPhone(server) {
+  return createSyncedDevice(server, OWNER_EMAIL, { plan: 'premium' });
+}
+
+/** Returns every row of `type`, deleted memories included, in the order of their IDs. */
+export function listRows({ context }, type) {
+  return RECORD_TABLES[type].selectRows(context.database, 'ORDER BY id');
+}
+
+export async function listTitles(device) {
+  return (await listRows(device, 'memory')).map((memory) => memory.title);
+}
+
+export function findMemory({ context }, { id }) {
+  return selectById(context.database, memoryTable, id);
+}
+
+export function saveRow({ context }, type, row) {
+  return context.database.runTransaction((transaction) => saveRecords(transaction, type, [row]));
+}
+
+export async function purgeRow({ context }, type, row) {
+  await context.database.runTransaction((transaction) => purgeRecords(transaction, type, [row]));
+  await deleteReleasedFiles(context);
+}
+
+export async function editMemory(device, memory, fields) {
+  const storedMemory = await findMemory(device, memory);
+  return saveMemory(device.context, { ...storedMemory, ...fields }, storedMemory);
+}
+
+/** Adds a photo, together with any other `fields`, and returns its media item. */
+export async function addPhoto(device, memory, fields) {
+  const item = await importAsset(device.context, createPhotoAsset(device));
+  const { media } = await findMemory(device, memory);
+  await editMemory(device, memory, { ...fields, media: [...media, item] });
+  return item;
+}
+
+export function getFileHash({ context: { files } }, path) {
+  return files.getFileHash(files.getDocumentUri(path));
+}
+
+export async function countMediaFiles({ context: { files } }) {
+  return (await files.listDirectory(files.getDocumentUri(MEDIA_DIRECTORY))).length;
+}
+
+export function removeMember(owner, { membershipId }) {
+  return sendApiRequest(owner.context, { method: 'DELETE', path: `/members/${membershipId}` });
+}
+
+export function changeRole(owner, { membershipId }, role) {
+  const request = { method: 'PATCH', path: `/members/${membershipId}`, body: { role } };
+  return sendApiRequest(owner.context, request);
+}
+
+/** Returns the synced part of every record on the device. */
+export async function readJournal(device) {
+  const records = [];
+  for (const type of Object.keys(RECORD_TABLES)) {
+    for (const row of await listRows(device, type)) {
+      records.push({
+        type,
+        id: row.id,
+        authorId: row.authorId,
+        data: extractRecordData(type, row),
+      });
+    }
+  }
+  return records;
+}
+
+/** Returns `METHOD /path` for each request that `action` makes on the device. */
+export async function recordRequests({ adapters: { network } }, action) {
+  const startIndex = network.requests.length;
+  await action();
+  return network.requests.slice(startIndex).map(({ method, path }) => `${method} ${path}`);
+}
+
+/** Expects one more sync of each device to send only the status request and to change no record. */
+export async function expectNoFurtherChange(...devices) {
+  for (const device of devices) {
+    const journal = await readJournal(device);
+    expect(await recordRequests(device, () => syncDevice(device))).toEqual(['GET /sync/status']);
+    expect(await readJournal(device)).toEqual(journal);
+  }
+}
+
+/** Expects two phones of one account to hold the same journal, with nothing left to sync. */
+export async function expectConvergence(phone, otherPhone) {
+  expect(await readJournal(otherPhone)).toEqual(await readJournal(phone));
+  await expectNoFurtherChange(phone, otherPhone);
+}
+
+/** Syncs until both phones have each other's changes. Those of `firstPhone` reach the server first. */
+export function exchangeChanges(firstPhone, secondPhone) {
+  return syncDevices(firstPhone, secondPhone, firstPhone);
+}
