@@ -1,0 +1,61 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  listStoredFiles,
+  openComposer,
+  openComposerOnNewDevice,
+  pickFromLibrary,
+} from '../../support/composer.js';
+import { createPhotoAsset } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
+import { pressButton, typeText } from '../../support/userActions.js';
+
+async function createDraftWithPhoto() {
+  const { device, child } = await openComposerOnNewDevice('Photo');
+  await typeText('Story', 'Half a sentence');
+  await pickFromLibrary(device, [createPhotoAsset(device)]);
+  await screen.findByRole('button', { name: 'Remove photo' });
+  await screen.findByRole('button', { name: 'Take photo' });
+  return { device, child };
+}
+
+test('restores the text and media of a draft after process termination', async () => {
+  const { device } = await createDraftWithPhoto();
+
+  await device.restartApp();
+  await openComposer(device);
+
+  expect(screen.getByDisplayValue('Half a sentence')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
+});
+
+test('says that the draft is kept when the user goes back', async () => {
+  await createDraftWithPhoto();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Kept as a draft')).toBeOnTheScreen();
+});
+
+test('deletes the files of a discarded draft', async () => {
+  const { device } = await createDraftWithPhoto();
+
+  await pressButton('Discard');
+  await pressButton('Discard draft');
+  await screen.findByText('Save your first moment');
+
+  expect(await listStoredFiles(device)).toEqual([]);
+});
+
+test('reopens the Composer with the photo that was picked while the app was destroyed', async () => {
+  const { device } = await openComposerOnNewDevice('Photo');
+  const { mediaPicker } = device.adapters;
+  const pickAssets = jest.spyOn(mediaPicker, 'pickAssets').mockReturnValue(new Promise(() => {}));
+  await pressButton('Choose from library');
+  await waitFor(() => expect(pickAssets).toHaveBeenCalled());
+
+  await device.restartApp();
+  mediaPicker.queuePendingAssets([createPhotoAsset(device)]);
+  await renderApp(device);
+
+  expect(await screen.findByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
+});

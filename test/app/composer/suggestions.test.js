@@ -1,0 +1,89 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  listSavedMemories,
+  openComposerOnNewDevice,
+  pickFromLibrary,
+  submitComposer,
+} from '../../support/composer.js';
+import { createPhotoAsset } from '../../support/fixtures.js';
+import { chooseDate, typeText } from '../../support/userActions.js';
+
+function pickPhotoTakenAt(device, dateTimeOriginal) {
+  return pickFromLibrary(device, [
+    createPhotoAsset(device, { exif: { DateTimeOriginal: dateTimeOriginal } }),
+  ]);
+}
+
+test('proposes the capture date of the photo', async () => {
+  const { device } = await openComposerOnNewDevice('Photo');
+
+  await pickPhotoTakenAt(device, '2025:12:18 20:00:00');
+
+  expect(await screen.findByRole('button', { name: 'Date, December 18, 2025' })).toBeOnTheScreen();
+});
+
+test('keeps a date that the user chose', async () => {
+  const { device } = await openComposerOnNewDevice('Photo');
+  await chooseDate('Date', '2026-01-05');
+
+  await pickPhotoTakenAt(device, '2025:12:18 20:00:00');
+
+  expect(await screen.findByDisplayValue('Moment on January 5, 2026')).toBeOnTheScreen();
+});
+
+test.each([
+  ['2011:01:13 10:00:00', /taken on January 13, 2011, before Mira was born/],
+  ['2030:01:01 10:00:00', /dated January 1, 2030, which is in the future/],
+])(
+  'explains the capture date %s outside the valid range',
+  async (dateTimeOriginal, expectedText) => {
+    const { device } = await openComposerOnNewDevice('Photo');
+
+    await pickPhotoTakenAt(device, dateTimeOriginal);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test('updates a suggested title when the date changes', async () => {
+  const { device } = await openComposerOnNewDevice('Photo');
+  await pickFromLibrary(device, [createPhotoAsset(device)]);
+  await screen.findByDisplayValue('Moment on June 17, 2026');
+
+  await chooseDate('Date', '2026-01-05');
+
+  expect(await screen.findByDisplayValue('Moment on January 5, 2026')).toBeOnTheScreen();
+});
+
+describe('while the text model has not answered', () => {
+  async function pickPhotoWithSlowModel() {
+    const { device, child } = await openComposerOnNewDevice('Photo');
+    const sendAnswer = device.adapters.textModel.holdAnswer();
+    await pickFromLibrary(device, [createPhotoAsset(device)]);
+    await waitFor(() => expect(device.adapters.textModel.requests).toHaveLength(1));
+    return { device, child, sendAnswer };
+  }
+
+  test('a typed title stays when the suggestion arrives', async () => {
+    const { device, child, sendAnswer } = await pickPhotoWithSlowModel();
+
+    await typeText('Title', 'My own title');
+    await act(async () => sendAnswer('A late suggestion'));
+    await submitComposer();
+
+    expect(await listSavedMemories(device, child)).toMatchObject([
+      { title: 'My own title', titleSuggested: false },
+    ]);
+  });
+
+  test('Save stores the fallback title without waiting', async () => {
+    const { device, child, sendAnswer } = await pickPhotoWithSlowModel();
+
+    await submitComposer();
+    await act(async () => sendAnswer('A late suggestion'));
+
+    expect(await listSavedMemories(device, child)).toMatchObject([
+      { title: 'Moment on June 17, 2026' },
+    ]);
+  });
+});

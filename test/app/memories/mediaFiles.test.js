@@ -1,0 +1,90 @@
+import { deleteChild, saveChild } from '../../../src/services/children.js';
+import { commitDraft, discardDraft, openDraft, saveDraft } from '../../../src/services/drafts.js';
+import { deleteReleasedFiles } from '../../../src/services/mediaFiles.js';
+import { importAsset } from '../../../src/services/mediaImport.js';
+import { deleteMemory } from '../../../src/services/memories.js';
+import { listSavedMemories, listStoredFiles } from '../../support/composer.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, addMemory, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
+
+let device;
+let child;
+
+beforeEach(async () => {
+  device = await createDevice();
+  child = await addChild(device);
+});
+
+async function openEditDraft(memory, changes) {
+  const draft = await openDraft(device.context, { memoryId: memory.id });
+  const editedDraft = { ...draft, memory: { ...draft.memory, ...changes } };
+  await saveDraft(device.context, editedDraft);
+  return editedDraft;
+}
+
+test('finds a stored file after the cache is cleared and the document directory moves', async () => {
+  const { files } = device.adapters;
+  await addMemory(device, child, { kind: 'video' });
+
+  device.disk.clearCache();
+  device.disk.relocateDocumentDirectory();
+
+  const [{ media }] = await listSavedMemories(device, child);
+  expect(await files.getFileSize(files.getDocumentUri(media[0].localPath))).toBe(media[0].bytes);
+});
+
+test('limits a photo to 4096 pixels on the long side', async () => {
+  const asset = createPhotoAsset(device, { width: 6000, height: 8000 });
+
+  expect(await importAsset(device.context, asset)).toMatchObject({ width: 3072, height: 4096 });
+});
+
+test('leaves no file after a video is rejected', async () => {
+  const asset = createVideoAsset(device, { durationSec: 200 });
+
+  await expect(importAsset(device.context, asset)).rejects.toMatchObject({
+    code: 'limit_exceeded',
+  });
+
+  expect(await listStoredFiles(device)).toEqual([]);
+});
+
+test('deletes the files of a photo that an edit removes', async () => {
+  const memory = await addMemory(device, child, { kind: 'photo' });
+
+  await commitDraft(device.context, await openEditDraft(memory, { kind: 'text', media: [] }));
+
+  expect(await listStoredFiles(device)).toEqual([]);
+});
+
+test.each([
+  ['saved', commitDraft],
+  ['discarded', discardDraft],
+])(
+  'keeps the photo and its thumbnail when an edit of the title is %s',
+  async (outcome, closeDraft) => {
+    const memory = await addMemory(device, child, { kind: 'photo' });
+
+    await closeDraft(device.context, await openEditDraft(memory, { title: 'Edited' }));
+
+    expect(await listStoredFiles(device)).toHaveLength(2);
+  },
+);
+
+test('keeps the files of a memory in Recently deleted', async () => {
+  const memory = await addMemory(device, child, { kind: 'photo' });
+
+  await deleteMemory(device.context, memory.id);
+  await deleteReleasedFiles(device.context);
+
+  expect(await listStoredFiles(device)).toHaveLength(2);
+});
+
+test('deletes every file of a deleted child', async () => {
+  await saveChild(device.context, { ...child, avatarAsset: createPhotoAsset(device) });
+  await addMemory(device, child, { kind: 'voice' });
+
+  await deleteChild(device.context, { id: child.id, confirmationText: 'Mira' });
+
+  expect(await listStoredFiles(device)).toEqual([]);
+});

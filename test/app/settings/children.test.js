@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+import { listChildren } from '../../../src/services/children.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
+import { chooseDate, pressButton, typeText } from '../../support/userActions.js';
+
+async function openChildForm() {
+  const device = await createDevice();
+  const child = await addChild(device);
+  await renderApp(device, { initialUrl: '/settings' });
+  await pressButton(/^Mira, Born/);
+  return { device, child };
+}
+
+test('asks for a name in onboarding', async () => {
+  await renderApp(await createDevice());
+
+  await typeText('Child’s name', '   ');
+  await pressButton('Start the journal');
+
+  expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+});
+
+test('adds and selects a second child with Premium', async () => {
+  const device = await createDevice({ plan: 'premium' });
+  await addChild(device);
+  await renderApp(device);
+  await pressButton('Mira, switch child');
+  await pressButton('Add child');
+
+  await typeText('Child’s name', 'Elias');
+  await chooseDate('Birth date', '2026-05-01');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Elias, switch child' })).toBeOnTheScreen();
+});
+
+test('rejects a second child on the free plan in the service', async () => {
+  const device = await createDevice({ plan: 'free' });
+  await addChild(device);
+
+  await expect(addChild(device, { name: 'Elias' })).rejects.toMatchObject({
+    code: 'premium_required',
+  });
+});
+
+test('renames a child', async () => {
+  await openChildForm();
+
+  await typeText('Child’s name', ' Mira  Li ');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByRole('button', { name: 'Mira Li, Born March 14, 2025' }),
+  ).toBeOnTheScreen();
+});
+
+test('stores a picked avatar', async () => {
+  const { device } = await openChildForm();
+  device.adapters.mediaPicker.queueAssets([createPhotoAsset(device)]);
+
+  await pressButton('Add a photo');
+  await screen.findByRole('button', { name: 'Change photo' });
+  await pressButton('Save');
+
+  await screen.findByRole('heading', { name: 'Settings' });
+  expect(await listChildren(device.context)).toMatchObject([{ media: [{ type: 'photo' }] }]);
+});
+
+test('rejects a birth date after the earliest memory', async () => {
+  const { device, child } = await openChildForm();
+  await addMemory(device, child, { date: '2025-04-01' });
+
+  await chooseDate('Birth date', '2025-04-02');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/after the earliest memory, April 1, 2025/)).toBeOnTheScreen();
+});
+
+test('asks before unsaved changes are discarded', async () => {
+  await openChildForm();
+  await typeText('Child’s name', 'Mira Li');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('deleting a child', () => {
+  async function submitConfirmation(text) {
+    await openChildForm();
+    await pressButton(/^Delete Mira/);
+    await typeText('Type “Mira” to confirm', text);
+    await pressButton('Delete permanently');
+  }
+
+  test('accepts the name in any case, and returns to onboarding', async () => {
+    await submitConfirmation(' mira ');
+
+    expect(await screen.findByText('Welcome to Minnebo')).toBeOnTheScreen();
+  });
+
+  test('rejects another name', async () => {
+    await submitConfirmation('Elias');
+
+    expect(await screen.findByText('That does not match “Mira”.')).toBeOnTheScreen();
+  });
+});
