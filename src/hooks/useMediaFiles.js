@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { downloadOriginal } from '../services/sync/downloads.js';
 import { useJournal } from './useJournal.js';
 
 /** Returns the URI of a relative media path, or null for a null path. */
@@ -8,5 +10,16 @@ export function useMediaUri(relativePath) {
 
 /** Returns `{ uri, error, retryDownload }` for the full-size file of an item that the user opened. */
 export function useOriginalFile(item) {
-  return { uri: useMediaUri(item.localPath), error: null, retryDownload: null };
+  const context = useJournal();
+  const download = useQuery({
+    queryKey: ['originalFile', item.recordId, item.remoteKey],
+    queryFn: ({ signal }) => downloadOriginal(context, item, signal),
+    enabled: !item.localPath,
+  });
+
+  return {
+    uri: useMediaUri(item.localPath ?? download.data),
+    error: download.error,
+    retryDownload: () => download.refetch(),
+  };
 }

@@ -1,6 +1,115 @@
-export function useAutomaticSync() {}
+import { useEffect, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getSyncEngine } from '../services/sync/engine.js';
+import {
+  enableSync,
+  getOutboxSummary,
+  retrySync,
+  runSync,
+  stopSync,
+} from '../services/sync/index.js';
+import { requestSync, startAutomaticSync } from '../services/sync/triggers.js';
+import { showDialog } from '../store/dialog.js';
+import { showSnackbar } from '../store/snackbar.js';
+import { getErrorMessage } from '../utils/errors.js';
+import { awaitWithTimeout } from '../utils/timeout.js';
+import { useSessionMaintenance } from './useAccount.js';
+import { useForegroundEffect } from './useForegroundEffect.js';
+import { useJournal } from './useJournal.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+import { useSetting } from './useSettings.js';
+
+// A run that uploads a video continues after the list's spinner has stopped.
+const MAX_REFRESH_DURATION_MS = 10_000;
+
+export function useAutomaticSync() {
+  const context = useJournal();
+  useSessionMaintenance();
+  useEffect(() => startAutomaticSync(context), [context]);
+  useForegroundEffect(() => requestSync(context));
+}
 
 /** Returns the `refreshing` and `onRefresh` props of a list. */
 export function usePullToRefresh() {
-  return {};
+  const isEnabled = useSetting('isSyncEnabled');
+  const refreshMutation = useManualSync(runSync);
+  if (!isEnabled) return {};
+  return { refreshing: refreshMutation.isPending, onRefresh: () => refreshMutation.mutate() };
+}
+
+export function useRetrySync() {
+  return useManualSync(retrySync);
+}
+
+export function useStopSync() {
+  return useServiceMutation(stopSync);
+}
+
+/** `uploadProgress` is 0 to 1 while files are being uploaded, and otherwise null. */
+export function useSyncStatus() {
+  const engine = getSyncEngine(useJournal());
+  const { records, downloads } = useSyncExternalStore(
+    engine.addActivityListener,
+    engine.getActivity,
+  );
+  const { data: outbox = { pendingCount: 0, failedCount: 0, errorCode: null } } = useLocalQuery({
+    queryKey: ['outboxSummary'],
+    tables: ['outbox', 'children'],
+    queryFn: getOutboxSummary,
+  });
+
+  return {
+    ...outbox,
+    isEnabled: Boolean(useSetting('isSyncEnabled')),
+    lastSyncedAt: useSetting('lastSyncedAt'),
+    isSyncing: records.isRunning,
+    uploadProgress: records.progress,
+    runError: records.error,
+    isDownloading: downloads.isRunning,
+    downloadError: downloads.error,
+  };
+}
+
+/**
+ * Returns `confirmAndEnableSync()`, which resolves to true if sync is on afterwards. It asks first if
+ * the journal has synced with another account.
+ */
+export function useSyncActivation() {
+  const { t } = useTranslation();
+  const context = useJournal();
+
+  async function confirmAccountChange({ email }) {
+    const isConfirmed = await showDialog({
+      icon: 'swap-horizontal-outline',
+      title: t('sync.otherAccountTitle'),
+      message: t('sync.otherAccountMessage', { email }),
+      confirmLabel: t('sync.otherAccountConfirm'),
+      cancelLabel: t('common.notNow'),
+    });
+    if (isConfirmed) await enableSync(context, { isAccountChangeConfirmed: true });
+    return isConfirmed;
+  }
+
+  return async function confirmAndEnableSync() {
+    try {
+      await enableSync(context);
+      return true;
+    } catch (error) {
+      if (error.code !== 'account_change_unconfirmed') throw error;
+      return confirmAccountChange(error.details);
+    }
+  };
+}
+
+function useManualSync(service) {
+  const { t } = useTranslation();
+  return useServiceMutation(
+    (context) => awaitWithTimeout(service(context), MAX_REFRESH_DURATION_MS),
+    {
+      onError(error) {
+        if (!['timeout', 'cancelled'].includes(error.code)) showSnackbar(getErrorMessage(t, error));
+      },
+    },
+  );
 }

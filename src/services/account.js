@@ -16,7 +16,12 @@ const SIGN_OUT_TIMEOUT_MS = 5000;
 export async function requestSignInCode(context, typedEmail) {
   const email = parseEmail(typedEmail);
   const body = { email, language: await getLanguage(context) };
-  await sendApiRequest(context, { method: 'POST', path: '/auth/request', body, isPublic: true });
+  try {
+    await sendApiRequest(context, { method: 'POST', path: '/auth/request', body, isPublic: true });
+  } catch (error) {
+    if (error.code !== 'service_unavailable') throw error;
+    throw new AppError('mail_unavailable', error.message);
+  }
   return email;
 }
 

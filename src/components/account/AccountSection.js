@@ -1,3 +1,43 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useServiceMutation } from '../../hooks/useServiceMutation.js';
+import { useSetting } from '../../hooks/useSettings.js';
+import { useStopSync, useSyncActivation } from '../../hooks/useSync.js';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+import SwitchRow from '../common/SwitchRow.js';
+import SyncStatusRow from './SyncStatusRow.js';
+
 export default function AccountSection() {
-  return null;
+  const { t } = useTranslation();
+  const account = useAccount();
+  const isEnabled = Boolean(useSetting('isSyncEnabled'));
+  const activation = useServiceMutation(useSyncActivation());
+  const deactivation = useStopSync();
+
+  function toggleSync(shouldEnable) {
+    if (!shouldEnable) deactivation.mutate();
+    else if (account) activation.mutate();
+    else router.navigate('/sign-in?intent=sync');
+  }
+
+  return (
+    <ListSection title={t('sync.section')}>
+      <SwitchRow
+        icon="cloud-outline"
+        title={t('sync.title')}
+        subtitle={t(isEnabled ? 'sync.enabledHint' : 'sync.disabledHint')}
+        value={isEnabled}
+        onChange={toggleSync}
+      />
+      {isEnabled && account && <SyncStatusRow />}
+      <ListRow
+        icon="person-outline"
+        title={t(account ? 'account.title' : 'signIn.title')}
+        subtitle={account?.email ?? t(isEnabled ? 'sync.paused' : 'account.signInHint')}
+        onPress={() => router.navigate(account ? '/account' : '/sign-in')}
+      />
+    </ListSection>
+  );
 }

@@ -1,3 +1,48 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useRetrySync, useSyncStatus } from '../../hooks/useSync.js';
+import AppText from '../common/AppText.js';
+import Card from '../common/Card.js';
+import Notice from '../common/Notice.js';
+import ProgressBar from '../common/ProgressBar.js';
+
+/** Shows an upload's progress, or what stops the sync and how to continue. */
 export default function SyncBanner() {
-  return null;
+  const { t } = useTranslation();
+  const account = useAccount();
+  const status = useSyncStatus();
+  const retryMutation = useRetrySync();
+  if (!status.isEnabled) return null;
+
+  if (account === null) {
+    const action = { label: t('signIn.title'), onPress: () => router.navigate('/sign-in') };
+    return (
+      <Notice icon="person-outline" color="warning" message={t('sync.signedOut')} action={action} />
+    );
+  }
+
+  const message = describeFailure(t, status);
+  if (message) {
+    const { isPending, mutate } = retryMutation;
+    const action = { label: t('common.retry'), isLoading: isPending, onPress: mutate };
+    return <Notice icon="cloud-offline-outline" color="danger" message={message} action={action} />;
+  }
+
+  if (status.uploadProgress === null) return null;
+  const label = t('sync.uploading', { percentage: Math.round(status.uploadProgress * 100) });
+  return (
+    <Card isPadded>
+      <AppText aria-hidden variant="small" weight="semiBold">
+        {label}
+      </AppText>
+      <ProgressBar label={label} progress={status.uploadProgress} />
+    </Card>
+  );
+}
+
+function describeFailure(t, { failedCount, errorCode, downloadError }) {
+  if (failedCount === 0) return downloadError?.code === 'disk_full' ? t('sync.diskFull') : null;
+  const reason = t([`sync.reasons.${errorCode}`, 'sync.reasons.other']);
+  return t('sync.notSynced', { count: failedCount, reason });
 }

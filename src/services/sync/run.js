@@ -10,6 +10,9 @@ import { pullPartitions } from './pull.js';
 import { pushNextRecords, sendStagedChanges } from './push.js';
 import { applyStatus } from './status.js';
 
+// A smaller upload ends so soon that its progress would only make the Timeline jump.
+const MIN_PROGRESS_BYTES = 8 * 1024 ** 2;
+
 /** Pulls and pushes until nothing is left to send. `onUploadProgress` receives 0 to 1. */
 export async function syncRecords(context, { signal, onUploadProgress }) {
   const uploadBytes = await sumUploadBytes(context.database);
@@ -17,7 +20,10 @@ export async function syncRecords(context, { signal, onUploadProgress }) {
     signal,
     uploads: new Map(),
     sentBytes: 0,
-    onProgress: () => onUploadProgress(run.sentBytes / Math.max(uploadBytes, run.sentBytes, 1)),
+    onProgress() {
+      if (uploadBytes >= MIN_PROGRESS_BYTES)
+        onUploadProgress(Math.min(run.sentBytes / uploadBytes, 1));
+    },
   };
   try {
     let hasSentChanges = true;

@@ -24,3 +24,15 @@ export async function requestSignInCode(control, email) {
   await Promise.all([control.page().waitForResponse('**/auth/request'), control.click()]);
   return fetchLatestCode(API_URL, email);
 }
+
+/** Signs in on the open sign-in screen, and waits until the app has left it. */
+export async function signIn(page, t, email) {
+  await page.getByRole('textbox', { name: t('signIn.email') }).fill(email);
+  const code = await requestSignInCode(
+    page.getByRole('button', { name: t('signIn.sendCode') }),
+    email,
+  );
+  const codeField = page.getByRole('textbox', { name: t('signIn.code'), exact: true });
+  await codeField.fill(code);
+  await codeField.waitFor({ state: 'hidden' });
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSignOut, useUpdateDisplayName } from '../../hooks/useAccount.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useSyncStatus } from '../../hooks/useSync.js';
+import { showDialog } from '../../store/dialog.js';
+import { navigateBack } from '../../utils/navigation.js';
+import Avatar from '../common/Avatar.js';
+import Button from '../common/Button.js';
+import FormScreen from '../common/FormScreen.js';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+import RowContent from '../common/RowContent.js';
+import TextField from '../common/TextField.js';
+
+export default function AccountForm({ account }) {
+  const { t } = useTranslation();
+  const savedName = account.displayName ?? '';
+  const [displayName, setDisplayName] = useState(savedName);
+  const nameUpdate = useUpdateDisplayName();
+  const signOutMutation = useSignOut();
+  const { isEnabled, pendingCount } = useSyncStatus();
+  const allowNavigation = useDiscardGuard(displayName !== savedName);
+
+  function saveName() {
+    nameUpdate.mutate(displayName, {
+      onSuccess() {
+        allowNavigation();
+        navigateBack();
+      },
+    });
+  }
+
+  async function confirmSignOut() {
+    const hasUnsentChanges = isEnabled && pendingCount > 0;
+    const isConfirmed = await showDialog({
+      icon: 'log-out-outline',
+      title: t('account.signOutTitle'),
+      message: hasUnsentChanges
+        ? t('account.signOutUnsent', { count: pendingCount })
+        : t('account.signOutMessage'),
+      confirmLabel: t('account.signOut'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) signOutMutation.mutate();
+  }
+
+  return (
+    <FormScreen
+      title={t('account.title')}
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={displayName === savedName}
+          isLoading={nameUpdate.isPending}
+          onPress={saveName}
+        />
+      }
+    >
+      <ListSection>
+        <RowContent
+          leading={<Avatar name={savedName || account.email} />}
+          title={t('account.signedIn')}
+          subtitle={account.email}
+        />
+      </ListSection>
+      <TextField
+        label={t('account.displayName')}
+        hint={t('account.displayNameHint')}
+        error={nameUpdate.getFieldError('displayName')}
+        value={displayName}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onChangeText={setDisplayName}
+        onSubmitEditing={saveName}
+      />
+      <ListSection>
+        <ListRow
+          icon="log-out-outline"
+          title={t('account.signOut')}
+          subtitle={t('account.signOutHint')}
+          disabled={signOutMutation.isPending}
+          onPress={confirmSignOut}
+        />
+      </ListSection>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { SIGN_IN_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCodeVerification, useRequestSignInCode } from '../../hooks/useSignIn.js';
+import { getErrorMessage } from '../../utils/errors.js';
+import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from '../../utils/theme.js';
+import Button from '../common/Button.js';
+import FormScreen from '../common/FormScreen.js';
+import TextField from '../common/TextField.js';
+import SignInHeader from './SignInHeader.js';
+
+export default function CodeForm({ email, shouldEnableSync, onChangeEmail }) {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const verification = useCodeVerification({ email, shouldEnableSync });
+  const codeRequest = useRequestSignInCode();
+  const error = codeRequest.error ?? verification.error;
+
+  function changeCode(text) {
+    setCode(text);
+    codeRequest.reset();
+    verification.handleCodeChange(text);
+  }
+
+  function resendCode() {
+    changeCode('');
+    codeRequest.mutate(email);
+  }
+
+  return (
+    <FormScreen
+      title={t('signIn.title')}
+      footer={
+        <Button
+          label={t(verification.isFetchingJournal ? 'signIn.fetchingJournal' : 'signIn.submit')}
+          isLoading={verification.isVerifying}
+          onPress={() => verification.submitCode(code)}
+        />
+      }
+    >
+      <SignInHeader
+        icon="keypad-outline"
+        title={t('signIn.codeHeading')}
+        message={t('signIn.codeMessage', { email, length: SIGN_IN_CODE_LENGTH })}
+      />
+      <TextField
+        label={t('signIn.code')}
+        hint={t(codeRequest.isSuccess ? 'signIn.codeResent' : 'signIn.codeHint')}
+        error={error && getErrorMessage(t, error)}
+        value={code}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onChangeText={changeCode}
+        style={styles.code}
+      />
+      <View style={styles.actions}>
+        <Button
+          variant="text"
+          label={t('signIn.resendCode')}
+          isLoading={codeRequest.isPending}
+          disabled={verification.isVerifying}
+          onPress={resendCode}
+        />
+        <Button
+          variant="text"
+          label={t('signIn.changeEmail')}
+          disabled={verification.isVerifying}
+          onPress={onChangeEmail}
+        />
+      </View>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    fontSize: TEXT_VARIANTS.title.fontSize,
+    fontFamily: FONT_FAMILIES.semiBold,
+    letterSpacing: SPACING.xs,
+    textAlign: 'center',
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

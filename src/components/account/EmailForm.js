@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useRequestSignInCode } from '../../hooks/useSignIn.js';
+import { getErrorMessage } from '../../utils/errors.js';
+import Button from '../common/Button.js';
+import FormScreen from '../common/FormScreen.js';
+import TextField from '../common/TextField.js';
+import SignInHeader from './SignInHeader.js';
+
+export default function EmailForm({ email, isSessionExpired, onChangeEmail, onCodeSent }) {
+  const { t } = useTranslation();
+  const codeRequest = useRequestSignInCode();
+  const requestCode = () =>
+    codeRequest.mutate(email, { onSuccess: (recipient) => onCodeSent(recipient) });
+
+  return (
+    <FormScreen
+      title={t('signIn.title')}
+      footer={
+        <Button
+          label={t('signIn.sendCode')}
+          isLoading={codeRequest.isPending}
+          onPress={requestCode}
+        />
+      }
+    >
+      <SignInHeader
+        icon="mail-outline"
+        title={t(isSessionExpired ? 'signIn.expiredHeading' : 'signIn.emailHeading')}
+        message={t(isSessionExpired ? 'signIn.expiredMessage' : 'signIn.emailMessage')}
+      />
+      <TextField
+        label={t('signIn.email')}
+        hint={t('signIn.emailHint')}
+        error={codeRequest.error && getErrorMessage(t, codeRequest.error)}
+        value={email}
+        autoFocus
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onChangeText={onChangeEmail}
+        onSubmitEditing={requestCode}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { getLocalDate } from '@minnebo/domain/calendarDate.js';
+import { useTranslation } from 'react-i18next';
+import { useRetrySync, useSyncStatus } from '../../hooks/useSync.js';
+import { useToday } from '../../hooks/useToday.js';
+import Icon from '../common/Icon.js';
+import ListRow from '../common/ListRow.js';
+
+/** What sync is doing, and when it last finished. A press syncs now. */
+export default function SyncStatusRow() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const status = useSyncStatus();
+  const retryMutation = useRetrySync();
+
+  return (
+    <ListRow
+      {...describeStatus(t, status)}
+      subtitle={formatLastSync(t, status.lastSyncedAt, today)}
+      trailing={<Icon name="refresh-outline" color="textMuted" />}
+      onPress={retryMutation.mutate}
+    />
+  );
+}
+
+function describeStatus(t, status) {
+  const { uploadProgress, isSyncing, isDownloading, runError, downloadError } = status;
+  if (uploadProgress !== null) {
+    const percentage = Math.round(uploadProgress * 100);
+    return { icon: 'cloud-upload-outline', title: t('sync.uploading', { percentage }) };
+  }
+  if (isSyncing) return { icon: 'sync-outline', title: t('sync.syncing') };
+  if (runError?.code === 'offline') {
+    return { icon: 'cloud-offline-outline', color: 'warning', title: t('sync.offline') };
+  }
+  if (runError || status.failedCount > 0) {
+    return { icon: 'alert-circle-outline', color: 'warning', title: t('sync.failed') };
+  }
+  if (status.pendingCount > 0) {
+    return { icon: 'time-outline', title: t('sync.waiting', { count: status.pendingCount }) };
+  }
+  if (isDownloading) return { icon: 'cloud-download-outline', title: t('sync.downloading') };
+  if (downloadError) {
+    return { icon: 'cloud-download-outline', color: 'warning', title: t('sync.downloadFailed') };
+  }
+  return { icon: 'checkmark-circle-outline', color: 'success', title: t('sync.upToDate') };
+}
+
+function formatLastSync(t, timestamp, today) {
+  if (!timestamp) return t('sync.neverSynced');
+  const isToday = getLocalDate(new Date(timestamp)) === today;
+  return t(isToday ? 'sync.lastSyncedToday' : 'sync.lastSynced', { timestamp });
+}
