@@ -19,15 +19,19 @@ export const DURATION_TOLERANCE_SEC = 1;
  * Throws when `value` exceeds `PLAN_LIMITS[plan][limit]`: `premium_required` if Premium allows the
  * value, and `limit_exceeded` if no plan does.
  */
-export function assertWithinLimit(plan, limit, value) {
-  if (value <= PLAN_LIMITS[plan][limit]) return;
-  const isAllowedByPremium = value <= PLAN_LIMITS.premium[limit];
+export function assertWithinLimit(plan, limit, value, tolerance = 0) {
+  if (value <= PLAN_LIMITS[plan][limit] + tolerance) return;
+  const isAllowedByPremium = value <= PLAN_LIMITS.premium[limit] + tolerance;
   const maximum = isAllowedByPremium ? PLAN_LIMITS[plan][limit] : PLAN_LIMITS.premium[limit];
   throw new AppError(
     isAllowedByPremium ? 'premium_required' : 'limit_exceeded',
     `${limit} ${value} exceeds the maximum ${maximum}`,
     { reason: limit, maximum },
   );
+}
+
+export function assertVideoDuration(plan, durationSec) {
+  assertWithinLimit(plan, 'videoDurationSec', durationSec, DURATION_TOLERANCE_SEC);
 }
 
 /** `feature` is occasions, onThisDay, customMilestones, recaps, yearbooks or letters. */
@@ -54,7 +58,7 @@ export function assertMemoryWithinPlan({ plan, memory, savedMemory, voiceMemoryC
     assertWithinLimit(plan, 'photos', filterMediaByType(memory.media, 'photo').length);
   }
   for (const video of filterMediaByType(addedMedia, 'video')) {
-    assertWithinLimit(plan, 'videoDurationSec', video.durationSec - DURATION_TOLERANCE_SEC);
+    assertVideoDuration(plan, video.durationSec);
   }
   const hadAudio = filterMediaByType(savedMedia, 'audio').length > 0;
   if (!hadAudio && filterMediaByType(addedMedia, 'audio').length > 0) {

@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_MEDIA_BYTES, MAX_VOICE_DURATION_SEC } from '@minnebo/domain/media.js';
-import { assertWithinLimit, DURATION_TOLERANCE_SEC } from '@minnebo/domain/plans.js';
+import { assertVideoDuration } from '@minnebo/domain/plans.js';
 import { getErrorCode } from '../utils/errors.js';
 import { createId } from './ids.js';
 import {
@@ -81,7 +81,7 @@ async function writeVideoFiles({ files, mediaProcessor }, asset, item) {
     THUMBNAIL_ENCODING,
   );
   await files.moveFile(thumbnail.uri, files.getDocumentUri(item.thumbnailPath));
-  assertWithinLimit('premium', 'videoDurationSec', durationSec - DURATION_TOLERANCE_SEC);
+  assertVideoDuration('premium', durationSec);
   const videoUri = files.getDocumentUri(item.localPath);
   await files.copyFile(asset.uri, videoUri);
   await eraseVideoLocation(files, videoUri);
