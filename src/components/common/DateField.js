@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useJournal } from '../../hooks/useJournal.js';
@@ -25,13 +25,26 @@ export default function DateField({
   const palette = usePalette();
   const colorScheme = useActiveColorScheme();
   const [isOpen, setIsOpen] = useState(false);
+  const isValueProposedRef = useRef(false);
   const valueText = value ? t('format.date', { date: value }) : t('common.chooseDate');
 
   function togglePicker() {
     Keyboard.dismiss();
     // The iOS calendar reports no change for the day that it opens on, so the field takes that day.
+    isValueProposedRef.current = !value;
     if (!value) onChange(maximumDate ?? minimumDate);
     setIsOpen(!isOpen);
+  }
+
+  function pickDate(date) {
+    isValueProposedRef.current = false;
+    onChange(date);
+  }
+
+  // Cancelling Android's dialog leaves an empty field empty.
+  function closePicker() {
+    if (isValueProposedRef.current) onChange(null);
+    setIsOpen(false);
   }
 
   return (
@@ -60,8 +73,8 @@ export default function DateField({
           language={i18n.language}
           colorScheme={colorScheme}
           accentColor={palette.accent}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
+          onChange={pickDate}
+          onClose={closePicker}
         />
       )}
     </Field>
