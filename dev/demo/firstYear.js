@@ -36,6 +36,7 @@ export const FIRST_YEAR_ENTRIES = [
   {
     date: { ageMonths: 1, days: 12 },
     kind: 'milestone',
+    standardKey: 'firstSmile',
     en: [
       'First smile',
       'On the changing table at six in the morning. It may have been meant for the lamp, but we are counting it.',
@@ -137,6 +138,7 @@ export const FIRST_YEAR_ENTRIES = [
   {
     date: { ageMonths: 7, days: 8 },
     kind: 'milestone',
+    standardKey: 'firstTooth',
     en: ['First tooth', 'We heard it before we saw it: a tiny clink against the spoon.'],
     sv: ['Första tanden', 'Vi hörde den innan vi såg den: ett litet klirr mot skeden.'],
   },
@@ -177,6 +179,7 @@ export const FIRST_YEAR_ENTRIES = [
   {
     date: { ageMonths: 11, days: 24 },
     kind: 'milestone',
+    standardKey: 'firstSteps',
     media: ['steps.jpg'],
     en: [
       'First steps',

@@ -1,4 +1,5 @@
 import { addDays, addMonths } from '@minnebo/domain/calendarDate.js';
+import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
 import { FIRST_YEAR_ENTRIES } from './firstYear.js';
 import { SECOND_YEAR_ENTRIES } from './secondYear.js';
 import { THIRD_YEAR_ENTRIES } from './thirdYear.js';
@@ -14,17 +15,19 @@ const MEDIA_BY_EXTENSION = {
 
 /**
  * Returns a child who is two and a half on `today`, and her memories. An entry has `[title, body]`
- * per language and names files in media/. Its other fields are copied to the memory.
+ * per language and names files in media/. A milestone has a `standardKey`. The other fields are
+ * copied to the memory.
  */
 export function buildDemoJournal({ today, language }) {
   const birthDate = addDays(addMonths(today, -30), -9);
-  const memories = ENTRIES.map(({ date, en, sv, media = [], ...fields }) => {
+  const memories = ENTRIES.map(({ date, en, sv, media = [], standardKey, ...fields }) => {
     const [title, body] = { en, sv }[language];
     return {
       ...fields,
       date: resolveDate(date, { birthDate, today }),
       title,
       body,
+      milestoneId: findMilestoneId(standardKey),
       media: media.map(describeMediaFile),
     };
   });
@@ -41,6 +44,10 @@ function resolveDate({ ageMonths, days = 0, ageYears, monthDay, ...offset }, { b
   }
   const { yearsAgo = 0, daysAgo = 0 } = offset;
   return addDays(addMonths(today, -12 * yearsAgo), -daysAgo);
+}
+
+function findMilestoneId(standardKey) {
+  return STANDARD_MILESTONES.find((milestone) => milestone.standardKey === standardKey)?.id ?? null;
 }
 
 function describeMediaFile(fileName) {

@@ -43,6 +43,7 @@ export const SECOND_YEAR_ENTRIES = [
   {
     date: { ageMonths: 14, days: 6 },
     kind: 'milestone',
+    standardKey: 'preschool',
     en: [
       'First day at preschool',
       'You walked straight to the toy kitchen without turning round. We stood by the gate for a while.',

@@ -70,6 +70,7 @@ export const THIRD_YEAR_ENTRIES = [
   {
     date: { ageMonths: 27, days: 15 },
     kind: 'milestone',
+    standardKey: 'jumps',
     en: [
       'A jump with both feet',
       'After weeks of bending your knees and shouting “jump”, there was air under your socks.',

@@ -1,4 +1,7 @@
+import { memoryTable } from './memories.js';
 import { defineTable } from './table.js';
+
+const MILESTONE_MEMORY_CONDITION = "child_id = ? AND deleted_at IS NULL AND kind = 'milestone'";
 
 export const milestoneTable = defineTable({
   name: 'milestones',
@@ -12,3 +15,21 @@ export const milestoneTable = defineTable({
     'updatedAt',
   ],
 });
+
+export function selectCustomMilestones(database, childId) {
+  return milestoneTable.selectRows(database, 'WHERE child_id = ? ORDER BY id DESC', [childId]);
+}
+
+/** Returns the undeleted memories of kind milestone, newest first. */
+export function selectMilestoneMemories(database, childId) {
+  return memoryTable.selectRows(
+    database,
+    `WHERE ${MILESTONE_MEMORY_CONDITION} ORDER BY date DESC, id DESC`,
+    [childId],
+  );
+}
+
+export async function countMilestoneMemories(database, childId) {
+  const sql = `SELECT count(*) AS rowCount FROM memories WHERE ${MILESTONE_MEMORY_CONDITION}`;
+  return (await database.getRow(sql, [childId])).rowCount;
+}

@@ -1,1 +1,26 @@
-export default {};
+export default {
+  lifetimeMap: {
+    title: 'Lifetime Map',
+    childhood: '{{name, possessive}} childhood',
+    cardSubtitle_zero: 'From birth to 18, year by year',
+    cardSubtitle_one: '{{count, number}} memory along the way',
+    cardSubtitle_other: '{{count, number}} memories along the way',
+    memories_zero: 'No memories',
+    memories_one: '{{count, number}} memory',
+    memories_other: '{{count, number}} memories',
+    milestones_one: '{{count, number}} milestone',
+    milestones_other: '{{count, number}} milestones',
+    empty: 'Every memory becomes a dot along the path.',
+    addMemory: 'Add a memory',
+    born: 'Born',
+    today: 'Today',
+    age_zero: 'First year',
+    age_one: 'Age {{count}}',
+    age_other: 'Age {{count}}',
+    openYearHint: 'Shows this year in the Timeline',
+    futureYear: 'Turns {{age}} on {{date, longDate}}',
+    adulthood: '{{name}} turns 18',
+    continues: 'The story goes on',
+    slider: 'Go to an age',
+  },
+};

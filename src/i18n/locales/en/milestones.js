@@ -1,1 +1,66 @@
-export default {};
+import standardMilestones from './standardMilestones.js';
+
+export default {
+  standardMilestones,
+  milestones: {
+    title: 'Milestones',
+    recordedCount_zero: 'None recorded',
+    recordedCount_one: '{{count}} recorded',
+    recordedCount_other: '{{count}} recorded',
+    filterLabel: 'Milestones to show',
+    filters: { suggested: 'Around now', recorded: 'Recorded', all: 'All' },
+    introductions: {
+      suggested:
+        'Every child has a pace and an order of their own. These are moments to enjoy with {{name}}, whenever they come.',
+      recorded: '{{name, possessive}} milestones, with the newest first.',
+      all: 'From birth to 18. A milestone can be recorded at any time, with the date it happened.',
+    },
+    sections: {
+      custom: 'Your own',
+      baby: 'Baby days',
+      toddler: 'Toddler years',
+      preschool: 'Years of play',
+      school: 'School years',
+      teenage: 'Growing up',
+    },
+    emptyTitles: {
+      suggested: 'A whole childhood to look back on',
+      recorded: 'The big moments gather here',
+    },
+    emptyMessages: {
+      suggested: 'Every milestone from birth to 18 is still here.',
+      recorded: 'A recorded milestone also appears in the Timeline and on the Lifetime Map.',
+    },
+    showAll: 'Show all milestones',
+    ageRange: 'Around {{range}}',
+    record: 'Record',
+    recordLabel: 'Record {{title}}',
+    openMemory: 'Open the memory of {{title}}, {{date, longDate}}',
+    recordedAt: '{{date, shortDate}} · {{age}}',
+    add: 'Add your own milestone',
+    addHint: 'For the firsts that only your family has',
+    editLabel: 'Edit {{title}}',
+    newTitle: 'Your own milestone',
+    editTitle: 'Edit milestone',
+    titleLabel: 'Title',
+    titlePlaceholder: 'First night in a tent',
+    infoLabel: 'Note (optional)',
+    infoPlaceholder: 'What would you like to remember when it happens?',
+    ageLabel: 'Age (optional)',
+    ageHint: 'Decides when the milestone is suggested. Leave it empty for any age.',
+    units: { months: 'Months', years: 'Years' },
+    ageFrom: 'From',
+    ageTo: 'To',
+    saved: 'Milestone saved',
+    deleted: 'Milestone deleted',
+    delete: 'Delete milestone',
+    deleteTitle: 'Delete this milestone?',
+    deleteMessage: 'If you have recorded it, the memory stays in the journal.',
+  },
+  errors: {
+    not_found_milestone: 'This milestone has been deleted.',
+    age_invalid_format: 'Enter a number, such as 3.',
+    age_invalid_maximum: 'The highest age is 18 years.',
+    age_invalid_order: 'This cannot be lower than the age under From.',
+  },
+};

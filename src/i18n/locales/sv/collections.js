@@ -1,1 +1,26 @@
-export default {};
+export default {
+  lifetimeMap: {
+    title: 'Livskarta',
+    childhood: '{{name, possessive}} barndom',
+    cardSubtitle_zero: 'Från födseln till 18, år för år',
+    cardSubtitle_one: '{{count, number}} minne längs vägen',
+    cardSubtitle_other: '{{count, number}} minnen längs vägen',
+    memories_zero: 'Inga minnen',
+    memories_one: '{{count, number}} minne',
+    memories_other: '{{count, number}} minnen',
+    milestones_one: '{{count, number}} milstolpe',
+    milestones_other: '{{count, number}} milstolpar',
+    empty: 'Varje minne blir en prick längs vägen.',
+    addMemory: 'Lägg till ett minne',
+    born: 'Född',
+    today: 'I dag',
+    age_zero: 'Första året',
+    age_one: '{{count}} år',
+    age_other: '{{count}} år',
+    openYearHint: 'Visar året i tidslinjen',
+    futureYear: 'Fyller {{age}} den {{date, longDate}}',
+    adulthood: '{{name}} fyller 18',
+    continues: 'Berättelsen fortsätter',
+    slider: 'Gå till en ålder',
+  },
+};

@@ -1,1 +1,66 @@
-export default {};
+import standardMilestones from './standardMilestones.js';
+
+export default {
+  standardMilestones,
+  milestones: {
+    title: 'Milstolpar',
+    recordedCount_zero: 'Inga sparade',
+    recordedCount_one: '{{count}} sparad',
+    recordedCount_other: '{{count}} sparade',
+    filterLabel: 'Milstolpar att visa',
+    filters: { suggested: 'Just nu', recorded: 'Sparade', all: 'Alla' },
+    introductions: {
+      suggested:
+        'Alla barn har sin egen takt och ordning. Här är stunder att glädjas åt med {{name}}, när de än kommer.',
+      recorded: '{{name, possessive}} milstolpar, med den nyaste först.',
+      all: 'Från födseln till 18 år. En milstolpe går att spara när som helst, med datumet då det hände.',
+    },
+    sections: {
+      custom: 'Era egna',
+      baby: 'Bebistiden',
+      toddler: 'Småbarnsåren',
+      preschool: 'Lekåren',
+      school: 'Skolåren',
+      teenage: 'På väg att bli stor',
+    },
+    emptyTitles: {
+      suggested: 'En hel barndom att se tillbaka på',
+      recorded: 'Här samlas de stora stunderna',
+    },
+    emptyMessages: {
+      suggested: 'Alla milstolpar från födseln till 18 år finns kvar.',
+      recorded: 'En sparad milstolpe syns också i tidslinjen och på livskartan.',
+    },
+    showAll: 'Visa alla milstolpar',
+    ageRange: 'Omkring {{range}}',
+    record: 'Spara minne',
+    recordLabel: 'Spara minne: {{title}}',
+    openMemory: 'Öppna minnet {{title}}, {{date, longDate}}',
+    recordedAt: '{{date, shortDate}} · {{age}}',
+    add: 'Lägg till en egen milstolpe',
+    addHint: 'För det som är stort i just er familj',
+    editLabel: 'Redigera {{title}}',
+    newTitle: 'Egen milstolpe',
+    editTitle: 'Redigera milstolpe',
+    titleLabel: 'Rubrik',
+    titlePlaceholder: 'Första natten i tält',
+    infoLabel: 'Anteckning (valfritt)',
+    infoPlaceholder: 'Vad vill du minnas när det händer?',
+    ageLabel: 'Ålder (valfritt)',
+    ageHint: 'Avgör när milstolpen föreslås. Lämna tomt för alla åldrar.',
+    units: { months: 'Månader', years: 'År' },
+    ageFrom: 'Från',
+    ageTo: 'Till',
+    saved: 'Milstolpen är sparad',
+    deleted: 'Milstolpen är raderad',
+    delete: 'Radera milstolpen',
+    deleteTitle: 'Vill du radera milstolpen?',
+    deleteMessage: 'Har du sparat ett minne av den finns det kvar i dagboken.',
+  },
+  errors: {
+    not_found_milestone: 'Den här milstolpen har raderats.',
+    age_invalid_format: 'Skriv ett tal, till exempel 3.',
+    age_invalid_maximum: 'Högsta ålder är 18 år.',
+    age_invalid_order: 'Åldern kan inte vara lägre än den under Från.',
+  },
+};

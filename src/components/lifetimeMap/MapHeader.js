@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { openComposer } from '../../utils/navigation.js';
+import { SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import Notice from '../common/Notice.js';
+import StatusPill from '../common/StatusPill.js';
+
+/** The totals double as the legend: each pill has the symbol that the track uses. */
+export default function MapHeader({ child, map }) {
+  const { t } = useTranslation();
+  const addAction = {
+    label: t('lifetimeMap.addMemory'),
+    onPress: () => openComposer({ childId: child.id }),
+  };
+
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="display" align="center">
+        {t('lifetimeMap.childhood', { name: child.name })}
+      </AppText>
+      {map.memoryCount === 0 ? (
+        <Notice
+          icon="sparkles-outline"
+          message={t('lifetimeMap.empty')}
+          action={child.canAddMemory && addAction}
+        />
+      ) : (
+        <View style={styles.totals}>
+          <StatusPill label={t('lifetimeMap.memories', { count: map.memoryCount })} />
+          {map.milestoneCount > 0 && (
+            <StatusPill
+              icon="star"
+              label={t('lifetimeMap.milestones', { count: map.milestoneCount })}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+});

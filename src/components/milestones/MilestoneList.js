@@ -1,0 +1,83 @@
+import { getAgeInMonths } from '@minnebo/domain/age.js';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToday } from '../../hooks/useToday.js';
+import { SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+import MessageView from '../common/MessageView.js';
+import { buildListItems } from './listItems.js';
+import MilestoneCard from './MilestoneCard.js';
+import RecordedMilestoneCard from './RecordedMilestoneCard.js';
+
+/** `collection` is the data of `useMilestones`. */
+export default function MilestoneList({ child, collection, filter, onShowAll, onAdd }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const ageInMonths = getAgeInMonths(child.birthDate, useToday());
+  const items = buildListItems(collection, { filter, ageInMonths });
+  const hasItems = items.length > 0;
+
+  function renderContent({ type, key, milestone, memory }) {
+    if (type === 'recorded')
+      return <RecordedMilestoneCard child={child} milestone={milestone} memory={memory} />;
+    if (type === 'unrecorded')
+      return <MilestoneCard child={child} milestone={milestone} ageInMonths={ageInMonths} />;
+    return (
+      <AppText role="heading" variant="heading" style={styles.section}>
+        {t(`milestones.sections.${key}`)}
+      </AppText>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={({ item }) => <View style={styles.item}>{renderContent(item)}</View>}
+      // A recorded suggestion moves to the end, and the list must not follow it there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.lg,
+        paddingBottom: insets.bottom + SPACING.lg,
+      }}
+      ListHeaderComponent={
+        hasItems ? (
+          <AppText variant="small" color="textMuted" style={styles.introduction}>
+            {t(`milestones.introductions.${filter}`, { name: child.name })}
+          </AppText>
+        ) : null
+      }
+      ListEmptyComponent={
+        <MessageView
+          icon="star-outline"
+          title={t(`milestones.emptyTitles.${filter}`)}
+          message={t(`milestones.emptyMessages.${filter}`)}
+          action={{ label: t('milestones.showAll'), onPress: onShowAll }}
+        />
+      }
+      ListFooterComponent={
+        hasItems && child.canManage ? (
+          <ListSection>
+            <ListRow
+              icon="add"
+              title={t('milestones.add')}
+              subtitle={t('milestones.addHint')}
+              onPress={onAdd}
+            />
+          </ListSection>
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { padding: SPACING.xs, paddingBottom: SPACING.lg },
+  section: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+  item: { paddingBottom: SPACING.md },
+});

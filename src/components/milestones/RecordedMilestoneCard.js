@@ -1,0 +1,63 @@
+import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatAge, getMemoryLabel } from '../../utils/formatters.js';
+import { openMemory } from '../../utils/navigation.js';
+import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import Card from '../common/Card.js';
+import Icon from '../common/Icon.js';
+import IconBadge from '../common/IconBadge.js';
+import RowContent from '../common/RowContent.js';
+import MediaThumbnail from '../media/MediaThumbnail.js';
+import { describeMilestone } from './describeMilestone.js';
+import EditMilestoneButton from './EditMilestoneButton.js';
+
+const THUMBNAIL_SIZE = 48;
+
+/** Links to `memory`. `milestone` is undefined if this device does not have it. */
+export default function RecordedMilestoneCard({ child, milestone, memory }) {
+  const { t } = useTranslation();
+  const { date } = memory;
+  const [mediaItem] = filterVisualMedia(memory.media);
+  const { icon, title } = describeMilestone(
+    t,
+    milestone ?? { custom: true, title: getMemoryLabel(t, memory) },
+  );
+
+  return (
+    <Card style={styles.card}>
+      <AppPressable
+        label={t('milestones.openMemory', { title, date })}
+        style={styles.link}
+        onPress={() => openMemory(memory.id)}
+      >
+        <RowContent
+          title={title}
+          subtitle={t('milestones.recordedAt', { date, age: formatAge(t, child.birthDate, date) })}
+          leading={
+            mediaItem ? (
+              <MediaThumbnail item={mediaItem} hasPlayBadge={false} style={styles.thumbnail} />
+            ) : (
+              <IconBadge icon={icon} size={THUMBNAIL_SIZE} isSquare />
+            )
+          }
+        >
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        </RowContent>
+      </AppPressable>
+      <EditMilestoneButton child={child} milestone={milestone} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.xs,
+    paddingRight: SPACING.xs,
+  },
+  link: { flex: 1 },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: CORNER_RADII.icon },
+});

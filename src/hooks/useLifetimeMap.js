@@ -1,0 +1,12 @@
+import { getLifetimeMap } from '../services/lifetimeMap.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useToday } from './useToday.js';
+
+export function useLifetimeMap(childId) {
+  const today = useToday();
+  return useLocalQuery({
+    queryKey: ['lifetimeMap', childId, today],
+    tables: ['memories', 'children'],
+    queryFn: (context) => getLifetimeMap(context, { childId, today }),
+  });
+}

@@ -1,0 +1,74 @@
+import { ADULT_AGE_YEARS, getAgeInMonths } from '@minnebo/domain/age.js';
+import { addDays, addMonths } from '@minnebo/domain/calendarDate.js';
+import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { countMemoriesByRange, selectCoverMemoryIds } from '../database/lifetimeMap.js';
+import { memoryTable } from '../database/memories.js';
+import { selectByIds } from '../database/table.js';
+import { indexById, splitIntoChunks } from '../utils/collections.js';
+import { getChild } from './access.js';
+
+/**
+ * Returns `{ years, memoryCount, milestoneCount }`. A year of life is `{ ageInYears, start, end,
+ * status, elapsedMonthCount, months, memoryCount, milestoneCount, cover }`, where `status` is past,
+ * current or future, `months` holds 12 pairs of counts, and `cover` is a media item or null. An
+ * adult year is included only if it is current or has memories.
+ */
+export async function getLifetimeMap(context, { childId, today }) {
+  const { database } = context;
+  const { birthDate } = await getChild(context, childId);
+  // In an earlier time zone, today can be the day before birthDate.
+  const ageInMonths = Math.max(0, getAgeInMonths(birthDate, today));
+  const currentAgeInYears = Math.floor(ageInMonths / 12);
+  const yearCount = Math.max(ADULT_AGE_YEARS, currentAgeInYears + 1);
+
+  const monthRanges = listMonthRanges(birthDate, yearCount * 12);
+  const yearRanges = splitIntoChunks(monthRanges, 12).map((ranges) => ({
+    start: ranges[0].start,
+    end: ranges[11].end,
+  }));
+  const monthsByYear = splitIntoChunks(
+    await countMemoriesByRange(database, childId, monthRanges),
+    12,
+  );
+  const covers = await listCovers(database, childId, yearRanges);
+
+  const years = yearRanges.map(({ start, end }, ageInYears) => ({
+    ageInYears,
+    start,
+    end: addDays(end, -1),
+    status: getYearStatus(ageInYears, currentAgeInYears),
+    elapsedMonthCount: Math.min(12, Math.max(0, ageInMonths - ageInYears * 12)),
+    months: monthsByYear[ageInYears],
+    ...sumCounts(monthsByYear[ageInYears]),
+    cover: covers[ageInYears],
+  }));
+  return { years: years.filter(isYearIncluded), ...sumCounts(years) };
+}
+
+/** Each range starts on the day that the age in months changes. `end` is exclusive. */
+function listMonthRanges(birthDate, monthCount) {
+  const dates = Array.from({ length: monthCount + 1 }, (_, index) => addMonths(birthDate, index));
+  return dates.slice(1).map((end, index) => ({ start: dates[index], end }));
+}
+
+async function listCovers(database, childId, ranges) {
+  const memoryIds = await selectCoverMemoryIds(database, childId, ranges);
+  const memoryById = indexById(await selectByIds(database, memoryTable, memoryIds));
+  return memoryIds.map((id) => filterVisualMedia(memoryById.get(id)?.media ?? [])[0] ?? null);
+}
+
+function getYearStatus(ageInYears, currentAgeInYears) {
+  if (ageInYears === currentAgeInYears) return 'current';
+  return ageInYears < currentAgeInYears ? 'past' : 'future';
+}
+
+function sumCounts(periods) {
+  return {
+    memoryCount: periods.reduce((sum, period) => sum + period.memoryCount, 0),
+    milestoneCount: periods.reduce((sum, period) => sum + period.milestoneCount, 0),
+  };
+}
+
+function isYearIncluded({ ageInYears, status, memoryCount }) {
+  return ageInYears < ADULT_AGE_YEARS || status === 'current' || memoryCount > 0;
+}
