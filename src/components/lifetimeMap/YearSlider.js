@@ -9,6 +9,7 @@ import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
+  useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '../../hooks/usePalette.js';
@@ -47,12 +48,20 @@ export default function YearSlider({ years, yearOffsets, width, scrollRef, scrol
     },
   );
 
-  const scrollToTouch = ({ x }) => {
-    'worklet';
-    const index = (x - THUMB_SIZE / 2) / stepWidth;
-    scrollTo(scrollRef, 0, interpolate(index, indexes, yearOffsets, Extrapolation.CLAMP), false);
-  };
-  const panGesture = Gesture.Pan().minDistance(0).onBegin(scrollToTouch).onUpdate(scrollToTouch);
+  const touchX = useSharedValue(null);
+  const panGesture = Gesture.Pan()
+    .minDistance(0)
+    .onBegin((event) => touchX.set(event.x))
+    .onUpdate((event) => touchX.set(event.x));
+  useAnimatedReaction(
+    () => touchX.get(),
+    (x, previousX) => {
+      // A render repeats the reaction, which must not scroll back to an earlier touch.
+      if (x === null || x === previousX) return;
+      const index = (x - THUMB_SIZE / 2) / stepWidth;
+      scrollTo(scrollRef, 0, interpolate(index, indexes, yearOffsets, Extrapolation.CLAMP), false);
+    },
+  );
 
   function scrollToAdjacentYear({ nativeEvent }) {
     const y = yearOffsets[selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)];

@@ -1,0 +1,30 @@
+import { test } from '../../test/browser/support/fixtures.js';
+import { openPreview } from '../../test/browser/support/preview.js';
+import { captureScreen } from './captureScreen.js';
+
+async function openLifetimeMap(page, t) {
+  await page.getByRole('button', { name: t('lifetimeMap.title') }).click();
+  await page.getByRole('slider').waitFor();
+}
+
+test('Collections and the Lifetime Map', async ({ page, t }) => {
+  await openPreview(page, { path: '/collections', demo: true });
+  await page.getByText(t('milestones.recordedCount', { count: 5 })).waitFor();
+  await captureScreen(page, 'collections');
+  await openLifetimeMap(page, t);
+  await captureScreen(page, 'lifetime-map');
+  const slider = page.getByRole('slider');
+  const { width, height } = await slider.boundingBox();
+  await slider.click({ position: { x: width - 2, y: height / 2 } });
+  await captureScreen(page, 'lifetime-map-future');
+});
+
+test('the Lifetime Map of a newborn', async ({ page, t }) => {
+  await openPreview(page);
+  await page.getByLabel(t('child.name')).fill('Elias');
+  await page.getByRole('button', { name: t('child.birthDate') }).click();
+  await page.getByRole('button', { name: t('onboarding.start') }).click();
+  await page.getByRole('tab', { name: t('tabs.collections') }).click();
+  await openLifetimeMap(page, t);
+  await captureScreen(page, 'lifetime-map-newborn');
+});
