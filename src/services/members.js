@@ -1,0 +1,63 @@
+import { childTable } from '../database/children.js';
+import { MEMBER_FIELDS, memberTable, selectMembers } from '../database/members.js';
+import { selectById } from '../database/table.js';
+import { indexById, listIds } from '../utils/collections.js';
+import { getManagedChild, getUserId } from './access.js';
+import { sendApiRequest } from './api.js';
+import { getTimestamp } from './time.js';
+
+/** Returns the stored `{ members, invites }`, without removed members and expired invites. */
+export async function getFamily(context, childId) {
+  const rows = await selectMembers(context.database, childId);
+  const userId = await getUserId(context);
+  const timestamp = getTimestamp(context);
+  return {
+    members: rows
+      .filter((row) => row.status === 'active')
+      .map((row) => ({ ...row, isCurrentUser: row.userId === userId })),
+    invites: rows.filter((row) => row.status === 'invited' && row.expiresAt > timestamp),
+  };
+}
+
+/** Stores the server's member list. Only differences are written, since a write reloads memories. */
+export async function refreshMembers(context, childId, signal) {
+  const request = { path: '/members', query: { childId }, signal };
+  const { members } = await sendApiRequest(context, request);
+  const rows = members.map((member) => ({ ...member, childId }));
+
+  await context.database.runTransaction(async (transaction) => {
+    // Access can have ended while the response was in transit.
+    const child = await selectById(transaction, childTable, childId);
+    if (child?.accessStatus !== 'active') return;
+
+    const storedRows = await selectMembers(transaction, childId);
+    const storedRowsById = indexById(storedRows);
+    const rowsById = indexById(rows);
+    const obsoleteRows = storedRows.filter((row) => !rowsById.has(row.id));
+    const changedRows = rows.filter((row) => !isSameMember(row, storedRowsById.get(row.id)));
+    await memberTable.deleteRows(transaction, listIds(obsoleteRows));
+    await memberTable.upsertRows(transaction, changedRows);
+  });
+}
+
+/** `member` can be a pending invite. */
+export async function changeMemberRole(context, { member, role }) {
+  await getManagedChild(context, member.childId);
+  const request = { method: 'PATCH', path: `/members/${member.id}`, body: { role } };
+  await storeMember(context, { ...member, ...(await sendApiRequest(context, request)) });
+}
+
+/** Removes a member or cancels an invite. The row stays, because it names the member's memories. */
+export async function removeMember(context, member) {
+  await getManagedChild(context, member.childId);
+  await sendApiRequest(context, { method: 'DELETE', path: `/members/${member.id}` });
+  await storeMember(context, { ...member, status: 'removed' });
+}
+
+export function storeMember({ database }, member) {
+  return database.runTransaction((transaction) => memberTable.upsertRows(transaction, [member]));
+}
+
+function isSameMember(row, storedRow) {
+  return MEMBER_FIELDS.every((field) => (row[field] ?? null) === storedRow?.[field]);
+}
