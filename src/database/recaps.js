@@ -1,19 +1,113 @@
-import { defineTable } from './table.js';
+import { defineTable, IN_LIST } from './table.js';
+
+const SUMMARY_FIELDS = [
+  'id',
+  'childId',
+  'period',
+  'start',
+  'end',
+  'story',
+  'isStoryEdited',
+  'sentAt',
+];
+
+/** The listed memories of the current `recaps` row. CROSS JOIN makes SQLite start from the list. */
+const LISTED_MEMORIES = `json_each(recaps.memory_ids) AS listed
+  CROSS JOIN memories ON memories.id = listed.value`;
 
 export const recapTable = defineTable({
   name: 'recaps',
-  fields: [
-    'id',
-    'childId',
-    'period',
-    'start',
-    'end',
-    'story',
-    'isStoryEdited',
-    'memoryIds',
-    'sentAt',
-    'updatedAt',
-  ],
+  fields: [...SUMMARY_FIELDS, 'memoryIds', 'updatedAt'],
   booleanFields: ['isStoryEdited'],
   jsonFields: ['memoryIds'],
 });
+
+/** What the screens show of a recap. Read-only. */
+export const recapSummaryTable = defineTable({
+  name: 'recaps',
+  fields: SUMMARY_FIELDS,
+  booleanFields: ['isStoryEdited', 'isQueued'],
+  jsonFields: ['visualMemoryIds'],
+  computedFields: {
+    memoryCount: 'json_array_length(memory_ids)',
+    isQueued: 'EXISTS (SELECT 1 FROM outbox WHERE outbox.id = recaps.id)',
+    visualMemoryIds: `(
+      SELECT json_group_array(memories.id) FROM ${LISTED_MEMORIES}
+      WHERE has_visual_media = 1 AND deleted_at IS NULL AND is_private = 0
+    )`,
+  },
+});
+
+// A query is `{ childId, period, isSentOnly, birthdays }`, where `period` can be null. An automatic
+// year recap that starts on neither a birthday nor 1 January dates from before the birth date was
+// corrected. It is hidden and not deleted, because the correction can be undone.
+const QUERY_CONDITION = `child_id = ? AND period = coalesce(?, period)
+  AND (sent_at IS NOT NULL OR NOT ? AND (
+    period <> 'year' OR is_story_edited OR start LIKE '%-01-01' OR start ${IN_LIST}
+  ))`;
+
+function listQueryParameters({ childId, period, isSentOnly, birthdays }) {
+  return [childId, period, Number(isSentOnly), JSON.stringify(birthdays)];
+}
+
+/** Returns up to `limit` summaries, newest first. */
+export function selectRecapPage(database, query, { offset, limit }) {
+  return recapSummaryTable.selectRows(
+    database,
+    `WHERE ${QUERY_CONDITION} ORDER BY "end" DESC, start DESC LIMIT ? OFFSET ?`,
+    [...listQueryParameters(query), limit, offset],
+  );
+}
+
+export async function selectRecapCount(database, query) {
+  const { rowCount } = await database.getRow(
+    `SELECT count(*) AS rowCount FROM recaps WHERE ${QUERY_CONDITION}`,
+    listQueryParameters(query),
+  );
+  return rowCount;
+}
+
+/**
+ * Returns those of `periods` that have at least `minMemoryCount` shared memories and either no recap,
+ * or an automatic recap that misses an added, edited or moved memory. Newest first, each with the
+ * `id` of its recap or null.
+ */
+export function selectDuePeriods(database, { childId, periods, minMemoryCount }) {
+  return database.getRows(
+    `WITH periods AS MATERIALIZED (
+       SELECT value ->> 'period' AS period, value ->> 'start' AS start, value ->> 'end' AS "end"
+       FROM json_each(?)
+     )
+     SELECT periods.*, recaps.id FROM periods
+     LEFT JOIN recaps
+       ON recaps.child_id = ? AND recaps."end" = periods."end" AND recaps.start = periods.start
+     WHERE recaps.sent_at IS NULL AND recaps.is_story_edited IS NOT 1 AND (
+       SELECT CASE
+         WHEN count(*) < ? THEN false
+         WHEN recaps.id IS NULL OR max(shared.updated_at) > recaps.updated_at THEN true
+         WHEN count(*) < json_array_length(recaps.memory_ids) THEN EXISTS (
+           SELECT 1 FROM ${LISTED_MEMORIES}
+           WHERE memories.date NOT BETWEEN periods.start AND periods."end"
+         )
+         ELSE count(*) > json_array_length(recaps.memory_ids)
+       END
+       FROM memories AS shared
+       WHERE shared.child_id = ? AND shared.date BETWEEN periods.start AND periods."end"
+         AND shared.deleted_at IS NULL AND shared.is_private = 0
+     )
+     ORDER BY periods."end" DESC, periods.start DESC`,
+    [JSON.stringify(periods), childId, minMemoryCount, childId],
+  );
+}
+
+/** False before the first invite, and when the last member list shows that everyone has left. */
+export async function selectHasFamily(database, childId) {
+  const { hasFamily } = await database.getRow(
+    `SELECT shared_cloud AND (
+       SELECT coalesce(max(members.role <> 'owner' AND status <> 'removed'), true)
+       FROM members WHERE child_id = children.id
+     ) AS hasFamily FROM children WHERE id = ?`,
+    [childId],
+  );
+  return hasFamily === 1;
+}

@@ -58,7 +58,7 @@ export function useConfirmRecoveryCode() {
   return useServiceMutation(confirmRecoveryCode, { onSuccess: navigateBack });
 }
 
-export function useShareRecoveryCode() {
+export function useShareText() {
   return useServiceMutation(({ sharing }, text) => sharing.shareText(text));
 }
 

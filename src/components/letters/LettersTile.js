@@ -1,3 +1,24 @@
-export default function LettersTile() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { useLetters } from '../../hooks/useLetters.js';
+import CollectionTile from '../common/CollectionTile.js';
+
+export default function LettersTile({ child }) {
+  const { t } = useTranslation();
+  const letters = useLetters(child.id).data;
+
+  return (
+    <CollectionTile
+      icon="mail-outline"
+      title={t('letters.title')}
+      countText={letters && getCountText(t, letters)}
+      needsPremium={child.plan !== 'premium' && letters?.length === 0}
+      href="/letter"
+    />
+  );
+}
+
+function getCountText(t, letters) {
+  // After a phone transfer, the code is easiest to find while the old phone is still at hand.
+  if (letters.some(({ hasKey }) => !hasKey)) return t('letters.codeNeeded');
+  return t('letters.count', { count: letters.length });
 }

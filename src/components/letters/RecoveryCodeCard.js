@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRecoveryState, useShareRecoveryCode } from '../../hooks/useLetters.js';
+import { useRecoveryState, useShareText } from '../../hooks/useLetters.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
@@ -13,7 +13,7 @@ export default function RecoveryCodeCard() {
   const { t } = useTranslation();
   const palette = usePalette();
   const { code, keylessLetterCount } = useRecoveryState().data ?? {};
-  const shareMutation = useShareRecoveryCode();
+  const shareMutation = useShareText();
 
   return (
     <>

@@ -21,7 +21,10 @@ export default `
     story TEXT NOT NULL,
     memory_ids TEXT NOT NULL
   );
-  CREATE INDEX recaps_child ON recaps (child_id, "end", id);
+  CREATE INDEX recaps_child ON recaps (child_id, "end", start);
+  -- The check for due recaps counts a period's memories in this index alone.
+  CREATE INDEX memories_shared ON memories (child_id, date, updated_at)
+    WHERE deleted_at IS NULL AND is_private = 0;
 
   CREATE TABLE yearbooks (
     id TEXT PRIMARY KEY,

@@ -5,6 +5,8 @@ export default {
     count_one: '{{count}} letter',
     count_other: '{{count}} letters',
     write: 'Write a letter',
+    share: 'Share letter',
+    codeNeeded: 'Code needed',
     emptyTitle: 'A letter for later',
     emptyMessage:
       'Tell {{name}} what life is like today. The letter stays locked until the day you choose.',
@@ -19,10 +21,8 @@ export default {
     remaining: {
       day_one: 'Tomorrow',
       day_other: 'In {{count}} days',
-      month_one: 'In {{count}} month',
-      month_other: 'In {{count}} months',
-      year_one: 'In {{count}} year',
-      year_other: 'In {{count}} years',
+      month: 'In {{count}} months',
+      year: 'In {{count}} years',
     },
     lockedMessage: '{{name}} will be {{age}} old. Until then, the letter is not shown to anyone.',
     keyless: 'Needs the recovery code',
@@ -30,7 +30,7 @@ export default {
       'The key to this letter is not on this phone. Your recovery code brings it back.',
     damaged: 'This letter cannot be read',
     damagedMessage:
-      'Its stored text is damaged. A backup or another of your phones may hold an intact copy.',
+      'The stored text of this letter is damaged. A backup or another of your phones may hold an intact copy.',
     detailTitle: 'Letter',
     writtenOn: 'Written',
     ageThen: '{{name}} was',

@@ -5,6 +5,8 @@ export default {
     count_one: '{{count}} brev',
     count_other: '{{count}} brev',
     write: 'Skriv ett brev',
+    share: 'Dela brevet',
+    codeNeeded: 'Kod behövs',
     emptyTitle: 'Ett brev till framtiden',
     emptyMessage:
       'Berätta för {{name}} hur livet ser ut i dag. Brevet är låst fram till den dag du väljer.',
@@ -19,10 +21,8 @@ export default {
     remaining: {
       day_one: 'I morgon',
       day_other: 'Om {{count}} dagar',
-      month_one: 'Om {{count}} månad',
-      month_other: 'Om {{count}} månader',
-      year_one: 'Om {{count}} år',
-      year_other: 'Om {{count}} år',
+      month: 'Om {{count}} månader',
+      year: 'Om {{count}} år',
     },
     lockedMessage: 'Då är {{name}} {{age}}. Fram till dess visas brevet inte för någon.',
     keyless: 'Kräver återställningskoden',

@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
+import ManagedChildScreen from '../../src/components/children/ManagedChildScreen.js';
+import QueryScreen from '../../src/components/common/QueryScreen.js';
+import LetterForm from '../../src/components/letters/LetterForm.js';
+import { useInitialLetterDraft } from '../../src/hooks/useLetterDraft.js';
+
+export default function LetterFormRoute() {
+  const { childId } = useLocalSearchParams();
+  return (
+    <ManagedChildScreen childId={childId}>
+      {(child) => <DraftLoader key={child.id} child={child} />}
+    </ManagedChildScreen>
+  );
+}
+
+function DraftLoader({ child }) {
+  const draftQuery = useInitialLetterDraft(child.id);
+  return (
+    <QueryScreen query={draftQuery}>
+      {(draft) => <LetterForm child={child} initialDraft={draft} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import ManagedChildScreen from '../../src/components/children/ManagedChildScreen.js';
+import QueryScreen from '../../src/components/common/QueryScreen.js';
+import RecapStoryForm from '../../src/components/recaps/RecapStoryForm.js';
+import { useRecap } from '../../src/hooks/useRecaps.js';
+
+export default function RecapFormRoute() {
+  const { id, intent } = useLocalSearchParams();
+  const recapQuery = useRecap(id);
+
+  return (
+    <QueryScreen query={recapQuery}>
+      {(recap) => (
+        <ManagedChildScreen childId={recap.childId}>
+          {(child) => <RecapStoryForm child={child} recap={recap} isReview={intent === 'review'} />}
+        </ManagedChildScreen>
+      )}
+    </QueryScreen>
+  );
+}

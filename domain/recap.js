@@ -1,0 +1,52 @@
+import { v5 as createUuidV5 } from 'uuid';
+import { addDays } from './calendarDate.js';
+import {
+  getAgeYearRange,
+  getCalendarYearRange,
+  getMonthRange,
+  getWeekRange,
+} from './recapPeriod.js';
+
+export const MIN_RECAP_MEMORY_COUNT = 3;
+
+/** Every device derives the same ID, so two phones that generate a recap produce one record. */
+export function getRecapId({ childId, period, start }) {
+  return createUuidV5(`${period}:${start}`, childId);
+}
+
+/** Returns each `{ period, start, end }` that ends on or after `firstDate` and before `today`. */
+export function listEndedPeriods({ birthDate, firstDate, today }) {
+  const listPeriods = (period, getRange) =>
+    listEndedRanges(getRange, firstDate, today).map((range) => ({ period, ...range }));
+  // For a child born on 1 January, each calendar year is a year of life and would repeat its ID.
+  const isBornOnNewYear = getCalendarYearRange(birthDate).start === birthDate;
+
+  return [
+    ...listPeriods('week', getWeekRange),
+    ...listPeriods('month', getMonthRange),
+    ...listPeriods('year', (date) => getAgeYearRange(birthDate, date)),
+    ...(isBornOnNewYear ? [] : listPeriods('year', getCalendarYearRange)),
+  ];
+}
+
+/** Returns week, month, ageYear, calendarYear, or otherYear after `birthDate` was corrected. */
+export function getRecapKind({ period, start }, birthDate) {
+  if (period !== 'year') return period;
+  if (getAgeYearRange(birthDate, start).start === start) return 'ageYear';
+  return getCalendarYearRange(start).start === start ? 'calendarYear' : 'otherYear';
+}
+
+/** A recap follows its period's memories until the owner edits or sends it. */
+export function isRecapAutomatic({ isStoryEdited, sentAt }) {
+  return !isStoryEdited && !sentAt;
+}
+
+function listEndedRanges(getRange, firstDate, today) {
+  const ranges = [];
+  let range = getRange(firstDate);
+  while (range.end < today) {
+    ranges.push(range);
+    range = getRange(addDays(range.end, 1));
+  }
+  return ranges;
+}

@@ -1,0 +1,122 @@
+import { getLocalDate } from '@minnebo/domain/calendarDate.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDeleteLetter, useShareText } from '../../hooks/useLetters.js';
+import { useToday } from '../../hooks/useToday.js';
+import { showDialog } from '../../store/dialog.js';
+import { formatAge } from '../../utils/formatters.js';
+import { SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import Card from '../common/Card.js';
+import EditDeleteBar from '../common/EditDeleteBar.js';
+import FactTile from '../common/FactTile.js';
+import IconButton from '../common/IconButton.js';
+import Notice from '../common/Notice.js';
+import ScrollScreen from '../common/ScrollScreen.js';
+import Envelope from './Envelope.js';
+import { formatTimeRemaining } from './formatTimeRemaining.js';
+import MissingKeyNotice from './MissingKeyNotice.js';
+
+export default function LetterDetail({ child, letter }) {
+  const { t } = useTranslation();
+  const deleteMutation = useDeleteLetter();
+
+  async function confirmDeletion() {
+    const isConfirmed = await showDialog({
+      icon: 'trash-outline',
+      title: t('letters.deleteTitle'),
+      message: t('letters.deleteMessage'),
+      confirmLabel: t('letters.deleteConfirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate(letter.id);
+  }
+
+  const Content = letter.status === 'open' ? OpenLetter : ClosedLetter;
+  return <Content child={child} letter={letter} onDelete={confirmDeletion} />;
+}
+
+function OpenLetter({ child, letter, onDelete }) {
+  const { t } = useTranslation();
+  const shareMutation = useShareText();
+  const title = letter.title || t('letters.untitled', { name: child.name });
+  const writtenDate = getLocalDate(letter.createdAt);
+  const shareAction = {
+    icon: 'share-outline',
+    label: t('letters.share'),
+    onPress: () =>
+      shareMutation.mutate(
+        `${title}\n${t('format.date', { date: writtenDate })}\n\n${letter.body}`,
+      ),
+  };
+
+  return (
+    <ScrollScreen
+      title={t('letters.detailTitle')}
+      footer={<EditDeleteBar action={shareAction} onDelete={onDelete} />}
+    >
+      <AppText selectable role="heading" variant="title">
+        {title}
+      </AppText>
+      <View style={styles.facts}>
+        <FactTile
+          label={t('letters.writtenOn')}
+          value={t('format.shortDate', { date: writtenDate })}
+        />
+        <FactTile
+          label={t('letters.ageThen', { name: child.name })}
+          value={formatAge(t, child.birthDate, writtenDate)}
+        />
+      </View>
+      <Card style={styles.body}>
+        <AppText selectable>{letter.body}</AppText>
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+function ClosedLetter({ child, letter: { status, hasKey, unlockDate }, onDelete }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const age = formatAge(t, child.birthDate, unlockDate);
+
+  return (
+    <ScrollScreen
+      title={t('letters.detailTitle')}
+      headerAction={
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          label={t('common.delete')}
+          onPress={onDelete}
+        />
+      }
+    >
+      <Envelope />
+      {status === 'locked' && (
+        <View style={styles.lockText}>
+          <AppText variant="overline" color="accent" align="center">
+            {formatTimeRemaining(t, today, unlockDate)}
+          </AppText>
+          <AppText role="heading" variant="title" align="center">
+            {t('letters.opensOn', { date: unlockDate })}
+          </AppText>
+          <AppText color="textMuted" align="center">
+            {t('letters.lockedMessage', { name: child.name, age })}
+          </AppText>
+        </View>
+      )}
+      {!hasKey && <MissingKeyNotice message={t('letters.keylessMessage')} />}
+      {status === 'damaged' && (
+        <Notice icon="alert-circle-outline" color="danger" message={t('letters.damagedMessage')} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  body: { padding: SPACING.xl },
+  lockText: { gap: SPACING.sm, padding: SPACING.lg },
+});

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useLetterEditor } from '../../hooks/useLetterDraft.js';
+import { showDialog } from '../../store/dialog.js';
+import { showSnackbar } from '../../store/snackbar.js';
+import { navigateBack } from '../../utils/navigation.js';
+import Button from '../common/Button.js';
+import FormScreen from '../common/FormScreen.js';
+import IconButton from '../common/IconButton.js';
+import Notice from '../common/Notice.js';
+import TextField from '../common/TextField.js';
+import UnlockDateField from './UnlockDateField.js';
+
+export default function LetterForm({ child, initialDraft }) {
+  const { t } = useTranslation();
+  const editor = useLetterEditor(initialDraft);
+  const { draft, updateDraft, getFieldError, lockMutation } = editor;
+
+  function closeAfterLock({ isCodeConfirmed }) {
+    if (isCodeConfirmed) {
+      showSnackbar(t('letters.lockedUntil', { date: draft.unlockDate }));
+      navigateBack();
+    } else {
+      router.replace('/letter/recovery-code?reason=locked');
+    }
+  }
+
+  async function confirmLock() {
+    Keyboard.dismiss();
+    const isConfirmed = await showDialog({
+      icon: 'lock-closed-outline',
+      title: t('letters.lockTitle', { date: draft.unlockDate }),
+      message: t('letters.lockMessage'),
+      confirmLabel: t('letters.lockConfirm'),
+      cancelLabel: t('letters.continueDraft'),
+    });
+    if (isConfirmed) lockMutation.mutate(undefined, { onSuccess: closeAfterLock });
+  }
+
+  async function confirmDiscard() {
+    const isConfirmed = await showDialog({
+      icon: 'trash-outline',
+      title: t('composer.discardTitle'),
+      message: t('letters.discardMessage'),
+      confirmLabel: t('composer.discardDraft'),
+      cancelLabel: t('letters.continueDraft'),
+      isDestructive: true,
+    });
+    if (isConfirmed) editor.discardMutation.mutate(undefined, { onSuccess: navigateBack });
+  }
+
+  const discardButton = (
+    <IconButton
+      icon="trash-outline"
+      variant="plain"
+      label={t('common.discard')}
+      onPress={confirmDiscard}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t('letters.formTitle')}
+      headerAction={editor.hasText && discardButton}
+      footer={
+        <Button
+          icon="lock-closed-outline"
+          label={t('letters.lock')}
+          isLoading={lockMutation.isPending || lockMutation.isSuccess}
+          onPress={() => editor.checkMutation.mutate(undefined, { onSuccess: confirmLock })}
+        />
+      }
+    >
+      {editor.isRestored && <Notice icon="time-outline" message={t('composer.draftRestored')} />}
+      <TextField
+        label={t('letters.titleLabel')}
+        placeholder={t('letters.titlePlaceholder')}
+        value={draft.title}
+        error={getFieldError('title')}
+        onChangeText={(title) => updateDraft({ title })}
+      />
+      <TextField
+        multiline
+        label={t('letters.bodyLabel')}
+        placeholder={t('letters.bodyPlaceholder', { name: child.name })}
+        value={draft.body}
+        error={getFieldError('body')}
+        style={styles.body}
+        onChangeText={(body) => updateDraft({ body })}
+      />
+      <UnlockDateField
+        child={child}
+        value={draft.unlockDate}
+        error={getFieldError('unlockDate')}
+        onChange={(unlockDate) => updateDraft({ unlockDate })}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { minHeight: 240 } });

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import AppText from '../common/AppText.js';
+import Card from '../common/Card.js';
+import MediaCollage from '../media/MediaCollage.js';
+import { formatRecapFacts, formatRecapTitle, listRecapBadges } from './formatRecap.js';
+import RecapHeading from './RecapHeading.js';
+
+function RecapCard({ child, recap }) {
+  const { t } = useTranslation();
+  const labels = [
+    formatRecapTitle(t, child, recap),
+    formatRecapFacts(t, recap),
+    ...listRecapBadges(t, child, recap).map((badge) => badge.label),
+  ];
+
+  return (
+    <Card>
+      <AppPressable label={labels.join(', ')} onPress={() => router.navigate(`/recap/${recap.id}`)}>
+        {recap.collageItems.length > 0 && <MediaCollage items={recap.collageItems} />}
+        <View style={styles.text}>
+          <RecapHeading child={child} recap={recap} variant="heading" />
+          <AppText variant="small" color="textMuted" numberOfLines={3}>
+            {recap.story.split('\n')[0]}
+          </AppText>
+        </View>
+      </AppPressable>
+    </Card>
+  );
+}
+
+export default memo(RecapCard);
+
+const styles = StyleSheet.create({ text: { gap: SPACING.sm, padding: SPACING.lg } });

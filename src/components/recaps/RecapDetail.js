@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRecapMemories, useWithdrawRecap } from '../../hooks/useRecaps.js';
+import { showDialog } from '../../store/dialog.js';
+import { SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import BottomSheet from '../common/BottomSheet.js';
+import Button from '../common/Button.js';
+import Card from '../common/Card.js';
+import CardList from '../common/CardList.js';
+import FooterBar from '../common/FooterBar.js';
+import IconButton from '../common/IconButton.js';
+import QueryView from '../common/QueryView.js';
+import Screen from '../common/Screen.js';
+import MediaCollage from '../media/MediaCollage.js';
+import MemoryCard from '../memory/MemoryCard.js';
+import RecapHeading from './RecapHeading.js';
+import RecapNotice from './RecapNotice.js';
+import RegenerationQuestion from './RegenerationQuestion.js';
+import SendRecapForm from './SendRecapForm.js';
+
+export default function RecapDetail({ child, recap }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const memoriesQuery = useRecapMemories(recap.id);
+  const withdrawMutation = useWithdrawRecap();
+  const sheetRef = useRef(null);
+  const openSheet = () => sheetRef.current.openSheet();
+  const closeSheet = () => sheetRef.current?.closeSheet();
+
+  async function confirmWithdrawal() {
+    const isConfirmed = await showDialog({
+      icon: 'eye-off-outline',
+      title: t('recaps.withdrawTitle'),
+      message: t('recaps.withdrawMessage'),
+      confirmLabel: t('recaps.withdrawConfirm'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) withdrawMutation.mutate(recap.id);
+  }
+
+  const header = (
+    <>
+      {recap.collageItems.length > 0 && (
+        <Card aria-hidden>
+          <MediaCollage items={recap.collageItems} />
+        </Card>
+      )}
+      <RecapHeading child={child} recap={recap} role="heading" variant="title" />
+      {child.canManage && <RecapNotice recap={recap} onReview={openSheet} />}
+      <Card isPadded>
+        <AppText selectable>{recap.story}</AppText>
+        {child.canManage && (
+          <Button
+            variant="secondary"
+            isCompact
+            icon="create-outline"
+            label={t('recaps.editStory')}
+            onPress={() => router.navigate(`/recap/form?id=${recap.id}`)}
+          />
+        )}
+      </Card>
+      <AppText role="heading" variant="heading" style={styles.memoriesHeading}>
+        {t('recaps.memoriesHeading')}
+      </AppText>
+    </>
+  );
+
+  return (
+    <Screen title={t('recaps.detailTitle')}>
+      <CardList
+        items={memoriesQuery.data}
+        renderCard={(memory) => <MemoryCard memory={memory} birthDate={child.birthDate} />}
+        getItemType={(memory) => memory.kind}
+        header={header}
+        footer={<QueryView query={memoriesQuery}>{() => null}</QueryView>}
+        bottomInset={child.canManage ? 0 : insets.bottom}
+        onEndReached={memoriesQuery.loadNextPage}
+      />
+      {child.canManage && (
+        <>
+          <FooterBar style={styles.footer}>
+            {recap.sentAt && (
+              <IconButton
+                icon="eye-off-outline"
+                size="regular"
+                label={t('recaps.withdraw')}
+                onPress={confirmWithdrawal}
+              />
+            )}
+            <Button
+              icon={recap.sentAt ? 'mail-outline' : 'paper-plane-outline'}
+              label={t(recap.sentAt ? 'recaps.emailFamily' : 'recaps.sendToFamily')}
+              style={styles.sendButton}
+              onPress={openSheet}
+            />
+          </FooterBar>
+          <BottomSheet ref={sheetRef} title={t('recaps.sendToFamily')}>
+            {recap.hiddenMemoryCount > 0 ? (
+              <RegenerationQuestion recap={recap} closeSheet={closeSheet} />
+            ) : (
+              <SendRecapForm child={child} recap={recap} closeSheet={closeSheet} />
+            )}
+          </BottomSheet>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  memoriesHeading: { marginTop: SPACING.md },
+  footer: { flexDirection: 'row', alignItems: 'center' },
+  sendButton: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import { MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRecapGenerationQuery, useRecaps } from '../../hooks/useRecaps.js';
+import { usePullToRefresh } from '../../hooks/useSync.js';
+import { openPremiumSheet } from '../../store/premiumSheet.js';
+import { getErrorMessage } from '../../utils/errors.js';
+import { openComposer } from '../../utils/navigation.js';
+import CardList from '../common/CardList.js';
+import ChipGroup from '../common/ChipGroup.js';
+import LoadingView from '../common/LoadingView.js';
+import MessageView from '../common/MessageView.js';
+import Notice from '../common/Notice.js';
+import QueryView from '../common/QueryView.js';
+import Screen from '../common/Screen.js';
+import RecapCard from './RecapCard.js';
+
+const FILTERS = ['all', 'week', 'month', 'year'];
+
+export default function RecapList({ child }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [filter, setFilter] = useState('all');
+  const recapsQuery = useRecaps({ childId: child.id, period: filter === 'all' ? null : filter });
+  const generationQuery = useRecapGenerationQuery();
+  const refreshProps = usePullToRefresh();
+  const recaps = recapsQuery.isSuccess ? recapsQuery.data : [];
+  const needsPremium = child.canManage && child.plan !== 'premium';
+  const premiumAction = {
+    label: t('recaps.seePremium'),
+    onPress: () => openPremiumSheet('recaps'),
+  };
+
+  function renderEmptyView() {
+    if (generationQuery.isFetching) return <LoadingView />;
+    const addAction = {
+      label: t('recaps.addMemory'),
+      onPress: () => openComposer({ childId: child.id }),
+    };
+    const messageKey = child.canManage ? `recaps.empty.${filter}` : 'recaps.empty.family';
+    return (
+      <MessageView
+        icon="sparkles-outline"
+        title={t('recaps.count', { count: 0 })}
+        message={t(needsPremium ? 'recaps.empty.free' : messageKey, {
+          minimum: MIN_RECAP_MEMORY_COUNT,
+        })}
+        action={needsPremium ? premiumAction : child.canManage && addAction}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <ChipGroup
+        isScrollable
+        label={t('recaps.filterLabel')}
+        options={FILTERS.map((value) => ({ value, label: t(`recaps.filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      {needsPremium && recaps.length > 0 && (
+        <Notice message={t('recaps.lapsed')} action={premiumAction} />
+      )}
+      {generationQuery.isError && (
+        <Notice
+          color="warning"
+          message={`${t('recaps.generationFailed')} ${getErrorMessage(t, generationQuery.error)}`}
+          action={{ label: t('common.retry'), onPress: generationQuery.refetch }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t('recaps.title')}>
+      <CardList
+        items={recaps}
+        renderCard={(recap) => <RecapCard child={child} recap={recap} />}
+        getItemType={(recap) => recap.collageItems.length}
+        header={header}
+        footer={
+          <QueryView query={recapsQuery}>
+            {() => recaps.length === 0 && renderEmptyView()}
+          </QueryView>
+        }
+        bottomInset={insets.bottom}
+        onEndReached={recapsQuery.loadNextPage}
+        {...refreshProps}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { useRegenerateRecap, useSaveRecapStory } from '../../hooks/useRecaps.js';
+import Notice from '../common/Notice.js';
+
+/** Tells the owner that the recap no longer matches its period's memories. */
+export default function RecapNotice({ recap, onReview }) {
+  const { t } = useTranslation();
+  const regenerateMutation = useRegenerateRecap();
+  const saveMutation = useSaveRecapStory();
+  const { id, story, hiddenMemoryCount, addedMemoryCount } = recap;
+
+  function addMemories() {
+    if (recap.isStoryEdited)
+      saveMutation.mutate({ id, story, baseStory: story, shouldRelist: true });
+    else regenerateMutation.mutate(id);
+  }
+
+  if (hiddenMemoryCount > 0) {
+    return (
+      <Notice
+        icon="lock-closed-outline"
+        color="warning"
+        message={t('recaps.hidden', { count: hiddenMemoryCount })}
+        action={{ label: t('recaps.update'), onPress: onReview }}
+      />
+    );
+  }
+  if (addedMemoryCount === 0) return null;
+  return (
+    <Notice
+      icon="add-circle-outline"
+      message={t('recaps.added', { count: addedMemoryCount })}
+      action={{
+        label: t('common.add'),
+        isLoading: regenerateMutation.isPending,
+        onPress: addMemories,
+      }}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEmailRecap, useSendRecap } from '../../hooks/useRecaps.js';
+import { showSnackbar } from '../../store/snackbar.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import Card from '../common/Card.js';
+import RowContent from '../common/RowContent.js';
+import SwitchRow from '../common/SwitchRow.js';
+import TextCard from '../common/TextCard.js';
+import SheetError, { SHEET_MUTATION_OPTIONS } from './SheetError.js';
+
+/** The send sheet's content. For a recap that is already sent, it offers only the email. */
+export default function SendRecapForm({ child, recap, closeSheet }) {
+  const { t } = useTranslation();
+  const [isEmailOnly] = useState(Boolean(recap.sentAt));
+  const [shouldEmail, setShouldEmail] = useState(isEmailOnly);
+
+  // These callbacks are mutation options, so they also run after the user has closed the sheet.
+  const emailMutation = useEmailRecap({
+    onError: () => showSnackbar(t('recaps.emailFailed')),
+    async onSuccess(recipientCount) {
+      await closeSheet();
+      showSnackbar(t('recaps.emailed', { count: recipientCount }));
+    },
+  });
+  const sendMutation = useSendRecap({
+    ...SHEET_MUTATION_OPTIONS,
+    onSuccess: () => (shouldEmail ? emailMutation.mutate(recap.id) : closeSheet()),
+  });
+
+  async function openInvite() {
+    await closeSheet();
+    router.navigate(`/invite?childId=${child.id}`);
+  }
+
+  if (!recap.hasFamily) {
+    return (
+      <>
+        <TextCard
+          icon="people-outline"
+          title={t('recaps.noFamilyTitle')}
+          text={t('recaps.noFamilyMessage', { name: child.name })}
+        />
+        <Button icon="person-add-outline" label={t('recaps.invite')} onPress={openInvite} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Card isPadded>
+        <AppText variant="small" numberOfLines={8}>
+          {recap.story}
+        </AppText>
+      </Card>
+      <Card>
+        {isEmailOnly ? (
+          <RowContent title={t('recaps.emailTitle')} subtitle={t('recaps.emailContents')} />
+        ) : (
+          <>
+            <RowContent
+              title={t('recaps.inAppTitle')}
+              subtitle={t('recaps.inAppHint', { name: child.name })}
+            />
+            <SwitchRow
+              title={t('recaps.emailSwitch')}
+              subtitle={t('recaps.emailContents')}
+              value={shouldEmail}
+              onChange={setShouldEmail}
+            />
+          </>
+        )}
+      </Card>
+      <SheetError error={sendMutation.error} />
+      <SheetError error={emailMutation.error} introduction={t('recaps.emailFailed')} />
+      <Button
+        icon="paper-plane-outline"
+        label={t(isEmailOnly ? 'recaps.sendEmail' : 'recaps.send')}
+        isLoading={sendMutation.isPending || emailMutation.isPending}
+        onPress={() => sendMutation.mutate(recap.id)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import pLimit from 'p-limit';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  discardLetterDraft,
+  hasLetterText,
+  openLetterDraft,
+  saveLetterDraft,
+} from '../services/letterDrafts.js';
+import { checkLetterDraft, lockLetter } from '../services/letters.js';
+import { showSnackbar } from '../store/snackbar.js';
+import { getErrorMessage } from '../utils/errors.js';
+import { useJournal } from './useJournal.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+
+/** Loads the draft once. The query cache drops it when the form closes. */
+export function useInitialLetterDraft(childId) {
+  return useLocalQuery({
+    queryKey: ['letterDraft', childId],
+    tables: [],
+    queryFn: (context) => openLetterDraft(context, childId),
+  });
+}
+
+/** Holds the letter being written, and stores it encrypted after every change. */
+export function useLetterEditor(initialDraft) {
+  const context = useJournal();
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(initialDraft);
+  // Keeps the writes in order, so that a late save cannot bring back a locked letter's draft.
+  const [enqueueWrite] = useState(() => pLimit(1));
+  const isClosedRef = useRef(false);
+
+  function closeDraft(service) {
+    return enqueueWrite(async () => {
+      const result = await service(context, draft);
+      isClosedRef.current = true;
+      return result;
+    });
+  }
+
+  // The mutation cache holds variables and results, so the text is neither.
+  const checkMutation = useServiceMutation(() => checkLetterDraft(context, draft).then(() => null));
+  const lockMutation = useServiceMutation(() => closeDraft(lockLetter));
+  const discardMutation = useServiceMutation(() => closeDraft(discardLetterDraft));
+
+  function updateDraft(changes) {
+    if (checkMutation.isError) checkMutation.reset();
+    if (lockMutation.isError) lockMutation.reset();
+    const nextDraft = { ...draft, ...changes };
+    setDraft(nextDraft);
+    enqueueWrite(async () => {
+      if (!isClosedRef.current) await saveLetterDraft(context, nextDraft);
+    }).catch((error) => showSnackbar(getErrorMessage(t, error)));
+  }
+
+  const announceKeptDraft = useEffectEvent(() => {
+    if (!isClosedRef.current && hasLetterText(draft)) showSnackbar(t('composer.draftKept'));
+  });
+  useEffect(() => () => announceKeptDraft(), []);
+
+  return {
+    draft,
+    hasText: hasLetterText(draft),
+    isRestored: hasLetterText(initialDraft),
+    getFieldError: (field) =>
+      checkMutation.getFieldError(field) ?? lockMutation.getFieldError(field),
+    updateDraft,
+    checkMutation,
+    lockMutation,
+    discardMutation,
+  };
+}

@@ -1,0 +1,114 @@
+import { canManageChild } from '@minnebo/domain/permissions.js';
+import {
+  getRecapId,
+  isRecapAutomatic,
+  listEndedPeriods,
+  MIN_RECAP_MEMORY_COUNT,
+} from '@minnebo/domain/recap.js';
+import { selectChildren } from '../database/children.js';
+import { selectEarliestMemoryDate } from '../database/memories.js';
+import { selectListedFacts, selectPeriodFacts } from '../database/recapMemories.js';
+import { recapTable, selectDuePeriods } from '../database/recaps.js';
+import { saveRecords } from '../database/records.js';
+import { selectById } from '../database/table.js';
+import { groupByKey, listIds } from '../utils/collections.js';
+import { getActiveRole } from './access.js';
+import { runInTransaction } from './journal.js';
+import { getChildPlan } from './plans.js';
+import { buildTemplateStory, generateModelStory } from './recapStory.js';
+import { getTranslator } from './settings.js';
+import { getTimestamp, getToday } from './time.js';
+
+// Enough for a week, a month and both kinds of year that end together. The model needs seconds per
+// story, so the older recaps of a run keep their template stories.
+const MAX_MODEL_STORY_COUNT = 4;
+
+/** Brings the recaps of the user's own children up to date. Returns the number that it wrote. */
+export async function generateDueRecaps(context) {
+  const t = await getTranslator(context);
+  const writtenRecaps = [];
+  for (const child of await selectChildren(context.database)) {
+    if (!canManageChild(getActiveRole(child))) continue;
+    if ((await getChildPlan(context, child)) !== 'premium') continue;
+    const recaps = await writeDueRecaps(context, t, child);
+    writtenRecaps.push(...recaps.map((recap) => ({ child, recap })));
+  }
+
+  writtenRecaps.sort((first, second) => Date.parse(second.recap.end) - Date.parse(first.recap.end));
+  for (const { child, recap } of writtenRecaps.slice(0, MAX_MODEL_STORY_COUNT)) {
+    await applyModelStory(context, t, child, recap);
+  }
+  return writtenRecaps.length;
+}
+
+/** A memory from a device whose clock is ahead would otherwise make its recap due on every run. */
+export function getGenerationTimestamp(context, memories) {
+  return memories.reduce(
+    (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
+    getTimestamp(context),
+  );
+}
+
+async function writeDueRecaps(context, t, child) {
+  const firstDate = await selectEarliestMemoryDate(context.database, child.id);
+  if (!firstDate) return [];
+  const { birthDate } = child;
+  const endedPeriods = listEndedPeriods({ birthDate, firstDate, today: getToday(context) });
+  const duePeriods = await filterDuePeriods(context, child, endedPeriods);
+
+  // One transaction per calendar year lets the screens' queries run in between.
+  const recaps = [];
+  for (const periods of groupByKey(duePeriods, ({ end }) => end.slice(0, 4)).values()) {
+    const batch = await runInTransaction(context, (transactionContext) =>
+      writeTemplateRecaps(transactionContext, t, child, periods),
+    );
+    recaps.push(...batch);
+  }
+  return recaps;
+}
+
+function filterDuePeriods({ database }, { id: childId }, periods) {
+  return selectDuePeriods(database, { childId, periods, minMemoryCount: MIN_RECAP_MEMORY_COUNT });
+}
+
+async function writeTemplateRecaps(context, t, child, candidatePeriods) {
+  // The owner or sync can have changed a recap since the first check.
+  const periods = await filterDuePeriods(context, child, candidatePeriods);
+  if (periods.length === 0) return [];
+  const batchMemories = await selectPeriodFacts(context.database, {
+    childId: child.id,
+    start: periods.map(({ start }) => start).sort()[0],
+    end: periods[0].end,
+  });
+
+  const recaps = periods.map((period) => {
+    const recap = { ...period, childId: child.id };
+    const memories = batchMemories.filter(({ date }) => date >= period.start && date <= period.end);
+    return {
+      ...recap,
+      id: period.id ?? getRecapId(recap),
+      story: buildTemplateStory(t, { child, recap, memories }),
+      isStoryEdited: false,
+      memoryIds: listIds(memories),
+      sentAt: null,
+      updatedAt: getGenerationTimestamp(context, memories),
+    };
+  });
+  await saveRecords(context.database, 'recap', recaps);
+  return recaps;
+}
+
+/** Replaces the template story, unless the recap changed while the model was writing. */
+async function applyModelStory(context, t, child, recap) {
+  const memories = await selectListedFacts(context.database, recap.id);
+  const story = await generateModelStory(context, t, { child, recap, memories });
+  if (!story) return;
+  await context.database.runTransaction(async (transaction) => {
+    const storedRecap = await selectById(transaction, recapTable, recap.id);
+    const isUnchanged =
+      storedRecap?.story === recap.story &&
+      storedRecap.memoryIds.join() === listIds(memories).join() &&
+      isRecapAutomatic(storedRecap);
+    if (isUnchanged) await saveRecords(transaction, 'recap', [{ ...storedRecap, story }]);
+  });
+}

@@ -1,0 +1,50 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { sendApiRequest } from './api.js';
+import { updateRecap } from './recapEditing.js';
+import { getRecap } from './recaps.js';
+import { getSetting } from './settings.js';
+import { runSync } from './sync/index.js';
+import { getTimestamp } from './time.js';
+
+/** Shows the recap to the family from the next sync on, so it also works offline. */
+export function sendRecap(context, id) {
+  return updateRecap(context, id, async (transactionContext, recap) => {
+    const { hiddenMemoryCount } = await getRecap(transactionContext, id);
+    if (hiddenMemoryCount > 0) {
+      throw new AppError(
+        'recap_outdated',
+        `recapId ${id} has hiddenMemoryCount ${hiddenMemoryCount}`,
+      );
+    }
+    await assertSyncEnabled(transactionContext);
+    return recap.sentAt ? null : { sentAt: getTimestamp(context) };
+  });
+}
+
+export function withdrawRecap(context, id) {
+  return updateRecap(context, id, async (transactionContext) => {
+    await assertSyncEnabled(transactionContext);
+    return { sentAt: null };
+  });
+}
+
+/** Emails a sent recap to the members who lack this version. Returns their number. */
+export async function emailRecap(context, id) {
+  await runSync(context);
+  const { childId, sentAt, isQueued } = await getRecap(context, id);
+  // The server writes the email from its own copy, which would be an older story.
+  if (isQueued || !sentAt) {
+    throw new AppError('recap_not_synced', `recapId ${id} has not reached the shared scope`);
+  }
+  const { recipientCount } = await sendApiRequest(context, {
+    method: 'POST',
+    path: `/recaps/${id}/email`,
+    body: { childId },
+  });
+  return recipientCount;
+}
+
+async function assertSyncEnabled(context) {
+  if (await getSetting(context, 'isSyncEnabled')) return;
+  throw new AppError('recap_needs_sync', 'isSyncEnabled is false');
+}

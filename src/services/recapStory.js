@@ -1,0 +1,179 @@
+import { getAgeInMonths, getAgeInYears } from '@minnebo/domain/age.js';
+import { getRecapKind } from '@minnebo/domain/recap.js';
+import { normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
+import { groupByKey } from '../utils/collections.js';
+import { formatAge, formatQuote } from '../utils/formatters.js';
+import { sampleEvenly } from '../utils/sampling.js';
+import { generateText } from './textGeneration.js';
+
+// The facts of a story are `{ child, recap, memories }`, with memories from `selectPeriodFacts`.
+
+const MAX_HIGHLIGHT_COUNTS = { week: 3, month: 3, year: 4 };
+const MAX_MILESTONE_COUNT = 6;
+const MAX_HIGHLIGHT_LENGTH = 60;
+const MAX_EXCERPT_LENGTH = 200;
+const MAX_PROMPT_QUOTE_COUNT = 3;
+const MAX_PROMPT_MOMENT_COUNT = 10;
+const MODEL_LIMITS = { maxLength: 1200, timeoutMs: 20_000 };
+// More than maxLength needs, so an answer that is cut off mid-sentence is rejected as too long.
+const MAX_TOKEN_COUNT = 600;
+
+export function buildTemplateStory(t, facts) {
+  const { child, recap, memories } = facts;
+  const { milestones, quotes, moments } = groupMemories(memories);
+  const highlights = listHighlights(t, moments, MAX_HIGHLIGHT_COUNTS[recap.period]);
+  const mediaAmounts = listAmounts(
+    t,
+    ['photo', 'video', 'audio'],
+    memories.flatMap((memory) => memory.mediaTypes),
+  );
+  const kindAmounts = listAmounts(
+    t,
+    ['milestone', 'quote', 'text'],
+    memories.map((memory) => memory.kind),
+  );
+  const hasHighlights = highlights.length > 0;
+
+  const sentences = [
+    t('recapStory.opening', {
+      context: recap.period,
+      name: child.name,
+      moments: t('recapStory.moments', { count: memories.length }),
+      list: formatList(t, hasHighlights ? highlights : [...mediaAmounts, ...kindAmounts]),
+    }),
+    describeMilestones(t, milestones),
+  ];
+  const closingSentences = [
+    hasHighlights &&
+      mediaAmounts.length > 0 &&
+      t('recapStory.media', { list: formatList(t, mediaAmounts) }),
+    describeAge(t, facts),
+  ];
+  return [sentences, [describeQuote(t, child, quotes)], closingSentences]
+    .map((paragraph) => paragraph.filter(Boolean).join(' '))
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/** Returns the on-device model's story, or null. */
+export async function generateModelStory(context, t, facts) {
+  // The model cannot see photos, so without words it could only invent.
+  if (!facts.memories.some(hasWords)) return null;
+  const request = {
+    instructions: t('recapStory.instructions'),
+    prompt: buildPrompt(t, facts),
+    maxTokens: MAX_TOKEN_COUNT,
+  };
+  return generateText(context, request, MODEL_LIMITS);
+}
+
+/** The model's context is small, so it gets a sample of the memories, spread over the period. */
+function buildPrompt(t, { child, recap, memories }) {
+  const { milestones, quotes, moments } = groupMemories(memories);
+  const sample = new Set([
+    ...sampleEvenly(milestones, MAX_MILESTONE_COUNT),
+    ...sampleEvenly(quotes, MAX_PROMPT_QUOTE_COUNT),
+    ...sampleEvenly(moments, MAX_PROMPT_MOMENT_COUNT),
+  ]);
+  const lines = memories
+    .filter((memory) => sample.has(memory))
+    .map(({ date, kind, title, body }) =>
+      [t('format.date', { date }), t(`memory.kinds.${kind}`), title, getExcerpt(body)]
+        .filter(Boolean)
+        .join(' | '),
+    );
+  const heading = t('recapStory.facts', {
+    name: child.name,
+    age: formatAge(t, child.birthDate, recap.end),
+    start: recap.start,
+    end: recap.end,
+    memoryCount: memories.length,
+  });
+  return [heading, ...lines].join('\n');
+}
+
+/** Leaves out memories without words. `moments` are those that are neither milestones nor quotes. */
+function groupMemories(memories) {
+  const groups = groupByKey(memories.filter(hasWords), ({ kind }) =>
+    kind === 'milestone' || kind === 'quote' ? kind : 'moment',
+  );
+  return {
+    milestones: groups.get('milestone') ?? [],
+    quotes: groups.get('quote') ?? [],
+    moments: groups.get('moment') ?? [],
+  };
+}
+
+function hasWords({ title, body }) {
+  return title !== '' || body !== '';
+}
+
+/** Prefers occasions, then other titles, then texts that are as short as a title. */
+function listHighlights(t, moments, maxCount) {
+  const titledMoments = moments.filter(({ title }) => title !== '');
+  const candidateLists = [
+    titledMoments.filter(({ kind }) => kind === 'occasion'),
+    titledMoments,
+    moments.filter(({ body }) => body.length <= MAX_HIGHLIGHT_LENGTH),
+  ];
+  const rankedMoments = new Set(candidateLists.flatMap((list) => sampleEvenly(list, maxCount)));
+  const highlights = [...rankedMoments].slice(0, maxCount);
+  const labels = moments
+    .filter((moment) => highlights.includes(moment))
+    .map(({ title, body }) => quoteLabel(t, title || body));
+  return [...new Set(labels)];
+}
+
+function describeMilestones(t, milestones) {
+  const titles = [...new Set(milestones.map(({ title }) => title).filter(Boolean))];
+  if (titles.length === 0) return null;
+  const labels = sampleEvenly(titles, MAX_MILESTONE_COUNT).map((title) => quoteLabel(t, title));
+  const key = labels.length < titles.length ? 'recapStory.manyMilestones' : 'recapStory.milestones';
+  return t(key, { count: titles.length, list: formatList(t, labels) });
+}
+
+/** Prefers a quote that fits whole. */
+function describeQuote(t, child, quotes) {
+  if (quotes.length === 0) return null;
+  const shortQuotes = quotes.filter(({ body }) => body.length <= MAX_EXCERPT_LENGTH);
+  const [{ body } = quotes[0]] = sampleEvenly(shortQuotes, 1);
+  return t('recapStory.quote', { name: child.name, quote: formatQuote(t, getExcerpt(body)) });
+}
+
+function describeAge(t, { child: { name, birthDate }, recap }) {
+  if (getRecapKind(recap, birthDate) === 'ageYear') {
+    return t('recapStory.birthday', { name, years: getAgeInYears(birthDate, recap.start) + 1 });
+  }
+  if (recap.start <= birthDate) return t('recapStory.birth', { name, birthDate });
+  if (getAgeInMonths(birthDate, recap.end) === 0) return null;
+  return t('recapStory.age', {
+    context: recap.period,
+    name,
+    age: formatAge(t, birthDate, recap.end),
+  });
+}
+
+/** Returns a text such as "3 photos" for each of `types` that occurs in `values`. */
+function listAmounts(t, types, values) {
+  return types
+    .map((type) => ({ type, count: values.filter((value) => value === type).length }))
+    .filter(({ count }) => count > 0)
+    .map(({ type, count }) => t(`recapStory.amounts.${type}`, { count }));
+}
+
+function formatList(t, items) {
+  if (items.length === 1) return items[0];
+  return t('recapStory.list', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
+}
+
+/** Drops a final full stop, since the label stands inside a sentence. */
+function quoteLabel(t, text) {
+  return formatQuote(t, normalizeLine(text).replace(/([^.])\.$/, '$1'));
+}
+
+/** Returns `text` on one line, shortened at a word boundary. */
+function getExcerpt(text) {
+  const characters = [...stripEnclosingQuotes(normalizeLine(text))];
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.replace(/ \S*$/, '')}…` : excerpt;
+}

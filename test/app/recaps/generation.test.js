@@ -1,0 +1,214 @@
+import { addDays } from '@minnebo/domain/calendarDate.js';
+import { saveChild } from '../../../src/services/children.js';
+import { deleteMemory } from '../../../src/services/memories.js';
+import { saveRecapStory } from '../../../src/services/recapEditing.js';
+import { generateDueRecaps } from '../../../src/services/recapGeneration.js';
+import { getRecap, getRecapPage } from '../../../src/services/recaps.js';
+import { updateSettings } from '../../../src/services/settings.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, addMemory } from '../../support/fixtures.js';
+import { setMembership } from '../../support/membership.js';
+import {
+  addMemories,
+  addWeekRecap,
+  createDeviceWithRecap,
+  editMemoryLater,
+  listRecaps,
+} from '../../support/recaps.js';
+
+const TWO_MEMORIES = [{ date: '2026-06-08' }, { date: '2026-06-14' }];
+const LAST_SUMMER = [{ date: '2025-07-01' }, { date: '2025-07-02' }, { date: '2025-07-03' }];
+
+async function listRanges(device, child, period) {
+  return (await listRecaps(device, child, period)).map(({ start, end }) => `${start}/${end}`);
+}
+
+describe('a new recap', () => {
+  test('is generated when a third memory is backfilled into a week', async () => {
+    const { device, child } = await createDeviceWithRecap(TWO_MEMORIES);
+    expect(await listRanges(device, child)).toEqual([]);
+
+    await addMemory(device, child, { date: '2026-06-10' });
+    await generateDueRecaps(device.context);
+
+    expect(await listRanges(device, child)).toEqual(['2026-06-08/2026-06-14']);
+  });
+
+  test('is generated for each missed week, month, year of life and calendar year', async () => {
+    const { device, child } = await createDeviceWithRecap(LAST_SUMMER);
+
+    expect(await listRanges(device, child)).toEqual([
+      '2025-03-14/2026-03-13',
+      '2025-01-01/2025-12-31',
+      '2025-07-01/2025-07-31',
+      '2025-06-30/2025-07-06',
+    ]);
+  });
+
+  test('is not generated for the current week', async () => {
+    const { recap } = await createDeviceWithRecap([{}, {}, {}]);
+
+    expect(recap).toBeUndefined();
+  });
+
+  test('does not count a private memory toward the minimum', async () => {
+    const { recap } = await createDeviceWithRecap([
+      ...TWO_MEMORIES,
+      { date: '2026-06-10', isPrivate: true },
+    ]);
+
+    expect(recap).toBeUndefined();
+  });
+
+  test('uses neither a private nor a deleted memory', async () => {
+    const device = await createDevice({ plan: 'premium' });
+    const child = await addChild(device);
+    await addMemories(device, child);
+    const fields = { kind: 'photo', date: '2026-06-09', title: 'Secret' };
+    await addMemory(device, child, { ...fields, isPrivate: true });
+    await deleteMemory(device.context, (await addMemory(device, child, fields)).id);
+
+    await generateDueRecaps(device.context);
+
+    expect(await listRecaps(device, child)).toMatchObject([
+      { memoryCount: 3, collageItems: [], story: expect.not.stringContaining('Secret') },
+    ]);
+  });
+
+  test.each(['free', 'lapsed'])('is not generated on the %s plan', async (plan) => {
+    const { recap } = await addWeekRecap(await createDevice({ plan }));
+
+    expect(recap).toBeUndefined();
+  });
+
+  test('is not generated on the device of a contributor', async () => {
+    const device = await createDevice({ plan: 'premium' });
+    const child = await addChild(device);
+    await addMemories(device, child);
+    await setMembership(device, child, { role: 'contributor', ownerPlan: 'premium' });
+
+    expect(await generateDueRecaps(device.context)).toBe(0);
+  });
+});
+
+describe('a repeated run', () => {
+  test('writes nothing', async () => {
+    const { device } = await createDeviceWithRecap(LAST_SUMMER);
+
+    expect(await generateDueRecaps(device.context)).toBe(0);
+  });
+
+  test('writes nothing after the language changes', async () => {
+    const { device } = await createDeviceWithRecap();
+    await updateSettings(device.context, { language: 'sv' });
+
+    expect(await generateDueRecaps(device.context)).toBe(0);
+  });
+
+  test('writes nothing when a memory has an updatedAt in the future', async () => {
+    const { device, memories } = await createDeviceWithRecap();
+    await editMemoryLater(device, memories[0], { title: 'Rain' });
+    device.adapters.clock.advanceTime(-60_000);
+    await generateDueRecaps(device.context);
+
+    expect(await generateDueRecaps(device.context)).toBe(0);
+  });
+
+  test('writes each recap once when two runs overlap', async () => {
+    const device = await createDevice({ plan: 'premium' });
+    await addMemories(device, await addChild(device));
+
+    const counts = await Promise.all([
+      generateDueRecaps(device.context),
+      generateDueRecaps(device.context),
+    ]);
+
+    expect(counts.sort()).toEqual([0, 1]);
+  });
+});
+
+describe('an existing recap', () => {
+  test('gains a backfilled memory', async () => {
+    const { device, child, recap } = await createDeviceWithRecap();
+    await addMemory(device, child, { date: '2026-06-09' });
+
+    await generateDueRecaps(device.context);
+
+    expect((await getRecap(device.context, recap.id)).memoryCount).toBe(4);
+  });
+
+  test('stops quoting a title that was rewritten', async () => {
+    const { device, memories, recap } = await createDeviceWithRecap();
+    await editMemoryLater(device, memories[1], { title: 'A day at home' });
+
+    await generateDueRecaps(device.context);
+
+    expect((await getRecap(device.context, recap.id)).story).toContain(
+      '“Puddles”, “A day at home” and “Pancakes”',
+    );
+  });
+
+  test('loses a memory that moved to another period', async () => {
+    const { device, memories, recap } = await createDeviceWithRecap([
+      ...TWO_MEMORIES,
+      ...TWO_MEMORIES,
+    ]);
+    await editMemoryLater(device, memories[0], { date: '2026-06-16' });
+
+    await generateDueRecaps(device.context);
+
+    expect((await getRecap(device.context, recap.id)).memoryCount).toBe(3);
+  });
+
+  test('keeps an edited story and its memories', async () => {
+    const { device, child, recap } = await createDeviceWithRecap();
+    await saveRecapStory(device.context, { id: recap.id, story: 'Our own words.' });
+    await addMemory(device, child, { date: '2026-06-09' });
+
+    await generateDueRecaps(device.context);
+
+    expect(await getRecap(device.context, recap.id)).toMatchObject({
+      story: 'Our own words.',
+      memoryCount: 3,
+      addedMemoryCount: 1,
+    });
+  });
+
+  test('keeps listing a memory that became private', async () => {
+    const { device, memories, recap } = await createDeviceWithRecap();
+    await editMemoryLater(device, memories[1], { isPrivate: true });
+
+    await generateDueRecaps(device.context);
+
+    expect(await getRecap(device.context, recap.id)).toMatchObject({
+      story: recap.story,
+      hiddenMemoryCount: 1,
+    });
+  });
+
+  test('is replaced in the list when a corrected birthDate moves the year of life', async () => {
+    const { device, child } = await createDeviceWithRecap(LAST_SUMMER);
+    await saveChild(device.context, { ...child, birthDate: '2025-03-12' });
+
+    await generateDueRecaps(device.context);
+
+    expect(await listRanges(device, child, 'year')).toEqual([
+      '2025-03-12/2026-03-11',
+      '2025-01-01/2025-12-31',
+    ]);
+  });
+});
+
+test('getRecapPage continues at nextOffset', async () => {
+  const { device, child } = await createDeviceWithRecap(
+    Array.from({ length: 31 * 3 }, (_, index) => ({
+      date: addDays('2025-04-07', 7 * (index % 31)),
+    })),
+  );
+  const query = { childId: child.id, period: 'week' };
+  const { nextOffset } = await getRecapPage(device.context, query);
+
+  const lastPage = await getRecapPage(device.context, query, nextOffset);
+
+  expect(lastPage).toMatchObject({ items: [{ start: '2025-04-07' }], nextOffset: null });
+});

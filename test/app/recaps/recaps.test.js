@@ -1,0 +1,158 @@
+import { deleteMemory } from '../../../src/services/memories.js';
+import {
+  regenerateRecap,
+  saveRecapStory,
+  suggestRecapStory,
+} from '../../../src/services/recapEditing.js';
+import { getRecap, getRecapMemoryPage } from '../../../src/services/recaps.js';
+import { sendRecap, withdrawRecap } from '../../../src/services/recapSending.js';
+import { updateSettings } from '../../../src/services/settings.js';
+import { addMemory } from '../../support/fixtures.js';
+import { setMembership } from '../../support/membership.js';
+import { createDeviceWithRecap, editMemoryLater, listRecaps } from '../../support/recaps.js';
+
+const PHOTO = { kind: 'photo', date: '2026-06-10' };
+
+describe('the collage', () => {
+  test('is spread over the memories', async () => {
+    const { memories, recap } = await createDeviceWithRecap(Array(9).fill(PHOTO));
+
+    expect(recap.collageItems.map((item) => item.recordId)).toEqual(
+      [1, 4, 7].map((index) => memories[index].id),
+    );
+  });
+
+  test('drops a photo that became private', async () => {
+    const { device, memories, recap } = await createDeviceWithRecap(Array(3).fill(PHOTO));
+
+    await editMemoryLater(device, memories[0], { isPrivate: true });
+
+    expect((await getRecap(device.context, recap.id)).collageItems).toHaveLength(2);
+  });
+});
+
+test('getRecapMemoryPage lists the undeleted memories, oldest first', async () => {
+  const { device, memories, recap } = await createDeviceWithRecap();
+  await deleteMemory(device.context, memories[1].id);
+
+  const { items } = await getRecapMemoryPage(device.context, recap.id);
+
+  expect(items.map(({ title }) => title)).toEqual(['Puddles', 'Pancakes']);
+});
+
+describe('saveRecapStory', () => {
+  test.each([
+    ['story_required', ' \n'],
+    ['text_too_long', 'a'.repeat(5001)],
+  ])('rejects with %s', async (code, story) => {
+    const { device, recap } = await createDeviceWithRecap();
+
+    await expect(saveRecapStory(device.context, { id: recap.id, story })).rejects.toMatchObject({
+      code,
+    });
+  });
+
+  test('keeps an edit that was stored after baseStory', async () => {
+    const { device, recap } = await createDeviceWithRecap();
+    const edit = { id: recap.id, baseStory: recap.story };
+    await saveRecapStory(device.context, { ...edit, story: 'From the tablet.' });
+
+    await saveRecapStory(device.context, { ...edit, story: 'From the phone.' });
+
+    expect((await getRecap(device.context, recap.id)).story).toBe(
+      'From the tablet.\n\nFrom the phone.',
+    );
+  });
+});
+
+test('suggestRecapStory quotes only listed memories that are still shared', async () => {
+  const { device, child, memories, recap } = await createDeviceWithRecap();
+  await editMemoryLater(device, memories[1], { isPrivate: true });
+  await addMemory(device, child, { date: '2026-06-09', title: 'Unlisted' });
+
+  expect(await suggestRecapStory(device.context, recap.id)).toContain(
+    '2 moments, including “Puddles” and “Pancakes”.',
+  );
+});
+
+describe('regenerateRecap', () => {
+  test('removes a private memory after Premium has lapsed', async () => {
+    const { device, memories, recap } = await createDeviceWithRecap();
+    await editMemoryLater(device, memories[1], { isPrivate: true });
+    device.adapters.billing.setPlan('lapsed');
+
+    await regenerateRecap(device.context, recap.id);
+
+    expect(await getRecap(device.context, recap.id)).toMatchObject({
+      story: expect.not.stringContaining('A fever'),
+      memoryCount: 2,
+      hiddenMemoryCount: 0,
+    });
+  });
+
+  test('rejects when no shared memory is left', async () => {
+    const { device, memories, recap } = await createDeviceWithRecap();
+    for (const { id } of memories) await deleteMemory(device.context, id);
+
+    await expect(regenerateRecap(device.context, recap.id)).rejects.toMatchObject({
+      code: 'recap_empty',
+    });
+  });
+});
+
+describe('sendRecap', () => {
+  test.each([
+    ['private', (device, memory) => editMemoryLater(device, memory, { isPrivate: true })],
+    ['deleted', (device, memory) => deleteMemory(device.context, memory.id)],
+  ])('rejects a recap that lists a %s memory', async (description, hideMemory) => {
+    const { device, memories, recap } = await createDeviceWithRecap();
+    await hideMemory(device, memories[0]);
+
+    await expect(sendRecap(device.context, recap.id)).rejects.toMatchObject({
+      code: 'recap_outdated',
+    });
+  });
+
+  test('rejects while sync is off', async () => {
+    const { device, recap } = await createDeviceWithRecap();
+
+    await expect(sendRecap(device.context, recap.id)).rejects.toMatchObject({
+      code: 'recap_needs_sync',
+    });
+  });
+});
+
+describe('a family member', () => {
+  async function createMemberDevice(membership) {
+    const journal = await createDeviceWithRecap();
+    await updateSettings(journal.device.context, { isSyncEnabled: true });
+    await sendRecap(journal.device.context, journal.recap.id);
+    await setMembership(journal.device, journal.child, { role: 'contributor', ...membership });
+    return journal;
+  }
+
+  test('does not see an unsent recap', async () => {
+    const { device, child, recap } = await createDeviceWithRecap();
+    await setMembership(device, child, { role: 'viewer' });
+
+    expect(await listRecaps(device, child)).toEqual([]);
+    await expect(getRecap(device.context, recap.id)).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test('does not see a sent recap after being removed', async () => {
+    const { device, recap } = await createMemberDevice({ accessStatus: 'removed' });
+
+    await expect(getRecap(device.context, recap.id)).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test.each([
+    ['edit', (context, id) => saveRecapStory(context, { id, story: 'Mine.' })],
+    ['regenerate', regenerateRecap],
+    ['send', sendRecap],
+    ['withdraw', withdrawRecap],
+  ])('cannot %s a recap', async (actionName, runAction) => {
+    const { device, recap } = await createMemberDevice();
+
+    await expect(runAction(device.context, recap.id)).rejects.toMatchObject({ code: 'forbidden' });
+  });
+});

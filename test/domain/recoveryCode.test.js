@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  encodeRecoveryCode,
+  formatRecoveryCode,
+  parseRecoveryCode,
+} from '@minnebo/domain/recoveryCode.js';
+
+const CODE = '01V1ABCDEFGHJKMNPQRSTWXY';
+
+test('encodeRecoveryCode maps the low five bits of each byte to a character', () => {
+  assert.equal(encodeRecoveryCode(Uint8Array.of(0, 10, 31, 32, 255)), '0AZ0Z');
+});
+
+test('formatRecoveryCode writes groups of four', () => {
+  assert.equal(formatRecoveryCode(CODE), '01V1-ABCD-EFGH-JKMN-PQRS-TWXY');
+});
+
+for (const [description, typedCode] of [
+  ['lower case', '01v1-abcd-efgh-jkmn-pqrs-twxy'],
+  ['spaces and line breaks', ' 01V1 ABCD EFGH\nJKMN PQRS TWXY '],
+  ['en dashes', '01V1–ABCD–EFGH–JKMN–PQRS–TWXY'],
+  ['look-alike characters', 'OIUl-ABCD-EFGH-JKMN-PQRS-TWXY'],
+]) {
+  test(`parseRecoveryCode accepts ${description}`, () => {
+    assert.equal(parseRecoveryCode(typedCode), CODE);
+  });
+}
+
+test('parseRecoveryCode reports the length of an incomplete code', () => {
+  assert.throws(() => parseRecoveryCode('01V1-ABCD'), {
+    code: 'recovery_code_length',
+    details: { field: 'code', length: 8, expectedLength: 24 },
+  });
+});
