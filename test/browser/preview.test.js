@@ -1,3 +1,4 @@
+import { signIn } from './support/accounts.js';
 import { expect, test } from './support/fixtures.js';
 import { getDemoMediaPath, openPreview, pickFiles } from './support/preview.js';
 
@@ -45,4 +46,14 @@ test('loads the demo journal', async ({ page }) => {
   await openPreview(page, { demo: true });
 
   await expect(page.getByText('The tallest tower yet')).toBeVisible();
+});
+
+test('shows the demo journal with its media to a test login', async ({ page, t }) => {
+  await openPreview(page);
+  await page.getByRole('button', { name: 'I already have a journal' }).click();
+
+  await signIn(page, t, 'viewer@example.test');
+
+  const thumbnail = page.getByRole('button', { name: 'The tallest tower yet' }).locator('img');
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 1200);
 });
