@@ -1,3 +1,7 @@
+import FamilyOverview from '../../src/components/family/FamilyOverview.js';
+import { useSelectedChild } from '../../src/hooks/useChildren.js';
+
 export default function FamilyRoute() {
-  return null;
+  const child = useSelectedChild();
+  return child ? <FamilyOverview child={child} /> : null;
 }

@@ -1,6 +1,12 @@
 import { getEntitlement } from '../services/plans.js';
-import { listProducts, purchasePremium, restorePremium } from '../services/premium.js';
+import {
+  listProducts,
+  purchasePremium,
+  refreshEntitlement,
+  restorePremium,
+} from '../services/premium.js';
 import { useLocalQuery } from './useLocalQuery.js';
+import { useNetworkTask } from './useNetworkTask.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
 export function useEntitlement() {
@@ -23,4 +29,6 @@ export function useRestorePremium(options) {
   return useServiceMutation(restorePremium, options);
 }
 
-export function useEntitlementRefresh() {}
+export function useEntitlementRefresh() {
+  useNetworkTask(refreshEntitlement);
+}

@@ -1,11 +1,22 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { canManageChild } from '@minnebo/domain/permissions.js';
 import { assertPremiumFeature } from '@minnebo/domain/plans.js';
+import { getAccount } from './session.js';
 import { getSetting } from './settings.js';
+import { getTimestamp } from './time.js';
 
-/** Returns the server's last answer, or the store's view until the server has answered. */
+/**
+ * Returns the server's last answer. The store's view applies until there is one, and after it has
+ * expired on a signed-out device, where no verification would ever end it.
+ */
 export async function getEntitlement(context) {
-  return (await getSetting(context, 'entitlement')) ?? (await context.billing.getEntitlement());
+  const entitlement = await getSetting(context, 'entitlement');
+  const isValid = entitlement && (!hasExpired(context, entitlement) || (await getAccount(context)));
+  return isValid ? entitlement : context.billing.getEntitlement();
+}
+
+export function hasExpired(context, { expiresAt }) {
+  return expiresAt !== null && expiresAt <= getTimestamp(context);
 }
 
 /** A child follows its owner's plan, also on a family member's device. */

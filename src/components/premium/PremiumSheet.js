@@ -1,7 +1,12 @@
 import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { clearPremiumSheetRequest, usePremiumSheetStore } from '../../store/premiumSheet.js';
+import { useSignInGate } from '../../hooks/useSignInGate.js';
+import {
+  clearPremiumSheetRequest,
+  openPremiumSheet,
+  usePremiumSheetStore,
+} from '../../store/premiumSheet.js';
 import BottomSheet from '../common/BottomSheet.js';
 import Notice from '../common/Notice.js';
 import PremiumBenefits from './PremiumBenefits.js';
@@ -11,11 +16,19 @@ import PurchaseOptions from './PurchaseOptions.js';
 export default function PremiumSheet() {
   const { t } = useTranslation();
   const request = usePremiumSheetStore((state) => state.request);
+  const requireSignIn = useSignInGate();
   const sheetRef = useRef(null);
+  const closeSheet = () => sheetRef.current.closeSheet();
 
   useEffect(() => {
     if (request) sheetRef.current.openSheet();
   }, [request]);
+
+  // The screen behind the sheet stays mounted during sign-in, so its draft is kept.
+  async function signInAndReopen() {
+    await closeSheet();
+    await requireSignIn(() => openPremiumSheet(request?.reason));
+  }
 
   return (
     <BottomSheet ref={sheetRef} title={t('premium.title')} onClose={clearPremiumSheetRequest}>
@@ -26,7 +39,7 @@ export default function PremiumSheet() {
         />
       )}
       <PremiumBenefits />
-      <PurchaseOptions closeSheet={() => sheetRef.current.closeSheet()} />
+      <PurchaseOptions closeSheet={closeSheet} onSignIn={signInAndReopen} />
     </BottomSheet>
   );
 }

@@ -17,6 +17,7 @@ export default function PremiumStatusCard() {
           title={t(`premium.status.${getPlanStatus(entitlement)}.title`)}
           subtitle={t(`premium.status.${getPlanStatus(entitlement)}.subtitle`, {
             date: entitlement.expiresAt,
+            context: entitlement.period,
           })}
           onPress={openPremiumSheet}
         />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount.js';
 import { useErrorPresenter } from '../../hooks/useErrorPresenter.js';
 import {
   useEntitlement,
@@ -12,9 +13,11 @@ import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
 import QueryView from '../common/QueryView.js';
 
-export default function PurchaseOptions({ closeSheet }) {
+/** While signed out, each action calls `onSignIn` instead. */
+export default function PurchaseOptions({ closeSheet, onSignIn }) {
   const { t } = useTranslation();
   const presentError = useErrorPresenter();
+  const account = useAccount();
   const entitlement = useEntitlement().data;
   const productsQuery = useProducts();
   const mutationOptions = {
@@ -27,44 +30,53 @@ export default function PurchaseOptions({ closeSheet }) {
   };
   const purchaseMutation = usePurchasePremium(mutationOptions);
   const restoreMutation = useRestorePremium(mutationOptions);
+  const isBusy = account === undefined || purchaseMutation.isPending || restoreMutation.isPending;
 
   if (entitlement?.plan === 'premium') {
+    const { period, expiresAt } = entitlement;
+    const key = period ? 'premium.activeSubscription' : 'premium.status.premium.subtitle';
     return (
       <Notice
         icon="checkmark-circle-outline"
         color="success"
-        message={t('premium.status.premium.subtitle', { date: entitlement.expiresAt })}
+        message={t(key, { date: expiresAt })}
       />
     );
   }
-  if (productsQuery.data?.length === 0)
-    return <Notice color="warning" message={t('premium.storeUnavailable')} />;
 
   return (
     <QueryView query={productsQuery}>
       {(products) => (
         <>
+          {products.length === 0 && (
+            <Notice color="warning" message={t('premium.storeUnavailable')} />
+          )}
           {products.map(({ id, period, priceText }) => (
             <Button
               key={id}
               variant={period === 'annual' ? 'primary' : 'secondary'}
               label={t(`premium.products.${period}`, { priceText })}
-              disabled={purchaseMutation.isPending}
-              onPress={() => purchaseMutation.mutate(id)}
+              isLoading={purchaseMutation.isPending && purchaseMutation.variables === id}
+              disabled={isBusy}
+              onPress={account ? () => purchaseMutation.mutate(id) : onSignIn}
             />
           ))}
-          {restoreMutation.isSuccess && (
+          {restoreMutation.data?.plan === 'free' && (
             <Notice color="warning" message={t('premium.nothingToRestore')} />
           )}
           <Button
             variant="text"
-            label={t('premium.restore')}
+            label={t(products.length > 0 ? 'premium.restore' : 'premium.checkAccount')}
             isLoading={restoreMutation.isPending}
-            onPress={restoreMutation.mutate}
+            disabled={isBusy}
+            onPress={account ? restoreMutation.mutate : onSignIn}
           />
-          <AppText variant="caption" color="textMuted" align="center">
-            {t('premium.terms')}
-          </AppText>
+          {products.length > 0 && (
+            <AppText variant="caption" color="textMuted" align="center">
+              {account === null && `${t('premium.signInHint')} `}
+              {t('premium.terms')}
+            </AppText>
+          )}
         </>
       )}
     </QueryView>

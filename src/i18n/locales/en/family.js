@@ -1,1 +1,140 @@
-export default {};
+export default {
+  family: {
+    shared: 'Shared journal',
+    notShared: 'Not shared',
+    inviteHint: 'Let those closest to {{name}} follow along.',
+    emptyTitle: 'Only you can open {{name, possessive}} journal',
+    emptyMessage:
+      'You choose who is invited and what they may do. Memories marked Private are never shared.',
+    members: 'Members',
+    pendingInvites: 'Pending invites',
+    you: '{{memberName}} (you)',
+    unnamedMember: 'Family member',
+    role: 'Role',
+    roles: { owner: 'Owner', contributor: 'Contributor', viewer: 'Viewer' },
+    roleHints: {
+      contributor: 'Sees shared memories and adds their own',
+      viewer: 'Sees shared memories and recaps',
+    },
+    remove: 'Remove access',
+    removeTitle: 'Remove {{memberName}}?',
+    removeMessage:
+      '{{memberName}} loses access to {{name, possessive}} journal at once. The memories they have shared stay with you.',
+    join: 'Join with a code',
+    joinHint: 'If someone has invited you',
+    leave: 'Leave {{name, possessive}} journal',
+    leaveTitle: 'Leave {{name, possessive}} journal?',
+    leaveMessage:
+      'The family’s memories are removed from this phone, and you need a new invite to come back. Any memories you have shared stay in the journal.',
+    leaveConfirm: 'Leave',
+    signedOut:
+      'You are signed out. The family gets none of your changes, not even when you make a memory private.',
+    signInAndSync: 'Sign in and sync',
+    syncDisabled:
+      'Sync is off. The family gets none of your changes, not even when you make a memory private.',
+    enableSync: 'Turn on sync',
+    outdated: 'The list may be out of date. {{reason}}',
+  },
+  invite: {
+    title: 'Invite family',
+    signInTitle: 'Sign in to invite',
+    signInMessage:
+      'You need an account to share {{name, possessive}} journal. Nothing is shared until you create an invite.',
+    syncNotice:
+      'Inviting turns on sync, which saves your whole journal to {{email}}. The family sees only what you share.',
+    earlierMemories: 'Memories you have already saved',
+    earlierOptions: { shared: 'Share them', private: 'Keep them private' },
+    earlierHints: {
+      shared: 'The family sees the story so far',
+      private: 'You can share them one by one later',
+    },
+    newMemoriesHint: 'New memories are shared unless you mark them Private.',
+    namePlaceholder: 'Such as Mum or Elin',
+    submit: 'Create invite',
+    syncAndSubmit: 'Sync and create invite',
+    preparing: 'Syncing the journal first',
+    readyTitle: 'Your invite is ready',
+    readyMessage: 'Send it to one person. Whoever uses the link or the code first gets access.',
+    code: 'Invite code',
+    validity: 'Works once, until {{expiresAt, longDate}}',
+    share: 'Share invite',
+    message:
+      'You are invited to {{name, possessive}} journal in Minnebo.\n\n{{inviteUrl}}\n\nOpen the link on your phone, or enter the code {{code}} in the app. It works once, until {{expiresAt, longDate}}.',
+    summary: '{{roleName}} · until {{expiresAt, dayAndMonth}}',
+    pendingTitle: 'Pending invite',
+    cancel: 'Cancel invite',
+    cancelTitle: 'Cancel this invite?',
+    cancelMessage: 'Its link and code stop working. Anyone who has just used it loses access.',
+    keep: 'Keep invite',
+  },
+  join: {
+    title: 'Join a journal',
+    heading: 'Follow along',
+    message: 'With an invite you see the memories that the family shares.',
+    codeHint: 'You can also paste the whole link.',
+    namePlaceholder: 'Such as Grandma or Jonas',
+    accountHint: 'You join as {{email}}. The journal’s owner sees this address.',
+    signIn: 'Sign in to join',
+    submit: 'Join',
+    uploadTitle: 'Joining turns on sync',
+    uploadMessages: {
+      ownJournal:
+        'Sync also saves your own journal to {{email}}, private memories and letters included. The family you join cannot see it.',
+      otherAccount:
+        'This phone was last synced with another account. Sync saves its journal to {{email}}, private memories and letters included.',
+    },
+    uploadConfirm: 'Sync and join',
+  },
+  accessRemoved: {
+    title: 'Access removed',
+    message_zero:
+      'You no longer have access to {{name, possessive}} journal. To come back, ask the owner for a new invite.',
+    message_one:
+      'You no longer have access to {{name, possessive}} journal. The memory you added is still on this phone.',
+    message_other:
+      'You no longer have access to {{name, possessive}} journal. The {{count}} memories you added are still on this phone.',
+    export: 'Export my memories',
+    delete: 'Remove from this phone',
+    deleteTitle: 'Remove {{name}} from this phone?',
+    deleteMessage_zero: 'You can still join again with a new invite.',
+    deleteMessage_one:
+      'The memory you added is deleted from this phone. Export it first if you want to keep it.',
+    deleteMessage_other:
+      'The {{count}} memories you added are deleted from this phone. Export them first if you want to keep them.',
+    deleteConfirm: 'Remove',
+  },
+  report: {
+    title: 'Report memory',
+    disclosureTitle: 'What leaves this phone',
+    content:
+      'Your reason, your note and this memory’s title and text go to the people who run Minnebo.',
+    contentWithImage:
+      'Your reason, your note, this memory’s title and text, and a small copy of its first picture go to the people who run Minnebo.',
+    withEmail: 'They also see your address, {{email}}.',
+    withoutEmail: 'No name or email is included, unless you sign in before it is sent.',
+    reason: 'Reason',
+    reasons: {
+      inappropriate: 'Inappropriate content',
+      wrong: 'Wrong information',
+      other: 'Something else',
+    },
+    note: 'Note',
+    notePlaceholder: 'Optional',
+    submit: 'Send report',
+    sent: 'Report sent',
+    queued: 'Report saved. It is sent when the server can be reached.',
+    alreadySent: 'You reported this memory on {{sentAt, longDate}}.',
+    alreadyQueued: 'Your earlier report of this memory is waiting to be sent.',
+  },
+  errors: {
+    earlierVisibility_required: 'Choose whether the family may see your earlier memories.',
+    privacy_not_synced:
+      'No invite was created, because a memory that you made private or deleted is not synced yet. Choose Retry on the Timeline, then invite again.',
+    invite_code_length: 'An invite code has {{length}} letters and digits.',
+    invalid_invite_unknown: 'No invite has this code. Check it and try again.',
+    invalid_invite_used: 'This invite has already been used or was cancelled. Ask for a new one.',
+    invalid_invite_expired: 'This invite has expired. Ask for a new one.',
+    invalid_invite_alreadyMember: 'You are already a member of this journal.',
+    reason_required: 'Choose a reason.',
+  },
+};

@@ -4,7 +4,12 @@ export default {
     yourPlan: 'Your plan',
     status: {
       free: { title: 'Free', subtitle: 'See what Premium adds' },
-      premium: { title: 'Premium', subtitle: 'Active until {{date, longDate}}' },
+      premium: {
+        title: 'Premium',
+        subtitle: 'Active until {{date, longDate}}',
+        subtitle_monthly: 'Monthly plan, active until {{date, longDate}}',
+        subtitle_annual: 'Annual plan, active until {{date, longDate}}',
+      },
       lapsed: {
         title: 'Free',
         subtitle: 'Premium ended on {{date, longDate}}. Everything you saved is still here.',
@@ -33,10 +38,21 @@ export default {
     },
     products: { monthly: 'Monthly · {{priceText}}', annual: 'Annual · {{priceText}}' },
     restore: 'Restore purchase',
+    checkAccount: 'Check my account for Premium',
+    signInHint: 'You sign in first, which does not turn on sync.',
+    activeSubscription:
+      'Premium is active until {{date, longDate}}. You change or cancel the subscription in the app store where you bought it.',
     nothingToRestore: 'No active subscription was found.',
     activated: 'Premium is active',
     storeUnavailable: 'Purchases are not available in this version of Minnebo.',
     terms:
       'Renews until you cancel it in the app store. Everything you save stays if Premium ends.',
+  },
+  errors: {
+    store_failed: 'The app store could not complete this. Please try again.',
+    purchase_unverified:
+      'Your purchase went through, but Minnebo could not confirm it yet. It tries again the next time you open the app, so you do not need to buy again.',
+    invalid_receipt:
+      'This purchase could not be confirmed. It may belong to another Minnebo account. If so, sign in with that email.',
   },
 };

@@ -1,1 +1,70 @@
-export default {};
+export default {
+  privacy: {
+    device: {
+      title: 'Your journal starts on this phone',
+      text: 'Minnebo has no public feed, advertising or analytics, and the app contacts only its own server. Before you start signing in, it sends nothing except a report that you submit.',
+    },
+    backups: {
+      title: 'Backups and exports',
+      text: 'An iPhone’s own backup includes the journal. Android’s cloud backup does not, but a transfer to a new phone can. Whoever gets one of your exports can open the memories in it.',
+    },
+    account: {
+      title: 'Your account',
+      text: 'The server keeps your email address, the name you choose, your language and your Premium receipts. It checks a Google Play receipt with Google, and logs when your account makes a request.',
+    },
+    sync: {
+      title: 'Sync is your choice',
+      text: 'Sync starts when you turn it on, invite someone or join a journal. It stores your whole journal on the server, private memories and letters included. Synced content is not end-to-end encrypted, so the people who run the server can read it, even a locked letter.',
+    },
+    family: {
+      title: 'What your family sees',
+      text: 'Members see the child’s name, birth date and photo, shared memories, sent recaps and each other’s names. Only the owner sees their email addresses. No member sees your private memories, letters or yearbooks.\n\nWhen you remove a member or make a memory private, it leaves their phone the next time that phone syncs. Screenshots, saved copies and emailed recaps cannot be taken back.',
+    },
+    media: {
+      title: 'Location',
+      text: 'Minnebo never asks where you are. Photos are saved without their location, and the location tag is removed from phone videos. Video from other cameras, such as action cameras and drones, can keep its location.',
+    },
+    suggestions: {
+      title: 'Suggested text',
+      text: 'Suggested titles and recap stories are written on this phone. Nothing is sent anywhere to write them.',
+    },
+    reports: {
+      title: 'Reports',
+      text: 'A report sends your reason, your note, the memory’s title and text and a small copy of its first picture to the people who run Minnebo, even if the memory is private. If you are signed in, they also see your email address.',
+    },
+    deletion: {
+      title: 'Deleting your data',
+      text: 'Delete all data empties the app on this phone. If you are signed in, it first deletes your account and the journals you own from the server. Memories you shared in someone else’s journal stay there, and so do reports sent without an account.\n\nDeleted data can remain on the server’s disks and in its backups. Your other phones, phone backups and exports keep their copies. Signing out or turning off sync deletes nothing.',
+    },
+  },
+  deleteAllData: {
+    confirmationWord: 'DELETE',
+    deviceWarning:
+      'Every child, memory, photo, video, recording, recap, yearbook and letter in Minnebo on this phone is deleted.',
+    accountWarning:
+      'Everything in Minnebo on this phone is deleted. So is the account {{email}} with the journals it owns, and their members lose access. Memories you shared in someone else’s journal stay there. Your other phones keep their own copy.',
+    signInFirst:
+      'You are signed out. Sign in first to also delete your account and what it has synced.',
+    subscription:
+      'This does not end your subscription. Cancel it in the app store where you bought it.',
+    remainingTitle: 'Some data stays on the server',
+    remainingMessages: {
+      signedOut:
+        'You are signed out, so only this phone is emptied. Your account and anything it has synced are not deleted.',
+      otherAccount:
+        'This journal was synced with another account than {{email}}. That account and its copy are not deleted.',
+    },
+    remainingConfirm: 'Delete anyway',
+    accountDeleted: 'Your account and the data on this phone are deleted',
+    deviceDeleted: 'The data on this phone is deleted',
+  },
+  errors: {
+    deletion_failed:
+      'The server could not be reached or did not confirm the deletion, so your data may still be there. Nothing on this phone was deleted. Please try again later.',
+    deletion_failed_offline:
+      'You are offline, so your account could not be deleted. Nothing on this phone was deleted. Connect to the internet and try again.',
+    deletion_failed_unauthenticated:
+      'You have been signed out, and nothing on this phone was deleted. Sign in and try again.',
+    deletion_incomplete: 'Some data on this phone could not be deleted. Please try again.',
+  },
+};

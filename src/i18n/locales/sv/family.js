@@ -1,1 +1,143 @@
-export default {};
+export default {
+  family: {
+    shared: 'Delad dagbok',
+    notShared: 'Inte delad',
+    inviteHint: 'Låt {{name, possessive}} närmaste följa med.',
+    emptyTitle: 'Bara du kan öppna {{name, possessive}} dagbok',
+    emptyMessage: 'Du väljer vilka som bjuds in och vad de får göra. Privata minnen delas aldrig.',
+    members: 'Medlemmar',
+    pendingInvites: 'Väntande inbjudningar',
+    you: '{{memberName}} (du)',
+    unnamedMember: 'Familjemedlem',
+    role: 'Roll',
+    roles: { owner: 'Ägare', contributor: 'Medskribent', viewer: 'Läsare' },
+    roleHints: {
+      contributor: 'Ser delade minnen och lägger till egna',
+      viewer: 'Ser delade minnen och återblickar',
+    },
+    remove: 'Ta bort åtkomst',
+    removeTitle: 'Ta bort {{memberName}}?',
+    removeMessage:
+      '{{memberName}} förlorar genast åtkomsten till {{name, possessive}} dagbok. Minnen som personen har delat finns kvar hos dig.',
+    join: 'Gå med via kod',
+    joinHint: 'Om någon har bjudit in dig',
+    leave: 'Lämna {{name, possessive}} dagbok',
+    leaveTitle: 'Lämna {{name, possessive}} dagbok?',
+    leaveMessage:
+      'Familjens minnen tas bort från telefonen, och du behöver en ny inbjudan för att komma tillbaka. Minnen som du har delat finns kvar i dagboken.',
+    leaveConfirm: 'Lämna',
+    signedOut:
+      'Du är utloggad. Familjen får inga av dina ändringar, inte ens när du gör ett minne privat.',
+    signInAndSync: 'Logga in och synka',
+    syncDisabled:
+      'Synk är avstängd. Familjen får inga av dina ändringar, inte ens när du gör ett minne privat.',
+    enableSync: 'Slå på synk',
+    outdated: 'Listan kan vara inaktuell. {{reason}}',
+  },
+  invite: {
+    title: 'Bjud in familjen',
+    signInTitle: 'Logga in för att bjuda in',
+    signInMessage:
+      'Du behöver ett konto för att dela {{name, possessive}} dagbok. Inget delas förrän du skapar en inbjudan.',
+    syncNotice:
+      'När du bjuder in slås synk på, och hela din dagbok sparas på kontot {{email}}. Familjen ser bara det du delar.',
+    earlierMemories: 'Minnen du redan har sparat',
+    earlierOptions: { shared: 'Dela dem', private: 'Håll dem privata' },
+    earlierHints: {
+      shared: 'Familjen ser det som hänt hittills',
+      private: 'Du kan dela dem ett i taget senare',
+    },
+    newMemoriesHint: 'Nya minnen delas om du inte gör dem privata.',
+    namePlaceholder: 'Till exempel Mamma',
+    submit: 'Skapa inbjudan',
+    syncAndSubmit: 'Synka och skapa inbjudan',
+    preparing: 'Synkar dagboken först',
+    readyTitle: 'Din inbjudan är klar',
+    readyMessage:
+      'Skicka den till en person. Den som först använder länken eller koden får åtkomst.',
+    code: 'Inbjudningskod',
+    validity: 'Gäller en gång, till den {{expiresAt, longDate}}',
+    share: 'Dela inbjudan',
+    message:
+      'Du är inbjuden till {{name, possessive}} dagbok i Minnebo.\n\n{{inviteUrl}}\n\nÖppna länken i telefonen eller ange koden {{code}} i appen. Den gäller en gång, till den {{expiresAt, longDate}}.',
+    summary: '{{roleName}} · till {{expiresAt, dayAndMonth}}',
+    pendingTitle: 'Väntande inbjudan',
+    cancel: 'Återkalla inbjudan',
+    cancelTitle: 'Återkalla inbjudan?',
+    cancelMessage:
+      'Länken och koden slutar fungera. Har någon just använt den försvinner åtkomsten.',
+    keep: 'Behåll inbjudan',
+  },
+  join: {
+    title: 'Gå med i en dagbok',
+    heading: 'Följ med i vardagen',
+    message: 'Med en inbjudan ser du de minnen som familjen delar.',
+    codeHint: 'Du kan också klistra in hela länken.',
+    namePlaceholder: 'Till exempel Mormor',
+    accountHint: 'Du går med som {{email}}. Dagbokens ägare ser adressen.',
+    signIn: 'Logga in för att gå med',
+    submit: 'Gå med',
+    uploadTitle: 'Synk slås på när du går med',
+    uploadMessages: {
+      ownJournal:
+        'Då sparas även din egen dagbok på kontot {{email}}, med privata minnen och brev. Familjen du går med i kan inte se den.',
+      otherAccount:
+        'Telefonen synkades senast med ett annat konto. Dagboken i den sparas på kontot {{email}}, med privata minnen och brev.',
+    },
+    uploadConfirm: 'Synka och gå med',
+  },
+  accessRemoved: {
+    title: 'Åtkomsten har tagits bort',
+    message_zero:
+      'Du har inte längre åtkomst till {{name, possessive}} dagbok. Be ägaren om en ny inbjudan om du vill komma tillbaka.',
+    message_one:
+      'Du har inte längre åtkomst till {{name, possessive}} dagbok. Minnet du lade till finns kvar i telefonen.',
+    message_other:
+      'Du har inte längre åtkomst till {{name, possessive}} dagbok. De {{count}} minnen du lade till finns kvar i telefonen.',
+    export: 'Exportera mina minnen',
+    delete: 'Ta bort från telefonen',
+    deleteTitle: 'Ta bort {{name}} från telefonen?',
+    deleteMessage_zero: 'Du kan gå med igen om du får en ny inbjudan.',
+    deleteMessage_one:
+      'Minnet du lade till raderas från telefonen. Exportera det först om du vill behålla det.',
+    deleteMessage_other:
+      'De {{count}} minnen du lade till raderas från telefonen. Exportera dem först om du vill behålla dem.',
+    deleteConfirm: 'Ta bort',
+  },
+  report: {
+    title: 'Anmäl minne',
+    disclosureTitle: 'Det här lämnar telefonen',
+    content:
+      'Anledningen, din kommentar och minnets rubrik och text skickas till dem som driver Minnebo.',
+    contentWithImage:
+      'Anledningen, din kommentar, minnets rubrik och text och en liten kopia av den första bilden skickas till dem som driver Minnebo.',
+    withEmail: 'De ser också din adress, {{email}}.',
+    withoutEmail:
+      'Varken namn eller e-postadress följer med, om du inte loggar in innan anmälan skickas.',
+    reason: 'Anledning',
+    reasons: {
+      inappropriate: 'Olämpligt innehåll',
+      wrong: 'Felaktiga uppgifter',
+      other: 'Något annat',
+    },
+    note: 'Kommentar',
+    notePlaceholder: 'Valfritt',
+    submit: 'Skicka anmälan',
+    sent: 'Anmälan har skickats',
+    queued: 'Anmälan är sparad och skickas när servern går att nå.',
+    alreadySent: 'Du anmälde minnet den {{sentAt, longDate}}.',
+    alreadyQueued: 'Din tidigare anmälan av minnet väntar på att skickas.',
+  },
+  errors: {
+    earlierVisibility_required: 'Välj om familjen ska få se dina tidigare minnen.',
+    privacy_not_synced:
+      'Ingen inbjudan skapades, eftersom ett minne som du har gjort privat eller raderat inte är synkat än. Välj Försök igen på tidslinjen och bjud sedan in på nytt.',
+    invite_code_length: 'En inbjudningskod har {{length}} bokstäver och siffror.',
+    invalid_invite_unknown:
+      'Det finns ingen inbjudan med den koden. Kontrollera den och försök igen.',
+    invalid_invite_used: 'Inbjudan har redan använts eller återkallats. Be om en ny.',
+    invalid_invite_expired: 'Inbjudan har gått ut. Be om en ny.',
+    invalid_invite_alreadyMember: 'Du är redan med i den här dagboken.',
+    reason_required: 'Välj en anledning.',
+  },
+};

@@ -4,7 +4,12 @@ export default {
     yourPlan: 'Ditt abonnemang',
     status: {
       free: { title: 'Gratis', subtitle: 'Se vad du får med Premium' },
-      premium: { title: 'Premium', subtitle: 'Gäller till {{date, longDate}}' },
+      premium: {
+        title: 'Premium',
+        subtitle: 'Gäller till {{date, longDate}}',
+        subtitle_monthly: 'Per månad, gäller till {{date, longDate}}',
+        subtitle_annual: 'Per år, gäller till {{date, longDate}}',
+      },
       lapsed: {
         title: 'Gratis',
         subtitle: 'Premium upphörde den {{date, longDate}}. Allt du har sparat finns kvar.',
@@ -32,9 +37,20 @@ export default {
     },
     products: { monthly: 'Per månad · {{priceText}}', annual: 'Per år · {{priceText}}' },
     restore: 'Återställ köp',
+    checkAccount: 'Se om mitt konto har Premium',
+    signInHint: 'Du loggar in först, men synk slås inte på.',
+    activeSubscription:
+      'Premium gäller till den {{date, longDate}}. Du ändrar eller avslutar prenumerationen i appbutiken där du köpte den.',
     nothingToRestore: 'Ingen aktiv prenumeration hittades.',
     activated: 'Premium är aktivt',
     storeUnavailable: 'Det går inte att göra köp i den här versionen av Minnebo.',
     terms: 'Förnyas tills du avslutar i appbutiken. Allt du sparar finns kvar om Premium upphör.',
+  },
+  errors: {
+    store_failed: 'Något gick fel i appbutiken. Försök igen.',
+    purchase_unverified:
+      'Köpet gick igenom, men Minnebo har inte kunnat bekräfta det än. Appen försöker igen nästa gång du öppnar den, så du behöver inte köpa på nytt.',
+    invalid_receipt:
+      'Köpet kunde inte bekräftas. Det kan höra till ett annat Minnebo-konto. Logga i så fall in med den e-postadressen.',
   },
 };

@@ -1,1 +1,70 @@
-export default {};
+export default {
+  privacy: {
+    device: {
+      title: 'Dagboken börjar i din telefon',
+      text: 'Minnebo har inget offentligt flöde, ingen reklam och inga analysverktyg, och appen kontaktar bara sin egen server. Innan du börjar logga in skickar den ingenting, förutom en anmälan som du själv gör.',
+    },
+    backups: {
+      title: 'Säkerhetskopior och exporter',
+      text: 'På iPhone ingår dagboken i telefonens egen säkerhetskopia. I Androids molnkopia ingår den inte, men den kan följa med vid överföring till en ny telefon. Den som får en av dina exporter kan öppna minnena i den.',
+    },
+    account: {
+      title: 'Ditt konto',
+      text: 'Servern sparar din e-postadress, namnet du väljer, ditt språk och dina kvitton för Premium. Den kontrollerar kvitton från Google Play hos Google och loggar när ditt konto kontaktar den.',
+    },
+    sync: {
+      title: 'Du väljer om du vill synka',
+      text: 'Synk startar när du slår på den, bjuder in någon eller går med i en dagbok. Då sparas hela din dagbok på servern, även privata minnen och brev. Det som synkas är inte totalsträckskrypterat (end-to-end), så de som driver servern kan läsa det, även låsta brev.',
+    },
+    family: {
+      title: 'Det här ser familjen',
+      text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen, skickade återblickar och varandras namn. Bara ägaren ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nNär du tar bort en medlem eller gör ett minne privat försvinner innehållet från medlemmens telefon nästa gång den synkar. Skärmbilder, sparade kopior och mejlade återblickar går inte att ta tillbaka.',
+    },
+    media: {
+      title: 'Plats',
+      text: 'Minnebo frågar aldrig var du är. Foton sparas utan platsuppgift, och den tas också bort ur videor från telefoner. I video från andra kameror, som actionkameror och drönare, kan platsen finnas kvar.',
+    },
+    suggestions: {
+      title: 'Textförslag',
+      text: 'Föreslagna rubriker och återblickarnas berättelser skrivs i telefonen. Inget skickas någonstans för att skriva dem.',
+    },
+    reports: {
+      title: 'Anmälningar',
+      text: 'När du anmäler skickas anledningen, din kommentar, minnets rubrik och text och en liten kopia av den första bilden till dem som driver Minnebo, även om minnet är privat. Är du inloggad ser de också din e-postadress.',
+    },
+    deletion: {
+      title: 'Radera dina data',
+      text: 'När du raderar alla data töms appen i den här telefonen. Är du inloggad raderas först ditt konto och de dagböcker du äger från servern. Minnen som du har delat i någon annans dagbok finns kvar, liksom anmälningar som skickats utan konto.\n\nRaderade data kan ligga kvar på serverns diskar och i dess säkerhetskopior. Dina andra telefoner, telefonernas säkerhetskopior och dina exporter påverkas inte. Inget raderas när du loggar ut eller stänger av synk.',
+    },
+  },
+  deleteAllData: {
+    confirmationWord: 'RADERA',
+    deviceWarning:
+      'Alla dagböcker med minnen, foton, videor, inspelningar, återblickar, årsböcker och brev raderas från Minnebo i den här telefonen.',
+    accountWarning:
+      'Allt i Minnebo raderas från den här telefonen. Kontot {{email}} och dess dagböcker raderas också, och medlemmarna förlorar åtkomsten. Minnen du har delat i någon annans dagbok finns kvar där. Dina andra telefoner behåller sin egen kopia.',
+    signInFirst:
+      'Du är utloggad. Logga in först om du även vill radera kontot och det som har synkats.',
+    subscription:
+      'Prenumerationen avslutas inte av det här. Avsluta den i appbutiken där du köpte den.',
+    remainingTitle: 'En del finns kvar på servern',
+    remainingMessages: {
+      signedOut:
+        'Du är utloggad, så bara den här telefonen töms. Ditt konto och det som har synkats raderas inte.',
+      otherAccount:
+        'Dagboken har synkats med ett annat konto än {{email}}. Det kontot och dess kopia raderas inte.',
+    },
+    remainingConfirm: 'Radera ändå',
+    accountDeleted: 'Ditt konto och appens data är raderade',
+    deviceDeleted: 'Appens data i telefonen är raderade',
+  },
+  errors: {
+    deletion_failed:
+      'Servern gick inte att nå eller bekräftade inte raderingen, så dina data kan finnas kvar där. Inget har raderats från telefonen. Försök igen senare.',
+    deletion_failed_offline:
+      'Du är offline, så kontot kunde inte raderas. Inget har raderats från telefonen. Anslut till internet och försök igen.',
+    deletion_failed_unauthenticated:
+      'Du har loggats ut, och inget har raderats från telefonen. Logga in och försök igen.',
+    deletion_incomplete: 'En del data i telefonen kunde inte raderas. Försök igen.',
+  },
+};

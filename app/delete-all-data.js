@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import Notice from '../src/components/common/Notice.js';
+import PermanentDeletionForm from '../src/components/common/PermanentDeletionForm.js';
+import { useAccount } from '../src/hooks/useAccount.js';
+import { useDeleteAllData } from '../src/hooks/useDeleteAllData.js';
+import { useEntitlement } from '../src/hooks/usePremium.js';
+import { useSetting } from '../src/hooks/useSettings.js';
+
+export default function DeleteAllDataRoute() {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const lastAccountId = useSetting('lastAccountId');
+  const entitlement = useEntitlement().data;
+  const deleteMutation = useDeleteAllData();
+
+  return (
+    <PermanentDeletionForm
+      title={t('settings.deleteAllData')}
+      warning={
+        account
+          ? t('deleteAllData.accountWarning', { email: account.email })
+          : t('deleteAllData.deviceWarning')
+      }
+      expectedText={t('deleteAllData.confirmationWord')}
+      mutation={deleteMutation}
+      onSubmit={(confirmationText) => deleteMutation.mutate({ confirmationText })}
+    >
+      {account === null && lastAccountId && (
+        <Notice
+          icon="cloud-outline"
+          color="warning"
+          message={t('deleteAllData.signInFirst')}
+          action={{ label: t('signIn.title'), onPress: () => router.navigate('/sign-in') }}
+        />
+      )}
+      {entitlement?.plan === 'premium' && entitlement.period && (
+        <Notice icon="card-outline" message={t('deleteAllData.subscription')} />
+      )}
+    </PermanentDeletionForm>
+  );
+}

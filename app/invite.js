@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import ManagedChildScreen from '../src/components/children/ManagedChildScreen.js';
+import InviteFlow from '../src/components/family/InviteFlow.js';
+
+export default function InviteRoute() {
+  const { childId } = useLocalSearchParams();
+  return (
+    <ManagedChildScreen childId={childId}>
+      {(child) => <InviteFlow key={child.id} child={child} />}
+    </ManagedChildScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { useFamilyRefresh, useLeaveFamily } from '../../hooks/useMembers.js';
+import { useServiceMutation } from '../../hooks/useServiceMutation.js';
+import { showDialog } from '../../store/dialog.js';
+import ChildSwitcher from '../children/ChildSwitcher.js';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+import TabScreen from '../common/TabScreen.js';
+import AccessRemovedView from './AccessRemovedView.js';
+import FamilyNotice from './FamilyNotice.js';
+import MemberList from './MemberList.js';
+
+export default function FamilyOverview({ child }) {
+  const { t } = useTranslation();
+  const refresh = useFamilyRefresh(child);
+  const pullMutation = useServiceMutation(() => refresh.refreshList?.());
+  const leaveMutation = useLeaveFamily();
+  const { name } = child;
+
+  async function confirmLeave() {
+    const isConfirmed = await showDialog({
+      icon: 'exit-outline',
+      title: t('family.leaveTitle', { name }),
+      message: t('family.leaveMessage'),
+      confirmLabel: t('family.leaveConfirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) leaveMutation.mutate(child.id);
+  }
+
+  return (
+    <TabScreen
+      title={t('tabs.family')}
+      refreshControl={
+        <RefreshControl refreshing={pullMutation.isPending} onRefresh={pullMutation.mutate} />
+      }
+    >
+      <ChildSwitcher child={child} />
+      {child.accessStatus === 'removed' ? (
+        <AccessRemovedView child={child} />
+      ) : (
+        <>
+          {child.sharedCloud && <FamilyNotice refresh={refresh} />}
+          <MemberList child={child} isFetching={refresh.isFetching} />
+          <ListSection>
+            <ListRow
+              icon="key-outline"
+              title={t('family.join')}
+              subtitle={t('family.joinHint')}
+              onPress={() => router.navigate('/join')}
+            />
+            {!child.canManage && (
+              <ListRow
+                icon="exit-outline"
+                color="danger"
+                title={t('family.leave', { name })}
+                disabled={leaveMutation.isPending}
+                onPress={confirmLeave}
+              />
+            )}
+          </ListSection>
+        </>
+      )}
+    </TabScreen>
+  );
+}

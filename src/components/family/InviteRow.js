@@ -1,0 +1,46 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShareInvite } from '../../hooks/useInvites.js';
+import { formatInviteCode } from '../../utils/inviteCode.js';
+import Button from '../common/Button.js';
+import ListRow from '../common/ListRow.js';
+import InviteCodeCard from './InviteCodeCard.js';
+import MemberSheet from './MemberSheet.js';
+
+export default function InviteRow({ invite }) {
+  const { t } = useTranslation();
+  const shareMutation = useShareInvite();
+  const sheetRef = useRef(null);
+  const roleName = t(`family.roles.${invite.role}`);
+
+  async function shareInvite() {
+    await sheetRef.current.closeSheet();
+    shareMutation.mutate(invite);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="hourglass-outline"
+        color="warning"
+        title={formatInviteCode(invite.inviteCode)}
+        subtitle={t('invite.summary', { roleName, expiresAt: invite.expiresAt })}
+        onPress={() => sheetRef.current.openSheet()}
+      />
+      <MemberSheet
+        sheetRef={sheetRef}
+        title={t('invite.pendingTitle')}
+        member={invite}
+        removalDialog={{
+          title: t('invite.cancelTitle'),
+          message: t('invite.cancelMessage'),
+          confirmLabel: t('invite.cancel'),
+          cancelLabel: t('invite.keep'),
+        }}
+      >
+        <InviteCodeCard invite={invite} />
+        <Button icon="share-outline" label={t('invite.share')} onPress={shareInvite} />
+      </MemberSheet>
+    </>
+  );
+}

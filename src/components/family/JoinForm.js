@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useAcceptInvite, useSignInToJoin } from '../../hooks/useInvites.js';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '../../utils/theme.js';
+import SignInHeader from '../account/SignInHeader.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import FormScreen from '../common/FormScreen.js';
+import TextField from '../common/TextField.js';
+import DisplayNameField from './DisplayNameField.js';
+
+export default function JoinForm({ initialCode }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const [code, setCode] = useState(initialCode);
+  const [typedName, setTypedName] = useState(null);
+  const signInMutation = useSignInToJoin();
+  const joinMutation = useAcceptInvite();
+  const displayName = typedName ?? account?.displayName ?? '';
+
+  function submitForm() {
+    if (account) joinMutation.mutate({ code, displayName });
+    else signInMutation.mutate(code);
+  }
+
+  return (
+    <FormScreen
+      title={t('join.title')}
+      footer={
+        <Button
+          label={t(account === null ? 'join.signIn' : 'join.submit')}
+          disabled={account === undefined}
+          isLoading={joinMutation.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <SignInHeader icon="people-outline" title={t('join.heading')} message={t('join.message')} />
+      <TextField
+        label={t('invite.code')}
+        hint={t('join.codeHint')}
+        error={signInMutation.getFieldError('code') ?? joinMutation.getFieldError('code')}
+        value={code}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onChangeText={setCode}
+        style={styles.code}
+      />
+      {account && (
+        <>
+          <DisplayNameField
+            placeholder={t('join.namePlaceholder')}
+            error={joinMutation.getFieldError('displayName')}
+            value={displayName}
+            onChangeText={setTypedName}
+            onSubmitEditing={submitForm}
+          />
+          <AppText variant="small" color="textMuted">
+            {t('join.accountHint', { email: account.email })}
+          </AppText>
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    fontSize: TEXT_VARIANTS.heading.fontSize,
+    fontFamily: FONT_FAMILIES.semiBold,
+    letterSpacing: 2,
+  },
+});

@@ -1,0 +1,17 @@
+import { INVITE_ROLES } from '@minnebo/domain/permissions.js';
+import { useTranslation } from 'react-i18next';
+import RadioField from '../common/RadioField.js';
+
+const ROLE_ICONS = { contributor: 'create-outline', viewer: 'eye-outline' };
+
+export default function RoleField(props) {
+  const { t } = useTranslation();
+  const options = INVITE_ROLES.map((role) => ({
+    value: role,
+    icon: ROLE_ICONS[role],
+    title: t(`family.roles.${role}`),
+    subtitle: t(`family.roleHints.${role}`),
+  }));
+
+  return <RadioField label={t('family.role')} options={options} {...props} />;
+}

@@ -1,0 +1,86 @@
+import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { REPORT_REASONS } from '@minnebo/domain/requestSchemas.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useLatestReport, useSubmitReport } from '../../hooks/useReports.js';
+import { showSnackbar } from '../../store/snackbar.js';
+import { getMemoryLabel } from '../../utils/formatters.js';
+import { navigateBack } from '../../utils/navigation.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import FormScreen from '../common/FormScreen.js';
+import Notice from '../common/Notice.js';
+import RadioField from '../common/RadioField.js';
+import TextCard from '../common/TextCard.js';
+import TextField from '../common/TextField.js';
+
+export default function ReportForm({ memory }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const latestReport = useLatestReport(memory.id);
+  const [reason, setReason] = useState(null);
+  const [note, setNote] = useState('');
+  const allowNavigation = useDiscardGuard(note.trim() !== '');
+  const submitMutation = useSubmitReport({
+    onSuccess({ isSent }) {
+      showSnackbar(t(isSent ? 'report.sent' : 'report.queued'));
+    },
+  });
+
+  const hasThumbnail = filterVisualMedia(memory.media).length > 0;
+  const disclosure = [
+    t(hasThumbnail ? 'report.contentWithImage' : 'report.content'),
+    account ? t('report.withEmail', { email: account.email }) : t('report.withoutEmail'),
+  ].join(' ');
+
+  function submitForm() {
+    submitMutation.mutate({ memoryId: memory.id, reason, note }, { onSuccess: closeForm });
+  }
+
+  function closeForm() {
+    allowNavigation();
+    navigateBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('report.title')}
+      footer={
+        <Button
+          label={t('report.submit')}
+          isLoading={submitMutation.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AppText variant="heading" numberOfLines={2}>
+        {getMemoryLabel(t, memory)}
+      </AppText>
+      {latestReport && submitMutation.isIdle && (
+        <Notice
+          message={t(latestReport.sentAt ? 'report.alreadySent' : 'report.alreadyQueued', {
+            sentAt: latestReport.sentAt,
+          })}
+        />
+      )}
+      <TextCard icon="paper-plane-outline" title={t('report.disclosureTitle')} text={disclosure} />
+      <RadioField
+        label={t('report.reason')}
+        error={reason ? null : submitMutation.getFieldError('reason')}
+        options={REPORT_REASONS.map((value) => ({ value, title: t(`report.reasons.${value}`) }))}
+        value={reason}
+        onChange={setReason}
+      />
+      <TextField
+        multiline
+        label={t('report.note')}
+        placeholder={t('report.notePlaceholder')}
+        error={submitMutation.getFieldError('note')}
+        value={note}
+        onChangeText={setNote}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { memoryTable } from './memories.js';
+
+/** Includes Recently deleted, because restoring such a memory would share it. */
+export function selectNonPrivateMemories(database, childId) {
+  return memoryTable.selectRows(database, 'WHERE child_id = ? AND NOT is_private', [childId]);
+}
+
+/** True if the server still shares a memory that is private, deleted or purged on this device. */
+export async function hasUnsentPrivacyChanges(database, childId) {
+  const row = await database.getRow(
+    `SELECT 1 FROM outbox JOIN sync_bases USING (id)
+     WHERE outbox.child_id = ? AND type = 'memory' AND scope = 'shared' AND NOT EXISTS (
+       SELECT 1 FROM memories WHERE memories.id = outbox.id AND NOT is_private AND deleted_at IS NULL
+     )`,
+    [childId],
+  );
+  return row !== null;
+}
+
+/** Returns `{ memoryCount, deletedMemoryCount }`. */
+export function countMemoriesByAuthor(database, childId, authorId) {
+  return database.getRow(
+    `SELECT count(*) - count(deleted_at) AS memoryCount, count(deleted_at) AS deletedMemoryCount
+     FROM memories WHERE child_id = ? AND author_id = ?`,
+    [childId, authorId],
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { assertCanInvite, createInvite, shareInvite } from '../services/invites.js';
+import { acceptInvite, savePendingInviteCode } from '../services/membership.js';
+import { resetTimelineQuery } from '../store/timelineQuery.js';
+import { useCancellableMutation } from './useCancellableMutation.js';
+import { useConfirmedMutation } from './useConfirmedMutation.js';
+import { useServiceMutation } from './useServiceMutation.js';
+
+/** Opens the invite form, or the Premium sheet at the plan's limit. */
+export function useStartInvite() {
+  return useServiceMutation(assertCanInvite, {
+    onSuccess: (result, childId) => router.navigate({ pathname: '/invite', params: { childId } }),
+  });
+}
+
+export function useCreateInvite() {
+  return useCancellableMutation(createInvite);
+}
+
+export function useShareInvite() {
+  return useServiceMutation(shareInvite);
+}
+
+/** Keeps the typed code, and opens the sign-in screen. */
+export function useSignInToJoin() {
+  return useServiceMutation(savePendingInviteCode, {
+    onSuccess: () => router.navigate('/sign-in'),
+  });
+}
+
+/** Joins the family, and opens the child's Timeline. */
+export function useAcceptInvite() {
+  const { t } = useTranslation();
+  return useConfirmedMutation(acceptInvite, {
+    getDialogOptions: ({ reason, email }) => ({
+      icon: 'cloud-upload-outline',
+      title: t('join.uploadTitle'),
+      message: t(`join.uploadMessages.${reason}`, { email }),
+      confirmLabel: t('join.uploadConfirm'),
+      cancelLabel: t('common.notNow'),
+    }),
+    onSuccess() {
+      resetTimelineQuery();
+      router.dismissTo('/');
+    },
+  });
+}

@@ -1,0 +1,77 @@
+import { useIsFocused } from 'expo-router';
+import { changeMemberRole, getFamily, removeMember } from '../services/members.js';
+import {
+  countOwnMemories,
+  deleteRemovedChild,
+  leaveFamily,
+  refreshFamily,
+} from '../services/membership.js';
+import { requestSync } from '../services/sync/triggers.js';
+import { useAccount } from './useAccount.js';
+import { useForegroundEffect } from './useForegroundEffect.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+import { useSetting } from './useSettings.js';
+
+export function useFamily(childId) {
+  return useLocalQuery({
+    queryKey: ['family', childId],
+    tables: ['members'],
+    queryFn: (context) => getFamily(context, childId),
+  });
+}
+
+/**
+ * Fetches the member list when its screen gets the focus or returns to the foreground. `refreshList`
+ * is undefined while there is nothing to fetch, or no account that may fetch it.
+ */
+export function useFamilyRefresh(child) {
+  const isFocused = useIsFocused();
+  const account = useAccount();
+  const journalAccountId = useSetting('journalAccountId');
+  const canRefresh =
+    child.sharedCloud &&
+    child.accessStatus === 'active' &&
+    Boolean(account) &&
+    account.id === journalAccountId;
+
+  const { error, isFetching, refetch } = useLocalQuery({
+    queryKey: ['familyRefresh', child.id],
+    tables: [],
+    enabled: canRefresh && isFocused,
+    staleTime: 0,
+    async queryFn(context) {
+      // The user's own permissions come from sync, and must match the role that the list shows.
+      requestSync(context);
+      await refreshFamily(context, child.id);
+      return null;
+    },
+  });
+  useForegroundEffect(() => canRefresh && isFocused && refetch({ cancelRefetch: false }));
+
+  return canRefresh ? { error, isFetching, refreshList: refetch } : {};
+}
+
+export function useChangeMemberRole(options) {
+  return useServiceMutation(changeMemberRole, options);
+}
+
+export function useRemoveMember() {
+  return useServiceMutation(removeMember);
+}
+
+export function useLeaveFamily() {
+  return useServiceMutation(leaveFamily);
+}
+
+export function useOwnMemoryCounts(childId) {
+  return useLocalQuery({
+    queryKey: ['ownMemoryCounts', childId],
+    tables: ['memories'],
+    queryFn: (context) => countOwnMemories(context, childId),
+  });
+}
+
+export function useDeleteRemovedChild() {
+  return useServiceMutation(deleteRemovedChild);
+}

@@ -1,0 +1,119 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { canManageChild } from '@minnebo/domain/permissions.js';
+import { childTable, selectChildren } from '../database/children.js';
+import { countMemoriesByAuthor } from '../database/familyQueries.js';
+import { deleteChildSyncRows } from '../database/syncState.js';
+import { selectById } from '../database/table.js';
+import { parseInviteCode } from '../utils/inviteCode.js';
+import { awaitWithTimeout } from '../utils/timeout.js';
+import { getChild, getUserId } from './access.js';
+import { updateDisplayName } from './account.js';
+import { sendApiRequest } from './api.js';
+import { runInTransaction } from './journal.js';
+import { deleteReleasedFiles } from './mediaFiles.js';
+import { getFamily, refreshMembers } from './members.js';
+import { getAccount } from './session.js';
+import { getSetting, updateSettings } from './settings.js';
+import { enableSync, runSync } from './sync/index.js';
+import { applyRemoval } from './sync/removal.js';
+
+// The user's own membership of another owner's child.
+
+// A run pulls before it pushes, so the child is stored long before a large upload ends.
+const MAX_FIRST_SYNC_WAIT_MS = 15_000;
+
+/** Keeps the code until it is used, since the system can end the app while the user reads email. */
+export function savePendingInviteCode(context, typedCode) {
+  return updateSettings(context, { pendingInviteCode: parseInviteCode(typedCode) });
+}
+
+/**
+ * Accepts an invite, turns sync on and selects the child. If sync would upload the user's own
+ * journal, it rejects with `confirmation_required` unless `isConfirmed`.
+ */
+export async function acceptInvite(context, { code: typedCode, displayName, isConfirmed = false }) {
+  const code = parseInviteCode(typedCode);
+  await updateDisplayName(context, displayName);
+  if (!isConfirmed) await assertNoJournalUpload(context);
+
+  const { childId } = await requestJoin(context, code);
+  await enableSync(context, { isAccountChangeConfirmed: isConfirmed });
+  await updateSettings(context, { selectedChildId: childId, pendingInviteCode: null });
+  try {
+    await awaitWithTimeout(runSync(context), MAX_FIRST_SYNC_WAIT_MS);
+  } catch (error) {
+    const child = await selectById(context.database, childTable, childId);
+    if (child?.accessStatus !== 'active') throw error;
+  }
+}
+
+/** Refreshes the member list. Unlike sync, it also detects a removal while sync is off. */
+export async function refreshFamily(context, childId) {
+  const child = await getChild(context, childId);
+  try {
+    await refreshMembers(context, childId);
+  } catch (error) {
+    if (error.code !== 'access_removed' || canManageChild(child.role)) throw error;
+    await endAccess(context, childId);
+  }
+}
+
+/** The child stays on the device, as removed, only if it holds memories that the user wrote. */
+export async function leaveFamily(context, childId) {
+  await refreshFamily(context, childId);
+  const { members } = await getFamily(context, childId);
+  const membership = members.find((member) => member.isCurrentUser);
+  if (membership) {
+    await sendApiRequest(context, { method: 'DELETE', path: `/members/${membership.id}` });
+  }
+  await endAccess(context, childId);
+  const { memoryCount, deletedMemoryCount } = await countOwnMemories(context, childId);
+  if (memoryCount + deletedMemoryCount === 0) await deleteRemovedChild(context, childId);
+}
+
+/** Returns `{ memoryCount, deletedMemoryCount }`. */
+export async function countOwnMemories(context, childId) {
+  return countMemoriesByAuthor(context.database, childId, await getUserId(context));
+}
+
+/** Deletes a child that the user has lost access to, on this device only. */
+export async function deleteRemovedChild(context, childId) {
+  await runInTransaction(context, async (transactionContext) => {
+    const { accessStatus } = await getChild(transactionContext, childId);
+    if (accessStatus !== 'removed') {
+      throw new AppError('forbidden', `childId ${childId} has accessStatus ${accessStatus}`);
+    }
+    await childTable.deleteRows(transactionContext.database, [childId]);
+    await deleteChildSyncRows(transactionContext.database, childId);
+  });
+  await deleteReleasedFiles(context);
+}
+
+async function assertNoJournalUpload(context) {
+  if (await getSetting(context, 'isSyncEnabled')) return;
+  const { id, email } = await getAccount(context);
+  const journalAccountId = (await getSetting(context, 'journalAccountId')) ?? id;
+  const children = await selectChildren(context.database);
+  if (journalAccountId === id && !children.some((child) => canManageChild(child.role))) return;
+  throw new AppError('confirmation_required', `sync would upload the journal to account ${id}`, {
+    reason: journalAccountId === id ? 'ownJournal' : 'otherAccount',
+    email,
+  });
+}
+
+async function requestJoin(context, code) {
+  try {
+    return await sendApiRequest(context, { method: 'POST', path: '/invites/join', body: { code } });
+  } catch (error) {
+    if (error.code !== 'invalid_invite') throw error;
+    await updateSettings(context, { pendingInviteCode: null });
+    throw new AppError(error.code, error.message, { ...error.details, field: 'code' });
+  }
+}
+
+async function endAccess(context, childId) {
+  await runInTransaction(context, (transactionContext) =>
+    applyRemoval(transactionContext, childId),
+  );
+  await deleteReleasedFiles(context);
+}

@@ -1,0 +1,76 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { MAX_BODY_LENGTH } from '@minnebo/domain/recordSchemas.js';
+import { MAX_REPORT_THUMBNAIL_LENGTH, REPORT_REASONS } from '@minnebo/domain/requestSchemas.js';
+import { normalizeParagraphs } from '@minnebo/domain/text.js';
+import { validateTextLength } from '@minnebo/domain/validation.js';
+import {
+  markReportSent,
+  reportTable,
+  selectLatestReport,
+  selectUnsentReports,
+} from '../database/reports.js';
+import { awaitWithTimeout } from '../utils/timeout.js';
+import { sendApiRequest, TRANSFER_TIMEOUT_MS } from './api.js';
+import { createId } from './ids.js';
+import { getMemory } from './memories.js';
+import { getTimestamp } from './time.js';
+
+// After this the form closes, and the request continues.
+const MAX_SUBMISSION_WAIT_MS = 5000;
+
+/** Queues a report and tries to send it. Returns `{ isSent }`. Needs no account. */
+export async function submitReport(context, { memoryId, reason, note: typedNote }) {
+  if (!REPORT_REASONS.includes(reason)) {
+    throw new AppError('reason_required', `reason ${reason} is not valid`, { field: 'reason' });
+  }
+  const note = normalizeParagraphs(typedNote);
+  validateTextLength('note', note, MAX_BODY_LENGTH);
+  if (!context.network.apiUrl) throw new AppError('server_not_configured', 'apiUrl is not set');
+
+  const { title, body, media } = await getMemory(context, memoryId);
+  const content = { title, body, thumbnailBase64: await readThumbnail(context, media) };
+  const report = { id: createId(context), memoryId, reason, note, content };
+  await context.database.runTransaction((transaction) =>
+    reportTable.upsertRows(transaction, [report]),
+  );
+  try {
+    await awaitWithTimeout(sendReport(context, report), MAX_SUBMISSION_WAIT_MS);
+    return { isSent: true };
+  } catch {
+    return { isSent: false };
+  }
+}
+
+/** A report that fails stays queued, and does not block the others. */
+export async function sendQueuedReports(context) {
+  const reports = await selectUnsentReports(context.database);
+  await Promise.allSettled(reports.map((report) => sendReport(context, report)));
+}
+
+export function getLatestReport({ database }, memoryId) {
+  return selectLatestReport(database, memoryId);
+}
+
+/** The server ignores a repeated `id`, so a retry never reports twice. */
+async function sendReport(context, { id, memoryId, reason, note, content }) {
+  await sendApiRequest(context, {
+    method: 'POST',
+    path: '/reports',
+    body: { id, memoryId, reason, note, content },
+    timeoutMs: TRANSFER_TIMEOUT_MS,
+    isPublic: true,
+  });
+  await context.database.runTransaction((transaction) =>
+    markReportSent(transaction, id, getTimestamp(context)),
+  );
+}
+
+/** Returns null if the first photo or video has no thumbnail on the device that the server accepts. */
+async function readThumbnail({ files }, media) {
+  const [item] = filterVisualMedia(media);
+  const uri = item?.thumbnailPath && files.getDocumentUri(item.thumbnailPath);
+  if (!uri || (await files.getFileSize(uri)) === null) return null;
+  const thumbnailBase64 = await files.readBase64(uri);
+  return thumbnailBase64.length <= MAX_REPORT_THUMBNAIL_LENGTH ? thumbnailBase64 : null;
+}
