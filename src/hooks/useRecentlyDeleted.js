@@ -1,1 +1,28 @@
-export function useExpiredMemoryPurge() {}
+import {
+  listDeletedMemories,
+  purgeDeletedMemories,
+  purgeExpiredMemories,
+} from '../services/recentlyDeleted.js';
+import { useForegroundEffect } from './useForegroundEffect.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+import { useToday } from './useToday.js';
+
+export function useDeletedMemories() {
+  const today = useToday();
+  return useLocalQuery({
+    queryKey: ['deletedMemories', today],
+    tables: ['memories', 'children'],
+    queryFn: listDeletedMemories,
+  });
+}
+
+export function usePurgeMemories() {
+  return useServiceMutation(purgeDeletedMemories);
+}
+
+export function useExpiredMemoryPurge() {
+  // The user did not start this purge, so a failure shows no dialog. The next foreground retries it.
+  const mutation = useServiceMutation(purgeExpiredMemories, { onError: undefined });
+  useForegroundEffect(() => mutation.mutate());
+}

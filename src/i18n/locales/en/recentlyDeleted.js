@@ -1,1 +1,17 @@
-export default {};
+export default {
+  recentlyDeleted: {
+    explanation:
+      'Memories that you delete stay here for {{dayCount}} days, in case you change your mind.',
+    sharingNote: 'The family cannot see them unless you restore them.',
+    emptyTitle: 'Nothing has been deleted lately',
+    daysLeft_one: '1 day left',
+    daysLeft_other: '{{count}} days left',
+    restore: 'Restore',
+    restored: 'Restored under {{date, longDate}}',
+    purge: 'Delete now',
+    purgeAll: 'Delete all now',
+    purgeTitle_one: 'Delete this memory for good?',
+    purgeTitle_other: 'Delete {{count}} memories for good?',
+    purgeMessage: 'The text, photos, videos and recordings go too. This cannot be undone.',
+  },
+};

@@ -1,0 +1,27 @@
+import { test } from '../../test/browser/support/fixtures.js';
+import { openPreview } from '../../test/browser/support/preview.js';
+import { captureScreen } from './captureScreen.js';
+
+test('Recently deleted', async ({ page, t }) => {
+  await openPreview(page, { plan: 'premium', demo: true });
+  for (const filter of ['quotes', 'photos']) {
+    await page.getByRole('radio', { name: t(`timeline.filters.${filter}`) }).click();
+    await page
+      .getByText(` · ${t('format.years', { count: 2 })}`)
+      .first()
+      .click();
+    await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
+    await page.getByText(t('memory.deleted')).waitFor();
+    await page.waitForURL((url) => url.pathname === '/');
+  }
+
+  await openPreview(page, { path: '/recently-deleted', plan: 'premium' });
+  const purgeButton = page.getByRole('button', { name: t('recentlyDeleted.purgeAll') });
+  await purgeButton.waitFor();
+  await captureScreen(page, 'recently-deleted');
+  await purgeButton.click();
+  await captureScreen(page, 'recently-deleted-confirmation');
+  await page.getByRole('button', { name: t('deletion.submit') }).click();
+  await page.getByText(t('recentlyDeleted.emptyTitle')).waitFor();
+  await captureScreen(page, 'recently-deleted-empty');
+});
