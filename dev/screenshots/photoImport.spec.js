@@ -1,0 +1,45 @@
+import { readFileSync } from 'node:fs';
+import { addDays, getLocalDate } from '@minnebo/domain/calendarDate.js';
+import { test } from '../../test/browser/support/fixtures.js';
+import { getDemoMediaPath, openPreview, pickFiles } from '../../test/browser/support/preview.js';
+import { captureScreen } from './captureScreen.js';
+
+const DATE = addDays(getLocalDate(new Date()), -120);
+
+/** The appended byte makes the photo differ from the demo journal's copy. */
+function createFile(demoName, name) {
+  const buffer = Buffer.concat([readFileSync(getDemoMediaPath(demoName)), Buffer.alloc(1)]);
+  return { name, mimeType: 'image/jpeg', buffer };
+}
+
+test('photo import', async ({ page, t }) => {
+  await openPreview(page, { path: '/photo-import', plan: 'premium', demo: true });
+  await captureScreen(page, 'photo-import');
+
+  await pickFiles(page.getByRole('button', { name: t('photoImport.choose') }), [
+    ...['beach', 'ducks', 'forest', 'puddle', 'ducks'].map((demoName, index) =>
+      createFile(`${demoName}.jpg`, `${DATE} (${index}).jpg`),
+    ),
+    createFile('bath.jpg', `${addDays(DATE, 3)}.jpg`),
+    createFile('snow.jpg', 'IMG_4821.jpg'),
+    createFile('pram.jpg', '2001-01-01.jpg'),
+  ]);
+  await page.getByText(t('photoImport.noCaptureDate')).waitFor();
+  await captureScreen(page, 'photo-import-undated');
+
+  await page.getByRole('button', { name: t('photoImport.setAllDates') }).click();
+  await page
+    .getByRole('button', { name: `${t('memory.date')}, ${t('common.chooseDate')}` })
+    .click();
+  await page.getByTestId('date-picker').fill(addDays(DATE, 3));
+  await captureScreen(page, 'photo-import-date');
+  await page.getByRole('button', { name: t('common.done'), exact: true }).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await captureScreen(page, 'photo-import-review');
+  await page.getByRole('switch', { name: t('photoImport.groupDays') }).click();
+  await captureScreen(page, 'photo-import-grouped');
+
+  await page.getByRole('button', { name: t('photoImport.submit', { count: 6 }) }).click();
+  await page.getByText(t('photoImport.doneTitle')).waitFor();
+  await captureScreen(page, 'photo-import-result');
+});

@@ -1,0 +1,88 @@
+import { MAX_TITLE_LENGTH } from '@minnebo/domain/recordSchemas.js';
+import { normalizeLine } from '@minnebo/domain/text.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import Card from '../common/Card.js';
+import TextField from '../common/TextField.js';
+import PhotoCheckbox from './PhotoCheckbox.js';
+import { THUMBNAIL_SIZE } from './PickedThumbnail.js';
+
+/** The photos and the title of one future memory. `typedTitle` is undefined until the user types. */
+function EntryCard({
+  entry: { date, photos },
+  typedTitle,
+  onChangeTitle,
+  onChangePhotos,
+  onChooseDate,
+}) {
+  const { t } = useTranslation();
+  const fallbackTitle = t('memory.fallbackTitle', { date });
+  const title = typedTitle ?? fallbackTitle;
+  const { length } = normalizeLine(title);
+  const manuallyDatedPhotos = photos.filter((photo) => photo.captureDate !== date);
+
+  return (
+    <Card style={styles.card}>
+      {photos.map((photo, index) => (
+        // An index key lets the list reuse the image view when it recycles this card.
+        <PhotoCheckbox
+          key={index}
+          photo={photo}
+          onChangeStatus={(status) => onChangePhotos([photo], { status })}
+        />
+      ))}
+      <View style={photos.length > 1 ? styles.fullRow : styles.restOfRow}>
+        {photos.some((photo) => photo.status === 'selected') ? (
+          <TextField
+            aria-label={t('photoImport.titleLabel', { date })}
+            multiline
+            submitBehavior="blurAndSubmit"
+            enterKeyHint="done"
+            selectTextOnFocus={typedTitle === undefined}
+            placeholder={fallbackTitle}
+            value={title}
+            error={
+              length > MAX_TITLE_LENGTH &&
+              t('errors.text_too_long', { length, maxLength: MAX_TITLE_LENGTH })
+            }
+            style={styles.title}
+            onChangeText={(text) => onChangeTitle(photos[0].id, text)}
+          />
+        ) : (
+          <AppText color="textMuted" align="center">
+            {t('photoImport.skipped')}
+          </AppText>
+        )}
+      </View>
+      {manuallyDatedPhotos.length > 0 && (
+        <Button
+          variant="text"
+          icon="calendar-outline"
+          label={t('photoImport.changeDate')}
+          style={styles.fullRow}
+          onPress={() => onChooseDate(manuallyDatedPhotos)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export default memo(EntryCard);
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+    padding: SPACING.md,
+  },
+  fullRow: { width: '100%' },
+  restOfRow: { flex: 1 },
+  title: { minHeight: THUMBNAIL_SIZE, paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,34 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useTranslation } from 'react-i18next';
+import FooterBar from '../common/FooterBar.js';
+import MessageView from '../common/MessageView.js';
+import ProgressPanel from '../common/ProgressPanel.js';
+import ScrollScreen from '../common/ScrollScreen.js';
+
+export default function ImportProgress({ importMutation }) {
+  const { t } = useTranslation();
+  // A locked screen suspends the app, which would pause an import that takes minutes.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const photoCount = importMutation.variables.entries.flatMap((entry) => entry.photos).length;
+  const doneCount = Math.round(importMutation.progress * photoCount);
+
+  return (
+    <ScrollScreen
+      title={t('timeline.importPhotos')}
+      footer={
+        <FooterBar>
+          <ProgressPanel
+            label={t('photoImport.progress', { doneCount, photoCount })}
+            mutation={importMutation}
+          />
+        </FooterBar>
+      }
+    >
+      <MessageView
+        icon="download-outline"
+        title={t('photoImport.progressTitle', { count: photoCount })}
+        message={t('photoImport.progressMessage')}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/useToday.js';
+import BottomSheet from '../common/BottomSheet.js';
+import Button from '../common/Button.js';
+import DateField from '../common/DateField.js';
+
+/** Asks for one date for all of `photos`. It opens when it mounts. */
+export default function PhotoDateSheet({ photos, birthDate, onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const sheetRef = useRef(null);
+  const [date, setDate] = useState(photos[0].date);
+  useEffect(() => {
+    sheetRef.current.openSheet();
+  }, []);
+
+  function submitDate() {
+    onSubmit(date);
+    sheetRef.current.closeSheet();
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      title={t('photoImport.dateSheetTitle', { count: photos.length })}
+      onClose={onClose}
+    >
+      <DateField
+        label={t('memory.date')}
+        value={date}
+        minimumDate={birthDate}
+        maximumDate={today}
+        onChange={setDate}
+      />
+      <Button label={t('common.done')} disabled={date === null} onPress={submitDate} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { useTranslation } from 'react-i18next';
+import { usePickPhotos } from '../../hooks/usePhotoImport.js';
+import Button from '../common/Button.js';
+import ErrorView from '../common/ErrorView.js';
+import FooterBar from '../common/FooterBar.js';
+import ListSection from '../common/ListSection.js';
+import MessageView from '../common/MessageView.js';
+import ProgressPanel from '../common/ProgressPanel.js';
+import RowContent from '../common/RowContent.js';
+import ScrollScreen from '../common/ScrollScreen.js';
+import PickedPhotos from './PickedPhotos.js';
+
+/** Explains the import and opens the picker. Once there are photos, `PickedPhotos` takes over. */
+export default function PhotoImport({ child }) {
+  const { t } = useTranslation();
+  const pickMutation = usePickPhotos();
+  const pickPhotos = () => pickMutation.mutate(child.id);
+
+  if (!child.canAddMemory) {
+    return (
+      <ScrollScreen title="">
+        <ErrorView error={new AppError('forbidden', `role ${child.role} cannot add memories`)} />
+      </ScrollScreen>
+    );
+  }
+  if (pickMutation.data?.length > 0) {
+    const photos = pickMutation.data;
+    return (
+      <PickedPhotos key={photos[0].id} child={child} photos={photos} onPickMore={pickPhotos} />
+    );
+  }
+  return (
+    <ScrollScreen
+      title={t('timeline.importPhotos')}
+      footer={
+        <FooterBar>
+          {pickMutation.isPending ? (
+            <ProgressPanel label={t('photoImport.reading')} mutation={pickMutation} />
+          ) : (
+            <Button icon="images-outline" label={t('photoImport.choose')} onPress={pickPhotos} />
+          )}
+        </FooterBar>
+      }
+    >
+      <MessageView
+        icon="images-outline"
+        title={t('photoImport.introTitle', { name: child.name })}
+        message={t('photoImport.introMessage')}
+      />
+      <ListSection>
+        <RowContent icon="calendar-outline" title={t('photoImport.introDates')} />
+        <RowContent icon="copy-outline" title={t('photoImport.introDuplicates')} />
+        <RowContent icon="location-outline" title={t('photoImport.introLocation')} />
+      </ListSection>
+    </ScrollScreen>
+  );
+}

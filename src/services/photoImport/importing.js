@@ -1,0 +1,119 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { MAX_TITLE_LENGTH } from '@minnebo/domain/recordSchemas.js';
+import { normalizeLine } from '@minnebo/domain/text.js';
+import pLimit from 'p-limit';
+import { throwIfAborted } from '../../utils/cancellation.js';
+import { getWritableChild } from '../access.js';
+import { deleteMediaFiles, listMediaPaths } from '../mediaFiles.js';
+import { importAsset } from '../mediaImport.js';
+import { buildMemory, saveMemory } from '../memories.js';
+import { assertChildHasFeature } from '../plans.js';
+import { getTranslator } from '../settings.js';
+import { getFallbackTitle } from '../titleSuggestion.js';
+import { deletePickedAssets } from './picking.js';
+
+// A decoded 48-megapixel photo holds about 200 MB of native memory.
+const MAX_CONCURRENT_DECODE_COUNT = 2;
+
+/**
+ * Saves each of `entries` (`{ date, title, photos }`) as one memory, in its own transaction.
+ * Returns `{ statusesByPhotoId, stopError }`. The Map holds `imported` or `unreadable` for each
+ * finished photo. `stopError` is what ended the run early, such as a cancel or a full disk, or null.
+ */
+export async function importPhotos(
+  context,
+  { childId, entries, isPrivate = false },
+  { signal, onProgress } = {},
+) {
+  await validateEntries(context, childId, entries);
+  const t = await getTranslator(context);
+  const photoCount = entries.flatMap((entry) => entry.photos).length;
+  const result = { statusesByPhotoId: new Map(), stopError: null };
+  let processedCount = 0;
+
+  function reportPhoto() {
+    processedCount += 1;
+    onProgress?.(processedCount / photoCount);
+  }
+
+  async function importEntry({ date, title, photos }) {
+    if (result.stopError) return;
+    const memory = buildMemory(context, {
+      childId,
+      date,
+      isPrivate,
+      ...resolveTitle(t, title, date),
+    });
+    try {
+      const statuses = await savePhotoMemory(context, memory, photos, { signal, reportPhoto });
+      photos.forEach(({ id }, index) => result.statusesByPhotoId.set(id, statuses[index]));
+      await deletePickedAssets(
+        context,
+        photos.map((photo) => photo.asset),
+      );
+    } catch (error) {
+      result.stopError ??= error;
+    }
+  }
+
+  const enqueueTask = pLimit(MAX_CONCURRENT_DECODE_COUNT);
+  await Promise.all(entries.map((entry) => enqueueTask(importEntry, entry)));
+  return result;
+}
+
+/** Rejects before the first photo what `saveMemory` would reject in the middle of the run. */
+async function validateEntries(context, childId, entries) {
+  const child = await getWritableChild(context, childId);
+  if (entries.some((entry) => entry.photos.length > 1)) {
+    await assertChildHasFeature(context, child, 'occasions');
+  }
+  const invalidEntry = entries.find(({ title }) => normalizeLine(title).length > MAX_TITLE_LENGTH);
+  if (!invalidEntry) return;
+  throw new AppError(
+    'import_title_too_long',
+    `title for date ${invalidEntry.date} exceeds maxLength ${MAX_TITLE_LENGTH}`,
+    { date: invalidEntry.date, maxLength: MAX_TITLE_LENGTH },
+  );
+}
+
+function resolveTitle(t, typedTitle, date) {
+  const fallbackTitle = getFallbackTitle(t, date);
+  const title = normalizeLine(typedTitle) || fallbackTitle;
+  return { title, titleSuggested: title === fallbackTitle };
+}
+
+/** Saves `memory` with the readable `photos`, and returns each photo's status. A failure leaves no file. */
+async function savePhotoMemory(context, memory, photos, { signal, reportPhoto }) {
+  const media = [];
+  const statuses = [];
+  try {
+    for (const { asset } of photos) {
+      const item = await importReadableAsset(context, asset);
+      if (item) media.push(item);
+      statuses.push(item ? 'imported' : 'unreadable');
+      throwIfAborted(signal);
+      reportPhoto();
+    }
+    if (media.length > 0) {
+      await saveMemory(context, {
+        ...memory,
+        kind: media.length > 1 ? 'occasion' : 'photo',
+        media,
+      });
+    }
+    return statuses;
+  } catch (error) {
+    await deleteMediaFiles(context, listMediaPaths(media));
+    throw error;
+  }
+}
+
+/** Returns null if the file itself is at fault, since that must not stop the other photos. */
+async function importReadableAsset(context, asset) {
+  try {
+    return await importAsset(context, asset);
+  } catch (error) {
+    if (error.code === 'media_unreadable' || error.code === 'media_too_large') return null;
+    throw error;
+  }
+}
