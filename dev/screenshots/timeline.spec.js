@@ -2,11 +2,31 @@ import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
 
-test('timeline', async ({ page, t }) => {
+test('timeline, search and On This Day', async ({ page, t }) => {
   await openPreview(page, { plan: 'premium', demo: true });
-  await page
-    .getByText(t('format.years', { count: 2 }))
-    .first()
-    .waitFor();
+  const onThisDayCard = page.getByRole('button', { name: t('onThisDay.title') });
+  await onThisDayCard.waitFor();
   await captureScreen(page, 'timeline');
+
+  await page.getByRole('button', { name: t('timeline.search') }).click();
+  await page.getByRole('searchbox').fill('mids');
+  await captureScreen(page, 'search');
+  await page.getByRole('radio', { name: t('timeline.filters.voice') }).click();
+  await page.getByText(t('timeline.noMatchTitle')).waitFor();
+  await captureScreen(page, 'search-empty');
+  await page.getByRole('button', { name: t('common.cancel') }).click();
+
+  await onThisDayCard.click();
+  await page.getByRole('heading', { name: t('onThisDay.yearsAgo', { count: 1 }) }).waitFor();
+  await captureScreen(page, 'on-this-day');
+});
+
+test('On This Day on the free plan', async ({ page, t }) => {
+  await openPreview(page, { demo: true });
+  await page.getByRole('button', { name: t('onThisDay.dismissOffer') }).waitFor();
+  await captureScreen(page, 'on-this-day-offer');
+
+  await openPreview(page, { path: '/on-this-day' });
+  await page.getByText(t('onThisDay.lockedTitle')).waitFor();
+  await captureScreen(page, 'on-this-day-locked');
 });

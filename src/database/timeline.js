@@ -13,20 +13,24 @@ const FILTER_CONDITIONS = {
 
 /** Returns up to `limit` memories that follow `cursor` (`{ date, id }` or null), newest first. */
 export function selectTimelinePage(database, query, { cursor, limit }) {
-  const conditions = listQueryConditions(query);
+  const conditions = [['child_id = ?', query.childId], ...listQueryConditions(query)];
   if (cursor) conditions.push(['(date, id) < (?, ?)', cursor.date, cursor.id]);
   return selectMatchingMemories(database, conditions, `ORDER BY date DESC, id DESC LIMIT ${limit}`);
 }
 
 /** Returns the memories among `ids` that match `query`. */
 export function selectTimelineMemoriesByIds(database, query, ids) {
-  const conditions = [[`id ${IN_LIST}`, JSON.stringify(ids)], ...listQueryConditions(query)];
-  return selectMatchingMemories(database, conditions);
+  return selectMatchingMemories(database, [
+    [`id ${IN_LIST}`, JSON.stringify(ids)],
+    // The unary plus makes SQLite look up `ids`. Without it, it scans the child's whole index.
+    ['+child_id = ?', query.childId],
+    ...listQueryConditions(query),
+  ]);
 }
 
 /** A condition is an array of its SQL and its parameters. */
-function listQueryConditions({ childId, filter = 'all', searchText = '', range = null }) {
-  const conditions = [['child_id = ?', childId], [FILTER_CONDITIONS[filter]]];
+function listQueryConditions({ filter = 'all', searchText = '', range = null }) {
+  const conditions = [[FILTER_CONDITIONS[filter]]];
   if (range) conditions.push(['date BETWEEN ? AND ?', range.start, range.end]);
   for (const word of normalizeSearchText(searchText).split(' ').filter(Boolean)) {
     conditions.push(['instr(search_text, ?)', word]);

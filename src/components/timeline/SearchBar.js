@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { SPACING } from '../../utils/theme.js';
 import Button from '../common/Button.js';
@@ -33,6 +33,7 @@ function closeSearch() {
 
 /** Android's back button closes the search. Without a listener, it would leave the app. */
 function addBackButtonListener() {
+  if (Platform.OS !== 'android') return;
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
     closeSearch();
     return true;

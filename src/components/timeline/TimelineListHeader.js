@@ -5,17 +5,24 @@ import { SPACING } from '../../utils/theme.js';
 import SyncBanner from '../account/SyncBanner.js';
 import BackupReminder from '../backup/BackupReminder.js';
 import ChipGroup from '../common/ChipGroup.js';
+import OnThisDayCard from '../onThisDay/OnThisDayCard.js';
+import OnThisDayOffer from '../onThisDay/OnThisDayOffer.js';
 
 const FILTERS = ['all', 'photos', 'quotes', 'voice', 'milestones'];
 
 export default function TimelineListHeader({ child }) {
   const { t } = useTranslation();
   const query = useTimelineQueryStore();
+  // A search or a year shows its results first. A chip hides nothing, so the chips do not move.
+  const hasPrompts = query.searchText === null && query.ageInYears === null;
+  const hasPremium = child.plan === 'premium';
 
   return (
     <View style={styles.header}>
       <SyncBanner />
-      {child.canManage && <BackupReminder />}
+      {hasPrompts && child.canManage && <BackupReminder />}
+      {hasPrompts && hasPremium && <OnThisDayCard child={child} />}
+      {hasPrompts && !hasPremium && child.canManage && <OnThisDayOffer child={child} />}
       <ChipGroup
         isScrollable
         label={t('timeline.filterLabel')}

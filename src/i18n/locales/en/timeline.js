@@ -35,4 +35,22 @@ export default {
       milestones: 'No milestones here yet',
     },
   },
+  onThisDay: {
+    title: 'On This Day',
+    monthsAgo_one: '1 month ago',
+    monthsAgo_other: '{{count}} months ago',
+    yearsAgo_one: '1 year ago',
+    yearsAgo_other: '{{count}} years ago',
+    summary_zero: '{{label}}',
+    summary_one: '{{label}}\n+ 1 more memory',
+    summary_other: '{{label}}\n+ {{count}} more memories',
+    offer_one: 'You have a memory from this date. Premium shows it here on the day.',
+    offer_other: 'You have {{count}} memories from this date. Premium shows them here on the day.',
+    dismissOffer: 'Do not show this again',
+    explanation:
+      'Memories come back on the date they happened: every month at first, then every year.',
+    emptyTitle: 'Nothing from this date yet',
+    lockedTitle: 'Look back with Premium',
+    seePremium: 'See Premium',
+  },
 };

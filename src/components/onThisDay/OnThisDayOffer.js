@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDismissOnThisDayOffer, useOnThisDayOffer } from '../../hooks/useOnThisDay.js';
+import { useToday } from '../../hooks/useToday.js';
+import { openPremiumSheet } from '../../store/premiumSheet.js';
+import { SPACING } from '../../utils/theme.js';
+import GradientCard from '../common/GradientCard.js';
+import IconButton from '../common/IconButton.js';
+import { formatElapsedTime } from './elapsedTime.js';
+
+/** Introduces On This Day to a free owner. Once opened or closed, it never appears again. */
+export default function OnThisDayOffer({ child }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { data: offer } = useOnThisDayOffer(child.id, today);
+  const dismissMutation = useDismissOnThisDayOffer();
+  if (!offer) return null;
+
+  function openOffer() {
+    openPremiumSheet('onThisDay');
+    dismissMutation.mutate();
+  }
+
+  return (
+    <View>
+      <GradientCard
+        accessory={<View style={styles.buttonSpace} />}
+        overline={t('onThisDay.title')}
+        title={formatElapsedTime(t, offer.date, today)}
+        subtitle={t('onThisDay.offer', { count: offer.memoryCount })}
+        onPress={openOffer}
+      />
+      <IconButton
+        icon="close"
+        variant="overlay"
+        label={t('onThisDay.dismissOffer')}
+        style={styles.dismissButton}
+        onPress={dismissMutation.mutate}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttonSpace: { width: SPACING.xl },
+  dismissButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+});
