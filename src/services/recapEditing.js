@@ -32,7 +32,8 @@ export function saveRecapStory(context, { id, story, baseStory, shouldRelist = f
       story: isEditedElsewhere ? `${recap.story}\n\n${text}` : text,
       isStoryEdited: true,
       updatedAt: getTimestamp(context),
-      ...(shouldRelist && { memoryIds: await listSharedMemoryIds(transactionContext, recap) }),
+      ...(shouldRelist &&
+        getListChanges(recap, await listSharedMemoryIds(transactionContext, recap))),
     };
   });
 }
@@ -50,10 +51,10 @@ export async function regenerateRecap(context, id) {
   const { child, recap } = await getManagedRecap(context, id);
   const memories = await listPeriodFacts(context, recap);
   const story = await composeStory(context, { child, recap, memories });
-  await updateRecap(context, id, () => ({
+  await updateRecap(context, id, (transactionContext, storedRecap) => ({
     story,
     isStoryEdited: false,
-    memoryIds: listIds(memories),
+    ...getListChanges(storedRecap, listIds(memories)),
     updatedAt: getGenerationTimestamp(context, memories),
   }));
 }
@@ -85,6 +86,15 @@ async function listSharedMemoryIds(context, recap) {
   const periodMemories = await listPeriodFacts(context, recap);
   const listedMemories = await selectListedFacts(context.database, recap.id);
   return [...new Set(listIds([...periodMemories, ...listedMemories]))];
+}
+
+/** A recap that loses a memory must be sent again, also if sync has not withdrawn it yet. */
+function getListChanges(recap, memoryIds) {
+  const keptIds = new Set(memoryIds);
+  return {
+    memoryIds,
+    sentAt: recap.memoryIds.every((id) => keptIds.has(id)) ? recap.sentAt : null,
+  };
 }
 
 function assertHasMemories(recap, memories) {

@@ -2,12 +2,16 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import {
+  formatRecapFacts,
+  formatRecapTitle,
+  listRecapBadges,
+} from '../../utils/recapFormatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import MediaCollage from '../media/MediaCollage.js';
-import { formatRecapFacts, formatRecapTitle, listRecapBadges } from './formatRecap.js';
 import RecapHeading from './RecapHeading.js';
 
 function RecapCard({ child, recap }) {

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import {
+  formatRecapFacts,
+  formatRecapTitle,
+  listRecapBadges,
+} from '../../utils/recapFormatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import BadgeRow from '../memory/BadgeRow.js';
-import { formatRecapFacts, formatRecapTitle, listRecapBadges } from './formatRecap.js';
 
 /** The period, title and sending state of a recap. `titleProps` go to the title's `AppText`. */
 export default function RecapHeading({ child, recap, ...titleProps }) {
