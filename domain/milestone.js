@@ -15,10 +15,10 @@ export function isMilestoneSuggested({ typicalAgeMonthsFrom, typicalAgeMonthsTo 
   );
 }
 
-/** A range that the child has passed stays hidden, since it would imply that the child is late. */
+/** A range is hidden near and after its end, where it would imply that the child is late. */
 export function isAgeRangeVisible(milestone, ageInMonths) {
   if (milestone.isLifeEvent || coversEveryAge(milestone)) return false;
-  return ageInMonths <= milestone.typicalAgeMonthsTo;
+  return ageInMonths <= milestone.typicalAgeMonthsTo - SUGGESTION_MARGIN_MONTHS;
 }
 
 /** Returns the record fields for the text of the custom milestone form. */
@@ -35,9 +35,12 @@ export function formatAgeRange(milestone) {
   if (coversEveryAge(milestone)) return { ageUnit: 'years', ageFrom: '', ageTo: '' };
   const { typicalAgeMonthsFrom: from, typicalAgeMonthsTo: to } = milestone;
   const isWholeYears = from % 12 === 0 && to % 12 === 11 && to > 11;
-  return isWholeYears
-    ? { ageUnit: 'years', ageFrom: String(from / 12), ageTo: String(Math.floor(to / 12)) }
-    : { ageUnit: 'months', ageFrom: String(from), ageTo: String(to) };
+  const formatAge = (monthCount) => String(isWholeYears ? Math.floor(monthCount / 12) : monthCount);
+  return {
+    ageUnit: isWholeYears ? 'years' : 'months',
+    ageFrom: formatAge(from),
+    ageTo: to >= MAX_AGE_MONTHS ? '' : formatAge(to),
+  };
 }
 
 function coversEveryAge({ typicalAgeMonthsFrom, typicalAgeMonthsTo }) {

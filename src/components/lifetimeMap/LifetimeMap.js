@@ -9,8 +9,8 @@ import Animated, {
 import { resetTimelineQuery, updateTimelineQuery } from '../../store/timelineQuery.js';
 import { SPACING } from '../../utils/theme.js';
 import FooterBar from '../common/FooterBar.js';
-import ElapsedYear from './ElapsedYear.js';
-import FutureYear from './FutureYear.js';
+import CompactYear from './CompactYear.js';
+import ExpandedYear from './ExpandedYear.js';
 import { createArc, listScrollOffsets, MAP_WIDTH } from './geometry.js';
 import MapHeader from './MapHeader.js';
 import TrackEnd from './TrackEnd.js';
@@ -32,9 +32,7 @@ export default function LifetimeMap({ child, map }) {
 
   const { years } = map;
   const width = Math.min(windowWidth, MAX_WIDTH);
-  const arcs = years.map(({ status }, index) =>
-    createArc({ index, isFuture: status === 'future', fontScale }),
-  );
+  const arcs = years.map((year, index) => createArc(year, { index, fontScale }));
   const yearOffsets = listScrollOffsets(arcs, Math.max(1, contentHeight - viewportHeight));
   const currentIndex = years.findIndex(({ status }) => status === 'current');
   const initialOffset = currentIndex < UNSCROLLED_YEAR_COUNT ? 0 : yearOffsets[currentIndex];
@@ -50,12 +48,13 @@ export default function LifetimeMap({ child, map }) {
   }, [initialOffset, isMeasured, scrollRef]);
 
   function renderYear(year, index) {
-    const props = { year, arc: arcs[index], scale: width / MAP_WIDTH };
-    if (year.status === 'future') return <FutureYear key={year.ageInYears} {...props} />;
+    const Segment = arcs[index].isCompact ? CompactYear : ExpandedYear;
     return (
-      <ElapsedYear
+      <Segment
         key={year.ageInYears}
-        {...props}
+        year={year}
+        arc={arcs[index]}
+        scale={width / MAP_WIDTH}
         maxMonthCount={maxMonthCount}
         onPress={() => openYearInTimeline(year.ageInYears)}
       />

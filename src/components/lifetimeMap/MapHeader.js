@@ -3,28 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { openComposer } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Notice from '../common/Notice.js';
+import Button from '../common/Button.js';
 import StatusPill from '../common/StatusPill.js';
 
 /** The totals double as the legend: each pill has the symbol that the track uses. */
 export default function MapHeader({ child, map }) {
   const { t } = useTranslation();
-  const addAction = {
-    label: t('lifetimeMap.addMemory'),
-    onPress: () => openComposer({ childId: child.id }),
-  };
+  const isEmpty = map.memoryCount === 0;
 
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="display" align="center">
         {t('lifetimeMap.childhood', { name: child.name })}
       </AppText>
-      {map.memoryCount === 0 ? (
-        <Notice
-          icon="sparkles-outline"
-          message={t('lifetimeMap.empty')}
-          action={child.canAddMemory && addAction}
-        />
+      {isEmpty ? (
+        <AppText color="textMuted" align="center">
+          {t('lifetimeMap.empty')}
+        </AppText>
       ) : (
         <View style={styles.totals}>
           <StatusPill label={t('lifetimeMap.memories', { count: map.memoryCount })} />
@@ -36,11 +31,21 @@ export default function MapHeader({ child, map }) {
           )}
         </View>
       )}
+      {isEmpty && child.canAddMemory && (
+        <Button
+          isCompact
+          icon="add"
+          label={t('lifetimeMap.addMemory')}
+          style={styles.addButton}
+          onPress={() => openComposer({ childId: child.id })}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+  addButton: { alignSelf: 'center' },
   totals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });

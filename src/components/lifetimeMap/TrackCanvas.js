@@ -4,6 +4,8 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { ARC_END, buildTrackPath, DOT_MARGIN, getTodayPosition, MAP_WIDTH } from './geometry.js';
 
 const TRACK_WIDTH = 4;
+const DASH_LENGTH = 0.1;
+const TARGET_DASH_PERIOD = 8;
 
 /** Draws the track of `year`, solid until today and dotted after it. `children` are SVG elements. */
 export default function TrackCanvas({ year, arc, scale, children }) {
@@ -13,6 +15,9 @@ export default function TrackCanvas({ year, arc, scale, children }) {
   const width = TRACK_WIDTH + Math.abs(arc.centerX) + arc.radiusX + margin;
   const height = arc.height + 2 * margin;
   const left = arc.direction > 0 ? -TRACK_WIDTH : TRACK_WIDTH - width;
+  // A whole number of periods keeps the spacing even where two years meet.
+  const trackLength = 2 * Math.abs(arc.centerX) + (Math.PI * (arc.radiusX + arc.radiusY)) / 2;
+  const dashPeriod = trackLength / Math.round(trackLength / TARGET_DASH_PERIOD);
   const strokeProps = { fill: 'none', strokeLinecap: 'round' };
 
   return (
@@ -32,8 +37,8 @@ export default function TrackCanvas({ year, arc, scale, children }) {
             stroke={palette.outline}
             strokeOpacity={0.6}
             strokeWidth={2.5}
-            strokeDasharray="0.1 8"
-            strokeDashoffset={4}
+            strokeDasharray={[DASH_LENGTH, dashPeriod - DASH_LENGTH]}
+            strokeDashoffset={dashPeriod / 2}
           />
         )}
         {year.status !== 'future' && (

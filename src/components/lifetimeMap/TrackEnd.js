@@ -7,7 +7,7 @@ import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import IconBadge from '../common/IconBadge.js';
 
-const BADGE_SIZE = 44;
+const BADGE_SIZE = 40;
 
 /** The 18th birthday. Its badge covers the end of the last year's track. */
 export default function TrackEnd({ child }) {

@@ -16,7 +16,8 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { CONTROL_SIZES, CORNER_RADII } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 
-const THUMB_SIZE = 36;
+const THUMB_WIDTH = 48;
+const THUMB_HEIGHT = 32;
 const MIN_DOT_SIZE = 4;
 const MAX_DOT_SIZE = 11;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -30,7 +31,7 @@ export default function YearSlider({ years, yearOffsets, width, scrollRef, scrol
   const palette = usePalette();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const indexes = years.map((year, index) => index);
-  const stepWidth = (width - THUMB_SIZE) / (years.length - 1);
+  const stepWidth = (width - THUMB_WIDTH) / (years.length - 1);
   const maxYearCount = Math.max(1, ...years.map((year) => year.memoryCount));
   // Deleting the last memory of an adult year removes that year.
   const { ageInYears } = years[Math.min(selectedIndex, years.length - 1)];
@@ -48,17 +49,18 @@ export default function YearSlider({ years, yearOffsets, width, scrollRef, scrol
     },
   );
 
-  const touchX = useSharedValue(null);
+  // Each touch is a new object, so a second tap on the same point scrolls again.
+  const latestTouch = useSharedValue(null);
   const panGesture = Gesture.Pan()
     .minDistance(0)
-    .onBegin((event) => touchX.set(event.x))
-    .onUpdate((event) => touchX.set(event.x));
+    .onBegin(({ x }) => latestTouch.set({ x }))
+    .onUpdate(({ x }) => latestTouch.set({ x }));
   useAnimatedReaction(
-    () => touchX.get(),
-    (x, previousX) => {
+    () => latestTouch.get(),
+    (touch, previousTouch) => {
       // A render repeats the reaction, which must not scroll back to an earlier touch.
-      if (x === null || x === previousX) return;
-      const index = (x - THUMB_SIZE / 2) / stepWidth;
+      if (touch === previousTouch) return;
+      const index = (touch.x - THUMB_WIDTH / 2) / stepWidth;
       scrollTo(scrollRef, 0, interpolate(index, indexes, yearOffsets, Extrapolation.CLAMP), false);
     },
   );
@@ -72,7 +74,7 @@ export default function YearSlider({ years, yearOffsets, width, scrollRef, scrol
     const size =
       MIN_DOT_SIZE + (MAX_DOT_SIZE - MIN_DOT_SIZE) * Math.sqrt(memoryCount / maxYearCount);
     return {
-      left: (THUMB_SIZE - size) / 2 + index * stepWidth,
+      left: (THUMB_WIDTH - size) / 2 + index * stepWidth,
       width: size,
       height: size,
       backgroundColor: status === 'future' ? palette.outline : palette.accent,
@@ -107,8 +109,8 @@ const styles = StyleSheet.create({
   slider: { height: CONTROL_SIZES.minimum, alignSelf: 'center', justifyContent: 'center' },
   dot: { position: 'absolute', borderRadius: CORNER_RADII.pill },
   thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+    width: THUMB_WIDTH,
+    height: THUMB_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADII.pill,

@@ -5,41 +5,36 @@
 export const MAP_WIDTH = 390;
 export const COVER_RADIUS = 68;
 /** How far a month's dots reach beyond the track. */
-export const DOT_MARGIN = 52;
+export const DOT_MARGIN = 53;
 
 /** Beyond this, a word no longer fits beside the cover. */
 export const MAX_FONT_SCALE = 1.6;
 
-const ELAPSED_ARC = { radius: 88, centerOffset: 46 };
-const FUTURE_ARC = { radius: 30, centerOffset: 46 };
+const EXPANDED_ARC = { radius: 88, centerOffset: 46 };
+const COMPACT_ARC = { radius: 30, centerOffset: 46 };
 
 // Positions along an arc run from 0 to ARC_END, and the months lie at 1 to 12.
 export const ARC_END = 13;
 // Keeps today's marker clear of a milestone in the current month.
 const TODAY_OFFSET = 0.85;
 
-// The [row, column] of each dot of a month, in the order that they fill. All nine form a diamond.
-const DOT_CELLS = [
-  [0, 0],
-  [1, -0.5],
-  [1, 0.5],
-  [2, 0],
-  [2, -1],
-  [2, 1],
-  [3, -0.5],
-  [3, 0.5],
-  [4, 0],
+/** A month's dots form a ray from the track, with at most one dot in each of these rings. */
+export const DOT_RINGS = [
+  { distance: 15.5, diameter: 9, opacity: 0.9 },
+  { distance: 25.5, diameter: 8, opacity: 0.7 },
+  { distance: 34.5, diameter: 7, opacity: 0.55 },
+  { distance: 42.5, diameter: 6, opacity: 0.42 },
+  { distance: 49.5, diameter: 5, opacity: 0.3 },
 ];
-const FIRST_ROW_DISTANCE = 16;
-const ROW_SPACING = 7.6;
-const COLUMN_SPACING = 8.6;
 
 /** Returns the arc of the year at `index`. A `fontScale` above 1 makes it taller, for its label. */
-export function createArc({ index, isFuture, fontScale }) {
-  const { radius, centerOffset } = isFuture ? FUTURE_ARC : ELAPSED_ARC;
+export function createArc(year, { index, fontScale }) {
+  const isCompact = year.status !== 'current' && year.memoryCount === 0;
+  const { radius, centerOffset } = isCompact ? COMPACT_ARC : EXPANDED_ARC;
   const direction = index % 2 === 0 ? -1 : 1;
   const radiusY = radius * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
   return {
+    isCompact,
     direction,
     centerX: direction * centerOffset,
     radiusX: radius,
@@ -56,13 +51,12 @@ export function getTodayPosition(year) {
   return getMonthPosition(year.elapsedMonthCount) + TODAY_OFFSET;
 }
 
-/** Returns the point at `position`, moved away from the centre and along the track. */
-export function getArcPoint(arc, position, { radialOffset = 0, tangentOffset = 0 } = {}) {
+/** Returns the point at `position`, `distance` outside the track. */
+export function getArcPoint(arc, position, distance = 0) {
   const angle = (Math.PI * position) / ARC_END;
-  const [sine, cosine] = [Math.sin(angle), Math.cos(angle)];
   return {
-    x: arc.centerX + arc.direction * ((arc.radiusX + radialOffset) * sine + tangentOffset * cosine),
-    y: arc.radiusY - (arc.radiusY + radialOffset) * cosine + tangentOffset * sine,
+    x: arc.centerX + arc.direction * (arc.radiusX + distance) * Math.sin(angle),
+    y: arc.radiusY - (arc.radiusY + distance) * Math.cos(angle),
   };
 }
 
@@ -80,20 +74,7 @@ export function buildTrackPath(arc, endPosition) {
  */
 export function calculateDotCount(count, maxCount) {
   if (count === 0) return 0;
-  return Math.min(count, Math.ceil(DOT_CELLS.length * Math.sqrt(count / maxCount)));
-}
-
-/** Returns `{ x, y, row }` for every dot of a year. */
-export function listMemoryDots(arc, months, maxCount) {
-  return months.flatMap(({ memoryCount }, monthIndex) =>
-    DOT_CELLS.slice(0, calculateDotCount(memoryCount, maxCount)).map(([row, column]) => ({
-      row,
-      ...getArcPoint(arc, getMonthPosition(monthIndex), {
-        radialOffset: FIRST_ROW_DISTANCE + row * ROW_SPACING,
-        tangentOffset: column * COLUMN_SPACING,
-      }),
-    })),
-  );
+  return Math.min(count, Math.ceil(DOT_RINGS.length * Math.sqrt(count / maxCount)));
 }
 
 /** Returns the style that centres a round view on a point of its segment. */

@@ -39,6 +39,7 @@ export default function MilestoneCard({ child, milestone, ageInMonths }) {
       {child.canAddMemory && (
         <Button
           isCompact
+          variant="secondary"
           icon="add"
           label={t('milestones.record')}
           accessibleLabel={t('milestones.recordLabel', { title })}
@@ -52,7 +53,9 @@ export default function MilestoneCard({ child, milestone, ageInMonths }) {
 
 function getAgeRangeLabel(t, milestone) {
   const { ageUnit, ageFrom, ageTo } = formatAgeRange(milestone);
-  const upperAge = t(`format.${ageUnit}`, { count: Number(ageTo) });
+  const formatWithUnit = (age) => t(`format.${ageUnit}`, { count: Number(age) });
+  if (ageTo === '') return t('milestones.minimumAge', { age: formatWithUnit(ageFrom) });
+  const upperAge = formatWithUnit(ageTo);
   return t('milestones.ageRange', {
     range: ageFrom === ageTo ? upperAge : `${ageFrom}–${upperAge}`,
   });

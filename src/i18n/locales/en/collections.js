@@ -10,7 +10,7 @@ export default {
     memories_other: '{{count, number}} memories',
     milestones_one: '{{count, number}} milestone',
     milestones_other: '{{count, number}} milestones',
-    empty: 'Every memory becomes a dot along the path.',
+    empty: 'Every memory becomes a dot on the path.',
     addMemory: 'Add a memory',
     born: 'Born',
     today: 'Today',

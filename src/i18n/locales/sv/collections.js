@@ -10,7 +10,7 @@ export default {
     memories_other: '{{count, number}} minnen',
     milestones_one: '{{count, number}} milstolpe',
     milestones_other: '{{count, number}} milstolpar',
-    empty: 'Varje minne blir en prick längs vägen.',
+    empty: 'Varje minne blir en prick på vägen.',
     addMemory: 'Lägg till ett minne',
     born: 'Född',
     today: 'I dag',

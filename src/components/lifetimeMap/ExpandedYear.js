@@ -18,8 +18,8 @@ import TodayMarker from './TodayMarker.js';
 import TrackCanvas from './TrackCanvas.js';
 import YearCover from './YearCover.js';
 
-/** A past or current year: one button, with its label on the open side of the arc. */
-export default function ElapsedYear({ year, arc, scale, maxMonthCount, onPress }) {
+/** The current year or one with memories: a button, with its label on the open side of the arc. */
+export default function ExpandedYear({ year, arc, scale, maxMonthCount, onPress }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const isCurrent = year.status === 'current';
