@@ -24,23 +24,42 @@ export default function CompactYear({ year, arc, scale, onPress }) {
   const style = [
     styles.year,
     { height: arc.height * scale },
-    arc.direction > 0 ? { paddingLeft: labelInset } : { paddingRight: labelInset, alignItems: 'flex-end' },
+    arc.direction > 0
+      ? { paddingLeft: labelInset }
+      : { paddingRight: labelInset, alignItems: 'flex-end' },
   ];
 
   const content = (
     <>
       <TrackCanvas year={year} arc={arc} scale={scale} />
-      <View style={[badgeStyle, { backgroundColor: isFuture ? palette.surface : getTint(palette.accent) }]}>
-        <Icon name={getYearIcon(year.ageInYears)} size={20 * scale} color={isFuture ? 'outline' : 'accent'} />
+      <View
+        style={[
+          badgeStyle,
+          { backgroundColor: isFuture ? palette.surface : getTint(palette.accent) },
+        ]}
+      >
+        <Icon
+          name={getYearIcon(year.ageInYears)}
+          size={20 * scale}
+          color={isFuture ? 'outline' : 'accent'}
+        />
       </View>
-      <AppText {...textProps} variant="small" weight="semiBold">{title}</AppText>
-      <AppText {...textProps} variant="caption">{splitDate(year.start).year}</AppText>
+      <AppText {...textProps} variant="small" weight="semiBold">
+        {title}
+      </AppText>
+      <AppText {...textProps} variant="caption">
+        {splitDate(year.start).year}
+      </AppText>
     </>
   );
 
   if (isFuture) {
     const label = t('lifetimeMap.futureYear', { age: year.ageInYears, date: year.start });
-    return <View accessible role="img" aria-label={label} style={style}>{content}</View>;
+    return (
+      <View accessible role="img" aria-label={label} style={style}>
+        {content}
+      </View>
+    );
   }
   return (
     <AppPressable

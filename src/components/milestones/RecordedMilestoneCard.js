@@ -19,6 +19,8 @@ const THUMBNAIL_SIZE = 48;
 export default function RecordedMilestoneCard({ child, milestone, memory }) {
   const { t } = useTranslation();
   const { date } = memory;
+  // A no-break space keeps the number on the line of its unit.
+  const age = formatAge(t, child.birthDate, date).replace(' ', '\u00A0');
   const [mediaItem] = filterVisualMedia(memory.media);
   const { icon, title } = describeMilestone(
     t,
@@ -34,7 +36,7 @@ export default function RecordedMilestoneCard({ child, milestone, memory }) {
       >
         <RowContent
           title={title}
-          subtitle={t('milestones.recordedAt', { date, age: formatAge(t, child.birthDate, date) })}
+          subtitle={t('milestones.recordedAt', { date, age })}
           leading={
             mediaItem ? (
               <MediaThumbnail item={mediaItem} hasPlayBadge={false} style={styles.thumbnail} />
