@@ -22,7 +22,8 @@ async function extractArchive(archiveUri, directoryUri, { onProgress } = {}) {
   const entries = await listFileEntries(archiveUri);
   for (const [index, entry] of entries.entries()) {
     if (entry.filename.split('/').includes('..')) {
-      throw new Error(`entry ${entry.filename} is outside directoryUri`);
+      const error = new Error(`entry ${entry.filename} is outside directoryUri`);
+      throw Object.assign(error, { code: 'ERR_UNSAFE_PATH' });
     }
     await writeBlob(joinUri(directoryUri, entry.filename), await entry.getData(new BlobWriter()));
     onProgress?.((index + 1) / entries.length);

@@ -15,20 +15,21 @@ async function runWithProgress(operation, onProgress) {
   }
 }
 
-async function createArchive(directoryUri, archiveUri, { onProgress } = {}) {
+async function createArchive(directoryUri, archiveUri, { signal, onProgress } = {}) {
   // Android appends to an existing archive.
   await files.deleteFile(archiveUri);
   createParentDirectory(archiveUri);
   // Photos and videos are already compressed, so a higher level only costs time.
+  const options = { compressionLevel: BEST_SPEED, signal };
   await runWithProgress(
-    () => zip(convertUriToPath(directoryUri), convertUriToPath(archiveUri), BEST_SPEED),
+    () => zip(convertUriToPath(directoryUri), convertUriToPath(archiveUri), options),
     onProgress,
   );
 }
 
-async function extractArchive(archiveUri, directoryUri, { onProgress } = {}) {
+async function extractArchive(archiveUri, directoryUri, { signal, onProgress } = {}) {
   await runWithProgress(
-    () => unzip(convertUriToPath(archiveUri), convertUriToPath(directoryUri)),
+    () => unzip(convertUriToPath(archiveUri), convertUriToPath(directoryUri), { signal }),
     onProgress,
   );
 }

@@ -54,6 +54,9 @@ async function readArchive(archiveUri, callback) {
     await once(archive, 'end');
     const fileEntries = entries.filter((entry) => !entry.fileName.endsWith('/'));
     return await callback(fileEntries, promisify(archive.openReadStream.bind(archive)));
+  } catch (error) {
+    if (/^(absolute|invalid relative) path/.test(error.message)) error.code = 'ERR_UNSAFE_PATH';
+    throw error;
   } finally {
     archive.close();
   }

@@ -1,3 +1,66 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useBackupReminder, useDismissBackupReminder } from '../../hooks/useBackupStatus.js';
+import { useServiceMutation } from '../../hooks/useServiceMutation.js';
+import { useSyncActivation } from '../../hooks/useSync.js';
+import { SPACING } from '../../utils/theme.js';
+import Button from '../common/Button.js';
+import Card from '../common/Card.js';
+import IconButton from '../common/IconButton.js';
+import RowContent from '../common/RowContent.js';
+
 export default function BackupReminder() {
-  return null;
+  const { t } = useTranslation();
+  const account = useAccount();
+  const reminder = useBackupReminder();
+  const dismissal = useDismissBackupReminder();
+  const activation = useServiceMutation(useSyncActivation());
+  if (!reminder) return null;
+
+  return (
+    <Card>
+      <RowContent
+        title={t('backup.reminderTitle')}
+        subtitle={t('backup.reminderMessage', { count: reminder.memoryCount })}
+      >
+        <IconButton
+          icon="close"
+          variant="plain"
+          label={t('backup.dismissReminder')}
+          style={styles.closeButton}
+          onPress={dismissal.mutate}
+        />
+      </RowContent>
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('backup.enableSync')}
+          style={styles.action}
+          onPress={account ? activation.mutate : () => router.navigate('/sign-in?intent=sync')}
+        />
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('export.submit')}
+          style={styles.action}
+          onPress={() => router.navigate('/export')}
+        />
+      </View>
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  closeButton: { marginRight: -SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  action: { flexGrow: 1 },
+});

@@ -1,3 +1,49 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useLastBackup } from '../../hooks/useBackupStatus.js';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+import RowContent from '../common/RowContent.js';
+import RecoveryCodeRow from '../letters/RecoveryCodeRow.js';
+
 export default function BackupSection() {
-  return null;
+  const { t } = useTranslation();
+  const lastBackup = useLastBackup();
+
+  return (
+    <ListSection title={t('backup.section')}>
+      {lastBackup && (
+        <RowContent
+          icon="shield-checkmark-outline"
+          color="success"
+          title={t('backup.lastBackup')}
+          subtitle={t('backup.lastBackupDate', {
+            context: lastBackup.method,
+            date: lastBackup.timestamp,
+          })}
+        />
+      )}
+      {lastBackup === null && (
+        <RowContent
+          icon="shield-outline"
+          color="warning"
+          title={t('backup.noBackup')}
+          subtitle={t('backup.noBackupHint')}
+        />
+      )}
+      <ListRow
+        icon="share-outline"
+        title={t('export.title')}
+        subtitle={t('backup.exportHint')}
+        onPress={() => router.navigate('/export')}
+      />
+      <ListRow
+        icon="archive-outline"
+        title={t('restore.title')}
+        subtitle={t('backup.restoreHint')}
+        onPress={() => router.navigate('/restore')}
+      />
+      <RecoveryCodeRow />
+    </ListSection>
+  );
 }

@@ -17,6 +17,7 @@ beforeAll(() => {
     zipFolder: async (sourcePath, archivePath) => appendFileSync(archivePath, sourcePath),
     unzip: jest.fn(async () => emitProgress(0.5)),
     getUncompressedSize: async (archivePath) => ({ '/my backup.zip': 1234 })[archivePath],
+    cancel: jest.fn(async () => {}),
     addListener() {},
     removeListeners() {},
   };
@@ -60,4 +61,14 @@ test('onProgress receives events only until the operation ends', async () => {
 
 test('getUncompressedBytes returns the size of the decoded path', async () => {
   expect(await archiver.getUncompressedBytes('file:///my%20backup.zip')).toBe(1234);
+});
+
+test('aborting the signal cancels the native operation', async () => {
+  const controller = new AbortController();
+  const options = { signal: controller.signal, onProgress: () => controller.abort() };
+
+  const extraction = archiver.extractArchive(ARCHIVE_URI, 'file:///restore', options);
+
+  await expect(extraction).rejects.toMatchObject({ code: 'ERR_CANCELLED' });
+  expect(NativeModules.RNZipArchive.cancel).toHaveBeenCalledTimes(1);
 });

@@ -1,1 +1,155 @@
-export default {};
+export default {
+  backup: {
+    section: 'Säkerhetskopia och export',
+    lastBackup: 'Senast säkerhetskopierad',
+    lastBackupDate_export: '{{date, longDate}}, till en fil',
+    lastBackupDate_sync: '{{date, longDate}}, med synk',
+    noBackup: 'Ingen säkerhetskopia än',
+    noBackupHint: 'Dagboken finns bara i den här telefonen',
+    exportHint: 'En säkerhetskopia eller sidor att ge bort',
+    restoreHint: 'Från en säkerhetskopia',
+    reminderTitle: 'Spara en extra kopia',
+    reminderMessage_one: 'Ett minne finns bara i den här telefonen.',
+    reminderMessage_other: '{{count}} minnen finns bara i den här telefonen.',
+    dismissReminder: 'Dölj påminnelsen om säkerhetskopia',
+    enableSync: 'Slå på synk',
+    avatar: 'Profilbild',
+    showMore: 'Visa fler',
+    counts: {
+      photos_one: '{{count}} foto',
+      photos_other: '{{count}} foton',
+      videos_one: '{{count}} video',
+      videos_other: '{{count}} videor',
+      recordings_one: '{{count}} inspelning',
+      recordings_other: '{{count}} inspelningar',
+      milestones_one: '{{count}} milstolpe',
+      milestones_other: '{{count}} milstolpar',
+      recaps_one: '{{count}} återblick',
+      recaps_other: '{{count}} återblickar',
+      yearbooks_one: '{{count}} årsbok',
+      yearbooks_other: '{{count}} årsböcker',
+      letters_one: '{{count}} brev',
+      letters_other: '{{count}} brev',
+    },
+  },
+  export: {
+    title: 'Exportera dagboken',
+    format_json: 'Säkerhetskopia (JSON)',
+    format_html: 'Sidor att bläddra i (HTML)',
+    formatHint_json: 'Kan återställas i Minnebo på valfri telefon',
+    formatHint_html: 'Öppnas i en webbläsare, utan Minnebo eller internet',
+    includePrivate: 'Ta med privata minnen',
+    privateIncluded: 'Alla som får filen kan läsa dem',
+    privateOmitted: 'Återblickar och årsböcker som kan citera dem utelämnas också',
+    contents: 'Det här kommer med',
+    megabytes: 'Cirka {{size}} MB',
+    gigabytes: 'Cirka {{size, number}} GB',
+    sizeHint: 'Kräver dubbelt så mycket ledigt utrymme medan filen skapas',
+    empty:
+      'Det finns inget att exportera. En export innehåller dina egna barns dagböcker och de minnen som du har skrivit i andras.',
+    missingMedia: 'De här har filer som inte finns i telefonen. Texten exporteras ändå.',
+    download: 'Hämta filerna',
+    downloading: 'Hämtar…',
+    submit: 'Exportera',
+    submitIncomplete: 'Exportera utan filerna som saknas',
+    running: 'Exporterar. Håll Minnebo öppet.',
+    fileName_json: 'Minnebo-backup-{{date}}.zip',
+    fileName_html: 'Minnebo-dagbok-{{date}}.zip',
+    ready: 'Filen är klar',
+    readyHint_json:
+      'Spara den någon annanstans än i telefonen, till exempel på en dator eller i din molnlagring.',
+    readyHint_html: 'Packa upp den på en dator och öppna index.html för att läsa.',
+    share: 'Spara eller dela',
+    confirmSaved: 'Jag har sparat filen',
+  },
+  htmlExport: {
+    title: '{{name, possessive}} dagbok',
+    born: 'Född {{date, longDate}}',
+    pages: 'Sidor',
+    years: 'År',
+    months: 'Månader',
+    month: '{{date, monthName, capitalized}}',
+    collections: { milestones: 'Milstolpar', recaps: 'Återblickar', letters: 'Brev' },
+    writtenOn: 'Skrivet {{date, longDate}}',
+    conflictCopy: 'Annan version',
+    missingFiles_one: 'En fil fanns inte i telefonen när exporten gjordes.',
+    missingFiles_other: '{{count}} filer fanns inte i telefonen när exporten gjordes.',
+    footer: 'Sparad från Minnebo den {{date, longDate}}',
+  },
+  restore: {
+    title: 'Återställ dagboken',
+    introTitle: 'Få tillbaka dina minnen',
+    intro:
+      'Välj en säkerhetskopia som du har exporterat från Minnebo. Du ser vad den innehåller innan något läggs till, och inget i telefonen raderas.',
+    chooseFile: 'Välj säkerhetskopia',
+    chooseOtherFile: 'Välj en annan fil',
+    opening: 'Läser filen…',
+    contents: 'Säkerhetskopia från {{date, longDate}}',
+    changesTitle: 'I den här telefonen',
+    changes: {
+      added_one: 'Ett minne läggs till',
+      added_other: '{{count}} minnen läggs till',
+      madePrivate_one: 'Ett kommer tillbaka som privat',
+      madePrivate_other: '{{count}} kommer tillbaka som privata',
+      updated_one: 'Ett minne uppdateras',
+      updated_other: '{{count}} minnen uppdateras',
+      repaired_one: 'Ett minne får tillbaka sina filer',
+      repaired_other: '{{count}} minnen får tillbaka sina filer',
+      kept_one: 'Ett minne finns redan här',
+      kept_other: '{{count}} minnen finns redan här',
+      stillDeleted_one: 'Ett minne förblir raderat',
+      stillDeleted_other: '{{count}} minnen förblir raderade',
+    },
+    changeHints: {
+      added: 'Finns bara i säkerhetskopian',
+      madePrivate: 'Du väljer vad familjen får se igen',
+      updated: 'Säkerhetskopian är nyare. Text och filer som ersätts sparas som en privat kopia.',
+      repaired: 'Filerna saknas i telefonen',
+      kept: 'Telefonens version behålls',
+      stillDeleted: 'Se Senast raderade i Inställningar',
+    },
+    skippedChild:
+      'I den här telefonen tillhör {{name, possessive}} dagbok någon annan, så den återställs inte.',
+    duplicateChild:
+      'Det finns redan en annan dagbok för {{name}} i telefonen. Du får båda och kan radera den ena i Inställningar.',
+    noChanges: 'Säkerhetskopian har inget att lägga till i den här telefonen.',
+    missingMedia:
+      'De här har filer som saknas eller är skadade i säkerhetskopian. Allt annat återställs.',
+    submit: 'Återställ',
+    running: 'Återställer. Håll Minnebo öppet.',
+    done: 'Dagboken är återställd',
+    needsCode_one:
+      'Ett brev behöver din återställningskod för att kunna öppnas i den här telefonen.',
+    needsCode_other:
+      '{{count}} brev behöver din återställningskod för att kunna öppnas i den här telefonen.',
+  },
+  shareMedia: {
+    photo: 'Dela fotot',
+    video: 'Dela videon',
+    downloading: 'Hämtar originalet…',
+  },
+  errors: {
+    export_incomplete:
+      'Några filer finns inte i telefonen. Titta i listan och exportera sedan igen.',
+    backup_rejected_unreadable:
+      'Filen gick inte att packa upp. Den är ofullständig, skadad, lösenordsskyddad eller ingen zip-fil. Kopiera eller hämta den igen.',
+    backup_rejected_foreign:
+      'Det här är ingen säkerhetskopia från Minnebo. Leta efter en fil vars namn börjar med ”Minnebo-backup”.',
+    backup_rejected_html:
+      'Det här är HTML-exporten, som är till för att läsas och inte går att återställa. Välj en fil som har exporterats som ”Säkerhetskopia (JSON)”.',
+    backup_rejected_ambiguous:
+      'Zip-filen innehåller flera säkerhetskopior. Packa dem var för sig och återställ en i taget.',
+    backup_rejected_newerVersion:
+      'Säkerhetskopian är gjord med en nyare version av Minnebo. Uppdatera appen för att återställa den.',
+    backup_rejected_unsafePath:
+      'Zip-filen försöker lägga filer utanför sin egen mapp och har därför inte öppnats. Välj den ursprungliga säkerhetskopian.',
+    backup_rejected_tooLarge:
+      'Filen memories.json i säkerhetskopian är för stor för att läsas i en telefon.',
+    backup_rejected_invalidJson:
+      'Filen memories.json i säkerhetskopian är ofullständig eller inte sparad som JSON i UTF-8. Välj den ursprungliga säkerhetskopian.',
+    backup_rejected_invalidField:
+      'I säkerhetskopians memories.json saknas ett giltigt värde vid {{location}}. Rätta det eller välj den ursprungliga säkerhetskopian.',
+    backup_rejected_idConflict:
+      'Säkerhetskopian använder ett id som tillhör något annat i din dagbok. Välj den ursprungliga säkerhetskopian.',
+  },
+};

@@ -1,0 +1,64 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ExportOptions, { DEFAULT_EXPORT_OPTIONS } from '../src/components/backup/ExportOptions.js';
+import ExportPreview from '../src/components/backup/ExportPreview.js';
+import ExportResult from '../src/components/backup/ExportResult.js';
+import Button from '../src/components/common/Button.js';
+import FooterBar from '../src/components/common/FooterBar.js';
+import ProgressPanel from '../src/components/common/ProgressPanel.js';
+import QueryView from '../src/components/common/QueryView.js';
+import ScrollScreen from '../src/components/common/ScrollScreen.js';
+import { useExport } from '../src/hooks/useBackupExport.js';
+import { listIds } from '../src/utils/collections.js';
+
+export default function ExportRoute() {
+  const { t } = useTranslation();
+  const { childId } = useLocalSearchParams();
+  const [selection, setSelection] = useState(DEFAULT_EXPORT_OPTIONS.json);
+  const options = { ...selection, childId };
+  const { previewQuery, downloadMutation, exportMutation, shareMutation } = useExport(options);
+  const { childNames = [], incompleteRecords = [] } = previewQuery.data ?? {};
+  const isBusy = exportMutation.isPending || downloadMutation.isPending;
+
+  if (exportMutation.isSuccess) {
+    const archive = exportMutation.data;
+    return <ExportResult archive={archive} onShare={() => shareMutation.mutate(archive)} />;
+  }
+
+  function startExport() {
+    exportMutation.mutate({ ...options, acceptedRecordIds: listIds(incompleteRecords) });
+  }
+
+  const footer = (
+    <FooterBar>
+      {downloadMutation.isPending && (
+        <ProgressPanel label={t('export.downloading')} mutation={downloadMutation} />
+      )}
+      {exportMutation.isPending && (
+        <ProgressPanel label={t('export.running')} mutation={exportMutation} />
+      )}
+      {!isBusy && (
+        <Button
+          label={t(incompleteRecords.length > 0 ? 'export.submitIncomplete' : 'export.submit')}
+          disabled={childNames.length === 0}
+          onPress={startExport}
+        />
+      )}
+    </FooterBar>
+  );
+
+  return (
+    <ScrollScreen title={t('export.title')} footer={footer}>
+      {!isBusy && <ExportOptions options={selection} onChange={setSelection} />}
+      <QueryView query={previewQuery}>
+        {(preview) => (
+          <ExportPreview
+            preview={preview}
+            onDownload={isBusy ? null : () => downloadMutation.mutate(incompleteRecords)}
+          />
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import RestorePreview from '../src/components/backup/RestorePreview.js';
+import RestoreResult from '../src/components/backup/RestoreResult.js';
+import Button from '../src/components/common/Button.js';
+import FooterBar from '../src/components/common/FooterBar.js';
+import MessageView from '../src/components/common/MessageView.js';
+import ProgressPanel from '../src/components/common/ProgressPanel.js';
+import ScrollScreen from '../src/components/common/ScrollScreen.js';
+import { useRestore } from '../src/hooks/useBackupRestore.js';
+
+export default function RestoreRoute() {
+  const { t } = useTranslation();
+  const { openMutation, restoreMutation } = useRestore();
+  const backup = openMutation.data;
+  if (restoreMutation.isSuccess) return <RestoreResult />;
+
+  function renderAction() {
+    if (openMutation.isPending) {
+      return <ProgressPanel label={t('restore.opening')} mutation={openMutation} />;
+    }
+    if (restoreMutation.isPending) {
+      return <ProgressPanel label={t('restore.running')} mutation={restoreMutation} />;
+    }
+    if (backup?.changes.hasChanges) {
+      return <Button label={t('restore.submit')} onPress={() => restoreMutation.mutate(backup)} />;
+    }
+    const label = t(backup ? 'restore.chooseOtherFile' : 'restore.chooseFile');
+    return <Button label={label} onPress={openMutation.mutate} />;
+  }
+
+  return (
+    <ScrollScreen title={t('restore.title')} footer={<FooterBar>{renderAction()}</FooterBar>}>
+      {backup ? (
+        <RestorePreview backup={backup} />
+      ) : (
+        <MessageView
+          icon="archive-outline"
+          title={t('restore.introTitle')}
+          message={t('restore.intro')}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import ListSection from '../common/ListSection.js';
+import RowContent from '../common/RowContent.js';
+
+/** What an export or a backup holds. `children` are further rows. */
+export default function ContentsCard({ title, contents, children }) {
+  const { t } = useTranslation();
+  const counts = Object.entries(contents.counts)
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => t(`backup.counts.${name}`, { count }));
+
+  return (
+    <ListSection title={title}>
+      <RowContent
+        icon="book-outline"
+        title={contents.childNames.join(', ')}
+        subtitle={[t('format.memories', { count: contents.memoryCount }), ...counts].join(', ')}
+      />
+      {children}
+    </ListSection>
+  );
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useRecoveryState } from '../../hooks/useLetters.js';
+import Button from '../common/Button.js';
+import FooterBar from '../common/FooterBar.js';
+import MessageView from '../common/MessageView.js';
+import ScrollScreen from '../common/ScrollScreen.js';
+import MissingKeyNotice from '../letters/MissingKeyNotice.js';
+
+export default function RestoreResult() {
+  const { t } = useTranslation();
+  const { keylessLetterCount } = useRecoveryState().data ?? {};
+
+  const footer = (
+    <FooterBar>
+      <Button label={t('common.goToTimeline')} onPress={() => router.dismissTo('/')} />
+    </FooterBar>
+  );
+
+  return (
+    <ScrollScreen title={t('restore.title')} footer={footer}>
+      <MessageView icon="checkmark" color="success" title={t('restore.done')} />
+      {keylessLetterCount > 0 && (
+        <MissingKeyNotice message={t('restore.needsCode', { count: keylessLetterCount })} />
+      )}
+    </ScrollScreen>
+  );
+}

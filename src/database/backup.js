@@ -1,0 +1,22 @@
+import { IN_LIST } from './table.js';
+
+const RECORD_TABLE_NAMES = ['children', 'memories', 'milestones', 'recaps', 'yearbooks', 'letters'];
+
+const IS_OWNED_MEMORY = `deleted_at IS NULL
+  AND child_id IN (SELECT id FROM children WHERE role = 'owner')`;
+
+/** Returns one of `ids` that a record of any type has, or null. */
+export async function selectUsedRecordId(database, ids) {
+  const selects = RECORD_TABLE_NAMES.map((tableName) => `SELECT id FROM ${tableName}`);
+  const sql = `SELECT id FROM (${selects.join(' UNION ALL ')}) WHERE id ${IN_LIST} LIMIT 1`;
+  return (await database.getRow(sql, [JSON.stringify(ids)]))?.id ?? null;
+}
+
+/** Returns `{ memoryCount, oldestUpdatedAt }` of the owned children's memories saved after `since`. */
+export function summarizeMemoriesSavedAfter(database, since) {
+  return database.getRow(
+    `SELECT count(*) AS memoryCount, min(updated_at) AS oldestUpdatedAt FROM memories
+     WHERE ${IS_OWNED_MEMORY} AND updated_at > ?`,
+    [since ?? ''],
+  );
+}

@@ -1,0 +1,45 @@
+import dayjs from 'dayjs';
+import { summarizeMemoriesSavedAfter } from '../../database/backup.js';
+import { getSetting, updateSettings } from '../settings.js';
+import { getTimestamp } from '../time.js';
+
+const FIRST_REMINDER_MEMORY_COUNT = 10;
+const REMINDER_DELAY_DAYS = 30;
+
+/** Returns `{ method, timestamp }` of the latest backup, by `export` or `sync`. Null without one. */
+export async function getLastBackup(context) {
+  const lastSyncedAt = await getSetting(context, 'lastSyncedAt');
+  const timestamp = getLatestTimestamp(await getSetting(context, 'lastExportedAt'), lastSyncedAt);
+  return timestamp && { method: timestamp === lastSyncedAt ? 'sync' : 'export', timestamp };
+}
+
+/** The share sheet does not report a cancel, so an export counts only once the user confirms it. */
+export function confirmBackupSaved(context, { exportedAt }) {
+  return updateSettings(context, { lastExportedAt: exportedAt });
+}
+
+export function dismissBackupReminder(context) {
+  return updateSettings(context, { backupReminderDismissedAt: getTimestamp(context) });
+}
+
+/** Returns `{ memoryCount }`, the memories without a backup, or null if no reminder is due. */
+export async function getBackupReminder(context) {
+  if (await getSetting(context, 'isSyncEnabled')) return null;
+  const backedUpAt = (await getLastBackup(context))?.timestamp;
+  const dismissedAt = await getSetting(context, 'backupReminderDismissedAt');
+  if (!(await isReminderDue(context, getLatestTimestamp(backedUpAt, dismissedAt)))) return null;
+  const { memoryCount } = await summarizeMemoriesSavedAfter(context.database, backedUpAt);
+  return { memoryCount };
+}
+
+/** `since` is the time of the last backup or dismissal, or null before the first. */
+async function isReminderDue({ clock, database }, since) {
+  const { memoryCount, oldestUpdatedAt } = await summarizeMemoriesSavedAfter(database, since);
+  if (!since) return memoryCount >= FIRST_REMINDER_MEMORY_COUNT;
+  if (memoryCount === 0) return false;
+  return dayjs(clock.getNow()).diff(oldestUpdatedAt, 'day') >= REMINDER_DELAY_DAYS;
+}
+
+function getLatestTimestamp(...timestamps) {
+  return timestamps.filter(Boolean).sort().pop() ?? null;
+}

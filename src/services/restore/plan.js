@@ -1,0 +1,132 @@
+import { COLLECTION_KEYS, createBackupError } from '@minnebo/domain/backupFormat.js';
+import { getContentKey, isNewerVersion, mergeNewerVersion } from '@minnebo/domain/backupMerge.js';
+import { canManageChild, canWriteRecord } from '@minnebo/domain/permissions.js';
+import { getExpiryCutoff } from '@minnebo/domain/retention.js';
+import { selectUsedRecordId } from '../../database/backup.js';
+import { selectChildren } from '../../database/children.js';
+import { outboxTable } from '../../database/outbox.js';
+import { selectRecordsOfChild } from '../../database/syncQueries.js';
+import { groupByKey, indexById, listIds } from '../../utils/collections.js';
+import { getActiveRole, getUserId, isAuthoredBy } from '../access.js';
+import { getSetting } from '../settings.js';
+
+/**
+ * Decides what restoring `manifest` does, and writes nothing. Returns `{ steps, skippedChildren }`.
+ * A step is `{ type, action, row, restored, stored }`: `action` is add, update or keep, `row` is the
+ * result, and the last two are the backup's and the journal's version.
+ */
+export async function planRestore(context, manifest) {
+  const state = await loadState(context, manifest);
+  const storedChildren = await selectChildren(context.database);
+  const stepLists = [];
+  const skippedChildren = [];
+  for (const match of matchRecords('child', manifest.children, storedChildren)) {
+    const { restored, stored } = match;
+    // An owner's backup holds private records that a member's phone must not get.
+    const isForbidden = stored && canManageChild(restored.role) && !canManageChild(stored.role);
+    if (isForbidden) skippedChildren.push(restored);
+    else stepLists.push(await planChild(context, state, match));
+  }
+  const steps = stepLists.flat();
+  await assertIdsUnused(context, steps);
+  return { steps, skippedChildren };
+}
+
+export function listStepRows(steps, action) {
+  return steps.filter((step) => step.action === action).map((step) => step.row);
+}
+
+async function loadState(context, manifest) {
+  return {
+    manifest,
+    userId: await getUserId(context),
+    accountId: await getSetting(context, 'journalAccountId'),
+    hasSyncedSinceExport:
+      ((await getSetting(context, 'lastSyncedAt')) ?? '') >= manifest.exportedAt,
+    queuedIds: new Set(listIds(await outboxTable.selectRows(context.database))),
+    expiryCutoff: getExpiryCutoff(context.clock.getNow()),
+  };
+}
+
+/** Returns `{ type, restored, stored }` for each of `records`, matched by ID or else by content. */
+function matchRecords(type, records, storedRows) {
+  const recordIds = new Set(listIds(records));
+  const storedRowsById = indexById(storedRows);
+  const otherRowsByContent = groupByKey(
+    storedRows.filter((row) => !recordIds.has(row.id)),
+    (row) => getContentKey(type, row),
+  );
+  return records.map((restored) => ({
+    type,
+    restored,
+    stored:
+      storedRowsById.get(restored.id) ??
+      otherRowsByContent.get(getContentKey(type, restored))?.shift(),
+  }));
+}
+
+async function planChild(context, state, { restored, stored }) {
+  const child = stored ?? buildChildRow(state, restored);
+  const rowsByType = await selectRecordsOfChild(context.database, child.id);
+
+  return rowsByType.flatMap(([type, storedRows]) => {
+    const records = listRestoredRecords(state, type, { restoredChild: restored, child });
+    return matchRecords(type, records, storedRows).map((match) => ({
+      ...match,
+      ...(match.stored ? planMerge(state, child, match) : planAddition(state, stored, match)),
+    }));
+  });
+}
+
+/** The next sync replaces the membership fields with the server's. */
+function buildChildRow({ accountId }, restoredChild) {
+  const ownerId = canManageChild(restoredChild.role) ? accountId : null;
+  return { ...restoredChild, ownerId, ownerPlan: 'free' };
+}
+
+/** Returns the backup's records of one child, with this journal's child ID, membership and author. */
+function listRestoredRecords({ manifest, userId, expiryCutoff }, type, { restoredChild, child }) {
+  if (type === 'child') {
+    const { role, accessStatus, sharedCloud } = child;
+    return [{ ...child, ...restoredChild, role, accessStatus, sharedCloud }];
+  }
+  const records = manifest[COLLECTION_KEYS[type]]
+    .filter((record) => record.childId === restoredChild.id)
+    .map((record) => ({ ...record, childId: child.id }));
+  if (type !== 'memory') return canManageChild(restoredChild.role) ? records : [];
+
+  // A relative's backup on the owner's phone keeps the relative as the author.
+  const isFromRelative = canManageChild(child.role) && !canManageChild(restoredChild.role);
+  const isOwnMemory = (memory) => !isFromRelative && memory.authorId === manifest.accountId;
+  return records
+    .filter((memory) => !memory.deletedAt || memory.deletedAt > expiryCutoff)
+    .map((memory) => (isOwnMemory(memory) ? { ...memory, authorId: userId } : memory));
+}
+
+/** A memory that a shared journal lacks may have been deleted or hidden, so it returns as private. */
+function planAddition({ hasSyncedSinceExport, queuedIds }, storedChild, { type, restored }) {
+  const isMadePrivate =
+    type === 'memory' &&
+    Boolean(storedChild?.sharedCloud) &&
+    !restored.isPrivate &&
+    (hasSyncedSinceExport || queuedIds.has(restored.id));
+  const row = isMadePrivate ? { ...restored, isPrivate: true } : restored;
+  return { action: 'add', row, isMadePrivate };
+}
+
+function planMerge({ userId }, child, { type, restored, stored }) {
+  const isAuthor = isAuthoredBy(stored, userId);
+  const isUpdate =
+    restored.id === stored.id &&
+    isNewerVersion(restored, stored) &&
+    canWriteRecord({ role: getActiveRole(child), type, isAuthor });
+  if (!isUpdate) return { action: 'keep', row: stored };
+  const { record, needsConflictCopy } = mergeNewerVersion(type, { stored, restored });
+  return { action: 'update', row: record, needsConflictCopy };
+}
+
+/** An added record with the ID of another child's record, or of another type, would replace it. */
+async function assertIdsUnused({ database }, steps) {
+  const usedId = await selectUsedRecordId(database, listIds(listStepRows(steps, 'add')));
+  if (usedId) throw createBackupError('idConflict', `id ${usedId} belongs to another record`);
+}

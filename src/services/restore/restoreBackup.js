@@ -1,0 +1,92 @@
+import pLimit from 'p-limit';
+import { selectChildren } from '../../database/children.js';
+import { throwIfAborted } from '../../utils/cancellation.js';
+import { createSubtask, runSteps } from '../../utils/progress.js';
+import { confirmBackupSaved } from '../export/backupStatus.js';
+import { summarizeRecords } from '../export/contents.js';
+import { runInTransaction } from '../journal.js';
+import { deleteReleasedFiles } from '../mediaFiles.js';
+import { updateSettings } from '../settings.js';
+import { readArchive } from './archive.js';
+import {
+  commitMediaPaths,
+  deleteRestoreFiles,
+  moveNeededFiles,
+  reserveMediaPaths,
+} from './files.js';
+import { planRestore } from './plan.js';
+import { previewChanges } from './preview.js';
+import { storeRows } from './rows.js';
+
+const queuesByContext = new WeakMap();
+
+/**
+ * Lets the user pick a JSON export, and reads it without changing the journal. Returns null if the
+ * user cancels, or the backup, whose `contents` and `changes` describe it and what it would restore.
+ */
+export async function openBackup(context, task) {
+  const archive = await context.documentPicker.pickArchive();
+  return archive && enqueueOperation(context, () => inspectArchive(context, archive.uri, task));
+}
+
+/**
+ * Merges an opened backup into the journal in one transaction, whatever the plan. Its files are
+ * moved, so another attempt must open it again.
+ */
+export function restoreBackup(context, backup, task) {
+  return enqueueOperation(context, async () => {
+    try {
+      const targetPaths = await reserveMediaPaths(context, backup.manifest);
+      await runInTransaction(context, (transactionContext) =>
+        mergeBackup(transactionContext, { ...backup, targetPaths }, task),
+      );
+    } finally {
+      await deleteRestoreFiles(context);
+    }
+    await deleteReleasedFiles(context);
+  });
+}
+
+/** Deletes the files of an opened backup, and those of a restore that the process did not finish. */
+export function discardBackup(context) {
+  return enqueueOperation(context, () => deleteRestoreFiles(context));
+}
+
+/** The operations share one directory, and a clean-up must not run in the middle of a restore. */
+function enqueueOperation(context, operation) {
+  if (!queuesByContext.has(context)) queuesByContext.set(context, pLimit(1));
+  return queuesByContext.get(context)(operation);
+}
+
+async function inspectArchive(context, archiveUri, task) {
+  try {
+    await deleteRestoreFiles(context);
+    const backup = await readArchive(context, archiveUri, createSubtask(task, 0, 0.95));
+    const changes = await previewChanges(context, backup.manifest, createSubtask(task, 0.95, 1));
+    return { ...backup, contents: summarizeRecords(backup.manifest), changes };
+  } catch (error) {
+    await deleteRestoreFiles(context);
+    throw error;
+  } finally {
+    // This is the picker's copy, not the user's file.
+    await context.files.deleteFile(archiveUri);
+  }
+}
+
+async function mergeBackup(context, backup, task) {
+  const { manifest } = backup;
+  const wasEmpty = (await selectChildren(context.database)).length === 0;
+  // The journal can have changed since the preview, so the plan is made again.
+  const plan = await planRestore(context, manifest);
+  const steps = [];
+  await runSteps(plan.steps, createSubtask(task, 0, 0.8), async (step) => {
+    steps.push(await moveNeededFiles(context, step, backup));
+  });
+  await storeRows(context, steps);
+  await commitMediaPaths(context);
+
+  const childStep = steps.find((step) => step.type === 'child' && step.action === 'add');
+  if (childStep) await updateSettings(context, { selectedChildId: childStep.row.id });
+  if (wasEmpty) await confirmBackupSaved(context, manifest);
+  throwIfAborted(task?.signal);
+}

@@ -1,0 +1,69 @@
+import { memberTable } from '../../database/members.js';
+import { RECORD_TABLES, saveRecords } from '../../database/records.js';
+import {
+  baseTable,
+  deleteChildSyncRows,
+  rewindCursors,
+  sentChangeTable,
+} from '../../database/syncState.js';
+import { listIds } from '../../utils/collections.js';
+import { getUserId } from '../access.js';
+import { createConflictCopy } from '../conflictCopy.js';
+import { createId } from '../ids.js';
+import { listStepRows } from './plan.js';
+
+/** Stores the rows of `steps` in the context's transaction. */
+export async function storeRows(context, steps) {
+  const { database } = context;
+  await resetSyncState(context, steps);
+  for (const [type, table] of Object.entries(RECORD_TABLES)) {
+    const typeSteps = steps.filter((step) => step.type === type);
+    await saveRecords(database, type, listStepRows(typeSteps, 'add'));
+    await saveRecords(database, type, listStepRows(typeSteps, 'update'));
+    // A repair changes only device paths, so there is nothing to sync.
+    await table.upsertRows(database, listStepRows(typeSteps, 'repair'));
+  }
+
+  const userId = await getUserId(context);
+  const conflictCopies = steps
+    .filter((step) => step.needsConflictCopy)
+    .map((step) => createConflictCopy(context, step.stored, userId));
+  await saveRecords(database, 'memory', conflictCopies);
+  await storeAuthorNames(context, listStepRows(steps, 'add'));
+}
+
+/**
+ * Makes the next sync compare each added row with the server's version or tombstone. The other rows
+ * keep their bases, without which the server's text would replace their pending edits.
+ */
+async function resetSyncState({ database }, steps) {
+  const additions = steps.filter((step) => step.action === 'add');
+  const addedRows = listStepRows(steps, 'add');
+  for (const { row } of additions.filter((step) => step.type === 'child')) {
+    await deleteChildSyncRows(database, row.id);
+  }
+  await baseTable.deleteRows(database, listIds(addedRows));
+  await sentChangeTable.deleteRows(database, listIds(addedRows));
+  for (const childId of new Set(addedRows.map((row) => row.childId ?? row.id))) {
+    await rewindCursors(database, childId);
+  }
+}
+
+/** The member list supplies author names. The server's list replaces these rows. */
+async function storeAuthorNames(context, rows) {
+  const members = await memberTable.selectRows(context.database);
+  const storedCount = members.length;
+  for (const { childId, authorId, authorName } of rows.filter((row) => row.authorName)) {
+    if (members.some((member) => member.childId === childId && member.userId === authorId))
+      continue;
+    members.push({
+      id: createId(context),
+      childId,
+      userId: authorId,
+      displayName: authorName,
+      role: 'contributor',
+      status: 'removed',
+    });
+  }
+  await memberTable.upsertRows(context.database, members.slice(storedCount));
+}

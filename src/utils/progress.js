@@ -1,0 +1,24 @@
+import { throwIfAborted } from './cancellation.js';
+
+// A `task` is the optional `{ signal, onProgress }` of long work. Progress runs from 0 to 1.
+
+const STEPS_PER_YIELD = 100;
+
+/** Returns a task whose progress covers `start` to `end` of `task`. */
+export function createSubtask(task, start, end) {
+  return {
+    signal: task?.signal,
+    onProgress: (fraction) => task?.onProgress?.(start + fraction * (end - start)),
+  };
+}
+
+/** Awaits `runStep(item)` for one item after the other. */
+export async function runSteps(items, task, runStep) {
+  for (const [index, item] of items.entries()) {
+    throwIfAborted(task?.signal);
+    await runStep(item);
+    task?.onProgress?.((index + 1) / items.length);
+    // Some file functions are synchronous on a device. Without a timer, no tap could cancel them.
+    if ((index + 1) % STEPS_PER_YIELD === 0) await new Promise((resolve) => setTimeout(resolve));
+  }
+}

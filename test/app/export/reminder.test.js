@@ -1,0 +1,74 @@
+import {
+  confirmBackupSaved,
+  dismissBackupReminder,
+  getBackupReminder,
+} from '../../../src/services/export/backupStatus.js';
+import { updateSettings } from '../../../src/services/settings.js';
+import { getTimestamp } from '../../../src/services/time.js';
+import {
+  addTextMemories,
+  createPhoneWithChild,
+  exportArchive,
+  restoreOnNewPhone,
+} from '../../support/backup.js';
+import { addMemory } from '../../support/fixtures.js';
+
+let phone;
+let child;
+
+beforeEach(async () => {
+  ({ phone, child } = await createPhoneWithChild());
+});
+
+test.each([
+  [9, null],
+  [10, { memoryCount: 10 }],
+])('after the first %i memories, the reminder is %j', async (memoryCount, expectedReminder) => {
+  await addTextMemories(phone, child, memoryCount);
+
+  expect(await getBackupReminder(phone.context)).toEqual(expectedReminder);
+});
+
+test('no reminder is due while sync is on', async () => {
+  await addTextMemories(phone, child, 10);
+
+  await updateSettings(phone.context, { isSyncEnabled: true });
+
+  expect(await getBackupReminder(phone.context)).toBeNull();
+});
+
+test('no reminder is due for a journal that was just restored', async () => {
+  await addTextMemories(phone, child, 10);
+
+  const newPhone = await restoreOnNewPhone(await exportArchive(phone));
+
+  expect(await getBackupReminder(newPhone.context)).toBeNull();
+});
+
+describe.each([
+  ['a backup', (context) => confirmBackupSaved(context, { exportedAt: getTimestamp(context) }), 1],
+  ['a dismissal', dismissBackupReminder, 11],
+])('after %s', (name, silenceReminder, memoryCount) => {
+  beforeEach(async () => {
+    await addTextMemories(phone, child, 10);
+    await silenceReminder(phone.context);
+  });
+
+  test('no reminder is due without a new memory', async () => {
+    phone.adapters.clock.setNow('2027-06-17T12:00');
+
+    expect(await getBackupReminder(phone.context)).toBeNull();
+  });
+
+  test.each([
+    ['2026-07-30T12:00', null],
+    ['2026-07-31T12:00', { memoryCount }],
+  ])('with a memory saved on July 1, the reminder at %s is %j', async (now, expectedReminder) => {
+    phone.adapters.clock.setNow('2026-07-01T12:00');
+    await addMemory(phone, child);
+
+    phone.adapters.clock.setNow(now);
+
+    expect(await getBackupReminder(phone.context)).toEqual(expectedReminder);
+  });
+});

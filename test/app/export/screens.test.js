@@ -1,0 +1,169 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getLastBackup } from '../../../src/services/export/backupStatus.js';
+import {
+  addLetter,
+  addTextMemories,
+  createPhoneWithChild,
+  deleteOriginal,
+  exportArchive,
+  HTML_OPTIONS,
+} from '../../support/backup.js';
+import { createDevice } from '../../support/device.js';
+import { addMemory } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
+import { getFileHash } from '../../support/syncScenario.js';
+import { pressButton, selectOption } from '../../support/userActions.js';
+
+let phone;
+let child;
+
+beforeEach(async () => {
+  ({ phone, child } = await createPhoneWithChild());
+});
+
+async function waitForSharedFile() {
+  const { sharedFiles } = phone.adapters.sharing;
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
+  return sharedFiles[0];
+}
+
+describe('export', () => {
+  async function exportFromSettings() {
+    await renderApp(phone, { initialUrl: '/settings' });
+    await pressButton(/^Export journal/);
+    await pressButton('Export');
+    return waitForSharedFile();
+  }
+
+  test('opens the share sheet with the backup', async () => {
+    expect((await exportFromSettings()).uri).toMatch(/\/Minnebo-backup-2026-06-17\.zip$/);
+  });
+
+  test('does not count as a backup before the user confirms saving it', async () => {
+    await exportFromSettings();
+
+    expect(await getLastBackup(phone.context)).toBeNull();
+  });
+
+  test('shows in Settings once the user confirms saving it', async () => {
+    await exportFromSettings();
+
+    await pressButton('I have saved the file');
+
+    expect(await screen.findByText('June 17, 2026, to a file')).toBeVisible();
+  });
+
+  test('shows the recovery code of the letters', async () => {
+    await addLetter(phone, child);
+
+    await exportFromSettings();
+
+    expect(await screen.findByRole('heading', { name: 'Recovery code for letters' })).toBeVisible();
+  });
+
+  test.each([
+    ['Backup (JSON)', true],
+    ['Pages to browse (HTML)', false],
+  ])('as %s has the private switch set to %s', async (formatName, checked) => {
+    await renderApp(phone, { initialUrl: '/export' });
+
+    await selectOption(formatName);
+
+    const name = 'Include private memories';
+    expect(await screen.findByRole('switch', { name, checked })).toBeVisible();
+  });
+
+  test('names a missing file before it exports without it', async () => {
+    await deleteOriginal(
+      phone,
+      await addMemory(phone, child, { kind: 'photo', title: 'The beach' }),
+    );
+    await renderApp(phone, { initialUrl: '/export' });
+    await screen.findByText('The beach');
+
+    await pressButton('Export without the missing files');
+
+    expect(await screen.findByText('Your file is ready')).toBeVisible();
+  });
+});
+
+describe('restore', () => {
+  async function chooseFileInOnboarding(exportOptions) {
+    const newPhone = await createDevice();
+    newPhone.adapters.documentPicker.queueArchive(await exportArchive(phone, exportOptions));
+    await renderApp(newPhone);
+    await pressButton(/^Restore/);
+    await pressButton('Choose backup file');
+  }
+
+  test('shows what the file holds', async () => {
+    await addMemory(phone, child, { kind: 'photo' });
+    await addLetter(phone, child);
+
+    await chooseFileInOnboarding();
+
+    expect(await screen.findByText('1 memory, 1 photo, 1 letter')).toBeVisible();
+  });
+
+  test('leads from onboarding to the restored Timeline', async () => {
+    await addMemory(phone, child, { title: 'The beach' });
+    await chooseFileInOnboarding();
+
+    await pressButton('Restore');
+    await pressButton('Go to the Timeline');
+
+    expect(await screen.findByText('The beach')).toBeVisible();
+  });
+
+  test('asks for the recovery code of the letters', async () => {
+    await addLetter(phone, child);
+    await chooseFileInOnboarding();
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText(/^One letter needs your recovery code/)).toBeVisible();
+  });
+
+  test('explains why a file cannot be restored', async () => {
+    await chooseFileInOnboarding(HTML_OPTIONS);
+
+    expect(await screen.findByText(/^This is the HTML export/)).toBeVisible();
+  });
+});
+
+describe('the reminder on the Timeline', () => {
+  beforeEach(async () => {
+    await addTextMemories(phone, child, 10);
+    await renderApp(phone);
+  });
+
+  test.each([
+    ['Export', 'Export journal'],
+    ['Turn on sync', 'Sign in'],
+  ])('leads from %s to %s', async (buttonName, name) => {
+    await pressButton(buttonName);
+
+    expect(await screen.findByRole('heading', { name })).toBeVisible();
+  });
+
+  test('can be dismissed', async () => {
+    await pressButton('Hide the backup reminder');
+
+    await waitFor(() => expect(screen.queryByText('Keep a second copy')).not.toBeOnTheScreen());
+  });
+});
+
+test.each([
+  ['photo', 'Minnebo-2026-06-17.jpg'],
+  ['video', 'Minnebo-2026-06-17.mp4'],
+])('Memory Detail shares the original of a %s as %s', async (kind, expectedName) => {
+  const memory = await addMemory(phone, child, { kind });
+  await renderApp(phone, { initialUrl: `/memory/${memory.id}` });
+
+  await pressButton(`Share ${kind}`);
+
+  const { uri } = await waitForSharedFile();
+  const expectedHash = await getFileHash(phone, memory.media[0].localPath);
+  expect(uri.split('/').at(-1)).toBe(expectedName);
+  expect(await phone.adapters.files.getFileHash(uri)).toBe(expectedHash);
+});

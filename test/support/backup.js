@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { createClearedYearbook, getYearbookId } from '@minnebo/domain/yearbook.js';
+import { exportJournal } from '../../src/services/export/exportJournal.js';
+import { createId } from '../../src/services/ids.js';
+import { lockLetter } from '../../src/services/letters.js';
+import { openBackup, restoreBackup } from '../../src/services/restore/restoreBackup.js';
+import { createDevice } from './device.js';
+import { addChild, addMemory } from './fixtures.js';
+import { saveRow } from './syncScenario.js';
+
+export const HTML_OPTIONS = { format: 'html', includesPrivate: false };
+
+/** Returns a Premium `phone` without an account, and its `child`. */
+export async function createPhoneWithChild(deviceOptions) {
+  const phone = await createDevice({ plan: 'premium', ...deviceOptions });
+  return { phone, child: await addChild(phone) };
+}
+
+/** Makes a complete JSON export, unless `options` differ. A later export leaves the returned URI intact. */
+export async function exportArchive({ context }, options, task) {
+  const exportOptions = { format: 'json', includesPrivate: true, ...options };
+  const { uri } = await exportJournal(context, exportOptions, task);
+  const savedUri = createSavedUri(context, '.zip');
+  await context.files.moveFile(uri, savedUri);
+  return savedUri;
+}
+
+export function openArchive({ context }, archiveUri, task) {
+  context.documentPicker.queueArchive(archiveUri);
+  return openBackup(context, task);
+}
+
+/** Returns the opened backup, which holds the preview. */
+export async function restoreArchive(device, archiveUri) {
+  const backup = await openArchive(device, archiveUri);
+  await restoreBackup(device.context, backup);
+  return backup;
+}
+
+export async function restoreOnNewPhone(archiveUri, deviceOptions) {
+  const device = await createDevice(deviceOptions);
+  await restoreArchive(device, archiveUri);
+  return device;
+}
+
+/** Returns the path of a new directory with the archive's files. */
+export async function unzipArchive({ context }, archiveUri) {
+  const directoryUri = createSavedUri(context, '');
+  await context.archiver.extractArchive(archiveUri, directoryUri);
+  return fileURLToPath(directoryUri);
+}
+
+/** Returns a copy of the archive in which `editFiles(directory)` has changed the files. */
+export async function editArchive(device, archiveUri, editFiles) {
+  const directory = await unzipArchive(device, archiveUri);
+  editFiles(directory);
+  const editedUri = createSavedUri(device.context, '.zip');
+  await device.context.archiver.createArchive(pathToFileURL(directory).href, editedUri);
+  return editedUri;
+}
+
+export function editManifestText(directory, editText) {
+  const filePath = path.join(directory, 'memories.json');
+  fs.writeFileSync(filePath, editText(fs.readFileSync(filePath, 'utf8')));
+}
+
+/** Returns an object that maps each path in a new export to its text. */
+export async function readExportedFiles(device, options) {
+  const directory = await unzipArchive(device, await exportArchive(device, options));
+  const filePaths = fs
+    .readdirSync(directory, { recursive: true })
+    .filter((name) => fs.statSync(path.join(directory, name)).isFile());
+  return Object.fromEntries(
+    filePaths.sort().map((name) => [name, fs.readFileSync(path.join(directory, name), 'utf8')]),
+  );
+}
+
+export async function readExportedText(device, options) {
+  return Object.values(await readExportedFiles(device, options)).join();
+}
+
+export async function listCachedNames({ context: { files } }, directory) {
+  return (await files.listDirectory(files.getCacheUri(directory))).map((entry) => entry.name);
+}
+
+export function deleteOriginal({ context: { files } }, memory) {
+  return files.deleteFile(files.getDocumentUri(memory.media[0].localPath));
+}
+
+/** Returns a task that cancels itself once its progress exceeds `threshold`. */
+export function createCancellingTask(threshold) {
+  const controller = new AbortController();
+  const onProgress = (fraction) => fraction > threshold && controller.abort();
+  return { signal: controller.signal, onProgress };
+}
+
+export async function addTextMemories(device, child, memoryCount) {
+  for (let index = 0; index < memoryCount; index += 1) await addMemory(device, child);
+}
+
+export function addLetter({ context }, child) {
+  const content = { title: 'For later', body: 'You were so small.', unlockDate: '2026-07-01' };
+  return lockLetter(context, { childId: child.id, ...content });
+}
+
+export function addRecap(device, memory, fields) {
+  return saveRow(device, 'recap', {
+    id: createId(device.context),
+    childId: memory.childId,
+    period: 'month',
+    start: '2026-06-01',
+    end: '2026-06-30',
+    story: 'June was full of sun.',
+    memoryIds: [memory.id],
+    sentAt: null,
+    ...fields,
+  });
+}
+
+export function addYearbook(device, child) {
+  const year = { childId: child.id, yearType: 'calendar', year: 2026 };
+  const yearbook = createClearedYearbook({ ...year, id: getYearbookId(year) });
+  return saveRow(device, 'yearbook', { ...yearbook, coverTitle: 'Our year' });
+}
+
+function createSavedUri({ files }, extension) {
+  return files.getCacheUri(`saved/${randomUUID()}${extension}`);
+}
