@@ -85,7 +85,7 @@ function listTextSources(versions, textField, editedField) {
   if (!isChangedOnBothSides(versions, serializeText)) {
     return [selectChangedSide(versions, serializeText)];
   }
-  if (!local[editedField]) return [remote];
+  if (!local[editedField]) return [remote[editedField] || remote[textField] ? remote : local];
   if (!remote[editedField]) return [local];
   // A text that already contains the other is not joined with it a second time.
   if (remote[textField].includes(local[textField])) return [remote];

@@ -4,11 +4,12 @@ import { getSyncEngine } from '../services/sync/engine.js';
 import {
   enableSync,
   getOutboxSummary,
+  requestSync,
   retrySync,
   runSync,
   stopSync,
 } from '../services/sync/index.js';
-import { requestSync, startAutomaticSync } from '../services/sync/triggers.js';
+import { startAutomaticSync } from '../services/sync/triggers.js';
 import { showDialog } from '../store/dialog.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { getErrorMessage } from '../utils/errors.js';

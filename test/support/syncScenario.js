@@ -5,10 +5,11 @@ import { sendApiRequest } from '../../src/services/api.js';
 import { deleteReleasedFiles, MEDIA_DIRECTORY } from '../../src/services/mediaFiles.js';
 import { importAsset } from '../../src/services/mediaImport.js';
 import { saveMemory } from '../../src/services/memories.js';
+import { enableSync } from '../../src/services/sync/index.js';
 import { extractRecordData } from '../../src/services/sync/localRecords.js';
 import { startApiServer } from './apiServer.js';
 import { addChild, createPhotoAsset } from './fixtures.js';
-import { createSyncedDevice, syncDevice, syncDevices } from './sync.js';
+import { createSyncedDevice, signInWithCode, syncDevice, syncDevices } from './sync.js';
 
 export const OWNER_EMAIL = 'elin@example.test';
 
@@ -24,6 +25,21 @@ export async function startOwnerScenario(serverOptions) {
 
 export function addOwnerPhone(server) {
   return createSyncedDevice(server, OWNER_EMAIL, { plan: 'premium' });
+}
+
+/** Signs in as another account, confirms that the journal goes to it, and syncs. */
+export async function switchAccount(device, server, email) {
+  await signInWithCode(device, server, email);
+  await enableSync(device.context, { isAccountChangeConfirmed: true });
+  await syncDevice(device);
+}
+
+/** Returns the rows of every table as one text. */
+export async function dumpDatabase({ context: { database } }) {
+  const tables = await database.getRows("SELECT name FROM sqlite_schema WHERE type = 'table'");
+  return JSON.stringify(
+    await Promise.all(tables.map(({ name }) => database.getRows(`SELECT * FROM ${name}`))),
+  );
 }
 
 /** Returns every row of `type`, deleted memories included, in the order of their IDs. */

@@ -2,11 +2,15 @@ import { getRecordScope } from '@minnebo/domain/scopes.js';
 import { outboxTable } from '../../database/outbox.js';
 import { saveRecords } from '../../database/records.js';
 import { selectRecapsToWithdraw } from '../../database/syncQueries.js';
-import { deleteChildSyncRows, sentChangeTable } from '../../database/syncState.js';
+import {
+  deleteChildSyncRows,
+  selectSentChanges,
+  sentChangeTable,
+} from '../../database/syncState.js';
 import { getUserId, isAuthoredBy } from '../access.js';
 import { createId } from '../ids.js';
 import { rejectEntry } from './failures.js';
-import { extractRecordData } from './localRecords.js';
+import { extractRecordData, loadLocalRecords } from './localRecords.js';
 
 /**
  * A story describes its memories, so the family must not get it once one of them is private or
@@ -36,6 +40,27 @@ export async function stageChanges(context, localRecords) {
     else await discardUnsyncedPurge(context, entry);
   }
   await sentChangeTable.upsertRows(context.database, sentChanges);
+  return sentChanges;
+}
+
+/**
+ * Returns the changes without a result. One that `isWithheld` would give the family a record that
+ * the user has since made private or deleted, so only its result may be asked for.
+ */
+export async function listUnacknowledgedChanges(context) {
+  const sentChanges = await selectSentChanges(context.database);
+  if (sentChanges.length === 0) return [];
+  await withdrawRecaps(context);
+  const localRecords = await loadLocalRecords(
+    context,
+    sentChanges.map(({ change }) => change),
+  );
+  return sentChanges.map((sentChange, index) => {
+    const { type, row } = localRecords[index];
+    const wasShared = sentChange.scope === 'shared' && sentChange.change.operation !== 'delete';
+    const isShared = row && getRecordScope(type, row) === 'shared';
+    return { ...sentChange, isWithheld: wasShared && !isShared && type !== 'child' };
+  });
 }
 
 /** The server accepts uploads only for a child that it has, so the avatar follows separately. */

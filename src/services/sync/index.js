@@ -41,7 +41,16 @@ export async function cancelSyncRuns(context) {
  */
 export async function runSync(context) {
   await getSyncEngine(context).records.requestRun();
-  // The engine's activity reports a failed download.
+  requestDownloads(context);
+}
+
+/** Starts a run that nobody awaits. The engine's activity reports its failure. */
+export function requestSync(context) {
+  runSync(context).catch(() => {});
+}
+
+/** Like `requestSync`, for the downloads alone. */
+export function requestDownloads(context) {
   downloadMissingFiles(context).catch(() => {});
 }
 

@@ -1,4 +1,6 @@
 import { listRemoteKeys } from '@minnebo/domain/media.js';
+import { getRecapId } from '@minnebo/domain/recap.js';
+import { getYearbookId } from '@minnebo/domain/yearbook.js';
 import { childTable } from '../../database/children.js';
 import { draftTable } from '../../database/drafts.js';
 import { letterDraftTable } from '../../database/letters.js';
@@ -52,6 +54,8 @@ function createIdMap(context, childId, rowsByType) {
 
 function createRecordId(context, type, row) {
   if (type === 'child') return row.childId;
+  if (type === 'recap') return getRecapId(row);
+  if (type === 'yearbook') return getYearbookId(row);
   return createId(context);
 }
 

@@ -1,13 +1,12 @@
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@minnebo/domain/requestSchemas.js';
 import { letterTable } from '../../database/letters.js';
 import { selectNextEntries } from '../../database/outbox.js';
-import { selectSentChanges } from '../../database/syncState.js';
 import { selectById } from '../../database/table.js';
 import { groupByKey } from '../../utils/collections.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { runInTransaction } from '../journal.js';
 import { getLetterKey } from '../letterKeys.js';
-import { stageChanges, withdrawRecaps } from './changes.js';
+import { listUnacknowledgedChanges, stageChanges, withdrawRecaps } from './changes.js';
 import { isRejection } from './failures.js';
 import { loadLocalRecords } from './localRecords.js';
 import { getPartitionId, getPartitionParameters, getPartitionPath } from './partitions.js';
@@ -22,18 +21,24 @@ const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 4;
  * Returns false if nothing was queued.
  */
 export async function pushNextRecords(context, run) {
-  const { readyRecords, waitingRecords } = await runInTransaction(context, (transactionContext) =>
-    stageNextRecords(transactionContext, run),
+  const { readyRecords, waitingRecords, sentChanges } = await runInTransaction(
+    context,
+    (transactionContext) => stageNextRecords(transactionContext, run),
   );
   forgetUploads(run, readyRecords);
-  await sendStagedChanges(context, run);
+  await sendChanges(context, run, sentChanges);
   await uploadFiles(context, run, waitingRecords);
   return readyRecords.length + waitingRecords.length > 0;
 }
 
-/** Sends every change that has no result yet. Returns false if there was none. */
-export async function sendStagedChanges(context, run) {
-  const sentChanges = await selectSentChanges(context.database);
+/** Repeats the changes whose result an earlier run did not get. Returns false if there was none. */
+export async function resendChanges(context, run) {
+  const sentChanges = await runInTransaction(context, listUnacknowledgedChanges);
+  await sendChanges(context, run, sentChanges);
+  return sentChanges.length > 0;
+}
+
+async function sendChanges(context, run, sentChanges) {
   for (const [partitionId, group] of groupByKey(sentChanges, getPartitionId)) {
     for (const batch of splitIntoBatches(group)) {
       const results = await fetchResults(context, run, partitionId, batch);
@@ -46,7 +51,6 @@ export async function sendStagedChanges(context, run) {
       );
     }
   }
-  return sentChanges.length > 0;
 }
 
 async function stageNextRecords(context, run) {
@@ -55,12 +59,14 @@ async function stageNextRecords(context, run) {
   const localRecords = await loadLocalRecords(context, entries);
   const readyRecords = localRecords.filter((localRecord) => !needsUpload(run, localRecord));
   const waitingRecords = localRecords.filter((localRecord) => needsUpload(run, localRecord));
-  await stageChanges(context, readyRecords);
-  return { readyRecords, waitingRecords };
+  const sentChanges = await stageChanges(context, readyRecords);
+  return { readyRecords, waitingRecords, sentChanges };
 }
 
 async function fetchResults(context, { signal }, partitionId, batch) {
-  const changes = await Promise.all(batch.map(({ change }) => addLetterKey(context, change)));
+  const changes = await Promise.all(
+    batch.map((sentChange) => buildRequestChange(context, sentChange)),
+  );
   try {
     const { results } = await sendApiRequest(context, {
       method: 'POST',
@@ -76,9 +82,11 @@ async function fetchResults(context, { signal }, partitionId, batch) {
   }
 }
 
-/** The key joins the change only in the request, so that no table holds it. */
-async function addLetterKey(context, change) {
+async function buildRequestChange(context, { change, isWithheld }) {
+  // The server answers `applied` to a changeId that it has applied, and otherwise rejects this.
+  if (isWithheld) return { changeId: change.changeId };
   if (change.type !== 'letter' || !change.data) return change;
+  // The key joins the change only in the request, so that no table holds it.
   const letter = await selectById(context.database, letterTable, change.id);
   const key = await getLetterKey(context, letter ?? change);
   return { ...change, data: { ...change.data, key } };

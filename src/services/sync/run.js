@@ -7,7 +7,7 @@ import { updateSettings } from '../settings.js';
 import { getTimestamp } from '../time.js';
 import { isInterruption, recordFailure } from './failures.js';
 import { pullPartitions } from './pull.js';
-import { pushNextRecords, sendStagedChanges } from './push.js';
+import { pushNextRecords, resendChanges } from './push.js';
 import { applyStatus } from './status.js';
 
 // A smaller upload ends so soon that its progress would only make the Timeline jump.
@@ -34,8 +34,6 @@ export async function syncRecords(context, { signal, onUploadProgress }) {
       await recordFailure(context, error.recordIds ?? null, getErrorCode(error));
     }
     throw error;
-  } finally {
-    await deleteReleasedFiles(context);
   }
 }
 
@@ -44,7 +42,8 @@ async function runRound(context, run) {
   const status = await sendApiRequest(context, { path: '/sync/status', signal: run.signal });
   await runInTransaction(context, (transactionContext) => applyStatus(transactionContext, status));
   // A pull before the acknowledgement would merge this device's own change as someone else's.
-  if (await sendStagedChanges(context, run)) return true;
+  if (await resendChanges(context, run)) return true;
   await pullPartitions(context, run, status);
+  await deleteReleasedFiles(context);
   return pushNextRecords(context, run);
 }

@@ -1,14 +1,9 @@
 import { QUEUED_RECORDS } from '../../database/outbox.js';
 import { getSyncEngine } from './engine.js';
 import { calculateRetryDelay } from './failures.js';
-import { runSync } from './index.js';
+import { requestDownloads, requestSync } from './index.js';
 
 const TRIGGER_SETTINGS = ['account', 'isSyncEnabled'];
-
-/** Starts a run that nobody awaits. The engine's activity reports its failure. */
-export function requestSync(context) {
-  runSync(context).catch(() => {});
-}
 
 /**
  * Syncs after a write or a sign-in, when the network returns, and with backoff after a failure.
@@ -23,6 +18,8 @@ export function startAutomaticSync(context) {
     const isBackingOff = engine.getActivity().records.failureCount > 0;
     const isSettingChanged = TRIGGER_SETTINGS.some((key) => changes.get('settings')?.has(key));
     if (isSettingChanged || (changes.has(QUEUED_RECORDS) && !isBackingOff)) requestSync(context);
+    // The files of a pulled page do not wait for the run's uploads.
+    if (changes.has('sync_cursors')) requestDownloads(context);
   }
 
   function scheduleRetry() {

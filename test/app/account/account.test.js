@@ -1,0 +1,139 @@
+import { requestSignInCode, signOut, verifySignInCode } from '../../../src/services/account.js';
+import { sendApiRequest } from '../../../src/services/api.js';
+import { discardStaleToken, getAccount, getToken } from '../../../src/services/session.js';
+import { getSetting, updateSettings } from '../../../src/services/settings.js';
+import { hasUnsentChanges } from '../../../src/services/sync/index.js';
+import { createDevice } from '../../support/device.js';
+import { addMemory } from '../../support/fixtures.js';
+import { signInWithCode } from '../../support/sync.js';
+import { OWNER_EMAIL, startOwnerScenario } from '../../support/syncScenario.js';
+
+let server;
+let phone;
+let child;
+
+beforeEach(async () => {
+  ({ server, phone, child } = await startOwnerScenario());
+});
+
+function fetchStatus({ context }, options) {
+  return sendApiRequest(context, { path: '/sync/status', ...options });
+}
+
+function verifyCode(code) {
+  return verifySignInCode(phone.context, { email: OWNER_EMAIL, code });
+}
+
+describe('sendApiRequest', () => {
+  test.each([
+    ['offline', (network) => network.setOnline(false)],
+    ['server_unreachable', (network) => network.failRequests('')],
+    ['server_not_configured', (network) => Object.assign(network, { apiUrl: null })],
+  ])('rejects with %s', async (code, configureNetwork) => {
+    configureNetwork(phone.adapters.network);
+
+    await expect(fetchStatus(phone)).rejects.toMatchObject({ code });
+  });
+
+  test('rejects after timeoutMs', async () => {
+    phone.adapters.network.holdResponse('GET /sync/status');
+
+    await expect(fetchStatus(phone, { timeoutMs: 200 })).rejects.toMatchObject({
+      code: 'server_unreachable',
+    });
+  });
+
+  test('keeps the session when a captive portal answers 401', async () => {
+    phone.adapters.network.interceptRequests('', () => new Response('<html>', { status: 401 }));
+
+    await expect(fetchStatus(phone)).rejects.toMatchObject({ code: 'server_unreachable' });
+
+    expect(await getAccount(phone.context)).not.toBeNull();
+  });
+});
+
+describe('sign-in', () => {
+  test('rejects an incomplete email address', async () => {
+    await expect(requestSignInCode(phone.context, 'elin@')).rejects.toMatchObject({
+      code: 'email_invalid',
+    });
+  });
+
+  test('rejects an incomplete code', async () => {
+    await expect(verifyCode('1234')).rejects.toMatchObject({ code: 'code_incomplete' });
+  });
+
+  test('accepts a code that is pasted with its surrounding text', async () => {
+    await requestSignInCode(phone.context, OWNER_EMAIL);
+    const code = await server.getLatestCode(OWNER_EMAIL);
+
+    const account = await verifyCode(`Code: ${code.slice(0, 4)}-${code.slice(4)}\n`);
+
+    expect(account.email).toBe(OWNER_EMAIL);
+  });
+
+  test('reports the minutes of the lock after five wrong codes', async () => {
+    for (let tryIndex = 0; tryIndex < 5; tryIndex += 1) {
+      await expect(verifyCode('00000000')).rejects.toMatchObject({ code: 'invalid_code' });
+    }
+
+    await expect(verifyCode('00000000')).rejects.toMatchObject({
+      code: 'email_locked',
+      details: { retryAfterMinutes: 15 },
+    });
+  });
+
+  test.each([
+    [OWNER_EMAIL, { plan: 'premium' }],
+    ['jonas@example.test', null],
+  ])('as %s leaves the entitlement %j', async (email, expectedEntitlement) => {
+    await updateSettings(phone.context, { entitlement: { plan: 'premium' } });
+    await signOut(phone.context);
+
+    await signInWithCode(phone, server, email);
+
+    expect(await getSetting(phone.context, 'entitlement')).toEqual(expectedEntitlement);
+  });
+});
+
+describe('the token of an earlier installation', () => {
+  let newInstallation;
+
+  beforeEach(async () => {
+    newInstallation = await createDevice({ server });
+    await newInstallation.context.secureStore.setValue(
+      'sessionToken',
+      await getToken(phone.context),
+    );
+  });
+
+  test('is not sent', async () => {
+    await expect(fetchStatus(newInstallation)).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  test('is discarded', async () => {
+    await discardStaleToken(newInstallation.context);
+
+    expect(newInstallation.adapters.secureStore.values.size).toBe(0);
+  });
+});
+
+describe('signOut', () => {
+  test('revokes the token', async () => {
+    const headers = { Authorization: `Bearer ${await getToken(phone.context)}` };
+
+    await signOut(phone.context);
+
+    expect((await fetch(`${server.url}/sync/status`, { headers })).status).toBe(401);
+  });
+
+  test('works offline and keeps the outbox', async () => {
+    await addMemory(phone, child);
+    phone.adapters.network.setOnline(false);
+
+    await signOut(phone.context);
+
+    expect(await getAccount(phone.context)).toBeNull();
+    expect(await hasUnsentChanges(phone.context, child.id)).toBe(true);
+  });
+});

@@ -1,0 +1,237 @@
+import { getAccount } from '../../../src/services/session.js';
+import { getOutboxSummary, retrySync, runSync } from '../../../src/services/sync/index.js';
+import { getErrorCode } from '../../../src/utils/errors.js';
+import { addMemory, createVideoAsset } from '../../support/fixtures.js';
+import { signInWithCode, syncDevice, syncDevices } from '../../support/sync.js';
+import {
+  addOwnerPhone,
+  countMediaFiles,
+  editMemory,
+  expectConvergence,
+  expectNoFurtherChange,
+  findMemory,
+  getFileHash,
+  listRows,
+  listTitles,
+  OWNER_EMAIL,
+  saveRow,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
+
+const MIB = 1024 ** 2;
+
+let server;
+let phone;
+let otherPhone;
+let child;
+let network;
+
+beforeEach(async () => {
+  ({ server, phone, child } = await startOwnerScenario());
+  otherPhone = await addOwnerPhone(server);
+  network = phone.adapters.network;
+});
+
+function addVideo(payloadBytes) {
+  const assets = [createVideoAsset(phone, { payloadBytes })];
+  return addMemory(phone, child, { kind: 'video', title: 'Video', assets });
+}
+
+function getChunkOffset({ headers }) {
+  return Number(/^bytes (\d+)/.exec(headers?.['Content-Range'])?.[1]);
+}
+
+async function failSync(runCount, code) {
+  for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
+    await expect(runSync(phone.context)).rejects.toMatchObject({ code });
+  }
+}
+
+async function expectSyncedTitles(expectedTitles) {
+  await syncDevices(phone, otherPhone);
+  expect(await listTitles(otherPhone)).toEqual(expectedTitles);
+  await expectConvergence(phone, otherPhone);
+}
+
+test('repeats a push unchanged when its response was lost', async () => {
+  await addMemory(phone, child, { title: 'Once' });
+  network.dropResponses('POST /sync/push', { times: 1 });
+  await failSync(1, 'server_unreachable');
+  await phone.restartApp();
+
+  await expectSyncedTitles(['Once']);
+
+  const [firstPush, secondPush] = network.requests.filter(({ body }) => body?.includes('Once'));
+  expect(secondPush).toEqual(firstPush);
+});
+
+test('makes no conflict copy of an edit that follows a lost response', async () => {
+  const memory = await addMemory(phone, child, { title: 'First' });
+  network.dropResponses('POST /sync/push', { times: 1 });
+  await failSync(1, 'server_unreachable');
+
+  await editMemory(phone, memory, { title: 'Second' });
+
+  await expectSyncedTitles(['Second']);
+});
+
+test('does not repeat the content of a lost push once its memory is private', async () => {
+  const memory = await addMemory(phone, child, { title: 'Secret' });
+  network.failRequests('POST /sync/push', { times: 1 });
+  await failSync(1, 'server_unreachable');
+  await editMemory(phone, memory, { isPrivate: true });
+
+  await expectSyncedTitles(['Secret']);
+
+  expect(network.requests.findLast(({ path }) => path === '/sync/push').body).not.toContain(
+    'Secret',
+  );
+});
+
+test('completes a move whose response was lost in a server restart', async () => {
+  const memory = await addMemory(phone, child, { kind: 'photo', title: 'Moved' });
+  await syncDevices(phone, otherPhone);
+  await editMemory(phone, memory, { isPrivate: true });
+  network.dropResponses('POST /sync/private/push', { times: 1 });
+  await failSync(1, 'server_unreachable');
+
+  await server.restartServer();
+
+  await expectSyncedTitles(['Moved']);
+  expect(await findMemory(otherPhone, memory)).toMatchObject({ isPrivate: true });
+});
+
+test('resumes a 120 MB upload that was cut at 70%', async () => {
+  const video = await addVideo(120 * MIB);
+  network.failRequests((request) => getChunkOffset(request) === 84 * MIB, { times: 1 });
+  await failSync(1, 'server_unreachable');
+  await phone.restartApp();
+  const offsets = [];
+  network.interceptRequests(`PUT /media/${video.media[0].remoteKey}`, (request, forwardRequest) => {
+    offsets.push(getChunkOffset(request) / MIB);
+    return forwardRequest();
+  });
+
+  await expectSyncedTitles(['Video']);
+
+  expect(offsets).toEqual([0, 84, 88, 92, 96, 100, 104, 108, 112, 116, 120]);
+  const [item] = (await findMemory(otherPhone, video)).media;
+  expect(await getFileHash(otherPhone, item.localPath)).toBe(
+    await getFileHash(phone, video.media[0].localPath),
+  );
+});
+
+test('pushes a memory that is saved during an upload before that upload ends', async () => {
+  await addVideo(30 * MIB);
+  network.failRequests((request) => getChunkOffset(request) === 28 * MIB, { times: 1 });
+  const heldChunk = network.holdResponse('PUT /media');
+  const run = failSync(1, 'server_unreachable');
+  await heldChunk.waitUntilHeld();
+
+  await addMemory(phone, child, { kind: 'photo', title: 'Photo' });
+  heldChunk.releaseResponse();
+  await run;
+  await syncDevice(otherPhone);
+
+  expect(await listTitles(otherPhone)).toEqual(['Photo']);
+  await expectSyncedTitles(['Video', 'Photo']);
+});
+
+test('signs out on a 401 and keeps the outbox', async () => {
+  await addMemory(phone, child, { title: 'Queued' });
+  network.failRequests('POST /sync/push', { status: 401, code: 'unauthenticated', times: 1 });
+
+  await failSync(1, 'unauthenticated');
+
+  expect(await getAccount(phone.context)).toBeNull();
+  await signInWithCode(phone, server, OWNER_EMAIL);
+  await expectSyncedTitles(['Queued']);
+});
+
+test.each([
+  [4, 'pending'],
+  [5, 'error'],
+])(
+  'after %i 5xx responses a memory has the state %s, and still syncs',
+  async (times, syncState) => {
+    const memory = await addMemory(phone, child, { title: 'Queued' });
+    network.failRequests('POST /sync/push', { status: 500, times });
+
+    await failSync(times, 'internal_error');
+
+    expect(await findMemory(phone, memory)).toMatchObject({ syncState });
+    await expectSyncedTitles(['Queued']);
+  },
+);
+
+test('does not count being offline as a failure', async () => {
+  const memory = await addMemory(phone, child);
+  network.setOnline(false);
+
+  await failSync(6, 'offline');
+
+  expect(await findMemory(phone, memory)).toMatchObject({ syncState: 'pending' });
+});
+
+test('puts a rejected memory in the error state at once, and syncs the others', async () => {
+  const memory = await addMemory(phone, child, { title: 'Rejected' });
+  await saveRow(phone, 'memory', { ...memory, date: '2020-01-01' });
+  await addMemory(phone, child, { title: 'Accepted' });
+
+  await syncDevices(phone, otherPhone);
+
+  expect(await getOutboxSummary(phone.context)).toEqual({
+    pendingCount: 1,
+    failedCount: 1,
+    errorCode: 'invalid_record',
+  });
+  expect(await listTitles(otherPhone)).toEqual(['Accepted']);
+  await expectNoFurtherChange(phone, otherPhone);
+});
+
+test('sends an upload that exceeded the quota again on Retry', async () => {
+  await addMemory(phone, child, { kind: 'photo', title: 'Photo' });
+  network.failRequests('PUT /media', { status: 413, code: 'quota_exceeded', times: 1 });
+  await syncDevice(phone);
+  expect(await getOutboxSummary(phone.context)).toMatchObject({ errorCode: 'quota_exceeded' });
+
+  await retrySync(phone.context);
+
+  await expectSyncedTitles(['Photo']);
+});
+
+test('stores no partial record while the disk of the server is full', async () => {
+  await addMemory(phone, child, { kind: 'photo', title: 'Photo' });
+  network.failRequests('PUT /media', { status: 507, times: 1 });
+
+  await failSync(1, 'server_storage_full');
+  await syncDevice(otherPhone);
+
+  expect(await listTitles(otherPhone)).toEqual([]);
+  await expectSyncedTitles(['Photo']);
+});
+
+test('stores no partial page while the database of the phone is full', async () => {
+  await addMemory(otherPhone, child, { title: 'Pulled' });
+  await syncDevice(otherPhone);
+  phone.adapters.sqlite.setDiskFull(true);
+
+  const errorCode = await runSync(phone.context).catch(getErrorCode);
+
+  expect(errorCode).toBe('disk_full');
+  expect(await listRows(phone, 'memory')).toEqual([]);
+  phone.adapters.sqlite.setDiskFull(false);
+  await expectSyncedTitles(['Pulled']);
+});
+
+test('downloads the files once the phone has room for them', async () => {
+  await addMemory(otherPhone, child, { kind: 'photo', title: 'Photo' });
+  await syncDevice(otherPhone);
+  phone.disk.setAvailableBytes(0);
+  await expect(syncDevice(phone)).rejects.toMatchObject({ code: 'disk_full' });
+
+  phone.disk.setAvailableBytes(100 * MIB);
+
+  await expectSyncedTitles(['Photo']);
+  expect(await countMediaFiles(phone)).toBe(2);
+});

@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { mergeRecord, mergeYearbook } from '@minnebo/domain/mergeRecord.js';
+
+describe('recap', () => {
+  const buildGenerated = (story, ...memoryIds) => ({ story, isStoryEdited: false, memoryIds });
+  const buildEdited = (story, ...memoryIds) => ({ story, isStoryEdited: true, memoryIds });
+  const base = buildGenerated('Base', 'a');
+
+  for (const [title, local, remote, expected] of [
+    [
+      'keeps the remote one of two generated stories',
+      buildGenerated('Local', 'b'),
+      buildGenerated('Remote', 'c'),
+      buildGenerated('Remote', 'c'),
+    ],
+    [
+      'keeps a local edit with its memoryIds',
+      buildEdited('Local', 'a'),
+      buildGenerated('Remote', 'c'),
+      buildEdited('Local', 'a'),
+    ],
+    [
+      'keeps a remote edit with its memoryIds',
+      buildGenerated('Local', 'b'),
+      buildEdited('Remote', 'a'),
+      buildEdited('Remote', 'a'),
+    ],
+    [
+      'keeps two edited stories and all their memoryIds',
+      buildEdited('Local', 'a', 'b'),
+      buildEdited('Remote', 'a'),
+      buildEdited('Remote\n\nLocal', 'a', 'b'),
+    ],
+    [
+      'does not repeat a story that the other contains',
+      buildEdited('One. Two.', 'a'),
+      buildEdited('One.', 'a'),
+      buildEdited('One. Two.', 'a'),
+    ],
+  ]) {
+    test(title, () => {
+      assert.deepEqual(mergeRecord('recap', { base, local, remote }).data, expected);
+    });
+  }
+
+  test('replaces an edited story that only one side has regenerated', () => {
+    const edited = buildEdited('Edited', 'a', 'b');
+    const local = buildGenerated('New', 'a');
+
+    assert.deepEqual(mergeRecord('recap', { base: edited, local, remote: edited }).data, local);
+  });
+});
+
+describe('yearbook', () => {
+  function buildYearbook(chapterFields, fields) {
+    const chapter = { month: 1, text: '', isTextEdited: false, photoIds: [], ...chapterFields };
+    return {
+      coverTitle: '',
+      isCoverTitleEdited: false,
+      coverPhotoId: null,
+      chapters: [chapter],
+      ...fields,
+    };
+  }
+
+  test('keeps two edited texts of a chapter', () => {
+    const local = buildYearbook({ text: 'Local', isTextEdited: true });
+    const remote = buildYearbook({ text: 'Remote', isTextEdited: true });
+
+    assert.equal(
+      mergeYearbook({ base: buildYearbook(), local, remote }).chapters[0].text,
+      'Remote\n\nLocal',
+    );
+  });
+
+  test('keeps chosen photos and a title over empty ones without a base', () => {
+    const local = buildYearbook({ photoIds: ['a'] }, { coverPhotoId: 'b', coverTitle: 'Year one' });
+
+    assert.deepEqual(mergeYearbook({ base: null, local, remote: buildYearbook() }), local);
+  });
+
+  test('applies the clearing of one side', () => {
+    const base = buildYearbook(
+      { text: 'Text', isTextEdited: true, photoIds: ['a'] },
+      { coverTitle: 'Year one' },
+    );
+
+    assert.deepEqual(
+      mergeYearbook({ base, local: buildYearbook(), remote: base }),
+      buildYearbook(),
+    );
+  });
+});
+
+describe('child', () => {
+  const base = { name: 'Mira', birthDate: '2025-03-14', media: [{ id: 'a' }] };
+
+  test('takes each field from the side that changed it', () => {
+    const versions = { base, local: { ...base, media: [] }, remote: { ...base, name: 'Mira Lo' } };
+
+    assert.deepEqual(mergeRecord('child', versions).data, {
+      name: 'Mira Lo',
+      birthDate: '2025-03-14',
+      media: [],
+    });
+  });
+
+  test('takes the remote value of a field that both sides changed', () => {
+    const versions = {
+      base,
+      local: { ...base, name: 'Local' },
+      remote: { ...base, name: 'Remote' },
+    };
+
+    assert.equal(mergeRecord('child', versions).data.name, 'Remote');
+  });
+});
