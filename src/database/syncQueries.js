@@ -42,16 +42,3 @@ export function selectRecapsToWithdraw(database) {
        )`,
   );
 }
-
-export async function selectMemberUserIds(database, childId) {
-  return listIds(
-    await database.getRows('SELECT user_id AS id FROM members WHERE child_id = ?', [childId]),
-  );
-}
-
-export async function deleteMembersOfChild(transaction, childId) {
-  const members = await transaction.getRows('DELETE FROM members WHERE child_id = ? RETURNING id', [
-    childId,
-  ]);
-  transaction.markChanged('members', listIds(members));
-}

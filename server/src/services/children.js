@@ -1,3 +1,4 @@
+import { listRemoteKeys } from '@minnebo/domain/media.js';
 import { v7 as createUuid } from 'uuid';
 import { insertChild, markChildDeleted } from '../repositories/children.js';
 import { insertOwnerMembership, revokeMembershipsOfChild } from '../repositories/memberships.js';
@@ -8,7 +9,7 @@ import {
   insertPartition,
 } from '../repositories/partitions.js';
 import { deletePrivateRecordsOfChild } from '../repositories/records.js';
-import { listRemoteKeys, releaseMedia } from './mediaReferences.js';
+import { releaseMedia } from './mediaReferences.js';
 
 export function createChild({ database, getNowMs }, childId, ownerId) {
   insertChild(database, childId, ownerId);

@@ -1,4 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { listRemoteKeys } from '@minnebo/domain/media.js';
 import { getMediaPath, linkFile } from '../repositories/mediaFiles.js';
 import {
   deleteMediaRow,
@@ -6,12 +7,6 @@ import {
   saveMediaRow,
   setMediaRecordId,
 } from '../repositories/mediaRows.js';
-
-/** Lists the originals and thumbnails that a record's `data` references. */
-export function listRemoteKeys(data) {
-  const remoteKeys = (data?.media ?? []).flatMap((item) => [item.remoteKey, item.thumbnailKey]);
-  return [...new Set(remoteKeys)].filter((remoteKey) => remoteKey !== null);
-}
 
 export function diffRemoteKeys(previousData, data) {
   const previousKeys = listRemoteKeys(previousData);

@@ -1,14 +1,17 @@
 import { childTable } from '../../database/children.js';
+import { selectMembers } from '../../database/members.js';
 import {
+  baseTable,
   cursorTable,
   deleteChildSyncRows,
-  baseTable,
   PRIVATE_PARTITION_ID,
   rewindCursors,
   selectCursor,
 } from '../../database/syncState.js';
+import { getUserId } from '../access.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { runInTransaction } from '../journal.js';
+import { refreshMembers } from '../members.js';
 import { loadLocalRecords } from './localRecords.js';
 import { getPartitionParameters, getPartitionPath, getPartitionScope } from './partitions.js';
 import { applyPulledRecords } from './pulledRecords.js';
@@ -31,6 +34,7 @@ async function pullPartition(context, run, partitionId, revision) {
   let hasMore = since < revision;
   while (hasMore) {
     const page = await fetchPage(context, run, partitionId, since);
+    if (partitionId !== PRIVATE_PARTITION_ID) await refreshAuthors(context, run, partitionId, page);
     await runInTransaction(context, (transactionContext) =>
       commitPage(transactionContext, partitionId, since, page),
     );
@@ -70,6 +74,14 @@ async function fetchChildRecord(context, run, childId) {
     if (record) return record;
   }
   throw new Error(`partition ${childId} has no child record`);
+}
+
+async function refreshAuthors(context, { signal }, childId, { records }) {
+  const members = await selectMembers(context.database, childId);
+  const knownIds = [await getUserId(context), ...members.map((member) => member.userId)];
+  if (records.some(({ authorId }) => !knownIds.includes(authorId))) {
+    await refreshMembers(context, childId, signal);
+  }
 }
 
 function fetchPage(context, { signal }, partitionId, since) {

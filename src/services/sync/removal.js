@@ -1,7 +1,8 @@
 import { canManageChild } from '@minnebo/domain/permissions.js';
 import { childTable } from '../../database/children.js';
 import { draftTable } from '../../database/drafts.js';
-import { deleteMembersOfChild, selectRecordsOfChild } from '../../database/syncQueries.js';
+import { memberTable, selectMembers } from '../../database/members.js';
+import { selectRecordsOfChild } from '../../database/syncQueries.js';
 import {
   baseTable,
   cursorTable,
@@ -38,7 +39,7 @@ async function deleteOtherAuthorsRecords(context, child) {
     );
   await storeLocalRecords(context, deletions);
   await draftTable.deleteRows(database, listIds(deletions));
-  await deleteMembersOfChild(database, child.id);
+  await memberTable.deleteRows(database, listIds(await selectMembers(database, child.id)));
   await deleteSentChangesOfChild(database, child.id);
   await cursorTable.deleteRows(database, [child.id]);
   if (child.accessStatus !== 'removed' || child.media.length > 0) {

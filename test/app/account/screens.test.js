@@ -8,6 +8,7 @@ import { addMemory, createVideoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { signInWithCode, syncDevice } from '../../support/sync.js';
 import { findMemory, OWNER_EMAIL, startOwnerScenario } from '../../support/syncScenario.js';
+import { pressButton, typeText } from '../../support/userActions.js';
 
 let server;
 let phone;
@@ -17,12 +18,8 @@ beforeEach(async () => {
   ({ server, phone, child } = await startOwnerScenario());
 });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitEmail(email) {
-  fireEvent.changeText(await screen.findByLabelText('Email address'), email);
+  await typeText('Email address', email);
   await pressButton('Send code');
 }
 
@@ -57,7 +54,7 @@ describe('sign-in', () => {
   test('says that a wrong code is not accepted', async () => {
     await submitEmail(OWNER_EMAIL);
 
-    fireEvent.changeText(await screen.findByLabelText('Code'), '0000 0000');
+    await typeText('Code', '0000 0000');
 
     expect(await screen.findByText(/^Code not accepted/)).toBeOnTheScreen();
   });
@@ -163,7 +160,7 @@ describe('account screen', () => {
   beforeEach(() => renderApp(phone, { initialUrl: '/account' }));
 
   test('saves the name', async () => {
-    fireEvent.changeText(await screen.findByLabelText('Your name'), ' Elin ');
+    await typeText('Your name', ' Elin ');
 
     await pressButton('Save');
 

@@ -1,4 +1,5 @@
 import { selectDraft } from '../../../src/database/drafts.js';
+import { updateDisplayName } from '../../../src/services/account.js';
 import { openDraft, saveDraft } from '../../../src/services/drafts.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { downloadOriginal } from '../../../src/services/sync/downloads.js';
@@ -66,6 +67,14 @@ test.each([
   expect(await dumpDatabase(contributor)).not.toContain('By the owner');
   expect(await countMediaFiles(contributor)).toBe(0);
   await expectNoFurtherChange(owner, contributor);
+});
+
+test('a pull fetches the name of an unknown author', async () => {
+  await updateDisplayName(contributor.context, 'Jonas');
+
+  const viewer = await joinFamily({ server, owner, child, role: 'viewer' });
+
+  expect(await findMemory(viewer, contributedMemory)).toMatchObject({ authorName: 'Jonas' });
 });
 
 test('the owner does not get a private memory of a contributor', async () => {

@@ -1,4 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { listRemoteKeys } from '@minnebo/domain/media.js';
 import { findChild } from '../../repositories/children.js';
 import { getPrivatePartition } from '../../repositories/partitions.js';
 import {
@@ -18,7 +19,6 @@ import {
   assertMediaComplete,
   assertMediaUnreferenced,
   diffRemoteKeys,
-  listRemoteKeys,
   moveMedia,
   referenceMedia,
   releaseMedia,

@@ -2,6 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { validateMemoryDate } from '@minnebo/domain/memory.js';
 import { idSchema, RECORD_SCHEMAS } from '@minnebo/domain/recordSchemas.js';
 import { changeSchema } from '@minnebo/domain/requestSchemas.js';
+import { getRecordScope } from '@minnebo/domain/scopes.js';
 import { findBirthDate, findRecord, listPartitionsOfRecord } from '../../repositories/records.js';
 import { parseInput } from '../../utils/parseInput.js';
 import { formatTimestamp, HOUR_MS } from '../../utils/time.js';
@@ -9,14 +10,8 @@ import { formatTimestamp, HOUR_MS } from '../../utils/time.js';
 // No device's local date is later than the date in UTC+14.
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
-function getExpectedScope(type, data) {
-  if (type === 'memory') return data.isPrivate || data.deletedAt ? 'private' : 'shared';
-  if (type === 'recap') return data.sentAt ? 'shared' : 'private';
-  return type === 'child' ? 'shared' : 'private';
-}
-
 function validatePartition({ type, id }, data, partition) {
-  const expectedScope = getExpectedScope(type, data);
+  const expectedScope = getRecordScope(type, data);
   if (partition.scope !== expectedScope) {
     throw new AppError('invalid_record', `${type} ${id} belongs in the ${expectedScope} scope`);
   }
