@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { sendChangedLanguage, signOut, updateDisplayName } from '../services/account.js';
 import { discardStaleToken } from '../services/session.js';
-import { useForegroundEffect } from './useForegroundEffect.js';
 import { useJournal } from './useJournal.js';
+import { useNetworkTask } from './useNetworkTask.js';
 import { useServiceMutation } from './useServiceMutation.js';
 import { useLanguage, useSetting } from './useSettings.js';
 
@@ -33,9 +33,9 @@ export function useSessionMaintenance() {
     previousEmailRef.current = expiredSessionEmail;
   }, [expiredSessionEmail]);
 
-  useEffect(() => runSilently(discardStaleToken, context), [context]);
+  useNetworkTask(sendChangedLanguage);
   useEffect(() => runSilently(sendChangedLanguage, context), [context, language]);
-  useForegroundEffect(() => runSilently(sendChangedLanguage, context));
+  useEffect(() => runSilently(discardStaleToken, context), [context]);
 }
 
 /** For a service that runs again at the next start, so its failure needs no message. */

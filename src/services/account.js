@@ -72,7 +72,13 @@ export async function updateDisplayName(context, typedName) {
   const displayName = normalizeLine(typedName);
   validateRequiredText('displayName', displayName);
   validateTextLength('displayName', displayName, MAX_NAME_LENGTH);
-  return updateAccount(context, { displayName });
+  const account = await patchAccount(context, { displayName });
+  await runInTransaction(context, async (transactionContext) => {
+    // The user can have signed out while the request was in transit.
+    const isSignedIn = (await getAccount(transactionContext))?.id === account.id;
+    if (isSignedIn) await updateSettings(transactionContext, { account });
+  });
+  return account;
 }
 
 /** Tells the server which language to write emails in, if it has changed. */
@@ -80,18 +86,12 @@ export async function sendChangedLanguage(context) {
   const language = await getLanguage(context);
   const isCurrent = language === (await getSetting(context, 'accountLanguage'));
   if (isCurrent || !(await getAccount(context))) return;
-  await updateAccount(context, { language });
+  await patchAccount(context, { language });
   await updateSettings(context, { accountLanguage: language });
 }
 
-async function updateAccount(context, body) {
-  const account = await sendApiRequest(context, { method: 'PATCH', path: '/account', body });
-  await runInTransaction(context, async (transactionContext) => {
-    // The user can have signed out while the request was in transit.
-    const isSignedIn = (await getAccount(transactionContext))?.id === account.id;
-    if (isSignedIn) await updateSettings(transactionContext, { account });
-  });
-  return account;
+function patchAccount(context, body) {
+  return sendApiRequest(context, { method: 'PATCH', path: '/account', body });
 }
 
 function parseEmail(typedEmail) {
