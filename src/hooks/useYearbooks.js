@@ -86,7 +86,7 @@ export function useDeleteYearbook(id) {
       icon: 'trash-outline',
       title: t('yearbook.deleteTitle'),
       message: t('yearbook.deleteMessage'),
-      confirmLabel: t('common.delete'),
+      confirmLabel: t('yearbook.delete'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });

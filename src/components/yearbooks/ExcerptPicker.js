@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
@@ -14,21 +14,21 @@ export default function ExcerptPicker({ excerpts, text, onAdd, onClose }) {
 
   function renderExcerpt({ item: excerpt }) {
     const isAdded = text.includes(excerpt.text);
-    const labelParts = [excerpt.text, excerpt.isPrivate && t('memory.private')];
+    const card = (
+      <Card isPadded>
+        <AppText>{excerpt.text}</AppText>
+        {excerpt.isPrivate && <PrivatePill />}
+        {isAdded && <StatusPill icon="checkmark" color="success" label={t('yearbook.inChapter')} />}
+      </Card>
+    );
+    if (isAdded) return <View style={styles.cell}>{card}</View>;
+
+    const label = [excerpt.text, excerpt.isPrivate && t('memory.private')]
+      .filter(Boolean)
+      .join(', ');
     return (
-      <AppPressable
-        label={labelParts.filter(Boolean).join(', ')}
-        disabled={isAdded}
-        onPress={() => onAdd(excerpt.text)}
-        style={styles.cell}
-      >
-        <Card isPadded>
-          <AppText>{excerpt.text}</AppText>
-          {excerpt.isPrivate && <PrivatePill />}
-          {isAdded && (
-            <StatusPill icon="checkmark" color="success" label={t('yearbook.inChapter')} />
-          )}
-        </Card>
+      <AppPressable label={label} onPress={() => onAdd(excerpt.text)} style={styles.cell}>
+        {card}
       </AppPressable>
     );
   }

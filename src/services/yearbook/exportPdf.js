@@ -1,5 +1,4 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { normalizeLine } from '@minnebo/domain/text.js';
 import { PAPER_SIZES } from '@minnebo/domain/yearbook.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { assertFreeSpace } from '../mediaFiles.js';
@@ -7,7 +6,7 @@ import { getSetting, getTranslator } from '../settings.js';
 import { renderBookHtml } from './bookHtml.js';
 import { getYearbook } from './content.js';
 import { layOutBook } from './pageLayout.js';
-import { assertPhotoFilesExist, encodeImages } from './printImages.js';
+import { assertPhotosPrintable, encodeImages } from './printImages.js';
 
 /** Relative to the cache directory. */
 export const YEARBOOK_DIRECTORY = 'yearbook';
@@ -68,7 +67,7 @@ function assertNoPrivateContent(t, { cover, chapters }) {
 async function buildBookHtml(context, t, { yearbook, paper, signal, onProgress }) {
   const { cover, chapters } = yearbook;
   const photos = [cover.photo, ...chapters.flatMap((chapter) => chapter.photos)].filter(Boolean);
-  await assertPhotoFilesExist(context, t, photos);
+  await assertPhotosPrintable(context, t, photos);
 
   const layout = layOutBook(yearbook, paper);
   const frames = [layout.cover, ...layout.pages].flatMap((page) => page.frames);
@@ -85,7 +84,7 @@ async function buildBookHtml(context, t, { yearbook, paper, signal, onProgress }
 }
 
 function getFileName(t, title) {
-  const safeTitle = normalizeLine(title.replace(/['’]/g, '').replace(/[^\p{L}\p{M}\p{N}-]/gu, ' '));
-  const baseName = [...safeTitle].slice(0, MAX_FILE_NAME_LENGTH).join('').trim();
+  const words = title.replace(/['’]/g, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*/gu) ?? [];
+  const baseName = [...words.join(' ')].slice(0, MAX_FILE_NAME_LENGTH).join('').trim();
   return `${baseName || t('yearbook.title')}.pdf`;
 }

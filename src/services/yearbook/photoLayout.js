@@ -19,7 +19,11 @@ export function layOutPhotos(photos, box) {
   const columnLayouts = listPartitions(maxFrames.map(transposeFrame)).map((columns) =>
     layOutRows(columns, transposeFrame(box)).map(transposeFrame),
   );
-  return [...rowLayouts, ...columnLayouts].reduce((bestFrames, frames) =>
+  // With very thin photos, the gaps alone can exceed a row's width.
+  const validLayouts = [...rowLayouts, ...columnLayouts].filter((frames) =>
+    frames.every(({ width }) => width > 0),
+  );
+  return validLayouts.reduce((bestFrames, frames) =>
     scoreLayout(frames) > scoreLayout(bestFrames) ? frames : bestFrames,
   );
 }

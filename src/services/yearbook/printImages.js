@@ -1,18 +1,20 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getErrorCode } from '../../utils/errors.js';
+import { downloadOriginal } from '../sync/downloads.js';
 import { MIN_DPI, POINTS_PER_INCH, sumAreas } from './photoLayout.js';
 
 const MAX_DPI = 300;
+const JPEG_QUALITY = 0.82;
 // The print WebView holds every image at once, and never answers if it runs out of memory.
 const PIXEL_BUDGET = 48_000_000;
 
-/** Rejects before any slow work if a photo's file is not on this device. */
-export async function assertPhotoFilesExist({ files }, t, photos) {
+/** Rejects before any slow work if a photo has no pixel size, or has lost its file. */
+export async function assertPhotosPrintable({ files }, t, photos) {
   for (const photo of photos) {
-    if (!photo.localPath) throw createPhotoError(t, photo, 'notDownloaded');
-    const bytes = await files.getFileSize(files.getDocumentUri(photo.localPath));
-    if (!bytes || !photo.width || !photo.height) throw createPhotoError(t, photo, 'unreadable');
+    const { localPath, width, height } = photo;
+    const isFileLost = localPath && !(await files.getFileSize(files.getDocumentUri(localPath)));
+    if (isFileLost || !width || !height) throw createPhotoError(t, photo, 'unreadable');
   }
 }
 
@@ -26,26 +28,33 @@ export async function encodeImages(context, t, frames, { signal, onProgress }) {
   const imagesByFrame = new Map();
   for (const frame of frames) {
     throwIfAborted(signal);
-    imagesByFrame.set(frame, await encodeImage(context, t, frame, dpi));
+    imagesByFrame.set(frame, await encodeImage(context, t, frame, { dpi, signal }));
     onProgress(imagesByFrame.size / frames.length);
   }
   return imagesByFrame;
 }
 
-async function encodeImage({ files, mediaProcessor }, t, { photo, width, height }, dpi) {
+async function encodeImage(context, t, { photo, width, height }, { dpi, signal }) {
+  const { files, mediaProcessor } = context;
+  const localPath = await downloadOriginal(context, photo, signal).catch((error) =>
+    rethrowPhotoError(t, photo, 'notDownloaded', error),
+  );
   // The short side is rounded up first, so that rounding takes neither side below `dpi`.
   const shortSidePixels = Math.ceil((Math.min(width, height) / POINTS_PER_INCH) * dpi);
   const maxDimension = Math.ceil(shortSidePixels * Math.max(width / height, height / width));
   const { uri } = await mediaProcessor
-    .encodeJpeg(files.getDocumentUri(photo.localPath), { maxDimension, quality: 0.82 })
-    .catch((error) => {
-      throw getErrorCode(error) === 'unexpected' ? createPhotoError(t, photo, 'unreadable') : error;
-    });
+    .encodeJpeg(files.getDocumentUri(localPath), { maxDimension, quality: JPEG_QUALITY })
+    .catch((error) => rethrowPhotoError(t, photo, 'unreadable', error));
   try {
     return await files.readBase64(uri);
   } finally {
     await files.deleteFile(uri);
   }
+}
+
+function rethrowPhotoError(t, photo, reason, error) {
+  const isCausedByPhoto = !['cancelled', 'disk_full'].includes(getErrorCode(error));
+  throw isCausedByPhoto ? createPhotoError(t, photo, reason) : error;
 }
 
 function createPhotoError(t, { id, memory }, reason) {

@@ -1,4 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { mergeYearbook } from '@minnebo/domain/mergeRecord.js';
 import {
   MAX_BODY_LENGTH,
   MAX_CHAPTER_PHOTO_COUNT,
@@ -136,7 +137,11 @@ export function deleteYearbook(context, id) {
 
 // The merge keeps a change that sync stored while the form was open.
 function saveEdit(context, base, changes) {
-  return updateRecord(context, base.id, (remote) => ({ ...remote, ...changes }));
+  return updateRecord(context, base.id, (remote) => {
+    const record = mergeYearbook({ base, local: { ...base, ...changes }, remote });
+    // Saving undoes a deletion in the meantime, which has emptied coverTitle.
+    return { ...record, coverTitle: record.coverTitle || base.coverTitle };
+  });
 }
 
 function updateRecord(context, id, getNextRecord) {

@@ -54,6 +54,7 @@ export default {
     exporting: 'Making your book…',
     privateTitle: 'Include private memories?',
     includeAndExport: 'Include and export',
+    delete: 'Delete yearbook',
     deleteTitle: 'Delete this yearbook?',
     deleteMessage:
       'Your own texts and your choice of photos are lost. The memories stay in the journal.',
@@ -90,6 +91,6 @@ export default {
     photo_unavailable_unreadable:
       'A photo in “{{title}}” from {{date, longDate}} is missing or cannot be read. Choose another photo in its place and try again.',
     photo_unavailable_notDownloaded:
-      'A photo in “{{title}}” from {{date, longDate}} has not been downloaded to this phone yet. Let sync finish, or choose another photo.',
+      'A photo in “{{title}}” from {{date, longDate}} is not on this phone and could not be downloaded. Check that you are online and signed in, or choose another photo.',
   },
 };

@@ -54,6 +54,7 @@ export default {
     exporting: 'Skapar din bok …',
     privateTitle: 'Vill du ta med privata minnen?',
     includeAndExport: 'Ta med och exportera',
+    delete: 'Radera årsboken',
     deleteTitle: 'Vill du radera årsboken?',
     deleteMessage:
       'Dina egna texter och ditt urval av foton försvinner. Minnena finns kvar i dagboken.',
@@ -90,6 +91,6 @@ export default {
     photo_unavailable_unreadable:
       'Ett foto i ”{{title}}” från den {{date, longDate}} saknas eller går inte att läsa. Välj ett annat foto i stället och försök igen.',
     photo_unavailable_notDownloaded:
-      'Ett foto i ”{{title}}” från den {{date, longDate}} har inte hämtats till den här telefonen än. Vänta tills synken är klar eller välj ett annat foto.',
+      'Ett foto i ”{{title}}” från den {{date, longDate}} finns inte i telefonen och gick inte att hämta. Kontrollera att du är uppkopplad och inloggad, eller välj ett annat foto.',
   },
 };

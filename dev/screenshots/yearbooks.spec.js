@@ -1,0 +1,47 @@
+import { expect, test } from '../../test/browser/support/fixtures.js';
+import { openPreview, receiveSharedFile } from '../../test/browser/support/preview.js';
+import { captureScreen } from './captureScreen.js';
+
+test('yearbooks', async ({ page, t }) => {
+  const getButton = (key, values) => page.getByRole('button', { name: t(key, values) }).last();
+
+  async function captureWhenVisible(locator, name) {
+    await expect(locator).toBeVisible();
+    await captureScreen(page, `yearbook-${name}`);
+  }
+
+  await openPreview(page, { path: '/yearbook', plan: 'premium', demo: true });
+  await captureWhenVisible(page.getByText(t('yearbook.emptyTitle')), 'list-empty');
+
+  await getButton('yearbook.create').click();
+  await page.getByRole('radio', { name: t('yearbook.book.ordinals.1') }).click();
+  await captureScreen(page, 'yearbook-form');
+
+  await getButton('yearbook.create').click();
+  await captureWhenVisible(getButton('yearbook.editCover'), 'detail');
+
+  await getButton('yearbook.editCover').click();
+  await captureWhenVisible(getButton('yearbook.choosePhoto'), 'cover');
+  await getButton('yearbook.choosePhoto').click();
+  await captureWhenVisible(getButton('common.done'), 'photo-picker');
+  await getButton('common.done').click();
+  await getButton('common.save').click();
+
+  await page
+    .getByRole('button', { name: /, [2-6] (photos|foton)/ })
+    .first()
+    .click();
+  await captureWhenVisible(getButton('yearbook.choosePhotos'), 'chapter');
+  await getButton('yearbook.addFromJournal').click();
+  await captureWhenVisible(getButton('common.done'), 'excerpt-picker');
+  await getButton('common.done').click();
+  await getButton('common.save').click();
+
+  await Promise.all([
+    receiveSharedFile(getButton('yearbook.exportPdf')),
+    captureWhenVisible(page.getByText(t('yearbook.exporting')), 'export'),
+  ]);
+
+  await getButton('common.back').click();
+  await captureWhenVisible(getButton('yearbook.create'), 'list');
+});

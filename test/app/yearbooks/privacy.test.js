@@ -1,0 +1,102 @@
+import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
+import { getYearbook } from '../../../src/services/yearbook/content.js';
+import { exportYearbook } from '../../../src/services/yearbook/exportPdf.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, addMemory } from '../../support/fixtures.js';
+import {
+  addPhotos,
+  addYearbook,
+  editChapter,
+  editCover,
+  exportPrintJob,
+  readChapter,
+} from '../../support/yearbooks.js';
+
+const HOSPITAL_MEMORY = { title: 'Hospital', body: 'The fever lasted all night. We were scared.' };
+
+let device;
+let child;
+let id;
+
+beforeEach(async () => {
+  device = await createDevice({ plan: 'premium' });
+  child = await addChild(device);
+  id = await addYearbook(device, child);
+});
+
+function makePrivate(memory) {
+  return saveMemory(device.context, { ...memory, isPrivate: true });
+}
+
+describe.each([
+  ['becomes private', makePrivate],
+  ['is deleted', (memory) => deleteMemory(device.context, memory.id)],
+])('a memory that %s', (title, hideMemory) => {
+  test('leaves the suggested text, photos and cover', async () => {
+    await hideMemory(await addPhotos(device, child, HOSPITAL_MEMORY));
+
+    const { html } = await exportPrintJob(device, id);
+
+    expect(html).not.toMatch(/Hospital|The fever|<img/);
+  });
+
+  test('leaves no words in the record of a chapter whose text was not edited', async () => {
+    const memory = await addPhotos(device, child, HOSPITAL_MEMORY);
+    await editChapter(device, id, { photoIds: [] });
+
+    await hideMemory(memory);
+
+    expect(JSON.stringify((await getYearbook(device.context, id)).record)).not.toContain('fever');
+  });
+
+  test.each(['Hospital · June 17', 'What a month. the fever  lasted all night, sadly.'])(
+    'marks the edited text "%s" as private',
+    async (text) => {
+      const memory = await addMemory(device, child, HOSPITAL_MEMORY);
+      await editChapter(device, id, { text });
+
+      await hideMemory(memory);
+
+      expect(await readChapter(device, id)).toMatchObject({ text, isPrivate: true });
+    },
+  );
+});
+
+test('marks a short private quote in an edited text', async () => {
+  await addMemory(device, child, { kind: 'quote', title: '', body: 'Poo!', isPrivate: true });
+
+  await editChapter(device, id, { text: 'June\n\n“Poo!”' });
+
+  expect((await readChapter(device, id)).isPrivate).toBe(true);
+});
+
+test('does not mark a text that shares only a few words with a private memory', async () => {
+  await addMemory(device, child, { ...HOSPITAL_MEMORY, isPrivate: true });
+
+  await editChapter(device, id, { text: 'We were scared of the geese.' });
+
+  expect((await readChapter(device, id)).isPrivate).toBe(false);
+});
+
+test('removes a chosen photo whose memory is deleted', async () => {
+  const memory = await addPhotos(device, child);
+  await editChapter(device, id, { photoIds: memory.photoIds });
+  await editCover(device, id, { photoId: memory.photoIds[0] });
+
+  await deleteMemory(device.context, memory.id);
+
+  expect((await exportPrintJob(device, id)).html).not.toContain('<img');
+});
+
+test('requires a confirmation to export a chosen photo that became private', async () => {
+  const memory = await addPhotos(device, child);
+  await editChapter(device, id, { photoIds: memory.photoIds });
+  await editCover(device, id, { photoId: memory.photoIds[0] });
+
+  await makePrivate(memory);
+
+  await expect(exportYearbook(device.context, { id })).rejects.toMatchObject({
+    code: 'private_content',
+    details: { titles: 'Cover, June' },
+  });
+});

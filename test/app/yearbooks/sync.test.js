@@ -1,0 +1,115 @@
+import { exportYearbook } from '../../../src/services/yearbook/exportPdf.js';
+import { deleteYearbook, listCovers } from '../../../src/services/yearbook/yearbooks.js';
+import { startApiServer } from '../../support/apiServer.js';
+import { addChild } from '../../support/fixtures.js';
+import { createSyncedDevice, joinFamily, syncDevices } from '../../support/sync.js';
+import {
+  addPhotos,
+  addYearbook,
+  editChapter,
+  exportPrintJob,
+  readChapter,
+} from '../../support/yearbooks.js';
+
+const EMAIL = 'owner@example.test';
+
+let server;
+let phone;
+let tablet;
+let child;
+
+beforeEach(async () => {
+  server = await startApiServer();
+  await server.signIn(EMAIL);
+  await server.grantPremium(EMAIL, '2030-01-01');
+  phone = await createSyncedDevice(server, EMAIL, { plan: 'premium' });
+  child = await addChild(phone);
+  await syncDevices(phone);
+  tablet = await createSyncedDevice(server, EMAIL, { plan: 'premium' });
+});
+
+async function addSyncedYearbook() {
+  const id = await addYearbook(phone, child);
+  await syncDevices(phone, tablet);
+  return id;
+}
+
+test('merges the same year from two devices into one yearbook', async () => {
+  await editChapter(phone, await addYearbook(phone, child), { text: 'From the phone' });
+  await editChapter(tablet, await addYearbook(tablet, child), { text: 'From the tablet' });
+
+  await syncDevices(phone, tablet, phone);
+
+  const covers = await listCovers(phone.context, child.id);
+  expect(covers).toHaveLength(1);
+  expect((await readChapter(phone, covers[0].id)).text).toBe('From the phone\n\nFrom the tablet');
+});
+
+test('syncs the choice of no photos', async () => {
+  await addPhotos(phone, child);
+  const id = await addSyncedYearbook();
+
+  await editChapter(phone, id, { photoIds: [] });
+  await syncDevices(phone, tablet);
+
+  expect((await readChapter(tablet, id)).photos).toEqual([]);
+});
+
+test('syncs a deletion', async () => {
+  await deleteYearbook(phone.context, await addSyncedYearbook());
+
+  await syncDevices(phone, tablet);
+
+  expect(await listCovers(tablet.context, child.id)).toEqual([]);
+});
+
+test('syncs a yearbook that is created again after a deletion', async () => {
+  await deleteYearbook(phone.context, await addSyncedYearbook());
+  await syncDevices(phone, tablet);
+
+  await addYearbook(tablet, child);
+  await syncDevices(tablet, phone);
+
+  expect(await listCovers(phone.context, child.id)).toMatchObject([{ title: 'Mira in 2026' }]);
+});
+
+test('keeps a text that was written while another device deleted the yearbook', async () => {
+  const id = await addSyncedYearbook();
+  await deleteYearbook(phone.context, id);
+  await editChapter(tablet, id, { text: 'From the tablet' });
+
+  await syncDevices(phone, tablet, phone);
+
+  expect((await readChapter(phone, id)).text).toBe('From the tablet');
+});
+
+test('rejects a yearbook from a contributor', async () => {
+  const member = await joinFamily({ server, owner: phone, child, role: 'contributor' });
+
+  await expect(addYearbook(member, child)).rejects.toMatchObject({ code: 'forbidden' });
+});
+
+describe('a photo that is not downloaded yet', () => {
+  let id;
+
+  beforeEach(async () => {
+    await addPhotos(phone, child, { title: 'First snow' });
+    id = await addSyncedYearbook();
+    await tablet.context.database.runTransaction((transaction) =>
+      transaction.runStatement('UPDATE media_items SET local_path = NULL'),
+    );
+  });
+
+  test('is downloaded for the export', async () => {
+    expect((await exportPrintJob(tablet, id)).html).toContain('<img');
+  });
+
+  test('is named in the export error while offline', async () => {
+    tablet.adapters.network.setOnline(false);
+
+    await expect(exportYearbook(tablet.context, { id })).rejects.toMatchObject({
+      code: 'photo_unavailable',
+      details: { reason: 'notDownloaded', title: 'First snow' },
+    });
+  });
+});

@@ -1,0 +1,41 @@
+import { getYearbook } from '../../src/services/yearbook/content.js';
+import { exportYearbook } from '../../src/services/yearbook/exportPdf.js';
+import { createYearbook, saveChapter, saveCover } from '../../src/services/yearbook/yearbooks.js';
+import { addMemory, createPhotoAsset } from './fixtures.js';
+
+/** Returns the yearbook's ID. By default it covers 2026, so a memory of today is in chapter 6. */
+export function addYearbook({ context }, child, fields) {
+  return createYearbook(context, {
+    childId: child.id,
+    yearType: 'calendar',
+    year: 2026,
+    ...fields,
+  });
+}
+
+/** Saves a memory with one photo of each of `photoOptions`, and returns it with its `photoIds`. */
+export async function addPhotos(device, child, { photoOptions = [{}], ...fields } = {}) {
+  const assets = photoOptions.map((options) => createPhotoAsset(device, options));
+  const memory = await addMemory(device, child, { kind: 'photo', assets, ...fields });
+  return { ...memory, photoIds: memory.media.map((item) => item.id) };
+}
+
+export async function readChapter({ context }, id, month = 6) {
+  return (await getYearbook(context, id)).chapters[month - 1];
+}
+
+export async function editChapter({ context }, id, { month = 6, text = null, photoIds = null }) {
+  const { record } = await getYearbook(context, id);
+  await saveChapter(context, { baseRecord: record, month, text, photoIds });
+}
+
+export async function editCover({ context }, id, fields) {
+  const { record, cover } = await getYearbook(context, id);
+  await saveCover(context, { baseRecord: record, title: cover.title, photoId: null, ...fields });
+}
+
+/** Exports the yearbook, and returns the `{ html, width, height }` that the printer received. */
+export async function exportPrintJob({ context }, id) {
+  await exportYearbook(context, { id });
+  return context.printer.printJobs.at(-1);
+}
