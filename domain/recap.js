@@ -1,5 +1,5 @@
 import { v5 as createUuidV5 } from 'uuid';
-import { addDays } from './calendarDate.js';
+import { addDays, countDaysBetween } from './calendarDate.js';
 import {
   getAgeYearRange,
   getCalendarYearRange,
@@ -8,6 +8,8 @@ import {
 } from './recapPeriod.js';
 
 export const MIN_RECAP_MEMORY_COUNT = 3;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Every device derives the same ID, so two phones that generate a recap produce one record. */
 export function getRecapId({ childId, period, start }) {
@@ -22,7 +24,7 @@ export function listEndedPeriods({ birthDate, firstDate, today }) {
   const isBornOnNewYear = getCalendarYearRange(birthDate).start === birthDate;
 
   return [
-    ...listPeriods('week', getWeekRange),
+    ...listEndedWeeks(firstDate, today),
     ...listPeriods('month', getMonthRange),
     ...listPeriods('year', (date) => getAgeYearRange(birthDate, date)),
     ...(isBornOnNewYear ? [] : listPeriods('year', getCalendarYearRange)),
@@ -39,6 +41,19 @@ export function getRecapKind({ period, start }, birthDate) {
 /** A recap follows its period's memories until the owner edits or sends it. */
 export function isRecapAutomatic({ isStoryEdited, sentAt }) {
   return !isStoryEdited && !sentAt;
+}
+
+/** Counts in UTC milliseconds: this runs after every save, and dayjs is slow for 940 weeks. */
+function listEndedWeeks(firstDate, today) {
+  const firstMonday = getWeekRange(firstDate).start;
+  const getDate = (dayIndex) =>
+    new Date(Date.parse(firstMonday) + dayIndex * DAY_MS).toISOString().slice(0, 10);
+  const weekCount = Math.floor(countDaysBetween(firstMonday, today) / 7);
+  return Array.from({ length: weekCount }, (_, weekIndex) => ({
+    period: 'week',
+    start: getDate(7 * weekIndex),
+    end: getDate(7 * weekIndex + 6),
+  }));
 }
 
 function listEndedRanges(getRange, firstDate, today) {

@@ -71,7 +71,7 @@ async function buildRecapQuery(context, childId, period) {
   if (!role) throw new AppError('forbidden', `access to childId ${childId} was removed`);
   const birthdays = Array.from(
     { length: getAgeInYears(child.birthDate, getToday(context)) + 1 },
-    (value, ageInYears) => getBirthday(child.birthDate, ageInYears),
+    (_, ageInYears) => getBirthday(child.birthDate, ageInYears),
   );
   return { childId, period, isSentOnly: !canManageChild(role), birthdays };
 }

@@ -17,8 +17,8 @@ export function addLetter(device, child, fields) {
 }
 
 /** Returns `{ device, child, letter, code }` for a Premium phone with one locked letter. */
-export async function createDeviceWithLetter(fields) {
-  const device = await createDevice({ plan: 'premium' });
+export async function createDeviceWithLetter(fields, deviceOptions) {
+  const device = await createDevice({ plan: 'premium', ...deviceOptions });
   const child = await addChild(device);
   const letter = await addLetter(device, child, fields);
   return { device, child, letter, code: await getRecoveryCode(device.context) };

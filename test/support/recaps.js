@@ -1,8 +1,10 @@
 import { generateDueRecaps } from '../../src/services/recapGeneration.js';
 import { getRecapPage } from '../../src/services/recaps.js';
+import { startApiServer } from './apiServer.js';
 import { createDevice } from './device.js';
 import { addChild, addMemory } from './fixtures.js';
-import { editMemory } from './syncScenario.js';
+import { joinFamily } from './sync.js';
+import { addOwnerPhone, editMemory } from './syncScenario.js';
 
 // 8 to 14 June 2026 is the last week that has ended on the device's clock.
 const WEEK_MEMORIES = [
@@ -40,4 +42,13 @@ export async function createDeviceWithRecap(fieldLists) {
 export function editMemoryLater(device, memory, changes) {
   device.adapters.clock.advanceTime(60_000);
   return editMemory(device, memory, changes);
+}
+
+/** `addWeekRecap` on the owner's synced `phone`, with a `server` and the device of a `viewer`. */
+export async function startRecapScenario(fieldLists) {
+  const server = await startApiServer();
+  const phone = await addOwnerPhone(server);
+  const journal = await addWeekRecap(phone, fieldLists);
+  const viewer = await joinFamily({ server, owner: phone, child: journal.child, role: 'viewer' });
+  return { server, phone, viewer, ...journal };
 }

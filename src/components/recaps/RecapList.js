@@ -2,7 +2,7 @@ import { MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRecapGenerationQuery, useRecaps } from '../../hooks/useRecaps.js';
+import { useRecapCount, useRecapGenerationQuery, useRecaps } from '../../hooks/useRecaps.js';
 import { usePullToRefresh } from '../../hooks/useSync.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
 import { getErrorMessage } from '../../utils/errors.js';
@@ -23,6 +23,7 @@ export default function RecapList({ child }) {
   const insets = useSafeAreaInsets();
   const [filter, setFilter] = useState('all');
   const recapsQuery = useRecaps({ childId: child.id, period: filter === 'all' ? null : filter });
+  const recapCount = useRecapCount(child.id);
   const generationQuery = useRecapGenerationQuery();
   const refreshProps = usePullToRefresh();
   const recaps = recapsQuery.isSuccess ? recapsQuery.data : [];
@@ -53,13 +54,15 @@ export default function RecapList({ child }) {
 
   const header = (
     <>
-      <ChipGroup
-        isScrollable
-        label={t('recaps.filterLabel')}
-        options={FILTERS.map((value) => ({ value, label: t(`recaps.filters.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
+      {recapCount > 0 && (
+        <ChipGroup
+          isScrollable
+          label={t('recaps.filterLabel')}
+          options={FILTERS.map((value) => ({ value, label: t(`recaps.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
       {needsPremium && recaps.length > 0 && (
         <Notice message={t('recaps.lapsed')} action={premiumAction} />
       )}

@@ -1,0 +1,65 @@
+import dayjs from 'dayjs';
+import { test } from '../../test/browser/support/fixtures.js';
+import { openPreview } from '../../test/browser/support/preview.js';
+import { captureScreen } from './captureScreen.js';
+
+const LETTER_TEXTS = {
+  en: {
+    title: 'When you were two and a half',
+    body: 'Dear Mira,\n\nToday you wore your boots on the wrong feet and would not hear of changing them. You stopped at every puddle on the way home.\n\nI hope that you still take your time.',
+  },
+  sv: {
+    title: 'När du var två och ett halvt',
+    body: 'Kära Mira,\n\nI dag hade du stövlarna på fel fot och vägrade byta. Du stannade vid varenda pöl på vägen hem.\n\nJag hoppas att du fortfarande tar dig tid.',
+  },
+};
+
+test('letters', async ({ page, t, language }) => {
+  const getButton = (key) => page.getByRole('button', { name: t(key), exact: true });
+  async function captureWhenVisible(locator, name) {
+    await locator.waitFor();
+    await captureScreen(page, name);
+  }
+  async function fillForm(shortcutKey) {
+    await getButton('letters.write').click();
+    await page
+      .getByLabel(t('letters.titleLabel'), { exact: true })
+      .fill(LETTER_TEXTS[language].title);
+    await page.getByLabel(t('letters.bodyLabel')).fill(LETTER_TEXTS[language].body);
+    await page.getByRole('radio', { name: t(shortcutKey) }).click();
+  }
+
+  await openPreview(page, { path: '/letter', plan: 'premium', demo: true });
+  await captureWhenVisible(getButton('letters.write'), 'letters-empty');
+  await fillForm('letters.adultBirthday');
+  await captureScreen(page, 'letter-form');
+  await getButton('letters.lock').click();
+  await captureWhenVisible(getButton('letters.lockConfirm'), 'letter-confirmation');
+  await getButton('letters.lockConfirm').click();
+  await captureWhenVisible(getButton('recoveryCode.share'), 'letter-recovery-code');
+  await getButton('recoveryCode.confirm').click();
+
+  await page.getByRole('button', { name: `${t('letters.locked')} ·` }).click();
+  await captureWhenVisible(getButton('common.delete'), 'letter-locked');
+  await getButton('common.back').click();
+  await fillForm('letters.nextBirthday');
+  await getButton('letters.lock').click();
+  await getButton('letters.lockConfirm').click();
+  await getButton('letters.write').waitFor();
+
+  await page.clock.setSystemTime(dayjs().add(7, 'month').toDate());
+  await openPreview(page, { path: '/letter', plan: 'premium' });
+  const openLetterRow = page.getByRole('button', { name: LETTER_TEXTS[language].title });
+  await captureWhenVisible(openLetterRow, 'letters');
+  await openLetterRow.click();
+  await captureWhenVisible(getButton('letters.share'), 'letter-open');
+
+  // The preview's secure store is localStorage, so this is a phone transfer.
+  await page.evaluate(() => localStorage.clear());
+  await openPreview(page, { path: '/letter', plan: 'premium' });
+  await captureWhenVisible(getButton('recoveryCode.enter'), 'letters-keyless');
+  await getButton('recoveryCode.enter').click();
+  await page.getByRole('textbox').fill('7K2M-9QXD');
+  await getButton('recoveryCode.submit').click();
+  await captureWhenVisible(page.getByRole('alert'), 'letter-recover');
+});

@@ -1,0 +1,70 @@
+import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
+import { test } from '../../test/browser/support/fixtures.js';
+import { openPreview } from '../../test/browser/support/preview.js';
+import { captureScreen } from './captureScreen.js';
+
+// The owner's first sync pulls the journal, downloads its files and pushes the new recaps.
+const FIRST_SYNC_TIMEOUT_MS = 90_000;
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function openSecondYear(page, t) {
+  await page.getByRole('radio', { name: t('recaps.filters.year'), exact: true }).click();
+  await page.getByText(t('recaps.titles.ageYear', { name: 'Mira', count: 1 })).click();
+  await getButton(page, t('recaps.editStory')).waitFor();
+}
+
+test('recaps on the free plan', async ({ page, t }) => {
+  await openPreview(page, { path: '/recap', demo: true });
+  await page.getByText(t('recaps.seePremium')).waitFor();
+  await captureScreen(page, 'recaps-free');
+});
+
+test('recaps without family', async ({ page, t }) => {
+  await openPreview(page, { path: '/recap', plan: 'premium', demo: true });
+  await page
+    .getByText(`${t('recaps.periods.month')} ·`)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'recaps');
+  await openSecondYear(page, t);
+  await captureScreen(page, 'recap');
+
+  await getButton(page, t('recaps.editStory')).click();
+  await page.getByRole('textbox').pressSequentially(' ');
+  await captureScreen(page, 'recap-form');
+  await getButton(page, t('common.save')).click();
+
+  await page
+    .getByRole('button', { name: t('format.months', { count: 12 }) })
+    .first()
+    .click();
+  await getButton(page, t('common.delete')).click();
+  await getButton(page, t('recaps.update')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'recap-hidden-memory');
+  await getButton(page, t('recaps.update')).click();
+  await getButton(page, t('recaps.regenerate')).hover();
+  await captureScreen(page, 'recap-regenerate');
+  await getButton(page, t('recaps.regenerate')).click();
+  await getButton(page, t('recaps.invite')).hover();
+  await captureScreen(page, 'recap-invite');
+});
+
+test('sending a recap', async ({ page, t, language }) => {
+  page.setDefaultTimeout(FIRST_SYNC_TIMEOUT_MS);
+  const { owner } = await createDemoFamily(language);
+  await openPreview(page, { path: '/sign-in?intent=sync', plan: 'premium' });
+  await signIn(page, t, owner);
+  await page.getByText(t('tabs.collections')).click();
+  await page.getByRole('button', { name: t('recaps.title') }).click();
+  await openSecondYear(page, t);
+
+  await getButton(page, t('recaps.sendToFamily')).click();
+  await page.getByRole('switch', { name: t('recaps.emailSwitch') }).click();
+  await captureScreen(page, 'recap-send');
+  await getButton(page, t('recaps.send')).click();
+  await page.getByText(t('recaps.emailed', { count: 2 })).waitFor();
+  await captureScreen(page, 'recap-sent');
+});
