@@ -49,7 +49,13 @@ function mergeRecap(versions) {
     versions.local.story === versions.remote.story
       ? recap.memoryIds
       : [...new Set(sources.flatMap((source) => source.memoryIds))];
-  return { ...recap, story: text, isStoryEdited: isEdited, memoryIds };
+  const sentAt = isSentAgain(versions) ? versions.local.sentAt : recap.sentAt;
+  return { ...recap, story: text, isStoryEdited: isEdited, memoryIds, sentAt };
+}
+
+/** True when the server has withdrawn an earlier version of a recap that the owner has sent anew. */
+function isSentAgain({ base, local, remote }) {
+  return Boolean(base?.sentAt) && local.sentAt !== base.sentAt && remote.sentAt === null;
 }
 
 function mergeFields(versions) {

@@ -36,7 +36,6 @@ test('account', async ({ page, t }) => {
 
   await answerWithError(page, '**/media/*?childId=*', 413, 'quota_exceeded');
   await codeField.fill(code);
-  await captureText('sync.failed', 'sync-failed');
   await openTab('tabs.timeline');
   await captureText('sync.reasons.quota_exceeded', 'sync-banner');
 
@@ -54,6 +53,7 @@ test('account', async ({ page, t }) => {
 
   await getButton('signIn.title').click();
   await signIn(page, t, createEmail('jonas'));
+  await page.getByText(t('account.displayNameHint')).waitFor();
   await getButton('common.back').click();
   await syncSwitch.click();
   await captureText('sync.otherAccountTitle', 'sync-other-account');

@@ -3,8 +3,18 @@ import { describe, test } from 'node:test';
 import { mergeRecord, mergeYearbook } from '@minnebo/domain/mergeRecord.js';
 
 describe('recap', () => {
-  const buildGenerated = (story, ...memoryIds) => ({ story, isStoryEdited: false, memoryIds });
-  const buildEdited = (story, ...memoryIds) => ({ story, isStoryEdited: true, memoryIds });
+  const buildGenerated = (story, ...memoryIds) => ({
+    story,
+    isStoryEdited: false,
+    memoryIds,
+    sentAt: null,
+  });
+  const buildEdited = (story, ...memoryIds) => ({
+    story,
+    isStoryEdited: true,
+    memoryIds,
+    sentAt: null,
+  });
   const base = buildGenerated('Base', 'a');
 
   for (const [title, local, remote, expected] of [
@@ -43,6 +53,13 @@ describe('recap', () => {
       assert.deepEqual(mergeRecord('recap', { base, local, remote }).data, expected);
     });
   }
+
+  test('stays sent when it was sent again before its withdrawal was pulled', () => {
+    const sentBase = { ...base, sentAt: '2026-06-15T10:00:00.000Z' };
+    const local = { ...buildGenerated('New', 'b'), sentAt: '2026-06-16T10:00:00.000Z' };
+
+    assert.deepEqual(mergeRecord('recap', { base: sentBase, local, remote: base }).data, local);
+  });
 
   test('replaces an edited story that only one side has regenerated', () => {
     const edited = buildEdited('Edited', 'a', 'b');

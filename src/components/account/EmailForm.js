@@ -30,7 +30,7 @@ export default function EmailForm({ email, isSessionExpired, onChangeEmail, onCo
       />
       <TextField
         label={t('signIn.email')}
-        hint={t('signIn.emailHint')}
+        hint={!isSessionExpired && t('signIn.emailHint')}
         error={codeRequest.error && getErrorMessage(t, codeRequest.error)}
         value={email}
         autoFocus

@@ -33,7 +33,8 @@ function describeStatus(t, status) {
     return { icon: 'cloud-offline-outline', color: 'warning', title: t('sync.offline') };
   }
   if (runError || status.failedCount > 0) {
-    return { icon: 'alert-circle-outline', color: 'warning', title: t('sync.failed') };
+    const title = runError ? t('sync.failed') : t('sync.rejected', { count: status.failedCount });
+    return { icon: 'alert-circle-outline', color: 'warning', title };
   }
   if (status.pendingCount > 0) {
     return { icon: 'time-outline', title: t('sync.waiting', { count: status.pendingCount }) };

@@ -1,5 +1,6 @@
 import { listRemoteKeys } from '@minnebo/domain/media.js';
 import { getRecordScope } from '@minnebo/domain/scopes.js';
+import pLimit from 'p-limit';
 import { saveRecords } from '../../database/records.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { runInTransaction } from '../journal.js';
@@ -9,6 +10,7 @@ import { loadLocalRecords } from './localRecords.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
 import { applyRejection } from './results.js';
 
+const CONCURRENT_UPLOAD_COUNT = 4;
 const CHUNK_BYTES = 4 * 1024 ** 2;
 // After this much, the run pulls and pushes again, so a large video delays only its own memory.
 const MAX_BYTES_PER_ROUND = 2 * CHUNK_BYTES;
@@ -27,18 +29,28 @@ export function forgetUploads(run, localRecords) {
 /** Uploads the files of `localRecords`, in order, until the round's bytes are used. */
 export async function uploadFiles(context, run, localRecords) {
   const maxSentBytes = run.sentBytes + MAX_BYTES_PER_ROUND;
-  for (const localRecord of localRecords) {
+  let firstError = null;
+  // Every upload settles before an error is thrown, so that none outlives its run.
+  await pLimit(CONCURRENT_UPLOAD_COUNT).map(localRecords, async (localRecord) => {
+    if (firstError || run.sentBytes >= maxSentBytes) return;
     try {
-      for (const upload of listUploads(localRecord)) {
-        await uploadFile(context, run, upload, maxSentBytes);
-        if (run.sentBytes >= maxSentBytes) return;
-      }
+      await uploadRecordFiles(context, run, localRecord, maxSentBytes);
     } catch (error) {
-      if (!isRejection(error)) throw Object.assign(error, { recordIds: [localRecord.id] });
-      await runInTransaction(context, (transactionContext) =>
-        applyRejection(transactionContext, localRecord.entry, error.code),
-      );
+      firstError ??= Object.assign(error, { recordIds: [localRecord.id] });
     }
+  });
+  if (firstError) throw firstError;
+}
+
+async function uploadRecordFiles(context, run, localRecord, maxSentBytes) {
+  try {
+    for (const upload of listUploads(localRecord))
+      await uploadFile(context, run, upload, maxSentBytes);
+  } catch (error) {
+    if (!isRejection(error)) throw error;
+    await runInTransaction(context, (transactionContext) =>
+      applyRejection(transactionContext, localRecord.entry, error.code),
+    );
   }
 }
 
@@ -93,7 +105,7 @@ async function sendChunk(context, { signal }, upload, { bytes, offset, totalByte
         'Content-Range': `bytes ${offset}-${offset + bytes.length - 1}/${totalBytes}`,
       },
       bytes,
-      timeoutMs: TRANSFER_TIMEOUT_MS,
+      timeoutMs: CONCURRENT_UPLOAD_COUNT * TRANSFER_TIMEOUT_MS,
       signal,
     });
   } catch (error) {

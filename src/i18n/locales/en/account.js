@@ -51,6 +51,8 @@ export default {
     downloadFailed: 'Some files are not downloaded',
     offline: 'No connection',
     failed: 'Could not sync',
+    rejected_one: '{{count}} change is not synced',
+    rejected_other: '{{count}} changes are not synced',
     waiting_one: '{{count}} change waiting',
     waiting_other: '{{count}} changes waiting',
     upToDate: 'Everything is synced',

@@ -51,6 +51,8 @@ export default {
     downloadFailed: 'Alla filer är inte hämtade',
     offline: 'Ingen anslutning',
     failed: 'Det gick inte att synka',
+    rejected_one: '{{count}} ändring är inte synkad',
+    rejected_other: '{{count}} ändringar är inte synkade',
     waiting_one: '{{count}} ändring väntar',
     waiting_other: '{{count}} ändringar väntar',
     upToDate: 'Allt är synkat',
