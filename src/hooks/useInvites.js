@@ -42,7 +42,9 @@ export function useAcceptInvite() {
     }),
     onSuccess() {
       resetTimelineQuery();
-      router.dismissTo('/');
+      // dismissTo would leave onboarding behind the tabs.
+      if (router.canDismiss()) router.dismissAll();
+      router.replace('/');
     },
   });
 }

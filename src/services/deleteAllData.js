@@ -45,6 +45,8 @@ async function deleteAccount(context, wasSyncEnabled) {
     await updateSettings(context, { isSyncEnabled: wasSyncEnabled });
     throw new AppError('deletion_failed', error.message, { reason: error.code });
   }
+  // A retry after a local failure must not warn that this account remains.
+  await updateSettings(context, { journalAccountId: null, lastAccountId: null });
 }
 
 /** The rows go last, so that after an interruption the app still offers this action. */

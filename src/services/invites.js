@@ -2,6 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { assertWithinLimit } from '@minnebo/domain/plans.js';
 import { childTable } from '../database/children.js';
 import { hasUnsentPrivacyChanges, selectNonPrivateMemories } from '../database/familyQueries.js';
+import { memberTable } from '../database/members.js';
 import { memoryTable } from '../database/memories.js';
 import { saveRecords } from '../database/records.js';
 import { selectByIds } from '../database/table.js';
@@ -12,7 +13,7 @@ import { getManagedChild } from './access.js';
 import { updateDisplayName } from './account.js';
 import { sendApiRequest } from './api.js';
 import { runInTransaction } from './journal.js';
-import { getFamily, storeMember } from './members.js';
+import { getFamily } from './members.js';
 import { checkChildPlan } from './plans.js';
 import { getSetting, getTranslator, updateSettings } from './settings.js';
 import { enableSync, runSync } from './sync/index.js';
@@ -129,5 +130,5 @@ async function storeInvite(context, invite) {
   const child = await getManagedChild(context, invite.childId);
   await childTable.upsertRows(context.database, [{ ...child, sharedCloud: true }]);
   await updateSettings(context, { [getMarkedIdsKey(child.id)]: null });
-  await storeMember(context, invite);
+  await memberTable.upsertRows(context.database, [invite]);
 }

@@ -44,18 +44,21 @@ export async function refreshMembers(context, childId, signal) {
 export async function changeMemberRole(context, { member, role }) {
   await getManagedChild(context, member.childId);
   const request = { method: 'PATCH', path: `/members/${member.id}`, body: { role } };
-  await storeMember(context, { ...member, ...(await sendApiRequest(context, request)) });
+  await updateStoredMember(context, member.id, await sendApiRequest(context, request));
 }
 
 /** Removes a member or cancels an invite. The row stays, because it names the member's memories. */
 export async function removeMember(context, member) {
   await getManagedChild(context, member.childId);
   await sendApiRequest(context, { method: 'DELETE', path: `/members/${member.id}` });
-  await storeMember(context, { ...member, status: 'removed' });
+  await updateStoredMember(context, member.id, { status: 'removed' });
 }
 
-export function storeMember({ database }, member) {
-  return database.runTransaction((transaction) => memberTable.upsertRows(transaction, [member]));
+function updateStoredMember({ database }, id, fields) {
+  return database.runTransaction(async (transaction) => {
+    const member = await selectById(transaction, memberTable, id);
+    if (member) await memberTable.upsertRows(transaction, [{ ...member, ...fields }]);
+  });
 }
 
 function isSameMember(row, storedRow) {

@@ -1,7 +1,7 @@
 import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignInGate } from '../../hooks/useSignInGate.js';
+import { useSignInStep } from '../../hooks/useSignInStep.js';
 import {
   clearPremiumSheetRequest,
   openPremiumSheet,
@@ -16,7 +16,7 @@ import PurchaseOptions from './PurchaseOptions.js';
 export default function PremiumSheet() {
   const { t } = useTranslation();
   const request = usePremiumSheetStore((state) => state.request);
-  const requireSignIn = useSignInGate();
+  const openSignIn = useSignInStep();
   const sheetRef = useRef(null);
   const closeSheet = () => sheetRef.current.closeSheet();
 
@@ -27,7 +27,7 @@ export default function PremiumSheet() {
   // The screen behind the sheet stays mounted during sign-in, so its draft is kept.
   async function signInAndReopen() {
     await closeSheet();
-    await requireSignIn(() => openPremiumSheet(request?.reason));
+    openSignIn(() => openPremiumSheet(request?.reason));
   }
 
   return (

@@ -33,8 +33,8 @@ export default {
       text: 'När du anmäler skickas anledningen, din kommentar, minnets rubrik och text och en liten kopia av den första bilden till dem som driver Minnebo, även om minnet är privat. Är du inloggad ser de också din e-postadress.',
     },
     deletion: {
-      title: 'Radera dina data',
-      text: 'När du raderar alla data töms appen i den här telefonen. Är du inloggad raderas först ditt konto och de dagböcker du äger från servern. Minnen som du har delat i någon annans dagbok finns kvar, liksom anmälningar som skickats utan konto.\n\nRaderade data kan ligga kvar på serverns diskar och i dess säkerhetskopior. Dina andra telefoner, telefonernas säkerhetskopior och dina exporter påverkas inte. Inget raderas när du loggar ut eller stänger av synk.',
+      title: 'Radera din data',
+      text: 'När du raderar all data töms appen i den här telefonen. Är du inloggad raderas först ditt konto och de dagböcker du äger från servern. Minnen som du har delat i någon annans dagbok finns kvar, liksom anmälningar som skickats utan konto.\n\nRaderad data kan ligga kvar på serverns diskar och i dess säkerhetskopior. Dina andra telefoner, telefonernas säkerhetskopior och dina exporter påverkas inte. Inget raderas när du loggar ut eller stänger av synk.',
     },
   },
   deleteAllData: {
@@ -55,12 +55,12 @@ export default {
         'Dagboken har synkats med ett annat konto än {{email}}. Det kontot och dess kopia raderas inte.',
     },
     remainingConfirm: 'Radera ändå',
-    accountDeleted: 'Ditt konto och appens data är raderade',
-    deviceDeleted: 'Appens data i telefonen är raderade',
+    accountDeleted: 'Ditt konto och appens data har raderats',
+    deviceDeleted: 'Appens data i telefonen har raderats',
   },
   errors: {
     deletion_failed:
-      'Servern gick inte att nå eller bekräftade inte raderingen, så dina data kan finnas kvar där. Inget har raderats från telefonen. Försök igen senare.',
+      'Servern gick inte att nå eller bekräftade inte raderingen, så din data kan finnas kvar där. Inget har raderats från telefonen. Försök igen senare.',
     deletion_failed_offline:
       'Du är offline, så kontot kunde inte raderas. Inget har raderats från telefonen. Anslut till internet och försök igen.',
     deletion_failed_unauthenticated:

@@ -4,10 +4,10 @@ import { getAccount } from '../services/session.js';
 import { useJournal } from './useJournal.js';
 
 /**
- * Returns `requireSignIn(onSignedIn)`. While signed out, it opens the sign-in screen over the
- * current one, and calls `onSignedIn` only if the user returns signed in. Sync stays as it is.
+ * Returns `openSignIn(onSignedIn)`. It opens the sign-in screen over the current one, and calls
+ * `onSignedIn` only if the user returns signed in. It does not turn sync on.
  */
-export function useSignInGate() {
+export function useSignInStep() {
   const context = useJournal();
   const isSignInOpen = usePathname() === '/sign-in';
   const callbackRef = useRef(null);
@@ -19,12 +19,8 @@ export function useSignInGate() {
     getAccount(context).then((account) => account && onSignedIn());
   }, [context, isSignInOpen]);
 
-  return async function requireSignIn(onSignedIn) {
-    if (await getAccount(context)) {
-      onSignedIn();
-    } else {
-      callbackRef.current = onSignedIn;
-      router.navigate('/sign-in');
-    }
+  return function openSignIn(onSignedIn) {
+    callbackRef.current = onSignedIn;
+    router.navigate('/sign-in');
   };
 }

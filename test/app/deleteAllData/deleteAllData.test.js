@@ -1,0 +1,197 @@
+import { readFileSync } from 'node:fs';
+import { screen } from '@testing-library/react-native';
+import { signOut } from '../../../src/services/account.js';
+import { listChildren } from '../../../src/services/children.js';
+import { deleteAllData } from '../../../src/services/deleteAllData.js';
+import { getSetting, updateSettings } from '../../../src/services/settings.js';
+import { createDevice } from '../../support/device.js';
+import { listServerMedia, startSharedScenario } from '../../support/family.js';
+import { addChild, addMemory } from '../../support/fixtures.js';
+import { addLetter } from '../../support/letters.js';
+import { renderApp } from '../../support/renderApp.js';
+import { createSyncedDevice, signInWithCode, syncDevice, syncDevices } from '../../support/sync.js';
+import {
+  countMediaFiles,
+  listTitles,
+  OWNER_EMAIL,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
+import { pressButton, typeText } from '../../support/userActions.js';
+
+/** Returns `{ server, phone }` with a shared photo, a private photo and a letter, all synced. */
+async function startJournalScenario() {
+  const { server, phone, child } = await startOwnerScenario();
+  await addMemory(phone, child, { kind: 'photo', title: 'First snow' });
+  await addMemory(phone, child, { kind: 'photo', title: 'A hard night', isPrivate: true });
+  await addLetter(phone, child);
+  await syncDevice(phone);
+  return { server, phone };
+}
+
+function deleteDeviceData({ context }) {
+  return deleteAllData(context, { confirmationText: 'DELETE' });
+}
+
+async function submitDeletionForm(device, confirmationText = 'DELETE') {
+  await renderApp(device, { initialUrl: '/delete-all-data' });
+  await typeText('Type “DELETE” to confirm', confirmationText);
+  await pressButton('Delete permanently');
+}
+
+describe('on the server', () => {
+  test('deletes the journal and its media', async () => {
+    const { server, phone } = await startJournalScenario();
+
+    await deleteDeviceData(phone);
+
+    expect(await listChildren((await createSyncedDevice(server, OWNER_EMAIL)).context)).toEqual([]);
+    expect([...listServerMedia(server, 'shared'), ...listServerMedia(server, 'private')]).toEqual(
+      [],
+    );
+  });
+
+  test('ends the access of the members', async () => {
+    const { owner, member } = await startSharedScenario('viewer');
+
+    await deleteDeviceData(owner);
+    await syncDevice(member);
+
+    expect(await listChildren(member.context)).toMatchObject([{ accessStatus: 'removed' }]);
+  });
+
+  test('leaves the memories of a contributor with the owner', async () => {
+    const { owner, member, child } = await startSharedScenario('contributor');
+    await addMemory(member, child, { title: 'At the lake' });
+    await syncDevice(member);
+
+    await deleteDeviceData(member);
+    await syncDevice(owner);
+
+    expect(await listTitles(owner)).toEqual(['At the lake']);
+  });
+
+  test('asks first if the journal belongs to another account than the signed-in one', async () => {
+    const { server, phone } = await startJournalScenario();
+    await signInWithCode(phone, server, 'jonas@example.test');
+
+    await expect(deleteDeviceData(phone)).rejects.toMatchObject({
+      code: 'confirmation_required',
+      details: { reason: 'otherAccount' },
+    });
+  });
+});
+
+describe('on the device', () => {
+  test('empties every table', async () => {
+    const { phone } = await startJournalScenario();
+    const { database } = phone.context;
+
+    await deleteDeviceData(phone);
+
+    const tables = await database.getRows("SELECT name FROM sqlite_master WHERE type = 'table'");
+    const rowLists = await Promise.all(
+      tables.map(({ name }) => database.getRows(`SELECT * FROM ${name}`)),
+    );
+    expect(rowLists.flat()).toEqual([]);
+  });
+
+  test('leaves no text in the database files', async () => {
+    const { phone } = await startJournalScenario();
+    const databasePath = phone.adapters.sqlite.getDatabasePath('minnebo.db');
+
+    await deleteDeviceData(phone);
+
+    const content = [databasePath, `${databasePath}-wal`]
+      .map((filePath) => readFileSync(filePath, 'latin1'))
+      .join();
+    expect(content.match(/First snow|Mira|elin@example/g)).toBeNull();
+  });
+
+  test('deletes the media files', async () => {
+    const { phone } = await startJournalScenario();
+
+    await deleteDeviceData(phone);
+
+    expect(await countMediaFiles(phone)).toBe(0);
+  });
+
+  test('deletes the token, the letter keys and the recovery code', async () => {
+    const { phone } = await startJournalScenario();
+
+    await deleteDeviceData(phone);
+
+    expect([...phone.adapters.secureStore.values.keys()]).toEqual([]);
+  });
+
+  test('deletes everything in the cache except the bundled assets', async () => {
+    const device = await createDevice();
+    const { files } = device.adapters;
+    for (const filePath of ['yearbook/Mira.pdf', 'export.zip', 'ExponentAsset-1.ttf']) {
+      await files.writeText(files.getCacheUri(filePath), 'content');
+    }
+
+    await deleteDeviceData(device);
+
+    expect(await files.listDirectory(files.getCacheUri(''))).toMatchObject([
+      { name: 'ExponentAsset-1.ttf' },
+    ]);
+  });
+
+  test('completes on a retry after a local failure', async () => {
+    const { phone } = await startJournalScenario();
+    jest.spyOn(phone.adapters.files, 'deleteDirectory').mockRejectedValueOnce(new Error('EIO'));
+    await expect(deleteDeviceData(phone)).rejects.toMatchObject({ code: 'deletion_incomplete' });
+
+    await deleteDeviceData(phone);
+
+    expect(await listChildren(phone.context)).toEqual([]);
+  });
+});
+
+describe('the screen', () => {
+  test('returns to onboarding, and accepts the word in lower case with spaces', async () => {
+    const { phone } = await startJournalScenario();
+
+    await submitDeletionForm(phone, ' delete ');
+
+    expect(await screen.findByText('Welcome to Minnebo')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Your account and the data on this phone are deleted'),
+    ).toBeOnTheScreen();
+  });
+
+  test('asks for the word in the language of the app', async () => {
+    const device = await createDevice();
+    await addChild(device);
+    await updateSettings(device.context, { language: 'sv' });
+    await renderApp(device, { initialUrl: '/delete-all-data' });
+
+    await typeText(/RADERA/, 'DELETE');
+    await pressButton(/^Radera/);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/RADERA/);
+    expect(await listChildren(device.context)).toHaveLength(1);
+  });
+
+  test('says that the server is unreachable, and changes nothing', async () => {
+    const { phone } = await startJournalScenario();
+    phone.adapters.network.failRequests('DELETE /account/data');
+
+    await submitDeletionForm(phone);
+
+    expect(await screen.findByText(/^The server could not be reached/)).toBeOnTheScreen();
+    expect(await listTitles(phone)).toEqual(['First snow', 'A hard night']);
+    expect(await getSetting(phone.context, 'isSyncEnabled')).toBe(true);
+  });
+
+  test('while signed out, asks first and claims only the local deletion', async () => {
+    const { server, phone } = await startJournalScenario();
+    await signOut(phone.context);
+
+    await submitDeletionForm(phone);
+    await pressButton('Delete anyway');
+
+    expect(await screen.findByText('The data on this phone is deleted')).toBeOnTheScreen();
+    expect(listServerMedia(server, 'shared')).toHaveLength(2);
+  });
+});

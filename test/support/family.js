@@ -1,0 +1,71 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { screen } from '@testing-library/react-native';
+import { createInvite } from '../../src/services/invites.js';
+import { acceptInvite } from '../../src/services/membership.js';
+import { startApiServer } from './apiServer.js';
+import { createDevice } from './device.js';
+import { addChild } from './fixtures.js';
+import { signInWithCode, syncDevice } from './sync.js';
+import { OWNER_EMAIL } from './syncScenario.js';
+import { pressButton, typeText } from './userActions.js';
+
+export const MEMBER_EMAIL = 'birgitta@example.test';
+
+/** Returns `{ server, owner, child }`. The owner is signed in on the free plan, with sync off. */
+export async function startFamilyScenario() {
+  const server = await startApiServer();
+  const owner = await createSignedInDevice(server, OWNER_EMAIL);
+  return { server, owner, child: await addChild(owner) };
+}
+
+/** Adds a `member` named Mormor and her `membership` to `startFamilyScenario`. */
+export async function startSharedScenario(role) {
+  const scenario = await startFamilyScenario();
+  const membership = await inviteMember(scenario, { role });
+  return { ...scenario, membership, member: await joinOnNewDevice(scenario.server, membership) };
+}
+
+export async function createSignedInDevice(server, email, deviceOptions) {
+  const device = await createDevice({ server, ...deviceOptions });
+  await signInWithCode(device, server, email);
+  return device;
+}
+
+export function inviteMember({ owner, child }, fields, options) {
+  const defaults = { role: 'viewer', displayName: 'Elin', earlierVisibility: 'shared' };
+  return createInvite(owner.context, { ...defaults, childId: child.id, ...fields }, options);
+}
+
+export function joinWithCode({ context }, code) {
+  return acceptInvite(context, { code, displayName: 'Mormor' });
+}
+
+/** Returns the member's synced device. */
+export async function joinOnNewDevice(server, { inviteCode }) {
+  const device = await createSignedInDevice(server, MEMBER_EMAIL);
+  await joinWithCode(device, inviteCode);
+  await syncDevice(device);
+  return device;
+}
+
+/** Fills in the open sign-in screen. */
+export async function completeSignIn(server, email) {
+  await typeText('Email address', email);
+  await pressButton('Send code');
+  await screen.findByLabelText('Code');
+  await typeText('Code', await server.getLatestCode(email));
+}
+
+/** Lists the files at any depth of the server's `media/<scope>/`. */
+export function listServerMedia({ dataDirectory }, scope) {
+  const scopeDirectory = path.join(dataDirectory, 'media', scope);
+  const entries = readdirSync(dataDirectory, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile() && entry.parentPath.startsWith(scopeDirectory));
+}
+
+/** Returns the signed URL of the device's last download. */
+export function getLastSignedUrl({ adapters: { network } }) {
+  return network.requests.findLast(({ method, url }) => method === 'GET' && url.includes('/media/'))
+    .url;
+}
