@@ -11,11 +11,11 @@ test('Recently deleted', async ({ page, t }) => {
       .first()
       .click();
     await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
-    await page.getByText(t('memory.deleted')).waitFor();
-    await page.waitForURL((url) => url.pathname === '/');
   }
 
-  await openPreview(page, { path: '/recently-deleted', plan: 'premium' });
+  await page.getByRole('tab', { name: t('tabs.settings') }).click();
+  await page.getByRole('button', { name: t('settings.recentlyDeleted') }).click();
+  await page.getByText(t('memory.deleted')).waitFor({ state: 'hidden' });
   const purgeButton = page.getByRole('button', { name: t('recentlyDeleted.purgeAll') });
   await purgeButton.waitFor();
   await captureScreen(page, 'recently-deleted');

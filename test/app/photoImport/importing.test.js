@@ -1,0 +1,111 @@
+import { setImmediate } from 'node:timers/promises';
+import { importPhotos } from '../../../src/services/photoImport/importing.js';
+import { listReviewDays, listSelectedEntries } from '../../../src/services/photoImport/review.js';
+import { getErrorCode } from '../../../src/utils/errors.js';
+import { listSavedMemories, listStoredFiles } from '../../support/composer.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, createUnreadableAsset } from '../../support/fixtures.js';
+import { createDatedAssets, pickAssets } from '../../support/photoImport.js';
+
+let device;
+let child;
+
+beforeEach(async () => {
+  device = await createDevice({ plan: 'premium' });
+  child = await addChild(device);
+});
+
+async function importAssets(assets, { isGrouped = false, ...options } = {}) {
+  const photos = await pickAssets(device, child, assets);
+  const days = listReviewDays(photos, new Set(isGrouped ? ['2025-09-03'] : []));
+  return importPhotos(
+    device.context,
+    { childId: child.id, entries: listSelectedEntries(days) },
+    options,
+  );
+}
+
+/** Returns the options that cancel an import when its first photo is done. */
+function createCancellingOptions() {
+  const controller = new AbortController();
+  return { signal: controller.signal, onProgress: () => controller.abort() };
+}
+
+test('an occasion is saved without its unreadable photo', async () => {
+  const unreadableAsset = { ...createUnreadableAsset(device), fileName: '2025-09-03.jpg' };
+
+  await importAssets([unreadableAsset, ...createDatedAssets(device, 2)], { isGrouped: true });
+
+  expect(await listSavedMemories(device, child)).toMatchObject([
+    { kind: 'occasion', media: [{ type: 'photo' }, { type: 'photo' }] },
+  ]);
+});
+
+test('reports progress after each photo', async () => {
+  const onProgress = jest.fn();
+
+  await importAssets(createDatedAssets(device, 4), { onProgress });
+
+  expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+});
+
+test('a cancel keeps the finished memory and only its files', async () => {
+  const { stopError } = await importAssets(createDatedAssets(device, 5), createCancellingOptions());
+
+  expect(stopError.code).toBe('cancelled');
+  expect(await listSavedMemories(device, child)).toHaveLength(1);
+  expect(await listStoredFiles(device)).toHaveLength(2);
+});
+
+test('a cancel inside an occasion leaves no memory and no file', async () => {
+  await importAssets(createDatedAssets(device, 3), {
+    isGrouped: true,
+    ...createCancellingOptions(),
+  });
+
+  expect(await listSavedMemories(device, child)).toEqual([]);
+  expect(await listStoredFiles(device)).toEqual([]);
+});
+
+test('a commit that meets a full disk stops the run and leaves no file', async () => {
+  device.adapters.sqlite.setDiskFull(true);
+
+  const { stopError } = await importAssets(createDatedAssets(device, 3));
+
+  expect(getErrorCode(stopError)).toBe('disk_full');
+  expect(await listStoredFiles(device)).toEqual([]);
+});
+
+test("deletes the picker's copy of an imported photo", async () => {
+  const assets = createDatedAssets(device, 1);
+
+  await importAssets(assets);
+
+  expect(await device.adapters.files.getFileSize(assets[0].uri)).toBeNull();
+});
+
+test('decodes two photos at a time', async () => {
+  const { mediaProcessor } = device.adapters;
+  const { encodeJpeg } = mediaProcessor;
+  const activeCounts = [];
+  let activeCount = 0;
+  mediaProcessor.encodeJpeg = async (uri, options) => {
+    activeCount += 1;
+    activeCounts.push(activeCount);
+    await setImmediate();
+    activeCount -= 1;
+    return encodeJpeg(uri, options);
+  };
+
+  await importAssets(createDatedAssets(device, 6));
+
+  expect(Math.max(...activeCounts)).toBe(2);
+});
+
+test('rejects occasions on the free plan', async () => {
+  device.adapters.billing.setPlan('free');
+
+  const run = importAssets(createDatedAssets(device, 2), { isGrouped: true });
+
+  await expect(run).rejects.toMatchObject({ code: 'premium_required' });
+});

@@ -1,0 +1,152 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
+import {
+  listDeletedMemories,
+  purgeDeletedMemories,
+  purgeExpiredMemories,
+} from '../../../src/services/recentlyDeleted.js';
+import { startApiServer } from '../../support/apiServer.js';
+import { listStoredFiles } from '../../support/composer.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, addMemory } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
+import { createSyncedDevice, joinFamily, syncDevices } from '../../support/sync.js';
+import { listTimelineTitles } from '../../support/timeline.js';
+import { pressButton } from '../../support/userActions.js';
+
+const DAY_MS = 86_400_000;
+const EMPTY_TITLE = 'Nothing has been deleted lately';
+
+async function addDeletedMemory(device, child, fields) {
+  const memory = await addMemory(device, child, fields);
+  await deleteMemory(device.context, memory.id);
+  return memory;
+}
+
+function openRecentlyDeleted(device) {
+  return renderApp(device, { initialUrl: '/recently-deleted' });
+}
+
+describe('on one device', () => {
+  let device;
+  let child;
+  let memory;
+
+  beforeEach(async () => {
+    device = await createDevice({ plan: 'premium' });
+    child = await addChild(device);
+    memory = await addDeletedMemory(device, child, { kind: 'photo', title: 'First snow' });
+  });
+
+  test('shows the days that a memory has left', async () => {
+    device.adapters.clock.advanceTime(12 * DAY_MS);
+
+    await openRecentlyDeleted(device);
+
+    expect(await screen.findByText('18 days left')).toBeOnTheScreen();
+  });
+
+  test('names the child when the journal has several', async () => {
+    await addChild(device, { name: 'Elias' });
+
+    await openRecentlyDeleted(device);
+
+    expect(await screen.findByText('Mira · Jun 17, 2026')).toBeOnTheScreen();
+  });
+
+  test('Restore returns the memory to the Timeline', async () => {
+    await openRecentlyDeleted(device);
+
+    await pressButton('Restore: First snow');
+
+    await screen.findByText('Restored under June 17, 2026');
+    expect(await listTimelineTitles(device, child)).toEqual(['First snow']);
+  });
+
+  test('Delete now removes the memory and its files after a confirmation', async () => {
+    await openRecentlyDeleted(device);
+
+    await pressButton('Delete now: First snow');
+    await pressButton('Delete permanently');
+
+    await screen.findByText(EMPTY_TITLE);
+    await waitFor(async () => expect(await listStoredFiles(device)).toEqual([]));
+  });
+
+  test('cancelling the confirmation keeps the memory', async () => {
+    await openRecentlyDeleted(device);
+
+    await pressButton('Delete now: First snow');
+    await pressButton('Cancel');
+
+    await waitFor(() => expect(screen.queryByText('Delete permanently')).not.toBeOnTheScreen());
+    expect(await listDeletedMemories(device.context)).toHaveLength(1);
+  });
+
+  test('Delete all now empties the list', async () => {
+    await addDeletedMemory(device, child);
+    await openRecentlyDeleted(device);
+
+    await pressButton('Delete all now');
+    await pressButton('Delete permanently');
+
+    expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
+  });
+
+  test('startup purges a memory after 30 days', async () => {
+    device.adapters.clock.advanceTime(30 * DAY_MS);
+
+    await renderApp(device);
+
+    await waitFor(async () => expect(await listStoredFiles(device)).toEqual([]));
+    await expect(restoreMemory(device.context, memory.id)).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  });
+
+  test('the purge keeps a memory until the 30 days have passed', async () => {
+    device.adapters.clock.advanceTime(30 * DAY_MS - 1);
+
+    await purgeExpiredMemories(device.context);
+
+    expect(await listDeletedMemories(device.context)).toMatchObject([{ remainingDayCount: 1 }]);
+  });
+
+  test('a purge skips a memory that was restored in the meantime', async () => {
+    await restoreMemory(device.context, memory.id);
+
+    await purgeDeletedMemories(device.context, [memory.id]);
+
+    expect(await listTimelineTitles(device, child)).toEqual(['First snow']);
+  });
+});
+
+describe('with sync', () => {
+  let server;
+  let owner;
+  let child;
+  let memory;
+
+  beforeEach(async () => {
+    server = await startApiServer();
+    owner = await createSyncedDevice(server, 'owner@example.test');
+    child = await addChild(owner);
+    memory = await addDeletedMemory(owner, child);
+    await syncDevices(owner);
+  });
+
+  test("a family member's list omits what the owner deleted", async () => {
+    const contributor = await joinFamily({ server, owner, child, role: 'contributor' });
+
+    expect(await listDeletedMemories(contributor.context)).toEqual([]);
+  });
+
+  test("a purge on the account's second device reaches the first", async () => {
+    const secondDevice = await createSyncedDevice(server, 'owner@example.test');
+
+    await purgeDeletedMemories(secondDevice.context, [memory.id]);
+    await syncDevices(secondDevice, owner);
+
+    expect(await listDeletedMemories(owner.context)).toEqual([]);
+  });
+});

@@ -1,0 +1,101 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as badgeHooks from '../../../src/hooks/useMemoryBadges.js';
+import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
+import * as timelineService from '../../../src/services/timeline.js';
+import { startApiServer } from '../../support/apiServer.js';
+import { registerCleanup } from '../../support/cleanup.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, addMemory } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
+import { createSyncedDevice, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
+import { addDailyMemories } from '../../support/timeline.js';
+
+/** Shows a Timeline of two pages. Returns a function that reports the work done since then. */
+async function renderObservedTimeline(device) {
+  // A card calls this hook once per render, with its memory.
+  const renderSpy = jest.spyOn(badgeHooks, 'useMemoryBadges');
+  const pageSpy = jest.spyOn(timelineService, 'getTimelinePage');
+  registerCleanup(() => [renderSpy, pageSpy].forEach((spy) => spy.mockRestore()));
+  await renderApp(device);
+  await waitFor(() => expect(pageSpy).toHaveBeenCalledTimes(2));
+  await pageSpy.mock.results[1].value;
+  await syncDevice(device);
+  await screen.findByText('Memory 1');
+  renderSpy.mockClear();
+  pageSpy.mockClear();
+
+  return () => ({
+    renderedTitles: [...new Set(renderSpy.mock.calls.map(([memory]) => memory.title))],
+    pageQueryCount: pageSpy.mock.calls.length,
+  });
+}
+
+describe('without sync', () => {
+  let device;
+  let child;
+  let memories;
+  let getWork;
+
+  beforeEach(async () => {
+    device = await createDevice();
+    child = await addChild(device);
+    memories = await addDailyMemories(device, child, 35);
+    getWork = await renderObservedTimeline(device);
+  });
+
+  test('saving a memory renders only its card and reads no page', async () => {
+    await addMemory(device, child, { title: 'New' });
+
+    await screen.findByText('New');
+    expect(getWork()).toEqual({ renderedTitles: ['New'], pageQueryCount: 0 });
+  });
+
+  test('editing a memory renders only its card and reads no page', async () => {
+    await saveMemory(device.context, { ...memories[2], title: 'Edited' });
+
+    await screen.findByText('Edited');
+    expect(getWork()).toEqual({ renderedTitles: ['Edited'], pageQueryCount: 0 });
+  });
+
+  test('deleting a memory reads no page', async () => {
+    await deleteMemory(device.context, memories[0].id);
+
+    await waitFor(() => expect(screen.queryByText('Memory 1')).not.toBeOnTheScreen());
+    expect(getWork().pageQueryCount).toBe(0);
+  });
+});
+
+describe('with sync', () => {
+  let owner;
+  let contributor;
+  let child;
+  let getWork;
+
+  beforeEach(async () => {
+    const server = await startApiServer();
+    owner = await createSyncedDevice(server, 'owner@example.test');
+    child = await addChild(owner);
+    await addDailyMemories(owner, child, 35);
+    contributor = await joinFamily({ server, owner, child, role: 'contributor' });
+    getWork = await renderObservedTimeline(owner);
+  });
+
+  test('pushing a memory renders only its card and reads no page', async () => {
+    await addMemory(owner, child, { kind: 'photo', title: 'Pushed' });
+    await screen.findByText('Pushed');
+
+    await syncDevice(owner);
+
+    await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
+    expect(getWork()).toEqual({ renderedTitles: ['Pushed'], pageQueryCount: 0 });
+  });
+
+  test('pulling a memory renders only its card and reads no page', async () => {
+    await addMemory(contributor, child, { kind: 'photo', title: 'Pulled' });
+
+    await syncDevices(contributor, owner);
+
+    await screen.findByText('Pulled');
+    expect(getWork()).toEqual({ renderedTitles: ['Pulled'], pageQueryCount: 0 });
+  });
+});
