@@ -6,7 +6,7 @@ import {
   leaveFamily,
   refreshFamily,
 } from '../services/membership.js';
-import { requestSync } from '../services/sync/triggers.js';
+import { requestSync } from '../services/sync/index.js';
 import { useAccount } from './useAccount.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useLocalQuery } from './useLocalQuery.js';

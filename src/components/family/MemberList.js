@@ -29,7 +29,7 @@ export default function MemberList({ child, isFetching }) {
       {!child.sharedCloud && (
         <TextCard
           icon="lock-closed-outline"
-          title={t('family.emptyTitle', { name })}
+          title={t('family.emptyTitle')}
           text={t('family.emptyMessage')}
         />
       )}

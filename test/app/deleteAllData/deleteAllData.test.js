@@ -9,7 +9,7 @@ import { listServerMedia, startSharedScenario } from '../../support/family.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { addLetter } from '../../support/letters.js';
 import { renderApp } from '../../support/renderApp.js';
-import { createSyncedDevice, signInWithCode, syncDevice, syncDevices } from '../../support/sync.js';
+import { createSyncedDevice, signInWithCode, syncDevice } from '../../support/sync.js';
 import {
   countMediaFiles,
   listTitles,

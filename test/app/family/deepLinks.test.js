@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { generateDueRecaps } from '../../../src/services/recapGeneration.js';
+import { sendRecap } from '../../../src/services/recapSending.js';
 import { startSharedScenario } from '../../support/family.js';
-import { addMemory } from '../../support/fixtures.js';
+import { addMemories, listRecaps } from '../../support/recaps.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';
 import { OWNER_EMAIL } from '../../support/syncScenario.js';
@@ -12,21 +14,32 @@ const OWNER_ROUTES = [
   '/child/delete?childId=:childId',
   '/invite?childId=:childId',
   '/milestone/form',
+  '/recap/form?id=:recapId',
   '/letter',
   '/letter/form?childId=:childId',
   '/yearbook',
   '/yearbook/form',
 ];
 
+/** Returns the `member` of a Premium owner's child, and the `ids` of records that they can read. */
+async function startLinkScenario(role) {
+  const { server, owner, member, child } = await startSharedScenario(role);
+  await server.grantPremium(OWNER_EMAIL, '2030-01-01');
+  owner.adapters.billing.setPlan('premium');
+  const [memory] = await addMemories(owner, child);
+  await generateDueRecaps(owner.context);
+  const [recap] = await listRecaps(owner, child, 'week');
+  await sendRecap(owner.context, recap.id);
+  await syncDevices(owner, member);
+  return { member, ids: { childId: child.id, memoryId: memory.id, recapId: recap.id } };
+}
+
 test.each([
   ...[...CONTRIBUTOR_ROUTES, ...OWNER_ROUTES].map((route) => ['viewer', route]),
   ...OWNER_ROUTES.map((route) => ['contributor', route]),
 ])('a %s who opens %s is refused', async (role, route) => {
-  const { server, owner, member, child } = await startSharedScenario(role);
-  await server.grantPremium(OWNER_EMAIL, '2030-01-01');
-  const memory = await addMemory(owner, child);
-  await syncDevices(owner, member);
-  const initialUrl = route.replace(':childId', child.id).replace(':memoryId', memory.id);
+  const { member, ids } = await startLinkScenario(role);
+  const initialUrl = route.replace(/:(\w+)/, (placeholder, name) => ids[name]);
 
   await renderApp(member, { initialUrl });
 

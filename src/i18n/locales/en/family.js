@@ -3,7 +3,7 @@ export default {
     shared: 'Shared journal',
     notShared: 'Not shared',
     inviteHint: 'Let those closest to {{name}} follow along.',
-    emptyTitle: 'Only you can open {{name, possessive}} journal',
+    emptyTitle: 'Nobody is invited yet',
     emptyMessage:
       'You choose who is invited and what they may do. Memories marked Private are never shared.',
     members: 'Members',

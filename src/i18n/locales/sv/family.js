@@ -3,7 +3,7 @@ export default {
     shared: 'Delad dagbok',
     notShared: 'Inte delad',
     inviteHint: 'Låt {{name, possessive}} närmaste följa med.',
-    emptyTitle: 'Bara du kan öppna {{name, possessive}} dagbok',
+    emptyTitle: 'Ingen är inbjuden än',
     emptyMessage: 'Du väljer vilka som bjuds in och vad de får göra. Privata minnen delas aldrig.',
     members: 'Medlemmar',
     pendingInvites: 'Väntande inbjudningar',
