@@ -1,3 +1,4 @@
+import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -42,7 +43,7 @@ export default function YearbookList({ child }) {
     }
     return (
       <View style={styles.grid}>
-        {covers.map(({ id, title, subtitle, photo }) => (
+        {covers.map(({ id, title, subtitle, photo, start, end }) => (
           <AppPressable
             key={id}
             label={`${title}, ${subtitle}`}
@@ -51,7 +52,7 @@ export default function YearbookList({ child }) {
           >
             <BookCover title={title} photo={photo} width={width} />
             <AppText variant="caption" color="textMuted" align="center">
-              {subtitle}
+              {formatYears(start, end)}
             </AppText>
           </AppPressable>
         ))}
@@ -73,6 +74,10 @@ export default function YearbookList({ child }) {
       <QueryView query={coversQuery}>{renderCovers}</QueryView>
     </ScrollScreen>
   );
+}
+
+function formatYears(start, end) {
+  return [...new Set([splitDate(start).year, splitDate(end).year])].join('–');
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { PAPER_SIZES } from '@minnebo/domain/yearbook.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
+import { createSubtask } from '../../utils/progress.js';
 import { assertFreeSpace } from '../mediaFiles.js';
 import { getSetting, getTranslator } from '../settings.js';
 import { renderBookHtml } from './bookHtml.js';
@@ -31,7 +32,7 @@ export async function getPaperSize(context) {
 export async function exportYearbook(
   context,
   { id, isPrivateContentConfirmed = false },
-  { signal, onProgress } = {},
+  task = {},
 ) {
   const { files, printer, sharing } = context;
   const t = await getTranslator(context);
@@ -39,8 +40,9 @@ export async function exportYearbook(
   if (!isPrivateContentConfirmed) assertNoPrivateContent(t, yearbook);
 
   const paper = PAPER_SIZES[await getPaperSize(context)];
-  const bookHtml = await buildBookHtml(context, t, { yearbook, paper, signal, onProgress });
-  throwIfAborted(signal);
+  const imageTask = createSubtask(task, 0, IMAGE_PROGRESS_SHARE);
+  const bookHtml = await buildBookHtml(context, t, { yearbook, paper }, imageTask);
+  throwIfAborted(task.signal);
   // The receiving app can read a shared file later, so the previous PDF is deleted only now.
   await files.deleteDirectory(files.getCacheUri(YEARBOOK_DIRECTORY));
   await assertFreeSpace(context, bookHtml.length);
@@ -48,8 +50,8 @@ export async function exportYearbook(
   const { title } = yearbook.cover;
   const uri = files.getCacheUri(`${YEARBOOK_DIRECTORY}/${getFileName(t, title)}`);
   await files.moveFile(await printer.printToPdf(bookHtml, paper), uri);
-  throwIfAborted(signal);
-  onProgress?.(1);
+  throwIfAborted(task.signal);
+  task.onProgress?.(1);
   await sharing.shareFile(uri, { contentType: 'application/pdf', title });
 }
 
@@ -64,17 +66,14 @@ function assertNoPrivateContent(t, { cover, chapters }) {
   );
 }
 
-async function buildBookHtml(context, t, { yearbook, paper, signal, onProgress }) {
+async function buildBookHtml(context, t, { yearbook, paper }, task) {
   const { cover, chapters } = yearbook;
   const photos = [cover.photo, ...chapters.flatMap((chapter) => chapter.photos)].filter(Boolean);
   await assertPhotosPrintable(context, t, photos);
 
   const layout = layOutBook(yearbook, paper);
   const frames = [layout.cover, ...layout.pages].flatMap((page) => page.frames);
-  const imagesByFrame = await encodeImages(context, t, frames, {
-    signal,
-    onProgress: (fraction) => onProgress?.(fraction * IMAGE_PROGRESS_SHARE),
-  });
+  const imagesByFrame = await encodeImages(context, t, frames, task);
   const fontUris = await context.fonts.getFontUris();
   const fonts = {
     regular: await context.files.readBase64(fontUris.regular),

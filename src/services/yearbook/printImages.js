@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { throwIfAborted } from '../../utils/cancellation.js';
 import { getErrorCode } from '../../utils/errors.js';
+import { runSteps } from '../../utils/progress.js';
 import { downloadOriginal } from '../sync/downloads.js';
 import { MIN_DPI, POINTS_PER_INCH, sumAreas } from './photoLayout.js';
 
@@ -22,15 +22,13 @@ export async function assertPhotosPrintable({ files }, t, photos) {
  * Returns a Map from frame to a base64 JPEG of the frame's printed size: at 300 dpi, or as low as
  * 200 dpi if the book would exceed PIXEL_BUDGET. One photo is decoded at a time.
  */
-export async function encodeImages(context, t, frames, { signal, onProgress }) {
+export async function encodeImages(context, t, frames, task) {
   const budgetDpi = POINTS_PER_INCH * Math.sqrt(PIXEL_BUDGET / sumAreas(frames));
   const dpi = Math.max(MIN_DPI, Math.min(MAX_DPI, budgetDpi));
   const imagesByFrame = new Map();
-  for (const frame of frames) {
-    throwIfAborted(signal);
-    imagesByFrame.set(frame, await encodeImage(context, t, frame, { dpi, signal }));
-    onProgress(imagesByFrame.size / frames.length);
-  }
+  await runSteps(frames, task, async (frame) => {
+    imagesByFrame.set(frame, await encodeImage(context, t, frame, { dpi, signal: task.signal }));
+  });
   return imagesByFrame;
 }
 

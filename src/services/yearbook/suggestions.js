@@ -1,6 +1,7 @@
 import { filterMediaByType } from '@minnebo/domain/media.js';
 import { MAX_BODY_LENGTH, MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/recordSchemas.js';
 import { groupByKey } from '../../utils/collections.js';
+import { sampleEvenly } from '../../utils/sampling.js';
 import { formatExcerpt, hasExcerpt } from './excerpts.js';
 
 // Leaves room for a large photo on the chapter's first page.
@@ -74,11 +75,4 @@ function selectHighlights(memories) {
   );
   const highlights = new Set([...milestones, ...quotes, ...others]);
   return memories.filter((memory) => highlights.has(memory));
-}
-
-/** Returns up to `count` items: the middle one of each of `count` equal parts. */
-function sampleEvenly(items, count) {
-  if (items.length <= count) return items;
-  const step = items.length / count;
-  return Array.from({ length: count }, (_, index) => items[Math.floor((index + 0.5) * step)]);
 }

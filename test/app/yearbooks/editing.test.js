@@ -6,8 +6,6 @@ import {
   saveChapter,
 } from '../../../src/services/yearbook/yearbooks.js';
 import { listIds } from '../../../src/utils/collections.js';
-import { createDevice } from '../../support/device.js';
-import { addChild } from '../../support/fixtures.js';
 import {
   addPhotos,
   addYearbook,
@@ -15,15 +13,14 @@ import {
   editCover,
   readChapter,
 } from '../../support/yearbooks.js';
+import { createYearbookScenario } from './scenario.js';
 
 let device;
 let child;
 let id;
 
 beforeEach(async () => {
-  device = await createDevice({ plan: 'premium' });
-  child = await addChild(device);
-  id = await addYearbook(device, child);
+  ({ device, child, id } = await createYearbookScenario());
 });
 
 describe('creating', () => {

@@ -1,16 +1,13 @@
 import { exportYearbook, YEARBOOK_DIRECTORY } from '../../../src/services/yearbook/exportPdf.js';
-import { createDevice } from '../../support/device.js';
-import { addChild } from '../../support/fixtures.js';
 import { addPhotos, addYearbook, editCover, exportPrintJob } from '../../support/yearbooks.js';
+import { createYearbookScenario } from './scenario.js';
 
 let device;
 let child;
 let id;
 
 beforeEach(async () => {
-  device = await createDevice({ plan: 'premium' });
-  child = await addChild(device);
-  id = await addYearbook(device, child);
+  ({ device, child, id } = await createYearbookScenario());
 });
 
 async function listExportedFileNames() {
@@ -24,10 +21,9 @@ test.each([
   ['US', { width: 612, height: 792 }],
   [null, { width: 595, height: 842 }],
 ])('prints on the paper of region %s', async (region, expected) => {
-  const regionalDevice = await createDevice({ plan: 'premium', region });
-  const yearbookId = await addYearbook(regionalDevice, await addChild(regionalDevice));
+  const scenario = await createYearbookScenario({ region });
 
-  expect(await exportPrintJob(regionalDevice, yearbookId)).toMatchObject(expected);
+  expect(await exportPrintJob(scenario.device, scenario.id)).toMatchObject(expected);
 });
 
 test.each([

@@ -1,16 +1,15 @@
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import { getYearbook } from '../../../src/services/yearbook/content.js';
 import { exportYearbook } from '../../../src/services/yearbook/exportPdf.js';
-import { createDevice } from '../../support/device.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
+import { addMemory } from '../../support/fixtures.js';
 import {
   addPhotos,
-  addYearbook,
   editChapter,
   editCover,
   exportPrintJob,
   readChapter,
 } from '../../support/yearbooks.js';
+import { createYearbookScenario } from './scenario.js';
 
 const HOSPITAL_MEMORY = { title: 'Hospital', body: 'The fever lasted all night. We were scared.' };
 
@@ -19,9 +18,7 @@ let child;
 let id;
 
 beforeEach(async () => {
-  device = await createDevice({ plan: 'premium' });
-  child = await addChild(device);
-  id = await addYearbook(device, child);
+  ({ device, child, id } = await createYearbookScenario());
 });
 
 function makePrivate(memory) {

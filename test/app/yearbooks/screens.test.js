@@ -1,20 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteYearbook } from '../../../src/services/yearbook/yearbooks.js';
 import { listIds } from '../../../src/utils/collections.js';
-import { createDevice } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, pressControl, selectOption, typeText } from '../../support/userActions.js';
-import { addPhotos, addYearbook, editChapter, readChapter } from '../../support/yearbooks.js';
+import { addPhotos, editChapter, readChapter } from '../../support/yearbooks.js';
+import { createYearbookScenario } from './scenario.js';
 
 let device;
 let child;
 let id;
 
 beforeEach(async () => {
-  device = await createDevice({ plan: 'premium' });
-  child = await addChild(device);
-  id = await addYearbook(device, child);
+  ({ device, child, id } = await createYearbookScenario());
 });
 
 function openYearbook() {

@@ -1,17 +1,15 @@
 import { updateSettings } from '../../../src/services/settings.js';
 import { getYearbook } from '../../../src/services/yearbook/content.js';
-import { createDevice } from '../../support/device.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
+import { addMemory } from '../../support/fixtures.js';
 import { addPhotos, addYearbook, readChapter } from '../../support/yearbooks.js';
+import { createYearbookScenario } from './scenario.js';
 
 let device;
 let child;
 let id;
 
 beforeEach(async () => {
-  device = await createDevice({ plan: 'premium' });
-  child = await addChild(device);
-  id = await addYearbook(device, child);
+  ({ device, child, id } = await createYearbookScenario());
 });
 
 async function listPhotoDays() {

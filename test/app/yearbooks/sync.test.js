@@ -1,8 +1,11 @@
 import { exportYearbook } from '../../../src/services/yearbook/exportPdf.js';
 import { deleteYearbook, listCovers } from '../../../src/services/yearbook/yearbooks.js';
-import { startApiServer } from '../../support/apiServer.js';
-import { addChild } from '../../support/fixtures.js';
-import { createSyncedDevice, joinFamily, syncDevices } from '../../support/sync.js';
+import { joinFamily, syncDevices } from '../../support/sync.js';
+import {
+  addOwnerPhone,
+  expectConvergence,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
 import {
   addPhotos,
   addYearbook,
@@ -11,21 +14,14 @@ import {
   readChapter,
 } from '../../support/yearbooks.js';
 
-const EMAIL = 'owner@example.test';
-
 let server;
 let phone;
 let tablet;
 let child;
 
 beforeEach(async () => {
-  server = await startApiServer();
-  await server.signIn(EMAIL);
-  await server.grantPremium(EMAIL, '2030-01-01');
-  phone = await createSyncedDevice(server, EMAIL, { plan: 'premium' });
-  child = await addChild(phone);
-  await syncDevices(phone);
-  tablet = await createSyncedDevice(server, EMAIL, { plan: 'premium' });
+  ({ server, phone, child } = await startOwnerScenario());
+  tablet = await addOwnerPhone(server);
 });
 
 async function addSyncedYearbook() {
@@ -43,6 +39,7 @@ test('merges the same year from two devices into one yearbook', async () => {
   const covers = await listCovers(phone.context, child.id);
   expect(covers).toHaveLength(1);
   expect((await readChapter(phone, covers[0].id)).text).toBe('From the phone\n\nFrom the tablet');
+  await expectConvergence(phone, tablet);
 });
 
 test('syncs the choice of no photos', async () => {
@@ -53,6 +50,7 @@ test('syncs the choice of no photos', async () => {
   await syncDevices(phone, tablet);
 
   expect((await readChapter(tablet, id)).photos).toEqual([]);
+  await expectConvergence(phone, tablet);
 });
 
 test('syncs a deletion', async () => {
@@ -61,6 +59,7 @@ test('syncs a deletion', async () => {
   await syncDevices(phone, tablet);
 
   expect(await listCovers(tablet.context, child.id)).toEqual([]);
+  await expectConvergence(phone, tablet);
 });
 
 test('syncs a yearbook that is created again after a deletion', async () => {
@@ -71,6 +70,7 @@ test('syncs a yearbook that is created again after a deletion', async () => {
   await syncDevices(tablet, phone);
 
   expect(await listCovers(phone.context, child.id)).toMatchObject([{ title: 'Mira in 2026' }]);
+  await expectConvergence(phone, tablet);
 });
 
 test('keeps a text that was written while another device deleted the yearbook', async () => {
@@ -81,6 +81,7 @@ test('keeps a text that was written while another device deleted the yearbook', 
   await syncDevices(phone, tablet, phone);
 
   expect((await readChapter(phone, id)).text).toBe('From the tablet');
+  await expectConvergence(phone, tablet);
 });
 
 test('rejects a yearbook from a contributor', async () => {
