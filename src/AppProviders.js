@@ -11,7 +11,7 @@ import { createQueryClient } from './hooks/useLocalQuery.js';
 import { i18n } from './i18n/index.js';
 
 export default function AppProviders({ adapters, children }) {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(adapters));
 
   return (
     <GestureHandlerRootView>

@@ -7,6 +7,7 @@ import { documentPicker } from './documentPicker.js';
 import { files } from './files.js';
 import { fonts } from './fonts.js';
 import { locale } from './locale.js';
+import { logger } from './logger.js';
 import { mediaPicker } from './mediaPicker.js';
 import { mediaProcessor } from './mediaProcessor.js';
 import { createNetwork } from './network.js';
@@ -33,6 +34,7 @@ export function createDeviceAdapters() {
     files,
     fonts,
     locale,
+    logger,
     mediaPicker,
     mediaProcessor,
     network: createNetwork(process.env.EXPO_PUBLIC_API_URL),

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { i18n } from '../i18n/index.js';
 import { openJournal } from '../services/journal.js';
 import { getDeviceLanguage, getLanguage } from '../services/settings.js';
+import { logUnexpectedError } from '../utils/errors.js';
 import { invalidateChangedQueries } from './useLocalQuery.js';
 
 /** Opens the journal, and from then on refreshes local queries after each commit. */
@@ -32,6 +33,7 @@ async function startJournal(adapters) {
     await i18n.changeLanguage(await getLanguage(context));
     return { context };
   } catch (error) {
+    logUnexpectedError(adapters, error);
     await i18n.changeLanguage(getDeviceLanguage(adapters));
     return { error };
   }

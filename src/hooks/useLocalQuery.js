@@ -1,11 +1,15 @@
-import { QueryClient, useQuery } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, useQuery } from '@tanstack/react-query';
+import { logUnexpectedError } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
 
-export function createQueryClient() {
+export function createQueryClient(adapters) {
+  const onError = (error) => logUnexpectedError(adapters, error);
   // The default networkMode pauses queries while offline. gcTime 0 drops a result with its last
   // screen, so content that the user has lost access to never reappears from the cache.
   const options = { networkMode: 'always', retry: false, gcTime: 0 };
   return new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     defaultOptions: { queries: { ...options, staleTime: Infinity }, mutations: options },
   });
 }

@@ -10,7 +10,7 @@ import { getActiveRole, getManagedChild } from './access.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
 import { deleteMediaFiles, deleteReleasedFiles, listMediaPaths } from './mediaFiles.js';
-import { importAsset } from './mediaImport.js';
+import { importAsset, pickLibraryAssets } from './mediaImport.js';
 import { getChildPlan, getEntitlement } from './plans.js';
 import { getSetting, updateSettings } from './settings.js';
 import { getTimestamp, getToday } from './time.js';
@@ -40,8 +40,8 @@ export async function assertCanAddChild(context) {
 }
 
 /** Returns the picked photo, or null if the user cancels. */
-export async function pickAvatarAsset({ mediaPicker }) {
-  const [asset = null] = await mediaPicker.pickAssets({ types: ['photo'], selectionLimit: 1 });
+export async function pickAvatarAsset(context) {
+  const [asset = null] = await pickLibraryAssets(context, { types: ['photo'], selectionLimit: 1 });
   return asset;
 }
 

@@ -18,6 +18,15 @@ const THUMBNAIL_ENCODING = { maxDimension: 1280, quality: 0.72 };
 
 const FILE_WRITERS = { photo: writePhotoFiles, video: writeVideoFiles, audio: writeAudioFile };
 
+/** The system picker rejects a damaged file, and a cloud item that it cannot download. */
+export async function pickLibraryAssets(context, options) {
+  try {
+    return await context.mediaPicker.pickAssets(options);
+  } catch (error) {
+    throw convertReadError(context, error, 'library');
+  }
+}
+
 /**
  * Stores a picked or recorded asset in the document directory, without its location, and returns
  * the media item. A failure leaves no file behind.
@@ -32,11 +41,15 @@ export async function importAsset(context, asset) {
     return { ...item, ...properties, bytes };
   } catch (error) {
     await deleteMediaFiles(context, listMediaPaths([item]));
-    if (getErrorCode(error) !== 'unexpected') throw error;
-    throw new AppError('media_unreadable', `${asset.type} import failed: ${error.message}`, {
-      reason: asset.type,
-    });
+    throw convertReadError(context, error, asset.type);
   }
+}
+
+/** Logs a native error and returns it as `media_unreadable`. `reason` is a media type or `library`. */
+function convertReadError({ logger }, error, reason) {
+  if (getErrorCode(error) !== 'unexpected') return error;
+  logger.logError(error);
+  return new AppError('media_unreadable', `${reason} is unreadable: ${error.message}`, { reason });
 }
 
 function createMediaItem(context, asset) {

@@ -1,4 +1,5 @@
 import { normalizeParagraphs, stripEnclosingQuotes } from '@minnebo/domain/text.js';
+import { logUnexpectedError } from '../utils/errors.js';
 import { awaitWithTimeout } from '../utils/timeout.js';
 
 const REFUSAL_PATTERN =
@@ -8,16 +9,19 @@ const REFUSAL_PATTERN =
  * Asks the on-device model. Returns null if it is unavailable, slow or refusing, or if its answer is
  * empty or longer than `maxLength`. `request` is `{ instructions, prompt, maxTokens }`.
  */
-export async function generateText({ textModel }, request, { maxLength, timeoutMs }) {
+export async function generateText(context, request, { maxLength, timeoutMs }) {
   // Every model failure has the same result: the caller uses its template.
-  const answer = await awaitWithTimeout(requestAnswer(textModel, request), timeoutMs).catch(
-    () => '',
+  const answer = await awaitWithTimeout(requestAnswer(context, request), timeoutMs).catch(
+    (error) => {
+      logUnexpectedError(context, error);
+      return '';
+    },
   );
   const text = stripEnclosingQuotes(normalizeParagraphs(answer));
   const isUsable = text.length > 0 && text.length <= maxLength && !REFUSAL_PATTERN.test(text);
   return isUsable ? text : null;
 }
 
-async function requestAnswer(textModel, request) {
+async function requestAnswer({ textModel }, request) {
   return (await textModel.isAvailable()) ? textModel.generateText(request) : '';
 }

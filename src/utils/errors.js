@@ -17,3 +17,8 @@ export function getErrorMessage(t, error) {
     context: error.details?.reason,
   });
 }
+
+/** An `AppError` is not logged, because the user's message already names its cause. */
+export function logUnexpectedError({ logger }, error) {
+  if (!(error instanceof AppError)) logger.logError(error);
+}

@@ -10,6 +10,7 @@ import { createFakeDocumentPicker } from './documentPicker.js';
 import { createFakeFiles } from './files.js';
 import { createFakeFonts } from './fonts.js';
 import { createFakeLocale } from './locale.js';
+import { createFakeLogger } from './logger.js';
 import { createFakeMediaPicker } from './mediaPicker.js';
 import { createFakeMediaProcessor } from './mediaProcessor.js';
 import { createFakeNetwork } from './network.js';
@@ -48,6 +49,7 @@ export function createFakeAdapters({
     files,
     fonts: createFakeFonts(),
     locale: createFakeLocale({ language, region }),
+    logger: createFakeLogger(),
     mediaPicker: createFakeMediaPicker(),
     mediaProcessor: createFakeMediaProcessor(disk),
     network,

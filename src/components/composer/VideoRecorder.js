@@ -16,7 +16,7 @@ import RecordingTimer from './RecordingTimer.js';
 /** Calls `onFinish` with the asset, or with null if nothing was recorded. */
 export default function VideoRecorder({ maxDurationSec, onFinish }) {
   const { t } = useTranslation();
-  const { VideoCamera } = useJournal();
+  const { VideoCamera, logger } = useJournal();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const presentError = useErrorPresenter();
@@ -27,6 +27,11 @@ export default function VideoRecorder({ maxDurationSec, onFinish }) {
   function handleError(error) {
     onFinish(null);
     presentError(new AppError('camera_failed', error.message));
+  }
+
+  function handleMountError(error) {
+    logger.logError(error);
+    handleError(error);
   }
 
   const recordMutation = useServiceMutation(
@@ -49,7 +54,7 @@ export default function VideoRecorder({ maxDurationSec, onFinish }) {
         facing={facing}
         style={styles.camera}
         onReady={() => setIsReady(true)}
-        onError={handleError}
+        onError={handleMountError}
       />
       <View style={[styles.controls, { bottom: insets.bottom + SPACING.xxl }]}>
         <AppPressable

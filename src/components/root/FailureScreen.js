@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../utils/errors.js';
+import AppText from '../common/AppText.js';
 import MessageView from '../common/MessageView.js';
 import Screen from '../common/Screen.js';
 
@@ -18,7 +19,11 @@ export default function FailureScreen({ titleKey, error, onRetry }) {
         title={t(titleKey)}
         message={getErrorMessage(t, error)}
         action={{ label: t('common.retry'), onPress: onRetry }}
-      />
+      >
+        <AppText selectable variant="caption" color="textMuted" align="center" numberOfLines={6}>
+          {error.message}
+        </AppText>
+      </MessageView>
     </Screen>
   );
 }

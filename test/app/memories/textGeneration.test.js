@@ -1,8 +1,10 @@
 import { generateText } from '../../../src/services/textGeneration.js';
+import { createFakeLogger } from '../../fakes/logger.js';
 import { createFakeTextModel } from '../../fakes/textModel.js';
 
 function requestText(textModel) {
-  return generateText({ textModel }, { prompt: 'Facts' }, { maxLength: 30, timeoutMs: 50 });
+  const context = { textModel, logger: createFakeLogger() };
+  return generateText(context, { prompt: 'Facts' }, { maxLength: 30, timeoutMs: 50 });
 }
 
 test('removes the quotation marks and spaces around an answer', async () => {

@@ -27,6 +27,8 @@ export default {
     media_unreadable_photo: 'This photo could not be read. Try another one.',
     media_unreadable_video: 'This video could not be read. Try another one.',
     media_unreadable_audio: 'The recording could not be read. Please record it again.',
+    media_unreadable_library:
+      'This could not be read from your library. If it is stored in the cloud, check your connection and try again.',
     permission_denied_camera:
       'Minnebo needs the camera to take photos and videos. You can allow it in your phone’s settings, or write the memory instead.',
     permission_denied_microphone:

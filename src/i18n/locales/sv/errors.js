@@ -28,6 +28,8 @@ export default {
     media_unreadable_photo: 'Fotot gick inte att läsa. Prova ett annat.',
     media_unreadable_video: 'Videon gick inte att läsa. Prova en annan.',
     media_unreadable_audio: 'Inspelningen gick inte att läsa. Spela in den igen.',
+    media_unreadable_library:
+      'Det du valde gick inte att hämta från biblioteket. Om det ligger i molnet, kontrollera anslutningen och försök igen.',
     permission_denied_camera:
       'Minnebo behöver kameran för att ta foton och filma. Du kan tillåta det i telefonens inställningar, eller skriva ner minnet i stället.',
     permission_denied_microphone:
