@@ -1,21 +1,30 @@
 import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { usePalette } from '../../hooks/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
+// The library calls onClose before it unmounts its Modal, and an unmounted Modal reports no dismissal.
+const MODAL_DISMISSAL_MS = 100;
+
 /**
  * `ref` has `openSheet()` and `closeSheet()`. iOS presents one modal at a time, so await
- * `closeSheet()` before opening a dialog, another sheet or a system picker.
+ * `closeSheet()` before opening another sheet, the share sheet or a system picker.
  */
 export default function BottomSheet({ ref, title, onClose, children }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const sheetRef = useRef(null);
   const resolveCloseRef = useRef(null);
+
+  function openSheet() {
+    // The library would lift the sheet by the height of a keyboard that belongs to the screen behind.
+    Keyboard.dismiss();
+    sheetRef.current.show();
+  }
 
   function closeSheet() {
     if (!sheetRef.current?.isOpen()) return Promise.resolve();
@@ -27,10 +36,10 @@ export default function BottomSheet({ ref, title, onClose, children }) {
 
   function handleClose() {
     onClose?.();
-    resolveCloseRef.current?.();
+    if (resolveCloseRef.current) setTimeout(resolveCloseRef.current, MODAL_DISMISSAL_MS);
   }
 
-  useImperativeHandle(ref, () => ({ openSheet: () => sheetRef.current.show(), closeSheet }));
+  useImperativeHandle(ref, () => ({ openSheet, closeSheet }));
 
   return (
     <ActionSheet

@@ -1,10 +1,11 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette.js';
 import { closeDialog, useDialogStore } from '../../store/dialog.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Card from './Card.js';
+import DialogWindow from './DialogWindow.js';
 import IconBadge from './IconBadge.js';
 
 /** Renders the dialog of `showDialog`. */
@@ -15,12 +16,7 @@ export default function DialogHost() {
   const { icon, title, message, confirmLabel, cancelLabel, isDestructive } = dialog;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => closeDialog(false)}
-    >
+    <DialogWindow onRequestClose={() => closeDialog(false)}>
       <ScrollView
         style={{ backgroundColor: palette.scrim }}
         contentContainerStyle={styles.backdrop}
@@ -48,7 +44,7 @@ export default function DialogHost() {
           </View>
         </Card>
       </ScrollView>
-    </Modal>
+    </DialogWindow>
   );
 }
 
