@@ -48,7 +48,7 @@ export default function DateField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} isExpanded={isOpen}>
       <AppPressable
         label={`${label}, ${valueText}`}
         aria-expanded={isOpen}

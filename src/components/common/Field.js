@@ -4,8 +4,11 @@ import { SPACING } from '../../utils/theme.js';
 import AppText from './AppText.js';
 import { FormScrollContext } from './FormScrollContext.js';
 
-/** The label above an input, and its error or hint below. A new error scrolls into view. */
-export default function Field({ label, hint, error, children }) {
+/**
+ * The label above an input, and its error or hint below. The field scrolls into view when it gets an
+ * error, and when it grows while `isExpanded`.
+ */
+export default function Field({ label, hint, error, isExpanded = false, children }) {
   const scrollToField = useContext(FormScrollContext);
   const fieldRef = useRef(null);
 
@@ -15,8 +18,12 @@ export default function Field({ label, hint, error, children }) {
     scrollToField?.(fieldRef.current);
   }, [error, scrollToField]);
 
+  function scrollIfExpanded() {
+    if (isExpanded) scrollToField?.(fieldRef.current);
+  }
+
   return (
-    <View ref={fieldRef} collapsable={false} style={styles.field}>
+    <View ref={fieldRef} collapsable={false} onLayout={scrollIfExpanded} style={styles.field}>
       {label && (
         <AppText variant="small" weight="bold">
           {label}
