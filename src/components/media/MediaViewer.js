@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useJournal } from '../../hooks/useJournal.js';
 import { CONTROL_SIZES, SPACING } from '../../utils/theme.js';
+import { getAspectRatio } from './aspectRatio.js';
 import FullScreenModal from './FullScreenModal.js';
 import MediaPager from './MediaPager.js';
 import MediaThumbnail from './MediaThumbnail.js';
@@ -32,6 +33,7 @@ export default function MediaViewer({ items, initialIndex, onClose }) {
       <ZoomablePhoto
         uri={uri}
         label={t('memory.kinds.photo')}
+        aspectRatio={getAspectRatio(item)}
         isZoomed={isZoomed}
         onZoomChange={setIsZoomed}
       />

@@ -11,39 +11,64 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+// Without a limit, two quick drags count as a double tap.
+const MAX_TAP_DISTANCE = 40;
 
 /** Pinch or double-tap to zoom. It pans only while `isZoomed`, so otherwise a swipe turns the page. */
-export default function ZoomablePhoto({ uri, label, isZoomed, onZoomChange }) {
+export default function ZoomablePhoto({ uri, label, aspectRatio, isZoomed, onZoomChange }) {
   const { width, height } = useWindowDimensions();
-  const scale = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
+  const photoWidth = Math.min(width, height * aspectRatio);
+  const photoHeight = photoWidth / aspectRatio;
+  const zoom = useSharedValue({ scale: 1, offsetX: 0, offsetY: 0 });
+
+  function clampZoom({ scale, offsetX, offsetY }) {
+    'worklet';
+    return {
+      scale,
+      offsetX: clampOffset(offsetX, photoWidth * scale, width),
+      offsetY: clampOffset(offsetY, photoHeight * scale, height),
+    };
+  }
+
+  /** Returns the zoom at `scale` that leaves the screen point `x`, `y` on the same detail. */
+  function calculateZoom(scale, x, y) {
+    'worklet';
+    const current = zoom.get();
+    const factor = scale / current.scale;
+    return clampZoom({
+      scale,
+      offsetX: current.offsetX * factor + (x - width / 2) * (1 - factor),
+      offsetY: current.offsetY * factor + (y - height / 2) * (1 - factor),
+    });
+  }
 
   const pinchGesture = Gesture.Pinch()
-    .onChange((event) => scale.set(clamp(scale.get() * event.scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const scale = clamp(zoom.get().scale * scaleChange, 1, MAX_SCALE);
+      zoom.set(calculateZoom(scale, focalX, focalY));
+    })
+    .onEnd(() => scheduleOnRN(onZoomChange, zoom.get().scale > 1));
 
   const panGesture = Gesture.Pan()
     .enabled(isZoomed)
-    .onChange((event) => {
-      offsetX.set(clampOffset(offsetX.get() + event.changeX, width, scale.get()));
-      offsetY.set(clampOffset(offsetY.get() + event.changeY, height, scale.get()));
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const { scale, offsetX, offsetY } = zoom.get();
+      zoom.set(clampZoom({ scale, offsetX: offsetX + changeX, offsetY: offsetY + changeY }));
     });
 
   const doubleTapGesture = Gesture.Tap()
     .numberOfTaps(2)
-    .onEnd(() => {
-      scale.set(withTiming(isZoomed ? 1 : DOUBLE_TAP_SCALE));
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onEnd(({ x, y }) => {
+      zoom.set(withTiming(calculateZoom(isZoomed ? 1 : DOUBLE_TAP_SCALE, x, y)));
       scheduleOnRN(onZoomChange, !isZoomed);
     });
 
-  const zoomStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
-      { translateY: clampOffset(offsetY.get(), height, scale.get()) },
-      { scale: scale.get() },
-    ],
-  }));
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, offsetX, offsetY } = zoom.get();
+    return { transform: [{ translateX: offsetX }, { translateY: offsetY }, { scale }] };
+  });
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, panGesture, doubleTapGesture)}>
@@ -64,10 +89,10 @@ export default function ZoomablePhoto({ uri, label, isZoomed, onZoomChange }) {
   );
 }
 
-/** Keeps the scaled page over the whole screen. */
-function clampOffset(offset, length, scale) {
+/** Stops the photo's edge at the screen's edge, and centres a photo that is smaller than the screen. */
+function clampOffset(offset, photoLength, screenLength) {
   'worklet';
-  const maxOffset = (length * (scale - 1)) / 2;
+  const maxOffset = Math.max(0, (photoLength - screenLength) / 2);
   return clamp(offset, -maxOffset, maxOffset);
 }
 
