@@ -57,7 +57,8 @@ export default {
     ],
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a developer screen that a link could open in the release.
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-image-picker',
     ['expo-audio', { enableBackgroundPlayback: false }],

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -14,21 +14,19 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function AppLayout() {
   const palette = usePalette();
   const colorScheme = useActiveColorScheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  // The navigators' own background shows behind a screen during a transition.
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } };
   useEffect(() => SplashScreen.hide(), []);
 
   return (
-    <>
+    <ThemeProvider value={theme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          contentStyle: { backgroundColor: palette.background },
-        }}
-      />
+      <Stack screenOptions={{ headerShown: false }} />
       <SnackbarHost />
       <DialogHost />
       <PremiumSheet />
       <BackgroundTasks />
-    </>
+    </ThemeProvider>
   );
 }
