@@ -1,28 +1,32 @@
 import exifr from 'exifr/dist/lite.esm.js';
-import { mediaPicker as devicePicker } from '../../src/adapters/mediaPicker.js';
-import { readBlob } from './files.js';
+import { getDocumentAsync } from 'expo-document-picker';
 
+const ACCEPTED_CONTENT_TYPES = { photo: 'image/*,.heic', video: 'video/*' };
 const EXIF_OPTIONS = { exif: ['DateTimeOriginal'], gps: false, reviveValues: false };
 
-async function readExif(uri) {
+async function readExif(file) {
   // exifr rejects a format that it does not read, such as PNG.
-  const exif = await exifr.parse(await readBlob(uri), EXIF_OPTIONS).catch(() => null);
+  const exif = await exifr.parse(file, EXIF_OPTIONS).catch(() => null);
   return exif ?? null;
 }
 
-/** In a browser, expo-image-picker reads no EXIF and reports seconds in place of milliseconds. */
-function completeAssets(assets) {
-  return Promise.all(
-    assets.map(async (asset) =>
-      asset.type === 'photo'
-        ? { ...asset, exif: await readExif(asset.uri) }
-        : { ...asset, durationSec: asset.durationSec && asset.durationSec * 1000 },
-    ),
-  );
+async function convertFile({ uri, mimeType, name, file }) {
+  const type = mimeType.startsWith('video/') ? 'video' : 'photo';
+  const exif = type === 'photo' ? await readExif(file) : null;
+  return { type, uri, contentType: mimeType, fileName: name, exif, durationSec: null };
+}
+
+/** In a browser, expo-image-picker reads no EXIF, and rejects a whole pick that has one HEIC file. */
+async function pickAssets({ types, selectionLimit }) {
+  const { assets } = await getDocumentAsync({
+    type: types.map((type) => ACCEPTED_CONTENT_TYPES[type]),
+    multiple: selectionLimit !== 1,
+  });
+  return Promise.all((assets ?? []).map(convertFile));
 }
 
 export const mediaPicker = {
-  pickAssets: async (options) => completeAssets(await devicePicker.pickAssets(options)),
-  capturePhoto: async () => completeAssets(await devicePicker.capturePhoto()),
-  getPendingAssets: devicePicker.getPendingAssets,
+  pickAssets,
+  capturePhoto: () => pickAssets({ types: ['photo'], selectionLimit: 1 }),
+  getPendingAssets: async () => [],
 };
