@@ -20,3 +20,11 @@ export function upsertDraft(transaction, draft) {
 export function deleteDraftRow(transaction, id) {
   return draftTable.deleteRows(transaction, [id]);
 }
+
+/** The draft of an edit has the ID of its memory. */
+export function deleteOrphanedDraftRows(transaction) {
+  return transaction.runStatement(
+    `DELETE FROM drafts
+     WHERE NOT json_extract(content, '$.isNew') AND id NOT IN (SELECT id FROM memories)`,
+  );
+}

@@ -1,9 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { deleteAssetFiles } from '../services/mediaFiles.js';
 import { usePickAvatar, useSaveChild } from './useChildren.js';
+import { useJournal } from './useJournal.js';
 import { useMediaUri } from './useMediaFiles.js';
 
 /** The state of the form that edits `child`, or that creates a child if it is undefined. */
 export function useChildForm(child) {
+  const context = useJournal();
   const [changes, setChanges] = useState({});
   const saveMutation = useSaveChild();
   const pickMutation = usePickAvatar();
@@ -14,6 +17,11 @@ export function useChildForm(child) {
     birthDate: child?.birthDate ?? null,
     ...changes,
   };
+
+  useEffect(() => {
+    if (!changes.avatarAsset) return;
+    return () => deleteAssetFiles(context, [changes.avatarAsset]);
+  }, [context, changes.avatarAsset]);
 
   function updateValues(newValues) {
     if (saveMutation.isError) saveMutation.reset();

@@ -1,15 +1,18 @@
+import { filterMediaForKind } from '@minnebo/domain/memory.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   commitDraft,
   discardDraft,
+  discardOrphanedDrafts,
   hasDraftChanges,
   openDraft,
   saveDraft,
   setDraftDate,
+  setDraftMedia,
 } from '../services/drafts.js';
 import { showSnackbar } from '../store/snackbar.js';
-import { getErrorMessage } from '../utils/errors.js';
+import { getErrorMessage, logUnexpectedError } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -51,11 +54,18 @@ export function useDraftEditor(initialDraft) {
     if (saveMutation.isError) saveMutation.reset();
     draftRef.current = getNextDraft(draftRef.current);
     setDraft(draftRef.current);
-    saveDraft(context, draftRef.current).catch((error) => showSnackbar(getErrorMessage(t, error)));
+    saveDraft(context, draftRef.current).catch((error) => {
+      logUnexpectedError(context, error);
+      showSnackbar(getErrorMessage(t, error));
+    });
   }
 
   function updateMemory(changes) {
     updateDraft((current) => ({ ...current, memory: { ...current.memory, ...changes } }));
+  }
+
+  function updateMedia(getNextMedia) {
+    updateDraft((current) => setDraftMedia(current, getNextMedia(current.memory.media)));
   }
 
   const announceKeptDraft = useEffectEvent(() => {
@@ -78,10 +88,20 @@ export function useDraftEditor(initialDraft) {
     getDraft: () => draftRef.current,
     updateDraft,
     updateMemory,
-    removeMediaItem: (itemId) =>
-      updateMemory({ media: draftRef.current.memory.media.filter(({ id }) => id !== itemId) }),
+    removeMediaItem: (itemId) => updateMedia((media) => media.filter(({ id }) => id !== itemId)),
+    changeKind(kind) {
+      updateMedia((media) => filterMediaForKind(media, kind));
+      updateMemory({ kind });
+    },
     chooseDate: (date) => updateDraft((current) => setDraftDate(current, date)),
     saveMutation,
     discardMutation,
   };
+}
+
+export function useOrphanedDraftCleanup() {
+  const context = useJournal();
+  useEffect(() => {
+    discardOrphanedDrafts(context).catch((error) => logUnexpectedError(context, error));
+  }, [context]);
 }

@@ -7,21 +7,25 @@ import {
   prepareCapture,
   recoverPickedAssets,
 } from '../services/draftMedia.js';
+import { deleteAssetFiles } from '../services/mediaFiles.js';
 import { checkMemoryPlan } from '../services/memories.js';
 import { getErrorCode } from '../utils/errors.js';
 import { openComposer } from '../utils/navigation.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
+const RETRYABLE_ERROR_CODES = ['disk_full', 'timeout'];
+
 /** Adds picked and recorded media to the draft of `editor`. */
 export function useDraftMedia({ getDraft, updateDraft }) {
   // `video` or `audio` while that recorder is open.
   const [recorderType, setRecorderType] = useState(null);
-  // A recording exists nowhere else, so an asset that met a full disk is kept for a retry.
+  // A recording exists nowhere else, so an asset is kept while a retry can store it.
   const [unstoredAssets, setUnstoredAssets] = useState([]);
 
   const importMutation = useCancellableMutation(async (context, assets, { signal, onProgress }) => {
     const errors = [];
+    const retryableAssets = [];
     for (const [index, asset] of assets.entries()) {
       if (signal.aborted) break;
       try {
@@ -29,10 +33,13 @@ export function useDraftMedia({ getDraft, updateDraft }) {
         updateDraft((draft) => addImportToDraft(draft, result));
       } catch (error) {
         errors.push(error);
-        if (getErrorCode(error) === 'disk_full') setUnstoredAssets((kept) => [...kept, asset]);
+        if (RETRYABLE_ERROR_CODES.includes(getErrorCode(error))) retryableAssets.push(asset);
       }
       onProgress((index + 1) / assets.length);
     }
+    setUnstoredAssets((current) => [...current, ...retryableAssets]);
+    const finishedAssets = assets.filter((asset) => !retryableAssets.includes(asset));
+    await deleteAssetFiles(context, finishedAssets);
     if (errors.length > 0) throw errors[0];
     await checkMemoryPlan(context, getDraft().memory);
   });

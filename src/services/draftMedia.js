@@ -5,8 +5,9 @@ import { assertWithinLimit, PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { selectDraft } from '../database/drafts.js';
 import { getChild } from './access.js';
 import { requirePermissions } from './devicePermissions.js';
-import { saveDraft, setDraftDate } from './drafts.js';
-import { importAsset } from './mediaImport.js';
+import { saveDraft, setDraftMedia } from './drafts.js';
+import { deleteAssetFiles } from './mediaFiles.js';
+import { importAsset, pickLibraryAssets } from './mediaImport.js';
 import { checkMemoryPlan } from './memories.js';
 import { getChildPlan } from './plans.js';
 import { getSetting, updateSettings } from './settings.js';
@@ -35,7 +36,7 @@ export async function pickDraftAssets(context, draft) {
   await assertCanAddMedia(context, draft.memory, types.at(-1));
   const selectionLimit = await getSelectionLimit(context, draft.memory);
   return runSystemPicker(context, draft, () =>
-    context.mediaPicker.pickAssets({ types, selectionLimit }),
+    pickLibraryAssets(context, { types, selectionLimit }),
   );
 }
 
@@ -57,12 +58,11 @@ export async function importDraftAsset(context, memory, asset) {
   };
 }
 
-/** Adds the item, and proposes its capture date unless the draft's date is already chosen. */
 export function addImportToDraft(draft, { item, captureDate, isCaptureDateValid }) {
-  const memory = { ...draft.memory, media: [...draft.memory.media, item] };
-  if (draft.isDateChosen || !captureDate) return { ...draft, memory };
-  if (!isCaptureDateValid) return { ...draft, memory, rejectedCaptureDate: captureDate };
-  return setDraftDate({ ...draft, memory }, captureDate);
+  const captureDates = captureDate
+    ? [...draft.captureDates, { itemId: item.id, date: captureDate, isValid: isCaptureDateValid }]
+    : draft.captureDates;
+  return setDraftMedia({ ...draft, captureDates }, [...draft.memory.media, item]);
 }
 
 /**
@@ -78,6 +78,7 @@ export async function recoverPickedAssets(context) {
   for (const asset of await context.mediaPicker.getPendingAssets()) {
     draft = addImportToDraft(draft, await importDraftAsset(context, draft.memory, asset));
     await saveDraft(context, draft);
+    await deleteAssetFiles(context, [asset]);
   }
   return draft;
 }

@@ -1,13 +1,19 @@
-import { hasSameContent } from '@minnebo/domain/mergeMemory.js';
-import { deleteDraftRow, selectDraft, upsertDraft } from '../database/drafts.js';
+import { hasSameContent, mergeMemory } from '@minnebo/domain/mergeMemory.js';
+import {
+  deleteDraftRow,
+  deleteOrphanedDraftRows,
+  selectDraft,
+  upsertDraft,
+} from '../database/drafts.js';
 import { insertReleasedFiles } from '../database/releasedFiles.js';
+import { logUnexpectedError } from '../utils/errors.js';
 import { assertMemoryEditable, getWritableChild } from './access.js';
 import { runInTransaction } from './journal.js';
 import { deleteReleasedFiles, listMediaPaths } from './mediaFiles.js';
 import { buildMemory, getMemory, saveMemory } from './memories.js';
 
-// A draft is `{ id, target, childId, isNew, initialMemory, memory, isDateChosen }`. There is one per
-// edited memory, one per milestone being recorded, and one per child for any other new memory.
+// A draft holds `memory` and the `initialMemory` that it started from. There is one per edited
+// memory, one per milestone being recorded, and one per child for any other new memory.
 
 /**
  * Returns the stored draft, or a new one. `target` is `{ memoryId }` to edit a memory, and otherwise
@@ -18,7 +24,9 @@ export async function openDraft(context, target) {
     ? await createEditDraft(context, target.memoryId)
     : await createNewDraft(context, target);
   const storedDraft = await selectDraft(context.database, draft.id);
-  return storedDraft && hasDraftChanges(storedDraft) ? storedDraft : { ...draft, target };
+  if (!storedDraft || !hasDraftChanges(storedDraft)) return { ...draft, target, captureDates: [] };
+  if (!draft.isNew) return rebaseDraft(storedDraft, draft.memory);
+  return draft.isChildShared && !storedDraft.isChildShared ? markPrivate(storedDraft) : storedDraft;
 }
 
 export function hasDraftChanges({ isNew, initialMemory, memory }) {
@@ -37,6 +45,23 @@ export function setDraftDate(draft, date) {
   };
 }
 
+/**
+ * Until the user chooses a date, it follows the first valid capture date of `media`. Each of
+ * `draft.captureDates` is `{ itemId, date, isValid }`.
+ */
+export function setDraftMedia(draft, media) {
+  if (draft.isDateChosen) return { ...draft, memory: { ...draft.memory, media } };
+  const candidates = draft.captureDates.filter(({ itemId }) =>
+    media.some(({ id }) => id === itemId),
+  );
+  const proposedDate = candidates.find(({ isValid }) => isValid)?.date;
+  return {
+    ...draft,
+    memory: { ...draft.memory, media, date: proposedDate ?? draft.initialMemory.date },
+    rejectedCaptureDate: proposedDate ? null : candidates[0]?.date,
+  };
+}
+
 export async function saveDraft(context, draft) {
   await context.database.runTransaction(async (transaction) => {
     await upsertDraft(transaction, draft);
@@ -50,22 +75,39 @@ export async function discardDraft(context, draft) {
   await deleteReleasedFiles(context);
 }
 
+/**
+ * The draft of a purged or hidden memory would keep its text and files forever. Call this only at
+ * startup: an open Composer needs those files to save the edit as a private copy.
+ */
+export async function discardOrphanedDrafts(context) {
+  await context.database.runTransaction(deleteOrphanedDraftRows);
+  await deleteReleasedFiles(context);
+}
+
 /** Saves the draft's memory and deletes the draft in one transaction. Returns the memory. */
 export async function commitDraft(context, draft) {
   const memory = await runInTransaction(context, async (transactionContext) => {
     await deleteDraftRow(transactionContext.database, draft.id);
     return saveMemory(transactionContext, draft.memory, draft.isNew ? null : draft.initialMemory);
   });
-  await deleteReleasedFiles(context);
+  // The memory is saved, so this failure must not be presented as a failed save.
+  await deleteReleasedFiles(context).catch((error) => logUnexpectedError(context, error));
   return memory;
 }
 
 async function createNewDraft(context, { childId, milestoneId = null, title = '' }) {
-  await getWritableChild(context, childId);
+  const child = await getWritableChild(context, childId);
   const kind = milestoneId ? 'milestone' : 'photo';
   const memory = buildMemory(context, { childId, kind, milestoneId, title });
-  const id = milestoneId ? `${childId}:${milestoneId}` : childId;
-  return { id, childId, isNew: true, initialMemory: memory, memory, isDateChosen: false };
+  return {
+    id: milestoneId ? `${childId}:${milestoneId}` : childId,
+    childId,
+    isNew: true,
+    initialMemory: memory,
+    memory,
+    isDateChosen: false,
+    isChildShared: child.sharedCloud,
+  };
 }
 
 async function createEditDraft(context, memoryId) {
@@ -73,4 +115,20 @@ async function createEditDraft(context, memoryId) {
   await assertMemoryEditable(context, memory);
   const { id, childId } = memory;
   return { id, childId, isNew: false, initialMemory: memory, memory, isDateChosen: true };
+}
+
+/** Applies what changed since the draft was stored. A conflict is left to Save, which keeps both texts. */
+function rebaseDraft(draft, savedMemory) {
+  const { memory, needsConflictCopy } = mergeMemory({
+    base: draft.initialMemory,
+    local: draft.memory,
+    remote: savedMemory,
+  });
+  return needsConflictCopy ? draft : { ...draft, initialMemory: savedMemory, memory };
+}
+
+/** The first invite's choice covered only saved memories, and this draft was written for nobody else. */
+function markPrivate(draft) {
+  const memory = { ...draft.memory, isPrivate: true };
+  return { ...draft, memory, isChildShared: true, predatesSharing: true };
 }

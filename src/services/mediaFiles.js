@@ -31,6 +31,12 @@ export async function deleteMediaFiles({ files }, paths) {
   for (const path of paths) await files.deleteFile(files.getDocumentUri(path));
 }
 
+/** Deletes a picker's or recorder's temporary copies, which are large and still carry their location. */
+export async function deleteAssetFiles({ files }, assets) {
+  // A copy that cannot be deleted stays in the cache directory, which the system clears.
+  await Promise.allSettled(assets.map((asset) => files.deleteFile(asset.uri)));
+}
+
 /** Deletes the files that no row or draft uses any more. Call it after the transaction commits. */
 export async function deleteReleasedFiles(context) {
   const releasedFiles = await selectReleasedFiles(context.database);

@@ -9,10 +9,10 @@ import { navigateBack } from '../../utils/navigation.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
 import IconButton from '../common/IconButton.js';
-import Notice from '../common/Notice.js';
 import KindSelector from './KindSelector.js';
 import MediaField from './MediaField.js';
 import MemoryFields from './MemoryFields.js';
+import RestoredDraftNotice from './RestoredDraftNotice.js';
 
 export default function Composer({ child, initialDraft }) {
   const { t } = useTranslation();
@@ -67,7 +67,7 @@ export default function Composer({ child, initialDraft }) {
         />
       }
     >
-      {editor.isRestored && <Notice icon="time-outline" message={t('composer.draftRestored')} />}
+      {editor.isRestored && <RestoredDraftNotice draft={draft} />}
       {draft.memory.kind !== 'milestone' && (
         <KindSelector child={child} editor={editor} isLocked={isAddingMedia} />
       )}

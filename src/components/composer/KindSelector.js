@@ -25,10 +25,8 @@ export default function KindSelector({ child, editor, isLocked }) {
   }
 
   async function applyKind(kind) {
-    const media = filterMediaForKind(memory.media, kind);
-    const removedCount = memory.media.length - media.length;
-    if (removedCount === 0 || (await confirmMediaRemoval(removedCount)))
-      editor.updateMemory({ kind, media });
+    const removedCount = memory.media.length - filterMediaForKind(memory.media, kind).length;
+    if (removedCount === 0 || (await confirmMediaRemoval(removedCount))) editor.changeKind(kind);
   }
 
   function selectKind(kind) {

@@ -1,4 +1,6 @@
+import { useOrphanedDraftCleanup } from '../../hooks/useDraft.js';
 import { usePickerRecovery } from '../../hooks/useDraftMedia.js';
+import { useLetterKeyCleanup } from '../../hooks/useLetters.js';
 import { useEntitlementRefresh } from '../../hooks/usePremium.js';
 import { useRecapGeneration } from '../../hooks/useRecaps.js';
 import { useExpiredMemoryPurge } from '../../hooks/useRecentlyDeleted.js';
@@ -7,10 +9,12 @@ import { useAutomaticSync } from '../../hooks/useSync.js';
 
 /** Runs the work that belongs to no screen. A component of its own, so the routes do not re-render. */
 export default function BackgroundTasks() {
+  useOrphanedDraftCleanup();
   usePickerRecovery();
   useAutomaticSync();
   useEntitlementRefresh();
   useExpiredMemoryPurge();
+  useLetterKeyCleanup();
   useRecapGeneration();
   useReportDelivery();
   return null;

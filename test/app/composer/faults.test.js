@@ -1,3 +1,4 @@
+import { AppError } from '@minnebo/domain/errors.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import { openComposerOnNewDevice, pickFromLibrary } from '../../support/composer.js';
 import { createUnreadableAsset, createVideoAsset } from '../../support/fixtures.js';
@@ -65,6 +66,17 @@ test('reports an unreadable photo', async () => {
   await expectMessageAndDraft('This photo could not be read. Try another one.');
 });
 
+test('reports a library item that the system picker cannot load', async () => {
+  const { device } = await openComposerWithText('Photo');
+  jest
+    .spyOn(device.adapters.mediaPicker, 'pickAssets')
+    .mockRejectedValue(new Error('Failed to read picked image'));
+
+  await pressButton('Choose from library');
+
+  await expectMessageAndDraft(/could not be read from your library/);
+});
+
 test('reports a camera that cannot start', async () => {
   const { device } = await openComposerWithText('Video');
   device.camera.setMountError(new Error('Camera is in use'));
@@ -106,4 +118,16 @@ test('stores a recording on Retry after the disk was full', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: 'Play recording' })).toBeOnTheScreen();
+});
+
+test('stores a video on Retry after its inspection timed out', async () => {
+  const { device } = await openComposerOnNewDevice('Video');
+  const timeoutError = new AppError('timeout', 'no result within timeoutMs 20000');
+  jest.spyOn(device.adapters.mediaProcessor, 'inspectVideo').mockRejectedValueOnce(timeoutError);
+  await pickFromLibrary(device, [createVideoAsset(device)]);
+  await pressButton('OK');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Play video 1 of 1' })).toBeOnTheScreen();
 });

@@ -6,12 +6,18 @@ import {
   submitComposer,
 } from '../../support/composer.js';
 import { createPhotoAsset } from '../../support/fixtures.js';
-import { chooseDate, typeText } from '../../support/userActions.js';
+import { chooseDate, pressButton, typeText } from '../../support/userActions.js';
 
 function pickPhotoTakenAt(device, dateTimeOriginal) {
   return pickFromLibrary(device, [
     createPhotoAsset(device, { exif: { DateTimeOriginal: dateTimeOriginal } }),
   ]);
+}
+
+async function removePhoto() {
+  await pressButton('Remove photo');
+  await pressButton('Remove');
+  await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue(''));
 }
 
 test('proposes the capture date of the photo', async () => {
@@ -20,6 +26,27 @@ test('proposes the capture date of the photo', async () => {
   await pickPhotoTakenAt(device, '2025:12:18 20:00:00');
 
   expect(await screen.findByRole('button', { name: 'Date, December 18, 2025' })).toBeOnTheScreen();
+});
+
+test('proposes the capture date of a photo that replaces another', async () => {
+  const { device } = await openComposerOnNewDevice('Photo');
+  await pickPhotoTakenAt(device, '2025:12:18 20:00:00');
+  await screen.findByDisplayValue('Moment on December 18, 2025');
+  await removePhoto();
+
+  await pickPhotoTakenAt(device, '2026:02:01 09:00:00');
+
+  expect(await screen.findByRole('button', { name: 'Date, February 1, 2026' })).toBeOnTheScreen();
+});
+
+test('stops explaining the capture date of a removed photo', async () => {
+  const { device } = await openComposerOnNewDevice('Photo');
+  await pickPhotoTakenAt(device, '2011:01:13 10:00:00');
+  await screen.findByDisplayValue('Moment on June 17, 2026');
+
+  await removePhoto();
+
+  expect(screen.queryByText(/before Mira was born/)).not.toBeOnTheScreen();
 });
 
 test('keeps a date that the user chose', async () => {

@@ -49,8 +49,7 @@ export default {
     recordVoice: 'Record voice',
     addingMedia: 'Adding to the memory…',
     mediaInProgress: 'Finish the recording or import first.',
-    unstoredMedia:
-      'There was no room for your file. Free up some space, then retry before you leave this screen.',
+    unstoredMedia: 'Your file has not been added yet. Retry before you leave this screen.',
     remove_photo: 'Remove photo',
     remove_video: 'Remove video',
     remove_audio: 'Remove recording',
@@ -69,7 +68,10 @@ export default {
     captureInFuture:
       'This is dated {{date, longDate}}, which is in the future. Check the date below.',
     draftKept: 'Kept as a draft',
-    draftRestored: 'This is your unsaved draft from last time.',
+    draftRestored: 'This is your unsaved draft from {{date, longDate}}.',
+    privateDraftRestored:
+      'This is your unsaved draft from {{date, longDate}}. The journal was not shared then, so it is marked Private.',
+    editRestored: 'These are your unsaved changes from last time.',
     discardTitle: 'Discard this draft?',
     discardMessage: 'The text and media that you have not saved will be deleted.',
     discardDraft: 'Discard draft',

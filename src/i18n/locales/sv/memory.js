@@ -49,8 +49,7 @@ export default {
     recordVoice: 'Spela in röst',
     addingMedia: 'Lägger till i minnet…',
     mediaInProgress: 'Avsluta inspelningen eller importen först.',
-    unstoredMedia:
-      'Filen fick inte plats. Frigör utrymme och försök igen innan du lämnar den här sidan.',
+    unstoredMedia: 'Filen är inte tillagd än. Försök igen innan du lämnar den här sidan.',
     remove_photo: 'Ta bort foto',
     remove_video: 'Ta bort video',
     remove_audio: 'Ta bort inspelning',
@@ -68,7 +67,10 @@ export default {
     captureInFuture:
       'Bilden är daterad {{date, longDate}}, vilket ligger i framtiden. Kontrollera datumet nedan.',
     draftKept: 'Sparat som utkast',
-    draftRestored: 'Det här är ditt utkast från förra gången.',
+    draftRestored: 'Det här är ditt utkast från den {{date, longDate}}.',
+    privateDraftRestored:
+      'Det här är ditt utkast från den {{date, longDate}}. Dagboken var inte delad då, så det är markerat som privat.',
+    editRestored: 'Det här är dina osparade ändringar från förra gången.',
     discardTitle: 'Vill du slänga utkastet?',
     discardMessage: 'Text och filer som du inte har sparat raderas.',
     discardDraft: 'Släng utkastet',

@@ -1,0 +1,37 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { openComposerOnNewDevice, pickFromLibrary } from '../../support/composer.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
+import { pressButton } from '../../support/userActions.js';
+
+function expectDeletedFile({ adapters: { files } }, asset) {
+  return waitFor(async () => expect(await files.getFileSize(asset.uri)).toBeNull());
+}
+
+test.each([
+  ['an added photo', 'Photo', createPhotoAsset],
+  ['an added video', 'Video', createVideoAsset],
+  ['a rejected video', 'Video', (device) => createVideoAsset(device, { durationSec: 200 })],
+])('deletes the temporary copy of %s', async (description, kindLabel, createAsset) => {
+  const { device } = await openComposerOnNewDevice(kindLabel);
+  const asset = createAsset(device);
+
+  await pickFromLibrary(device, [asset]);
+
+  await expectDeletedFile(device, asset);
+});
+
+test('deletes the temporary copy of a saved avatar', async () => {
+  const device = await createDevice();
+  const child = await addChild(device);
+  const asset = createPhotoAsset(device);
+  device.adapters.mediaPicker.queueAssets([asset]);
+  await renderApp(device, { initialUrl: `/child/form?childId=${child.id}` });
+  await pressButton('Add a photo');
+  await screen.findByRole('button', { name: 'Change photo' });
+
+  await pressButton('Save');
+
+  await expectDeletedFile(device, asset);
+});
