@@ -1,3 +1,4 @@
+import { useRestoreCleanup } from '../../hooks/useBackupRestore.js';
 import { useOrphanedDraftCleanup } from '../../hooks/useDraft.js';
 import { usePickerRecovery } from '../../hooks/useDraftMedia.js';
 import { useLetterKeyCleanup } from '../../hooks/useLetters.js';
@@ -17,5 +18,6 @@ export default function BackgroundTasks() {
   useLetterKeyCleanup();
   useRecapGeneration();
   useReportDelivery();
+  useRestoreCleanup();
   return null;
 }
