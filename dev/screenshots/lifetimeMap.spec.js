@@ -10,6 +10,11 @@ async function openLifetimeMap(page, t) {
 test('Collections and the Lifetime Map', async ({ page, t }) => {
   await openPreview(page, { path: '/collections', demo: true });
   await page.getByText(t('milestones.recordedCount', { count: 5 })).waitFor();
+  await page
+    .getByRole('button', { name: t('lifetimeMap.title') })
+    .locator('img')
+    .last()
+    .waitFor();
   await captureScreen(page, 'collections');
   await openLifetimeMap(page, t);
   await captureScreen(page, 'lifetime-map');

@@ -2,7 +2,7 @@ export default {
   lifetimeMap: {
     title: 'Livskarta',
     childhood: '{{name, possessive}} barndom',
-    cardSubtitle_zero: 'Från födseln till 18, år för år',
+    cardSubtitle_zero: 'Från födseln till 18 år',
     cardSubtitle_one: '{{count, number}} minne längs vägen',
     cardSubtitle_other: '{{count, number}} minnen längs vägen',
     memories_zero: 'Inga minnen',
