@@ -10,7 +10,7 @@ function openMilestones(device) {
 
 async function startCustomMilestone(options) {
   await openMilestones((await createJournal(options)).device);
-  await pressButton('Add your own milestone');
+  await pressButton('Add your own milestone, For your family’s own firsts');
 }
 
 describe('standard milestones', () => {
