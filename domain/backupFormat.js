@@ -19,6 +19,8 @@ export const COLLECTION_KEYS = {
   letter: 'letters',
 };
 
+const offsetTimestampSchema = z.iso.datetime({ offset: true });
+
 // No segment can hold a dot or a percent sign, so the path cannot leave the archive.
 const filePathSchema = z
   .string()
@@ -94,10 +96,18 @@ export function listMediaItems({ children, memories }) {
 function parseJson(text) {
   try {
     // trimStart also removes a byte order mark.
-    return JSON.parse(text.trimStart());
+    return JSON.parse(text.trimStart(), (key, value) =>
+      key.endsWith('At') && typeof value === 'string' ? normalizeTimestamp(value) : value,
+    );
   } catch (error) {
     throw createBackupError('invalidJson', error.message);
   }
+}
+
+/** Stored timestamps are compared as text, so every RFC 3339 form becomes UTC with milliseconds. */
+function normalizeTimestamp(value) {
+  const { data: timestamp } = offsetTimestampSchema.safeParse(value.replace(' ', 'T'));
+  return timestamp ? new Date(timestamp).toISOString() : value;
 }
 
 function validateReferences(manifest) {

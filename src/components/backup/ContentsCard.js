@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import ListSection from '../common/ListSection.js';
 import RowContent from '../common/RowContent.js';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** What an export or a backup holds. `children` are further rows. */
 export default function ContentsCard({ title, contents, children }) {
   const { t } = useTranslation();
   const counts = Object.entries(contents.counts)
     .filter(([, count]) => count > 0)
-    .map(([name, count]) => t(`backup.counts.${name}`, { count }));
+    .map(([name, count]) => t(`backup.counts.${name}`, { count }).replace(' ', NO_BREAK_SPACE));
 
   return (
     <ListSection title={title}>

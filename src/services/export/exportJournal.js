@@ -1,53 +1,21 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { throwIfAborted } from '../../utils/cancellation.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { getRecoveryCode } from '../letterKeys.js';
 import { assertFreeSpace } from '../mediaFiles.js';
 import { getTranslator } from '../settings.js';
 import { downloadOriginal } from '../sync/downloads.js';
 import { getTimestamp, getToday } from '../time.js';
+import { EXPORT_DIRECTORY, writeArchive } from './archive.js';
 import { collectContents, summarizeRecords } from './contents.js';
-import { writeWebsite } from './html/website.js';
-import { writeManifest } from './manifest.js';
-
-// Relative to the cache directory.
-const EXPORT_DIRECTORY = 'export';
-const STAGING_DIRECTORY = `${EXPORT_DIRECTORY}/staging`;
-const DOCUMENT_WRITERS = { json: writeManifest, html: writeWebsite };
+import { enqueueOperation } from './operationQueue.js';
 
 /**
  * Writes the zip file and returns `{ format, uri, fileName, exportedAt, isBackup }`. `options` is
  * `{ format, includesPrivate, childId, acceptedRecordIds }`. A record with media that is not on this
  * device rejects with `export_incomplete` unless `acceptedRecordIds` lists it.
  */
-export async function exportJournal(context, options, task) {
-  const { files } = context;
-  const { format } = options;
-  const exportedAt = getTimestamp(context);
-  // The receiving app can read a shared file later, so the previous export is deleted only now.
-  await files.deleteDirectory(files.getCacheUri(EXPORT_DIRECTORY));
-  // Wraps every letter key under the code that the user is shown, before the rows are read.
-  await getRecoveryCode(context);
-
-  const contents = await collectContents(context, options, createSubtask(task, 0, 0.05));
-  assertMissingMediaAccepted(contents.records, options.acceptedRecordIds);
-  // The staged files and the zip file exist at the same time.
-  await assertFreeSpace(context, 2 * contents.estimatedBytes);
-
-  const t = await getTranslator(context);
-  const fileName = t('export.fileName', { context: format, date: getToday(context) });
-  const uri = files.getCacheUri(`${EXPORT_DIRECTORY}/${fileName}`);
-  try {
-    await writeArchive(context, { ...contents, format, exportedAt, uri }, task);
-  } catch (error) {
-    await files.deleteFile(uri);
-    throwIfAborted(task?.signal);
-    throw error;
-  } finally {
-    await files.deleteDirectory(files.getCacheUri(STAGING_DIRECTORY));
-  }
-  const isBackup = format === 'json' && contents.records.isComplete;
-  return { format, uri, fileName, exportedAt, isBackup };
+export function exportJournal(context, options, task) {
+  return enqueueOperation(context, () => createExport(context, options, task));
 }
 
 export function shareExport({ sharing }, { uri, fileName }) {
@@ -64,6 +32,33 @@ export async function downloadMissingMedia(context, incompleteRecords, task) {
   );
 }
 
+async function createExport(context, options, task) {
+  const { files } = context;
+  const { format } = options;
+  const exportedAt = getTimestamp(context);
+  // The receiving app can read a shared file later, so the previous export is deleted only now.
+  await files.deleteDirectory(files.getCacheUri(EXPORT_DIRECTORY));
+  // Wraps every letter key under the code that the user is shown, before the rows are read.
+  await getRecoveryCode(context);
+
+  const contents = await collectContents(context, options, createSubtask(task, 0, 0.05));
+  assertMissingMediaAccepted(contents.records, options.acceptedRecordIds);
+  // The staged files and the zip file exist at the same time.
+  await assertFreeSpace(context, 2 * contents.estimatedBytes);
+
+  const t = await getTranslator(context);
+  const fileName = t('export.fileName', { context: format, date: getToday(context) });
+  const uri = files.getCacheUri(`${EXPORT_DIRECTORY}/${fileName}`);
+  await writeArchive(
+    context,
+    { ...contents, format, exportedAt },
+    uri,
+    createSubtask(task, 0.05, 1),
+  );
+  const isBackup = format === 'json' && contents.records.isComplete;
+  return { format, uri, fileName, exportedAt, isBackup };
+}
+
 function assertMissingMediaAccepted(records, acceptedRecordIds) {
   const acceptedIds = new Set(acceptedRecordIds);
   const record = summarizeRecords(records).incompleteRecords.find(({ id }) => !acceptedIds.has(id));
@@ -72,19 +67,4 @@ function assertMissingMediaAccepted(records, acceptedRecordIds) {
     'export_incomplete',
     `record ${record.id} lacks a file and is not in acceptedRecordIds`,
   );
-}
-
-async function writeArchive(context, { format, records, fileCopies, exportedAt, uri }, task) {
-  const { archiver, files } = context;
-  await DOCUMENT_WRITERS[format](
-    context,
-    { records, exportedAt, directory: STAGING_DIRECTORY },
-    createSubtask(task, 0.05, 0.15),
-  );
-  await runSteps(fileCopies, createSubtask(task, 0.15, 0.6), ({ sourceUri, targetPath }) =>
-    files.copyFile(sourceUri, files.getCacheUri(`${STAGING_DIRECTORY}/${targetPath}`)),
-  );
-  const stagingUri = files.getCacheUri(STAGING_DIRECTORY);
-  await archiver.createArchive(stagingUri, uri, createSubtask(task, 0.6, 1));
-  throwIfAborted(task?.signal);
 }

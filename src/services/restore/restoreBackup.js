@@ -1,9 +1,9 @@
-import pLimit from 'p-limit';
 import { selectChildren } from '../../database/children.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { confirmBackupSaved } from '../export/backupStatus.js';
 import { summarizeRecords } from '../export/contents.js';
+import { enqueueOperation } from '../export/operationQueue.js';
 import { runInTransaction } from '../journal.js';
 import { deleteReleasedFiles } from '../mediaFiles.js';
 import { updateSettings } from '../settings.js';
@@ -17,8 +17,6 @@ import {
 import { planRestore } from './plan.js';
 import { previewChanges } from './preview.js';
 import { storeRows } from './rows.js';
-
-const queuesByContext = new WeakMap();
 
 /**
  * Lets the user pick a JSON export, and reads it without changing the journal. Returns null if the
@@ -50,12 +48,6 @@ export function restoreBackup(context, backup, task) {
 /** Deletes the files of an opened backup, and those of a restore that the process did not finish. */
 export function discardBackup(context) {
   return enqueueOperation(context, () => deleteRestoreFiles(context));
-}
-
-/** The operations share one directory, and a clean-up must not run in the middle of a restore. */
-function enqueueOperation(context, operation) {
-  if (!queuesByContext.has(context)) queuesByContext.set(context, pLimit(1));
-  return queuesByContext.get(context)(operation);
 }
 
 async function inspectArchive(context, archiveUri, task) {

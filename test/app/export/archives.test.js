@@ -99,6 +99,17 @@ test.each([
   expect(await findMemory(newPhone, memory)).toMatchObject({ media: [{ localPath: null }] });
 });
 
+test.each(['2026-06-17T14:00:00+02:00', '2026-06-17 12:00:00Z'])(
+  'reads the timestamp %s as UTC',
+  async (updatedAt) => {
+    const uri = await editManifest(({ memories }) => Object.assign(memories[0], { updatedAt }));
+
+    await restoreArchive(newPhone, uri);
+
+    expect((await findMemory(newPhone, memory)).updatedAt).toBe('2026-06-17T12:00:00.000Z');
+  },
+);
+
 test('ignores a device path in the manifest', async () => {
   const fields = { file: null, localPath: 'SQLite/minnebo.db' };
   const uri = await editManifest(({ memories }) => Object.assign(memories[0].media[0], fields));

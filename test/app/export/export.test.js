@@ -102,6 +102,16 @@ test('checks the free space before it writes a file', async () => {
   expect(phone.disk.getAvailableBytes()).toBe(1_000_000);
 });
 
+test('fails if the system clears the cache during the export', async () => {
+  await addMemory(phone, child, { kind: 'photo' });
+  const clearCache = jest.fn().mockImplementationOnce(phone.disk.clearCache);
+  const onProgress = (fraction) => fraction > 0.3 && clearCache();
+
+  const result = exportArchive(phone, {}, { onProgress });
+
+  await expect(result).rejects.toMatchObject({ code: 'disk_full' });
+});
+
 test('keeps only the latest zip file in the cache', async () => {
   await exportJournal(phone.context, { format: 'json', includesPrivate: true });
 

@@ -27,6 +27,12 @@ async function waitForSharedFile() {
   return sharedFiles[0];
 }
 
+test('Settings says that a new journal has no backup', async () => {
+  await renderApp(phone, { initialUrl: '/settings' });
+
+  expect(await screen.findByText('Not backed up yet')).toBeVisible();
+});
+
 describe('export', () => {
   async function exportFromSettings() {
     await renderApp(phone, { initialUrl: '/settings' });

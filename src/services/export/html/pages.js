@@ -5,10 +5,10 @@ import { sampleEvenly } from '../../../utils/sampling.js';
 import { renderMemoryCard, renderStoryCard } from './cards.js';
 import { renderSections } from './layout.js';
 
-const RECAP_THUMBNAIL_COUNT = 4;
+const RECAP_THUMBNAIL_COUNT = 3;
 
 /**
- * Returns `{ fileName, title, subtitle, cover, renderContent() }` for each page of one child.
+ * Returns `{ name, fileName, title, subtitle, cover, renderContent() }` for each page of a child.
  * `journal` is `{ child, childNumber, memories, recaps, letters }`, with only unlocked letters.
  */
 export function listPages(t, journal) {

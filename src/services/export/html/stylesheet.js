@@ -31,8 +31,8 @@ body {
 a { color: inherit; text-decoration: none; }
 a:hover { opacity: 0.88; }
 a:focus-visible { outline: 3px solid var(--accent); outline-offset: -3px; }
-img, video, audio { display: block; width: 100%; }
-img { object-fit: cover; background: var(--surfaceMuted); }
+img, svg, video, audio { display: block; width: 100%; }
+img { object-fit: cover; object-position: 50% 30%; background: var(--surfaceMuted); }
 h1 { font-size: clamp(36px, 7vw, 68px); line-height: 1.08; letter-spacing: -0.03em; }
 h2 { font-size: 28px; line-height: 1.2; letter-spacing: -0.02em; }
 h3 { font-size: 21px; line-height: 1.3; font-weight: 600; }
@@ -40,7 +40,8 @@ footer { padding: 48px 0 24px; text-align: center; }
 footer, .muted { font-size: 14px; color: var(--textMuted); }
 
 .hero {
-  display: grid; gap: 8px; padding: clamp(24px, 5vw, 48px); border-radius: ${CORNER_RADII.sheet}px;
+  --inset: clamp(24px, 5vw, 48px);
+  display: grid; gap: 8px; padding: var(--inset); border-radius: ${CORNER_RADII.sheet}px;
   color: var(--onStrong); print-color-adjust: exact;
   background:
     radial-gradient(circle at 100% 0, var(--onStrongFaint) 18%, transparent 18.1%),
@@ -57,17 +58,17 @@ footer, .muted { font-size: 14px; color: var(--textMuted); }
 }
 a.overline { justify-self: start; margin-block: -12px; padding-block: 12px; }
 
-.chips { display: flex; gap: 8px; }
+.chips { display: flex; gap: 8px; overflow-x: auto; scrollbar-width: thin; }
 .chips a, .pager a {
   flex: none; padding: 11px 18px; border-radius: ${CORNER_RADII.pill}px;
   font-size: 14px; font-weight: 600; background: var(--surface);
 }
-.hero .chips { flex-wrap: wrap; margin-top: 16px; }
+.hero .chips { margin: 16px calc(-1 * var(--inset)) 0; padding-inline: var(--inset); }
 .hero .chips a { background: var(--onStrongFaint); }
 .hero .chips [aria-current='true'] { color: var(--gradientStart); background: var(--onStrong); }
 .sticky {
   position: sticky; top: 0; z-index: 1; margin: 4px -16px 0; padding: 12px 16px;
-  overflow-x: auto; scrollbar-width: thin; background: var(--background);
+  background: var(--background);
 }
 .pager { display: flex; margin-top: 32px; }
 .pager a { color: var(--onStrong); background: var(--surfaceStrong); }
@@ -78,10 +79,11 @@ a.overline { justify-self: start; margin-block: -12px; padding-block: 12px; }
   display: grid; gap: 12px; margin-top: 12px;
   grid-template-columns: repeat(auto-fit, minmax(clamp(136px, 24vw, 230px), 1fr));
 }
-.tile { display: grid; align-content: end; }
-.tile:not(.pictured), .card.quote { border-color: transparent; background: var(--tint); }
-.tile:not(.pictured) .muted, .quote .muted { color: var(--text); }
-.tile img { aspect-ratio: 1; max-height: 360px; }
+.tile img, .tile svg { aspect-ratio: 1; max-height: 360px; }
+.tile svg {
+  fill: var(--surface); stroke: var(--accent); stroke-width: 1.5; stroke-linejoin: round;
+  background: var(--tint);
+}
 .tile .content { gap: 0; padding: 14px 18px; }
 .tile strong { font-size: clamp(18px, 3vw, 24px); letter-spacing: -0.02em; }
 
@@ -95,6 +97,8 @@ a.overline { justify-self: start; margin-block: -12px; padding-block: 12px; }
 .content { display: grid; gap: 8px; padding: clamp(18px, 3vw, 28px); }
 .body, blockquote { white-space: pre-wrap; }
 blockquote { font-size: clamp(24px, 3.4vw, 32px); font-weight: 600; line-height: 1.25; }
+.card.quote { border-color: transparent; background: var(--tint); }
+.quote .muted { color: var(--text); }
 .quote h3 { font-size: 17px; font-weight: 400; }
 .badges { display: flex; flex-wrap: wrap; gap: 8px; font-size: 13px; font-weight: 600; }
 .badges span { padding: 3px 12px; border-radius: ${CORNER_RADII.pill}px; background: var(--tint); }
@@ -106,13 +110,17 @@ blockquote { font-size: clamp(24px, 3.4vw, 32px); font-weight: 600; line-height:
 .gallery video, .gallery a:only-child img { height: auto; max-height: 760px; object-fit: contain; }
 .gallery video { background: var(--viewerBackground); }
 .strip { display: grid; grid-auto-columns: 1fr; grid-auto-flow: column; gap: 3px; }
-.strip img { height: clamp(120px, 24vw, 220px); }
+.strip img { aspect-ratio: 1; }
+.strip img:only-child { aspect-ratio: 4 / 3; }
 
 @media (min-width: 820px) {
   body { padding-top: 32px; }
   .period { grid-template-columns: 220px 1fr; padding-top: 40px; }
   .period > header { position: sticky; top: 92px; align-self: start; padding: 8px 0 0 16px; }
   .cards { gap: 24px; }
+  .hero .chips { flex-wrap: wrap; }
+  .sticky { gap: 4px; }
+  .sticky a { flex: 1 0 auto; max-width: 112px; padding-inline: 8px; text-align: center; }
 }
 @media print {
   .chips, .pager, audio { display: none; }
