@@ -1,15 +1,17 @@
+import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
+import { buildDemoJournal } from '../demo/journal.js';
 import { captureScreen } from './captureScreen.js';
 
-test('Recently deleted', async ({ page, t }) => {
+test('Recently deleted', async ({ page, t, language }) => {
   await openPreview(page, { plan: 'premium', demo: true });
-  for (const filter of ['quotes', 'photos']) {
-    await page.getByRole('radio', { name: t(`timeline.filters.${filter}`) }).click();
-    await page
-      .getByText(` · ${t('format.years', { count: 2 })}`)
-      .first()
-      .click();
+  const { memories } = buildDemoJournal({ today: getLocalDate(new Date()), language });
+  await page.getByRole('button', { name: t('timeline.search') }).click();
+  for (const kind of ['quote', 'photo']) {
+    const { title } = memories.findLast((memory) => memory.kind === kind);
+    await page.getByRole('searchbox').fill(title);
+    await page.getByRole('button', { name: title }).click();
     await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
   }
 

@@ -2,7 +2,7 @@ import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
 
-test('timeline, search and On This Day', async ({ page, t }) => {
+test('Timeline, search, On This Day and a year of life', async ({ page, t }) => {
   await openPreview(page, { plan: 'premium', demo: true });
   const onThisDayCard = page.getByRole('button', { name: t('onThisDay.title') });
   await onThisDayCard.waitFor();
@@ -10,6 +10,7 @@ test('timeline, search and On This Day', async ({ page, t }) => {
 
   await page.getByRole('button', { name: t('timeline.search') }).click();
   await page.getByRole('searchbox').fill('mids');
+  await page.getByRole('button', { name: /^Mids/ }).waitFor();
   await captureScreen(page, 'search');
   await page.getByRole('radio', { name: t('timeline.filters.voice') }).click();
   await page.getByText(t('timeline.noMatchTitle')).waitFor();
@@ -19,6 +20,17 @@ test('timeline, search and On This Day', async ({ page, t }) => {
   await onThisDayCard.click();
   await page.getByRole('heading', { name: t('onThisDay.yearsAgo', { count: 1 }) }).waitFor();
   await captureScreen(page, 'on-this-day');
+
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByRole('tab', { name: t('tabs.collections') }).click();
+  await page.getByRole('button', { name: t('lifetimeMap.title') }).click();
+  const yearName = t('lifetimeMap.age', { count: 0 });
+  await page.getByRole('button', { name: `${yearName},` }).click();
+  await page
+    .getByText(` · ${t('format.months', { count: 11 })}`)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'timeline-year');
 });
 
 test('On This Day on the free plan', async ({ page, t }) => {

@@ -10,7 +10,7 @@ export default function ImportProgress({ importMutation }) {
   // A locked screen suspends the app, which would pause an import that takes minutes.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const photoCount = importMutation.variables.entries.flatMap((entry) => entry.photos).length;
-  const doneCount = Math.round(importMutation.progress * photoCount);
+  const percentage = Math.round(importMutation.progress * 100);
 
   return (
     <ScrollScreen
@@ -18,7 +18,7 @@ export default function ImportProgress({ importMutation }) {
       footer={
         <FooterBar>
           <ProgressPanel
-            label={t('photoImport.progress', { doneCount, photoCount })}
+            label={t('photoImport.progress', { percentage })}
             mutation={importMutation}
           />
         </FooterBar>

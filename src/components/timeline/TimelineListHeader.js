@@ -20,9 +20,9 @@ export default function TimelineListHeader({ child }) {
   return (
     <View style={styles.header}>
       <SyncBanner />
-      {hasPrompts && child.canManage && <BackupReminder />}
       {hasPrompts && hasPremium && <OnThisDayCard child={child} />}
       {hasPrompts && !hasPremium && child.canManage && <OnThisDayOffer child={child} />}
+      {hasPrompts && child.canManage && <BackupReminder />}
       <ChipGroup
         isScrollable
         label={t('timeline.filterLabel')}

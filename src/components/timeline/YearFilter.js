@@ -16,7 +16,7 @@ export default function YearFilter({ child }) {
   const { range } = useTimelineQuery(child);
   if (!range) return null;
 
-  const yearName = t('timeline.yearOfLife', { count: ageInYears });
+  const yearName = t('lifetimeMap.age', { count: ageInYears });
   return (
     <AppPressable
       label={t('timeline.clearYear', { yearName })}

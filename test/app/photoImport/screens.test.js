@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../fakes/deferred.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { listSavedMemories } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
@@ -129,6 +130,21 @@ describe('on the free plan', () => {
     await finishImport();
 
     expect(await listSavedMemories(device, child)).toHaveLength(5);
+  });
+
+  test('Cancel stops the import and reports the remaining photos', async () => {
+    const { mediaProcessor } = device.adapters;
+    const { encodeJpeg } = mediaProcessor;
+    const encodingStart = createDeferred();
+    mediaProcessor.encodeJpeg = (uri, options) =>
+      encodingStart.promise.then(() => encodeJpeg(uri, options));
+    await choosePhotos(device, createDatedAssets(device, 3));
+    await pressButton('Import 3 photos');
+
+    await pressButton('Cancel');
+    encodingStart.resolve();
+
+    expect(await screen.findByText('3 photos not imported yet')).toBeOnTheScreen();
   });
 
   test('grouping opens the Premium sheet', async () => {

@@ -36,7 +36,7 @@ export default {
     progressTitle_one: 'Importing 1 photo',
     progressTitle_other: 'Importing {{count}} photos',
     progressMessage: 'Keep Minnebo open. If you cancel, the memories saved so far stay.',
-    progress: '{{doneCount}} of {{photoCount}}',
+    progress: '{{percentage}}% done',
     doneTitle: 'The photos are in the Timeline',
     nothingNewTitle: 'Nothing new was imported',
     cancelledTitle: 'Import cancelled',

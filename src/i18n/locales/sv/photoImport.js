@@ -36,7 +36,7 @@ export default {
     progressTitle_one: 'Importerar 1 foto',
     progressTitle_other: 'Importerar {{count}} foton',
     progressMessage: 'Håll appen öppen. Om du avbryter finns de minnen som hunnit sparas kvar.',
-    progress: '{{doneCount}} av {{photoCount}}',
+    progress: '{{percentage}} % klart',
     doneTitle: 'Nu finns fotona på tidslinjen',
     nothingNewTitle: 'Inget nytt importerades',
     cancelledTitle: 'Importen avbröts',
