@@ -33,7 +33,8 @@ test('recaps without family', async ({ page, t }) => {
   await captureScreen(page, 'recap');
 
   await getButton(page, t('recaps.editStory')).click();
-  await page.getByRole('textbox').pressSequentially(' ');
+  const storyField = page.getByRole('textbox');
+  await storyField.fill(`${await storyField.inputValue()} ♥`);
   await captureScreen(page, 'recap-form');
   await getButton(page, t('common.save')).click();
 

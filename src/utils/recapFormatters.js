@@ -10,6 +10,7 @@ export function formatRecapTitle(t, { name, birthDate }, recap) {
   }
   const first = splitDate(start);
   const last = splitDate(end);
+  if (first.year !== last.year) return t('recaps.titles.dateRange', { start, end });
   const key = kind === 'week' && first.month === last.month ? 'weekInOneMonth' : kind;
   return t(`recaps.titles.${key}`, {
     start,

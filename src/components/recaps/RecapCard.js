@@ -11,7 +11,7 @@ import { SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
-import MediaCollage from '../media/MediaCollage.js';
+import RecapCollage from './RecapCollage.js';
 import RecapHeading from './RecapHeading.js';
 
 function RecapCard({ child, recap }) {
@@ -25,7 +25,7 @@ function RecapCard({ child, recap }) {
   return (
     <Card>
       <AppPressable label={labels.join(', ')} onPress={() => router.navigate(`/recap/${recap.id}`)}>
-        {recap.collageItems.length > 0 && <MediaCollage items={recap.collageItems} />}
+        {recap.collageItems.length > 0 && <RecapCollage items={recap.collageItems} />}
         <View style={styles.text}>
           <RecapHeading child={child} recap={recap} variant="heading" />
           <AppText variant="small" color="textMuted" numberOfLines={3}>

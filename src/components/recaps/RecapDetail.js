@@ -15,8 +15,8 @@ import FooterBar from '../common/FooterBar.js';
 import IconButton from '../common/IconButton.js';
 import QueryView from '../common/QueryView.js';
 import Screen from '../common/Screen.js';
-import MediaCollage from '../media/MediaCollage.js';
 import MemoryCard from '../memory/MemoryCard.js';
+import RecapCollage from './RecapCollage.js';
 import RecapHeading from './RecapHeading.js';
 import RecapNotice from './RecapNotice.js';
 import RegenerationQuestion from './RegenerationQuestion.js';
@@ -46,7 +46,7 @@ export default function RecapDetail({ child, recap }) {
     <>
       {recap.collageItems.length > 0 && (
         <Card aria-hidden>
-          <MediaCollage items={recap.collageItems} />
+          <RecapCollage items={recap.collageItems} />
         </Card>
       )}
       <RecapHeading child={child} recap={recap} role="heading" variant="title" />

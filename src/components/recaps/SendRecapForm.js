@@ -51,9 +51,7 @@ export default function SendRecapForm({ child, recap, closeSheet }) {
   return (
     <>
       <Card isPadded>
-        <AppText variant="small" numberOfLines={8}>
-          {recap.story}
-        </AppText>
+        <AppText variant="small">{recap.story}</AppText>
       </Card>
       <Card>
         {isEmailOnly ? (

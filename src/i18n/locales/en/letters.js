@@ -10,7 +10,7 @@ export default {
     emptyTitle: 'A letter for later',
     emptyMessage:
       'Tell {{name}} what life is like today. The letter stays locked until the day you choose.',
-    openHeading: 'Ready to read',
+    openHeading: 'Unlocked',
     lockedHeading: 'Waiting for their day',
     draftWaiting: 'You have a letter that is not finished.',
     continueDraft: 'Keep writing',

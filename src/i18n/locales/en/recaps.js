@@ -15,7 +15,7 @@ export default {
       calendarYear: 'The year {{year}}',
       ageYear_zero: '{{name, possessive}} first year',
       ageYear: 'The year {{name}} was {{count}}',
-      otherYear: '{{start, shortDate}} – {{end, shortDate}}',
+      dateRange: '{{start, shortDate}} – {{end, shortDate}}',
     },
     empty: {
       all: 'When a week, month or year ends with at least {{minimum}} memories, its story appears here. Private memories are left out.',

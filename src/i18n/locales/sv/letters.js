@@ -10,7 +10,7 @@ export default {
     emptyTitle: 'Ett brev till framtiden',
     emptyMessage:
       'Berätta för {{name}} hur livet ser ut i dag. Brevet är låst fram till den dag du väljer.',
-    openHeading: 'Dags att läsa',
+    openHeading: 'Upplåsta',
     lockedHeading: 'Väntar på sin dag',
     draftWaiting: 'Du har ett påbörjat brev.',
     continueDraft: 'Skriv vidare',

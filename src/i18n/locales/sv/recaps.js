@@ -15,7 +15,7 @@ export default {
       calendarYear: 'Året {{year}}',
       ageYear_zero: '{{name, possessive}} första år',
       ageYear: '{{name, possessive}} år som {{count}}-åring',
-      otherYear: '{{start, shortDate}} – {{end, shortDate}}',
+      dateRange: '{{start, shortDate}} – {{end, shortDate}}',
     },
     empty: {
       all: 'När en vecka, en månad eller ett år med minst {{minimum}} minnen är slut dyker berättelsen upp här. Privata minnen tas inte med.',
