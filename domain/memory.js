@@ -3,7 +3,7 @@ import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from './media.js';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from './recordSchemas.js';
 import { validatePastDate, validateRequiredText, validateTextLength } from './validation.js';
 
-export const MEDIA_TYPES_BY_KIND = {
+const MEDIA_TYPES_BY_KIND = {
   text: [],
   quote: [],
   photo: ['photo'],
