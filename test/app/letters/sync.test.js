@@ -1,0 +1,87 @@
+import { waitFor } from '@testing-library/react-native';
+import { recoverLetterKeys } from '../../../src/services/letterKeys.js';
+import { deleteLetter, getLetter } from '../../../src/services/letters.js';
+import { startApiServer } from '../../support/apiServer.js';
+import {
+  addLetter,
+  clearSecureStore,
+  createDeviceWithLetter,
+  UNLOCK_TIME,
+} from '../../support/letters.js';
+import { renderApp } from '../../support/renderApp.js';
+import { joinFamily, signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
+import {
+  addOwnerPhone,
+  expectNoFurtherChange,
+  listRows,
+  OWNER_EMAIL,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
+
+const BODY = 'You fell asleep in the blueberries.';
+
+async function startLetterScenario() {
+  const scenario = await startOwnerScenario();
+  const letter = await addLetter(scenario.phone, scenario.child);
+  await syncDevice(scenario.phone);
+  return { ...scenario, letter };
+}
+
+async function readBodyOnUnlockDate(device, letter) {
+  device.adapters.clock.setNow(UNLOCK_TIME);
+  return (await getLetter(device.context, letter.id)).body;
+}
+
+test('a letter opens on a new phone without the recovery code', async () => {
+  const { server, phone, letter } = await startLetterScenario();
+
+  const newPhone = await addOwnerPhone(server);
+
+  await expectNoFurtherChange(phone, newPhone);
+  expect(await readBodyOnUnlockDate(newPhone, letter)).toBe(BODY);
+});
+
+test('signing in after a phone transfer brings the key back', async () => {
+  const { server, phone, letter } = await startLetterScenario();
+  clearSecureStore(phone);
+
+  await signInDevice(phone, server, OWNER_EMAIL);
+  await syncDevice(phone);
+
+  expect(await readBodyOnUnlockDate(phone, letter)).toBe(BODY);
+});
+
+test('a key that the recovery code restores reaches the other phones', async () => {
+  const server = await startApiServer();
+  const { device, letter, code } = await createDeviceWithLetter({}, { server });
+  clearSecureStore(device);
+  await signInDevice(device, server, OWNER_EMAIL);
+  await syncDevice(device);
+  const otherPhone = await addOwnerPhone(server);
+
+  await recoverLetterKeys(device.context, code);
+  await syncDevices(device, otherPhone);
+
+  expect(await readBodyOnUnlockDate(otherPhone, letter)).toBe(BODY);
+});
+
+test('a family member receives no letter', async () => {
+  const { server, phone, child } = await startLetterScenario();
+
+  const contributor = await joinFamily({ server, owner: phone, child, role: 'contributor' });
+
+  expect(await listRows(contributor, 'letter')).toEqual([]);
+});
+
+test('the app deletes the key of a letter that another phone deleted', async () => {
+  const { server, phone, letter } = await startLetterScenario();
+  const otherPhone = await addOwnerPhone(server);
+  const hasKey = () => otherPhone.adapters.secureStore.values.has(`letterKey.${letter.id}`);
+  expect(hasKey()).toBe(true);
+  await deleteLetter(phone.context, letter.id);
+  await syncDevice(phone);
+
+  await renderApp(otherPhone);
+
+  await waitFor(() => expect(hasKey()).toBe(false));
+});
