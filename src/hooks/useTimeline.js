@@ -1,11 +1,13 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent } from 'react';
+import { getUserId, isAuthoredBy } from '../services/access.js';
 import {
   getTimelinePage,
   listTimelineMemoriesByIds,
   patchTimelinePages,
 } from '../services/timeline.js';
+import { listIds } from '../utils/collections.js';
 import { useJournal } from './useJournal.js';
 import { refreshQueries } from './useLocalQuery.js';
 
@@ -32,18 +34,26 @@ export function useTimeline(query) {
     );
   });
 
+  // The member list supplies author names, which only other people's memories show.
+  const patchAuthorNames = useEffectEvent(async () => {
+    const userId = await getUserId(context);
+    const pages = queryClient.getQueryData(queryKey)?.pages ?? [];
+    const memories = pages.flatMap((page) => page.memories);
+    await patchPages(new Set(listIds(memories.filter((memory) => !isAuthoredBy(memory, userId)))));
+  });
+
   useEffect(() => {
-    const enqueuePatch = pLimit(1);
+    const enqueueTask = pLimit(1);
+    const enqueuePatch = (applyPatch) => enqueueTask(applyPatch).catch(() => refreshPages());
     return context.database.addChangeListener((changes) => {
       const changedIds = new Set([
         ...(changes.get('memories') ?? []),
         ...(changes.get('outbox') ?? []),
       ]);
-      const affectsEveryCard =
-        changes.has('members') || changes.get('settings')?.has('isSyncEnabled');
-      if (affectsEveryCard || changedIds.size > MAX_PATCHED_MEMORY_COUNT) refreshPages();
-      else if (changedIds.size > 0)
-        enqueuePatch(() => patchPages(changedIds)).catch(() => refreshPages());
+      const affectsEveryCard = changes.get('settings')?.has('isSyncEnabled');
+      if (affectsEveryCard || changedIds.size > MAX_PATCHED_MEMORY_COUNT) return refreshPages();
+      if (changedIds.size > 0) enqueuePatch(() => patchPages(changedIds));
+      if (changes.has('members')) enqueuePatch(() => patchAuthorNames());
     });
   }, [context]);
 

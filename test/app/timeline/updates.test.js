@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as badgeHooks from '../../../src/hooks/useMemoryBadges.js';
+import { updateDisplayName } from '../../../src/services/account.js';
+import { refreshMembers } from '../../../src/services/members.js';
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import * as timelineService from '../../../src/services/timeline.js';
 import { startApiServer } from '../../support/apiServer.js';
@@ -88,6 +90,17 @@ describe('with sync', () => {
 
     await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
     expect(getWork()).toEqual({ renderedTitles: ['Pushed'], pageQueryCount: 0 });
+  });
+
+  test("a member's new name renders only their card and reads no page", async () => {
+    await addMemory(contributor, child, { title: 'Pulled' });
+    await syncDevices(contributor, owner);
+    await updateDisplayName(contributor.context, 'Mormor');
+
+    await refreshMembers(owner.context, child.id);
+
+    await screen.findByText('By Mormor');
+    expect(getWork()).toEqual({ renderedTitles: ['Pulled'], pageQueryCount: 0 });
   });
 
   test('pulling a memory renders only its card and reads no page', async () => {
