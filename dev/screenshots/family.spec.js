@@ -3,6 +3,9 @@ import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
 
+// One step waits for the whole demo journal to sync.
+test.use({ actionTimeout: 90_000 });
+
 function clickButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }

@@ -20,7 +20,7 @@ import { applyRemoval } from './sync/removal.js';
 // The user's own membership of another owner's child.
 
 // A run pulls before it pushes, so the child is stored long before a large upload ends.
-const MAX_FIRST_SYNC_WAIT_MS = 15_000;
+const FIRST_SYNC_WAIT_MS = 10_000;
 
 /** Keeps the code until it is used, since the system can end the app while the user reads email. */
 export function savePendingInviteCode(context, typedCode) {
@@ -39,12 +39,7 @@ export async function acceptInvite(context, { code: typedCode, displayName, isCo
   const { childId } = await requestJoin(context, code);
   await enableSync(context, { isAccountChangeConfirmed: isConfirmed });
   await updateSettings(context, { selectedChildId: childId, pendingInviteCode: null });
-  try {
-    await awaitWithTimeout(runSync(context), MAX_FIRST_SYNC_WAIT_MS);
-  } catch (error) {
-    const child = await selectById(context.database, childTable, childId);
-    if (child?.accessStatus !== 'active') throw error;
-  }
+  await pullJoinedChild(context, childId);
 }
 
 /** Refreshes the member list. Unlike sync, it also detects a removal while sync is off. */
@@ -109,6 +104,14 @@ async function requestJoin(context, code) {
     await updateSettings(context, { pendingInviteCode: null });
     throw new AppError(error.code, error.message, { ...error.details, field: 'code' });
   }
+}
+
+/** Once the child is stored, a slow or failing run no longer delays or fails the join. */
+async function pullJoinedChild(context, childId) {
+  const syncRun = runSync(context);
+  await Promise.allSettled([awaitWithTimeout(syncRun, FIRST_SYNC_WAIT_MS)]);
+  const child = await selectById(context.database, childTable, childId);
+  if (child?.accessStatus !== 'active') await syncRun;
 }
 
 async function endAccess(context, childId) {

@@ -24,6 +24,6 @@ export default function InviteCodeCard({ invite: { inviteCode, expiresAt } }) {
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.xs },
+  card: { alignItems: 'center', gap: SPACING.xs },
   code: { letterSpacing: 2 },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useShareInvite } from '../../hooks/useInvites.js';
 import { navigateBack } from '../../utils/navigation.js';
+import SignInHeader from '../account/SignInHeader.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
-import MessageView from '../common/MessageView.js';
 import ScrollScreen from '../common/ScrollScreen.js';
 import InviteCodeCard from './InviteCodeCard.js';
 
@@ -25,13 +25,12 @@ export default function InviteResult({ invite }) {
         </FooterBar>
       }
     >
-      <MessageView
+      <SignInHeader
         icon="mail-open-outline"
         title={t('invite.readyTitle')}
         message={t('invite.readyMessage')}
-      >
-        <InviteCodeCard invite={invite} />
-      </MessageView>
+      />
+      <InviteCodeCard invite={invite} />
     </ScrollScreen>
   );
 }

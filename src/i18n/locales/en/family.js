@@ -56,7 +56,7 @@ export default {
     readyTitle: 'Your invite is ready',
     readyMessage: 'Send it to one person. Whoever uses the link or the code first gets access.',
     code: 'Invite code',
-    validity: 'Works once, until {{expiresAt, longDate}}',
+    validity: 'Works once, until {{expiresAt, dayAndMonth}}',
     share: 'Share invite',
     message:
       'You are invited to {{name, possessive}} journal in Minnebo.\n\n{{inviteUrl}}\n\nOpen the link on your phone, or enter the code {{code}} in the app. It works once, until {{expiresAt, longDate}}.',
