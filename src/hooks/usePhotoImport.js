@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { deleteAssetFiles } from '../services/mediaFiles.js';
 import { importPhotos } from '../services/photoImport/importing.js';
-import { deletePickedAssets, pickPhotos } from '../services/photoImport/picking.js';
+import { pickPhotos } from '../services/photoImport/picking.js';
 import {
   findTypedTitle,
   listReviewDays,
@@ -19,7 +20,7 @@ export function usePickPhotos() {
   useEffect(() => {
     if (!photos) return;
     return () => {
-      deletePickedAssets(
+      deleteAssetFiles(
         context,
         photos.map((photo) => photo.asset),
       );

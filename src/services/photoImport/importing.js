@@ -4,13 +4,12 @@ import { normalizeLine } from '@minnebo/domain/text.js';
 import pLimit from 'p-limit';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getWritableChild } from '../access.js';
-import { deleteMediaFiles, listMediaPaths } from '../mediaFiles.js';
+import { deleteAssetFiles, deleteMediaFiles, listMediaPaths } from '../mediaFiles.js';
 import { importAsset } from '../mediaImport.js';
 import { buildMemory, saveMemory } from '../memories.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
 import { getFallbackTitle } from '../titleSuggestion.js';
-import { deletePickedAssets } from './picking.js';
 
 // A decoded 48-megapixel photo holds about 200 MB of native memory.
 const MAX_CONCURRENT_DECODE_COUNT = 2;
@@ -47,7 +46,7 @@ export async function importPhotos(
     try {
       const statuses = await savePhotoMemory(context, memory, photos, { signal, reportPhoto });
       photos.forEach(({ id }, index) => result.statusesByPhotoId.set(id, statuses[index]));
-      await deletePickedAssets(
+      await deleteAssetFiles(
         context,
         photos.map((photo) => photo.asset),
       );

@@ -4,6 +4,8 @@ import { throwIfAborted } from '../../utils/cancellation.js';
 import { splitIntoChunks } from '../../utils/collections.js';
 import { getWritableChild } from '../access.js';
 import { createId } from '../ids.js';
+import { deleteAssetFiles } from '../mediaFiles.js';
+import { pickLibraryAssets } from '../mediaImport.js';
 import { getToday } from '../time.js';
 
 // Hashing blocks the JavaScript thread. The query after each chunk lets progress and Cancel through.
@@ -15,19 +17,13 @@ const HASH_CHUNK_SIZE = 5;
  */
 export async function pickPhotos(context, childId, options = {}) {
   const child = await getWritableChild(context, childId);
-  const assets = await context.mediaPicker.pickAssets({ types: ['photo'], selectionLimit: 0 });
+  const assets = await pickLibraryAssets(context, { types: ['photo'], selectionLimit: 0 });
   try {
     return await inspectAssets(context, child, assets, options);
   } catch (error) {
-    await deletePickedAssets(context, assets);
+    await deleteAssetFiles(context, assets);
     throw error;
   }
-}
-
-/** Deletes the picker's temporary copies, which are large and still carry their location. */
-export async function deletePickedAssets({ files }, assets) {
-  // A copy that cannot be deleted stays in the cache directory, which the system clears.
-  await Promise.allSettled(assets.map((asset) => files.deleteFile(asset.uri)));
 }
 
 async function inspectAssets(context, child, assets, { signal, onProgress }) {
