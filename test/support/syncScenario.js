@@ -12,6 +12,7 @@ import { addChild, createPhotoAsset } from './fixtures.js';
 import { createSyncedDevice, signInWithCode, syncDevice, syncDevices } from './sync.js';
 
 export const OWNER_EMAIL = 'elin@example.test';
+export const OTHER_EMAIL = 'jonas@example.test';
 
 /** Starts a server, and a Premium owner's `phone` with one synced `child`. */
 export async function startOwnerScenario(serverOptions) {

@@ -6,7 +6,7 @@ import { hasUnsentChanges } from '../../../src/services/sync/index.js';
 import { createDevice } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 import { signInWithCode } from '../../support/sync.js';
-import { OWNER_EMAIL, startOwnerScenario } from '../../support/syncScenario.js';
+import { OTHER_EMAIL, OWNER_EMAIL, startOwnerScenario } from '../../support/syncScenario.js';
 
 let server;
 let phone;
@@ -83,9 +83,19 @@ describe('sign-in', () => {
     });
   });
 
+  test('reports the minutes to wait after ten codes in an hour', async () => {
+    const requestCode = () => requestSignInCode(phone.context, OTHER_EMAIL);
+    for (let codeIndex = 0; codeIndex < 10; codeIndex += 1) await requestCode();
+
+    await expect(requestCode()).rejects.toMatchObject({
+      code: 'rate_limited',
+      details: { retryAfterMinutes: 60 },
+    });
+  });
+
   test.each([
     [OWNER_EMAIL, { plan: 'premium' }],
-    ['jonas@example.test', null],
+    [OTHER_EMAIL, null],
   ])('as %s leaves the entitlement %j', async (email, expectedEntitlement) => {
     await updateSettings(phone.context, { entitlement: { plan: 'premium' } });
     await signOut(phone.context);

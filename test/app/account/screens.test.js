@@ -6,8 +6,13 @@ import { runSync } from '../../../src/services/sync/index.js';
 import { createDevice } from '../../support/device.js';
 import { addMemory, createVideoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { signInWithCode, syncDevice } from '../../support/sync.js';
-import { findMemory, OWNER_EMAIL, startOwnerScenario } from '../../support/syncScenario.js';
+import { joinFamily, signInWithCode, syncDevice } from '../../support/sync.js';
+import {
+  findMemory,
+  OTHER_EMAIL,
+  OWNER_EMAIL,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
 import { pressButton, typeText } from '../../support/userActions.js';
 
 let server;
@@ -125,6 +130,17 @@ describe('Timeline', () => {
   });
 });
 
+test('a viewer who opens a recording can retry its failed download', async () => {
+  const memory = await addMemory(phone, child, { kind: 'voice' });
+  const viewer = await joinFamily({ server, owner: phone, child, role: 'viewer' });
+  viewer.adapters.network.failRequests('GET /media', { times: 1 });
+  await renderApp(viewer, { initialUrl: `/memory/${memory.id}` });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: /^Play/ })).toBeOnTheScreen();
+});
+
 describe('Settings', () => {
   test('shows the time of the last sync', async () => {
     await renderApp(phone, { initialUrl: '/settings' });
@@ -133,9 +149,9 @@ describe('Settings', () => {
   });
 
   test('asks before syncing with another account', async () => {
-    await signInWithCode(phone, server, 'jonas@example.test');
+    await signInWithCode(phone, server, OTHER_EMAIL);
     await renderApp(phone, { initialUrl: '/settings' });
-    await screen.findByText('jonas@example.test');
+    await screen.findByText(OTHER_EMAIL);
 
     fireEvent.press(screen.getByRole('switch', { name: 'Sync', checked: false }));
     await pressButton('Back up to this account');

@@ -17,13 +17,12 @@ import {
   exchangeChanges,
   expectConvergence,
   listRows,
+  OTHER_EMAIL,
   OWNER_EMAIL,
   saveRow,
   startOwnerScenario,
   switchAccount,
 } from '../../support/syncScenario.js';
-
-const OTHER_EMAIL = 'jonas@example.test';
 
 let server;
 let phone;

@@ -20,13 +20,12 @@ import {
   expectNoFurtherChange,
   listRows,
   listTitles,
+  OTHER_EMAIL,
   OWNER_EMAIL,
   recordRequests,
   startOwnerScenario,
   switchAccount,
 } from '../../support/syncScenario.js';
-
-const OTHER_EMAIL = 'jonas@example.test';
 
 let server;
 let phone;

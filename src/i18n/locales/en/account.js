@@ -75,7 +75,7 @@ export default {
     },
     otherAccountTitle: 'Sync with another account?',
     otherAccountMessage:
-      'The journal on this phone was last synced with another account. Do you want to back it up to {{email}}, private memories and letters included?',
+      'This journal was last synced with another account. Do you want to back it up to {{email}}, private memories and letters included?',
     otherAccountConfirm: 'Back up to this account',
   },
   errors: {

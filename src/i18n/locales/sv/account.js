@@ -75,8 +75,8 @@ export default {
     },
     otherAccountTitle: 'Synka med ett annat konto?',
     otherAccountMessage:
-      'Dagboken på den här telefonen synkades senast med ett annat konto. Vill du säkerhetskopiera den till {{email}}, även privata minnen och brev?',
-    otherAccountConfirm: 'Kopiera till det här kontot',
+      'Dagboken synkades senast med ett annat konto. Vill du säkerhetskopiera den till {{email}}, även privata minnen och brev?',
+    otherAccountConfirm: 'Säkerhetskopiera',
   },
   errors: {
     email_invalid: 'Ange en fullständig e-postadress, till exempel namn@example.com.',
