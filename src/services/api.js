@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { throwIfAborted } from '../utils/cancellation.js';
+import { createTimeoutSignal, throwIfAborted } from '../utils/cancellation.js';
 import { expireSession, getToken } from './session.js';
 
 /** For a body of up to 4 MiB, which takes this long at 14 kB/s. */
@@ -40,10 +40,7 @@ async function fetchJson(context, request, token) {
   throwIfAborted(signal);
   if (!network.isOnline()) throw new AppError('offline', 'device has no network connection');
 
-  const controller = new AbortController();
-  const abortRequest = () => controller.abort();
-  const timerId = setTimeout(abortRequest, timeoutMs);
-  signal?.addEventListener('abort', abortRequest);
+  const timeout = createTimeoutSignal(signal, timeoutMs);
   try {
     const response = await network.sendRequest(buildUrl(network.apiUrl, request), {
       method,
@@ -53,7 +50,7 @@ async function fetchJson(context, request, token) {
         ...headers,
       },
       body: body ? JSON.stringify(body) : bytes,
-      signal: controller.signal,
+      signal: timeout.signal,
     });
     const { status } = response;
     return { status, json: status === HTTP_NO_CONTENT ? null : JSON.parse(await response.text()) };
@@ -62,8 +59,7 @@ async function fetchJson(context, request, token) {
     throwIfAborted(signal);
     throw createConnectionError(context, error);
   } finally {
-    clearTimeout(timerId);
-    signal?.removeEventListener('abort', abortRequest);
+    timeout.releaseSignal();
   }
 }
 

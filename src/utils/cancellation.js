@@ -4,3 +4,18 @@ import { AppError } from '@minnebo/domain/errors.js';
 export function throwIfAborted(signal) {
   if (signal?.aborted) throw new AppError('cancelled', 'signal is aborted');
 }
+
+/** Returns a `signal` that aborts with `parentSignal` or after `timeoutMs`, until `releaseSignal()`. */
+export function createTimeoutSignal(parentSignal, timeoutMs) {
+  const controller = new AbortController();
+  const abortSignal = () => controller.abort();
+  const timerId = setTimeout(abortSignal, timeoutMs);
+  parentSignal?.addEventListener('abort', abortSignal);
+  return {
+    signal: controller.signal,
+    releaseSignal() {
+      clearTimeout(timerId);
+      parentSignal?.removeEventListener('abort', abortSignal);
+    },
+  };
+}

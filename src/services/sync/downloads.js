@@ -7,17 +7,19 @@ import {
   selectOriginalFile,
   updateFilePath,
 } from '../../database/missingFiles.js';
-import { throwIfAborted } from '../../utils/cancellation.js';
+import { createTimeoutSignal, throwIfAborted } from '../../utils/cancellation.js';
 import { groupByKey } from '../../utils/collections.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { getUserId } from '../access.js';
-import { createConnectionError, sendApiRequest } from '../api.js';
+import { createConnectionError, sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { assertFreeSpace, createMediaPath, deleteMediaFiles } from '../mediaFiles.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 // Small, so that the signed URLs do not expire and a new thumbnail does not wait long.
 const ORIGINAL_BATCH_SIZE = 12;
+// A download that is slower than this counts as stalled.
+const MIN_BYTES_PER_MS = 4;
 
 /** Downloads the missing thumbnails, and then the originals. A failed file delays no other. */
 export async function downloadAllFiles(context, signal) {
@@ -96,7 +98,7 @@ async function downloadFile(context, file, url, signal) {
   const path = createMediaPath(context, file.contentType);
   let isReferenced = false;
   try {
-    await fetchFile(context, url, path, signal);
+    await fetchFile(context, { url, path, bytes: file.bytes }, signal);
     isReferenced = await context.database.runTransaction((transaction) =>
       updateFilePath(transaction, file, path),
     );
@@ -106,12 +108,15 @@ async function downloadFile(context, file, url, signal) {
   }
 }
 
-async function fetchFile(context, url, path, signal) {
+async function fetchFile(context, { url, path, bytes }, signal) {
   const { files } = context;
+  const timeout = createTimeoutSignal(signal, TRANSFER_TIMEOUT_MS + bytes / MIN_BYTES_PER_MS);
   try {
-    await files.downloadFile(url, files.getDocumentUri(path), { signal });
+    await files.downloadFile(url, files.getDocumentUri(path), { signal: timeout.signal });
   } catch (error) {
     throwIfAborted(signal);
     throw getErrorCode(error) === 'disk_full' ? error : createConnectionError(context, error);
+  } finally {
+    timeout.releaseSignal();
   }
 }

@@ -135,10 +135,11 @@ test('a viewer who opens a recording can retry its failed download', async () =>
   const viewer = await joinFamily({ server, owner: phone, child, role: 'viewer' });
   viewer.adapters.network.failRequests('GET /media', { times: 1 });
   await renderApp(viewer, { initialUrl: `/memory/${memory.id}` });
+  await pressButton(/^Play/);
 
   await pressButton('Retry');
 
-  expect(await screen.findByRole('button', { name: /^Play/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Pause/ })).toBeOnTheScreen();
 });
 
 describe('Settings', () => {

@@ -157,6 +157,7 @@ describe('another account', () => {
     });
 
     await switchAccount(phone, server, OTHER_EMAIL);
+    await syncDevice(viewer);
 
     expect(await listRows(phone, 'child')).toMatchObject([{ role: 'viewer' }, { role: 'owner' }]);
     expect(await listTitles(phone)).toEqual(['Shared', 'Shared', 'Private']);
