@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { MIGRATIONS } from '../migrations/index.js';
-import { createGroupCommit } from './groupCommit.js';
+import { createTransactionScheduler } from './transactions.js';
 
 export const DATABASE_FILES = [
   { schema: 'main', fileName: 'shared.db' },
@@ -61,13 +61,7 @@ export function openDatabase(dataDirectory) {
     return statement;
   }
 
-  return {
-    connection,
-    getStatement,
-    runTransaction: createGroupCommit(connection),
-    // Runs several synchronous reads under one file lock instead of one lock each.
-    readSnapshot: connection.transaction((task) => task()),
-  };
+  return { connection, getStatement, ...createTransactionScheduler(connection) };
 }
 
 export function assertDatabaseExists(dataDirectory) {

@@ -77,14 +77,17 @@ export async function verifyEntitlement(context, accountId, { store, receipt }) 
 /** Replaces the account's grant with one that lasts through the UTC `date`. */
 export function grantPremium(database, grant) {
   const { email, date } = parseInput(grantSchema, grant);
+  // After a read, a transaction would fail on the running server's write lock instead of waiting.
   const account = findAccountByEmail(database, email);
   if (!account) throw new AppError('not_found', `no account has email ${email}`);
-  savePurchase(database, {
-    store: 'operator',
-    purchaseId: account.id,
-    accountId: account.id,
-    period: null,
-    expiresAt: Date.parse(`${date}T23:59:59.999Z`),
-    receipt: null,
+  return database.runTransaction(() => {
+    savePurchase(database, {
+      store: 'operator',
+      purchaseId: account.id,
+      accountId: account.id,
+      period: null,
+      expiresAt: Date.parse(`${date}T23:59:59.999Z`),
+      receipt: null,
+    });
   });
 }

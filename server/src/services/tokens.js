@@ -14,7 +14,7 @@ export function createToken({ database, getNowMs }, accountId) {
 
 /** Returns the token's account ID, or null. */
 export function authenticateToken({ database }, token) {
-  return findTokenAccountId(database, hashToken(token)) ?? null;
+  return database.readSnapshot(() => findTokenAccountId(database, hashToken(token))) ?? null;
 }
 
 export function revokeToken({ database }, token) {
