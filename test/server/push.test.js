@@ -232,6 +232,18 @@ describe('validation', () => {
     assert.equal(getChangeOutcome(resultAfter), 'applied');
   });
 
+  test('checks a date against a birthDate that the same push has changed', async () => {
+    const { owner, childId } = await createOwner(server);
+    const child = await owner.pullRecord(childId, childId);
+
+    const { body } = await owner.pushChanges(childId, [
+      buildChange('put', child, { birthDate: '2024-03-14' }),
+      buildMemory(childId, { date: '2024-06-01' }),
+    ]);
+
+    assert.deepEqual(body.results.map(getChangeOutcome), ['applied', 'applied']);
+  });
+
   test('does not recheck an unchanged date', async () => {
     const { owner, childId } = await createOwner(server);
     const memory = await owner.applyChange(childId, buildMemory(childId, { date: '2025-03-14' }));

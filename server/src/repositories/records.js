@@ -1,6 +1,10 @@
 import { incrementRevision } from './partitions.js';
 
 const RECORD_COLUMNS = 'type, id, revision, author_id AS authorId, data';
+// The columns other than data hold validated UUIDs and type names, which need no JSON escaping.
+const RECORD_JSON = `concat(
+  '{"type":"', type, '","id":"', id, '","revision":', revision,
+  ',"authorId":"', author_id, '","data":', coalesce(data, 'null'), '}')`;
 
 // By the scope of a tombstone: selects its live record in the other scope, if the caller can read it.
 const SELECT_MOVED_RECORD = {
@@ -39,7 +43,7 @@ export function findBirthDate(database, childId) {
 }
 
 /** Creates or replaces the record under the partition's next revision, and returns that revision. */
-export function saveRecord(database, partition, { type, id, authorId, data }) {
+export function saveRecord(database, partition, { type, id, authorId }, data) {
   const revision = incrementRevision(database, partition);
   const sql = `
     INSERT INTO ${partition.scope}_records (id, partition_id, revision, type, author_id, data)
@@ -50,20 +54,31 @@ export function saveRecord(database, partition, { type, id, authorId, data }) {
   return revision;
 }
 
-/**
- * Yields `[revision, recordJson]` for each record after `since`, without parsing the stored data.
- * The other columns hold only validated UUIDs and type names, which need no JSON escaping.
- */
-export function iterateRecordJson(database, partition, { accountId, since }) {
-  const sql = `
-    SELECT revision, concat(
-      '{"type":"', type, '","id":"', id, '","revision":', revision,
-      ',"authorId":"', author_id, '","data":', coalesce(data, 'null'), '}')
-    FROM ${partition.scope}_records AS record
+function buildPullSql(scope, columns) {
+  return `
+    SELECT ${columns} FROM ${scope}_records AS record
     WHERE partition_id = :partitionId AND revision > :since
-      AND (data IS NOT NULL OR NOT EXISTS (${SELECT_MOVED_RECORD[partition.scope]}))
-    ORDER BY revision`;
-  return database.getStatement(sql).raw().iterate({ partitionId: partition.id, accountId, since });
+      AND (data IS NOT NULL OR NOT EXISTS (${SELECT_MOVED_RECORD[scope]}))
+    ORDER BY revision LIMIT :limit`;
+}
+
+/** Lists the byte length of the data of the first `limit` records after `since`. */
+export function listRecordSizes(database, { partition, accountId, since }, limit) {
+  const sql = buildPullSql(partition.scope, 'coalesce(octet_length(data), 0)');
+  const parameters = { partitionId: partition.id, accountId, since, limit };
+  return database.getStatement(sql).pluck().all(parameters);
+}
+
+/**
+ * `recordsJson` is a Buffer of the first `limit` records after `since`, separated by commas. The
+ * stored data is neither parsed nor decoded.
+ */
+export function readRecordsJson(database, { partition, accountId, since }, limit) {
+  const sql = `
+    SELECT max(revision) AS lastRevision,
+      CAST(coalesce(group_concat(json ORDER BY revision), '') AS BLOB) AS recordsJson
+    FROM (${buildPullSql(partition.scope, `revision, ${RECORD_JSON} AS json`)})`;
+  return database.getStatement(sql).get({ partitionId: partition.id, accountId, since, limit });
 }
 
 export function listSentRecapsOfMemory(database, childId, memoryId) {

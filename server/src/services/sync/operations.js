@@ -44,19 +44,19 @@ function assertBaseRevision({ revision }, { baseRevision }) {
 }
 
 /** Returns the record that a put or delete replaces. A new one has revision 0 and no `data`. */
-function getWritableRecord({ database }, access, change) {
+function getWritableRecord({ database }, target, change) {
   const { type, id } = change;
-  const storedRecord = findRecord(database, access.partition, id);
+  const storedRecord = findRecord(database, target.partition, id);
   const record = storedRecord ?? {
     type,
     id,
     revision: 0,
-    authorId: resolveAuthorId(access, change.authorId),
+    authorId: resolveAuthorId(target, change.authorId),
   };
-  authorizeRecordWrite(access, record);
+  authorizeRecordWrite(target, record);
   validateRecordType(record, change);
   assertBaseRevision(record, change);
-  if (!storedRecord) assertUnusedId(database, access, id);
+  if (!storedRecord) assertUnusedId(database, target, id);
   return record;
 }
 
@@ -64,8 +64,8 @@ function getWritableRecord({ database }, access, change) {
 function withdrawRecaps(database, partition, memoryId) {
   for (const recap of listSentRecapsOfMemory(database, partition.id, memoryId)) {
     const ownerPartition = getPrivatePartition(findChild(database, partition.id).ownerId);
-    saveRecord(database, ownerPartition, { ...recap, data: { ...recap.data, sentAt: null } });
-    saveRecord(database, partition, { ...recap, data: null });
+    saveRecord(database, ownerPartition, recap, { ...recap.data, sentAt: null });
+    saveRecord(database, partition, recap, null);
   }
 }
 
@@ -73,14 +73,14 @@ function saveTombstone({ database }, partition, record) {
   if (partition.scope === 'shared' && record.type === 'memory') {
     withdrawRecaps(database, partition, record.id);
   }
-  return saveRecord(database, partition, { ...record, data: null });
+  return saveRecord(database, partition, record, null);
 }
 
-function putRecord(transaction, access, change) {
-  const { partition, accountId } = access;
-  const record = getWritableRecord(transaction, access, change);
+function putRecord(transaction, target, change) {
+  const { partition, accountId } = target;
+  const record = getWritableRecord(transaction, target, change);
   if (record.data === null) throw new AppError('conflict', `record ${record.id} is a tombstone`);
-  validateSharedData(transaction, partition, change, record.data);
+  validateSharedData(transaction, target, change, record.data);
   const { addedKeys, removedKeys } = diffRemoteKeys(record.data, change.data);
   assertMediaComplete(transaction, partition, addedKeys);
   assertMediaUnreferenced(transaction, partition, addedKeys);
@@ -90,12 +90,12 @@ function putRecord(transaction, access, change) {
   }
   referenceMedia(transaction, partition, addedKeys, record.id);
   releaseMedia(transaction, partition, removedKeys);
-  return saveRecord(transaction.database, partition, { ...record, data: change.data });
+  return saveRecord(transaction.database, partition, record, change.data);
 }
 
-function deleteRecord(transaction, access, change) {
-  const { partition, accountId } = access;
-  const record = getWritableRecord(transaction, access, change);
+function deleteRecord(transaction, target, change) {
+  const { partition, accountId } = target;
+  const record = getWritableRecord(transaction, target, change);
 
   releaseMedia(transaction, partition, listRemoteKeys(record.data));
   const revision = saveTombstone(transaction, partition, record);
@@ -103,19 +103,19 @@ function deleteRecord(transaction, access, change) {
   return revision;
 }
 
-function moveRecord(transaction, access, change) {
+function moveRecord(transaction, target, change) {
   const { database } = transaction;
-  const { partition } = access;
-  const source = authorizeMoveSource(database, access, change.data.childId);
+  const { partition } = target;
+  const source = authorizeMoveSource(database, target, change.data.childId);
   const record = findRecord(database, source.partition, change.id);
   if (!record?.data) {
     throw new AppError('conflict', `record ${change.id} is not in the other scope`);
   }
   authorizeRecordWrite(source, record);
-  authorizeRecordWrite(access, record);
+  authorizeRecordWrite(target, record);
   validateRecordType(record, change);
   assertBaseRevision(record, change);
-  validateSharedData(transaction, partition, change, record.data);
+  validateSharedData(transaction, target, change, record.data);
   const { addedKeys, retainedKeys, removedKeys } = diffRemoteKeys(record.data, change.data);
   assertMediaComplete(transaction, partition, addedKeys);
   assertMediaUnreferenced(transaction, partition, [...addedKeys, ...retainedKeys]);
@@ -124,7 +124,7 @@ function moveRecord(transaction, access, change) {
   moveMedia(transaction, source.partition, partition, retainedKeys);
   releaseMedia(transaction, source.partition, removedKeys);
   saveTombstone(transaction, source.partition, record);
-  return saveRecord(database, partition, { ...record, data: change.data });
+  return saveRecord(database, partition, record, change.data);
 }
 
 export const OPERATIONS = { put: putRecord, delete: deleteRecord, move: moveRecord };

@@ -43,11 +43,16 @@ export function validateRecordType(storedRecord, { type, id }) {
   throw new AppError('invalid_record', `record ${id} has type ${storedRecord.type}, not ${type}`);
 }
 
-function validateDate({ database, getNowMs }, { childId, date }) {
-  const birthDate = findBirthDate(database, childId);
+/** Returns null for the private scope, which accepts any date. */
+export function getMemoryDateRange({ database, getNowMs }, { scope, id }) {
+  if (scope !== 'shared') return null;
   const [today] = formatTimestamp(getNowMs() + MAX_UTC_OFFSET_MS).split('T');
+  return { birthDate: findBirthDate(database, id), today };
+}
+
+function validateDate(date, dateRange) {
   try {
-    validateMemoryDate(date, { birthDate, today });
+    validateMemoryDate(date, dateRange);
   } catch (error) {
     throw new AppError('invalid_record', error.message);
   }
@@ -65,8 +70,13 @@ function validateRecapMemories({ database }, partition, { memoryIds }) {
 }
 
 /** Applies the rules of the shared scope that depend on other records. */
-export function validateSharedData(context, partition, { type, data }, previousData) {
+export function validateSharedData(
+  context,
+  { partition, dateRange },
+  { type, data },
+  previousData,
+) {
   if (partition.scope !== 'shared') return;
-  if (type === 'memory' && data.date !== previousData?.date) validateDate(context, data);
+  if (type === 'memory' && data.date !== previousData?.date) validateDate(data.date, dateRange);
   if (type === 'recap') validateRecapMemories(context, partition, data);
 }
