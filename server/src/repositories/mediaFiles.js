@@ -1,13 +1,16 @@
+import { once } from 'node:events';
 import fs from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
 
 // An upload is written to `<remoteKey>.part`, and hard-linked to `<remoteKey>` once it is complete.
 // A complete file is never opened for writing, so scopes and backups can share its inode.
 
 export const MEDIA_DIRECTORY_NAME = 'media';
-const WRITE_BUFFER_BYTES = 1024 ** 2;
+const WRITE_BUFFER_BYTES = 4 * 1024 ** 2;
+const FLUSH_INTERVAL_BYTES = 8 * 1024 ** 2;
 const PARTIAL_EXTENSION = '.part';
 
 export function hasMediaDirectory(dataDirectory) {
@@ -26,6 +29,26 @@ export function getPartialPath(dataDirectory, partition, remoteKey) {
   return getMediaPath(dataDirectory, partition, remoteKey) + PARTIAL_EXTENSION;
 }
 
+/**
+ * Yields `chunks`, and flushes the file in the background while they arrive. A single flush at the
+ * end of a large file would delay its response, and every commit that waits for the same disk.
+ */
+async function* flushPeriodically(chunks, descriptor) {
+  let pendingFlush;
+  let unflushedBytes = 0;
+  for await (const chunk of chunks) {
+    yield chunk;
+    unflushedBytes += chunk.length;
+    if (unflushedBytes < FLUSH_INTERVAL_BYTES) continue;
+    unflushedBytes = 0;
+    await pendingFlush;
+    pendingFlush = promisify(fs.fdatasync)(descriptor);
+    // The next await throws a failure. Until then, it must not count as an unhandled rejection.
+    pendingFlush.catch(() => {});
+  }
+  await pendingFlush;
+}
+
 /** Writes `chunks` at `startOffset`, flushes them to disk and returns their byte count. */
 export async function writeChunks(partialPath, startOffset, chunks) {
   if (startOffset === 0) {
@@ -39,7 +62,8 @@ export async function writeChunks(partialPath, startOffset, chunks) {
     highWaterMark: WRITE_BUFFER_BYTES,
     flush: true,
   });
-  await pipeline(chunks, output);
+  const [descriptor] = await once(output, 'open');
+  await pipeline(flushPeriodically(chunks, descriptor), output);
   return output.bytesWritten;
 }
 
