@@ -1,13 +1,13 @@
 import { Platform } from 'react-native';
 
-// The package has no Android module, and throws there when it is imported.
+// The package throws when it is imported on Android. The condition also keeps it out of that bundle.
 function loadAppleModel() {
-  return require('@react-native-ai/apple').AppleFoundationModels;
+  return Platform.OS === 'ios' ? require('@react-native-ai/apple').AppleFoundationModels : null;
 }
 
 /** True on iOS 26 or later with Apple Intelligence turned on. */
 async function isAvailable() {
-  return Platform.OS === 'ios' && loadAppleModel().isAvailable();
+  return loadAppleModel()?.isAvailable() ?? false;
 }
 
 async function generateText({ instructions, prompt, maxTokens }) {
