@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette.js';
@@ -11,6 +12,8 @@ import ProgressBar from './ProgressBar.js';
 export default function ProgressPanel({ label, mutation }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  // A locked screen suspends the app, which would pause work that takes minutes.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <Card style={styles.panel}>
