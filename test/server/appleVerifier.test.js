@@ -38,6 +38,7 @@ describe('Apple transaction', () => {
     assert.deepEqual(purchase, {
       purchaseId: '1000000000000007',
       period: 'annual',
+      purchasedAt: '2025-03-01T10:00:00.000Z',
       expiresAt: '2026-03-01T10:00:00.000Z',
       replacedPurchaseId: null,
     });

@@ -29,6 +29,7 @@ function setPurchase(receipt, fields) {
   storeResults.set(receipt, {
     purchaseId: receipt,
     period,
+    purchasedAt: '2026-06-15T09:00:00.000Z',
     expiresAt,
     replacedPurchaseId: null,
     ...fields,
@@ -147,6 +148,17 @@ test('a replaced purchase no longer grants Premium', async () => {
 
   assert.equal(getOutcome(await submitReceipt(client, receipt)), '400 invalid_receipt');
   assert.deepEqual((await recheckEntitlement(client)).body, FREE);
+});
+
+test("a receipt for an earlier period does not undo the purchase's renewal", async () => {
+  const { client, receipt: purchaseId } = await createSubscriber();
+  const earlierReceipt = setPurchase(randomUUID(), {
+    purchaseId,
+    purchasedAt: '2026-05-15T09:00:00.000Z',
+    expiresAt: '2026-06-15T09:00:00.000Z',
+  });
+
+  assert.deepEqual((await submitReceipt(client, earlierReceipt)).body, MONTHLY);
 });
 
 test('ending a grant keeps a purchase', async () => {

@@ -97,6 +97,13 @@ describe('Google subscription', () => {
         lineItems: [{ productId: MONTHLY_PRODUCT_ID }],
       },
     ],
+    [
+      'for a plan change that was never paid',
+      {
+        subscriptionState: 'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED',
+        linkedPurchaseToken: 'active-token',
+      },
+    ],
   ]) {
     test(`is invalid ${description}`, async (t) => {
       const { verifier } = await setUpStore(t, { fields });

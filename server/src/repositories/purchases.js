@@ -1,6 +1,8 @@
-export function findPurchaseAccountId(database, store, purchaseId) {
-  const sql = 'SELECT account_id FROM purchases WHERE store = ? AND purchase_id = ?';
-  return database.getStatement(sql).pluck().get(store, purchaseId);
+export function findPurchase(database, store, purchaseId) {
+  const sql = `
+    SELECT account_id AS accountId, purchased_at AS purchasedAt FROM purchases
+    WHERE store = ? AND purchase_id = ?`;
+  return database.getStatement(sql).get(store, purchaseId);
 }
 
 /** Returns the unexpired purchase that lasts longest. */
@@ -18,8 +20,9 @@ export function listReceipts(database, accountId) {
 
 export function savePurchase(database, purchase) {
   const sql = `
-    REPLACE INTO purchases (store, purchase_id, account_id, period, expires_at, receipt)
-    VALUES (:store, :purchaseId, :accountId, :period, :expiresAt, :receipt)`;
+    REPLACE INTO purchases
+      (store, purchase_id, account_id, period, purchased_at, expires_at, receipt)
+    VALUES (:store, :purchaseId, :accountId, :period, :purchasedAt, :expiresAt, :receipt)`;
   database.getStatement(sql).run(purchase);
 }
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { findAccountByEmail } from '../repositories/accounts.js';
 import {
   findActivePurchase,
-  findPurchaseAccountId,
+  findPurchase,
   isPurchaseReplaced,
   listReceipts,
   markPurchaseReplaced,
@@ -26,34 +26,36 @@ export function getEntitlement({ database, getNowMs }, accountId) {
   };
 }
 
-function assertPurchaseAvailable(database, accountId, store, purchaseId) {
+function recordPurchase(database, purchase, replacedPurchaseId) {
+  const { store, purchaseId, accountId, purchasedAt } = purchase;
   if (isPurchaseReplaced(database, store, purchaseId)) {
     throw new AppError('invalid_receipt', 'receipt was replaced by a newer purchase');
   }
-  const boundAccountId = findPurchaseAccountId(database, store, purchaseId);
-  if (boundAccountId && boundAccountId !== accountId) {
+  const storedPurchase = findPurchase(database, store, purchaseId);
+  if (storedPurchase && storedPurchase.accountId !== accountId) {
     throw new AppError('invalid_receipt', 'receipt belongs to another account');
   }
+  // A second phone can still hold the receipt of a period before the renewal.
+  if (storedPurchase?.purchasedAt && purchasedAt < storedPurchase.purchasedAt) return;
+  if (replacedPurchaseId) markPurchaseReplaced(database, store, replacedPurchaseId);
+  savePurchase(database, purchase);
 }
 
 async function redeemReceipt({ database, receiptVerifiers }, accountId, { store, receipt }) {
   const verifier = receiptVerifiers[store];
   if (!verifier) throw new AppError('invalid_receipt', `store ${store} is not configured`);
-  const { purchaseId, period, expiresAt, replacedPurchaseId } =
+  const { purchaseId, period, purchasedAt, expiresAt, replacedPurchaseId } =
     await verifier.verifyReceipt(receipt);
-
-  await database.runTransaction(() => {
-    assertPurchaseAvailable(database, accountId, store, purchaseId);
-    if (replacedPurchaseId) markPurchaseReplaced(database, store, replacedPurchaseId);
-    savePurchase(database, {
-      store,
-      purchaseId,
-      accountId,
-      period,
-      expiresAt: Date.parse(expiresAt),
-      receipt,
-    });
-  });
+  const purchase = {
+    store,
+    purchaseId,
+    accountId,
+    period,
+    purchasedAt: purchasedAt ? Date.parse(purchasedAt) : null,
+    expiresAt: Date.parse(expiresAt),
+    receipt,
+  };
+  await database.runTransaction(() => recordPurchase(database, purchase, replacedPurchaseId));
 }
 
 async function recheckReceipts(context, accountId) {
@@ -86,6 +88,7 @@ export function grantPremium(database, grant) {
       purchaseId: account.id,
       accountId: account.id,
       period: null,
+      purchasedAt: null,
       expiresAt: Date.parse(`${date}T23:59:59.999Z`),
       receipt: null,
     });

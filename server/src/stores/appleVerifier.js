@@ -9,6 +9,7 @@ const transactionSchema = z.object({
   bundleId: z.string(),
   environment: z.string(),
   productId: z.string(),
+  purchaseDate: z.number(),
   expiresDate: z.number(),
   revocationDate: z.number().optional(),
   isUpgraded: z.boolean().optional(),
@@ -42,6 +43,7 @@ export function createAppleVerifier({ bundleId, rootCertificate, environments })
     return {
       purchaseId: transaction.originalTransactionId,
       period,
+      purchasedAt: new Date(transaction.purchaseDate).toISOString(),
       expiresAt: new Date(Math.min(expiresDate, revocationDate)).toISOString(),
       replacedPurchaseId: null,
     };

@@ -1,16 +1,21 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { DAY_MS } from '../utils/time.js';
 import { createGooglePlayClient } from './googlePlayClient.js';
 import { assertReceipt, findProductPeriod } from './receiptRules.js';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 // Google answers 410 for a subscription that expired more than 60 days ago.
-const SUBSCRIPTION_RETENTION_MS = 60 * 24 * 60 * 60 * 1000;
+const SUBSCRIPTION_RETENTION_MS = 60 * DAY_MS;
 // A purchase token becomes one segment of a URL path, so it cannot hold "/" or "?", or be "..".
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]{0,2047}$/;
 const ENTITLED_STATES = [
   'SUBSCRIPTION_STATE_ACTIVE',
   'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
   'SUBSCRIPTION_STATE_CANCELED',
+];
+const UNPAID_STATES = [
+  'SUBSCRIPTION_STATE_PENDING',
+  'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED',
 ];
 
 /** Returns null for a subscription that Google no longer retains. */
@@ -46,9 +51,12 @@ export function createGoogleVerifier({ timeoutMs = DEFAULT_TIMEOUT_MS, ...client
       return { purchaseId: purchaseToken, period: null, expiresAt, replacedPurchaseId: null };
     }
 
+    const { subscriptionState } = subscription;
+    // An unpaid plan change links to the purchase that is still running, and must not replace it.
+    assertReceipt(!UNPAID_STATES.includes(subscriptionState), 'purchase was not paid');
     const item = findLatestPremiumItem(subscription.lineItems);
     assertReceipt(item, 'lineItems holds no paid Premium product');
-    const isEntitled = ENTITLED_STATES.includes(subscription.subscriptionState);
+    const isEntitled = ENTITLED_STATES.includes(subscriptionState);
     // Google refunds a purchase that is not acknowledged within three days.
     if (isEntitled && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
       await client.acknowledgeSubscription(item.productId, purchaseToken);

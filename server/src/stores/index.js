@@ -9,7 +9,8 @@ export { loadStoreConfig } from './storeConfig.js';
  * `verifyReceipt(receipt)` resolves `{ purchaseId, period, expiresAt, replacedPurchaseId }`.
  * `purchaseId` stays the same across renewals, `expiresAt` is an ISO timestamp that has passed for
  * an expired or revoked purchase, and `replacedPurchaseId` is null unless this purchase supersedes
- * another. It rejects with the AppError `invalid_receipt` or `service_unavailable`.
+ * another. A store that issues a receipt per billing period adds its start as `purchasedAt`. It
+ * rejects with the AppError `invalid_receipt` or `service_unavailable`.
  */
 export function createReceiptVerifiers({ apple, google }) {
   const verifiers = {};

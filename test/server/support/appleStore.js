@@ -60,6 +60,7 @@ export function signTransaction({ root, intermediate, leaf }, fields) {
     bundleId: 'app.minnebo',
     environment: 'Production',
     productId: 'app.minnebo.premium.monthly',
+    purchaseDate: Date.parse('2025-03-01T10:00:00Z'),
     signedDate: Date.parse('2025-03-01T10:00:00Z'),
     expiresDate: Date.parse('2025-04-01T10:00:00Z'),
     ...fields,
