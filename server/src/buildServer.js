@@ -14,6 +14,12 @@ import { createReceiptVerifiers } from './stores/index.js';
 // Closes the socket of a phone that lost its network, which releases the upload that it held.
 const SOCKET_INACTIVITY_TIMEOUT_MS = 30_000;
 
+/** iOS would otherwise keep pulled pages, with their private text and letter keys, in its cache. */
+function forbidCaching(_request, reply, done) {
+  reply.header('Cache-Control', 'private, no-store');
+  done();
+}
+
 /**
  * Returns a Fastify instance that is neither listening nor ready. `getNow` returns a Date, and
  * `logger` is false or Fastify's logger options.
@@ -50,6 +56,7 @@ export async function buildServer({
   server.removeContentTypeParser('text/plain');
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
+  server.addHook('onRequest', forbidCaching);
   await addRequestGuard(server);
 
   server.get('/health', { config: { isPublic: true } }, () => ({ status: 'ok' }));

@@ -131,3 +131,11 @@ test('a restart keeps the token, serverEpoch and revisions', async () => {
 
   assert.deepEqual(await owner.fetchStatus(), statusBefore);
 });
+
+test('forbids caching a page', async () => {
+  const { owner } = await createOwner(server);
+
+  const { headers } = await owner.callApi('GET', '/sync/private/pull');
+
+  assert.equal(headers.get('Cache-Control'), 'private, no-store');
+});

@@ -18,7 +18,6 @@ import { parseInput } from '../utils/parseInput.js';
 const INVITE_PAGE_HEADERS = {
   'Content-Type': 'text/html; charset=utf-8',
   'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'",
-  'Cache-Control': 'no-store',
   'Referrer-Policy': 'no-referrer',
 };
 const REPORT_OPTIONS = {

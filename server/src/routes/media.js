@@ -6,7 +6,6 @@ import { parseInput } from '../utils/parseInput.js';
 
 const SEND_OPTIONS = { cacheControl: false, contentType: false, highWaterMark: 1024 ** 2 };
 const MEDIA_HEADERS = {
-  'Cache-Control': 'private, no-store',
   'X-Content-Type-Options': 'nosniff',
   // A browser renders a subtype such as video/x+xml as a document, which must not run scripts.
   'Content-Security-Policy': "script-src 'none'",
