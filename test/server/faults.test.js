@@ -83,6 +83,18 @@ test('an upload to a full disk leaves no file', async (testContext) => {
   assert.deepEqual(fs.readdirSync(getMediaEntryPath(server, 'shared', childId)), []);
 });
 
+test('an upload fails when a flush during its transfer fails', async (testContext) => {
+  const server = await startServer(testContext);
+  const { owner, childId } = await createOwner(server);
+  testContext.mock.method(fs, 'fdatasync', (_descriptor, callback) => callback(new Error('EIO')));
+
+  const response = await owner.putMedia(childId, randomUUID(), {
+    body: Buffer.alloc(12 * 1024 ** 2),
+  });
+
+  assert.equal(getOutcome(response), '500 internal_error');
+});
+
 test('an unexpected error reveals no internal detail', async (testContext) => {
   const server = await startServer(testContext);
   const client = await signInClient(server);
