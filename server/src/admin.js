@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { getDataDirectory } from './config.js';
-import { withDatabase } from './repositories/database.js';
+import { vacuumDatabases, withDatabase } from './repositories/database.js';
 import { iterateReports } from './repositories/reports.js';
 import { createBackup, restoreBackup } from './services/backups.js';
 import { grantPremium } from './services/entitlements.js';
@@ -45,6 +45,14 @@ const COMMANDS = [
     async runCommand(directory) {
       await restoreBackup(dataDirectory, resolveDirectory(directory));
       console.log(`Restored ${dataDirectory} from ${directory}.`);
+    },
+  },
+  {
+    name: 'vacuum-databases',
+    parameters: [],
+    async runCommand() {
+      await withDatabase(dataDirectory, vacuumDatabases);
+      console.log(`Vacuumed the databases in ${dataDirectory}.`);
     },
   },
 ];

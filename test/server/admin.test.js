@@ -3,7 +3,8 @@ import path from 'node:path';
 import { after, describe, test } from 'node:test';
 import { startTestServer } from '../support/server.js';
 import { createClient, createOwner, signInClient } from '../support/serverClient.js';
-import { buildReport, createClock } from '../support/serverFixtures.js';
+import { buildChange, buildMemory, buildReport, createClock } from '../support/serverFixtures.js';
+import { containsText } from '../support/serverInspection.js';
 import { runAdminCommand } from '../support/serverProcess.js';
 
 const server = await startTestServer({ getNow: createClock().getNow });
@@ -85,6 +86,19 @@ describe('list-reports', () => {
 
     assert.equal((await listReportsWithId(report.id)).length, 1);
   });
+});
+
+test('vacuum-databases erases text that is left in unused space', async () => {
+  const { owner, childId } = await createOwner(server);
+  const memory = await owner.applyChange(childId, buildMemory(childId, { title: 'Stale title' }));
+  // With secure_delete, only a rare rearrangement of a page leaves text behind.
+  server.getDatabase().connection.pragma('secure_delete = OFF');
+  await owner.applyChange(childId, buildChange('delete', memory));
+  assert.equal(containsText(server, 'shared.db', 'Stale title'), true);
+
+  await runCommand('vacuum-databases');
+
+  assert.equal(containsText(server, 'shared.db', 'Stale title'), false);
 });
 
 for (const commandArguments of [[], ['unknown-command'], ['create-backup']]) {

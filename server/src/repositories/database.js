@@ -9,7 +9,7 @@ export const DATABASE_FILES = [
   { schema: 'private', fileName: 'private.db' },
 ];
 
-// A commit waits this long for the read lock of create-backup.
+// A statement waits this long for the lock of an operator command.
 const BUSY_TIMEOUT_MS = 20_000;
 
 function configureConnection(connection) {
@@ -81,4 +81,11 @@ export async function withDatabase(dataDirectory, task) {
   } finally {
     database.connection.close();
   }
+}
+
+/** Rewrites both files, which erases the rare fragments of deleted text that secure_delete misses. */
+export function vacuumDatabases({ connection }) {
+  // The temporary copy is as large as the database.
+  connection.pragma('temp_store = FILE');
+  for (const { schema } of DATABASE_FILES) connection.exec(`VACUUM ${schema}`);
 }
