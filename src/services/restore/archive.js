@@ -13,7 +13,7 @@ import { assertFreeSpace } from '../mediaFiles.js';
 /** Relative to the cache directory. */
 export const RESTORE_DIRECTORY = 'restore';
 
-// The manifest is read as one string. 20,000 memories take about a tenth of this.
+// The manifest is read as one string. This is room for over 100,000 typical memories.
 const MAX_MANIFEST_BYTES = 200 * 1024 ** 2;
 // Zipping an unzipped export again wraps it in a directory.
 const MAX_WRAPPER_DEPTH = 3;
