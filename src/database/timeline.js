@@ -2,6 +2,9 @@ import { normalizeSearchText } from '@minnebo/domain/text.js';
 import { memoryTable } from './memories.js';
 import { IN_LIST } from './table.js';
 
+// Each word is a condition. A pasted text could exceed SQLite's expression depth of 1,000.
+const MAX_SEARCH_WORD_COUNT = 50;
+
 // Each condition repeats the WHERE clause of a partial index, which lets SQLite use that index.
 const FILTER_CONDITIONS = {
   all: 'deleted_at IS NULL',
@@ -15,7 +18,11 @@ const FILTER_CONDITIONS = {
 export function selectTimelinePage(database, query, { cursor, limit }) {
   const conditions = [['child_id = ?', query.childId], ...listQueryConditions(query)];
   if (cursor) conditions.push(['(date, id) < (?, ?)', cursor.date, cursor.id]);
-  return selectMatchingMemories(database, conditions, `ORDER BY date DESC, id DESC LIMIT ${limit}`);
+  return selectMatchingMemories(database, conditions, {
+    // SQLite would choose a narrower index, and then read every row to test its search_text.
+    indexClause: listSearchWords(query).length > 0 ? 'INDEXED BY memories_search' : '',
+    orderClause: `ORDER BY date DESC, id DESC LIMIT ${limit}`,
+  });
 }
 
 /** Returns the memories among `ids` that match `query`. */
@@ -29,19 +36,24 @@ export function selectTimelineMemoriesByIds(database, query, ids) {
 }
 
 /** A condition is an array of its SQL and its parameters. */
-function listQueryConditions({ filter = 'all', searchText = '', range = null }) {
+function listQueryConditions(query) {
+  const { filter = 'all', range = null } = query;
   const conditions = [[FILTER_CONDITIONS[filter]]];
   if (range) conditions.push(['date BETWEEN ? AND ?', range.start, range.end]);
-  for (const word of normalizeSearchText(searchText).split(' ').filter(Boolean)) {
-    conditions.push(['instr(search_text, ?)', word]);
+  for (const word of listSearchWords(query)) {
+    conditions.push(["search_text != '' AND instr(search_text, ?)", word]);
   }
   return conditions;
 }
 
-function selectMatchingMemories(database, conditions, orderClause = '') {
+function listSearchWords({ searchText = '' }) {
+  return normalizeSearchText(searchText).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORD_COUNT);
+}
+
+function selectMatchingMemories(database, conditions, { indexClause = '', orderClause = '' } = {}) {
   return memoryTable.selectRows(
     database,
-    `WHERE ${conditions.map(([sql]) => sql).join(' AND ')} ${orderClause}`,
+    `${indexClause} WHERE ${conditions.map(([sql]) => sql).join(' AND ')} ${orderClause}`,
     conditions.flatMap(([, ...parameters]) => parameters),
   );
 }

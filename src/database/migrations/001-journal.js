@@ -42,6 +42,11 @@ export default `
     WHERE deleted_at IS NULL AND kind = 'quote';
   CREATE INDEX memories_milestones ON memories (child_id, date, id)
     WHERE deleted_at IS NULL AND kind = 'milestone';
+  -- Holds every column that a search tests, so a search reads only the matching rows of the table.
+  -- Only a search states the last condition, which keeps other queries off this wide index.
+  CREATE INDEX memories_search
+    ON memories (child_id, date, id, kind, has_visual_media, has_audio, search_text)
+    WHERE deleted_at IS NULL AND search_text != '';
   CREATE INDEX memories_deleted ON memories (deleted_at) WHERE deleted_at IS NOT NULL;
 
   -- record_id is a memory, or a child for its avatar. A path is relative to the document directory,

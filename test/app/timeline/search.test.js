@@ -34,6 +34,12 @@ describe('matching', () => {
     expect(await listTimelineTitles(device, child, { searchText })).toEqual(expectedTitles);
   });
 
+  test('accepts a pasted text of 2,000 words', async () => {
+    const searchText = 'tårta '.repeat(2000);
+
+    expect(await listTimelineTitles(device, child, { searchText })).toEqual(['Åsa']);
+  });
+
   test('combines with a date range', async () => {
     const range = { start: '2026-03-01', end: '2026-03-31' };
 
