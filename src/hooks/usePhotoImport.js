@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { deleteAssetFiles } from '../services/mediaFiles.js';
+import { deleteOrphanedImportFiles } from '../services/photoImport/cleanup.js';
 import { importPhotos } from '../services/photoImport/importing.js';
 import { pickPhotos } from '../services/photoImport/picking.js';
 import {
@@ -8,6 +9,7 @@ import {
   listSelectedEntries,
 } from '../services/photoImport/review.js';
 import { groupByKey, listIds } from '../utils/collections.js';
+import { logUnexpectedError } from '../utils/errors.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
 
@@ -84,4 +86,11 @@ export function usePhotoReview(childId, pickedPhotos) {
         entries: listSelectedEntries(days, titlesByPhotoId),
       }),
   };
+}
+
+export function usePhotoImportCleanup() {
+  const context = useJournal();
+  useEffect(() => {
+    deleteOrphanedImportFiles(context).catch((error) => logUnexpectedError(context, error));
+  }, [context]);
 }

@@ -10,6 +10,7 @@ import { buildMemory, saveMemory } from '../memories.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
 import { getFallbackTitle } from '../titleSuggestion.js';
+import { runWithImportMarker } from './cleanup.js';
 
 // A decoded 48-megapixel photo holds about 200 MB of native memory.
 const MAX_CONCURRENT_DECODE_COUNT = 2;
@@ -56,7 +57,9 @@ export async function importPhotos(
   }
 
   const enqueueTask = pLimit(MAX_CONCURRENT_DECODE_COUNT);
-  await Promise.all(entries.map((entry) => enqueueTask(importEntry, entry)));
+  await runWithImportMarker(context, () =>
+    Promise.all(entries.map((entry) => enqueueTask(importEntry, entry))),
+  );
   return result;
 }
 

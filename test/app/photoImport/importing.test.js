@@ -68,9 +68,9 @@ test('a cancel inside an occasion leaves no memory and no file', async () => {
 });
 
 test('a commit that meets a full disk stops the run and leaves no file', async () => {
-  device.adapters.sqlite.setDiskFull(true);
+  const onProgress = () => device.adapters.sqlite.setDiskFull(true);
 
-  const { stopError } = await importAssets(createDatedAssets(device, 3));
+  const { stopError } = await importAssets(createDatedAssets(device, 3), { onProgress });
 
   expect(getErrorCode(stopError)).toBe('disk_full');
   expect(await listStoredFiles(device)).toEqual([]);
