@@ -11,8 +11,9 @@ import { listIds } from '../utils/collections.js';
 import { useJournal } from './useJournal.js';
 import { refreshQueries } from './useLocalQuery.js';
 
-// Above this, as in a first sync, reading the loaded pages again is cheaper than patching them.
-const MAX_PATCHED_MEMORY_COUNT = 50;
+// Above this, as in a first sync, reading the loaded pages again is cheaper than patching them. It is
+// less than a page, because a patch that removed a whole page would show the empty state.
+const MAX_PATCHED_MEMORY_COUNT = 20;
 
 /** The pages of `query`. A commit patches only the memories that it changed. */
 export function useTimeline(query) {
