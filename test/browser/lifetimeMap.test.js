@@ -4,7 +4,7 @@ import { openPreview } from './support/preview.js';
 async function dragSliderToEnd(page) {
   await openPreview(page, { path: '/lifetime-map', demo: true });
   const { x, y, width, height } = await page.getByRole('slider').boundingBox();
-  await page.mouse.move(x + 10, y + height / 2);
+  await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - 2, y + height / 2, { steps: 5 });
   await page.mouse.up();
@@ -24,3 +24,17 @@ test('the slider follows a scroll after a drag', async ({ page }) => {
 
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', 'First year');
 });
+
+for (const [reducedMotion, expectedCount] of [
+  ['no-preference', 1],
+  ['reduce', 0],
+]) {
+  test(`today has ${expectedCount} pulse with reducedMotion ${reducedMotion}`, async ({ page }) => {
+    await page.emulateMedia({ reducedMotion });
+
+    await openPreview(page, { path: '/lifetime-map', demo: true });
+
+    await page.getByRole('slider').waitFor();
+    await expect(page.getByTestId('today-pulse')).toHaveCount(expectedCount);
+  });
+}

@@ -7,7 +7,6 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { resetTimelineQuery, updateTimelineQuery } from '../../store/timelineQuery.js';
-import { SPACING } from '../../utils/theme.js';
 import FooterBar from '../common/FooterBar.js';
 import CompactYear from './CompactYear.js';
 import ExpandedYear from './ExpandedYear.js';
@@ -81,7 +80,6 @@ export default function LifetimeMap({ child, map }) {
         <YearSlider
           years={years}
           yearOffsets={yearOffsets}
-          width={width - 2 * SPACING.xl}
           scrollRef={scrollRef}
           scrollOffset={scrollOffset}
         />

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  ReduceMotion,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -12,11 +12,12 @@ import { getCircleStyle } from './geometry.js';
 
 const RADIUS = 10;
 const PULSE_COUNT = 3;
-const PULSE_TIMING = { duration: 1400, reduceMotion: ReduceMotion.System };
+const PULSE_TIMING = { duration: 1400 };
 
 /** Pulses when the map opens, to show where today is, unless the system reduces motion. */
 export default function TodayMarker({ point, scale }) {
   const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const circleStyle = [getCircleStyle(point, RADIUS, scale), { backgroundColor: palette.text }];
 
@@ -31,7 +32,7 @@ export default function TodayMarker({ point, scale }) {
 
   return (
     <>
-      <Animated.View style={[circleStyle, pulseStyle]} />
+      {!isMotionReduced && <Animated.View testID="today-pulse" style={[circleStyle, pulseStyle]} />}
       <View style={[circleStyle, styles.marker, { borderColor: palette.background }]} />
     </>
   );

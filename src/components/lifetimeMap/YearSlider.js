@@ -13,35 +13,31 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '../../hooks/usePalette.js';
-import { CONTROL_SIZES, CORNER_RADII } from '../../utils/theme.js';
+import { CONTROL_SIZES, CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 
-const THUMB_WIDTH = 48;
-const THUMB_HEIGHT = 32;
-const MIN_DOT_SIZE = 4;
-const MAX_DOT_SIZE = 11;
+const THUMB_SIZE = 36;
+const TRACK_HEIGHT = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
- * The whole map in one row, with a dot per year sized by its memories. Dragging scrolls the map on
- * the UI thread, and the thumb follows `scrollOffset`. `yearOffsets` holds each year's scroll offset.
+ * Dragging scrolls the map on the UI thread, and the thumb follows `scrollOffset`. `yearOffsets`
+ * holds each year's scroll offset.
  */
-export default function YearSlider({ years, yearOffsets, width, scrollRef, scrollOffset }) {
+export default function YearSlider({ years, yearOffsets, scrollRef, scrollOffset }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [selectedIndex, setSelectedIndex] = useState(0);
+  const [width, setWidth] = useState(THUMB_SIZE);
   const indexes = years.map((year, index) => index);
-  const stepWidth = (width - THUMB_WIDTH) / (years.length - 1);
-  const maxYearCount = Math.max(1, ...years.map((year) => year.memoryCount));
+  const stepWidth = (width - THUMB_SIZE) / (years.length - 1);
   // Deleting the last memory of an adult year removes that year.
   const { ageInYears } = years[Math.min(selectedIndex, years.length - 1)];
 
   const thumbIndex = useDerivedValue(() =>
     interpolate(scrollOffset.get(), yearOffsets, indexes, Extrapolation.CLAMP),
   );
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: thumbIndex.get() * stepWidth }],
-  }));
+  const fillStyle = useAnimatedStyle(() => ({ width: thumbIndex.get() * stepWidth }));
   useAnimatedReaction(
     () => Math.round(thumbIndex.get()),
     (index, previousIndex) => {
@@ -60,57 +56,60 @@ export default function YearSlider({ years, yearOffsets, width, scrollRef, scrol
     (touch, previousTouch) => {
       // A render repeats the reaction, which must not scroll back to an earlier touch.
       if (touch === previousTouch) return;
-      const index = (touch.x - THUMB_WIDTH / 2) / stepWidth;
+      const index = (touch.x - THUMB_SIZE / 2) / stepWidth;
       scrollTo(scrollRef, 0, interpolate(index, indexes, yearOffsets, Extrapolation.CLAMP), false);
     },
   );
 
   function scrollToAdjacentYear({ nativeEvent }) {
-    const y = yearOffsets[selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)];
-    if (y !== undefined) scrollRef.current.scrollTo({ y, animated: false });
-  }
-
-  function getDotStyle({ memoryCount, status }, index) {
-    const size =
-      MIN_DOT_SIZE + (MAX_DOT_SIZE - MIN_DOT_SIZE) * Math.sqrt(memoryCount / maxYearCount);
-    return {
-      left: (THUMB_WIDTH - size) / 2 + index * stepWidth,
-      width: size,
-      height: size,
-      backgroundColor: status === 'future' ? palette.outline : palette.accent,
-    };
+    const index = selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
+    if (!years[index]) return;
+    // A screen reader reads the new value without waiting for the scroll event.
+    setSelectedIndex(index);
+    scrollRef.current.scrollTo({ y: yearOffsets[index], animated: false });
   }
 
   return (
-    <GestureDetector gesture={panGesture}>
-      <View
-        accessible
-        role="slider"
-        aria-label={t('lifetimeMap.slider')}
-        aria-valuetext={t('lifetimeMap.age', { count: ageInYears })}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={scrollToAdjacentYear}
-        style={[styles.slider, { width }]}
-      >
-        {years.map((year, index) => (
-          <View key={year.ageInYears} style={[styles.dot, getDotStyle(year, index)]} />
-        ))}
-        <Animated.View style={[styles.thumb, { backgroundColor: palette.text }, thumbStyle]}>
-          <AppText variant="small" weight="bold" color="background" allowFontScaling={false}>
-            {ageInYears}
-          </AppText>
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      // On iOS, role="slider" does not set the trait that lets VoiceOver adjust the value.
+      accessibilityRole="adjustable"
+      aria-label={t('lifetimeMap.slider')}
+      aria-valuetext={t('lifetimeMap.age', { count: ageInYears })}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={scrollToAdjacentYear}
+      style={[styles.row, styles.slider]}
+    >
+      <AppText variant="small" weight="semiBold">
+        {t('lifetimeMap.slider')}
+      </AppText>
+      <GestureDetector gesture={panGesture}>
+        <View
+          style={[styles.row, styles.touchArea]}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
+          <Animated.View style={[styles.track, { backgroundColor: palette.accent }, fillStyle]} />
+          <View style={[styles.thumb, { backgroundColor: palette.accent }]}>
+            <AppText variant="small" weight="bold" color="onAccent" allowFontScaling={false}>
+              {ageInYears}
+            </AppText>
+          </View>
+          <View style={[styles.track, styles.remainder, { backgroundColor: palette.outline }]} />
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { height: CONTROL_SIZES.minimum, alignSelf: 'center', justifyContent: 'center' },
-  dot: { position: 'absolute', borderRadius: CORNER_RADII.pill },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  slider: { gap: SPACING.md, paddingLeft: SPACING.xs },
+  touchArea: { flex: 1, height: CONTROL_SIZES.minimum },
+  track: { height: TRACK_HEIGHT, borderRadius: CORNER_RADII.pill },
+  remainder: { flex: 1 },
   thumb: {
-    width: THUMB_WIDTH,
-    height: THUMB_HEIGHT,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADII.pill,

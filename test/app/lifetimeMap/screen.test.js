@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { updateTimelineQuery } from '../../../src/store/timelineQuery.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
@@ -67,4 +68,45 @@ test('marks today for a child past 18', async () => {
   await openMap({ birthDate: '2006-01-01', memories: [] });
 
   expect(await screen.findByRole('button', { name: /^Age 20, Today/ })).toBeOnTheScreen();
+});
+
+describe('slider with a screen reader', () => {
+  /** Opens the map of a newborn, and returns its scroll view's `scrollTo` mock. */
+  async function openMeasuredMap() {
+    const device = await createDevice();
+    await addChild(device, { birthDate: '2026-06-17' });
+    await renderApp(device, { initialUrl: '/lifetime-map' });
+    await screen.findByRole('adjustable');
+    const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+    // 1,078 scrollable points equal the distance from the first year's centre to the last one's.
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 600 } } });
+    fireEvent(scrollView, 'contentSizeChange', 390, 1678);
+    return scrollView.instance.scrollTo.mockClear();
+  }
+
+  function adjustSlider(actionName) {
+    fireEvent(screen.getByRole('adjustable', { name: 'Age' }), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
+  }
+
+  test('increment scrolls to the next year', async () => {
+    const scrollTo = await openMeasuredMap();
+
+    adjustSlider('increment');
+
+    expect(scrollTo).toHaveBeenCalledWith({ y: expect.closeTo(118), animated: false });
+  });
+
+  test.each([
+    [['increment', 'increment'], 'Age 2'],
+    [['increment', 'increment', 'decrement'], 'Age 1'],
+    [['decrement'], 'First year'],
+  ])('after %j the value is "%s"', async (actionNames, expectedText) => {
+    await openMeasuredMap();
+
+    actionNames.forEach(adjustSlider);
+
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: expectedText });
+  });
 });

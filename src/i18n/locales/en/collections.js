@@ -21,6 +21,6 @@ export default {
     futureYear: 'Turns {{age}} on {{date, longDate}}',
     adulthood: '{{name}} turns 18',
     continues: 'The story goes on',
-    slider: 'Go to an age',
+    slider: 'Age',
   },
 };

@@ -21,6 +21,6 @@ export default {
     futureYear: 'Fyller {{age}} den {{date, longDate}}',
     adulthood: '{{name}} fyller 18',
     continues: 'Berättelsen fortsätter',
-    slider: 'Gå till en ålder',
+    slider: 'Ålder',
   },
 };
