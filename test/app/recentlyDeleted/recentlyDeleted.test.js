@@ -59,7 +59,7 @@ describe('on one device', () => {
 
     await pressButton('Restore: First snow');
 
-    await screen.findByText('Restored under June 17, 2026');
+    await screen.findByText('The memory from June 17, 2026 is back');
     expect(await listTimelineTitles(device, child)).toEqual(['First snow']);
   });
 

@@ -1,7 +1,7 @@
 export default {
   photoImport: {
     introTitle: 'Fill in {{name, possessive}} story',
-    introMessage: 'Choose as many photos as you like. You look them over before anything is saved.',
+    introMessage: 'Choose many photos at once. You can look them over before anything is saved.',
     introDates: 'Each photo lands on the day it was taken',
     introDuplicates: 'Photos already in the journal are skipped',
     introLocation: 'Locations are removed',

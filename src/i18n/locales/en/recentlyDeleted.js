@@ -7,7 +7,7 @@ export default {
     daysLeft_one: '1 day left',
     daysLeft_other: '{{count}} days left',
     restore: 'Restore',
-    restored: 'Restored under {{date, longDate}}',
+    restored: 'The memory from {{date, longDate}} is back',
     purge: 'Delete now',
     purgeAll: 'Delete all now',
     purgeTitle_one: 'Delete this memory for good?',

@@ -1,7 +1,7 @@
 export default {
   photoImport: {
-    introTitle: 'Fyll på {{name, possessive}} historia',
-    introMessage: 'Välj hur många foton du vill. Du får se över dem innan något sparas.',
+    introTitle: 'Fyll på {{name, possessive}} berättelse',
+    introMessage: 'Välj många foton på en gång. Du får gå igenom dem innan något sparas.',
     introDates: 'Varje foto hamnar på dagen då det togs',
     introDuplicates: 'Foton som redan finns i dagboken hoppas över',
     introLocation: 'Platsuppgifter tas bort',
@@ -29,7 +29,7 @@ export default {
     setAllDates: 'Samma datum för alla',
     changeDate: 'Ändra datum',
     dateSheetTitle_one: 'När togs fotot?',
-    dateSheetTitle_other: 'När togs de {{count}} fotona?',
+    dateSheetTitle_other: 'När togs de här {{count}} fotona?',
     submit_zero: 'Inga foton valda',
     submit_one: 'Importera 1 foto',
     submit_other: 'Importera {{count}} foton',

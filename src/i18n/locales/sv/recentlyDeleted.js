@@ -6,7 +6,7 @@ export default {
     daysLeft_one: '1 dag kvar',
     daysLeft_other: '{{count}} dagar kvar',
     restore: 'Återställ',
-    restored: 'Återställt under {{date, longDate}}',
+    restored: 'Minnet från {{date, longDate}} är tillbaka',
     purge: 'Radera nu',
     purgeAll: 'Radera alla nu',
     purgeTitle_one: 'Vill du radera minnet för gott?',

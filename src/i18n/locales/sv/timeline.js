@@ -16,7 +16,7 @@ export default {
     searchAll: 'Sök bland alla minnen',
     noMatchTitle: 'Inga minnen hittades',
     noMatchMessage: 'Prova ett annat ord, eller bara en del av det.',
-    noMatchFiltered: 'Inget matchar med de filter du har valt.',
+    noMatchFiltered: 'Inga träffar med de filter du har valt.',
     yearRange: '{{start, shortDate}} – {{end, shortDate}}',
     clearYear: '{{yearName}}. Visa alla år',
     emptyTitle: 'Spara ditt första ögonblick',
