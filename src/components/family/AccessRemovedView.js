@@ -37,7 +37,6 @@ export default function AccessRemovedView({ child: { id, name } }) {
             <View style={styles.actions}>
               {memoryCount > 0 && (
                 <Button
-                  icon="download-outline"
                   label={t('accessRemoved.export')}
                   onPress={() => router.navigate(`/export?childId=${id}`)}
                 />

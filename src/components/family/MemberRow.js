@@ -38,7 +38,7 @@ export default function MemberRow({ child, member }) {
         }}
       >
         <ListSection>
-          <RowContent icon="mail-outline" title={t('signIn.email')} subtitle={member.email} />
+          <RowContent title={t('signIn.email')} subtitle={member.email} />
         </ListSection>
       </MemberSheet>
     </>

@@ -13,7 +13,7 @@ import RoleField from './RoleField.js';
  */
 export default function MemberSheet({ sheetRef, title, member, removalDialog, children }) {
   const { t } = useTranslation();
-  // iOS shows no dialog over a sheet, so the error appears below the field.
+  // The error appears below the field instead of in a dialog.
   const roleMutation = useChangeMemberRole({ onError() {} });
   const removeMutation = useRemoveMember();
 
