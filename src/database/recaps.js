@@ -38,13 +38,16 @@ export const recapSummaryTable = defineTable({
   },
 });
 
-// A query is `{ childId, period, isSentOnly, birthdays }`, where `period` can be null. An automatic
-// year recap that starts on neither a birthday nor 1 January dates from before the birth date was
-// corrected. It is hidden and not deleted, because the correction can be undone.
+// An automatic recap is obsolete when its period has no memory left, or when a corrected birth date
+// has moved its year. It is hidden and not deleted, because both changes can be undone.
+const IS_CURRENT = `(period <> 'year' OR start LIKE '%-01-01' OR start ${IN_LIST}) AND EXISTS (
+  SELECT 1 FROM memories WHERE memories.child_id = recaps.child_id AND deleted_at IS NULL
+    AND date BETWEEN recaps.start AND recaps."end"
+)`;
+
+// A query is `{ childId, period, isSentOnly, birthdays }`, where `period` can be null.
 const QUERY_CONDITION = `child_id = ? AND period = coalesce(?, period)
-  AND (sent_at IS NOT NULL OR NOT ? AND (
-    period <> 'year' OR is_story_edited OR start LIKE '%-01-01' OR start ${IN_LIST}
-  ))`;
+  AND (sent_at IS NOT NULL OR (NOT ? AND (is_story_edited OR (${IS_CURRENT}))))`;
 
 function listQueryParameters({ childId, period, isSentOnly, birthdays }) {
   return [childId, period, Number(isSentOnly), JSON.stringify(birthdays)];

@@ -8,6 +8,7 @@ import { useJournal } from './useJournal.js';
 import { refreshQueries, useLocalQuery } from './useLocalQuery.js';
 import { MEMORY_TABLES } from './useMemories.js';
 import { useServiceMutation } from './useServiceMutation.js';
+import { useSetting } from './useSettings.js';
 import { useToday } from './useToday.js';
 
 const RECAP_TABLES = ['recaps', 'media_items', ...MEMORY_TABLES];
@@ -15,10 +16,15 @@ const GENERATION_KEY = 'recapGeneration';
 // An import or a pull commits many times, and generation should follow only the last commit.
 const GENERATION_DELAY_MS = 2000;
 
-/** Generates the due recaps on mount and on each new day. All callers share one run. */
+/**
+ * Generates the due recaps on mount, on each new day and when the first sync completes. All callers
+ * share one run.
+ */
 export function useRecapGenerationQuery() {
+  const lastSyncedAt = useSetting('lastSyncedAt');
   return useLocalQuery({
-    queryKey: [GENERATION_KEY, useToday()],
+    queryKey: [GENERATION_KEY, useToday(), Boolean(lastSyncedAt)],
+    enabled: lastSyncedAt !== undefined,
     tables: [],
     queryFn: generateDueRecaps,
     refetchOnMount: 'always',
@@ -50,7 +56,7 @@ export function useRecapGeneration() {
 export function useRecapCount(childId) {
   return useLocalQuery({
     queryKey: ['recapCount', childId],
-    tables: ['recaps', 'children'],
+    tables: ['recaps', 'memories', 'children'],
     queryFn: (context) => countRecaps(context, childId),
   }).data;
 }

@@ -51,12 +51,16 @@ export async function regenerateRecap(context, id) {
   const { child, recap } = await getManagedRecap(context, id);
   const memories = await listPeriodFacts(context, recap);
   const story = await composeStory(context, { child, recap, memories });
-  await updateRecap(context, id, (transactionContext, storedRecap) => ({
-    story,
-    isStoryEdited: false,
-    ...getListChanges(storedRecap, listIds(memories)),
-    updatedAt: getGenerationTimestamp(context, memories),
-  }));
+  await updateRecap(context, id, (transactionContext, storedRecap) => {
+    // The model takes seconds, and an edit that was saved in that time must not be lost.
+    if (storedRecap.isStoryEdited && storedRecap.story !== recap.story) return null;
+    return {
+      story,
+      isStoryEdited: false,
+      ...getListChanges(storedRecap, listIds(memories)),
+      updatedAt: getGenerationTimestamp(context, memories),
+    };
+  });
 }
 
 /** Stores the fields that `getChanges(transactionContext, recap)` returns, unless it returns null. */

@@ -7,21 +7,24 @@ import {
 } from '@minnebo/domain/recap.js';
 import { selectChildren } from '../database/children.js';
 import { selectEarliestMemoryDate } from '../database/memories.js';
+import { hasOutboxEntries } from '../database/outbox.js';
 import { selectListedFacts, selectPeriodFacts } from '../database/recapMemories.js';
 import { recapTable, selectDuePeriods } from '../database/recaps.js';
 import { saveRecords } from '../database/records.js';
 import { selectById } from '../database/table.js';
-import { groupByKey, listIds } from '../utils/collections.js';
+import { listIds, splitIntoChunks } from '../utils/collections.js';
 import { getActiveRole } from './access.js';
 import { runInTransaction } from './journal.js';
 import { getChildPlan } from './plans.js';
 import { buildTemplateStory, generateModelStory } from './recapStory.js';
-import { getTranslator } from './settings.js';
+import { getSetting, getTranslator } from './settings.js';
 import { getTimestamp, getToday } from './time.js';
 
 // Enough for a week, a month and both kinds of year that end together. The model needs seconds per
 // story, so the older recaps of a run keep their template stories.
 const MAX_MODEL_STORY_COUNT = 4;
+// The screens' queries wait for the running transaction.
+const RECAPS_PER_TRANSACTION = 12;
 
 /** Brings the recaps of the user's own children up to date. Returns the number that it wrote. */
 export async function generateDueRecaps(context) {
@@ -30,6 +33,7 @@ export async function generateDueRecaps(context) {
   for (const child of await selectChildren(context.database)) {
     if (!canManageChild(getActiveRole(child))) continue;
     if ((await getChildPlan(context, child)) !== 'premium') continue;
+    if (await isPartlyPulled(context, child)) continue;
     const recaps = await writeDueRecaps(context, t, child);
     writtenRecaps.push(...recaps.map((recap) => ({ child, recap })));
   }
@@ -49,6 +53,15 @@ export function getGenerationTimestamp(context, memories) {
   );
 }
 
+/**
+ * Until the first sync completes, a child that was created on this device has outbox entries. Any
+ * other child is still being pulled, and can lack memories and its existing recaps.
+ */
+async function isPartlyPulled(context, child) {
+  if (await getSetting(context, 'lastSyncedAt')) return false;
+  return !(await hasOutboxEntries(context.database, child.id));
+}
+
 async function writeDueRecaps(context, t, child) {
   const firstDate = await selectEarliestMemoryDate(context.database, child.id);
   if (!firstDate) return [];
@@ -56,9 +69,8 @@ async function writeDueRecaps(context, t, child) {
   const endedPeriods = listEndedPeriods({ birthDate, firstDate, today: getToday(context) });
   const duePeriods = await filterDuePeriods(context, child, endedPeriods);
 
-  // One transaction per calendar year lets the screens' queries run in between.
   const recaps = [];
-  for (const periods of groupByKey(duePeriods, ({ end }) => end.slice(0, 4)).values()) {
+  for (const periods of splitIntoChunks(duePeriods, RECAPS_PER_TRANSACTION)) {
     const batch = await runInTransaction(context, (transactionContext) =>
       writeTemplateRecaps(transactionContext, t, child, periods),
     );
@@ -72,19 +84,12 @@ function filterDuePeriods({ database }, { id: childId }, periods) {
 }
 
 async function writeTemplateRecaps(context, t, child, candidatePeriods) {
+  const recaps = [];
   // The owner or sync can have changed a recap since the first check.
-  const periods = await filterDuePeriods(context, child, candidatePeriods);
-  if (periods.length === 0) return [];
-  const batchMemories = await selectPeriodFacts(context.database, {
-    childId: child.id,
-    start: periods.map(({ start }) => start).sort()[0],
-    end: periods[0].end,
-  });
-
-  const recaps = periods.map((period) => {
+  for (const period of await filterDuePeriods(context, child, candidatePeriods)) {
     const recap = { ...period, childId: child.id };
-    const memories = batchMemories.filter(({ date }) => date >= period.start && date <= period.end);
-    return {
+    const memories = await selectPeriodFacts(context.database, recap);
+    recaps.push({
       ...recap,
       id: period.id ?? getRecapId(recap),
       story: buildTemplateStory(t, { child, recap, memories }),
@@ -92,8 +97,8 @@ async function writeTemplateRecaps(context, t, child, candidatePeriods) {
       memoryIds: listIds(memories),
       sentAt: null,
       updatedAt: getGenerationTimestamp(context, memories),
-    };
-  });
+    });
+  }
   await saveRecords(context.database, 'recap', recaps);
   return recaps;
 }

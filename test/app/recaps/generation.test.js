@@ -186,6 +186,26 @@ describe('an existing recap', () => {
     });
   });
 
+  test.each([
+    ['deleted', (device, memory) => deleteMemory(device.context, memory.id)],
+    ['moved', (device, memory) => editMemoryLater(device, memory, { date: '2026-06-16' })],
+  ])('leaves the list when all of its memories are %s', async (description, removeMemory) => {
+    const { device, child, memories } = await createDeviceWithRecap();
+
+    for (const memory of memories) await removeMemory(device, memory);
+
+    expect(await listRanges(device, child)).toEqual([]);
+  });
+
+  test('stays in the list without memories when its story is edited', async () => {
+    const { device, child, memories, recap } = await createDeviceWithRecap();
+    await saveRecapStory(device.context, { id: recap.id, story: 'Our own words.' });
+
+    for (const { id } of memories) await deleteMemory(device.context, id);
+
+    expect(await listRanges(device, child)).toEqual(['2026-06-08/2026-06-14']);
+  });
+
   test('is replaced in the list when a corrected birthDate moves the year of life', async () => {
     const { device, child } = await createDeviceWithRecap(LAST_SUMMER);
     await saveChild(device.context, { ...child, birthDate: '2025-03-12' });

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { deleteMemory } from '../../../src/services/memories.js';
 import {
   regenerateRecap,
@@ -88,6 +89,20 @@ describe('regenerateRecap', () => {
       memoryCount: 2,
       hiddenMemoryCount: 0,
     });
+  });
+
+  test('keeps a story that the owner edited while the model was writing', async () => {
+    const { device, recap } = await createDeviceWithRecap();
+    const { textModel } = device.adapters;
+    const resolveAnswer = textModel.holdAnswer();
+    const regenerationPromise = regenerateRecap(device.context, recap.id);
+    await waitFor(() => expect(textModel.requests).toHaveLength(1));
+
+    await saveRecapStory(device.context, { id: recap.id, story: 'Our own words.' });
+    resolveAnswer('What a week it was.');
+    await regenerationPromise;
+
+    expect((await getRecap(device.context, recap.id)).story).toBe('Our own words.');
   });
 
   test('rejects when no shared memory is left', async () => {

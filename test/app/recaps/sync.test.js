@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { sendApiRequest } from '../../../src/services/api.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { regenerateRecap, saveRecapStory } from '../../../src/services/recapEditing.js';
@@ -5,6 +6,7 @@ import { generateDueRecaps } from '../../../src/services/recapGeneration.js';
 import { getRecap } from '../../../src/services/recaps.js';
 import { emailRecap, sendRecap, withdrawRecap } from '../../../src/services/recapSending.js';
 import { updateSettings } from '../../../src/services/settings.js';
+import { createDevice } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 import {
   addMemories,
@@ -12,13 +14,15 @@ import {
   listRecaps,
   startRecapScenario,
 } from '../../support/recaps.js';
-import { syncDevice, syncDevices } from '../../support/sync.js';
+import { renderApp } from '../../support/renderApp.js';
+import { signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   addOwnerPhone,
   exchangeChanges,
   expectConvergence,
   expectNoFurtherChange,
   listRows,
+  OWNER_EMAIL,
   startOwnerScenario,
 } from '../../support/syncScenario.js';
 
@@ -70,6 +74,38 @@ describe('two phones of the owner', () => {
 
     expect(await listRecaps(phone, child)).toMatchObject([{ memoryCount: 5 }]);
     await expectConvergence(phone, otherPhone);
+  });
+});
+
+describe('a new phone of the owner', () => {
+  /** The first sync fails after the shared memories, and before the private scope. */
+  async function interruptFirstSync() {
+    const { server, phone, child } = await startOwnerScenario();
+    await addMemories(phone, child);
+    await addMemory(phone, child, { isPrivate: true });
+    await syncDevice(phone);
+    const newPhone = await createDevice({ server, plan: 'premium' });
+    await signInDevice(newPhone, server, OWNER_EMAIL);
+    newPhone.adapters.network.failRequests('GET /sync/private/pull', { times: 1 });
+    await expect(syncDevice(newPhone)).rejects.toMatchObject({ code: 'server_unreachable' });
+    return newPhone;
+  }
+
+  test('generates nothing from a partly pulled journal', async () => {
+    const newPhone = await interruptFirstSync();
+
+    expect(await generateDueRecaps(newPhone.context)).toBe(0);
+  });
+
+  test('generates the due recaps when its first sync completes', async () => {
+    const newPhone = await interruptFirstSync();
+    const { releaseResponse } = newPhone.adapters.network.holdResponse('GET /sync/private/pull');
+    await renderApp(newPhone, { initialUrl: '/recap' });
+    await screen.findByText('No recaps yet');
+
+    releaseResponse();
+
+    expect(await screen.findByText('June 8–14, 2026')).toBeOnTheScreen();
   });
 });
 
