@@ -4,13 +4,15 @@ import { normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
 import { groupByKey } from '../utils/collections.js';
 import { formatAge, formatQuote } from '../utils/formatters.js';
 import { sampleEvenly } from '../utils/sampling.js';
+import { shortenText } from '../utils/shortenText.js';
 import { generateText } from './textGeneration.js';
 
 // The facts of a story are `{ child, recap, memories }`, with memories from `selectPeriodFacts`.
 
+const MEDIA_TYPES = ['photo', 'video', 'audio'];
 const MAX_HIGHLIGHT_COUNTS = { week: 3, month: 3, year: 4 };
 const MAX_MILESTONE_COUNT = 6;
-const MAX_HIGHLIGHT_LENGTH = 60;
+const MAX_HIGHLIGHT_LENGTH = 70;
 const MAX_EXCERPT_LENGTH = 200;
 const MAX_PROMPT_QUOTE_COUNT = 3;
 const MAX_PROMPT_MOMENT_COUNT = 10;
@@ -20,36 +22,20 @@ const MAX_TOKEN_COUNT = 600;
 
 export function buildTemplateStory(t, facts) {
   const { child, recap, memories } = facts;
-  const { milestones, quotes, moments } = groupMemories(memories);
-  const highlights = listHighlights(t, moments, MAX_HIGHLIGHT_COUNTS[recap.period]);
-  const mediaAmounts = listAmounts(
-    t,
-    ['photo', 'video', 'audio'],
-    memories.flatMap((memory) => memory.mediaTypes),
-  );
-  const kindAmounts = listAmounts(
-    t,
-    ['milestone', 'quote', 'text'],
-    memories.map((memory) => memory.kind),
-  );
-  const hasHighlights = highlights.length > 0;
-
-  const sentences = [
-    t('recapStory.opening', {
-      context: recap.period,
-      name: child.name,
-      moments: t('recapStory.moments', { count: memories.length }),
-      list: formatList(t, hasHighlights ? highlights : [...mediaAmounts, ...kindAmounts]),
-    }),
-    describeMilestones(t, milestones),
+  const groups = groupMemories(memories);
+  const opening = t('recapStory.opening', {
+    context: recap.period,
+    name: child.name,
+    moments: t('recapStory.moments', { count: memories.length }),
+    list: formatOpeningList(t, facts, groups),
+  });
+  const paragraphs = [
+    // Without moments, the opening has named the milestones.
+    [opening, groups.moments.length > 0 && describeMilestones(t, groups.milestones)],
+    [describeQuote(t, child, groups.quotes)],
+    [describeMedia(t, memories), describeAge(t, facts)],
   ];
-  const closingSentences = [
-    hasHighlights &&
-      mediaAmounts.length > 0 &&
-      t('recapStory.media', { list: formatList(t, mediaAmounts) }),
-    describeAge(t, facts),
-  ];
-  return [sentences, [describeQuote(t, child, quotes)], closingSentences]
+  return paragraphs
     .map((paragraph) => paragraph.filter(Boolean).join(' '))
     .filter(Boolean)
     .join('\n\n');
@@ -108,28 +94,47 @@ function hasWords({ title, body }) {
   return title !== '' || body !== '';
 }
 
-/** Prefers occasions, then other titles, then texts that are as short as a title. */
+/** Names the moments. Without any it names the milestones, and without those a few of the days. */
+function formatOpeningList(t, { recap, memories }, { moments, milestones }) {
+  const maxCount = MAX_HIGHLIGHT_COUNTS[recap.period];
+  if (moments.length > 0) return formatList(t, listHighlights(t, moments, maxCount));
+  const milestoneSummary = summarizeMilestones(t, milestones);
+  if (milestoneSummary) return t('recapStory.milestoneList', milestoneSummary);
+  const dates = [...new Set(memories.map(({ date }) => date))];
+  const days = sampleEvenly(dates, maxCount).map((date) => t('recapStory.day', { date }));
+  return t('recapStory.dayList', { list: formatList(t, days) });
+}
+
+/** Prefers occasions, then other titles, then the beginnings of untitled texts. */
 function listHighlights(t, moments, maxCount) {
-  const titledMoments = moments.filter(({ title }) => title !== '');
+  const momentsByText = groupByKey(moments, ({ title, body }) => (title || body).toLowerCase());
+  const distinctMoments = [...momentsByText.values()].map(([firstMoment]) => firstMoment);
+  const titledMoments = distinctMoments.filter(({ title }) => title !== '');
   const candidateLists = [
     titledMoments.filter(({ kind }) => kind === 'occasion'),
     titledMoments,
-    moments.filter(({ body }) => body.length <= MAX_HIGHLIGHT_LENGTH),
+    distinctMoments,
   ];
   const rankedMoments = new Set(candidateLists.flatMap((list) => sampleEvenly(list, maxCount)));
   const highlights = [...rankedMoments].slice(0, maxCount);
-  const labels = moments
+  return distinctMoments
     .filter((moment) => highlights.includes(moment))
-    .map(({ title, body }) => quoteLabel(t, title || body));
-  return [...new Set(labels)];
+    .map(({ title, body }) => quoteLabel(t, title || getExcerpt(body, MAX_HIGHLIGHT_LENGTH)));
 }
 
-function describeMilestones(t, milestones) {
+/** Returns the `count` of distinct titles and a `list` of some of them, or null without a title. */
+function summarizeMilestones(t, milestones) {
   const titles = [...new Set(milestones.map(({ title }) => title).filter(Boolean))];
   if (titles.length === 0) return null;
   const labels = sampleEvenly(titles, MAX_MILESTONE_COUNT).map((title) => quoteLabel(t, title));
-  const key = labels.length < titles.length ? 'recapStory.manyMilestones' : 'recapStory.milestones';
-  return t(key, { count: titles.length, list: formatList(t, labels) });
+  return { count: titles.length, list: formatList(t, labels) };
+}
+
+function describeMilestones(t, milestones) {
+  const summary = summarizeMilestones(t, milestones);
+  if (!summary) return null;
+  const isSample = summary.count > MAX_MILESTONE_COUNT;
+  return t(isSample ? 'recapStory.manyMilestones' : 'recapStory.milestones', summary);
 }
 
 /** Prefers a quote that fits whole. */
@@ -153,12 +158,14 @@ function describeAge(t, { child: { name, birthDate }, recap }) {
   });
 }
 
-/** Returns a text such as "3 photos" for each of `types` that occurs in `values`. */
-function listAmounts(t, types, values) {
-  return types
-    .map((type) => ({ type, count: values.filter((value) => value === type).length }))
-    .filter(({ count }) => count > 0)
-    .map(({ type, count }) => t(`recapStory.amounts.${type}`, { count }));
+function describeMedia(t, memories) {
+  const itemTypes = memories.flatMap((memory) => memory.mediaTypes);
+  const amounts = MEDIA_TYPES.filter((type) => itemTypes.includes(type)).map((type) =>
+    t(`recapStory.amounts.${type}`, {
+      count: itemTypes.filter((itemType) => itemType === type).length,
+    }),
+  );
+  return amounts.length > 0 ? t('recapStory.media', { list: formatList(t, amounts) }) : null;
 }
 
 function formatList(t, items) {
@@ -171,9 +178,6 @@ function quoteLabel(t, text) {
   return formatQuote(t, normalizeLine(text).replace(/([^.])\.$/, '$1'));
 }
 
-/** Returns `text` on one line, shortened at a word boundary. */
-function getExcerpt(text) {
-  const characters = [...stripEnclosingQuotes(normalizeLine(text))];
-  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
-  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.replace(/ \S*$/, '')}…` : excerpt;
+function getExcerpt(text, maxLength = MAX_EXCERPT_LENGTH) {
+  return shortenText(stripEnclosingQuotes(text), maxLength);
 }

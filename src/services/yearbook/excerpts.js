@@ -1,5 +1,6 @@
-import { normalizeLine, normalizeSearchText, stripEnclosingQuotes } from '@minnebo/domain/text.js';
+import { normalizeSearchText, stripEnclosingQuotes } from '@minnebo/domain/text.js';
 import { formatQuote } from '../../utils/formatters.js';
+import { shortenText } from '../../utils/shortenText.js';
 
 /** A line of chapter text that contains this prints as a subheading. */
 export const SUBHEADING_SEPARATOR = ' · ';
@@ -15,10 +16,11 @@ export function hasExcerpt({ title, titleSuggested, body }) {
 
 /** Returns the paragraph that stands for `memory` in a chapter. */
 export function formatExcerpt(t, { kind, date, title, titleSuggested, body }) {
-  if (kind === 'quote') return formatQuote(t, shortenText(stripEnclosingQuotes(body)));
+  if (kind === 'quote')
+    return formatQuote(t, shortenText(stripEnclosingQuotes(body), MAX_EXCERPT_LENGTH));
   const subheading =
     title && !titleSuggested && title + SUBHEADING_SEPARATOR + t('yearbook.book.day', { date });
-  return [subheading, shortenText(body)].filter(Boolean).join('\n');
+  return [subheading, shortenText(body, MAX_EXCERPT_LENGTH)].filter(Boolean).join('\n');
 }
 
 /** Returns the subheadings, quotes and sentences by which `containsPassage` recognizes `memories`. */
@@ -32,19 +34,11 @@ export function containsPassage(text, passages) {
 }
 
 function listMemoryPassages({ title, body }) {
-  const excerpt = shortenText(stripEnclosingQuotes(body));
+  const excerpt = shortenText(stripEnclosingQuotes(body), MAX_EXCERPT_LENGTH);
   const passages = [title, excerpt, ...body.split(/[.!?\n]/)];
   return [
     title && title + SUBHEADING_SEPARATOR,
     excerpt && `"${excerpt}"`,
     ...passages.filter((passage) => passage.trim().length >= MIN_MATCH_LENGTH),
   ].filter(Boolean);
-}
-
-/** Cuts after the last whole sentence that fits, else after the last whole word. */
-function shortenText(text) {
-  const characters = [...normalizeLine(text)];
-  const prefix = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
-  if (characters.length <= MAX_EXCERPT_LENGTH) return prefix;
-  return prefix.match(/^.{60,}[.!?](?= )/)?.[0] ?? `${prefix.replace(/ \S*$/, '')}…`;
 }

@@ -53,9 +53,22 @@ describe('the template story', () => {
   });
 
   test.each([
-    ['photos with suggested titles', { kind: 'photo', titleSuggested: true, body: '' }, '3 photos'],
-    ['untitled quotes', { kind: 'quote', title: '' }, '3 quotes'],
-    ['long untitled texts', { title: '', body: 'word '.repeat(50) }, '3 written memories'],
+    ['untitled quotes', { kind: 'quote', title: '' }, 'glimpses of June 10'],
+    [
+      'milestones alone',
+      { kind: 'milestone', title: 'First steps' },
+      'the milestone “First steps”',
+    ],
+    [
+      'untitled texts by their first sentence',
+      { title: '', body: `You threw stones for an hour. ${'word '.repeat(50)}` },
+      '“You threw stones for an hour”',
+    ],
+    [
+      'untitled texts by their first words',
+      { title: '', body: 'banana, '.repeat(50) },
+      `“${'banana, '.repeat(7)}banana…”`,
+    ],
     ['memories with one title', { title: 'Bath' }, '“Bath”'],
     ['titles with markup', { title: '<b>Åsa & "Bo"</b>' }, '“<b>Åsa & "Bo"</b>”'],
     [
@@ -69,6 +82,31 @@ describe('the template story', () => {
     expect(recap.story).toContain(`This week Mira had 3 moments, including ${expectedList}.`);
   });
 
+  test('names the days of photos that have only suggested titles', async () => {
+    const { recap } = await createDeviceWithRecap(
+      ['2026-06-08', '2026-06-08', '2026-06-14'].map((date) => ({
+        date,
+        kind: 'photo',
+        titleSuggested: true,
+        body: '',
+      })),
+    );
+
+    expect(recap.story).toContain(
+      'including glimpses of June 8 and June 14.\n\nThe journal grew by 3 photos.',
+    );
+  });
+
+  test('does not let a repeated title displace the others', async () => {
+    const titles = ['Zoo', 'Bath', 'bath', 'Bath', 'Bath', 'Bath', 'Bath', 'Picnic'];
+
+    const { recap } = await createDeviceWithRecap(
+      titles.map((title) => ({ date: '2026-06-10', title })),
+    );
+
+    expect(recap.story).toContain('including “Zoo”, “Bath” and “Picnic”.');
+  });
+
   test('shortens a long quote at a word boundary', async () => {
     const { recap } = await createDeviceWithRecap(
       repeatMemory(3, { kind: 'quote', body: 'banana '.repeat(100) }),
@@ -78,9 +116,10 @@ describe('the template story', () => {
   });
 
   test('counts the milestones that it does not name', async () => {
-    const { recap } = await createDeviceWithRecap(
-      [...'ABCDEFG'].map((title) => ({ date: '2026-06-10', kind: 'milestone', title })),
-    );
+    const { recap } = await createDeviceWithRecap([
+      VARIED_WEEK[0],
+      ...[...'ABCDEFG'].map((title) => ({ date: '2026-06-10', kind: 'milestone', title })),
+    ]);
 
     expect(recap.story).toContain(
       'There were 7 milestones to celebrate, among them “A”, “B”, “C”, “E”, “F” and “G”.',
