@@ -49,6 +49,8 @@ test('recaps without family', async ({ page, t }) => {
   await getButton(page, t('recaps.regenerate')).hover();
   await captureScreen(page, 'recap-regenerate');
   await getButton(page, t('recaps.regenerate')).click();
+  await page.getByText(t('recaps.updateTitle')).waitFor({ state: 'detached' });
+  await getButton(page, t('recaps.sendToFamily')).click();
   await getButton(page, t('recaps.invite')).hover();
   await captureScreen(page, 'recap-invite');
 });

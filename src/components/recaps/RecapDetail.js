@@ -27,9 +27,10 @@ export default function RecapDetail({ child, recap }) {
   const insets = useSafeAreaInsets();
   const memoriesQuery = useRecapMemories(recap.id);
   const withdrawMutation = useWithdrawRecap();
-  const sheetRef = useRef(null);
-  const openSheet = () => sheetRef.current.openSheet();
-  const closeSheet = () => sheetRef.current?.closeSheet();
+  const sendSheetRef = useRef(null);
+  const updateSheetRef = useRef(null);
+  const closeSendSheet = () => sendSheetRef.current?.closeSheet();
+  const closeUpdateSheet = () => updateSheetRef.current?.closeSheet();
 
   async function confirmWithdrawal() {
     const isConfirmed = await showDialog({
@@ -50,7 +51,9 @@ export default function RecapDetail({ child, recap }) {
         </Card>
       )}
       <RecapHeading child={child} recap={recap} role="heading" variant="title" />
-      {child.canManage && <RecapNotice recap={recap} onReview={openSheet} />}
+      {child.canManage && (
+        <RecapNotice recap={recap} onUpdate={() => updateSheetRef.current.openSheet()} />
+      )}
       <Card isPadded>
         <AppText selectable>{recap.story}</AppText>
         {child.canManage && (
@@ -95,15 +98,22 @@ export default function RecapDetail({ child, recap }) {
               icon={recap.sentAt ? 'mail-outline' : 'paper-plane-outline'}
               label={t(recap.sentAt ? 'recaps.emailFamily' : 'recaps.sendToFamily')}
               style={styles.sendButton}
-              onPress={openSheet}
+              onPress={() => sendSheetRef.current.openSheet()}
             />
           </FooterBar>
-          <BottomSheet ref={sheetRef} title={t('recaps.sendToFamily')}>
+          <BottomSheet ref={sendSheetRef} title={t('recaps.sendToFamily')}>
             {recap.hiddenMemoryCount > 0 ? (
-              <RegenerationQuestion recap={recap} closeSheet={closeSheet} />
+              <RegenerationQuestion recap={recap} closeSheet={closeSendSheet} />
             ) : (
-              <SendRecapForm child={child} recap={recap} closeSheet={closeSheet} />
+              <SendRecapForm child={child} recap={recap} closeSheet={closeSendSheet} />
             )}
+          </BottomSheet>
+          <BottomSheet ref={updateSheetRef} title={t('recaps.updateTitle')}>
+            <RegenerationQuestion
+              recap={recap}
+              closeSheet={closeUpdateSheet}
+              onRegenerated={closeUpdateSheet}
+            />
           </BottomSheet>
         </>
       )}

@@ -3,11 +3,12 @@ import { useRegenerateRecap, useSaveRecapStory } from '../../hooks/useRecaps.js'
 import Notice from '../common/Notice.js';
 
 /** Tells the owner that the recap no longer matches its period's memories. */
-export default function RecapNotice({ recap, onReview }) {
+export default function RecapNotice({ recap, onUpdate }) {
   const { t } = useTranslation();
   const regenerateMutation = useRegenerateRecap();
   const saveMutation = useSaveRecapStory();
-  const { id, story, hiddenMemoryCount, addedMemoryCount } = recap;
+  const { id, story, memoryCount, hiddenMemoryCount, addedMemoryCount } = recap;
+  const hasSharedMemories = memoryCount + addedMemoryCount > hiddenMemoryCount;
 
   function addMemories() {
     if (recap.isStoryEdited)
@@ -21,7 +22,7 @@ export default function RecapNotice({ recap, onReview }) {
         icon="lock-closed-outline"
         color="warning"
         message={t('recaps.hidden', { count: hiddenMemoryCount })}
-        action={{ label: t('recaps.update'), onPress: onReview }}
+        action={hasSharedMemories && { label: t('recaps.update'), onPress: onUpdate }}
       />
     );
   }

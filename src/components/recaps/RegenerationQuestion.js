@@ -1,14 +1,20 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegenerateRecap } from '../../hooks/useRecaps.js';
 import Button from '../common/Button.js';
 import TextCard from '../common/TextCard.js';
 import SheetError, { SHEET_MUTATION_OPTIONS } from './SheetError.js';
 
-/** The send sheet's first step, for a recap that lists a private or deleted memory. */
-export default function RegenerationQuestion({ recap, closeSheet }) {
+/** A sheet's content for a recap that lists a private or deleted memory. */
+export default function RegenerationQuestion({ recap: currentRecap, closeSheet, onRegenerated }) {
   const { t } = useTranslation();
-  const regenerateMutation = useRegenerateRecap(SHEET_MUTATION_OPTIONS);
+  // The question keeps its text while the sheet closes over the regenerated recap.
+  const [recap] = useState(currentRecap);
+  const regenerateMutation = useRegenerateRecap({
+    ...SHEET_MUTATION_OPTIONS,
+    onSuccess: onRegenerated,
+  });
 
   async function openStoryForm() {
     await closeSheet();

@@ -124,6 +124,30 @@ describe('the story', () => {
   });
 });
 
+describe('Update', () => {
+  test('rewrites the story without offering to send it', async () => {
+    const { device, memories, recap } = await createDeviceWithRecap();
+    await editMemoryLater(device, memories[1], { isPrivate: true });
+    await openRecap(device, recap);
+
+    await pressButton('Update');
+    await pressButton('Rewrite the recap');
+
+    expect(await screen.findByText(/^This week Mira had 2 moments/)).toBeOnTheScreen();
+    expect(screen.queryByText('Nobody to send it to yet')).toBeNull();
+  });
+
+  test('is not offered when every memory is private', async () => {
+    const { device, memories, recap } = await createDeviceWithRecap();
+    for (const memory of memories) await editMemoryLater(device, memory, { isPrivate: true });
+
+    await openRecap(device, recap);
+
+    await screen.findByText(/^3 memories here are now private or deleted/);
+    expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
+  });
+});
+
 describe('Send to family', () => {
   test('leads to an invite when there is no family', async () => {
     const { device, child, recap } = await createDeviceWithRecap();

@@ -36,6 +36,7 @@ export default {
     hidden_other:
       '{{count}} memories here are now private or deleted, so this recap is kept from the family.',
     update: 'Update',
+    updateTitle: 'Update recap',
     added_one: 'One memory from this period is not in the recap.',
     added_other: '{{count}} memories from this period are not in the recap.',
     editStory: 'Edit story',

@@ -36,6 +36,7 @@ export default {
     hidden_other:
       '{{count}} av minnena är nu privata eller raderade, så återblicken döljs för familjen.',
     update: 'Uppdatera',
+    updateTitle: 'Uppdatera återblick',
     added_one: 'Ett minne från perioden är inte med i återblicken.',
     added_other: '{{count}} minnen från perioden är inte med i återblicken.',
     editStory: 'Redigera texten',
