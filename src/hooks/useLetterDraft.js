@@ -31,6 +31,7 @@ export function useLetterEditor(initialDraft) {
   // Keeps the writes in order, so that a late save cannot bring back a locked letter's draft.
   const [enqueueWrite] = useState(() => pLimit(1));
   const isClosedRef = useRef(false);
+  const latestDraftRef = useRef(initialDraft);
 
   function closeDraft(service) {
     return enqueueWrite(async () => {
@@ -50,8 +51,11 @@ export function useLetterEditor(initialDraft) {
     if (lockMutation.isError) lockMutation.reset();
     const nextDraft = { ...draft, ...changes };
     setDraft(nextDraft);
+    latestDraftRef.current = nextDraft;
     enqueueWrite(async () => {
-      if (!isClosedRef.current) await saveLetterDraft(context, nextDraft);
+      // The secure store can be slower than typing, so the queue skips superseded drafts.
+      if (nextDraft === latestDraftRef.current && !isClosedRef.current)
+        await saveLetterDraft(context, nextDraft);
     }).catch((error) => showSnackbar(getErrorMessage(t, error)));
   }
 
