@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useChapterForm } from '../../hooks/useYearbooksForms.js';
+import { useChapterForm } from '../../hooks/useYearbookForms.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCoverForm } from '../../hooks/useYearbooksForms.js';
+import { useCoverForm } from '../../hooks/useYearbookForms.js';
 import { SPACING } from '../../utils/theme.js';
 import Button from '../common/Button.js';
 import Field from '../common/Field.js';

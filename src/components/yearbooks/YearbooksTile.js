@@ -11,7 +11,7 @@ export default function YearbooksTile({ child }) {
       icon="book-outline"
       title={t('yearbook.listTitle')}
       countText={count === undefined ? undefined : t('yearbook.count', { count })}
-      needsPremium={child.plan !== 'premium'}
+      needsPremium={child.plan !== 'premium' && count === 0}
       href="/yearbook"
     />
   );

@@ -1,3 +1,4 @@
+import { getAgeInMonths } from '@minnebo/domain/age.js';
 import { filterMediaByType } from '@minnebo/domain/media.js';
 import { MAX_BODY_LENGTH, MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/recordSchemas.js';
 import { groupByKey } from '../../utils/collections.js';
@@ -55,10 +56,12 @@ export function suggestText(t, { child, range, memories, today }) {
   }
   if (text !== '') return text;
 
-  const { name } = child;
+  const { name, birthDate } = child;
   const count = sharedMemories.length;
   if (count > 0) return t('yearbook.book.moments', { name, count });
-  if (range.end < child.birthDate) return t('yearbook.book.beforeBirth', { name });
+  if (range.end < birthDate) {
+    return t('yearbook.book.beforeBirth', { name, count: getAgeInMonths(range.start, birthDate) });
+  }
   if (range.end >= today) return t('yearbook.book.upcoming', { name });
   return t(`yearbook.book.emptyMonth.${range.month % EMPTY_MONTH_TEXT_COUNT}`, { name });
 }

@@ -30,6 +30,14 @@ test('counts the yearbooks on the Collections tile', async () => {
   expect(await screen.findByRole('button', { name: 'Yearbooks, 1 book' })).toBeOnTheScreen();
 });
 
+test('does not mark an existing yearbook as Premium after a lapse', async () => {
+  device.adapters.billing.setPlan('lapsed');
+
+  await renderApp(device, { initialUrl: '/collections' });
+
+  expect(await screen.findByRole('button', { name: 'Yearbooks, 1 book' })).toBeOnTheScreen();
+});
+
 test('opens the Premium sheet instead of the form on the free plan', async () => {
   await deleteYearbook(device.context, id);
   device.adapters.billing.setPlan('free');
@@ -84,6 +92,17 @@ test('keeps an overlong text in the form and names the limit', async () => {
     await screen.findByText('This is 5001 characters long. The limit is 5000.'),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('a'.repeat(5001));
+});
+
+test('clears the length error when the text is shortened', async () => {
+  await openJuneChapter();
+  await typeText('Text', 'a'.repeat(5001));
+  await pressButton('Save');
+  await screen.findByText(/The limit is 5000/);
+
+  await typeText('Text', 'Short.');
+
+  await waitFor(() => expect(screen.queryByText(/The limit is 5000/)).toBeNull());
 });
 
 test.each([

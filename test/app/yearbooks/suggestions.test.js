@@ -96,6 +96,7 @@ test('counts the moments when no memory has words of its own', async () => {
 });
 
 test.each([
+  ['two months before the birth', 2025, 1, "In 2 months, Mira's story would begin."],
   ['before the birth', 2025, 2, "Mira's story was about to begin."],
   ['in the past', 2026, 4, 'Day by day, Mira grew a little more.'],
   ['in the future', 2026, 9, "This part of Mira's story is still to be written."],

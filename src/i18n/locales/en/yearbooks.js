@@ -72,7 +72,8 @@ export default {
       rangeInYear: '{{start, dayAndMonth}} – {{end, longDate}}',
       moments_one: 'One moment with {{name}} that we wanted to keep.',
       moments_other: '{{count}} moments with {{name}} that we wanted to keep.',
-      beforeBirth: '{{name, possessive}} story was about to begin.',
+      beforeBirth_one: '{{name, possessive}} story was about to begin.',
+      beforeBirth_other: 'In {{count}} months, {{name, possessive}} story would begin.',
       upcoming: 'This part of {{name, possessive}} story is still to be written.',
       emptyMonth: [
         'Day by day, {{name}} grew a little more.',

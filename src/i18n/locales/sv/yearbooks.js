@@ -72,7 +72,8 @@ export default {
       rangeInYear: '{{start, dayAndMonth}} – {{end, longDate}}',
       moments_one: 'En stund med {{name}} som vi ville spara.',
       moments_other: '{{count}} stunder med {{name}} som vi ville spara.',
-      beforeBirth: 'Snart skulle berättelsen om {{name}} börja.',
+      beforeBirth_one: 'Snart skulle berättelsen om {{name}} börja.',
+      beforeBirth_other: 'Om {{count}} månader skulle berättelsen om {{name}} börja.',
       upcoming: 'Den här delen av berättelsen om {{name}} är inte skriven än.',
       emptyMonth: [
         'Dag för dag växte {{name}} lite till.',

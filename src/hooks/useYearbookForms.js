@@ -19,11 +19,16 @@ function useRecordForm(saveValues, baseRecord, initialValues) {
     },
   });
 
+  function updateValues(changes) {
+    if (mutation.isError) mutation.reset();
+    setValues((current) => ({ ...current, ...changes }));
+  }
+
   return {
     values,
-    isSaving: mutation.isPending,
+    isSaving: mutation.isPending || mutation.isSuccess,
     getFieldError: mutation.getFieldError,
-    updateValues: (changes) => setValues((current) => ({ ...current, ...changes })),
+    updateValues,
     saveForm: () => mutation.mutate({ ...values, baseRecord }),
   };
 }
