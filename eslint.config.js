@@ -37,6 +37,7 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
+      'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
