@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { MIGRATIONS } from '../migrations/index.js';
+import { createStatementCache } from './statementCache.js';
 import { createTransactionScheduler } from './transactions.js';
 
 export const DATABASE_FILES = [
@@ -51,17 +52,11 @@ export function openDatabase(dataDirectory) {
     throw error;
   }
 
-  const statements = new Map();
-  function getStatement(sql) {
-    let statement = statements.get(sql);
-    if (!statement) {
-      statement = connection.prepare(sql);
-      statements.set(sql, statement);
-    }
-    return statement;
-  }
-
-  return { connection, getStatement, ...createTransactionScheduler(connection) };
+  return {
+    connection,
+    ...createStatementCache(connection),
+    ...createTransactionScheduler(connection),
+  };
 }
 
 export function assertDatabaseExists(dataDirectory) {

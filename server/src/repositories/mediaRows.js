@@ -3,45 +3,47 @@ export function findMediaRow(database, partition, remoteKey) {
     SELECT remote_key AS remoteKey, record_id AS recordId, uploader_id AS uploaderId,
       content_type AS contentType, total_bytes AS totalBytes, received_bytes AS receivedBytes,
       updated_at AS updatedAt
-    FROM ${partition.scope}_media WHERE partition_id = ? AND remote_key = ?`;
-  const row = database.getStatement(sql).get(partition.id, remoteKey);
+    FROM {scope}_media WHERE partition_id = ? AND remote_key = ?`;
+  const row = database.getScopedStatement(partition.scope, sql).get(partition.id, remoteKey);
   return row && { ...row, isComplete: row.receivedBytes === row.totalBytes };
 }
 
 export function deleteMediaRow(database, partition, remoteKey) {
-  const sql = `DELETE FROM ${partition.scope}_media WHERE partition_id = ? AND remote_key = ?`;
-  database.getStatement(sql).run(partition.id, remoteKey);
+  const sql = 'DELETE FROM {scope}_media WHERE partition_id = ? AND remote_key = ?';
+  database.getScopedStatement(partition.scope, sql).run(partition.id, remoteKey);
 }
 
 export function saveMediaRow(database, partition, row) {
   // REPLACE would skip the delete trigger that maintains the partition's media_bytes.
   deleteMediaRow(database, partition, row.remoteKey);
   const sql = `
-    INSERT INTO ${partition.scope}_media (partition_id, remote_key, record_id, uploader_id,
+    INSERT INTO {scope}_media (partition_id, remote_key, record_id, uploader_id,
       content_type, total_bytes, received_bytes, updated_at)
     VALUES (:partitionId, :remoteKey, :recordId, :uploaderId,
       :contentType, :totalBytes, :receivedBytes, :updatedAt)`;
-  database.getStatement(sql).run({ ...row, partitionId: partition.id });
+  database.getScopedStatement(partition.scope, sql).run({ ...row, partitionId: partition.id });
 }
 
 export function setMediaRecordId(database, partition, remoteKey, recordId) {
   const sql = `
-    UPDATE ${partition.scope}_media SET record_id = ? WHERE partition_id = ? AND remote_key = ?`;
-  database.getStatement(sql).run(recordId, partition.id, remoteKey);
+    UPDATE {scope}_media SET record_id = ? WHERE partition_id = ? AND remote_key = ?`;
+  database.getScopedStatement(partition.scope, sql).run(recordId, partition.id, remoteKey);
 }
 
 export function iterateCompleteMediaRows(database, scope) {
   const sql = `
-    SELECT partition_id AS partitionId, remote_key AS remoteKey FROM ${scope}_media
+    SELECT partition_id AS partitionId, remote_key AS remoteKey FROM {scope}_media
     WHERE received_bytes = total_bytes`;
-  return database.getStatement(sql).iterate();
+  return database.getScopedStatement(scope, sql).iterate();
 }
 
 export function deleteIncompleteMediaRows(database, scope) {
-  database.getStatement(`DELETE FROM ${scope}_media WHERE received_bytes < total_bytes`).run();
+  database
+    .getScopedStatement(scope, 'DELETE FROM {scope}_media WHERE received_bytes < total_bytes')
+    .run();
 }
 
 export function deleteUnreferencedMediaRows(database, scope, cutoffMs) {
-  const sql = `DELETE FROM ${scope}_media WHERE record_id IS NULL AND updated_at <= ?`;
-  database.getStatement(sql).run(cutoffMs);
+  const sql = 'DELETE FROM {scope}_media WHERE record_id IS NULL AND updated_at <= ?';
+  database.getScopedStatement(scope, sql).run(cutoffMs);
 }

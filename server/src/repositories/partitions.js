@@ -11,28 +11,26 @@ export function getPrivatePartition(accountId) {
 }
 
 export function insertPartition(database, { scope, id }) {
-  database.getStatement(`INSERT INTO ${scope}_partitions (id) VALUES (?)`).run(id);
+  database.getScopedStatement(scope, 'INSERT INTO {scope}_partitions (id) VALUES (?)').run(id);
 }
 
 /** Cascades to the partition's records and media rows. */
 export function deletePartition(database, { scope, id }) {
-  database.getStatement(`DELETE FROM ${scope}_partitions WHERE id = ?`).run(id);
+  database.getScopedStatement(scope, 'DELETE FROM {scope}_partitions WHERE id = ?').run(id);
 }
 
 export function getPartitionRevision(database, { scope, id }) {
-  const sql = `SELECT revision FROM ${scope}_partitions WHERE id = ?`;
-  return database.getStatement(sql).pluck().get(id);
+  const sql = 'SELECT revision FROM {scope}_partitions WHERE id = ?';
+  return database.getScopedStatement(scope, sql).pluck().get(id);
 }
 
 export function hasPartition(database, partition) {
   return getPartitionRevision(database, partition) !== undefined;
 }
 
-/** Returns the new revision. */
-export function incrementRevision(database, partition) {
-  const sql = `UPDATE ${partition.scope}_partitions SET revision = revision + 1 WHERE id = ?`;
-  database.getStatement(sql).run(partition.id);
-  return getPartitionRevision(database, partition);
+export function setPartitionRevision(database, { scope, id }, revision) {
+  const sql = 'UPDATE {scope}_partitions SET revision = ? WHERE id = ?';
+  database.getScopedStatement(scope, sql).run(revision, id);
 }
 
 /** Sums the declared media sizes of the account's private partition and owned children. */

@@ -1,6 +1,5 @@
-import { incrementRevision } from './partitions.js';
-
 const RECORD_COLUMNS = 'type, id, revision, author_id AS authorId, data';
+const SELECT_RECORD = `SELECT ${RECORD_COLUMNS} FROM {scope}_records WHERE id = ? AND partition_id = ?`;
 // The columns other than data hold validated UUIDs and type names, which need no JSON escaping.
 const RECORD_JSON = `concat(
   '{"type":"', type, '","id":"', id, '","revision":', revision,
@@ -23,8 +22,7 @@ function parseRecord(row) {
 
 /** A tombstone has `data: null`. */
 export function findRecord(database, partition, id) {
-  const sql = `SELECT ${RECORD_COLUMNS} FROM ${partition.scope}_records WHERE id = ? AND partition_id = ?`;
-  const row = database.getStatement(sql).get(id, partition.id);
+  const row = database.getScopedStatement(partition.scope, SELECT_RECORD).get(id, partition.id);
   return row && parseRecord(row);
 }
 
@@ -42,21 +40,21 @@ export function findBirthDate(database, childId) {
   return database.getStatement(sql).pluck().get(childId, childId);
 }
 
-/** Creates or replaces the record under the partition's next revision, and returns that revision. */
-export function saveRecord(database, partition, { type, id, authorId }, data) {
-  const revision = incrementRevision(database, partition);
+/** Creates or replaces the record. */
+export function saveRecord(database, partition, { type, id, revision, authorId, data }) {
   const sql = `
-    INSERT INTO ${partition.scope}_records (id, partition_id, revision, type, author_id, data)
+    INSERT INTO {scope}_records (id, partition_id, revision, type, author_id, data)
     VALUES (?, ?, ?, ?, ?, ?)
     ON CONFLICT DO UPDATE SET revision = excluded.revision, data = excluded.data`;
   const dataJson = data && JSON.stringify(data);
-  database.getStatement(sql).run(id, partition.id, revision, type, authorId, dataJson);
-  return revision;
+  database
+    .getScopedStatement(partition.scope, sql)
+    .run(id, partition.id, revision, type, authorId, dataJson);
 }
 
 function buildPullSql(scope, columns) {
   return `
-    SELECT ${columns} FROM ${scope}_records AS record
+    SELECT ${columns} FROM {scope}_records AS record
     WHERE partition_id = :partitionId AND revision > :since
       AND (data IS NOT NULL OR NOT EXISTS (${SELECT_MOVED_RECORD[scope]}))
     ORDER BY revision LIMIT :limit`;
@@ -66,7 +64,7 @@ function buildPullSql(scope, columns) {
 export function listRecordSizes(database, { partition, accountId, since }, limit) {
   const sql = buildPullSql(partition.scope, 'coalesce(octet_length(data), 0)');
   const parameters = { partitionId: partition.id, accountId, since, limit };
-  return database.getStatement(sql).pluck().all(parameters);
+  return database.getScopedStatement(partition.scope, sql).pluck().all(parameters);
 }
 
 /**
@@ -74,11 +72,14 @@ export function listRecordSizes(database, { partition, accountId, since }, limit
  * stored data is neither parsed nor decoded.
  */
 export function readRecordsJson(database, { partition, accountId, since }, limit) {
+  // group_concat receives the rows in the subquery's order. Its own ORDER BY would copy them all.
   const sql = `
     SELECT max(revision) AS lastRevision,
-      CAST(coalesce(group_concat(json ORDER BY revision), '') AS BLOB) AS recordsJson
+      CAST(coalesce(group_concat(json), '') AS BLOB) AS recordsJson
     FROM (${buildPullSql(partition.scope, `revision, ${RECORD_JSON} AS json`)})`;
-  return database.getStatement(sql).get({ partitionId: partition.id, accountId, since, limit });
+  return database
+    .getScopedStatement(partition.scope, sql)
+    .get({ partitionId: partition.id, accountId, since, limit });
 }
 
 export function listSentRecapsOfMemory(database, childId, memoryId) {

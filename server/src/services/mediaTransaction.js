@@ -25,7 +25,7 @@ export async function deleteOrphanedDirectory({ database, config }, partition) {
  * commit or rollback, those without a row are deleted from disk.
  */
 export async function runMediaTransaction(context, task) {
-  const transaction = { ...context, affectedFiles: [], deletedPartitions: [] };
+  const transaction = { affectedFiles: [], deletedPartitions: [], ...context };
   try {
     return await context.database.runTransaction(() => task(transaction));
   } finally {

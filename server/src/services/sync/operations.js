@@ -60,20 +60,28 @@ function getWritableRecord({ database }, target, change) {
   return record;
 }
 
+/** Stores `data` under the partition's next revision, and returns that revision. */
+function writeRecord({ database, revisionCounter }, partition, { type, id, authorId }, data) {
+  const revision = revisionCounter.incrementRevision(partition);
+  saveRecord(database, partition, { type, id, revision, authorId, data });
+  return revision;
+}
+
 /** A recap's story describes its memories, so the family loses it together with any of them. */
-function withdrawRecaps(database, partition, memoryId) {
+function withdrawRecaps(transaction, partition, memoryId) {
+  const { database } = transaction;
   for (const recap of listSentRecapsOfMemory(database, partition.id, memoryId)) {
     const ownerPartition = getPrivatePartition(findChild(database, partition.id).ownerId);
-    saveRecord(database, ownerPartition, recap, { ...recap.data, sentAt: null });
-    saveRecord(database, partition, recap, null);
+    writeRecord(transaction, ownerPartition, recap, { ...recap.data, sentAt: null });
+    writeRecord(transaction, partition, recap, null);
   }
 }
 
-function saveTombstone({ database }, partition, record) {
+function saveTombstone(transaction, partition, record) {
   if (partition.scope === 'shared' && record.type === 'memory') {
-    withdrawRecaps(database, partition, record.id);
+    withdrawRecaps(transaction, partition, record.id);
   }
-  return saveRecord(database, partition, record, null);
+  return writeRecord(transaction, partition, record, null);
 }
 
 function putRecord(transaction, target, change) {
@@ -90,7 +98,7 @@ function putRecord(transaction, target, change) {
   }
   referenceMedia(transaction, partition, addedKeys, record.id);
   releaseMedia(transaction, partition, removedKeys);
-  return saveRecord(transaction.database, partition, record, change.data);
+  return writeRecord(transaction, partition, record, change.data);
 }
 
 function deleteRecord(transaction, target, change) {
@@ -124,7 +132,7 @@ function moveRecord(transaction, target, change) {
   moveMedia(transaction, source.partition, partition, retainedKeys);
   releaseMedia(transaction, source.partition, removedKeys);
   saveTombstone(transaction, source.partition, record);
-  return saveRecord(database, partition, record, change.data);
+  return writeRecord(transaction, partition, record, change.data);
 }
 
 export const OPERATIONS = { put: putRecord, delete: deleteRecord, move: moveRecord };

@@ -6,6 +6,7 @@ import { hasPartition } from '../../repositories/partitions.js';
 import { authorizeChildCreation, authorizeWrite } from '../access.js';
 import { runMediaTransaction } from '../mediaTransaction.js';
 import { OPERATIONS } from './operations.js';
+import { createRevisionCounter } from './revisionCounter.js';
 import { getMemoryDateRange, parseChange } from './validation.js';
 
 function isChildCreation(change) {
@@ -63,12 +64,14 @@ function processChanges(transaction, access, changes) {
 /** Without `childId`, the changes go to the caller's private scope. */
 export function pushChanges(context, accountId, { childId, changes }) {
   const { database, config } = context;
-  return runMediaTransaction(context, (transaction) => {
+  const revisionCounter = createRevisionCounter(database);
+  return runMediaTransaction({ revisionCounter, ...context }, (transaction) => {
     const access =
       childId && isChildCreation(changes[0])
         ? authorizeChildCreation(database, accountId, childId)
         : authorizeWrite(database, accountId, childId);
     const results = processChanges(transaction, access, changes);
+    revisionCounter.saveRevisions();
     if (transaction.affectedFiles.some(({ isLinked }) => isLinked)) {
       flushPartitionDirectory(config.dataDirectory, access.partition);
     }
