@@ -84,13 +84,6 @@ export function flushPath(entryPath) {
   }
 }
 
-/** Makes the partition's directory and its entries durable, before a commit refers to them. */
-export function flushPartitionDirectory(dataDirectory, partition) {
-  const directory = getPartitionDirectory(dataDirectory, partition);
-  flushPath(directory);
-  flushPath(path.dirname(directory));
-}
-
 async function listEntryNames(directory) {
   try {
     return await readdir(directory);

@@ -7,6 +7,7 @@ const MAX_GROUP_DURATION_MS = 10;
  */
 export function createTransactionScheduler(connection) {
   const queuedJobs = [];
+  const preCommitActions = new Map();
   let scheduledFlush = null;
 
   const beginStatement = connection.prepare('BEGIN');
@@ -45,10 +46,12 @@ export function createTransactionScheduler(connection) {
           jobCount += 1;
         } while (jobCount < jobs.length && performance.now() < deadline);
         jobs.splice(jobCount).forEach(queueJob);
+        for (const action of preCommitActions.values()) action();
       });
     } catch (error) {
       for (const job of jobs) job.error = error;
     }
+    preCommitActions.clear();
     for (const { result, error, resolve, reject } of jobs) {
       if (error) reject(error);
       else resolve(result);
@@ -68,6 +71,11 @@ export function createTransactionScheduler(connection) {
     return new Promise((resolve, reject) => queueJob({ task, resolve, reject }));
   }
 
+  /** Lets a task defer `action` until just before its commit, which runs one action per `key`. */
+  function runBeforeCommit(key, action) {
+    preCommitActions.set(key, action);
+  }
+
   /** Returns the result of the synchronous `task`, which only reads. */
   function readSnapshot(task) {
     if (!connection.inTransaction) {
@@ -77,5 +85,5 @@ export function createTransactionScheduler(connection) {
     return task();
   }
 
-  return { runTransaction, readSnapshot };
+  return { runTransaction, runBeforeCommit, readSnapshot };
 }

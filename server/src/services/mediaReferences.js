@@ -1,12 +1,13 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { listRemoteKeys } from '@minnebo/domain/media.js';
-import { getMediaPath, linkFile } from '../repositories/mediaFiles.js';
+import { getMediaPath } from '../repositories/mediaFiles.js';
 import {
   deleteMediaRow,
   findMediaRow,
   saveMediaRow,
   setMediaRecordId,
 } from '../repositories/mediaRows.js';
+import { linkMediaFile } from './mediaTransaction.js';
 
 export function diffRemoteKeys(previousData, data) {
   const previousKeys = listRemoteKeys(previousData);
@@ -42,18 +43,15 @@ export function referenceMedia({ database }, partition, remoteKeys, recordId) {
 export function releaseMedia(transaction, partition, remoteKeys) {
   for (const remoteKey of remoteKeys) {
     deleteMediaRow(transaction.database, partition, remoteKey);
-    transaction.affectedFiles.push({ partition, remoteKey, isLinked: false });
+    transaction.affectedFiles.push({ partition, remoteKey });
   }
 }
 
 export function moveMedia(transaction, sourcePartition, targetPartition, remoteKeys) {
   const { database, config } = transaction;
   for (const remoteKey of remoteKeys) {
-    linkFile(
-      getMediaPath(config.dataDirectory, sourcePartition, remoteKey),
-      getMediaPath(config.dataDirectory, targetPartition, remoteKey),
-    );
-    transaction.affectedFiles.push({ partition: targetPartition, remoteKey, isLinked: true });
+    const sourcePath = getMediaPath(config.dataDirectory, sourcePartition, remoteKey);
+    linkMediaFile(transaction, sourcePath, targetPartition, remoteKey);
     saveMediaRow(database, targetPartition, findMediaRow(database, sourcePartition, remoteKey));
   }
   releaseMedia(transaction, sourcePartition, remoteKeys);

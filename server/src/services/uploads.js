@@ -2,17 +2,15 @@ import { rm } from 'node:fs/promises';
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_MEDIA_BYTES } from '@minnebo/domain/media.js';
 import { findChild } from '../repositories/children.js';
-import {
-  flushPartitionDirectory,
-  getMediaPath,
-  getPartialPath,
-  linkFile,
-  writeChunks,
-} from '../repositories/mediaFiles.js';
+import { getPartialPath, writeChunks } from '../repositories/mediaFiles.js';
 import { deleteMediaRow, findMediaRow, saveMediaRow } from '../repositories/mediaRows.js';
 import { getUsedBytes } from '../repositories/partitions.js';
 import { authorizeWrite } from './access.js';
-import { runMediaTransaction } from './mediaTransaction.js';
+import {
+  flushDirectoryBeforeCommit,
+  linkMediaFile,
+  runMediaTransaction,
+} from './mediaTransaction.js';
 
 // An upload is `{ accountId, childId, partition, remoteKey, contentType, range, declaredBytes }`.
 // `range` is `{ startOffset, byteCount }`, or null for a whole file. `declaredBytes` is the size of
@@ -81,13 +79,11 @@ function commitProgress(transaction, upload, receivedBytes) {
 
   const progress = formatProgress({ receivedBytes, totalBytes });
   if (progress.isComplete) {
-    linkFile(
-      getPartialPath(config.dataDirectory, partition, remoteKey),
-      getMediaPath(config.dataDirectory, partition, remoteKey),
-    );
-    transaction.affectedFiles.push({ partition, remoteKey, isLinked: true });
+    const partialPath = getPartialPath(config.dataDirectory, partition, remoteKey);
+    linkMediaFile(transaction, partialPath, partition, remoteKey);
+  } else if (!row) {
+    flushDirectoryBeforeCommit(transaction, partition);
   }
-  if (progress.isComplete || !row) flushPartitionDirectory(config.dataDirectory, partition);
   saveMediaRow(database, partition, {
     remoteKey,
     recordId: null,

@@ -1,7 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { findAppliedRevision, insertAppliedChange } from '../../repositories/appliedChanges.js';
 import { findChild } from '../../repositories/children.js';
-import { flushPartitionDirectory } from '../../repositories/mediaFiles.js';
 import { hasPartition } from '../../repositories/partitions.js';
 import { authorizeChildCreation, authorizeWrite } from '../access.js';
 import { runMediaTransaction } from '../mediaTransaction.js';
@@ -63,7 +62,7 @@ function processChanges(transaction, access, changes) {
 
 /** Without `childId`, the changes go to the caller's private scope. */
 export function pushChanges(context, accountId, { childId, changes }) {
-  const { database, config } = context;
+  const { database } = context;
   const revisionCounter = createRevisionCounter(database);
   return runMediaTransaction({ revisionCounter, ...context }, (transaction) => {
     const access =
@@ -72,9 +71,6 @@ export function pushChanges(context, accountId, { childId, changes }) {
         : authorizeWrite(database, accountId, childId);
     const results = processChanges(transaction, access, changes);
     revisionCounter.saveRevisions();
-    if (transaction.affectedFiles.some(({ isLinked }) => isLinked)) {
-      flushPartitionDirectory(config.dataDirectory, access.partition);
-    }
     return { results };
   });
 }
