@@ -1,7 +1,7 @@
 import { RETENTION_DAY_COUNT } from '@minnebo/domain/retention.js';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useChildren } from '../../hooks/useChildren.js';
 import { useRestoreMemory } from '../../hooks/useMemories.js';
 import { usePurgeMemories } from '../../hooks/useRecentlyDeleted.js';
@@ -42,11 +42,13 @@ export default function DeletedMemoryList({ memories }) {
 
   if (memories.length === 0) {
     return (
-      <MessageView
-        icon="trash-bin-outline"
-        title={t('recentlyDeleted.emptyTitle')}
-        message={explanation}
-      />
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <MessageView
+          icon="trash-bin-outline"
+          title={t('recentlyDeleted.emptyTitle')}
+          message={explanation}
+        />
+      </ScrollView>
     );
   }
   return (
@@ -85,4 +87,7 @@ export default function DeletedMemoryList({ memories }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+  emptyContent: { flexGrow: 1 },
+});

@@ -107,10 +107,12 @@ describe('on the free plan', () => {
     });
   });
 
-  test('a link to the screen offers Premium', async () => {
+  test('the locked screen opens the Premium sheet', async () => {
     await renderApp(device, { initialUrl: '/on-this-day' });
 
-    expect(await screen.findByRole('button', { name: 'See Premium' })).toBeOnTheScreen();
+    await pressButton('See Premium');
+
+    expect(await screen.findByText('On This Day is part of Premium.')).toBeOnTheScreen();
   });
 
   test('the offer opens the Premium sheet', async () => {
