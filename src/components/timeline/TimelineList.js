@@ -30,6 +30,9 @@ export default function TimelineList({ child }) {
 
   return (
     <MemoryList
+      // Android replaces the scroll view when onRefresh is added or removed. A list that stayed
+      // mounted would keep rendering the rows of its old offset, and look blank.
+      key={refreshProps.onRefresh ? 'synced' : 'local'}
       ref={listRef}
       sections={sections}
       birthDate={child.birthDate}
