@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import FooterBar from '../common/FooterBar.js';
 import MessageView from '../common/MessageView.js';
@@ -7,8 +6,6 @@ import ScrollScreen from '../common/ScrollScreen.js';
 
 export default function ImportProgress({ importMutation }) {
   const { t } = useTranslation();
-  // A locked screen suspends the app, which would pause an import that takes minutes.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const photoCount = importMutation.variables.entries.flatMap((entry) => entry.photos).length;
   const percentage = Math.round(importMutation.progress * 100);
 
