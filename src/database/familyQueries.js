@@ -5,6 +5,17 @@ export function selectNonPrivateMemories(database, childId) {
   return memoryTable.selectRows(database, 'WHERE child_id = ? AND NOT is_private', [childId]);
 }
 
+/** Those of `selectNonPrivateMemories` of which the server has no known version. */
+export function selectUnsyncedNonPrivateMemories(database, childId) {
+  const clauses = 'WHERE child_id = ? AND NOT is_private AND id NOT IN (SELECT id FROM sync_bases)';
+  return memoryTable.selectRows(database, clauses, [childId]);
+}
+
+export async function hasSentChanges(database, childId) {
+  const row = await database.getRow('SELECT 1 FROM sent_changes WHERE child_id = ?', [childId]);
+  return row !== null;
+}
+
 /** True if the server still shares a memory that is private, deleted or purged on this device. */
 export async function hasUnsentPrivacyChanges(database, childId) {
   const row = await database.getRow(

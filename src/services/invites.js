@@ -1,23 +1,22 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { assertWithinLimit } from '@minnebo/domain/plans.js';
-import { childTable } from '../database/children.js';
-import { hasUnsentPrivacyChanges, selectNonPrivateMemories } from '../database/familyQueries.js';
+import { hasUnsentPrivacyChanges } from '../database/familyQueries.js';
 import { memberTable } from '../database/members.js';
-import { memoryTable } from '../database/memories.js';
-import { saveRecords } from '../database/records.js';
-import { selectByIds } from '../database/table.js';
 import { throwIfAborted } from '../utils/cancellation.js';
-import { listIds } from '../utils/collections.js';
 import { formatInviteCode } from '../utils/inviteCode.js';
 import { getManagedChild } from './access.js';
 import { updateDisplayName } from './account.js';
 import { sendApiRequest } from './api.js';
+import {
+  applyEarlierVisibility,
+  markChildShared,
+  validateEarlierVisibility,
+} from './earlierMemories.js';
 import { runInTransaction } from './journal.js';
 import { getFamily } from './members.js';
 import { checkChildPlan } from './plans.js';
-import { getSetting, getTranslator, updateSettings } from './settings.js';
+import { getTranslator } from './settings.js';
 import { enableSync, runSync } from './sync/index.js';
-import { getTimestamp } from './time.js';
 
 /** Checks the stored member list, in which pending invites count. The server checks again. */
 export async function assertCanInvite(context, childId) {
@@ -68,45 +67,6 @@ export async function shareInvite(context, { childId, inviteCode, inviteUrl, exp
   await context.sharing.shareText(t('invite.message', { name, inviteUrl, code, expiresAt }));
 }
 
-async function validateEarlierVisibility(context, childId, earlierVisibility) {
-  const { sharedCloud } = await getManagedChild(context, childId);
-  if (sharedCloud || earlierVisibility) return;
-  throw new AppError('earlierVisibility_required', 'earlierVisibility is not set', {
-    field: 'earlierVisibility',
-  });
-}
-
-/**
- * `shared` changes only the memories that an unfinished attempt marked private. Any other private
- * memory, such as a conflict copy or one from a backup, stays private.
- */
-async function applyEarlierVisibility(context, childId, earlierVisibility) {
-  await validateEarlierVisibility(context, childId, earlierVisibility);
-  const { database } = context;
-  const settingKey = getMarkedIdsKey(childId);
-  const markedIds = (await getSetting(context, settingKey)) ?? [];
-
-  if (earlierVisibility === 'private') {
-    const memories = await selectNonPrivateMemories(database, childId);
-    await saveVisibility(context, memories, { isPrivate: true });
-    await updateSettings(context, { [settingKey]: [...markedIds, ...listIds(memories)] });
-  } else if (earlierVisibility === 'shared') {
-    const memories = await selectByIds(database, memoryTable, markedIds);
-    await saveVisibility(context, memories, { isPrivate: false });
-    await updateSettings(context, { [settingKey]: null });
-  }
-}
-
-function getMarkedIdsKey(childId) {
-  return `memoryIdsMarkedPrivate.${childId}`;
-}
-
-function saveVisibility(context, memories, { isPrivate }) {
-  const updatedAt = getTimestamp(context);
-  const rows = memories.map((memory) => ({ ...memory, isPrivate, updatedAt }));
-  return saveRecords(context.database, 'memory', rows);
-}
-
 /** Aborting `signal` ends the wait, while the run continues. */
 async function waitForSync(context, signal) {
   throwIfAborted(signal);
@@ -127,8 +87,6 @@ async function requestInvite(context, body) {
 }
 
 async function storeInvite(context, invite) {
-  const child = await getManagedChild(context, invite.childId);
-  await childTable.upsertRows(context.database, [{ ...child, sharedCloud: true }]);
-  await updateSettings(context, { [getMarkedIdsKey(child.id)]: null });
+  await markChildShared(context, invite.childId);
   await memberTable.upsertRows(context.database, [invite]);
 }
