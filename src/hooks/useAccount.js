@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { sendChangedLanguage, signOut, updateDisplayName } from '../services/account.js';
 import { discardStaleToken } from '../services/session.js';
+import { logUnexpectedError } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
 import { useNetworkTask } from './useNetworkTask.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -34,11 +35,11 @@ export function useSessionMaintenance() {
   }, [expiredSessionEmail]);
 
   useNetworkTask(sendChangedLanguage);
-  useEffect(() => runSilently(sendChangedLanguage, context), [context, language]);
-  useEffect(() => runSilently(discardStaleToken, context), [context]);
+  useEffect(() => runInBackground(sendChangedLanguage, context), [context, language]);
+  useEffect(() => runInBackground(discardStaleToken, context), [context]);
 }
 
 /** For a service that runs again at the next start, so its failure needs no message. */
-function runSilently(service, context) {
-  service(context).catch(() => {});
+function runInBackground(service, context) {
+  service(context).catch((error) => logUnexpectedError(context, error));
 }

@@ -3,6 +3,7 @@ import { MAX_NAME_LENGTH } from '@minnebo/domain/recordSchemas.js';
 import { emailSchema, SIGN_IN_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
+import { logUnexpectedError } from '../utils/errors.js';
 import { sendApiRequest } from './api.js';
 import { runInTransaction } from './journal.js';
 import { endSession, getAccount, startSession } from './session.js';
@@ -63,7 +64,7 @@ export async function signOut(context) {
   await stopSync(context);
   const request = { method: 'DELETE', path: '/auth/token', timeoutMs: SIGN_OUT_TIMEOUT_MS };
   // Signing out works offline too. The token is then deleted here without being revoked.
-  await sendApiRequest(context, request).catch(() => {});
+  await sendApiRequest(context, request).catch((error) => logUnexpectedError(context, error));
   await endSession(context);
 }
 

@@ -1,5 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { clearOutboxErrors, hasOutboxEntries, selectOutboxSummary } from '../../database/outbox.js';
+import { logUnexpectedError } from '../../utils/errors.js';
 import { runInTransaction } from '../journal.js';
 import { getAccount } from '../session.js';
 import { getSetting, updateSettings } from '../settings.js';
@@ -46,12 +47,12 @@ export async function runSync(context) {
 
 /** Starts a run that nobody awaits. The engine's activity reports its failure. */
 export function requestSync(context) {
-  runSync(context).catch(() => {});
+  runSync(context).catch((error) => logUnexpectedError(context, error));
 }
 
 /** Like `requestSync`, for the downloads alone. */
 export function requestDownloads(context) {
-  downloadMissingFiles(context).catch(() => {});
+  downloadMissingFiles(context).catch((error) => logUnexpectedError(context, error));
 }
 
 /** Resolves when the device has every file that it should hold. */
