@@ -37,14 +37,16 @@ export function selectMissingThumbnails(database, { skippedKeys, limit }) {
   );
 }
 
-/** Covers what an export contains: the owned children, and the user's own memories of others. */
-export function selectMissingOriginals(database, { userId, skippedKeys, limit }) {
+/**
+ * Covers what an export contains: the owned children, and the user's own memories of others.
+ * Returns the smallest first.
+ */
+export function selectMissingOriginals(database, userId) {
   return selectSyncedFiles(
     database,
     'original',
-    `local_path IS NULL AND (role = 'owner' OR memories.author_id = ?)
-     AND remote_key NOT ${IN_LIST} LIMIT ?`,
-    [userId, JSON.stringify(skippedKeys), limit],
+    "local_path IS NULL AND (role = 'owner' OR memories.author_id = ?) ORDER BY bytes",
+    [userId],
   );
 }
 
@@ -58,8 +60,16 @@ export async function selectOriginalFile(database, { recordId, remoteKey }) {
   return file;
 }
 
-/** Returns false if the item is gone or already has a file. */
-export async function updateFilePath(transaction, { variant, recordId, childId, remoteKey }, path) {
+/** Stores each file's `path`, and returns the paths whose item is gone or already has a file. */
+export async function updateFilePaths(transaction, files) {
+  const unusedPaths = [];
+  for (const file of files) {
+    if (!(await updateFilePath(transaction, file))) unusedPaths.push(file.path);
+  }
+  return unusedPaths;
+}
+
+async function updateFilePath(transaction, { variant, recordId, childId, remoteKey, path }) {
   const columns = VARIANT_COLUMNS[variant];
   // The unary plus keeps SQLite off the path's index, where every missing file has the same NULL.
   const { changes } = await transaction.runStatement(

@@ -16,14 +16,6 @@ const IS_SENDABLE = `(
   OR outbox.type = 'child' AND outbox.id NOT IN (SELECT id FROM children)
 )`;
 
-// The size of the originals that the record's base does not reference.
-const UPLOAD_BYTES = `(
-  SELECT coalesce(sum(bytes), 0) FROM media_items
-  WHERE record_id = outbox.id AND NOT EXISTS (
-    SELECT 1 FROM sync_bases WHERE sync_bases.id = record_id AND instr(data, remote_key)
-  )
-)`;
-
 /** Queues `rows` for the next push. `version` tells an acknowledgement that the row changed again. */
 export async function enqueueChanges(transaction, type, rows) {
   const entries = rows.map((row) => ({
@@ -31,10 +23,17 @@ export async function enqueueChanges(transaction, type, rows) {
     childId: type === 'child' ? row.id : row.childId,
   }));
   await transaction.runStatement(
-    `INSERT INTO outbox (id, type, child_id)
-     SELECT value ->> 'id', ?, value ->> 'childId' FROM json_each(?) WHERE true
+    `INSERT INTO outbox (id, type, child_id, upload_bytes)
+     SELECT value ->> 'id', ?, value ->> 'childId', (
+       SELECT total(bytes) FROM media_items
+       WHERE record_id = value ->> 'id' AND NOT EXISTS (
+         SELECT 1 FROM sync_bases WHERE sync_bases.id = record_id AND instr(data, remote_key)
+       )
+     )
+     FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE
-       SET version = version + 1, failure_count = 0, error_code = NULL, is_rejected = 0`,
+       SET version = version + 1, failure_count = 0, error_code = NULL, is_rejected = 0,
+         upload_bytes = excluded.upload_bytes`,
     [type, JSON.stringify(entries)],
   );
   transaction.markChanged('outbox', listIds(rows));
@@ -50,7 +49,7 @@ export function selectNextEntries(database, limit) {
     database,
     `WHERE NOT is_rejected AND ${IS_SENDABLE}
        AND (type = 'child' OR child_id IN (SELECT id FROM sync_bases))
-     ORDER BY error_code IS NOT NULL, type != 'child', ${UPLOAD_BYTES}, type = 'recap', rowid
+     ORDER BY error_code IS NOT NULL, type != 'child', upload_bytes, type = 'recap', rowid
      LIMIT ?`,
     [limit],
   );
@@ -66,7 +65,7 @@ export function selectOutboxSummary(database) {
 
 export async function sumUploadBytes(database) {
   const { byteCount } = await database.getRow(
-    `SELECT total(${UPLOAD_BYTES}) AS byteCount FROM outbox WHERE NOT is_rejected AND ${IS_SENDABLE}`,
+    `SELECT total(upload_bytes) AS byteCount FROM outbox WHERE NOT is_rejected AND ${IS_SENDABLE}`,
   );
   return byteCount;
 }

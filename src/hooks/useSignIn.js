@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isCompleteSignInCode, requestSignInCode, verifySignInCode } from '../services/account.js';
 import { listChildren } from '../services/children.js';
-import { runSync } from '../services/sync/index.js';
+import { pullRecords } from '../services/sync/index.js';
 import { showDialog } from '../store/dialog.js';
 import { navigateBack } from '../utils/navigation.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -22,7 +22,7 @@ export function useCodeVerification({ email, shouldEnableSync }) {
 
   const firstSync = useServiceMutation(async (context) => {
     if (!(await confirmAndEnableSync()) || (await hasChildren(context))) return;
-    await runSync(context);
+    await pullRecords(context);
     if (await hasChildren(context)) return;
     await showDialog({
       icon: 'cloud-outline',

@@ -6,6 +6,22 @@ export function splitIntoChunks(items, chunkSize) {
   return chunks;
 }
 
+/** The sizes in a batch add up to at most `maxSize`, unless it holds a single larger item. */
+export function splitBySize(items, maxSize, getSize) {
+  const batches = [];
+  let batchSize = Infinity;
+  for (const item of items) {
+    const size = getSize(item);
+    if (batchSize + size > maxSize) {
+      batches.push([]);
+      batchSize = 0;
+    }
+    batches[batches.length - 1].push(item);
+    batchSize += size;
+  }
+  return batches;
+}
+
 /** Returns a Map from key to items, in the order of `items`. */
 export function groupByKey(items, getKey) {
   const groups = new Map();

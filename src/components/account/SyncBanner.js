@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useRetrySync, useSyncStatus } from '../../hooks/useSync.js';
+import { getErrorCode } from '../../utils/errors.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Notice from '../common/Notice.js';
@@ -42,7 +43,8 @@ export default function SyncBanner() {
 }
 
 function describeFailure(t, { failedCount, errorCode, downloadError }) {
-  if (failedCount === 0) return downloadError?.code === 'disk_full' ? t('sync.diskFull') : null;
+  const isDiskFull = downloadError && getErrorCode(downloadError) === 'disk_full';
+  if (failedCount === 0) return isDiskFull ? t('sync.diskFull') : null;
   const reason = t([`sync.reasons.${errorCode}`, 'sync.reasons.other']);
   return t('sync.notSynced', { count: failedCount, reason });
 }

@@ -1,6 +1,7 @@
 export default `
   -- One entry per record with changes that the server lacks. An entry without its record is a purge.
   -- A rejected entry is not sent again until the record changes or the user retries.
+  -- upload_bytes is the size of the originals that the base lacked when the record was queued.
   CREATE TABLE outbox (
     id TEXT PRIMARY KEY,
     type TEXT NOT NULL,
@@ -8,8 +9,13 @@ export default `
     version INTEGER NOT NULL DEFAULT 1,
     failure_count INTEGER NOT NULL DEFAULT 0,
     error_code TEXT,
-    is_rejected INTEGER NOT NULL DEFAULT 0
+    is_rejected INTEGER NOT NULL DEFAULT 0,
+    upload_bytes INTEGER NOT NULL DEFAULT 0
   );
+  -- The order of selectNextEntries, so that a round does not sort the whole outbox.
+  CREATE INDEX outbox_order
+    ON outbox (error_code IS NOT NULL, type != 'child', upload_bytes, type = 'recap')
+    WHERE NOT is_rejected;
 
   -- The server's version of each synced record, as this device last saw it.
   CREATE TABLE sync_bases (

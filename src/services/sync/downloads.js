@@ -1,47 +1,44 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { MAX_MEDIA_URL_COUNT } from '@minnebo/domain/requestSchemas.js';
 import pLimit from 'p-limit';
 import {
   selectMissingOriginals,
   selectMissingThumbnails,
   selectOriginalFile,
-  updateFilePath,
+  updateFilePaths,
 } from '../../database/missingFiles.js';
 import { createTimeoutSignal, throwIfAborted } from '../../utils/cancellation.js';
-import { groupByKey } from '../../utils/collections.js';
+import { groupByKey, splitBySize } from '../../utils/collections.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { getUserId } from '../access.js';
 import { createConnectionError, sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { assertFreeSpace, createMediaPath, deleteMediaFiles } from '../mediaFiles.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
 
-const CONCURRENT_DOWNLOAD_COUNT = 4;
-// Small, so that the signed URLs do not expire and a new thumbnail does not wait long.
-const ORIGINAL_BATCH_SIZE = 12;
+const CONCURRENT_DOWNLOAD_COUNT = 8;
+// A batch shares one request for signed URLs and one commit. It is small enough that the URLs do not
+// expire, and it holds at most 64 files, so that thumbnails appear steadily.
+const MAX_BATCH_BYTES = 32 * 1024 ** 2;
+const MIN_COUNTED_BYTES = MAX_BATCH_BYTES / 64;
+// After this many, the newest are selected again, because a pull can have brought newer ones.
+const THUMBNAILS_PER_QUERY = 512;
+// In the cache. A batch waits here for its commit, so termination leaves no media file without a row.
+const STAGING_DIRECTORY = 'downloads';
 // A download that is slower than this counts as stalled.
 const MIN_BYTES_PER_MS = 4;
 
 /** Downloads the missing thumbnails, and then the originals. A failed file delays no other. */
 export async function downloadAllFiles(context, signal) {
-  const skippedKeys = [];
-  let lastError = null;
-  let files = await selectNextFiles(context, skippedKeys);
-  while (files.length > 0) {
-    const urls = await fetchSignedUrls(context, files, signal);
-    await pLimit(CONCURRENT_DOWNLOAD_COUNT).map(files, async (file) => {
-      const url = urls[file.remoteKey];
-      try {
-        // A file without a URL was moved or deleted, which the next pull shows.
-        if (url) await downloadFile(context, file, url, signal);
-        else skippedKeys.push(file.remoteKey);
-      } catch (error) {
-        skippedKeys.push(file.remoteKey);
-        lastError = error;
-      }
-    });
-    files = await selectNextFiles(context, skippedKeys);
+  const { database, files } = context;
+  const run = { signal, skippedThumbnailKeys: [], lastError: null };
+  await files.deleteDirectory(files.getCacheUri(STAGING_DIRECTORY));
+  await downloadThumbnails(context, run);
+  const originals = await selectMissingOriginals(database, await getUserId(context));
+  for (const batch of splitIntoBatches(originals)) {
+    await downloadBatch(context, run, batch);
+    // The originals can take hours, which the thumbnail of a new memory must not wait for.
+    await downloadThumbnails(context, run);
   }
-  if (lastError) throw lastError;
+  if (run.lastError) throw run.lastError;
 }
 
 /** Returns the `localPath` of a stored media item, and first downloads the file if it is missing. */
@@ -51,7 +48,9 @@ export async function downloadOriginal(context, item, signal) {
   if (file.path) return file.path;
   const urls = await fetchSignedUrls(context, [file], signal);
   if (!urls[file.remoteKey]) throw createUnavailableError(item);
-  await downloadFile(context, file, urls[file.remoteKey], signal);
+  const download = createDownload(context, file, urls);
+  await fetchFile(context, download, context.files.getDocumentUri(download.path), signal);
+  await storePaths(context, [download]);
   return (await getOriginalFile(context, item)).path;
 }
 
@@ -65,21 +64,62 @@ function createUnavailableError({ remoteKey }) {
   return new AppError('not_found', `remoteKey ${remoteKey} is not available`, { reason: 'media' });
 }
 
-async function selectNextFiles(context, skippedKeys) {
-  const { database } = context;
-  const thumbnails = await selectMissingThumbnails(database, {
-    skippedKeys,
-    limit: MAX_MEDIA_URL_COUNT,
+async function downloadThumbnails(context, run) {
+  let thumbnails;
+  do {
+    thumbnails = await selectMissingThumbnails(context.database, {
+      skippedKeys: run.skippedThumbnailKeys,
+      limit: THUMBNAILS_PER_QUERY,
+    });
+    for (const batch of splitIntoBatches(thumbnails)) {
+      run.skippedThumbnailKeys.push(...(await downloadBatch(context, run, batch)));
+    }
+  } while (thumbnails.length > 0);
+}
+
+function splitIntoBatches(files) {
+  return splitBySize(files, MAX_BATCH_BYTES, (file) => Math.max(file.bytes, MIN_COUNTED_BYTES));
+}
+
+/** Returns the remote keys of the files that it skipped. */
+async function downloadBatch(context, run, batch) {
+  const { files } = context;
+  const urls = await fetchSignedUrls(context, batch, run.signal);
+  const downloads = batch.map((file) => createDownload(context, file, urls));
+  const getStagingUri = ({ path }) => files.getCacheUri(`${STAGING_DIRECTORY}/${path}`);
+  const stagedDownloads = [];
+  await pLimit(CONCURRENT_DOWNLOAD_COUNT).map(downloads, async (download) => {
+    // A file without a URL was moved or deleted, which the next pull shows.
+    if (!download.url) return;
+    try {
+      await fetchFile(context, download, getStagingUri(download), run.signal);
+      stagedDownloads.push(download);
+    } catch (error) {
+      run.lastError = error;
+    }
   });
-  if (thumbnails.length > 0) return thumbnails;
-  const userId = await getUserId(context);
-  return selectMissingOriginals(database, { userId, skippedKeys, limit: ORIGINAL_BATCH_SIZE });
+
+  for (const download of stagedDownloads) {
+    await files.moveFile(getStagingUri(download), files.getDocumentUri(download.path));
+  }
+  await storePaths(context, stagedDownloads);
+  // The remaining files are no smaller, so they would not fit either.
+  if (run.lastError && getErrorCode(run.lastError) === 'disk_full') throw run.lastError;
+  return downloads.filter((download) => !stagedDownloads.includes(download)).map(getRemoteKey);
+}
+
+function createDownload(context, file, urls) {
+  return { ...file, url: urls[file.remoteKey], path: createMediaPath(context, file.contentType) };
+}
+
+function getRemoteKey(file) {
+  return file.remoteKey;
 }
 
 async function fetchSignedUrls(context, files, signal) {
   const urls = {};
   for (const [partitionId, group] of groupByKey(files, getPartitionId)) {
-    const remoteKeys = group.map((file) => file.remoteKey);
+    const remoteKeys = group.map(getRemoteKey);
     const body = { ...getPartitionParameters(partitionId), remoteKeys };
     const response = await sendApiRequest(context, {
       method: 'POST',
@@ -92,27 +132,24 @@ async function fetchSignedUrls(context, files, signal) {
   return urls;
 }
 
-async function downloadFile(context, file, url, signal) {
-  throwIfAborted(signal);
-  await assertFreeSpace(context, file.bytes);
-  const path = createMediaPath(context, file.contentType);
-  let isReferenced = false;
+async function storePaths(context, downloads) {
+  let unusedPaths = downloads.map((download) => download.path);
   try {
-    await fetchFile(context, { url, path, bytes: file.bytes }, signal);
-    isReferenced = await context.database.runTransaction((transaction) =>
-      updateFilePath(transaction, file, path),
+    unusedPaths = await context.database.runTransaction((transaction) =>
+      updateFilePaths(transaction, downloads),
     );
   } finally {
-    // The memory can have been deleted or made private during the download.
-    if (!isReferenced) await deleteMediaFiles(context, [path]);
+    // A memory can have been deleted or made private during the download.
+    await deleteMediaFiles(context, unusedPaths);
   }
 }
 
-async function fetchFile(context, { url, path, bytes }, signal) {
-  const { files } = context;
+async function fetchFile(context, { url, bytes }, targetUri, signal) {
+  throwIfAborted(signal);
+  await assertFreeSpace(context, bytes);
   const timeout = createTimeoutSignal(signal, TRANSFER_TIMEOUT_MS + bytes / MIN_BYTES_PER_MS);
   try {
-    await files.downloadFile(url, files.getDocumentUri(path), { signal: timeout.signal });
+    await context.files.downloadFile(url, targetUri, { signal: timeout.signal });
   } catch (error) {
     throwIfAborted(signal);
     throw getErrorCode(error) === 'disk_full' ? error : createConnectionError(context, error);

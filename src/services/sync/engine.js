@@ -5,7 +5,13 @@ import { isInterruption } from './failures.js';
 import { syncRecords } from './run.js';
 import { createSerialTask } from './serialTask.js';
 
-const INITIAL_TASK_STATE = { isRunning: false, progress: null, error: null, failureCount: 0 };
+const INITIAL_TASK_STATE = {
+  isRunning: false,
+  hasPulled: false,
+  progress: null,
+  error: null,
+  failureCount: 0,
+};
 
 const enginesByDatabase = new WeakMap();
 
@@ -42,10 +48,10 @@ function createEngine(context) {
     });
   }
 
-  const onUploadProgress = (progress) => updateTaskState('records', { progress });
+  const onStateChange = (fields) => updateTaskState('records', fields);
   return {
     records: createTrackedTask('records', (signal) =>
-      syncRecords(context, { signal, onUploadProgress }),
+      syncRecords(context, { signal, onStateChange }),
     ),
     downloads: createTrackedTask('downloads', (signal) => downloadAllFiles(context, signal)),
     getActivity: () => activity,

@@ -45,6 +45,17 @@ export async function runSync(context) {
   requestDownloads(context);
 }
 
+/** Like `runSync`, but resolves as soon as the records are pulled, while the run goes on to push. */
+export function pullRecords(context) {
+  const engine = getSyncEngine(context);
+  return new Promise((resolve, reject) => {
+    const removeListener = engine.addActivityListener(() => {
+      if (engine.getActivity().records.hasPulled) resolve();
+    });
+    runSync(context).then(resolve, reject).finally(removeListener);
+  });
+}
+
 /** Starts a run that nobody awaits. The engine's activity reports its failure. */
 export function requestSync(context) {
   runSync(context).catch((error) => logUnexpectedError(context, error));

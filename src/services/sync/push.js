@@ -2,7 +2,7 @@ import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@minnebo/domain/requestSc
 import { letterTable } from '../../database/letters.js';
 import { selectNextEntries } from '../../database/outbox.js';
 import { selectById } from '../../database/table.js';
-import { groupByKey } from '../../utils/collections.js';
+import { groupByKey, splitBySize } from '../../utils/collections.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { runInTransaction } from '../journal.js';
 import { getLetterKey } from '../letterKeys.js';
@@ -18,7 +18,7 @@ const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 4;
 
 /**
  * Pushes the next queued records whose files the server has, and then uploads files for the others.
- * Returns false if nothing was queued.
+ * Returns false if there was nothing to send.
  */
 export async function pushNextRecords(context, run) {
   const { readyRecords, waitingRecords, sentChanges } = await runInTransaction(
@@ -27,8 +27,8 @@ export async function pushNextRecords(context, run) {
   );
   forgetUploads(run, readyRecords);
   await sendChanges(context, run, sentChanges);
-  await uploadFiles(context, run, waitingRecords);
-  return readyRecords.length + waitingRecords.length > 0;
+  const hasUploads = await uploadFiles(context, run, waitingRecords);
+  return readyRecords.length > 0 || hasUploads;
 }
 
 /** Repeats the changes whose result an earlier run did not get. Returns false if there was none. */
@@ -40,7 +40,7 @@ export async function resendChanges(context, run) {
 
 async function sendChanges(context, run, sentChanges) {
   for (const [partitionId, group] of groupByKey(sentChanges, getPartitionId)) {
-    for (const batch of splitIntoBatches(group)) {
+    for (const batch of splitBySize(group, MAX_BATCH_LENGTH, getChangeLength)) {
       const results = await fetchResults(context, run, partitionId, batch);
       const answeredChanges = batch.map((sentChange, index) => ({
         ...sentChange,
@@ -92,17 +92,6 @@ async function buildRequestChange(context, { change, isWithheld }) {
   return { ...change, data: { ...change.data, key } };
 }
 
-function splitIntoBatches(sentChanges) {
-  const batches = [];
-  let batchLength = Infinity;
-  for (const sentChange of sentChanges) {
-    const { length } = JSON.stringify(sentChange.change);
-    if (batchLength + length > MAX_BATCH_LENGTH) {
-      batches.push([]);
-      batchLength = 0;
-    }
-    batches[batches.length - 1].push(sentChange);
-    batchLength += length;
-  }
-  return batches;
+function getChangeLength({ change }) {
+  return JSON.stringify(change).length;
 }

@@ -13,28 +13,38 @@ import { applyStatus } from './status.js';
 // A smaller upload ends so soon that its progress would only make the Timeline jump.
 const MIN_PROGRESS_BYTES = 8 * 1024 ** 2;
 
-/** Pulls and pushes until nothing is left to send. `onUploadProgress` receives 0 to 1. */
-export async function syncRecords(context, { signal, onUploadProgress }) {
+/**
+ * Pulls and pushes until nothing is left to send. `onStateChange` receives `{ hasPulled }` after the
+ * pull, and `{ progress }`, from 0 to 1, during uploads.
+ */
+export async function syncRecords(context, { signal, onStateChange }) {
   const uploadBytes = await sumUploadBytes(context.database);
   const run = {
     signal,
     uploads: new Map(),
+    uploadErrors: new Map(),
     sentBytes: 0,
+    onPull: () => onStateChange({ hasPulled: true }),
     onProgress() {
-      if (uploadBytes >= MIN_PROGRESS_BYTES)
-        onUploadProgress(Math.min(run.sentBytes / uploadBytes, 1));
+      if (uploadBytes < MIN_PROGRESS_BYTES) return;
+      onStateChange({ progress: Math.min(run.sentBytes / uploadBytes, 1) });
     },
   };
   try {
     let hasSentChanges = true;
     while (hasSentChanges) hasSentChanges = await runRound(context, run);
-    await updateSettings(context, { lastSyncedAt: getTimestamp(context) });
   } catch (error) {
-    if (!isInterruption(error)) {
-      await recordFailure(context, error.recordIds ?? null, getErrorCode(error));
-    }
+    await recordError(context, null, error);
     throw error;
   }
+  for (const [recordId, error] of run.uploadErrors) await recordError(context, [recordId], error);
+  const [uploadError] = run.uploadErrors.values();
+  if (uploadError) throw uploadError;
+  await updateSettings(context, { lastSyncedAt: getTimestamp(context) });
+}
+
+async function recordError(context, recordIds, error) {
+  if (!isInterruption(error)) await recordFailure(context, recordIds, getErrorCode(error));
 }
 
 /** Returns true if it sent anything. The next round then pulls what that caused or conflicted with. */
@@ -44,6 +54,7 @@ async function runRound(context, run) {
   // A pull before the acknowledgement would merge this device's own change as someone else's.
   if (await resendChanges(context, run)) return true;
   await pullPartitions(context, run, status);
+  run.onPull();
   await deleteReleasedFiles(context);
   return pushNextRecords(context, run);
 }

@@ -10,12 +10,18 @@ import { loadLocalRecords } from './localRecords.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
 import { applyRejection } from './results.js';
 
-const CONCURRENT_UPLOAD_COUNT = 4;
+// Only small files reach this count. Their time goes to round trips and to the server's commits,
+// which concurrent uploads share.
+const CONCURRENT_UPLOAD_COUNT = 32;
 const CHUNK_BYTES = 4 * 1024 ** 2;
 // After this much, the run pulls and pushes again, so a large video delays only its own memory.
-const MAX_BYTES_PER_ROUND = 2 * CHUNK_BYTES;
+// It also bounds the bytes that are in memory at once.
+const CHUNKS_PER_ROUND = 4;
+// So many failed records have a common cause, such as a full server, so the run uploads no more.
+const MAX_FAILED_RECORD_COUNT = 5;
 
 // `run.uploads` maps an upload's `id` to the server's last `{ receivedBytes, isComplete }`.
+// `run.uploadErrors` maps a record's ID to the error that ended its uploads for this run.
 
 export function needsUpload(run, localRecord) {
   return listUploads(localRecord).some((upload) => !isComplete(run, upload));
@@ -26,37 +32,28 @@ export function forgetUploads(run, localRecords) {
   for (const upload of localRecords.flatMap(listUploads)) run.uploads.delete(upload.id);
 }
 
-/** Uploads the files of `localRecords`, in order, until the round's bytes are used. */
+/**
+ * Uploads the files of `localRecords`, in order, until the round's bytes are used. Returns false if
+ * there was no file to try.
+ */
 export async function uploadFiles(context, run, localRecords) {
-  const maxSentBytes = run.sentBytes + MAX_BYTES_PER_ROUND;
-  let firstError = null;
-  // Every upload settles before an error is thrown, so that none outlives its run.
-  await pLimit(CONCURRENT_UPLOAD_COUNT).map(localRecords, async (localRecord) => {
-    if (firstError || run.sentBytes >= maxSentBytes) return;
+  const round = { remainingBytes: CHUNKS_PER_ROUND * CHUNK_BYTES };
+  const uploads = localRecords
+    .flatMap(listUploads)
+    .filter((upload) => canSendChunk(run, round, upload));
+  await pLimit(CONCURRENT_UPLOAD_COUNT).map(uploads, async (upload) => {
     try {
-      await uploadRecordFiles(context, run, localRecord, maxSentBytes);
+      if (canSendChunk(run, round, upload)) await uploadFile(context, run, round, upload);
     } catch (error) {
-      firstError ??= Object.assign(error, { recordIds: [localRecord.id] });
+      run.uploadErrors.set(upload.entry.id, error);
     }
   });
-  if (firstError) throw firstError;
-}
-
-async function uploadRecordFiles(context, run, localRecord, maxSentBytes) {
-  try {
-    for (const upload of listUploads(localRecord))
-      await uploadFile(context, run, upload, maxSentBytes);
-  } catch (error) {
-    if (!isRejection(error)) throw error;
-    await runInTransaction(context, (transactionContext) =>
-      applyRejection(transactionContext, localRecord.entry, error.code),
-    );
-  }
+  return uploads.length > 0;
 }
 
 /** Returns the files that the record's base does not reference, addressed to its target scope. */
 function listUploads(localRecord) {
-  const { type, id, row, base, entry } = localRecord;
+  const { type, row, base, entry } = localRecord;
   if (!row?.media || isChildCreation(localRecord)) return [];
   const partitionId = getPartitionId({ scope: getRecordScope(type, row), childId: entry.childId });
   const baseKeys = listRemoteKeys(base?.data);
@@ -66,35 +63,50 @@ function listUploads(localRecord) {
       { remoteKey: item.thumbnailKey, path: item.thumbnailPath, contentType: 'image/jpeg' },
     ])
     .filter(({ remoteKey }) => remoteKey && !baseKeys.includes(remoteKey))
-    .map((file) => ({
-      ...file,
-      id: `${partitionId}/${file.remoteKey}`,
-      partitionId,
-      record: { type, id },
-    }));
+    .map((file) => ({ ...file, id: `${partitionId}/${file.remoteKey}`, partitionId, entry }));
 }
 
 function isComplete(run, upload) {
   return run.uploads.get(upload.id)?.isComplete;
 }
 
-async function uploadFile(context, run, upload, maxSentBytes) {
+function canSendChunk(run, round, upload) {
+  const { uploadErrors } = run;
+  const hasFailed =
+    uploadErrors.has(upload.entry.id) || uploadErrors.size >= MAX_FAILED_RECORD_COUNT;
+  return round.remainingBytes > 0 && !hasFailed && !isComplete(run, upload);
+}
+
+async function uploadFile(context, run, round, upload) {
   const { files } = context;
   const uri = upload.path && files.getDocumentUri(upload.path);
   const totalBytes = uri && (await files.getFileSize(uri));
   if (!totalBytes) return dropFileReference(context, upload);
 
-  while (!isComplete(run, upload) && run.sentBytes < maxSentBytes) {
+  try {
+    await sendChunks(context, run, round, { ...upload, uri, totalBytes });
+  } catch (error) {
+    if (!isRejection(error)) throw error;
+    await runInTransaction(context, (transactionContext) =>
+      applyRejection(transactionContext, upload.entry, error.code),
+    );
+  }
+}
+
+async function sendChunks(context, run, round, upload) {
+  while (canSendChunk(run, round, upload)) {
     const offset = run.uploads.get(upload.id)?.receivedBytes ?? 0;
-    const bytes = await files.readBytes(uri, offset, Math.min(CHUNK_BYTES, totalBytes - offset));
-    const progress = await sendChunk(context, run, upload, { bytes, offset, totalBytes });
+    const byteCount = Math.min(CHUNK_BYTES, upload.totalBytes - offset);
+    round.remainingBytes -= byteCount;
+    const bytes = await context.files.readBytes(upload.uri, offset, byteCount);
+    const progress = await sendChunk(context, run, upload, { bytes, offset });
     run.uploads.set(upload.id, progress);
     run.sentBytes += progress.receivedBytes - offset;
     run.onProgress();
   }
 }
 
-async function sendChunk(context, { signal }, upload, { bytes, offset, totalBytes }) {
+async function sendChunk(context, { signal }, upload, { bytes, offset }) {
   try {
     return await sendApiRequest(context, {
       method: 'PUT',
@@ -102,10 +114,10 @@ async function sendChunk(context, { signal }, upload, { bytes, offset, totalByte
       query: getPartitionParameters(upload.partitionId),
       headers: {
         'Content-Type': upload.contentType,
-        'Content-Range': `bytes ${offset}-${offset + bytes.length - 1}/${totalBytes}`,
+        'Content-Range': `bytes ${offset}-${offset + bytes.length - 1}/${upload.totalBytes}`,
       },
       bytes,
-      timeoutMs: CONCURRENT_UPLOAD_COUNT * TRANSFER_TIMEOUT_MS,
+      timeoutMs: CHUNKS_PER_ROUND * TRANSFER_TIMEOUT_MS,
       signal,
     });
   } catch (error) {
@@ -115,13 +127,13 @@ async function sendChunk(context, { signal }, upload, { bytes, offset, totalByte
 }
 
 /** Neither this device nor the server has the file, and the reference would block the record. */
-function dropFileReference(context, { record, remoteKey }) {
+function dropFileReference(context, { entry, remoteKey }) {
   return runInTransaction(context, async (transactionContext) => {
-    const [{ row }] = await loadLocalRecords(transactionContext, [record]);
+    const [{ row }] = await loadLocalRecords(transactionContext, [entry]);
     if (!row) return;
     const media = row.media
       .filter((item) => item.remoteKey !== remoteKey)
       .map((item) => (item.thumbnailKey === remoteKey ? { ...item, thumbnailKey: null } : item));
-    await saveRecords(transactionContext.database, record.type, [{ ...row, media }]);
+    await saveRecords(transactionContext.database, entry.type, [{ ...row, media }]);
   });
 }

@@ -1,5 +1,10 @@
 import { getAccount } from '../../../src/services/session.js';
-import { getOutboxSummary, retrySync, runSync } from '../../../src/services/sync/index.js';
+import {
+  getOutboxSummary,
+  requestSync,
+  retrySync,
+  runSync,
+} from '../../../src/services/sync/index.js';
 import { getErrorCode } from '../../../src/utils/errors.js';
 import { addMemory, createVideoAsset } from '../../support/fixtures.js';
 import { signInWithCode, syncDevice, syncDevices } from '../../support/sync.js';
@@ -135,6 +140,37 @@ test('pushes a memory that is saved during an upload before that upload ends', a
 
   expect(await listTitles(otherPhone)).toEqual(['Photo']);
   await expectSyncedTitles(['Video', 'Photo']);
+});
+
+test('pushes the other memories while one upload keeps failing', async () => {
+  const video = await addVideo(MIB);
+  await addMemory(phone, child, { kind: 'photo', title: 'Photo' });
+  network.failRequests(`PUT /media/${video.media[0].remoteKey}`, { status: 500 });
+
+  await failSync(1, 'internal_error');
+  await syncDevice(otherPhone);
+
+  expect(await listTitles(otherPhone)).toEqual(['Photo']);
+});
+
+test('downloads the other files while one download keeps failing', async () => {
+  const memory = await addMemory(otherPhone, child, { kind: 'photo' });
+  await addMemory(otherPhone, child, { kind: 'photo' });
+  await syncDevice(otherPhone);
+  network.failRequests(`GET /media/${memory.media[0].thumbnailKey}`);
+
+  await expect(syncDevice(phone)).rejects.toMatchObject({ code: 'server_unreachable' });
+
+  expect(await countMediaFiles(phone)).toBe(3);
+});
+
+test('logs an unexpected error of a background run', async () => {
+  network.interceptRequests('GET /sync/status', () => Response.json({}));
+
+  requestSync(phone.context);
+  await expect(runSync(phone.context)).rejects.toThrow(TypeError);
+
+  expect(phone.adapters.logger.errors).toEqual([expect.any(TypeError)]);
 });
 
 test('signs out on a 401 and keeps the outbox', async () => {

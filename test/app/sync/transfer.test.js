@@ -1,7 +1,12 @@
 import { saveRecords } from '../../../src/database/records.js';
 import { saveChild } from '../../../src/services/children.js';
 import { buildMemory, deleteMemory } from '../../../src/services/memories.js';
-import { hasUnsentChanges, runSync, stopSync } from '../../../src/services/sync/index.js';
+import {
+  hasUnsentChanges,
+  pullRecords,
+  runSync,
+  stopSync,
+} from '../../../src/services/sync/index.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
@@ -160,6 +165,36 @@ test('runSync waits for a run that starts after the call', async () => {
   await Promise.all([firstRun, secondRun]);
 
   expect(await listTitles(phone)).toEqual(['After the status']);
+});
+
+test('pullRecords resolves with the pulled memories while a push is unanswered', async () => {
+  const { server, phone, child } = await startOwnerScenario();
+  const otherPhone = await addOwnerPhone(server);
+  await addMemory(otherPhone, child, { title: 'Pulled' });
+  await syncDevice(otherPhone);
+  await addMemory(phone, child, { title: 'Queued' });
+  phone.adapters.network.holdResponse('POST /sync/push');
+
+  await pullRecords(phone.context);
+
+  expect(await listTitles(phone)).toContain('Pulled');
+});
+
+test('stores the downloaded thumbnails in one commit, and the originals in another', async () => {
+  const { server, phone, child } = await startOwnerScenario();
+  const otherPhone = await addOwnerPhone(server);
+  await addMemory(phone, child, { kind: 'photo' });
+  await addMemory(phone, child, { kind: 'photo' });
+  await syncDevice(phone);
+  const memoryCounts = [];
+  otherPhone.context.database.addChangeListener((changes) => {
+    const isDownload = changes.has('memories') && !changes.has('sync_cursors');
+    if (isDownload) memoryCounts.push(changes.get('memories').size);
+  });
+
+  await syncDevice(otherPhone);
+
+  expect(memoryCounts).toEqual([2, 2]);
 });
 
 test('stopSync ends a running sync, and later runs send nothing', async () => {
