@@ -5,7 +5,14 @@ import AppProviders from '../../src/AppProviders.js';
 import { resetAppState } from './appState.js';
 import { resetStores } from './stores.js';
 
+// React Native loads each component at its first render, which is slow on a cold Babel cache.
+const STARTUP_TIMEOUT_MS = 90_000;
+
 configure({ asyncUtilTimeout: 15_000 });
+
+// The routes are loaded at import, where their transform time counts toward no timeout.
+const routeContext = getMockContext('./app');
+for (const routePath of routeContext.keys()) routeContext(routePath);
 
 let unmountCurrentApp = null;
 
@@ -23,10 +30,10 @@ export async function renderApp(device, { initialUrl = '/' } = {}) {
   // expo-router's renderRouter forces fake timers, under which findBy times out before I/O settles.
   const { unmount } = render(
     <AppProviders adapters={device.adapters}>
-      <ExpoRoot context={getMockContext('./app')} location={initialUrl} />
+      <ExpoRoot context={routeContext} location={initialUrl} />
     </AppProviders>,
   );
   unmountCurrentApp = unmount;
   device.addTerminationListener(unmount);
-  await screen.findAllByRole('button');
+  await screen.findAllByRole('button', {}, { timeout: STARTUP_TIMEOUT_MS });
 }
