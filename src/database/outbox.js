@@ -6,8 +6,18 @@ export const QUEUED_RECORDS = 'queuedRecords';
 
 export const outboxTable = defineTable({
   name: 'outbox',
-  fields: ['id', 'type', 'childId', 'version', 'failureCount', 'errorCode', 'isRejected'],
+  fields: [
+    'id',
+    'type',
+    'childId',
+    'version',
+    'failureCount',
+    'errorCode',
+    'isRejected',
+    'formerBase',
+  ],
   booleanFields: ['isRejected'],
+  jsonFields: ['formerBase'],
 });
 
 // A deleted child's other entries look like purges. They wait, because the deletion can be cancelled.

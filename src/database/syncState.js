@@ -16,6 +16,12 @@ export const sentChangeTable = defineTable({
   jsonFields: ['change'],
 });
 
+export const tombstoneTable = defineTable({
+  name: 'tombstones',
+  fields: ['id', 'revision', 'isPurge'],
+  booleanFields: ['isPurge'],
+});
+
 export const cursorTable = defineTable({ name: 'sync_cursors', fields: ['id', 'revision'] });
 
 export async function selectCursor(database, partitionId) {

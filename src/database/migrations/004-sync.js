@@ -2,6 +2,7 @@ export default `
   -- One entry per record with changes that the server lacks. An entry without its record is a purge.
   -- A rejected entry is not sent again until the record changes or the user retries.
   -- upload_bytes is the size of the originals that the base lacked when the record was queued.
+  -- former_base is the scope and revision that the base had before a server restore.
   CREATE TABLE outbox (
     id TEXT PRIMARY KEY,
     type TEXT NOT NULL,
@@ -10,7 +11,8 @@ export default `
     failure_count INTEGER NOT NULL DEFAULT 0,
     error_code TEXT,
     is_rejected INTEGER NOT NULL DEFAULT 0,
-    upload_bytes INTEGER NOT NULL DEFAULT 0
+    upload_bytes INTEGER NOT NULL DEFAULT 0,
+    former_base TEXT
   );
   -- The order of selectNextEntries, so that a round does not sort the whole outbox.
   CREATE INDEX outbox_order
@@ -27,6 +29,10 @@ export default `
     data TEXT NOT NULL
   );
   CREATE INDEX sync_bases_child ON sync_bases (child_id);
+
+  -- Records that the server has deleted. Without is_purge, the memory has left the shared scope, and
+  -- its author can share it again.
+  CREATE TABLE tombstones (id TEXT PRIMARY KEY, revision INTEGER NOT NULL, is_purge INTEGER NOT NULL);
 
   -- Changes whose result is unknown. id is the record, and version is that of its outbox entry.
   CREATE TABLE sent_changes (

@@ -1,20 +1,21 @@
 import { RECORD_SCHEMAS } from '@minnebo/domain/recordSchemas.js';
 import { enqueueChanges, outboxTable } from '../../database/outbox.js';
 import { RECORD_TABLES, saveRecords } from '../../database/records.js';
-import { baseTable } from '../../database/syncState.js';
+import { baseTable, tombstoneTable } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
 import { createConflictCopy } from '../conflictCopy.js';
 
 /**
- * Returns `{ type, id, row, base, entry }` for each `{ type, id }`, in order: the journal's row, the
- * server's last known version and the outbox entry. Each is undefined if it does not exist.
+ * Returns `{ type, id, row, base, entry, tombstone }` for each `{ type, id }`, in order. `base` is the
+ * server's last known version, and `entry` the outbox entry. Each is undefined if it does not exist.
  */
 export async function loadLocalRecords({ database }, references) {
   const ids = listIds(references);
   const basesById = indexById(await selectByIds(database, baseTable, ids));
   const entriesById = indexById(await selectByIds(database, outboxTable, ids));
+  const tombstonesById = indexById(await selectByIds(database, tombstoneTable, ids));
   const rows = [];
   for (const [type, group] of groupByKey(references, getType)) {
     rows.push(...(await selectByIds(database, RECORD_TABLES[type], listIds(group))));
@@ -26,6 +27,7 @@ export async function loadLocalRecords({ database }, references) {
     row: rowsById.get(id),
     base: basesById.get(id),
     entry: entriesById.get(id),
+    tombstone: tombstonesById.get(id),
   }));
 }
 
@@ -35,12 +37,14 @@ export async function loadLocalRecords({ database }, references) {
  */
 export async function storeLocalRecords(context, updates) {
   const { database } = context;
+  await replaceRows(database, baseTable, updates, 'base');
   for (const [type, group] of groupByKey(updates, getType)) {
     await replaceRows(database, RECORD_TABLES[type], group, 'row');
-    const pendingRows = group.filter((update) => update.isPending).map((update) => update.row);
+    const pendingRows = group
+      .filter((update) => update.isPending)
+      .map(({ row, base }) => row ?? base);
     await enqueueChanges(database, type, pendingRows);
   }
-  await replaceRows(database, baseTable, updates, 'base');
   await outboxTable.deleteRows(database, listIds(updates.filter((update) => !update.isPending)));
 
   const userId = await getUserId(context);

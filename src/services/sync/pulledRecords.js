@@ -1,10 +1,17 @@
 import { selectChildren } from '../../database/children.js';
 import { RECORD_TABLES } from '../../database/records.js';
+import { tombstoneTable } from '../../database/syncState.js';
 import { indexById } from '../../utils/collections.js';
+import { getUserId } from '../access.js';
 import { getLetterKey, storeLetterKey } from '../letterKeys.js';
 import { getTimestamp } from '../time.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
-import { reconcilePulledRecord, reconcileTombstone } from './reconcile.js';
+import {
+  reconcilePulledRecord,
+  reconcileSupersededRecord,
+  reconcileTombstone,
+} from './reconcile.js';
+import { buildPulledTombstone, isSuperseded } from './tombstones.js';
 
 /** Merges a page of `scope` into the journal, in the context's transaction. */
 export async function applyPulledRecords(context, scope, pulledRecords) {
@@ -12,15 +19,18 @@ export async function applyPulledRecords(context, scope, pulledRecords) {
   const records = pulledRecords.filter((record) => record.type in RECORD_TABLES);
   const localRecords = await loadLocalRecords(context, records);
   const childrenById = indexById(await selectChildren(context.database));
+  const userId = await getUserId(context);
   const updates = [];
-  for (const [index, record] of records.entries()) {
-    const localRecord = localRecords[index];
-    const childId = getChildId(record, localRecord);
-    if (isApplicable({ ...record, scope }, localRecord, childrenById.get(childId))) {
-      updates.push(await createUpdate(context, { ...record, scope, childId }, localRecord));
-    }
+  const tombstones = [];
+  for (const [index, localRecord] of localRecords.entries()) {
+    const record = { ...records[index], scope, childId: getChildId(records[index], localRecord) };
+    const child = childrenById.get(record.childId);
+    if (!isApplicable(record, localRecord, child)) continue;
+    updates.push(await createUpdate(context, record, localRecord));
+    if (!record.data) tombstones.push(buildPulledTombstone(record, child, userId));
   }
   await storeLocalRecords(context, updates);
+  await tombstoneTable.upsertRows(context.database, tombstones.filter(Boolean));
 }
 
 function getChildId(record, { row, base, entry }) {
@@ -39,6 +49,7 @@ function isApplicable(record, { row, base }, child) {
 
 function createUpdate(context, record, localRecord) {
   if (!record.data) return reconcileTombstone(localRecord);
+  if (isSuperseded(record, localRecord)) return reconcileSupersededRecord(localRecord, record);
   if (record.type === 'letter') return createLetterUpdate(context, record, localRecord);
   return reconcilePulledRecord(localRecord, record, getTimestamp(context));
 }

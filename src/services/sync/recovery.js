@@ -1,8 +1,9 @@
 import { canManageChild } from '@minnebo/domain/permissions.js';
 import { selectChildren } from '../../database/children.js';
-import { enqueueChanges } from '../../database/outbox.js';
+import { enqueueChanges, outboxTable } from '../../database/outbox.js';
 import { replaceAccountId, selectRecordsOfChild } from '../../database/syncQueries.js';
 import {
+  baseTable,
   cursorTable,
   deleteAllSyncState,
   deleteChildSyncState,
@@ -31,7 +32,22 @@ export async function resetChildSyncState(context, childId) {
   }
 }
 
-export async function resetJournalSyncState(context) {
+/** Resets every child. Each outbox entry keeps its `formerBase`, which dates it against the backup. */
+export async function applyServerRestore(context) {
+  const { database } = context;
+  const bases = await baseTable.selectRows(database);
+  const formerBasesById = new Map(
+    bases.map(({ id, scope, revision }) => [id, { scope, revision }]),
+  );
+  await resetJournalSyncState(context);
+  const entries = await outboxTable.selectRows(database);
+  await outboxTable.upsertRows(
+    database,
+    entries.map((entry) => ({ ...entry, formerBase: formerBasesById.get(entry.id) })),
+  );
+}
+
+async function resetJournalSyncState(context) {
   await deleteAllSyncState(context.database);
   for (const child of await selectChildren(context.database)) {
     await resetChildSyncState(context, child.id);

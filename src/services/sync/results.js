@@ -6,6 +6,7 @@ import {
   rewindCursors,
   selectCursor,
   sentChangeTable,
+  tombstoneTable,
 } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
 import { indexById, listIds } from '../../utils/collections.js';
@@ -78,7 +79,11 @@ async function updateBases({ database }, appliedChanges) {
     database,
     bases.filter((base) => base.data),
   );
-  await baseTable.deleteRows(database, listIds(bases.filter((base) => !base.data)));
+  const tombstones = bases
+    .filter((base) => !base.data)
+    .map(({ id, revision }) => ({ id, revision, isPurge: true }));
+  await baseTable.deleteRows(database, listIds(tombstones));
+  await tombstoneTable.upsertRows(database, tombstones);
 }
 
 async function deleteUnchangedEntries({ database }, appliedChanges) {

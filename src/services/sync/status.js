@@ -4,7 +4,7 @@ import { cursorTable, PRIVATE_PARTITION_ID } from '../../database/syncState.js';
 import { indexById } from '../../utils/collections.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { assignNewIds } from './newIds.js';
-import { resetChildSyncState, resetJournalSyncState } from './recovery.js';
+import { applyServerRestore, resetChildSyncState } from './recovery.js';
 import { applyRemoval } from './removal.js';
 
 export function getMembershipFields({ role, ownerPlan, sharedCloud }) {
@@ -33,7 +33,7 @@ async function applyServerEpoch(context, status) {
   const storedEpoch = await getSetting(context, 'serverEpoch');
   const isRestored = storedEpoch !== null && storedEpoch !== serverEpoch;
   if (isRestored || (await hasCursorAheadOfServer(context, status))) {
-    await resetJournalSyncState(context);
+    await applyServerRestore(context);
   }
   if (storedEpoch !== serverEpoch) await updateSettings(context, { serverEpoch });
 }

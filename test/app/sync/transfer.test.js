@@ -8,6 +8,7 @@ import {
   stopSync,
 } from '../../../src/services/sync/index.js';
 import { startApiServer } from '../../support/apiServer.js';
+import { registerCleanup } from '../../support/cleanup.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
 import { signInDevice, syncDevice } from '../../support/sync.js';
@@ -174,6 +175,7 @@ test('pullRecords resolves with the pulled memories while a push is unanswered',
   await syncDevice(otherPhone);
   await addMemory(phone, child, { title: 'Queued' });
   phone.adapters.network.holdResponse('POST /sync/push');
+  registerCleanup(() => stopSync(phone.context));
 
   await pullRecords(phone.context);
 
