@@ -10,6 +10,7 @@ import {
   selectLatestReport,
   selectUnsentReports,
 } from '../database/reports.js';
+import { logUnexpectedError } from '../utils/errors.js';
 import { awaitWithTimeout } from '../utils/timeout.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from './api.js';
 import { createId } from './ids.js';
@@ -37,15 +38,17 @@ export async function submitReport(context, { memoryId, reason, note: typedNote 
   try {
     await awaitWithTimeout(sendReport(context, report), MAX_SUBMISSION_WAIT_MS);
     return { isSent: true };
-  } catch {
+  } catch (error) {
+    logUnexpectedError(context, error);
     return { isSent: false };
   }
 }
 
 /** A report that fails stays queued, and does not block the others. */
 export async function sendQueuedReports(context) {
-  const reports = await selectUnsentReports(context.database);
-  await Promise.allSettled(reports.map((report) => sendReport(context, report)));
+  for (const report of await selectUnsentReports(context.database)) {
+    await sendReport(context, report).catch((error) => logUnexpectedError(context, error));
+  }
 }
 
 export function getLatestReport({ database }, memoryId) {
