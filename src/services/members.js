@@ -1,3 +1,4 @@
+import { canManageChild } from '@minnebo/domain/permissions.js';
 import { childTable } from '../database/children.js';
 import { MEMBER_FIELDS, memberTable, selectMembers } from '../database/members.js';
 import { selectById } from '../database/table.js';
@@ -33,7 +34,10 @@ export async function refreshMembers(context, childId, signal) {
     const storedRows = await selectMembers(transaction, childId);
     const storedRowsById = indexById(storedRows);
     const rowsById = indexById(rows);
-    const obsoleteRows = storedRows.filter((row) => !rowsById.has(row.id));
+    const userIds = rows.map((row) => row.userId);
+    const obsoleteRows = storedRows.filter((row) =>
+      isRestoredAuthor(child, row) ? userIds.includes(row.userId) : !rowsById.has(row.id),
+    );
     const changedRows = rows.filter((row) => !isSameMember(row, storedRowsById.get(row.id)));
     await memberTable.deleteRows(transaction, listIds(obsoleteRows));
     await memberTable.upsertRows(transaction, changedRows);
@@ -59,6 +63,11 @@ function updateStoredMember({ database }, id, fields) {
     const member = await selectById(transaction, memberTable, id);
     if (member) await memberTable.upsertRows(transaction, [{ ...member, ...fields }]);
   });
+}
+
+/** The server gives the owner every member's email, so a member without one came from a backup. */
+function isRestoredAuthor(child, { userId, email }) {
+  return canManageChild(child.role) && userId !== null && email === null;
 }
 
 function isSameMember(row, storedRow) {
