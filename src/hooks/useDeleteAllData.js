@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { deleteAllData } from '../services/deleteAllData.js';
 import { getDeviceLanguage } from '../services/settings.js';
+import { showDialog } from '../store/dialog.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
 import { useConfirmedMutation } from './useConfirmedMutation.js';
@@ -9,7 +10,7 @@ import { useJournal } from './useJournal.js';
 
 /** Deletes everything, and returns to onboarding. */
 export function useDeleteAllData() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const context = useJournal();
 
   return useConfirmedMutation(deleteAllData, {
@@ -21,12 +22,25 @@ export function useDeleteAllData() {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     }),
-    onSuccess({ isAccountDeleted }) {
-      const key = isAccountDeleted ? 'deleteAllData.accountDeleted' : 'deleteAllData.deviceDeleted';
+    onSuccess(result) {
       resetTimelineQuery();
       router.dismissTo('/');
       // The chosen language was deleted too.
-      showSnackbar(t(key, { lng: getDeviceLanguage(context) }));
+      showResult(i18n.getFixedT(getDeviceLanguage(context)), result);
     },
   });
+}
+
+function showResult(t, { isAccountDeleted, isCacheCleared }) {
+  if (isCacheCleared) {
+    showSnackbar(
+      t(isAccountDeleted ? 'deleteAllData.accountDeleted' : 'deleteAllData.deviceDeleted'),
+    );
+  } else {
+    showDialog({
+      icon: 'alert-circle-outline',
+      message: t('deleteAllData.cacheRemains'),
+      confirmLabel: t('common.ok'),
+    });
+  }
 }

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { changeMemberRole, getFamily, removeMember } from '../services/members.js';
 import {
   countOwnMemories,
@@ -8,6 +9,7 @@ import {
 } from '../services/membership.js';
 import { requestSync } from '../services/sync/index.js';
 import { useAccount } from './useAccount.js';
+import { useConfirmedMutation } from './useConfirmedMutation.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -61,7 +63,17 @@ export function useRemoveMember() {
 }
 
 export function useLeaveFamily() {
-  return useServiceMutation(leaveFamily);
+  const { t } = useTranslation();
+  return useConfirmedMutation(leaveFamily, {
+    getDialogOptions: () => ({
+      icon: 'cloud-offline-outline',
+      title: t('family.leaveUnsyncedTitle'),
+      message: t('family.leaveUnsyncedMessage'),
+      confirmLabel: t('family.leaveUnsyncedConfirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    }),
+  });
 }
 
 export function useOwnMemoryCounts(childId) {

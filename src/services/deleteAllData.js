@@ -1,19 +1,23 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { validateConfirmationText } from '@minnebo/domain/validation.js';
+import { selectChildren } from '../database/children.js';
 import { deleteAllRows } from '../database/deleteAllRows.js';
+import { logUnexpectedError } from '../utils/errors.js';
 import { sendApiRequest } from './api.js';
 import { deleteAllLetterKeys } from './letterKeys.js';
 import { MEDIA_DIRECTORY } from './mediaFiles.js';
+import { assertPrivacyChangesSent } from './membership.js';
 import { endSession, getAccount } from './session.js';
 import { getSetting, getTranslator, updateSettings } from './settings.js';
 import { stopSync } from './sync/index.js';
 
-// expo-asset copies the bundled fonts here, and reuses their paths until the process ends.
-const BUNDLED_ASSET_PREFIX = 'ExponentAsset-';
+// Cache entries that stay: the bundled fonts, whose paths expo-asset reuses until the process ends,
+// and those of iOS, which can deny the app the permission to delete them.
+const SYSTEM_CACHE_ENTRY_PATTERN = /^(ExponentAsset-|com\.apple\.|Snapshots$)/;
 
 /**
- * Deletes the account on the server, and then everything on the device. If an account that is not
- * signed in would keep its data, it rejects with `confirmation_required` unless `isConfirmed`.
+ * Deletes the account on the server, and then everything on the device. If data would unexpectedly
+ * remain on the server, it rejects with `confirmation_required` unless `isConfirmed`.
  */
 export async function deleteAllData(context, { confirmationText, isConfirmed = false }) {
   const t = await getTranslator(context);
@@ -24,18 +28,22 @@ export async function deleteAllData(context, { confirmationText, isConfirmed = f
   const wasSyncEnabled = await getSetting(context, 'isSyncEnabled');
   await stopSync(context);
   if (account) await deleteAccount(context, wasSyncEnabled);
-  await deleteLocalData(context);
-  return { isAccountDeleted: account !== null };
+  const { isCacheCleared } = await deleteLocalData(context);
+  return { isAccountDeleted: account !== null, isCacheCleared };
 }
 
 async function assertNoServerDataRemains(context, account) {
   const accountId =
     (await getSetting(context, 'journalAccountId')) ?? (await getSetting(context, 'lastAccountId'));
-  if (accountId === null || accountId === account?.id) return;
-  throw new AppError('confirmation_required', `accountId ${accountId} is not signed in`, {
-    reason: account ? 'otherAccount' : 'signedOut',
-    email: account?.email,
-  });
+  if (accountId !== null && accountId !== account?.id) {
+    throw new AppError('confirmation_required', `accountId ${accountId} is not signed in`, {
+      reason: account ? 'otherAccount' : 'signedOut',
+      email: account?.email,
+    });
+  }
+  for (const child of await selectChildren(context.database)) {
+    await assertPrivacyChangesSent(context, child);
+  }
 }
 
 async function deleteAccount(context, wasSyncEnabled) {
@@ -56,21 +64,27 @@ async function deleteLocalData(context) {
     await endSession(context);
     await deleteAllLetterKeys(context);
     await files.deleteDirectory(files.getDocumentUri(MEDIA_DIRECTORY));
-    await clearCacheDirectory(files);
+    const isCacheCleared = await clearCacheDirectory(context);
     await deleteAllRows(context.database);
+    return { isCacheCleared };
   } catch (error) {
+    logUnexpectedError(context, error);
     throw new AppError('deletion_incomplete', error.message);
   }
 }
 
-async function clearCacheDirectory(files) {
-  const entries = await files.listDirectory(files.getCacheUri(''));
-  // The operating system also keeps entries here, and can deny the app the permission to delete them.
-  await Promise.allSettled(
-    entries
-      .filter(({ name }) => !name.startsWith(BUNDLED_ASSET_PREFIX))
-      .map(({ uri, isDirectory }) =>
-        isDirectory ? files.deleteDirectory(uri) : files.deleteFile(uri),
-      ),
-  );
+/** Returns false if an entry remains. Such an entry must not prevent the deletion of the rows. */
+async function clearCacheDirectory(context) {
+  const { files } = context;
+  let isCleared = true;
+  for (const { name, uri, isDirectory } of await files.listDirectory(files.getCacheUri(''))) {
+    if (SYSTEM_CACHE_ENTRY_PATTERN.test(name)) continue;
+    try {
+      await (isDirectory ? files.deleteDirectory(uri) : files.deleteFile(uri));
+    } catch (error) {
+      logUnexpectedError(context, error);
+      isCleared = false;
+    }
+  }
+  return isCleared;
 }

@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { canManageChild } from '@minnebo/domain/permissions.js';
 import { childTable, selectChildren } from '../database/children.js';
-import { countMemoriesByAuthor } from '../database/familyQueries.js';
+import { countMemoriesByAuthor, hasUnsentPrivacyChanges } from '../database/familyQueries.js';
 import { deleteChildSyncRows } from '../database/syncState.js';
 import { selectById } from '../database/table.js';
 import { parseInviteCode } from '../utils/inviteCode.js';
@@ -54,8 +54,9 @@ export async function refreshFamily(context, childId) {
 }
 
 /** The child stays on the device, as removed, only if it holds memories that the user wrote. */
-export async function leaveFamily(context, childId) {
+export async function leaveFamily(context, { childId, isConfirmed = false }) {
   await refreshFamily(context, childId);
+  if (!isConfirmed) await assertPrivacyChangesSent(context, await getChild(context, childId));
   const { members } = await getFamily(context, childId);
   const membership = members.find((member) => member.isCurrentUser);
   if (membership) {
@@ -64,6 +65,18 @@ export async function leaveFamily(context, childId) {
   await endAccess(context, childId);
   const { memoryCount, deletedMemoryCount } = await countOwnMemories(context, childId);
   if (memoryCount + deletedMemoryCount === 0) await deleteRemovedChild(context, childId);
+}
+
+/**
+ * Rejects with `confirmation_required` if the owner still has a memory that the member has deleted or
+ * made private. Once the membership has ended, that change can no longer be sent.
+ */
+export async function assertPrivacyChangesSent(context, { id, role, accessStatus }) {
+  if (canManageChild(role) || accessStatus !== 'active') return;
+  if (!(await hasUnsentPrivacyChanges(context.database, id))) return;
+  throw new AppError('confirmation_required', `childId ${id} has unsent privacy changes`, {
+    reason: 'unsentPrivacyChanges',
+  });
 }
 
 /** Returns `{ memoryCount, deletedMemoryCount }`. */

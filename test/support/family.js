@@ -5,8 +5,8 @@ import { createInvite } from '../../src/services/invites.js';
 import { acceptInvite } from '../../src/services/membership.js';
 import { startApiServer } from './apiServer.js';
 import { createDevice } from './device.js';
-import { addChild } from './fixtures.js';
-import { signInWithCode, syncDevice } from './sync.js';
+import { addChild, addMemory } from './fixtures.js';
+import { signInWithCode, syncDevice, syncDevices } from './sync.js';
 import { OWNER_EMAIL } from './syncScenario.js';
 import { pressButton, typeText } from './userActions.js';
 
@@ -24,6 +24,14 @@ export async function startSharedScenario(role) {
   const scenario = await startFamilyScenario();
   const membership = await inviteMember(scenario, { role });
   return { ...scenario, membership, member: await joinOnNewDevice(scenario.server, membership) };
+}
+
+/** Adds a contributor's `memory`, which the owner has pulled, to `startSharedScenario`. */
+export async function startContributionScenario() {
+  const scenario = await startSharedScenario('contributor');
+  const memory = await addMemory(scenario.member, scenario.child, { title: 'At the lake' });
+  await syncDevices(scenario.member, scenario.owner);
+  return { ...scenario, memory };
 }
 
 export async function createSignedInDevice(server, email, deviceOptions) {

@@ -28,7 +28,7 @@ export default function FamilyOverview({ child }) {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) leaveMutation.mutate(child.id);
+    if (isConfirmed) leaveMutation.mutate({ childId: child.id });
   }
 
   return (

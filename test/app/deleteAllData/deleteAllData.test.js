@@ -3,9 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { signOut } from '../../../src/services/account.js';
 import { listChildren } from '../../../src/services/children.js';
 import { deleteAllData } from '../../../src/services/deleteAllData.js';
+import { deleteMemory } from '../../../src/services/memories.js';
 import { getSetting, updateSettings } from '../../../src/services/settings.js';
 import { createDevice } from '../../support/device.js';
-import { listServerMedia, startSharedScenario } from '../../support/family.js';
+import {
+  listServerMedia,
+  startContributionScenario,
+  startSharedScenario,
+} from '../../support/family.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { addLetter } from '../../support/letters.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -30,6 +35,15 @@ async function startJournalScenario() {
 
 function deleteDeviceData({ context }) {
   return deleteAllData(context, { confirmationText: 'DELETE' });
+}
+
+async function createDeviceWithUndeletableCacheFile(fileName) {
+  const device = await createDevice();
+  const { files } = device.adapters;
+  await addChild(device);
+  await files.writeText(files.getCacheUri(fileName), 'content');
+  jest.spyOn(files, 'deleteFile').mockRejectedValue(new Error('EACCES'));
+  return device;
 }
 
 async function submitDeletionForm(device, confirmationText = 'DELETE') {
@@ -60,14 +74,22 @@ describe('on the server', () => {
   });
 
   test('leaves the memories of a contributor with the owner', async () => {
-    const { owner, member, child } = await startSharedScenario('contributor');
-    await addMemory(member, child, { title: 'At the lake' });
-    await syncDevice(member);
+    const { owner, member } = await startContributionScenario();
 
     await deleteDeviceData(member);
     await syncDevice(owner);
 
     expect(await listTitles(owner)).toEqual(['At the lake']);
+  });
+
+  test('asks first if another family still has a memory that the user deleted', async () => {
+    const { member, memory } = await startContributionScenario();
+    await deleteMemory(member.context, memory.id);
+
+    await expect(deleteDeviceData(member)).rejects.toMatchObject({
+      code: 'confirmation_required',
+      details: { reason: 'unsentPrivacyChanges' },
+    });
   });
 
   test('asks first if the journal belongs to another account than the signed-in one', async () => {
@@ -137,6 +159,12 @@ describe('on the device', () => {
     ]);
   });
 
+  test('ignores a cache entry of the operating system that cannot be deleted', async () => {
+    const device = await createDeviceWithUndeletableCacheFile('com.apple.dyld');
+
+    expect(await deleteDeviceData(device)).toMatchObject({ isCacheCleared: true });
+  });
+
   test('completes on a retry after a local failure', async () => {
     const { phone } = await startJournalScenario();
     jest.spyOn(phone.adapters.files, 'deleteDirectory').mockRejectedValueOnce(new Error('EIO'));
@@ -182,6 +210,15 @@ describe('the screen', () => {
     expect(await screen.findByText(/^The server could not be reached/)).toBeOnTheScreen();
     expect(await listTitles(phone)).toEqual(['First snow', 'A hard night']);
     expect(await getSetting(phone.context, 'isSyncEnabled')).toBe(true);
+  });
+
+  test('says that a cached file could not be deleted', async () => {
+    const device = await createDeviceWithUndeletableCacheFile('export.zip');
+
+    await submitDeletionForm(device);
+
+    expect(await screen.findByText(/temporary files could not be deleted/)).toBeOnTheScreen();
+    expect(screen.queryByText('The data on this phone is deleted')).not.toBeOnTheScreen();
   });
 
   test('while signed out, asks first and claims only the local deletion', async () => {

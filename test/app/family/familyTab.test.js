@@ -5,6 +5,7 @@ import {
   refreshMembers,
   removeMember,
 } from '../../../src/services/members.js';
+import { deleteMemory } from '../../../src/services/memories.js';
 import { stopSync } from '../../../src/services/sync/index.js';
 import { formatInviteCode } from '../../../src/utils/inviteCode.js';
 import { startApiServer } from '../../support/apiServer.js';
@@ -14,6 +15,7 @@ import {
   completeSignIn,
   inviteMember,
   joinOnNewDevice,
+  startContributionScenario,
   startFamilyScenario,
   startSharedScenario,
 } from '../../support/family.js';
@@ -58,6 +60,22 @@ describe('the owner', () => {
     await pressButton('Sync and create invite');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/your earlier memories/);
+  });
+
+  test('cannot change a choice that the invite is being created with', async () => {
+    const { owner } = await startFamilyScenario();
+    const response = owner.adapters.network.holdResponse('POST /invites');
+    await renderApp(owner, { initialUrl: '/invite' });
+    await selectOption('Share them');
+    await typeText('Your name', 'Elin');
+    await pressButton('Sync and create invite');
+    await screen.findByText('Syncing the journal first');
+
+    await selectOption('Keep them private');
+
+    expect(screen.getByRole('radio', { name: 'Share them' })).toBeChecked();
+    response.releaseResponse();
+    await screen.findByText('Your invite is ready');
   });
 
   test('gets the Premium sheet for a second invite on the free plan', async () => {
@@ -150,6 +168,19 @@ describe('a member', () => {
     await pressButton('Leave');
 
     expect(await screen.findByText('Welcome to Minnebo')).toBeOnTheScreen();
+  });
+
+  test('can leave although a deletion is not synced', async () => {
+    const { member, memory } = await startContributionScenario();
+    await stopSync(member.context);
+    await deleteMemory(member.context, memory.id);
+    await openFamilyTab(member);
+
+    await pressButton(/^Leave Mira/);
+    await pressButton('Leave');
+    await pressButton('Leave anyway');
+
+    expect(await screen.findByText('Access removed')).toBeOnTheScreen();
   });
 
   test('keeps an unsent memory after a demotion, without "Access removed"', async () => {

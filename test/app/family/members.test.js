@@ -1,6 +1,7 @@
 import { updateDisplayName } from '../../../src/services/account.js';
 import { sendApiRequest } from '../../../src/services/api.js';
 import { listChildren } from '../../../src/services/children.js';
+import { deleteAllData } from '../../../src/services/deleteAllData.js';
 import { createId } from '../../../src/services/ids.js';
 import {
   changeMemberRole,
@@ -13,16 +14,25 @@ import {
   leaveFamily,
   refreshFamily,
 } from '../../../src/services/membership.js';
+import { deleteMemory } from '../../../src/services/memories.js';
 import { stopSync } from '../../../src/services/sync/index.js';
+import { startApiServer } from '../../support/apiServer.js';
+import { exportArchive, restoreOnNewPhone } from '../../support/backup.js';
 import {
   getLastSignedUrl,
   inviteMember,
   joinWithCode,
+  startContributionScenario,
   startSharedScenario,
 } from '../../support/family.js';
 import { addMemory } from '../../support/fixtures.js';
-import { syncDevice, syncDevices } from '../../support/sync.js';
-import { countMediaFiles, findMemory, listTitles } from '../../support/syncScenario.js';
+import { signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
+import {
+  countMediaFiles,
+  findMemory,
+  listTitles,
+  OWNER_EMAIL,
+} from '../../support/syncScenario.js';
 
 describe('refreshMembers', () => {
   test('commits no change if the list is unchanged', async () => {
@@ -37,15 +47,44 @@ describe('refreshMembers', () => {
   });
 
   test('updates the author name of a memory', async () => {
-    const { owner, member, child } = await startSharedScenario('contributor');
-    const memory = await addMemory(member, child);
-    await syncDevices(member, owner);
-    await refreshMembers(owner.context, child.id);
+    const { owner, member, child, memory } = await startContributionScenario();
     await updateDisplayName(member.context, 'Birgitta');
 
     await refreshMembers(owner.context, child.id);
 
     expect(await findMemory(owner, memory)).toMatchObject({ authorName: 'Birgitta' });
+  });
+
+  test('drops the author name of a deleted account', async () => {
+    const { owner, member, child, memory } = await startContributionScenario();
+    await deleteAllData(member.context, { confirmationText: 'DELETE' });
+
+    await refreshMembers(owner.context, child.id);
+
+    expect(await findMemory(owner, memory)).toMatchObject({ authorName: null });
+  });
+
+  test('keeps a restored author name that the server does not know', async () => {
+    const { owner, child, memory } = await startContributionScenario();
+    const server = await startApiServer();
+    const newPhone = await restoreOnNewPhone(await exportArchive(owner), { server });
+    await signInDevice(newPhone, server, OWNER_EMAIL);
+    await syncDevice(newPhone);
+
+    await refreshMembers(newPhone.context, child.id);
+
+    expect(await findMemory(newPhone, memory)).toMatchObject({ authorName: 'Mormor' });
+  });
+
+  test('replaces a restored author name with the server’s', async () => {
+    const { server, owner, member, child, memory } = await startContributionScenario();
+    const newPhone = await restoreOnNewPhone(await exportArchive(owner), { server });
+    await signInDevice(newPhone, server, OWNER_EMAIL);
+    await updateDisplayName(member.context, 'Birgitta');
+
+    await refreshMembers(newPhone.context, child.id);
+
+    expect(await findMemory(newPhone, memory)).toMatchObject({ authorName: 'Birgitta' });
   });
 
   test('stores nothing if access ended while the response was in transit', async () => {
@@ -152,7 +191,7 @@ describe('leaving', () => {
     await addMemory(owner, child, { kind: 'photo' });
     await syncDevices(owner, member);
 
-    await leaveFamily(member.context, child.id);
+    await leaveFamily(member.context, { childId: child.id });
     await syncDevice(member);
 
     expect(await listChildren(member.context)).toEqual([]);
@@ -163,15 +202,26 @@ describe('leaving', () => {
     const { member, child } = await startSharedScenario('contributor');
     await addMemory(member, child, { title: 'Unsent' });
 
-    await leaveFamily(member.context, child.id);
+    await leaveFamily(member.context, { childId: child.id });
 
     expect(await listTitles(member)).toEqual(['Unsent']);
+  });
+
+  test('asks first if the family still has a memory that the member deleted', async () => {
+    const { member, child, memory } = await startContributionScenario();
+    await deleteMemory(member.context, memory.id);
+
+    const result = leaveFamily(member.context, { childId: child.id });
+
+    await expect(result).rejects.toMatchObject({ code: 'confirmation_required' });
   });
 
   test('is refused for the owner', async () => {
     const { owner, child } = await startSharedScenario('viewer');
 
-    await expect(leaveFamily(owner.context, child.id)).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(leaveFamily(owner.context, { childId: child.id })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   });
 });
 

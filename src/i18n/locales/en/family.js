@@ -27,6 +27,10 @@ export default {
     leaveMessage:
       'The family’s memories are removed from this phone, and you need a new invite to come back. Any memories you have shared stay in the journal.',
     leaveConfirm: 'Leave',
+    leaveUnsyncedTitle: 'A change is not synced yet',
+    leaveUnsyncedMessage:
+      'The family still has a memory that you deleted or made private. Sync first, or it stays in their journal.',
+    leaveUnsyncedConfirm: 'Leave anyway',
     signedOut:
       'You are signed out. The family gets none of your changes, not even when you make a memory private.',
     signInAndSync: 'Sign in and sync',
@@ -45,8 +49,8 @@ export default {
     earlierMemories: 'Memories you have already saved',
     earlierOptions: { shared: 'Share them', private: 'Keep them private' },
     earlierHints: {
-      shared: 'The family sees the story so far',
-      private: 'You can share them one by one later',
+      shared: 'The family sees the story so far.',
+      private: 'You can share them one by one later. Until then, new recaps leave them out.',
     },
     newMemoriesHint: 'New memories are shared unless you mark them Private.',
     namePlaceholder: 'Such as Mum or Elin',

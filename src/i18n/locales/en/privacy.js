@@ -14,11 +14,11 @@ export default {
     },
     sync: {
       title: 'Sync is your choice',
-      text: 'Sync starts when you turn it on, invite someone or join a journal. It stores your whole journal on the server, private memories and letters included. Synced content is not end-to-end encrypted, so the people who run the server can read it, even a locked letter.',
+      text: 'Sync starts when you turn it on, sign in to get your journal back, invite someone or join a journal. It stores your whole journal on the server, private memories and letters included. Synced content is not end-to-end encrypted, so the people who run the server can read it, even a locked letter.',
     },
     family: {
       title: 'What your family sees',
-      text: 'Members see the child’s name, birth date and photo, shared memories, sent recaps and each other’s names. Only the owner sees their email addresses. No member sees your private memories, letters or yearbooks.\n\nWhen you remove a member or make a memory private, it leaves their phone the next time that phone syncs. Screenshots, saved copies and emailed recaps cannot be taken back.',
+      text: 'Members see the child’s name, birth date and photo, shared memories, sent recaps and each other’s names. Only the owner sees their email addresses. No member sees your private memories, letters or yearbooks.\n\nThe owner can edit or delete any shared memory. A memory that you make private leaves a member’s phone once both phones have synced. A removed member’s phone deletes the family’s memories at its next sync.\n\nA recap that you email travels as ordinary email. Emails, screenshots and saved copies cannot be taken back.',
     },
     media: {
       title: 'Location',
@@ -52,11 +52,15 @@ export default {
       signedOut:
         'You are signed out, so only this phone is emptied. Your account and anything it has synced are not deleted.',
       otherAccount:
-        'This journal was synced with another account than {{email}}. That account and its copy are not deleted.',
+        'This journal was synced with an account other than {{email}}. That account and its copy are not deleted.',
+      unsentPrivacyChanges:
+        'Someone else’s journal still has a memory that you deleted or made private. Sync first, or it stays there.',
     },
     remainingConfirm: 'Delete anyway',
     accountDeleted: 'Your account and the data on this phone are deleted',
     deviceDeleted: 'The data on this phone is deleted',
+    cacheRemains:
+      'Your journal is deleted, but some temporary files could not be deleted. They may hold photos or an export. Uninstall Minnebo to remove them.',
   },
   errors: {
     deletion_failed:

@@ -26,6 +26,10 @@ export default {
     leaveMessage:
       'Familjens minnen tas bort från telefonen, och du behöver en ny inbjudan för att komma tillbaka. Minnen som du har delat finns kvar i dagboken.',
     leaveConfirm: 'Lämna',
+    leaveUnsyncedTitle: 'En ändring är inte synkad än',
+    leaveUnsyncedMessage:
+      'Familjen har fortfarande ett minne som du har raderat eller gjort privat. Synka först, annars blir det kvar i deras dagbok.',
+    leaveUnsyncedConfirm: 'Lämna ändå',
     signedOut:
       'Du är utloggad. Familjen får inga av dina ändringar, inte ens när du gör ett minne privat.',
     signInAndSync: 'Logga in och synka',
@@ -44,8 +48,8 @@ export default {
     earlierMemories: 'Minnen du redan har sparat',
     earlierOptions: { shared: 'Dela dem', private: 'Håll dem privata' },
     earlierHints: {
-      shared: 'Familjen ser det som hänt hittills',
-      private: 'Du kan dela dem ett i taget senare',
+      shared: 'Familjen ser det som hänt hittills.',
+      private: 'Du kan dela dem ett i taget senare. Tills dess tas de inte med i nya återblickar.',
     },
     newMemoriesHint: 'Nya minnen delas om du inte gör dem privata.',
     namePlaceholder: 'Till exempel Mamma',
@@ -56,10 +60,10 @@ export default {
     readyMessage:
       'Skicka den till en person. Den som först använder länken eller koden får åtkomst.',
     code: 'Inbjudningskod',
-    validity: 'Gäller en gång, till {{expiresAt, dayAndMonth}}',
+    validity: 'Kan användas en gång, senast {{expiresAt, dayAndMonth}}',
     share: 'Dela inbjudan',
     message:
-      'Du är inbjuden till {{name, possessive}} dagbok i Minnebo.\n\n{{inviteUrl}}\n\nÖppna länken i telefonen eller ange koden {{code}} i appen. Den gäller en gång, till den {{expiresAt, longDate}}.',
+      'Du är inbjuden till {{name, possessive}} dagbok i Minnebo.\n\n{{inviteUrl}}\n\nÖppna länken i telefonen eller ange koden {{code}} i appen. Den kan användas en gång, senast den {{expiresAt, longDate}}.',
     summary: '{{roleName}} · till {{expiresAt, dayAndMonth}}',
     pendingTitle: 'Väntande inbjudan',
     cancel: 'Återkalla inbjudan',

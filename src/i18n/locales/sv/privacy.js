@@ -14,11 +14,11 @@ export default {
     },
     sync: {
       title: 'Du väljer om du vill synka',
-      text: 'Synk startar när du slår på den, bjuder in någon eller går med i en dagbok. Då sparas hela din dagbok på servern, även privata minnen och brev. Det som synkas är inte totalsträckskrypterat (end-to-end), så de som driver servern kan läsa det, även låsta brev.',
+      text: 'Synk startar när du slår på den, loggar in för att hämta din dagbok, bjuder in någon eller går med i en dagbok. Då sparas hela din dagbok på servern, även privata minnen och brev. Det som synkas är inte totalsträckskrypterat (end-to-end), så de som driver servern kan läsa det, även låsta brev.',
     },
     family: {
       title: 'Det här ser familjen',
-      text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen, skickade återblickar och varandras namn. Bara ägaren ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nNär du tar bort en medlem eller gör ett minne privat försvinner innehållet från medlemmens telefon nästa gång den synkar. Skärmbilder, sparade kopior och mejlade återblickar går inte att ta tillbaka.',
+      text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen, skickade återblickar och varandras namn. Bara ägaren ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nÄgaren kan ändra eller radera alla delade minnen. Ett minne som du gör privat försvinner från en medlems telefon när båda telefonerna har synkat. Hos en borttagen medlem raderas familjens minnen vid nästa synk.\n\nEn återblick som du mejlar skickas som vanlig e-post. Mejl, skärmbilder och sparade kopior går inte att ta tillbaka.',
     },
     media: {
       title: 'Plats',
@@ -53,10 +53,14 @@ export default {
         'Du är utloggad, så bara den här telefonen töms. Ditt konto och det som har synkats raderas inte.',
       otherAccount:
         'Dagboken har synkats med ett annat konto än {{email}}. Det kontot och dess kopia raderas inte.',
+      unsentPrivacyChanges:
+        'Någon annans dagbok har fortfarande ett minne som du har raderat eller gjort privat. Synka först, annars blir det kvar där.',
     },
     remainingConfirm: 'Radera ändå',
     accountDeleted: 'Ditt konto och appens data har raderats',
     deviceDeleted: 'Appens data i telefonen har raderats',
+    cacheRemains:
+      'Dagboken har raderats, men några tillfälliga filer gick inte att radera. De kan innehålla foton eller en export. Avinstallera Minnebo för att ta bort dem.',
   },
   errors: {
     deletion_failed:
