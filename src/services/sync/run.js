@@ -1,6 +1,7 @@
 import { sumUploadBytes } from '../../database/outbox.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { sendApiRequest } from '../api.js';
+import { applyRemoteFirstInvites } from '../earlierMemories.js';
 import { runInTransaction } from '../journal.js';
 import { deleteReleasedFiles } from '../mediaFiles.js';
 import { updateSettings } from '../settings.js';
@@ -51,9 +52,11 @@ async function recordError(context, recordIds, error) {
 async function runRound(context, run) {
   const status = await sendApiRequest(context, { path: '/sync/status', signal: run.signal });
   await runInTransaction(context, (transactionContext) => applyStatus(transactionContext, status));
+  await applyRemoteFirstInvites(context, status, { hasPulled: false });
   // A pull before the acknowledgement would merge this device's own change as someone else's.
   if (await resendChanges(context, run)) return true;
   await pullPartitions(context, run, status);
+  await applyRemoteFirstInvites(context, status, { hasPulled: true });
   run.onPull();
   await deleteReleasedFiles(context);
   return pushNextRecords(context, run);

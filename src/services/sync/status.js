@@ -55,7 +55,9 @@ async function applyMembership(context, child, remoteChild) {
     return;
   }
   if (child.accessStatus === 'removed') await resetChildSyncState(context, child.id);
-  await updateChild(context, child, getMembershipFields(remoteChild));
+  // `applyRemoteFirstInvites` turns sharedCloud on, once it has hidden the unsynced memories.
+  const sharedCloud = child.sharedCloud && remoteChild.sharedCloud;
+  await updateChild(context, child, { ...getMembershipFields(remoteChild), sharedCloud });
 }
 
 async function updateChild({ database }, child, fields) {
