@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { clearOutboxErrors, hasOutboxEntries, selectOutboxSummary } from '../../database/outbox.js';
+import { clearOutboxErrors, selectOutboxSummary } from '../../database/outbox.js';
 import { logUnexpectedError } from '../../utils/errors.js';
 import { runInTransaction } from '../journal.js';
 import { getAccount } from '../session.js';
@@ -75,11 +75,6 @@ export function downloadMissingFiles(context) {
 export async function retrySync(context) {
   await context.database.runTransaction(clearOutboxErrors);
   await runSync(context);
-}
-
-/** Includes changes that the server has rejected. */
-export function hasUnsentChanges({ database }, childId) {
-  return hasOutboxEntries(database, childId);
 }
 
 export function getOutboxSummary({ database }) {

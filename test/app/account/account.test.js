@@ -2,7 +2,7 @@ import { requestSignInCode, signOut, verifySignInCode } from '../../../src/servi
 import { sendApiRequest } from '../../../src/services/api.js';
 import { discardStaleToken, getAccount, getToken } from '../../../src/services/session.js';
 import { getSetting, updateSettings } from '../../../src/services/settings.js';
-import { hasUnsentChanges } from '../../../src/services/sync/index.js';
+import { getOutboxSummary } from '../../../src/services/sync/index.js';
 import { createDevice } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 import { signInWithCode } from '../../support/sync.js';
@@ -144,6 +144,6 @@ describe('signOut', () => {
     await signOut(phone.context);
 
     expect(await getAccount(phone.context)).toBeNull();
-    expect(await hasUnsentChanges(phone.context, child.id)).toBe(true);
+    expect(await getOutboxSummary(phone.context)).toMatchObject({ pendingCount: 1 });
   });
 });

@@ -8,6 +8,8 @@ import { addMemory, createVideoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { joinFamily, signInWithCode, syncDevice } from '../../support/sync.js';
 import {
+  addOwnerPhone,
+  editMemory,
   findMemory,
   OTHER_EMAIL,
   OWNER_EMAIL,
@@ -128,6 +130,19 @@ describe('Timeline', () => {
 
     expect(await screen.findByRole('progressbar', { name: 'Uploading, 40%' })).toBeOnTheScreen();
   });
+});
+
+test('labels the conflict copy of a body that two phones edited', async () => {
+  const memory = await addMemory(phone, child);
+  await syncDevice(phone);
+  const otherPhone = await addOwnerPhone(server);
+  await editMemory(otherPhone, memory, { body: 'First edit' });
+  await editMemory(phone, memory, { body: 'Second edit' });
+  await syncDevice(otherPhone);
+
+  await renderApp(phone);
+
+  expect(await screen.findByText('Your other version')).toBeOnTheScreen();
 });
 
 test('a viewer who opens a recording can retry its failed download', async () => {

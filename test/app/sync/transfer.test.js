@@ -2,7 +2,7 @@ import { saveRecords } from '../../../src/database/records.js';
 import { saveChild } from '../../../src/services/children.js';
 import { buildMemory, deleteMemory } from '../../../src/services/memories.js';
 import {
-  hasUnsentChanges,
+  getOutboxSummary,
   pullRecords,
   runSync,
   stopSync,
@@ -115,7 +115,7 @@ test('sends nothing about a memory that was purged before it synced', async () =
   const requests = await recordRequests(phone, () => syncDevice(phone));
 
   expect(requests.filter((request) => request !== 'GET /sync/status')).toEqual([]);
-  expect(await hasUnsentChanges(phone.context, child.id)).toBe(false);
+  expect(await getOutboxSummary(phone.context)).toMatchObject({ pendingCount: 0 });
 });
 
 test('drops the reference to a file that the phone has lost, and syncs the text', async () => {
