@@ -80,6 +80,10 @@ export async function sumUploadBytes(database) {
   return byteCount;
 }
 
+export async function hasOutboxEntries(database, childId) {
+  return (await database.getRow('SELECT 1 FROM outbox WHERE child_id = ?', [childId])) !== null;
+}
+
 /** Counts a failure for `ids`, or for every entry if null. `errorCode` is set from `maxCount` on. */
 export async function incrementFailureCounts(transaction, ids, { errorCode, maxCount }) {
   const entries = await transaction.getRows(
