@@ -13,11 +13,11 @@ import { writeTemporaryFile } from './support/temporaryFile.js';
 const trustedChain = await createCertificateChain();
 const untrustedChain = await createCertificateChain();
 
-function createEnv(t, chain = trustedChain) {
+function createEnv(testContext, chain = trustedChain) {
   const rootCertificate = Buffer.from(chain.root.certificate.rawData);
   return {
     APPLE_BUNDLE_ID: 'app.minnebo',
-    APPLE_ROOT_CERTIFICATE_PATH: writeTemporaryFile(t, rootCertificate),
+    APPLE_ROOT_CERTIFICATE_PATH: writeTemporaryFile(testContext, rootCertificate),
   };
 }
 
@@ -26,14 +26,14 @@ function verifyReceipt(env, receipt) {
 }
 
 describe('Apple transaction', () => {
-  test('returns the purchase of a signed transaction', async (t) => {
+  test('returns the purchase of a signed transaction', async (testContext) => {
     const receipt = await signTransaction(trustedChain, {
       originalTransactionId: '1000000000000007',
       productId: 'app.minnebo.premium.annual',
       expiresDate: Date.parse('2026-03-01T10:00:00Z'),
     });
 
-    const purchase = await verifyReceipt(createEnv(t), receipt);
+    const purchase = await verifyReceipt(createEnv(testContext), receipt);
 
     assert.deepEqual(purchase, {
       purchaseId: '1000000000000007',
@@ -44,17 +44,17 @@ describe('Apple transaction', () => {
     });
   });
 
-  test('ends a refunded purchase at its revocationDate', async (t) => {
+  test('ends a refunded purchase at its revocationDate', async (testContext) => {
     const revocationDate = Date.parse('2025-03-05T08:00:00Z');
     const receipt = await signTransaction(trustedChain, { revocationDate });
 
-    const purchase = await verifyReceipt(createEnv(t), receipt);
+    const purchase = await verifyReceipt(createEnv(testContext), receipt);
 
     assert.equal(purchase.expiresAt, '2025-03-05T08:00:00.000Z');
   });
 
-  test('accepts a Sandbox transaction when APPLE_ENVIRONMENTS lists it', async (t) => {
-    const env = { ...createEnv(t), APPLE_ENVIRONMENTS: 'Production, Sandbox' };
+  test('accepts a Sandbox transaction when APPLE_ENVIRONMENTS lists it', async (testContext) => {
+    const env = { ...createEnv(testContext), APPLE_ENVIRONMENTS: 'Production, Sandbox' };
     const receipt = await signTransaction(trustedChain, { environment: 'Sandbox' });
 
     const purchase = await verifyReceipt(env, receipt);
@@ -70,10 +70,10 @@ describe('Apple transaction', () => {
     ['without signedDate', { signedDate: undefined }, /not valid at signedDate/],
     ['that an upgrade superseded', { isUpgraded: true }, /superseded/],
   ]) {
-    test(`rejects a transaction ${description}`, async (t) => {
+    test(`rejects a transaction ${description}`, async (testContext) => {
       const receipt = await signTransaction(trustedChain, fields);
 
-      await assert.rejects(verifyReceipt(createEnv(t), receipt), {
+      await assert.rejects(verifyReceipt(createEnv(testContext), receipt), {
         code: 'invalid_receipt',
         message,
       });
@@ -82,13 +82,13 @@ describe('Apple transaction', () => {
 });
 
 describe('Apple signature', () => {
-  test('accepts a leaf that expired after signedDate', async (t) => {
+  test('accepts a leaf that expired after signedDate', async (testContext) => {
     const chain = await createCertificateChain({
       leafFields: { notAfter: new Date('2025-03-02') },
     });
     const receipt = await signTransaction(chain, { signedDate: Date.parse('2025-03-01') });
 
-    const purchase = await verifyReceipt(createEnv(t, chain), receipt);
+    const purchase = await verifyReceipt(createEnv(testContext, chain), receipt);
 
     assert.equal(purchase.period, 'monthly');
   });
@@ -120,11 +120,11 @@ describe('Apple signature', () => {
       /CN=Leaf is not valid at signedDate/,
     ],
   ]) {
-    test(`rejects ${description}`, async (t) => {
+    test(`rejects ${description}`, async (testContext) => {
       const chain = await createCertificateChain(chainFields);
       const receipt = await signTransaction(chain);
 
-      await assert.rejects(verifyReceipt(createEnv(t, chain), receipt), {
+      await assert.rejects(verifyReceipt(createEnv(testContext, chain), receipt), {
         code: 'invalid_receipt',
         message,
       });
@@ -139,40 +139,42 @@ describe('Apple signature', () => {
       /CN=Leaf is not signed by CN=Intermediate/,
     ],
   ]) {
-    test(`rejects ${description}`, async (t) => {
+    test(`rejects ${description}`, async (testContext) => {
       const receipt = await signTransaction(chain);
 
-      await assert.rejects(verifyReceipt(createEnv(t), receipt), {
+      await assert.rejects(verifyReceipt(createEnv(testContext), receipt), {
         code: 'invalid_receipt',
         message,
       });
     });
   }
 
-  test('rejects a payload that was changed after signing', async (t) => {
+  test('rejects a payload that was changed after signing', async (testContext) => {
     const original = await signTransaction(trustedChain);
     const extended = await signTransaction(trustedChain, { expiresDate: Date.parse('2099-01-01') });
     const receipt = original.replace(original.split('.')[1], extended.split('.')[1]);
 
-    await assert.rejects(verifyReceipt(createEnv(t), receipt), {
+    await assert.rejects(verifyReceipt(createEnv(testContext), receipt), {
       code: 'invalid_receipt',
       message: /signature verification failed/,
     });
   });
 
-  test('rejects a JWS without a certificate chain', async (t) => {
+  test('rejects a JWS without a certificate chain', async (testContext) => {
     const receipt = await new SignJWT({})
       .setProtectedHeader({ alg: 'ES256' })
       .sign(trustedChain.leaf.privateKey);
 
-    await assert.rejects(verifyReceipt(createEnv(t), receipt), {
+    await assert.rejects(verifyReceipt(createEnv(testContext), receipt), {
       code: 'invalid_receipt',
       message: /x5c must hold 3 certificates/,
     });
   });
 
-  test('rejects text that is not a JWS', async (t) => {
-    await assert.rejects(verifyReceipt(createEnv(t), 'not a receipt'), { code: 'invalid_receipt' });
+  test('rejects text that is not a JWS', async (testContext) => {
+    await assert.rejects(verifyReceipt(createEnv(testContext), 'not a receipt'), {
+      code: 'invalid_receipt',
+    });
   });
 });
 
@@ -181,9 +183,9 @@ describe('Apple configuration', () => {
     assert.deepEqual(createReceiptVerifiers(loadStoreConfig({})), {});
   });
 
-  test('reads the root certificate from a PEM file', async (t) => {
-    const pemPath = writeTemporaryFile(t, trustedChain.root.certificate.toString('pem'));
-    const env = { ...createEnv(t), APPLE_ROOT_CERTIFICATE_PATH: pemPath };
+  test('reads the root certificate from a PEM file', async (testContext) => {
+    const pemPath = writeTemporaryFile(testContext, trustedChain.root.certificate.toString('pem'));
+    const env = { ...createEnv(testContext), APPLE_ROOT_CERTIFICATE_PATH: pemPath };
 
     const purchase = await verifyReceipt(env, await signTransaction(trustedChain));
 
@@ -197,8 +199,8 @@ describe('Apple configuration', () => {
     ['APPLE_ROOT_CERTIFICATE_PATH', 'not a certificate', import.meta.filename],
     ['APPLE_ENVIRONMENTS', 'unknown', 'Xcode'],
   ]) {
-    test(`names ${name} when it is ${description}`, (t) => {
-      const env = { ...createEnv(t), [name]: value };
+    test(`names ${name} when it is ${description}`, (testContext) => {
+      const env = { ...createEnv(testContext), [name]: value };
 
       assert.throws(() => loadStoreConfig(env), { message: new RegExp(`^${name} is`) });
     });

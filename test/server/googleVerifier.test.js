@@ -15,15 +15,18 @@ const ACTIVE_SUBSCRIPTION = {
 const UNACKNOWLEDGED_FIELDS = { acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING' };
 
 /** Starts the mock with `fields` over an active subscription, and points a verifier at it. */
-async function setUpStore(t, { fields, failures } = {}) {
+async function setUpStore(testContext, { fields, failures } = {}) {
   const mock = await startGooglePlayMock({
     subscription: { ...ACTIVE_SUBSCRIPTION, ...fields },
     failures,
   });
-  t.after(mock.stopServer);
+  testContext.after(mock.stopServer);
   const env = {
     GOOGLE_PACKAGE_NAME: 'app.minnebo',
-    GOOGLE_SERVICE_ACCOUNT_PATH: writeTemporaryFile(t, JSON.stringify(mock.serviceAccountKey)),
+    GOOGLE_SERVICE_ACCOUNT_PATH: writeTemporaryFile(
+      testContext,
+      JSON.stringify(mock.serviceAccountKey),
+    ),
     GOOGLE_API_URL: mock.url,
   };
   return { mock, env, verifier: createReceiptVerifiers(loadStoreConfig(env)).google };
@@ -31,9 +34,9 @@ async function setUpStore(t, { fields, failures } = {}) {
 
 describe('Google subscription', () => {
   for (const state of ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED']) {
-    test(`lasts until expiryTime in state ${state}`, async (t) => {
+    test(`lasts until expiryTime in state ${state}`, async (testContext) => {
       const fields = { subscriptionState: `SUBSCRIPTION_STATE_${state}` };
-      const { verifier } = await setUpStore(t, { fields });
+      const { verifier } = await setUpStore(testContext, { fields });
 
       const purchase = await verifier.verifyReceipt(PURCHASE_TOKEN);
 
@@ -47,9 +50,9 @@ describe('Google subscription', () => {
   }
 
   for (const state of ['ON_HOLD', 'PAUSED', 'EXPIRED']) {
-    test(`has expired in state ${state}, despite a future expiryTime`, async (t) => {
+    test(`has expired in state ${state}, despite a future expiryTime`, async (testContext) => {
       const fields = { subscriptionState: `SUBSCRIPTION_STATE_${state}` };
-      const { verifier } = await setUpStore(t, { fields });
+      const { verifier } = await setUpStore(testContext, { fields });
 
       const purchase = await verifier.verifyReceipt(PURCHASE_TOKEN);
 
@@ -57,28 +60,30 @@ describe('Google subscription', () => {
     });
   }
 
-  test('has expired when Google no longer retains it', async (t) => {
-    const { verifier } = await setUpStore(t, { failures: { lookup: 410 } });
+  test('has expired when Google no longer retains it', async (testContext) => {
+    const { verifier } = await setUpStore(testContext, { failures: { lookup: 410 } });
 
     const purchase = await verifier.verifyReceipt(PURCHASE_TOKEN);
 
     assert.ok(Date.parse(purchase.expiresAt) < Date.now());
   });
 
-  test('takes the period of the line item that expires last', async (t) => {
+  test('takes the period of the line item that expires last', async (testContext) => {
     const lineItems = [
       { productId: ANNUAL_PRODUCT_ID, expiryTime: '2099-01-01T00:00:00Z' },
       { productId: MONTHLY_PRODUCT_ID, expiryTime: '2025-01-01T00:00:00Z' },
     ];
-    const { verifier } = await setUpStore(t, { fields: { lineItems } });
+    const { verifier } = await setUpStore(testContext, { fields: { lineItems } });
 
     const purchase = await verifier.verifyReceipt(PURCHASE_TOKEN);
 
     assert.equal(purchase.period, 'annual');
   });
 
-  test('reports linkedPurchaseToken as the replaced purchase', async (t) => {
-    const { verifier } = await setUpStore(t, { fields: { linkedPurchaseToken: 'earlier-token' } });
+  test('reports linkedPurchaseToken as the replaced purchase', async (testContext) => {
+    const { verifier } = await setUpStore(testContext, {
+      fields: { linkedPurchaseToken: 'earlier-token' },
+    });
 
     const purchase = await verifier.verifyReceipt(PURCHASE_TOKEN);
 
@@ -105,22 +110,22 @@ describe('Google subscription', () => {
       },
     ],
   ]) {
-    test(`is invalid ${description}`, async (t) => {
-      const { verifier } = await setUpStore(t, { fields });
+    test(`is invalid ${description}`, async (testContext) => {
+      const { verifier } = await setUpStore(testContext, { fields });
 
       await assert.rejects(verifier.verifyReceipt(PURCHASE_TOKEN), { code: 'invalid_receipt' });
     });
   }
 
-  test('is invalid for a token that Google does not know', async (t) => {
-    const { verifier } = await setUpStore(t);
+  test('is invalid for a token that Google does not know', async (testContext) => {
+    const { verifier } = await setUpStore(testContext);
 
     await assert.rejects(verifier.verifyReceipt('unknown-token'), { code: 'invalid_receipt' });
   });
 
   for (const receipt of ['', `${PURCHASE_TOKEN}?copy=1`, `copy/../${PURCHASE_TOKEN}`]) {
-    test(`is invalid, without a request, for the malformed token "${receipt}"`, async (t) => {
-      const { verifier, mock } = await setUpStore(t);
+    test(`is invalid, without a request, for the malformed token "${receipt}"`, async (testContext) => {
+      const { verifier, mock } = await setUpStore(testContext);
 
       await assert.rejects(verifier.verifyReceipt(receipt), { code: 'invalid_receipt' });
       assert.deepEqual(mock.operations, []);
@@ -129,16 +134,16 @@ describe('Google subscription', () => {
 });
 
 describe('Google acknowledgement', () => {
-  test('is sent for a new purchase', async (t) => {
-    const { verifier, mock } = await setUpStore(t, { fields: UNACKNOWLEDGED_FIELDS });
+  test('is sent for a new purchase', async (testContext) => {
+    const { verifier, mock } = await setUpStore(testContext, { fields: UNACKNOWLEDGED_FIELDS });
 
     await verifier.verifyReceipt(PURCHASE_TOKEN);
 
     assert.deepEqual(mock.operations, ['tokenExchange', 'lookup', 'acknowledgement']);
   });
 
-  test('is not repeated for an acknowledged purchase', async (t) => {
-    const { verifier, mock } = await setUpStore(t);
+  test('is not repeated for an acknowledged purchase', async (testContext) => {
+    const { verifier, mock } = await setUpStore(testContext);
 
     await verifier.verifyReceipt(PURCHASE_TOKEN);
 
@@ -154,22 +159,25 @@ describe('Google Play is unavailable', () => {
     ['lookup', 503],
     ['acknowledgement', 500],
   ]) {
-    test(`when ${operation} answers ${status}`, async (t) => {
+    test(`when ${operation} answers ${status}`, async (testContext) => {
       const failures = { [operation]: status };
-      const { verifier } = await setUpStore(t, { fields: UNACKNOWLEDGED_FIELDS, failures });
+      const { verifier } = await setUpStore(testContext, {
+        fields: UNACKNOWLEDGED_FIELDS,
+        failures,
+      });
 
       await assert.rejects(verifier.verifyReceipt(PURCHASE_TOKEN), { code: 'service_unavailable' });
     });
   }
 
-  test('when the lookup returns an unexpected body', async (t) => {
-    const { verifier } = await setUpStore(t, { fields: { lineItems: undefined } });
+  test('when the lookup returns an unexpected body', async (testContext) => {
+    const { verifier } = await setUpStore(testContext, { fields: { lineItems: undefined } });
 
     await assert.rejects(verifier.verifyReceipt(PURCHASE_TOKEN), { code: 'service_unavailable' });
   });
 
-  test('when the lookup exceeds timeoutMs', async (t) => {
-    const { env } = await setUpStore(t, { failures: { lookup: 'timeout' } });
+  test('when the lookup exceeds timeoutMs', async (testContext) => {
+    const { env } = await setUpStore(testContext, { failures: { lookup: 'timeout' } });
     const verifier = createGoogleVerifier({ ...loadStoreConfig(env).google, timeoutMs: 100 });
 
     await assert.rejects(verifier.verifyReceipt(PURCHASE_TOKEN), { code: 'service_unavailable' });
@@ -178,8 +186,8 @@ describe('Google Play is unavailable', () => {
 
 describe('Google configuration', () => {
   for (const name of ['GOOGLE_PACKAGE_NAME', 'GOOGLE_SERVICE_ACCOUNT_PATH']) {
-    test(`names ${name} when it is missing`, async (t) => {
-      const { env } = await setUpStore(t);
+    test(`names ${name} when it is missing`, async (testContext) => {
+      const { env } = await setUpStore(testContext);
 
       assert.throws(() => loadStoreConfig({ ...env, [name]: undefined }), {
         message: new RegExp(`^${name} is required`),
@@ -187,18 +195,18 @@ describe('Google configuration', () => {
     });
   }
 
-  test('names GOOGLE_API_URL when it is not a URL', async (t) => {
-    const { env } = await setUpStore(t);
+  test('names GOOGLE_API_URL when it is not a URL', async (testContext) => {
+    const { env } = await setUpStore(testContext);
 
     assert.throws(() => loadStoreConfig({ ...env, GOOGLE_API_URL: 'not a URL' }), {
       message: /^GOOGLE_API_URL is invalid/,
     });
   });
 
-  test('names GOOGLE_SERVICE_ACCOUNT_PATH when its private key is malformed', async (t) => {
-    const { env, mock } = await setUpStore(t);
+  test('names GOOGLE_SERVICE_ACCOUNT_PATH when its private key is malformed', async (testContext) => {
+    const { env, mock } = await setUpStore(testContext);
     const keyFile = JSON.stringify({ ...mock.serviceAccountKey, private_key: 'not a key' });
-    env.GOOGLE_SERVICE_ACCOUNT_PATH = writeTemporaryFile(t, keyFile);
+    env.GOOGLE_SERVICE_ACCOUNT_PATH = writeTemporaryFile(testContext, keyFile);
 
     assert.throws(() => loadStoreConfig(env), {
       message: /^GOOGLE_SERVICE_ACCOUNT_PATH is invalid/,

@@ -111,8 +111,8 @@ describe('recap message', () => {
     assert.ok(html.includes('First snow.<br>First tooth.'));
   });
 
-  test('shows an attached thumbnail inline', async (t) => {
-    const thumbnailPaths = [writeTemporaryFile(t, Buffer.from('/9j/', 'base64'))];
+  test('shows an attached thumbnail inline', async (testContext) => {
+    const thumbnailPaths = [writeTemporaryFile(testContext, Buffer.from('/9j/', 'base64'))];
 
     const { html } = await encodeAndParse(buildRecapMessage({ ...RECAP_OPTIONS, thumbnailPaths }));
 
