@@ -43,5 +43,30 @@ test('yearbooks', async ({ page, t }) => {
   ]);
 
   await getButton('common.back').click();
+  await getButton('yearbook.create').click();
+  await page.getByRole('radio', { name: t('yearbook.book.ordinals.2') }).click();
+  await getButton('yearbook.create').click();
+
+  // The demo's private note is in this chapter.
+  await getButton('yearbook.book.chapter', { month: 6 }).click();
+  await getButton('yearbook.addFromJournal').click();
+  await getButton('memory.private').click();
+  await getButton('common.done').click();
+  await page.getByText(t('yearbook.privateText')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'yearbook-private-text');
+  await getButton('common.save').click();
+  await getButton('yearbook.exportPdf').click();
+  await captureWhenVisible(getButton('yearbook.includeAndExport'), 'private-export');
+
+  // The preview keeps its files in Cache Storage, so this loses every photo.
+  await page.evaluate(() => caches.delete('device-files'));
+  await getButton('yearbook.includeAndExport').click();
+  await captureWhenVisible(
+    page.getByRole('button', { name: t('common.ok'), exact: true }),
+    'missing-photo',
+  );
+  await getButton('common.ok').click();
+
+  await getButton('common.back').click();
   await captureWhenVisible(getButton('yearbook.create'), 'list');
 });
