@@ -49,7 +49,7 @@ test('recaps without family', async ({ page, t }) => {
   await getButton(page, t('recaps.regenerate')).hover();
   await captureScreen(page, 'recap-regenerate');
   await getButton(page, t('recaps.regenerate')).click();
-  await page.getByText(t('recaps.updateTitle')).waitFor({ state: 'detached' });
+  await page.getByText(t('recaps.regenerated')).waitFor();
   await getButton(page, t('recaps.sendToFamily')).click();
   await getButton(page, t('recaps.invite')).hover();
   await captureScreen(page, 'recap-invite');

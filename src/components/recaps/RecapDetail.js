@@ -29,7 +29,9 @@ export default function RecapDetail({ child, recap }) {
   const withdrawMutation = useWithdrawRecap();
   const sendSheetRef = useRef(null);
   const updateSheetRef = useRef(null);
+  const openSendSheet = () => sendSheetRef.current.openSheet();
   const closeSendSheet = () => sendSheetRef.current?.closeSheet();
+  const openUpdateSheet = () => updateSheetRef.current.openSheet();
   const closeUpdateSheet = () => updateSheetRef.current?.closeSheet();
 
   async function confirmWithdrawal() {
@@ -51,9 +53,7 @@ export default function RecapDetail({ child, recap }) {
         </Card>
       )}
       <RecapHeading child={child} recap={recap} role="heading" variant="title" />
-      {child.canManage && (
-        <RecapNotice recap={recap} onUpdate={() => updateSheetRef.current.openSheet()} />
-      )}
+      {child.canManage && <RecapNotice recap={recap} onUpdate={openUpdateSheet} />}
       <Card isPadded>
         <AppText selectable>{recap.story}</AppText>
         {child.canManage && (
@@ -98,22 +98,14 @@ export default function RecapDetail({ child, recap }) {
               icon={recap.sentAt ? 'mail-outline' : 'paper-plane-outline'}
               label={t(recap.sentAt ? 'recaps.emailFamily' : 'recaps.sendToFamily')}
               style={styles.sendButton}
-              onPress={() => sendSheetRef.current.openSheet()}
+              onPress={recap.hiddenMemoryCount > 0 ? openUpdateSheet : openSendSheet}
             />
           </FooterBar>
           <BottomSheet ref={sendSheetRef} title={t('recaps.sendToFamily')}>
-            {recap.hiddenMemoryCount > 0 ? (
-              <RegenerationQuestion recap={recap} closeSheet={closeSendSheet} />
-            ) : (
-              <SendRecapForm child={child} recap={recap} closeSheet={closeSendSheet} />
-            )}
+            <SendRecapForm child={child} recap={recap} closeSheet={closeSendSheet} />
           </BottomSheet>
           <BottomSheet ref={updateSheetRef} title={t('recaps.updateTitle')}>
-            <RegenerationQuestion
-              recap={recap}
-              closeSheet={closeUpdateSheet}
-              onRegenerated={closeUpdateSheet}
-            />
+            <RegenerationQuestion recap={recap} closeSheet={closeUpdateSheet} />
           </BottomSheet>
         </>
       )}

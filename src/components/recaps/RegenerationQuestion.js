@@ -2,18 +2,22 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegenerateRecap } from '../../hooks/useRecaps.js';
+import { showSnackbar } from '../../store/snackbar.js';
 import Button from '../common/Button.js';
 import TextCard from '../common/TextCard.js';
 import SheetError, { SHEET_MUTATION_OPTIONS } from './SheetError.js';
 
 /** A sheet's content for a recap that lists a private or deleted memory. */
-export default function RegenerationQuestion({ recap: currentRecap, closeSheet, onRegenerated }) {
+export default function RegenerationQuestion({ recap: currentRecap, closeSheet }) {
   const { t } = useTranslation();
   // The question keeps its text while the sheet closes over the regenerated recap.
   const [recap] = useState(currentRecap);
   const regenerateMutation = useRegenerateRecap({
     ...SHEET_MUTATION_OPTIONS,
-    onSuccess: onRegenerated,
+    async onSuccess() {
+      await closeSheet();
+      showSnackbar(t('recaps.regenerated'));
+    },
   });
 
   async function openStoryForm() {

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEmailRecap, useSendRecap } from '../../hooks/useRecaps.js';
 import { showSnackbar } from '../../store/snackbar.js';
-import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import RowContent from '../common/RowContent.js';
@@ -50,9 +49,6 @@ export default function SendRecapForm({ child, recap, closeSheet }) {
 
   return (
     <>
-      <Card isPadded>
-        <AppText variant="small">{recap.story}</AppText>
-      </Card>
       <Card>
         {isEmailOnly ? (
           <RowContent title={t('recaps.emailTitle')} subtitle={t('recaps.emailContents')} />

@@ -204,6 +204,8 @@ describe('Send to family', () => {
 
     await pressButton('Send to family');
     await pressButton('Rewrite the recap');
+    await screen.findByText('Rewritten, but not sent');
+    await pressButton('Send to family');
     await pressButton('Send');
 
     expect(await screen.findByText('Sent to family')).toBeOnTheScreen();

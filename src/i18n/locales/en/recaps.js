@@ -55,6 +55,7 @@ export default {
     regenerateEdited:
       'Your story may mention something that the family should no longer see. A new story replaces what you wrote.',
     regenerate: 'Rewrite the recap',
+    regenerated: 'Rewritten, but not sent',
     keepStory: 'Check my own text instead',
     sendToFamily: 'Send to family',
     emailFamily: 'Email the family',

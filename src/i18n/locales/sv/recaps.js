@@ -55,6 +55,7 @@ export default {
     regenerateEdited:
       'Din berättelse kan nämna något som familjen inte längre ska se. En ny berättelse ersätter det du har skrivit.',
     regenerate: 'Skriv om återblicken',
+    regenerated: 'Omskriven, men inte skickad',
     keepStory: 'Granska min egen text',
     sendToFamily: 'Skicka till familjen',
     emailFamily: 'Mejla familjen',
