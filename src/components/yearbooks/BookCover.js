@@ -6,6 +6,7 @@ import Icon from '../common/Icon.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 
 const PAPER_ASPECT_RATIO = 0.74;
+const MAX_SMALL_COVER_WIDTH = 160;
 
 /** A likeness of the printed cover, `width` points wide. It grows in height with a long title. */
 export default function BookCover({ title, photo, width }) {
@@ -23,7 +24,12 @@ export default function BookCover({ title, photo, width }) {
       ) : (
         <Icon name="leaf-outline" size={width / 3} color="highlight" />
       )}
-      <AppText weight="semiBold" color="onStrong" align="center">
+      <AppText
+        variant={width > MAX_SMALL_COVER_WIDTH ? 'body' : 'small'}
+        weight="semiBold"
+        color="onStrong"
+        align="center"
+      >
         {title}
       </AppText>
     </View>

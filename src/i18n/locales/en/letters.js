@@ -85,7 +85,7 @@ export default {
     accepted_other: '{{count}} letters have their keys back',
     lostTitle: 'Can’t find the code?',
     lostText:
-      'On the old phone, it is in Settings. The letters stay here for as long as you keep them, so you can enter the code at any time.',
+      'On the old phone, it is in Settings. If sync was on there, you can sign in instead. The letters stay here for as long as you keep them, so you can enter the code at any time.',
   },
   errors: {
     unlockDate_required: 'Choose the day when the letter opens.',

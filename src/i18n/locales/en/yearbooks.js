@@ -88,7 +88,7 @@ export default {
     limit_exceeded_chapterPhotos: 'A chapter can hold up to {{maximum}} photos.',
     cover_title_too_long: 'The title does not fit on the cover. Shorten it and try again.',
     private_content:
-      'These parts have photos or words from private or deleted memories: {{titles}}. Anyone who gets the PDF can see them.',
+      'The book has photos or words from private or deleted memories ({{titles}}). Anyone who gets the PDF can see them.',
     photo_unavailable_unreadable:
       'A photo in “{{title}}” from {{date, longDate}} is missing or cannot be read. Choose another photo in its place and try again.',
     photo_unavailable_notDownloaded:

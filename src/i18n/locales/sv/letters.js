@@ -85,7 +85,7 @@ export default {
     accepted_other: '{{count}} brev har fått tillbaka sina nycklar',
     lostTitle: 'Hittar du inte koden?',
     lostText:
-      'På den gamla telefonen finns den under Inställningar. Breven ligger kvar här så länge du vill, så du kan ange koden när som helst.',
+      'På den gamla telefonen finns den under Inställningar. Om du hade synk på där kan du logga in i stället. Breven ligger kvar här så länge du vill, så du kan ange koden när som helst.',
   },
   errors: {
     unlockDate_required: 'Välj vilken dag brevet ska öppnas.',

@@ -88,7 +88,7 @@ export default {
     limit_exceeded_chapterPhotos: 'Ett kapitel kan ha högst {{maximum}} foton.',
     cover_title_too_long: 'Titeln får inte plats på omslaget. Korta den och försök igen.',
     private_content:
-      'De här delarna innehåller foton eller ord ur privata eller raderade minnen: {{titles}}. Alla som får PDF-filen kan se dem.',
+      'Boken innehåller foton eller ord ur privata eller raderade minnen ({{titles}}). Alla som får PDF-filen kan se dem.',
     photo_unavailable_unreadable:
       'Ett foto i ”{{title}}” från den {{date, longDate}} saknas eller går inte att läsa. Välj ett annat foto i stället och försök igen.',
     photo_unavailable_notDownloaded:
