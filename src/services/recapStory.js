@@ -1,9 +1,9 @@
 import { getAgeInMonths, getAgeInYears } from '@minnebo/domain/age.js';
 import { getRecapKind } from '@minnebo/domain/recap.js';
+import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
 import { groupByKey } from '../utils/collections.js';
 import { formatAge, formatQuote } from '../utils/formatters.js';
-import { sampleEvenly } from '../utils/sampling.js';
 import { shortenText } from '../utils/shortenText.js';
 import { generateText } from './textGeneration.js';
 

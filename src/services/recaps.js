@@ -2,6 +2,7 @@ import { getAgeInYears, getBirthday } from '@minnebo/domain/age.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { filterVisualMedia } from '@minnebo/domain/media.js';
 import { canManageChild } from '@minnebo/domain/permissions.js';
+import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { memoryTable } from '../database/memories.js';
 import { selectRecapMemoryPage, selectSharedMemoryCounts } from '../database/recapMemories.js';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../database/recaps.js';
 import { selectById, selectByIds } from '../database/table.js';
 import { indexById } from '../utils/collections.js';
-import { sampleEvenly } from '../utils/sampling.js';
 import { getActiveRole, getChild } from './access.js';
 import { getToday } from './time.js';
 

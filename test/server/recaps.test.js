@@ -19,6 +19,15 @@ async function createFamily() {
   return { ...family, member: await addMember(server, family, 'contributor') };
 }
 
+async function createOccasion(owner, childId, thumbnails) {
+  const media = [];
+  for (const thumbnail of thumbnails) {
+    const thumbnailKey = await owner.uploadPhoto(childId, thumbnail);
+    media.push(buildPhotoItem(await owner.uploadPhoto(childId), thumbnailKey));
+  }
+  return (await owner.applyChange(childId, buildMemory(childId, { kind: 'occasion', media }))).id;
+}
+
 function emailRecap(owner, { id, data }) {
   return owner.callApi('POST', `/recaps/${id}/email`, { childId: data.childId });
 }
@@ -123,24 +132,26 @@ describe('the recap email', () => {
 
   test("attaches 6 thumbnails, starting with each memory's first", async () => {
     const { owner, member, childId } = await createFamily();
-    async function createOccasion(thumbnails) {
-      const media = [];
-      for (const thumbnail of thumbnails) {
-        const thumbnailKey = await owner.uploadPhoto(childId, thumbnail);
-        media.push(buildPhotoItem(await owner.uploadPhoto(childId), thumbnailKey));
-      }
-      return (await owner.applyChange(childId, buildMemory(childId, { kind: 'occasion', media })))
-        .id;
-    }
     const memoryIds = [
-      await createOccasion(['a1', 'a2', 'a3', 'a4', 'a5', 'a6']),
-      await createOccasion(['b1']),
+      await createOccasion(owner, childId, ['a1', 'a2', 'a3', 'a4', 'a5', 'a6']),
+      await createOccasion(owner, childId, ['b1']),
     ];
 
     await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId, { memoryIds })));
 
     const contents = listMessages(member)[0].attachments.map(({ content }) => content.toString());
     assert.deepEqual(contents, ['a1', 'b1', 'a2', 'a3', 'a4', 'a5']);
+  });
+
+  test('spreads the thumbnails over the period', async () => {
+    const { owner, member, childId } = await createFamily();
+    const memoryIds = [];
+    for (const name of 'abcdefghijkl') memoryIds.push(await createOccasion(owner, childId, [name]));
+
+    await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId, { memoryIds })));
+
+    const contents = listMessages(member)[0].attachments.map(({ content }) => content.toString());
+    assert.deepEqual(contents, ['b', 'd', 'f', 'h', 'j', 'l']);
   });
 
   test('is sent once for two concurrent requests', async () => {

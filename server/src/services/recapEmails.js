@@ -1,4 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { buildRecapMessage, MAX_THUMBNAIL_COUNT } from '../mail/recapMessage.js';
 import { getMediaPath } from '../repositories/mediaFiles.js';
 import { findMediaRow } from '../repositories/mediaRows.js';
@@ -24,7 +25,7 @@ function listThumbnailPaths({ database, config }, partition, memoryIds) {
   });
   const firstKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(0, 1));
   const otherKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(1));
-  return [...firstKeys, ...otherKeys]
+  return [...sampleEvenly(firstKeys, MAX_THUMBNAIL_COUNT), ...otherKeys]
     .slice(0, MAX_THUMBNAIL_COUNT)
     .map((remoteKey) => getMediaPath(config.dataDirectory, partition, remoteKey));
 }

@@ -1,8 +1,8 @@
 import { getAgeInMonths } from '@minnebo/domain/age.js';
 import { filterMediaByType } from '@minnebo/domain/media.js';
 import { MAX_BODY_LENGTH, MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/recordSchemas.js';
+import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { groupByKey } from '../../utils/collections.js';
-import { sampleEvenly } from '../../utils/sampling.js';
 import { formatExcerpt, hasExcerpt } from './excerpts.js';
 
 // Leaves room for a large photo on the chapter's first page.
