@@ -36,7 +36,8 @@ const mediaSchema = z.array(
 );
 
 function defineCollection(dataSchema, extraFields) {
-  return z.array(z.object({ id: idSchema, ...dataSchema.shape, ...extraFields }));
+  const isSynced = z.boolean().default(false);
+  return z.array(z.object({ id: idSchema, ...dataSchema.shape, ...extraFields, isSynced }));
 }
 
 const manifestSchema = z.object({
@@ -44,6 +45,7 @@ const manifestSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   exportedAt: z.iso.datetime(),
   accountId: idSchema.nullable(),
+  serverEpoch: z.string().nullable().default(null),
   children: defineCollection(RECORD_SCHEMAS.child, {
     role: z.enum(['owner', ...INVITE_ROLES]),
     accessStatus: z.enum(['active', 'removed']),

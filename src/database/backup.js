@@ -1,3 +1,4 @@
+import { listIds } from '../utils/collections.js';
 import { IN_LIST } from './table.js';
 
 const RECORD_TABLE_NAMES = ['children', 'memories', 'milestones', 'recaps', 'yearbooks', 'letters'];
@@ -10,6 +11,18 @@ export async function selectUsedRecordId(database, ids) {
   const selects = RECORD_TABLE_NAMES.map((tableName) => `SELECT id FROM ${tableName}`);
   const sql = `SELECT id FROM (${selects.join(' UNION ALL ')}) WHERE id ${IN_LIST} LIMIT 1`;
   return (await database.getRow(sql, [JSON.stringify(ids)]))?.id ?? null;
+}
+
+/** Returns the IDs of the records whose current version the server has. */
+export async function selectSyncedRecordIds(database) {
+  return listIds(await database.getRows('SELECT id FROM sync_bases EXCEPT SELECT id FROM outbox'));
+}
+
+export function updateSyncedEpochs(transaction, ids, serverEpoch) {
+  return transaction.runStatement(`UPDATE outbox SET synced_epoch = ? WHERE id ${IN_LIST}`, [
+    serverEpoch,
+    JSON.stringify(ids),
+  ]);
 }
 
 /** Returns `{ memoryCount, oldestUpdatedAt }` of the owned children's memories saved after `since`. */

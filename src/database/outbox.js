@@ -15,6 +15,7 @@ export const outboxTable = defineTable({
     'errorCode',
     'isRejected',
     'formerBase',
+    'syncedEpoch',
   ],
   booleanFields: ['isRejected'],
   jsonFields: ['formerBase'],
@@ -43,7 +44,7 @@ export async function enqueueChanges(transaction, type, rows) {
      FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE
        SET version = version + 1, failure_count = 0, error_code = NULL, is_rejected = 0,
-         upload_bytes = excluded.upload_bytes`,
+         upload_bytes = excluded.upload_bytes, synced_epoch = NULL`,
     [type, JSON.stringify(entries)],
   );
   transaction.markChanged('outbox', listIds(rows));

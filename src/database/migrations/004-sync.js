@@ -3,6 +3,7 @@ export default `
   -- A rejected entry is not sent again until the record changes or the user retries.
   -- upload_bytes is the size of the originals that the base lacked when the record was queued.
   -- former_base is the scope and revision that the base had before a server restore.
+  -- synced_epoch is set while a row from a JSON export is unedited: the serverEpoch that had it.
   CREATE TABLE outbox (
     id TEXT PRIMARY KEY,
     type TEXT NOT NULL,
@@ -12,7 +13,8 @@ export default `
     error_code TEXT,
     is_rejected INTEGER NOT NULL DEFAULT 0,
     upload_bytes INTEGER NOT NULL DEFAULT 0,
-    former_base TEXT
+    former_base TEXT,
+    synced_epoch TEXT
   );
   -- The order of selectNextEntries, so that a round does not sort the whole outbox.
   CREATE INDEX outbox_order

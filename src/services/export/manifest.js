@@ -10,14 +10,21 @@ import { getSetting } from '../settings.js';
 export async function writeManifest(context, { records, exportedAt, directory }) {
   const accountId = await getSetting(context, 'journalAccountId');
   const userId = await getUserId(context);
+  const { serverEpoch, syncedIds } = records;
+  const convertRow = (row) => ({
+    ...row,
+    updatedAt: row.updatedAt ?? undefined,
+    isSynced: syncedIds.has(row.id),
+  });
   const collections = Object.fromEntries(
-    Object.values(COLLECTION_KEYS).map((key) => [key, records[key].map(omitNullUpdatedAt)]),
+    Object.values(COLLECTION_KEYS).map((key) => [key, records[key].map(convertRow)]),
   );
   const manifest = createManifest({
     exportedAt,
     accountId,
+    serverEpoch,
     ...collections,
-    memories: records.memories.map((memory) =>
+    memories: collections.memories.map((memory) =>
       isAuthoredBy(memory, userId) ? { ...memory, authorId: accountId } : memory,
     ),
   });
@@ -25,8 +32,4 @@ export async function writeManifest(context, { records, exportedAt, directory })
     context.files.getCacheUri(`${directory}/${MANIFEST_FILE_NAME}`),
     `${JSON.stringify(manifest, null, 2)}\n`,
   );
-}
-
-function omitNullUpdatedAt(row) {
-  return row.updatedAt === null ? { ...row, updatedAt: undefined } : row;
 }

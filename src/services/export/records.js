@@ -1,27 +1,37 @@
 import { COLLECTION_KEYS } from '@minnebo/domain/backupFormat.js';
 import { canManageChild } from '@minnebo/domain/permissions.js';
 import { filterByDateRange, getYearbookRange } from '@minnebo/domain/yearbook.js';
+import { selectSyncedRecordIds } from '../../database/backup.js';
 import { selectChildren } from '../../database/children.js';
 import { selectRecordsOfChild } from '../../database/syncQueries.js';
 import { listIds } from '../../utils/collections.js';
 import { getUserId, isAuthoredBy } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { listLetters } from '../letters.js';
+import { getSetting } from '../settings.js';
 
 /**
  * Returns the rows to export, under the keys of `COLLECTION_KEYS`. `isComplete` is false if `options`
- * leave out a child or the private memories.
+ * leave out a child or the private memories. `syncedIds` are the rows that `serverEpoch` has.
  */
 export async function collectRecords(context, options) {
   // One transaction, so that a sync cannot change the journal between two queries.
-  const journals = await runInTransaction(context, listExportableJournals);
+  const { journals, ...syncState } = await runInTransaction(context, readSnapshot);
   const selectedJournals = journals
     .filter(({ children: [child] }) => !options.childId || child.id === options.childId)
     .map((journal) => omitHiddenContent(journal, options));
   const isComplete = options.includesPrivate && selectedJournals.length === journals.length;
-  const records = { ...joinJournals(selectedJournals), isComplete };
+  const records = { ...joinJournals(selectedJournals), ...syncState, isComplete };
   if (options.format === 'json') return records;
   return { ...records, yearbooks: [], letters: await listOpenLetters(context, records.children) };
+}
+
+async function readSnapshot(context) {
+  return {
+    journals: await listExportableJournals(context),
+    serverEpoch: await getSetting(context, 'serverEpoch'),
+    syncedIds: new Set(await selectSyncedRecordIds(context.database)),
+  };
 }
 
 /** Returns the unlocked letters that this device can decrypt, with their `title` and `body`. */

@@ -74,7 +74,7 @@ async function mergeBackup(context, backup, task) {
   await runSteps(plan.steps, createSubtask(task, 0, 0.8), async (step) => {
     steps.push(await moveNeededFiles(context, step, backup));
   });
-  await storeRows(context, steps);
+  await storeRows(context, steps, manifest);
   await commitMediaPaths(context);
 
   const childStep = steps.find((step) => step.type === 'child' && step.action === 'add');

@@ -1,3 +1,4 @@
+import { updateSyncedEpochs } from '../../database/backup.js';
 import { memberTable } from '../../database/members.js';
 import { RECORD_TABLES, saveRecords } from '../../database/records.js';
 import {
@@ -13,7 +14,7 @@ import { createId } from '../ids.js';
 import { listStepRows } from './plan.js';
 
 /** Stores the rows of `steps` in the context's transaction. */
-export async function storeRows(context, steps) {
+export async function storeRows(context, steps, { serverEpoch }) {
   const { database } = context;
   await resetSyncState(context, steps);
   for (const [type, table] of Object.entries(RECORD_TABLES)) {
@@ -23,6 +24,7 @@ export async function storeRows(context, steps) {
     // A repair changes only device paths, so there is nothing to sync.
     await table.upsertRows(database, listStepRows(typeSteps, 'repair'));
   }
+  await updateSyncedEpochs(database, listIds(listSyncedRows(steps)), serverEpoch);
 
   const userId = await getUserId(context);
   const conflictCopies = steps
@@ -47,6 +49,16 @@ async function resetSyncState({ database }, steps) {
   for (const childId of new Set(addedRows.map((row) => row.childId ?? row.id))) {
     await rewindCursors(database, childId);
   }
+}
+
+/**
+ * Returns the rows that the server's version or tombstone may replace. A row that is added to a
+ * stored child is not one of them, because that is how the user gets a purged memory back.
+ */
+function listSyncedRows(steps) {
+  const addedRows = listStepRows(steps, 'add');
+  const addedIds = new Set(listIds(addedRows));
+  return addedRows.filter((row) => row.isSynced && addedIds.has(row.childId ?? row.id));
 }
 
 /** The member list supplies author names. The server's list replaces these rows. */

@@ -4,6 +4,7 @@ import { tombstoneTable } from '../../database/syncState.js';
 import { indexById } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
 import { getLetterKey, storeLetterKey } from '../letterKeys.js';
+import { getSetting } from '../settings.js';
 import { getTimestamp } from '../time.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import {
@@ -20,13 +21,14 @@ export async function applyPulledRecords(context, scope, pulledRecords) {
   const localRecords = await loadLocalRecords(context, records);
   const childrenById = indexById(await selectChildren(context.database));
   const userId = await getUserId(context);
+  const serverEpoch = await getSetting(context, 'serverEpoch');
   const updates = [];
   const tombstones = [];
   for (const [index, localRecord] of localRecords.entries()) {
     const record = { ...records[index], scope, childId: getChildId(records[index], localRecord) };
     const child = childrenById.get(record.childId);
     if (!isApplicable(record, localRecord, child)) continue;
-    updates.push(await createUpdate(context, record, localRecord));
+    updates.push(await createUpdate(context, record, omitSyncedEntry(localRecord, serverEpoch)));
     if (!record.data) tombstones.push(buildPulledTombstone(record, child, userId));
   }
   await storeLocalRecords(context, updates);
@@ -45,6 +47,12 @@ function isApplicable(record, { row, base }, child) {
   const isKnown = base?.scope === record.scope && base.revision === record.revision;
   // A known letter can bring a key that the secure store lost in a phone transfer.
   return !isKnown || (record.type === 'letter' && row !== undefined);
+}
+
+/** A restored row that this server already had is no local change, so it gets no conflict copy. */
+function omitSyncedEntry(localRecord, serverEpoch) {
+  const isSynced = serverEpoch !== null && localRecord.entry?.syncedEpoch === serverEpoch;
+  return isSynced ? { ...localRecord, entry: undefined } : localRecord;
 }
 
 function createUpdate(context, record, localRecord) {

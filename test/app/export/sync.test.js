@@ -39,10 +39,15 @@ beforeEach(async () => {
   relative = await joinFamily({ server, owner: phone, child, role: 'contributor' });
 });
 
-async function restoreAndSignIn(archiveUri, email = OWNER_EMAIL) {
+async function signInAndSync(device, email = OWNER_EMAIL) {
+  await signInDevice(device, server, email);
+  await syncDevice(device);
+}
+
+async function restoreAndSignIn(archiveUri, email) {
   const newPhone = await restoreOnNewPhone(archiveUri, { server });
-  await signInDevice(newPhone, server, email);
-  await syncDevices(newPhone, phone, relative);
+  await signInAndSync(newPhone, email);
+  await syncDevices(phone, relative);
   return newPhone;
 }
 
@@ -61,6 +66,62 @@ describe('a restored journal that signs in to the same account', () => {
 
     expect(await listTitles(newPhone)).toEqual(['By the owner', 'By the relative']);
     await expectConvergence(phone, newPhone);
+  });
+
+  test.each([
+    ['edited', () => editMemory(phone, memory, { title: 'Edited' }), [{ title: 'Edited' }]],
+    ['deleted', () => deleteMemory(phone.context, memory.id), [{ deletedAt: expect.any(String) }]],
+    ['purged', purgeMemory, []],
+  ])('has no old copy of a memory %s after the export', async (name, change, expectedRows) => {
+    const archiveUri = await exportArchive(phone);
+    await change();
+    await syncDevice(phone);
+
+    const newPhone = await restoreAndSignIn(archiveUri);
+
+    expect(await listRows(newPhone, 'memory')).toMatchObject(expectedRows);
+  });
+
+  test('has no copy of a memory that the relative made private after the export', async () => {
+    const relativeMemory = await addMemory(relative, child, { title: 'By the relative' });
+    await syncDevices(relative, phone);
+    const archiveUri = await exportArchive(phone);
+    await editMemory(relative, relativeMemory, { isPrivate: true });
+    await syncDevice(relative);
+
+    const newPhone = await restoreAndSignIn(archiveUri);
+
+    expect(await listTitles(newPhone)).toEqual(['By the owner']);
+  });
+
+  test('keeps an edit that had not synced before the export', async () => {
+    await editMemory(phone, memory, { title: 'Edited' });
+    const newPhone = await restoreOnNewPhone(await exportArchive(phone), { server });
+
+    await signInAndSync(newPhone);
+
+    expect(await listTitles(newPhone)).toContain('Edited');
+  });
+
+  test('keeps an edit that was made after the restore', async () => {
+    const newPhone = await restoreOnNewPhone(await exportArchive(phone), { server });
+    await editMemory(newPhone, memory, { title: 'Edited' });
+
+    await signInAndSync(newPhone);
+
+    expect(await listTitles(newPhone)).toContain('Edited');
+  });
+
+  test('keeps a synced edit that a server restore has undone', async () => {
+    const backupDirectory = await server.createBackup();
+    await editMemory(phone, memory, { title: 'Edited' });
+    await syncDevice(phone);
+    const newPhone = await restoreOnNewPhone(await exportArchive(phone), { server });
+    await server.restoreBackup(backupDirectory);
+
+    await signInAndSync(newPhone);
+
+    expect(await listTitles(newPhone)).toContain('Edited');
   });
 
   test('uploads what only the backup has', async () => {
