@@ -21,10 +21,9 @@ async function createArchive(directoryUri, archiveUri, { signal, onProgress } = 
   createParentDirectory(archiveUri);
   // Photos and videos are already compressed, so a higher level only costs time.
   const options = { compressionLevel: BEST_SPEED, signal };
-  await runWithProgress(
-    () => zip(convertUriToPath(directoryUri), convertUriToPath(archiveUri), options),
-    onProgress,
-  );
+  // With a list, iOS checks for a cancel after each file. With a single path, it never does.
+  const sourcePaths = [convertUriToPath(directoryUri)];
+  await runWithProgress(() => zip(sourcePaths, convertUriToPath(archiveUri), options), onProgress);
 }
 
 async function extractArchive(archiveUri, directoryUri, { signal, onProgress } = {}) {

@@ -14,7 +14,7 @@ function emitProgress(progress) {
 beforeAll(() => {
   NativeModules.RNZipArchive = {
     // Like Android's, it takes decoded paths and appends to an existing archive.
-    zipFolder: async (sourcePath, archivePath) => appendFileSync(archivePath, sourcePath),
+    zipFiles: async ([sourcePath], archivePath) => appendFileSync(archivePath, sourcePath),
     unzip: jest.fn(async () => emitProgress(0.5)),
     getUncompressedSize: async (archivePath) => ({ '/my backup.zip': 1234 })[archivePath],
     cancel: jest.fn(async () => {}),
