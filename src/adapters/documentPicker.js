@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 // Android's document providers label a zip file with any of these types.
 const ARCHIVE_TYPES = [
@@ -8,10 +9,12 @@ const ARCHIVE_TYPES = [
 ];
 
 async function pickArchive() {
-  const result = await getDocumentAsync({ type: ARCHIVE_TYPES, copyToCacheDirectory: true });
+  // The module copies on the main thread, which would freeze the app for a file of gigabytes.
+  const result = await getDocumentAsync({ type: ARCHIVE_TYPES, copyToCacheDirectory: false });
   if (result.canceled) return null;
-  const [{ uri, name, size }] = result.assets;
-  return { uri, fileName: name, bytes: size };
+  const [{ uri, size }] = result.assets;
+  // iOS returns a copy in the app's temporary directory, and Android a content URI of the original.
+  return { uri, bytes: size ?? 0, isTemporaryCopy: Platform.OS === 'ios' };
 }
 
 export const documentPicker = { pickArchive };

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { discardBackup, openBackup, restoreBackup } from '../services/restore/restoreBackup.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
+import { logUnexpectedError } from '../utils/errors.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
 
@@ -26,5 +27,5 @@ export function useRestore() {
 
 function discardInBackground(context) {
   // After a failure, the next start of the app deletes the files.
-  discardBackup(context).catch(() => {});
+  discardBackup(context).catch((error) => logUnexpectedError(context, error));
 }

@@ -13,28 +13,46 @@ import { assertFreeSpace } from '../mediaFiles.js';
 /** Relative to the cache directory. */
 export const RESTORE_DIRECTORY = 'restore';
 
+const CONTENTS_DIRECTORY = `${RESTORE_DIRECTORY}/contents`;
+
 // The manifest is read as one string. This is room for over 100,000 typical memories.
 const MAX_MANIFEST_BYTES = 200 * 1024 ** 2;
 // Zipping an unzipped export again wraps it in a directory.
 const MAX_WRAPPER_DEPTH = 3;
 
 /**
- * Extracts the archive to the cache, and returns `{ manifest, directory }`. In `manifest`, the path
- * of a file that the archive lacks or holds with another size is null.
+ * Extracts the picked `archive` to the cache, and returns `{ manifest, directory }`. In `manifest`,
+ * the path of a file that the archive lacks or holds with another size is null.
  */
-export async function readArchive(context, archiveUri, task) {
+export async function readArchive(context, archive, task) {
+  const archiveUri = await cacheArchive(context, archive);
   await extractArchive(context, archiveUri, createSubtask(task, 0, 0.9));
+  await context.files.deleteFile(archiveUri);
   const directory = await findManifestDirectory(context);
   const manifest = await readManifest(context, directory);
   await clearUnusablePaths(context, { manifest, directory }, createSubtask(task, 0.9, 1));
   return { manifest, directory };
 }
 
+/** The archiver cannot read a content URI, and a temporary copy must not outlive the restore. */
+async function cacheArchive(context, { uri, bytes, isTemporaryCopy }) {
+  const { files } = context;
+  const cachedUri = files.getCacheUri(`${RESTORE_DIRECTORY}/backup.zip`);
+  if (isTemporaryCopy) {
+    await files.moveFile(uri, cachedUri);
+  } else {
+    // The copy and its extracted contents exist at the same time.
+    await assertFreeSpace(context, 2 * bytes);
+    await files.copyFile(uri, cachedUri);
+  }
+  return cachedUri;
+}
+
 async function extractArchive(context, archiveUri, task) {
   const { archiver, files } = context;
   try {
     await assertFreeSpace(context, await archiver.getUncompressedBytes(archiveUri));
-    await archiver.extractArchive(archiveUri, files.getCacheUri(RESTORE_DIRECTORY), task);
+    await archiver.extractArchive(archiveUri, files.getCacheUri(CONTENTS_DIRECTORY), task);
   } catch (error) {
     throwIfAborted(task.signal);
     if (getErrorCode(error) === 'disk_full') throw error;
@@ -53,7 +71,7 @@ async function findManifestDirectory(context) {
   throw createBackupError(isHtmlExport ? 'html' : 'foreign', message);
 }
 
-async function findDirectoriesWithFile(context, path, directory = RESTORE_DIRECTORY, depth = 0) {
+async function findDirectoriesWithFile(context, path, directory = CONTENTS_DIRECTORY, depth = 0) {
   const { files } = context;
   const bytes = await files.getFileSize(files.getCacheUri(`${directory}/${path}`));
   if (bytes !== null) return [directory];

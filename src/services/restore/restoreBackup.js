@@ -24,7 +24,7 @@ import { storeRows } from './rows.js';
  */
 export async function openBackup(context, task) {
   const archive = await context.documentPicker.pickArchive();
-  return archive && enqueueOperation(context, () => inspectArchive(context, archive.uri, task));
+  return archive && enqueueOperation(context, () => inspectArchive(context, archive, task));
 }
 
 /**
@@ -50,18 +50,15 @@ export function discardBackup(context) {
   return enqueueOperation(context, () => deleteRestoreFiles(context));
 }
 
-async function inspectArchive(context, archiveUri, task) {
+async function inspectArchive(context, archive, task) {
   try {
     await deleteRestoreFiles(context);
-    const backup = await readArchive(context, archiveUri, createSubtask(task, 0, 0.95));
+    const backup = await readArchive(context, archive, createSubtask(task, 0, 0.95));
     const changes = await previewChanges(context, backup.manifest, createSubtask(task, 0.95, 1));
     return { ...backup, contents: summarizeRecords(backup.manifest), changes };
   } catch (error) {
     await deleteRestoreFiles(context);
     throw error;
-  } finally {
-    // This is the picker's copy, not the user's file.
-    await context.files.deleteFile(archiveUri);
   }
 }
 

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { i18n } from '../../../src/i18n/index.js';
+import { openBackup } from '../../../src/services/restore/restoreBackup.js';
 import { getErrorMessage } from '../../../src/utils/errors.js';
 import {
   createPhoneWithChild,
@@ -117,6 +118,17 @@ test('ignores a device path in the manifest', async () => {
   await restoreArchive(newPhone, uri);
 
   expect(await findMemory(newPhone, memory)).toMatchObject({ media: [{ localPath: null }] });
+});
+
+test.each([
+  ['keeps the user’s own file', false, true],
+  ['deletes the picker’s temporary copy', true, false],
+])('%s', async (name, isTemporaryCopy, expectedExists) => {
+  newPhone.adapters.documentPicker.queueArchive(archiveUri, { isTemporaryCopy });
+
+  await openBackup(newPhone.context);
+
+  expect(fs.existsSync(fileURLToPath(archiveUri))).toBe(expectedExists);
 });
 
 describe('names the cause and changes nothing for', () => {
