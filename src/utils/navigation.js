@@ -6,6 +6,12 @@ export function navigateBack() {
   else router.replace('/');
 }
 
+/** Clears the history. `dismissTo('/')` would leave onboarding behind the tabs. */
+export function resetToTimeline() {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/');
+}
+
 /** `params` is `{ memoryId }` to edit, or `{ childId }` with an optional `milestoneId` and `title`. */
 export function openComposer(params) {
   router.navigate({ pathname: '/memory/form', params });

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecoveryState } from '../../hooks/useLetters.js';
+import { resetToTimeline } from '../../utils/navigation.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
 import MessageView from '../common/MessageView.js';
@@ -13,7 +13,7 @@ export default function RestoreResult() {
 
   const footer = (
     <FooterBar>
-      <Button label={t('common.goToTimeline')} onPress={() => router.dismissTo('/')} />
+      <Button label={t('common.goToTimeline')} onPress={resetToTimeline} />
     </FooterBar>
   );
 

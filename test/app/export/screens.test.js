@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { getLastBackup } from '../../../src/services/export/backupStatus.js';
 import {
   addLetter,
@@ -119,6 +120,16 @@ describe('restore', () => {
     await pressButton('Go to the Timeline');
 
     expect(await screen.findByText('The beach')).toBeVisible();
+  });
+
+  test('leaves no onboarding screen behind the Timeline', async () => {
+    await chooseFileInOnboarding();
+
+    await pressButton('Restore');
+    await pressButton('Go to the Timeline');
+
+    await screen.findByText('Save your first moment');
+    expect(router.canGoBack()).toBe(false);
   });
 
   test('asks for the recovery code of the letters', async () => {
