@@ -110,6 +110,14 @@ test('no page is wider than a 320-pixel screen', async ({ page, indexUrl }) => {
   expect(new Set(widths)).toEqual(new Set([320]));
 });
 
+test('a phone shows the current page in the navigation', async ({ page, indexUrl }) => {
+  await page.goto(indexUrl);
+
+  await page.getByRole('link', { name: 'Letters' }).click();
+
+  await expect(page.getByRole('link', { name: 'Letters' })).toBeInViewport();
+});
+
 for (const pageTitle of ['2026', 'Letters']) {
   test(`markup stays text on the page ${pageTitle}`, async ({ page, indexUrl }) => {
     await page.goto(indexUrl);

@@ -65,7 +65,10 @@ a.overline { justify-self: start; margin-block: -12px; padding-block: 12px; }
 }
 .hero .chips { margin: 16px calc(-1 * var(--inset)) 0; padding-inline: var(--inset); }
 .hero .chips a { background: var(--onStrongFaint); }
-.hero .chips [aria-current='true'] { color: var(--gradientStart); background: var(--onStrong); }
+.hero .chips [aria-current='true'] {
+  color: var(--gradientStart); background: var(--onStrong);
+  scroll-initial-target: nearest; scroll-margin-inline: 56px;
+}
 .sticky {
   position: sticky; top: 0; z-index: 1; margin: 4px -16px 0; padding: 12px 16px;
   background: var(--background);
