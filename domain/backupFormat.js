@@ -6,8 +6,8 @@ import { idSchema, RECORD_SCHEMAS } from './recordSchemas.js';
 // The manifest of a JSON export. docs/export-format.md describes it.
 
 export const MANIFEST_FILE_NAME = 'memories.json';
-export const FORMAT_NAME = 'minnebo-backup';
-export const FORMAT_VERSION = 1;
+const FORMAT_NAME = 'minnebo-backup';
+const FORMAT_VERSION = 1;
 
 /** The manifest's key for each record type. Children come first, because the others refer to them. */
 export const COLLECTION_KEYS = {

@@ -1,4 +1,5 @@
 import { CHAPTER_COUNT } from '@minnebo/domain/yearbook.js';
+import { renderFontFace } from '../../utils/fontFace.js';
 import { html } from '../../utils/html.js';
 import { PALETTES } from '../../utils/theme.js';
 import { renderArtwork } from './artwork.js';
@@ -61,8 +62,7 @@ export function renderBookHtml(t, { title, layout, paper, imagesByFrame, fonts }
         <head>
           <meta charset="utf-8" />
           <title>${title}</title>
-          ${renderFontFace(400, fonts.regular)} ${renderFontFace(600, fonts.semiBold)}
-          ${renderStyles(paper)}
+          ${renderFonts(fonts)} ${renderStyles(paper)}
         </head>
         <body>
           <section class="cover">
@@ -122,18 +122,13 @@ function formatBox({ left, top, width, height }) {
   return `left:${left}pt;top:${top}pt;width:${width}pt;height:${height}pt`;
 }
 
-function renderFontFace(weight, base64) {
-  const source = `url(data:font/ttf;base64,${base64})`;
-  return html`
-    <style>
-      @font-face {
-        font-family: 'Work Sans';
-        font-weight: ${weight};
-        font-display: swap;
-        src: ${source};
-      }
-    </style>
-  `;
+function renderFonts(fonts) {
+  const rules = ['regular', 'semiBold'].map((variant) =>
+    renderFontFace(variant, `data:font/ttf;base64,${fonts[variant]}`),
+  );
+  return html`<style>
+    ${rules}
+  </style>`;
 }
 
 // Only absolute positions and forced page breaks, which WKWebView and Android's WebView share.

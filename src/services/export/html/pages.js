@@ -1,7 +1,7 @@
 import { splitDate } from '@minnebo/domain/calendarDate.js';
+import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { groupByKey, indexById } from '../../../utils/collections.js';
 import { formatRecapTitle } from '../../../utils/recapFormatters.js';
-import { sampleEvenly } from '../../../utils/sampling.js';
 import { renderMemoryCard, renderStoryCard } from './cards.js';
 import { renderSections } from './layout.js';
 

@@ -1,14 +1,12 @@
+import { FONT_WEIGHTS, renderFontFace } from '../../../utils/fontFace.js';
 import { CORNER_RADII, getTint, PALETTES } from '../../../utils/theme.js';
 
-const FONT_WEIGHTS = { regular: 400, semiBold: 600, bold: 700 };
+const FONT_FACES = Object.keys(FONT_WEIGHTS).map((variant) =>
+  renderFontFace(variant, getFontFileName(variant)),
+);
 
 export function getFontFileName(variant) {
   return `work-sans-${FONT_WEIGHTS[variant]}.ttf`;
-}
-
-function renderFontFace([variant, weight]) {
-  const source = `url(${getFontFileName(variant)})`;
-  return `@font-face { font-family: 'Work Sans'; font-weight: ${weight}; src: ${source}; }`;
 }
 
 function renderColorVariables(palette) {
@@ -17,7 +15,7 @@ function renderColorVariables(palette) {
 }
 
 export const STYLESHEET = `/* Work Sans: Copyright The Work Sans Project Authors, SIL Open Font License 1.1. */
-${Object.entries(FONT_WEIGHTS).map(renderFontFace).join('\n')}
+${FONT_FACES.join('\n')}
 ${renderColorVariables(PALETTES.light)}
 @media screen and (prefers-color-scheme: dark) { ${renderColorVariables(PALETTES.dark)} }
 

@@ -1,1 +1,0 @@
-export { sampleEvenly } from '@minnebo/domain/sampling.js';
