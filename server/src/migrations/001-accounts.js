@@ -34,12 +34,14 @@ export default `
   CREATE INDEX attempts_by_subject ON attempts (subject_hash);
 
   -- An operator's grant has store 'operator', the account ID as purchase_id, and no receipt.
+  -- purchased_at is the start of the receipt's billing period, if the store's receipts have one.
   CREATE TABLE purchases (
     store TEXT NOT NULL,
     purchase_id TEXT NOT NULL,
     account_id TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
     period TEXT,
     expires_at INTEGER NOT NULL,
+    purchased_at INTEGER,
     receipt TEXT,
     PRIMARY KEY (store, purchase_id)
   ) STRICT;
