@@ -3,7 +3,7 @@ import { MAX_TITLE_LENGTH } from './recordSchemas.js';
 import { validateCalendarDate, validateRequiredText, validateTextLength } from './validation.js';
 
 // JSON needs up to 6 bytes per character, so the longest letter fits the record's ciphertext limit.
-export const MAX_LETTER_BODY_LENGTH = 8000;
+const MAX_LETTER_BODY_LENGTH = 8000;
 
 export function isLetterLocked({ unlockDate }, today) {
   return today < unlockDate;

@@ -16,7 +16,7 @@ export const MAX_TITLE_LENGTH = 80;
 export const MAX_BODY_LENGTH = 5000;
 export const MAX_CHAPTER_PHOTO_COUNT = 6;
 // A merge keeps both edited versions of a story or chapter, so the stored text can exceed a body.
-export const MAX_MERGED_TEXT_LENGTH = 10 * MAX_BODY_LENGTH;
+const MAX_MERGED_TEXT_LENGTH = 10 * MAX_BODY_LENGTH;
 
 const MAX_CIPHERTEXT_LENGTH = 64 * 1024;
 const MAX_DURATION_SEC = {

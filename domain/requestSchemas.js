@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeCode } from './crockfordCode.js';
 import { INVITE_ROLES } from './permissions.js';
 import {
   idSchema,
@@ -20,15 +21,6 @@ export const MAX_REPORT_THUMBNAIL_LENGTH = 1024 ** 2;
 export const REPORT_REASONS = ['inappropriate', 'wrong', 'other'];
 
 const MAX_RECEIPT_LENGTH = 32 * 1024;
-
-/** Invite codes are Crockford base32, which reads O as 0, and I and L as 1. */
-export function normalizeInviteCode(code) {
-  return code
-    .toUpperCase()
-    .replace(/[\s\u2010-\u2015-]/g, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
-}
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 const languageSchema = z.enum(['en', 'sv']);
@@ -87,7 +79,7 @@ export const mediaUrlRequestSchema = z.object({
 
 export const childReferenceSchema = z.object({ childId: idSchema });
 export const inviteRequestSchema = z.object({ childId: idSchema, role: roleSchema });
-export const joinRequestSchema = z.object({ code: typedCodeSchema.overwrite(normalizeInviteCode) });
+export const joinRequestSchema = z.object({ code: typedCodeSchema.overwrite(normalizeCode) });
 export const memberUpdateSchema = z.object({ role: roleSchema });
 
 export const reportSchema = z.object({

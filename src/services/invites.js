@@ -1,9 +1,9 @@
+import { formatCode } from '@minnebo/domain/crockfordCode.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { assertWithinLimit } from '@minnebo/domain/plans.js';
 import { hasUnsentPrivacyChanges } from '../database/familyQueries.js';
 import { memberTable } from '../database/members.js';
 import { throwIfAborted } from '../utils/cancellation.js';
-import { formatInviteCode } from '../utils/inviteCode.js';
 import { getManagedChild } from './access.js';
 import { updateDisplayName } from './account.js';
 import { sendApiRequest } from './api.js';
@@ -63,7 +63,7 @@ export async function createInvite(context, fields, { signal } = {}) {
 export async function shareInvite(context, { childId, inviteCode, inviteUrl, expiresAt }) {
   const { name } = await getManagedChild(context, childId);
   const t = await getTranslator(context);
-  const code = formatInviteCode(inviteCode);
+  const code = formatCode(inviteCode);
   await context.sharing.shareText(t('invite.message', { name, inviteUrl, code, expiresAt }));
 }
 

@@ -1,10 +1,6 @@
+import { encodeCode, formatCode } from '@minnebo/domain/crockfordCode.js';
 import { AppError } from '@minnebo/domain/errors.js';
-import {
-  encodeRecoveryCode,
-  formatRecoveryCode,
-  parseRecoveryCode,
-  RECOVERY_CODE_LENGTH,
-} from '@minnebo/domain/recoveryCode.js';
+import { parseRecoveryCode, RECOVERY_CODE_LENGTH } from '@minnebo/domain/recoveryCode.js';
 import pLimit from 'p-limit';
 import {
   letterDraftTable,
@@ -56,7 +52,7 @@ export async function getRecoveryCode(context) {
     code ??= await ensureRecoveryCode(context);
     if (!(await unwrapKey(context, letter.wrappedKey, code))) await rewrapKey(context, letter, key);
   }
-  return code && formatRecoveryCode(code);
+  return code && formatCode(code);
 }
 
 /** True once the user has typed this device's code, or has confirmed saving it. */
@@ -113,7 +109,7 @@ function ensureRecoveryCode({ crypto, secureStore }, initialCode) {
   return enqueueCodeAccess(async () => {
     const storedCode = await secureStore.getValue(CODE_ENTRY);
     if (storedCode) return storedCode;
-    const code = initialCode ?? encodeRecoveryCode(crypto.getRandomBytes(RECOVERY_CODE_LENGTH));
+    const code = initialCode ?? encodeCode(crypto.getRandomBytes(RECOVERY_CODE_LENGTH));
     await secureStore.setValue(CODE_ENTRY, code);
     return code;
   });

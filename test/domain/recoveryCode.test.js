@@ -1,19 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  encodeRecoveryCode,
-  formatRecoveryCode,
-  parseRecoveryCode,
-} from '@minnebo/domain/recoveryCode.js';
+import { encodeCode, formatCode } from '@minnebo/domain/crockfordCode.js';
+import { parseRecoveryCode } from '@minnebo/domain/recoveryCode.js';
 
 const CODE = '01V1ABCDEFGHJKMNPQRSTWXY';
 
-test('encodeRecoveryCode maps the low five bits of each byte to a character', () => {
-  assert.equal(encodeRecoveryCode(Uint8Array.of(0, 10, 31, 32, 255)), '0AZ0Z');
+test('encodeCode maps the low five bits of each byte to a character', () => {
+  assert.equal(encodeCode(Uint8Array.of(0, 10, 31, 32, 255)), '0AZ0Z');
 });
 
-test('formatRecoveryCode writes groups of four', () => {
-  assert.equal(formatRecoveryCode(CODE), '01V1-ABCD-EFGH-JKMN-PQRS-TWXY');
+test('formatCode writes groups of four', () => {
+  assert.equal(formatCode(CODE), '01V1-ABCD-EFGH-JKMN-PQRS-TWXY');
 });
 
 for (const [description, typedCode] of [

@@ -1,4 +1,4 @@
-function memoize(computeValue) {
+function memoizeByKey(computeValue) {
   const values = new Map();
   return (key) => {
     if (!values.has(key)) values.set(key, computeValue(key));
@@ -7,9 +7,9 @@ function memoize(computeValue) {
 }
 
 export function createStatementCache(connection) {
-  const getStatement = memoize((sql) => connection.prepare(sql));
-  const getScopeCache = memoize((scope) =>
-    memoize((sql) => connection.prepare(sql.replaceAll('{scope}', scope))),
+  const getStatement = memoizeByKey((sql) => connection.prepare(sql));
+  const getScopeCache = memoizeByKey((scope) =>
+    memoizeByKey((sql) => connection.prepare(sql.replaceAll('{scope}', scope))),
   );
 
   /**

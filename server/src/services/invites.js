@@ -1,4 +1,5 @@
-import { randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
+import { encodeCode } from '@minnebo/domain/crockfordCode.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { INVITE_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
@@ -16,7 +17,6 @@ import { authorizeOwner } from './access.js';
 import { getEntitlement } from './entitlements.js';
 import { assertBelowHourlyLimit, recordAttempt } from './hourlyLimits.js';
 
-const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
 const FAILED_JOIN_LIMIT = { name: 'failed join count', maxCount: 10 };
 const REJECTION_MESSAGES = {
@@ -25,11 +25,6 @@ const REJECTION_MESSAGES = {
   expired: 'code has expired',
   alreadyMember: 'caller is already a member of the child',
 };
-
-function generateInviteCode() {
-  const getRandomCharacter = () => CROCKFORD_ALPHABET[randomInt(CROCKFORD_ALPHABET.length)];
-  return Array.from({ length: INVITE_CODE_LENGTH }, getRandomCharacter).join('');
-}
 
 /** Pending invites count as members. */
 function assertBelowMemberLimit(context, ownerId, childId) {
@@ -58,7 +53,7 @@ export function createInvite(context, accountId, { childId, role }) {
       id: createUuid(),
       childId,
       role,
-      inviteCode: generateInviteCode(),
+      inviteCode: encodeCode(randomBytes(INVITE_CODE_LENGTH)),
       inviteExpiresAt: createdAt + INVITE_LIFETIME_MS,
       createdAt,
     };

@@ -1,6 +1,6 @@
+import { formatCode } from '@minnebo/domain/crockfordCode.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatInviteCode } from '../../utils/inviteCode.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
@@ -14,7 +14,7 @@ export default function InviteCodeCard({ invite: { inviteCode, expiresAt } }) {
         {t('invite.code')}
       </AppText>
       <AppText selectable variant="display" color="accent" align="center" style={styles.code}>
-        {formatInviteCode(inviteCode)}
+        {formatCode(inviteCode)}
       </AppText>
       <AppText variant="small" color="textMuted" align="center">
         {t('invite.validity', { expiresAt })}

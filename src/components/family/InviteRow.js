@@ -1,7 +1,7 @@
+import { formatCode } from '@minnebo/domain/crockfordCode.js';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShareInvite } from '../../hooks/useInvites.js';
-import { formatInviteCode } from '../../utils/inviteCode.js';
 import Button from '../common/Button.js';
 import ListRow from '../common/ListRow.js';
 import InviteCodeCard from './InviteCodeCard.js';
@@ -23,7 +23,7 @@ export default function InviteRow({ invite }) {
       <ListRow
         icon="hourglass-outline"
         color="warning"
-        title={formatInviteCode(invite.inviteCode)}
+        title={formatCode(invite.inviteCode)}
         subtitle={t('invite.summary', { roleName, expiresAt: invite.expiresAt })}
         onPress={() => sheetRef.current.openSheet()}
       />

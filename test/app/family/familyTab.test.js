@@ -1,3 +1,4 @@
+import { formatCode } from '@minnebo/domain/crockfordCode.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   changeMemberRole,
@@ -7,7 +8,6 @@ import {
 } from '../../../src/services/members.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { stopSync } from '../../../src/services/sync/index.js';
-import { formatInviteCode } from '../../../src/utils/inviteCode.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { setAppState } from '../../support/appState.js';
 import { createDevice } from '../../support/device.js';
@@ -95,7 +95,7 @@ describe('the owner', () => {
     const { inviteCode } = await inviteMember(scenario);
     await openFamilyTab(scenario.owner);
 
-    await pressButton(new RegExp(formatInviteCode(inviteCode)));
+    await pressButton(new RegExp(formatCode(inviteCode)));
     await pressButton('Cancel invite');
     await screen.findByText('Cancel this invite?');
     await pressButton('Cancel invite');
