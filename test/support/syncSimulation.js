@@ -7,6 +7,7 @@ import { runInTransaction } from '../../src/services/journal.js';
 import { deleteMemory, restoreMemory } from '../../src/services/memories.js';
 import { resetChildSyncState } from '../../src/services/sync/recovery.js';
 import { createDeferred } from '../fakes/deferred.js';
+import { registerCleanup } from './cleanup.js';
 import { addChild, addMemory, createPhotoAsset } from './fixtures.js';
 import { createSyncedDevice, joinFamily, syncDevice } from './sync.js';
 import { addPhoto, changeRole, editMemory, listRows, purgeRow } from './syncScenario.js';
@@ -66,7 +67,9 @@ export async function syncWithFault(device, fault) {
       await (await forwardRequest()).arrayBuffer();
       await device.restartApp();
       termination.resolve(false);
-      return new Promise(() => {});
+      // The request fails after the test, because its timeout would keep the process alive.
+      await new Promise(registerCleanup);
+      throw new Error('app was terminated');
     });
   }
   try {
