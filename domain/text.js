@@ -9,11 +9,15 @@ export function normalizeParagraphs(text) {
 }
 
 /**
- * Folds case, white space and the curly quotes that phone keyboards insert. The letters å, ä and ö
- * stay distinct from a and o.
+ * Folds case, white space, the optional accent of names such as Linnéa and Michèle, and the curly
+ * quotes that phone keyboards insert. The letters å, ä and ö stay distinct from a and o.
  */
 export function normalizeSearchText(text) {
-  return normalizeLine(text).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+  return normalizeLine(text)
+    .toLowerCase()
+    .replace(/[éè]/g, 'e')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
 }
 
 export function stripEnclosingQuotes(text) {

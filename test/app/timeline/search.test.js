@@ -16,7 +16,7 @@ beforeEach(async () => {
     body: 'Vi åt födelsedagstårta.',
     date: '2026-03-14',
   });
-  await addMemory(device, child, { title: 'Ett får', body: 'Vi såg 100 djur.' });
+  await addMemory(device, child, { title: 'Ett får', body: 'Vi såg 100 djur med Linnéa.' });
   await addMemory(device, child, { kind: 'quote', title: 'Sure', body: 'I’m 100% awake' });
 });
 
@@ -26,6 +26,7 @@ describe('matching', () => {
     ['matches inside a word', 'tårta', ['Åsa']],
     ['normalizes decomposed letters', 'ta\u030arta', ['Åsa']],
     ['keeps å distinct from a', 'far', []],
+    ['matches é with e', 'linnea', ['Ett får']],
     ['treats the percent sign as text', '100%', ['Sure']],
     ['treats the underscore as text', '_', []],
     ['matches a curly apostrophe with a straight one', "i'm", ['Sure']],
