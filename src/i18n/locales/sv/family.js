@@ -60,7 +60,7 @@ export default {
     readyMessage:
       'Skicka den till en person. Den som först använder länken eller koden får åtkomst.',
     code: 'Inbjudningskod',
-    validity: 'Kan användas en gång, senast {{expiresAt, dayAndMonth}}',
+    validity: 'Gäller en gång, till {{expiresAt, dayAndMonth}}',
     share: 'Dela inbjudan',
     message:
       'Du är inbjuden till {{name, possessive}} dagbok i Minnebo.\n\n{{inviteUrl}}\n\nÖppna länken i telefonen eller ange koden {{code}} i appen. Den kan användas en gång, senast den {{expiresAt, longDate}}.',
