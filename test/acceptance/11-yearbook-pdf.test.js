@@ -12,7 +12,7 @@ test('exports a PDF with a cover and 12 chapters, and opens the share sheet', as
 
   await pressButton(/^Yearbooks/);
   await pressButton('Create yearbook');
-  await screen.findByRole('radio', { name: "Mira's first year", checked: true });
+  await screen.findByRole('radio', { name: "Mira’s first year", checked: true });
   await pressButton('Create yearbook');
   await pressButton('Export PDF');
 
@@ -20,6 +20,6 @@ test('exports a PDF with a cover and 12 chapters, and opens the share sheet', as
     expect(sharing.sharedFiles).toMatchObject([{ contentType: 'application/pdf' }]),
   );
   const [{ html }] = printer.printJobs;
-  expect(html.match(/<h1.*<\/h1>/s)[0]).toContain('Mira&#39;s first year');
+  expect(html.match(/<h1.*<\/h1>/s)[0]).toContain('Mira’s first year');
   expect(html.match(/<h2>/g)).toHaveLength(12);
 });

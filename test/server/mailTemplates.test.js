@@ -51,8 +51,8 @@ describe('sign-in message', () => {
 
 describe('recap message', () => {
   for (const [language, childName, expectedSubject] of [
-    ['en', 'Mira', "Mira's month: January 2026"],
-    ['en', 'Elias', "Elias's month: January 2026"],
+    ['en', 'Mira', "Mira’s month: January 2026"],
+    ['en', 'Elias', "Elias’s month: January 2026"],
     ['sv', 'Mira', 'Miras månad: januari 2026'],
     ['sv', 'Elias', 'Elias månad: januari 2026'],
     ['sv', 'Max', 'Max månad: januari 2026'],
@@ -89,7 +89,7 @@ describe('recap message', () => {
   test('escapes markup in childName in the HTML part', () => {
     const { html } = buildRecapMessage({ ...RECAP_OPTIONS, childName: MARKUP });
 
-    assert.ok(html.includes(`>${ESCAPED_MARKUP}&#39;s month</h1>`));
+    assert.ok(html.includes(`>${ESCAPED_MARKUP}’s month</h1>`));
     assert.doesNotMatch(html, /<b>/);
   });
 
@@ -99,7 +99,7 @@ describe('recap message', () => {
 
     const { subject, text } = await encodeAndParse(message);
 
-    assert.equal(subject, `<b>Åsa & "Bo"</b>'s month: January 2026`);
+    assert.equal(subject, `<b>Åsa & "Bo"</b>’s month: January 2026`);
     assert.ok(text.includes('\n<b>Åsa & "Bo"</b>\n'));
   });
 
