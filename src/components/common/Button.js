@@ -7,7 +7,7 @@ import Icon from './Icon.js';
 
 const VARIANT_COLORS = {
   primary: { background: 'surfaceStrong', border: 'surfaceStrongBorder', content: 'onStrong' },
-  secondary: { background: 'surface', border: 'outline', content: 'text' },
+  secondary: { background: 'surface', border: 'outlineSubtle', content: 'text' },
   danger: { background: 'danger', border: 'danger', content: 'onAccent' },
   text: { content: 'accent' },
 };

@@ -30,10 +30,8 @@ export default function SnackbarHost() {
 
   if (!snackbar) return null;
   const { message, action } = snackbar;
-  const colors = {
-    backgroundColor: palette.surfaceStrong,
-    borderColor: palette.surfaceStrongBorder,
-  };
+  // The page's colours are inverted, so that the message cannot be mistaken for a button.
+  const colors = { backgroundColor: palette.text };
 
   function runAction() {
     hideSnackbar();
@@ -43,12 +41,12 @@ export default function SnackbarHost() {
   return (
     <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <View role="status" style={[styles.snackbar, colors, !action && styles.passive]}>
-        <AppText variant="small" color="onStrong" style={styles.message}>
+        <AppText variant="small" color="background" style={styles.message}>
           {message}
         </AppText>
         {action && (
           <AppPressable label={action.label} onPress={runAction} style={styles.action}>
-            <AppText variant="small" weight="bold" color="highlight">
+            <AppText variant="small" weight="bold" color="accentInverse">
               {action.label}
             </AppText>
           </AppPressable>
