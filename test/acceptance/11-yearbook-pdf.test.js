@@ -12,7 +12,7 @@ test('exports a PDF with a cover and 12 chapters, and opens the share sheet', as
 
   await pressButton(/^Yearbooks/);
   await pressButton('Create yearbook');
-  await screen.findByRole('radio', { name: "Mira’s first year", checked: true });
+  await screen.findByRole('radio', { name: 'Mira’s first year', checked: true });
   await pressButton('Create yearbook');
   await pressButton('Export PDF');
 

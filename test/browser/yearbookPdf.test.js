@@ -170,7 +170,7 @@ for (const [paperName, region] of [
 // The preview resamples photos, which the fake media processor does not.
 test('embeds each photo at its printed size, between 200 and 300 dpi', async ({ page }) => {
   await openPreview(page, { path: '/yearbook/form', plan: 'premium', demo: true });
-  await page.getByRole('radio', { name: "Mira’s second year" }).click();
+  await page.getByRole('radio', { name: 'Mira’s second year' }).click();
   await page.getByRole('button', { name: 'Create yearbook' }).click();
 
   const download = await receiveSharedFile(page.getByRole('button', { name: 'Export PDF' }));

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { formatPossessive } from '@minnebo/domain/possessive.js';
 
 for (const [name, language, expected] of [
-  ['Mira', 'en', "Mira’s"],
-  ['Elias', 'en', "Elias’s"],
+  ['Mira', 'en', 'Mira’s'],
+  ['Elias', 'en', 'Elias’s'],
   ['Mira', 'sv', 'Miras'],
   ['Elias', 'sv', 'Elias'],
   ['MAX', 'sv', 'MAX'],

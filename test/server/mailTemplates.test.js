@@ -51,8 +51,8 @@ describe('sign-in message', () => {
 
 describe('recap message', () => {
   for (const [language, childName, expectedSubject] of [
-    ['en', 'Mira', "Mira’s month: January 2026"],
-    ['en', 'Elias', "Elias’s month: January 2026"],
+    ['en', 'Mira', 'Mira’s month: January 2026'],
+    ['en', 'Elias', 'Elias’s month: January 2026'],
     ['sv', 'Mira', 'Miras månad: januari 2026'],
     ['sv', 'Elias', 'Elias månad: januari 2026'],
     ['sv', 'Max', 'Max månad: januari 2026'],

@@ -32,7 +32,7 @@ describe('the template story', () => {
       'en',
       [
         'This week Mira had 5 moments, including “Puddles”, “The swing” and “Slept all night”. There was a milestone to celebrate: “First steps”.',
-        "In Mira’s own words: “Moon gone?”",
+        'In Mira’s own words: “Moon gone?”',
         'The journal grew by a photo and a video. At the end of the week, Mira was 15 months old.',
       ],
     ],

@@ -18,7 +18,7 @@ async function listPhotoDays() {
 }
 
 test.each([
-  ['en', 'age', 1, ["Mira’s first year", 'Newborn', 'March 14 – April 13, 2025']],
+  ['en', 'age', 1, ['Mira’s first year', 'Newborn', 'March 14 – April 13, 2025']],
   ['sv', 'age', 2, ['Miras andra år', '12 månader', '14 mars – 13 april 2026']],
   ['en', 'calendar', 2025, ['Mira in 2025', 'January', '2025']],
   ['sv', 'calendar', 2026, ['Miras år 2026', 'Januari', '2026 · 10 månader']],
@@ -96,10 +96,10 @@ test('counts the moments when no memory has words of its own', async () => {
 });
 
 test.each([
-  ['two months before the birth', 2025, 1, "In 2 months, Mira’s story would begin."],
-  ['before the birth', 2025, 2, "Mira’s story was about to begin."],
+  ['two months before the birth', 2025, 1, 'In 2 months, Mira’s story would begin.'],
+  ['before the birth', 2025, 2, 'Mira’s story was about to begin.'],
   ['in the past', 2026, 4, 'Day by day, Mira grew a little more.'],
-  ['in the future', 2026, 9, "This part of Mira’s story is still to be written."],
+  ['in the future', 2026, 9, 'This part of Mira’s story is still to be written.'],
 ])('has a text for an empty month %s', async (title, year, month, expected) => {
   const yearbookId = await addYearbook(device, child, { year });
 
