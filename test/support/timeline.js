@@ -1,6 +1,6 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList, ScrollView } from 'react-native';
 import { getTimelinePage } from '../../src/services/timeline.js';
 import { addMemory } from './fixtures.js';
 
@@ -20,19 +20,20 @@ export async function listTimelineTitles(device, child, query) {
   return memories.map((memory) => memory.title);
 }
 
-/** Returns the vertical scroll view of the list on the screen. */
+/** Returns the scroll view of the list on the topmost screen. */
 export function getListScrollView() {
-  return screen.UNSAFE_getAllByType(ScrollView).find((view) => !view.props.horizontal);
+  return screen.UNSAFE_getAllByType(FlatList).at(-1).findByType(ScrollView);
 }
 
-/** Every row of a list is 100 points high in Jest. */
-export function scrollToRow(rowIndex) {
-  const y = rowIndex * 100;
-  fireEvent.scroll(getListScrollView(), {
-    nativeEvent: {
-      contentOffset: { x: 0, y },
-      contentSize: { width: 390, height: y + 1600 },
-      layoutMeasurement: { width: 390, height: 1600 },
-    },
+/** Jest has no layout, so a list renders only its first rows until it gets these events. */
+export function scrollToText(text) {
+  const layout = { x: 0, y: 0, width: 390, height: 800 };
+  let contentHeight = layout.height;
+  return waitFor(() => {
+    // A list reports its end once per content height.
+    contentHeight += 1;
+    fireEvent(getListScrollView(), 'layout', { nativeEvent: { layout } });
+    fireEvent(getListScrollView(), 'contentSizeChange', layout.width, contentHeight);
+    return screen.getByText(text);
   });
 }

@@ -66,7 +66,6 @@ export default function LetterList({ child }) {
       <CardList
         items={listRows(letters)}
         renderCard={renderRow}
-        getItemType={(row) => row.status ?? 'heading'}
         header={(keylessCount > 0 || hasDraft) && notices}
         footer={
           <QueryView query={lettersQuery}>{() => letters.length === 0 && emptyView}</QueryView>

@@ -19,7 +19,6 @@ export default function MediaThumbnail({ item, contentFit = 'cover', hasPlayBadg
         <Image
           alt=""
           source={{ uri }}
-          recyclingKey={uri}
           cachePolicy="memory"
           contentFit={contentFit}
           style={StyleSheet.absoluteFill}

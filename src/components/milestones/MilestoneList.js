@@ -1,10 +1,10 @@
 import { getAgeInMonths } from '@minnebo/domain/age.js';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToday } from '../../hooks/useToday.js';
 import { SPACING } from '../../utils/theme.js';
+import AppList from '../common/AppList.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
@@ -34,13 +34,9 @@ export default function MilestoneList({ child, collection, filter, onShowAll, on
   }
 
   return (
-    <FlashList
+    <AppList
       data={items}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
       renderItem={({ item }) => <View style={styles.item}>{renderContent(item)}</View>}
-      // A recorded suggestion moves to the end, and the list must not follow it there.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,
         paddingBottom: insets.bottom + SPACING.lg,

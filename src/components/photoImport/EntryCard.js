@@ -27,10 +27,9 @@ function EntryCard({
 
   return (
     <Card style={styles.card}>
-      {photos.map((photo, index) => (
-        // An index key lets the list reuse the image view when it recycles this card.
+      {photos.map((photo) => (
         <PhotoCheckbox
-          key={index}
+          key={photo.id}
           photo={photo}
           onChangeStatus={(status) => onChangePhotos([photo], { status })}
         />

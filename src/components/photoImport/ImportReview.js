@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../utils/theme.js';
+import AppList from '../common/AppList.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
 import Screen from '../common/Screen.js';
@@ -40,16 +40,11 @@ export default function ImportReview({ child, review }) {
 
   return (
     <Screen title={t('photoImport.reviewTitle')}>
-      <FlashList
+      <AppList
         data={rows}
         renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
         renderScrollComponent={renderScrollView}
-        // Anchoring would follow a photo that just got its date, away from the other undated ones.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        // A focused input that scrolls away is recycled, and would take the typing to another entry.
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
@@ -77,10 +72,10 @@ export default function ImportReview({ child, review }) {
 
 function listRows(undatedPhotos, days) {
   return [
-    ...undatedPhotos.map((photo) => ({ type: 'undated', key: `undated-${photo.id}`, photo })),
+    ...undatedPhotos.map((photo) => ({ key: `undated-${photo.id}`, photo })),
     ...days.flatMap((day) => [
-      { type: 'day', key: day.date, day },
-      ...day.entries.map((entry) => ({ type: 'entry', key: entry.id, entry })),
+      { key: day.date, day },
+      ...day.entries.map((entry) => ({ key: entry.id, entry })),
     ]),
   ];
 }

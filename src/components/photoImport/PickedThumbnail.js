@@ -12,7 +12,6 @@ export default function PickedThumbnail({ asset: { uri }, style }) {
     <Image
       alt=""
       source={{ uri }}
-      recyclingKey={uri}
       cachePolicy="memory"
       enforceEarlyResizing
       style={[styles.image, { backgroundColor: palette.surfaceMuted }, style]}

@@ -77,7 +77,6 @@ export default function RecapDetail({ child, recap }) {
       <CardList
         items={memoriesQuery.data}
         renderCard={(memory) => <MemoryCard memory={memory} birthDate={child.birthDate} />}
-        getItemType={(memory) => memory.kind}
         header={header}
         footer={<QueryView query={memoriesQuery}>{() => null}</QueryView>}
         bottomInset={child.canManage ? 0 : insets.bottom}

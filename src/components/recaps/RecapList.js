@@ -81,7 +81,6 @@ export default function RecapList({ child }) {
       <CardList
         items={recaps}
         renderCard={(recap) => <RecapCard child={child} recap={recap} />}
-        getItemType={(recap) => recap.collageItems.length}
         header={header}
         footer={
           <QueryView query={recapsQuery}>

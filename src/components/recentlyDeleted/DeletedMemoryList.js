@@ -1,5 +1,4 @@
 import { RETENTION_DAY_COUNT } from '@minnebo/domain/retention.js';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useChildren } from '../../hooks/useChildren.js';
@@ -9,6 +8,7 @@ import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { listIds } from '../../utils/collections.js';
 import { SPACING } from '../../utils/theme.js';
+import AppList from '../common/AppList.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
 import MessageView from '../common/MessageView.js';
@@ -53,9 +53,8 @@ export default function DeletedMemoryList({ memories }) {
   }
   return (
     <>
-      <FlashList
+      <AppList
         data={memories}
-        keyExtractor={(memory) => memory.id}
         renderItem={({ item }) => (
           <DeletedMemoryCard
             memory={item}

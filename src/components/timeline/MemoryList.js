@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
+import AppList from '../common/AppList.js';
 import AppText from '../common/AppText.js';
 import MemoryCard from '../memory/MemoryCard.js';
 
-/** Cards under headings. A section is `{ title, memories }` with a unique title. Takes `FlashList` props. */
+/** Cards under headings. A section is `{ title, memories }` with a unique title. Takes `FlatList` props. */
 export default function MemoryList({ sections, birthDate, ...listProps }) {
   const rows = useMemo(
     () =>
@@ -30,17 +30,7 @@ export default function MemoryList({ sections, birthDate, ...listProps }) {
     [birthDate],
   );
 
-  return (
-    <FlashList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.id}
-      getItemType={(row) => row.kind}
-      // Anchoring the first visible card would leave a newly saved memory above the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...listProps}
-    />
-  );
+  return <AppList data={rows} renderItem={renderRow} {...listProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,8 @@ import MediaThumbnail from '../media/MediaThumbnail.js';
 import PickerModal from './PickerModal.js';
 import PrivatePill from './PrivatePill.js';
 
+const COLUMN_COUNT = 3;
+
 /** A grid of `photos`, each with `role` radio or checkbox. `isFull` disables the unselected ones. */
 export default function PhotoPicker({
   role,
@@ -57,11 +59,13 @@ export default function PhotoPicker({
     );
   }
 
-  return <PickerModal data={photos} numColumns={3} renderItem={renderPhoto} {...modalProps} />;
+  return (
+    <PickerModal data={photos} numColumns={COLUMN_COUNT} renderItem={renderPhoto} {...modalProps} />
+  );
 }
 
 const styles = StyleSheet.create({
-  cell: { padding: SPACING.xs },
+  cell: { width: `${100 / COLUMN_COUNT}%`, padding: SPACING.xs },
   photo: { aspectRatio: 1, borderRadius: CORNER_RADII.input },
   badge: { position: 'absolute', borderRadius: CORNER_RADII.pill },
   checkmark: {

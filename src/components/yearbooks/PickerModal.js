@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
+import AppList from '../common/AppList.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
 import Screen from '../common/Screen.js';
 
-/** A full-screen list with a Done button. Takes the props of `FlashList`, for items with an `id`. */
+/** A full-screen list with a Done button. Takes the props of `FlatList`, for items with an `id`. */
 export default function PickerModal({ title, subtitle, onClose, ...listProps }) {
   const { t } = useTranslation();
 
@@ -29,11 +29,7 @@ export default function PickerModal({ title, subtitle, onClose, ...listProps }) 
             </AppText>
           )}
         </View>
-        <FlashList
-          keyExtractor={(item) => item.id}
-          contentContainerStyle={styles.list}
-          {...listProps}
-        />
+        <AppList contentContainerStyle={styles.list} {...listProps} />
         <FooterBar>
           <Button label={t('common.done')} onPress={onClose} />
         </FooterBar>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
+import { scrollToText } from '../../support/timeline.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';
 import { addCustomMilestone, createJournal, FIRST_STEPS_ID } from './fixtures.js';
 
@@ -35,7 +36,7 @@ describe('standard milestones', () => {
     await pressButton('Record First steps');
     await pressButton('Save');
 
-    expect(await screen.findByText('Jun 17, 2026 · 15 months')).toBeOnTheScreen();
+    expect(await scrollToText('Jun 17, 2026 · 15 months')).toBeOnTheScreen();
   });
 
   test('passes the translated title to the Composer', async () => {

@@ -13,7 +13,7 @@ beforeEach(async () => {
   child = await addChild(device, { birthDate: '2024-02-29' });
 });
 
-/** Sorted, because a list that recycles its rows does not keep them in order in the tree. */
+/** Returns the texts in alphabetical order. */
 function listVisibleTexts(pattern) {
   return screen
     .queryAllByText(pattern)

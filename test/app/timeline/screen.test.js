@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { addDailyMemories, scrollToRow } from '../../support/timeline.js';
+import { addDailyMemories, scrollToText } from '../../support/timeline.js';
 import { pressButton } from '../../support/userActions.js';
 
 function failPageQueries({ context: { database } }) {
@@ -50,9 +50,9 @@ test('loads the next page when the user scrolls down', async () => {
   await renderApp(device);
   await screen.findByText('Memory 1');
 
-  scrollToRow(55);
+  const lastCard = await scrollToText('Memory 65');
 
-  expect(await screen.findByText('Memory 65')).toBeOnTheScreen();
+  expect(lastCard).toBeOnTheScreen();
 });
 
 test('shows an error, and not the empty prompt, when the page fails to load', async () => {

@@ -94,6 +94,6 @@ describe('search box', () => {
 
     await typeText('Search memories', 'vi');
 
-    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false }));
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false }));
   });
 });

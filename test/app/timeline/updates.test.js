@@ -10,7 +10,7 @@ import { createDevice } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { createSyncedDevice, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
-import { addDailyMemories } from '../../support/timeline.js';
+import { addDailyMemories, scrollToText } from '../../support/timeline.js';
 
 /** Shows a Timeline of two pages. Returns a function that reports the work done since then. */
 async function renderObservedTimeline(device) {
@@ -19,8 +19,8 @@ async function renderObservedTimeline(device) {
   const pageSpy = jest.spyOn(timelineService, 'getTimelinePage');
   registerCleanup(() => [renderSpy, pageSpy].forEach((spy) => spy.mockRestore()));
   await renderApp(device);
-  await waitFor(() => expect(pageSpy).toHaveBeenCalledTimes(2));
-  await pageSpy.mock.results[1].value;
+  await screen.findByText('Memory 1');
+  await scrollToText('Memory 35');
   await syncDevice(device);
   await screen.findByText('Memory 1');
   renderSpy.mockClear();
