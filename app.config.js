@@ -9,6 +9,9 @@ const PERMISSION_TEXTS = {
       'Minnebo uses the camera when you take a photo or record a video for your child’s journal.',
     NSMicrophoneUsageDescription:
       'Minnebo uses the microphone when you record a voice memory or a video.',
+    // The share sheet's Save Image and Save Video actions need this one.
+    NSPhotoLibraryAddUsageDescription:
+      'Minnebo saves a photo or video to your library when you choose to.',
     NSPhotoLibraryUsageDescription:
       'Minnebo adds the photos and videos that you choose to your child’s journal.',
   },
@@ -17,6 +20,8 @@ const PERMISSION_TEXTS = {
       'Minnebo använder kameran när du tar ett foto eller spelar in en video till ditt barns dagbok.',
     NSMicrophoneUsageDescription:
       'Minnebo använder mikrofonen när du spelar in ett röstminne eller en video.',
+    NSPhotoLibraryAddUsageDescription:
+      'Minnebo sparar ett foto eller en video i ditt bildbibliotek när du väljer det.',
     NSPhotoLibraryUsageDescription:
       'Minnebo lägger till de foton och videor som du väljer i ditt barns dagbok.',
   },

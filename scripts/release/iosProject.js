@@ -5,6 +5,7 @@ import path from 'node:path';
 const EXPECTED_PERMISSION_KEYS = [
   'NSCameraUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 // A build phase of expo-dev-client removes this key from a release build.
