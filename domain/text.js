@@ -1,11 +1,16 @@
+// expo-sqlite ends a string at its first NUL, which text that is pasted from a PDF can contain.
+function normalizeCharacters(text) {
+  return text.replaceAll('\0', '').normalize('NFC');
+}
+
 /** Normalizes a name or title to NFC with single spaces. */
 export function normalizeLine(text) {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return normalizeCharacters(text).replace(/\s+/g, ' ').trim();
 }
 
 /** Normalizes multi-line text to NFC with LF line breaks. */
 export function normalizeParagraphs(text) {
-  return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+  return normalizeCharacters(text).replace(/\r\n?/g, '\n').trim();
 }
 
 /**

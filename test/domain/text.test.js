@@ -10,6 +10,7 @@ const CASES_BY_FUNCTION = new Map([
     [
       ['trims and collapses white space', ' Anna\u00a0 \tMaria\n', 'Anna Maria'],
       ['composes accents', 'A\u030asa', 'Åsa'],
+      ['removes NUL characters', 'An\0na', 'Anna'],
       ['keeps joined emoji', '👨‍👩‍👧', '👨‍👩‍👧'],
     ],
   ],
@@ -19,6 +20,7 @@ const CASES_BY_FUNCTION = new Map([
       ['converts line breaks to LF', 'a\r\nb\rc', 'a\nb\nc'],
       ['trims only the ends', '\n a\n\n  b \n', 'a\n\n  b'],
       ['composes accents', 'sno\u0308', 'snö'],
+      ['removes NUL characters', 'First\0 snow', 'First snow'],
     ],
   ],
   [
