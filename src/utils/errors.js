@@ -1,8 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
 
 // The native modules have no common code for a full disk. These are the texts of Android, SQLite
-// and iOS.
-const DISK_FULL_PATTERN = /ENOSPC|no space left|disk is full|enough space|out of space/i;
+// and iOS, which translates its own into Swedish (utrymme is space).
+const DISK_FULL_PATTERN = /ENOSPC|no space left|disk is full|enough space|out of space|utrymme/i;
 
 /** Returns an `AppError` code for any error. */
 export function getErrorCode(error) {
