@@ -6,6 +6,7 @@ import { useErrorPresenter } from '../../hooks/useErrorPresenter.js';
 import { useJournal } from '../../hooks/useJournal.js';
 import { useServiceMutation } from '../../hooks/useServiceMutation.js';
 import { formatDuration } from '../../utils/formatters.js';
+import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
@@ -64,6 +65,12 @@ export default function VoiceRecorder({ onFinish }) {
 }
 
 const styles = StyleSheet.create({
-  statusRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
   timer: { fontVariant: ['tabular-nums'] },
 });
