@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette.js';
 import { SPACING } from '../../utils/theme.js';
 
+// The label is on a View, because the native ActivityIndicator ignores aria-label.
 export default function LoadingView() {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={palette.accent}
-      style={styles.indicator}
-    />
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.container}>
+      <ActivityIndicator aria-hidden color={palette.accent} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ indicator: { flexGrow: 1, padding: SPACING.xxl } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xxl },
+});

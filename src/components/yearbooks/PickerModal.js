@@ -24,9 +24,11 @@ export default function PickerModal({ title, subtitle, onClose, ...listProps }) 
             {title}
           </AppText>
           {subtitle && (
-            <AppText aria-live="polite" variant="small" color="textMuted" align="center">
-              {subtitle}
-            </AppText>
+            <View aria-live="polite" collapsable={false}>
+              <AppText variant="small" color="textMuted" align="center">
+                {subtitle}
+              </AppText>
+            </View>
           )}
         </View>
         <AppList contentContainerStyle={styles.list} {...listProps} />
