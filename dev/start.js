@@ -4,6 +4,7 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { seedDemoFamily } from './server/seedDemoFamily.js';
 import { startDevServer } from './server/startDevServer.js';
 
@@ -12,6 +13,8 @@ const TEST_LOGINS = {
   contributor: 'contributor@example.test',
   viewer: 'viewer@example.test',
 };
+const TEST_LOGIN_LIST = Object.values(TEST_LOGINS).join(', ');
+const POLL_INTERVAL_MS = 1000;
 
 const API_PORT = process.env.API_PORT ?? '3000';
 const METRO_PORT = process.env.METRO_PORT ?? '8081';
@@ -48,6 +51,21 @@ function startMetro() {
   });
 }
 
+function isMetroListening() {
+  return fetch(`http://127.0.0.1:${METRO_PORT}/status`).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
+/** Expo prints its QR code and menu right after Metro listens, which scrolls the logins away. */
+async function repeatTestLogins() {
+  const waitForInterval = () => setTimeout(POLL_INTERVAL_MS, undefined, { ref: false });
+  while (!(await isMetroListening())) await waitForInterval();
+  await waitForInterval();
+  console.log(`Test logins: ${TEST_LOGIN_LIST}`);
+}
+
 const { server, addCodeListener } = await startDevServer({
   HOST: isLoopbackOnly ? DEV_HOST : '0.0.0.0',
   PORT: API_PORT,
@@ -61,11 +79,12 @@ console.log(`
 Preview        http://localhost:${METRO_PORT}
 Demo journal   http://localhost:${METRO_PORT}/?plan=premium&demo=1
 API            ${apiUrl}
-Test logins    ${Object.values(TEST_LOGINS).join(', ')}
+Test logins    ${TEST_LOGIN_LIST}
                Each sign-in code is printed here.
 `);
 
 const metro = startMetro();
+if (process.stdout.isTTY) repeatTestLogins();
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => metro.kill(signal));
 const [exitCode] = await once(metro, 'exit');
 server.server.closeAllConnections();
