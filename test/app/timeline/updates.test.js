@@ -12,6 +12,9 @@ import { renderApp } from '../../support/renderApp.js';
 import { createSyncedDevice, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
 import { addDailyMemories, scrollToText } from '../../support/timeline.js';
 
+// An insertion moves the last card out of the list's window, which then mounts it again.
+const LAST_TITLE = 'Memory 35';
+
 /** Shows a Timeline of two pages. Returns a function that reports the work done since then. */
 async function renderObservedTimeline(device) {
   // A card calls this hook once per render, with its memory.
@@ -20,14 +23,16 @@ async function renderObservedTimeline(device) {
   registerCleanup(() => [renderSpy, pageSpy].forEach((spy) => spy.mockRestore()));
   await renderApp(device);
   await screen.findByText('Memory 1');
-  await scrollToText('Memory 35');
+  await scrollToText(LAST_TITLE);
   await syncDevice(device);
   await screen.findByText('Memory 1');
   renderSpy.mockClear();
   pageSpy.mockClear();
 
   return () => ({
-    renderedTitles: [...new Set(renderSpy.mock.calls.map(([memory]) => memory.title))],
+    renderedTitles: [...new Set(renderSpy.mock.calls.map(([memory]) => memory.title))].filter(
+      (title) => title !== LAST_TITLE,
+    ),
     pageQueryCount: pageSpy.mock.calls.length,
   });
 }
