@@ -5,6 +5,7 @@ import { addMemory } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { syncDevice } from '../support/sync.js';
 import { listTitles } from '../support/syncScenario.js';
+import { pullToRefresh } from '../support/timeline.js';
 import { pressControl, typeText } from '../support/userActions.js';
 
 test('a private memory never reaches the device of a viewer, even after a refresh', async () => {
@@ -15,12 +16,15 @@ test('a private memory never reaches the device of a viewer, even after a refres
   await typeText('Story', 'Nobody slept.');
   await pressControl('switch', 'Private');
   await submitComposer();
-  await addMemory(owner, child, { title: 'First snow' });
+  await addMemory(owner, child, { title: 'Before the refresh' });
   await syncDevice(owner);
   await renderApp(viewer);
-  await syncDevice(viewer);
+  await screen.findByText('Before the refresh');
+  await addMemory(owner, child, { title: 'After the refresh' });
+  await syncDevice(owner);
+  pullToRefresh();
 
-  expect(await screen.findByText('First snow')).toBeOnTheScreen();
+  expect(await screen.findByText('After the refresh')).toBeOnTheScreen();
   expect(screen.queryByText('A hard night')).toBeNull();
-  expect(await listTitles(viewer)).toEqual(['First snow']);
+  expect(await listTitles(viewer)).toEqual(['Before the refresh', 'After the refresh']);
 });

@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createDevice } from '../support/device.js';
-import { addChild, addMemory } from '../support/fixtures.js';
+import { createDeviceWithChild } from '../support/device.js';
+import { addMemory } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressButton } from '../support/userActions.js';
 
 test('exports a PDF with a cover and 12 chapters, and opens the share sheet', async () => {
-  const device = await createDevice({ plan: 'premium' });
+  const { device, child } = await createDeviceWithChild({ plan: 'premium' });
   const { printer, sharing } = device.adapters;
-  await addMemory(device, await addChild(device), { kind: 'photo', date: '2025-05-01' });
+  await addMemory(device, child, { kind: 'photo', date: '2025-05-01', title: 'At the lake' });
   await renderApp(device, { initialUrl: '/collections' });
 
   await pressButton(/^Yearbooks/);
@@ -21,5 +21,6 @@ test('exports a PDF with a cover and 12 chapters, and opens the share sheet', as
   );
   const [{ html }] = printer.printJobs;
   expect(html.match(/<h1.*<\/h1>/s)[0]).toContain('Mira’s first year');
-  expect(html.match(/<h2>/g)).toHaveLength(12);
+  expect(html.match(/(?<=>Chapter )\d+/g).join()).toBe('1,2,3,4,5,6,7,8,9,10,11,12');
+  expect(html).toContain('At the lake');
 });

@@ -1,30 +1,20 @@
 import fc from 'fast-check';
 import { eraseVideoLocation } from '../../src/services/videoLocation.js';
+import { buildBox, buildBoxHeader } from '../fakes/mediaFiles.js';
 
 const LOCATION = Buffer.from('+59.3293+018.0686/');
 const ZEROS = Buffer.alloc(LOCATION.length);
 const FILE_TYPE_BOX = buildBox('ftyp', Buffer.from('isom'));
 const MEDIA_DATA_BOX = buildBox('mdat', Buffer.from('frames that spell udta and meta'));
 
-function buildHeader(size, type) {
-  const header = Buffer.from(`size${type}`);
-  header.writeUInt32BE(size);
-  return header;
-}
-
-function buildBox(type, ...parts) {
-  const payload = Buffer.concat(parts);
-  return Buffer.concat([buildHeader(8 + payload.length, type), payload]);
-}
-
 function buildLargeBox(type, payload) {
   const size = Buffer.alloc(8);
   size.writeBigUInt64BE(BigInt(16 + payload.length));
-  return Buffer.concat([buildHeader(1, type), size, payload]);
+  return Buffer.concat([buildBoxHeader(1, type), size, payload]);
 }
 
 function buildToEndBox(type, payload) {
-  return Buffer.concat([buildHeader(0, type), payload]);
+  return Buffer.concat([buildBoxHeader(0, type), payload]);
 }
 
 function buildVideo(...boxes) {
@@ -111,7 +101,7 @@ test.each([
   ['a file of 3 bytes', Buffer.from('abc')],
   [
     'the data after an oversized top-level box',
-    buildVideo(buildHeader(1e6, 'free'), MEDIA_DATA_BOX),
+    buildVideo(buildBoxHeader(1e6, 'free'), MEDIA_DATA_BOX),
   ],
 ])('leaves %s unchanged', async (_description, video) => {
   const { bytes } = await eraseLocation(video);
@@ -120,7 +110,7 @@ test.each([
 });
 
 test.each([1, 7, 1e6])('rejects a box of invalid size %i inside moov', async (size) => {
-  const video = buildVideo(buildBox('moov', buildHeader(size, 'udta'), LOCATION));
+  const video = buildVideo(buildBox('moov', buildBoxHeader(size, 'udta'), LOCATION));
 
   await expect(eraseLocation(video)).rejects.toThrow('does not fit in its moov box');
 });

@@ -31,9 +31,14 @@ export function readMp4DurationSec(bytes) {
   return movieHeader.readUInt32BE(DURATION_OFFSET) / movieHeader.readUInt32BE(TIMESCALE_OFFSET);
 }
 
-function buildBox(type, payload) {
+export function buildBoxHeader(size, type) {
   const header = Buffer.alloc(8);
-  header.writeUInt32BE(header.length + payload.length);
+  header.writeUInt32BE(size);
   header.write(type, 4);
-  return Buffer.concat([header, payload]);
+  return header;
+}
+
+export function buildBox(type, ...parts) {
+  const payload = Buffer.concat(parts);
+  return Buffer.concat([buildBoxHeader(8 + payload.length, type), payload]);
 }

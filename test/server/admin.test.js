@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
+import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
 import { createClient, createOwner, signInClient } from '../support/serverClient.js';
-import { buildChange, buildMemory, buildReport, createClock } from '../support/serverFixtures.js';
+import { buildChange, buildMemory, buildReport, SERVER_NOW } from '../support/serverFixtures.js';
 import { containsText } from '../support/serverInspection.js';
 import { runAdminCommand } from '../support/serverProcess.js';
 
-const server = await startTestServer({ getNow: createClock().getNow });
+const server = await startTestServer({ getNow: createFakeClock(SERVER_NOW).getNow });
 after(server.stopServer);
 
 function runCommand(...commandArguments) {

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { after, test } from 'node:test';
 import { DAY_MS } from '../../server/src/utils/time.js';
+import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
 import { addMember, createOwner, PHOTO_CONTENT } from '../support/serverClient.js';
-import { buildChange, createClock } from '../support/serverFixtures.js';
+import { buildChange, SERVER_NOW } from '../support/serverFixtures.js';
 import { createLogCollector, getMediaEntryPath, waitUntil } from '../support/serverInspection.js';
 
-const clock = createClock();
+const clock = createFakeClock(SERVER_NOW);
 const { entries: logEntries, logger } = createLogCollector();
 const server = await startTestServer({ getNow: clock.getNow, logger });
 after(server.stopServer);

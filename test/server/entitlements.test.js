@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { AppError } from '@minnebo/domain/errors.js';
+import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
 import { createOwner, getOutcome, signInClient } from '../support/serverClient.js';
-import { createClock } from '../support/serverFixtures.js';
+import { SERVER_NOW } from '../support/serverFixtures.js';
 import { getSuccessBody } from '../support/serverRequests.js';
 
 const FREE = { plan: 'free', period: null, expiresAt: null };
@@ -19,7 +20,7 @@ async function verifyReceipt(receipt) {
 }
 
 const server = await startTestServer({
-  getNow: createClock().getNow,
+  getNow: createFakeClock(SERVER_NOW).getNow,
   receiptVerifiers: { google: { verifyReceipt } },
 });
 after(server.stopServer);

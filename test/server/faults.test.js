@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { startServerForTest } from '../support/server.js';
 import {
   createClient,
   createEmail,
@@ -15,12 +15,6 @@ import { buildChange, buildMemory } from '../support/serverFixtures.js';
 import { getMediaEntryPath, hasMediaEntry } from '../support/serverInspection.js';
 
 const DISK_FULL_BODY = { error: { code: 'internal_error', message: 'server storage is full' } };
-
-async function startServer(testContext) {
-  const server = await startTestServer();
-  testContext.after(server.stopServer);
-  return server;
-}
 
 /** Makes SQLite fail with SQLITE_FULL when the file would grow, as it does on a full disk. */
 function limitDatabaseSize(server, schema) {
@@ -35,7 +29,7 @@ function failFileWrites(testContext) {
 }
 
 test('an unreachable SMTP server gives service_unavailable', async (testContext) => {
-  const server = await startServer(testContext);
+  const server = await startServerForTest(testContext);
   await server.inbox.stopInbox();
 
   const response = await createClient(server.url).callApi('POST', '/auth/request', {
@@ -46,7 +40,7 @@ test('an unreachable SMTP server gives service_unavailable', async (testContext)
 });
 
 test('a push to a full disk stores none of its changes', async (testContext) => {
-  const server = await startServer(testContext);
+  const server = await startServerForTest(testContext);
   const { owner, childId } = await createOwner(server);
   const changes = [buildMemory(childId), buildMemory(childId, { body: 'a'.repeat(5000) })];
   limitDatabaseSize(server, 'main');
@@ -58,7 +52,7 @@ test('a push to a full disk stores none of its changes', async (testContext) => 
 });
 
 test('a move on a full disk leaves the memory and its file in the source', async (testContext) => {
-  const server = await startServer(testContext);
+  const server = await startServerForTest(testContext);
   const { owner, childId } = await createOwner(server);
   const memory = await owner.createPhotoMemory(childId, { body: 'a'.repeat(5000) });
   limitDatabaseSize(server, 'private');
@@ -71,7 +65,7 @@ test('a move on a full disk leaves the memory and its file in the source', async
 });
 
 test('an upload to a full disk leaves no file', async (testContext) => {
-  const server = await startServer(testContext);
+  const server = await startServerForTest(testContext);
   const { owner, childId } = await createOwner(server);
   failFileWrites(testContext);
 
@@ -84,7 +78,7 @@ test('an upload to a full disk leaves no file', async (testContext) => {
 });
 
 test('an upload fails when a flush during its transfer fails', async (testContext) => {
-  const server = await startServer(testContext);
+  const server = await startServerForTest(testContext);
   const { owner, childId } = await createOwner(server);
   testContext.mock.method(fs, 'fdatasync', (_descriptor, callback) => callback(new Error('EIO')));
 
@@ -96,7 +90,7 @@ test('an upload fails when a flush during its transfer fails', async (testContex
 });
 
 test('an unexpected error reveals no internal detail', async (testContext) => {
-  const server = await startServer(testContext);
+  const server = await startServerForTest(testContext);
   const client = await signInClient(server);
   server.getDatabase().connection.exec('DROP TABLE server_state');
 

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '../../server/src/utils/time.js';
+import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
 import { addMember, createOwner, getOutcome, signInClient } from '../support/serverClient.js';
-import { createClock } from '../support/serverFixtures.js';
+import { SERVER_NOW } from '../support/serverFixtures.js';
 import { sendRequest } from '../support/serverRequests.js';
 
-const clock = createClock();
+const clock = createFakeClock(SERVER_NOW);
 const server = await startTestServer({ getNow: clock.getNow });
 after(server.stopServer);
 

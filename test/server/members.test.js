@@ -1,21 +1,26 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestServer } from '../support/server.js';
-import { addMember, createOwner, getOutcome, PHOTO_CONTENT } from '../support/serverClient.js';
+import {
+  addMember,
+  createFamily,
+  createOwner,
+  getOutcome,
+  PHOTO_CONTENT,
+} from '../support/serverClient.js';
 import { buildMemory } from '../support/serverFixtures.js';
 
 const server = await startTestServer();
 after(server.stopServer);
 
-async function createFamily() {
-  const family = await createOwner(server, { isPremium: true });
-  const member = await addMember(server, family, 'contributor');
+async function createNamedMember() {
+  const { contributor: member, ...family } = await createFamily(server);
   await member.fetchBody('PATCH', '/account', { displayName: 'Mormor' });
   return { ...family, member, memberPath: `/members/${member.membershipId}` };
 }
 
 test('the owner sees emails', async () => {
-  const { owner, childId, member } = await createFamily();
+  const { owner, childId, member } = await createNamedMember();
 
   const members = await owner.listMembers(childId);
 
@@ -26,7 +31,7 @@ test('the owner sees emails', async () => {
 });
 
 test('the owner sees a pending invite with its code', async () => {
-  const { owner, childId } = await createFamily();
+  const { owner, childId } = await createNamedMember();
   const invite = await owner.createInvite(childId, 'viewer');
 
   const members = await owner.listMembers(childId);
@@ -42,7 +47,7 @@ test('the owner sees a pending invite with its code', async () => {
 });
 
 test('a member sees neither emails nor invites', async () => {
-  const { owner, childId, member } = await createFamily();
+  const { owner, childId, member } = await createNamedMember();
   await owner.createInvite(childId);
 
   const members = await member.listMembers(childId);
@@ -60,7 +65,7 @@ test('a member sees neither emails nor invites', async () => {
 });
 
 test('a removed member stays listed with their name', async () => {
-  const { owner, childId, memberPath } = await createFamily();
+  const { owner, childId, memberPath } = await createNamedMember();
 
   await owner.fetchBody('DELETE', memberPath);
 
@@ -69,7 +74,7 @@ test('a removed member stays listed with their name', async () => {
 });
 
 test('a role change returns the member', async () => {
-  const { owner, member, memberPath } = await createFamily();
+  const { owner, member, memberPath } = await createNamedMember();
 
   const body = await owner.fetchBody('PATCH', memberPath, { role: 'viewer' });
 
@@ -84,7 +89,7 @@ test('a role change returns the member', async () => {
 });
 
 test("a demoted contributor's push is forbidden, not access_removed", async () => {
-  const { owner, childId, member, memberPath } = await createFamily();
+  const { owner, childId, member, memberPath } = await createNamedMember();
   await owner.fetchBody('PATCH', memberPath, { role: 'viewer' });
 
   const response = await member.pushChanges(childId, [buildMemory(childId)]);
@@ -93,7 +98,7 @@ test("a demoted contributor's push is forbidden, not access_removed", async () =
 });
 
 test('a member cannot change their own role', async () => {
-  const { member, memberPath } = await createFamily();
+  const { member, memberPath } = await createNamedMember();
 
   const response = await member.callApi('PATCH', memberPath, { role: 'viewer' });
 
@@ -101,7 +106,7 @@ test('a member cannot change their own role', async () => {
 });
 
 test("a removed member's role cannot be changed", async () => {
-  const { owner, memberPath } = await createFamily();
+  const { owner, memberPath } = await createNamedMember();
   await owner.fetchBody('DELETE', memberPath);
 
   const response = await owner.callApi('PATCH', memberPath, { role: 'viewer' });
@@ -121,7 +126,7 @@ for (const [method, body] of [['PATCH', { role: 'viewer' }], ['DELETE']]) {
 }
 
 test('a member can leave', async () => {
-  const { childId, member, memberPath } = await createFamily();
+  const { childId, member, memberPath } = await createNamedMember();
 
   await member.fetchBody('DELETE', memberPath);
 
@@ -129,14 +134,14 @@ test('a member can leave', async () => {
 });
 
 test('repeating a removal succeeds', async () => {
-  const { owner, memberPath } = await createFamily();
+  const { owner, memberPath } = await createNamedMember();
   await owner.fetchBody('DELETE', memberPath);
 
   assert.equal(getOutcome(await owner.callApi('DELETE', memberPath)), '204');
 });
 
 test("a removed member's memories stay with the owner", async () => {
-  const { owner, childId, member, memberPath } = await createFamily();
+  const { owner, childId, member, memberPath } = await createNamedMember();
   const memory = await member.createPhotoMemory(childId);
 
   await owner.fetchBody('DELETE', memberPath);
@@ -146,7 +151,7 @@ test("a removed member's memories stay with the owner", async () => {
 });
 
 test('members above the free limit keep their access after Premium lapses', async () => {
-  const { owner, childId } = await createFamily();
+  const { owner, childId } = await createNamedMember();
   const secondMember = await addMember(server, { owner, childId }, 'viewer');
 
   await server.grantPremium(owner.email, '2020-01-01');

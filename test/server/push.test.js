@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import { HOUR_MS } from '../../server/src/utils/time.js';
+import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
 import { createOwner, getChangeOutcome } from '../support/serverClient.js';
 import {
@@ -11,11 +12,11 @@ import {
   buildMemory,
   buildPhotoItem,
   buildRecap,
-  createClock,
+  SERVER_NOW,
   TIMESTAMP,
 } from '../support/serverFixtures.js';
 
-const clock = createClock();
+const clock = createFakeClock(SERVER_NOW);
 const server = await startTestServer({ getNow: clock.getNow });
 after(server.stopServer);
 

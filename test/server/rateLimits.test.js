@@ -1,22 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { startServerForTest } from '../support/server.js';
 import { createClient, createEmail, getOutcome, signInClient } from '../support/serverClient.js';
 import { buildReport } from '../support/serverFixtures.js';
 import { sendRequest } from '../support/serverRequests.js';
-
-async function startServer(testContext, env) {
-  const server = await startTestServer({ env });
-  testContext.after(server.stopServer);
-  return server;
-}
 
 function requestHealth(server, forwardedAddress) {
   return sendRequest(`${server.url}/health`, { headers: { 'X-Forwarded-For': forwardedAddress } });
 }
 
 test('a request above the limit gets rate_limited with Retry-After', async (testContext) => {
-  const client = await signInClient(await startServer(testContext, { RATE_LIMIT_PER_MINUTE: '1' }));
+  const client = await signInClient(
+    await startServerForTest(testContext, { RATE_LIMIT_PER_MINUTE: '1' }),
+  );
   await client.fetchStatus();
 
   const response = await client.callApi('GET', '/sync/private/pull');
@@ -26,7 +22,7 @@ test('a request above the limit gets rate_limited with Retry-After', async (test
 });
 
 test('accounts at one address have separate limits', async (testContext) => {
-  const server = await startServer(testContext, { RATE_LIMIT_PER_MINUTE: '1' });
+  const server = await startServerForTest(testContext, { RATE_LIMIT_PER_MINUTE: '1' });
   const [firstClient, secondClient] = [await signInClient(server), await signInClient(server)];
 
   await firstClient.fetchStatus();
@@ -35,7 +31,7 @@ test('accounts at one address have separate limits', async (testContext) => {
 });
 
 test('requests with invalid tokens count against the address', async (testContext) => {
-  const server = await startServer(testContext, { RATE_LIMIT_PER_MINUTE: '1' });
+  const server = await startServerForTest(testContext, { RATE_LIMIT_PER_MINUTE: '1' });
   await sendRequest(`${server.url}/sync/status`, { token: 'first' });
 
   const response = await sendRequest(`${server.url}/sync/status`, { token: 'second' });
@@ -44,7 +40,7 @@ test('requests with invalid tokens count against the address', async (testContex
 });
 
 test('sign-in calls and reports share 1% of the limit', async (testContext) => {
-  const server = await startServer(testContext, { RATE_LIMIT_PER_MINUTE: '200' });
+  const server = await startServerForTest(testContext, { RATE_LIMIT_PER_MINUTE: '200' });
   const client = createClient(server.url, await server.signIn(createEmail()));
 
   const response = await client.callApi('POST', '/reports', buildReport());
@@ -57,7 +53,7 @@ for (const [title, trustProxy, expectedOutcome] of [
   ['limits each forwarded address behind TRUST_PROXY', '127.0.0.1', '200'],
 ]) {
   test(title, async (testContext) => {
-    const server = await startServer(testContext, {
+    const server = await startServerForTest(testContext, {
       RATE_LIMIT_PER_MINUTE: '1',
       TRUST_PROXY: trustProxy,
     });

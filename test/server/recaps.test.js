@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import { startTestServer } from '../support/server.js';
-import { addMember, createOwner, getChangeOutcome, getOutcome } from '../support/serverClient.js';
+import { addMember, createFamily, getChangeOutcome, getOutcome } from '../support/serverClient.js';
 import {
   buildChange,
   buildMemory,
@@ -13,11 +13,6 @@ import {
 
 const server = await startTestServer();
 after(server.stopServer);
-
-async function createFamily() {
-  const family = await createOwner(server, { isPremium: true });
-  return { ...family, member: await addMember(server, family, 'contributor') };
-}
 
 async function createOccasion(owner, childId, thumbnails) {
   const media = [];
@@ -45,16 +40,16 @@ describe('a sent recap', () => {
   };
   for (const [event, removeMemory] of Object.entries(MEMORY_REMOVALS)) {
     test(`returns to the owner's private scope when its memory ${event}`, async () => {
-      const { owner, member, childId } = await createFamily();
-      const memory = await member.applyChange(childId, buildMemory(childId));
+      const { owner, contributor, childId } = await createFamily(server);
+      const memory = await contributor.applyChange(childId, buildMemory(childId));
       const recap = await owner.applyChange(
         childId,
         buildRecap(childId, { memoryIds: [memory.id] }),
       );
 
-      await removeMemory(member, memory);
+      await removeMemory(contributor, memory);
 
-      assert.equal((await member.pullRecord(childId, recap.id)).data, null);
+      assert.equal((await contributor.pullRecord(childId, recap.id)).data, null);
       assert.deepEqual((await owner.pullRecord(null, recap.id)).data, {
         ...recap.data,
         sentAt: null,
@@ -63,7 +58,7 @@ describe('a sent recap', () => {
   }
 
   test('stays shared when a memory that it does not list is deleted', async () => {
-    const { owner, member, childId } = await createFamily();
+    const { owner, contributor, childId } = await createFamily(server);
     const memory = await owner.applyChange(childId, buildMemory(childId));
     const recap = await owner.applyChange(
       childId,
@@ -72,11 +67,11 @@ describe('a sent recap', () => {
 
     await owner.applyChange(childId, buildChange('delete', memory));
 
-    assert.deepEqual((await member.pullRecord(childId, recap.id)).data, recap.data);
+    assert.deepEqual((await contributor.pullRecord(childId, recap.id)).data, recap.data);
   });
 
   test('cannot list a private memory', async () => {
-    const { owner, childId } = await createFamily();
+    const { owner, childId } = await createFamily(server);
     const memory = await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
     const recap = await owner.applyChange(
       null,
@@ -94,7 +89,7 @@ describe('a sent recap', () => {
 
 describe('the recap email', () => {
   test('goes to each active member except the owner', async () => {
-    const { owner, member, childId } = await createFamily();
+    const { owner, contributor, childId } = await createFamily(server);
     const viewer = await addMember(server, { owner, childId }, 'viewer');
     const removedMember = await addMember(server, { owner, childId }, 'viewer');
     await owner.fetchBody('DELETE', `/members/${removedMember.membershipId}`);
@@ -103,7 +98,7 @@ describe('the recap email', () => {
 
     const { body } = await emailRecap(owner, recap);
 
-    const messageCounts = [owner, member, viewer, removedMember].map(
+    const messageCounts = [owner, contributor, viewer, removedMember].map(
       (client) => listMessages(client).length,
     );
     assert.deepEqual(messageCounts, [0, 1, 1, 0]);
@@ -111,27 +106,27 @@ describe('the recap email', () => {
   });
 
   test("uses the recipient's language", async () => {
-    const { owner, member, childId } = await createFamily();
-    await member.fetchBody('PATCH', '/account', { language: 'sv' });
+    const { owner, contributor, childId } = await createFamily(server);
+    await contributor.fetchBody('PATCH', '/account', { language: 'sv' });
 
     await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId)));
 
-    assert.match(listMessages(member)[0].subject, /^Miras vecka/);
+    assert.match(listMessages(contributor)[0].subject, /^Miras vecka/);
   });
 
   test('keeps markup in the story as text', async () => {
-    const { owner, member, childId } = await createFamily();
+    const { owner, contributor, childId } = await createFamily(server);
     const story = '<b>Åsa & "Bo"</b>';
 
     await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId, { story })));
 
-    const [{ text, html }] = listMessages(member);
+    const [{ text, html }] = listMessages(contributor);
     assert.match(text, /<b>Åsa & "Bo"<\/b>/);
     assert.match(html, /&lt;b&gt;Åsa &amp; &quot;Bo&quot;&lt;\/b&gt;/);
   });
 
   test("attaches 6 thumbnails, starting with each memory's first", async () => {
-    const { owner, member, childId } = await createFamily();
+    const { owner, contributor, childId } = await createFamily(server);
     const memoryIds = [
       await createOccasion(owner, childId, ['a1', 'a2', 'a3', 'a4', 'a5', 'a6']),
       await createOccasion(owner, childId, ['b1']),
@@ -139,43 +134,47 @@ describe('the recap email', () => {
 
     await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId, { memoryIds })));
 
-    const contents = listMessages(member)[0].attachments.map(({ content }) => content.toString());
+    const contents = listMessages(contributor)[0].attachments.map(({ content }) =>
+      content.toString(),
+    );
     assert.deepEqual(contents, ['a1', 'b1', 'a2', 'a3', 'a4', 'a5']);
   });
 
   test('spreads the thumbnails over the period', async () => {
-    const { owner, member, childId } = await createFamily();
+    const { owner, contributor, childId } = await createFamily(server);
     const memoryIds = [];
     for (const name of 'abcdefghijkl') memoryIds.push(await createOccasion(owner, childId, [name]));
 
     await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId, { memoryIds })));
 
-    const contents = listMessages(member)[0].attachments.map(({ content }) => content.toString());
+    const contents = listMessages(contributor)[0].attachments.map(({ content }) =>
+      content.toString(),
+    );
     assert.deepEqual(contents, ['b', 'd', 'f', 'h', 'j', 'l']);
   });
 
   test('is sent once for two concurrent requests', async () => {
-    const { owner, member, childId } = await createFamily();
+    const { owner, contributor, childId } = await createFamily(server);
     const recap = await owner.applyChange(childId, buildRecap(childId));
 
     await Promise.all([emailRecap(owner, recap), emailRecap(owner, recap)]);
 
-    assert.equal(listMessages(member).length, 1);
+    assert.equal(listMessages(contributor).length, 1);
   });
 
   test('is sent again for a new revision', async () => {
-    const { owner, member, childId } = await createFamily();
+    const { owner, contributor, childId } = await createFamily(server);
     const recap = await owner.applyChange(childId, buildRecap(childId));
     await emailRecap(owner, recap);
     await owner.applyChange(childId, buildChange('put', recap, { story: 'Edited' }));
 
     await emailRecap(owner, recap);
 
-    assert.equal(listMessages(member).length, 2);
+    assert.equal(listMessages(contributor).length, 2);
   });
 
   test('a retry after a partial failure reaches only the remaining recipient', async () => {
-    const { owner, member, childId } = await createFamily();
+    const { owner, contributor, childId } = await createFamily(server);
     const viewer = await addMember(server, { owner, childId }, 'viewer');
     const recap = await owner.applyChange(childId, buildRecap(childId));
     server.inbox.rejectedRecipients.add(viewer.email);
@@ -185,11 +184,11 @@ describe('the recap email', () => {
     await emailRecap(owner, recap);
 
     assert.equal(getOutcome(failedResponse), '503 service_unavailable');
-    assert.deepEqual([listMessages(member).length, listMessages(viewer).length], [1, 1]);
+    assert.deepEqual([listMessages(contributor).length, listMessages(viewer).length], [1, 1]);
   });
 
   test('an unsent recap is not_found', async () => {
-    const { owner, childId } = await createFamily();
+    const { owner, childId } = await createFamily(server);
     const recap = await owner.applyChange(null, buildRecap(childId, { sentAt: null }));
 
     assert.equal(getOutcome(await emailRecap(owner, recap)), '404 not_found');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestServer } from '../support/server.js';
-import { addMember, createOwner, getChangeOutcome } from '../support/serverClient.js';
+import { createFamily, getChangeOutcome } from '../support/serverClient.js';
 import {
   buildChange,
   buildChild,
@@ -12,11 +12,6 @@ import {
 
 const server = await startTestServer();
 after(server.stopServer);
-
-async function createFamily() {
-  const family = await createOwner(server);
-  return { ...family, contributor: await addMember(server, family, 'contributor') };
-}
 
 const MEMORY_ACTIONS = {
   edits: (client, memory) => client.pushChange(memory.data.childId, buildChange('put', memory)),
@@ -33,7 +28,7 @@ for (const [action, pushAction] of Object.entries(MEMORY_ACTIONS)) {
     ['contributor', 'owner', 'rejected forbidden'],
   ]) {
     test(`the ${callerRole} ${action} the ${authorRole}'s memory: ${expectedOutcome}`, async () => {
-      const { childId, ...clients } = await createFamily();
+      const { childId, ...clients } = await createFamily(server);
       const memory = await clients[authorRole].applyChange(childId, buildMemory(childId));
 
       const result = await pushAction(clients[callerRole], memory);
@@ -54,7 +49,7 @@ const OWNER_CHANGES = {
 
 for (const [action, buildOwnerChange] of Object.entries(OWNER_CHANGES)) {
   test(`a contributor cannot ${action}`, async () => {
-    const { contributor, childId } = await createFamily();
+    const { contributor, childId } = await createFamily(server);
 
     const result = await contributor.pushChange(childId, buildOwnerChange(childId));
 
@@ -63,7 +58,7 @@ for (const [action, buildOwnerChange] of Object.entries(OWNER_CHANGES)) {
 }
 
 test('a contributor cannot move a recap into the shared scope', async () => {
-  const { contributor, childId } = await createFamily();
+  const { contributor, childId } = await createFamily(server);
   const recap = await contributor.applyChange(null, buildRecap(childId, { sentAt: null }));
 
   const result = await contributor.pushChange(
@@ -79,7 +74,7 @@ for (const [status, method, body] of [
   ['removed', 'DELETE'],
 ]) {
   test(`a ${status} contributor cannot move their memory out of the shared scope`, async () => {
-    const { owner, contributor, childId } = await createFamily();
+    const { owner, contributor, childId } = await createFamily(server);
     const memory = await contributor.applyChange(childId, buildMemory(childId));
     await owner.fetchBody(method, `/members/${contributor.membershipId}`, body);
 
@@ -91,7 +86,7 @@ for (const [status, method, body] of [
 }
 
 test('the owner can supply the authorId of a new record', async () => {
-  const { owner, contributor, childId } = await createFamily();
+  const { owner, contributor, childId } = await createFamily(server);
 
   const { id } = await owner.applyChange(childId, {
     ...buildMemory(childId),
@@ -102,7 +97,7 @@ test('the owner can supply the authorId of a new record', async () => {
 });
 
 test('ignores the authorId that a contributor supplies', async () => {
-  const { owner, contributor, childId } = await createFamily();
+  const { owner, contributor, childId } = await createFamily(server);
 
   const { id } = await contributor.applyChange(childId, {
     ...buildMemory(childId),
@@ -113,7 +108,7 @@ test('ignores the authorId that a contributor supplies', async () => {
 });
 
 test('an edit keeps the authorId', async () => {
-  const { owner, contributor, childId } = await createFamily();
+  const { owner, contributor, childId } = await createFamily(server);
   const memory = await contributor.applyChange(childId, buildMemory(childId));
 
   await owner.applyChange(childId, { ...buildChange('put', memory), authorId: owner.id });
@@ -122,7 +117,7 @@ test('an edit keeps the authorId', async () => {
 });
 
 test('a move keeps the authorId', async () => {
-  const { owner, contributor, childId } = await createFamily();
+  const { owner, contributor, childId } = await createFamily(server);
   const memory = await contributor.applyChange(childId, buildMemory(childId));
 
   await MEMORY_ACTIONS.moves(owner, memory);
@@ -131,7 +126,7 @@ test('a move keeps the authorId', async () => {
 });
 
 test("the owner cannot pull a contributor's private memory", async () => {
-  const { owner, contributor, childId } = await createFamily();
+  const { owner, contributor, childId } = await createFamily(server);
 
   await contributor.applyChange(null, buildMemory(childId, { isPrivate: true }));
 

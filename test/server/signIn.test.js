@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '../../server/src/utils/time.js';
+import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
 import { createClient, createEmail, getOutcome, signInClient } from '../support/serverClient.js';
-import { createClock } from '../support/serverFixtures.js';
+import { SERVER_NOW } from '../support/serverFixtures.js';
 import { containsText } from '../support/serverInspection.js';
 import { getSuccessBody } from '../support/serverRequests.js';
 
-const clock = createClock();
+const clock = createFakeClock(SERVER_NOW);
 const server = await startTestServer({ getNow: clock.getNow });
 const anonymousClient = createClient(server.url);
 after(server.stopServer);

@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { after, test } from 'node:test';
 import { MINUTE_MS } from '../../server/src/utils/time.js';
+import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
 import { addMember, createOwner, getOutcome, PHOTO_CONTENT } from '../support/serverClient.js';
-import { buildChange, createClock } from '../support/serverFixtures.js';
+import { buildChange, SERVER_NOW } from '../support/serverFixtures.js';
 import { getMediaEntryPath } from '../support/serverInspection.js';
 import { sendRequest } from '../support/serverRequests.js';
 
-const clock = createClock();
+const clock = createFakeClock(SERVER_NOW);
 const server = await startTestServer({ getNow: clock.getNow });
 after(server.stopServer);
 
@@ -28,15 +29,19 @@ test('serves the bytes without a token', async () => {
   assert.equal(body.toString(), PHOTO_CONTENT);
 });
 
-test('sets the content type and forbids sniffing and caching', async () => {
-  const { url } = await createViewerUrl();
+for (const [name, expectedValue] of [
+  ['Content-Type', 'image/jpeg'],
+  ['X-Content-Type-Options', 'nosniff'],
+  ['Cache-Control', 'private, no-store'],
+]) {
+  test(`sets ${name} to ${expectedValue}`, async () => {
+    const { url } = await createViewerUrl();
 
-  const { headers } = await sendRequest(url);
+    const { headers } = await sendRequest(url);
 
-  assert.equal(headers.get('Content-Type'), 'image/jpeg');
-  assert.equal(headers.get('X-Content-Type-Options'), 'nosniff');
-  assert.equal(headers.get('Cache-Control'), 'private, no-store');
-});
+    assert.equal(headers.get(name), expectedValue);
+  });
+}
 
 test('serves a byte range', async () => {
   const { url } = await createViewerUrl();

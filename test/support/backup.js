@@ -2,22 +2,14 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { createClearedYearbook, getYearbookId } from '@minnebo/domain/yearbook.js';
 import { exportJournal } from '../../src/services/export/exportJournal.js';
 import { createId } from '../../src/services/ids.js';
-import { lockLetter } from '../../src/services/letters.js';
 import { openBackup, restoreBackup } from '../../src/services/restore/restoreBackup.js';
 import { createDevice } from './device.js';
-import { addChild, addMemory } from './fixtures.js';
+import { addMemory } from './fixtures.js';
 import { saveRow } from './syncScenario.js';
 
 export const HTML_OPTIONS = { format: 'html', includesPrivate: false };
-
-/** Returns a Premium `phone` without an account, and its `child`. */
-export async function createPhoneWithChild(deviceOptions) {
-  const phone = await createDevice({ plan: 'premium', ...deviceOptions });
-  return { phone, child: await addChild(phone) };
-}
 
 /** Makes a complete JSON export, unless `options` differ. A later export leaves the returned URI intact. */
 export async function exportArchive({ context }, options, task) {
@@ -47,7 +39,7 @@ export async function restoreOnNewPhone(archiveUri, deviceOptions) {
 }
 
 /** Returns the path of a new directory with the archive's files. */
-export async function unzipArchive({ context }, archiveUri) {
+async function unzipArchive({ context }, archiveUri) {
   const directoryUri = createSavedUri(context, '');
   await context.archiver.extractArchive(archiveUri, directoryUri);
   return fileURLToPath(directoryUri);
@@ -82,14 +74,6 @@ export async function readExportedText(device, options) {
   return Object.values(await readExportedFiles(device, options)).join();
 }
 
-export async function listCachedNames({ context: { files } }, directory) {
-  return (await files.listDirectory(files.getCacheUri(directory))).map((entry) => entry.name);
-}
-
-export function deleteOriginal({ context: { files } }, memory) {
-  return files.deleteFile(files.getDocumentUri(memory.media[0].localPath));
-}
-
 /** Returns a task that cancels itself once its progress exceeds `threshold`. */
 export function createCancellingTask(threshold) {
   const controller = new AbortController();
@@ -99,11 +83,6 @@ export function createCancellingTask(threshold) {
 
 export async function addTextMemories(device, child, memoryCount) {
   for (let index = 0; index < memoryCount; index += 1) await addMemory(device, child);
-}
-
-export function addLetter({ context }, child) {
-  const content = { title: 'For later', body: 'You were so small.', unlockDate: '2026-07-01' };
-  return lockLetter(context, { childId: child.id, ...content });
 }
 
 export function addRecap(device, memory, fields) {
@@ -118,12 +97,6 @@ export function addRecap(device, memory, fields) {
     sentAt: null,
     ...fields,
   });
-}
-
-export function addYearbook(device, child) {
-  const year = { childId: child.id, yearType: 'calendar', year: 2026 };
-  const yearbook = createClearedYearbook({ ...year, id: getYearbookId(year) });
-  return saveRow(device, 'yearbook', { ...yearbook, coverTitle: 'Our year' });
 }
 
 function createSavedUri({ files }, extension) {

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { MEDIA_DIRECTORY } from '../../src/services/mediaFiles.js';
 import { getTimelinePage } from '../../src/services/timeline.js';
 import { createDevice } from './device.js';
 import { addChild } from './fixtures.js';
@@ -35,8 +34,4 @@ export async function submitComposer() {
 /** Returns the first page of the child's Timeline. */
 export async function listSavedMemories(device, child) {
   return (await getTimelinePage(device.context, { childId: child.id })).memories;
-}
-
-export function listStoredFiles({ adapters: { files } }) {
-  return files.listDirectory(files.getDocumentUri(MEDIA_DIRECTORY));
 }

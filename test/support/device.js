@@ -2,6 +2,7 @@ import { openJournal } from '../../src/services/journal.js';
 import { createFakeAdapters } from '../fakes/index.js';
 import { createFakeReactAdapters } from '../fakes/reactAdapters.js';
 import { registerCleanup } from './cleanup.js';
+import { addChild } from './fixtures.js';
 import { DEFAULT_NOW } from './time.js';
 
 /**
@@ -40,4 +41,10 @@ export async function createDevice({ server, ...options } = {}) {
     },
   };
   return device;
+}
+
+/** Returns a `device`, by default with Premium, and its one `child`. */
+export async function createDeviceWithChild(options) {
+  const device = await createDevice({ plan: 'premium', ...options });
+  return { device, child: await addChild(device) };
 }

@@ -1,6 +1,5 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { screen } from '@testing-library/react-native';
 import { createInvite } from '../../src/services/invites.js';
 import { acceptInvite } from '../../src/services/membership.js';
 import { startApiServer } from './apiServer.js';
@@ -8,7 +7,6 @@ import { createDevice } from './device.js';
 import { addChild, addMemory } from './fixtures.js';
 import { signInWithCode, syncDevice, syncDevices } from './sync.js';
 import { OWNER_EMAIL } from './syncScenario.js';
-import { pressButton, typeText } from './userActions.js';
 
 export const MEMBER_EMAIL = 'birgitta@example.test';
 
@@ -17,6 +15,13 @@ export async function startFamilyScenario() {
   const server = await startApiServer();
   const owner = await createSignedInDevice(server, OWNER_EMAIL);
   return { server, owner, child: await addChild(owner) };
+}
+
+/** Adds the memory "First snow" and an `invite` for a viewer to `startFamilyScenario`. */
+export async function startInviteScenario() {
+  const scenario = await startFamilyScenario();
+  await addMemory(scenario.owner, scenario.child, { title: 'First snow' });
+  return { ...scenario, invite: await inviteMember(scenario) };
 }
 
 /** Adds a `member` named Mormor and her `membership` to `startFamilyScenario`. */
@@ -55,14 +60,6 @@ export async function joinOnNewDevice(server, { inviteCode }) {
   await joinWithCode(device, inviteCode);
   await syncDevice(device);
   return device;
-}
-
-/** Fills in the open sign-in screen. */
-export async function completeSignIn(server, email) {
-  await typeText('Email address', email);
-  await pressButton('Send code');
-  await screen.findByLabelText('Code');
-  await typeText('Code', await server.getLatestCode(email));
 }
 
 /** Lists the files at any depth of the server's `media/<scope>/`. */

@@ -1,7 +1,6 @@
 import { getRecoveryCode } from '../../src/services/letterKeys.js';
 import { lockLetter } from '../../src/services/letters.js';
-import { createDevice } from './device.js';
-import { addChild } from './fixtures.js';
+import { createDeviceWithChild } from './device.js';
 
 /** Noon on the default unlock date, the day after the device's. */
 export const UNLOCK_TIME = '2026-06-18T12:00:00';
@@ -18,8 +17,7 @@ export function addLetter(device, child, fields) {
 
 /** Returns `{ device, child, letter, code }` for a Premium phone with one locked letter. */
 export async function createDeviceWithLetter(fields, deviceOptions) {
-  const device = await createDevice({ plan: 'premium', ...deviceOptions });
-  const child = await addChild(device);
+  const { device, child } = await createDeviceWithChild(deviceOptions);
   const letter = await addLetter(device, child, fields);
   return { device, child, letter, code: await getRecoveryCode(device.context) };
 }

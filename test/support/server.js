@@ -86,3 +86,10 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
     },
   };
 }
+
+/** `startTestServer` for one `node:test` test, after which it stops. */
+export async function startServerForTest(testContext, env) {
+  const server = await startTestServer({ env });
+  testContext.after(server.stopServer);
+  return server;
+}

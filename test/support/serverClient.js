@@ -152,3 +152,9 @@ export async function addMember(server, { owner, childId }, role) {
   getSuccessBody(await member.joinChild(invite.inviteCode));
   return { ...member, membershipId: invite.id, inviteCode: invite.inviteCode };
 }
+
+/** Returns a Premium `owner`, their `childId` and a `contributor`. */
+export async function createFamily(server) {
+  const family = await createOwner(server, { isPremium: true });
+  return { ...family, contributor: await addMember(server, family, 'contributor') };
+}

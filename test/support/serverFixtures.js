@@ -1,20 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 export const TIMESTAMP = '2026-01-02T10:00:00.000Z';
-
-/** The clock starts at 2026-06-15T09:00:00Z, and moves only when it is advanced. */
-export function createClock() {
-  let nowMs = Date.parse('2026-06-15T09:00:00.000Z');
-  return {
-    getNow: () => new Date(nowMs),
-    advanceTime(durationMs) {
-      nowMs += durationMs;
-    },
-  };
-}
+export const SERVER_NOW = '2026-06-15T09:00:00.000Z';
 
 /** Returns the change that creates a record. */
-export function buildCreation(type, data, id = randomUUID()) {
+function buildCreation(type, data, id = randomUUID()) {
   return { changeId: randomUUID(), operation: 'put', type, id, baseRevision: 0, data };
 }
 

@@ -2,7 +2,7 @@ import { memoryTable } from '../../src/database/memories.js';
 import { purgeRecords, RECORD_TABLES, saveRecords } from '../../src/database/records.js';
 import { selectById } from '../../src/database/table.js';
 import { sendApiRequest } from '../../src/services/api.js';
-import { deleteReleasedFiles, MEDIA_DIRECTORY } from '../../src/services/mediaFiles.js';
+import { deleteReleasedFiles } from '../../src/services/mediaFiles.js';
 import { importAsset } from '../../src/services/mediaImport.js';
 import { saveMemory } from '../../src/services/memories.js';
 import { enableSync } from '../../src/services/sync/index.js';
@@ -33,14 +33,6 @@ export async function switchAccount(device, server, email) {
   await signInWithCode(device, server, email);
   await enableSync(device.context, { isAccountChangeConfirmed: true });
   await syncDevice(device);
-}
-
-/** Returns the rows of every table as one text. */
-export async function dumpDatabase({ context: { database } }) {
-  const tables = await database.getRows("SELECT name FROM sqlite_schema WHERE type = 'table'");
-  return JSON.stringify(
-    await Promise.all(tables.map(({ name }) => database.getRows(`SELECT * FROM ${name}`))),
-  );
 }
 
 /** Returns every row of `type`, deleted memories included, in the order of their IDs. */
@@ -76,14 +68,6 @@ export async function addPhoto(device, memory, fields) {
   const { media } = await findMemory(device, memory);
   await editMemory(device, memory, { ...fields, media: [...media, item] });
   return item;
-}
-
-export function getFileHash({ context: { files } }, path) {
-  return files.getFileHash(files.getDocumentUri(path));
-}
-
-export async function countMediaFiles({ context: { files } }) {
-  return (await files.listDirectory(files.getDocumentUri(MEDIA_DIRECTORY))).length;
 }
 
 export function removeMember(owner, { membershipId }) {

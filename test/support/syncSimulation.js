@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { getRecordScope } from '@minnebo/domain/scopes.js';
 import { isMemoryEditable } from '../../src/services/access.js';
 import { sendApiRequest } from '../../src/services/api.js';
@@ -9,6 +8,7 @@ import { resetChildSyncState } from '../../src/services/sync/recovery.js';
 import { createDeferred } from '../fakes/deferred.js';
 import { registerCleanup } from './cleanup.js';
 import { addChild, addMemory, createPhotoAsset } from './fixtures.js';
+import { createEmail } from './serverClient.js';
 import { createSyncedDevice, joinFamily, syncDevice } from './sync.js';
 import { addPhoto, changeRole, editMemory, listRows, purgeRow } from './syncScenario.js';
 
@@ -17,8 +17,7 @@ import { addPhoto, changeRole, editMemory, listRows, purgeRow } from './syncScen
  * `expectedContent` holds each word and photo hash that a user has saved and nobody has purged.
  * Since its last complete sync, a device's user has shared `revealedIds` and hidden `hiddenIds`.
  */
-export async function createFamily(server) {
-  const createEmail = () => `${randomUUID()}@example.test`;
+export async function createFamilyDevices(server) {
   const ownerEmail = createEmail();
   const owner = await createSyncedDevice(server, ownerEmail, { plan: 'premium' });
   await server.grantPremium(ownerEmail, '2030-01-01');

@@ -1,5 +1,5 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList, ScrollView } from 'react-native';
 import { getTimelinePage } from '../../src/services/timeline.js';
 import { addMemory } from './fixtures.js';
@@ -36,4 +36,8 @@ export function scrollToText(text) {
     fireEvent(getListScrollView(), 'contentSizeChange', layout.width, contentHeight);
     return screen.getByText(text);
   });
+}
+
+export function pullToRefresh() {
+  act(() => getListScrollView().props.refreshControl.props.onRefresh());
 }

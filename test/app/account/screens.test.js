@@ -6,6 +6,7 @@ import { runSync } from '../../../src/services/sync/index.js';
 import { createDevice } from '../../support/device.js';
 import { addMemory, createVideoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
+import { enterLatestCode, submitEmail } from '../../support/signIn.js';
 import { joinFamily, signInWithCode, syncDevice } from '../../support/sync.js';
 import {
   addOwnerPhone,
@@ -25,16 +26,6 @@ beforeEach(async () => {
   ({ server, phone, child } = await startOwnerScenario());
 });
 
-async function submitEmail(email) {
-  await typeText('Email address', email);
-  await pressButton('Send code');
-}
-
-async function enterLatestCode(email) {
-  const codeField = await screen.findByLabelText('Code');
-  fireEvent.changeText(codeField, await server.getLatestCode(email));
-}
-
 describe('sign-in', () => {
   beforeEach(async () => {
     await renderApp(await createDevice({ server }));
@@ -46,14 +37,14 @@ describe('sign-in', () => {
     await syncDevice(phone);
 
     await submitEmail(' Elin@Example.test ');
-    await enterLatestCode(OWNER_EMAIL);
+    await enterLatestCode(server, OWNER_EMAIL);
 
     expect(await screen.findByText('First snow')).toBeOnTheScreen();
   });
 
   test('says that an account has no journal', async () => {
     await submitEmail('new@example.test');
-    await enterLatestCode('new@example.test');
+    await enterLatestCode(server, 'new@example.test');
 
     expect(await screen.findByText('No journal here yet')).toBeOnTheScreen();
   });
@@ -71,7 +62,7 @@ describe('sign-in', () => {
 
     await pressButton('Send a new code');
     await screen.findByText(/^A new code is on its way/);
-    await enterLatestCode(OWNER_EMAIL);
+    await enterLatestCode(server, OWNER_EMAIL);
 
     expect(await screen.findByText('Save your first moment')).toBeOnTheScreen();
   });

@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  listStoredFiles,
-  openComposer,
-  openComposerOnNewDevice,
-  pickFromLibrary,
-} from '../../support/composer.js';
+import { openComposer, openComposerOnNewDevice, pickFromLibrary } from '../../support/composer.js';
 import { createPhotoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
+import { listStoredFiles } from '../../support/storage.js';
 import { pressButton, typeText } from '../../support/userActions.js';
 
 async function createDraftWithPhoto() {

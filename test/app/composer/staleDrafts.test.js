@@ -2,11 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { commitDraft, openDraft, saveDraft } from '../../../src/services/drafts.js';
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
-import { listSavedMemories, listStoredFiles, openComposer } from '../../support/composer.js';
+import { listSavedMemories, openComposer } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { setMembership } from '../../support/membership.js';
 import { renderApp } from '../../support/renderApp.js';
+import { listStoredFiles } from '../../support/storage.js';
 
 let device;
 let child;
@@ -84,6 +85,7 @@ describe('the draft of an edit', () => {
   });
 
   test('survives a restart', async () => {
+    await device.restartApp();
     await renderApp(device);
 
     const draft = await openDraft(device.context, { memoryId: memory.id });

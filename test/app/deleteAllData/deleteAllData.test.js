@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { signOut } from '../../../src/services/account.js';
 import { listChildren } from '../../../src/services/children.js';
 import { deleteAllData } from '../../../src/services/deleteAllData.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { getSetting, updateSettings } from '../../../src/services/settings.js';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import {
   listServerMedia,
   startContributionScenario,
@@ -14,13 +13,14 @@ import {
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { addLetter } from '../../support/letters.js';
 import { renderApp } from '../../support/renderApp.js';
-import { createSyncedDevice, signInWithCode, syncDevice } from '../../support/sync.js';
 import {
   countMediaFiles,
-  listTitles,
-  OWNER_EMAIL,
-  startOwnerScenario,
-} from '../../support/syncScenario.js';
+  listAllRows,
+  listCachedNames,
+  readDatabaseFiles,
+} from '../../support/storage.js';
+import { createSyncedDevice, signInWithCode, syncDevice } from '../../support/sync.js';
+import { listTitles, OWNER_EMAIL, startOwnerScenario } from '../../support/syncScenario.js';
 import { pressButton, typeText } from '../../support/userActions.js';
 
 /** Returns `{ server, phone }` with a shared photo, a private photo and a letter, all synced. */
@@ -106,27 +106,18 @@ describe('on the server', () => {
 describe('on the device', () => {
   test('empties every table', async () => {
     const { phone } = await startJournalScenario();
-    const { database } = phone.context;
 
     await deleteDeviceData(phone);
 
-    const tables = await database.getRows("SELECT name FROM sqlite_master WHERE type = 'table'");
-    const rowLists = await Promise.all(
-      tables.map(({ name }) => database.getRows(`SELECT * FROM ${name}`)),
-    );
-    expect(rowLists.flat()).toEqual([]);
+    expect(await listAllRows(phone)).toEqual([]);
   });
 
   test('leaves no text in the database files', async () => {
     const { phone } = await startJournalScenario();
-    const databasePath = phone.adapters.sqlite.getDatabasePath('minnebo.db');
 
     await deleteDeviceData(phone);
 
-    const content = [databasePath, `${databasePath}-wal`]
-      .map((filePath) => readFileSync(filePath, 'latin1'))
-      .join();
-    expect(content.match(/First snow|Mira|elin@example/g)).toBeNull();
+    expect(readDatabaseFiles(phone).match(/First snow|Mira|elin@example/g)).toBeNull();
   });
 
   test('deletes the media files', async () => {
@@ -154,9 +145,7 @@ describe('on the device', () => {
 
     await deleteDeviceData(device);
 
-    expect(await files.listDirectory(files.getCacheUri(''))).toMatchObject([
-      { name: 'ExponentAsset-1.ttf' },
-    ]);
+    expect(await listCachedNames(device, '')).toEqual(['ExponentAsset-1.ttf']);
   });
 
   test('ignores a cache entry of the operating system that cannot be deleted', async () => {
@@ -177,15 +166,23 @@ describe('on the device', () => {
 });
 
 describe('the screen', () => {
-  test('returns to onboarding, and accepts the word in lower case with spaces', async () => {
+  test('confirms the deletion on the onboarding screen', async () => {
     const { phone } = await startJournalScenario();
 
-    await submitDeletionForm(phone, ' delete ');
+    await submitDeletionForm(phone);
 
     expect(await screen.findByText('Welcome to Minnebo')).toBeOnTheScreen();
     expect(
       screen.getByText('Your account and the data on this phone are deleted'),
     ).toBeOnTheScreen();
+  });
+
+  test('accepts the word in lower case with spaces', async () => {
+    const { device } = await createDeviceWithChild();
+
+    await submitDeletionForm(device, ' delete ');
+
+    expect(await screen.findByText('Welcome to Minnebo')).toBeOnTheScreen();
   });
 
   test('asks for the word in the language of the app', async () => {

@@ -5,18 +5,17 @@ import { i18n } from '../../../src/i18n/index.js';
 import { openBackup } from '../../../src/services/restore/restoreBackup.js';
 import { getErrorMessage } from '../../../src/utils/errors.js';
 import {
-  createPhoneWithChild,
   editArchive,
   editManifestText,
   exportArchive,
   HTML_OPTIONS,
-  listCachedNames,
   restoreArchive,
   restoreOnNewPhone,
 } from '../../support/backup.js';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
-import { countMediaFiles, findMemory, readJournal } from '../../support/syncScenario.js';
+import { countMediaFiles, listCachedNames } from '../../support/storage.js';
+import { findMemory, readJournal } from '../../support/syncScenario.js';
 
 const UNKNOWN_ID = '01900000-0000-7000-8000-000000000000';
 
@@ -26,8 +25,8 @@ let archiveUri;
 let newPhone;
 
 beforeEach(async () => {
-  const source = await createPhoneWithChild();
-  phone = source.phone;
+  const source = await createDeviceWithChild();
+  phone = source.device;
   memory = await addMemory(phone, source.child, { kind: 'photo', body: 'Två\nrader' });
   archiveUri = await exportArchive(phone);
   newPhone = await createDevice();

@@ -3,20 +3,17 @@ import { deleteMemory } from '../../../src/services/memories.js';
 import { discardBackup, restoreBackup } from '../../../src/services/restore/restoreBackup.js';
 import {
   createCancellingTask,
-  createPhoneWithChild,
-  deleteOriginal,
   exportArchive,
   openArchive,
   restoreArchive,
   restoreOnNewPhone,
 } from '../../support/backup.js';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
+import { countMediaFiles, deleteOriginal, getFileHash } from '../../support/storage.js';
 import {
-  countMediaFiles,
   editMemory,
   findMemory,
-  getFileHash,
   listRows,
   listTitles,
   purgeRow,
@@ -31,7 +28,7 @@ let memory;
 let archiveUri;
 
 beforeEach(async () => {
-  ({ phone, child } = await createPhoneWithChild());
+  ({ device: phone, child } = await createDeviceWithChild());
   memory = await addMemory(phone, child, { kind: 'photo', title: 'Original' });
   archiveUri = await exportArchive(phone);
   phone.adapters.clock.setNow(NEXT_DAY);
@@ -56,7 +53,7 @@ test('a repeated restore adds nothing', async () => {
 });
 
 test('warns about a second child with the same name', async () => {
-  const { phone: newPhone } = await createPhoneWithChild({ now: NEXT_DAY });
+  const { device: newPhone } = await createDeviceWithChild({ now: NEXT_DAY });
 
   const { changes } = await openArchive(newPhone, archiveUri);
 

@@ -5,19 +5,15 @@ import {
 } from '../../../src/services/export/backupStatus.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { getTimestamp } from '../../../src/services/time.js';
-import {
-  addTextMemories,
-  createPhoneWithChild,
-  exportArchive,
-  restoreOnNewPhone,
-} from '../../support/backup.js';
+import { addTextMemories, exportArchive, restoreOnNewPhone } from '../../support/backup.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 
 let phone;
 let child;
 
 beforeEach(async () => {
-  ({ phone, child } = await createPhoneWithChild());
+  ({ device: phone, child } = await createDeviceWithChild());
 });
 
 test.each([
@@ -48,10 +44,10 @@ test('no reminder is due for a journal that was just restored', async () => {
 describe.each([
   ['a backup', (context) => confirmBackupSaved(context, { exportedAt: getTimestamp(context) }), 1],
   ['a dismissal', dismissBackupReminder, 11],
-])('after %s', (name, silenceReminder, memoryCount) => {
+])('after %s', (name, resetReminder, memoryCount) => {
   beforeEach(async () => {
     await addTextMemories(phone, child, 10);
-    await silenceReminder(phone.context);
+    await resetReminder(phone.context);
   });
 
   test('no reminder is due without a new memory', async () => {

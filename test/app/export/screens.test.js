@@ -1,25 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getLastBackup } from '../../../src/services/export/backupStatus.js';
-import {
-  addLetter,
-  addTextMemories,
-  createPhoneWithChild,
-  deleteOriginal,
-  exportArchive,
-  HTML_OPTIONS,
-} from '../../support/backup.js';
-import { createDevice } from '../../support/device.js';
+import { addTextMemories, exportArchive, HTML_OPTIONS } from '../../support/backup.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
+import { addLetter } from '../../support/letters.js';
 import { renderApp } from '../../support/renderApp.js';
-import { getFileHash } from '../../support/syncScenario.js';
+import { deleteOriginal, getFileHash } from '../../support/storage.js';
 import { pressButton, selectOption } from '../../support/userActions.js';
 
 let phone;
 let child;
 
 beforeEach(async () => {
-  ({ phone, child } = await createPhoneWithChild());
+  ({ device: phone, child } = await createDeviceWithChild());
 });
 
 async function waitForSharedFile() {

@@ -6,7 +6,6 @@ import { refreshMembers } from '../../../src/services/members.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { getSyncEngine } from '../../../src/services/sync/engine.js';
 import {
-  addLetter,
   exportArchive,
   HTML_OPTIONS,
   readExportedText,
@@ -15,6 +14,7 @@ import {
 } from '../../support/backup.js';
 import { createDevice } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
+import { addLetter } from '../../support/letters.js';
 import { joinFamily, signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   editMemory,
@@ -72,15 +72,18 @@ describe('a restored journal that signs in to the same account', () => {
     ['edited', () => editMemory(phone, memory, { title: 'Edited' }), [{ title: 'Edited' }]],
     ['deleted', () => deleteMemory(phone.context, memory.id), [{ deletedAt: expect.any(String) }]],
     ['purged', purgeMemory, []],
-  ])('has no old copy of a memory %s after the export', async (name, change, expectedRows) => {
-    const archiveUri = await exportArchive(phone);
-    await change();
-    await syncDevice(phone);
+  ])(
+    'has no old copy of a memory %s after the export',
+    async (name, changeMemory, expectedRows) => {
+      const archiveUri = await exportArchive(phone);
+      await changeMemory();
+      await syncDevice(phone);
 
-    const newPhone = await restoreAndSignIn(archiveUri);
+      const newPhone = await restoreAndSignIn(archiveUri);
 
-    expect(await listRows(newPhone, 'memory')).toMatchObject(expectedRows);
-  });
+      expect(await listRows(newPhone, 'memory')).toMatchObject(expectedRows);
+    },
+  );
 
   test('has no copy of a memory that the relative made private after the export', async () => {
     const relativeMemory = await addMemory(relative, child, { title: 'By the relative' });

@@ -12,7 +12,6 @@ import { startApiServer } from '../../support/apiServer.js';
 import { setAppState } from '../../support/appState.js';
 import { createDevice } from '../../support/device.js';
 import {
-  completeSignIn,
   inviteMember,
   joinOnNewDevice,
   startContributionScenario,
@@ -21,6 +20,7 @@ import {
 } from '../../support/family.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
+import { completeSignIn } from '../../support/signIn.js';
 import { OWNER_EMAIL } from '../../support/syncScenario.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';
 

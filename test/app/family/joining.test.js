@@ -12,14 +12,14 @@ import {
   joinWithCode,
   MEMBER_EMAIL,
   startFamilyScenario,
+  startInviteScenario,
   startSharedScenario,
 } from '../../support/family.js';
 import { addChild } from '../../support/fixtures.js';
 import { listTitles } from '../../support/syncScenario.js';
 
-async function startInviteScenario() {
-  const { server, owner, child } = await startFamilyScenario();
-  const invite = await inviteMember({ owner, child });
+async function startJoinScenario() {
+  const { server, owner, invite } = await startInviteScenario();
   return { owner, invite, member: await createSignedInDevice(server, MEMBER_EMAIL) };
 }
 
@@ -63,7 +63,7 @@ test('a member who joins after 1,200 memories gets all the shared ones', async (
 });
 
 test('accepts the whole shared message in place of the code', async () => {
-  const { owner, invite, member } = await startInviteScenario();
+  const { owner, invite, member } = await startJoinScenario();
   await shareInvite(owner.context, invite);
 
   await joinWithCode(member, owner.adapters.sharing.sharedTexts[0]);
@@ -72,7 +72,7 @@ test('accepts the whole shared message in place of the code', async () => {
 });
 
 test('accepts the same code again after a lost response', async () => {
-  const { invite, member } = await startInviteScenario();
+  const { invite, member } = await startJoinScenario();
   member.adapters.network.dropResponses('POST /invites/join', { times: 1 });
   await joinWithCode(member, invite.inviteCode).catch(() => {});
 
@@ -82,7 +82,7 @@ test('accepts the same code again after a lost response', async () => {
 });
 
 test('does not report success if the child could not be pulled', async () => {
-  const { invite, member } = await startInviteScenario();
+  const { invite, member } = await startJoinScenario();
   member.adapters.network.failRequests('GET /sync/pull');
 
   const result = joinWithCode(member, invite.inviteCode);
@@ -91,7 +91,7 @@ test('does not report success if the child could not be pulled', async () => {
 });
 
 test('leaves sync off after an unknown code', async () => {
-  const { member } = await startInviteScenario();
+  const { member } = await startJoinScenario();
 
   await expect(joinWithCode(member, 'AAAAAAAA')).rejects.toMatchObject({ code: 'invalid_invite' });
 

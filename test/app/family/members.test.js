@@ -26,13 +26,9 @@ import {
   startSharedScenario,
 } from '../../support/family.js';
 import { addMemory } from '../../support/fixtures.js';
+import { countMediaFiles } from '../../support/storage.js';
 import { signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
-import {
-  countMediaFiles,
-  findMemory,
-  listTitles,
-  OWNER_EMAIL,
-} from '../../support/syncScenario.js';
+import { findMemory, listTitles, OWNER_EMAIL } from '../../support/syncScenario.js';
 
 describe('refreshMembers', () => {
   test('commits no change if the list is unchanged', async () => {

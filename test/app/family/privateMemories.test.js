@@ -5,14 +5,9 @@ import { getTimelinePage } from '../../../src/services/timeline.js';
 import { getLastSignedUrl, listServerMedia, startSharedScenario } from '../../support/family.js';
 import { addMemory } from '../../support/fixtures.js';
 import { containsText } from '../../support/serverInspection.js';
+import { countMediaFiles } from '../../support/storage.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';
-import {
-  countMediaFiles,
-  editMemory,
-  findMemory,
-  listTitles,
-  OWNER_EMAIL,
-} from '../../support/syncScenario.js';
+import { editMemory, findMemory, listTitles, OWNER_EMAIL } from '../../support/syncScenario.js';
 
 const TODAY = '2026-06-17';
 

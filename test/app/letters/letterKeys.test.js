@@ -9,7 +9,7 @@ import {
   recoverLetterKeys,
 } from '../../../src/services/letterKeys.js';
 import { deleteLetter, getLetter } from '../../../src/services/letters.js';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild } from '../../support/fixtures.js';
 import {
   addLetter,
@@ -92,8 +92,7 @@ describe('the recovery code', () => {
   });
 
   test('is created once for concurrent first letters', async () => {
-    const device = await createDevice({ plan: 'premium' });
-    const child = await addChild(device);
+    const { device, child } = await createDeviceWithChild();
     await Promise.all([addLetter(device, child), addLetter(device, child)]);
     const code = device.adapters.secureStore.values.get('letterRecoveryCode');
     clearSecureStore(device);

@@ -1,4 +1,3 @@
-import { existsSync, readFileSync } from 'node:fs';
 import { RECORD_SCHEMAS } from '@minnebo/domain/recordSchemas.js';
 import { letterTable } from '../../../src/database/letters.js';
 import {
@@ -8,10 +7,11 @@ import {
 } from '../../../src/services/letterDrafts.js';
 import { deleteLetter, getLetter, listLetters } from '../../../src/services/letters.js';
 import { getTimelinePage } from '../../../src/services/timeline.js';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild } from '../../support/fixtures.js';
 import { addLetter, createDeviceWithLetter, UNLOCK_TIME } from '../../support/letters.js';
 import { setMembership } from '../../support/membership.js';
+import { readDatabaseFiles } from '../../support/storage.js';
 
 const DRAFT = {
   title: 'For your birthday',
@@ -19,17 +19,8 @@ const DRAFT = {
   unlockDate: null,
 };
 
-function readDatabaseFiles(device) {
-  return ['minnebo.db', 'minnebo.db-wal']
-    .map(device.adapters.sqlite.getDatabasePath)
-    .filter(existsSync)
-    .map((filePath) => readFileSync(filePath, 'latin1'))
-    .join('');
-}
-
 async function createDeviceWithDraft() {
-  const device = await createDevice({ plan: 'premium' });
-  const child = await addChild(device);
+  const { device, child } = await createDeviceWithChild();
   await saveLetterDraft(device.context, { childId: child.id, ...DRAFT });
   return { device, child };
 }
@@ -110,14 +101,14 @@ describe('a locked letter', () => {
 
 describe('lockLetter', () => {
   test.each([
-    [{ body: ' \n ' }, 'body_required'],
-    [{ body: 'a'.repeat(8001) }, 'text_too_long'],
-    [{ title: 'a'.repeat(81) }, 'text_too_long'],
-    [{ unlockDate: null }, 'unlockDate_required'],
-    [{ unlockDate: '2027-02-30' }, 'date_invalid'],
-    [{ unlockDate: '2026-06-17' }, 'unlock_date_passed'],
-  ])('rejects invalid input %#', async (fields, code) => {
-    const { device, child } = await createDeviceWithDraft();
+    ['a blank body', { body: ' \n ' }, 'body_required'],
+    ['a body of 8,001 characters', { body: 'a'.repeat(8001) }, 'text_too_long'],
+    ['a title of 81 characters', { title: 'a'.repeat(81) }, 'text_too_long'],
+    ['a missing unlockDate', { unlockDate: null }, 'unlockDate_required'],
+    ['a nonexistent unlockDate', { unlockDate: '2027-02-30' }, 'date_invalid'],
+    ['an unlockDate of today', { unlockDate: '2026-06-17' }, 'unlock_date_passed'],
+  ])('rejects %s', async (description, fields, code) => {
+    const { device, child } = await createDeviceWithChild();
 
     await expect(addLetter(device, child, fields)).rejects.toMatchObject({ code });
   });

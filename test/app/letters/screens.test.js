@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { openLetterDraft } from '../../../src/services/letterDrafts.js';
 import { confirmRecoveryCode } from '../../../src/services/letterKeys.js';
 import { listLetters } from '../../../src/services/letters.js';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild } from '../../support/fixtures.js';
 import {
   addLetter,
@@ -23,13 +23,12 @@ async function openForm(device) {
 }
 
 async function startFirstLetter() {
-  const device = await createDevice({ plan: 'premium' });
-  const child = await addChild(device);
+  const { device, child } = await createDeviceWithChild();
   await openForm(device);
   return { device, child };
 }
 
-async function lockUntilAdulthood() {
+async function lockUntil18thBirthday() {
   await selectOption('18th birthday');
   await pressButton('Lock letter');
   await pressButton('Lock it');
@@ -67,7 +66,7 @@ describe('the form', () => {
   test('shows the recovery code after the first lock', async () => {
     await startFirstLetter();
 
-    await lockUntilAdulthood();
+    await lockUntil18thBirthday();
 
     expect(await screen.findByText(/^(\w{4}[-\s]){5}\w{4}$/)).toBeOnTheScreen();
   });
@@ -77,7 +76,7 @@ describe('the form', () => {
     await confirmRecoveryCode(device.context);
     await openForm(device);
 
-    await lockUntilAdulthood();
+    await lockUntil18thBirthday();
 
     expect(await screen.findByText('Locked · In 17 years')).toBeOnTheScreen();
   });
@@ -98,7 +97,7 @@ describe('the form', () => {
       );
     expect(serializeCaches()).toContain(BODY);
 
-    await lockUntilAdulthood();
+    await lockUntil18thBirthday();
     await screen.findByText('I have saved the code');
 
     await waitFor(() => expect(serializeCaches()).not.toContain(BODY));
@@ -164,6 +163,15 @@ describe('a letter', () => {
       ]),
     );
   });
+});
+
+test('Settings shows the recovery code', async () => {
+  const { device, code } = await createDeviceWithLetter();
+  await renderApp(device, { initialUrl: '/settings' });
+
+  await pressButton(/^Recovery code for letters/);
+
+  expect(await screen.findByText(new RegExp(code.replaceAll('-', '[-\\s]')))).toBeOnTheScreen();
 });
 
 describe('after a phone transfer', () => {

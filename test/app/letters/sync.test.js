@@ -9,13 +9,22 @@ import {
   UNLOCK_TIME,
 } from '../../support/letters.js';
 import { renderApp } from '../../support/renderApp.js';
-import { joinFamily, signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
+import { dumpDatabase } from '../../support/storage.js';
+import {
+  createSyncedDevice,
+  joinFamily,
+  signInDevice,
+  syncDevice,
+  syncDevices,
+} from '../../support/sync.js';
 import {
   addOwnerPhone,
-  expectNoFurtherChange,
+  expectConvergence,
   listRows,
+  OTHER_EMAIL,
   OWNER_EMAIL,
   startOwnerScenario,
+  switchAccount,
 } from '../../support/syncScenario.js';
 
 const BODY = 'You fell asleep in the blueberries.';
@@ -37,8 +46,8 @@ test('a letter opens on a new phone without the recovery code', async () => {
 
   const newPhone = await addOwnerPhone(server);
 
-  await expectNoFurtherChange(phone, newPhone);
   expect(await readBodyOnUnlockDate(newPhone, letter)).toBe(BODY);
+  await expectConvergence(phone, newPhone);
 });
 
 test('signing in after a phone transfer brings the key back', async () => {
@@ -49,6 +58,29 @@ test('signing in after a phone transfer brings the key back', async () => {
   await syncDevice(phone);
 
   expect(await readBodyOnUnlockDate(phone, letter)).toBe(BODY);
+});
+
+test('an unacknowledged push and a pull leave the key in no table', async () => {
+  const { server, phone, child } = await startOwnerScenario();
+  const letter = await addLetter(phone, child);
+  const key = await phone.context.secureStore.getValue(`letterKey.${letter.id}`);
+  phone.adapters.network.dropResponses('POST /sync/private/push', { times: 1 });
+
+  await expect(syncDevice(phone)).rejects.toMatchObject({ code: 'server_unreachable' });
+  const otherPhone = await addOwnerPhone(server);
+
+  expect(await dumpDatabase(phone)).not.toContain(key);
+  expect(await dumpDatabase(otherPhone)).not.toContain(key);
+});
+
+test('a letter keeps its key when another account gives it a new ID', async () => {
+  const { server, phone } = await startLetterScenario();
+
+  await switchAccount(phone, server, OTHER_EMAIL);
+
+  const newPhone = await createSyncedDevice(server, OTHER_EMAIL);
+  const [letter] = await listRows(newPhone, 'letter');
+  expect(await readBodyOnUnlockDate(newPhone, letter)).toBe(BODY);
 });
 
 test('a key that the recovery code restores reaches the other phones', async () => {

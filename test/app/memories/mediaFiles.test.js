@@ -3,9 +3,11 @@ import { commitDraft, discardDraft, openDraft, saveDraft } from '../../../src/se
 import { deleteReleasedFiles } from '../../../src/services/mediaFiles.js';
 import { importAsset } from '../../../src/services/mediaImport.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { listSavedMemories, listStoredFiles } from '../../support/composer.js';
+import { buildBox, buildMp4 } from '../../fakes/mediaFiles.js';
+import { listSavedMemories } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
+import { listStoredFiles } from '../../support/storage.js';
 
 let device;
 let child;
@@ -37,6 +39,19 @@ test('limits a photo to 4096 pixels on the long side', async () => {
   const asset = createPhotoAsset(device, { width: 6000, height: 8000 });
 
   expect(await importAsset(device.context, asset)).toMatchObject({ width: 3072, height: 4096 });
+});
+
+test('stores a video without its location', async () => {
+  const { files } = device.adapters;
+  const location = '+59.3293+018.0686/';
+  const bytes = Buffer.concat([
+    buildMp4({ durationSec: 5, payloadBytes: 16 }),
+    buildBox('meta', Buffer.from(location)),
+  ]);
+
+  const { localPath } = await importAsset(device.context, createVideoAsset(device, { bytes }));
+
+  expect(await files.readText(files.getDocumentUri(localPath))).not.toContain(location);
 });
 
 test('leaves no file after a video is rejected', async () => {

@@ -1,14 +1,13 @@
 import { deleteMemory, restoreMemory, saveMemory } from '../../../src/services/memories.js';
 import { listSavedMemories } from '../../support/composer.js';
-import { createDevice } from '../../support/device.js';
-import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
+import { createDeviceWithChild } from '../../support/device.js';
+import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
 
 let device;
 let child;
 
 beforeEach(async () => {
-  device = await createDevice({ plan: 'premium' });
-  child = await addChild(device);
+  ({ device, child } = await createDeviceWithChild());
 });
 
 test.each([

@@ -6,7 +6,11 @@ import {
   saveCustomMilestone,
 } from '../../../src/services/milestones.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
-import { addCustomMilestone, createJournal, FIRST_STEPS_ID } from './fixtures.js';
+import {
+  addCustomMilestone,
+  createMilestoneScenario,
+  FIRST_STEPS_ID,
+} from '../../support/milestones.js';
 
 function recordFirstSteps(device, child, fields) {
   return addMemory(device, child, { kind: 'milestone', milestoneId: FIRST_STEPS_ID, ...fields });
@@ -18,7 +22,7 @@ async function getFirstStepsMemory(context, child) {
 }
 
 test('links a milestone that was recorded twice to its earliest memory', async () => {
-  const { device, child, context } = await createJournal();
+  const { device, child, context } = await createMilestoneScenario();
   await recordFirstSteps(device, child, { date: '2026-04-01' });
   await recordFirstSteps(device, child, { date: '2026-05-01' });
 
@@ -26,7 +30,7 @@ test('links a milestone that was recorded twice to its earliest memory', async (
 });
 
 test('unlinks a deleted memory', async () => {
-  const { device, child, context } = await createJournal();
+  const { device, child, context } = await createMilestoneScenario();
   const memory = await recordFirstSteps(device, child);
 
   await deleteMemory(context, memory.id);
@@ -35,14 +39,14 @@ test('unlinks a deleted memory', async () => {
 });
 
 test('does not link the memory of another child', async () => {
-  const { device, child, context } = await createJournal();
+  const { device, child, context } = await createMilestoneScenario();
   await recordFirstSteps(device, await addChild(device, { name: 'Elias' }));
 
   expect(await getFirstStepsMemory(context, child)).toBeNull();
 });
 
 test('rejects a new custom milestone on the free plan', async () => {
-  const { device, child } = await createJournal({ plan: 'free' });
+  const { device, child } = await createMilestoneScenario({ plan: 'free' });
 
   await expect(addCustomMilestone(device, child)).rejects.toMatchObject({
     code: 'premium_required',
@@ -50,13 +54,13 @@ test('rejects a new custom milestone on the free plan', async () => {
 });
 
 test.each(['contributor', 'viewer'])('rejects a custom milestone from a %s', async (role) => {
-  const { device, child } = await createJournal({ role });
+  const { device, child } = await createMilestoneScenario({ role });
 
   await expect(addCustomMilestone(device, child)).rejects.toMatchObject({ code: 'forbidden' });
 });
 
 test('edits a custom milestone after a lapse', async () => {
-  const { device, child, context } = await createJournal();
+  const { device, child, context } = await createMilestoneScenario();
   const { id } = await addCustomMilestone(device, child);
   device.adapters.billing.setPlan('lapsed');
 
@@ -66,7 +70,7 @@ test('edits a custom milestone after a lapse', async () => {
 });
 
 test('does not recreate a deleted custom milestone on save', async () => {
-  const { device, child, context } = await createJournal();
+  const { device, child, context } = await createMilestoneScenario();
   const { id } = await addCustomMilestone(device, child);
   await deleteCustomMilestone(context, id);
 

@@ -67,6 +67,18 @@ describe('with Premium', () => {
     expect(await screen.findByText('2 years ago')).toBeOnTheScreen();
   });
 
+  test('the card follows the date at midnight', async () => {
+    const { device } = await createJournal([{ date: '2025-06-17' }, { date: '2024-06-18' }], {
+      now: '2026-06-17T23:59:59',
+    });
+    await renderApp(device);
+    await screen.findByText('1 year ago');
+
+    device.adapters.clock.advanceTime(1000);
+
+    expect(await screen.findByText('2 years ago')).toBeOnTheScreen();
+  });
+
   test('the screen has an empty state', async () => {
     const { device } = await createJournal([{ date: '2025-06-16' }]);
 

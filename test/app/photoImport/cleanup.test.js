@@ -2,11 +2,12 @@ import { waitFor } from '@testing-library/react-native';
 import { importAsset } from '../../../src/services/mediaImport.js';
 import { deleteOrphanedImportFiles } from '../../../src/services/photoImport/cleanup.js';
 import { importPhotos } from '../../../src/services/photoImport/importing.js';
-import { listSavedMemories, listStoredFiles } from '../../support/composer.js';
+import { listSavedMemories } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, createPhotoAsset } from '../../support/fixtures.js';
 import { createDatedAssets, pickAssets } from '../../support/photoImport.js';
 import { renderApp } from '../../support/renderApp.js';
+import { listStoredFiles } from '../../support/storage.js';
 
 let device;
 let savedItem;

@@ -2,17 +2,17 @@ import { setImmediate } from 'node:timers/promises';
 import { importPhotos } from '../../../src/services/photoImport/importing.js';
 import { listReviewDays, listSelectedEntries } from '../../../src/services/photoImport/review.js';
 import { getErrorCode } from '../../../src/utils/errors.js';
-import { listSavedMemories, listStoredFiles } from '../../support/composer.js';
-import { createDevice } from '../../support/device.js';
-import { addChild, createUnreadableAsset } from '../../support/fixtures.js';
+import { listSavedMemories } from '../../support/composer.js';
+import { createDeviceWithChild } from '../../support/device.js';
+import { createUnreadableAsset } from '../../support/fixtures.js';
 import { createDatedAssets, pickAssets } from '../../support/photoImport.js';
+import { listStoredFiles } from '../../support/storage.js';
 
 let device;
 let child;
 
 beforeEach(async () => {
-  device = await createDevice({ plan: 'premium' });
-  child = await addChild(device);
+  ({ device, child } = await createDeviceWithChild());
 });
 
 async function importAssets(assets, { isGrouped = false, ...options } = {}) {

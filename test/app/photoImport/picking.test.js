@@ -1,6 +1,6 @@
 import { deleteMemory } from '../../../src/services/memories.js';
 import { listReviewDays } from '../../../src/services/photoImport/review.js';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
 import { createDatedAssets, pickAssets } from '../../support/photoImport.js';
 
@@ -8,8 +8,7 @@ let device;
 let child;
 
 beforeEach(async () => {
-  device = await createDevice({ plan: 'premium' });
-  child = await addChild(device);
+  ({ device, child } = await createDeviceWithChild());
 });
 
 describe('pickPhotos', () => {

@@ -4,8 +4,9 @@ import { billing as releaseBilling } from '../../../src/adapters/billing.js';
 import { purchasePremium, refreshEntitlement } from '../../../src/services/premium.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { openComposerOnNewDevice } from '../../support/composer.js';
-import { completeSignIn, startFamilyScenario } from '../../support/family.js';
+import { startFamilyScenario } from '../../support/family.js';
 import { renderApp } from '../../support/renderApp.js';
+import { completeSignIn } from '../../support/signIn.js';
 import { OWNER_EMAIL } from '../../support/syncScenario.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';
 

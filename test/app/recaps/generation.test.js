@@ -5,7 +5,7 @@ import { saveRecapStory } from '../../../src/services/recapEditing.js';
 import { generateDueRecaps } from '../../../src/services/recapGeneration.js';
 import { getRecap, getRecapPage } from '../../../src/services/recaps.js';
 import { updateSettings } from '../../../src/services/settings.js';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { setMembership } from '../../support/membership.js';
 import {
@@ -61,8 +61,7 @@ describe('a new recap', () => {
   });
 
   test('uses neither a private nor a deleted memory', async () => {
-    const device = await createDevice({ plan: 'premium' });
-    const child = await addChild(device);
+    const { device, child } = await createDeviceWithChild();
     await addMemories(device, child);
     const fields = { kind: 'photo', date: '2026-06-09', title: 'Secret' };
     await addMemory(device, child, { ...fields, isPrivate: true });
@@ -82,8 +81,7 @@ describe('a new recap', () => {
   });
 
   test('is not generated on the device of a contributor', async () => {
-    const device = await createDevice({ plan: 'premium' });
-    const child = await addChild(device);
+    const { device, child } = await createDeviceWithChild();
     await addMemories(device, child);
     await setMembership(device, child, { role: 'contributor', ownerPlan: 'premium' });
 

@@ -126,15 +126,16 @@ describe('the template story', () => {
     );
   });
 
-  test('ends a year of life with the birthday, and the first calendar year with the birth', async () => {
+  test.each([
+    ['2025-03-14', 'And then Mira turned 1.'],
+    ['2025-01-01', 'It all began on March 14, the day Mira was born.'],
+  ])('ends the year from %s with "%s"', async (start, expectedSentence) => {
     const { device, child } = await createDeviceWithRecap(repeatMemory(3, { date: '2025-07-01' }));
 
     const recaps = await listRecaps(device, child, 'year');
 
-    expect(recaps.map(({ story }) => story.split('\n').at(-1))).toEqual([
-      'And then Mira turned 1.',
-      'It all began on March 14, the day Mira was born.',
-    ]);
+    const { story } = recaps.find((recap) => recap.start === start);
+    expect(story.split('\n').at(-1)).toBe(expectedSentence);
   });
 });
 

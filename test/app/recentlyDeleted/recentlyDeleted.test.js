@@ -6,15 +6,15 @@ import {
   purgeExpiredMemories,
 } from '../../../src/services/recentlyDeleted.js';
 import { startApiServer } from '../../support/apiServer.js';
-import { listStoredFiles } from '../../support/composer.js';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
+import { listStoredFiles } from '../../support/storage.js';
 import { createSyncedDevice, joinFamily, syncDevices } from '../../support/sync.js';
+import { DAY_MS } from '../../support/time.js';
 import { listTimelineTitles } from '../../support/timeline.js';
 import { pressButton } from '../../support/userActions.js';
 
-const DAY_MS = 86_400_000;
 const EMPTY_TITLE = 'Nothing has been deleted lately';
 
 async function addDeletedMemory(device, child, fields) {
@@ -33,8 +33,7 @@ describe('on one device', () => {
   let memory;
 
   beforeEach(async () => {
-    device = await createDevice({ plan: 'premium' });
-    child = await addChild(device);
+    ({ device, child } = await createDeviceWithChild());
     memory = await addDeletedMemory(device, child, { kind: 'photo', title: 'First snow' });
   });
 

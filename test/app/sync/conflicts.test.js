@@ -1,11 +1,11 @@
 import { commitDraft, openDraft } from '../../../src/services/drafts.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { addMemory } from '../../support/fixtures.js';
+import { countMediaFiles } from '../../support/storage.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';
 import {
   addOwnerPhone,
   addPhoto,
-  countMediaFiles,
   editMemory,
   exchangeChanges,
   expectConvergence,
@@ -13,8 +13,7 @@ import {
   purgeRow,
   startOwnerScenario,
 } from '../../support/syncScenario.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../support/time.js';
 
 let phone;
 let otherPhone;

@@ -4,15 +4,13 @@ import { openDraft, saveDraft } from '../../../src/services/drafts.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { downloadOriginal } from '../../../src/services/sync/downloads.js';
 import { addMemory } from '../../support/fixtures.js';
+import { countMediaFiles, dumpDatabase, getFileHash } from '../../support/storage.js';
 import { addMember, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   changeRole,
-  countMediaFiles,
-  dumpDatabase,
   editMemory,
   expectNoFurtherChange,
   findMemory,
-  getFileHash,
   listRows,
   listTitles,
   removeMember,

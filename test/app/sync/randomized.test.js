@@ -3,7 +3,7 @@ import { getOutboxSummary } from '../../../src/services/sync/index.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { expectNoFurtherChange, listRows, readJournal } from '../../support/syncScenario.js';
 import {
-  createFamily,
+  createFamilyDevices,
   fetchSharedIds,
   isShared,
   listContent,
@@ -15,19 +15,25 @@ const SEED = Number(process.env.SYNC_TEST_SEED ?? 20260617);
 const RUN_COUNT = Number(process.env.SYNC_TEST_RUN_COUNT ?? 8);
 const TIMEOUT_PER_RUN_MS = 60_000;
 
-const deviceName = fc.constantFrom('owner', 'secondPhone', 'contributor', 'viewer');
-const userStep = fc.record({
-  deviceName: deviceName.filter((name) => name !== 'viewer'),
+const deviceNameArbitrary = fc.constantFrom('owner', 'secondPhone', 'contributor', 'viewer');
+const userStepArbitrary = fc.record({
+  deviceName: deviceNameArbitrary.filter((name) => name !== 'viewer'),
   action: fc.constantFrom(...Object.keys(USER_ACTIONS)),
   index: fc.nat(2),
 });
-const fault = fc.record({
+const faultArbitrary = fc.record({
   type: fc.constantFrom('lostRequest', 'lostResponse', 'serverError', 'termination'),
   index: fc.nat(7),
 });
-const syncStep = fc.record({ deviceName, fault: fc.option(fault, { freq: 4 }) });
-const steps = fc.array(
-  fc.oneof({ arbitrary: userStep, weight: 3 }, { arbitrary: syncStep, weight: 2 }),
+const syncStepArbitrary = fc.record({
+  deviceName: deviceNameArbitrary,
+  fault: fc.option(faultArbitrary, { freq: 4 }),
+});
+const stepsArbitrary = fc.array(
+  fc.oneof(
+    { arbitrary: userStepArbitrary, weight: 3 },
+    { arbitrary: syncStepArbitrary, weight: 2 },
+  ),
   {
     minLength: 60,
     maxLength: 90,
@@ -83,7 +89,7 @@ async function expectSameJournals({ devices: { owner, secondPhone, contributor, 
 }
 
 async function runScenario(server, scenarioSteps) {
-  const family = await createFamily(server);
+  const family = await createFamilyDevices(server);
   const { devices } = family;
   await USER_ACTIONS.createMemory(family, devices.contributor, 1);
   await USER_ACTIONS.createMemory(family, devices.owner, 1);
@@ -111,7 +117,9 @@ test(
     const server = await startApiServer();
 
     await fc.assert(
-      fc.asyncProperty(fc.noBias(steps), (scenarioSteps) => runScenario(server, scenarioSteps)),
+      fc.asyncProperty(fc.noBias(stepsArbitrary), (scenarioSteps) =>
+        runScenario(server, scenarioSteps),
+      ),
       { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true, includeErrorInReport: true },
     );
   },

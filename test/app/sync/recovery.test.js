@@ -1,10 +1,11 @@
 import { deleteChild, saveChild } from '../../../src/services/children.js';
 import { openDraft, saveDraft } from '../../../src/services/drafts.js';
 import { runInTransaction } from '../../../src/services/journal.js';
-import { lockLetter } from '../../../src/services/letters.js';
 import { enableSync } from '../../../src/services/sync/index.js';
 import { resetChildSyncState } from '../../../src/services/sync/recovery.js';
 import { addMemory } from '../../support/fixtures.js';
+import { addLetter } from '../../support/letters.js';
+import { countMediaFiles } from '../../support/storage.js';
 import {
   createSyncedDevice,
   joinFamily,
@@ -14,7 +15,6 @@ import {
 } from '../../support/sync.js';
 import {
   addOwnerPhone,
-  countMediaFiles,
   editMemory,
   exchangeChanges,
   expectConvergence,
@@ -118,11 +118,12 @@ describe('another account', () => {
 });
 
 describe('a deleted child', () => {
-  const deleteMira = ({ context }) => deleteChild(context, { ...child, confirmationText: 'Mira' });
+  const deleteChildOnDevice = ({ context }) =>
+    deleteChild(context, { ...child, confirmationText: 'Mira' });
 
   test('is deleted with its files on the other phone', async () => {
     const otherPhone = await addOwnerPhone(server);
-    await deleteMira(phone);
+    await deleteChildOnDevice(phone);
 
     await syncDevices(phone, otherPhone);
 
@@ -134,7 +135,7 @@ describe('a deleted child', () => {
   test('is kept with only the unsent memories of the other phone', async () => {
     const otherPhone = await addOwnerPhone(server);
     await addMemory(otherPhone, child, { kind: 'photo', title: 'Unsent' });
-    await deleteMira(phone);
+    await deleteChildOnDevice(phone);
 
     await exchangeChanges(phone, otherPhone);
 
@@ -143,9 +144,8 @@ describe('a deleted child', () => {
 
   test('is kept with the unsent letter of the other phone', async () => {
     const otherPhone = await addOwnerPhone(server);
-    const letter = { childId: child.id, title: 'Hello', body: 'At 18', unlockDate: '2043-01-01' };
-    await lockLetter(otherPhone.context, letter);
-    await deleteMira(phone);
+    await addLetter(otherPhone, child, { unlockDate: '2043-01-01' });
+    await deleteChildOnDevice(phone);
 
     await exchangeChanges(phone, otherPhone);
 
@@ -157,7 +157,7 @@ describe('a deleted child', () => {
     const otherPhone = await addOwnerPhone(server);
     await saveChild(otherPhone.context, { ...child, name: 'Mira Lo' });
     await editMemory(phone, memory, { body: 'Queued before the deletion' });
-    await deleteMira(phone);
+    await deleteChildOnDevice(phone);
 
     await exchangeChanges(otherPhone, phone);
 
@@ -166,7 +166,7 @@ describe('a deleted child', () => {
 
   test('is uploaded under new IDs by a phone that has restored it', async () => {
     const otherPhone = await addOwnerPhone(server);
-    await deleteMira(otherPhone);
+    await deleteChildOnDevice(otherPhone);
     await resetChild(phone);
 
     await syncDevices(otherPhone, phone);

@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { saveChild } from '../../../src/services/children.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { runSync } from '../../../src/services/sync/index.js';
 import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
+import { addCustomMilestone } from '../../support/milestones.js';
+import { countMediaFiles } from '../../support/storage.js';
 import { joinFamily, signInWithCode, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   addOwnerPhone,
-  countMediaFiles,
   editMemory,
   expectConvergence,
   expectNoFurtherChange,
@@ -94,9 +94,7 @@ test('keeps a later avatar', async () => {
 });
 
 test('keeps a later edit of a custom milestone', async () => {
-  const ages = { typicalAgeMonthsFrom: 6, typicalAgeMonthsTo: 12 };
-  const milestone = { id: randomUUID(), childId: child.id, title: 'Boat', infoText: '', ...ages };
-  await saveRow(phone, 'milestone', milestone);
+  const milestone = await addCustomMilestone(phone, child, { title: 'Boat' });
 
   await restoreServerAfter(() => saveRow(phone, 'milestone', { ...milestone, title: 'Ferry' }));
 

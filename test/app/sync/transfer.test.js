@@ -11,12 +11,12 @@ import { startApiServer } from '../../support/apiServer.js';
 import { registerCleanup } from '../../support/cleanup.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
+import { deleteOriginal, getFileHash } from '../../support/storage.js';
 import { signInDevice, syncDevice } from '../../support/sync.js';
 import {
   addOwnerPhone,
   expectConvergence,
   findMemory,
-  getFileHash,
   listRows,
   listTitles,
   OWNER_EMAIL,
@@ -120,9 +120,8 @@ test('sends nothing about a memory that was purged before it synced', async () =
 
 test('drops the reference to a file that the phone has lost, and syncs the text', async () => {
   const { server, phone, child } = await startOwnerScenario();
-  const { files } = phone.context;
   const memory = await addMemory(phone, child, { kind: 'photo', title: 'First snow' });
-  await files.deleteFile(files.getDocumentUri(memory.media[0].localPath));
+  await deleteOriginal(phone, memory);
 
   await syncDevice(phone);
   const otherPhone = await addOwnerPhone(server);

@@ -1,7 +1,7 @@
 import { deleteMemory } from '../../../src/services/memories.js';
 import { getTimelinePage, patchTimelinePages } from '../../../src/services/timeline.js';
 import { listIds } from '../../../src/utils/collections.js';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { listTimelineTitles } from '../../support/timeline.js';
 
@@ -10,8 +10,7 @@ describe('getTimelinePage', () => {
   let child;
 
   beforeEach(async () => {
-    device = await createDevice({ plan: 'premium' });
-    child = await addChild(device);
+    ({ device, child } = await createDeviceWithChild());
   });
 
   test('orders by date, and within a date by creation, newest first', async () => {

@@ -1,4 +1,5 @@
 import { exportYearbook, YEARBOOK_DIRECTORY } from '../../../src/services/yearbook/exportPdf.js';
+import { listCachedNames } from '../../support/storage.js';
 import { addPhotos, addYearbook, editCover, exportPrintJob } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
@@ -9,12 +10,6 @@ let id;
 beforeEach(async () => {
   ({ device, child, id } = await createYearbookScenario());
 });
-
-async function listExportedFileNames() {
-  const { files } = device.adapters;
-  const entries = await files.listDirectory(files.getCacheUri(YEARBOOK_DIRECTORY));
-  return entries.map((entry) => entry.name);
-}
 
 test.each([
   ['SE', { width: 595, height: 842 }],
@@ -35,7 +30,7 @@ test.each([
 
   await exportYearbook(device.context, { id });
 
-  expect(await listExportedFileNames()).toEqual([expected]);
+  expect(await listCachedNames(device, YEARBOOK_DIRECTORY)).toEqual([expected]);
 });
 
 test('deletes the previous PDF at the next export', async () => {
@@ -43,7 +38,7 @@ test('deletes the previous PDF at the next export', async () => {
 
   await exportYearbook(device.context, { id: await addYearbook(device, child, { year: 2025 }) });
 
-  expect(await listExportedFileNames()).toEqual(['Mira in 2025.pdf']);
+  expect(await listCachedNames(device, YEARBOOK_DIRECTORY)).toEqual(['Mira in 2025.pdf']);
 });
 
 test('exports after a lapse', async () => {

@@ -3,6 +3,7 @@ import { deleteYearbook } from '../../../src/services/yearbook/yearbooks.js';
 import { listIds } from '../../../src/utils/collections.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
+import { deleteOriginal } from '../../support/storage.js';
 import { pressButton, pressControl, selectOption, typeText } from '../../support/userActions.js';
 import { addPhotos, editChapter, readChapter } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
@@ -177,9 +178,7 @@ test('exports a private photo after the owner confirms', async () => {
 });
 
 test('names a missing photo in the export error', async () => {
-  const { files } = device.adapters;
-  const { media } = await addPhotos(device, child, { title: 'First snow' });
-  await files.deleteFile(files.getDocumentUri(media[0].localPath));
+  await deleteOriginal(device, await addPhotos(device, child, { title: 'First snow' }));
   await openYearbook();
 
   await pressButton('Export PDF');

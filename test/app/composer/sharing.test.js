@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import {
+  listSavedMemories,
+  openComposer,
+  openComposerOnNewDevice,
+  pickFromLibrary,
+  submitComposer,
+} from '../../support/composer.js';
+import { createDeviceWithChild } from '../../support/device.js';
+import { createVideoAsset } from '../../support/fixtures.js';
+import { setMembership } from '../../support/membership.js';
+import { typeText } from '../../support/userActions.js';
+
+test('has no private toggle before the first invite', async () => {
+  await openComposerOnNewDevice('Text');
+
+  await screen.findByLabelText('Story');
+
+  expect(screen.queryByRole('switch', { name: 'Private' })).toBeNull();
+});
+
+test('shares a new memory of a shared child by default', async () => {
+  const { device, child } = await createDeviceWithChild();
+  await setMembership(device, child, { sharedCloud: true });
+  await openComposer(device, 'Text');
+
+  await typeText('Story', 'We read a book.');
+  await submitComposer();
+
+  expect(await listSavedMemories(device, child)).toMatchObject([{ isPrivate: false }]);
+});
+
+describe('a contributor who picks a video of 33 seconds', () => {
+  async function pickLongVideo({ plan, ownerPlan }) {
+    const { device, child } = await createDeviceWithChild({ plan });
+    await setMembership(device, child, { role: 'contributor', sharedCloud: true, ownerPlan });
+    await openComposer(device, 'Video');
+    await pickFromLibrary(device, [createVideoAsset(device, { durationSec: 33 })]);
+    return { device, child };
+  }
+
+  test('can save it under the owner’s Premium', async () => {
+    const { device, child } = await pickLongVideo({ plan: 'free', ownerPlan: 'premium' });
+    await screen.findByRole('button', { name: 'Remove video' });
+
+    await submitComposer();
+
+    expect(await listSavedMemories(device, child)).toMatchObject([
+      { media: [{ durationSec: 33 }] },
+    ]);
+  });
+
+  test('gets the limit of a free owner in place of the Premium sheet', async () => {
+    await pickLongVideo({ plan: 'premium', ownerPlan: 'free' });
+
+    expect(
+      await screen.findByText('The owner’s plan allows videos of up to 20 seconds.'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Minnebo Premium' })).toBeNull();
+  });
+});
