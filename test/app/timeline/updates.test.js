@@ -15,7 +15,7 @@ import { addDailyMemories, scrollToText } from '../../support/timeline.js';
 // An insertion moves the last card out of the list's window, which then mounts it again.
 const LAST_TITLE = 'Memory 35';
 
-/** Shows a Timeline of two pages. Returns a function that reports the work done since then. */
+/** Shows a Timeline of two pages. Returns a function that reports the later renders and queries. */
 async function renderObservedTimeline(device) {
   // A card calls this hook once per render, with its memory.
   const renderSpy = jest.spyOn(badgeHooks, 'useMemoryBadges');
@@ -41,34 +41,34 @@ describe('without sync', () => {
   let device;
   let child;
   let memories;
-  let getWork;
+  let getRenderReport;
 
   beforeEach(async () => {
     device = await createDevice();
     child = await addChild(device);
     memories = await addDailyMemories(device, child, 35);
-    getWork = await renderObservedTimeline(device);
+    getRenderReport = await renderObservedTimeline(device);
   });
 
   test('saving a memory renders only its card and reads no page', async () => {
     await addMemory(device, child, { title: 'New' });
 
     await screen.findByText('New');
-    expect(getWork()).toEqual({ renderedTitles: ['New'], pageQueryCount: 0 });
+    expect(getRenderReport()).toEqual({ renderedTitles: ['New'], pageQueryCount: 0 });
   });
 
   test('editing a memory renders only its card and reads no page', async () => {
     await saveMemory(device.context, { ...memories[2], title: 'Edited' });
 
     await screen.findByText('Edited');
-    expect(getWork()).toEqual({ renderedTitles: ['Edited'], pageQueryCount: 0 });
+    expect(getRenderReport()).toEqual({ renderedTitles: ['Edited'], pageQueryCount: 0 });
   });
 
   test('deleting a memory reads no page', async () => {
     await deleteMemory(device.context, memories[0].id);
 
     await waitFor(() => expect(screen.queryByText('Memory 1')).not.toBeOnTheScreen());
-    expect(getWork().pageQueryCount).toBe(0);
+    expect(getRenderReport().pageQueryCount).toBe(0);
   });
 });
 
@@ -76,7 +76,7 @@ describe('with sync', () => {
   let owner;
   let contributor;
   let child;
-  let getWork;
+  let getRenderReport;
 
   beforeEach(async () => {
     const server = await startApiServer();
@@ -84,7 +84,7 @@ describe('with sync', () => {
     child = await addChild(owner);
     await addDailyMemories(owner, child, 35);
     contributor = await joinFamily({ server, owner, child, role: 'contributor' });
-    getWork = await renderObservedTimeline(owner);
+    getRenderReport = await renderObservedTimeline(owner);
   });
 
   test('pushing a memory renders only its card and reads no page', async () => {
@@ -94,7 +94,7 @@ describe('with sync', () => {
     await syncDevice(owner);
 
     await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
-    expect(getWork()).toEqual({ renderedTitles: ['Pushed'], pageQueryCount: 0 });
+    expect(getRenderReport()).toEqual({ renderedTitles: ['Pushed'], pageQueryCount: 0 });
   });
 
   test("a member's new name renders only their card and reads no page", async () => {
@@ -105,7 +105,7 @@ describe('with sync', () => {
     await refreshMembers(owner.context, child.id);
 
     await screen.findByText('By Mormor');
-    expect(getWork()).toEqual({ renderedTitles: ['Pulled'], pageQueryCount: 0 });
+    expect(getRenderReport()).toEqual({ renderedTitles: ['Pulled'], pageQueryCount: 0 });
   });
 
   test('pulling a memory renders only its card and reads no page', async () => {
@@ -114,6 +114,6 @@ describe('with sync', () => {
     await syncDevices(contributor, owner);
 
     await screen.findByText('Pulled');
-    expect(getWork()).toEqual({ renderedTitles: ['Pulled'], pageQueryCount: 0 });
+    expect(getRenderReport()).toEqual({ renderedTitles: ['Pulled'], pageQueryCount: 0 });
   });
 });
