@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { listChildren, saveChild } from '../../src/services/children.js';
 import { openJournal, runInTransaction } from '../../src/services/journal.js';
-import { importAsset } from '../../src/services/mediaImport.js';
+import { importAsset } from '../../src/services/media/importing.js';
 import { buildMemory, saveMemory } from '../../src/services/memories.js';
 import { getLanguage } from '../../src/services/settings.js';
 import { getToday } from '../../src/services/time.js';

@@ -5,7 +5,7 @@ import {
   exportJournal,
   shareExport,
 } from '../services/export/exportJournal.js';
-import { shareMediaItem } from '../services/export/shareMedia.js';
+import { shareMediaItem } from '../services/media/sharing.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
 import { useServiceMutation } from './useServiceMutation.js';

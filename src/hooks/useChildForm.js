@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { deleteAssetFiles } from '../services/mediaFiles.js';
+import { deleteAssetFiles } from '../services/media/files.js';
 import { usePickAvatar, useSaveChild } from './useChildren.js';
 import { useJournal } from './useJournal.js';
 import { useMediaUri } from './useMediaFiles.js';

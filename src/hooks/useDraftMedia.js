@@ -7,7 +7,7 @@ import {
   prepareCapture,
   recoverPickedAssets,
 } from '../services/draftMedia.js';
-import { deleteAssetFiles } from '../services/mediaFiles.js';
+import { deleteAssetFiles } from '../services/media/files.js';
 import { checkMemoryPlan } from '../services/memories.js';
 import { getErrorCode } from '../utils/errors.js';
 import { openComposer } from '../utils/navigation.js';

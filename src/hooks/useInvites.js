@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { assertCanInvite, createInvite, shareInvite } from '../services/invites.js';
-import { acceptInvite, savePendingInviteCode } from '../services/membership.js';
+import { assertCanInvite, createInvite, shareInvite } from '../services/family/invites.js';
+import { acceptInvite, savePendingInviteCode } from '../services/family/membership.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useConfirmedMutation } from './useConfirmedMutation.js';

@@ -6,8 +6,8 @@ import {
   hasLetterText,
   openLetterDraft,
   saveLetterDraft,
-} from '../services/letterDrafts.js';
-import { checkLetterDraft, lockLetter } from '../services/letters.js';
+} from '../services/letters/drafts.js';
+import { checkLetterDraft, lockLetter } from '../services/letters/letters.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { getErrorMessage } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';

@@ -1,12 +1,12 @@
-import { hasLetterText, openLetterDraft } from '../services/letterDrafts.js';
+import { hasLetterText, openLetterDraft } from '../services/letters/drafts.js';
 import {
   confirmRecoveryCode,
   countKeylessLetters,
   deleteReleasedLetterKeys,
   getRecoveryCode,
   recoverLetterKeys,
-} from '../services/letterKeys.js';
-import { deleteLetter, getLetter, listLetters } from '../services/letters.js';
+} from '../services/letters/keys.js';
+import { deleteLetter, getLetter, listLetters } from '../services/letters/letters.js';
 import { navigateBack } from '../utils/navigation.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';

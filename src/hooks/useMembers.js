@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { changeMemberRole, getFamily, removeMember } from '../services/members.js';
+import { changeMemberRole, getFamily, removeMember } from '../services/family/members.js';
 import {
   countOwnMemories,
   deleteRemovedChild,
   leaveFamily,
   refreshFamily,
-} from '../services/membership.js';
+} from '../services/family/membership.js';
 import { requestSync } from '../services/sync/index.js';
 import { useAccount } from './useAccount.js';
 import { useConfirmedMutation } from './useConfirmedMutation.js';

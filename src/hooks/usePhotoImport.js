@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { deleteAssetFiles } from '../services/mediaFiles.js';
+import { deleteAssetFiles } from '../services/media/files.js';
 import { deleteOrphanedImportFiles } from '../services/photoImport/cleanup.js';
 import { importPhotos } from '../services/photoImport/importing.js';
 import { pickPhotos } from '../services/photoImport/picking.js';

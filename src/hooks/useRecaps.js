@@ -1,9 +1,14 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { regenerateRecap, saveRecapStory, suggestRecapStory } from '../services/recapEditing.js';
-import { generateDueRecaps } from '../services/recapGeneration.js';
-import { countRecaps, getRecap, getRecapMemoryPage, getRecapPage } from '../services/recaps.js';
-import { emailRecap, sendRecap, withdrawRecap } from '../services/recapSending.js';
+import { regenerateRecap, saveRecapStory, suggestRecapStory } from '../services/recaps/editing.js';
+import { generateDueRecaps } from '../services/recaps/generation.js';
+import {
+  countRecaps,
+  getRecap,
+  getRecapMemoryPage,
+  getRecapPage,
+} from '../services/recaps/recaps.js';
+import { emailRecap, sendRecap, withdrawRecap } from '../services/recaps/sending.js';
 import { useJournal } from './useJournal.js';
 import { refreshQueries, useLocalQuery } from './useLocalQuery.js';
 import { MEMORY_TABLES } from './useMemories.js';

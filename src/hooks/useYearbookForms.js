@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { containsPassage } from '../services/yearbook/excerpts.js';
-import { saveChapter, saveCover } from '../services/yearbook/yearbooks.js';
+import { containsPassage } from '../services/yearbooks/excerpts.js';
+import { saveChapter, saveCover } from '../services/yearbooks/yearbooks.js';
 import { showDialog } from '../store/dialog.js';
 import { indexById, listIds } from '../utils/collections.js';
 import { navigateBack } from '../utils/navigation.js';

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { getChapter, getYearbook } from '../services/yearbook/content.js';
-import { exportYearbook, getPaperSize } from '../services/yearbook/exportPdf.js';
+import { getChapter, getYearbook } from '../services/yearbooks/content.js';
+import { exportYearbook, getPaperSize } from '../services/yearbooks/exportPdf.js';
 import {
   createYearbook,
   deleteYearbook,
   listCovers,
   listYearbookRecords,
   listYearOptions,
-} from '../services/yearbook/yearbooks.js';
+} from '../services/yearbooks/yearbooks.js';
 import { showDialog } from '../store/dialog.js';
 import { getErrorMessage } from '../utils/errors.js';
 import { navigateBack } from '../utils/navigation.js';

@@ -9,7 +9,7 @@ import { insertReleasedFiles } from '../database/releasedFiles.js';
 import { logUnexpectedError } from '../utils/errors.js';
 import { assertMemoryEditable, getWritableChild } from './access.js';
 import { runInTransaction } from './journal.js';
-import { deleteReleasedFiles, listMediaPaths } from './mediaFiles.js';
+import { deleteReleasedFiles, listMediaPaths } from './media/files.js';
 import { buildMemory, getMemory, saveMemory } from './memories.js';
 
 // A draft holds `memory` and the `initialMemory` that it started from. There is one per edited

@@ -1,8 +1,8 @@
 import { ADULT_AGE_YEARS, getAgeInMonths } from '@minnebo/domain/age.js';
 import { addDays, addMonths } from '@minnebo/domain/calendarDate.js';
 import { filterVisualMedia } from '@minnebo/domain/media.js';
-import { countMemoriesByRange, selectCoverMemoryIds } from '../database/lifetimeMap.js';
 import { memoryTable } from '../database/memories.js';
+import { countMemoriesByRange, selectCoverMemoryIds } from '../database/memoryRanges.js';
 import { selectByIds } from '../database/table.js';
 import { indexById, splitIntoChunks } from '../utils/collections.js';
 import { getChild } from './access.js';

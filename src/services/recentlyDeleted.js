@@ -6,7 +6,7 @@ import {
 } from '../database/recentlyDeleted.js';
 import { purgeRecords } from '../database/records.js';
 import { selectByIds } from '../database/table.js';
-import { deleteReleasedFiles } from './mediaFiles.js';
+import { deleteReleasedFiles } from './media/files.js';
 
 // A deleted memory syncs only to the account that deleted it. Every deleted row on this device is
 // therefore the user's own to list and purge, whatever their role is now.

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { eraseVideoLocation } from '../../src/services/videoLocation.js';
+import { eraseVideoLocation } from '../../src/services/media/videoLocation.js';
 import { buildBox, buildBoxHeader } from '../fakes/mediaFiles.js';
 
 const LOCATION = Buffer.from('+59.3293+018.0686/');

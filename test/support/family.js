@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { createInvite } from '../../src/services/invites.js';
-import { acceptInvite } from '../../src/services/membership.js';
+import { createInvite } from '../../src/services/family/invites.js';
+import { acceptInvite } from '../../src/services/family/membership.js';
 import { startApiServer } from './apiServer.js';
 import { createDevice } from './device.js';
 import { addChild, addMemory } from './fixtures.js';

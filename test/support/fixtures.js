@@ -1,5 +1,5 @@
 import { saveChild } from '../../src/services/children.js';
-import { importAsset } from '../../src/services/mediaImport.js';
+import { importAsset } from '../../src/services/media/importing.js';
 import { buildMemory, saveMemory } from '../../src/services/memories.js';
 import { createAudioAsset, createPhotoAsset, createVideoAsset } from '../fakes/assets.js';
 

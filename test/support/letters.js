@@ -1,5 +1,5 @@
-import { getRecoveryCode } from '../../src/services/letterKeys.js';
-import { lockLetter } from '../../src/services/letters.js';
+import { getRecoveryCode } from '../../src/services/letters/keys.js';
+import { lockLetter } from '../../src/services/letters/letters.js';
 import { createDeviceWithChild } from './device.js';
 
 /** Noon on the default unlock date, the day after the device's. */

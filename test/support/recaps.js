@@ -1,5 +1,5 @@
-import { generateDueRecaps } from '../../src/services/recapGeneration.js';
-import { getRecapPage } from '../../src/services/recaps.js';
+import { generateDueRecaps } from '../../src/services/recaps/generation.js';
+import { getRecapPage } from '../../src/services/recaps/recaps.js';
 import { startApiServer } from './apiServer.js';
 import { createDevice } from './device.js';
 import { addChild, addMemory } from './fixtures.js';

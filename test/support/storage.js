@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { MEDIA_DIRECTORY } from '../../src/services/mediaFiles.js';
+import { MEDIA_DIRECTORY } from '../../src/services/media/files.js';
 
 export function listStoredFiles({ context: { files } }) {
   return files.listDirectory(files.getDocumentUri(MEDIA_DIRECTORY));

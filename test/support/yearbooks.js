@@ -1,6 +1,6 @@
-import { getYearbook } from '../../src/services/yearbook/content.js';
-import { exportYearbook } from '../../src/services/yearbook/exportPdf.js';
-import { createYearbook, saveChapter, saveCover } from '../../src/services/yearbook/yearbooks.js';
+import { getYearbook } from '../../src/services/yearbooks/content.js';
+import { exportYearbook } from '../../src/services/yearbooks/exportPdf.js';
+import { createYearbook, saveChapter, saveCover } from '../../src/services/yearbooks/yearbooks.js';
 import { addMemory, createPhotoAsset } from './fixtures.js';
 
 /** Returns the yearbook's ID. By default it covers 2026, so a memory of today is in chapter 6. */

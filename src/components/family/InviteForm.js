@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '../../hooks/useSync.js';
+import DisplayNameField from '../account/DisplayNameField.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
 import Notice from '../common/Notice.js';
 import ProgressPanel from '../common/ProgressPanel.js';
 import RadioField from '../common/RadioField.js';
-import DisplayNameField from './DisplayNameField.js';
 import RoleField from './RoleField.js';
 
 const VISIBILITY_ICONS = { shared: 'people-outline', private: 'lock-closed-outline' };

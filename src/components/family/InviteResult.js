@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useShareInvite } from '../../hooks/useInvites.js';
 import { navigateBack } from '../../utils/navigation.js';
-import SignInHeader from '../account/SignInHeader.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
+import FormHeader from '../common/FormHeader.js';
 import ScrollScreen from '../common/ScrollScreen.js';
 import InviteCodeCard from './InviteCodeCard.js';
 
@@ -25,7 +25,7 @@ export default function InviteResult({ invite }) {
         </FooterBar>
       }
     >
-      <SignInHeader
+      <FormHeader
         icon="mail-open-outline"
         title={t('invite.readyTitle')}
         message={t('invite.readyMessage')}

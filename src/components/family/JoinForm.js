@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useAcceptInvite, useSignInToJoin } from '../../hooks/useInvites.js';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../utils/theme.js';
-import SignInHeader from '../account/SignInHeader.js';
+import DisplayNameField from '../account/DisplayNameField.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
+import FormHeader from '../common/FormHeader.js';
 import FormScreen from '../common/FormScreen.js';
 import TextField from '../common/TextField.js';
-import DisplayNameField from './DisplayNameField.js';
 
 export default function JoinForm({ initialCode }) {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export default function JoinForm({ initialCode }) {
         />
       }
     >
-      <SignInHeader icon="people-outline" title={t('join.heading')} message={t('join.message')} />
+      <FormHeader icon="people-outline" title={t('join.heading')} message={t('join.message')} />
       <TextField
         label={t('invite.code')}
         hint={t('join.codeHint')}

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import ShareMediaButton from '../backup/ShareMediaButton.js';
 import AppPressable from '../common/AppPressable.js';
 import { getFrameAspectRatio } from './aspectRatio.js';
 import MediaPager from './MediaPager.js';
 import MediaThumbnail from './MediaThumbnail.js';
 import MediaViewer from './MediaViewer.js';
 import PageIndicator from './PageIndicator.js';
+import ShareMediaButton from './ShareMediaButton.js';
 
 /** The photos and videos at the top of Memory Detail. A tap opens the full-screen viewer. */
 export default function MediaGallery({ memory, items }) {

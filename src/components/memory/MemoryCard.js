@@ -8,10 +8,10 @@ import { openMemory } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
+import BadgeRow from '../common/BadgeRow.js';
 import Card from '../common/Card.js';
 import MediaCollage from '../media/MediaCollage.js';
 import VoicePlayer from '../media/VoicePlayer.js';
-import BadgeRow from './BadgeRow.js';
 import QuoteBlock from './QuoteBlock.js';
 
 function MemoryCard({ memory, birthDate }) {

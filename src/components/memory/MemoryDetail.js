@@ -9,6 +9,7 @@ import { formatAge } from '../../utils/formatters.js';
 import { navigateBack, openComposer } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
+import BadgeRow from '../common/BadgeRow.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import EditDeleteBar from '../common/EditDeleteBar.js';
@@ -18,7 +19,6 @@ import Notice from '../common/Notice.js';
 import Screen from '../common/Screen.js';
 import MediaGallery from '../media/MediaGallery.js';
 import VoicePlayer from '../media/VoicePlayer.js';
-import BadgeRow from './BadgeRow.js';
 import QuoteBlock from './QuoteBlock.js';
 
 export default function MemoryDetail({ child, memory }) {

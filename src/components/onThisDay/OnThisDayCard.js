@@ -8,7 +8,7 @@ import { getMemoryLabel } from '../../utils/formatters.js';
 import { CORNER_RADII } from '../../utils/theme.js';
 import GradientCard from '../common/GradientCard.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
-import { formatElapsedTime } from './elapsedTime.js';
+import { formatElapsedTime } from './formatElapsedTime.js';
 
 /** Features the newest memory with a picture. Renders nothing on a day without memories. */
 export default function OnThisDayCard({ child }) {

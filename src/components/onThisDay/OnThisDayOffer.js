@@ -6,7 +6,7 @@ import { openPremiumSheet } from '../../store/premiumSheet.js';
 import { SPACING } from '../../utils/theme.js';
 import GradientCard from '../common/GradientCard.js';
 import IconButton from '../common/IconButton.js';
-import { formatElapsedTime } from './elapsedTime.js';
+import { formatElapsedTime } from './formatElapsedTime.js';
 
 /** Introduces On This Day to a free owner. Once opened or closed, it never appears again. */
 export default function OnThisDayOffer({ child }) {

@@ -10,8 +10,8 @@ import MessageView from '../common/MessageView.js';
 import QueryView from '../common/QueryView.js';
 import Screen from '../common/Screen.js';
 import ScrollScreen from '../common/ScrollScreen.js';
-import MemoryList from '../timeline/MemoryList.js';
-import { formatElapsedTime } from './elapsedTime.js';
+import MemoryList from '../memory/MemoryList.js';
+import { formatElapsedTime } from './formatElapsedTime.js';
 
 export default function OnThisDayScreen({ child }) {
   const { t } = useTranslation();

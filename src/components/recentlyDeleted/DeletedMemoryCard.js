@@ -5,11 +5,11 @@ import { useChildren } from '../../hooks/useChildren.js';
 import { getMemoryLabel } from '../../utils/formatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
+import BadgeRow from '../common/BadgeRow.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import IconBadge from '../common/IconBadge.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
-import BadgeRow from '../memory/BadgeRow.js';
 import { KIND_ICONS } from '../memory/kindIcons.js';
 
 const PICTURE_SIZE = 72;

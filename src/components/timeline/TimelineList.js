@@ -8,8 +8,8 @@ import { useTimelineQuery } from '../../hooks/useTimelineQuery.js';
 import { groupByKey } from '../../utils/collections.js';
 import { FLOATING_BUTTON_INSET } from '../../utils/theme.js';
 import QueryView from '../common/QueryView.js';
+import MemoryList from '../memory/MemoryList.js';
 import EmptyTimeline from './EmptyTimeline.js';
-import MemoryList from './MemoryList.js';
 import TimelineListHeader from './TimelineListHeader.js';
 
 export default function TimelineList({ child }) {

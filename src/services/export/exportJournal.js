@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
-import { getRecoveryCode } from '../letterKeys.js';
-import { assertFreeSpace } from '../mediaFiles.js';
+import { getRecoveryCode } from '../letters/keys.js';
+import { assertFreeSpace } from '../media/files.js';
 import { getTranslator } from '../settings.js';
 import { downloadOriginal } from '../sync/downloads.js';
 import { getTimestamp, getToday } from '../time.js';

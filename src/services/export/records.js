@@ -3,11 +3,11 @@ import { canManageChild } from '@minnebo/domain/permissions.js';
 import { filterByDateRange, getYearbookRange } from '@minnebo/domain/yearbook.js';
 import { selectSyncedRecordIds } from '../../database/backup.js';
 import { selectChildren } from '../../database/children.js';
-import { selectRecordsOfChild } from '../../database/syncQueries.js';
+import { selectRecordsOfChild } from '../../database/sync.js';
 import { listIds } from '../../utils/collections.js';
 import { getUserId, isAuthoredBy } from '../access.js';
 import { runInTransaction } from '../journal.js';
-import { listLetters } from '../letters.js';
+import { listLetters } from '../letters/letters.js';
 import { getSetting } from '../settings.js';
 
 /**

@@ -2,7 +2,7 @@ import { insertReleasedFiles } from '../../database/releasedFiles.js';
 import { logUnexpectedError } from '../../utils/errors.js';
 import { createId } from '../ids.js';
 import { runInTransaction } from '../journal.js';
-import { deleteReleasedFiles, MEDIA_DIRECTORY } from '../mediaFiles.js';
+import { deleteReleasedFiles, MEDIA_DIRECTORY } from '../media/files.js';
 import { getSetting, updateSettings } from '../settings.js';
 
 // A photo's files exist before its memory commits, so a process that ends during an import leaves

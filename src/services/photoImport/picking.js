@@ -4,8 +4,8 @@ import { throwIfAborted } from '../../utils/cancellation.js';
 import { splitIntoChunks } from '../../utils/collections.js';
 import { getWritableChild } from '../access.js';
 import { createId } from '../ids.js';
-import { deleteAssetFiles } from '../mediaFiles.js';
-import { pickLibraryAssets } from '../mediaImport.js';
+import { deleteAssetFiles } from '../media/files.js';
+import { pickLibraryAssets } from '../media/importing.js';
 import { getToday } from '../time.js';
 
 // Hashing blocks the JavaScript thread. The query after each chunk lets progress and Cancel through.

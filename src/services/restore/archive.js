@@ -8,7 +8,7 @@ import { throwIfAborted } from '../../utils/cancellation.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { STYLESHEET_PATH } from '../export/html/layout.js';
-import { assertFreeSpace } from '../mediaFiles.js';
+import { assertFreeSpace } from '../media/files.js';
 
 /** Relative to the cache directory. */
 export const RESTORE_DIRECTORY = 'restore';

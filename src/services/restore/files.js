@@ -1,5 +1,5 @@
 import { listMediaItems } from '@minnebo/domain/backupFormat.js';
-import { createMediaPath, deleteMediaFiles } from '../mediaFiles.js';
+import { createMediaPath, deleteMediaFiles } from '../media/files.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { RESTORE_DIRECTORY } from './archive.js';
 

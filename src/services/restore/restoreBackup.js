@@ -5,7 +5,7 @@ import { confirmBackupSaved } from '../export/backupStatus.js';
 import { summarizeRecords } from '../export/contents.js';
 import { enqueueOperation } from '../export/operationQueue.js';
 import { runInTransaction } from '../journal.js';
-import { deleteReleasedFiles } from '../mediaFiles.js';
+import { deleteReleasedFiles } from '../media/files.js';
 import { updateSettings } from '../settings.js';
 import { readArchive } from './archive.js';
 import {

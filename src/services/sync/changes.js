@@ -1,7 +1,7 @@
 import { getRecordScope } from '@minnebo/domain/scopes.js';
 import { outboxTable } from '../../database/outbox.js';
 import { saveRecords } from '../../database/records.js';
-import { selectRecapsToWithdraw } from '../../database/syncQueries.js';
+import { selectRecapsToWithdraw } from '../../database/sync.js';
 import {
   deleteChildSyncRows,
   selectSentChanges,

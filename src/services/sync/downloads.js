@@ -11,7 +11,7 @@ import { groupByKey, splitBySize } from '../../utils/collections.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { getUserId } from '../access.js';
 import { createConnectionError, sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
-import { assertFreeSpace, createMediaPath, deleteMediaFiles } from '../mediaFiles.js';
+import { assertFreeSpace, createMediaPath, deleteMediaFiles } from '../media/files.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
 
 const CONCURRENT_DOWNLOAD_COUNT = 8;

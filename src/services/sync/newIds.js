@@ -5,11 +5,11 @@ import { childTable } from '../../database/children.js';
 import { draftTable } from '../../database/drafts.js';
 import { letterDraftTable } from '../../database/letters.js';
 import { saveRecords } from '../../database/records.js';
-import { selectRecordsOfChild } from '../../database/syncQueries.js';
+import { selectRecordsOfChild } from '../../database/sync.js';
 import { deleteChildSyncRows } from '../../database/syncState.js';
 import { listIds } from '../../utils/collections.js';
 import { createId } from '../ids.js';
-import { getLetterKey, storeLetterKey } from '../letterKeys.js';
+import { getLetterKey, storeLetterKey } from '../letters/keys.js';
 import { getSetting, updateSettings } from '../settings.js';
 
 /**

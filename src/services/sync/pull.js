@@ -10,8 +10,8 @@ import {
 } from '../../database/syncState.js';
 import { getUserId } from '../access.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
+import { refreshMembers } from '../family/members.js';
 import { runInTransaction } from '../journal.js';
-import { refreshMembers } from '../members.js';
 import { loadLocalRecords } from './localRecords.js';
 import { getPartitionParameters, getPartitionPath, getPartitionScope } from './partitions.js';
 import { applyPulledRecords } from './pulledRecords.js';

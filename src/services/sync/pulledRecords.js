@@ -3,7 +3,7 @@ import { RECORD_TABLES } from '../../database/records.js';
 import { tombstoneTable } from '../../database/syncState.js';
 import { indexById } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
-import { getLetterKey, storeLetterKey } from '../letterKeys.js';
+import { getLetterKey, storeLetterKey } from '../letters/keys.js';
 import { getSetting } from '../settings.js';
 import { getTimestamp } from '../time.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';

@@ -5,7 +5,7 @@ import { selectById } from '../../database/table.js';
 import { groupByKey, splitBySize } from '../../utils/collections.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { runInTransaction } from '../journal.js';
-import { getLetterKey } from '../letterKeys.js';
+import { getLetterKey } from '../letters/keys.js';
 import { listUnacknowledgedChanges, stageChanges, withdrawRecaps } from './changes.js';
 import { isRejection } from './failures.js';
 import { loadLocalRecords } from './localRecords.js';

@@ -1,7 +1,7 @@
 import { canManageChild } from '@minnebo/domain/permissions.js';
 import { selectChildren } from '../../database/children.js';
 import { enqueueChanges, outboxTable } from '../../database/outbox.js';
-import { replaceAccountId, selectRecordsOfChild } from '../../database/syncQueries.js';
+import { replaceAccountId, selectRecordsOfChild } from '../../database/sync.js';
 import {
   baseTable,
   cursorTable,
@@ -11,7 +11,7 @@ import {
   rewindCursors,
 } from '../../database/syncState.js';
 import { getChild, getUserId, isAuthoredBy, LOCAL_AUTHOR_ID } from '../access.js';
-import { countKeylessLetters } from '../letterKeys.js';
+import { countKeylessLetters } from '../letters/keys.js';
 import { updateSettings } from '../settings.js';
 
 // Every function runs in the context's transaction.

@@ -1,9 +1,9 @@
 import { sumUploadBytes } from '../../database/outbox.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { sendApiRequest } from '../api.js';
-import { applyRemoteFirstInvites } from '../earlierMemories.js';
+import { applyRemoteFirstInvites } from '../family/earlierMemories.js';
 import { runInTransaction } from '../journal.js';
-import { deleteReleasedFiles } from '../mediaFiles.js';
+import { deleteReleasedFiles } from '../media/files.js';
 import { updateSettings } from '../settings.js';
 import { getTimestamp } from '../time.js';
 import { isInterruption, recordFailure } from './failures.js';

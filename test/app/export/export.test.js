@@ -1,6 +1,6 @@
 import { previewExport } from '../../../src/services/export/contents.js';
 import { exportJournal } from '../../../src/services/export/exportJournal.js';
-import { getLetterKey, getRecoveryCode } from '../../../src/services/letterKeys.js';
+import { getLetterKey, getRecoveryCode } from '../../../src/services/letters/keys.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import {

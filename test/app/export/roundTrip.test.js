@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { createId } from '../../../src/services/ids.js';
-import { getRecoveryCode, recoverLetterKeys } from '../../../src/services/letterKeys.js';
-import { getLetter } from '../../../src/services/letters.js';
-import { listMediaPaths } from '../../../src/services/mediaFiles.js';
+import { getRecoveryCode, recoverLetterKeys } from '../../../src/services/letters/keys.js';
+import { getLetter } from '../../../src/services/letters/letters.js';
+import { listMediaPaths } from '../../../src/services/media/files.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { addRecap, exportArchive, restoreOnNewPhone } from '../../support/backup.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';

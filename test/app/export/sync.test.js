@@ -2,7 +2,7 @@ import { updateDisplayName } from '../../../src/services/account.js';
 import { deleteChild } from '../../../src/services/children.js';
 import { previewExport } from '../../../src/services/export/contents.js';
 import { downloadMissingMedia } from '../../../src/services/export/exportJournal.js';
-import { refreshMembers } from '../../../src/services/members.js';
+import { refreshMembers } from '../../../src/services/family/members.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { getSyncEngine } from '../../../src/services/sync/engine.js';
 import {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { generateDueRecaps } from '../../../src/services/recapGeneration.js';
-import { sendRecap } from '../../../src/services/recapSending.js';
+import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
+import { sendRecap } from '../../../src/services/recaps/sending.js';
 import { startSharedScenario } from '../../support/family.js';
 import { addMemories, listRecaps } from '../../support/recaps.js';
 import { renderApp } from '../../support/renderApp.js';

@@ -5,7 +5,7 @@ import {
   getFamily,
   refreshMembers,
   removeMember,
-} from '../../../src/services/members.js';
+} from '../../../src/services/family/members.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { stopSync } from '../../../src/services/sync/index.js';
 import { startApiServer } from '../../support/apiServer.js';

@@ -1,6 +1,6 @@
 import { getChild } from '../../../src/services/access.js';
-import { assertCanInvite } from '../../../src/services/invites.js';
-import { getFamily, refreshMembers, removeMember } from '../../../src/services/members.js';
+import { assertCanInvite } from '../../../src/services/family/invites.js';
+import { getFamily, refreshMembers, removeMember } from '../../../src/services/family/members.js';
 import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
 import { getSetting } from '../../../src/services/settings.js';
 import { enableSync } from '../../../src/services/sync/index.js';

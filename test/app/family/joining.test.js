@@ -1,10 +1,10 @@
+import { parseInviteCode } from '@minnebo/domain/inviteCode.js';
 import { saveRecords } from '../../../src/database/records.js';
 import { LOCAL_AUTHOR_ID } from '../../../src/services/access.js';
 import { listChildren } from '../../../src/services/children.js';
-import { shareInvite } from '../../../src/services/invites.js';
+import { shareInvite } from '../../../src/services/family/invites.js';
 import { buildMemory } from '../../../src/services/memories.js';
 import { getSetting } from '../../../src/services/settings.js';
-import { parseInviteCode } from '../../../src/utils/inviteCode.js';
 import {
   createSignedInDevice,
   inviteMember,

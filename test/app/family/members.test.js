@@ -2,18 +2,18 @@ import { updateDisplayName } from '../../../src/services/account.js';
 import { sendApiRequest } from '../../../src/services/api.js';
 import { listChildren } from '../../../src/services/children.js';
 import { deleteAllData } from '../../../src/services/deleteAllData.js';
-import { createId } from '../../../src/services/ids.js';
 import {
   changeMemberRole,
   getFamily,
   refreshMembers,
   removeMember,
-} from '../../../src/services/members.js';
+} from '../../../src/services/family/members.js';
 import {
   deleteRemovedChild,
   leaveFamily,
   refreshFamily,
-} from '../../../src/services/membership.js';
+} from '../../../src/services/family/membership.js';
+import { createId } from '../../../src/services/ids.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { stopSync } from '../../../src/services/sync/index.js';
 import { startApiServer } from '../../support/apiServer.js';

@@ -1,14 +1,14 @@
 import { letterTable } from '../../../src/database/letters.js';
 import { deleteChild } from '../../../src/services/children.js';
-import { openLetterDraft, saveLetterDraft } from '../../../src/services/letterDrafts.js';
+import { openLetterDraft, saveLetterDraft } from '../../../src/services/letters/drafts.js';
 import {
   countKeylessLetters,
   deleteAllLetterKeys,
   deleteReleasedLetterKeys,
   getRecoveryCode,
   recoverLetterKeys,
-} from '../../../src/services/letterKeys.js';
-import { deleteLetter, getLetter } from '../../../src/services/letters.js';
+} from '../../../src/services/letters/keys.js';
+import { deleteLetter, getLetter } from '../../../src/services/letters/letters.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild } from '../../support/fixtures.js';
 import {

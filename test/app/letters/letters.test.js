@@ -4,8 +4,8 @@ import {
   discardLetterDraft,
   openLetterDraft,
   saveLetterDraft,
-} from '../../../src/services/letterDrafts.js';
-import { deleteLetter, getLetter, listLetters } from '../../../src/services/letters.js';
+} from '../../../src/services/letters/drafts.js';
+import { deleteLetter, getLetter, listLetters } from '../../../src/services/letters/letters.js';
 import { getTimelinePage } from '../../../src/services/timeline.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild } from '../../support/fixtures.js';

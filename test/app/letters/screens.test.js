@@ -1,8 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
-import { openLetterDraft } from '../../../src/services/letterDrafts.js';
-import { confirmRecoveryCode } from '../../../src/services/letterKeys.js';
-import { listLetters } from '../../../src/services/letters.js';
+import { openLetterDraft } from '../../../src/services/letters/drafts.js';
+import { confirmRecoveryCode } from '../../../src/services/letters/keys.js';
+import { listLetters } from '../../../src/services/letters/letters.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild } from '../../support/fixtures.js';
 import {

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { recoverLetterKeys } from '../../../src/services/letterKeys.js';
-import { deleteLetter, getLetter } from '../../../src/services/letters.js';
+import { recoverLetterKeys } from '../../../src/services/letters/keys.js';
+import { deleteLetter, getLetter } from '../../../src/services/letters/letters.js';
 import { startApiServer } from '../../support/apiServer.js';
 import {
   addLetter,

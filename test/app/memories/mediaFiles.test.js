@@ -1,7 +1,7 @@
 import { deleteChild, saveChild } from '../../../src/services/children.js';
 import { commitDraft, discardDraft, openDraft, saveDraft } from '../../../src/services/drafts.js';
-import { deleteReleasedFiles } from '../../../src/services/mediaFiles.js';
-import { importAsset } from '../../../src/services/mediaImport.js';
+import { deleteReleasedFiles } from '../../../src/services/media/files.js';
+import { importAsset } from '../../../src/services/media/importing.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { buildBox, buildMp4 } from '../../fakes/mediaFiles.js';
 import { listSavedMemories } from '../../support/composer.js';

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { importAsset } from '../../../src/services/mediaImport.js';
+import { importAsset } from '../../../src/services/media/importing.js';
 import { deleteOrphanedImportFiles } from '../../../src/services/photoImport/cleanup.js';
 import { importPhotos } from '../../../src/services/photoImport/importing.js';
 import { listSavedMemories } from '../../support/composer.js';

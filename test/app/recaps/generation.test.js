@@ -1,9 +1,9 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
 import { saveChild } from '../../../src/services/children.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { saveRecapStory } from '../../../src/services/recapEditing.js';
-import { generateDueRecaps } from '../../../src/services/recapGeneration.js';
-import { getRecap, getRecapPage } from '../../../src/services/recaps.js';
+import { saveRecapStory } from '../../../src/services/recaps/editing.js';
+import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
+import { getRecap, getRecapPage } from '../../../src/services/recaps/recaps.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';

@@ -4,9 +4,9 @@ import {
   regenerateRecap,
   saveRecapStory,
   suggestRecapStory,
-} from '../../../src/services/recapEditing.js';
-import { getRecap, getRecapMemoryPage } from '../../../src/services/recaps.js';
-import { sendRecap, withdrawRecap } from '../../../src/services/recapSending.js';
+} from '../../../src/services/recaps/editing.js';
+import { getRecap, getRecapMemoryPage } from '../../../src/services/recaps/recaps.js';
+import { sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { addMemory } from '../../support/fixtures.js';
 import { setMembership } from '../../support/membership.js';

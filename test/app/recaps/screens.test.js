@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { saveRecapStory } from '../../../src/services/recapEditing.js';
-import { sendRecap } from '../../../src/services/recapSending.js';
+import { saveRecapStory } from '../../../src/services/recaps/editing.js';
+import { sendRecap } from '../../../src/services/recaps/sending.js';
 import { setAppState } from '../../support/appState.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';

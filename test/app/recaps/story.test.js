@@ -1,9 +1,9 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
 import { waitFor } from '@testing-library/react-native';
 import { i18n } from '../../../src/i18n/index.js';
-import { saveRecapStory } from '../../../src/services/recapEditing.js';
-import { generateDueRecaps } from '../../../src/services/recapGeneration.js';
-import { generateModelStory } from '../../../src/services/recapStory.js';
+import { saveRecapStory } from '../../../src/services/recaps/editing.js';
+import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
+import { generateModelStory } from '../../../src/services/recaps/story.js';
 import { createDevice } from '../../support/device.js';
 import { addChild } from '../../support/fixtures.js';
 import {

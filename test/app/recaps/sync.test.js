@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { sendApiRequest } from '../../../src/services/api.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { regenerateRecap, saveRecapStory } from '../../../src/services/recapEditing.js';
-import { generateDueRecaps } from '../../../src/services/recapGeneration.js';
-import { getRecap } from '../../../src/services/recaps.js';
-import { emailRecap, sendRecap, withdrawRecap } from '../../../src/services/recapSending.js';
+import { regenerateRecap, saveRecapStory } from '../../../src/services/recaps/editing.js';
+import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
+import { getRecap } from '../../../src/services/recaps/recaps.js';
+import { emailRecap, sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { createDevice } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as badgeHooks from '../../../src/hooks/useMemoryBadges.js';
 import { updateDisplayName } from '../../../src/services/account.js';
-import { refreshMembers } from '../../../src/services/members.js';
+import { refreshMembers } from '../../../src/services/family/members.js';
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import * as timelineService from '../../../src/services/timeline.js';
 import { startApiServer } from '../../support/apiServer.js';

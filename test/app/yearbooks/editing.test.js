@@ -1,10 +1,10 @@
 import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
-import { getYearbook } from '../../../src/services/yearbook/content.js';
+import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import {
   deleteYearbook,
   listCovers,
   saveChapter,
-} from '../../../src/services/yearbook/yearbooks.js';
+} from '../../../src/services/yearbooks/yearbooks.js';
 import { listIds } from '../../../src/utils/collections.js';
 import {
   addPhotos,

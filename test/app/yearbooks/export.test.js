@@ -1,4 +1,4 @@
-import { exportYearbook, YEARBOOK_DIRECTORY } from '../../../src/services/yearbook/exportPdf.js';
+import { exportYearbook, YEARBOOK_DIRECTORY } from '../../../src/services/yearbooks/exportPdf.js';
 import { listCachedNames } from '../../support/storage.js';
 import { addPhotos, addYearbook, editCover, exportPrintJob } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';

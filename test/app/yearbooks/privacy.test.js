@@ -1,6 +1,6 @@
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
-import { getYearbook } from '../../../src/services/yearbook/content.js';
-import { exportYearbook } from '../../../src/services/yearbook/exportPdf.js';
+import { getYearbook } from '../../../src/services/yearbooks/content.js';
+import { exportYearbook } from '../../../src/services/yearbooks/exportPdf.js';
 import { addMemory } from '../../support/fixtures.js';
 import {
   addPhotos,

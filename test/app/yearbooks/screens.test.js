@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { deleteYearbook } from '../../../src/services/yearbook/yearbooks.js';
+import { deleteYearbook } from '../../../src/services/yearbooks/yearbooks.js';
 import { listIds } from '../../../src/utils/collections.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';

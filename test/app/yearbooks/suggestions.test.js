@@ -1,5 +1,5 @@
 import { updateSettings } from '../../../src/services/settings.js';
-import { getYearbook } from '../../../src/services/yearbook/content.js';
+import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import { addMemory } from '../../support/fixtures.js';
 import { addPhotos, addYearbook, readChapter } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';

@@ -1,5 +1,5 @@
-import { exportYearbook } from '../../../src/services/yearbook/exportPdf.js';
-import { deleteYearbook, listCovers } from '../../../src/services/yearbook/yearbooks.js';
+import { exportYearbook } from '../../../src/services/yearbooks/exportPdf.js';
+import { deleteYearbook, listCovers } from '../../../src/services/yearbooks/yearbooks.js';
 import { joinFamily, syncDevices } from '../../support/sync.js';
 import {
   addOwnerPhone,

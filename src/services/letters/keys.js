@@ -8,10 +8,10 @@ import {
   releasedKeyTable,
   selectReleasedKeys,
   updateWrappedKey,
-} from '../database/letters.js';
-import { saveRecords } from '../database/records.js';
-import { selectByIds } from '../database/table.js';
-import { listIds } from '../utils/collections.js';
+} from '../../database/letters.js';
+import { saveRecords } from '../../database/records.js';
+import { selectByIds } from '../../database/table.js';
+import { listIds } from '../../utils/collections.js';
 
 // Names of entries in the secure store.
 const CODE_ENTRY = 'letterRecoveryCode';

@@ -1,9 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { getFileExtension } from '@minnebo/domain/media.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
-import { assertFreeSpace } from '../mediaFiles.js';
 import { getMemory } from '../memories.js';
 import { downloadOriginal } from '../sync/downloads.js';
+import { assertFreeSpace } from './files.js';
 
 // Relative to the cache directory.
 const SHARED_MEDIA_DIRECTORY = 'shared-media';

@@ -2,7 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { PAPER_SIZES } from '@minnebo/domain/yearbook.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { createSubtask } from '../../utils/progress.js';
-import { assertFreeSpace } from '../mediaFiles.js';
+import { assertFreeSpace } from '../media/files.js';
 import { getSetting, getTranslator } from '../settings.js';
 import { renderBookHtml } from './bookHtml.js';
 import { getYearbook } from './content.js';

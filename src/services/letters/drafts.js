@@ -1,7 +1,7 @@
-import { letterDraftTable, selectLetterDrafts } from '../database/letters.js';
-import { getManagedChild } from './access.js';
-import { createEncryptedRow, decryptContent, replaceContent } from './letterContent.js';
-import { deleteReleasedLetterKeys, getLetterKey } from './letterKeys.js';
+import { letterDraftTable, selectLetterDrafts } from '../../database/letters.js';
+import { getManagedChild } from '../access.js';
+import { createEncryptedRow, decryptContent, replaceContent } from './content.js';
+import { deleteReleasedLetterKeys, getLetterKey } from './keys.js';
 
 const EMPTY_DRAFT = { title: '', body: '', unlockDate: null };
 

@@ -1,6 +1,6 @@
-import { normalizeCode } from '@minnebo/domain/crockfordCode.js';
-import { AppError } from '@minnebo/domain/errors.js';
-import { INVITE_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
+import { normalizeCode } from './crockfordCode.js';
+import { AppError } from './errors.js';
+import { INVITE_CODE_LENGTH } from './requestSchemas.js';
 
 const LINK_PATTERN = /(?:\/invites\/|[?&]code=)([\w-]+)/;
 

@@ -5,20 +5,20 @@ import {
   listEndedPeriods,
   MIN_RECAP_MEMORY_COUNT,
 } from '@minnebo/domain/recap.js';
-import { selectChildren } from '../database/children.js';
-import { selectEarliestMemoryDate } from '../database/memories.js';
-import { hasOutboxEntries } from '../database/outbox.js';
-import { selectListedFacts, selectPeriodFacts } from '../database/recapMemories.js';
-import { recapTable, selectDuePeriods } from '../database/recaps.js';
-import { saveRecords } from '../database/records.js';
-import { selectById } from '../database/table.js';
-import { listIds, splitIntoChunks } from '../utils/collections.js';
-import { getActiveRole } from './access.js';
-import { runInTransaction } from './journal.js';
-import { getChildPlan } from './plans.js';
-import { buildTemplateStory, generateModelStory } from './recapStory.js';
-import { getSetting, getTranslator } from './settings.js';
-import { getTimestamp, getToday } from './time.js';
+import { selectChildren } from '../../database/children.js';
+import { selectEarliestMemoryDate } from '../../database/memories.js';
+import { hasOutboxEntries } from '../../database/outbox.js';
+import { selectListedFacts, selectPeriodFacts } from '../../database/recapMemories.js';
+import { recapTable, selectDuePeriods } from '../../database/recaps.js';
+import { saveRecords } from '../../database/records.js';
+import { selectById } from '../../database/table.js';
+import { listIds, splitIntoChunks } from '../../utils/collections.js';
+import { getActiveRole } from '../access.js';
+import { runInTransaction } from '../journal.js';
+import { getChildPlan } from '../plans.js';
+import { getSetting, getTranslator } from '../settings.js';
+import { getTimestamp, getToday } from '../time.js';
+import { buildTemplateStory, generateModelStory } from './story.js';
 
 // Enough for a week, a month and both kinds of year that end together. The model needs seconds per
 // story, so the older recaps of a run keep their template stories.

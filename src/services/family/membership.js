@@ -1,21 +1,21 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { parseInviteCode } from '@minnebo/domain/inviteCode.js';
 import { canManageChild } from '@minnebo/domain/permissions.js';
-import { childTable, selectChildren } from '../database/children.js';
-import { countMemoriesByAuthor, hasUnsentPrivacyChanges } from '../database/familyQueries.js';
-import { deleteChildSyncRows } from '../database/syncState.js';
-import { selectById } from '../database/table.js';
-import { parseInviteCode } from '../utils/inviteCode.js';
-import { awaitWithTimeout } from '../utils/timeout.js';
-import { getChild, getUserId } from './access.js';
-import { updateDisplayName } from './account.js';
-import { sendApiRequest } from './api.js';
-import { runInTransaction } from './journal.js';
-import { deleteReleasedFiles } from './mediaFiles.js';
+import { childTable, selectChildren } from '../../database/children.js';
+import { countMemoriesByAuthor, hasUnsentPrivacyChanges } from '../../database/family.js';
+import { deleteChildSyncRows } from '../../database/syncState.js';
+import { selectById } from '../../database/table.js';
+import { awaitWithTimeout } from '../../utils/timeout.js';
+import { getChild, getUserId } from '../access.js';
+import { updateDisplayName } from '../account.js';
+import { sendApiRequest } from '../api.js';
+import { runInTransaction } from '../journal.js';
+import { deleteReleasedFiles } from '../media/files.js';
+import { getAccount } from '../session.js';
+import { getSetting, updateSettings } from '../settings.js';
+import { enableSync, runSync } from '../sync/index.js';
+import { applyRemoval } from '../sync/removal.js';
 import { getFamily, refreshMembers } from './members.js';
-import { getAccount } from './session.js';
-import { getSetting, updateSettings } from './settings.js';
-import { enableSync, runSync } from './sync/index.js';
-import { applyRemoval } from './sync/removal.js';
 
 // The user's own membership of another owner's child.
 

@@ -3,18 +3,18 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { filterVisualMedia } from '@minnebo/domain/media.js';
 import { canManageChild } from '@minnebo/domain/permissions.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
-import { memoryTable } from '../database/memories.js';
-import { selectRecapMemoryPage, selectSharedMemoryCounts } from '../database/recapMemories.js';
+import { memoryTable } from '../../database/memories.js';
+import { selectRecapMemoryPage, selectSharedMemoryCounts } from '../../database/recapMemories.js';
 import {
   recapSummaryTable,
   selectHasFamily,
   selectRecapCount,
   selectRecapPage,
-} from '../database/recaps.js';
-import { selectById, selectByIds } from '../database/table.js';
-import { indexById } from '../utils/collections.js';
-import { getActiveRole, getChild } from './access.js';
-import { getToday } from './time.js';
+} from '../../database/recaps.js';
+import { selectById, selectByIds } from '../../database/table.js';
+import { indexById } from '../../utils/collections.js';
+import { getActiveRole, getChild } from '../access.js';
+import { getToday } from '../time.js';
 
 const PAGE_SIZE = 30;
 const COLLAGE_ITEM_COUNT = 3;

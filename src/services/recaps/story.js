@@ -2,10 +2,10 @@ import { getAgeInMonths, getAgeInYears } from '@minnebo/domain/age.js';
 import { getRecapKind } from '@minnebo/domain/recap.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
-import { groupByKey } from '../utils/collections.js';
-import { formatAge, formatQuote } from '../utils/formatters.js';
-import { shortenText } from '../utils/shortenText.js';
-import { generateText } from './textGeneration.js';
+import { groupByKey } from '../../utils/collections.js';
+import { formatAge, formatQuote } from '../../utils/formatters.js';
+import { shortenText } from '../../utils/shortenText.js';
+import { generateText } from '../textGeneration.js';
 
 // The facts of a story are `{ child, recap, memories }`, with memories from `selectPeriodFacts`.
 

@@ -1,16 +1,16 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { isLetterLocked, validateLetter } from '@minnebo/domain/letter.js';
 import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
-import { letterTable, selectLetters } from '../database/letters.js';
-import { purgeRecords, saveRecords } from '../database/records.js';
-import { selectById } from '../database/table.js';
-import { getManagedChild } from './access.js';
-import { runInTransaction } from './journal.js';
-import { createEncryptedRow, readLetterContent } from './letterContent.js';
-import { deleteDraftRow } from './letterDrafts.js';
-import { deleteReleasedLetterKeys, getLetterKey, isRecoveryCodeConfirmed } from './letterKeys.js';
-import { assertChildHasFeature } from './plans.js';
-import { getTimestamp, getToday } from './time.js';
+import { letterTable, selectLetters } from '../../database/letters.js';
+import { purgeRecords, saveRecords } from '../../database/records.js';
+import { selectById } from '../../database/table.js';
+import { getManagedChild } from '../access.js';
+import { runInTransaction } from '../journal.js';
+import { assertChildHasFeature } from '../plans.js';
+import { getTimestamp, getToday } from '../time.js';
+import { createEncryptedRow, readLetterContent } from './content.js';
+import { deleteDraftRow } from './drafts.js';
+import { deleteReleasedLetterKeys, getLetterKey, isRecoveryCodeConfirmed } from './keys.js';
 
 // A described letter is `{ id, childId, unlockDate, createdAt, hasKey, status }`. `status` is
 // locked, keyless, damaged or open, and only an open letter has `title` and `body`.

@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { getFileExtension } from '@minnebo/domain/media.js';
-import { deleteReleasedFileRows, selectReleasedFiles } from '../database/releasedFiles.js';
-import { createId } from './ids.js';
+import { deleteReleasedFileRows, selectReleasedFiles } from '../../database/releasedFiles.js';
+import { createId } from '../ids.js';
 
 export const MEDIA_DIRECTORY = 'media';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
 import AppList from '../common/AppList.js';
 import AppText from '../common/AppText.js';
-import MemoryCard from '../memory/MemoryCard.js';
+import MemoryCard from './MemoryCard.js';
 
 /** Cards under headings. A section is `{ title, memories }` with a unique title. Takes `FlatList` props. */
 export default function MemoryList({ sections, birthDate, ...listProps }) {

@@ -2,18 +2,18 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_BODY_LENGTH } from '@minnebo/domain/recordSchemas.js';
 import { normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
-import { selectListedFacts, selectPeriodFacts } from '../database/recapMemories.js';
-import { recapTable } from '../database/recaps.js';
-import { saveRecords } from '../database/records.js';
-import { selectById } from '../database/table.js';
-import { listIds } from '../utils/collections.js';
-import { getManagedChild } from './access.js';
-import { runInTransaction } from './journal.js';
-import { getGenerationTimestamp } from './recapGeneration.js';
+import { selectListedFacts, selectPeriodFacts } from '../../database/recapMemories.js';
+import { recapTable } from '../../database/recaps.js';
+import { saveRecords } from '../../database/records.js';
+import { selectById } from '../../database/table.js';
+import { listIds } from '../../utils/collections.js';
+import { getManagedChild } from '../access.js';
+import { runInTransaction } from '../journal.js';
+import { getTranslator } from '../settings.js';
+import { getTimestamp } from '../time.js';
+import { getGenerationTimestamp } from './generation.js';
 import { createRecapNotFoundError } from './recaps.js';
-import { buildTemplateStory, generateModelStory } from './recapStory.js';
-import { getTranslator } from './settings.js';
-import { getTimestamp } from './time.js';
+import { buildTemplateStory, generateModelStory } from './story.js';
 
 // These functions change an existing recap, so none of them needs Premium.
 

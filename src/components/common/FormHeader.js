@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import AppText from '../common/AppText.js';
-import IconBadge from '../common/IconBadge.js';
+import AppText from './AppText.js';
+import IconBadge from './IconBadge.js';
 
-export default function SignInHeader({ icon, title, message }) {
+export default function FormHeader({ icon, title, message }) {
   return (
     <View style={styles.header}>
       <IconBadge icon={icon} size={56} />

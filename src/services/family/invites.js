@@ -1,22 +1,22 @@
 import { formatCode } from '@minnebo/domain/crockfordCode.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { assertWithinLimit } from '@minnebo/domain/plans.js';
-import { hasUnsentPrivacyChanges } from '../database/familyQueries.js';
-import { memberTable } from '../database/members.js';
-import { throwIfAborted } from '../utils/cancellation.js';
-import { getManagedChild } from './access.js';
-import { updateDisplayName } from './account.js';
-import { sendApiRequest } from './api.js';
+import { hasUnsentPrivacyChanges } from '../../database/family.js';
+import { memberTable } from '../../database/members.js';
+import { throwIfAborted } from '../../utils/cancellation.js';
+import { getManagedChild } from '../access.js';
+import { updateDisplayName } from '../account.js';
+import { sendApiRequest } from '../api.js';
+import { runInTransaction } from '../journal.js';
+import { checkChildPlan } from '../plans.js';
+import { getTranslator } from '../settings.js';
+import { enableSync, runSync } from '../sync/index.js';
 import {
   applyEarlierVisibility,
   markChildShared,
   validateEarlierVisibility,
 } from './earlierMemories.js';
-import { runInTransaction } from './journal.js';
 import { getFamily } from './members.js';
-import { checkChildPlan } from './plans.js';
-import { getTranslator } from './settings.js';
-import { enableSync, runSync } from './sync/index.js';
 
 /** Checks the stored member list, in which pending invites count. The server checks again. */
 export async function assertCanInvite(context, childId) {

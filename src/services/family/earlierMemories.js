@@ -1,18 +1,18 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { childTable, selectChildren } from '../database/children.js';
+import { childTable, selectChildren } from '../../database/children.js';
 import {
   hasSentChanges,
   selectNonPrivateMemories,
   selectUnsyncedNonPrivateMemories,
-} from '../database/familyQueries.js';
-import { memoryTable } from '../database/memories.js';
-import { saveRecords } from '../database/records.js';
-import { selectByIds } from '../database/table.js';
-import { indexById, listIds } from '../utils/collections.js';
-import { getChild, getManagedChild } from './access.js';
-import { runInTransaction } from './journal.js';
-import { getSetting, updateSettings } from './settings.js';
-import { getTimestamp } from './time.js';
+} from '../../database/family.js';
+import { memoryTable } from '../../database/memories.js';
+import { saveRecords } from '../../database/records.js';
+import { selectByIds } from '../../database/table.js';
+import { indexById, listIds } from '../../utils/collections.js';
+import { getChild, getManagedChild } from '../access.js';
+import { runInTransaction } from '../journal.js';
+import { getSetting, updateSettings } from '../settings.js';
+import { getTimestamp } from '../time.js';
 
 // The visibility of the memories that were saved before a child's first invite, and therefore
 // without the private toggle.

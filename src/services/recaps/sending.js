@@ -1,10 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { sendApiRequest } from './api.js';
-import { updateRecap } from './recapEditing.js';
+import { sendApiRequest } from '../api.js';
+import { getSetting } from '../settings.js';
+import { runSync } from '../sync/index.js';
+import { getTimestamp } from '../time.js';
+import { updateRecap } from './editing.js';
 import { getRecap } from './recaps.js';
-import { getSetting } from './settings.js';
-import { runSync } from './sync/index.js';
-import { getTimestamp } from './time.js';
 
 /** Shows the recap to the family from the next sync on, so it also works offline. */
 export function sendRecap(context, id) {

@@ -1,11 +1,11 @@
 import { canManageChild } from '@minnebo/domain/permissions.js';
-import { childTable } from '../database/children.js';
-import { MEMBER_FIELDS, memberTable, selectMembers } from '../database/members.js';
-import { selectById } from '../database/table.js';
-import { indexById, listIds } from '../utils/collections.js';
-import { getManagedChild, getUserId } from './access.js';
-import { sendApiRequest } from './api.js';
-import { getTimestamp } from './time.js';
+import { childTable } from '../../database/children.js';
+import { MEMBER_FIELDS, memberTable, selectMembers } from '../../database/members.js';
+import { selectById } from '../../database/table.js';
+import { indexById, listIds } from '../../utils/collections.js';
+import { getManagedChild, getUserId } from '../access.js';
+import { sendApiRequest } from '../api.js';
+import { getTimestamp } from '../time.js';
 
 /** Returns the stored `{ members, invites }`, without removed members and expired invites. */
 export async function getFamily(context, childId) {

@@ -1,7 +1,7 @@
 import { isLetterLocked } from '@minnebo/domain/letter.js';
-import { createId } from './ids.js';
-import { getLetterKey, storeLetterKey } from './letterKeys.js';
-import { getToday } from './time.js';
+import { createId } from '../ids.js';
+import { getToday } from '../time.js';
+import { getLetterKey, storeLetterKey } from './keys.js';
 
 /** Returns the `id`, `wrappedKey` and `ciphertext` of a new letter or draft with its own key. */
 export async function createEncryptedRow(context, content) {

@@ -1,14 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_MEDIA_BYTES, MAX_VOICE_DURATION_SEC } from '@minnebo/domain/media.js';
 import { assertVideoDuration } from '@minnebo/domain/plans.js';
-import { getErrorCode } from '../utils/errors.js';
-import { createId } from './ids.js';
-import {
-  assertFreeSpace,
-  createMediaPath,
-  deleteMediaFiles,
-  listMediaPaths,
-} from './mediaFiles.js';
+import { getErrorCode } from '../../utils/errors.js';
+import { createId } from '../ids.js';
+import { assertFreeSpace, createMediaPath, deleteMediaFiles, listMediaPaths } from './files.js';
 import { eraseVideoLocation } from './videoLocation.js';
 
 const JPEG_CONTENT_TYPE = 'image/jpeg';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import StatusPill from '../common/StatusPill.js';
+import StatusPill from './StatusPill.js';
 
 export default function BadgeRow({ badges }) {
   if (badges.length === 0) return null;
