@@ -22,7 +22,7 @@ export default function RecoverLettersRoute() {
   }
 
   function updateTypedCode(text) {
-    if (recoverMutation.isError) recoverMutation.reset();
+    recoverMutation.clearError();
     setTypedCode(text);
   }
 
@@ -34,7 +34,7 @@ export default function RecoverLettersRoute() {
       footer={
         <Button
           label={t('recoveryCode.submit')}
-          isLoading={recoverMutation.isPending || recoverMutation.isSuccess}
+          isLoading={recoverMutation.isSubmitted}
           onPress={submitCode}
         />
       }

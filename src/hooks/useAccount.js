@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { sendChangedLanguage, signOut, updateDisplayName } from '../services/account.js';
 import { discardStaleToken } from '../services/session.js';
-import { logUnexpectedError } from '../utils/errors.js';
+import { runInBackground } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
 import { useNetworkTask } from './useNetworkTask.js';
 import { useServiceMutation } from './useServiceMutation.js';
 import { useLanguage, useSetting } from './useSettings.js';
+import { useStartupTask } from './useStartupTask.js';
 
 /** Returns `{ id, email, displayName }`: undefined while it loads, and null while signed out. */
 export function useAccount() {
@@ -35,11 +36,6 @@ export function useSessionMaintenance() {
   }, [expiredSessionEmail]);
 
   useNetworkTask(sendChangedLanguage);
-  useEffect(() => runInBackground(sendChangedLanguage, context), [context, language]);
-  useEffect(() => runInBackground(discardStaleToken, context), [context]);
-}
-
-/** For a service that runs again at the next start, so its failure needs no message. */
-function runInBackground(service, context) {
-  service(context).catch((error) => logUnexpectedError(context, error));
+  useEffect(() => runInBackground(context, sendChangedLanguage), [context, language]);
+  useStartupTask(discardStaleToken);
 }

@@ -5,7 +5,6 @@ import {
   exportJournal,
   shareExport,
 } from '../services/export/exportJournal.js';
-import { shareMediaItem } from '../services/media/sharing.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -29,8 +28,4 @@ export function useExport(options) {
     onSettled: () => previewQuery.refetch(),
   });
   return { previewQuery, downloadMutation, exportMutation, shareMutation };
-}
-
-export function useShareMediaItem() {
-  return useCancellableMutation(shareMediaItem);
 }

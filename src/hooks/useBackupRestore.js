@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { discardBackup, openBackup, restoreBackup } from '../services/restore/restoreBackup.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
-import { logUnexpectedError } from '../utils/errors.js';
+import { runInBackground } from '../utils/errors.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
+import { useStartupTask } from './useStartupTask.js';
 
 /** Deletes what a restore left behind when the process ended during it. */
 export function useRestoreCleanup() {
-  const context = useJournal();
-  useEffect(() => discardInBackground(context), [context]);
+  useStartupTask(discardBackup);
 }
 
 /** `openMutation.data` is the opened backup. Leaving the screen discards its extracted files. */
@@ -21,11 +21,6 @@ export function useRestore() {
     onSuccess: resetTimelineQuery,
     onSettled: () => openMutation.reset(),
   });
-  useEffect(() => () => discardInBackground(context), [context]);
+  useEffect(() => () => runInBackground(context, discardBackup), [context]);
   return { openMutation, restoreMutation };
-}
-
-function discardInBackground(context) {
-  // After a failure, the next start of the app deletes the files.
-  discardBackup(context).catch((error) => logUnexpectedError(context, error));
 }

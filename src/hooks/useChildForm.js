@@ -24,7 +24,7 @@ export function useChildForm(child) {
   }, [context, changes.avatarAsset]);
 
   function updateValues(newValues) {
-    if (saveMutation.isError) saveMutation.reset();
+    saveMutation.clearError();
     setChanges((current) => ({ ...current, ...newValues }));
   }
 
@@ -32,8 +32,7 @@ export function useChildForm(child) {
     values,
     avatarUri: values.avatarAsset === undefined ? storedAvatarUri : values.avatarAsset?.uri,
     hasChanges: Object.keys(changes).length > 0,
-    // Stays true after a success, so that a second tap cannot create a second child.
-    isSaving: saveMutation.isPending || saveMutation.isSuccess,
+    isSaving: saveMutation.isSubmitted,
     getFieldError: saveMutation.getFieldError,
     updateValues,
     pickAvatar: () =>

@@ -32,9 +32,7 @@ export function useSelectedChild() {
 export function useSelectChild() {
   return useServiceMutation(
     (context, selectedChildId) => updateSettings(context, { selectedChildId }),
-    {
-      onSuccess: resetTimelineQuery,
-    },
+    { onSuccess: resetTimelineQuery },
   );
 }
 

@@ -3,10 +3,11 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showDialog } from '../store/dialog.js';
+import { navigateBack } from '../utils/navigation.js';
 
 /**
- * Asks before any way of leaving the screen discards unsaved input. Returns `allowNavigation()`,
- * which a form calls after it has saved.
+ * Asks before any way of leaving the screen discards unsaved input. After saving, a form calls
+ * `closeForm()`, or `allowNavigation()` before it navigates elsewhere.
  */
 export function useDiscardGuard(hasUnsavedChanges) {
   const { t } = useTranslation();
@@ -28,7 +29,14 @@ export function useDiscardGuard(hasUnsavedChanges) {
     if (isAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  return () => {
+  function allowNavigation() {
     isAllowedRef.current = true;
-  };
+  }
+
+  function closeForm() {
+    allowNavigation();
+    navigateBack();
+  }
+
+  return { allowNavigation, closeForm };
 }

@@ -16,6 +16,7 @@ import { getErrorMessage, logUnexpectedError } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
+import { useStartupTask } from './useStartupTask.js';
 
 /** Loads the draft once. From then on `useDraftEditor` owns it. */
 export function useInitialDraft(target) {
@@ -51,7 +52,7 @@ export function useDraftEditor(initialDraft) {
 
   function updateDraft(getNextDraft) {
     if (!isOpenRef.current) return;
-    if (saveMutation.isError) saveMutation.reset();
+    saveMutation.clearError();
     draftRef.current = getNextDraft(draftRef.current);
     setDraft(draftRef.current);
     saveDraft(context, draftRef.current).catch((error) => {
@@ -100,8 +101,5 @@ export function useDraftEditor(initialDraft) {
 }
 
 export function useOrphanedDraftCleanup() {
-  const context = useJournal();
-  useEffect(() => {
-    discardOrphanedDrafts(context).catch((error) => logUnexpectedError(context, error));
-  }, [context]);
+  useStartupTask(discardOrphanedDrafts);
 }

@@ -50,15 +50,11 @@ export function useDraftMedia({ getDraft, updateDraft }) {
 
   const pickMutation = useServiceMutation(
     (context, openPicker) => openPicker(context, getDraft()),
-    {
-      onSuccess: importAssets,
-    },
+    { onSuccess: importAssets },
   );
   const recorderMutation = useServiceMutation(
     (context, type) => prepareCapture(context, getDraft(), type),
-    {
-      onSuccess: (result, type) => setRecorderType(type),
-    },
+    { onSuccess: (result, type) => setRecorderType(type) },
   );
 
   return {

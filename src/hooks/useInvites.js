@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { assertCanInvite, createInvite, shareInvite } from '../services/family/invites.js';
 import { acceptInvite, savePendingInviteCode } from '../services/family/membership.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
+import { resetToTimeline } from '../utils/navigation.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useConfirmedMutation } from './useConfirmedMutation.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -42,9 +43,7 @@ export function useAcceptInvite() {
     }),
     onSuccess() {
       resetTimelineQuery();
-      // dismissTo would leave onboarding behind the tabs.
-      if (router.canDismiss()) router.dismissAll();
-      router.replace('/');
+      resetToTimeline();
     },
   });
 }

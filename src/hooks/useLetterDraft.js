@@ -47,8 +47,8 @@ export function useLetterEditor(initialDraft) {
   const discardMutation = useServiceMutation(() => closeDraft(discardLetterDraft));
 
   function updateDraft(changes) {
-    if (checkMutation.isError) checkMutation.reset();
-    if (lockMutation.isError) lockMutation.reset();
+    checkMutation.clearError();
+    lockMutation.clearError();
     const nextDraft = { ...draft, ...changes };
     setDraft(nextDraft);
     latestDraftRef.current = nextDraft;

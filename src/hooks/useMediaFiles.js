@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { shareMediaItem } from '../services/media/sharing.js';
 import { downloadOriginal } from '../services/sync/downloads.js';
+import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
 
 /** Returns the URI of a relative media path, or null for a null path. */
@@ -11,15 +13,19 @@ export function useMediaUri(relativePath) {
 /** Returns `{ uri, error, retryDownload }` for the full-size file of an item that the user opened. */
 export function useOriginalFile(item) {
   const context = useJournal();
-  const download = useQuery({
+  const downloadQuery = useQuery({
     queryKey: ['originalFile', item.recordId, item.remoteKey],
     queryFn: ({ signal }) => downloadOriginal(context, item, signal),
     enabled: !item.localPath,
   });
 
   return {
-    uri: useMediaUri(item.localPath ?? download.data),
-    error: download.error,
-    retryDownload: () => download.refetch(),
+    uri: useMediaUri(item.localPath ?? downloadQuery.data),
+    error: downloadQuery.error,
+    retryDownload: () => downloadQuery.refetch(),
   };
+}
+
+export function useShareMediaItem() {
+  return useCancellableMutation(shareMediaItem);
 }

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { logUnexpectedError } from '../utils/errors.js';
+import { runInBackground } from '../utils/errors.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useJournal } from './useJournal.js';
 
@@ -9,7 +9,7 @@ import { useJournal } from './useJournal.js';
  */
 export function useNetworkTask(service) {
   const context = useJournal();
-  const runTask = () => service(context).catch((error) => logUnexpectedError(context, error));
+  const runTask = () => runInBackground(context, service);
   const handleTrigger = useEffectEvent(runTask);
 
   useForegroundEffect(runTask);

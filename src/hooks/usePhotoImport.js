@@ -9,9 +9,9 @@ import {
   listSelectedEntries,
 } from '../services/photoImport/review.js';
 import { groupByKey, listIds } from '../utils/collections.js';
-import { logUnexpectedError } from '../utils/errors.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
+import { useStartupTask } from './useStartupTask.js';
 
 /** `data` is the picked photos. Their files are deleted at the next pick, and with the screen. */
 export function usePickPhotos() {
@@ -89,8 +89,5 @@ export function usePhotoReview(childId, pickedPhotos) {
 }
 
 export function usePhotoImportCleanup() {
-  const context = useJournal();
-  useEffect(() => {
-    deleteOrphanedImportFiles(context).catch((error) => logUnexpectedError(context, error));
-  }, [context]);
+  useStartupTask(deleteOrphanedImportFiles);
 }

@@ -5,7 +5,7 @@ import {
 } from '../services/recentlyDeleted.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useLocalQuery } from './useLocalQuery.js';
-import { useServiceMutation } from './useServiceMutation.js';
+import { NO_ERROR_DIALOG, useServiceMutation } from './useServiceMutation.js';
 import { useToday } from './useToday.js';
 
 export function useDeletedMemories() {
@@ -23,6 +23,6 @@ export function usePurgeMemories() {
 
 export function useExpiredMemoryPurge() {
   // The user did not start this purge, so a failure shows no dialog. The next foreground retries it.
-  const mutation = useServiceMutation(purgeExpiredMemories, { onError: undefined });
+  const mutation = useServiceMutation(purgeExpiredMemories, NO_ERROR_DIALOG);
   useForegroundEffect(() => mutation.mutate());
 }

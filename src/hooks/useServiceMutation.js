@@ -5,9 +5,12 @@ import { getErrorMessage } from '../utils/errors.js';
 import { useErrorPresenter } from './useErrorPresenter.js';
 import { useJournal } from './useJournal.js';
 
+/** Mutation options for a failure that the caller shows itself, or that needs no message. */
+export const NO_ERROR_DIALOG = { onError: undefined };
+
 /**
  * A react-query mutation around `service(context, variables)`. `mutate` ignores a call while one is
- * running, so a double tap acts once. Unless `options.onError` is given, a failure is presented to
+ * running, so a double tap acts once. Unless `options` has `onError`, a failure is presented to
  * the user, except an invalid field, which the form shows through `getFieldError(field)`.
  */
 export function useServiceMutation(service, options) {
@@ -32,10 +35,15 @@ export function useServiceMutation(service, options) {
 
   return {
     ...mutation,
+    // Stays true after a success, so that a second tap on a closing form cannot save twice.
+    isSubmitted: mutation.isPending || mutation.isSuccess,
     mutate(variables, callbacks) {
       if (isRunningRef.current) return;
       isRunningRef.current = true;
       mutation.mutate(variables, callbacks);
+    },
+    clearError() {
+      if (mutation.isError) mutation.reset();
     },
     getFieldError: (field) =>
       mutation.error?.details?.field === field ? getErrorMessage(t, mutation.error) : null,

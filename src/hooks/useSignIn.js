@@ -4,23 +4,22 @@ import { listChildren } from '../services/children.js';
 import { pullRecords } from '../services/sync/index.js';
 import { showDialog } from '../store/dialog.js';
 import { navigateBack } from '../utils/navigation.js';
-import { useServiceMutation } from './useServiceMutation.js';
+import { NO_ERROR_DIALOG, useServiceMutation } from './useServiceMutation.js';
 import { useSyncActivation } from './useSync.js';
 
-// The forms show every error below their only field.
-const INLINE_ERROR_OPTIONS = { onError() {} };
+// The sign-in forms show every error below their only field.
 
 export function useRequestSignInCode() {
-  return useServiceMutation(requestSignInCode, INLINE_ERROR_OPTIONS);
+  return useServiceMutation(requestSignInCode, NO_ERROR_DIALOG);
 }
 
 /** Verifies a code, turns sync on if `shouldEnableSync`, and then leaves the sign-in screen. */
 export function useCodeVerification({ email, shouldEnableSync }) {
   const { t } = useTranslation();
   const confirmAndEnableSync = useSyncActivation();
-  const verification = useServiceMutation(verifySignInCode, INLINE_ERROR_OPTIONS);
+  const verifyMutation = useServiceMutation(verifySignInCode, NO_ERROR_DIALOG);
 
-  const firstSync = useServiceMutation(async (context) => {
+  const firstSyncMutation = useServiceMutation(async (context) => {
     if (!(await confirmAndEnableSync()) || (await hasChildren(context))) return;
     await pullRecords(context);
     if (await hasChildren(context)) return;
@@ -33,23 +32,23 @@ export function useCodeVerification({ email, shouldEnableSync }) {
   });
 
   function finishSignIn() {
-    if (shouldEnableSync) firstSync.mutate(undefined, { onSettled: navigateBack });
+    if (shouldEnableSync) firstSyncMutation.mutate(undefined, { onSettled: navigateBack });
     else navigateBack();
   }
 
   function submitCode(code) {
-    verification.mutate({ email, code }, { onSuccess: finishSignIn });
+    verifyMutation.mutate({ email, code }, { onSuccess: finishSignIn });
   }
 
   return {
-    error: verification.error,
-    isVerifying: verification.isPending || verification.isSuccess,
-    isFetchingJournal: firstSync.isPending,
+    error: verifyMutation.error,
+    isVerifying: verifyMutation.isSubmitted,
+    isFetchingJournal: firstSyncMutation.isPending,
     submitCode,
     /** Submits a code that typing, pasting or autofill has completed. */
     handleCodeChange(code) {
       if (isCompleteSignInCode(code)) submitCode(code);
-      else if (verification.isError) verification.reset();
+      else verifyMutation.clearError();
     },
   };
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSyncEngine } from '../services/sync/engine.js';
@@ -14,7 +15,7 @@ import { showDialog } from '../store/dialog.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { getErrorMessage } from '../utils/errors.js';
 import { awaitWithTimeout } from '../utils/timeout.js';
-import { useSessionMaintenance } from './useAccount.js';
+import { useAccount } from './useAccount.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useJournal } from './useJournal.js';
 import { useLocalQuery } from './useLocalQuery.js';
@@ -26,7 +27,6 @@ const MAX_REFRESH_DURATION_MS = 10_000;
 
 export function useAutomaticSync() {
   const context = useJournal();
-  useSessionMaintenance();
   useEffect(() => startAutomaticSync(context), [context]);
   useForegroundEffect(() => requestSync(context));
 }
@@ -41,6 +41,13 @@ export function usePullToRefresh() {
 
 export function useRetrySync() {
   return useManualSync(retrySync);
+}
+
+/** Returns the press handler that turns sync on, or that opens the sign-in screen to do so. */
+export function useEnableSync() {
+  const account = useAccount();
+  const mutation = useServiceMutation(useSyncActivation());
+  return () => (account ? mutation.mutate() : router.navigate('/sign-in?intent=sync'));
 }
 
 export function useStopSync() {

@@ -4,29 +4,23 @@ import { containsPassage } from '../services/yearbooks/excerpts.js';
 import { saveChapter, saveCover } from '../services/yearbooks/yearbooks.js';
 import { showDialog } from '../store/dialog.js';
 import { indexById, listIds } from '../utils/collections.js';
-import { navigateBack } from '../utils/navigation.js';
 import { useDiscardGuard } from './useDiscardGuard.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
 /** Holds `values` that `saveValues` stores in `baseRecord`, and asks before they are discarded. */
 function useRecordForm(saveValues, baseRecord, initialValues) {
   const [values, setValues] = useState(initialValues);
-  const allowNavigation = useDiscardGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
-  const mutation = useServiceMutation(saveValues, {
-    onSuccess() {
-      allowNavigation();
-      navigateBack();
-    },
-  });
+  const { closeForm } = useDiscardGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
+  const mutation = useServiceMutation(saveValues, { onSuccess: closeForm });
 
   function updateValues(changes) {
-    if (mutation.isError) mutation.reset();
+    mutation.clearError();
     setValues((current) => ({ ...current, ...changes }));
   }
 
   return {
     values,
-    isSaving: mutation.isPending || mutation.isSuccess,
+    isSaving: mutation.isSubmitted,
     getFieldError: mutation.getFieldError,
     updateValues,
     saveForm: () => mutation.mutate({ ...values, baseRecord }),

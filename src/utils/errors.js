@@ -22,3 +22,8 @@ export function getErrorMessage(t, error) {
 export function logUnexpectedError({ logger }, error) {
   if (!(error instanceof AppError)) logger.logError(error);
 }
+
+/** Starts `service(context)` without awaiting it, and logs an unexpected failure. */
+export function runInBackground(context, service) {
+  service(context).catch((error) => logUnexpectedError(context, error));
+}

@@ -4,7 +4,6 @@ import { useSignOut, useUpdateDisplayName } from '../../hooks/useAccount.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useSyncStatus } from '../../hooks/useSync.js';
 import { showDialog } from '../../store/dialog.js';
-import { navigateBack } from '../../utils/navigation.js';
 import Avatar from '../common/Avatar.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
@@ -17,18 +16,13 @@ export default function AccountForm({ account }) {
   const { t } = useTranslation();
   const savedName = account.displayName ?? '';
   const [displayName, setDisplayName] = useState(savedName);
-  const nameUpdate = useUpdateDisplayName();
+  const nameMutation = useUpdateDisplayName();
   const signOutMutation = useSignOut();
   const { isEnabled, pendingCount } = useSyncStatus();
-  const allowNavigation = useDiscardGuard(displayName !== savedName);
+  const { closeForm } = useDiscardGuard(displayName !== savedName);
 
   function saveName() {
-    nameUpdate.mutate(displayName, {
-      onSuccess() {
-        allowNavigation();
-        navigateBack();
-      },
-    });
+    nameMutation.mutate(displayName, { onSuccess: closeForm });
   }
 
   async function confirmSignOut() {
@@ -52,7 +46,7 @@ export default function AccountForm({ account }) {
         <Button
           label={t('common.save')}
           disabled={displayName === savedName}
-          isLoading={nameUpdate.isPending}
+          isLoading={nameMutation.isPending}
           onPress={saveName}
         />
       }
@@ -67,7 +61,7 @@ export default function AccountForm({ account }) {
       <TextField
         label={t('account.displayName')}
         hint={t('account.displayNameHint')}
-        error={nameUpdate.getFieldError('displayName')}
+        error={nameMutation.getFieldError('displayName')}
         value={displayName}
         autoComplete="given-name"
         autoCapitalize="words"

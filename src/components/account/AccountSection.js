@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
-import { useServiceMutation } from '../../hooks/useServiceMutation.js';
 import { useSetting } from '../../hooks/useSettings.js';
-import { useStopSync, useSyncActivation } from '../../hooks/useSync.js';
+import { useEnableSync, useStopSync } from '../../hooks/useSync.js';
 import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
 import SwitchRow from '../common/SwitchRow.js';
@@ -13,13 +12,12 @@ export default function AccountSection() {
   const { t } = useTranslation();
   const account = useAccount();
   const isEnabled = Boolean(useSetting('isSyncEnabled'));
-  const activation = useServiceMutation(useSyncActivation());
-  const deactivation = useStopSync();
+  const enableSync = useEnableSync();
+  const stopMutation = useStopSync();
 
   function toggleSync(shouldEnable) {
-    if (!shouldEnable) deactivation.mutate();
-    else if (account) activation.mutate();
-    else router.navigate('/sign-in?intent=sync');
+    if (shouldEnable) enableSync();
+    else stopMutation.mutate();
   }
 
   return (

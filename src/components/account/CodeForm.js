@@ -14,18 +14,18 @@ export default function CodeForm({ email, shouldEnableSync, onChangeEmail }) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const verification = useCodeVerification({ email, shouldEnableSync });
-  const codeRequest = useRequestSignInCode();
-  const error = codeRequest.error ?? verification.error;
+  const requestMutation = useRequestSignInCode();
+  const error = requestMutation.error ?? verification.error;
 
   function changeCode(text) {
     setCode(text);
-    codeRequest.reset();
+    requestMutation.reset();
     verification.handleCodeChange(text);
   }
 
   function resendCode() {
     changeCode('');
-    codeRequest.mutate(email);
+    requestMutation.mutate(email);
   }
 
   return (
@@ -46,7 +46,7 @@ export default function CodeForm({ email, shouldEnableSync, onChangeEmail }) {
       />
       <TextField
         label={t('signIn.code')}
-        hint={t(codeRequest.isSuccess ? 'signIn.codeResent' : 'signIn.codeHint')}
+        hint={t(requestMutation.isSuccess ? 'signIn.codeResent' : 'signIn.codeHint')}
         error={error && getErrorMessage(t, error)}
         value={code}
         autoFocus
@@ -59,7 +59,7 @@ export default function CodeForm({ email, shouldEnableSync, onChangeEmail }) {
         <Button
           variant="text"
           label={t('signIn.resendCode')}
-          isLoading={codeRequest.isPending}
+          isLoading={requestMutation.isPending}
           disabled={verification.isVerifying}
           onPress={resendCode}
         />

@@ -8,9 +8,9 @@ import TextField from '../common/TextField.js';
 
 export default function EmailForm({ email, isSessionExpired, onChangeEmail, onCodeSent }) {
   const { t } = useTranslation();
-  const codeRequest = useRequestSignInCode();
+  const requestMutation = useRequestSignInCode();
   const requestCode = () =>
-    codeRequest.mutate(email, { onSuccess: (recipient) => onCodeSent(recipient) });
+    requestMutation.mutate(email, { onSuccess: (recipient) => onCodeSent(recipient) });
 
   return (
     <FormScreen
@@ -18,7 +18,7 @@ export default function EmailForm({ email, isSessionExpired, onChangeEmail, onCo
       footer={
         <Button
           label={t('signIn.sendCode')}
-          isLoading={codeRequest.isPending}
+          isLoading={requestMutation.isPending}
           onPress={requestCode}
         />
       }
@@ -31,7 +31,7 @@ export default function EmailForm({ email, isSessionExpired, onChangeEmail, onCo
       <TextField
         label={t('signIn.email')}
         hint={!isSessionExpired && t('signIn.emailHint')}
-        error={codeRequest.error && getErrorMessage(t, codeRequest.error)}
+        error={requestMutation.error && getErrorMessage(t, requestMutation.error)}
         value={email}
         autoFocus
         inputMode="email"

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../../hooks/useAccount.js';
 import { useBackupReminder, useDismissBackupReminder } from '../../hooks/useBackupStatus.js';
-import { useServiceMutation } from '../../hooks/useServiceMutation.js';
-import { useSyncActivation } from '../../hooks/useSync.js';
+import { useEnableSync } from '../../hooks/useSync.js';
 import { SPACING } from '../../utils/theme.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
@@ -13,10 +11,9 @@ import RowContent from '../common/RowContent.js';
 
 export default function BackupReminder() {
   const { t } = useTranslation();
-  const account = useAccount();
   const reminder = useBackupReminder();
-  const dismissal = useDismissBackupReminder();
-  const activation = useServiceMutation(useSyncActivation());
+  const dismissMutation = useDismissBackupReminder();
+  const enableSync = useEnableSync();
   if (!reminder) return null;
 
   return (
@@ -30,7 +27,7 @@ export default function BackupReminder() {
           variant="plain"
           label={t('backup.dismissReminder')}
           style={styles.closeButton}
-          onPress={dismissal.mutate}
+          onPress={dismissMutation.mutate}
         />
       </RowContent>
       <View style={styles.actions}>
@@ -39,7 +36,7 @@ export default function BackupReminder() {
           isCompact
           label={t('backup.enableSync')}
           style={styles.action}
-          onPress={account ? activation.mutate : () => router.navigate('/sign-in?intent=sync')}
+          onPress={enableSync}
         />
         <Button
           variant="secondary"

@@ -9,14 +9,14 @@ import RecoveryCodeCard from '../letters/RecoveryCodeCard.js';
 
 export default function ExportResult({ archive, onShare }) {
   const { t } = useTranslation();
-  const confirmation = useConfirmBackupSaved();
+  const confirmMutation = useConfirmBackupSaved();
   const { format, isBackup } = archive;
 
   const footer = (
     <FooterBar>
       <Button
         label={t(isBackup ? 'export.confirmSaved' : 'common.done')}
-        onPress={isBackup ? () => confirmation.mutate(archive) : navigateBack}
+        onPress={isBackup ? () => confirmMutation.mutate(archive) : navigateBack}
       />
     </FooterBar>
   );

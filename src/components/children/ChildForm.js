@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useChildForm } from '../../hooks/useChildForm.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { navigateBack } from '../../utils/navigation.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
 import ListRow from '../common/ListRow.js';
@@ -13,12 +12,7 @@ import ChildFields from './ChildFields.js';
 export default function ChildForm({ child }) {
   const { t } = useTranslation();
   const form = useChildForm(child);
-  const allowNavigation = useDiscardGuard(form.hasChanges);
-
-  function closeForm() {
-    allowNavigation();
-    navigateBack();
-  }
+  const { closeForm } = useDiscardGuard(form.hasChanges);
 
   return (
     <FormScreen

@@ -62,7 +62,7 @@ export default function Composer({ child, initialDraft }) {
         <Button
           label={t('common.save')}
           disabled={isAddingMedia}
-          isLoading={saveMutation.isPending || saveMutation.isSuccess}
+          isLoading={saveMutation.isSubmitted}
           onPress={() => saveMutation.mutate(undefined, { onSuccess: closeAfterSave })}
         />
       }

@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
-import { useServiceMutation } from '../../hooks/useServiceMutation.js';
 import { useSetting } from '../../hooks/useSettings.js';
-import { useSyncActivation } from '../../hooks/useSync.js';
+import { useEnableSync } from '../../hooks/useSync.js';
 import { getErrorMessage } from '../../utils/errors.js';
 import Notice from '../common/Notice.js';
 
@@ -12,7 +10,7 @@ export default function FamilyNotice({ refresh }) {
   const { t } = useTranslation();
   const account = useAccount();
   const isSyncEnabled = useSetting('isSyncEnabled');
-  const activation = useServiceMutation(useSyncActivation());
+  const enableSync = useEnableSync();
 
   function renderNotice(message, action) {
     return (
@@ -23,13 +21,13 @@ export default function FamilyNotice({ refresh }) {
   if (account === null) {
     return renderNotice(t('family.signedOut'), {
       label: t('family.signInAndSync'),
-      onPress: () => router.navigate('/sign-in?intent=sync'),
+      onPress: enableSync,
     });
   }
   if (isSyncEnabled === false) {
     return renderNotice(t('family.syncDisabled'), {
       label: t('family.enableSync'),
-      onPress: activation.mutate,
+      onPress: enableSync,
     });
   }
   if (!refresh.error) return null;

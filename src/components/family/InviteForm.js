@@ -30,7 +30,7 @@ export default function InviteForm({ child, account, mutation }) {
   // An invite that is being prepared must not finish with a choice that the form no longer shows.
   function changeChoice(setValue, value) {
     if (mutation.isPending) return;
-    if (mutation.isError) mutation.reset();
+    mutation.clearError();
     setValue(value);
   }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useChangeMemberRole, useRemoveMember } from '../../hooks/useMembers.js';
+import { NO_ERROR_DIALOG } from '../../hooks/useServiceMutation.js';
 import { showDialog } from '../../store/dialog.js';
 import { getErrorMessage } from '../../utils/errors.js';
 import BottomSheet from '../common/BottomSheet.js';
@@ -13,8 +14,7 @@ import RoleField from './RoleField.js';
  */
 export default function MemberSheet({ sheetRef, title, member, removalDialog, children }) {
   const { t } = useTranslation();
-  // The error appears below the field instead of in a dialog.
-  const roleMutation = useChangeMemberRole({ onError() {} });
+  const roleMutation = useChangeMemberRole(NO_ERROR_DIALOG);
   const removeMutation = useRemoveMember();
 
   async function confirmRemoval() {

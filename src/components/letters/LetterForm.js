@@ -67,7 +67,7 @@ export default function LetterForm({ child, initialDraft }) {
         <Button
           icon="lock-closed-outline"
           label={t('letters.lock')}
-          isLoading={lockMutation.isPending || lockMutation.isSuccess}
+          isLoading={lockMutation.isSubmitted}
           onPress={() => editor.checkMutation.mutate(undefined, { onSuccess: confirmLock })}
         />
       }

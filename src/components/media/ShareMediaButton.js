@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useShareMediaItem } from '../../hooks/useBackupExport.js';
+import { useShareMediaItem } from '../../hooks/useMediaFiles.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import IconButton from '../common/IconButton.js';
 

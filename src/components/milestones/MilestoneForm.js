@@ -21,12 +21,12 @@ export default function MilestoneForm({ child, milestone }) {
   const [changes, setChanges] = useState({});
   const saveMutation = useSaveCustomMilestone();
   const deleteMutation = useDeleteCustomMilestone();
-  const allowNavigation = useDiscardGuard(Object.keys(changes).length > 0);
+  const { allowNavigation } = useDiscardGuard(Object.keys(changes).length > 0);
   const initialValues = milestone ? { ...milestone, ...formatAgeRange(milestone) } : EMPTY_VALUES;
   const values = { ...initialValues, ...changes, childId: child.id };
 
   function updateField(field, value) {
-    if (saveMutation.isError) saveMutation.reset();
+    saveMutation.clearError();
     setChanges((current) => ({ ...current, [field]: value }));
   }
 
@@ -64,7 +64,7 @@ export default function MilestoneForm({ child, milestone }) {
       footer={
         <Button
           label={t('common.save')}
-          isLoading={saveMutation.isPending || saveMutation.isSuccess}
+          isLoading={saveMutation.isSubmitted}
           onPress={() =>
             saveMutation.mutate(values, { onSuccess: () => closeForm(t('milestones.saved')) })
           }

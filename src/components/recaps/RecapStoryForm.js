@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useSaveRecapStory, useSuggestRecapStory } from '../../hooks/useRecaps.js';
 import { showDialog } from '../../store/dialog.js';
-import { navigateBack } from '../../utils/navigation.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
 import Notice from '../common/Notice.js';
@@ -19,12 +18,7 @@ export default function RecapStoryForm({ child, recap, isReview }) {
   const saveMutation = useSaveRecapStory();
   const suggestMutation = useSuggestRecapStory();
   const hasChanges = story !== baseStory;
-  const allowNavigation = useDiscardGuard(hasChanges);
-
-  function closeForm() {
-    allowNavigation();
-    navigateBack();
-  }
+  const { closeForm } = useDiscardGuard(hasChanges);
 
   function saveStory() {
     const variables = { id: recap.id, story, baseStory, shouldRelist: isReview };
@@ -33,7 +27,7 @@ export default function RecapStoryForm({ child, recap, isReview }) {
   }
 
   function updateStory(text) {
-    if (saveMutation.isError) saveMutation.reset();
+    saveMutation.clearError();
     setStory(text);
   }
 
@@ -57,11 +51,7 @@ export default function RecapStoryForm({ child, recap, isReview }) {
     <FormScreen
       title={t('recaps.editStory')}
       footer={
-        <Button
-          label={t('common.save')}
-          isLoading={saveMutation.isPending || saveMutation.isSuccess}
-          onPress={saveStory}
-        />
+        <Button label={t('common.save')} isLoading={saveMutation.isSubmitted} onPress={saveStory} />
       }
     >
       <RecapHeading child={child} recap={recap} variant="heading" />

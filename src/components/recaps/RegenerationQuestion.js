@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegenerateRecap } from '../../hooks/useRecaps.js';
+import { NO_ERROR_DIALOG } from '../../hooks/useServiceMutation.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import Button from '../common/Button.js';
 import TextCard from '../common/TextCard.js';
-import SheetError, { SHEET_MUTATION_OPTIONS } from './SheetError.js';
+import SheetError from './SheetError.js';
 
 /** A sheet's content for a recap that lists a private or deleted memory. */
 export default function RegenerationQuestion({ recap: currentRecap, closeSheet }) {
@@ -13,7 +14,7 @@ export default function RegenerationQuestion({ recap: currentRecap, closeSheet }
   // The question keeps its text while the sheet closes over the regenerated recap.
   const [recap] = useState(currentRecap);
   const regenerateMutation = useRegenerateRecap({
-    ...SHEET_MUTATION_OPTIONS,
+    ...NO_ERROR_DIALOG,
     async onSuccess() {
       await closeSheet();
       showSnackbar(t('recaps.regenerated'));

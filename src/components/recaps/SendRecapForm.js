@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEmailRecap, useSendRecap } from '../../hooks/useRecaps.js';
+import { NO_ERROR_DIALOG } from '../../hooks/useServiceMutation.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import RowContent from '../common/RowContent.js';
 import SwitchRow from '../common/SwitchRow.js';
 import TextCard from '../common/TextCard.js';
-import SheetError, { SHEET_MUTATION_OPTIONS } from './SheetError.js';
+import SheetError from './SheetError.js';
 
 /** The send sheet's content. For a recap that is already sent, it offers only the email. */
 export default function SendRecapForm({ child, recap, closeSheet }) {
@@ -25,7 +26,7 @@ export default function SendRecapForm({ child, recap, closeSheet }) {
     },
   });
   const sendMutation = useSendRecap({
-    ...SHEET_MUTATION_OPTIONS,
+    ...NO_ERROR_DIALOG,
     onSuccess: () => (shouldEmail ? emailMutation.mutate(recap.id) : closeSheet()),
   });
 

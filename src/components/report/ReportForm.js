@@ -7,7 +7,6 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useLatestReport, useSubmitReport } from '../../hooks/useReports.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { getMemoryLabel } from '../../utils/formatters.js';
-import { navigateBack } from '../../utils/navigation.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
@@ -22,7 +21,7 @@ export default function ReportForm({ memory }) {
   const latestReport = useLatestReport(memory.id);
   const [reason, setReason] = useState(null);
   const [note, setNote] = useState('');
-  const allowNavigation = useDiscardGuard(note.trim() !== '');
+  const { closeForm } = useDiscardGuard(note.trim() !== '');
   const submitMutation = useSubmitReport({
     onSuccess({ isSent }) {
       showSnackbar(t(isSent ? 'report.sent' : 'report.queued'));
@@ -37,11 +36,6 @@ export default function ReportForm({ memory }) {
 
   function submitForm() {
     submitMutation.mutate({ memoryId: memory.id, reason, note }, { onSuccess: closeForm });
-  }
-
-  function closeForm() {
-    allowNavigation();
-    navigateBack();
   }
 
   return (

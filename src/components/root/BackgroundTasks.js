@@ -1,3 +1,4 @@
+import { useSessionMaintenance } from '../../hooks/useAccount.js';
 import { useRestoreCleanup } from '../../hooks/useBackupRestore.js';
 import { useOrphanedDraftCleanup } from '../../hooks/useDraft.js';
 import { usePickerRecovery } from '../../hooks/useDraftMedia.js';
@@ -14,6 +15,7 @@ export default function BackgroundTasks() {
   useOrphanedDraftCleanup();
   usePhotoImportCleanup();
   usePickerRecovery();
+  useSessionMaintenance();
   useAutomaticSync();
   useEntitlementRefresh();
   useExpiredMemoryPurge();

@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { clearOutboxErrors, selectOutboxSummary } from '../../database/outbox.js';
-import { logUnexpectedError } from '../../utils/errors.js';
+import { runInBackground } from '../../utils/errors.js';
 import { runInTransaction } from '../journal.js';
 import { getAccount } from '../session.js';
 import { getSetting, updateSettings } from '../settings.js';
@@ -58,12 +58,12 @@ export function pullRecords(context) {
 
 /** Starts a run that nobody awaits. The engine's activity reports its failure. */
 export function requestSync(context) {
-  runSync(context).catch((error) => logUnexpectedError(context, error));
+  runInBackground(context, runSync);
 }
 
 /** Like `requestSync`, for the downloads alone. */
 export function requestDownloads(context) {
-  downloadMissingFiles(context).catch((error) => logUnexpectedError(context, error));
+  runInBackground(context, downloadMissingFiles);
 }
 
 /** Resolves when the device has every file that it should hold. */
