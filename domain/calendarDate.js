@@ -8,6 +8,7 @@ dayjs.extend(utc);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
+export const DAY_MS = 24 * 60 * 60 * 1000;
 export const calendarDateSchema = z.iso.date();
 
 export function isCalendarDate(value) {
@@ -40,4 +41,13 @@ export function countDaysBetween(startDate, endDate) {
 export function splitDate(date) {
   const [year, month, day] = date.split('-').map(Number);
   return { year, month, day };
+}
+
+/** `start` and `end` are inclusive. */
+export function isDateInRange(date, { start, end }) {
+  return date >= start && date <= end;
+}
+
+export function filterByDateRange(items, range) {
+  return items.filter(({ date }) => isDateInRange(date, range));
 }

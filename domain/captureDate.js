@@ -1,4 +1,4 @@
-import { isCalendarDate } from './calendarDate.js';
+import { isCalendarDate, isDateInRange } from './calendarDate.js';
 
 const YEAR = '((?:19|20)\\d{2})';
 const NUMBER = '(\\d{1,2})';
@@ -63,6 +63,11 @@ export function parseCaptureDate({ exif, fileName }) {
     parseFirstDate(exif?.DateTimeDigitized ?? '') ??
     parseFirstDate((fileName ?? '').toLowerCase().replace(RANDOM_ID_PATTERN, ''))
   );
+}
+
+/** A camera with a wrong clock gives a date that no memory can have. `captureDate` can be null. */
+export function isUsableCaptureDate(captureDate, { birthDate, today }) {
+  return captureDate !== null && isDateInRange(captureDate, { start: birthDate, end: today });
 }
 
 /**

@@ -1,6 +1,8 @@
 export const MAX_VOICE_DURATION_SEC = 600;
 export const MAX_MEDIA_BYTES = 2 * 1024 ** 3;
 export const MAX_MEDIA_ITEM_COUNT = 30;
+/** The type of every stored photo and thumbnail. */
+export const JPEG_CONTENT_TYPE = 'image/jpeg';
 
 const FILE_EXTENSIONS = {
   'image/jpeg': 'jpg',

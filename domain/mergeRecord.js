@@ -1,4 +1,5 @@
-import { isChangedOnBothSides, mergeMemory, selectChangedSide } from './mergeMemory.js';
+import { mergeMemory } from './mergeMemory.js';
+import { isChangedOnBothSides, selectChangedSide } from './threeWayMerge.js';
 
 // Every function takes the `versions` of a three-way merge: `{ base, local, remote }`.
 

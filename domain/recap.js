@@ -1,5 +1,5 @@
 import { v5 as createUuidV5 } from 'uuid';
-import { addDays, countDaysBetween } from './calendarDate.js';
+import { addDays, countDaysBetween, DAY_MS } from './calendarDate.js';
 import {
   getAgeYearRange,
   getCalendarYearRange,
@@ -8,8 +8,6 @@ import {
 } from './recapPeriod.js';
 
 export const MIN_RECAP_MEMORY_COUNT = 3;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Every device derives the same ID, so two phones that generate a recap produce one record. */
 export function getRecapId({ childId, period, start }) {

@@ -16,10 +16,10 @@ export const SIGN_IN_CODE_LENGTH = 8;
 export const INVITE_CODE_LENGTH = 8;
 export const MAX_PUSH_CHANGE_COUNT = 200;
 export const MAX_PUSH_BYTES = 4 * 1024 ** 2;
-export const MAX_MEDIA_URL_COUNT = 200;
 export const MAX_REPORT_THUMBNAIL_LENGTH = 1024 ** 2;
 export const REPORT_REASONS = ['inappropriate', 'wrong', 'other'];
 
+const MAX_MEDIA_URL_COUNT = 200;
 const MAX_RECEIPT_LENGTH = 32 * 1024;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());

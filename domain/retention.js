@@ -1,7 +1,7 @@
+import { DAY_MS } from './calendarDate.js';
+
 /** How long a deleted memory stays in Recently deleted. */
 export const RETENTION_DAY_COUNT = 30;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A memory whose `deletedAt` is at or before the returned timestamp has expired. */
 export function getExpiryCutoff(now) {

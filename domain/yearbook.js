@@ -45,10 +45,6 @@ export function getYearbookRange(yearbook, birthDate) {
   return { start: ranges[0].start, end: ranges[CHAPTER_COUNT - 1].end };
 }
 
-export function filterByDateRange(items, { start, end }) {
-  return items.filter(({ date }) => date >= start && date <= end);
-}
-
 /** Every device derives the same ID, so sync merges their yearbooks into one. */
 export function getYearbookId({ childId, yearType, year }) {
   return createUuidV5(`yearbook/${yearType}/${year}`, childId);

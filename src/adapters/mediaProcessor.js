@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
-import { awaitWithTimeout } from '../utils/timeout.js';
+import { awaitWithTimeout } from '../utils/cancellation.js';
 
 const VIDEO_LOAD_TIMEOUT_MS = 20_000;
 // The first frame of a recording is often dark, because the exposure has not settled.

@@ -1,5 +1,5 @@
 import { printToFileAsync } from 'expo-print';
-import { awaitWithTimeout } from '../utils/timeout.js';
+import { awaitWithTimeout } from '../utils/cancellation.js';
 
 // A WebView that runs out of memory never answers.
 const PRINT_TIMEOUT_MS = 120_000;

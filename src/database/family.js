@@ -36,3 +36,15 @@ export function countMemoriesByAuthor(database, childId, authorId) {
     [childId, authorId],
   );
 }
+
+/** False before the first invite, and when the last member list shows that everyone has left. */
+export async function hasFamilyMembers(database, childId) {
+  const { hasFamily } = await database.getRow(
+    `SELECT shared_cloud AND (
+       SELECT coalesce(max(members.role <> 'owner' AND status <> 'removed'), true)
+       FROM members WHERE child_id = children.id
+     ) AS hasFamily FROM children WHERE id = ?`,
+    [childId],
+  );
+  return hasFamily === 1;
+}

@@ -1,9 +1,9 @@
-// Each query takes `ranges`, an array of `{ start, end }` where `end` is exclusive, and returns one
+// Each query takes `ranges`, an array of `{ start, end }` where `end` is inclusive, and returns one
 // result per range. The subqueries repeat the conditions of the partial indexes on memories, so
 // counting reads only index entries.
 
 const MEMORIES_IN_RANGE = `memories WHERE child_id = journal.child_id AND deleted_at IS NULL
-  AND date >= date_range.value ->> 'start' AND date < date_range.value ->> 'end'`;
+  AND date BETWEEN date_range.value ->> 'start' AND date_range.value ->> 'end'`;
 const NEWEST_WITH_VISUAL_MEDIA =
   'has_visual_media = 1 ORDER BY date DESC, memories.id DESC LIMIT 1';
 

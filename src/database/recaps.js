@@ -102,15 +102,3 @@ export function selectDuePeriods(database, { childId, periods, minMemoryCount })
     [JSON.stringify(periods), childId, minMemoryCount, childId],
   );
 }
-
-/** False before the first invite, and when the last member list shows that everyone has left. */
-export async function selectHasFamily(database, childId) {
-  const { hasFamily } = await database.getRow(
-    `SELECT shared_cloud AND (
-       SELECT coalesce(max(members.role <> 'owner' AND status <> 'removed'), true)
-       FROM members WHERE child_id = children.id
-     ) AS hasFamily FROM children WHERE id = ?`,
-    [childId],
-  );
-  return hasFamily === 1;
-}

@@ -28,3 +28,13 @@ export async function purgeRecords(transaction, type, rows) {
   await RECORD_TABLES[type].deleteRows(transaction, listIds(rows));
   await enqueueChanges(transaction, type, rows);
 }
+
+/** Returns `[type, rows]` for each record type, starting with the child's own row. */
+export async function selectRecordsOfChild(database, childId) {
+  const rowsByType = [];
+  for (const [type, table] of Object.entries(RECORD_TABLES)) {
+    const column = type === 'child' ? 'id' : 'child_id';
+    rowsByType.push([type, await table.selectRows(database, `WHERE ${column} = ?`, [childId])]);
+  }
+  return rowsByType;
+}

@@ -1,17 +1,6 @@
 import { listIds } from '../utils/collections.js';
 import { recapTable } from './recaps.js';
-import { RECORD_TABLES } from './records.js';
 import { IN_LIST } from './table.js';
-
-/** Returns `[type, rows]` for each record type, starting with the child's own row. */
-export async function selectRecordsOfChild(database, childId) {
-  const rowsByType = [];
-  for (const [type, table] of Object.entries(RECORD_TABLES)) {
-    const column = type === 'child' ? 'id' : 'child_id';
-    rowsByType.push([type, await table.selectRows(database, `WHERE ${column} = ?`, [childId])]);
-  }
-  return rowsByType;
-}
 
 /** Makes `accountId` the owner of the owned children, and the author in place of `previousIds`. */
 export async function replaceAccountId(transaction, previousIds, accountId) {

@@ -46,18 +46,6 @@ export async function selectCoverPhoto(database, { childId, coverPhotoId, start,
   return photo;
 }
 
-/** Returns the number of undeleted memories in each of `ranges`, in the same order. */
-export async function countMemoriesInRanges(database, childId, ranges) {
-  const rows = await database.getRows(
-    `SELECT (
-       SELECT count(*) FROM memories WHERE child_id = ? AND deleted_at IS NULL
-         AND date BETWEEN value ->> 'start' AND value ->> 'end'
-     ) AS rowCount FROM json_each(?) ORDER BY key`,
-    [childId, JSON.stringify(ranges)],
-  );
-  return rows.map((row) => row.rowCount);
-}
-
 /** Returns the text fields of the child's memories that are private or in Recently deleted. */
 export function selectHiddenMemoryTexts(database, { childId, start, end }) {
   const select = `SELECT kind, date, title, body FROM memories

@@ -16,7 +16,7 @@ const HTTP_INSUFFICIENT_STORAGE = 507;
  * `server_unreachable`, `server_not_configured` or `cancelled`.
  */
 export async function sendApiRequest(context, { isPublic = false, ...request }) {
-  if (!context.network.apiUrl) throw new AppError('server_not_configured', 'apiUrl is not set');
+  assertServerConfigured(context);
   const token = await getToken(context);
   try {
     if (!token && !isPublic) throw new AppError('unauthenticated', 'no session token is stored');
@@ -27,6 +27,10 @@ export async function sendApiRequest(context, { isPublic = false, ...request }) 
     if (error.code === 'unauthenticated') await expireSession(context, token);
     throw error;
   }
+}
+
+export function assertServerConfigured({ network }) {
+  if (!network.apiUrl) throw new AppError('server_not_configured', 'apiUrl is not set');
 }
 
 /** Describes a request that got no usable response. */

@@ -1,4 +1,4 @@
-import { parseCaptureDate } from '@minnebo/domain/captureDate.js';
+import { isUsableCaptureDate, parseCaptureDate } from '@minnebo/domain/captureDate.js';
 import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from '@minnebo/domain/media.js';
 import { listAddableMediaTypes, validateMediaCount } from '@minnebo/domain/memory.js';
 import { assertWithinLimit, PLAN_LIMITS } from '@minnebo/domain/plans.js';
@@ -53,8 +53,7 @@ export async function importDraftAsset(context, memory, asset) {
   return {
     item: await importAsset(context, asset),
     captureDate,
-    isCaptureDateValid:
-      captureDate !== null && captureDate >= birthDate && captureDate <= getToday(context),
+    isCaptureDateValid: isUsableCaptureDate(captureDate, { birthDate, today: getToday(context) }),
   };
 }
 

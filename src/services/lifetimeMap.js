@@ -4,7 +4,7 @@ import { filterVisualMedia } from '@minnebo/domain/media.js';
 import { memoryTable } from '../database/memories.js';
 import { countMemoriesByRange, selectCoverMemoryIds } from '../database/memoryRanges.js';
 import { selectByIds } from '../database/table.js';
-import { indexById, splitIntoChunks } from '../utils/collections.js';
+import { indexById, splitIntoChunks, sumValues } from '../utils/collections.js';
 import { getChild } from './access.js';
 
 /**
@@ -35,7 +35,7 @@ export async function getLifetimeMap(context, { childId, today }) {
   const years = yearRanges.map(({ start, end }, ageInYears) => ({
     ageInYears,
     start,
-    end: addDays(end, -1),
+    end,
     status: getYearStatus(ageInYears, currentAgeInYears),
     elapsedMonthCount: Math.min(12, Math.max(0, ageInMonths - ageInYears * 12)),
     months: monthsByYear[ageInYears],
@@ -45,10 +45,10 @@ export async function getLifetimeMap(context, { childId, today }) {
   return { years: years.filter(isYearIncluded), ...sumCounts(years) };
 }
 
-/** Each range starts on the day that the age in months changes. `end` is exclusive. */
+/** Each range starts on the day that the age in months changes. */
 function listMonthRanges(birthDate, monthCount) {
   const dates = Array.from({ length: monthCount + 1 }, (_, index) => addMonths(birthDate, index));
-  return dates.slice(1).map((end, index) => ({ start: dates[index], end }));
+  return dates.slice(1).map((next, index) => ({ start: dates[index], end: addDays(next, -1) }));
 }
 
 async function listCovers(database, childId, ranges) {
@@ -64,8 +64,8 @@ function getYearStatus(ageInYears, currentAgeInYears) {
 
 function sumCounts(periods) {
   return {
-    memoryCount: periods.reduce((sum, period) => sum + period.memoryCount, 0),
-    milestoneCount: periods.reduce((sum, period) => sum + period.milestoneCount, 0),
+    memoryCount: sumValues(periods.map((period) => period.memoryCount)),
+    milestoneCount: sumValues(periods.map((period) => period.milestoneCount)),
   };
 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@minnebo/domain/calendarDate.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import dayjs from 'dayjs';
 import pLimit from 'p-limit';
@@ -8,7 +9,7 @@ import { getAccount } from './session.js';
 import { getSetting, updateSettings } from './settings.js';
 import { getTimestamp } from './time.js';
 
-const VERIFICATION_INTERVAL_MS = 24 * 60 * 60_000;
+const VERIFICATION_INTERVAL_MS = DAY_MS;
 
 // Closing the store's dialog triggers a foreground check. Without this queue, its older answer could
 // overwrite the answer to the purchase.

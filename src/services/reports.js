@@ -10,9 +10,9 @@ import {
   selectLatestReport,
   selectUnsentReports,
 } from '../database/reports.js';
+import { awaitWithTimeout } from '../utils/cancellation.js';
 import { logUnexpectedError } from '../utils/errors.js';
-import { awaitWithTimeout } from '../utils/timeout.js';
-import { sendApiRequest, TRANSFER_TIMEOUT_MS } from './api.js';
+import { assertServerConfigured, sendApiRequest, TRANSFER_TIMEOUT_MS } from './api.js';
 import { createId } from './ids.js';
 import { getMemory } from './memories.js';
 import { getTimestamp } from './time.js';
@@ -27,7 +27,7 @@ export async function submitReport(context, { memoryId, reason, note: typedNote 
   }
   const note = normalizeParagraphs(typedNote);
   validateTextLength('note', note, MAX_BODY_LENGTH);
-  if (!context.network.apiUrl) throw new AppError('server_not_configured', 'apiUrl is not set');
+  assertServerConfigured(context);
 
   const { title, body, media } = await getMemory(context, memoryId);
   const content = { title, body, thumbnailBase64: await readThumbnail(context, media) };

@@ -1,6 +1,6 @@
 import { normalizeParagraphs, stripEnclosingQuotes } from '@minnebo/domain/text.js';
+import { awaitWithTimeout } from '../utils/cancellation.js';
 import { logUnexpectedError } from '../utils/errors.js';
-import { awaitWithTimeout } from '../utils/timeout.js';
 
 const REFUSAL_PATTERN =
   /^(sorry|i['’]m sorry|i am sorry|i apologi|i can['’]t|i cannot|i['’]m unable|as an ai|tyvärr|jag är ledsen|jag beklagar|jag kan (tyvärr )?inte)/i;

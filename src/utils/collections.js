@@ -40,3 +40,7 @@ export function indexById(items) {
 export function listIds(items) {
   return items.map((item) => item.id);
 }
+
+export function sumValues(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}

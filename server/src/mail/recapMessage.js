@@ -1,3 +1,4 @@
+import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
 import { formatPossessive } from '@minnebo/domain/possessive.js';
 import { renderDocument, renderGallery, renderParagraph } from './layout.js';
 
@@ -32,7 +33,7 @@ function formatDateRange({ period, start, end }, language) {
 
 function createInlineAttachment(path, index) {
   const filename = `minnebo-${index + 1}.jpg`;
-  return { path, filename, cid: `${filename}@minnebo`, contentType: 'image/jpeg' };
+  return { path, filename, cid: `${filename}@minnebo`, contentType: JPEG_CONTENT_TYPE };
 }
 
 /**

@@ -1,4 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { buildRecapMessage, MAX_THUMBNAIL_COUNT } from '../mail/recapMessage.js';
 import { getMediaPath } from '../repositories/mediaFiles.js';
@@ -12,7 +13,7 @@ import { authorizeOwner } from './access.js';
 const MAX_THUMBNAIL_BYTES = 2 * 1024 ** 2;
 
 function isAttachable(row) {
-  return row?.contentType === 'image/jpeg' && row.totalBytes <= MAX_THUMBNAIL_BYTES;
+  return row?.contentType === JPEG_CONTENT_TYPE && row.totalBytes <= MAX_THUMBNAIL_BYTES;
 }
 
 /** Prefers each memory's first thumbnail, so that one occasion does not fill the message. */

@@ -1,5 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
+import { sumValues } from '../../utils/collections.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { writeWebsite } from './html/website.js';
 import { writeManifest } from './manifest.js';
@@ -40,7 +41,7 @@ async function stageFiles(context, { format, exportedAt, records, fileCopies }, 
   await runSteps(fileCopies, createSubtask(task, 0.2, 1), ({ sourceUri, targetPath }) =>
     files.copyFile(sourceUri, files.getCacheUri(`${STAGING_DIRECTORY}/${targetPath}`)),
   );
-  return fileCopies.reduce((sum, copy) => sum + copy.bytes, documentBytes);
+  return documentBytes + sumValues(fileCopies.map((copy) => copy.bytes));
 }
 
 async function getDirectorySize(files, directoryUri) {

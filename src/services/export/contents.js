@@ -1,6 +1,7 @@
 import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { filterMediaByType, getFileExtension } from '@minnebo/domain/media.js';
 import { isYearbookCleared } from '@minnebo/domain/yearbook.js';
+import { sumValues } from '../../utils/collections.js';
 import { runSteps } from '../../utils/progress.js';
 import { collectRecords } from './records.js';
 
@@ -39,7 +40,7 @@ export async function collectContents(context, options, task) {
     ...fileCopies.map((copy) => copy.bytes),
     ...records.memories.map((memory) => memory.body.length + RECORD_OVERHEAD_BYTES),
   ];
-  return { records, fileCopies, estimatedBytes: sizes.reduce((sum, bytes) => sum + bytes, 0) };
+  return { records, fileCopies, estimatedBytes: sumValues(sizes) };
 }
 
 /** Returns what the export screen shows before the export starts. */

@@ -1,9 +1,10 @@
 import { COLLECTION_KEYS } from '@minnebo/domain/backupFormat.js';
+import { filterByDateRange } from '@minnebo/domain/calendarDate.js';
 import { canManageChild } from '@minnebo/domain/permissions.js';
-import { filterByDateRange, getYearbookRange } from '@minnebo/domain/yearbook.js';
+import { getYearbookRange } from '@minnebo/domain/yearbook.js';
 import { selectSyncedRecordIds } from '../../database/backup.js';
 import { selectChildren } from '../../database/children.js';
-import { selectRecordsOfChild } from '../../database/sync.js';
+import { selectRecordsOfChild } from '../../database/records.js';
 import { listIds } from '../../utils/collections.js';
 import { getUserId, isAuthoredBy } from '../access.js';
 import { runInTransaction } from '../journal.js';

@@ -5,7 +5,7 @@ import { childTable, selectChildren } from '../../database/children.js';
 import { countMemoriesByAuthor, hasUnsentPrivacyChanges } from '../../database/family.js';
 import { deleteChildSyncRows } from '../../database/syncState.js';
 import { selectById } from '../../database/table.js';
-import { awaitWithTimeout } from '../../utils/timeout.js';
+import { awaitWithTimeout } from '../../utils/cancellation.js';
 import { getChild, getUserId } from '../access.js';
 import { updateDisplayName } from '../account.js';
 import { sendApiRequest } from '../api.js';

@@ -1,12 +1,15 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { MAX_MEDIA_BYTES, MAX_VOICE_DURATION_SEC } from '@minnebo/domain/media.js';
+import {
+  JPEG_CONTENT_TYPE,
+  MAX_MEDIA_BYTES,
+  MAX_VOICE_DURATION_SEC,
+} from '@minnebo/domain/media.js';
 import { assertVideoDuration } from '@minnebo/domain/plans.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { createId } from '../ids.js';
 import { assertFreeSpace, createMediaPath, deleteMediaFiles, listMediaPaths } from './files.js';
 import { eraseVideoLocation } from './videoLocation.js';
 
-const JPEG_CONTENT_TYPE = 'image/jpeg';
 const PHOTO_ENCODING = { maxDimension: 4096, quality: 0.88 };
 // Sharp on a full-width card at three pixels per point.
 const THUMBNAIL_ENCODING = { maxDimension: 1280, quality: 0.72 };

@@ -1,4 +1,4 @@
-import { parseCaptureDate } from '@minnebo/domain/captureDate.js';
+import { isUsableCaptureDate, parseCaptureDate } from '@minnebo/domain/captureDate.js';
 import { selectImportedHashes } from '../../database/photoImport.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { splitIntoChunks } from '../../utils/collections.js';
@@ -58,9 +58,9 @@ async function getSourceHash({ files }, { uri }) {
 
 function classifyAsset(asset, { knownHashes, birthDate, today }) {
   const captureDate = parseCaptureDate(asset);
-  const isInRange = captureDate !== null && captureDate >= birthDate && captureDate <= today;
-  const dates = { captureDate, date: isInRange ? captureDate : null };
+  const isUsable = isUsableCaptureDate(captureDate, { birthDate, today });
+  const dates = { captureDate, date: isUsable ? captureDate : null };
   if (asset.sourceHash === null) return { ...dates, status: 'unreadable' };
   if (knownHashes.has(asset.sourceHash)) return { ...dates, status: 'duplicate' };
-  return { ...dates, status: isInRange ? 'selected' : 'undated' };
+  return { ...dates, status: isUsable ? 'selected' : 'undated' };
 }

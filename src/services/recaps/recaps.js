@@ -3,14 +3,10 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { filterVisualMedia } from '@minnebo/domain/media.js';
 import { canManageChild } from '@minnebo/domain/permissions.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
+import { hasFamilyMembers } from '../../database/family.js';
 import { memoryTable } from '../../database/memories.js';
 import { selectRecapMemoryPage, selectSharedMemoryCounts } from '../../database/recapMemories.js';
-import {
-  recapSummaryTable,
-  selectHasFamily,
-  selectRecapCount,
-  selectRecapPage,
-} from '../../database/recaps.js';
+import { recapSummaryTable, selectRecapCount, selectRecapPage } from '../../database/recaps.js';
 import { selectById, selectByIds } from '../../database/table.js';
 import { indexById } from '../../utils/collections.js';
 import { getActiveRole, getChild } from '../access.js';
@@ -43,7 +39,7 @@ export async function getRecap(context, id) {
     ...recap,
     hiddenMemoryCount: recap.memoryCount - listedCount,
     addedMemoryCount: unlistedCount,
-    hasFamily: await selectHasFamily(context.database, recap.childId),
+    hasFamily: await hasFamilyMembers(context.database, recap.childId),
   };
 }
 

@@ -1,4 +1,5 @@
 import { listMediaItems } from '@minnebo/domain/backupFormat.js';
+import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
 import { createMediaPath, deleteMediaFiles } from '../media/files.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { RESTORE_DIRECTORY } from './archive.js';
@@ -14,7 +15,7 @@ export async function reserveMediaPaths(context, manifest) {
   const targetPaths = new Map();
   for (const { file, thumbnailFile, contentType } of listMediaItems(manifest)) {
     if (file) targetPaths.set(file, createMediaPath(context, contentType));
-    if (thumbnailFile) targetPaths.set(thumbnailFile, createMediaPath(context, 'image/jpeg'));
+    if (thumbnailFile) targetPaths.set(thumbnailFile, createMediaPath(context, JPEG_CONTENT_TYPE));
   }
   await updateSettings(context, { uncommittedRestorePaths: [...targetPaths.values()] });
   return targetPaths;

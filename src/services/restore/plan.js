@@ -5,7 +5,7 @@ import { getExpiryCutoff } from '@minnebo/domain/retention.js';
 import { selectUsedRecordId } from '../../database/backup.js';
 import { selectChildren } from '../../database/children.js';
 import { outboxTable } from '../../database/outbox.js';
-import { selectRecordsOfChild } from '../../database/sync.js';
+import { selectRecordsOfChild } from '../../database/records.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
 import { getActiveRole, getUserId, isAuthoredBy } from '../access.js';
 import { getSetting } from '../settings.js';

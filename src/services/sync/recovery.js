@@ -1,7 +1,8 @@
 import { canManageChild } from '@minnebo/domain/permissions.js';
 import { selectChildren } from '../../database/children.js';
 import { enqueueChanges, outboxTable } from '../../database/outbox.js';
-import { replaceAccountId, selectRecordsOfChild } from '../../database/sync.js';
+import { selectRecordsOfChild } from '../../database/records.js';
+import { replaceAccountId } from '../../database/sync.js';
 import {
   baseTable,
   cursorTable,

@@ -2,7 +2,7 @@ import { canManageChild } from '@minnebo/domain/permissions.js';
 import { childTable } from '../../database/children.js';
 import { draftTable } from '../../database/drafts.js';
 import { memberTable, selectMembers } from '../../database/members.js';
-import { selectRecordsOfChild } from '../../database/sync.js';
+import { selectRecordsOfChild } from '../../database/records.js';
 import {
   baseTable,
   cursorTable,

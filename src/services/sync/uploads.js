@@ -1,4 +1,4 @@
-import { listRemoteKeys } from '@minnebo/domain/media.js';
+import { JPEG_CONTENT_TYPE, listRemoteKeys } from '@minnebo/domain/media.js';
 import { getRecordScope } from '@minnebo/domain/scopes.js';
 import pLimit from 'p-limit';
 import { saveRecords } from '../../database/records.js';
@@ -60,7 +60,7 @@ function listUploads(localRecord) {
   return row.media
     .flatMap((item) => [
       { remoteKey: item.remoteKey, path: item.localPath, contentType: item.contentType },
-      { remoteKey: item.thumbnailKey, path: item.thumbnailPath, contentType: 'image/jpeg' },
+      { remoteKey: item.thumbnailKey, path: item.thumbnailPath, contentType: JPEG_CONTENT_TYPE },
     ])
     .filter(({ remoteKey }) => remoteKey && !baseKeys.includes(remoteKey))
     .map((file) => ({ ...file, id: `${partitionId}/${file.remoteKey}`, partitionId, entry }));

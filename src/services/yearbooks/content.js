@@ -1,10 +1,6 @@
+import { filterByDateRange } from '@minnebo/domain/calendarDate.js';
 import { AppError } from '@minnebo/domain/errors.js';
-import {
-  decodeChapter,
-  filterByDateRange,
-  isYearbookCleared,
-  listChapterRanges,
-} from '@minnebo/domain/yearbook.js';
+import { decodeChapter, isYearbookCleared, listChapterRanges } from '@minnebo/domain/yearbook.js';
 import { selectMemoriesInRange } from '../../database/memories.js';
 import { selectCoverPhoto, selectHiddenMemoryTexts } from '../../database/yearbooks.js';
 import { indexById } from '../../utils/collections.js';

@@ -1,5 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
+import { sumValues } from '../../utils/collections.js';
 import { SUBHEADING_SEPARATOR } from './excerpts.js';
 import { getBounds, layOutPhotos } from './photoLayout.js';
 import { wrapText, wrapTextEvenly } from './textLayout.js';
@@ -150,7 +151,7 @@ function getLineStyle(line) {
 }
 
 function sumLineHeights(lines) {
-  return lines.reduce((sum, line) => sum + line.marginTop + TEXT_STYLES[line.style].lineHeight, 0);
+  return sumValues(lines.map((line) => line.marginTop + TEXT_STYLES[line.style].lineHeight));
 }
 
 /** Returns the lines of each page, with their `top`. */

@@ -1,3 +1,5 @@
+import { sumValues } from '../../utils/collections.js';
+
 export const POINTS_PER_INCH = 72;
 export const MIN_DPI = 200;
 
@@ -94,8 +96,4 @@ function scoreLayout(frames) {
   const logAreas = frames.map((frame) => Math.log(frame.width * frame.height));
   const coverage = sumAreas(frames) / sumAreas([getBounds(frames)]);
   return Math.round(Math.exp(sumValues(logAreas) / frames.length) * coverage);
-}
-
-function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
 }

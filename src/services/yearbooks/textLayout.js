@@ -1,3 +1,5 @@
+import { sumValues } from '../../utils/collections.js';
+
 // Work Sans advance widths in em: the wider of Regular and SemiBold, rounded up to 0.05.
 const CHARACTERS_BY_WIDTH = [
   [0.3, "'‘’·!,.:;ij|"],
@@ -37,9 +39,7 @@ function getGraphemeWidth(grapheme) {
 }
 
 function measureText(text, fontSize) {
-  return (
-    fontSize * splitGraphemes(text).reduce((sum, grapheme) => sum + getGraphemeWidth(grapheme), 0)
-  );
+  return fontSize * sumValues(splitGraphemes(text).map(getGraphemeWidth));
 }
 
 /**

@@ -16,14 +16,10 @@ import {
   listYears,
   YEAR_TYPES,
 } from '@minnebo/domain/yearbook.js';
+import { countMemoriesByRange } from '../../database/memoryRanges.js';
 import { saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
-import {
-  countMemoriesInRanges,
-  selectCoverPhoto,
-  selectYearbooks,
-  yearbookTable,
-} from '../../database/yearbooks.js';
+import { selectCoverPhoto, selectYearbooks, yearbookTable } from '../../database/yearbooks.js';
 import { getManagedChild } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { assertChildHasFeature } from '../plans.js';
@@ -74,11 +70,11 @@ export async function listYearOptions(context, childId) {
   const records = await listYearbookRecords(context, childId);
   const years = listChildYears(context, child).reverse();
   const ranges = years.map((year) => getYearbookRange(year, child.birthDate));
-  const memoryCounts = await countMemoriesInRanges(context.database, childId, ranges);
+  const counts = await countMemoriesByRange(context.database, childId, ranges);
   return years.map((year, index) => ({
     ...year,
     title: suggestCoverTitle(t, year, child),
-    memoryCount: memoryCounts[index],
+    memoryCount: counts[index].memoryCount,
     yearbookId: findYear(records, year)?.id ?? null,
   }));
 }

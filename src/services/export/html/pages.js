@@ -107,7 +107,7 @@ function createCollectionPage(t, name, items, renderCard) {
 /** Returns the middle thumbnail. A private photo never becomes a cover. */
 function selectCover(memories) {
   const thumbnails = listThumbnails(memories.filter((memory) => !memory.isPrivate));
-  return thumbnails[Math.floor(thumbnails.length / 2)];
+  return sampleEvenly(thumbnails, 1)[0];
 }
 
 function listThumbnails(memories) {
