@@ -4,6 +4,7 @@ import { isChangedOnBothSides, selectChangedSide } from './threeWayMerge.js';
 // Every function takes the `versions` of a three-way merge: `{ base, local, remote }`.
 
 const TEXT_SEPARATOR = '\n\n';
+const MERGE_FUNCTIONS = { child: mergeChild, recap: mergeRecap, yearbook: mergeYearbook };
 
 /** Returns the merged `data`, and whether the local memory `needsConflictCopy`. */
 export function mergeRecord(type, versions) {
@@ -11,8 +12,8 @@ export function mergeRecord(type, versions) {
     const { memory, needsConflictCopy } = mergeMemory(versions);
     return { data: memory, needsConflictCopy };
   }
-  const mergeData = { child: mergeChild, recap: mergeRecap, yearbook: mergeYearbook }[type];
-  return { data: (mergeData ?? mergeFields)(versions), needsConflictCopy: false };
+  const mergeData = MERGE_FUNCTIONS[type] ?? mergeFields;
+  return { data: mergeData(versions), needsConflictCopy: false };
 }
 
 export function mergeYearbook(versions) {

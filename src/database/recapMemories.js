@@ -37,7 +37,7 @@ export function selectListedFacts(database, recapId) {
 }
 
 /** Counts the shared memories that the recap lists, and those of its period that it does not. */
-export function selectSharedMemoryCounts(database, { id, childId, start, end }) {
+export function countSharedMemories(database, { id, childId, start, end }) {
   return database.getRow(
     `SELECT
        (SELECT count(*) FROM memories WHERE ${LISTED_IN_RECAP} AND ${IS_SHARED}) AS listedCount,

@@ -62,7 +62,7 @@ export function selectRecapPage(database, query, { offset, limit }) {
   );
 }
 
-export async function selectRecapCount(database, query) {
+export async function countMatchingRecaps(database, query) {
   const { rowCount } = await database.getRow(
     `SELECT count(*) AS rowCount FROM recaps WHERE ${QUERY_CONDITION}`,
     listQueryParameters(query),

@@ -8,7 +8,7 @@ import {
   recoverPickedAssets,
 } from '../services/draftMedia.js';
 import { deleteAssetFiles } from '../services/media/files.js';
-import { checkMemoryPlan } from '../services/memories.js';
+import { assertPlanAllowsMemory } from '../services/memories.js';
 import { getErrorCode } from '../utils/errors.js';
 import { openComposer } from '../utils/navigation.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
@@ -41,7 +41,7 @@ export function useDraftMedia({ getDraft, updateDraft }) {
     const finishedAssets = assets.filter((asset) => !retryableAssets.includes(asset));
     await deleteAssetFiles(context, finishedAssets);
     if (errors.length > 0) throw errors[0];
-    await checkMemoryPlan(context, getDraft().memory);
+    await assertPlanAllowsMemory(context, getDraft().memory);
   });
 
   function importAssets(assets) {

@@ -7,7 +7,7 @@ import {
   openLetterDraft,
   saveLetterDraft,
 } from '../services/letters/drafts.js';
-import { checkLetterDraft, lockLetter } from '../services/letters/letters.js';
+import { lockLetter, validateLetterDraft } from '../services/letters/letters.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { getErrorMessage } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
@@ -42,12 +42,14 @@ export function useLetterEditor(initialDraft) {
   }
 
   // The mutation cache holds variables and results, so the text is neither.
-  const checkMutation = useServiceMutation(() => checkLetterDraft(context, draft).then(() => null));
+  const validateMutation = useServiceMutation(() =>
+    validateLetterDraft(context, draft).then(() => null),
+  );
   const lockMutation = useServiceMutation(() => closeDraft(lockLetter));
   const discardMutation = useServiceMutation(() => closeDraft(discardLetterDraft));
 
   function updateDraft(changes) {
-    checkMutation.clearError();
+    validateMutation.clearError();
     lockMutation.clearError();
     const nextDraft = { ...draft, ...changes };
     setDraft(nextDraft);
@@ -69,9 +71,9 @@ export function useLetterEditor(initialDraft) {
     hasText: hasLetterText(draft),
     isRestored: hasLetterText(initialDraft),
     getFieldError: (field) =>
-      checkMutation.getFieldError(field) ?? lockMutation.getFieldError(field),
+      validateMutation.getFieldError(field) ?? lockMutation.getFieldError(field),
     updateDraft,
-    checkMutation,
+    validateMutation,
     lockMutation,
     discardMutation,
   };

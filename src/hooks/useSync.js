@@ -23,7 +23,7 @@ import { useServiceMutation } from './useServiceMutation.js';
 import { useSetting } from './useSettings.js';
 
 // A run that uploads a video continues after the list's spinner has stopped.
-const MAX_REFRESH_DURATION_MS = 10_000;
+const REFRESH_TIMEOUT_MS = 10_000;
 
 export function useAutomaticSync() {
   const context = useJournal();
@@ -112,12 +112,9 @@ export function useSyncActivation() {
 
 function useManualSync(service) {
   const { t } = useTranslation();
-  return useServiceMutation(
-    (context) => awaitWithTimeout(service(context), MAX_REFRESH_DURATION_MS),
-    {
-      onError(error) {
-        if (!['timeout', 'cancelled'].includes(error.code)) showSnackbar(getErrorMessage(t, error));
-      },
+  return useServiceMutation((context) => awaitWithTimeout(service(context), REFRESH_TIMEOUT_MS), {
+    onError(error) {
+      if (!['timeout', 'cancelled'].includes(error.code)) showSnackbar(getErrorMessage(t, error));
     },
-  );
+  });
 }

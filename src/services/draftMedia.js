@@ -8,7 +8,7 @@ import { requirePermissions } from './devicePermissions.js';
 import { saveDraft, setDraftMedia } from './drafts.js';
 import { deleteAssetFiles } from './media/files.js';
 import { importAsset, pickLibraryAssets } from './media/importing.js';
-import { checkMemoryPlan } from './memories.js';
+import { assertPlanAllowsMemory } from './memories.js';
 import { getChildPlan } from './plans.js';
 import { getSetting, updateSettings } from './settings.js';
 import { getToday } from './time.js';
@@ -95,7 +95,7 @@ async function runSystemPicker(context, draft, openPicker) {
 function assertCanAddMedia(context, memory, type) {
   const media = [...memory.media, { id: null, type, durationSec: 0 }];
   validateMediaCount(media.length);
-  return checkMemoryPlan(context, { ...memory, media });
+  return assertPlanAllowsMemory(context, { ...memory, media });
 }
 
 async function getSelectionLimit(context, { childId, kind, media }) {

@@ -53,8 +53,8 @@ function listMonthRanges(birthDate, monthCount) {
 
 async function listCovers(database, childId, ranges) {
   const memoryIds = await selectCoverMemoryIds(database, childId, ranges);
-  const memoryById = indexById(await selectByIds(database, memoryTable, memoryIds));
-  return memoryIds.map((id) => filterVisualMedia(memoryById.get(id)?.media ?? [])[0] ?? null);
+  const memoriesById = indexById(await selectByIds(database, memoryTable, memoryIds));
+  return memoryIds.map((id) => filterVisualMedia(memoriesById.get(id)?.media ?? [])[0] ?? null);
 }
 
 function getYearStatus(ageInYears, currentAgeInYears) {

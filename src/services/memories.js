@@ -16,7 +16,7 @@ import {
 import { createConflictCopy } from './conflictCopy.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
-import { checkChildPlan } from './plans.js';
+import { assertChildPlanAllows } from './plans.js';
 import { getTimestamp, getToday } from './time.js';
 
 /** Returns an unsaved memory. `fields` holds at least `childId` and `kind`. */
@@ -60,11 +60,11 @@ export function saveMemory(context, memory, baseMemory = null) {
 }
 
 /** Throws if `memory` adds anything that the child's plan does not allow. */
-export async function checkMemoryPlan(context, memory) {
+export async function assertPlanAllowsMemory(context, memory) {
   const child = await getChild(context, memory.childId);
   const savedMemory = await selectById(context.database, memoryTable, memory.id);
   const voiceMemoryCount = await countVoiceMemories(context.database, child.id);
-  await checkChildPlan(context, child, (plan) =>
+  await assertChildPlanAllows(context, child, (plan) =>
     assertMemoryWithinPlan({ plan, memory, savedMemory, voiceMemoryCount }),
   );
 }
@@ -82,7 +82,7 @@ export function restoreMemory(context, id) {
 async function writeMemory(context, memory, baseMemory) {
   const { birthDate } = await getWritableChild(context, memory.childId);
   validateMemory(memory, { birthDate, today: getToday(context) });
-  await checkMemoryPlan(context, memory);
+  await assertPlanAllowsMemory(context, memory);
   const updatedAt = getTimestamp(context);
   const rows = (await mergeWithStoredMemory(context, memory, baseMemory)).map((row) => ({
     ...row,

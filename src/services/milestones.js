@@ -27,11 +27,11 @@ const STANDARD_MILESTONES_BY_AGE = [...STANDARD_MILESTONES].sort(
 export async function listMilestones({ database }, childId) {
   const customMilestones = await selectCustomMilestones(database, childId);
   const memories = await selectMilestoneMemories(database, childId);
-  const memoryByMilestoneId = new Map(memories.map((memory) => [memory.milestoneId, memory]));
+  const memoriesByMilestoneId = new Map(memories.map((memory) => [memory.milestoneId, memory]));
   const milestones = [
     ...customMilestones.map((milestone) => ({ ...milestone, custom: true })),
     ...STANDARD_MILESTONES_BY_AGE,
-  ].map((milestone) => ({ ...milestone, memory: memoryByMilestoneId.get(milestone.id) ?? null }));
+  ].map((milestone) => ({ ...milestone, memory: memoriesByMilestoneId.get(milestone.id) ?? null }));
   return { milestones, memories };
 }
 

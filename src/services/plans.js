@@ -28,7 +28,7 @@ export async function getChildPlan(context, child) {
  * Calls `assertAllowed(plan)` with the child's plan. A family member cannot buy the owner's Premium,
  * so for them `premium_required` becomes `owner_premium_required`.
  */
-export async function checkChildPlan(context, child, assertAllowed) {
+export async function assertChildPlanAllows(context, child, assertAllowed) {
   const plan = await getChildPlan(context, child);
   try {
     assertAllowed(plan);
@@ -39,5 +39,5 @@ export async function checkChildPlan(context, child, assertAllowed) {
 }
 
 export function assertChildHasFeature(context, child, feature) {
-  return checkChildPlan(context, child, (plan) => assertPremiumFeature(plan, feature));
+  return assertChildPlanAllows(context, child, (plan) => assertPremiumFeature(plan, feature));
 }

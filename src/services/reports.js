@@ -18,7 +18,7 @@ import { getMemory } from './memories.js';
 import { getTimestamp } from './time.js';
 
 // After this the form closes, and the request continues.
-const MAX_SUBMISSION_WAIT_MS = 5000;
+const SUBMISSION_TIMEOUT_MS = 5000;
 
 /** Queues a report and tries to send it. Returns `{ isSent }`. Needs no account. */
 export async function submitReport(context, { memoryId, reason, note: typedNote }) {
@@ -36,7 +36,7 @@ export async function submitReport(context, { memoryId, reason, note: typedNote 
     reportTable.upsertRows(transaction, [report]),
   );
   try {
-    await awaitWithTimeout(sendReport(context, report), MAX_SUBMISSION_WAIT_MS);
+    await awaitWithTimeout(sendReport(context, report), SUBMISSION_TIMEOUT_MS);
     return { isSent: true };
   } catch (error) {
     logUnexpectedError(context, error);

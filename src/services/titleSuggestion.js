@@ -5,7 +5,7 @@ import { getChild } from './access.js';
 import { getTranslator } from './settings.js';
 import { generateText } from './textGeneration.js';
 
-const TIMEOUT_MS = 5000;
+const MODEL_TIMEOUT_MS = 5000;
 const MAX_TOKEN_COUNT = 24;
 const MAX_PROMPT_BODY_LENGTH = 500;
 
@@ -25,7 +25,7 @@ export async function generateTitle(context, { childId, date, body }) {
       prompt: `${facts}\n${body.slice(0, MAX_PROMPT_BODY_LENGTH)}`.trim(),
       maxTokens: MAX_TOKEN_COUNT,
     },
-    { maxLength: MAX_TITLE_LENGTH, timeoutMs: TIMEOUT_MS },
+    { maxLength: MAX_TITLE_LENGTH, timeoutMs: MODEL_TIMEOUT_MS },
   );
   return title && normalizeLine(title);
 }

@@ -54,7 +54,7 @@ async function runCleanup(context, signal) {
 export function createCleanupJob(context) {
   const abortController = new AbortController();
   let lastRun = Promise.resolve();
-  let timer;
+  let timerId;
 
   function queueRun() {
     lastRun = lastRun.then(() => runCleanup(context, abortController.signal));
@@ -62,11 +62,11 @@ export function createCleanupJob(context) {
 
   function startJob() {
     queueRun();
-    timer = setInterval(queueRun, CLEANUP_INTERVAL_MS).unref();
+    timerId = setInterval(queueRun, CLEANUP_INTERVAL_MS).unref();
   }
 
   async function stopJob() {
-    clearInterval(timer);
+    clearInterval(timerId);
     abortController.abort();
     await lastRun;
   }

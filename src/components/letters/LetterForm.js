@@ -68,7 +68,7 @@ export default function LetterForm({ child, initialDraft }) {
           icon="lock-closed-outline"
           label={t('letters.lock')}
           isLoading={lockMutation.isSubmitted}
-          onPress={() => editor.checkMutation.mutate(undefined, { onSuccess: confirmLock })}
+          onPress={() => editor.validateMutation.mutate(undefined, { onSuccess: confirmLock })}
         />
       }
     >

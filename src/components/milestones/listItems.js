@@ -16,9 +16,9 @@ const AGE_SECTIONS = [
  */
 export function buildListItems({ milestones, memories }, { filter, ageInMonths }) {
   if (filter === 'recorded') {
-    const milestoneById = indexById(milestones);
+    const milestonesById = indexById(milestones);
     return memories.map((memory) =>
-      createRecordedItem(memory, milestoneById.get(memory.milestoneId)),
+      createRecordedItem(memory, milestonesById.get(memory.milestoneId)),
     );
   }
   if (filter === 'suggested') {

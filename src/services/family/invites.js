@@ -8,7 +8,7 @@ import { getManagedChild } from '../access.js';
 import { updateDisplayName } from '../account.js';
 import { sendApiRequest } from '../api.js';
 import { runInTransaction } from '../journal.js';
-import { checkChildPlan } from '../plans.js';
+import { assertChildPlanAllows } from '../plans.js';
 import { getTranslator } from '../settings.js';
 import { enableSync, runSync } from '../sync/index.js';
 import {
@@ -23,7 +23,7 @@ export async function assertCanInvite(context, childId) {
   const child = await getManagedChild(context, childId);
   const { members, invites } = await getFamily(context, childId);
   const memberCount = [...members, ...invites].filter(({ role }) => role !== 'owner').length;
-  await checkChildPlan(context, child, (plan) =>
+  await assertChildPlanAllows(context, child, (plan) =>
     assertWithinLimit(plan, 'members', memberCount + 1),
   );
 }

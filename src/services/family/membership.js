@@ -20,7 +20,7 @@ import { getFamily, refreshMembers } from './members.js';
 // The user's own membership of another owner's child.
 
 // A run pulls before it pushes, so the child is stored long before a large upload ends.
-const FIRST_SYNC_WAIT_MS = 10_000;
+const FIRST_SYNC_TIMEOUT_MS = 10_000;
 
 /** Keeps the code until it is used, since the system can end the app while the user reads email. */
 export function savePendingInviteCode(context, typedCode) {
@@ -122,7 +122,7 @@ async function requestJoin(context, code) {
 /** Once the child is stored, a slow or failing run no longer delays or fails the join. */
 async function pullJoinedChild(context, childId) {
   const syncRun = runSync(context);
-  await Promise.allSettled([awaitWithTimeout(syncRun, FIRST_SYNC_WAIT_MS)]);
+  await Promise.allSettled([awaitWithTimeout(syncRun, FIRST_SYNC_TIMEOUT_MS)]);
   const child = await selectById(context.database, childTable, childId);
   if (child?.accessStatus !== 'active') await syncRun;
 }

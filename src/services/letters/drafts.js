@@ -28,11 +28,11 @@ export async function saveLetterDraft(context, { childId, ...content }) {
 }
 
 export async function discardLetterDraft(context, { childId }) {
-  await deleteDraftRow(context, childId);
+  await deleteLetterDraftRow(context, childId);
   await deleteReleasedLetterKeys(context);
 }
 
-export async function deleteDraftRow(context, childId) {
+export async function deleteLetterDraftRow(context, childId) {
   const row = await findDraftRow(context, childId);
   if (!row) return;
   await context.database.runTransaction((transaction) =>

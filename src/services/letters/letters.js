@@ -9,7 +9,7 @@ import { runInTransaction } from '../journal.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTimestamp, getToday } from '../time.js';
 import { createEncryptedRow, readLetterContent } from './content.js';
-import { deleteDraftRow } from './drafts.js';
+import { deleteLetterDraftRow } from './drafts.js';
 import { deleteReleasedLetterKeys, getLetterKey, isRecoveryCodeConfirmed } from './keys.js';
 
 // A described letter is `{ id, childId, unlockDate, createdAt, hasKey, status }`. `status` is
@@ -27,7 +27,7 @@ export async function getLetter(context, id) {
 }
 
 /** Returns the normalized draft, or throws if it cannot be locked. */
-export async function checkLetterDraft(context, { childId, title, body, unlockDate }) {
+export async function validateLetterDraft(context, { childId, title, body, unlockDate }) {
   const child = await getManagedChild(context, childId);
   await assertChildHasFeature(context, child, 'letters');
   const fields = { title: normalizeLine(title), body: normalizeParagraphs(body), unlockDate };
@@ -37,11 +37,11 @@ export async function checkLetterDraft(context, { childId, title, body, unlockDa
 
 /** Replaces the child's draft with a locked letter. Returns `{ id, isCodeConfirmed }`. */
 export async function lockLetter(context, draft) {
-  const { childId, unlockDate, title, body } = await checkLetterDraft(context, draft);
+  const { childId, unlockDate, title, body } = await validateLetterDraft(context, draft);
   const row = await createEncryptedRow(context, { title, body });
   const isCodeConfirmed = await isRecoveryCodeConfirmed(context);
   await runInTransaction(context, async (transactionContext) => {
-    await deleteDraftRow(transactionContext, childId);
+    await deleteLetterDraftRow(transactionContext, childId);
     await saveRecords(transactionContext.database, 'letter', [
       { ...row, childId, unlockDate, createdAt: getTimestamp(context) },
     ]);

@@ -5,8 +5,8 @@ import { canManageChild } from '@minnebo/domain/permissions.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { hasFamilyMembers } from '../../database/family.js';
 import { memoryTable } from '../../database/memories.js';
-import { selectRecapMemoryPage, selectSharedMemoryCounts } from '../../database/recapMemories.js';
-import { recapSummaryTable, selectRecapCount, selectRecapPage } from '../../database/recaps.js';
+import { countSharedMemories, selectRecapMemoryPage } from '../../database/recapMemories.js';
+import { countMatchingRecaps, recapSummaryTable, selectRecapPage } from '../../database/recaps.js';
 import { selectById, selectByIds } from '../../database/table.js';
 import { indexById } from '../../utils/collections.js';
 import { getActiveRole, getChild } from '../access.js';
@@ -25,7 +25,7 @@ export async function getRecapPage(context, { childId, period = null }, offset =
 }
 
 export async function countRecaps(context, childId) {
-  return selectRecapCount(context.database, await buildRecapQuery(context, childId, null));
+  return countMatchingRecaps(context.database, await buildRecapQuery(context, childId, null));
 }
 
 /**
@@ -34,7 +34,7 @@ export async function countRecaps(context, childId) {
  */
 export async function getRecap(context, id) {
   const [recap] = await addCollages(context, [await getVisibleRecap(context, id)]);
-  const { listedCount, unlistedCount } = await selectSharedMemoryCounts(context.database, recap);
+  const { listedCount, unlistedCount } = await countSharedMemories(context.database, recap);
   return {
     ...recap,
     hiddenMemoryCount: recap.memoryCount - listedCount,

@@ -44,7 +44,7 @@ export function buildTemplateStory(t, facts) {
 /** Returns the on-device model's story, or null. */
 export async function generateModelStory(context, t, facts) {
   // The model cannot see photos, so without words it could only invent.
-  if (!facts.memories.some(hasWords)) return null;
+  if (!facts.memories.some(hasText)) return null;
   const request = {
     instructions: t('recapStory.instructions'),
     prompt: buildPrompt(t, facts),
@@ -80,7 +80,7 @@ function buildPrompt(t, { child, recap, memories }) {
 
 /** Leaves out memories without words. `moments` are those that are neither milestones nor quotes. */
 function groupMemories(memories) {
-  const groups = groupByKey(memories.filter(hasWords), ({ kind }) =>
+  const groups = groupByKey(memories.filter(hasText), ({ kind }) =>
     kind === 'milestone' || kind === 'quote' ? kind : 'moment',
   );
   return {
@@ -90,7 +90,7 @@ function groupMemories(memories) {
   };
 }
 
-function hasWords({ title, body }) {
+function hasText({ title, body }) {
   return title !== '' || body !== '';
 }
 
@@ -141,7 +141,7 @@ function describeMilestones(t, milestones) {
 function describeQuote(t, child, quotes) {
   if (quotes.length === 0) return null;
   const shortQuotes = quotes.filter(({ body }) => body.length <= MAX_EXCERPT_LENGTH);
-  const [{ body } = quotes[0]] = sampleEvenly(shortQuotes, 1);
+  const { body } = sampleEvenly(shortQuotes, 1)[0] ?? quotes[0];
   return t('recapStory.quote', { name: child.name, quote: formatQuote(t, getExcerpt(body)) });
 }
 

@@ -66,8 +66,8 @@ async function storeAuthorNames(context, rows) {
   const members = await memberTable.selectRows(context.database);
   const storedCount = members.length;
   for (const { childId, authorId, authorName } of rows.filter((row) => row.authorName)) {
-    if (members.some((member) => member.childId === childId && member.userId === authorId))
-      continue;
+    const isAuthor = (member) => member.childId === childId && member.userId === authorId;
+    if (members.some(isAuthor)) continue;
     members.push({
       id: createId(context),
       childId,

@@ -35,8 +35,7 @@ export async function stageChanges(context, localRecords) {
     const data = row && extractRecordData(type, row);
     if (data) sentChanges.push(buildWrite(context, localRecord, data, userId));
     else if (row) await rejectEntry(context, entry, 'invalid_record');
-    else if (base)
-      sentChanges.push(buildSentChange(context, localRecord, base.scope, { operation: 'delete' }));
+    else if (base) sentChanges.push(buildDeletion(context, localRecord));
     else await discardUnsyncedPurge(context, entry);
   }
   await sentChangeTable.upsertRows(context.database, sentChanges);
@@ -79,6 +78,10 @@ function buildWrite(context, localRecord, data, userId) {
   });
   // Without a version, the acknowledgement leaves the outbox entry in place.
   return isAvatarDeferred ? { ...sentChange, version: null } : sentChange;
+}
+
+function buildDeletion(context, localRecord) {
+  return buildSentChange(context, localRecord, localRecord.base.scope, { operation: 'delete' });
 }
 
 function buildSentChange(context, { type, id, base, entry }, scope, fields) {

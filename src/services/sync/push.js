@@ -11,7 +11,7 @@ import { isRejection } from './failures.js';
 import { loadLocalRecords } from './localRecords.js';
 import { getPartitionId, getPartitionParameters, getPartitionPath } from './partitions.js';
 import { applyResults } from './results.js';
-import { forgetUploads, needsUpload, uploadFiles } from './uploads.js';
+import { clearUploadProgress, needsUpload, uploadFiles } from './uploads.js';
 
 // A UTF-16 code unit takes up to 3 bytes in UTF-8. The fourth leaves room for the request's envelope.
 const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 4;
@@ -25,7 +25,7 @@ export async function pushNextRecords(context, run) {
     context,
     (transactionContext) => stageNextRecords(transactionContext, run),
   );
-  forgetUploads(run, readyRecords);
+  clearUploadProgress(run, readyRecords);
   await sendChanges(context, run, sentChanges);
   const hasUploads = await uploadFiles(context, run, waitingRecords);
   return readyRecords.length > 0 || hasUploads;

@@ -18,7 +18,7 @@ import { updateSettings } from '../settings.js';
 // Every function runs in the context's transaction.
 
 /**
- * Forgets the server's copy of the child and queues the rows that the user may write. The next run
+ * Deletes the child's sync state and queues the rows that the user may write. The next run
  * merges them with what the server has, and uploads the rest.
  */
 export async function resetChildSyncState(context, childId) {

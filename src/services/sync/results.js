@@ -38,7 +38,10 @@ export async function applyResults(context, partitionId, sentChanges) {
   }
 }
 
-/** `version` is that of the outbox entry when its change or upload was sent. */
+/**
+ * `version` is that of the outbox entry when its change or upload was sent, or null for a child
+ * whose avatar follows separately.
+ */
 export async function applyRejection(context, { type, id, version }, errorCode) {
   const [localRecord] = await loadLocalRecords(context, [{ type, id }]);
   const { row, base, entry } = localRecord;
@@ -47,7 +50,7 @@ export async function applyRejection(context, { type, id, version }, errorCode) 
     await assignNewIds(context, entry.childId);
   } else if (errorCode === 'forbidden' && (type === 'memory' || (row && base))) {
     await storeLocalRecords(context, [reconcileForbiddenChange(localRecord)]);
-  } else if (entry.version === (version ?? entry.version)) {
+  } else if (version === null || version === entry.version) {
     await rejectEntry(context, entry, errorCode);
   }
 }

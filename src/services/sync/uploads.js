@@ -28,7 +28,7 @@ export function needsUpload(run, localRecord) {
 }
 
 /** Once a record has referenced a file, the server can delete it, so it is never assumed again. */
-export function forgetUploads(run, localRecords) {
+export function clearUploadProgress(run, localRecords) {
   for (const upload of localRecords.flatMap(listUploads)) run.uploads.delete(upload.id);
 }
 
