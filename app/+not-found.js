@@ -1,13 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import ErrorView from '../src/components/common/ErrorView.js';
-import Screen from '../src/components/common/Screen.js';
+import ErrorScreen from '../src/components/common/ErrorScreen.js';
 
 const ROUTE_ERROR = new AppError('not_found', 'pathname matches no route', { reason: 'route' });
 
 export default function NotFoundRoute() {
-  return (
-    <Screen title="">
-      <ErrorView error={ROUTE_ERROR} />
-    </Screen>
-  );
+  return <ErrorScreen error={ROUTE_ERROR} />;
 }

@@ -46,7 +46,7 @@ export default function RecoverLettersRoute() {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
         value={typedCode}
         error={recoverMutation.getFieldError('code')}
         onChangeText={updateTypedCode}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getPrivateBadge } from '../utils/formatters.js';
 import { useSetting } from './useSettings.js';
 
 /** Returns the `StatusPill` props that apply to `memory`. */
@@ -17,7 +18,7 @@ export function useMemoryBadges({
   return [
     kind === 'milestone' && { icon: 'star', label: t('memory.kinds.milestone') },
     hasOtherAuthor && { icon: 'person', label: t('memory.author', { name: authorName }) },
-    isPrivate && { icon: 'lock-closed', color: 'textMuted', label: t('memory.private') },
+    isPrivate && getPrivateBadge(t),
     isConflictCopy && { icon: 'copy', color: 'warning', label: t('memory.conflictCopy') },
     syncState === 'pending' && { color: 'warning', label: t('memory.pending') },
     syncState === 'error' && { color: 'danger', label: t('memory.notSynced') },

@@ -1,7 +1,8 @@
 import { filterMediaByType } from '@minnebo/domain/media.js';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { generateTitle, getFallbackTitle } from '../services/titleSuggestion.js';
+import { generateTitle } from '../services/titleSuggestion.js';
+import { getFallbackTitle } from '../utils/formatters.js';
 import { useJournal } from './useJournal.js';
 
 /**

@@ -9,10 +9,6 @@ const MODEL_TIMEOUT_MS = 5000;
 const MAX_TOKEN_COUNT = 24;
 const MAX_PROMPT_BODY_LENGTH = 500;
 
-export function getFallbackTitle(t, date) {
-  return t('memory.fallbackTitle', { date });
-}
-
 /** Returns the model's title, or null. The model cannot see the photo, so it gets only known facts. */
 export async function generateTitle(context, { childId, date, body }) {
   const t = await getTranslator(context);

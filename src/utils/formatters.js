@@ -1,4 +1,5 @@
 import { getAgeInMonths } from '@minnebo/domain/age.js';
+import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { stripEnclosingQuotes } from '@minnebo/domain/text.js';
 
 const MAX_AGE_SHOWN_IN_MONTHS = 23;
@@ -17,6 +18,12 @@ export function formatDuration(durationSec) {
   return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }
 
+/** Returns `2025` or `2025–2026`. */
+export function formatYearRange({ start, end }) {
+  const [startYear, endYear] = [splitDate(start).year, splitDate(end).year];
+  return startYear === endYear ? String(startYear) : `${startYear}–${endYear}`;
+}
+
 /** Returns the text that stands for a memory in a list or an accessibility label. */
 export function getMemoryLabel(t, { kind, title, body }) {
   return title || body.split('\n')[0] || t(`memory.kinds.${kind}`);
@@ -25,4 +32,13 @@ export function getMemoryLabel(t, { kind, title, body }) {
 /** Puts `text` in the language's quotation marks, once, whether or not the user typed any. */
 export function formatQuote(t, text) {
   return t('format.quote', { text: stripEnclosingQuotes(text) });
+}
+
+export function getFallbackTitle(t, date) {
+  return t('memory.fallbackTitle', { date });
+}
+
+/** Returns the `StatusPill` props that mark private content. */
+export function getPrivateBadge(t) {
+  return { icon: 'lock-closed', color: 'textMuted', label: t('memory.private') };
 }

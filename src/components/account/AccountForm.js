@@ -10,7 +10,7 @@ import FormScreen from '../common/FormScreen.js';
 import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
 import RowContent from '../common/RowContent.js';
-import TextField from '../common/TextField.js';
+import DisplayNameField from './DisplayNameField.js';
 
 export default function AccountForm({ account }) {
   const { t } = useTranslation();
@@ -58,14 +58,11 @@ export default function AccountForm({ account }) {
           subtitle={account.email}
         />
       </ListSection>
-      <TextField
-        label={t('account.displayName')}
-        hint={t('account.displayNameHint')}
+      <DisplayNameField
         error={nameMutation.getFieldError('displayName')}
         value={displayName}
         autoComplete="given-name"
-        autoCapitalize="words"
-        enterKeyHint="done"
+
         onChangeText={setDisplayName}
         onSubmitEditing={saveName}
       />

@@ -1,7 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { useChildren } from '../../hooks/useChildren.js';
-import ErrorView from '../common/ErrorView.js';
-import Screen from '../common/Screen.js';
+import ErrorScreen from '../common/ErrorScreen.js';
 
 /**
  * Renders `children(child)` for `childId`, or for the selected child without it. Sync can delete a
@@ -11,9 +10,5 @@ export default function ChildScreen({ childId, children }) {
   const child = useChildren().find(({ id, isSelected }) => (childId ? id === childId : isSelected));
   if (child) return children(child);
 
-  return (
-    <Screen title="">
-      <ErrorView error={new AppError('not_found', `childId ${childId} does not exist`)} />
-    </Screen>
-  );
+  return <ErrorScreen error={new AppError('not_found', `childId ${childId} does not exist`)} />;
 }

@@ -1,6 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import ErrorView from '../common/ErrorView.js';
-import Screen from '../common/Screen.js';
+import ErrorScreen from '../common/ErrorScreen.js';
 import ChildScreen from './ChildScreen.js';
 
 /** `ChildScreen` for a screen that only the owner can use. The services check the role again. */
@@ -8,11 +7,9 @@ export default function ManagedChildScreen({ childId, children }) {
   function renderScreen(child) {
     if (child.canManage) return children(child);
     return (
-      <Screen title="">
-        <ErrorView
-          error={new AppError('forbidden', `role ${child.role} cannot manage the child`)}
-        />
-      </Screen>
+      <ErrorScreen
+        error={new AppError('forbidden', `role ${child.role} cannot manage the child`)}
+      />
     );
   }
 

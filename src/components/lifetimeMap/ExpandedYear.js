@@ -1,7 +1,7 @@
-import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette.js';
+import { formatYearRange } from '../../utils/formatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
@@ -24,7 +24,7 @@ export default function ExpandedYear({ year, arc, scale, maxMonthCount, onPress 
   const palette = usePalette();
   const isCurrent = year.status === 'current';
   const title = t('lifetimeMap.age', { count: year.ageInYears });
-  const periodText = isCurrent ? t('lifetimeMap.today') : formatCalendarYears(year);
+  const periodText = isCurrent ? t('lifetimeMap.today') : formatYearRange(year);
   const countText = t('lifetimeMap.memories', { count: year.memoryCount });
   const milestoneText =
     year.milestoneCount > 0 && t('lifetimeMap.milestones', { count: year.milestoneCount });
@@ -73,11 +73,6 @@ export default function ExpandedYear({ year, arc, scale, maxMonthCount, onPress 
       </View>
     </AppPressable>
   );
-}
-
-function formatCalendarYears({ start, end }) {
-  const [startYear, endYear] = [splitDate(start).year, splitDate(end).year];
-  return startYear === endYear ? String(startYear) : `${startYear}–${endYear}`;
 }
 
 const styles = StyleSheet.create({

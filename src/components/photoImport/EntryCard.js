@@ -3,6 +3,7 @@ import { normalizeLine } from '@minnebo/domain/text.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getFallbackTitle } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
@@ -20,7 +21,7 @@ function EntryCard({
   onChooseDate,
 }) {
   const { t } = useTranslation();
-  const fallbackTitle = t('memory.fallbackTitle', { date });
+  const fallbackTitle = getFallbackTitle(t, date);
   const title = typedTitle ?? fallbackTitle;
   const { length } = normalizeLine(title);
   const manuallyDatedPhotos = photos.filter((photo) => photo.captureDate !== date);

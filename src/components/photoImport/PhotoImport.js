@@ -2,7 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { useTranslation } from 'react-i18next';
 import { usePickPhotos } from '../../hooks/usePhotoImport.js';
 import Button from '../common/Button.js';
-import ErrorView from '../common/ErrorView.js';
+import ErrorScreen from '../common/ErrorScreen.js';
 import FooterBar from '../common/FooterBar.js';
 import ListSection from '../common/ListSection.js';
 import MessageView from '../common/MessageView.js';
@@ -19,9 +19,7 @@ export default function PhotoImport({ child }) {
 
   if (!child.canAddMemory) {
     return (
-      <ScrollScreen title="">
-        <ErrorView error={new AppError('forbidden', `role ${child.role} cannot add memories`)} />
-      </ScrollScreen>
+      <ErrorScreen error={new AppError('forbidden', `role ${child.role} cannot add memories`)} />
     );
   }
   if (pickMutation.data?.length > 0) {

@@ -2,7 +2,7 @@ import { filterVisualMedia } from '@minnebo/domain/media.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChildren } from '../../hooks/useChildren.js';
-import { getMemoryLabel } from '../../utils/formatters.js';
+import { getMemoryLabel, getPrivateBadge } from '../../utils/formatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import BadgeRow from '../common/BadgeRow.js';
@@ -27,7 +27,7 @@ export default function DeletedMemoryCard({ memory, onRestore, onPurge }) {
       color: remainingDayCount <= WARNING_DAY_COUNT ? 'danger' : 'textMuted',
       label: t('recentlyDeleted.daysLeft', { count: remainingDayCount }),
     },
-    isPrivate && { icon: 'lock-closed', color: 'textMuted', label: t('memory.private') },
+    isPrivate && getPrivateBadge(t),
   ].filter(Boolean);
 
   return (

@@ -3,6 +3,7 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
+import { getAspectRatio } from '../media/aspectRatio.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 
 const PAPER_ASPECT_RATIO = 0.74;
@@ -37,7 +38,7 @@ export default function BookCover({ title, photo, width }) {
 }
 
 function fitPhoto(photo, maxDimension) {
-  const aspectRatio = photo.width / photo.height || 1;
+  const aspectRatio = getAspectRatio(photo);
   return { aspectRatio, width: maxDimension * Math.min(1, aspectRatio) };
 }
 

@@ -14,12 +14,12 @@ const PICTURE_SIZE = 72;
 export default function ChapterRow({ yearbookId, chapter }) {
   const { t } = useTranslation();
   const { month, title, text, photos, isPrivate } = chapter;
-  const number = t('yearbook.book.chapter', { month });
+  const chapterLabel = t('yearbook.book.chapter', { month });
   const photoCountText = photos.length > 0 && t('yearbook.photoCount', { count: photos.length });
 
   return (
     <AppPressable
-      label={[number, title, photoCountText, isPrivate && t('memory.private')]
+      label={[chapterLabel, title, photoCountText, isPrivate && t('memory.private')]
         .filter(Boolean)
         .join(', ')}
       onPress={() =>
@@ -34,7 +34,7 @@ export default function ChapterRow({ yearbookId, chapter }) {
       )}
       <View style={styles.text}>
         <AppText variant="caption" weight="semiBold" color="accent">
-          {[number, photoCountText].filter(Boolean).join(' · ')}
+          {[chapterLabel, photoCountText].filter(Boolean).join(' · ')}
         </AppText>
         <AppText weight="semiBold">{title}</AppText>
         <AppText variant="small" color="textMuted" numberOfLines={2}>

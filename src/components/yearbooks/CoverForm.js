@@ -36,7 +36,7 @@ export default function CoverForm({ yearbook }) {
         label={t('yearbook.coverTitle')}
         value={values.title}
         error={form.getFieldError('title')}
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={(title) => updateValues({ title })}
       />
       <Field label={t('yearbook.coverPhoto')}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getPrivateBadge } from '../../utils/formatters.js';
 import StatusPill from '../common/StatusPill.js';
 
 export default function PrivatePill() {
@@ -7,7 +8,7 @@ export default function PrivatePill() {
   // StatusPill aligns itself to the start, so the wrapper lets the parent decide the alignment.
   return (
     <View>
-      <StatusPill icon="lock-closed" color="textMuted" label={t('memory.private')} />
+      <StatusPill {...getPrivateBadge(t)} />
     </View>
   );
 }

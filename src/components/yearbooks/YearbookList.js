@@ -1,9 +1,9 @@
-import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useYearbookCovers } from '../../hooks/useYearbooks.js';
+import { formatYearRange } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
@@ -52,7 +52,7 @@ export default function YearbookList({ child }) {
           >
             <BookCover title={title} photo={photo} width={width} />
             <AppText variant="caption" color="textMuted" align="center">
-              {formatYears(start, end)}
+              {formatYearRange({ start, end })}
             </AppText>
           </AppPressable>
         ))}
@@ -74,10 +74,6 @@ export default function YearbookList({ child }) {
       <QueryView query={coversQuery}>{renderCovers}</QueryView>
     </ScrollScreen>
   );
-}
-
-function formatYears(start, end) {
-  return [...new Set([splitDate(start).year, splitDate(end).year])].join('–');
 }
 
 const styles = StyleSheet.create({

@@ -3,13 +3,13 @@ import { MAX_TITLE_LENGTH } from '@minnebo/domain/recordSchemas.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
 import pLimit from 'p-limit';
 import { throwIfAborted } from '../../utils/cancellation.js';
+import { getFallbackTitle } from '../../utils/formatters.js';
 import { getWritableChild } from '../access.js';
 import { deleteAssetFiles, deleteMediaFiles, listMediaPaths } from '../media/files.js';
 import { importAsset } from '../media/importing.js';
 import { buildMemory, saveMemory } from '../memories.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
-import { getFallbackTitle } from '../titleSuggestion.js';
 import { runWithImportMarker } from './cleanup.js';
 
 // A decoded 48-megapixel photo holds about 200 MB of native memory.
