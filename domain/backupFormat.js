@@ -35,11 +35,6 @@ const mediaSchema = z.array(
   }),
 );
 
-function defineCollection(dataSchema, extraFields) {
-  const isSynced = z.boolean().default(false);
-  return z.array(z.object({ id: idSchema, ...dataSchema.shape, ...extraFields, isSynced }));
-}
-
 const manifestSchema = z.object({
   format: z.literal(FORMAT_NAME),
   formatVersion: z.literal(FORMAT_VERSION),
@@ -95,6 +90,11 @@ export function listMediaItems({ children, memories }) {
   return [...children, ...memories].flatMap((record) => record.media);
 }
 
+function defineCollection(dataSchema, extraFields) {
+  const isSynced = z.boolean().default(false);
+  return z.array(z.object({ id: idSchema, ...dataSchema.shape, ...extraFields, isSynced }));
+}
+
 function parseJson(text) {
   try {
     // trimStart also removes a byte order mark.
@@ -112,6 +112,11 @@ function normalizeTimestamp(value) {
   return timestamp ? new Date(timestamp).toISOString() : value;
 }
 
+function createFieldError(path, message) {
+  const location = z.core.toDotPath(path);
+  return createBackupError('invalidField', `${location}: ${message}`, { location });
+}
+
 function validateReferences(manifest) {
   const childIds = new Set(manifest.children.map((child) => child.id));
   const recordIds = new Set();
@@ -124,9 +129,4 @@ function validateReferences(manifest) {
       recordIds.add(id);
     }
   }
-}
-
-function createFieldError(path, message) {
-  const location = z.core.toDotPath(path);
-  return createBackupError('invalidField', `${location}: ${message}`, { location });
 }

@@ -1,8 +1,3 @@
-// expo-sqlite ends a string at its first NUL, which text that is pasted from a PDF can contain.
-function normalizeCharacters(text) {
-  return text.replaceAll('\0', '').normalize('NFC');
-}
-
 /** Normalizes a name or title to NFC with single spaces. */
 export function normalizeLine(text) {
   return normalizeCharacters(text).replace(/\s+/g, ' ').trim();
@@ -27,4 +22,9 @@ export function normalizeSearchText(text) {
 
 export function stripEnclosingQuotes(text) {
   return text.replace(/^["“”]([^"“”]*)["“”]$/, '$1').trim();
+}
+
+// expo-sqlite ends a string at its first NUL, which text that is pasted from a PDF can contain.
+function normalizeCharacters(text) {
+  return text.replaceAll('\0', '').normalize('NFC');
 }

@@ -13,10 +13,6 @@ export const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 6
 // An empty `photoIds` means "use the suggestion", so choosing no photos needs its own value.
 const EMPTY_PHOTO_SELECTION = [NIL_UUID];
 
-function listIntegers(first, last) {
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
-}
-
 /** Returns the years that have begun, up to the age of 18. Years of life start at 1. */
 export function listYears({ yearType, birthDate, today }) {
   if (yearType === 'age') {
@@ -93,4 +89,8 @@ export function decodeChapter({ text, isTextEdited, photoIds }) {
     text: isTextEdited ? text : null,
     photoIds: photoIds.length > 0 ? photoIds.filter((id) => id !== NIL_UUID) : null,
   };
+}
+
+function listIntegers(first, last) {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }

@@ -14,12 +14,6 @@ import { createReceiptVerifiers } from './stores/index.js';
 // Closes the socket of a phone that lost its network, which releases the upload that it held.
 const SOCKET_INACTIVITY_TIMEOUT_MS = 30_000;
 
-/** iOS would otherwise keep pulled pages, with their private text and letter keys, in its cache. */
-function forbidCaching(_request, reply, done) {
-  reply.header('Cache-Control', 'private, no-store');
-  done();
-}
-
 /**
  * Returns a Fastify instance that is neither listening nor ready. `getNow` returns a Date, and
  * `logger` is false or Fastify's logger options.
@@ -66,4 +60,10 @@ export async function buildServer({
   server.register(registerMediaRoutes);
   server.register(registerFamilyRoutes);
   return server;
+}
+
+/** iOS would otherwise keep pulled pages, with their private text and letter keys, in its cache. */
+function forbidCaching(_request, reply, done) {
+  reply.header('Cache-Control', 'private, no-store');
+  done();
 }

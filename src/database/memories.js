@@ -44,15 +44,6 @@ export const memoryTable = {
     table.upsertRows(transaction, memories.map(addFilterFields)),
 };
 
-function addFilterFields(memory) {
-  return {
-    ...memory,
-    hasVisualMedia: Number(filterVisualMedia(memory.media).length > 0),
-    hasAudio: Number(filterMediaByType(memory.media, 'audio').length > 0),
-    searchText: `${normalizeSearchText(memory.title)}\n${normalizeSearchText(memory.body)}`,
-  };
-}
-
 /** Returns the undeleted memories from `start` through `end`, oldest first. */
 export function selectMemoriesInRange(database, { childId, start, end }) {
   return memoryTable.selectRows(
@@ -82,4 +73,13 @@ export async function countVoiceMemories(database, childId) {
     [childId],
   );
   return rowCount;
+}
+
+function addFilterFields(memory) {
+  return {
+    ...memory,
+    hasVisualMedia: Number(filterVisualMedia(memory.media).length > 0),
+    hasAudio: Number(filterMediaByType(memory.media, 'audio').length > 0),
+    searchText: `${normalizeSearchText(memory.title)}\n${normalizeSearchText(memory.body)}`,
+  };
 }

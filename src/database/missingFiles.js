@@ -11,21 +11,6 @@ const VARIANT_COLUMNS = {
   original: { key: 'remote_key', path: 'local_path', contentType: 'content_type', bytes: 'bytes' },
 };
 
-function selectSyncedFiles(database, variant, clauses, parameters) {
-  const { key, path, contentType, bytes } = VARIANT_COLUMNS[variant];
-  // CROSS JOIN makes SQLite start from the index on the path, so an idle run reads almost no rows.
-  return database.getRows(
-    `SELECT '${variant}' AS variant, record_id AS recordId, ${key} AS remoteKey, ${path} AS path,
-       ${contentType} AS contentType, ${bytes} AS bytes, sync_bases.child_id AS childId, scope
-     FROM media_items
-     CROSS JOIN sync_bases ON sync_bases.id = record_id
-     CROSS JOIN children ON children.id = sync_bases.child_id
-     LEFT JOIN memories ON memories.id = record_id
-     WHERE (access_status = 'active' OR scope = 'private') AND ${clauses}`,
-    parameters,
-  );
-}
-
 /** Returns avatars first, and then the newest memories. */
 export function selectMissingThumbnails(database, { skippedKeys, limit }) {
   return selectSyncedFiles(
@@ -67,6 +52,21 @@ export async function updateFilePaths(transaction, files) {
     if (!(await updateFilePath(transaction, file))) unusedPaths.push(file.path);
   }
   return unusedPaths;
+}
+
+function selectSyncedFiles(database, variant, clauses, parameters) {
+  const { key, path, contentType, bytes } = VARIANT_COLUMNS[variant];
+  // CROSS JOIN makes SQLite start from the index on the path, so an idle run reads almost no rows.
+  return database.getRows(
+    `SELECT '${variant}' AS variant, record_id AS recordId, ${key} AS remoteKey, ${path} AS path,
+       ${contentType} AS contentType, ${bytes} AS bytes, sync_bases.child_id AS childId, scope
+     FROM media_items
+     CROSS JOIN sync_bases ON sync_bases.id = record_id
+     CROSS JOIN children ON children.id = sync_bases.child_id
+     LEFT JOIN memories ON memories.id = record_id
+     WHERE (access_status = 'active' OR scope = 'private') AND ${clauses}`,
+    parameters,
+  );
 }
 
 async function updateFilePath(transaction, { variant, recordId, childId, remoteKey, path }) {

@@ -49,10 +49,6 @@ const IS_CURRENT = `(period <> 'year' OR start LIKE '%-01-01' OR start ${IN_LIST
 const QUERY_CONDITION = `child_id = ? AND period = coalesce(?, period)
   AND (sent_at IS NOT NULL OR (NOT ? AND (is_story_edited OR (${IS_CURRENT}))))`;
 
-function listQueryParameters({ childId, period, isSentOnly, birthdays }) {
-  return [childId, period, Number(isSentOnly), JSON.stringify(birthdays)];
-}
-
 /** Returns up to `limit` summaries, newest first. */
 export function selectRecapPage(database, query, { offset, limit }) {
   return recapSummaryTable.selectRows(
@@ -101,4 +97,8 @@ export function selectDuePeriods(database, { childId, periods, minMemoryCount })
      ORDER BY periods."end" DESC, periods.start DESC`,
     [JSON.stringify(periods), childId, minMemoryCount, childId],
   );
+}
+
+function listQueryParameters({ childId, period, isSentOnly, birthdays }) {
+  return [childId, period, Number(isSentOnly), JSON.stringify(birthdays)];
 }

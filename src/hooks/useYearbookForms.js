@@ -7,26 +7,6 @@ import { indexById, listIds } from '../utils/collections.js';
 import { useDiscardGuard } from './useDiscardGuard.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
-/** Holds `values` that `saveValues` stores in `baseRecord`, and asks before they are discarded. */
-function useRecordForm(saveValues, baseRecord, initialValues) {
-  const [values, setValues] = useState(initialValues);
-  const { closeForm } = useDiscardGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
-  const mutation = useServiceMutation(saveValues, { onSuccess: closeForm });
-
-  function updateValues(changes) {
-    mutation.clearError();
-    setValues((current) => ({ ...current, ...changes }));
-  }
-
-  return {
-    values,
-    isSaving: mutation.isSubmitted,
-    getFieldError: mutation.getFieldError,
-    updateValues,
-    saveForm: () => mutation.mutate({ ...values, baseRecord }),
-  };
-}
-
 export function useCoverForm({ record, cover, photos }) {
   const form = useRecordForm(saveCover, record, {
     title: cover.title,
@@ -73,5 +53,25 @@ export function useChapterForm(chapter) {
     appendText: (paragraph) => setText(`${text.trim()}\n\n${paragraph}`.trim()),
     setPhotos: (photos) => updateValues({ photoIds: listIds(photos) }),
     resetPhotos: () => updateValues({ photoIds: null }),
+  };
+}
+
+/** Holds `values` that `saveValues` stores in `baseRecord`, and asks before they are discarded. */
+function useRecordForm(saveValues, baseRecord, initialValues) {
+  const [values, setValues] = useState(initialValues);
+  const { closeForm } = useDiscardGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
+  const mutation = useServiceMutation(saveValues, { onSuccess: closeForm });
+
+  function updateValues(changes) {
+    mutation.clearError();
+    setValues((current) => ({ ...current, ...changes }));
+  }
+
+  return {
+    values,
+    isSaving: mutation.isSubmitted,
+    getFieldError: mutation.getFieldError,
+    updateValues,
+    saveForm: () => mutation.mutate({ ...values, baseRecord }),
   };
 }

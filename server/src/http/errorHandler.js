@@ -24,6 +24,18 @@ const CODE_BY_LIBRARY_STATUS = {
 };
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
 
+export function handleError(error, request, reply) {
+  const { statusCode, ...body } = describeError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  if (statusCode === 429) reply.header('Retry-After', Math.ceil(body.retryAfterMs / 1000));
+  reply.errorCode = body.code;
+  reply.code(statusCode).type('application/json').send({ error: body });
+}
+
+export function handleNotFound(request) {
+  throw new AppError('not_found', `no ${request.method} route matches the path`);
+}
+
 /** A 5xx response has a fixed message. Its cause goes only to the log. */
 function describeError(error) {
   const { code, message, details, statusCode } = error;
@@ -41,16 +53,4 @@ function describeError(error) {
     return { statusCode: 507, code: 'internal_error', message: 'server storage is full' };
   }
   return { statusCode: 500, code: 'internal_error', message: 'internal server error' };
-}
-
-export function handleError(error, request, reply) {
-  const { statusCode, ...body } = describeError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
-  if (statusCode === 429) reply.header('Retry-After', Math.ceil(body.retryAfterMs / 1000));
-  reply.errorCode = body.code;
-  reply.code(statusCode).type('application/json').send({ error: body });
-}
-
-export function handleNotFound(request) {
-  throw new AppError('not_found', `no ${request.method} route matches the path`);
 }

@@ -7,18 +7,6 @@ export function getBearerToken(request) {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-function getAddressKey(request) {
-  return normalizeIP(request.ip);
-}
-
-async function enforceRateLimit(checkLimit, request) {
-  const { isExceeded, max, ttl } = await checkLimit(request);
-  if (!isExceeded) return;
-  throw new AppError('rate_limited', `request count exceeds ${max} per minute`, {
-    retryAfterMs: ttl,
-  });
-}
-
 /**
  * Sets `request.accountId` and applies the rate limits before a body is read. A route needs a token
  * unless its config has `isPublic`. Routes with `hasStrictLimit` share 1% of the limit per address.
@@ -48,5 +36,17 @@ export async function addRequestGuard(server) {
     if (!request.accountId && !isPublic && !request.is404) {
       throw new AppError('unauthenticated', 'Authorization holds no valid bearer token');
     }
+  });
+}
+
+function getAddressKey(request) {
+  return normalizeIP(request.ip);
+}
+
+async function enforceRateLimit(checkLimit, request) {
+  const { isExceeded, max, ttl } = await checkLimit(request);
+  if (!isExceeded) return;
+  throw new AppError('rate_limited', `request count exceeds ${max} per minute`, {
+    retryAfterMs: ttl,
   });
 }

@@ -46,15 +46,6 @@ export function renderGallery(images) {
     </tr></table>`;
 }
 
-function renderImages(images) {
-  return images
-    .map(
-      ({ url, description }) => `<img src="${escapeHtml(url)}" alt="${escapeHtml(description)}"
-        width="100%" style="display:block;margin-bottom:8px;border-radius:20px">`,
-    )
-    .join('');
-}
-
 export function renderDocument({ language, title, subtitle, contentHtml, footer }) {
   return `<!doctype html>
 <html lang="${escapeHtml(language)}">
@@ -87,4 +78,13 @@ export function renderDocument({ language, title, subtitle, contentHtml, footer 
   </table>
 </body>
 </html>`;
+}
+
+function renderImages(images) {
+  return images
+    .map(
+      ({ url, description }) => `<img src="${escapeHtml(url)}" alt="${escapeHtml(description)}"
+        width="100%" style="display:block;margin-bottom:8px;border-radius:20px">`,
+    )
+    .join('');
 }

@@ -21,21 +21,6 @@ const TEXTS = {
   },
 };
 
-function formatDateRange({ period, start, end }, language) {
-  const dateFormat = new Intl.DateTimeFormat(language, {
-    day: period === 'week' ? 'numeric' : undefined,
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-  });
-  return dateFormat.formatRange(new Date(start), new Date(end));
-}
-
-function createInlineAttachment(path, index) {
-  const filename = `minnebo-${index + 1}.jpg`;
-  return { path, filename, cid: `${filename}@minnebo`, contentType: JPEG_CONTENT_TYPE };
-}
-
 /**
  * Returns the nodemailer fields of a recap email. The thumbnails are attached, not linked, because
  * a signed URL expires before most emails are read.
@@ -57,4 +42,19 @@ export function buildRecapMessage({ language, childName, recap, thumbnailPaths }
     html: renderDocument({ language, title, subtitle, contentHtml, footer }),
     attachments,
   };
+}
+
+function formatDateRange({ period, start, end }, language) {
+  const dateFormat = new Intl.DateTimeFormat(language, {
+    day: period === 'week' ? 'numeric' : undefined,
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+  return dateFormat.formatRange(new Date(start), new Date(end));
+}
+
+function createInlineAttachment(path, index) {
+  const filename = `minnebo-${index + 1}.jpg`;
+  return { path, filename, cid: `${filename}@minnebo`, contentType: JPEG_CONTENT_TYPE };
 }

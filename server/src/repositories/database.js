@@ -13,30 +13,6 @@ export const DATABASE_FILES = [
 // A statement waits this long for the lock of an operator command.
 const BUSY_TIMEOUT_MS = 20_000;
 
-function configureConnection(connection) {
-  for (const { schema } of DATABASE_FILES) {
-    // Under WAL, a transaction across two files is not atomic, and a crash could tear a move.
-    connection.pragma(`${schema}.journal_mode = TRUNCATE`);
-    connection.pragma(`${schema}.synchronous = FULL`);
-    // Without this, the text of a memory that became private stays in the free pages of shared.db.
-    connection.pragma(`${schema}.secure_delete = ON`);
-  }
-  connection.pragma('foreign_keys = ON');
-  connection.pragma('temp_store = MEMORY');
-}
-
-function applyMigrations(connection) {
-  const version = connection.pragma('user_version', { simple: true });
-  if (version === MIGRATIONS.length) return;
-  if (version > MIGRATIONS.length) {
-    throw new Error(`schema version ${version} exceeds the supported version ${MIGRATIONS.length}`);
-  }
-  connection.transaction(() => {
-    for (const script of MIGRATIONS.slice(version)) connection.exec(script);
-    connection.pragma(`user_version = ${MIGRATIONS.length}`);
-  })();
-}
-
 /** Opens shared.db with private.db attached, and migrates both. */
 export function openDatabase(dataDirectory) {
   const [sharedPath, privatePath] = DATABASE_FILES.map(({ fileName }) =>
@@ -83,4 +59,28 @@ export function vacuumDatabases({ connection }) {
   // The temporary copy is as large as the database.
   connection.pragma('temp_store = FILE');
   for (const { schema } of DATABASE_FILES) connection.exec(`VACUUM ${schema}`);
+}
+
+function configureConnection(connection) {
+  for (const { schema } of DATABASE_FILES) {
+    // Under WAL, a transaction across two files is not atomic, and a crash could tear a move.
+    connection.pragma(`${schema}.journal_mode = TRUNCATE`);
+    connection.pragma(`${schema}.synchronous = FULL`);
+    // Without this, the text of a memory that became private stays in the free pages of shared.db.
+    connection.pragma(`${schema}.secure_delete = ON`);
+  }
+  connection.pragma('foreign_keys = ON');
+  connection.pragma('temp_store = MEMORY');
+}
+
+function applyMigrations(connection) {
+  const version = connection.pragma('user_version', { simple: true });
+  if (version === MIGRATIONS.length) return;
+  if (version > MIGRATIONS.length) {
+    throw new Error(`schema version ${version} exceeds the supported version ${MIGRATIONS.length}`);
+  }
+  connection.transaction(() => {
+    for (const script of MIGRATIONS.slice(version)) connection.exec(script);
+    connection.pragma(`user_version = ${MIGRATIONS.length}`);
+  })();
 }

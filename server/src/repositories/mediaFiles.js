@@ -29,26 +29,6 @@ export function getPartialPath(dataDirectory, partition, remoteKey) {
   return getMediaPath(dataDirectory, partition, remoteKey) + PARTIAL_EXTENSION;
 }
 
-/**
- * Yields `chunks`, and flushes the file in the background while they arrive. A single flush at the
- * end of a large file would delay its response, and every commit that waits for the same disk.
- */
-async function* flushPeriodically(chunks, descriptor) {
-  let pendingFlush;
-  let unflushedBytes = 0;
-  for await (const chunk of chunks) {
-    yield chunk;
-    unflushedBytes += chunk.length;
-    if (unflushedBytes < FLUSH_INTERVAL_BYTES) continue;
-    unflushedBytes = 0;
-    await pendingFlush;
-    pendingFlush = promisify(fs.fdatasync)(descriptor);
-    // The next await throws a failure. Until then, it must not count as an unhandled rejection.
-    pendingFlush.catch(() => {});
-  }
-  await pendingFlush;
-}
-
 /** Writes `chunks` at `startOffset`, flushes them to disk and returns their byte count. */
 export async function writeChunks(partialPath, startOffset, chunks) {
   if (startOffset === 0) {
@@ -84,15 +64,6 @@ export function flushPath(entryPath) {
   }
 }
 
-async function listEntryNames(directory) {
-  try {
-    return await readdir(directory);
-  } catch (error) {
-    if (error.code === 'ENOENT') return [];
-    throw error;
-  }
-}
-
 export async function listStoredPartitions(dataDirectory, scope) {
   const names = await listEntryNames(path.join(dataDirectory, MEDIA_DIRECTORY_NAME, scope));
   return names.map((id) => ({ scope, id }));
@@ -104,4 +75,33 @@ export async function listStoredFiles(dataDirectory, partition) {
     remoteKey: path.basename(name, PARTIAL_EXTENSION),
     isPartial: name.endsWith(PARTIAL_EXTENSION),
   }));
+}
+
+/**
+ * Yields `chunks`, and flushes the file in the background while they arrive. A single flush at the
+ * end of a large file would delay its response, and every commit that waits for the same disk.
+ */
+async function* flushPeriodically(chunks, descriptor) {
+  let pendingFlush;
+  let unflushedBytes = 0;
+  for await (const chunk of chunks) {
+    yield chunk;
+    unflushedBytes += chunk.length;
+    if (unflushedBytes < FLUSH_INTERVAL_BYTES) continue;
+    unflushedBytes = 0;
+    await pendingFlush;
+    pendingFlush = promisify(fs.fdatasync)(descriptor);
+    // The next await throws a failure. Until then, it must not count as an unhandled rejection.
+    pendingFlush.catch(() => {});
+  }
+  await pendingFlush;
+}
+
+async function listEntryNames(directory) {
+  try {
+    return await readdir(directory);
+  } catch (error) {
+    if (error.code === 'ENOENT') return [];
+    throw error;
+  }
 }

@@ -16,10 +16,6 @@ const SELECT_MOVED_RECORD = {
       AND account_id = :accountId AND status = 'active'`,
 };
 
-function parseRecord(row) {
-  return { ...row, data: JSON.parse(row.data) };
-}
-
 /** A tombstone has `data: null`. */
 export function findRecord(database, partition, id) {
   const row = database.getScopedStatement(partition.scope, SELECT_RECORD).get(id, partition.id);
@@ -50,14 +46,6 @@ export function saveRecord(database, partition, { type, id, revision, authorId, 
   database
     .getScopedStatement(partition.scope, sql)
     .run(id, partition.id, revision, type, authorId, dataJson);
-}
-
-function buildPullSql(scope, columns) {
-  return `
-    SELECT ${columns} FROM {scope}_records AS record
-    WHERE partition_id = :partitionId AND revision > :since
-      AND (data IS NOT NULL OR NOT EXISTS (${SELECT_MOVED_RECORD[scope]}))
-    ORDER BY revision LIMIT :limit`;
 }
 
 /** Lists the byte length of the data of the first `limit` records after `since`. */
@@ -96,4 +84,16 @@ export function deletePrivateRecordsOfChild(database, accountId, childId) {
     DELETE FROM private_records WHERE partition_id = ? AND data ->> 'childId' = ?
     RETURNING ${RECORD_COLUMNS}`;
   return database.getStatement(sql).all(accountId, childId).map(parseRecord);
+}
+
+function parseRecord(row) {
+  return { ...row, data: JSON.parse(row.data) };
+}
+
+function buildPullSql(scope, columns) {
+  return `
+    SELECT ${columns} FROM {scope}_records AS record
+    WHERE partition_id = :partitionId AND revision > :since
+      AND (data IS NOT NULL OR NOT EXISTS (${SELECT_MOVED_RECORD[scope]}))
+    ORDER BY revision LIMIT :limit`;
 }

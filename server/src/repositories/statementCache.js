@@ -1,11 +1,3 @@
-function memoizeByKey(computeValue) {
-  const values = new Map();
-  return (key) => {
-    if (!values.has(key)) values.set(key, computeValue(key));
-    return values.get(key);
-  };
-}
-
 export function createStatementCache(connection) {
   const getStatement = memoizeByKey((sql) => connection.prepare(sql));
   const getScopeCache = memoizeByKey((scope) =>
@@ -21,4 +13,12 @@ export function createStatementCache(connection) {
   }
 
   return { getStatement, getScopedStatement };
+}
+
+function memoizeByKey(computeValue) {
+  const values = new Map();
+  return (key) => {
+    if (!values.has(key)) values.set(key, computeValue(key));
+    return values.get(key);
+  };
 }

@@ -26,10 +26,6 @@ const REPORT_OPTIONS = {
 };
 const idParameterSchema = z.object({ id: idSchema });
 
-function getPageLanguage(headers) {
-  return /^sv\b/i.test(headers['accept-language'] ?? '') ? 'sv' : 'en';
-}
-
 export async function registerFamilyRoutes(server) {
   const { context } = server;
 
@@ -73,4 +69,8 @@ export async function registerFamilyRoutes(server) {
     await submitReport(context, accountId, parseInput(reportSchema, body));
     return reply.code(204).send();
   });
+}
+
+function getPageLanguage(headers) {
+  return /^sv\b/i.test(headers['accept-language'] ?? '') ? 'sv' : 'en';
 }

@@ -7,11 +7,18 @@ import { parseInput } from '../utils/parseInput.js';
 const CONTENT_RANGE_PATTERN = /^bytes (\d+)-(\d+)\/(\d+)$/;
 const targetSchema = z.object({ remoteKey: idSchema, childId: idSchema.optional() });
 
-function parseContentType({ mediaType }) {
-  if (contentTypeSchema.safeParse(mediaType).success) return mediaType;
-  throw new AppError(
-    'unsupported_media_type',
-    'Content-Type is not image/jpeg, video/* or audio/*',
+export async function registerUploadRoutes(server) {
+  // Within this plugin, Fastify leaves the body unread, so that the route can stream it to disk.
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser('*', (_request, _payload, done) => done(null));
+
+  server.put('/media/:remoteKey', (request) =>
+    uploadMedia(server.context, request.accountId, {
+      ...parseInput(targetSchema, { ...request.query, ...request.params }),
+      ...parseSizeHeaders(request.headers),
+      contentType: parseContentType(request),
+      chunks: readBody(request.raw),
+    }),
   );
 }
 
@@ -28,6 +35,14 @@ function parseSizeHeaders({ 'content-range': contentRange, 'content-length': con
   return { range: { startOffset: start, byteCount: end - start + 1 }, declaredBytes: total };
 }
 
+function parseContentType({ mediaType }) {
+  if (contentTypeSchema.safeParse(mediaType).success) return mediaType;
+  throw new AppError(
+    'unsupported_media_type',
+    'Content-Type is not image/jpeg, video/* or audio/*',
+  );
+}
+
 async function* readBody(stream) {
   try {
     yield* stream.iterator({ destroyOnReturn: false });
@@ -37,19 +52,4 @@ async function* readBody(stream) {
     // Discards the rest of a rejected body, so that a client that is still sending gets the error.
     stream.resume();
   }
-}
-
-export async function registerUploadRoutes(server) {
-  // Within this plugin, Fastify leaves the body unread, so that the route can stream it to disk.
-  server.removeAllContentTypeParsers();
-  server.addContentTypeParser('*', (_request, _payload, done) => done(null));
-
-  server.put('/media/:remoteKey', (request) =>
-    uploadMedia(server.context, request.accountId, {
-      ...parseInput(targetSchema, { ...request.query, ...request.params }),
-      ...parseSizeHeaders(request.headers),
-      contentType: parseContentType(request),
-      chunks: readBody(request.raw),
-    }),
-  );
 }

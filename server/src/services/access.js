@@ -11,10 +11,6 @@ import {
 // Every access decision of the server. A granted access is `{ accountId, partition, role }`.
 // A write is authorized inside its transaction, so a concurrent removal cannot be overtaken.
 
-function assertPermitted(isPermitted, role, action) {
-  if (!isPermitted) throw new AppError('forbidden', `role ${role} cannot ${action}`);
-}
-
 /** Fails if the account was deleted after its token was checked. */
 export function authorizePrivateScope(database, accountId) {
   const partition = getPrivatePartition(accountId);
@@ -97,4 +93,8 @@ export function authorizeMembershipChange(database, accountId, membershipId, { i
   assertPermitted(canManageChild(role) || isSelf, role, `change membership ${membershipId}`);
   assertPermitted(membership.role !== 'owner', role, "change the owner's membership");
   return membership;
+}
+
+function assertPermitted(isPermitted, role, action) {
+  if (!isPermitted) throw new AppError('forbidden', `role ${role} cannot ${action}`);
 }

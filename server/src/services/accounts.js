@@ -22,11 +22,6 @@ import { createToken } from './tokens.js';
 
 export const DEFAULT_LANGUAGE = 'en';
 
-function getProfile(database, accountId) {
-  const { id, email, displayName } = findAccount(database, accountId);
-  return { id, email, displayName };
-}
-
 /** Returns `{ token, account }`, and creates a missing account. Runs in the caller's transaction. */
 export function createSession(context, { email, language }) {
   const { database, getNowMs } = context;
@@ -63,4 +58,9 @@ export function deleteAccountData(context, accountId) {
     deleteSignInState(database, findAccount(database, accountId).email);
     deleteAccount(database, accountId);
   });
+}
+
+function getProfile(database, accountId) {
+  const { id, email, displayName } = findAccount(database, accountId);
+  return { id, email, displayName };
 }

@@ -21,6 +21,39 @@ const MANIFEST_NAME = 'backup.json';
 const DATABASE_NAMES = DATABASE_FILES.map(({ fileName }) => fileName);
 const ENTRY_NAMES = [...DATABASE_NAMES, MEDIA_DIRECTORY_NAME];
 
+export function createBackup(dataDirectory, backupDirectory) {
+  return withDatabase(dataDirectory, async (database) => {
+    await mkdir(backupDirectory, { recursive: true, mode: 0o700 });
+    const existingNames = await readdir(backupDirectory);
+    if (existingNames.length > 0) throw new Error(`directory ${backupDirectory} is not empty`);
+
+    await withStagingDirectory(dataDirectory, async (snapshotDirectory) => {
+      await createSnapshot(database, dataDirectory, snapshotDirectory);
+      await copyEntries(snapshotDirectory, backupDirectory);
+    });
+    const manifest = JSON.stringify({ createdAt: new Date() });
+    await writeFile(path.join(backupDirectory, MANIFEST_NAME), manifest, { flush: true });
+  });
+}
+
+/** The current data is replaced only after the backup has been copied and checked. */
+export async function restoreBackup(dataDirectory, backupDirectory) {
+  if (!existsSync(path.join(backupDirectory, MANIFEST_NAME))) {
+    throw new Error(`directory ${backupDirectory} is not a complete backup: no ${MANIFEST_NAME}`);
+  }
+  const directoryLock = lockDataDirectory(dataDirectory);
+  try {
+    await withStagingDirectory(dataDirectory, async (stagingDirectory) => {
+      await copyEntries(backupDirectory, stagingDirectory);
+      await withDatabase(stagingDirectory, assertIntegrity);
+      await withDatabase(stagingDirectory, revokeRestoredAccess);
+      await replaceEntries(stagingDirectory, dataDirectory);
+    });
+  } finally {
+    directoryLock.close();
+  }
+}
+
 /** The directory is inside `dataDirectory`, because links and renames need one file system. */
 async function withStagingDirectory(dataDirectory, task) {
   const stagingDirectory = await mkdtemp(path.join(dataDirectory, 'staging-'));
@@ -28,29 +61,6 @@ async function withStagingDirectory(dataDirectory, task) {
     await task(stagingDirectory);
   } finally {
     await rm(stagingDirectory, { recursive: true });
-  }
-}
-
-async function copyEntries(sourceDirectory, targetDirectory) {
-  for (const name of ENTRY_NAMES) {
-    await cp(path.join(sourceDirectory, name), path.join(targetDirectory, name), {
-      recursive: true,
-    });
-  }
-  for (const name of await readdir(targetDirectory, { recursive: true })) {
-    flushPath(path.join(targetDirectory, name));
-  }
-}
-
-function linkMediaFiles(database, dataDirectory, snapshotDirectory) {
-  for (const scope of SCOPES) {
-    for (const { partitionId, remoteKey } of iterateCompleteMediaRows(database, scope)) {
-      const partition = { scope, id: partitionId };
-      linkFile(
-        getMediaPath(dataDirectory, partition, remoteKey),
-        getMediaPath(snapshotDirectory, partition, remoteKey),
-      );
-    }
   }
 }
 
@@ -71,19 +81,27 @@ async function createSnapshot(database, dataDirectory, snapshotDirectory) {
   connection.exec('COMMIT');
 }
 
-export function createBackup(dataDirectory, backupDirectory) {
-  return withDatabase(dataDirectory, async (database) => {
-    await mkdir(backupDirectory, { recursive: true, mode: 0o700 });
-    const existingNames = await readdir(backupDirectory);
-    if (existingNames.length > 0) throw new Error(`directory ${backupDirectory} is not empty`);
+function linkMediaFiles(database, dataDirectory, snapshotDirectory) {
+  for (const scope of SCOPES) {
+    for (const { partitionId, remoteKey } of iterateCompleteMediaRows(database, scope)) {
+      const partition = { scope, id: partitionId };
+      linkFile(
+        getMediaPath(dataDirectory, partition, remoteKey),
+        getMediaPath(snapshotDirectory, partition, remoteKey),
+      );
+    }
+  }
+}
 
-    await withStagingDirectory(dataDirectory, async (snapshotDirectory) => {
-      await createSnapshot(database, dataDirectory, snapshotDirectory);
-      await copyEntries(snapshotDirectory, backupDirectory);
+async function copyEntries(sourceDirectory, targetDirectory) {
+  for (const name of ENTRY_NAMES) {
+    await cp(path.join(sourceDirectory, name), path.join(targetDirectory, name), {
+      recursive: true,
     });
-    const manifest = JSON.stringify({ createdAt: new Date() });
-    await writeFile(path.join(backupDirectory, MANIFEST_NAME), manifest, { flush: true });
-  });
+  }
+  for (const name of await readdir(targetDirectory, { recursive: true })) {
+    flushPath(path.join(targetDirectory, name));
+  }
 }
 
 function assertIntegrity({ connection }) {
@@ -114,22 +132,4 @@ async function replaceEntries(stagingDirectory, dataDirectory) {
     await rename(path.join(stagingDirectory, name), path.join(dataDirectory, name));
   }
   flushPath(dataDirectory);
-}
-
-/** The current data is replaced only after the backup has been copied and checked. */
-export async function restoreBackup(dataDirectory, backupDirectory) {
-  if (!existsSync(path.join(backupDirectory, MANIFEST_NAME))) {
-    throw new Error(`directory ${backupDirectory} is not a complete backup: no ${MANIFEST_NAME}`);
-  }
-  const directoryLock = lockDataDirectory(dataDirectory);
-  try {
-    await withStagingDirectory(dataDirectory, async (stagingDirectory) => {
-      await copyEntries(backupDirectory, stagingDirectory);
-      await withDatabase(stagingDirectory, assertIntegrity);
-      await withDatabase(stagingDirectory, revokeRestoredAccess);
-      await replaceEntries(stagingDirectory, dataDirectory);
-    });
-  } finally {
-    directoryLock.close();
-  }
 }

@@ -13,43 +13,6 @@ const CLEANUP_INTERVAL_MS = 6 * HOUR_MS;
 const UPLOAD_RETENTION_MS = 7 * DAY_MS;
 const UNUSED_CODE_RETENTION_MS = 30 * DAY_MS;
 
-function deleteExpiredRows({ database, getNowMs }) {
-  const nowMs = getNowMs();
-  return database.runTransaction(() => {
-    deleteExpiredAttempts(database, nowMs);
-    deleteSignInStatesBefore(database, nowMs - UNUSED_CODE_RETENTION_MS);
-    deleteInvitesExpiredBefore(database, nowMs - UNUSED_CODE_RETENTION_MS);
-    for (const scope of SCOPES) {
-      deleteUnreferencedMediaRows(database, scope, nowMs - UPLOAD_RETENTION_MS);
-    }
-  });
-}
-
-async function cleanPartition(context, partition, signal) {
-  await deleteOrphanedDirectory(context, partition);
-  const files = await listStoredFiles(context.config.dataDirectory, partition);
-  for (const { remoteKey, isPartial } of files) {
-    if (isPartial) await deleteOrphanedPartialFile(context, partition, remoteKey);
-    else deleteOrphanedFile(context, partition, remoteKey);
-    await yieldToEventLoop();
-    signal.throwIfAborted();
-  }
-}
-
-async function runCleanup(context, signal) {
-  try {
-    await deleteExpiredRows(context);
-    for (const scope of SCOPES) {
-      for (const partition of await listStoredPartitions(context.config.dataDirectory, scope)) {
-        await cleanPartition(context, partition, signal);
-      }
-    }
-    context.log.info('cleanup completed');
-  } catch (error) {
-    if (!signal.aborted) context.log.error({ err: error }, 'cleanup failed');
-  }
-}
-
 /** Deletes expired rows and files without a row, in the background: at startup and periodically. */
 export function createCleanupJob(context) {
   const abortController = new AbortController();
@@ -72,4 +35,41 @@ export function createCleanupJob(context) {
   }
 
   return { startJob, stopJob };
+}
+
+async function runCleanup(context, signal) {
+  try {
+    await deleteExpiredRows(context);
+    for (const scope of SCOPES) {
+      for (const partition of await listStoredPartitions(context.config.dataDirectory, scope)) {
+        await cleanPartition(context, partition, signal);
+      }
+    }
+    context.log.info('cleanup completed');
+  } catch (error) {
+    if (!signal.aborted) context.log.error({ err: error }, 'cleanup failed');
+  }
+}
+
+function deleteExpiredRows({ database, getNowMs }) {
+  const nowMs = getNowMs();
+  return database.runTransaction(() => {
+    deleteExpiredAttempts(database, nowMs);
+    deleteSignInStatesBefore(database, nowMs - UNUSED_CODE_RETENTION_MS);
+    deleteInvitesExpiredBefore(database, nowMs - UNUSED_CODE_RETENTION_MS);
+    for (const scope of SCOPES) {
+      deleteUnreferencedMediaRows(database, scope, nowMs - UPLOAD_RETENTION_MS);
+    }
+  });
+}
+
+async function cleanPartition(context, partition, signal) {
+  await deleteOrphanedDirectory(context, partition);
+  const files = await listStoredFiles(context.config.dataDirectory, partition);
+  for (const { remoteKey, isPartial } of files) {
+    if (isPartial) await deleteOrphanedPartialFile(context, partition, remoteKey);
+    else deleteOrphanedFile(context, partition, remoteKey);
+    await yieldToEventLoop();
+    signal.throwIfAborted();
+  }
 }

@@ -26,49 +26,6 @@ export function getEntitlement({ database, getNowMs }, accountId) {
   };
 }
 
-function recordPurchase(database, purchase, replacedPurchaseId) {
-  const { store, purchaseId, accountId, purchasedAt } = purchase;
-  if (isPurchaseReplaced(database, store, purchaseId)) {
-    throw new AppError('invalid_receipt', 'receipt was replaced by a newer purchase');
-  }
-  const storedPurchase = findPurchase(database, store, purchaseId);
-  if (storedPurchase && storedPurchase.accountId !== accountId) {
-    throw new AppError('invalid_receipt', 'receipt belongs to another account');
-  }
-  // A second phone can still hold the receipt of a period before the renewal.
-  if (storedPurchase?.purchasedAt && purchasedAt < storedPurchase.purchasedAt) return;
-  if (replacedPurchaseId) markPurchaseReplaced(database, store, replacedPurchaseId);
-  savePurchase(database, purchase);
-}
-
-async function redeemReceipt({ database, receiptVerifiers }, accountId, { store, receipt }) {
-  const verifier = receiptVerifiers[store];
-  if (!verifier) throw new AppError('invalid_receipt', `store ${store} is not configured`);
-  const { purchaseId, period, purchasedAt, expiresAt, replacedPurchaseId } =
-    await verifier.verifyReceipt(receipt);
-  const purchase = {
-    store,
-    purchaseId,
-    accountId,
-    period,
-    purchasedAt: purchasedAt ? Date.parse(purchasedAt) : null,
-    expiresAt: Date.parse(expiresAt),
-    receipt,
-  };
-  await database.runTransaction(() => recordPurchase(database, purchase, replacedPurchaseId));
-}
-
-async function recheckReceipts(context, accountId) {
-  for (const storedReceipt of listReceipts(context.database, accountId)) {
-    try {
-      await redeemReceipt(context, accountId, storedReceipt);
-    } catch (error) {
-      // A store stops recognizing old receipts. Such a purchase keeps its last verified expiry.
-      if (error.code !== 'invalid_receipt') throw error;
-    }
-  }
-}
-
 /** Verifies `receipt` or, without one, the account's stored receipts. */
 export async function verifyEntitlement(context, accountId, { store, receipt }) {
   if (receipt) await redeemReceipt(context, accountId, { store, receipt });
@@ -93,4 +50,47 @@ export function grantPremium(database, grant) {
       receipt: null,
     });
   });
+}
+
+async function redeemReceipt({ database, receiptVerifiers }, accountId, { store, receipt }) {
+  const verifier = receiptVerifiers[store];
+  if (!verifier) throw new AppError('invalid_receipt', `store ${store} is not configured`);
+  const { purchaseId, period, purchasedAt, expiresAt, replacedPurchaseId } =
+    await verifier.verifyReceipt(receipt);
+  const purchase = {
+    store,
+    purchaseId,
+    accountId,
+    period,
+    purchasedAt: purchasedAt ? Date.parse(purchasedAt) : null,
+    expiresAt: Date.parse(expiresAt),
+    receipt,
+  };
+  await database.runTransaction(() => recordPurchase(database, purchase, replacedPurchaseId));
+}
+
+function recordPurchase(database, purchase, replacedPurchaseId) {
+  const { store, purchaseId, accountId, purchasedAt } = purchase;
+  if (isPurchaseReplaced(database, store, purchaseId)) {
+    throw new AppError('invalid_receipt', 'receipt was replaced by a newer purchase');
+  }
+  const storedPurchase = findPurchase(database, store, purchaseId);
+  if (storedPurchase && storedPurchase.accountId !== accountId) {
+    throw new AppError('invalid_receipt', 'receipt belongs to another account');
+  }
+  // A second phone can still hold the receipt of a period before the renewal.
+  if (storedPurchase?.purchasedAt && purchasedAt < storedPurchase.purchasedAt) return;
+  if (replacedPurchaseId) markPurchaseReplaced(database, store, replacedPurchaseId);
+  savePurchase(database, purchase);
+}
+
+async function recheckReceipts(context, accountId) {
+  for (const storedReceipt of listReceipts(context.database, accountId)) {
+    try {
+      await redeemReceipt(context, accountId, storedReceipt);
+    } catch (error) {
+      // A store stops recognizing old receipts. Such a purchase keeps its last verified expiry.
+      if (error.code !== 'invalid_receipt') throw error;
+    }
+  }
 }

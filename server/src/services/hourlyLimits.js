@@ -5,11 +5,6 @@ import { HOUR_MS } from '../utils/time.js';
 
 // Sliding-window limits that survive a restart. A limit is `{ name, maxCount }`.
 
-// The hash keeps the email of a deleted account out of the database.
-function hashSubject({ signingSecret }, limit, subject) {
-  return createSignature(signingSecret, [limit.name, subject]);
-}
-
 export function assertBelowHourlyLimit(context, limit, subject) {
   const nowMs = context.getNowMs();
   const subjectHash = hashSubject(context, limit, subject);
@@ -24,4 +19,9 @@ export function assertBelowHourlyLimit(context, limit, subject) {
 export function recordAttempt(context, limit, subject) {
   const subjectHash = hashSubject(context, limit, subject);
   return insertAttempt(context.database, subjectHash, context.getNowMs() + HOUR_MS);
+}
+
+// The hash keeps the email of a deleted account out of the database.
+function hashSubject({ signingSecret }, limit, subject) {
+  return createSignature(signingSecret, [limit.name, subject]);
 }

@@ -26,18 +26,6 @@ const REJECTION_MESSAGES = {
   alreadyMember: 'caller is already a member of the child',
 };
 
-/** Pending invites count as members. */
-function assertBelowMemberLimit(context, ownerId, childId) {
-  const { plan } = getEntitlement(context, ownerId);
-  const maximum = PLAN_LIMITS[plan].members;
-  const members = listMemberships(context.database, childId, context.getNowMs()).filter(
-    ({ role, status }) => role !== 'owner' && status !== 'removed',
-  );
-  if (members.length < maximum) return;
-  const message = `memberCount ${members.length} reached the maximum ${maximum} of plan ${plan}`;
-  throw new AppError('plan_limit_exceeded', message, { plan, maximum });
-}
-
 export function formatInvite({ config }, { id, inviteCode, inviteExpiresAt }) {
   const inviteUrl = `${config.publicUrl}/invites/${inviteCode}`;
   return { id, inviteCode, inviteUrl, expiresAt: formatTimestamp(inviteExpiresAt) };
@@ -63,16 +51,6 @@ export function createInvite(context, accountId, { childId, role }) {
   });
 }
 
-/** Returns a key of REJECTION_MESSAGES, or null if the join succeeds. */
-function getRejectionReason({ database, getNowMs }, accountId, invite) {
-  if (!invite) return 'unknown';
-  if (invite.status === 'active' && invite.accountId === accountId) return null;
-  if (invite.status !== 'invited') return 'used';
-  if (invite.inviteExpiresAt <= getNowMs()) return 'expired';
-  const membership = findRoleAndStatus(database, accountId, invite.childId);
-  return membership?.status === 'active' ? 'alreadyMember' : null;
-}
-
 export async function joinChild(context, accountId, code) {
   const { database } = context;
   const { invite, reason } = await database.runTransaction(() => {
@@ -86,4 +64,26 @@ export async function joinChild(context, accountId, code) {
   });
   if (reason) throw new AppError('invalid_invite', REJECTION_MESSAGES[reason], { reason });
   return { id: invite.id, childId: invite.childId, role: invite.role };
+}
+
+/** Pending invites count as members. */
+function assertBelowMemberLimit(context, ownerId, childId) {
+  const { plan } = getEntitlement(context, ownerId);
+  const maximum = PLAN_LIMITS[plan].members;
+  const members = listMemberships(context.database, childId, context.getNowMs()).filter(
+    ({ role, status }) => role !== 'owner' && status !== 'removed',
+  );
+  if (members.length < maximum) return;
+  const message = `memberCount ${members.length} reached the maximum ${maximum} of plan ${plan}`;
+  throw new AppError('plan_limit_exceeded', message, { plan, maximum });
+}
+
+/** Returns a key of REJECTION_MESSAGES, or null if the join succeeds. */
+function getRejectionReason({ database, getNowMs }, accountId, invite) {
+  if (!invite) return 'unknown';
+  if (invite.status === 'active' && invite.accountId === accountId) return null;
+  if (invite.status !== 'invited') return 'used';
+  if (invite.inviteExpiresAt <= getNowMs()) return 'expired';
+  const membership = findRoleAndStatus(database, accountId, invite.childId);
+  return membership?.status === 'active' ? 'alreadyMember' : null;
 }

@@ -8,16 +8,6 @@ import {
 import { authorizeMembershipChange, authorizeRead } from './access.js';
 import { formatInvite } from './invites.js';
 
-function formatMember({ id, accountId, displayName, role, status }) {
-  return { id, userId: accountId, displayName, role, status };
-}
-
-function formatMemberForOwner(context, membership) {
-  const member = { ...formatMember(membership), email: membership.email };
-  if (membership.status !== 'invited') return member;
-  return { ...member, ...formatInvite(context, membership) };
-}
-
 export function listMembers(context, accountId, childId) {
   const { role } = authorizeRead(context.database, accountId, childId);
   const memberships = listMemberships(context.database, childId, context.getNowMs());
@@ -47,4 +37,14 @@ export function removeMember({ database }, accountId, membershipId) {
     authorizeMembershipChange(database, accountId, membershipId, { isSelfAllowed: true });
     revokeMembership(database, membershipId);
   });
+}
+
+function formatMemberForOwner(context, membership) {
+  const member = { ...formatMember(membership), email: membership.email };
+  if (membership.status !== 'invited') return member;
+  return { ...member, ...formatInvite(context, membership) };
+}
+
+function formatMember({ id, accountId, displayName, role, status }) {
+  return { id, userId: accountId, displayName, role, status };
 }

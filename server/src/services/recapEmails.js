@@ -12,29 +12,10 @@ import { authorizeOwner } from './access.js';
 // thumbnailKey can name any upload, and a mail server rejects an oversized message.
 const MAX_THUMBNAIL_BYTES = 2 * 1024 ** 2;
 
-function isAttachable(row) {
-  return row?.contentType === JPEG_CONTENT_TYPE && row.totalBytes <= MAX_THUMBNAIL_BYTES;
-}
-
-/** Prefers each memory's first thumbnail, so that one occasion does not fill the message. */
-function listThumbnailPaths({ database, config }, partition, memoryIds) {
-  const keysByMemory = memoryIds.map((memoryId) => {
-    const media = findRecord(database, partition, memoryId)?.data?.media ?? [];
-    return media
-      .map(({ thumbnailKey }) => thumbnailKey)
-      .filter((remoteKey) => isAttachable(findMediaRow(database, partition, remoteKey)));
-  });
-  const firstKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(0, 1));
-  const otherKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(1));
-  return [...sampleEvenly(firstKeys, MAX_THUMBNAIL_COUNT), ...otherKeys]
-    .slice(0, MAX_THUMBNAIL_COUNT)
-    .map((remoteKey) => getMediaPath(config.dataDirectory, partition, remoteKey));
-}
-
-function listPendingRecipients({ database, getNowMs }, childId, recap) {
-  return listMemberships(database, childId, getNowMs())
-    .filter(({ role, status }) => role !== 'owner' && status === 'active')
-    .filter(({ accountId }) => !hasRecapDelivery(database, accountId, recap));
+/** Emails the members who lack this revision. The mutex keeps a concurrent retry from repeating. */
+export function emailRecap(context, accountId, target) {
+  const key = `recap ${target.recapId}`;
+  return context.mutex.runExclusive(key, () => sendPendingMessages(context, accountId, target));
 }
 
 async function sendPendingMessages(context, accountId, { childId, recapId }) {
@@ -64,8 +45,27 @@ async function sendPendingMessages(context, accountId, { childId, recapId }) {
   return { recipientCount: outcomes.length };
 }
 
-/** Emails the members who lack this revision. The mutex keeps a concurrent retry from repeating. */
-export function emailRecap(context, accountId, target) {
-  const key = `recap ${target.recapId}`;
-  return context.mutex.runExclusive(key, () => sendPendingMessages(context, accountId, target));
+/** Prefers each memory's first thumbnail, so that one occasion does not fill the message. */
+function listThumbnailPaths({ database, config }, partition, memoryIds) {
+  const keysByMemory = memoryIds.map((memoryId) => {
+    const media = findRecord(database, partition, memoryId)?.data?.media ?? [];
+    return media
+      .map(({ thumbnailKey }) => thumbnailKey)
+      .filter((remoteKey) => isAttachable(findMediaRow(database, partition, remoteKey)));
+  });
+  const firstKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(0, 1));
+  const otherKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(1));
+  return [...sampleEvenly(firstKeys, MAX_THUMBNAIL_COUNT), ...otherKeys]
+    .slice(0, MAX_THUMBNAIL_COUNT)
+    .map((remoteKey) => getMediaPath(config.dataDirectory, partition, remoteKey));
+}
+
+function isAttachable(row) {
+  return row?.contentType === JPEG_CONTENT_TYPE && row.totalBytes <= MAX_THUMBNAIL_BYTES;
+}
+
+function listPendingRecipients({ database, getNowMs }, childId, recap) {
+  return listMemberships(database, childId, getNowMs())
+    .filter(({ role, status }) => role !== 'owner' && status === 'active')
+    .filter(({ accountId }) => !hasRecapDelivery(database, accountId, recap));
 }

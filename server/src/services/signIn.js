@@ -26,52 +26,6 @@ const INITIAL_STATE = {
   lockedUntil: 0,
 };
 
-function generateCode() {
-  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-}
-
-// A code is stored as an HMAC, because a plain hash of 8 digits is reversed by trying them all.
-function listSignedValues(email, code) {
-  return ['sign-in code', email, code];
-}
-
-function getState({ database }, email) {
-  return findSignInState(database, email) ?? { ...INITIAL_STATE, email };
-}
-
-function updateState({ database, getNowMs }, state, fields) {
-  saveSignInState(database, { ...state, ...fields, updatedAt: getNowMs() });
-}
-
-function assertUnlocked({ getNowMs }, { lockedUntil }) {
-  const retryAfterMs = lockedUntil - getNowMs();
-  if (retryAfterMs <= 0) return;
-  throw new AppError('email_locked', `email is locked after ${MAX_FAILURE_COUNT} wrong codes`, {
-    retryAfterMs,
-  });
-}
-
-function isCurrentCode({ signingSecret, getNowMs }, state, code) {
-  if (state.codeExpiresAt <= getNowMs()) return false;
-  return isValidSignature(signingSecret, listSignedValues(state.email, code), state.codeHash);
-}
-
-function recordFailure(context, state) {
-  const failureCount = state.failureCount + 1;
-  if (failureCount < MAX_FAILURE_COUNT) {
-    updateState(context, state, { failureCount });
-  } else {
-    const lockedUntil = context.getNowMs() + LOCK_DURATION_MS;
-    updateState(context, state, { ...INITIAL_STATE, lockedUntil });
-  }
-}
-
-function sendCode({ database, mailer }, { email, language }, code) {
-  const accountLanguage = findAccountByEmail(database, email)?.language ?? DEFAULT_LANGUAGE;
-  const message = buildSignInMessage({ language: language ?? accountLanguage, code });
-  return mailer.sendMessage(email, message);
-}
-
 /** A code that could not be sent neither replaces the previous one nor counts toward the limit. */
 export async function requestCode(context, { email, language = null }) {
   const { database, signingSecret, getNowMs } = context;
@@ -113,4 +67,50 @@ export async function verifyCode(context, { email, code }) {
   });
   if (!session) throw new AppError('invalid_code', 'code is wrong, expired or already used');
   return session;
+}
+
+function assertUnlocked({ getNowMs }, { lockedUntil }) {
+  const retryAfterMs = lockedUntil - getNowMs();
+  if (retryAfterMs <= 0) return;
+  throw new AppError('email_locked', `email is locked after ${MAX_FAILURE_COUNT} wrong codes`, {
+    retryAfterMs,
+  });
+}
+
+function getState({ database }, email) {
+  return findSignInState(database, email) ?? { ...INITIAL_STATE, email };
+}
+
+function generateCode() {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
+function sendCode({ database, mailer }, { email, language }, code) {
+  const accountLanguage = findAccountByEmail(database, email)?.language ?? DEFAULT_LANGUAGE;
+  const message = buildSignInMessage({ language: language ?? accountLanguage, code });
+  return mailer.sendMessage(email, message);
+}
+
+function updateState({ database, getNowMs }, state, fields) {
+  saveSignInState(database, { ...state, ...fields, updatedAt: getNowMs() });
+}
+
+// A code is stored as an HMAC, because a plain hash of 8 digits is reversed by trying them all.
+function listSignedValues(email, code) {
+  return ['sign-in code', email, code];
+}
+
+function isCurrentCode({ signingSecret, getNowMs }, state, code) {
+  if (state.codeExpiresAt <= getNowMs()) return false;
+  return isValidSignature(signingSecret, listSignedValues(state.email, code), state.codeHash);
+}
+
+function recordFailure(context, state) {
+  const failureCount = state.failureCount + 1;
+  if (failureCount < MAX_FAILURE_COUNT) {
+    updateState(context, state, { failureCount });
+  } else {
+    const lockedUntil = context.getNowMs() + LOCK_DURATION_MS;
+    updateState(context, state, { ...INITIAL_STATE, lockedUntil });
+  }
 }

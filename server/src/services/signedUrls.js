@@ -7,16 +7,6 @@ import { authorizeRead } from './access.js';
 
 const URL_LIFETIME_MS = 15 * MINUTE_MS;
 
-function listSignedValues(remoteKey, { accountId, childId, expires }) {
-  return ['media URL', remoteKey, accountId, childId, expires];
-}
-
-function buildSignedUrl({ config, signingSecret }, remoteKey, parameters) {
-  const signature = createSignature(signingSecret, listSignedValues(remoteKey, parameters));
-  const query = new URLSearchParams({ ...parameters, signature });
-  return `${config.publicUrl}/media/${remoteKey}?${query}`;
-}
-
 /** Omits each key that no record of the partition references. */
 export function createSignedUrls(context, accountId, { childId, remoteKeys }) {
   const { database, getNowMs } = context;
@@ -46,4 +36,14 @@ export function resolveSignedUrl({ database, config, signingSecret, getNowMs }, 
     directory: getPartitionDirectory(config.dataDirectory, partition),
     contentType: row.contentType,
   };
+}
+
+function buildSignedUrl({ config, signingSecret }, remoteKey, parameters) {
+  const signature = createSignature(signingSecret, listSignedValues(remoteKey, parameters));
+  const query = new URLSearchParams({ ...parameters, signature });
+  return `${config.publicUrl}/media/${remoteKey}?${query}`;
+}
+
+function listSignedValues(remoteKey, { accountId, childId, expires }) {
+  return ['media URL', remoteKey, accountId, childId, expires];
 }

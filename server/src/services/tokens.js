@@ -1,10 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { deleteToken, findTokenAccountId, insertToken } from '../repositories/tokens.js';
 
-function hashToken(token) {
-  return hash('sha256', token);
-}
-
 /** Runs inside the caller's transaction. */
 export function createToken({ database, getNowMs }, accountId) {
   const token = randomBytes(32).toString('base64url');
@@ -19,4 +15,8 @@ export function authenticateToken({ database }, token) {
 
 export function revokeToken({ database }, token) {
   return database.runTransaction(() => deleteToken(database, hashToken(token)));
+}
+
+function hashToken(token) {
+  return hash('sha256', token);
 }

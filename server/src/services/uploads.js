@@ -16,6 +16,56 @@ import {
 // `range` is `{ startOffset, byteCount }`, or null for a whole file. `declaredBytes` is the size of
 // the file, or null when the request has neither Content-Range nor Content-Length.
 
+/** Deletes the partial file of an upload that is neither running nor resumable. */
+export function deleteOrphanedPartialFile({ database, config, mutex }, partition, remoteKey) {
+  const partialPath = getPartialPath(config.dataDirectory, partition, remoteKey);
+  return mutex.runExclusive(partialPath, async () => {
+    const row = findMediaRow(database, partition, remoteKey);
+    if (!row || row.isComplete) await rm(partialPath, { force: true });
+  });
+}
+
+/** Stores a whole file or one range of it. Requests for the same file run one at a time. */
+export async function uploadMedia(context, accountId, { chunks, ...fields }) {
+  const { database, config, mutex } = context;
+  const { partition } = authorizeWrite(database, accountId, fields.childId);
+  const upload = { ...fields, accountId, partition };
+  const partialPath = getPartialPath(config.dataDirectory, partition, upload.remoteKey);
+  try {
+    return await mutex.runExclusive(partialPath, () => receiveChunks(context, upload, chunks));
+  } finally {
+    await deleteOrphanedPartialFile(context, partition, upload.remoteKey);
+  }
+}
+
+async function receiveChunks(context, upload, chunks) {
+  const { database, config } = context;
+  const { partition, remoteKey, range, declaredBytes } = upload;
+  const row = findMediaRow(database, partition, remoteKey);
+  if (row?.isComplete) return formatProgress(row);
+
+  const availableBytes = getAvailableBytes(context, partition, row);
+  validateFileSize(declaredBytes ?? 0, availableBytes);
+  validateResumption(upload, row);
+  if (row && !range) {
+    // The row goes before its bytes do, or an interruption would leave a false receivedBytes.
+    await database.runTransaction(() => {
+      const currentRow = findMediaRow(database, partition, remoteKey);
+      if (!currentRow?.isComplete) deleteMediaRow(database, partition, remoteKey);
+    });
+  }
+
+  const startOffset = range?.startOffset ?? 0;
+  const byteCount = await writeChunks(
+    getPartialPath(config.dataDirectory, partition, remoteKey),
+    startOffset,
+    validateChunks(chunks, range, availableBytes),
+  );
+  return runMediaTransaction(context, (transaction) =>
+    commitProgress(transaction, upload, startOffset + byteCount),
+  );
+}
+
 function formatProgress({ receivedBytes, totalBytes }) {
   return { receivedBytes, isComplete: receivedBytes === totalBytes };
 }
@@ -94,54 +144,4 @@ function commitProgress(transaction, upload, receivedBytes) {
     updatedAt: getNowMs(),
   });
   return progress;
-}
-
-async function receiveChunks(context, upload, chunks) {
-  const { database, config } = context;
-  const { partition, remoteKey, range, declaredBytes } = upload;
-  const row = findMediaRow(database, partition, remoteKey);
-  if (row?.isComplete) return formatProgress(row);
-
-  const availableBytes = getAvailableBytes(context, partition, row);
-  validateFileSize(declaredBytes ?? 0, availableBytes);
-  validateResumption(upload, row);
-  if (row && !range) {
-    // The row goes before its bytes do, or an interruption would leave a false receivedBytes.
-    await database.runTransaction(() => {
-      const currentRow = findMediaRow(database, partition, remoteKey);
-      if (!currentRow?.isComplete) deleteMediaRow(database, partition, remoteKey);
-    });
-  }
-
-  const startOffset = range?.startOffset ?? 0;
-  const byteCount = await writeChunks(
-    getPartialPath(config.dataDirectory, partition, remoteKey),
-    startOffset,
-    validateChunks(chunks, range, availableBytes),
-  );
-  return runMediaTransaction(context, (transaction) =>
-    commitProgress(transaction, upload, startOffset + byteCount),
-  );
-}
-
-/** Deletes the partial file of an upload that is neither running nor resumable. */
-export function deleteOrphanedPartialFile({ database, config, mutex }, partition, remoteKey) {
-  const partialPath = getPartialPath(config.dataDirectory, partition, remoteKey);
-  return mutex.runExclusive(partialPath, async () => {
-    const row = findMediaRow(database, partition, remoteKey);
-    if (!row || row.isComplete) await rm(partialPath, { force: true });
-  });
-}
-
-/** Stores a whole file or one range of it. Requests for the same file run one at a time. */
-export async function uploadMedia(context, accountId, { chunks, ...fields }) {
-  const { database, config, mutex } = context;
-  const { partition } = authorizeWrite(database, accountId, fields.childId);
-  const upload = { ...fields, accountId, partition };
-  const partialPath = getPartialPath(config.dataDirectory, partition, upload.remoteKey);
-  try {
-    return await mutex.runExclusive(partialPath, () => receiveChunks(context, upload, chunks));
-  } finally {
-    await deleteOrphanedPartialFile(context, partition, upload.remoteKey);
-  }
 }

@@ -9,23 +9,6 @@ const CHAIN_LENGTH = 3;
 const INTERMEDIATE_EXTENSION_OID = '1.2.840.113635.100.6.2.1';
 const LEAF_EXTENSION_OID = '1.2.840.113635.100.6.11.1';
 
-async function verifyCertificate(certificate, { issuer, extensionOid, date }) {
-  if (!issuer.getExtension(BasicConstraintsExtension)?.ca) {
-    throw new Error(`issuer ${issuer.subject} is not a certificate authority`);
-  }
-  const isSignedByIssuer = await certificate.verify({ publicKey: issuer, signatureOnly: true });
-  if (!isSignedByIssuer) {
-    throw new Error(`certificate ${certificate.subject} is not signed by ${issuer.subject}`);
-  }
-  if (!certificate.getExtension(extensionOid)) {
-    throw new Error(`certificate ${certificate.subject} lacks extension ${extensionOid}`);
-  }
-  const isValidAtDate = certificate.notBefore <= date && date <= certificate.notAfter;
-  if (!isValidAtDate) {
-    throw new Error(`certificate ${certificate.subject} is not valid at signedDate`);
-  }
-}
-
 /** Returns the payload of `jws`. Throws unless the App Store signed it under `rootCertificate`. */
 export async function verifySignedPayload(jws, rootCertificate) {
   const { x5c } = decodeProtectedHeader(jws);
@@ -47,4 +30,21 @@ export async function verifySignedPayload(jws, rootCertificate) {
   const publicKey = await importX509(leaf.toString('pem'), SIGNATURE_ALGORITHM);
   await compactVerify(jws, publicKey, { algorithms: [SIGNATURE_ALGORITHM] });
   return payload;
+}
+
+async function verifyCertificate(certificate, { issuer, extensionOid, date }) {
+  if (!issuer.getExtension(BasicConstraintsExtension)?.ca) {
+    throw new Error(`issuer ${issuer.subject} is not a certificate authority`);
+  }
+  const isSignedByIssuer = await certificate.verify({ publicKey: issuer, signatureOnly: true });
+  if (!isSignedByIssuer) {
+    throw new Error(`certificate ${certificate.subject} is not signed by ${issuer.subject}`);
+  }
+  if (!certificate.getExtension(extensionOid)) {
+    throw new Error(`certificate ${certificate.subject} lacks extension ${extensionOid}`);
+  }
+  const isValidAtDate = certificate.notBefore <= date && date <= certificate.notAfter;
+  if (!isValidAtDate) {
+    throw new Error(`certificate ${certificate.subject} is not valid at signedDate`);
+  }
 }

@@ -15,15 +15,6 @@ const transactionSchema = z.object({
   isUpgraded: z.boolean().optional(),
 });
 
-async function readTransaction(receipt, rootCertificate) {
-  const payload = await verifySignedPayload(receipt, rootCertificate).catch((error) => {
-    throw new AppError('invalid_receipt', `receipt signature is invalid: ${error.message}`);
-  });
-  const { success, data } = transactionSchema.safeParse(payload);
-  assertReceipt(success, 'receipt is not a subscription transaction');
-  return data;
-}
-
 /** Verifies StoreKit 2 signed transactions without a request to Apple. */
 export function createAppleVerifier({ bundleId, rootCertificate, environments }) {
   async function verifyReceipt(receipt) {
@@ -50,4 +41,13 @@ export function createAppleVerifier({ bundleId, rootCertificate, environments })
   }
 
   return { verifyReceipt };
+}
+
+async function readTransaction(receipt, rootCertificate) {
+  const payload = await verifySignedPayload(receipt, rootCertificate).catch((error) => {
+    throw new AppError('invalid_receipt', `receipt signature is invalid: ${error.message}`);
+  });
+  const { success, data } = transactionSchema.safeParse(payload);
+  assertReceipt(success, 'receipt is not a subscription transaction');
+  return data;
 }

@@ -13,41 +13,6 @@ const subscriptionSchema = z.object({
   lineItems: z.array(z.object({ productId: z.string(), expiryTime: z.coerce.date().optional() })),
 });
 
-/**
- * Returns the response body, parsed with `responseSchema` when one is given. Every failure is
- * `service_unavailable`, with the HTTP status in `details.storeStatus` if Google answered.
- */
-async function sendRequest(operation, url, { responseSchema, ...fetchOptions }) {
-  let response;
-  try {
-    response = await fetch(url, fetchOptions);
-    const body = await response.text();
-    if (!response.ok) throw new Error(`status ${response.status}`);
-    return responseSchema?.parse(JSON.parse(body));
-  } catch (error) {
-    throw new AppError('service_unavailable', `Google Play ${operation} failed: ${error.message}`, {
-      storeStatus: response?.status,
-    });
-  }
-}
-
-async function requestAccessToken({ email, privateKey, tokenUrl }, signal) {
-  const assertion = await new SignJWT({ scope: OAUTH_SCOPE })
-    .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-    .setIssuer(email)
-    .setAudience(tokenUrl)
-    .setIssuedAt()
-    .setExpirationTime('10m')
-    .sign(privateKey);
-  const tokenResponse = await sendRequest('token exchange', tokenUrl, {
-    method: 'POST',
-    body: new URLSearchParams({ grant_type: GRANT_TYPE, assertion }),
-    signal,
-    responseSchema: tokenResponseSchema,
-  });
-  return tokenResponse.access_token;
-}
-
 /** Returns an authorized client of the Google Play Developer API. `signal` aborts its requests. */
 export async function createGooglePlayClient({ packageName, serviceAccount, apiUrl }, signal) {
   const headers = { Authorization: `Bearer ${await requestAccessToken(serviceAccount, signal)}` };
@@ -72,4 +37,39 @@ export async function createGooglePlayClient({ packageName, serviceAccount, apiU
   }
 
   return { getSubscription, acknowledgeSubscription };
+}
+
+async function requestAccessToken({ email, privateKey, tokenUrl }, signal) {
+  const assertion = await new SignJWT({ scope: OAUTH_SCOPE })
+    .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
+    .setIssuer(email)
+    .setAudience(tokenUrl)
+    .setIssuedAt()
+    .setExpirationTime('10m')
+    .sign(privateKey);
+  const tokenResponse = await sendRequest('token exchange', tokenUrl, {
+    method: 'POST',
+    body: new URLSearchParams({ grant_type: GRANT_TYPE, assertion }),
+    signal,
+    responseSchema: tokenResponseSchema,
+  });
+  return tokenResponse.access_token;
+}
+
+/**
+ * Returns the response body, parsed with `responseSchema` when one is given. Every failure is
+ * `service_unavailable`, with the HTTP status in `details.storeStatus` if Google answered.
+ */
+async function sendRequest(operation, url, { responseSchema, ...fetchOptions }) {
+  let response;
+  try {
+    response = await fetch(url, fetchOptions);
+    const body = await response.text();
+    if (!response.ok) throw new Error(`status ${response.status}`);
+    return responseSchema?.parse(JSON.parse(body));
+  } catch (error) {
+    throw new AppError('service_unavailable', `Google Play ${operation} failed: ${error.message}`, {
+      storeStatus: response?.status,
+    });
+  }
 }

@@ -18,28 +18,6 @@ const UNPAID_STATES = [
   'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED',
 ];
 
-/** Returns null for a subscription that Google no longer retains. */
-async function findSubscription(client, purchaseToken) {
-  try {
-    return await client.getSubscription(purchaseToken);
-  } catch (error) {
-    const { storeStatus } = error.details;
-    if (storeStatus === 410) return null;
-    if (storeStatus === 400 || storeStatus === 404) {
-      throw new AppError('invalid_receipt', 'Google Play has no subscription for this receipt');
-    }
-    throw error;
-  }
-}
-
-/** An unpaid item has no `expiryTime`, and a deferred plan change lists two items. */
-function findLatestPremiumItem(lineItems) {
-  return lineItems
-    .filter(({ productId, expiryTime }) => findProductPeriod(productId) && expiryTime)
-    .sort((first, second) => first.expiryTime - second.expiryTime)
-    .at(-1);
-}
-
 /** Verifies purchase tokens with Google Play. `timeoutMs` bounds all requests of one receipt. */
 export function createGoogleVerifier({ timeoutMs = DEFAULT_TIMEOUT_MS, ...clientConfig }) {
   async function verifyReceipt(purchaseToken) {
@@ -72,4 +50,26 @@ export function createGoogleVerifier({ timeoutMs = DEFAULT_TIMEOUT_MS, ...client
   }
 
   return { verifyReceipt };
+}
+
+/** Returns null for a subscription that Google no longer retains. */
+async function findSubscription(client, purchaseToken) {
+  try {
+    return await client.getSubscription(purchaseToken);
+  } catch (error) {
+    const { storeStatus } = error.details;
+    if (storeStatus === 410) return null;
+    if (storeStatus === 400 || storeStatus === 404) {
+      throw new AppError('invalid_receipt', 'Google Play has no subscription for this receipt');
+    }
+    throw error;
+  }
+}
+
+/** An unpaid item has no `expiryTime`, and a deferred plan change lists two items. */
+function findLatestPremiumItem(lineItems) {
+  return lineItems
+    .filter(({ productId, expiryTime }) => findProductPeriod(productId) && expiryTime)
+    .sort((first, second) => first.expiryTime - second.expiryTime)
+    .at(-1);
 }

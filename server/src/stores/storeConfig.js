@@ -18,33 +18,12 @@ const serviceAccountSchema = z.object({
   token_uri: httpUrlSchema,
 });
 
-function readVariable(env, name, parseValue) {
-  const value = env[name]?.trim() || DEFAULT_VALUES[name];
-  if (!value) throw new Error(`${name} is required when another variable of its store is set`);
-  try {
-    return parseValue(value);
-  } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : error.message;
-    throw new Error(`${name} is invalid: ${reason}`);
-  }
-}
-
-function parseEnvironments(list) {
-  return list.split(',').map((name) => environmentSchema.parse(name.trim()));
-}
-
-/** Returns the DER bytes of the PEM or DER certificate at `path`. */
-function readCertificate(path) {
-  return new X509Certificate(readFileSync(path)).raw;
-}
-
-function readServiceAccount(path) {
-  const keyFile = serviceAccountSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
-  return {
-    email: keyFile.client_email,
-    privateKey: createPrivateKey(keyFile.private_key),
-    tokenUrl: keyFile.token_uri,
-  };
+/**
+ * Returns `{ apple, google }`, with null for a store that has no variable in `env`. Throws with the
+ * variable's name when a store's settings are partial or invalid.
+ */
+export function loadStoreConfig(env) {
+  return { apple: loadAppleConfig(env), google: loadGoogleConfig(env) };
 }
 
 function loadAppleConfig(env) {
@@ -56,6 +35,26 @@ function loadAppleConfig(env) {
   };
 }
 
+function readVariable(env, name, parseValue) {
+  const value = env[name]?.trim() || DEFAULT_VALUES[name];
+  if (!value) throw new Error(`${name} is required when another variable of its store is set`);
+  try {
+    return parseValue(value);
+  } catch (error) {
+    const reason = error instanceof z.ZodError ? z.prettifyError(error) : error.message;
+    throw new Error(`${name} is invalid: ${reason}`);
+  }
+}
+
+/** Returns the DER bytes of the PEM or DER certificate at `path`. */
+function readCertificate(path) {
+  return new X509Certificate(readFileSync(path)).raw;
+}
+
+function parseEnvironments(list) {
+  return list.split(',').map((name) => environmentSchema.parse(name.trim()));
+}
+
 function loadGoogleConfig(env) {
   if (!GOOGLE_VARIABLES.some((name) => env[name])) return null;
   return {
@@ -65,10 +64,11 @@ function loadGoogleConfig(env) {
   };
 }
 
-/**
- * Returns `{ apple, google }`, with null for a store that has no variable in `env`. Throws with the
- * variable's name when a store's settings are partial or invalid.
- */
-export function loadStoreConfig(env) {
-  return { apple: loadAppleConfig(env), google: loadGoogleConfig(env) };
+function readServiceAccount(path) {
+  const keyFile = serviceAccountSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
+  return {
+    email: keyFile.client_email,
+    privateKey: createPrivateKey(keyFile.private_key),
+    tokenUrl: keyFile.token_uri,
+  };
 }

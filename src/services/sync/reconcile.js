@@ -52,12 +52,23 @@ export function reconcileForbiddenChange(localRecord) {
   return { ...reconcileTombstone(localRecord), base, row: base && buildRow(localRecord, base) };
 }
 
+/** Returns the row of a memory with text or media that the server lacks, and otherwise null. */
+export function getEditedMemory({ type, row, base, entry }) {
+  const isEdited = type === 'memory' && row && entry && !(base && hasSameContent(row, base.data));
+  return isEdited ? row : null;
+}
+
 function getPendingData({ type, row, base }, remoteBase, timestamp) {
   if (row) return extractRecordData(type, row) ?? row;
   if (type !== 'memory') return null;
   // A newer record cancels the purge, but not the deletion that came before it.
   const { data } = base ?? remoteBase;
   return { ...data, deletedAt: data.deletedAt ?? timestamp };
+}
+
+/** Keeps the row's device-only fields, such as a child's role and a letter's wrapped key. */
+function buildRow({ type, id, row }, { authorId, data }) {
+  return { ...row, ...data, id, [type === 'child' ? 'ownerId' : 'authorId']: authorId };
 }
 
 /** After a server restore, returns the local values unless the backup's record is the newer one. */
@@ -69,17 +80,6 @@ function getFieldsNewerThanBackup(
   if (base || formerBase?.scope !== scope || formerBase.revision < revision) return {};
   const fields = OVERWRITTEN_FIELDS[type] ?? [];
   return Object.fromEntries(fields.map((field) => [field, local[field]]));
-}
-
-/** Returns the row of a memory with text or media that the server lacks, and otherwise null. */
-export function getEditedMemory({ type, row, base, entry }) {
-  const isEdited = type === 'memory' && row && entry && !(base && hasSameContent(row, base.data));
-  return isEdited ? row : null;
-}
-
-/** Keeps the row's device-only fields, such as a child's role and a letter's wrapped key. */
-function buildRow({ type, id, row }, { authorId, data }) {
-  return { ...row, ...data, id, [type === 'child' ? 'ownerId' : 'authorId']: authorId };
 }
 
 function serializeData(type, data) {

@@ -48,13 +48,6 @@ export async function applyServerRestore(context) {
   );
 }
 
-async function resetJournalSyncState(context) {
-  await deleteAllSyncState(context.database);
-  for (const child of await selectChildren(context.database)) {
-    await resetChildSyncState(context, child.id);
-  }
-}
-
 /** Makes `accountId` the account that this journal syncs with. */
 export async function assignJournalToAccount(context, accountId) {
   const previousUserId = await getUserId(context);
@@ -72,4 +65,11 @@ export async function assignJournalToAccount(context, accountId) {
 export async function requestMissingLetterKeys(context) {
   if ((await countKeylessLetters(context)) === 0) return;
   await cursorTable.deleteRows(context.database, [PRIVATE_PARTITION_ID]);
+}
+
+async function resetJournalSyncState(context) {
+  await deleteAllSyncState(context.database);
+  for (const child of await selectChildren(context.database)) {
+    await resetChildSyncState(context, child.id);
+  }
 }

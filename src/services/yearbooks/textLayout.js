@@ -26,22 +26,6 @@ const SYMBOL_WIDTH = 1.4;
 // A flag, or a character with its accents, skin tone and joined emoji. Hermes has no Intl.Segmenter.
 const GRAPHEME_PATTERN = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gu;
 
-function splitGraphemes(text) {
-  return text.match(GRAPHEME_PATTERN) ?? [];
-}
-
-function getGraphemeWidth(grapheme) {
-  return (
-    WIDTHS_BY_CHARACTER.get(grapheme) ??
-    WIDTHS_BY_CHARACTER.get(grapheme.normalize('NFD')[0]) ??
-    (/^\p{L}$/u.test(grapheme) ? OTHER_LETTER_WIDTH : SYMBOL_WIDTH)
-  );
-}
-
-function measureText(text, fontSize) {
-  return fontSize * sumValues(splitGraphemes(text).map(getGraphemeWidth));
-}
-
 /**
  * Splits single-spaced `text` into lines of at most `maxWidth` points. A word is broken only if it
  * is wider than a line.
@@ -81,4 +65,20 @@ export function wrapTextEvenly(text, { fontSize, maxWidth }) {
     if (evenLines.length === lines.length) return evenLines;
   }
   return lines;
+}
+
+function measureText(text, fontSize) {
+  return fontSize * sumValues(splitGraphemes(text).map(getGraphemeWidth));
+}
+
+function splitGraphemes(text) {
+  return text.match(GRAPHEME_PATTERN) ?? [];
+}
+
+function getGraphemeWidth(grapheme) {
+  return (
+    WIDTHS_BY_CHARACTER.get(grapheme) ??
+    WIDTHS_BY_CHARACTER.get(grapheme.normalize('NFD')[0]) ??
+    (/^\p{L}$/u.test(grapheme) ? OTHER_LETTER_WIDTH : SYMBOL_WIDTH)
+  );
 }

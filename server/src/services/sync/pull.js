@@ -6,17 +6,6 @@ const MAX_PAGE_RECORD_COUNT = 500;
 // Bounds a page of very large records. A page ends after the record whose data reaches it.
 const MAX_PAGE_BYTES = 8 * 1024 ** 2;
 
-function countPageRecords(recordSizes) {
-  let recordCount = 0;
-  let pageBytes = 0;
-  for (const recordBytes of recordSizes) {
-    if (recordCount === MAX_PAGE_RECORD_COUNT || pageBytes >= MAX_PAGE_BYTES) break;
-    recordCount += 1;
-    pageBytes += recordBytes;
-  }
-  return recordCount;
-}
-
 /** Returns the page as a Buffer of JSON. Without `childId`, it reads the caller's private scope. */
 export function pullPageJson({ database }, accountId, { childId, since }) {
   return database.readSnapshot(() => {
@@ -34,4 +23,15 @@ export function pullPageJson({ database }, accountId, { childId, since }) {
       Buffer.from(`],"cursor":${cursor},"hasMore":${hasMore}}`),
     ]);
   });
+}
+
+function countPageRecords(recordSizes) {
+  let recordCount = 0;
+  let pageBytes = 0;
+  for (const recordBytes of recordSizes) {
+    if (recordCount === MAX_PAGE_RECORD_COUNT || pageBytes >= MAX_PAGE_BYTES) break;
+    recordCount += 1;
+    pageBytes += recordBytes;
+  }
+  return recordCount;
 }

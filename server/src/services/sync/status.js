@@ -3,12 +3,6 @@ import { getPartitionRevision, getPrivatePartition } from '../../repositories/pa
 import { getServerEpoch } from '../../repositories/serverState.js';
 import { getEntitlement } from '../entitlements.js';
 
-function formatChild(context, { id, role, status, revision, ownerId, isShared }) {
-  if (status === 'removed') return { id, status };
-  const ownerPlan = getEntitlement(context, ownerId).plan;
-  return { id, role, status, revision, ownerPlan, sharedCloud: Boolean(isShared) };
-}
-
 export function getSyncStatus(context, accountId) {
   const { database } = context;
   return database.readSnapshot(() => ({
@@ -18,4 +12,10 @@ export function getSyncStatus(context, accountId) {
       formatChild(context, child),
     ),
   }));
+}
+
+function formatChild(context, { id, role, status, revision, ownerId, isShared }) {
+  if (status === 'removed') return { id, status };
+  const ownerPlan = getEntitlement(context, ownerId).plan;
+  return { id, role, status, revision, ownerPlan, sharedCloud: Boolean(isShared) };
 }

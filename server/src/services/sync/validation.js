@@ -10,24 +10,6 @@ import { formatTimestamp, HOUR_MS } from '../../utils/time.js';
 // No device's local date is later than the date in UTC+14.
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
-function validatePartition({ type, id }, data, partition) {
-  const expectedScope = getRecordScope(type, data);
-  if (partition.scope !== expectedScope) {
-    throw new AppError('invalid_record', `${type} ${id} belongs in the ${expectedScope} scope`);
-  }
-  const childId = type === 'child' ? id : data.childId;
-  if (partition.scope === 'shared' && childId !== partition.id) {
-    throw new AppError('invalid_record', `childId ${childId} is not partition ${partition.id}`);
-  }
-}
-
-// memoryIds has no maximum length, and the schema reports every invalid element. For the millions
-// that fit in a push, that would block the server for seconds, so this stops at the first.
-function validateMemoryIds(memoryIds) {
-  if (Array.isArray(memoryIds) && memoryIds.every((id) => idSchema.validate(id))) return;
-  throw new AppError('invalid_record', 'memoryIds: expected an array of UUIDs');
-}
-
 /** Returns the change with validated `data`, which is null for a deletion. */
 export function parseChange(input, partition) {
   const change = parseInput(changeSchema, input, 'invalid_record');
@@ -50,6 +32,36 @@ export function getMemoryDateRange({ database, getNowMs }, { scope, id }) {
   return { birthDate: findBirthDate(database, id), today };
 }
 
+/** Applies the rules of the shared scope that depend on other records. */
+export function validateSharedData(
+  context,
+  { partition, dateRange },
+  { type, data },
+  previousData,
+) {
+  if (partition.scope !== 'shared') return;
+  if (type === 'memory' && data.date !== previousData?.date) validateDate(data.date, dateRange);
+  if (type === 'recap') validateRecapMemories(context, partition, data);
+}
+
+// memoryIds has no maximum length, and the schema reports every invalid element. For the millions
+// that fit in a push, that would block the server for seconds, so this stops at the first.
+function validateMemoryIds(memoryIds) {
+  if (Array.isArray(memoryIds) && memoryIds.every((id) => idSchema.validate(id))) return;
+  throw new AppError('invalid_record', 'memoryIds: expected an array of UUIDs');
+}
+
+function validatePartition({ type, id }, data, partition) {
+  const expectedScope = getRecordScope(type, data);
+  if (partition.scope !== expectedScope) {
+    throw new AppError('invalid_record', `${type} ${id} belongs in the ${expectedScope} scope`);
+  }
+  const childId = type === 'child' ? id : data.childId;
+  if (partition.scope === 'shared' && childId !== partition.id) {
+    throw new AppError('invalid_record', `childId ${childId} is not partition ${partition.id}`);
+  }
+}
+
 function validateDate(date, dateRange) {
   try {
     validateMemoryDate(date, dateRange);
@@ -67,16 +79,4 @@ function validateRecapMemories({ database }, partition, { memoryIds }) {
       throw new AppError('invalid_record', `memoryIds lists ${memoryId}, which is not shared`);
     }
   }
-}
-
-/** Applies the rules of the shared scope that depend on other records. */
-export function validateSharedData(
-  context,
-  { partition, dateRange },
-  { type, data },
-  previousData,
-) {
-  if (partition.scope !== 'shared') return;
-  if (type === 'memory' && data.date !== previousData?.date) validateDate(data.date, dateRange);
-  if (type === 'recap') validateRecapMemories(context, partition, data);
 }
