@@ -9,7 +9,7 @@ import {
 } from '../services/letters/drafts.js';
 import { lockLetter, validateLetterDraft } from '../services/letters/letters.js';
 import { showSnackbar } from '../store/snackbar.js';
-import { getErrorMessage } from '../utils/errors.js';
+import { getErrorMessage, logUnexpectedError } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -58,7 +58,10 @@ export function useLetterEditor(initialDraft) {
       // The secure store can be slower than typing, so the queue skips superseded drafts.
       if (nextDraft === latestDraftRef.current && !isClosedRef.current)
         await saveLetterDraft(context, nextDraft);
-    }).catch((error) => showSnackbar(getErrorMessage(t, error)));
+    }).catch((error) => {
+      logUnexpectedError(context, error);
+      showSnackbar(getErrorMessage(t, error));
+    });
   }
 
   const announceKeptDraft = useEffectEvent(() => {

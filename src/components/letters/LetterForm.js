@@ -72,7 +72,7 @@ export default function LetterForm({ child, initialDraft }) {
         />
       }
     >
-      {editor.isRestored && <Notice icon="time-outline" message={t('composer.draftRestored')} />}
+      {editor.isRestored && <Notice icon="time-outline" message={t('letters.draftRestored')} />}
       <TextField
         label={t('letters.titleLabel')}
         placeholder={t('letters.titlePlaceholder')}

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
-import { openLetterDraft } from '../../../src/services/letters/drafts.js';
+import { openLetterDraft, saveLetterDraft } from '../../../src/services/letters/drafts.js';
 import { confirmRecoveryCode } from '../../../src/services/letters/keys.js';
 import { listLetters } from '../../../src/services/letters/letters.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
@@ -114,6 +114,28 @@ describe('the form', () => {
     await pressButton('Keep writing');
 
     expect(await screen.findByDisplayValue(BODY)).toBeOnTheScreen();
+  });
+
+  test('says that a reopened draft is unfinished', async () => {
+    const device = await createDevice({ plan: 'premium' });
+    const { id: childId } = await addChild(device);
+    await saveLetterDraft(device.context, { childId, title: '', body: BODY, unlockDate: null });
+
+    await renderApp(device, { initialUrl: `/letter/form?childId=${childId}` });
+
+    expect(await screen.findByText('This is your unfinished letter.')).toBeOnTheScreen();
+  });
+
+  test('logs the error of a draft that cannot be stored', async () => {
+    const device = await createDevice({ plan: 'premium' });
+    const { logger, secureStore } = device.adapters;
+    await addChild(device);
+    jest.spyOn(secureStore, 'setValue').mockRejectedValue(new Error('keystore is locked'));
+
+    await openForm(device);
+    await screen.findByText(/Something went wrong/);
+
+    expect(logger.errors).toEqual([new Error('keystore is locked')]);
   });
 
   test('keeps the draft when Premium lapses before the lock', async () => {

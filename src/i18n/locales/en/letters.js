@@ -12,6 +12,7 @@ export default {
       'Tell {{name}} what life is like today. The letter stays locked until the day you choose.',
     openHeading: 'Unlocked',
     lockedHeading: 'Waiting for their day',
+    draftRestored: 'This is your unfinished letter.',
     draftWaiting: 'You have a letter that is not finished.',
     continueDraft: 'Keep writing',
     untitled: 'Letter to {{name}}',
