@@ -37,6 +37,7 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default': 'off',

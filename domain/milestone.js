@@ -60,8 +60,9 @@ function parseAgeRange({ ageUnit = 'years', ageFrom = '', ageTo = '' }) {
 function parseAgeInMonths(field, text, ageUnit) {
   const numberText = text.trim().replace(',', '.');
   if (numberText === '') return null;
-  if (!/^(\d+\.?|\d*\.\d+)$/.test(numberText))
+  if (!/^(\d+\.?|\d*\.\d+)$/.test(numberText)) {
     throw createAgeError(field, 'format', 'is not a number');
+  }
   const monthCount = Math.round(Number(numberText) * (ageUnit === 'years' ? 12 : 1));
   if (monthCount <= MAX_AGE_MONTHS) return monthCount;
   throw createAgeError(field, 'maximum', `${monthCount} exceeds ${MAX_AGE_MONTHS} months`);

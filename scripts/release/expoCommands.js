@@ -13,8 +13,9 @@ function runExpo(args, workingDirectory) {
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',
   });
-  if (status !== 0)
+  if (status !== 0) {
     throw new Error(`expo ${args[0]} exited with status ${status}\n${stdout}${stderr}`);
+  }
 }
 
 export function exportBundles(outputDirectory) {

@@ -70,8 +70,9 @@ export function useDraftEditor(initialDraft) {
   }
 
   const announceKeptDraft = useEffectEvent(() => {
-    if (isOpenRef.current && hasDraftChanges(draftRef.current))
+    if (isOpenRef.current && hasDraftChanges(draftRef.current)) {
       showSnackbar(t('composer.draftKept'));
+    }
   });
 
   useEffect(() => {

@@ -56,8 +56,9 @@ export function useLetterEditor(initialDraft) {
     latestDraftRef.current = nextDraft;
     enqueueWrite(async () => {
       // The secure store can be slower than typing, so the queue skips superseded drafts.
-      if (nextDraft === latestDraftRef.current && !isClosedRef.current)
+      if (nextDraft === latestDraftRef.current && !isClosedRef.current) {
         await saveLetterDraft(context, nextDraft);
+      }
     }).catch((error) => {
       logUnexpectedError(context, error);
       showSnackbar(getErrorMessage(t, error));

@@ -7,8 +7,9 @@ import { pressButton } from '../support/userActions.js';
 test('a fourth voice memory on the free plan is blocked by the Premium sheet', async () => {
   const device = await createDevice({ plan: 'free' });
   const child = await addChild(device);
-  for (const title of ['One', 'Two', 'Three'])
+  for (const title of ['One', 'Two', 'Three']) {
     await addMemory(device, child, { kind: 'voice', title });
+  }
   await openComposer(device, 'Voice');
 
   await pressButton('Record voice');

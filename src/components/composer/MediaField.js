@@ -18,8 +18,9 @@ export default function MediaField({ child, editor, draftMedia }) {
 
   function renderInput() {
     if (recorderType === 'audio') return <VoiceRecorder onFinish={closeRecorder} />;
-    if (importMutation.isPending)
+    if (importMutation.isPending) {
       return <ProgressPanel label={t('composer.addingMedia')} mutation={importMutation} />;
+    }
     return (
       addableTypes.length > 0 && (
         <MediaSourceButtons

@@ -10,8 +10,9 @@ import { getYearIcon } from './yearIcons.js';
 export default function YearCover({ year, arc, scale }) {
   const palette = usePalette();
   const circleStyle = getCircleStyle({ x: arc.centerX, y: arc.radiusY }, COVER_RADIUS, scale);
-  if (year.cover)
+  if (year.cover) {
     return <MediaThumbnail item={year.cover} hasPlayBadge={false} style={circleStyle} />;
+  }
 
   return (
     <View style={[circleStyle, { backgroundColor: getTint(palette.accent) }]}>

@@ -13,8 +13,9 @@ export default function VoicePlayer({ item }) {
   const [isStarted, setIsStarted] = useState(false);
   if (isStarted && !isFocused) setIsStarted(false);
 
-  if (!isStarted)
+  if (!isStarted) {
     return <PlaybackControls durationSec={item.durationSec} onToggle={() => setIsStarted(true)} />;
+  }
   return (
     <OriginalFile item={item}>
       {(uri) => <VoicePlayback uri={uri} durationSec={item.durationSec} />}

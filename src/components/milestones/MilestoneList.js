@@ -22,10 +22,12 @@ export default function MilestoneList({ child, collection, filter, onShowAll, on
   const hasItems = items.length > 0;
 
   function renderContent({ type, key, milestone, memory }) {
-    if (type === 'recorded')
+    if (type === 'recorded') {
       return <RecordedMilestoneCard child={child} milestone={milestone} memory={memory} />;
-    if (type === 'unrecorded')
+    }
+    if (type === 'unrecorded') {
       return <MilestoneCard child={child} milestone={milestone} ageInMonths={ageInMonths} />;
+    }
     return (
       <AppText role="heading" variant="heading" style={styles.section}>
         {t(`milestones.sections.${key}`)}

@@ -60,8 +60,9 @@ function getHeadline(t, stopError, importedCount) {
       message,
     };
   }
-  if (importedCount === 0)
+  if (importedCount === 0) {
     return { icon: 'images-outline', title: t('photoImport.nothingNewTitle') };
+  }
   return { icon: 'checkmark', color: 'success', title: t('photoImport.doneTitle') };
 }
 

@@ -24,8 +24,9 @@ export default function ImportReview({ child, review }) {
   const selectedCount = review.countPhotos('selected');
 
   function renderRow({ item: { photo, day, entry } }) {
-    if (photo)
+    if (photo) {
       return <UndatedPhotoCard child={child} photo={photo} onChooseDate={setPhotosToDate} />;
+    }
     if (day) return <DayHeading child={child} day={day} onChangeGrouping={review.setGrouping} />;
     return (
       <EntryCard

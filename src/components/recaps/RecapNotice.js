@@ -11,9 +11,9 @@ export default function RecapNotice({ recap, onUpdate }) {
   const hasSharedMemories = memoryCount + addedMemoryCount > hiddenMemoryCount;
 
   function addMemories() {
-    if (recap.isStoryEdited)
+    if (recap.isStoryEdited) {
       saveMutation.mutate({ id, story, baseStory: story, shouldRelist: true });
-    else regenerateMutation.mutate(id);
+    } else regenerateMutation.mutate(id);
   }
 
   if (hiddenMemoryCount > 0) {

@@ -20,7 +20,8 @@ export default function JournalProvider({ adapters, children }) {
   const { context, error, retryStartup } = useJournalStartup(adapters);
 
   if (!areFontsLoaded && !fontError) return null;
-  if (error)
+  if (error) {
     return <FailureScreen titleKey="common.startupFailed" error={error} onRetry={retryStartup} />;
+  }
   return context ? <JournalContext value={context}>{children}</JournalContext> : null;
 }

@@ -23,8 +23,9 @@ export async function applyStatus(context, status) {
     const remoteChild = remoteChildrenById.get(child.id);
     if (remoteChild?.status === 'active') await applyMembership(context, child, remoteChild);
     // The server does not know this membership. The rows stay, but the user can no longer open them.
-    else if (!canManageChild(child.role))
+    else if (!canManageChild(child.role)) {
       await updateChild(context, child, { accessStatus: 'removed' });
+    }
   }
 }
 

@@ -16,8 +16,9 @@ export function hasExcerpt({ title, titleSuggested, body }) {
 
 /** Returns the paragraph that stands for `memory` in a chapter. */
 export function formatExcerpt(t, { kind, date, title, titleSuggested, body }) {
-  if (kind === 'quote')
+  if (kind === 'quote') {
     return formatQuote(t, shortenText(stripEnclosingQuotes(body), MAX_EXCERPT_LENGTH));
+  }
   const subheading =
     title && !titleSuggested && title + SUBHEADING_SEPARATOR + t('yearbook.book.day', { date });
   return [subheading, shortenText(body, MAX_EXCERPT_LENGTH)].filter(Boolean).join('\n');

@@ -19,15 +19,17 @@ describe('layOutPhotos', () => {
 
   test('keeps the aspect ratio of every photo', () => {
     checkLayouts((frames) => {
-      for (const { photo, width, height } of frames)
+      for (const { photo, width, height } of frames) {
         expect(width / height).toBeCloseTo(photo.width / photo.height);
+      }
     });
   });
 
   test('gives every photo at least 200 dpi', () => {
     checkLayouts((frames) => {
-      for (const { photo, width } of frames)
+      for (const { photo, width } of frames) {
         expect(photo.width / (width / 72)).toBeGreaterThan(200 - TOLERANCE);
+      }
     });
   });
 
