@@ -19,7 +19,7 @@ export default function Chip({ label, icon, isSelected, onPress }) {
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, colors]}
+      style={[styles.chip, icon && styles.chipWithIcon, colors]}
     >
       {icon && <Icon name={icon} size={16} color={contentColor} />}
       <AppText variant="small" weight="semiBold" color={contentColor}>
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADII.pill,
     borderWidth: 1,
   },
+  chipWithIcon: { paddingHorizontal: SPACING.md },
 });
