@@ -6,7 +6,7 @@ import { useCodeVerification, useRequestSignInCode } from '../../hooks/useSignIn
 import { getErrorMessage } from '../../utils/errors.js';
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from '../../utils/theme.js';
 import Button from '../common/Button.js';
-import FormHeader from '../common/FormHeader.js';
+import FormIntroduction from '../common/FormIntroduction.js';
 import FormScreen from '../common/FormScreen.js';
 import TextField from '../common/TextField.js';
 
@@ -39,7 +39,7 @@ export default function CodeForm({ email, shouldEnableSync, onChangeEmail }) {
         />
       }
     >
-      <FormHeader
+      <FormIntroduction
         icon="keypad-outline"
         title={t('signIn.codeHeading')}
         message={t('signIn.codeMessage', { email, length: SIGN_IN_CODE_LENGTH })}

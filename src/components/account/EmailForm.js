@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useRequestSignInCode } from '../../hooks/useSignIn.js';
 import { getErrorMessage } from '../../utils/errors.js';
 import Button from '../common/Button.js';
-import FormHeader from '../common/FormHeader.js';
+import FormIntroduction from '../common/FormIntroduction.js';
 import FormScreen from '../common/FormScreen.js';
 import TextField from '../common/TextField.js';
 
@@ -23,7 +23,7 @@ export default function EmailForm({ email, isSessionExpired, onChangeEmail, onCo
         />
       }
     >
-      <FormHeader
+      <FormIntroduction
         icon="mail-outline"
         title={t(isSessionExpired ? 'signIn.expiredHeading' : 'signIn.emailHeading')}
         message={t(isSessionExpired ? 'signIn.expiredMessage' : 'signIn.emailMessage')}

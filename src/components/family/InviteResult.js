@@ -3,7 +3,7 @@ import { useShareInvite } from '../../hooks/useInvites.js';
 import { navigateBack } from '../../utils/navigation.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
-import FormHeader from '../common/FormHeader.js';
+import FormIntroduction from '../common/FormIntroduction.js';
 import ScrollScreen from '../common/ScrollScreen.js';
 import InviteCodeCard from './InviteCodeCard.js';
 
@@ -25,7 +25,7 @@ export default function InviteResult({ invite }) {
         </FooterBar>
       }
     >
-      <FormHeader
+      <FormIntroduction
         icon="mail-open-outline"
         title={t('invite.readyTitle')}
         message={t('invite.readyMessage')}

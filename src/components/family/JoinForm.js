@@ -7,7 +7,7 @@ import { FONT_FAMILIES, TEXT_VARIANTS } from '../../utils/theme.js';
 import DisplayNameField from '../account/DisplayNameField.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
-import FormHeader from '../common/FormHeader.js';
+import FormIntroduction from '../common/FormIntroduction.js';
 import FormScreen from '../common/FormScreen.js';
 import TextField from '../common/TextField.js';
 
@@ -37,7 +37,11 @@ export default function JoinForm({ initialCode }) {
         />
       }
     >
-      <FormHeader icon="people-outline" title={t('join.heading')} message={t('join.message')} />
+      <FormIntroduction
+        icon="people-outline"
+        title={t('join.heading')}
+        message={t('join.message')}
+      />
       <TextField
         label={t('invite.code')}
         hint={t('join.codeHint')}

@@ -3,7 +3,7 @@ import { SPACING } from '../../utils/theme.js';
 import AppText from './AppText.js';
 import IconBadge from './IconBadge.js';
 
-export default function FormHeader({ icon, title, message }) {
+export default function FormIntroduction({ icon, title, message }) {
   return (
     <View style={styles.header}>
       <IconBadge icon={icon} size={56} />
