@@ -1,6 +1,6 @@
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import appConfig from '../app.config.js';
 import AppLogo from '../src/components/common/AppLogo.js';
 import AppText from '../src/components/common/AppText.js';
 import ScrollScreen from '../src/components/common/ScrollScreen.js';
@@ -16,7 +16,7 @@ export default function AboutRoute() {
         <AppLogo size={88} />
         <AppText variant="title">{t('about.appName')}</AppText>
         <AppText variant="small" color="textMuted">
-          {t('about.version', { version: Constants.expoConfig?.version })}
+          {t('about.version', { version: appConfig.version })}
         </AppText>
       </View>
       <TextCard icon="book-outline" title={t('about.purposeTitle')} text={t('about.purpose')} />
