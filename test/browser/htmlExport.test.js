@@ -126,7 +126,7 @@ for (const pageTitle of ['2026', 'Letters']) {
 
     const card = page.getByRole('article').filter({ hasText: MARKUP.title });
     expect(await card.innerText()).toContain(MARKUP.body);
-    await expect(page).toHaveTitle(`${pageTitle} · Jörg/Åsa #1's journal`);
+    await expect(page).toHaveTitle(`${pageTitle} · Jörg/Åsa #1’s journal`);
   });
 }
 
