@@ -1,7 +1,7 @@
 import { useScrollToTop } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../../hooks/useSync.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
 import { useTimelineQuery } from '../../hooks/useTimelineQuery.js';
@@ -39,7 +39,7 @@ export default function TimelineList({ child }) {
       onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<TimelineListHeader child={child} />}
       ListFooterComponent={
