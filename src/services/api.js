@@ -4,6 +4,11 @@ import { expireSession, getToken } from './session.js';
 
 /** For a body of up to 4 MiB, which takes this long at 14 kB/s. */
 export const TRANSFER_TIMEOUT_MS = 300_000;
+/**
+ * An OkHttp client on Android runs 5 requests per host and queues the rest, so this leaves one for
+ * a request that the user waits for. Uploads and downloads use separate clients.
+ */
+export const CONCURRENT_TRANSFER_COUNT = 4;
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 const HTTP_NO_CONTENT = 204;

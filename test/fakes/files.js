@@ -61,7 +61,7 @@ export function createFakeFiles(disk, network) {
       );
     },
     async downloadFile(url, targetUri, { signal } = {}) {
-      const response = await network.sendRequest(url, { signal });
+      const response = await network.sendDownloadRequest(url, { signal });
       if (!response.ok) {
         throw new Error(`Unable to download a file: response has status ${response.status}`);
       }

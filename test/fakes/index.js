@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -21,9 +20,6 @@ import { createFakeSecureStore } from './secureStore.js';
 import { createFakeSharing } from './sharing.js';
 import { createFakeSqlite } from './sqlite.js';
 import { createFakeTextModel } from './textModel.js';
-
-// Each concurrent upload listens to the run's AbortSignal. Node, unlike a phone, warns above 10.
-setMaxListeners(64);
 
 /**
  * Returns every adapter that needs no React, on a new temporary directory. `disk` and `dispose` are

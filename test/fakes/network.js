@@ -1,4 +1,8 @@
+import pLimit from 'p-limit';
 import { createDeferred } from './deferred.js';
+
+// The default of OkHttp's Dispatcher. A device contacts one host.
+const MAX_REQUESTS_PER_HOST = 5;
 
 /**
  * Real HTTP. A `pattern` selects requests: a prefix of `METHOD /path`, such as `PUT /media`, or a
@@ -10,7 +14,7 @@ export function createFakeNetwork({ apiUrl, isOnline: isInitiallyOnline }) {
   let interceptors = [];
   let isOnline = isInitiallyOnline;
 
-  async function sendRequest(url, options = {}) {
+  async function executeRequest(url, options) {
     const request = { method: 'GET', ...options, url, path: new URL(url).pathname };
     // Binary bodies are not recorded, so that a large upload does not stay in memory.
     const body = typeof request.body === 'string' ? request.body : null;
@@ -33,7 +37,7 @@ export function createFakeNetwork({ apiUrl, isOnline: isInitiallyOnline }) {
 
   return {
     apiUrl,
-    sendRequest,
+    sendRequest: createHttpClient(executeRequest),
     isOnline: () => isOnline,
     addOnlineListener(listener) {
       listeners.add(listener);
@@ -42,6 +46,8 @@ export function createFakeNetwork({ apiUrl, isOnline: isInitiallyOnline }) {
       };
     },
 
+    // expo-file-system has its own OkHttp client, so downloads have their own queue.
+    sendDownloadRequest: createHttpClient(executeRequest),
     requests,
     setOnline(value) {
       isOnline = value;
@@ -83,6 +89,22 @@ export function createFakeNetwork({ apiUrl, isOnline: isInitiallyOnline }) {
       return { waitUntilHeld: () => arrival.promise, releaseResponse: release.resolve };
     },
   };
+}
+
+/** Returns a `fetch` that queues requests as OkHttp does. Aborting a queued one rejects at once. */
+function createHttpClient(executeRequest) {
+  const enqueueRequest = pLimit(MAX_REQUESTS_PER_HOST);
+  return (url, options = {}) =>
+    new Promise((resolve, reject) => {
+      const { signal } = options;
+      const rejectAborted = () => reject(signal.reason);
+      signal?.addEventListener('abort', rejectAborted);
+      enqueueRequest(() => {
+        signal?.removeEventListener('abort', rejectAborted);
+        signal?.throwIfAborted();
+        return executeRequest(url, options);
+      }).then(resolve, reject);
+    });
 }
 
 function matchesPattern(request, pattern) {

@@ -10,11 +10,15 @@ import { createTimeoutSignal, throwIfAborted } from '../../utils/cancellation.js
 import { groupByKey, splitBySize } from '../../utils/collections.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { getUserId } from '../access.js';
-import { createConnectionError, sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
+import {
+  CONCURRENT_TRANSFER_COUNT,
+  createConnectionError,
+  sendApiRequest,
+  TRANSFER_TIMEOUT_MS,
+} from '../api.js';
 import { assertFreeSpace, createMediaPath, deleteMediaFiles } from '../media/files.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
 
-const CONCURRENT_DOWNLOAD_COUNT = 8;
 // A batch shares one request for signed URLs and one commit. It is small enough that the URLs do not
 // expire, and it holds at most 64 files, so that thumbnails appear steadily.
 const MAX_BATCH_BYTES = 32 * 1024 ** 2;
@@ -88,7 +92,7 @@ async function downloadBatch(context, run, batch) {
   const downloads = batch.map((file) => createDownload(context, file, urls));
   const getStagingUri = ({ path }) => files.getCacheUri(`${STAGING_DIRECTORY}/${path}`);
   const stagedDownloads = [];
-  await pLimit(CONCURRENT_DOWNLOAD_COUNT).map(downloads, async (download) => {
+  await pLimit(CONCURRENT_TRANSFER_COUNT).map(downloads, async (download) => {
     // A file without a URL was moved or deleted, which the next pull shows.
     if (!download.url) return;
     try {

@@ -2,7 +2,7 @@ import { JPEG_CONTENT_TYPE, listRemoteKeys } from '@minnebo/domain/media.js';
 import { getRecordScope } from '@minnebo/domain/scopes.js';
 import pLimit from 'p-limit';
 import { saveRecords } from '../../database/records.js';
-import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
+import { CONCURRENT_TRANSFER_COUNT, sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { runInTransaction } from '../journal.js';
 import { isChildCreation } from './changes.js';
 import { isRejection } from './failures.js';
@@ -10,9 +10,6 @@ import { loadLocalRecords } from './localRecords.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
 import { applyRejection } from './results.js';
 
-// Only small files reach this count. Their time goes to round trips and to the server's commits,
-// which concurrent uploads share.
-const CONCURRENT_UPLOAD_COUNT = 32;
 const CHUNK_BYTES = 4 * 1024 ** 2;
 // After this much, the run pulls and pushes again, so a large video delays only its own memory.
 // It also bounds the bytes that are in memory at once.
@@ -41,7 +38,7 @@ export async function uploadFiles(context, run, localRecords) {
   const uploads = localRecords
     .flatMap(listUploads)
     .filter((upload) => canSendChunk(run, round, upload));
-  await pLimit(CONCURRENT_UPLOAD_COUNT).map(uploads, async (upload) => {
+  await pLimit(CONCURRENT_TRANSFER_COUNT).map(uploads, async (upload) => {
     try {
       if (canSendChunk(run, round, upload)) await uploadFile(context, run, round, upload);
     } catch (error) {
