@@ -62,6 +62,8 @@ export default {
     ],
   },
   plugins: [
+    // iOS 27 terminates a build from Xcode 27 at launch unless it has the scene lifecycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // The sitemap is a developer screen that a link could open in the release.
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
@@ -87,5 +89,6 @@ export default {
     ],
     './plugins/withAndroidBackupRules.js',
     './plugins/withAndroidCameraStorage.js',
+    './plugins/withAndroidConfigChanges.js',
   ],
 };

@@ -11,9 +11,9 @@ try {
   const projectDirectory = path.join(temporaryDirectory, 'project');
   generateNativeProjects(projectDirectory);
   await checkAndroidProject(path.join(projectDirectory, 'android'));
-  console.log('android: permissions and backup rules are as expected');
+  console.log('android: permissions, backup rules and configChanges are as expected');
   checkIosProject(path.join(projectDirectory, 'ios'));
-  console.log('ios: permission texts are as expected');
+  console.log('ios: permission texts and the scene manifest are as expected');
 
   const outputDirectory = path.join(temporaryDirectory, 'bundles');
   exportBundles(outputDirectory);

@@ -12,6 +12,22 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.RECORD_AUDIO',
   'android.permission.WRITE_EXTERNAL_STORAGE maxSdkVersion=28',
 ];
+// Each of these would otherwise recreate the activity, after which the pickers fail.
+const EXPECTED_CONFIG_CHANGES = [
+  'density',
+  'fontScale',
+  'fontWeightAdjustment',
+  'layoutDirection',
+  'locale',
+  'mcc',
+  'mnc',
+  'navigation',
+  'orientation',
+  'screenLayout',
+  'screenSize',
+  'smallestScreenSize',
+  'uiMode',
+];
 const ALL_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 const EXCLUDE_ALL_RULES = { exclude: ALL_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
 
@@ -20,6 +36,17 @@ export async function checkAndroidProject(androidDirectory) {
   const { manifest } = await readXml(sourceDirectory, 'AndroidManifest.xml');
   assert.deepEqual(await listMergedPermissions(manifest), EXPECTED_PERMISSIONS);
   await checkBackupRules(manifest.application[0].$, path.join(sourceDirectory, 'res'));
+  checkConfigChanges(manifest);
+}
+
+function checkConfigChanges(manifest) {
+  const activity = configPlugins.AndroidConfig.Manifest.getMainActivityOrThrow({ manifest });
+  const configChanges = activity.$['android:configChanges'].split('|');
+  const missingChanges = EXPECTED_CONFIG_CHANGES.filter((name) => !configChanges.includes(name));
+  assert.ok(
+    missingChanges.length === 0,
+    `android:configChanges of MainActivity lacks ${missingChanges.join(', ')}`,
+  );
 }
 
 /** Gradle merges the libraries' manifests into the app's, whose own entries take precedence. */

@@ -23,6 +23,14 @@ export function checkIosProject(iosDirectory) {
   assert.deepEqual(listPermissionKeys(infoPlist), EXPECTED_PERMISSION_KEYS);
   assert.ok(!infoPlist.includes('UIBackgroundModes'), 'Info.plist declares UIBackgroundModes');
   assert.ok(!infoPlist.includes('Allow $(PRODUCT_NAME)'), "Info.plist has a plugin's default text");
+  assert.ok(
+    infoPlist.includes('UIApplicationSceneManifest'),
+    'Info.plist lacks UIApplicationSceneManifest',
+  );
+  assert.ok(
+    readText('AppDelegate.swift').includes('ExpoReactNativeFactoryProvider'),
+    'AppDelegate lacks ExpoReactNativeFactoryProvider, which the scene delegate requires',
+  );
 
   for (const language of ['en', 'sv']) {
     const strings = readText(`Supporting/${language}.lproj/InfoPlist.strings`);
