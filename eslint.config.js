@@ -24,6 +24,7 @@ const zones = [
   },
   { target: ['index.js', 'app', 'src'], from: 'server' },
   { target: 'server', from: ['app', 'src'] },
+  { target: 'domain', from: ['app', 'src', 'server'] },
   { target: RELEASE_CODE, from: ['dev', 'test', 'benchmarks'] },
 ];
 
@@ -57,7 +58,7 @@ export default defineConfig([
   {
     files: ['domain/**'],
     rules: restrictImports(
-      '^(?!(\\./|dayjs|zod$|uuid$))',
+      '^(?!(\\.\\.?/|dayjs|zod$|uuid$))',
       'domain/ imports only dayjs, zod and uuid.',
     ),
   },

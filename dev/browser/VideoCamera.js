@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
-const CONTENT_TYPE = 'video/webm';
+const CONTENT_TYPE = 'video/mp4';
 const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
 export default function VideoCamera({ ref, facing, style, onReady, onError }) {

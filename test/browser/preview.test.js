@@ -42,6 +42,18 @@ test('plays a picked video after a reload', async ({ page }) => {
   await expect(page.locator('video')).toHaveJSProperty('ended', true);
 });
 
+test('plays a recorded video', async ({ page }) => {
+  await openComposer(page, 'Video');
+  await page.getByRole('button', { name: 'Record video' }).click();
+  await page.getByRole('button', { name: 'Start recording' }).click();
+  await page.getByText(/0:0[2-9]/).waitFor();
+
+  await page.getByRole('button', { name: 'Stop recording' }).click();
+  await page.getByRole('button', { name: 'Play video 1 of 1' }).click();
+
+  await expect(page.locator('video')).toHaveJSProperty('ended', true);
+});
+
 test('loads the demo journal', async ({ page }) => {
   await openPreview(page, { demo: true });
 

@@ -5,10 +5,11 @@ import {
   MAX_VOICE_DURATION_SEC,
 } from '@minnebo/domain/media.js';
 import { assertVideoDuration } from '@minnebo/domain/plans.js';
+import { cleanVideo } from '@minnebo/domain/video/cleanVideo.js';
+import { openVideoFile } from '@minnebo/domain/video/storedVideo.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { createId } from '../ids.js';
 import { assertFreeSpace, createMediaPath, deleteMediaFiles, listMediaPaths } from './files.js';
-import { eraseVideoLocation } from './videoLocation.js';
 
 const PHOTO_ENCODING = { maxDimension: 4096, quality: 0.88 };
 // Sharp on a full-width card at three pixels per point.
@@ -95,7 +96,7 @@ async function writeVideoFiles({ files, mediaProcessor }, asset, item) {
   assertVideoDuration('premium', durationSec);
   const videoUri = files.getDocumentUri(item.localPath);
   await files.copyFile(asset.uri, videoUri);
-  await eraseVideoLocation(files, videoUri);
+  await cleanVideo(await openVideoFile(files, videoUri));
   return { width: thumbnail.width, height: thumbnail.height, durationSec };
 }
 

@@ -1,5 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { screen, waitFor } from '@testing-library/react-native';
+import { readTruncatedVideo } from '../../fakes/sampleVideos.js';
 import { openComposerOnNewDevice, pickFromLibrary } from '../../support/composer.js';
 import { createUnreadableAsset, createVideoAsset } from '../../support/fixtures.js';
 import { pressButton, typeText } from '../../support/userActions.js';
@@ -95,6 +96,14 @@ test.each([
   await pickFromLibrary(device, [createVideoAsset(device, { durationSec })]);
 
   await expectMessageAndDraft(expectedMessage);
+});
+
+test('refuses a library video whose location cannot be removed', async () => {
+  const { device } = await openComposerWithText('Video');
+
+  await pickFromLibrary(device, [createVideoAsset(device, { bytes: readTruncatedVideo() })]);
+
+  await expectMessageAndDraft(/cannot remove the location from it/);
 });
 
 test('reports a full disk on Save', async () => {

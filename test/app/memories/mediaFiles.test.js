@@ -3,7 +3,7 @@ import { commitDraft, discardDraft, openDraft, saveDraft } from '../../../src/se
 import { deleteReleasedFiles } from '../../../src/services/media/files.js';
 import { importAsset } from '../../../src/services/media/importing.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { buildBox, buildMp4 } from '../../fakes/mediaFiles.js';
+import { LOCATION, readSampleVideo } from '../../fakes/sampleVideos.js';
 import { listSavedMemories } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
@@ -43,15 +43,11 @@ test('limits a photo to 4096 pixels on the long side', async () => {
 
 test('stores a video without its location', async () => {
   const { files } = device.adapters;
-  const location = '+59.3293+018.0686/';
-  const bytes = Buffer.concat([
-    buildMp4({ durationSec: 5, payloadBytes: 16 }),
-    buildBox('meta', Buffer.from(location)),
-  ]);
+  const bytes = readSampleVideo('location.mov');
 
   const { localPath } = await importAsset(device.context, createVideoAsset(device, { bytes }));
 
-  expect(await files.readText(files.getDocumentUri(localPath))).not.toContain(location);
+  expect(await files.readText(files.getDocumentUri(localPath))).not.toContain(LOCATION);
 });
 
 test('leaves no file after a video is rejected', async () => {

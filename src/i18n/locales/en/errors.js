@@ -29,6 +29,8 @@ export default {
     media_unreadable_audio: 'The recording could not be read. Please record it again.',
     media_unreadable_library:
       'This could not be read from your library. If it is stored in the cloud, check your connection and try again.',
+    video_unsupported:
+      'This video was not added, because Minnebo cannot remove the location from it. Save it as a new MP4 or MOV file and try again.',
     permission_denied_camera:
       'Minnebo needs the camera to take photos and videos. You can allow it in your phone’s settings, or write the memory instead.',
     permission_denied_microphone:

@@ -30,6 +30,8 @@ export default {
     media_unreadable_audio: 'Inspelningen gick inte att läsa. Spela in den igen.',
     media_unreadable_library:
       'Det du valde gick inte att hämta från biblioteket. Om det ligger i molnet, kontrollera anslutningen och försök igen.',
+    video_unsupported:
+      'Videon lades inte till, eftersom Minnebo inte kan ta bort platsuppgifter från den. Spara om den som en MP4- eller MOV-fil och försök igen.',
     permission_denied_camera:
       'Minnebo behöver kameran för att ta foton och filma. Du kan tillåta det i telefonens inställningar, eller skriva ner minnet i stället.',
     permission_denied_microphone:
