@@ -88,6 +88,7 @@ export const reportSchema = z.object({
   reason: z.enum(REPORT_REASONS),
   note: z.string().max(MAX_BODY_LENGTH).default(''),
   content: z.object({
+    childId: idSchema.optional(),
     title: z.string().max(MAX_TITLE_LENGTH),
     body: z.string().max(MAX_BODY_LENGTH),
     thumbnailBase64: z.base64().max(MAX_REPORT_THUMBNAIL_LENGTH).nullish(),

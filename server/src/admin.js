@@ -1,16 +1,14 @@
-import path from 'node:path';
-import { getDataDirectory } from './config.js';
+import { getDataDirectory, resolveOperatorPath } from './config.js';
 import { vacuumDatabases, withDatabase } from './repositories/database.js';
 import { iterateReports } from './repositories/reports.js';
 import { createBackup, restoreBackup } from './services/backups.js';
 import { grantPremium } from './services/entitlements.js';
-import { formatReport } from './services/reports.js';
+import { closeReport, exportReport, formatReportLine } from './services/reportReview.js';
 
 const dataDirectory = getDataDirectory(process.env);
 
-/** `npm run -w` changes the working directory, and keeps the operator's in INIT_CWD. */
-function resolveDirectory(directory) {
-  return path.resolve(process.env.INIT_CWD ?? '.', directory);
+function resolvePath(typedPath) {
+  return resolveOperatorPath(process.env, typedPath);
 }
 
 const COMMANDS = [
@@ -27,15 +25,34 @@ const COMMANDS = [
     parameters: [],
     async runCommand() {
       await withDatabase(dataDirectory, (database) => {
-        for (const report of iterateReports(database)) console.log(formatReport(report));
+        for (const report of iterateReports(database)) {
+          console.log(formatReportLine(database, report));
+        }
       });
+    },
+  },
+  {
+    name: 'show-report',
+    parameters: ['<id>', '<picture.jpg>'],
+    async runCommand(id, picturePath) {
+      await withDatabase(dataDirectory, async (database) => {
+        console.log(await exportReport(database, id, resolvePath(picturePath)));
+      });
+    },
+  },
+  {
+    name: 'delete-report',
+    parameters: ['<id>'],
+    async runCommand(id) {
+      await withDatabase(dataDirectory, (database) => closeReport(database, id));
+      console.log(`Deleted report ${id}.`);
     },
   },
   {
     name: 'create-backup',
     parameters: ['<directory>'],
     async runCommand(directory) {
-      await createBackup(dataDirectory, resolveDirectory(directory));
+      await createBackup(dataDirectory, resolvePath(directory));
       console.log(`Backed up ${dataDirectory} to ${directory}.`);
     },
   },
@@ -43,7 +60,7 @@ const COMMANDS = [
     name: 'restore-backup',
     parameters: ['<directory>'],
     async runCommand(directory) {
-      await restoreBackup(dataDirectory, resolveDirectory(directory));
+      await restoreBackup(dataDirectory, resolvePath(directory));
       console.log(`Restored ${dataDirectory} from ${directory}.`);
     },
   },

@@ -3,6 +3,7 @@ import { closeContext, openContext } from './context.js';
 import { handleError, handleNotFound } from './http/errorHandler.js';
 import { buildLogOptions } from './http/logging.js';
 import { addRequestGuard } from './http/requestGuard.js';
+import { createReportDeletionTriggers } from './repositories/reports.js';
 import { registerAccountRoutes } from './routes/accounts.js';
 import { registerFamilyRoutes } from './routes/family.js';
 import { registerMediaRoutes } from './routes/media.js';
@@ -33,6 +34,7 @@ export async function buildServer({
     return503OnClosing: false,
   });
   const context = openContext({ config, receiptVerifiers, getNow, log: server.log });
+  createReportDeletionTriggers(context.database);
   const cleanupJob = createCleanupJob(context);
 
   server.decorate('context', context);

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { loadStoreConfig } from './stores/index.js';
@@ -27,8 +28,16 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 
+/** `npm run -w` changes the working directory, and keeps the operator's in INIT_CWD. */
+export function resolveOperatorPath(env, typedPath) {
+  return path.resolve(env.INIT_CWD ?? '.', typedPath);
+}
+
+/** Prefers an existing database under npm's working directory to starting an empty one elsewhere. */
 export function getDataDirectory(env) {
-  return path.resolve(env.DATA_DIRECTORY || './data');
+  const directory = path.resolve(env.DATA_DIRECTORY || './data');
+  if (!env.DATA_DIRECTORY || existsSync(path.join(directory, 'shared.db'))) return directory;
+  return resolveOperatorPath(env, env.DATA_DIRECTORY);
 }
 
 /** Throws an error that names each missing or invalid variable. An empty variable is unset. */

@@ -29,8 +29,8 @@ export async function submitReport(context, { memoryId, reason, note: typedNote 
   validateTextLength('note', note, MAX_BODY_LENGTH);
   assertServerConfigured(context);
 
-  const { title, body, media } = await getMemory(context, memoryId);
-  const content = { title, body, thumbnailBase64: await readThumbnail(context, media) };
+  const { childId, title, body, media } = await getMemory(context, memoryId);
+  const content = { childId, title, body, thumbnailBase64: await readThumbnail(context, media) };
   const report = { id: createId(context), memoryId, reason, note, content };
   await context.database.runTransaction((transaction) =>
     reportTable.upsertRows(transaction, [report]),

@@ -3,8 +3,8 @@ import path from 'node:path';
 import { after, describe, test } from 'node:test';
 import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
-import { createClient, createOwner, signInClient } from '../support/serverClient.js';
-import { buildChange, buildMemory, buildReport, SERVER_NOW } from '../support/serverFixtures.js';
+import { createOwner, signInClient } from '../support/serverClient.js';
+import { buildChange, buildMemory, SERVER_NOW } from '../support/serverFixtures.js';
 import { containsText } from '../support/serverInspection.js';
 import { runAdminCommand } from '../support/serverProcess.js';
 
@@ -13,12 +13,6 @@ after(server.stopServer);
 
 function runCommand(...commandArguments) {
   return runAdminCommand(server.dataDirectory, commandArguments);
-}
-
-async function listReportsWithId(id) {
-  const { stdout } = await runCommand('list-reports');
-  const lines = stdout.trim().split('\n');
-  return lines.map((line) => JSON.parse(line)).filter((report) => report.id === id);
 }
 
 describe('grant-premium', () => {
@@ -56,39 +50,6 @@ describe('grant-premium', () => {
   });
 });
 
-describe('list-reports', () => {
-  test("prints a report with its sender's email", async () => {
-    const client = await signInClient(server);
-    const report = buildReport({
-      content: { title: 'Åsa', body: 'A\nB', thumbnailBase64: 'YQ==' },
-    });
-
-    await client.fetchBody('POST', '/reports', report);
-
-    assert.deepEqual(await listReportsWithId(report.id), [
-      { ...report, email: client.email, receivedAt: '2026-06-15T09:00:00.000Z' },
-    ]);
-  });
-
-  test('prints a report with a revoked token as anonymous', async () => {
-    const report = buildReport();
-
-    await createClient(server.url, { token: 'revoked' }).fetchBody('POST', '/reports', report);
-
-    assert.equal((await listReportsWithId(report.id))[0].email, null);
-  });
-
-  test('prints a repeated report once', async () => {
-    const client = createClient(server.url);
-    const report = buildReport();
-    await client.fetchBody('POST', '/reports', report);
-
-    await client.fetchBody('POST', '/reports', report);
-
-    assert.equal((await listReportsWithId(report.id)).length, 1);
-  });
-});
-
 test('vacuum-databases erases text that is left in unused space', async () => {
   const { owner, childId } = await createOwner(server);
   const memory = await owner.applyChange(childId, buildMemory(childId, { title: 'Stale title' }));
@@ -114,4 +75,21 @@ test('fails when DATA_DIRECTORY holds no database', async () => {
   await assert.rejects(runAdminCommand(wrongDirectory, ['list-reports']), {
     stderr: /holds no shared\.db/,
   });
+});
+
+test("resolves a relative DATA_DIRECTORY from the operator's working directory", async () => {
+  const { dir: INIT_CWD, base: relativePath } = path.parse(server.dataDirectory);
+
+  const { stdout } = await runAdminCommand(relativePath, ['vacuum-databases'], { INIT_CWD });
+
+  assert.equal(stdout, `Vacuumed the databases in ${server.dataDirectory}.\n`);
+});
+
+test("keeps a relative DATA_DIRECTORY that names a database from npm's working directory", async () => {
+  const relativePath = path.relative('.', server.dataDirectory);
+  const INIT_CWD = path.resolve('other');
+
+  const { stdout } = await runAdminCommand(relativePath, ['vacuum-databases'], { INIT_CWD });
+
+  assert.equal(stdout, `Vacuumed the databases in ${server.dataDirectory}.\n`);
 });

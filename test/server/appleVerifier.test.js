@@ -40,6 +40,8 @@ describe('Apple transaction', () => {
       period: 'annual',
       purchasedAt: '2025-03-01T10:00:00.000Z',
       expiresAt: '2026-03-01T10:00:00.000Z',
+      signedAt: '2025-03-01T10:00:00.000Z',
+      isRefunded: false,
       replacedPurchaseId: null,
     });
   });

@@ -8,10 +8,10 @@ import { promisify } from 'node:util';
 const SOURCE_DIRECTORY = path.join(import.meta.dirname, '../../server/src');
 
 /** Resolves with `{ stdout }`, or rejects with an error that has the exit `code` and `stderr`. */
-export function runAdminCommand(dataDirectory, commandArguments) {
+export function runAdminCommand(dataDirectory, commandArguments, env) {
   const scriptPath = path.join(SOURCE_DIRECTORY, 'admin.js');
   return promisify(execFile)(process.execPath, [scriptPath, ...commandArguments], {
-    env: { DATA_DIRECTORY: dataDirectory },
+    env: { DATA_DIRECTORY: dataDirectory, ...env },
   });
 }
 

@@ -17,6 +17,7 @@ const STATUS_BY_CODE = {
   unsupported_media_type: 415,
   rate_limited: 429,
   email_locked: 429,
+  report_limit_exceeded: 429,
 };
 const CODE_BY_LIBRARY_STATUS = {
   413: 'payload_too_large',

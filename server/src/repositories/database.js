@@ -80,7 +80,10 @@ function applyMigrations(connection) {
     throw new Error(`schema version ${version} exceeds the supported version ${MIGRATIONS.length}`);
   }
   connection.transaction(() => {
-    for (const script of MIGRATIONS.slice(version)) connection.exec(script);
+    for (const migration of MIGRATIONS.slice(version)) {
+      if (typeof migration === 'function') migration(connection);
+      else connection.exec(migration);
+    }
     connection.pragma(`user_version = ${MIGRATIONS.length}`);
   })();
 }

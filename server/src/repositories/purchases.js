@@ -37,3 +37,20 @@ export function markPurchaseReplaced(database, store, purchaseId) {
   database.getStatement(deleteSql).run(store, purchaseId);
   database.getStatement(insertSql).run(store, purchaseId);
 }
+
+/** Is true if a refund of the same billing period was signed at or after `purchase.signedAt`. */
+export function hasLaterRefund(database, purchase) {
+  const sql = `
+    SELECT 1 FROM refunds
+    WHERE store = :store AND purchase_id = :purchaseId AND purchased_at = :purchasedAt
+      AND signed_at >= :signedAt`;
+  return database.getStatement(sql).get(purchase) !== undefined;
+}
+
+export function saveRefund(database, purchase) {
+  const sql = `
+    INSERT INTO refunds (store, purchase_id, purchased_at, signed_at)
+    VALUES (:store, :purchaseId, :purchasedAt, :signedAt)
+    ON CONFLICT DO UPDATE SET signed_at = max(signed_at, excluded.signed_at)`;
+  database.getStatement(sql).run(purchase);
+}

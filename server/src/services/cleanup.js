@@ -4,9 +4,11 @@ import { listStoredFiles, listStoredPartitions } from '../repositories/mediaFile
 import { deleteUnreferencedMediaRows } from '../repositories/mediaRows.js';
 import { deleteInvitesExpiredBefore } from '../repositories/memberships.js';
 import { SCOPES } from '../repositories/partitions.js';
+import { deleteReportsBefore } from '../repositories/reports.js';
 import { deleteSignInStatesBefore } from '../repositories/signInStates.js';
 import { DAY_MS, HOUR_MS } from '../utils/time.js';
 import { deleteOrphanedDirectory, deleteOrphanedFile } from './mediaTransaction.js';
+import { REPORT_RETENTION_MS } from './reports.js';
 import { deleteOrphanedPartialFile } from './uploads.js';
 
 const CLEANUP_INTERVAL_MS = 6 * HOUR_MS;
@@ -57,6 +59,7 @@ function deleteExpiredRows({ database, getNowMs }) {
     deleteExpiredAttempts(database, nowMs);
     deleteSignInStatesBefore(database, nowMs - UNUSED_CODE_RETENTION_MS);
     deleteInvitesExpiredBefore(database, nowMs - UNUSED_CODE_RETENTION_MS);
+    deleteReportsBefore(database, nowMs - REPORT_RETENTION_MS);
     for (const scope of SCOPES) {
       deleteUnreferencedMediaRows(database, scope, nowMs - UPLOAD_RETENTION_MS);
     }

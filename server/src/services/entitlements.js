@@ -6,10 +6,12 @@ import { findAccountByEmail } from '../repositories/accounts.js';
 import {
   findActivePurchase,
   findPurchase,
+  hasLaterRefund,
   isPurchaseReplaced,
   listReceipts,
   markPurchaseReplaced,
   savePurchase,
+  saveRefund,
 } from '../repositories/purchases.js';
 import { parseInput } from '../utils/parseInput.js';
 import { formatTimestamp } from '../utils/time.js';
@@ -55,7 +57,7 @@ export function grantPremium(database, grant) {
 async function redeemReceipt({ database, receiptVerifiers }, accountId, { store, receipt }) {
   const verifier = receiptVerifiers[store];
   if (!verifier) throw new AppError('invalid_receipt', `store ${store} is not configured`);
-  const { purchaseId, period, purchasedAt, expiresAt, replacedPurchaseId } =
+  const { purchaseId, period, purchasedAt, expiresAt, signedAt, isRefunded, replacedPurchaseId } =
     await verifier.verifyReceipt(receipt);
   const purchase = {
     store,
@@ -64,6 +66,8 @@ async function redeemReceipt({ database, receiptVerifiers }, accountId, { store,
     period,
     purchasedAt: purchasedAt ? Date.parse(purchasedAt) : null,
     expiresAt: Date.parse(expiresAt),
+    signedAt: signedAt ? Date.parse(signedAt) : null,
+    isRefunded,
     receipt,
   };
   await database.runTransaction(() => recordPurchase(database, purchase, replacedPurchaseId));
@@ -78,6 +82,9 @@ function recordPurchase(database, purchase, replacedPurchaseId) {
   if (storedPurchase && storedPurchase.accountId !== accountId) {
     throw new AppError('invalid_receipt', 'receipt belongs to another account');
   }
+  // A receipt from before a refund keeps its valid signature.
+  if (!purchase.isRefunded && hasLaterRefund(database, purchase)) return;
+  if (purchase.isRefunded) saveRefund(database, purchase);
   // A second phone can still hold the receipt of a period before the renewal.
   if (storedPurchase?.purchasedAt && purchasedAt < storedPurchase.purchasedAt) return;
   if (replacedPurchaseId) markPurchaseReplaced(database, store, replacedPurchaseId);

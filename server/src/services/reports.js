@@ -1,14 +1,40 @@
-import { insertReport } from '../repositories/reports.js';
-import { formatTimestamp } from '../utils/time.js';
+import { AppError } from '@minnebo/domain/errors.js';
+import { findChild } from '../repositories/children.js';
+import {
+  findReport,
+  findReportedMemory,
+  insertReport,
+  summarizeReportsOfAccount,
+} from '../repositories/reports.js';
+import { DAY_MS } from '../utils/time.js';
 
-/** `accountId` is null for a report without a token. */
-export function submitReport({ database, getNowMs }, accountId, report) {
-  return database.runTransaction(() =>
-    insertReport(database, { ...report, accountId, receivedAt: getNowMs() }),
-  );
+export const REPORT_RETENTION_MS = 90 * DAY_MS;
+
+const MAX_REPORT_COUNT_PER_ACCOUNT = 100;
+const MAX_ANONYMOUS_REPORT_COUNT = 200;
+
+/** `accountId` is null for a report without a token. A repeated `id` changes nothing. */
+export function submitReport(context, accountId, report) {
+  const { database, getNowMs } = context;
+  return database.runTransaction(() => {
+    if (findReport(database, report.id) || isContentDeleted(database, report)) return;
+    assertBelowReportLimit(context, accountId);
+    insertReport(database, { ...report, accountId, receivedAt: getNowMs() });
+  });
 }
 
-/** Returns one line of JSON, in which a reporter's escape sequences cannot control the terminal. */
-export function formatReport(report) {
-  return JSON.stringify({ ...report, receivedAt: formatTimestamp(report.receivedAt) });
+/** A report that was queued offline must not bring deleted content back to the server. */
+function isContentDeleted(database, { memoryId, content }) {
+  const memory = findReportedMemory(database, memoryId);
+  if (memory) return Boolean(memory.isPurged);
+  return findChild(database, content.childId)?.ownerId === null;
+}
+
+function assertBelowReportLimit({ database, getNowMs }, accountId) {
+  const maxCount = accountId ? MAX_REPORT_COUNT_PER_ACCOUNT : MAX_ANONYMOUS_REPORT_COUNT;
+  const { reportCount, oldestReceivedAt } = summarizeReportsOfAccount(database, accountId);
+  if (reportCount < maxCount) return;
+  throw new AppError('report_limit_exceeded', `stored report count reached ${maxCount}`, {
+    retryAfterMs: Math.max(0, oldestReceivedAt + REPORT_RETENTION_MS - getNowMs()),
+  });
 }

@@ -10,6 +10,7 @@ const transactionSchema = z.object({
   environment: z.string(),
   productId: z.string(),
   purchaseDate: z.number(),
+  signedDate: z.number(),
   expiresDate: z.number(),
   revocationDate: z.number().optional(),
   isUpgraded: z.boolean().optional(),
@@ -36,6 +37,8 @@ export function createAppleVerifier({ bundleId, rootCertificate, environments })
       period,
       purchasedAt: new Date(transaction.purchaseDate).toISOString(),
       expiresAt: new Date(Math.min(expiresDate, revocationDate)).toISOString(),
+      signedAt: new Date(transaction.signedDate).toISOString(),
+      isRefunded: transaction.revocationDate !== undefined,
       replacedPurchaseId: null,
     };
   }

@@ -45,7 +45,7 @@ test('sends the reason, note, text and thumbnail without an account', async () =
       email: null,
       reason: 'wrong',
       note: 'Not our child',
-      content: { title: 'Bath', body: 'We read a book.', thumbnailBase64 },
+      content: { childId: memory.childId, title: 'Bath', body: 'We read a book.', thumbnailBase64 },
     },
   ]);
 });

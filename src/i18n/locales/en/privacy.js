@@ -30,11 +30,11 @@ export default {
     },
     reports: {
       title: 'Reports',
-      text: 'A report sends your reason, your note, the memory’s title and text and a small copy of its first picture to the people who run Minnebo, even if the memory is private. If you are signed in, they also see your email address.',
+      text: 'A report sends your reason, your note, the memory’s title and text and a small copy of its first picture to the people who run Minnebo, even if the memory is private. If you are signed in, they also see your email address. A report is deleted after 90 days, or sooner if the memory is deleted from the server for good.',
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'Delete all data empties the app on this phone. If you are signed in, it first deletes your account and the journals you own from the server. Memories you shared in someone else’s journal stay there, and so do reports sent without an account.\n\nDeleted data can remain on the server’s disks and in its backups. Your other phones, phone backups and exports keep their copies. Signing out or turning off sync deletes nothing.',
+      text: 'Delete all data empties the app on this phone. If you are signed in, it first deletes your account and the journals you own from the server. Memories you shared in someone else’s journal stay there. Reports sent without an account can stay for up to 90 days.\n\nDeleted data can remain on the server’s disks and in its backups. Your other phones, phone backups and exports keep their copies. Signing out or turning off sync deletes nothing.',
     },
   },
   deleteAllData: {

@@ -30,11 +30,11 @@ export default {
     },
     reports: {
       title: 'Anmälningar',
-      text: 'När du anmäler skickas anledningen, din kommentar, minnets rubrik och text och en liten kopia av den första bilden till dem som driver Minnebo, även om minnet är privat. Är du inloggad ser de också din e-postadress.',
+      text: 'När du anmäler skickas anledningen, din kommentar, minnets rubrik och text och en liten kopia av den första bilden till dem som driver Minnebo, även om minnet är privat. Är du inloggad ser de också din e-postadress. Anmälan raderas efter 90 dagar, eller tidigare om minnet raderas permanent från servern.',
     },
     deletion: {
       title: 'Radera din data',
-      text: 'När du raderar all data töms appen i den här telefonen. Är du inloggad raderas först ditt konto och de dagböcker du äger från servern. Minnen som du har delat i någon annans dagbok finns kvar, liksom anmälningar som skickats utan konto.\n\nRaderad data kan ligga kvar på serverns diskar och i dess säkerhetskopior. Dina andra telefoner, telefonernas säkerhetskopior och dina exporter påverkas inte. Inget raderas när du loggar ut eller stänger av synk.',
+      text: 'När du raderar all data töms appen i den här telefonen. Är du inloggad raderas först ditt konto och de dagböcker du äger från servern. Minnen som du har delat i någon annans dagbok finns kvar. Anmälningar som skickats utan konto kan ligga kvar i upp till 90 dagar.\n\nRaderad data kan ligga kvar på serverns diskar och i dess säkerhetskopior. Dina andra telefoner, telefonernas säkerhetskopior och dina exporter påverkas inte. Inget raderas när du loggar ut eller stänger av synk.',
     },
   },
   deleteAllData: {
