@@ -17,7 +17,12 @@ export default function OnboardingRoute() {
   return (
     <FormScreen
       footer={
-        <Button label={t('onboarding.start')} isLoading={form.isSaving} onPress={form.saveForm} />
+        <Button
+          label={t('onboarding.start')}
+          disabled={form.pickMutation.isPending}
+          isLoading={form.isSaving}
+          onPress={form.saveForm}
+        />
       }
     >
       <WelcomeHeader />

@@ -29,4 +29,5 @@ export const mediaPicker = {
   pickAssets,
   capturePhoto: () => pickAssets({ types: ['photo'], selectionLimit: 1 }),
   getPendingAssets: async () => [],
+  listCachedPhotos: async () => [],
 };

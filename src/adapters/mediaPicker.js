@@ -1,11 +1,17 @@
+import { AppError } from '@minnebo/domain/errors.js';
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { files } from './files.js';
 
 const PICKER_MEDIA_TYPES = { photo: 'images', video: 'videos' };
 const DEFAULT_CONTENT_TYPES = { photo: 'image/jpeg', video: 'video/mp4' };
+const PICKER_CACHE_DIRECTORY = 'ImagePicker';
+
+let isPicking = false;
 
 function convertAsset(pickerAsset) {
   const type = pickerAsset.type === 'video' ? 'video' : 'photo';
@@ -24,8 +30,21 @@ function convertResult(result) {
   return (result?.assets ?? []).map(convertAsset);
 }
 
-async function pickAssets({ types, selectionLimit }) {
-  const result = await launchImageLibraryAsync({
+async function runPicker(launchPicker, options) {
+  // Until Android has copied one pick, it reports the next as cancelled without opening the picker.
+  if (isPicking && Platform.OS === 'android') {
+    throw new AppError('picker_busy', 'the previous pick has not settled');
+  }
+  isPicking = true;
+  try {
+    return convertResult(await launchPicker(options));
+  } finally {
+    isPicking = false;
+  }
+}
+
+function pickAssets({ types, selectionLimit }) {
+  return runPicker(launchImageLibraryAsync, {
     mediaTypes: types.map((type) => PICKER_MEDIA_TYPES[type]),
     allowsMultipleSelection: selectionLimit !== 1,
     selectionLimit,
@@ -33,15 +52,21 @@ async function pickAssets({ types, selectionLimit }) {
     exif: true,
     shouldDownloadFromNetwork: true,
   });
-  return convertResult(result);
 }
 
-async function capturePhoto() {
-  return convertResult(await launchCameraAsync({ mediaTypes: ['images'], exif: true }));
+function capturePhoto() {
+  return runPicker(launchCameraAsync, { mediaTypes: ['images'], exif: true });
 }
 
 async function getPendingAssets() {
   return convertResult(await getPendingResultAsync());
 }
 
-export const mediaPicker = { pickAssets, capturePhoto, getPendingAssets };
+async function listCachedPhotos() {
+  const entries = await files.listDirectory(files.getCacheUri(PICKER_CACHE_DIRECTORY));
+  return entries
+    .filter(({ name }) => /\.jpe?g$/.test(name))
+    .map(({ uri }) => convertAsset({ uri }));
+}
+
+export const mediaPicker = { pickAssets, capturePhoto, getPendingAssets, listCachedPhotos };

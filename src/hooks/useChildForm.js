@@ -33,6 +33,7 @@ export function useChildForm(child) {
     avatarUri: values.avatarAsset === undefined ? storedAvatarUri : values.avatarAsset?.uri,
     hasChanges: Object.keys(changes).length > 0,
     isSaving: saveMutation.isSubmitted,
+    pickMutation,
     getFieldError: saveMutation.getFieldError,
     updateValues,
     pickAvatar: () =>

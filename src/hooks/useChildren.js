@@ -8,6 +8,7 @@ import {
 } from '../services/children.js';
 import { updateSettings } from '../services/settings.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
+import { useCancellableMutation } from './useCancellableMutation.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
@@ -42,7 +43,7 @@ export function useStartAddChild() {
 }
 
 export function usePickAvatar() {
-  return useServiceMutation(pickAvatarAsset);
+  return useCancellableMutation((context, variables, task) => pickAvatarAsset(context, task));
 }
 
 export function useSaveChild() {

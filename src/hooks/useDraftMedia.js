@@ -48,8 +48,8 @@ export function useDraftMedia({ getDraft, updateDraft }) {
     if (assets.length > 0) importMutation.mutate(assets);
   }
 
-  const pickMutation = useServiceMutation(
-    (context, openPicker) => openPicker(context, getDraft()),
+  const pickMutation = useCancellableMutation(
+    (context, openPicker, task) => openPicker(context, getDraft(), task),
     { onSuccess: importAssets },
   );
   const recorderMutation = useServiceMutation(
@@ -58,7 +58,7 @@ export function useDraftMedia({ getDraft, updateDraft }) {
   );
 
   return {
-    importMutation,
+    pendingMutation: [importMutation, pickMutation].find(({ isPending }) => isPending) ?? null,
     recorderType,
     hasUnstoredAssets: unstoredAssets.length > 0,
     pickFromLibrary: () => pickMutation.mutate(pickDraftAssets),

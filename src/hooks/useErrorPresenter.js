@@ -32,7 +32,7 @@ function showErrorDialog(t, error) {
 async function offerSystemSettings(t, permissions, error) {
   const { reason } = error.details;
   const isConfirmed = await showDialog({
-    icon: reason === 'camera' ? 'camera-outline' : 'mic-outline',
+    icon: reason === 'microphone' ? 'mic-outline' : 'camera-outline',
     title: t('common.permissionTitle', { context: reason }),
     message: getErrorMessage(t, error),
     confirmLabel: t('common.openSettings'),

@@ -10,7 +10,8 @@ import { getActiveRole, getManagedChild } from './access.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
 import { deleteMediaFiles, deleteReleasedFiles, listMediaPaths } from './media/files.js';
-import { importAsset, pickLibraryAssets } from './media/importing.js';
+import { importAsset } from './media/importing.js';
+import { pickLibraryAssets, runCancellablePick } from './media/picking.js';
 import { getChildPlan, getEntitlement } from './plans.js';
 import { getSetting, updateSettings } from './settings.js';
 import { getTimestamp, getToday } from './time.js';
@@ -40,8 +41,10 @@ export async function assertCanAddChild(context) {
 }
 
 /** Returns the picked photo, or null if the user cancels. */
-export async function pickAvatarAsset(context) {
-  const [asset = null] = await pickLibraryAssets(context, { types: ['photo'], selectionLimit: 1 });
+export async function pickAvatarAsset(context, { signal }) {
+  const [asset = null] = await runCancellablePick(context, signal, () =>
+    pickLibraryAssets(context, { types: ['photo'], selectionLimit: 1 }),
+  );
   return asset;
 }
 

@@ -7,10 +7,11 @@ import { getChild } from './access.js';
 import { requirePermissions } from './devicePermissions.js';
 import { saveDraft, setDraftMedia } from './drafts.js';
 import { deleteAssetFiles } from './media/files.js';
-import { importAsset, pickLibraryAssets } from './media/importing.js';
+import { importAsset } from './media/importing.js';
+import { runWithPickMarker, takeInterruptedPick } from './media/interruptedPicks.js';
+import { captureCameraAssets, pickLibraryAssets, runCancellablePick } from './media/picking.js';
 import { assertPlanAllowsMemory } from './memories.js';
 import { getChildPlan } from './plans.js';
-import { getSetting, updateSettings } from './settings.js';
 import { getToday } from './time.js';
 
 const CAPTURE_PERMISSIONS = {
@@ -25,17 +26,19 @@ export async function prepareCapture(context, draft, type) {
   await requirePermissions(context, CAPTURE_PERMISSIONS[type]);
 }
 
-export async function captureDraftPhoto(context, draft) {
+export async function captureDraftPhoto(context, draft, { signal } = {}) {
   await prepareCapture(context, draft, 'photo');
-  return runSystemPicker(context, draft, () => context.mediaPicker.capturePhoto());
+  return runSystemPicker(context, draft, { signal, isCapture: true }, () =>
+    captureCameraAssets(context),
+  );
 }
 
-export async function pickDraftAssets(context, draft) {
+export async function pickDraftAssets(context, draft, { signal } = {}) {
   const types = listAddableMediaTypes(draft.memory).filter((type) => type !== 'audio');
   // The last type is video where the memory can take one, so a full photo quota does not block it.
   await assertCanAddMedia(context, draft.memory, types.at(-1));
   const selectionLimit = await getSelectionLimit(context, draft.memory);
-  return runSystemPicker(context, draft, () =>
+  return runSystemPicker(context, draft, { signal }, () =>
     pickLibraryAssets(context, { types, selectionLimit }),
   );
 }
@@ -64,17 +67,12 @@ export function addImportToDraft(draft, { item, captureDate, isCaptureDateValid 
   return setDraftMedia({ ...draft, captureDates }, [...draft.memory.media, item]);
 }
 
-/**
- * Android can destroy the app while the system picker is open. Adds what the user picked to the
- * draft that opened the picker, and returns that draft, or null.
- */
+/** Adds the assets of an interrupted pick to the draft that started it. Returns that draft, or null. */
 export async function recoverPickedAssets(context) {
-  const draftId = await getSetting(context, 'pickerDraftId');
-  if (!draftId) return null;
-  await updateSettings(context, { pickerDraftId: null });
-  let draft = await selectDraft(context.database, draftId);
+  const pick = await takeInterruptedPick(context);
+  let draft = pick && (await selectDraft(context.database, pick.draftId));
   if (!draft) return null;
-  for (const asset of await context.mediaPicker.getPendingAssets()) {
+  for (const asset of pick.assets) {
     draft = addImportToDraft(draft, await importDraftAsset(context, draft.memory, asset));
     await saveDraft(context, draft);
     await deleteAssetFiles(context, [asset]);
@@ -82,14 +80,12 @@ export async function recoverPickedAssets(context) {
   return draft;
 }
 
-async function runSystemPicker(context, draft, openPicker) {
+async function runSystemPicker(context, draft, { signal, isCapture }, openPicker) {
   await saveDraft(context, draft);
-  await updateSettings(context, { pickerDraftId: draft.id });
-  try {
-    return await openPicker();
-  } finally {
-    await updateSettings(context, { pickerDraftId: null });
-  }
+  // The marker must outlive `signal`, which also aborts when Android destroys the activity.
+  return runCancellablePick(context, signal, () =>
+    runWithPickMarker(context, { draftId: draft.id, isCapture }, openPicker),
+  );
 }
 
 function assertCanAddMedia(context, memory, type) {

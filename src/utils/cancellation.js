@@ -20,6 +20,17 @@ export function createTimeoutSignal(parentSignal, timeoutMs) {
   };
 }
 
+/** Rejects with code `cancelled` if `signal` aborts while `promise` is pending. */
+export function awaitWithSignal(promise, signal) {
+  return new Promise((resolve, reject) => {
+    const rejectAsCancelled = () => reject(new AppError('cancelled', 'signal is aborted'));
+    signal?.addEventListener('abort', rejectAsCancelled);
+    promise
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', rejectAsCancelled));
+  });
+}
+
 /** Rejects with code `timeout` unless `promise` settles within `timeoutMs`. */
 export async function awaitWithTimeout(promise, timeoutMs) {
   let timerId;

@@ -7,8 +7,8 @@ import { pressButton } from '../support/userActions.js';
 
 test('logs an unexpected error of a user action', async () => {
   const { device } = await openComposerOnNewDevice('Photo');
-  const { logger, mediaPicker } = device.adapters;
-  jest.spyOn(mediaPicker, 'capturePhoto').mockRejectedValue(new Error('activity is missing'));
+  const { logger, permissions } = device.adapters;
+  jest.spyOn(permissions, 'requestPermission').mockRejectedValue(new Error('activity is missing'));
 
   await pressButton('Take photo');
   await screen.findByText(/Something went wrong/);

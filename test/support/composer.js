@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getTimelinePage } from '../../src/services/timeline.js';
 import { createDevice } from './device.js';
 import { addChild } from './fixtures.js';
@@ -23,6 +23,14 @@ export async function openComposerOnNewDevice(kindLabel, deviceOptions) {
 export function pickFromLibrary(device, assets) {
   device.adapters.mediaPicker.queueAssets(assets);
   return pressButton('Choose from library');
+}
+
+/** Opens the picker with `buttonName`, and returns the function that lets it return `assets`. */
+export async function startSlowPick({ adapters: { mediaPicker } }, buttonName, assets) {
+  const finishPick = mediaPicker.holdAssets(assets);
+  await pressButton(buttonName);
+  await waitFor(() => expect(mediaPicker.isPicking()).toBe(true));
+  return finishPick;
 }
 
 /** Presses Save, and waits for the confirmation. */

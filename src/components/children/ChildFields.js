@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday.js';
 import DateField from '../common/DateField.js';
+import ProgressPanel from '../common/ProgressPanel.js';
 import TextField from '../common/TextField.js';
 import AvatarField from './AvatarField.js';
 
@@ -11,11 +12,15 @@ export default function ChildFields({ form }) {
 
   return (
     <>
-      <AvatarField
-        uri={form.avatarUri}
-        onPick={form.pickAvatar}
-        onRemove={() => form.updateValues({ avatarAsset: null })}
-      />
+      {form.pickMutation.isPending ? (
+        <ProgressPanel label={t('child.fetchingPhoto')} mutation={form.pickMutation} />
+      ) : (
+        <AvatarField
+          uri={form.avatarUri}
+          onPick={form.pickAvatar}
+          onRemove={() => form.updateValues({ avatarAsset: null })}
+        />
+      )}
       <TextField
         label={t('child.name')}
         placeholder={t('child.namePlaceholder')}

@@ -20,6 +20,7 @@ export default function ChildForm({ child }) {
       footer={
         <Button
           label={t('common.save')}
+          disabled={form.pickMutation.isPending}
           isLoading={form.isSaving}
           onPress={() => form.saveForm(closeForm)}
         />

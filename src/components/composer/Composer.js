@@ -20,7 +20,7 @@ export default function Composer({ child, initialDraft }) {
   const draftMedia = useDraftMedia(editor);
   const { draft, saveMutation, discardMutation } = editor;
   // Leaving or saving now would drop a recording or a file that is not in the draft yet.
-  const isAddingMedia = draftMedia.recorderType !== null || draftMedia.importMutation.isPending;
+  const isAddingMedia = draftMedia.recorderType !== null || draftMedia.pendingMutation !== null;
   usePreventRemove(isAddingMedia, () => showSnackbar(t('composer.mediaInProgress')));
 
   function closeAfterSave({ date }) {

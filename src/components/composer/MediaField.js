@@ -12,14 +12,14 @@ import VoiceRecorder from './VoiceRecorder.js';
 export default function MediaField({ child, editor, draftMedia }) {
   const { t } = useTranslation();
   const { memory } = editor.draft;
-  const { importMutation, recorderType, closeRecorder } = draftMedia;
+  const { pendingMutation, recorderType, closeRecorder } = draftMedia;
   const addableTypes = listAddableMediaTypes(memory);
   if (addableTypes.length === 0 && memory.media.length === 0) return null;
 
   function renderInput() {
     if (recorderType === 'audio') return <VoiceRecorder onFinish={closeRecorder} />;
-    if (importMutation.isPending) {
-      return <ProgressPanel label={t('composer.addingMedia')} mutation={importMutation} />;
+    if (pendingMutation) {
+      return <ProgressPanel label={t('composer.addingMedia')} mutation={pendingMutation} />;
     }
     return (
       addableTypes.length > 0 && (
@@ -35,7 +35,7 @@ export default function MediaField({ child, editor, draftMedia }) {
   return (
     <Field error={editor.saveMutation.getFieldError('media')}>
       <DraftMediaList media={memory.media} onRemove={editor.removeMediaItem} />
-      {draftMedia.hasUnstoredAssets && !importMutation.isPending && (
+      {draftMedia.hasUnstoredAssets && !pendingMutation && (
         <Notice
           icon="warning-outline"
           color="danger"

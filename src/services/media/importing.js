@@ -17,15 +17,6 @@ const THUMBNAIL_ENCODING = { maxDimension: 1280, quality: 0.72 };
 
 const FILE_WRITERS = { photo: writePhotoFiles, video: writeVideoFiles, audio: writeAudioFile };
 
-/** The system picker rejects a damaged file, and a cloud item that it cannot download. */
-export async function pickLibraryAssets(context, options) {
-  try {
-    return await context.mediaPicker.pickAssets(options);
-  } catch (error) {
-    throw convertReadError(context, error, 'library');
-  }
-}
-
 /**
  * Stores a picked or recorded asset in the document directory, without its location, and returns
  * the media item. A failure leaves no file behind.
@@ -44,7 +35,7 @@ export async function importAsset(context, asset) {
   }
 }
 
-/** Logs a native error and returns it as `media_unreadable`. `reason` is a media type or `library`. */
+/** Logs a native error and returns it as `media_unreadable`. `reason` is the media type. */
 function convertReadError({ logger }, error, reason) {
   if (getErrorCode(error) !== 'unexpected') return error;
   logger.logError(error);

@@ -5,7 +5,7 @@ import { splitIntoChunks } from '../../utils/collections.js';
 import { getWritableChild } from '../access.js';
 import { createId } from '../ids.js';
 import { deleteAssetFiles } from '../media/files.js';
-import { pickLibraryAssets } from '../media/importing.js';
+import { pickLibraryAssets, runCancellablePick } from '../media/picking.js';
 import { getToday } from '../time.js';
 
 // Hashing blocks the JavaScript thread. The query after each chunk lets progress and Cancel through.
@@ -17,7 +17,9 @@ const HASH_CHUNK_SIZE = 5;
  */
 export async function pickPhotos(context, childId, options = {}) {
   const child = await getWritableChild(context, childId);
-  const assets = await pickLibraryAssets(context, { types: ['photo'], selectionLimit: 0 });
+  const assets = await runCancellablePick(context, options.signal, () =>
+    pickLibraryAssets(context, { types: ['photo'], selectionLimit: 0 }),
+  );
   try {
     return await inspectAssets(context, child, assets, options);
   } catch (error) {

@@ -1,9 +1,13 @@
+import './nativeMocks/install.js';
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { files } from '../../../src/adapters/files.js';
 import { mediaPicker } from '../../../src/adapters/mediaPicker.js';
+import { createDirectories, deleteDirectories } from './nativeMocks/fileSystem.js';
 
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
@@ -99,3 +103,34 @@ test.each([null, { code: 'ERR_FAILED_TO_PICK_MEDIA' }])(
     expect(await mediaPicker.getPendingAssets()).toEqual([]);
   },
 );
+
+describe('a second pick before the first has settled', () => {
+  test.each([
+    ['android', { status: 'rejected', reason: { code: 'picker_busy' } }],
+    ['ios', { status: 'fulfilled' }],
+  ])('on %s settles as %j', async (platform, expectedResult) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    const [, result] = await Promise.allSettled([
+      mediaPicker.pickAssets(PICK_OPTIONS),
+      mediaPicker.pickAssets(PICK_OPTIONS),
+    ]);
+
+    expect(result).toMatchObject(expectedResult);
+  });
+});
+
+describe('listCachedPhotos', () => {
+  beforeEach(createDirectories);
+  afterEach(deleteDirectories);
+
+  test("returns the JPEG files in the picker's cache directory", async () => {
+    const photoUri = files.getCacheUri('ImagePicker/a.jpeg');
+    await files.writeText(photoUri, 'photo');
+    await files.writeText(files.getCacheUri('ImagePicker/b.mp4'), 'video');
+
+    expect(await mediaPicker.listCachedPhotos()).toMatchObject([
+      { type: 'photo', uri: photoUri, contentType: 'image/jpeg' },
+    ]);
+  });
+});

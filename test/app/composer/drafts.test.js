@@ -1,7 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openComposer, openComposerOnNewDevice, pickFromLibrary } from '../../support/composer.js';
 import { createPhotoAsset } from '../../support/fixtures.js';
-import { renderApp } from '../../support/renderApp.js';
 import { listStoredFiles } from '../../support/storage.js';
 import { pressButton, typeText } from '../../support/userActions.js';
 
@@ -40,18 +39,4 @@ test('deletes the files of a discarded draft', async () => {
   await screen.findByText('Save your first moment');
 
   expect(await listStoredFiles(device)).toEqual([]);
-});
-
-test('reopens the Composer with the photo that was picked while the app was destroyed', async () => {
-  const { device } = await openComposerOnNewDevice('Photo');
-  const { mediaPicker } = device.adapters;
-  const pickAssets = jest.spyOn(mediaPicker, 'pickAssets').mockReturnValue(new Promise(() => {}));
-  await pressButton('Choose from library');
-  await waitFor(() => expect(pickAssets).toHaveBeenCalled());
-
-  await device.restartApp();
-  mediaPicker.queuePendingAssets([createPhotoAsset(device)]);
-  await renderApp(device);
-
-  expect(await screen.findByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
 });

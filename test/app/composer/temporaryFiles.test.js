@@ -1,13 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openComposerOnNewDevice, pickFromLibrary } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
+import { waitForAssetDeletion } from '../../support/temporaryFiles.js';
 import { pressButton } from '../../support/userActions.js';
-
-function expectDeletedFile({ adapters: { files } }, asset) {
-  return waitFor(async () => expect(await files.getFileSize(asset.uri)).toBeNull());
-}
 
 test.each([
   ['an added photo', 'Photo', createPhotoAsset],
@@ -19,7 +16,7 @@ test.each([
 
   await pickFromLibrary(device, [asset]);
 
-  await expectDeletedFile(device, asset);
+  await waitForAssetDeletion(device, asset);
 });
 
 test('deletes the temporary copy of a saved avatar', async () => {
@@ -33,5 +30,5 @@ test('deletes the temporary copy of a saved avatar', async () => {
 
   await pressButton('Save');
 
-  await expectDeletedFile(device, asset);
+  await waitForAssetDeletion(device, asset);
 });

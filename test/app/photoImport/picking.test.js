@@ -64,9 +64,13 @@ describe('pickPhotos', () => {
   });
 
   test("deletes the picker's copies on cancel", async () => {
-    const assets = createDatedAssets(device, 1);
+    const assets = createDatedAssets(device, 6);
+    const controller = new AbortController();
 
-    const pick = pickAssets(device, child, assets, { signal: AbortSignal.abort() });
+    const pick = pickAssets(device, child, assets, {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    });
 
     await expect(pick).rejects.toMatchObject({ code: 'cancelled' });
     expect(await device.adapters.files.getFileSize(assets[0].uri)).toBeNull();

@@ -18,6 +18,7 @@ export default {
     birthDate: 'Birth date',
     bornOn: 'Born {{date, longDate}}',
     addPhoto: 'Add a photo',
+    fetchingPhoto: 'Fetching the photo…',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
     photoIsOptional: 'Optional',

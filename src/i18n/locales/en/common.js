@@ -24,6 +24,7 @@ export default {
     notNow: 'Not now',
     permissionTitle_camera: 'The camera is turned off',
     permissionTitle_microphone: 'The microphone is turned off',
+    permissionTitle_storage: 'Storage access is turned off',
     unsavedTitle: 'Discard your changes?',
     unsavedMessage: 'What you changed here has not been saved.',
     keepEditing: 'Keep editing',

@@ -28,9 +28,19 @@ export default {
     media_unreadable_video: 'This video could not be read. Try another one.',
     media_unreadable_audio: 'The recording could not be read. Please record it again.',
     media_unreadable_library:
+      'This could not be read from your library. Check that it opens in your photo app, and try again.',
+    media_unreadable_offline:
       'This could not be read from your library. If it is stored in the cloud, check your connection and try again.',
     video_unsupported:
       'This video was not added, because Minnebo cannot remove the location from it. Save it as a new MP4 or MOV file and try again.',
+    picker_busy:
+      'Your phone is still fetching what you chose before. Wait a moment and try again, or restart Minnebo.',
+    picker_failed_library:
+      'Your library did not respond. Try again, and restart Minnebo if that does not help.',
+    picker_failed_camera:
+      'The camera did not respond. Try again, and restart Minnebo if that does not help.',
+    permission_denied_storage:
+      'On this phone, Minnebo needs storage access to take a photo. You can allow it in your phone’s settings, or choose a photo from your library.',
     permission_denied_camera:
       'Minnebo needs the camera to take photos and videos. You can allow it in your phone’s settings, or write the memory instead.',
     permission_denied_microphone:

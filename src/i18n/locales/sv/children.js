@@ -18,6 +18,7 @@ export default {
     birthDate: 'Födelsedatum',
     bornOn: 'Född {{date, longDate}}',
     addPhoto: 'Lägg till ett foto',
+    fetchingPhoto: 'Hämtar fotot…',
     changePhoto: 'Byt foto',
     removePhoto: 'Ta bort foto',
     photoIsOptional: 'Valfritt',

@@ -24,6 +24,7 @@ export default {
     notNow: 'Inte nu',
     permissionTitle_camera: 'Kameran är avstängd',
     permissionTitle_microphone: 'Mikrofonen är avstängd',
+    permissionTitle_storage: 'Åtkomsten till lagringen är avstängd',
     unsavedTitle: 'Vill du slänga ändringarna?',
     unsavedMessage: 'Det du har ändrat här är inte sparat.',
     keepEditing: 'Fortsätt redigera',

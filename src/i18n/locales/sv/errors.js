@@ -29,9 +29,19 @@ export default {
     media_unreadable_video: 'Videon gick inte att läsa. Prova en annan.',
     media_unreadable_audio: 'Inspelningen gick inte att läsa. Spela in den igen.',
     media_unreadable_library:
+      'Det du valde gick inte att hämta från biblioteket. Kontrollera att det går att öppna i din bildapp och försök igen.',
+    media_unreadable_offline:
       'Det du valde gick inte att hämta från biblioteket. Om det ligger i molnet, kontrollera anslutningen och försök igen.',
     video_unsupported:
       'Videon lades inte till, eftersom Minnebo inte kan ta bort platsuppgifter från den. Spara om den som en MP4- eller MOV-fil och försök igen.',
+    picker_busy:
+      'Telefonen hämtar fortfarande det du valde förra gången. Vänta en stund och försök igen, eller starta om Minnebo.',
+    picker_failed_library:
+      'Biblioteket svarade inte. Försök igen, och starta om Minnebo om det inte hjälper.',
+    picker_failed_camera:
+      'Kameran svarade inte. Försök igen, och starta om Minnebo om det inte hjälper.',
+    permission_denied_storage:
+      'På den här telefonen behöver Minnebo åtkomst till lagringen för att ta foton. Du kan tillåta det i telefonens inställningar, eller välja ett foto från biblioteket.',
     permission_denied_camera:
       'Minnebo behöver kameran för att ta foton och filma. Du kan tillåta det i telefonens inställningar, eller skriva ner minnet i stället.',
     permission_denied_microphone:
