@@ -10,6 +10,9 @@ import {
   getRandomValues,
 } from 'expo-crypto';
 
+const IV_BYTES = 12;
+const TAG_BYTES = 16;
+
 // expo-crypto's own getRandomBytes falls back to Math.random in a development build.
 function getRandomBytes(byteCount) {
   return getRandomValues(new Uint8Array(byteCount));
@@ -27,7 +30,8 @@ function deriveKey(secret) {
 }
 
 function importKey(key) {
-  return AESEncryptionKey.import(key, 'base64');
+  // A key that version 1.0.0 recovered on Android 7 to 9 is stored with trailing NUL characters.
+  return AESEncryptionKey.import(key.replaceAll('\0', ''), 'base64');
 }
 
 async function encryptText(text, key) {
@@ -40,7 +44,8 @@ async function decryptText(ciphertext, key) {
   // On Android, fromCombined throws on a base64 string.
   const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
   const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(bytes), await importKey(key));
-  return new TextDecoder().decode(plaintext);
+  // Android 7 to 9 append TAG_BYTES zeros to the plaintext.
+  return new TextDecoder().decode(plaintext.slice(0, bytes.length - IV_BYTES - TAG_BYTES));
 }
 
 export const crypto = { getRandomBytes, generateKey, deriveKey, encryptText, decryptText };

@@ -1,5 +1,8 @@
 import './nativeMocks/install.js';
 import { crypto } from '../../../src/adapters/crypto.js';
+import { aesSystem } from './nativeMocks/aes.js';
+
+afterEach(jest.restoreAllMocks);
 
 test('getRandomBytes uses the native generator in a development build', () => {
   expect(crypto.getRandomBytes(4)).toEqual(Uint8Array.of(7, 7, 7, 7));
@@ -18,6 +21,24 @@ test('decryptText restores text with accents and emoji', async () => {
   const ciphertext = await crypto.encryptText('Kära Åsa 👶', key);
 
   expect(await crypto.decryptText(ciphertext, key)).toBe('Kära Åsa 👶');
+});
+
+test.each(['', '{"body":"Kära Åsa 👶"}', 'ends with NUL\0'])(
+  'decryptText restores %j exactly on Android 7 to 9',
+  async (text) => {
+    jest.replaceProperty(aesSystem, 'isOutputPadded', true);
+    const key = await crypto.generateKey();
+    const ciphertext = await crypto.encryptText(text, key);
+
+    expect(await crypto.decryptText(ciphertext, key)).toBe(text);
+  },
+);
+
+test('decryptText accepts a key that was stored with 16 trailing NUL characters', async () => {
+  const key = await crypto.generateKey();
+  const ciphertext = await crypto.encryptText('secret', key);
+
+  expect(await crypto.decryptText(ciphertext, key + '\0'.repeat(16))).toBe('secret');
 });
 
 test('decryptText rejects a wrong key', async () => {

@@ -1,6 +1,9 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 
-// The native half of expo-crypto's AES, as strict as its Kotlin code.
+// The native half of expo-crypto's AES, as strict as its Kotlin and Swift code.
+
+// Android 7 to 9 size the output buffer for the tag too, and the module returns the whole buffer.
+export const aesSystem = { isOutputPadded: false };
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
@@ -11,6 +14,7 @@ class EncryptionKey {
   }
 
   static async import(text, encoding) {
+    if (/[^A-Za-z\d+/=]/.test(text)) throw new Error('Invalid base64 string');
     return new EncryptionKey(Buffer.from(text, encoding));
   }
 
@@ -52,7 +56,8 @@ async function decryptAsync({ buffer }, key) {
   decipher.setAuthTag(buffer.subarray(-TAG_BYTES));
   const plaintext = decipher.update(buffer.subarray(IV_BYTES, -TAG_BYTES));
   decipher.final();
-  return new Uint8Array(plaintext);
+  const padding = Buffer.alloc(aesSystem.isOutputPadded ? TAG_BYTES : 0);
+  return new Uint8Array(Buffer.concat([plaintext, padding]));
 }
 
 export default { EncryptionKey, SealedData, encryptAsync, decryptAsync };
