@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 export function createParentDirectory(uri) {
   new File(uri).parentDirectory.create({ intermediates: true, idempotent: true });
@@ -104,8 +105,9 @@ async function downloadFile(url, targetUri, { signal } = {}) {
   }
 }
 
-async function getAvailableBytes() {
-  return Paths.availableDiskSpace;
+// Paths.availableDiskSpace omits purgeable space on iOS, and counts reserved blocks on Android.
+function getAvailableBytes() {
+  return getFreeDiskStorageAsync();
 }
 
 export const files = {

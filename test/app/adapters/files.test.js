@@ -106,8 +106,8 @@ test('writeBytes changes only the given range', async () => {
   expect(await files.readText(SOURCE_URI)).toBe('aXc');
 });
 
-test('getAvailableBytes returns the free disk space', async () => {
-  expect(await files.getAvailableBytes()).toBe(5000);
+test('getAvailableBytes includes the space that iOS can purge', async () => {
+  expect(await files.getAvailableBytes()).toBe(8000);
 });
 
 describe('downloadFile', () => {

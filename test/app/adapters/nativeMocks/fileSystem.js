@@ -110,6 +110,8 @@ export default {
   FileSystemUploadTask: class {},
   documentDirectory: pathToFileURL(documentDirectory).href,
   cacheDirectory: pathToFileURL(cacheDirectory).href,
+  // On iOS, only the second figure includes purgeable space.
   availableDiskSpace: 5000,
+  getFreeDiskStorageAsync: async () => 8000,
   downloadFileAsync: jest.fn(),
 };

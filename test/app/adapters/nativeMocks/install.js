@@ -24,6 +24,10 @@ const expoModulesCore = jest.requireMock('expo-modules-core');
 const { requireNativeModule } = expoModulesCore;
 expoModulesCore.requireNativeModule = (name) => EXPO_MODULES[name] ?? requireNativeModule(name);
 
+// jest-expo's mock of the legacy module lacks this function.
+jest.requireMock('expo-file-system/legacy').getFreeDiskStorageAsync =
+  fileSystem.getFreeDiskStorageAsync;
+
 // As on iOS, the state has no isInternetReachable, so NetInfo polls for it by default.
 Object.defineProperty(NativeModules, 'RNCNetInfo', {
   value: {
