@@ -1,6 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef } from 'react';
+import { useAudioSession } from './audioSession.js';
 
 // About 1 MB per second, so that a three-minute video can be uploaded over a mobile network.
 const VIDEO_BITS_PER_SECOND = 8_000_000;
@@ -8,6 +9,7 @@ const VIDEO_BITS_PER_SECOND = 8_000_000;
 export default function VideoCamera({ ref, facing, style, onReady, onError }) {
   const cameraRef = useRef(null);
   useKeepAwake();
+  useAudioSession();
 
   useImperativeHandle(ref, () => ({
     recordVideo: ({ maxDurationSec }) => recordVideo(cameraRef.current, maxDurationSec),

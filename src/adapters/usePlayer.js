@@ -1,5 +1,6 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect } from 'react';
+import { releaseAudioSession, retainAudioSession } from './audioSession.js';
 
 // On iOS, setAudioModeAsync resets every field that a mode omits.
 export const PLAYBACK_AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'doNotMix' };
@@ -14,17 +15,20 @@ let activePlayer = null;
 
 /** Only one recording plays at a time, and none while the microphone is recording. */
 export function pauseActivePlayer() {
-  activePlayer?.pause();
-  activePlayer = null;
+  if (!activePlayer) return;
+  activePlayer.pause();
+  clearActivePlayer(activePlayer);
 }
 
 function clearActivePlayer(player) {
   if (activePlayer === player) activePlayer = null;
+  releaseAudioSession(player);
 }
 
 async function startPlayer(player) {
   pauseActivePlayer();
   activePlayer = player;
+  retainAudioSession(player);
   const hasEnded = player.duration > 0 && player.currentTime >= player.duration - END_TOLERANCE_SEC;
   if (hasEnded) await player.seekTo(0);
   await setAudioModeAsync(PLAYBACK_AUDIO_MODE);
@@ -37,6 +41,13 @@ export function usePlayer(uri) {
   const latestStatus = useAudioPlayerStatus(player);
   // When `uri` changes, as in a recycled list row, the hook keeps the previous player's status.
   const status = latestStatus.id === player.id ? latestStatus : player.currentStatus;
+
+  // The status also covers the end of the file, and a pause or resumption by the system.
+  useEffect(() => {
+    if (!status.playing) return;
+    retainAudioSession(player);
+    return () => releaseAudioSession(player);
+  }, [player, status.playing]);
 
   // Calling a released player throws.
   useEffect(() => () => clearActivePlayer(player), [player]);

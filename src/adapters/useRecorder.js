@@ -2,6 +2,7 @@ import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audi
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { releaseAudioSession, retainAudioSession } from './audioSession.js';
 import { pauseActivePlayer, PLAYBACK_AUDIO_MODE } from './usePlayer.js';
 
 // On Android the LOW_QUALITY preset is AMR, which iOS cannot play.
@@ -25,6 +26,7 @@ export function useRecorder({ onInterrupt }) {
       await startPromiseRef.current;
     } catch (error) {
       startPromiseRef.current = null;
+      releaseAudioSession(recorder);
       throw error;
     }
     stopPromiseRef.current = null;
@@ -34,6 +36,7 @@ export function useRecorder({ onInterrupt }) {
   function stopRecording() {
     stopPromiseRef.current ??= stopRecorder(recorder, state.durationSec).finally(() => {
       startPromiseRef.current = null;
+      releaseAudioSession(recorder);
       setState(IDLE_STATE);
     });
     return stopPromiseRef.current;
@@ -60,6 +63,7 @@ export function useRecorder({ onInterrupt }) {
     };
   }, [recorder, state.isRecording]);
 
+  useEffect(() => () => releaseAudioSession(recorder), [recorder]);
   useWakeLock(state.isRecording);
 
   return { durationSec: state.durationSec, level: state.level, startRecording, stopRecording };
@@ -78,6 +82,7 @@ function useWakeLock(isEnabled) {
 }
 
 async function startRecorder(recorder) {
+  retainAudioSession(recorder);
   pauseActivePlayer();
   await setAudioModeAsync(RECORDING_AUDIO_MODE);
   // Without options, iOS overwrites the previous recording's file.

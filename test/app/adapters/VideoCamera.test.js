@@ -1,3 +1,4 @@
+import './nativeMocks/install.js';
 import { render } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { createRef } from 'react';

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'expo';
+import { Platform } from 'react-native';
 
 // The native half of expo-audio. Where iOS and Android differ, it has the stricter behaviour.
 
-export const audioSystem = { mode: {}, recorder: null, players: [] };
+export const audioSystem = {
+  mode: {},
+  isSessionActive: false,
+  isPlaybackEnabled: true,
+  recorder: null,
+  players: [],
+};
 
 class AudioRecorder extends EventEmitter {
   id = randomUUID();
@@ -20,6 +27,7 @@ class AudioRecorder extends EventEmitter {
 
   async prepareToRecordAsync(options) {
     if (this.isPrepared) throw new Error('AudioRecorder has already been prepared');
+    audioSystem.isSessionActive = true;
     this.isPrepared = true;
     if (options) this.uri = `file:///cache/recording-${randomUUID()}${options.extension}`;
   }
@@ -63,6 +71,8 @@ class AudioPlayer extends EventEmitter {
   }
 
   play() {
+    if (!audioSystem.isPlaybackEnabled) return;
+    audioSystem.isSessionActive = true;
     this.updateStatus({ playing: this.currentTime < this.duration });
   }
 
@@ -75,7 +85,7 @@ class AudioPlayer extends EventEmitter {
   }
 
   release() {
-    this.isReleased = true;
+    Object.assign(this, { isReleased: true, playing: false });
   }
 }
 
@@ -84,4 +94,12 @@ async function setAudioModeAsync(mode) {
   audioSystem.mode = mode;
 }
 
-export default { AudioPlayer, AudioRecorder, setAudioModeAsync };
+async function setIsAudioActiveAsync(isActive) {
+  audioSystem.isSessionActive = isActive;
+  if (Platform.OS === 'android') audioSystem.isPlaybackEnabled = isActive;
+  if (isActive) return;
+  audioSystem.players.filter(({ playing }) => playing).forEach((player) => player.pause());
+  if (audioSystem.recorder) audioSystem.recorder.isRecording = false;
+}
+
+export default { AudioPlayer, AudioRecorder, setAudioModeAsync, setIsAudioActiveAsync };
