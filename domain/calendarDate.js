@@ -7,6 +7,15 @@ import { z } from 'zod';
 dayjs.extend(utc);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const LOCAL_TIME_OPTIONS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+  hour12: false,
+};
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const calendarDateSchema = z.iso.date();
@@ -15,9 +24,39 @@ export function isCalendarDate(value) {
   return calendarDateSchema.safeParse(value).success;
 }
 
+/**
+ * Returns `instant` as `YYYY-MM-DDTHH:mm:ss` in the device's time zone. In Hermes, `Date` keeps the
+ * zone that the app started in, and only a new `Intl.DateTimeFormat` reads the current one.
+ */
+export function getLocalDateTime(instant) {
+  const formatter = new Intl.DateTimeFormat('en-US', LOCAL_TIME_OPTIONS);
+  const { year, month, day, hour, minute, second } = Object.fromEntries(
+    formatter.formatToParts(new Date(instant)).map(({ type, value }) => [type, Number(value)]),
+  );
+  // The first hour of a day can be formatted as 24.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute, second);
+  return dayjs.utc(wallClockMs).format(`${DATE_FORMAT}THH:mm:ss`);
+}
+
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function getLocalDate(instant) {
-  return dayjs(instant).format(DATE_FORMAT);
+  return getLocalDateTime(instant).slice(0, DATE_FORMAT.length);
+}
+
+/**
+ * The inverse of `getLocalDateTime`. At a daylight saving transition, a repeated `dateTime` gives
+ * its first instant, and a skipped one moves forward by the length of the gap.
+ */
+export function parseLocalDateTime(dateTime) {
+  const wallClockMs = Date.parse(`${dateTime}Z`);
+  const candidates = [wallClockMs - DAY_MS, wallClockMs + DAY_MS].map(
+    (timestampMs) => new Date(wallClockMs - getUtcOffsetMs(timestampMs)),
+  );
+  return candidates.find((instant) => getLocalDateTime(instant) === dateTime) ?? candidates[0];
+}
+
+function getUtcOffsetMs(timestampMs) {
+  return Date.parse(`${getLocalDateTime(timestampMs)}Z`) - timestampMs;
 }
 
 export function addDays(date, dayCount) {

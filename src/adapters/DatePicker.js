@@ -1,6 +1,5 @@
-import { getLocalDate } from '@minnebo/domain/calendarDate.js';
+import { getLocalDate, parseLocalDateTime } from '@minnebo/domain/calendarDate.js';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
@@ -52,8 +51,8 @@ function DateDialog({ onChange, onClose, ...dates }) {
 /** The native pickers compare instants, so the bounds cover their whole local day. */
 function convertDates({ value, minimumDate, maximumDate }) {
   return {
-    value: dayjs(value).hour(12).toDate(),
-    minimumDate: minimumDate ? dayjs(minimumDate).startOf('day').toDate() : undefined,
-    maximumDate: maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined,
+    value: parseLocalDateTime(`${value}T12:00:00`),
+    minimumDate: minimumDate ? parseLocalDateTime(`${minimumDate}T00:00:00`) : undefined,
+    maximumDate: maximumDate ? parseLocalDateTime(`${maximumDate}T23:59:59`) : undefined,
   };
 }

@@ -1,6 +1,5 @@
-import { getLocalDate } from '@minnebo/domain/calendarDate.js';
-import dayjs from 'dayjs';
-import { useEffect, useState } from 'react';
+import { addDays, getLocalDate, parseLocalDateTime } from '@minnebo/domain/calendarDate.js';
+import { useEffect, useMemo, useState } from 'react';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useJournal } from './useJournal.js';
 
@@ -8,13 +7,14 @@ import { useJournal } from './useJournal.js';
 export function useToday() {
   const { clock } = useJournal();
   const [now, setNow] = useState(() => clock.getNow());
+  const today = useMemo(() => getLocalDate(now), [now]);
 
   useForegroundEffect(() => setNow(clock.getNow()));
   useEffect(() => {
-    const delayMs = dayjs(now).add(1, 'day').startOf('day').diff(now);
+    const delayMs = parseLocalDateTime(`${addDays(today, 1)}T00:00:00`) - now;
     const timerId = setTimeout(() => setNow(clock.getNow()), delayMs);
     return () => clearTimeout(timerId);
-  }, [clock, now]);
+  }, [clock, now, today]);
 
-  return getLocalDate(now);
+  return today;
 }

@@ -1,9 +1,13 @@
+import { getLocalDateTime, isCalendarDate } from '@minnebo/domain/calendarDate.js';
 import { formatPossessive } from '@minnebo/domain/possessive.js';
 import dayjs from 'dayjs';
 import 'dayjs/locale/sv.js';
+import utc from 'dayjs/plugin/utc.js';
 import { createInstance } from 'i18next';
 import englishBundles from './locales/en.js';
 import swedishBundles from './locales/sv.js';
+
+dayjs.extend(utc);
 
 const BUNDLES_BY_LANGUAGE = { en: englishBundles, sv: swedishBundles };
 
@@ -45,5 +49,10 @@ const { formatter } = i18n.services;
 formatter.add('possessive', (name, language) => formatPossessive(name, language));
 formatter.add('capitalized', (text) => text.charAt(0).toUpperCase() + text.slice(1));
 for (const [name, patterns] of Object.entries(DATE_PATTERNS)) {
-  formatter.add(name, (date, language) => dayjs(date).locale(language).format(patterns[language]));
+  formatter.add(name, (value, language) => formatDate(value, language, patterns[language]));
+}
+
+function formatDate(value, language, pattern) {
+  const localValue = isCalendarDate(value) ? value : getLocalDateTime(value);
+  return dayjs.utc(localValue).locale(language).format(pattern);
 }

@@ -1,6 +1,5 @@
 import { DAY_MS } from '@minnebo/domain/calendarDate.js';
 import { AppError } from '@minnebo/domain/errors.js';
-import dayjs from 'dayjs';
 import pLimit from 'p-limit';
 import { sendApiRequest } from './api.js';
 import { runInTransaction } from './journal.js';
@@ -51,7 +50,7 @@ async function isVerificationDue(context) {
   const entitlement = await getSetting(context, 'entitlement');
   if (!entitlement) return true;
   // The absolute value covers a device clock that was set back.
-  const elapsedMs = Math.abs(dayjs(context.clock.getNow()).diff(entitlement.lastVerifiedAt));
+  const elapsedMs = Math.abs(context.clock.getNow() - Date.parse(entitlement.lastVerifiedAt));
   if (elapsedMs > VERIFICATION_INTERVAL_MS) return true;
   if (entitlement.plan === 'premium') return hasExpired(context, entitlement);
   // The store has a purchase that did not reach the server.

@@ -5,8 +5,10 @@ import {
   addMonths,
   countDaysBetween,
   getLocalDate,
+  getLocalDateTime,
   getWeekdayIndex,
   isCalendarDate,
+  parseLocalDateTime,
   splitDate,
 } from '@minnebo/domain/calendarDate.js';
 import fc from 'fast-check';
@@ -47,6 +49,27 @@ describe('getLocalDate', () => {
       setTimeZone(testContext, timeZone);
 
       assert.equal(getLocalDate(new Date('2025-12-31T10:30:00Z')), expected);
+    });
+  }
+});
+
+test('getLocalDateTime returns hour 00 after midnight', (testContext) => {
+  setTimeZone(testContext, 'Asia/Kathmandu');
+
+  assert.equal(getLocalDateTime('2025-12-31T18:20:09.999Z'), '2026-01-01T00:05:09');
+});
+
+describe('parseLocalDateTime', () => {
+  for (const [name, timeZone, dateTime, expected] of [
+    ['a time at UTC+14', 'Pacific/Kiritimati', '2026-01-01T00:00:00', '2025-12-31T10:00Z'],
+    ['noon after a transition', 'Europe/Stockholm', '2026-03-29T12:00:00', '2026-03-29T10:00Z'],
+    ['a repeated time', 'Europe/Stockholm', '2026-10-25T02:30:00', '2026-10-25T00:30Z'],
+    ['a skipped midnight', 'America/Sao_Paulo', '2018-11-04T00:00:00', '2018-11-04T03:00Z'],
+  ]) {
+    test(`converts ${name}`, (testContext) => {
+      setTimeZone(testContext, timeZone);
+
+      assert.deepEqual(parseLocalDateTime(dateTime), new Date(expected));
     });
   }
 });

@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import { DAY_MS } from '@minnebo/domain/calendarDate.js';
 import { summarizeMemoriesSavedAfter } from '../../database/backup.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { getTimestamp } from '../time.js';
@@ -37,7 +37,7 @@ async function isReminderDue({ clock, database }, since) {
   const { memoryCount, oldestUpdatedAt } = await summarizeMemoriesSavedAfter(database, since);
   if (!since) return memoryCount >= FIRST_REMINDER_MEMORY_COUNT;
   if (memoryCount === 0) return false;
-  return dayjs(clock.getNow()).diff(oldestUpdatedAt, 'day') >= REMINDER_DELAY_DAYS;
+  return clock.getNow() - Date.parse(oldestUpdatedAt) >= REMINDER_DELAY_DAYS * DAY_MS;
 }
 
 function getLatestTimestamp(...timestamps) {

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import DatePicker from '../../../src/adapters/DatePicker.js';
+import { setPhoneTimeZone } from '../../support/timeZone.js';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -19,15 +20,16 @@ describe.each([
 ])('on %s', (platform, nativePicker) => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', platform);
+    setPhoneTimeZone('America/Los_Angeles');
   });
 
   test('the bounds cover their whole local day', () => {
     render(<DatePicker {...props} minimumDate="2024-02-29" maximumDate="2025-09-03" />);
 
     expect(nativePicker.mock.lastCall[0]).toMatchObject({
-      value: new Date(2025, 8, 3, 12),
-      minimumDate: new Date(2024, 1, 29),
-      maximumDate: new Date(2025, 8, 3, 23, 59, 59, 999),
+      value: new Date('2025-09-03T12:00:00-07:00'),
+      minimumDate: new Date('2024-02-29T00:00:00-08:00'),
+      maximumDate: new Date('2025-09-03T23:59:59-07:00'),
     });
   });
 
@@ -43,7 +45,7 @@ describe.each([
   test('onChange receives the local calendar date', () => {
     render(<DatePicker {...props} />);
 
-    nativePicker.mock.lastCall[0].onValueChange({}, new Date(2025, 0, 31, 23, 30));
+    nativePicker.mock.lastCall[0].onValueChange({}, new Date('2025-01-31T23:30:00-08:00'));
 
     expect(props.onChange).toHaveBeenCalledWith('2025-01-31');
   });
