@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import ManagedChildScreen from '../../src/components/children/ManagedChildScreen.js';
 import QueryScreen from '../../src/components/common/QueryScreen.js';
 import LetterForm from '../../src/components/letters/LetterForm.js';
+import UnreadableDraftScreen from '../../src/components/letters/UnreadableDraftScreen.js';
 import { useInitialLetterDraft } from '../../src/hooks/useLetterDraft.js';
 
 export default function LetterFormRoute() {
@@ -15,6 +16,9 @@ export default function LetterFormRoute() {
 
 function DraftLoader({ child }) {
   const draftQuery = useInitialLetterDraft(child.id);
+  if (draftQuery.error?.code === 'draft_unreadable') {
+    return <UnreadableDraftScreen childId={child.id} onReload={draftQuery.refetch} />;
+  }
   return (
     <QueryScreen query={draftQuery}>
       {(draft) => <LetterForm child={child} initialDraft={draft} />}

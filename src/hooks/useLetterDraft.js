@@ -23,6 +23,10 @@ export function useInitialLetterDraft(childId) {
   });
 }
 
+export function useDiscardLetterDraft() {
+  return useServiceMutation(discardLetterDraft);
+}
+
 /** Holds the letter being written, and stores it encrypted after every change. */
 export function useLetterEditor(initialDraft) {
   const context = useJournal();

@@ -31,11 +31,12 @@ export function useLetter(id) {
 }
 
 export function useHasLetterDraft(childId) {
-  return useLocalQuery({
+  const { data, error } = useLocalQuery({
     queryKey: ['hasLetterDraft', childId],
     tables: ['letters', 'letter_drafts'],
     queryFn: async (context) => hasLetterText(await openLetterDraft(context, childId)),
-  }).data;
+  });
+  return data || error?.code === 'draft_unreadable';
 }
 
 export function useDeleteLetter() {

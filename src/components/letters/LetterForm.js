@@ -10,6 +10,7 @@ import FormScreen from '../common/FormScreen.js';
 import IconButton from '../common/IconButton.js';
 import Notice from '../common/Notice.js';
 import TextField from '../common/TextField.js';
+import { confirmDraftDiscard } from './confirmDraftDiscard.js';
 import UnlockDateField from './UnlockDateField.js';
 
 export default function LetterForm({ child, initialDraft }) {
@@ -39,14 +40,7 @@ export default function LetterForm({ child, initialDraft }) {
   }
 
   async function confirmDiscard() {
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
-      title: t('composer.discardTitle'),
-      message: t('letters.discardMessage'),
-      confirmLabel: t('composer.discardDraft'),
-      cancelLabel: t('letters.continueDraft'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDraftDiscard(t, t('letters.continueDraft'));
     if (isConfirmed) editor.discardMutation.mutate(undefined, { onSuccess: navigateBack });
   }
 

@@ -1,3 +1,4 @@
+import { AppError } from '@minnebo/domain/errors.js';
 import { letterDraftTable, selectLetterDrafts } from '../../database/letters.js';
 import { getManagedChild } from '../access.js';
 import { createEncryptedRow, decryptContent, replaceContent } from './content.js';
@@ -13,7 +14,7 @@ export function hasLetterText({ title, body }) {
 export async function openLetterDraft(context, childId) {
   await getManagedChild(context, childId);
   const row = await findDraftRow(context, childId);
-  return { childId, ...(row ? await decryptContent(context, row) : EMPTY_DRAFT) };
+  return { childId, ...(row ? await decryptDraft(context, row) : EMPTY_DRAFT) };
 }
 
 /** Calls for one child must not overlap, or an older text could be stored last. */
@@ -40,10 +41,28 @@ export async function deleteLetterDraftRow(context, childId) {
   );
 }
 
+async function decryptDraft(context, row) {
+  try {
+    return await decryptContent(context, row);
+  } catch (error) {
+    context.logger.logError(error);
+    throw new AppError('draft_unreadable', `letter draft ${row.id} cannot be decrypted`);
+  }
+}
+
 /** A draft from another device stays untouched until the recovery code provides its key. */
 async function findDraftRow(context, childId) {
   for (const row of await selectLetterDrafts(context.database, childId)) {
-    if (await getLetterKey(context, row)) return row;
+    if (!(await isKeyMissing(context, row))) return row;
   }
   return null;
+}
+
+/** A key that the secure store fails to read is not missing, so its draft can be discarded. */
+async function isKeyMissing(context, row) {
+  try {
+    return (await getLetterKey(context, row)) === null;
+  } catch {
+    return false;
+  }
 }

@@ -14,6 +14,8 @@ export default {
     lockedHeading: 'Waiting for their day',
     draftRestored: 'This is your unfinished letter.',
     draftWaiting: 'You have a letter that is not finished.',
+    draftUnreadable: 'Your unfinished letter cannot be opened',
+    startOver: 'Start a new letter',
     continueDraft: 'Keep writing',
     untitled: 'Letter to {{name}}',
     locked: 'Locked',
@@ -89,6 +91,8 @@ export default {
       'On the old phone, it is in Settings. If sync was on there, you can sign in instead. The letters stay here for as long as you keep them, so you can enter the code at any time.',
   },
   errors: {
+    draft_unreadable:
+      'If trying again does not help, you can discard it and start a new one. Your locked letters stay as they are.',
     unlockDate_required: 'Choose the day when the letter opens.',
     unlock_date_passed: 'Choose a date after today.',
     recovery_code_length:

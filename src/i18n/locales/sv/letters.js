@@ -14,6 +14,8 @@ export default {
     lockedHeading: 'Väntar på sin dag',
     draftRestored: 'Det här är ditt påbörjade brev.',
     draftWaiting: 'Du har ett påbörjat brev.',
+    draftUnreadable: 'Ditt påbörjade brev går inte att öppna',
+    startOver: 'Börja på ett nytt brev',
     continueDraft: 'Skriv vidare',
     untitled: 'Brev till {{name}}',
     locked: 'Låst',
@@ -89,6 +91,8 @@ export default {
       'På den gamla telefonen finns den under Inställningar. Om du hade synk på där kan du logga in i stället. Breven ligger kvar här så länge du vill, så du kan ange koden när som helst.',
   },
   errors: {
+    draft_unreadable:
+      'Om det inte hjälper att försöka igen kan du slänga det och börja om. Dina låsta brev påverkas inte.',
     unlockDate_required: 'Välj vilken dag brevet ska öppnas.',
     unlock_date_passed: 'Välj ett datum efter i dag.',
     recovery_code_length:

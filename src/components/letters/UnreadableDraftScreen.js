@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useDiscardLetterDraft } from '../../hooks/useLetterDraft.js';
+import Button from '../common/Button.js';
+import MessageView from '../common/MessageView.js';
+import ScrollScreen from '../common/ScrollScreen.js';
+import { confirmDraftDiscard } from './confirmDraftDiscard.js';
+
+/** Calls `onReload` for a retry, and after the draft is discarded. */
+export default function UnreadableDraftScreen({ childId, onReload }) {
+  const { t } = useTranslation();
+  const discardMutation = useDiscardLetterDraft();
+
+  async function confirmDiscard() {
+    const isConfirmed = await confirmDraftDiscard(t, t('common.cancel'));
+    if (isConfirmed) discardMutation.mutate({ childId }, { onSuccess: () => onReload() });
+  }
+
+  return (
+    <ScrollScreen title={t('letters.formTitle')}>
+      <MessageView
+        icon="alert-circle-outline"
+        color="danger"
+        title={t('letters.draftUnreadable')}
+        message={t('errors.draft_unreadable')}
+        action={{ label: t('common.retry'), onPress: onReload }}
+      >
+        <Button
+          variant="text"
+          label={t('letters.startOver')}
+          isLoading={discardMutation.isPending}
+          onPress={confirmDiscard}
+        />
+      </MessageView>
+    </ScrollScreen>
+  );
+}
