@@ -5,6 +5,7 @@ import AppLogo from '../src/components/common/AppLogo.js';
 import AppText from '../src/components/common/AppText.js';
 import ScrollScreen from '../src/components/common/ScrollScreen.js';
 import TextCard from '../src/components/common/TextCard.js';
+import SupportSection from '../src/components/settings/SupportSection.js';
 import { SPACING } from '../src/utils/theme.js';
 
 export default function AboutRoute() {
@@ -19,6 +20,7 @@ export default function AboutRoute() {
           {t('about.version', { version: appConfig.version })}
         </AppText>
       </View>
+      <SupportSection />
       <TextCard icon="book-outline" title={t('about.purposeTitle')} text={t('about.purpose')} />
       <TextCard icon="egg-outline" title={t('about.nameTitle')} text={t('about.name')} />
       <TextCard icon="heart-outline" title={t('about.creditsTitle')} text={t('about.credits')} />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import ScrollScreen from '../src/components/common/ScrollScreen.js';
-import TextCard from '../src/components/common/TextCard.js';
+import PolicyScreen from '../src/components/settings/PolicyScreen.js';
 
 // docs/privacy.md lists the code that makes each statement true.
 const SECTION_ICONS = {
@@ -19,15 +18,6 @@ export default function PrivacyRoute() {
   const { t } = useTranslation();
 
   return (
-    <ScrollScreen title={t('settings.privacy')}>
-      {Object.entries(SECTION_ICONS).map(([section, icon]) => (
-        <TextCard
-          key={section}
-          icon={icon}
-          title={t(`privacy.${section}.title`)}
-          text={t(`privacy.${section}.text`)}
-        />
-      ))}
-    </ScrollScreen>
+    <PolicyScreen title={t('settings.privacy')} keyPrefix="privacy" sectionIcons={SECTION_ICONS} />
   );
 }

@@ -45,6 +45,7 @@ function startMetro() {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
+      EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.test',
       REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST,
       ...process.env,
     },

@@ -16,6 +16,7 @@ import { printer } from './printer.js';
 import { secureStore } from './secureStore.js';
 import { sharing } from './sharing.js';
 import { sqlite } from './sqlite.js';
+import { createSupport } from './support.js';
 import { textModel } from './textModel.js';
 import { usePlayer } from './usePlayer.js';
 import { useRecorder } from './useRecorder.js';
@@ -43,6 +44,7 @@ export function createDeviceAdapters() {
     secureStore,
     sharing,
     sqlite,
+    support: createSupport(process.env.EXPO_PUBLIC_SUPPORT_EMAIL),
     textModel,
     DatePicker,
     VideoCamera,

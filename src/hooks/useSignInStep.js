@@ -1,7 +1,6 @@
-import { router, usePathname } from 'expo-router';
-import { useEffect, useRef } from 'react';
 import { getAccount } from '../services/session.js';
 import { useJournal } from './useJournal.js';
+import { useRouteStep } from './useRouteStep.js';
 
 /**
  * Returns `openSignIn(onSignedIn)`. It opens the sign-in screen over the current one, and calls
@@ -9,18 +8,11 @@ import { useJournal } from './useJournal.js';
  */
 export function useSignInStep() {
   const context = useJournal();
-  const isSignInOpen = usePathname() === '/sign-in';
-  const callbackRef = useRef(null);
-
-  useEffect(() => {
-    const onSignedIn = callbackRef.current;
-    if (isSignInOpen || !onSignedIn) return;
-    callbackRef.current = null;
-    getAccount(context).then((account) => account && onSignedIn());
-  }, [context, isSignInOpen]);
+  const openRoute = useRouteStep();
 
   return function openSignIn(onSignedIn) {
-    callbackRef.current = onSignedIn;
-    router.navigate('/sign-in');
+    openRoute('/sign-in', async () => {
+      if (await getAccount(context)) onSignedIn();
+    });
   };
 }

@@ -19,6 +19,7 @@ import { createFakePrinter } from './printer.js';
 import { createFakeSecureStore } from './secureStore.js';
 import { createFakeSharing } from './sharing.js';
 import { createFakeSqlite } from './sqlite.js';
+import { createFakeSupport } from './support.js';
 import { createFakeTextModel } from './textModel.js';
 
 /**
@@ -58,6 +59,7 @@ export function createFakeAdapters({
     secureStore: createFakeSecureStore(),
     sharing: createFakeSharing(),
     sqlite,
+    support: createFakeSupport(),
     textModel: createFakeTextModel(),
 
     disk,

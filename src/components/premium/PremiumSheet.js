@@ -1,6 +1,7 @@
 import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRouteStep } from '../../hooks/useRouteStep.js';
 import { useSignInStep } from '../../hooks/useSignInStep.js';
 import {
   clearPremiumSheetRequest,
@@ -9,6 +10,7 @@ import {
 } from '../../store/premiumSheet.js';
 import BottomSheet from '../common/BottomSheet.js';
 import Notice from '../common/Notice.js';
+import PolicyLinks from './PolicyLinks.js';
 import PremiumBenefits from './PremiumBenefits.js';
 import PurchaseOptions from './PurchaseOptions.js';
 
@@ -16,9 +18,11 @@ import PurchaseOptions from './PurchaseOptions.js';
 export default function PremiumSheet() {
   const { t } = useTranslation();
   const request = usePremiumSheetStore((state) => state.request);
+  const openRoute = useRouteStep();
   const openSignIn = useSignInStep();
   const sheetRef = useRef(null);
   const closeSheet = () => sheetRef.current.closeSheet();
+  const reopenSheet = () => openPremiumSheet(request?.reason);
 
   useEffect(() => {
     if (request) sheetRef.current.openSheet();
@@ -27,7 +31,12 @@ export default function PremiumSheet() {
   // The screen behind the sheet stays mounted during sign-in, so its draft is kept.
   async function signInAndReopen() {
     await closeSheet();
-    openSignIn(() => openPremiumSheet(request?.reason));
+    openSignIn(reopenSheet);
+  }
+
+  async function showPolicyAndReopen(pathname) {
+    await closeSheet();
+    openRoute(pathname, reopenSheet);
   }
 
   return (
@@ -40,6 +49,7 @@ export default function PremiumSheet() {
       )}
       <PremiumBenefits />
       <PurchaseOptions closeSheet={closeSheet} onSignIn={signInAndReopen} />
+      <PolicyLinks onOpen={showPolicyAndReopen} />
     </BottomSheet>
   );
 }

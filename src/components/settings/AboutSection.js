@@ -14,6 +14,11 @@ export default function AboutSection() {
         onPress={() => router.navigate('/privacy')}
       />
       <ListRow
+        icon="document-text-outline"
+        title={t('settings.terms')}
+        onPress={() => router.navigate('/terms')}
+      />
+      <ListRow
         icon="information-circle-outline"
         title={t('about.title')}
         onPress={() => router.navigate('/about')}

@@ -14,6 +14,7 @@ import privacy from './en/privacy.js';
 import recaps from './en/recaps.js';
 import recentlyDeleted from './en/recentlyDeleted.js';
 import settings from './en/settings.js';
+import terms from './en/terms.js';
 import timeline from './en/timeline.js';
 import yearbooks from './en/yearbooks.js';
 
@@ -34,6 +35,7 @@ export default [
   recaps,
   recentlyDeleted,
   settings,
+  terms,
   timeline,
   yearbooks,
 ];

@@ -14,6 +14,7 @@ import privacy from './sv/privacy.js';
 import recaps from './sv/recaps.js';
 import recentlyDeleted from './sv/recentlyDeleted.js';
 import settings from './sv/settings.js';
+import terms from './sv/terms.js';
 import timeline from './sv/timeline.js';
 import yearbooks from './sv/yearbooks.js';
 
@@ -34,6 +35,7 @@ export default [
   recaps,
   recentlyDeleted,
   settings,
+  terms,
   timeline,
   yearbooks,
 ];

@@ -35,6 +35,20 @@ test('keeps the draft through sign-in and purchase', async () => {
   expect(screen.getByLabelText('Story')).toHaveDisplayValue('Everyone came.');
 });
 
+test.each([
+  ['Terms of Use', 'Your memories are yours'],
+  ['Privacy', 'Sync is your choice'],
+])('returns to the offer after the link to %s', async (linkLabel, expectedHeading) => {
+  await openComposerOnNewDevice('Text');
+  await selectOption(/^Occasion/);
+  await pressButton(linkLabel);
+  await screen.findByText(expectedHeading);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(/^Occasions gather photos/)).toBeOnTheScreen();
+});
+
 test('does not sync for an account that was made for Premium', async () => {
   const device = await purchaseFromComposer();
 

@@ -10,6 +10,11 @@ export default {
     recentlyDeleted: 'Recently deleted',
     deleteAllData: 'Delete all data',
     privacy: 'Privacy',
+    terms: 'Terms of Use',
+  },
+  support: {
+    contact: 'Contact us',
+    noMailApp: 'No email app could be opened. You can write to us at {{emailAddress}}.',
   },
   about: {
     title: 'About Minnebo',

@@ -10,6 +10,12 @@ export default {
     recentlyDeleted: 'Senast raderade',
     deleteAllData: 'Radera all data',
     privacy: 'Integritet',
+    terms: 'Användarvillkor',
+  },
+  support: {
+    contact: 'Kontakta oss',
+    noMailApp:
+      'Det gick inte att öppna någon e-postapp. Du kan skriva till oss på {{emailAddress}}.',
   },
   about: {
     title: 'Om Minnebo',

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import ScrollScreen from '../common/ScrollScreen.js';
+import TextCard from '../common/TextCard.js';
+import SupportSection from './SupportSection.js';
+
+/** Shows the texts at `<keyPrefix>.<section>` for each section in `sectionIcons`. */
+export default function PolicyScreen({ title, keyPrefix, sectionIcons }) {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollScreen title={title}>
+      {Object.entries(sectionIcons).map(([section, icon]) => (
+        <TextCard
+          key={section}
+          icon={icon}
+          title={t(`${keyPrefix}.${section}.title`)}
+          text={t(`${keyPrefix}.${section}.text`)}
+        />
+      ))}
+      <SupportSection />
+    </ScrollScreen>
+  );
+}
