@@ -19,6 +19,10 @@ export async function runSteps(items, task, runStep) {
     await runStep(item);
     task?.onProgress?.((index + 1) / items.length);
     // Some file functions are synchronous on a device. Without a timer, no tap could cancel them.
-    if ((index + 1) % STEPS_PER_YIELD === 0) await new Promise((resolve) => setTimeout(resolve));
+    if ((index + 1) % STEPS_PER_YIELD === 0) await yieldToEventLoop();
   }
+}
+
+export function yieldToEventLoop() {
+  return new Promise((resolve) => setTimeout(resolve));
 }

@@ -18,6 +18,7 @@ import IconButton from '../common/IconButton.js';
 import Notice from '../common/Notice.js';
 import Screen from '../common/Screen.js';
 import MediaGallery from '../media/MediaGallery.js';
+import VideoLocationNotice from '../media/VideoLocationNotice.js';
 import VoicePlayer from '../media/VoicePlayer.js';
 import QuoteBlock from './QuoteBlock.js';
 
@@ -49,6 +50,7 @@ export default function MemoryDetail({ child, memory }) {
           {memory.isConflictCopy && (
             <Notice color="warning" message={t('memory.conflictCopyExplanation')} />
           )}
+          <VideoLocationNotice memory={memory} />
           <View style={styles.facts}>
             <FactTile label={t('memory.date')} value={t('format.shortDate', { date })} />
             <FactTile label={t('memory.age')} value={formatAge(t, child.birthDate, date)} />

@@ -9,6 +9,7 @@ import { useRecapGeneration } from '../../hooks/useRecaps.js';
 import { useExpiredMemoryPurge } from '../../hooks/useRecentlyDeleted.js';
 import { useReportDelivery } from '../../hooks/useReports.js';
 import { useAutomaticSync } from '../../hooks/useSync.js';
+import { useVideoCleaning } from '../../hooks/useVideoCleaning.js';
 
 /** Runs the work that belongs to no screen. A component of its own, so the routes do not re-render. */
 export default function BackgroundTasks() {
@@ -21,6 +22,7 @@ export default function BackgroundTasks() {
   useExpiredMemoryPurge();
   useLetterKeyCleanup();
   useRecapGeneration();
+  useVideoCleaning();
   useReportDelivery();
   useRestoreCleanup();
   return null;

@@ -5,6 +5,7 @@ import { SPACING } from '../../utils/theme.js';
 import SyncBanner from '../account/SyncBanner.js';
 import BackupReminder from '../backup/BackupReminder.js';
 import ChipGroup from '../common/ChipGroup.js';
+import VideoLocationBanner from '../media/VideoLocationBanner.js';
 import OnThisDayCard from '../onThisDay/OnThisDayCard.js';
 import OnThisDayOffer from '../onThisDay/OnThisDayOffer.js';
 
@@ -20,6 +21,7 @@ export default function TimelineListHeader({ child }) {
   return (
     <View style={styles.header}>
       <SyncBanner />
+      {hasPrompts && <VideoLocationBanner childId={child.id} />}
       {hasPrompts && hasPremium && <OnThisDayCard child={child} />}
       {hasPrompts && !hasPremium && child.canManage && <OnThisDayOffer child={child} />}
       {hasPrompts && child.canManage && <BackupReminder />}

@@ -1,7 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { filterMediaByType } from '@minnebo/domain/media.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { getRecoveryCode } from '../letters/keys.js';
 import { assertFreeSpace } from '../media/files.js';
+import { cleanMediaFile } from '../media/videoCleaning.js';
 import { getTranslator } from '../settings.js';
 import { downloadOriginal } from '../sync/downloads.js';
 import { getTimestamp, getToday } from '../time.js';
@@ -45,6 +47,7 @@ async function createExport(context, options, task) {
   assertMissingMediaAccepted(contents.records, options.acceptedRecordIds);
   // The staged files and the zip file exist at the same time.
   await assertFreeSpace(context, 2 * contents.estimatedBytes);
+  await cleanExportedVideos(context, contents.records, createSubtask(task, 0.05, 0.15));
 
   const t = await getTranslator(context);
   const fileName = t('export.fileName', { context: format, date: getToday(context) });
@@ -53,10 +56,17 @@ async function createExport(context, options, task) {
     context,
     { ...contents, format, exportedAt },
     uri,
-    createSubtask(task, 0.05, 1),
+    createSubtask(task, 0.15, 1),
   );
   const isBackup = format === 'json' && contents.records.isComplete;
   return { format, uri, fileName, exportedAt, isBackup };
+}
+
+function cleanExportedVideos(context, { memories }, task) {
+  const videos = memories.flatMap((memory) => filterMediaByType(memory.media, 'video'));
+  return runSteps(videos, task, ({ localPath, contentType }) =>
+    cleanMediaFile(context, { path: localPath, contentType }),
+  );
 }
 
 function assertMissingMediaAccepted(records, acceptedRecordIds) {

@@ -4,6 +4,7 @@ import { throwIfAborted } from '../../utils/cancellation.js';
 import { getMemory } from '../memories.js';
 import { downloadOriginal } from '../sync/downloads.js';
 import { assertFreeSpace } from './files.js';
+import { cleanMediaFile } from './videoCleaning.js';
 
 // Relative to the cache directory.
 const SHARED_MEDIA_DIRECTORY = 'shared-media';
@@ -18,6 +19,7 @@ export async function shareMediaItem(context, { memoryId, itemId }, task) {
   if (!bytes) throw new AppError('not_found', `itemId ${itemId} has no file`, { reason: 'media' });
 
   await files.deleteDirectory(files.getCacheUri(SHARED_MEDIA_DIRECTORY));
+  await cleanMediaFile(context, { path, contentType: item.contentType });
   await assertFreeSpace(context, bytes);
   const fileName = `Minnebo-${memory.date}.${getFileExtension(item.contentType)}`;
   const uri = files.getCacheUri(`${SHARED_MEDIA_DIRECTORY}/${fileName}`);

@@ -1,6 +1,7 @@
 import { listMediaItems } from '@minnebo/domain/backupFormat.js';
 import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
 import { createMediaPath, deleteMediaFiles } from '../media/files.js';
+import { cleanMediaFile } from '../media/videoCleaning.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { RESTORE_DIRECTORY } from './archive.js';
 
@@ -58,12 +59,16 @@ export async function moveNeededFiles(context, step, { directory, targetPaths })
 
   const media = step.row.media.map((item) => ({ ...item }));
   for (const { itemIndex, field, file } of neededFiles) {
-    const targetUri = files.getDocumentUri(targetPaths.get(file));
+    const path = targetPaths.get(file);
+    const targetUri = files.getDocumentUri(path);
     // Two items can name one file, which they then share.
     if ((await files.getFileSize(targetUri)) === null) {
       await files.moveFile(files.getCacheUri(`${directory}/${file}`), targetUri);
     }
-    media[itemIndex][field] = targetPaths.get(file);
+    media[itemIndex][field] = path;
+    if (field === 'localPath') {
+      await cleanMediaFile(context, { path, contentType: media[itemIndex].contentType });
+    }
   }
   const action = step.action === 'keep' ? 'repair' : step.action;
   return { ...step, action, row: { ...step.row, media } };

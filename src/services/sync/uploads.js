@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { saveRecords } from '../../database/records.js';
 import { CONCURRENT_TRANSFER_COUNT, sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { runInTransaction } from '../journal.js';
+import { cleanMediaFile } from '../media/videoCleaning.js';
 import { isChildCreation } from './changes.js';
 import { isRejection } from './failures.js';
 import { loadLocalRecords } from './localRecords.js';
@@ -76,6 +77,7 @@ function canSendChunk(run, round, upload) {
 
 async function uploadFile(context, run, round, upload) {
   const { files } = context;
+  await cleanMediaFile(context, upload);
   const uri = upload.path && files.getDocumentUri(upload.path);
   const totalBytes = uri && (await files.getFileSize(uri));
   if (!totalBytes) return dropFileReference(context, upload);

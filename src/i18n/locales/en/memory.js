@@ -29,6 +29,13 @@ export default {
     pauseRecording: 'Pause recording',
     playbackPosition: 'Playback position',
   },
+  videoLocation: {
+    banner: 'A video in “{{title}}” from {{date, longDate}} may still reveal where it was filmed.',
+    bannerUntitled: 'A video from {{date, longDate}} may still reveal where it was filmed.',
+    showMemory: 'Show memory',
+    notice:
+      'Minnebo could not check a video in this memory for a location, and has kept it as it is. Anyone who gets the video may be able to tell where it was filmed.',
+  },
   composer: {
     newTitle: 'New memory',
     newTitle_milestone: 'New milestone',

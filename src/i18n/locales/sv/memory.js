@@ -29,6 +29,14 @@ export default {
     pauseRecording: 'Pausa uppspelningen',
     playbackPosition: 'Uppspelningsposition',
   },
+  videoLocation: {
+    banner:
+      'En video i ”{{title}}” från {{date, longDate}} kan fortfarande avslöja var den spelades in.',
+    bannerUntitled: 'En video från {{date, longDate}} kan fortfarande avslöja var den spelades in.',
+    showMemory: 'Visa minnet',
+    notice:
+      'Minnebo kunde inte söka efter platsuppgifter i en video i det här minnet och har behållit den som den är. Den som får videon kan kanske se var den spelades in.',
+  },
   composer: {
     newTitle: 'Nytt minne',
     newTitle_milestone: 'Ny milstolpe',

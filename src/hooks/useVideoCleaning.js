@@ -1,0 +1,33 @@
+import { cleanAllVideos } from '../services/media/videoCleaning.js';
+import {
+  findMemoryWithUnreadWarning,
+  hasVideoWarning,
+  markVideoWarningsRead,
+} from '../services/media/videoWarnings.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+import { useStartupTask } from './useStartupTask.js';
+
+export function useVideoCleaning() {
+  useStartupTask(cleanAllVideos);
+}
+
+export function useHasVideoWarning(memory) {
+  return useLocalQuery({
+    queryKey: ['hasVideoWarning', memory.media.map((item) => item.localPath)],
+    tables: ['settings'],
+    queryFn: (context) => hasVideoWarning(context, memory),
+  }).data;
+}
+
+export function useMemoryWithUnreadWarning(childId) {
+  return useLocalQuery({
+    queryKey: ['memoryWithUnreadWarning', childId],
+    tables: ['settings', 'memories', 'children'],
+    queryFn: (context) => findMemoryWithUnreadWarning(context, childId),
+  }).data;
+}
+
+export function useMarkVideoWarningsRead() {
+  return useServiceMutation(markVideoWarningsRead);
+}

@@ -1,0 +1,50 @@
+import { selectMemoriesByMediaPaths } from '../../database/videos.js';
+import { isMemoryEditable } from '../access.js';
+import { runInTransaction } from '../journal.js';
+import { getSetting, updateSettings } from '../settings.js';
+
+// The setting `videoWarnings` maps the path of each stored video that could not be cleaned to
+// `{ isRead }`.
+
+export function addVideoWarning(context, path) {
+  return updateWarnings(context, (warnings) => {
+    warnings[path] ??= { isRead: false };
+  });
+}
+
+export function markVideoWarningsRead(context, memory) {
+  return updateWarnings(context, (warnings) => {
+    for (const warning of listMemoryWarnings(warnings, memory)) warning.isRead = true;
+  });
+}
+
+export async function hasVideoWarning(context, memory) {
+  return listMemoryWarnings(await getWarnings(context), memory).length > 0;
+}
+
+/** Returns the child's newest memory with an unread warning that the user can act on, or null. */
+export async function findMemoryWithUnreadWarning(context, childId) {
+  const warnings = await getWarnings(context);
+  const paths = Object.keys(warnings).filter((path) => !warnings[path].isRead);
+  if (paths.length === 0) return null;
+  for (const memory of await selectMemoriesByMediaPaths(context.database, childId, paths)) {
+    if (await isMemoryEditable(context, memory)) return memory;
+  }
+  return null;
+}
+
+function listMemoryWarnings(warnings, { media }) {
+  return media.map((item) => warnings[item.localPath]).filter(Boolean);
+}
+
+async function getWarnings(context) {
+  return (await getSetting(context, 'videoWarnings')) ?? {};
+}
+
+function updateWarnings(context, mutateWarnings) {
+  return runInTransaction(context, async (transactionContext) => {
+    const videoWarnings = await getWarnings(transactionContext);
+    mutateWarnings(videoWarnings);
+    await updateSettings(transactionContext, { videoWarnings });
+  });
+}
