@@ -1,6 +1,7 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import { hermesLintRules } from './scripts/hermesLintRules.js';
 
 const APP_LAYERS = ['app', 'src/components', 'src/hooks', 'src/services', 'src/database'];
 const SERVER_LAYERS = ['server/src/routes', 'server/src/services', 'server/src/repositories'];
@@ -55,6 +56,7 @@ export default defineConfig([
       'prefer-const': 'error',
     },
   },
+  { files: ['index.js', 'app.config.js', 'app/**', 'src/**', 'domain/**'], rules: hermesLintRules },
   {
     files: ['domain/**'],
     rules: restrictImports(
