@@ -1,10 +1,13 @@
 import { printToFileAsync } from 'expo-print';
 import { awaitWithTimeout } from '../utils/cancellation.js';
+import { assertPrintJobSize } from '../utils/printJob.js';
+import { files } from './files.js';
 
 // A WebView that runs out of memory never answers.
 const PRINT_TIMEOUT_MS = 120_000;
 
 async function printToPdf(html, { width, height }) {
+  assertPrintJobSize(html);
   const options = {
     html,
     width,
@@ -18,4 +21,10 @@ async function printToPdf(html, { width, height }) {
   return uri;
 }
 
-export const printer = { printToPdf };
+async function mergePdfs(sourceUris, targetUri) {
+  // Only a large yearbook needs the PDF library, so the app does not evaluate it at startup.
+  const { mergePdfFiles } = require('../utils/pdfMerging.js');
+  await mergePdfFiles(files, sourceUris, targetUri);
+}
+
+export const printer = { printToPdf, mergePdfs };

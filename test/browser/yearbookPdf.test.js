@@ -1,15 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
 import { openJournal } from '../../src/services/journal.js';
+import { exportYearbook } from '../../src/services/yearbooks/exportPdf.js';
+import { mergePdfFiles } from '../../src/utils/pdfMerging.js';
+import { assertPrintJobSize } from '../../src/utils/printJob.js';
 import { createFakeAdapters } from '../fakes/index.js';
 import { buildJpeg } from '../fakes/mediaFiles.js';
 import { addChild } from '../support/fixtures.js';
 import {
+  addLargePhotos,
   addPhotos,
   addYearbook,
   editChapter,
   editCover,
-  exportPrintJob,
 } from '../support/yearbooks.js';
 import { expect, test } from './support/fixtures.js';
 import { openPreview, receiveSharedFile } from './support/preview.js';
@@ -67,6 +70,19 @@ function listLayoutFaults() {
   });
 }
 
+/** Implements the `printer` adapter with Chromium, and merges as the phone does. */
+function createChromiumPrinter(page, { disk, files }) {
+  return {
+    async printToPdf(html, { width, height }) {
+      assertPrintJobSize(html);
+      await page.setContent(html);
+      const pdf = await page.pdf({ width: `${width / 72}in`, height: `${height / 72}in` });
+      return disk.writeTemporaryFile('pdf', pdf);
+    },
+    mergePdfs: (sourceUris, targetUri) => mergePdfFiles(files, sourceUris, targetUri),
+  };
+}
+
 function removeWhiteSpace(text) {
   return text.replace(/\s/g, '');
 }
@@ -91,9 +107,9 @@ for (const [paperName, region] of [
 
     /** Returns the text of each page of the PDF. */
     async function printYearbook(page) {
-      const { html, width, height } = await exportPrintJob(device, id);
-      await page.setContent(html);
-      const pdf = await page.pdf({ width: `${width / 72}in`, height: `${height / 72}in` });
+      const printer = createChromiumPrinter(page, device);
+      await exportYearbook({ ...device.context, printer }, { id });
+      const pdf = await readFile(new URL(device.sharing.sharedFiles[0].uri));
       return (await extractText(new Uint8Array(pdf))).text;
     }
 
@@ -129,6 +145,17 @@ for (const [paperName, region] of [
 
       expect(pageTexts).toHaveLength(25);
       expect(pageTexts.join('\n').match(/CHAPTER \d+/g)).toEqual(CHAPTER_LABELS);
+    });
+
+    test('merges a book above 14 MB into one PDF without blank pages', async ({ page }) => {
+      await addLargePhotos(device, child);
+
+      const pageTexts = await printYearbook(page);
+
+      expect(pageTexts.map((text) => text.split('\n')[0])).toEqual([
+        'Mira in 2026',
+        ...CHAPTER_LABELS,
+      ]);
     });
 
     test('clips and overlaps nothing in a full year with the widest title', async ({ page }) => {

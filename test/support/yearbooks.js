@@ -1,6 +1,7 @@
 import { getYearbook } from '../../src/services/yearbooks/content.js';
 import { exportYearbook } from '../../src/services/yearbooks/exportPdf.js';
 import { createYearbook, saveChapter, saveCover } from '../../src/services/yearbooks/yearbooks.js';
+import { buildJpeg } from '../fakes/mediaFiles.js';
 import { addMemory, createPhotoAsset } from './fixtures.js';
 
 /** Returns the yearbook's ID. By default it covers 2026, so a memory of today is in chapter 6. */
@@ -18,6 +19,15 @@ export async function addPhotos(device, child, { photoOptions = [{}], ...fields 
   const assets = photoOptions.map((options) => createPhotoAsset(device, options));
   const memory = await addMemory(device, child, { kind: 'photo', assets, ...fields });
   return { ...memory, photoIds: memory.media.map((item) => item.id) };
+}
+
+/** Gives each chapter a photo of 1 MB. With the cover photo, they are 17 MB of HTML. */
+export async function addLargePhotos(device, child) {
+  for (let month = 1; month <= 12; month += 1) {
+    const bytes = Buffer.concat([buildJpeg({ width: 400, height: 300 })], 1_000_000);
+    const date = `2026-${String(month).padStart(2, '0')}-05`;
+    await addPhotos(device, child, { date, photoOptions: [{ bytes }] });
+  }
 }
 
 export async function readChapter({ context }, id, month = 6) {

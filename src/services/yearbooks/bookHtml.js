@@ -30,32 +30,10 @@ const PANEL_INSET = 24;
 const PAGE_HEIGHT_TOLERANCE = 16;
 const FOOTER_OFFSET = 46;
 
-/**
- * Returns the document for `layout`, from `layOutBook`. `imagesByFrame` and `fonts` hold base64,
- * because the print WebView on iOS cannot load files.
- */
-export function renderBookHtml(t, { title, layout, paper, imagesByFrame, fonts }) {
-  const renderFrames = (frames) =>
-    frames.map(
-      (frame) =>
-        html`<img
-          alt=""
-          style="${formatBox(frame)}"
-          src="data:image/jpeg;base64,${imagesByFrame.get(frame)}"
-        />`,
-    );
-  const pages = layout.pages.map(
-    (page, index) => html`
-      <section class="chapter">
-        ${page.headingTop && [renderPanel(paper, CHAPTER_PANEL), renderHeading(t, page)]}
-        ${renderFrames(page.frames)}
-        ${renderArtworkBox(page.chapter.month, page.artworkBox, CHAPTER_ARTWORK_COLORS)}
-        ${renderLines(page)}
-        <footer>${page.headingTop ? '' : `${page.chapter.title} · `}${index + 1}</footer>
-      </section>
-    `,
-  );
+// Fonts and images are base64, because the print WebView on iOS cannot load files.
 
+/** Returns the HTML of one print job. `sections` are results of `renderPage`. */
+export function renderDocument(t, { title, paper, fonts }, sections) {
   return String(
     html`<!doctype html>
       <html lang="${t.lng}">
@@ -65,15 +43,43 @@ export function renderBookHtml(t, { title, layout, paper, imagesByFrame, fonts }
           ${renderFonts(fonts)} ${renderStyles(paper)}
         </head>
         <body>
-          <section class="cover">
-            ${renderPanel(paper, COVER_PANEL)} ${renderFrames(layout.cover.frames)}
-            ${renderArtworkBox(CHAPTER_COUNT, layout.cover.artworkBox, COVER_ARTWORK_COLORS)}
-            ${renderCoverTitle(layout.cover)}
-          </section>
-          ${pages}
+          ${sections}
         </body>
       </html>`,
   );
+}
+
+/** `page` is from `layOutBook`, and `images` holds the JPEG of each of its frames. */
+export function renderPage(t, page, { paper, images }) {
+  const photos = page.frames.map((frame, index) => renderPhoto(frame, images[index]));
+  return page.chapter
+    ? renderChapterPage(t, page, paper, photos)
+    : renderCover(page, paper, photos);
+}
+
+function renderCover(cover, paper, photos) {
+  return html`
+    <section class="cover">
+      ${renderPanel(paper, COVER_PANEL)} ${photos}
+      ${renderArtworkBox(CHAPTER_COUNT, cover.artworkBox, COVER_ARTWORK_COLORS)}
+      ${renderCoverTitle(cover)}
+    </section>
+  `;
+}
+
+function renderChapterPage(t, page, paper, photos) {
+  return html`
+    <section class="chapter">
+      ${page.headingTop && [renderPanel(paper, CHAPTER_PANEL), renderHeading(t, page)]} ${photos}
+      ${renderArtworkBox(page.chapter.month, page.artworkBox, CHAPTER_ARTWORK_COLORS)}
+      ${renderLines(page)}
+      <footer>${page.headingTop ? '' : `${page.chapter.title} · `}${page.pageNumber}</footer>
+    </section>
+  `;
+}
+
+function renderPhoto(frame, image) {
+  return html`<img alt="" style="${formatBox(frame)}" src="data:image/jpeg;base64,${image}" />`;
 }
 
 // SVG prints even where CSS backgrounds are left out.
@@ -160,7 +166,7 @@ function renderStyles({ width, height }) {
       section > * {
         position: absolute;
       }
-      .chapter {
+      section + section {
         page-break-before: always;
       }
       header,

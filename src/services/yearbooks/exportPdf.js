@@ -1,21 +1,19 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { PAPER_SIZES } from '@minnebo/domain/yearbook.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
-import { createSubtask } from '../../utils/progress.js';
-import { assertFreeSpace } from '../media/files.js';
+import { enqueueOperation } from '../export/operationQueue.js';
 import { getSetting, getTranslator } from '../settings.js';
-import { renderBookHtml } from './bookHtml.js';
 import { getYearbook } from './content.js';
 import { layOutBook } from './pageLayout.js';
-import { assertPhotosPrintable, encodeImages } from './printImages.js';
+import { printBook } from './printBook.js';
+import { assertPhotosPrintable } from './printImages.js';
 
 /** Relative to the cache directory. */
 export const YEARBOOK_DIRECTORY = 'yearbook';
 
+const STAGING_DIRECTORY = `${YEARBOOK_DIRECTORY}/staging`;
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
-// The printer reports no progress, so it gets the remaining share.
-const IMAGE_PROGRESS_SHARE = 0.85;
 // At up to 4 bytes a character, this stays under the 255-byte limit of a file name.
 const MAX_FILE_NAME_LENGTH = 60;
 
@@ -34,25 +32,15 @@ export async function exportYearbook(
   { id, isPrivateContentConfirmed = false },
   task = {},
 ) {
-  const { files, printer, sharing } = context;
   const t = await getTranslator(context);
   const yearbook = await getYearbook(context, id);
   if (!isPrivateContentConfirmed) assertNoPrivateContent(t, yearbook);
 
-  const paper = PAPER_SIZES[await getPaperSize(context)];
-  const imageTask = createSubtask(task, 0, IMAGE_PROGRESS_SHARE);
-  const bookHtml = await buildBookHtml(context, t, { yearbook, paper }, imageTask);
-  throwIfAborted(task.signal);
-  // The receiving app can read a shared file later, so the previous PDF is deleted only now.
-  await files.deleteDirectory(files.getCacheUri(YEARBOOK_DIRECTORY));
-  await assertFreeSpace(context, bookHtml.length);
-
-  const { title } = yearbook.cover;
-  const uri = files.getCacheUri(`${YEARBOOK_DIRECTORY}/${getFileName(t, title)}`);
-  await files.moveFile(await printer.printToPdf(bookHtml, paper), uri);
+  const uri = await enqueueOperation(context, () => writePdf(context, t, yearbook, task));
   throwIfAborted(task.signal);
   task.onProgress?.(1);
-  await sharing.shareFile(uri, { contentType: 'application/pdf', title });
+  const { title } = yearbook.cover;
+  await context.sharing.shareFile(uri, { contentType: 'application/pdf', title });
 }
 
 function assertNoPrivateContent(t, { cover, chapters }) {
@@ -66,20 +54,24 @@ function assertNoPrivateContent(t, { cover, chapters }) {
   );
 }
 
-async function buildBookHtml(context, t, { yearbook, paper }, task) {
+/** Returns the URI of the PDF. */
+async function writePdf(context, t, yearbook, task) {
+  const { files } = context;
   const { cover, chapters } = yearbook;
   const photos = [cover.photo, ...chapters.flatMap((chapter) => chapter.photos)].filter(Boolean);
   await assertPhotosPrintable(context, t, photos);
 
-  const layout = layOutBook(yearbook, paper);
-  const frames = [layout.cover, ...layout.pages].flatMap((page) => page.frames);
-  const imagesByFrame = await encodeImages(context, t, frames, task);
-  const fontUris = await context.fonts.getFontUris();
-  const fonts = {
-    regular: await context.files.readBase64(fontUris.regular),
-    semiBold: await context.files.readBase64(fontUris.semiBold),
-  };
-  return renderBookHtml(t, { title: cover.title, layout, paper, imagesByFrame, fonts });
+  const paper = PAPER_SIZES[await getPaperSize(context)];
+  const book = { title: cover.title, paper, pages: layOutBook(yearbook, paper) };
+  const targetUri = files.getCacheUri(`${YEARBOOK_DIRECTORY}/${getFileName(t, cover.title)}`);
+  // The receiving app can read a shared file later, so the previous PDF is deleted only now.
+  await files.deleteDirectory(files.getCacheUri(YEARBOOK_DIRECTORY));
+  try {
+    await printBook(context, t, { book, stagingDirectory: STAGING_DIRECTORY, targetUri }, task);
+  } finally {
+    await files.deleteDirectory(files.getCacheUri(STAGING_DIRECTORY));
+  }
+  return targetUri;
 }
 
 function getFileName(t, title) {

@@ -33,14 +33,15 @@ const COVER_TITLE_STYLES = [
   { fontSize: 20, lineHeight: 26, maxLineCount: 12 },
 ];
 
-/** Returns `{ cover, pages }` for a `paper` of `{ width, height }`. */
+/** Returns the cover and then the numbered pages, for a `paper` of `{ width, height }`. */
 export function layOutBook({ cover, chapters }, paper) {
-  return {
-    cover: layOutCover(cover, paper),
-    pages: chapters.flatMap((chapter) =>
-      layOutChapter(chapter, paper).map((page) => ({ frames: [], lines: [], chapter, ...page })),
-    ),
-  };
+  const chapterPages = chapters.flatMap((chapter) =>
+    layOutChapter(chapter, paper).map((page) => ({ frames: [], lines: [], chapter, ...page })),
+  );
+  return [
+    layOutCover(cover, paper),
+    ...chapterPages.map((page, index) => ({ ...page, pageNumber: index + 1 })),
+  ];
 }
 
 function layOutCover({ title, subtitle, photo }, paper) {

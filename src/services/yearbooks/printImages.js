@@ -6,7 +6,7 @@ import { MIN_DPI, POINTS_PER_INCH, sumAreas } from './photoLayout.js';
 
 const MAX_DPI = 300;
 const JPEG_QUALITY = 0.82;
-// The print WebView holds every image at once, and never answers if it runs out of memory.
+// The print WebView holds a job's images at once, and merging holds the whole PDF in memory.
 const PIXEL_BUDGET = 48_000_000;
 
 /** Rejects before any slow work if a photo has no pixel size, or has lost its file. */
@@ -19,17 +19,21 @@ export async function assertPhotosPrintable({ files }, t, photos) {
 }
 
 /**
- * Returns a Map from frame to a base64 JPEG of the frame's printed size: at 300 dpi, or as low as
- * 200 dpi if the book would exceed PIXEL_BUDGET. One photo is decoded at a time.
+ * Returns a Map from frame to the `{ uri, bytes }` of a JPEG in `stagingDirectory`, of the frame's
+ * printed size: at 300 dpi, or as low as 200 dpi if the book would exceed PIXEL_BUDGET. One photo is
+ * decoded at a time.
  */
-export async function encodeImages(context, t, frames, task) {
+export async function encodeImages(context, t, { frames, stagingDirectory }, task) {
+  const { files } = context;
   const budgetDpi = POINTS_PER_INCH * Math.sqrt(PIXEL_BUDGET / sumAreas(frames));
   const dpi = Math.max(MIN_DPI, Math.min(MAX_DPI, budgetDpi));
-  const imagesByFrame = new Map();
+  const imageFiles = new Map();
   await runSteps(frames, task, async (frame) => {
-    imagesByFrame.set(frame, await encodeImage(context, t, frame, { dpi, signal: task.signal }));
+    const uri = files.getCacheUri(`${stagingDirectory}/${imageFiles.size}.jpg`);
+    await files.moveFile(await encodeImage(context, t, frame, { dpi, signal: task.signal }), uri);
+    imageFiles.set(frame, { uri, bytes: await files.getFileSize(uri) });
   });
-  return imagesByFrame;
+  return imageFiles;
 }
 
 async function encodeImage(context, t, { photo, width, height }, { dpi, signal }) {
@@ -43,11 +47,7 @@ async function encodeImage(context, t, { photo, width, height }, { dpi, signal }
   const { uri } = await mediaProcessor
     .encodeJpeg(files.getDocumentUri(localPath), { maxDimension, quality: JPEG_QUALITY })
     .catch((error) => rethrowPhotoError(t, photo, 'unreadable', error));
-  try {
-    return await files.readBase64(uri);
-  } finally {
-    await files.deleteFile(uri);
-  }
+  return uri;
 }
 
 function rethrowPhotoError(t, photo, reason, error) {

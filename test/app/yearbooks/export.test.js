@@ -75,7 +75,7 @@ test('reports progress for each photo and for the printing', async () => {
 
   await exportYearbook(device.context, { id }, { onProgress });
 
-  expect(onProgress.mock.calls.flat()).toEqual([0.425, 0.85, 1]);
+  expect(onProgress.mock.calls.flat()).toEqual([0.35, 0.7, 0.9, 1]);
 });
 
 test('prints nothing after a cancellation', async () => {

@@ -1,0 +1,60 @@
+import { throwIfAborted } from '../../utils/cancellation.js';
+import { splitBySize, sumValues } from '../../utils/collections.js';
+import { countHtmlBytes, MAX_PRINT_JOB_BYTES } from '../../utils/printJob.js';
+import { createSubtask, runSteps } from '../../utils/progress.js';
+import { assertFreeSpace } from '../media/files.js';
+import { renderDocument, renderPage } from './bookHtml.js';
+import { encodeImages } from './printImages.js';
+
+/**
+ * Writes the PDF of `book`, which is `{ title, paper, pages }`, to `targetUri`. Its temporary files
+ * go to `stagingDirectory`, which is relative to the cache directory.
+ */
+export async function printBook(context, t, { book, stagingDirectory, targetUri }, task) {
+  const { files, printer } = context;
+  const frames = book.pages.flatMap((page) => page.frames);
+  const imageTask = createSubtask(task, 0, 0.7);
+  const imageFiles = await encodeImages(context, t, { frames, stagingDirectory }, imageTask);
+  const source = { ...book, imageFiles, fonts: await readFonts(context) };
+  const parts = splitIntoParts(t, source);
+  // A PDF is smaller than its HTML, and the parts and the merged file exist at the same time.
+  await assertFreeSpace(context, 2 * parts.length * MAX_PRINT_JOB_BYTES);
+
+  const partUris = [];
+  await runSteps(parts, createSubtask(task, 0.7, 0.9), async (pages) => {
+    const partUri = files.getCacheUri(`${stagingDirectory}/${partUris.length}.pdf`);
+    const partHtml = await renderPart(context, t, source, pages);
+    await files.moveFile(await printer.printToPdf(partHtml, book.paper), partUri);
+    partUris.push(partUri);
+  });
+  throwIfAborted(task.signal);
+  if (partUris.length === 1) await files.moveFile(partUris[0], targetUri);
+  else await printer.mergePdfs(partUris, targetUri);
+}
+
+async function readFonts({ files, fonts }) {
+  const { regular, semiBold } = await fonts.getFontUris();
+  return { regular: await files.readBase64(regular), semiBold: await files.readBase64(semiBold) };
+}
+
+/** Returns the pages of each print job. It reads no image, because a file's size gives its base64's. */
+function splitIntoParts(t, source) {
+  const { pages, paper, imageFiles } = source;
+  const getImageBytes = (frame) => 4 * Math.ceil(imageFiles.get(frame).bytes / 3);
+  const getPageBytes = (page) =>
+    countHtmlBytes(String(renderPage(t, page, { paper, images: [] }))) +
+    sumValues(page.frames.map(getImageBytes));
+  const emptyDocumentBytes = countHtmlBytes(renderDocument(t, source, []));
+  return splitBySize(pages, MAX_PRINT_JOB_BYTES - emptyDocumentBytes, getPageBytes);
+}
+
+async function renderPart({ files }, t, source, pages) {
+  const { paper, imageFiles } = source;
+  const readImage = (frame) => files.readBase64(imageFiles.get(frame).uri);
+  const sections = [];
+  for (const page of pages) {
+    const images = await Promise.all(page.frames.map(readImage));
+    sections.push(renderPage(t, page, { paper, images }));
+  }
+  return renderDocument(t, source, sections);
+}
