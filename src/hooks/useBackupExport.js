@@ -9,7 +9,7 @@ import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
-/** `options` is `{ format, includesPrivate, childId }`. A finished export opens the share sheet. */
+/** `options` are those of `previewExport`. A finished export opens the share sheet. */
 export function useExport(options) {
   const context = useJournal();
   // The preview checks every file, which is too slow to repeat after each commit of a running sync.

@@ -25,7 +25,8 @@ const test = baseTest.extend({
     const adapters = createFakeAdapters({ plan: 'premium', language, now: `${TODAY}T12:00` });
     const context = await openJournal(adapters);
     await saveJournal(context, language);
-    const { uri } = await exportJournal(context, { format: 'html', includesPrivate: true });
+    const options = { format: 'html', includesPrivate: true, includesLetters: true };
+    const { uri } = await exportJournal(context, options);
     await provideFixture(await unzipWebsite(fileURLToPath(uri)));
     adapters.dispose();
   },

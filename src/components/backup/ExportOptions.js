@@ -6,7 +6,7 @@ import SwitchRow from '../common/SwitchRow.js';
 // JSON is the backup, and HTML is for giving away.
 export const DEFAULT_EXPORT_OPTIONS = {
   json: { format: 'json', includesPrivate: true },
-  html: { format: 'html', includesPrivate: false },
+  html: { format: 'html', includesPrivate: false, includesLetters: false },
 };
 
 const FORMAT_ICONS = { json: 'archive-outline', html: 'gift-outline' };
@@ -36,6 +36,17 @@ export default function ExportOptions({ options, onChange }) {
           value={options.includesPrivate}
           onChange={(includesPrivate) => onChange({ ...options, includesPrivate })}
         />
+        {options.format === 'html' && (
+          <SwitchRow
+            icon="mail-open-outline"
+            title={t('export.includeLetters')}
+            subtitle={t(
+              options.includesLetters ? 'export.privateIncluded' : 'export.lettersOmitted',
+            )}
+            value={options.includesLetters}
+            onChange={(includesLetters) => onChange({ ...options, includesLetters })}
+          />
+        )}
       </ListSection>
     </>
   );

@@ -11,7 +11,7 @@ const RECORD_OVERHEAD_BYTES = 2048;
 /**
  * Returns `{ records, fileCopies, estimatedBytes }`. Each media item of `records` gets `file` and
  * `thumbnailFile`: its paths in the archive, or null for a file that is not on this device.
- * `options` is `{ format, includesPrivate, childId }`.
+ * `options` is `{ format, includesPrivate, includesLetters, childId }`.
  */
 export async function collectContents(context, options, task) {
   const records = await collectRecords(context, options);

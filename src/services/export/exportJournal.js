@@ -13,7 +13,8 @@ import { enqueueOperation } from './operationQueue.js';
 
 /**
  * Writes the zip file and returns `{ format, uri, fileName, exportedAt, isBackup }`. `options` is
- * `{ format, includesPrivate, childId, acceptedRecordIds }`. A record with media that is not on this
+ * `{ format, includesPrivate, includesLetters, childId, acceptedRecordIds }`. JSON ignores
+ * `includesLetters`, because its letters are encrypted. A record with media that is not on this
  * device rejects with `export_incomplete` unless `acceptedRecordIds` lists it.
  */
 export function exportJournal(context, options, task) {

@@ -24,7 +24,8 @@ export async function collectRecords(context, options) {
   const isComplete = options.includesPrivate && selectedJournals.length === journals.length;
   const records = { ...joinJournals(selectedJournals), ...syncState, isComplete };
   if (options.format === 'json') return records;
-  return { ...records, yearbooks: [], letters: await listOpenLetters(context, records.children) };
+  const letters = options.includesLetters ? await listOpenLetters(context, records.children) : [];
+  return { ...records, yearbooks: [], letters };
 }
 
 async function readSnapshot(context) {

@@ -28,7 +28,7 @@ describe.each(['json', 'html'])('%s', (format) => {
   test('holds neither the text of a locked letter nor a secret that opens it', async () => {
     const letter = await addLetter(phone, child);
 
-    const text = await readExportedText(phone, { format });
+    const text = await readExportedText(phone, { format, includesLetters: true });
 
     expect(text).not.toMatch(/For your birthday|blueberries/);
     expect(text).not.toContain(await getLetterKey(phone.context, letter));
@@ -149,14 +149,26 @@ describe('the HTML export', () => {
     ]);
   });
 
-  test('shows a letter from its unlock date', async () => {
+  test('shows an unlocked letter on request', async () => {
     await addLetter(phone, child);
     phone.adapters.clock.setNow('2026-06-18T00:01');
 
-    const files = await readExportedFiles(phone, HTML_OPTIONS);
+    const files = await readExportedFiles(phone, { ...HTML_OPTIONS, includesLetters: true });
 
     expect(files['pages/child-1-letters.html']).toContain('You fell asleep in the blueberries.');
   });
+
+  test.each([false, true])(
+    'omits an unlocked letter by default when includesPrivate is %s',
+    async (includesPrivate) => {
+      await addLetter(phone, child);
+      phone.adapters.clock.setNow('2026-06-18T00:01');
+
+      const text = await readExportedText(phone, { format: 'html', includesPrivate });
+
+      expect(text.match(/For your birthday|blueberries|letters\.html/g)).toBeNull();
+    },
+  );
 
   test('omits a deleted memory even when it includes private ones', async () => {
     const memory = await addMemory(phone, child, { title: 'Blurry' });

@@ -7,7 +7,7 @@ import { addMemory } from '../../support/fixtures.js';
 import { addLetter } from '../../support/letters.js';
 import { renderApp } from '../../support/renderApp.js';
 import { deleteOriginal, getFileHash } from '../../support/storage.js';
-import { pressButton, selectOption } from '../../support/userActions.js';
+import { pressButton, pressControl, selectOption } from '../../support/userActions.js';
 
 let phone;
 let child;
@@ -72,6 +72,19 @@ describe('export', () => {
 
     const name = 'Include private memories';
     expect(await screen.findByRole('switch', { name, checked })).toBeVisible();
+  });
+
+  test('as HTML counts an unlocked letter only once its switch is on', async () => {
+    await addLetter(phone, child);
+    phone.adapters.clock.setNow('2026-06-18T00:01');
+    await addMemory(phone, child);
+    await renderApp(phone, { initialUrl: '/export' });
+    await selectOption('Pages to browse (HTML)');
+    await screen.findByText('1 memory');
+
+    await pressControl('switch', 'Include unlocked letters');
+
+    expect(await screen.findByText('1 memory, 1 letter')).toBeVisible();
   });
 
   test('names a missing file before it exports without it', async () => {

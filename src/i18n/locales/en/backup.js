@@ -41,6 +41,8 @@ export default {
     includePrivate: 'Include private memories',
     privateIncluded: 'Anyone who gets the file can read them',
     privateOmitted: 'Recaps and yearbooks that may quote them are left out too',
+    includeLetters: 'Include unlocked letters',
+    lettersOmitted: 'All letters are left out',
     contents: 'In this export',
     megabytes: 'About {{size}} MB',
     gigabytes: 'About {{size, number}} GB',

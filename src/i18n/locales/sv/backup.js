@@ -41,6 +41,8 @@ export default {
     includePrivate: 'Ta med privata minnen',
     privateIncluded: 'Alla som får filen kan läsa dem',
     privateOmitted: 'Återblickar och årsböcker som kan citera dem utelämnas också',
+    includeLetters: 'Ta med upplåsta brev',
+    lettersOmitted: 'Inga brev kommer med',
     contents: 'Det här kommer med',
     megabytes: 'Cirka {{size}} MB',
     gigabytes: 'Cirka {{size, number}} GB',
