@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import AppText from '../src/components/common/AppText.js';
 import PolicyScreen from '../src/components/settings/PolicyScreen.js';
 
+const LAST_UPDATE_DATE = '2027-01-08';
 const SECTION_ICONS = {
   license: 'document-text-outline',
   content: 'images-outline',
@@ -15,6 +17,10 @@ export default function TermsRoute() {
   const { t } = useTranslation();
 
   return (
-    <PolicyScreen title={t('settings.terms')} keyPrefix="terms" sectionIcons={SECTION_ICONS} />
+    <PolicyScreen title={t('settings.terms')} keyPrefix="terms" sectionIcons={SECTION_ICONS}>
+      <AppText variant="small" color="textMuted" align="center">
+        {t('terms.lastUpdated', { date: LAST_UPDATE_DATE })}
+      </AppText>
+    </PolicyScreen>
   );
 }

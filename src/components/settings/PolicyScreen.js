@@ -3,12 +3,13 @@ import ScrollScreen from '../common/ScrollScreen.js';
 import TextCard from '../common/TextCard.js';
 import SupportSection from './SupportSection.js';
 
-/** Shows the texts at `<keyPrefix>.<section>` for each section in `sectionIcons`. */
-export default function PolicyScreen({ title, keyPrefix, sectionIcons }) {
+/** Shows `children`, then the texts at `<keyPrefix>.<section>` for each section in `sectionIcons`. */
+export default function PolicyScreen({ title, keyPrefix, sectionIcons, children }) {
   const { t } = useTranslation();
 
   return (
     <ScrollScreen title={title}>
+      {children}
       {Object.entries(sectionIcons).map(([section, icon]) => (
         <TextCard
           key={section}

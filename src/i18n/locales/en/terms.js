@@ -1,5 +1,6 @@
 export default {
   terms: {
+    lastUpdated: 'Last updated {{date, longDate}}',
     license: {
       title: 'Using Minnebo',
       text: 'By using Minnebo, you accept these terms. The app is for adults who keep or follow a child’s journal, and you may use it on your own phones for private purposes. The terms of the app store where you got it also apply.',

@@ -1,5 +1,6 @@
 export default {
   terms: {
+    lastUpdated: 'Senast ändrade den {{date, longDate}}',
     license: {
       title: 'Att använda Minnebo',
       text: 'När du använder Minnebo godkänner du de här villkoren. Appen är till för vuxna som för eller följer ett barns dagbok, och du får använda den för privat bruk på dina egna telefoner. Villkoren i appbutiken där du hämtade den gäller också.',
