@@ -2,8 +2,16 @@ export function readRange(file, { start, end }) {
   return file.readBytes(start, end - start);
 }
 
+/** Compares two contents of `block`, and ignores the bytes between its ranges. */
+export function areRangesEqual(block, leftBytes, rightBytes) {
+  return block.ranges.every(({ start, end }) => {
+    const selectRange = (bytes) => bytes.subarray(start - block.start, end - block.start);
+    return areBytesEqual(selectRange(leftBytes), selectRange(rightBytes));
+  });
+}
+
 /** Hermes has no native comparison, and a loop over 32-bit words takes a quarter of the steps. */
-export function areBytesEqual(leftBytes, rightBytes) {
+function areBytesEqual(leftBytes, rightBytes) {
   if (leftBytes.length !== rightBytes.length) return false;
   const leftWords = copyToWords(leftBytes);
   const rightWords = copyToWords(rightBytes);

@@ -1,4 +1,4 @@
-import { areBytesEqual, readRange } from './bytes.js';
+import { areRangesEqual, readRange } from './bytes.js';
 import { readMovie } from './movie.js';
 import { listPatches } from './patches.js';
 import { groupIntoBlocks } from './ranges.js';
@@ -35,5 +35,5 @@ async function readPatchedBlock(file, block) {
     if (bytes) patchedBytes.set(bytes, start - block.start);
     else patchedBytes.fill(0, start - block.start, end - block.start);
   }
-  return areBytesEqual(originalBytes, patchedBytes) ? null : patchedBytes;
+  return areRangesEqual(block, originalBytes, patchedBytes) ? null : patchedBytes;
 }

@@ -1,4 +1,4 @@
-import { areBytesEqual, readRange } from './bytes.js';
+import { areRangesEqual, readRange } from './bytes.js';
 import { readMovie } from './movie.js';
 import { groupIntoBlocks } from './ranges.js';
 
@@ -11,10 +11,7 @@ export async function haveSameSamples(leftFile, rightFile) {
   for (const block of groupIntoBlocks(left.sampleRanges)) {
     const leftBytes = await readRange(leftFile, block);
     const rightBytes = await readRange(rightFile, block);
-    for (const { start, end } of block.ranges) {
-      const selectRange = (bytes) => bytes.subarray(start - block.start, end - block.start);
-      if (!areBytesEqual(selectRange(leftBytes), selectRange(rightBytes))) return false;
-    }
+    if (!areRangesEqual(block, leftBytes, rightBytes)) return false;
   }
   return true;
 }
