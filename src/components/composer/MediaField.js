@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Field from '../common/Field.js';
 import Notice from '../common/Notice.js';
 import ProgressPanel from '../common/ProgressPanel.js';
+import VideoLocationNotice from '../media/VideoLocationNotice.js';
 import DraftMediaList from './DraftMediaList.js';
 import MediaSourceButtons from './MediaSourceButtons.js';
 import VideoRecorder from './VideoRecorder.js';
@@ -35,6 +36,7 @@ export default function MediaField({ child, editor, draftMedia }) {
   return (
     <Field error={editor.saveMutation.getFieldError('media')}>
       <DraftMediaList media={memory.media} onRemove={editor.removeMediaItem} />
+      <VideoLocationNotice memory={memory} />
       {draftMedia.hasUnstoredAssets && !pendingMutation && (
         <Notice
           icon="warning-outline"

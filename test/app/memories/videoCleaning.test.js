@@ -1,7 +1,5 @@
 import { writeFileSync } from 'node:fs';
 import { deleteAllData } from '../../../src/services/deleteAllData.js';
-import { openDraft, saveDraft, setDraftMedia } from '../../../src/services/drafts.js';
-import { importAsset } from '../../../src/services/media/importing.js';
 import { shareMediaItem } from '../../../src/services/media/sharing.js';
 import {
   cleanAllVideos,
@@ -16,12 +14,11 @@ import {
   restoreOnNewPhone,
 } from '../../support/backup.js';
 import { createDeviceWithChild } from '../../support/device.js';
-import { createVideoAsset } from '../../support/fixtures.js';
 import { getFileHash } from '../../support/storage.js';
 import {
+  addUncleanedDraft,
   addUncleanedVideo,
   hasStoredLocation,
-  writeUncleanedVideo,
 } from '../../support/storedVideos.js';
 import { syncDevice } from '../../support/sync.js';
 import { findMemory, startOwnerScenario } from '../../support/syncScenario.js';
@@ -57,10 +54,7 @@ test('cleans the video of a memory', async () => {
 });
 
 test('cleans the video of a draft', async () => {
-  const item = await importAsset(device.context, createVideoAsset(device));
-  const draft = setDraftMedia(await openDraft(device.context, { childId: child.id }), [item]);
-  await saveDraft(device.context, draft);
-  writeUncleanedVideo(device, item);
+  const draft = await addUncleanedDraft(device, child);
 
   await cleanAllVideos(device.context);
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { readTruncatedVideo } from '../../fakes/sampleVideos.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import { renderApp } from '../../support/renderApp.js';
-import { addUncleanedVideo } from '../../support/storedVideos.js';
+import { addUncleanedDraft, addUncleanedVideo } from '../../support/storedVideos.js';
 import { pressButton } from '../../support/userActions.js';
 
 async function renderAppWithUnsupportedVideo(title) {
@@ -36,4 +36,13 @@ test('the banner is removed once the memory has been shown', async () => {
   await waitFor(() =>
     expect(screen.queryByText('Show memory', { includeHiddenElements: true })).toBeNull(),
   );
+});
+
+test('the Composer warns about the video of a draft', async () => {
+  const { device, child } = await createDeviceWithChild();
+  await addUncleanedDraft(device, child, readTruncatedVideo());
+
+  await renderApp(device, { initialUrl: `/memory/form?childId=${child.id}` });
+
+  expect(await screen.findByText(/could not check a video in this memory/)).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ export default {
     },
     media: {
       title: 'Location',
-      text: 'Minnebo never asks where you are. Photos are saved without their location, and the location tag is removed from phone videos. Video from other cameras, such as action cameras and drones, can keep its location.',
+      text: 'Minnebo never asks where you are. Photos and videos are saved without their location. If it cannot be removed from a video, Minnebo tells you. Some dashboard cameras and drones store the location in the picture itself, and there it stays.',
     },
     suggestions: {
       title: 'Suggested text',

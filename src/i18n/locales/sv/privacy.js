@@ -22,7 +22,7 @@ export default {
     },
     media: {
       title: 'Plats',
-      text: 'Minnebo frågar aldrig var du är. Foton sparas utan platsuppgift, och den tas också bort ur videor från telefoner. I video från andra kameror, som actionkameror och drönare, kan platsen finnas kvar.',
+      text: 'Minnebo frågar aldrig var du är. Foton och videor sparas utan platsuppgift. Om den inte går att ta bort ur en video får du veta det. Vissa bilkameror och drönare sparar platsen i själva bilden, och där finns den kvar.',
     },
     suggestions: {
       title: 'Textförslag',
