@@ -1,7 +1,8 @@
 import Fastify from 'fastify';
 import { closeContext, openContext } from './context.js';
-import { handleError, handleNotFound } from './http/errorHandler.js';
+import { handleClientError, handleError, handleNotFound } from './http/errorHandler.js';
 import { buildLogOptions } from './http/logging.js';
+import { addReceiveTimeout } from './http/receiveTimeout.js';
 import { addRequestGuard } from './http/requestGuard.js';
 import { createReportDeletionTriggers } from './repositories/reports.js';
 import { registerAccountRoutes } from './routes/accounts.js';
@@ -14,6 +15,8 @@ import { createReceiptVerifiers } from './stores/index.js';
 
 // Closes the socket of a phone that lost its network, which releases the upload that it held.
 const SOCKET_INACTIVITY_TIMEOUT_MS = 30_000;
+// Pushes, reports and uploads have their own limits.
+const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
 
 /**
  * Returns a Fastify instance that is neither listening nor ready. `getNow` returns a Date, and
@@ -29,7 +32,9 @@ export async function buildServer({
     ...buildLogOptions(logger),
     trustProxy: config.trustProxy,
     connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
     // Fastify's own 503 body does not have the API's error shape.
     return503OnClosing: false,
   });
@@ -53,6 +58,7 @@ export async function buildServer({
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
   server.addHook('onRequest', forbidCaching);
+  addReceiveTimeout(server);
   await addRequestGuard(server);
 
   server.get('/health', { config: { isPublic: true } }, () => ({ status: 'ok' }));

@@ -18,8 +18,9 @@ const environmentSchema = z.object({
     .string()
     .transform((list) => list.split(',').map((address) => address.trim()))
     .pipe(z.array(proxyAddressSchema))
-    .optional(),
+    .default(['127.0.0.0/8', '::1']),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
+  MAX_CONCURRENT_REQUESTS: z.coerce.number().int().min(1).default(100),
   STORAGE_QUOTA_BYTES: z.coerce
     .number()
     .int()
@@ -55,8 +56,9 @@ export function loadConfig(env) {
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
-    trustProxy: variables.TRUST_PROXY ?? false,
+    trustProxy: variables.TRUST_PROXY,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+    maxConcurrentRequests: variables.MAX_CONCURRENT_REQUESTS,
     storageQuotaBytes: variables.STORAGE_QUOTA_BYTES,
     logLevel: variables.LOG_LEVEL,
     stores: loadStoreConfig(env),

@@ -13,7 +13,7 @@ for (const [key, expectedValue] of Object.entries({
   host: '127.0.0.1',
   port: 3000,
   dataDirectory: path.resolve('data'),
-  trustProxy: false,
+  maxConcurrentRequests: 100,
   rateLimitPerMinute: 6000,
   storageQuotaBytes: 107_374_182_400,
 })) {

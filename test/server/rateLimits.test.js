@@ -49,7 +49,8 @@ test('sign-in calls and reports share 1% of the limit', async (testContext) => {
 });
 
 for (const [title, trustProxy, expectedOutcome] of [
-  ['ignores X-Forwarded-For by default', '', '429 rate_limited'],
+  ['limits each forwarded address behind a proxy on loopback by default', '', '200'],
+  ['ignores X-Forwarded-For from outside TRUST_PROXY', '192.0.2.9', '429 rate_limited'],
   ['limits each forwarded address behind TRUST_PROXY', '127.0.0.1', '200'],
 ]) {
   test(title, async (testContext) => {
@@ -64,3 +65,9 @@ for (const [title, trustProxy, expectedOutcome] of [
     assert.equal(getOutcome(response), expectedOutcome);
   });
 }
+
+test('accepts an X-Forwarded-For that is not an address', async (testContext) => {
+  const server = await startServerForTest(testContext);
+
+  assert.equal(getOutcome(await requestHealth(server, 'unix:')), '200');
+});

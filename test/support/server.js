@@ -59,6 +59,7 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
     messages: inbox.messages,
     getLatestCode: inbox.getLatestCode,
     getDatabase: () => server.context.database,
+    getHttpServer: () => server.server,
     signIn: (email) => signInByEmail(url, inbox, email),
     /** Gives the result of signIn without its email round trip. */
     createSession(email) {

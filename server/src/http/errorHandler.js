@@ -1,3 +1,4 @@
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
 import { AppError } from '@minnebo/domain/errors.js';
 
 const STATUS_BY_CODE = {
@@ -10,6 +11,7 @@ const STATUS_BY_CODE = {
   access_removed: 403,
   forbidden: 403,
   not_found: 404,
+  request_timeout: 408,
   child_id_conflict: 409,
   offset_mismatch: 409,
   payload_too_large: 413,
@@ -22,6 +24,13 @@ const STATUS_BY_CODE = {
 const CODE_BY_LIBRARY_STATUS = {
   413: 'payload_too_large',
   415: 'unsupported_media_type',
+};
+const ERROR_BY_PARSER_CODE = {
+  ERR_HTTP_REQUEST_TIMEOUT: new AppError('request_timeout', 'headers were not received in time'),
+  HPE_HEADER_OVERFLOW: {
+    statusCode: 431,
+    message: `URL and headers exceed ${maxHeaderSize} bytes`,
+  },
 };
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
 
@@ -37,6 +46,25 @@ export function handleNotFound(request) {
   throw new AppError('not_found', `no ${request.method} route matches the path`);
 }
 
+/** Handles an error of Node's HTTP parser. */
+export function handleClientError({ code, message }, socket) {
+  closeWithError(socket, ERROR_BY_PARSER_CODE[code] ?? { statusCode: 400, message });
+}
+
+/** Answers a request that cannot be read to its end. */
+export function closeWithError(socket, error) {
+  const { statusCode, ...body } = describeError(error);
+  const json = JSON.stringify({ error: body });
+  const headerLines = [
+    `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(json)}`,
+  ];
+  if (socket.writable) socket.write(`${headerLines.join('\r\n')}\r\n\r\n${json}`);
+  socket.destroy();
+}
+
 /** A 5xx response has a fixed message. Its cause goes only to the log. */
 function describeError(error) {
   const { code, message, details, statusCode } = error;
@@ -48,7 +76,12 @@ function describeError(error) {
     return { statusCode, code: CODE_BY_LIBRARY_STATUS[statusCode] ?? 'invalid_request', message };
   }
   if (code === 'service_unavailable') {
-    return { statusCode: 503, code, message: 'the mail server or the store is unavailable' };
+    return {
+      ...details?.responseFields,
+      statusCode: 503,
+      code,
+      message: 'the mail server or the store is unavailable',
+    };
   }
   if (DISK_FULL_CODES.includes(code)) {
     return { statusCode: 507, code: 'internal_error', message: 'server storage is full' };

@@ -2,6 +2,7 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { AppError } from '@minnebo/domain/errors.js';
 import { authenticateToken } from '../services/tokens.js';
 import { MINUTE_MS } from '../utils/time.js';
+import { createConcurrencyLimit } from './concurrencyLimit.js';
 
 export function getBearerToken(request) {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -13,30 +14,36 @@ export function getBearerToken(request) {
  */
 export async function addRequestGuard(server) {
   const { context } = server;
-  const { rateLimitPerMinute } = context.config;
+  const { rateLimitPerMinute, maxConcurrentRequests } = context.config;
 
   await server.register(rateLimit, { global: false, timeWindow: MINUTE_MS });
   const checkGeneralLimit = server.createRateLimit({
     max: rateLimitPerMinute,
-    keyGenerator: (request) => request.accountId ?? getAddressKey(request),
+    keyGenerator: getClientKey,
   });
   const checkStrictLimit = server.createRateLimit({
     max: Math.ceil(rateLimitPerMinute / 100),
     keyGenerator: getAddressKey,
   });
+  const enforceConcurrencyLimit = createConcurrencyLimit(maxConcurrentRequests);
 
   server.decorateRequest('accountId', null);
-  server.addHook('preParsing', async (request) => {
+  server.addHook('preParsing', async (request, reply) => {
     const { isPublic, hasStrictLimit } = request.routeOptions.config;
     const token = getBearerToken(request);
     if (token) request.accountId = authenticateToken(context, token);
 
+    enforceConcurrencyLimit(getClientKey(request), request, reply);
     await enforceRateLimit(checkGeneralLimit, request);
     if (hasStrictLimit) await enforceRateLimit(checkStrictLimit, request);
     if (!request.accountId && !isPublic && !request.is404) {
       throw new AppError('unauthenticated', 'Authorization holds no valid bearer token');
     }
   });
+}
+
+function getClientKey(request) {
+  return request.accountId ?? getAddressKey(request);
 }
 
 function getAddressKey(request) {
