@@ -17,14 +17,32 @@ export const INVITE_CODE_LENGTH = 8;
 export const MAX_PUSH_CHANGE_COUNT = 200;
 export const MAX_PUSH_BYTES = 4 * 1024 ** 2;
 export const MAX_REPORT_THUMBNAIL_LENGTH = 1024 ** 2;
+export const MAX_EMAIL_LENGTH = 254;
 export const REPORT_REASONS = ['inappropriate', 'wrong', 'other'];
 
 const MAX_MEDIA_URL_COUNT = 200;
 const MAX_RECEIPT_LENGTH = 32 * 1024;
+const MAX_TYPED_TEXT_LENGTH = 1000;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+// A dot-atom of RFC 5322 at a host name, whose labels can be Unicode.
+const EMAIL_ATOM = "[a-z0-9!#$%&'*+/=?^_`{|}~-]+";
+const DOMAIN_LETTERS = 'a-z\\u00a1-\\uffff';
+const DOMAIN_LABEL = `[${DOMAIN_LETTERS}0-9][${DOMAIN_LETTERS}0-9-]*`;
+const TOP_LEVEL_DOMAIN = `[${DOMAIN_LETTERS}][${DOMAIN_LETTERS}0-9-]+`;
+const EMAIL_PATTERN = new RegExp(
+  `^${EMAIL_ATOM}(\\.${EMAIL_ATOM})*@(${DOMAIN_LABEL}\\.)+${TOP_LEVEL_DOMAIN}$`,
+);
+
+// Bounds a text before its normalization, which takes quadratic time for combining marks.
+const typedTextSchema = z.string().max(MAX_TYPED_TEXT_LENGTH, { abort: true });
+
+export const emailSchema = typedTextSchema
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH)
+  .pipe(z.email({ pattern: EMAIL_PATTERN }));
 const languageSchema = z.enum(['en', 'sv']);
-const typedCodeSchema = z.string().max(64);
+const typedCodeSchema = z.string().max(64, { abort: true });
 const roleSchema = z.enum(INVITE_ROLES);
 
 export const codeRequestSchema = z.object({
@@ -38,7 +56,7 @@ export const codeVerificationSchema = z.object({
 });
 
 export const accountUpdateSchema = z.object({
-  displayName: z.string().overwrite(normalizeLine).min(1).max(MAX_NAME_LENGTH).optional(),
+  displayName: typedTextSchema.overwrite(normalizeLine).min(1).max(MAX_NAME_LENGTH).optional(),
   language: languageSchema.optional(),
 });
 
@@ -74,7 +92,7 @@ export const sharedPullSchema = privatePullSchema.extend({ childId: idSchema });
 
 export const mediaUrlRequestSchema = z.object({
   childId: idSchema.nullish(),
-  remoteKeys: z.array(idSchema).max(MAX_MEDIA_URL_COUNT),
+  remoteKeys: z.array(z.unknown()).max(MAX_MEDIA_URL_COUNT).pipe(z.array(idSchema)),
 });
 
 export const childReferenceSchema = z.object({ childId: idSchema });
@@ -91,6 +109,6 @@ export const reportSchema = z.object({
     childId: idSchema.optional(),
     title: z.string().max(MAX_TITLE_LENGTH),
     body: z.string().max(MAX_BODY_LENGTH),
-    thumbnailBase64: z.base64().max(MAX_REPORT_THUMBNAIL_LENGTH).nullish(),
+    thumbnailBase64: z.string().max(MAX_REPORT_THUMBNAIL_LENGTH).pipe(z.base64()).nullish(),
   }),
 });

@@ -27,7 +27,8 @@ export function openContext({ config, receiptVerifiers, getNow, log }) {
   }
 }
 
-export function closeContext({ database, directoryLock }) {
+export function closeContext({ database, directoryLock, mailer }) {
+  mailer.closeConnections();
   database.connection.close();
   directoryLock.close();
 }

@@ -12,6 +12,8 @@ export const CONCURRENT_TRANSFER_COUNT = 4;
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 const HTTP_NO_CONTENT = 204;
+const HTTP_REQUEST_TIMEOUT = 408;
+const HTTP_CONTENT_TOO_LARGE = 413;
 const HTTP_INSUFFICIENT_STORAGE = 507;
 
 /**
@@ -61,8 +63,7 @@ async function fetchJson(context, request, token) {
       body: body ? JSON.stringify(body) : bytes,
       signal: timeout.signal,
     });
-    const { status } = response;
-    return { status, json: status === HTTP_NO_CONTENT ? null : JSON.parse(await response.text()) };
+    return { status: response.status, json: await readJson(response) };
   } catch (error) {
     // A body that is not JSON comes from a proxy or a captive portal, so it also ends here.
     throwIfAborted(signal);
@@ -72,13 +73,27 @@ async function fetchJson(context, request, token) {
   }
 }
 
+async function readJson(response) {
+  if (response.status === HTTP_NO_CONTENT) return null;
+  try {
+    return JSON.parse(await response.text());
+  } catch (error) {
+    // A proxy refuses a large request with its own page.
+    if (response.status === HTTP_CONTENT_TOO_LARGE) return null;
+    throw error;
+  }
+}
+
 function buildUrl(apiUrl, { path, query = {} }) {
   const search = new URLSearchParams(query).toString();
   return `${apiUrl}${path}${search && `?${search}`}`;
 }
 
 function createResponseError(status, error) {
-  const { code = 'server_unreachable', message = `status is ${status}`, ...details } = error ?? {};
+  const defaultCode =
+    status === HTTP_CONTENT_TOO_LARGE ? 'payload_too_large' : 'server_unreachable';
+  const { code = defaultCode, message = `status is ${status}`, ...details } = error ?? {};
+  if (status === HTTP_REQUEST_TIMEOUT) return new AppError('server_unreachable', message);
   if (status === HTTP_INSUFFICIENT_STORAGE) return new AppError('server_storage_full', message);
   if (details.retryAfterMs) details.retryAfterMinutes = Math.ceil(details.retryAfterMs / 60_000);
   return new AppError(code, message, details);

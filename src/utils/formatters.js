@@ -42,3 +42,8 @@ export function getFallbackTitle(t, date) {
 export function getPrivateBadge(t) {
   return { icon: 'lock-closed', color: 'textMuted', label: t('memory.private') };
 }
+
+export function formatList(t, items) {
+  if (items.length === 1) return items[0];
+  return t('recapStory.list', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
+}

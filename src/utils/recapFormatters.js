@@ -1,6 +1,7 @@
 import { getAgeInYears } from '@minnebo/domain/age.js';
 import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { getRecapKind } from '@minnebo/domain/recap.js';
+import { formatList } from './formatters.js';
 
 export function formatRecapTitle(t, { name, birthDate }, recap) {
   const { start, end } = recap;
@@ -34,4 +35,11 @@ export function listRecapBadges(t, { canManage }, { sentAt, isQueued }) {
       ? { label: t('recaps.queued'), color: 'warning' }
       : { label: t('recaps.sent'), color: 'success' },
   ];
+}
+
+/** Names the missed members, if `error` lists them. */
+export function formatEmailFailure(t, error) {
+  const { recipientCount, missedNames } = error?.details ?? {};
+  if (!missedNames) return t('recaps.emailFailed');
+  return t('recaps.emailMissed', { count: recipientCount, names: formatList(t, missedNames) });
 }

@@ -78,6 +78,42 @@ const CASES = [
     '400 invalid_request',
     /not a valid url/,
   ],
+  [
+    '201 malformed remoteKeys',
+    () => owner.callApi('POST', '/media/urls', { remoteKeys: Array(201).fill(0) }),
+    '400 invalid_request',
+    /^remoteKeys: .*200/,
+  ],
+  [
+    'a displayName of 1,001 characters before normalization',
+    () => owner.callApi('PATCH', '/account', { displayName: 'Elin'.padEnd(1001) }),
+    '400 invalid_request',
+    /^displayName: .*1000/,
+  ],
+  [
+    'an email of 1,001 characters before normalization',
+    () => owner.callApi('POST', '/auth/request', { email: 'elin@example.test'.padEnd(1001) }),
+    '400 invalid_request',
+    /^email: .*1000/,
+  ],
+  [
+    'a sign-in body above 128 KiB',
+    () => owner.callApi('POST', '/auth/request', { email: 'a'.repeat(128 * 1024) }),
+    '413 payload_too_large',
+    /too large/,
+  ],
+  [
+    'a path parameter of 101 characters',
+    () => owner.callApi('GET', `/invites/${'A'.repeat(101)}`),
+    '414 invalid_request',
+    /max param length/,
+  ],
+  [
+    'a query above 16 KiB',
+    () => owner.callApi('GET', `/sync/private/pull?since=${'0'.repeat(16 * 1024)}`),
+    '431 invalid_request',
+    /URL and headers exceed 16384 bytes/,
+  ],
   ['an unknown route', () => sendRequest(`${server.url}/feed`), '404 not_found', /no GET route/],
 ];
 

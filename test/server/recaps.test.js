@@ -187,6 +187,20 @@ describe('the recap email', () => {
     assert.deepEqual([listMessages(contributor).length, listMessages(viewer).length], [1, 1]);
   });
 
+  test('a partial failure names the missed recipient', async () => {
+    const { owner, childId } = await createFamily(server);
+    const viewer = await addMember(server, { owner, childId }, 'viewer');
+    await viewer.fetchBody('PATCH', '/account', { displayName: 'Birgitta' });
+    server.inbox.rejectedRecipients.add(viewer.email);
+
+    const { body } = await emailRecap(owner, await owner.applyChange(childId, buildRecap(childId)));
+
+    assert.equal(body.error.recipientCount, 1);
+    assert.deepEqual(body.error.missedRecipients, [
+      { displayName: 'Birgitta', email: viewer.email },
+    ]);
+  });
+
   test('an unsent recap is not_found', async () => {
     const { owner, childId } = await createFamily(server);
     const recap = await owner.applyChange(null, buildRecap(childId, { sentAt: null }));

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { getEmailForms } from '../../server/src/utils/emailAddresses.js';
 
 /**
  * Starts an SMTP server on loopback. `messages` holds mailparser's result for each message, plus
- * its `recipient`. Mail to an address in `rejectedRecipients` is refused.
+ * its `recipient` and `connectionId`. Mail to an address in `rejectedRecipients` is refused.
  */
 export async function startInbox() {
   const messages = [];
@@ -16,9 +17,9 @@ export async function startInbox() {
     onRcptTo({ address }, _session, callback) {
       callback(rejectedRecipients.has(address) ? new Error(`${address} is unavailable`) : null);
     },
-    onData(stream, { envelope }, callback) {
+    onData(stream, { envelope, id: connectionId }, callback) {
       simpleParser(stream, { keepCidLinks: true }).then((message) => {
-        messages.push({ ...message, recipient: envelope.rcptTo[0].address });
+        messages.push({ ...message, recipient: envelope.rcptTo[0].address, connectionId });
         callback();
       }, callback);
     },
@@ -28,8 +29,9 @@ export async function startInbox() {
 
   /** Returns the code of the newest sign-in message to `email`. */
   function getLatestCode(email) {
+    const addresses = Object.values(getEmailForms(email.trim().toLowerCase()));
     return messages
-      .filter(({ recipient }) => recipient === email.trim().toLowerCase())
+      .filter(({ recipient }) => addresses.includes(recipient))
       .map(({ text }) => /\b\d{8}\b/.exec(text)?.[0])
       .findLast(Boolean);
   }
@@ -39,6 +41,7 @@ export async function startInbox() {
     messages,
     rejectedRecipients,
     getLatestCode,
+    countOpenConnections: () => smtpServer.connections.size,
     stopInbox: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

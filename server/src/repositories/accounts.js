@@ -1,11 +1,15 @@
+import { getEmailForms } from '../utils/emailAddresses.js';
+
 const SELECT_ACCOUNTS = 'SELECT id, email, display_name AS displayName, language FROM accounts';
 
 export function findAccount(database, id) {
   return database.getStatement(`${SELECT_ACCOUNTS} WHERE id = ?`).get(id);
 }
 
+/** The stored address can have its domain in Unicode or in Punycode. */
 export function findAccountByEmail(database, email) {
-  return database.getStatement(`${SELECT_ACCOUNTS} WHERE email = ?`).get(email);
+  const sql = `${SELECT_ACCOUNTS} WHERE email IN (:unicodeEmail, :asciiEmail)`;
+  return database.getStatement(sql).get(getEmailForms(email));
 }
 
 export function insertAccount(database, account) {

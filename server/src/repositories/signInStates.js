@@ -1,3 +1,5 @@
+import { getEmailForms } from '../utils/emailAddresses.js';
+
 export function findSignInState(database, email) {
   const sql = `
     SELECT email, language, code_hash AS codeHash, code_expires_at AS codeExpiresAt,
@@ -15,7 +17,8 @@ export function saveSignInState(database, state) {
 }
 
 export function deleteSignInState(database, email) {
-  database.getStatement('DELETE FROM sign_in_states WHERE email = ?').run(email);
+  const sql = 'DELETE FROM sign_in_states WHERE email IN (:unicodeEmail, :asciiEmail)';
+  database.getStatement(sql).run(getEmailForms(email));
 }
 
 export function deleteSignInStatesBefore(database, cutoffMs) {

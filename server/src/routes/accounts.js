@@ -9,20 +9,23 @@ import { deleteAccountData, updateProfile } from '../services/accounts.js';
 import { verifyEntitlement } from '../services/entitlements.js';
 import { requestCode, verifyCode } from '../services/signIn.js';
 import { revokeToken } from '../services/tokens.js';
+import { canonicalEmailSchema } from '../utils/emailAddresses.js';
 import { parseInput } from '../utils/parseInput.js';
 
 const SIGN_IN_OPTIONS = { config: { isPublic: true, hasStrictLimit: true } };
+const requestSchema = codeRequestSchema.extend({ email: canonicalEmailSchema });
+const verificationSchema = codeVerificationSchema.extend({ email: canonicalEmailSchema });
 
 export async function registerAccountRoutes(server) {
   const { context } = server;
 
   server.post('/auth/request', SIGN_IN_OPTIONS, async ({ body }, reply) => {
-    await requestCode(context, parseInput(codeRequestSchema, body));
+    await requestCode(context, parseInput(requestSchema, body));
     return reply.code(204).send();
   });
 
   server.post('/auth/verify', SIGN_IN_OPTIONS, ({ body }) =>
-    verifyCode(context, parseInput(codeVerificationSchema, body)),
+    verifyCode(context, parseInput(verificationSchema, body)),
   );
 
   server.delete('/auth/token', async (request, reply) => {

@@ -31,8 +31,9 @@ async function sendPendingMessages(context, accountId, { childId, recapId }) {
     recap: recap.data,
     thumbnailPaths: listThumbnailPaths(context, partition, recap.data.memoryIds),
   };
+  const recipients = listPendingRecipients(context, childId, recap);
   const outcomes = await Promise.allSettled(
-    listPendingRecipients(context, childId, recap).map(async (recipient) => {
+    recipients.map(async (recipient) => {
       const message = buildRecapMessage({ ...content, language: recipient.language });
       await mailer.sendMessage(recipient.email, message);
       await database.runTransaction(() =>
@@ -40,9 +41,22 @@ async function sendPendingMessages(context, accountId, { childId, recapId }) {
       );
     }),
   );
-  const failure = outcomes.find(({ status }) => status === 'rejected');
+  assertAllDelivered(recipients, outcomes);
+  return { recipientCount: recipients.length };
+}
+
+function assertAllDelivered(recipients, outcomes) {
+  const failure = outcomes.find(({ reason }) => reason && reason.code !== 'service_unavailable');
   if (failure) throw failure.reason;
-  return { recipientCount: outcomes.length };
+
+  const missedRecipients = recipients
+    .filter((_recipient, index) => outcomes[index].status === 'rejected')
+    .map(({ displayName, email }) => ({ displayName, email }));
+  if (missedRecipients.length === 0) return;
+  const recipientCount = recipients.length - missedRecipients.length;
+  throw new AppError('service_unavailable', `${missedRecipients.length} deliveries failed`, {
+    responseFields: { recipientCount, missedRecipients },
+  });
 }
 
 /** Prefers each memory's first thumbnail, so that one occasion does not fill the message. */

@@ -11,9 +11,8 @@ import { formatTimestamp } from '../utils/time.js';
 
 export function formatReportLine(database, report) {
   const { id, receivedAt, reason } = report;
-  return [id, formatTimestamp(receivedAt), reason, ...listSummaryFields(database, report)].join(
-    '  ',
-  );
+  const fields = [id, formatTimestamp(receivedAt), reason, ...listSummaryFields(database, report)];
+  return fields.join('  ');
 }
 
 /** Writes the report's picture, if it has one, to the new file `picturePath`. Returns its text. */
@@ -28,7 +27,6 @@ export async function exportReport(database, id, picturePath) {
     `reason: ${report.reason}`,
     `memory ID: ${report.memoryId}`,
     ...listSummaryFields(database, report),
-    `note: ${quoteText(report.note)}`,
     `body: ${quoteText(body)}`,
     `picture: ${thumbnailBase64 ? picturePath : 'none'}`,
   ].join('\n');
@@ -45,11 +43,12 @@ function getReport(database, id) {
   return report;
 }
 
-function listSummaryFields(database, { email, memoryId, content }) {
+function listSummaryFields(database, { email, memoryId, note, content }) {
   return [
     `reporter: ${email ?? 'anonymous'}`,
     ...listMemoryFields(database, memoryId),
     `title: ${quoteText(content.title)}`,
+    `note: ${quoteText(note)}`,
   ];
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEmailRecap, useSendRecap } from '../../hooks/useRecaps.js';
 import { NO_ERROR_DIALOG } from '../../hooks/useServiceMutation.js';
 import { showSnackbar } from '../../store/snackbar.js';
+import { formatEmailFailure } from '../../utils/recapFormatters.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import RowContent from '../common/RowContent.js';
@@ -19,7 +20,7 @@ export default function SendRecapForm({ child, recap, closeSheet }) {
 
   // These callbacks are mutation options, so they also run after the user has closed the sheet.
   const emailMutation = useEmailRecap({
-    onError: () => showSnackbar(t('recaps.emailFailed')),
+    onError: (error) => showSnackbar(formatEmailFailure(t, error)),
     async onSuccess(recipientCount) {
       await closeSheet();
       showSnackbar(t('recaps.emailed', { count: recipientCount }));
@@ -69,7 +70,10 @@ export default function SendRecapForm({ child, recap, closeSheet }) {
         )}
       </Card>
       <SheetError error={sendMutation.error} />
-      <SheetError error={emailMutation.error} introduction={t('recaps.emailFailed')} />
+      <SheetError
+        error={emailMutation.error}
+        introduction={formatEmailFailure(t, emailMutation.error)}
+      />
       <Button
         icon="paper-plane-outline"
         label={t(isEmailOnly ? 'recaps.sendEmail' : 'recaps.send')}

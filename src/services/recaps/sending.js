@@ -28,7 +28,10 @@ export function withdrawRecap(context, id) {
   });
 }
 
-/** Emails a sent recap to the members who lack this version. Returns their number. */
+/**
+ * Emails a sent recap to the members who lack this version. Returns their number, or rejects with
+ * `recap_email_missed`, whose details are `{ recipientCount, missedNames }`.
+ */
 export async function emailRecap(context, id) {
   await runSync(context);
   const { childId, sentAt, isQueued } = await getRecap(context, id);
@@ -36,12 +39,19 @@ export async function emailRecap(context, id) {
   if (isQueued || !sentAt) {
     throw new AppError('recap_not_synced', `recapId ${id} has not reached the shared scope`);
   }
-  const { recipientCount } = await sendApiRequest(context, {
-    method: 'POST',
-    path: `/recaps/${id}/email`,
-    body: { childId },
-  });
-  return recipientCount;
+  try {
+    const { recipientCount } = await sendApiRequest(context, {
+      method: 'POST',
+      path: `/recaps/${id}/email`,
+      body: { childId },
+    });
+    return recipientCount;
+  } catch (error) {
+    const { recipientCount, missedRecipients } = error.details ?? {};
+    if (!missedRecipients) throw error;
+    const missedNames = missedRecipients.map(({ displayName, email }) => displayName ?? email);
+    throw new AppError('recap_email_missed', error.message, { recipientCount, missedNames });
+  }
 }
 
 async function assertSyncEnabled(context) {

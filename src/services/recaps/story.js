@@ -3,7 +3,7 @@ import { getRecapKind } from '@minnebo/domain/recap.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
 import { groupByKey } from '../../utils/collections.js';
-import { formatAge, formatQuote } from '../../utils/formatters.js';
+import { formatAge, formatList, formatQuote } from '../../utils/formatters.js';
 import { shortenText } from '../../utils/shortenText.js';
 import { generateText } from '../textGeneration.js';
 
@@ -166,11 +166,6 @@ function describeMedia(t, memories) {
     }),
   );
   return amounts.length > 0 ? t('recapStory.media', { list: formatList(t, amounts) }) : null;
-}
-
-function formatList(t, items) {
-  if (items.length === 1) return items[0];
-  return t('recapStory.list', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
 }
 
 /** Drops a final full stop, since the label stands inside a sentence. */

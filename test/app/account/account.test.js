@@ -28,6 +28,7 @@ describe('sendApiRequest', () => {
   test.each([
     ['offline', (network) => network.setOnline(false)],
     ['server_unreachable', (network) => network.failRequests('')],
+    ['server_unreachable', (network) => network.failRequests('', { status: 408 })],
     ['server_not_configured', (network) => Object.assign(network, { apiUrl: null })],
   ])('rejects with %s', async (code, configureNetwork) => {
     configureNetwork(phone.adapters.network);
@@ -41,6 +42,23 @@ describe('sendApiRequest', () => {
     await expect(fetchStatus(phone, { timeoutMs: 200 })).rejects.toMatchObject({
       code: 'server_unreachable',
     });
+  });
+
+  test.each([
+    ['<html>413 Request Entity Too Large</html>', 'payload_too_large'],
+    ['', 'payload_too_large'],
+    ['{"error":"Request Entity Too Large"}', 'payload_too_large'],
+    ['{"error":{"code":"quota_exceeded"}}', 'quota_exceeded'],
+  ])('rejects a 413 with body %j as %s', async (body, code) => {
+    phone.adapters.network.interceptRequests('', () => new Response(body, { status: 413 }));
+
+    await expect(fetchStatus(phone)).rejects.toMatchObject({ code });
+  });
+
+  test('rejects a 200 whose body is not JSON', async () => {
+    phone.adapters.network.interceptRequests('', () => new Response('<html>'));
+
+    await expect(fetchStatus(phone)).rejects.toMatchObject({ code: 'server_unreachable' });
   });
 
   test('keeps the session when a captive portal answers 401', async () => {

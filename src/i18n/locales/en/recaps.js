@@ -74,6 +74,9 @@ export default {
     emailed_one: 'Emailed to one person',
     emailed_other: 'Emailed to {{count}} people',
     emailFailed: 'The email could not be sent.',
+    emailMissed_zero: 'The email could not be sent to {{names}}.',
+    emailMissed_one: 'Emailed to one person, but not to {{names}}.',
+    emailMissed_other: 'Emailed to {{count}} people, but not to {{names}}.',
     withdraw: 'Hide from family',
     withdrawTitle: 'Hide this recap from the family?',
     withdrawMessage: 'They still see its memories, and keep any email that was sent.',
@@ -120,6 +123,7 @@ export default {
       'Every memory in this recap is now private or deleted, so there is nothing to tell.',
     recap_outdated: 'This recap has a memory that is now private or deleted. Update it first.',
     recap_needs_sync: 'Sync is off, so nothing reaches the family. Turn it on in Settings first.',
+    recap_email_missed: 'If you try again, nobody gets it twice.',
     recap_not_synced: 'The recap has not been synced yet. Try again in a moment.',
   },
 };

@@ -74,6 +74,9 @@ export default {
     emailed_one: 'Mejlad till en person',
     emailed_other: 'Mejlad till {{count}} personer',
     emailFailed: 'Mejlet gick inte att skicka.',
+    emailMissed_zero: 'Mejlet gick inte att skicka till {{names}}.',
+    emailMissed_one: 'Mejlet skickades till en person, men inte till {{names}}.',
+    emailMissed_other: 'Mejlet skickades till {{count}} personer, men inte till {{names}}.',
     withdraw: 'Dölj för familjen',
     withdrawTitle: 'Vill du dölja återblicken för familjen?',
     withdrawMessage: 'De ser fortfarande minnena och har kvar mejl som redan har skickats.',
@@ -122,6 +125,7 @@ export default {
       'Återblicken har ett minne som nu är privat eller raderat. Uppdatera den först.',
     recap_needs_sync:
       'Synk är avstängd, så inget når familjen. Slå först på synk under Inställningar.',
+    recap_email_missed: 'Du kan försöka igen utan att någon får det två gånger.',
     recap_not_synced: 'Återblicken har inte synkats än. Försök igen om en stund.',
   },
 };
