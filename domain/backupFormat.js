@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { AppError } from './errors.js';
-import { INVITE_ROLES } from './permissions.js';
-import { idSchema, RECORD_SCHEMAS } from './recordSchemas.js';
+import { idSchema } from './records/fields.js';
+import { getRecordChildId, RECORD_TYPES } from './records/index.js';
 
 // The manifest of a JSON export. docs/export-format.md describes it.
 
@@ -9,31 +9,12 @@ export const MANIFEST_FILE_NAME = 'memories.json';
 const FORMAT_NAME = 'minnebo-backup';
 const FORMAT_VERSION = 1;
 
-/** The manifest's key for each record type. Children come first, because the others refer to them. */
-export const COLLECTION_KEYS = {
-  child: 'children',
-  memory: 'memories',
-  milestone: 'milestones',
-  recap: 'recaps',
-  yearbook: 'yearbooks',
-  letter: 'letters',
-};
+/** The manifest's key for each record type. */
+export const COLLECTION_KEYS = Object.fromEntries(
+  Object.entries(RECORD_TYPES).map(([type, definition]) => [type, definition.export.key]),
+);
 
 const offsetTimestampSchema = z.iso.datetime({ offset: true });
-
-// No segment can hold a dot or a percent sign, so the path cannot leave the archive.
-const filePathSchema = z
-  .string()
-  .regex(/^media(\/[\w-]{1,100}){1,4}\.\w{1,8}$/)
-  .nullable();
-
-// A merge by sync can leave more items on a memory than a plan allows, so the array has no maximum.
-const mediaSchema = z.array(
-  RECORD_SCHEMAS.memory.shape.media.element.safeExtend({
-    file: filePathSchema,
-    thumbnailFile: filePathSchema,
-  }),
-);
 
 const manifestSchema = z.object({
   format: z.literal(FORMAT_NAME),
@@ -41,23 +22,7 @@ const manifestSchema = z.object({
   exportedAt: z.iso.datetime(),
   accountId: idSchema.nullable(),
   serverEpoch: z.string().nullable().default(null),
-  children: defineCollection(RECORD_SCHEMAS.child, {
-    role: z.enum(['owner', ...INVITE_ROLES]),
-    accessStatus: z.enum(['active', 'removed']),
-    sharedCloud: z.boolean(),
-    media: mediaSchema.max(1),
-  }),
-  memories: defineCollection(RECORD_SCHEMAS.memory, {
-    authorId: idSchema.nullable(),
-    authorName: z.string().nullable(),
-    media: mediaSchema,
-  }),
-  milestones: defineCollection(RECORD_SCHEMAS.milestone),
-  recaps: defineCollection(RECORD_SCHEMAS.recap),
-  yearbooks: defineCollection(RECORD_SCHEMAS.yearbook),
-  letters: defineCollection(RECORD_SCHEMAS.letter.omit({ key: true }), {
-    wrappedKey: z.base64().nullable(),
-  }),
+  ...Object.fromEntries(Object.values(RECORD_TYPES).map(defineCollection)),
 });
 
 /** Returns a manifest with only the fields of the format. Throws if it could not be restored. */
@@ -85,14 +50,21 @@ export function createBackupError(reason, message, details) {
   return new AppError('backup_rejected', message, { reason, ...details });
 }
 
-/** Returns the media items of the avatars and the memories. */
-export function listMediaItems({ children, memories }) {
-  return [...children, ...memories].flatMap((record) => record.media);
+/** Returns the records that have a `media` array. */
+export function listMediaRecords(collections) {
+  return Object.values(COLLECTION_KEYS)
+    .flatMap((key) => collections[key])
+    .filter((record) => record.media);
 }
 
-function defineCollection(dataSchema, extraFields) {
+export function listMediaItems(collections) {
+  return listMediaRecords(collections).flatMap((record) => record.media);
+}
+
+function defineCollection({ export: { key, schema, firstFormatVersion } }) {
   const isSynced = z.boolean().default(false);
-  return z.array(z.object({ id: idSchema, ...dataSchema.shape, ...extraFields, isSynced }));
+  const collectionSchema = z.array(z.object({ id: idSchema, ...schema.shape, isSynced }));
+  return [key, firstFormatVersion === 1 ? collectionSchema : collectionSchema.default([])];
 }
 
 function parseJson(text) {
@@ -120,10 +92,11 @@ function createFieldError(path, message) {
 function validateReferences(manifest) {
   const childIds = new Set(manifest.children.map((child) => child.id));
   const recordIds = new Set();
-  for (const [type, key] of Object.entries(COLLECTION_KEYS)) {
-    for (const [index, { id, childId }] of manifest[key].entries()) {
+  for (const key of Object.values(COLLECTION_KEYS)) {
+    for (const [index, { id, ...data }] of manifest[key].entries()) {
+      const childId = getRecordChildId(id, data);
       if (recordIds.has(id)) throw createFieldError([key, index, 'id'], `${id} is not unique`);
-      if (type !== 'child' && !childIds.has(childId)) {
+      if (!childIds.has(childId)) {
         throw createFieldError([key, index, 'childId'], `${childId} is not in children`);
       }
       recordIds.add(id);

@@ -1,5 +1,5 @@
 import { AppError } from './errors.js';
-import { MAX_NAME_LENGTH } from './recordSchemas.js';
+import { MAX_NAME_LENGTH } from './records/fields.js';
 import { validatePastDate, validateRequiredText, validateTextLength } from './validation.js';
 
 /** `earliestMemoryDate` is null when the child has no memories. */

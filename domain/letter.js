@@ -1,5 +1,5 @@
 import { AppError } from './errors.js';
-import { MAX_TITLE_LENGTH } from './recordSchemas.js';
+import { MAX_TITLE_LENGTH } from './records/fields.js';
 import { validateCalendarDate, validateRequiredText, validateTextLength } from './validation.js';
 
 // JSON needs up to 6 bytes per character, so the longest letter fits the record's ciphertext limit.

@@ -1,6 +1,6 @@
 import { AppError } from './errors.js';
 import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from './media.js';
-import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from './recordSchemas.js';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from './records/fields.js';
 import { validatePastDate, validateRequiredText, validateTextLength } from './validation.js';
 
 const MEDIA_TYPES_BY_KIND = {

@@ -1,6 +1,6 @@
 import { ADULT_AGE_YEARS } from './age.js';
 import { AppError } from './errors.js';
-import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from './recordSchemas.js';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from './records/fields.js';
 import { normalizeLine, normalizeParagraphs } from './text.js';
 import { validateRequiredText, validateTextLength } from './validation.js';
 

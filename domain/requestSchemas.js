@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { normalizeCode } from './crockfordCode.js';
+import { MAX_MEDIA_ITEM_COUNT } from './media.js';
 import { INVITE_ROLES } from './permissions.js';
-import {
-  idSchema,
-  MAX_BODY_LENGTH,
-  MAX_NAME_LENGTH,
-  MAX_TITLE_LENGTH,
-  RECORD_SCHEMAS,
-} from './recordSchemas.js';
+import { idSchema, MAX_BODY_LENGTH, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from './records/fields.js';
+import { RECORD_TYPES } from './records/index.js';
 import { normalizeLine } from './text.js';
 
 // The inputs of the HTTP API. Parsing normalizes what people type.
@@ -71,12 +67,16 @@ export const entitlementRequestSchema = z
   );
 
 export const changeSchema = z.object({
-  operation: z.enum(['put', 'delete', 'move']),
-  type: z.enum(Object.keys(RECORD_SCHEMAS)),
+  operation: z.enum(['put', 'delete', 'move', 'hide']),
+  type: z.enum(Object.keys(RECORD_TYPES)),
   id: idSchema,
   baseRevision: z.int().min(0),
   authorId: idSchema.nullish(),
   data: z.unknown().optional(),
+  missingKeys: z
+    .array(idSchema)
+    .max(2 * MAX_MEDIA_ITEM_COUNT)
+    .optional(),
 });
 
 // Only changeId is checked here, so that an invalid change is rejected without its neighbours.
@@ -85,7 +85,10 @@ export const privatePushSchema = z.object({
     .array(z.looseObject({ changeId: z.string().min(1).max(128) }))
     .max(MAX_PUSH_CHANGE_COUNT),
 });
-export const sharedPushSchema = privatePushSchema.extend({ childId: idSchema });
+export const sharedPushSchema = privatePushSchema.extend({
+  childId: idSchema,
+  sharedCloud: z.boolean().optional(),
+});
 
 export const privatePullSchema = z.object({ since: z.coerce.number().int().min(0).default(0) });
 export const sharedPullSchema = privatePullSchema.extend({ childId: idSchema });
@@ -95,8 +98,13 @@ export const mediaUrlRequestSchema = z.object({
   remoteKeys: z.array(z.unknown()).max(MAX_MEDIA_URL_COUNT).pipe(z.array(idSchema)),
 });
 
+export const idParameterSchema = z.object({ id: idSchema });
 export const childReferenceSchema = z.object({ childId: idSchema });
-export const inviteRequestSchema = z.object({ childId: idSchema, role: roleSchema });
+export const inviteRequestSchema = z.object({
+  childId: idSchema,
+  role: roleSchema,
+  earlierVisibility: z.enum(['shared', 'private']).nullish(),
+});
 export const joinRequestSchema = z.object({ code: typedCodeSchema.overwrite(normalizeCode) });
 export const memberUpdateSchema = z.object({ role: roleSchema });
 

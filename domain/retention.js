@@ -1,16 +1,35 @@
 import { DAY_MS } from './calendarDate.js';
 
-/** How long a deleted memory stays in Recently deleted. */
+/** How long a deleted memory or child can be restored. */
 export const RETENTION_DAY_COUNT = 30;
+export const RETENTION_MS = RETENTION_DAY_COUNT * DAY_MS;
 
 /** A memory whose `deletedAt` is at or before the returned timestamp has expired. */
 export function getExpiryCutoff(now) {
-  return new Date(now.getTime() - RETENTION_DAY_COUNT * DAY_MS).toISOString();
+  return new Date(now.getTime() - RETENTION_MS).toISOString();
 }
 
 /** Rounds up, so a memory has 1 day left until it expires. */
 export function countRemainingDays(deletedAt, now) {
   const elapsedDayCount = Math.floor((now.getTime() - Date.parse(deletedAt)) / DAY_MS);
-  // `deletedAt` can come from a device whose clock is ahead.
-  return RETENTION_DAY_COUNT - Math.max(0, elapsedDayCount);
+  // `deletedAt` and `now` can both come from a wrong clock, which does not decide the purge.
+  return Math.max(1, RETENTION_DAY_COUNT - Math.max(0, elapsedDayCount));
+}
+
+/**
+ * Returns the timer `{ checkedAt, elapsedMs, longestIntervalMs }` advanced to the timestamp `now`. A
+ * clock that has gone back adds nothing.
+ */
+export function advanceDeletionTimer({ checkedAt, elapsedMs, longestIntervalMs }, now) {
+  const intervalMs = Math.max(0, Date.parse(now) - Date.parse(checkedAt));
+  return {
+    checkedAt: now,
+    elapsedMs: elapsedMs + intervalMs,
+    longestIntervalMs: Math.max(longestIntervalMs, intervalMs),
+  };
+}
+
+/** The longest interval does not count, because it can be a jump of the clock. */
+export function isDeletionTimerExpired({ elapsedMs, longestIntervalMs }) {
+  return elapsedMs - longestIntervalMs >= RETENTION_MS;
 }

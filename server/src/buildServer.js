@@ -6,11 +6,13 @@ import { addReceiveTimeout } from './http/receiveTimeout.js';
 import { addRequestGuard } from './http/requestGuard.js';
 import { createReportDeletionTriggers } from './repositories/reports.js';
 import { registerAccountRoutes } from './routes/accounts.js';
+import { registerChildRoutes } from './routes/children.js';
 import { registerFamilyRoutes } from './routes/family.js';
 import { registerMediaRoutes } from './routes/media.js';
 import { registerSyncRoutes } from './routes/sync.js';
 import { registerUploadRoutes } from './routes/uploads.js';
 import { createCleanupJob } from './services/cleanup.js';
+import { createFileDeletionJob } from './services/media/deletionQueue.js';
 import { createReceiptVerifiers } from './stores/index.js';
 
 // Closes the socket of a phone that lost its network, which releases the upload that it held.
@@ -40,17 +42,17 @@ export async function buildServer({
   });
   const context = openContext({ config, receiptVerifiers, getNow, log: server.log });
   createReportDeletionTriggers(context.database);
-  const cleanupJob = createCleanupJob(context);
+  const jobs = [createCleanupJob(context), createFileDeletionJob(context)];
 
   server.decorate('context', context);
   server.decorateReply('errorCode', null);
-  server.addHook('onReady', async () => cleanupJob.startJob());
+  server.addHook('onReady', async () => jobs.forEach((job) => job.startJob()));
   server.addHook('preClose', async () => {
     // A connection that is active now would otherwise stay open, idle, after its response.
     server.server.keepAliveTimeout = 1;
   });
   server.addHook('onClose', async () => {
-    await cleanupJob.stopJob();
+    await Promise.all(jobs.map((job) => job.stopJob()));
     closeContext(context);
   });
 
@@ -63,6 +65,7 @@ export async function buildServer({
 
   server.get('/health', { config: { isPublic: true } }, () => ({ status: 'ok' }));
   server.register(registerAccountRoutes);
+  server.register(registerChildRoutes);
   server.register(registerSyncRoutes);
   server.register(registerUploadRoutes);
   server.register(registerMediaRoutes);

@@ -53,6 +53,7 @@ export function loadConfig(env) {
     host: variables.HOST,
     port: variables.PORT,
     dataDirectory: getDataDirectory(env),
+    mediaDirectory: path.join(getDataDirectory(env), 'media'),
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,

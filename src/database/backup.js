@@ -1,14 +1,13 @@
 import { listIds } from '../utils/collections.js';
+import { RECORD_TABLES } from './records.js';
 import { IN_LIST } from './table.js';
-
-const RECORD_TABLE_NAMES = ['children', 'memories', 'milestones', 'recaps', 'yearbooks', 'letters'];
 
 const IS_OWNED_MEMORY = `deleted_at IS NULL
   AND child_id IN (SELECT id FROM children WHERE role = 'owner')`;
 
 /** Returns one of `ids` that a record of any type has, or null. */
 export async function selectUsedRecordId(database, ids) {
-  const selects = RECORD_TABLE_NAMES.map((tableName) => `SELECT id FROM ${tableName}`);
+  const selects = Object.values(RECORD_TABLES).map(({ name }) => `SELECT id FROM ${name}`);
   const sql = `SELECT id FROM (${selects.join(' UNION ALL ')}) WHERE id ${IN_LIST} LIMIT 1`;
   return (await database.getRow(sql, [JSON.stringify(ids)]))?.id ?? null;
 }

@@ -11,23 +11,6 @@ export function selectUnsyncedNonPrivateMemories(database, childId) {
   return memoryTable.selectRows(database, clauses, [childId]);
 }
 
-export async function hasSentChanges(database, childId) {
-  const row = await database.getRow('SELECT 1 FROM sent_changes WHERE child_id = ?', [childId]);
-  return row !== null;
-}
-
-/** True if the server still shares a memory that is private, deleted or purged on this device. */
-export async function hasUnsentPrivacyChanges(database, childId) {
-  const row = await database.getRow(
-    `SELECT 1 FROM outbox JOIN sync_bases USING (id)
-     WHERE outbox.child_id = ? AND type = 'memory' AND scope = 'shared' AND NOT EXISTS (
-       SELECT 1 FROM memories WHERE memories.id = outbox.id AND NOT is_private AND deleted_at IS NULL
-     )`,
-    [childId],
-  );
-  return row !== null;
-}
-
 /** Returns `{ memoryCount, deletedMemoryCount }`. */
 export function countMemoriesByAuthor(database, childId, authorId) {
   return database.getRow(

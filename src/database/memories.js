@@ -1,6 +1,10 @@
 import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
 import { normalizeSearchText } from '@minnebo/domain/text.js';
 import { defineTableWithMedia } from './mediaItems.js';
+import { buildHidingStateSql } from './outbox.js';
+
+/** `isMemoryShared` as SQL, in the form that the partial index memories_shared needs. */
+export const IS_SHARED = 'deleted_at IS NULL AND is_private = 0';
 
 const SYNC_STATE = `coalesce((
   SELECT CASE
@@ -29,13 +33,18 @@ const table = defineTableWithMedia({
     'body',
     'isPrivate',
     'isConflictCopy',
+    'copyReason',
     'milestoneId',
     'updatedAt',
     'deletedAt',
   ],
   booleanFields: ['titleSuggested', 'isPrivate', 'isConflictCopy'],
   writeOnlyFields: ['hasVisualMedia', 'hasAudio', 'searchText'],
-  computedFields: { syncState: SYNC_STATE, authorName: AUTHOR_NAME },
+  computedFields: {
+    syncState: SYNC_STATE,
+    hidingState: buildHidingStateSql('memories.id'),
+    authorName: AUTHOR_NAME,
+  },
 });
 
 export const memoryTable = {
@@ -73,6 +82,16 @@ export async function countVoiceMemories(database, childId) {
     [childId],
   );
   return rowCount;
+}
+
+/** Counts the undeleted memories, and those of them of which the server has no version. */
+export function countChildMemories(database, childId) {
+  return database.getRow(
+    `SELECT count(*) AS memoryCount,
+       count(*) FILTER (WHERE id NOT IN (SELECT id FROM sync_bases)) AS unsentMemoryCount
+     FROM memories WHERE child_id = ? AND deleted_at IS NULL`,
+    [childId],
+  );
 }
 
 function addFilterFields(memory) {

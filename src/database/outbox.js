@@ -1,8 +1,11 @@
+import { getRecordChildId, getRecordScope, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { listIds } from '../utils/collections.js';
 import { defineTable, IN_LIST } from './table.js';
 
 /** The key in a commit's changes that lists newly queued records, without acknowledged ones. */
 export const QUEUED_RECORDS = 'queuedRecords';
+/** Like QUEUED_RECORDS, for those that must leave the shared scope. */
+export const QUEUED_HIDINGS = 'queuedHidings';
 
 export const outboxTable = defineTable({
   name: 'outbox',
@@ -10,6 +13,7 @@ export const outboxTable = defineTable({
     'id',
     'type',
     'childId',
+    'scope',
     'version',
     'failureCount',
     'errorCode',
@@ -21,48 +25,76 @@ export const outboxTable = defineTable({
   jsonFields: ['formerBase'],
 });
 
-// A deleted child's other entries look like purges. They wait, because the deletion can be cancelled.
+// The private scope needs no membership. A removed member's other entries wait for a rejoin.
 const IS_SENDABLE = `(
-  outbox.child_id IN (SELECT id FROM children WHERE access_status = 'active')
-  OR outbox.type = 'child' AND outbox.id NOT IN (SELECT id FROM children)
+  outbox.scope = 'private'
+  OR outbox.child_id IN (SELECT id FROM children WHERE access_status = 'active')
 )`;
 
-/** Queues `rows` for the next push. `version` tells an acknowledgement that the row changed again. */
-export async function enqueueChanges(transaction, type, rows) {
-  const entries = rows.map((row) => ({
-    id: row.id,
-    childId: type === 'child' ? row.id : row.childId,
-  }));
-  await transaction.runStatement(
-    `INSERT INTO outbox (id, type, child_id, upload_bytes)
-     SELECT value ->> 'id', ?, value ->> 'childId', (
-       SELECT total(bytes) FROM media_items
-       WHERE record_id = value ->> 'id' AND NOT EXISTS (
-         SELECT 1 FROM sync_bases WHERE sync_bases.id = record_id AND instr(data, remote_key)
-       )
-     )
-     FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE
-       SET version = version + 1, failure_count = 0, error_code = NULL, is_rejected = 0,
-         upload_bytes = excluded.upload_bytes, synced_epoch = NULL`,
-    [type, JSON.stringify(entries)],
+const IS_HIDING = `outbox.scope = 'private' AND EXISTS (
+  SELECT 1 FROM sync_bases WHERE sync_bases.id = outbox.id AND sync_bases.scope = 'shared'
+)`;
+
+// A change without a result can have shared the record too.
+const HIDING_STATE = `CASE
+  WHEN error_code = 'still_shared' THEN 'refused'
+  WHEN ${IS_HIDING} OR outbox.scope = 'private' AND EXISTS (
+    SELECT 1 FROM sent_changes WHERE sent_changes.id = outbox.id AND sent_changes.scope = 'shared'
+  ) THEN 'pending'
+END`;
+
+/**
+ * Returns SQL that is NULL unless the server can still share a record that this device has hidden:
+ * `pending` until the server confirms the hiding, and `refused` if the user may no longer hide it.
+ */
+export function buildHidingStateSql(idColumn) {
+  return `(SELECT ${HIDING_STATE} FROM outbox WHERE outbox.id = ${idColumn})`;
+}
+
+/** Returns `{ id, type, childId, hidingState }` for each record with a hiding state, purged or not. */
+export function selectUnconfirmedHidings(database) {
+  return database.getRows(
+    `SELECT id, type, child_id AS childId, ${HIDING_STATE} AS hidingState FROM outbox
+     WHERE scope = 'private' AND hidingState IS NOT NULL`,
   );
-  transaction.markChanged('outbox', listIds(rows));
-  transaction.markChanged(QUEUED_RECORDS, listIds(rows));
+}
+
+export async function hasUnconfirmedHidings(database, childId) {
+  return (await selectUnconfirmedHidings(database)).some((hiding) => hiding.childId === childId);
+}
+
+/** Queues `rows` for the next push. `version` tells an acknowledgement that the row changed again. */
+export function enqueueChanges(transaction, type, rows) {
+  return upsertEntries(transaction, type, rows, (row) => getRecordScope(type, row));
+}
+
+/** A shared record is hidden before it is purged, so every purge happens in the private scope. */
+export function enqueuePurges(transaction, type, rows) {
+  return upsertEntries(transaction, type, rows, () => 'private');
+}
+
+export function selectHidingEntries(database, { skippedIds, limit }) {
+  return outboxTable.selectRows(
+    database,
+    `WHERE ${IS_HIDING} AND NOT is_rejected AND id NOT ${IN_LIST} LIMIT ?`,
+    [JSON.stringify(skippedIds), limit],
+  );
 }
 
 /**
- * Returns the entries to push next, smallest upload first. A child's records wait until the server
- * has the child, and a recap follows the memories that it can list.
+ * Returns the entries to push next, smallest upload first. The records of an active child wait until
+ * the server has the child, and a type follows those that it refers to.
  */
-export function selectNextEntries(database, limit) {
+export function selectNextEntries(database, { skippedIds, limit }) {
   return outboxTable.selectRows(
     database,
-    `WHERE NOT is_rejected AND ${IS_SENDABLE}
-       AND (type = 'child' OR child_id IN (SELECT id FROM sync_bases))
-     ORDER BY error_code IS NOT NULL, type != 'child', upload_bytes, type = 'recap', rowid
+    `WHERE NOT is_rejected AND ${IS_SENDABLE} AND id NOT ${IN_LIST} AND (
+       id = child_id OR child_id IN (SELECT id FROM sync_bases)
+       OR child_id NOT IN (SELECT id FROM children WHERE access_status = 'active')
+     )
+     ORDER BY error_code IS NOT NULL, id != child_id, upload_bytes, type_index, rowid
      LIMIT ?`,
-    [limit],
+    [JSON.stringify(skippedIds), limit],
   );
 }
 
@@ -97,10 +129,39 @@ export async function incrementFailureCounts(transaction, ids, { errorCode, maxC
   transaction.markChanged('outbox', listIds(entries.filter((entry) => entry.errorCode)));
 }
 
-export async function clearOutboxErrors(transaction) {
+/** Clears the errors of one child's entries, or of all if `childId` is null. */
+export async function clearOutboxErrors(transaction, childId = null) {
   const entries = await transaction.getRows(
     `UPDATE outbox SET failure_count = 0, error_code = NULL, is_rejected = 0
-     WHERE error_code IS NOT NULL RETURNING id`,
+     WHERE error_code IS NOT NULL AND child_id = coalesce(?, child_id) RETURNING id`,
+    [childId],
   );
   transaction.markChanged('outbox', listIds(entries));
+}
+
+async function upsertEntries(transaction, type, rows, getScope) {
+  const entries = rows.map((row) => ({
+    id: row.id,
+    childId: getRecordChildId(row.id, row),
+    scope: getScope(row),
+  }));
+  const storedEntries = await transaction.getRows(
+    `INSERT INTO outbox (id, type, type_index, child_id, scope, upload_bytes)
+     SELECT value ->> 'id', ?, ?, value ->> 'childId', value ->> 'scope', (
+       SELECT total(bytes) FROM media_items
+       WHERE record_id = value ->> 'id' AND NOT EXISTS (
+         SELECT 1 FROM sync_bases WHERE sync_bases.id = record_id AND instr(data, remote_key)
+       )
+     )
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE
+       SET version = version + 1, failure_count = 0, error_code = NULL, is_rejected = 0,
+         child_id = excluded.child_id, scope = excluded.scope,
+         upload_bytes = excluded.upload_bytes, synced_epoch = NULL
+     RETURNING id, ${IS_HIDING} AS isHiding`,
+    [type, Object.keys(RECORD_TYPES).indexOf(type), JSON.stringify(entries)],
+  );
+  transaction.markChanged('outbox', listIds(rows));
+  transaction.markChanged(QUEUED_RECORDS, listIds(rows));
+  transaction.markChanged(QUEUED_HIDINGS, listIds(storedEntries.filter((entry) => entry.isHiding)));
 }

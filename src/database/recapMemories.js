@@ -1,9 +1,8 @@
-import { memoryTable } from './memories.js';
+import { IS_SHARED, memoryTable } from './memories.js';
 import { defineTable } from './table.js';
 
 const LISTED_IN_RECAP =
   'id IN (SELECT value FROM json_each((SELECT memory_ids FROM recaps WHERE id = ?)))';
-const IS_SHARED = 'deleted_at IS NULL AND is_private = 0';
 
 // A year can hold over 1,000 memories, so a story reads only these parts of each.
 const memoryFactTable = defineTable({

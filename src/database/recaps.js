@@ -1,3 +1,5 @@
+import { IS_SHARED } from './memories.js';
+import { buildHidingStateSql } from './outbox.js';
 import { defineTable, IN_LIST } from './table.js';
 
 const SUMMARY_FIELDS = [
@@ -31,9 +33,10 @@ export const recapSummaryTable = defineTable({
   computedFields: {
     memoryCount: 'json_array_length(memory_ids)',
     isQueued: 'EXISTS (SELECT 1 FROM outbox WHERE outbox.id = recaps.id)',
+    hidingState: buildHidingStateSql('recaps.id'),
     visualMemoryIds: `(
       SELECT json_group_array(memories.id) FROM ${LISTED_MEMORIES}
-      WHERE has_visual_media = 1 AND deleted_at IS NULL AND is_private = 0
+      WHERE has_visual_media = 1 AND ${IS_SHARED}
     )`,
   },
 });
@@ -92,7 +95,7 @@ export function selectDuePeriods(database, { childId, periods, minMemoryCount })
        END
        FROM memories AS shared
        WHERE shared.child_id = ? AND shared.date BETWEEN periods.start AND periods."end"
-         AND shared.deleted_at IS NULL AND shared.is_private = 0
+         AND ${IS_SHARED}
      )
      ORDER BY periods."end" DESC, periods.start DESC`,
     [JSON.stringify(periods), childId, minMemoryCount, childId],

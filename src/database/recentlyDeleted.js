@@ -1,12 +1,12 @@
 import { memoryTable } from './memories.js';
+import { defineTable } from './table.js';
 
-/** Returns the memories of every child that were deleted after `timestamp`, latest deletion first. */
-export function selectMemoriesDeletedAfter(database, timestamp) {
-  return memoryTable.selectRows(database, 'WHERE deleted_at > ? ORDER BY deleted_at DESC', [
-    timestamp,
-  ]);
-}
+export const deletionTimerTable = defineTable({
+  name: 'deletion_timers',
+  fields: ['id', 'deletedAt', 'checkedAt', 'elapsedMs', 'longestIntervalMs'],
+});
 
-export function selectMemoriesDeletedUntil(database, timestamp) {
-  return memoryTable.selectRows(database, 'WHERE deleted_at <= ?', [timestamp]);
+/** Returns the deleted memories of every child, latest deletion first. */
+export function selectDeletedMemories(database) {
+  return memoryTable.selectRows(database, 'WHERE deleted_at IS NOT NULL ORDER BY deleted_at DESC');
 }

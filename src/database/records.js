@@ -3,11 +3,11 @@ import { childTable } from './children.js';
 import { letterTable } from './letters.js';
 import { memoryTable } from './memories.js';
 import { milestoneTable } from './milestones.js';
-import { enqueueChanges } from './outbox.js';
+import { enqueueChanges, enqueuePurges } from './outbox.js';
 import { recapTable } from './recaps.js';
 import { yearbookTable } from './yearbooks.js';
 
-/** The tables that are synced and exported, by record type. */
+/** The table of each of RECORD_TYPES, in the same order. */
 export const RECORD_TABLES = {
   child: childTable,
   memory: memoryTable,
@@ -26,14 +26,14 @@ export async function saveRecords(transaction, type, rows) {
 /** Deletes `rows` permanently, and queues their deletion on the server. */
 export async function purgeRecords(transaction, type, rows) {
   await RECORD_TABLES[type].deleteRows(transaction, listIds(rows));
-  await enqueueChanges(transaction, type, rows);
+  await enqueuePurges(transaction, type, rows);
 }
 
 /** Returns `[type, rows]` for each record type, starting with the child's own row. */
 export async function selectRecordsOfChild(database, childId) {
   const rowsByType = [];
   for (const [type, table] of Object.entries(RECORD_TABLES)) {
-    const column = type === 'child' ? 'id' : 'child_id';
+    const column = table === childTable ? 'id' : 'child_id';
     rowsByType.push([type, await table.selectRows(database, `WHERE ${column} = ?`, [childId])]);
   }
   return rowsByType;

@@ -1,4 +1,5 @@
 import { listIds } from '../utils/collections.js';
+import { IS_SHARED } from './memories.js';
 import { recapTable } from './recaps.js';
 import { IN_LIST } from './table.js';
 
@@ -26,7 +27,7 @@ export function selectRecapsToWithdraw(database) {
          WHERE EXISTS (SELECT 1 FROM outbox WHERE outbox.id IN (recaps.id, listed.value))
            AND NOT EXISTS (
              SELECT 1 FROM memories
-             WHERE memories.id = listed.value AND NOT is_private AND deleted_at IS NULL
+             WHERE memories.id = listed.value AND ${IS_SHARED}
            )
        )`,
   );

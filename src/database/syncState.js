@@ -4,6 +4,9 @@ import { defineTable, selectById } from './table.js';
 
 export const PRIVATE_PARTITION_ID = 'private';
 
+/** The revision of a base that the server has changed in a way that the next pull shows. */
+export const UNKNOWN_REVISION = 0;
+
 export const baseTable = defineTable({
   name: 'sync_bases',
   fields: ['id', 'childId', 'scope', 'revision', 'authorId', 'data'],
@@ -18,11 +21,16 @@ export const sentChangeTable = defineTable({
 
 export const tombstoneTable = defineTable({
   name: 'tombstones',
-  fields: ['id', 'revision', 'isPurge'],
+  fields: ['id', 'type', 'childId', 'scope', 'revision', 'isPurge'],
   booleanFields: ['isPurge'],
 });
 
 export const cursorTable = defineTable({ name: 'sync_cursors', fields: ['id', 'revision'] });
+
+export const commonRevisionTable = defineTable({
+  name: 'common_revisions',
+  fields: ['id', 'revision'],
+});
 
 export async function selectCursor(database, partitionId) {
   return (await selectById(database, cursorTable, partitionId))?.revision ?? 0;
@@ -37,26 +45,26 @@ export function rewindCursors(transaction, childId) {
   return cursorTable.deleteRows(transaction, [childId, PRIVATE_PARTITION_ID]);
 }
 
-/** Deletes what this device knows about the server's copy of the child. The outbox stays. */
-export async function deleteChildSyncState(transaction, childId) {
-  await transaction.runStatement('DELETE FROM sync_bases WHERE child_id = ?', [childId]);
-  await deleteSentChangesOfChild(transaction, childId);
-  await cursorTable.deleteRows(transaction, [childId]);
-}
-
-export function deleteSentChangesOfChild(transaction, childId) {
-  return transaction.runStatement('DELETE FROM sent_changes WHERE child_id = ?', [childId]);
-}
-
-/** For a child whose row is gone: also deletes its outbox entries, which would read as purges. */
+/** For a child whose rows are gone. Its outbox entries would otherwise read as purges. */
 export async function deleteChildSyncRows(transaction, childId) {
-  await deleteChildSyncState(transaction, childId);
+  for (const { name } of [baseTable, sentChangeTable, tombstoneTable]) {
+    await transaction.runStatement(`DELETE FROM ${name} WHERE child_id = ?`, [childId]);
+  }
+  await cursorTable.deleteRows(transaction, [childId]);
   const entries = await outboxTable.selectRows(transaction, 'WHERE child_id = ?', [childId]);
   await outboxTable.deleteRows(transaction, listIds(entries));
 }
 
+/** Deletes everything that this device knows about an account's records on the server. */
 export async function deleteAllSyncState(transaction) {
-  for (const tableName of ['sync_bases', 'sent_changes', 'sync_cursors']) {
-    await transaction.runStatement(`DELETE FROM ${tableName}`);
+  const tables = [baseTable, sentChangeTable, tombstoneTable, cursorTable, commonRevisionTable];
+  for (const { name } of [...tables, outboxTable]) {
+    await transaction.runStatement(`DELETE FROM ${name}`);
   }
+}
+
+/** True if the server has the record, or can have got it from a change without a result. */
+export async function isKnownToServer(database, id) {
+  const sql = 'SELECT 1 FROM sync_bases WHERE id = ? UNION SELECT 1 FROM sent_changes WHERE id = ?';
+  return (await database.getRow(sql, [id, id])) !== null;
 }

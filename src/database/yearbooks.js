@@ -1,4 +1,5 @@
 import { mediaItemTable } from './mediaItems.js';
+import { IS_SHARED } from './memories.js';
 import { defineTable } from './table.js';
 
 // A photo with a shorter side prints under 10 cm, which is too small for a cover.
@@ -36,7 +37,7 @@ export async function selectCoverPhoto(database, { childId, coverPhotoId, start,
     `WHERE rowid = (
        SELECT item.rowid FROM memories JOIN media_items AS item ON item.record_id = memories.id
        WHERE child_id = ? AND deleted_at IS NULL AND date BETWEEN ? AND ? AND item.type = 'photo'
-         AND (is_private = 0 OR item.id IS ?)
+         AND (${IS_SHARED} OR item.id IS ?)
        ORDER BY item.id IS ? DESC, min(item.width, item.height) >= ? DESC, kind = 'milestone' DESC,
          date DESC, memories.id, item.item_index
        LIMIT 1

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
+import { deleteChild } from '../services/childDeletion.js';
 import {
   assertCanAddChild,
-  deleteChild,
   listChildren,
   pickAvatarAsset,
   saveChild,

@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { canAddMemory, canEditMemory, canManageChild } from '@minnebo/domain/permissions.js';
+import { assertAllowed, isAllowed } from '@minnebo/domain/permissions.js';
 import { childTable } from '../database/children.js';
 import { selectById } from '../database/table.js';
 import { getSetting } from './settings.js';
@@ -16,9 +16,23 @@ export function isAuthoredBy(memory, userId) {
   return memory.authorId === userId || memory.authorId === LOCAL_AUTHOR_ID;
 }
 
+/** True for every record of the user's own child, and for what the user wrote in another journal. */
+export function isOwnRecord(child, row, userId) {
+  return isAllowed('child.own', child) || isAuthoredBy(row, userId);
+}
+
 /** A removed member has no role. */
 export function getActiveRole(child) {
   return child.accessStatus === 'active' ? child.role : null;
+}
+
+/** Returns the user as the actor of a permission on `row`, which belongs to `child`. */
+export function getActor(child, row, userId) {
+  return { role: getActiveRole(child), isAuthor: isAuthoredBy(row, userId) };
+}
+
+export function isChildActionAllowed(child, action) {
+  return isAllowed(action, { role: getActiveRole(child) });
 }
 
 export async function getChild({ database }, childId) {
@@ -27,30 +41,19 @@ export async function getChild({ database }, childId) {
   return child;
 }
 
-/** Returns the child if the user owns it. */
-export function getManagedChild(context, childId) {
-  return getPermittedChild(context, childId, canManageChild);
-}
-
-/** Returns the child if the user may add memories to it. */
-export function getWritableChild(context, childId) {
-  return getPermittedChild(context, childId, canAddMemory);
+/** Returns the child if the user's role allows `action`. */
+export async function authorizeChild(context, childId, action) {
+  const child = await getChild(context, childId);
+  assertAllowed(action, { role: getActiveRole(child) });
+  return child;
 }
 
 export async function isMemoryEditable(context, memory) {
   const child = await getChild(context, memory.childId);
-  const isAuthor = isAuthoredBy(memory, await getUserId(context));
-  return canEditMemory({ role: getActiveRole(child), isAuthor });
+  return isAllowed('memory.write', getActor(child, memory, await getUserId(context)));
 }
 
 export async function assertMemoryEditable(context, memory) {
   if (await isMemoryEditable(context, memory)) return;
   throw new AppError('forbidden', `memoryId ${memory.id} is not editable with the user's role`);
-}
-
-async function getPermittedChild(context, childId, isPermitted) {
-  const child = await getChild(context, childId);
-  const role = getActiveRole(child);
-  if (isPermitted(role)) return child;
-  throw new AppError('forbidden', `role ${role} lacks the permission for childId ${childId}`);
 }

@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { MAX_NAME_LENGTH } from '@minnebo/domain/recordSchemas.js';
+import { MAX_NAME_LENGTH } from '@minnebo/domain/records/fields.js';
 import { emailSchema, SIGN_IN_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
@@ -8,7 +8,7 @@ import { sendApiRequest } from './api.js';
 import { runInTransaction } from './journal.js';
 import { endSession, getAccount, startSession } from './session.js';
 import { getLanguage, getSetting, updateSettings } from './settings.js';
-import { cancelSyncRuns, stopSync } from './sync/index.js';
+import { pauseSync, resumeSync } from './sync/index.js';
 import { requestMissingLetterKeys } from './sync/recovery.js';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
@@ -30,7 +30,7 @@ export function isCompleteSignInCode(typedCode) {
   return extractDigits(typedCode).length === SIGN_IN_CODE_LENGTH;
 }
 
-/** Signs in and returns the account. Sync stays on only for the account that owns the journal. */
+/** Signs in and returns the account. Sync resumes only for the account that owns the journal. */
 export async function verifySignInCode(context, { email, code }) {
   // An incomplete code is not sent, because it would count toward the five tries.
   if (!isCompleteSignInCode(code)) {
@@ -45,8 +45,7 @@ export async function verifySignInCode(context, { email, code }) {
     body: { email: parseEmail(email), code: extractDigits(code) },
     isPublic: true,
   });
-  const isJournalAccount = account.id === (await getSetting(context, 'journalAccountId'));
-  await (isJournalAccount ? cancelSyncRuns(context) : stopSync(context));
+  await pauseSync(context);
   await runInTransaction(context, requestMissingLetterKeys);
 
   const previousAccountId = (await getSetting(context, 'lastAccountId')) ?? account.id;
@@ -56,12 +55,13 @@ export async function verifySignInCode(context, { email, code }) {
     accountLanguage: await getLanguage(context),
     ...(previousAccountId !== account.id && { entitlement: null }),
   });
+  if (account.id === (await getSetting(context, 'journalAccountId'))) await resumeSync(context);
   return account;
 }
 
 /** Keeps the journal and its outbox. */
 export async function signOut(context) {
-  await stopSync(context);
+  await pauseSync(context);
   const request = { method: 'DELETE', path: '/auth/token', timeoutMs: SIGN_OUT_TIMEOUT_MS };
   // Signing out works offline too. The token is then deleted here without being revoked.
   await sendApiRequest(context, request).catch((error) => logUnexpectedError(context, error));

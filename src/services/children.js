@@ -1,12 +1,11 @@
 import { validateChild } from '@minnebo/domain/child.js';
-import { canAddMemory, canManageChild } from '@minnebo/domain/permissions.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
 import { assertWithinLimit } from '@minnebo/domain/plans.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
-import { validateConfirmationText } from '@minnebo/domain/validation.js';
 import { selectChildren } from '../database/children.js';
 import { selectEarliestMemoryDate } from '../database/memories.js';
-import { purgeRecords, saveRecords } from '../database/records.js';
-import { getActiveRole, getManagedChild } from './access.js';
+import { saveRecords } from '../database/records.js';
+import { authorizeChild, isChildActionAllowed } from './access.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
 import { deleteMediaFiles, deleteReleasedFiles, listMediaPaths } from './media/files.js';
@@ -25,8 +24,8 @@ export async function listChildren(context) {
     children.map(async (child) => ({
       ...child,
       plan: await getChildPlan(context, child),
-      canManage: canManageChild(getActiveRole(child)),
-      canAddMemory: canAddMemory(getActiveRole(child)),
+      canManage: isChildActionAllowed(child, 'child.write'),
+      canAddMemory: isChildActionAllowed(child, 'child.contribute'),
       isSelected: child === selectedChild,
     })),
   );
@@ -36,7 +35,7 @@ export async function listChildren(context) {
 export async function assertCanAddChild(context) {
   const { plan } = await getEntitlement(context);
   const children = await selectChildren(context.database);
-  const ownedChildCount = children.filter((child) => canManageChild(child.role)).length;
+  const ownedChildCount = children.filter((child) => isAllowed('child.own', child)).length;
   assertWithinLimit(plan, 'children', ownedChildCount + 1);
 }
 
@@ -69,18 +68,10 @@ export async function saveChild(context, { id, name, birthDate, avatarAsset }) {
   return child;
 }
 
-/** `confirmationText` must be the child's name. */
-export async function deleteChild(context, { id, confirmationText }) {
-  const child = await getManagedChild(context, id);
-  validateConfirmationText(confirmationText, child.name);
-  await context.database.runTransaction((transaction) =>
-    purgeRecords(transaction, 'child', [child]),
-  );
-  await deleteReleasedFiles(context);
-}
-
 async function writeChild(context, id, changes) {
-  const storedChild = id ? await getManagedChild(context, id) : await createOwnedChild(context);
+  const storedChild = id
+    ? await authorizeChild(context, id, 'child.write')
+    : await createOwnedChild(context);
   const child = { ...storedChild, ...changes, updatedAt: getTimestamp(context) };
   const earliestMemoryDate = await selectEarliestMemoryDate(context.database, child.id);
   validateChild(child, { today: getToday(context), earliestMemoryDate });

@@ -1,24 +1,18 @@
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { saveRecords } from '../database/records.js';
+import { getUserId } from './access.js';
 import { createId } from './ids.js';
 import { getTimestamp } from './time.js';
 
-/** Returns a new private memory with the text of `memory` and those of its files on the device. */
-export function createConflictCopy(context, memory, authorId) {
-  return {
-    ...memory,
-    id: createId(context),
-    authorId,
-    isPrivate: true,
-    isConflictCopy: true,
-    deletedAt: null,
+/** Stores a new private record with the content and `copyReason` of each row, and returns them. */
+export async function saveConflictCopies(context, type, rows) {
+  if (rows.length === 0) return [];
+  const fields = {
+    createId: () => createId(context),
+    authorId: await getUserId(context),
     updatedAt: getTimestamp(context),
-    // The copy shares its files with the original. A file is deleted with its last reference.
-    media: memory.media
-      .filter((item) => item.localPath)
-      .map((item) => ({
-        ...item,
-        id: createId(context),
-        remoteKey: createId(context),
-        thumbnailKey: item.thumbnailPath ? createId(context) : null,
-      })),
   };
+  const copies = rows.map((row) => RECORD_TYPES[type].buildCopy(row, fields));
+  await saveRecords(context.database, type, copies);
+  return copies;
 }

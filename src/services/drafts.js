@@ -1,4 +1,4 @@
-import { hasSameContent, mergeMemory } from '@minnebo/domain/mergeMemory.js';
+import { hasSameContent, mergeMemory } from '@minnebo/domain/records/memory.js';
 import {
   deleteDraftRow,
   deleteOrphanedDraftRows,
@@ -7,7 +7,7 @@ import {
 } from '../database/drafts.js';
 import { insertReleasedFiles } from '../database/releasedFiles.js';
 import { logUnexpectedError } from '../utils/errors.js';
-import { assertMemoryEditable, getWritableChild } from './access.js';
+import { assertMemoryEditable, authorizeChild } from './access.js';
 import { runInTransaction } from './journal.js';
 import { deleteReleasedFiles, listMediaPaths } from './media/files.js';
 import { buildMemory, getMemory, saveMemory } from './memories.js';
@@ -96,7 +96,7 @@ export async function commitDraft(context, draft) {
 }
 
 async function createNewDraft(context, { childId, milestoneId = null, title = '' }) {
-  const child = await getWritableChild(context, childId);
+  const child = await authorizeChild(context, childId, 'child.contribute');
   const kind = milestoneId ? 'milestone' : 'photo';
   const memory = buildMemory(context, { childId, kind, milestoneId, title });
   return {
@@ -119,12 +119,12 @@ async function createEditDraft(context, memoryId) {
 
 /** Applies what changed since the draft was stored. A conflict is left to Save, which keeps both texts. */
 function rebaseDraft(draft, savedMemory) {
-  const { memory, needsConflictCopy } = mergeMemory({
+  const { data: memory, conflictCopy } = mergeMemory({
     base: draft.initialMemory,
     local: draft.memory,
     remote: savedMemory,
   });
-  return needsConflictCopy ? draft : { ...draft, initialMemory: savedMemory, memory };
+  return conflictCopy ? draft : { ...draft, initialMemory: savedMemory, memory };
 }
 
 /** The first invite's choice covered only saved memories, and this draft was written for nobody else. */

@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { validateMemory } from '@minnebo/domain/memory.js';
-import { mergeMemory } from '@minnebo/domain/mergeMemory.js';
 import { assertMemoryWithinPlan } from '@minnebo/domain/plans.js';
+import { isMemoryShared, mergeMemory } from '@minnebo/domain/records/memory.js';
 import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { countVoiceMemories, memoryTable } from '../database/memories.js';
 import { saveRecords } from '../database/records.js';
@@ -10,10 +10,10 @@ import {
   assertMemoryEditable,
   getChild,
   getUserId,
-  getWritableChild,
+  authorizeChild,
   isMemoryEditable,
 } from './access.js';
-import { createConflictCopy } from './conflictCopy.js';
+import { saveConflictCopies } from './conflictCopy.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
 import { assertChildPlanAllows } from './plans.js';
@@ -36,11 +36,12 @@ export function buildMemory(context, fields) {
   };
 }
 
-/** Returns an undeleted memory, with `isEditable` for the user's role. */
+/** Returns an undeleted memory, with `isEditable` and `isDeletable` for the user's role. */
 export async function getMemory(context, id) {
   const memory = await selectById(context.database, memoryTable, id);
   if (!memory || memory.deletedAt) throw createNotFoundError(id);
-  return { ...memory, isEditable: await isMemoryEditable(context, memory) };
+  const isEditable = await isMemoryEditable(context, memory);
+  return { ...memory, isEditable, isDeletable: isEditable || !isMemoryShared(memory) };
 }
 
 /**
@@ -80,48 +81,46 @@ export function restoreMemory(context, id) {
 }
 
 async function writeMemory(context, memory, baseMemory) {
-  const { birthDate } = await getWritableChild(context, memory.childId);
+  const { birthDate } = await authorizeChild(context, memory.childId, 'child.contribute');
   validateMemory(memory, { birthDate, today: getToday(context) });
   await assertPlanAllowsMemory(context, memory);
-  const updatedAt = getTimestamp(context);
-  const rows = (await mergeWithStoredMemory(context, memory, baseMemory)).map((row) => ({
-    ...row,
-    updatedAt,
-  }));
-  await saveRecords(context.database, 'memory', rows);
-  return rows[0];
+  const storedMemory = await selectById(context.database, memoryTable, memory.id);
+  if (storedMemory) return writeEdit(context, { memory, baseMemory, storedMemory });
+  if (!baseMemory) return storeMemory(context, { ...memory, authorId: await getUserId(context) });
+  // A memory that was purged or hidden during the edit must not reach the family again.
+  const [copy] = await saveConflictCopies(context, 'memory', [
+    { ...memory, copyReason: 'removal' },
+  ]);
+  return copy;
 }
 
-/** Returns the memory to store, followed by a conflict copy if the user's text would be lost. */
-async function mergeWithStoredMemory(context, memory, baseMemory) {
-  const userId = await getUserId(context);
-  const storedMemory = await selectById(context.database, memoryTable, memory.id);
-  if (!storedMemory) {
-    // A memory that was purged or hidden during the edit must not reach the family again.
-    return [
-      baseMemory ? createConflictCopy(context, memory, userId) : { ...memory, authorId: userId },
-    ];
-  }
+async function writeEdit(context, { memory, baseMemory, storedMemory }) {
   await assertMemoryEditable(context, storedMemory);
-  const result = mergeMemory({
+  const { data, conflictCopy } = mergeMemory({
     base: baseMemory ?? storedMemory,
     local: memory,
     remote: storedMemory,
   });
-  return result.needsConflictCopy
-    ? [result.memory, createConflictCopy(context, memory, userId)]
-    : [result.memory];
+  if (conflictCopy) {
+    await saveConflictCopies(context, 'memory', [{ ...conflictCopy, copyReason: 'edit' }]);
+  }
+  return storeMemory(context, { ...data, authorId: storedMemory.authorId });
 }
 
+async function storeMemory(context, memory) {
+  const row = { ...memory, updatedAt: getTimestamp(context) };
+  await saveRecords(context.database, 'memory', [row]);
+  return row;
+}
+
+/** The private scope needs no role, but a restore into the shared scope does. */
 function setDeletedAt(context, id, deletedAt) {
   return runInTransaction(context, async (transactionContext) => {
-    const { database } = transactionContext;
-    const memory = await selectById(database, memoryTable, id);
+    const memory = await selectById(transactionContext.database, memoryTable, id);
     if (!memory) throw createNotFoundError(id);
-    await assertMemoryEditable(transactionContext, memory);
-    await saveRecords(database, 'memory', [
-      { ...memory, deletedAt, updatedAt: getTimestamp(context) },
-    ]);
+    if (isMemoryShared(memory)) await assertMemoryEditable(transactionContext, memory);
+    const isPrivate = memory.isPrivate || !(await isMemoryEditable(transactionContext, memory));
+    await storeMemory(transactionContext, { ...memory, deletedAt, isPrivate });
   });
 }
 

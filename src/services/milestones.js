@@ -9,7 +9,7 @@ import {
 } from '../database/milestones.js';
 import { purgeRecords, saveRecords } from '../database/records.js';
 import { selectById } from '../database/table.js';
-import { getManagedChild } from './access.js';
+import { authorizeChild } from './access.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
 import { assertChildHasFeature } from './plans.js';
@@ -45,7 +45,7 @@ export async function getCustomMilestone(context, id) {
   if (!milestone) {
     throw new AppError('not_found', `milestoneId ${id} does not exist`, { reason: 'milestone' });
   }
-  await getManagedChild(context, milestone.childId);
+  await authorizeChild(context, milestone.childId, 'milestone.write');
   return milestone;
 }
 
@@ -77,7 +77,7 @@ export function deleteCustomMilestone(context, id) {
 }
 
 async function createCustomMilestone(context, childId) {
-  const child = await getManagedChild(context, childId);
+  const child = await authorizeChild(context, childId, 'milestone.write');
   await assertChildHasFeature(context, child, 'customMilestones');
   return { id: createId(context), childId };
 }

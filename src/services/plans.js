@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { canManageChild } from '@minnebo/domain/permissions.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
 import { assertPremiumFeature } from '@minnebo/domain/plans.js';
 import { getAccount } from './session.js';
 import { getSetting } from './settings.js';
@@ -21,7 +21,7 @@ export function hasExpired(context, { expiresAt }) {
 
 /** A child follows its owner's plan, also on a family member's device. */
 export async function getChildPlan(context, child) {
-  return canManageChild(child.role) ? (await getEntitlement(context)).plan : child.ownerPlan;
+  return isAllowed('child.own', child) ? (await getEntitlement(context)).plan : child.ownerPlan;
 }
 
 /**
@@ -33,7 +33,7 @@ export async function assertChildPlanAllows(context, child, assertAllowed) {
   try {
     assertAllowed(plan);
   } catch (error) {
-    if (error.code !== 'premium_required' || canManageChild(child.role)) throw error;
+    if (error.code !== 'premium_required' || isAllowed('child.own', child)) throw error;
     throw new AppError('owner_premium_required', error.message, error.details);
   }
 }

@@ -1,21 +1,24 @@
-import { countRemainingDays, getExpiryCutoff } from '@minnebo/domain/retention.js';
-import { memoryTable } from '../database/memories.js';
 import {
-  selectMemoriesDeletedAfter,
-  selectMemoriesDeletedUntil,
-} from '../database/recentlyDeleted.js';
+  advanceDeletionTimer,
+  countRemainingDays,
+  isDeletionTimerExpired,
+} from '@minnebo/domain/retention.js';
+import { memoryTable } from '../database/memories.js';
+import { deletionTimerTable, selectDeletedMemories } from '../database/recentlyDeleted.js';
 import { purgeRecords } from '../database/records.js';
 import { selectByIds } from '../database/table.js';
+import { indexById } from '../utils/collections.js';
 import { deleteReleasedFiles } from './media/files.js';
+import { getSetting } from './settings.js';
+import { getTimestamp } from './time.js';
 
 // A deleted memory syncs only to the account that deleted it. Every deleted row on this device is
 // therefore the user's own to list and purge, whatever their role is now.
 
-/** Returns the unexpired deleted memories of every child, each with `remainingDayCount`. */
+/** Returns the deleted memories of every child, each with `remainingDayCount`. */
 export async function listDeletedMemories({ clock, database }) {
   const now = clock.getNow();
-  const memories = await selectMemoriesDeletedAfter(database, getExpiryCutoff(now));
-  return memories.map((memory) => ({
+  return (await selectDeletedMemories(database)).map((memory) => ({
     ...memory,
     remainingDayCount: countRemainingDays(memory.deletedAt, now),
   }));
@@ -29,9 +32,24 @@ export function purgeDeletedMemories(context, ids) {
   });
 }
 
-export function purgeExpiredMemories(context) {
-  const cutoff = getExpiryCutoff(context.clock.getNow());
-  return purgeMemories(context, (transaction) => selectMemoriesDeletedUntil(transaction, cutoff));
+/** Does nothing while sync is on, because the server then counts the days. */
+export async function purgeExpiredMemories(context) {
+  if (await getSetting(context, 'isSyncEnabled')) return;
+  await purgeMemories(context, (transaction) => advanceTimers(transaction, getTimestamp(context)));
+}
+
+/** Returns the memories whose timers have expired. */
+async function advanceTimers(transaction, now) {
+  const memories = await selectDeletedMemories(transaction);
+  const storedTimersById = indexById(await deletionTimerTable.selectRows(transaction));
+  const timers = memories.map(({ id, deletedAt }) => {
+    const storedTimer = storedTimersById.get(id);
+    const newTimer = { checkedAt: deletedAt, elapsedMs: 0, longestIntervalMs: 0 };
+    const timer = storedTimer?.deletedAt === deletedAt ? storedTimer : newTimer;
+    return { id, deletedAt, ...advanceDeletionTimer(timer, now) };
+  });
+  await deletionTimerTable.upsertRows(transaction, timers);
+  return memories.filter((_, index) => isDeletionTimerExpired(timers[index]));
 }
 
 async function purgeMemories(context, selectMemories) {

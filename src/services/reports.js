@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { filterVisualMedia } from '@minnebo/domain/media.js';
-import { MAX_BODY_LENGTH } from '@minnebo/domain/recordSchemas.js';
+import { MAX_BODY_LENGTH } from '@minnebo/domain/records/fields.js';
 import { MAX_REPORT_THUMBNAIL_LENGTH, REPORT_REASONS } from '@minnebo/domain/requestSchemas.js';
 import { normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateTextLength } from '@minnebo/domain/validation.js';

@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH } from '@minnebo/domain/recordSchemas.js';
+import { MAX_TITLE_LENGTH } from '@minnebo/domain/records/fields.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
 import { formatAge } from '../utils/formatters.js';
 import { getChild } from './access.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { hasSameContent, mergeMemory } from '@minnebo/domain/mergeMemory.js';
+import { hasSameContent, mergeMemory } from '@minnebo/domain/records/memory.js';
 import fc from 'fast-check';
 import { assertProperty } from './properties.js';
 
@@ -31,23 +31,23 @@ function mergeChanges(localChanges, remoteChanges, base = BASE) {
 
 describe('fields', () => {
   test('changes to different fields are both kept', () => {
-    const { memory } = mergeChanges({ body: 'local' }, { date: '2025-09-02' });
+    const { data: memory } = mergeChanges({ body: 'local' }, { date: '2025-09-02' });
 
     assert.deepEqual([memory.body, memory.date], ['local', '2025-09-02']);
   });
 
   test('titleSuggested follows the side whose title is kept', () => {
-    const { memory } = mergeChanges({ title: 'local', titleSuggested: false }, {});
+    const { data: memory } = mergeChanges({ title: 'local', titleSuggested: false }, {});
 
     assert.equal(memory.titleSuggested, false);
   });
 
   test('the remote value is kept when both sides changed a field', () => {
-    assert.equal(mergeChanges({ body: 'local' }, { body: 'remote' }).memory.body, 'remote');
+    assert.equal(mergeChanges({ body: 'local' }, { body: 'remote' }).data.body, 'remote');
   });
 
   test("media gets both sides' additions and removals", () => {
-    const { memory } = mergeChanges(
+    const { data: memory } = mergeChanges(
       { media: buildMedia('a', 'c') },
       { media: buildMedia('b', 'd') },
     );
@@ -56,7 +56,7 @@ describe('fields', () => {
   });
 });
 
-describe('needsConflictCopy', () => {
+describe('hasConflictCopy', () => {
   for (const [description, localChanges, remoteChanges, expected] of [
     ['different titles', { title: 'local' }, { title: 'remote' }, true],
     ['different bodies', { body: 'local' }, { body: 'remote' }, true],
@@ -65,21 +65,21 @@ describe('needsConflictCopy', () => {
     ['different media', { media: buildMedia('c') }, { media: buildMedia('d') }, false],
   ]) {
     test(`is ${expected} for ${description}`, () => {
-      assert.equal(mergeChanges(localChanges, remoteChanges).needsConflictCopy, expected);
+      assert.equal(mergeChanges(localChanges, remoteChanges).conflictCopy !== null, expected);
     });
   }
 
   test('is true for different media without a base', () => {
-    assert.equal(mergeChanges({ media: buildMedia('c') }, {}, null).needsConflictCopy, true);
+    assert.equal(mergeChanges({ media: buildMedia('c') }, {}, null).conflictCopy !== null, true);
   });
 
   test('is true whenever the merge drops a local body edit', () => {
     const remoteBodyArbitrary = fc.constantFrom('base', 'local', 'remote');
 
     assertProperty(remoteBodyArbitrary, fc.constantFrom(BASE, null), (body, base) => {
-      const { memory, needsConflictCopy } = mergeChanges({ body: 'local' }, { body }, base);
+      const { data: memory, conflictCopy } = mergeChanges({ body: 'local' }, { body }, base);
 
-      assert.equal(needsConflictCopy, memory.body !== 'local');
+      assert.equal(conflictCopy !== null, memory.body !== 'local');
     });
   });
 });
@@ -90,17 +90,19 @@ describe('visibility', () => {
     ['a local edit and remote privacy', { body: 'local' }, { isPrivate: true }, true, null],
     ['a local deletion', { deletedAt: EARLIER_TIME }, {}, false, EARLIER_TIME],
     ['a deletion and privacy', { deletedAt: EARLIER_TIME }, { isPrivate: true }, true, null],
+    ['a deletion and a remote edit', { deletedAt: LATER_TIME }, { body: 'remote' }, true, null],
+    ['an edit and a remote deletion', { body: 'local' }, { deletedAt: LATER_TIME }, true, null],
     ['two deletions', { deletedAt: LATER_TIME }, { deletedAt: EARLIER_TIME }, true, LATER_TIME],
   ]) {
     test(`is isPrivate ${isPrivate} and deletedAt ${deletedAt} after ${description}`, () => {
-      const { memory } = mergeChanges(localChanges, remoteChanges);
+      const { data: memory } = mergeChanges(localChanges, remoteChanges);
 
       assert.deepEqual([memory.isPrivate, memory.deletedAt], [isPrivate, deletedAt]);
     });
   }
 
   test('is private when the sides differ without a base', () => {
-    assert.equal(mergeChanges({ isPrivate: true }, {}, null).memory.isPrivate, true);
+    assert.equal(mergeChanges({ isPrivate: true }, {}, null).data.isPrivate, true);
   });
 });
 

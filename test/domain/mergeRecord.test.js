@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { mergeRecord, mergeYearbook } from '@minnebo/domain/mergeRecord.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { mergeYearbook } from '@minnebo/domain/records/yearbook.js';
 
 describe('recap', () => {
   const buildGenerated = (story, ...memoryIds) => ({
@@ -50,7 +51,7 @@ describe('recap', () => {
     ],
   ]) {
     test(title, () => {
-      assert.deepEqual(mergeRecord('recap', { base, local, remote }).data, expected);
+      assert.deepEqual(RECORD_TYPES.recap.merge({ base, local, remote }).data, expected);
     });
   }
 
@@ -58,14 +59,14 @@ describe('recap', () => {
     const sentBase = { ...base, sentAt: '2026-06-15T10:00:00.000Z' };
     const local = { ...buildGenerated('New', 'b'), sentAt: '2026-06-16T10:00:00.000Z' };
 
-    assert.deepEqual(mergeRecord('recap', { base: sentBase, local, remote: base }).data, local);
+    assert.deepEqual(RECORD_TYPES.recap.merge({ base: sentBase, local, remote: base }).data, local);
   });
 
   test('replaces an edited story that only one side has regenerated', () => {
     const edited = buildEdited('Edited', 'a', 'b');
     const local = buildGenerated('New', 'a');
 
-    assert.deepEqual(mergeRecord('recap', { base: edited, local, remote: edited }).data, local);
+    assert.deepEqual(RECORD_TYPES.recap.merge({ base: edited, local, remote: edited }).data, local);
   });
 });
 
@@ -116,7 +117,7 @@ describe('child', () => {
   test('takes each field from the side that changed it', () => {
     const versions = { base, local: { ...base, media: [] }, remote: { ...base, name: 'Mira Lo' } };
 
-    assert.deepEqual(mergeRecord('child', versions).data, {
+    assert.deepEqual(RECORD_TYPES.child.merge(versions).data, {
       name: 'Mira Lo',
       birthDate: '2025-03-14',
       media: [],
@@ -130,6 +131,6 @@ describe('child', () => {
       remote: { ...base, name: 'Remote' },
     };
 
-    assert.equal(mergeRecord('child', versions).data.name, 'Remote');
+    assert.equal(RECORD_TYPES.child.merge(versions).data.name, 'Remote');
   });
 });

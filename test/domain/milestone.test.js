@@ -7,7 +7,7 @@ import {
   isMilestoneSuggested,
   parseCustomMilestone,
 } from '@minnebo/domain/milestone.js';
-import { idSchema } from '@minnebo/domain/recordSchemas.js';
+import { idSchema } from '@minnebo/domain/records/fields.js';
 import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
 
 function findMilestone(standardKey) {

@@ -1,44 +1,31 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  canAddMemory,
-  canEditMemory,
-  canManageChild,
-  canWriteRecord,
-} from '@minnebo/domain/permissions.js';
+import { assertAllowed, isAllowed } from '@minnebo/domain/permissions.js';
 
 // A user who is not a member has no role.
-const ROLES = ['owner', 'contributor', 'viewer', undefined];
+const ROLES = ['owner', 'contributor', 'viewer', null];
 
-test('only the owner manages a child', () => {
-  assert.deepEqual(ROLES.filter(canManageChild), ['owner']);
-});
-
-test('the owner and contributors add memories', () => {
-  assert.deepEqual(ROLES.filter(canAddMemory), ['owner', 'contributor']);
-});
-
-for (const [isAuthor, expectedRoles] of [
-  [true, ['owner', 'contributor']],
-  [false, ['owner']],
+for (const [action, isAuthor, expectedRoles] of [
+  ['child.read', false, ['owner', 'contributor', 'viewer']],
+  ['child.contribute', false, ['owner', 'contributor']],
+  ['child.own', false, ['owner']],
+  ['child.delete', false, ['owner']],
+  ['member.manage', false, ['owner']],
+  ['memory.write', true, ['owner', 'contributor']],
+  ['memory.write', false, ['owner']],
+  ['child.write', true, ['owner']],
+  ['milestone.write', true, ['owner']],
+  ['recap.write', true, ['owner']],
+  ['yearbook.write', true, ['owner']],
+  ['letter.write', true, ['owner']],
 ]) {
-  test(`[${expectedRoles}] edit a memory when isAuthor is ${isAuthor}`, () => {
-    const roles = ROLES.filter((role) => canEditMemory({ role, isAuthor }));
-
-    assert.deepEqual(roles, expectedRoles);
-  });
-
-  test(`[${expectedRoles}] write a memory record when isAuthor is ${isAuthor}`, () => {
-    const roles = ROLES.filter((role) => canWriteRecord({ role, type: 'memory', isAuthor }));
+  test(`allows ${action} to [${expectedRoles}] when isAuthor is ${isAuthor}`, () => {
+    const roles = ROLES.filter((role) => isAllowed(action, { role, isAuthor }));
 
     assert.deepEqual(roles, expectedRoles);
   });
 }
 
-for (const type of ['child', 'milestone', 'recap', 'yearbook', 'letter']) {
-  test(`only the owner writes a ${type} record`, () => {
-    const roles = ROLES.filter((role) => canWriteRecord({ role, type, isAuthor: true }));
-
-    assert.deepEqual(roles, ['owner']);
-  });
-}
+test('assertAllowed throws forbidden', () => {
+  assert.throws(() => assertAllowed('child.delete', { role: 'viewer' }), { code: 'forbidden' });
+});

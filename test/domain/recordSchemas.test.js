@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { RECORD_SCHEMAS } from '@minnebo/domain/recordSchemas.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { buildMediaItem, buildMediaItems } from './mediaItems.js';
 
 const childId = '0198f3a2-7c1e-7abc-8def-0123456789ab';
@@ -57,27 +57,30 @@ const VALID_RECORDS = {
 };
 
 function listInvalidPaths(type, overrides) {
-  const { error } = RECORD_SCHEMAS[type].safeParse({ ...VALID_RECORDS[type], ...overrides });
+  const { error } = RECORD_TYPES[type].schema.safeParse({ ...VALID_RECORDS[type], ...overrides });
   return error?.issues.map((issue) => issue.path.join('.')) ?? [];
 }
 
 describe('records', () => {
   for (const [type, record] of Object.entries(VALID_RECORDS)) {
     test(`parsing a ${type} keeps only its synced fields`, () => {
-      assert.deepEqual(RECORD_SCHEMAS[type].parse({ ...record, syncState: 'pending' }), record);
+      assert.deepEqual(
+        RECORD_TYPES[type].schema.parse({ ...record, syncState: 'pending' }),
+        record,
+      );
     });
   }
 
   test('parsing a letter drops a plaintext title and body', () => {
     const letter = { ...VALID_RECORDS.letter, title: 'To Mira', body: 'Happy birthday' };
 
-    assert.deepEqual(RECORD_SCHEMAS.letter.parse(letter), VALID_RECORDS.letter);
+    assert.deepEqual(RECORD_TYPES.letter.schema.parse(letter), VALID_RECORDS.letter);
   });
 
   test('a yearbook covers a calendar year by default', () => {
     const yearbook = { ...VALID_RECORDS.yearbook, yearType: undefined };
 
-    assert.equal(RECORD_SCHEMAS.yearbook.parse(yearbook).yearType, 'calendar');
+    assert.equal(RECORD_TYPES.yearbook.schema.parse(yearbook).yearType, 'calendar');
   });
 
   for (const [type, field, description, value] of [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { addDays } from '@minnebo/domain/calendarDate.js';
-import { RECORD_SCHEMAS } from '@minnebo/domain/recordSchemas.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import {
   createClearedYearbook,
   decodeChapter,
@@ -75,7 +75,10 @@ describe('yearbook record', () => {
       const record = createClearedYearbook(KEY);
       record.chapters[0] = encodeChapter(1, edits);
 
-      assert.deepEqual(decodeChapter(RECORD_SCHEMAS.yearbook.parse(record).chapters[0]), edits);
+      assert.deepEqual(
+        decodeChapter(RECORD_TYPES.yearbook.schema.parse(record).chapters[0]),
+        edits,
+      );
     });
   }
 });

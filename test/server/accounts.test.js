@@ -9,7 +9,11 @@ import {
   signInClient,
 } from '../support/serverClient.js';
 import { buildMemory, buildReport } from '../support/serverFixtures.js';
-import { containsText, hasMediaEntry } from '../support/serverInspection.js';
+import {
+  containsText,
+  listMediaFiles,
+  waitForEmptyDeletionQueue,
+} from '../support/serverInspection.js';
 
 const server = await startTestServer();
 after(server.stopServer);
@@ -86,8 +90,8 @@ describe('DELETE /account/data', () => {
 
     await owner.fetchBody('DELETE', '/account/data');
 
-    assert.equal(hasMediaEntry(server, 'shared', childId), false);
-    assert.equal(hasMediaEntry(server, 'private', owner.id), false);
+    await waitForEmptyDeletionQueue(server);
+    assert.deepEqual(listMediaFiles(server, owner.id), []);
   });
 
   test('removes the members of owned children', async () => {
@@ -96,7 +100,9 @@ describe('DELETE /account/data', () => {
 
     await owner.fetchBody('DELETE', '/account/data');
 
-    assert.deepEqual((await viewer.fetchStatus()).children, [{ id: childId, status: 'removed' }]);
+    assert.deepEqual((await viewer.fetchStatus()).children, [
+      { id: childId, role: 'viewer', status: 'removed', profile: null },
+    ]);
   });
 
   test('leaves contributed memories with the owner', async () => {

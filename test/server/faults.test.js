@@ -12,7 +12,7 @@ import {
   signInClient,
 } from '../support/serverClient.js';
 import { buildChange, buildMemory } from '../support/serverFixtures.js';
-import { getMediaEntryPath, hasMediaEntry } from '../support/serverInspection.js';
+import { countMediaRows, waitForFileCount } from '../support/serverInspection.js';
 
 const DISK_FULL_BODY = { error: { code: 'internal_error', message: 'server storage is full' } };
 
@@ -61,7 +61,7 @@ test('a move on a full disk leaves the memory and its file in the source', async
 
   assert.deepEqual((await owner.pullRecord(childId, memory.id)).data, memory.data);
   assert.equal(await owner.downloadText(childId, memory.remoteKey), PHOTO_CONTENT);
-  assert.equal(hasMediaEntry(server, 'private', owner.id, memory.remoteKey), false);
+  assert.equal(countMediaRows(server, 'private'), 0);
 });
 
 test('an upload to a full disk leaves no file', async (testContext) => {
@@ -74,7 +74,7 @@ test('an upload to a full disk leaves no file', async (testContext) => {
   });
 
   assert.deepEqual([status, body], [507, DISK_FULL_BODY]);
-  assert.deepEqual(fs.readdirSync(getMediaEntryPath(server, 'shared', childId)), []);
+  await waitForFileCount(server, owner.id, 0);
 });
 
 test('an upload fails when a flush during its transfer fails', async (testContext) => {

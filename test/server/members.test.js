@@ -130,7 +130,14 @@ test('a member can leave', async () => {
 
   await member.fetchBody('DELETE', memberPath);
 
-  assert.deepEqual((await member.fetchStatus()).children, [{ id: childId, status: 'removed' }]);
+  assert.deepEqual((await member.fetchStatus()).children, [
+    {
+      id: childId,
+      role: 'contributor',
+      status: 'removed',
+      profile: { name: 'Mira', birthDate: '2025-03-14' },
+    },
+  ]);
 });
 
 test('repeating a removal succeeds', async () => {

@@ -17,7 +17,12 @@ import {
   buildReport,
   TIMESTAMP,
 } from '../support/serverFixtures.js';
-import { containsText, hasMediaEntry, startUpload } from '../support/serverInspection.js';
+import {
+  containsText,
+  listMediaFiles,
+  startUpload,
+  waitForEmptyDeletionQueue,
+} from '../support/serverInspection.js';
 
 const server = await startTestServer();
 after(server.stopServer);
@@ -122,7 +127,7 @@ describe('media', () => {
     await moveToPrivate(owner, memory);
 
     assert.equal(await owner.downloadText(null, memory.remoteKey), PHOTO_CONTENT);
-    assert.equal(hasMediaEntry(server, 'shared', childId, memory.remoteKey), false);
+    assert.equal(await owner.fetchMediaUrl(childId, memory.remoteKey), undefined);
   });
 
   test('survives a move and its reversal', async () => {
@@ -150,8 +155,8 @@ describe('media', () => {
 
     await moveToPrivate(owner, memory, { media: [] });
 
-    assert.equal(hasMediaEntry(server, 'shared', childId, memory.remoteKey), false);
-    assert.equal(hasMediaEntry(server, 'private', owner.id, memory.remoteKey), false);
+    await waitForEmptyDeletionQueue(server);
+    assert.deepEqual(listMediaFiles(server, owner.id), []);
   });
 
   test('the moved file replaces a partial upload with its key', async () => {
@@ -169,7 +174,7 @@ describe('media', () => {
     const memory = await owner.createPhotoMemory(childId, { isPrivate: true });
     const { remoteKey } = memory;
     const request = await startUpload(server, {
-      token: owner.token,
+      client: owner,
       childId,
       remoteKey,
       firstBytes: 'abc',
@@ -200,11 +205,14 @@ describe('shared storage', () => {
   test('holds nothing of a memory that was created private', async () => {
     const { owner, childId } = await createOwner(server);
 
-    await owner.createPhotoMemory(childId, { isPrivate: true, body: 'Created private' });
+    const memory = await owner.createPhotoMemory(childId, {
+      isPrivate: true,
+      body: 'Created private',
+    });
 
     assert.equal(containsText(server, 'private.db', 'Created private'), true);
     assert.equal(containsText(server, 'shared.db', 'Created private'), false);
-    assert.equal(hasMediaEntry(server, 'shared', childId), false);
+    assert.equal(containsText(server, 'shared.db', memory.remoteKey), false);
   });
 
   test('holds no text of a private memory that it rejected', async () => {

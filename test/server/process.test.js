@@ -6,10 +6,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
 import Database from 'better-sqlite3';
-import { createClient, createEmail } from '../support/serverClient.js';
+import { createClient, createEmail, PHOTO_CONTENT } from '../support/serverClient.js';
 import { buildChange } from '../support/serverFixtures.js';
 import { startInbox } from '../support/serverInbox.js';
-import { hasMediaEntry, startUpload, waitUntil } from '../support/serverInspection.js';
+import { startUpload, waitUntil } from '../support/serverInspection.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { signInByEmail } from '../support/serverRequests.js';
 
@@ -73,15 +73,17 @@ for (const memoryCount of [5, 10, 15, 20, 25]) {
     await server.stopProcess('SIGKILL');
     await writers;
 
-    const client = createClient((await startProcess(testContext, env)).url, session);
+    const { url } = await startProcess(testContext, env);
+    const client = createClient(url, session);
     const records = [...(await client.pullRecords(childId)), ...(await client.pullRecords(null))];
     for (const [memoryId, writeCount] of acknowledgedWriteCounts) {
       const copies = records.filter(({ id }) => id === memoryId);
       assert.equal(copies.length, 1);
       const { title, isPrivate, media } = copies[0].data;
-      const directory = isPrivate ? `private/${client.id}` : `shared/${childId}`;
       assert.ok(Number(title) >= writeCount, `write ${writeCount} of ${memoryId} was lost`);
-      assert.ok(hasMediaEntry(server, directory, media[0].remoteKey), `${memoryId} lost its file`);
+      const signedUrl = await client.fetchMediaUrl(isPrivate ? null : childId, media[0].remoteKey);
+      const response = await fetch(signedUrl.replace(env.PUBLIC_URL, url));
+      assert.equal(await response.text(), PHOTO_CONTENT);
     }
   });
 }
@@ -89,7 +91,7 @@ for (const memoryCount of [5, 10, 15, 20, 25]) {
 test('SIGTERM lets a running upload finish, then exits with code 0', async (testContext) => {
   const { server, owner, childId } = await startProcessWithOwner(testContext, createEnv());
   const request = await startUpload(server, {
-    token: owner.token,
+    client: owner,
     childId,
     remoteKey: randomUUID(),
     firstBytes: 'abc',

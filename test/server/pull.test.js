@@ -119,6 +119,7 @@ test("a member's status has their role and the owner's plan", async () => {
       revision: 1,
       ownerPlan: 'premium',
       sharedCloud: true,
+      earlierVisibility: null,
     },
   ]);
 });

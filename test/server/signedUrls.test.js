@@ -7,7 +7,7 @@ import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
 import { addMember, createOwner, getOutcome, PHOTO_CONTENT } from '../support/serverClient.js';
 import { buildChange, SERVER_NOW } from '../support/serverFixtures.js';
-import { getMediaEntryPath } from '../support/serverInspection.js';
+import { listMediaFiles } from '../support/serverInspection.js';
 import { sendRequest } from '../support/serverRequests.js';
 
 const clock = createFakeClock(SERVER_NOW);
@@ -138,8 +138,8 @@ test('a URL survives a restart', async () => {
 });
 
 test('does not reveal the path of a file that is missing from disk', async () => {
-  const { memory, url } = await createViewerUrl();
-  fs.rmSync(getMediaEntryPath(server, 'shared', memory.data.childId, memory.remoteKey));
+  const { owner, memory, url } = await createViewerUrl();
+  fs.rmSync(listMediaFiles(server, owner.id)[0]);
 
   const { body } = await sendRequest(url);
 

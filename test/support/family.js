@@ -1,5 +1,3 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { createInvite } from '../../src/services/family/invites.js';
 import { acceptInvite } from '../../src/services/family/membership.js';
 import { startApiServer } from './apiServer.js';
@@ -60,13 +58,6 @@ export async function joinOnNewDevice(server, { inviteCode }) {
   await joinWithCode(device, inviteCode);
   await syncDevice(device);
   return device;
-}
-
-/** Lists the files at any depth of the server's `media/<scope>/`. */
-export function listServerMedia({ dataDirectory }, scope) {
-  const scopeDirectory = path.join(dataDirectory, 'media', scope);
-  const entries = readdirSync(dataDirectory, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile() && entry.parentPath.startsWith(scopeDirectory));
 }
 
 /** Returns the signed URL of the device's last download. */

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -11,12 +11,27 @@ export function containsText({ dataDirectory }, fileName, text) {
   return readFileSync(path.join(dataDirectory, fileName)).includes(text);
 }
 
-export function getMediaEntryPath({ dataDirectory }, ...segments) {
-  return path.join(dataDirectory, 'media', ...segments);
+/** Lists the absolute path of each media file, or only of those that `uploaderId` has uploaded. */
+export function listMediaFiles({ dataDirectory }, uploaderId = '') {
+  const directory = path.join(dataDirectory, 'media', uploaderId);
+  if (!existsSync(directory)) return [];
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
 }
 
-export function hasMediaEntry(server, ...segments) {
-  return existsSync(getMediaEntryPath(server, ...segments));
+/** The server deletes files in the background. */
+export function waitForFileCount(server, uploaderId, fileCount) {
+  return waitUntil(() => listMediaFiles(server, uploaderId).length === fileCount);
+}
+
+export function waitForEmptyDeletionQueue(server) {
+  const sql = 'SELECT 1 FROM shared_released_paths UNION SELECT 1 FROM private_released_paths';
+  return waitUntil(() => !server.getDatabase().getStatement(sql).get());
+}
+
+export function countMediaRows(server, scope) {
+  return server.getDatabase().getStatement(`SELECT count(*) FROM ${scope}_media`).pluck().get();
 }
 
 /** Returns `logger` options that collect each log line in `entries`. */
@@ -34,7 +49,8 @@ export async function waitUntil(checkCondition) {
 }
 
 /** Sends only `firstBytes` of an upload, and returns the open request once they are on disk. */
-export async function startUpload(server, { token, childId, remoteKey, headers, firstBytes }) {
+export async function startUpload(server, { client, childId, remoteKey, headers, firstBytes }) {
+  const { token, id: uploaderId } = client;
   const request = http.request(`${server.url}/media/${remoteKey}?childId=${childId}`, {
     method: 'PUT',
     headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'image/jpeg', ...headers },
@@ -42,8 +58,11 @@ export async function startUpload(server, { token, childId, remoteKey, headers, 
   // Destroying the request emits an error, which tests cause on purpose.
   request.on('error', () => {});
   request.on('response', (response) => response.resume());
+  const countCopies = () =>
+    listMediaFiles(server, uploaderId).filter((file) => readFileSync(file).includes(firstBytes))
+      .length;
+  const copyCount = countCopies();
   request.write(firstBytes);
-  const partialPath = getMediaEntryPath(server, 'shared', childId, `${remoteKey}.part`);
-  await waitUntil(() => existsSync(partialPath) && readFileSync(partialPath).includes(firstBytes));
+  await waitUntil(() => countCopies() > copyCount);
   return request;
 }

@@ -1,12 +1,16 @@
+import { extractRecordData } from '@minnebo/domain/records/index.js';
 import { memoryTable } from '../../src/database/memories.js';
 import { purgeRecords, RECORD_TABLES, saveRecords } from '../../src/database/records.js';
+import { deleteChildSyncRows, rewindCursors } from '../../src/database/syncState.js';
 import { selectById } from '../../src/database/table.js';
+import { getChild } from '../../src/services/access.js';
 import { sendApiRequest } from '../../src/services/api.js';
+import { runInTransaction } from '../../src/services/journal.js';
 import { deleteReleasedFiles } from '../../src/services/media/files.js';
 import { importAsset } from '../../src/services/media/importing.js';
 import { saveMemory } from '../../src/services/memories.js';
 import { enableSync } from '../../src/services/sync/index.js';
-import { extractRecordData } from '../../src/services/sync/localRecords.js';
+import { enqueueWritableRows } from '../../src/services/sync/recovery.js';
 import { startApiServer } from './apiServer.js';
 import { addChild, createPhotoAsset } from './fixtures.js';
 import { createSyncedDevice, signInWithCode, syncDevice, syncDevices } from './sync.js';
@@ -33,6 +37,15 @@ export async function switchAccount(device, server, email) {
   await signInWithCode(device, server, email);
   await enableSync(device.context, { isAccountChangeConfirmed: true });
   await syncDevice(device);
+}
+
+/** Leaves the child's rows queued and without bases, as restoring an export on a new phone does. */
+export function discardSyncState(device, child) {
+  return runInTransaction(device.context, async (context) => {
+    await deleteChildSyncRows(context.database, child.id);
+    await rewindCursors(context.database, child.id);
+    await enqueueWritableRows(context, await getChild(context, child.id));
+  });
 }
 
 /** Returns every row of `type`, deleted memories included, in the order of their IDs. */

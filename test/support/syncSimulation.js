@@ -1,16 +1,21 @@
-import { getRecordScope } from '@minnebo/domain/scopes.js';
+import { getRecordScope } from '@minnebo/domain/records/index.js';
 import { isMemoryEditable } from '../../src/services/access.js';
 import { sendApiRequest } from '../../src/services/api.js';
 import { listChildren } from '../../src/services/children.js';
-import { runInTransaction } from '../../src/services/journal.js';
 import { deleteMemory, restoreMemory } from '../../src/services/memories.js';
-import { resetChildSyncState } from '../../src/services/sync/recovery.js';
 import { createDeferred } from '../fakes/deferred.js';
 import { registerCleanup } from './cleanup.js';
 import { addChild, addMemory, createPhotoAsset } from './fixtures.js';
 import { createEmail } from './serverClient.js';
 import { createSyncedDevice, joinFamily, syncDevice } from './sync.js';
-import { addPhoto, changeRole, editMemory, listRows, purgeRow } from './syncScenario.js';
+import {
+  addPhoto,
+  changeRole,
+  discardSyncState,
+  editMemory,
+  listRows,
+  purgeRow,
+} from './syncScenario.js';
 
 /**
  * Returns a family with new accounts: the owner's two phones, a contributor and a viewer.
@@ -121,8 +126,7 @@ export const USER_ACTIONS = {
     for (const content of listContent(memory)) family.expectedContent.delete(content);
     await purgeRow(device, 'memory', memory);
   }),
-  resetSyncState: ({ child }, device) =>
-    runInTransaction(device.context, (context) => resetChildSyncState(context, child.id)),
+  resetSyncState: ({ child }, device) => discardSyncState(device, child),
   async changeContributorRole({ devices: { owner, contributor } }, device, index) {
     const isDemotion = index === 0;
     contributor.wasDemoted ||= isDemotion;

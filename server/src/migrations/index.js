@@ -2,7 +2,16 @@ import accounts from './001-accounts.js';
 import family from './002-family.js';
 import recordStores from './003-record-stores.js';
 import reportsAndRefunds from './004-reports-and-refunds.js';
+import recordLayer from './005-record-layer.js';
+import mediaStore from './006-media-store.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
-export const MIGRATIONS = [accounts, family, recordStores, reportsAndRefunds];
+export const MIGRATIONS = [
+  accounts,
+  family,
+  recordStores,
+  reportsAndRefunds,
+  recordLayer,
+  mediaStore,
+];

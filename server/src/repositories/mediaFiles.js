@@ -1,53 +1,47 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, open } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 
-// An upload is written to `<remoteKey>.part`, and hard-linked to `<remoteKey>` once it is complete.
-// A complete file is never opened for writing, so scopes and backups can share its inode.
+// An upload is written at the path that it keeps for good. Its row says when it is complete.
 
 export const MEDIA_DIRECTORY_NAME = 'media';
 const WRITE_BUFFER_BYTES = 4 * 1024 ** 2;
 const FLUSH_INTERVAL_BYTES = 8 * 1024 ** 2;
-const PARTIAL_EXTENSION = '.part';
 
 export function hasMediaDirectory(dataDirectory) {
   return fs.existsSync(path.join(dataDirectory, MEDIA_DIRECTORY_NAME));
 }
 
-export function getPartitionDirectory(dataDirectory, { scope, id }) {
-  return path.join(dataDirectory, MEDIA_DIRECTORY_NAME, scope, id);
+/** Returns an unused path in the uploader's directory. No part of it comes from a request. */
+export function createMediaPath(uploaderId) {
+  return `${uploaderId}/${randomUUID()}`;
 }
 
-export function getMediaPath(dataDirectory, partition, remoteKey) {
-  return path.join(getPartitionDirectory(dataDirectory, partition), remoteKey);
-}
-
-export function getPartialPath(dataDirectory, partition, remoteKey) {
-  return getMediaPath(dataDirectory, partition, remoteKey) + PARTIAL_EXTENSION;
+export function resolveMediaPath({ mediaDirectory }, relativePath) {
+  return path.join(mediaDirectory, relativePath);
 }
 
 /** Writes `chunks` at `startOffset`, flushes them to disk and returns their byte count. */
-export async function writeChunks(partialPath, startOffset, chunks) {
-  if (startOffset === 0) {
-    await mkdir(path.dirname(partialPath), { recursive: true });
-    // After a crash, partialPath can share its inode with a complete file, so it is not truncated.
-    await rm(partialPath, { force: true });
-  }
-  const output = fs.createWriteStream(partialPath, {
-    flags: startOffset === 0 ? 'wx' : 'r+',
+export async function writeChunks(filePath, startOffset, chunks) {
+  const directory = path.dirname(filePath);
+  const isNewFile = startOffset === 0;
+  if (isNewFile) await mkdir(directory, { recursive: true });
+  const output = fs.createWriteStream(filePath, {
+    flags: isNewFile ? 'wx' : 'r+',
     start: startOffset,
     highWaterMark: WRITE_BUFFER_BYTES,
     flush: true,
   });
   const [descriptor] = await once(output, 'open');
   await pipeline(flushPeriodically(chunks, descriptor), output);
+  if (isNewFile) await Promise.all([directory, path.dirname(directory)].map(flushPath));
   return output.bytesWritten;
 }
 
-/** Replaces `targetPath`. It is synchronous so that it can run inside a transaction. */
 export function linkFile(sourcePath, targetPath) {
   fs.mkdirSync(path.dirname(targetPath), { recursive: true });
   fs.rmSync(targetPath, { force: true });
@@ -55,26 +49,13 @@ export function linkFile(sourcePath, targetPath) {
 }
 
 /** Calls fsync on a file or directory. */
-export function flushPath(entryPath) {
-  const descriptor = fs.openSync(entryPath, 'r');
+export async function flushPath(entryPath) {
+  const handle = await open(entryPath, 'r');
   try {
-    fs.fsyncSync(descriptor);
+    await handle.sync();
   } finally {
-    fs.closeSync(descriptor);
+    await handle.close();
   }
-}
-
-export async function listStoredPartitions(dataDirectory, scope) {
-  const names = await listEntryNames(path.join(dataDirectory, MEDIA_DIRECTORY_NAME, scope));
-  return names.map((id) => ({ scope, id }));
-}
-
-export async function listStoredFiles(dataDirectory, partition) {
-  const names = await listEntryNames(getPartitionDirectory(dataDirectory, partition));
-  return names.map((name) => ({
-    remoteKey: path.basename(name, PARTIAL_EXTENSION),
-    isPartial: name.endsWith(PARTIAL_EXTENSION),
-  }));
 }
 
 /**
@@ -95,13 +76,4 @@ async function* flushPeriodically(chunks, descriptor) {
     pendingFlush.catch(() => {});
   }
   await pendingFlush;
-}
-
-async function listEntryNames(directory) {
-  try {
-    return await readdir(directory);
-  } catch (error) {
-    if (error.code === 'ENOENT') return [];
-    throw error;
-  }
 }

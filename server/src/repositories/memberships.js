@@ -4,6 +4,13 @@ const SELECT_MEMBERSHIPS = `
     email, display_name AS displayName, language
   FROM memberships LEFT JOIN accounts ON accounts.id = account_id`;
 
+// Keeps the child's name and birth date as the member last saw them.
+const REVOKE_MEMBERSHIPS = `
+  UPDATE memberships SET status = 'removed', child_profile = (
+    SELECT json_object('name', data ->> 'name', 'birthDate', data ->> 'birthDate')
+    FROM shared_records WHERE shared_records.id = child_id AND partition_id = child_id
+  ) WHERE status <> 'removed'`;
+
 export function findMembership(database, id) {
   return database.getStatement(`${SELECT_MEMBERSHIPS} WHERE memberships.id = ?`).get(id);
 }
@@ -53,16 +60,26 @@ export function updateMembershipRole(database, id, role) {
 }
 
 export function revokeMembership(database, id) {
-  database.getStatement("UPDATE memberships SET status = 'removed' WHERE id = ?").run(id);
+  database.getStatement(`${REVOKE_MEMBERSHIPS} AND id = ?`).run(id);
 }
 
 export function revokeMembershipsOfChild(database, childId) {
-  const sql = "UPDATE memberships SET status = 'removed' WHERE child_id = ?";
-  database.getStatement(sql).run(childId);
+  database.getStatement(`${REVOKE_MEMBERSHIPS} AND child_id = ?`).run(childId);
+}
+
+export function activateMembership(database, accountId, childId) {
+  const sql = "UPDATE memberships SET status = 'active' WHERE account_id = ? AND child_id = ?";
+  database.getStatement(sql).run(accountId, childId);
+}
+
+export function clearChildProfiles(database, childId) {
+  database
+    .getStatement('UPDATE memberships SET child_profile = NULL WHERE child_id = ?')
+    .run(childId);
 }
 
 export function revokeNonOwnerMemberships(database) {
-  database.getStatement("UPDATE memberships SET status = 'removed' WHERE role <> 'owner'").run();
+  database.getStatement(`${REVOKE_MEMBERSHIPS} AND role <> 'owner'`).run();
 }
 
 export function deleteAllInvites(database) {

@@ -70,12 +70,41 @@ export function readRecordsJson(database, { partition, accountId, since }, limit
     .get({ partitionId: partition.id, accountId, since, limit });
 }
 
-export function listSentRecapsOfMemory(database, childId, memoryId) {
+export function listRecordIds(database, partition) {
+  const sql = 'SELECT id FROM {scope}_records WHERE partition_id = ? AND data IS NOT NULL';
+  return database.getScopedStatement(partition.scope, sql).pluck().all(partition.id);
+}
+
+/** Counts the undeleted memories that the owner can read. */
+export function countMemoriesOfChild(database, ownerId, childId) {
   const sql = `
-    SELECT ${RECORD_COLUMNS} FROM shared_records INDEXED BY shared_recaps
-    WHERE partition_id = ? AND type = 'recap'
-      AND ? IN (SELECT value FROM json_each(data, '$.memoryIds'))`;
-  return database.getStatement(sql).all(childId, memoryId).map(parseRecord);
+    SELECT (
+      SELECT count(data) FROM shared_records WHERE partition_id = :childId AND type = 'memory'
+    ) + (
+      SELECT count(*) FROM private_records WHERE partition_id = :ownerId AND type = 'memory'
+        AND deleted_at IS NULL AND data ->> 'childId' = :childId
+    )`;
+  return database.getStatement(sql).pluck().get({ ownerId, childId });
+}
+
+/** `deletedAt` is when the server received the deletion, or null. */
+export function setRecordDeletedAt(database, partition, id, deletedAt) {
+  const sql = 'UPDATE private_records SET deleted_at = ? WHERE id = ? AND partition_id = ?';
+  database.getStatement(sql).run(deletedAt, id, partition.id);
+}
+
+export function listRecordsDeletedBefore(database, cutoffMs, limit) {
+  const sql = `
+    SELECT ${RECORD_COLUMNS}, partition_id AS partitionId FROM private_records
+    WHERE deleted_at <= ? LIMIT ?`;
+  return database.getStatement(sql).all(cutoffMs, limit).map(parseRecord);
+}
+
+export function listDeletedRecordsOfChild(database, accountId, childId) {
+  const sql = `
+    SELECT ${RECORD_COLUMNS} FROM private_records
+    WHERE partition_id = ? AND deleted_at IS NOT NULL AND data ->> 'childId' = ?`;
+  return database.getStatement(sql).all(accountId, childId).map(parseRecord);
 }
 
 /** Returns the deleted records. */

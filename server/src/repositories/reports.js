@@ -44,6 +44,16 @@ export function findReportedMemory(database, memoryId) {
   return database.getStatement(sql).get({ memoryId });
 }
 
+export function deleteReportsOfChild(database, childId) {
+  const sql = `
+    DELETE FROM reports WHERE :childId IN (
+      SELECT partition_id FROM shared_records WHERE id = memory_id
+      UNION ALL
+      SELECT data ->> 'childId' FROM private_records WHERE id = memory_id
+    )`;
+  database.getStatement(sql).run({ childId });
+}
+
 export function deleteReport(database, id) {
   database.getStatement('DELETE FROM reports WHERE id = ?').run(id);
 }

@@ -2,6 +2,34 @@ export function getServerEpoch(database) {
   return database.getStatement('SELECT epoch FROM server_state').pluck().get();
 }
 
+/** Records where the current epoch ends in each partition, and starts a new one. */
 export function renewServerEpoch(database) {
+  // A purged child has no partition, and no device has a later revision of it.
+  const sql = `
+    INSERT INTO restore_points (partition_id, epoch, revision)
+    SELECT id, epoch, revision FROM private_partitions, server_state
+    UNION ALL
+    SELECT id, epoch, coalesce(revision, ${Number.MAX_SAFE_INTEGER})
+    FROM children LEFT JOIN shared_partitions USING (id), server_state WHERE true
+    ON CONFLICT DO NOTHING`;
+  database.getStatement(sql).run();
   database.getStatement('UPDATE server_state SET epoch = lower(hex(randomblob(16)))').run();
+}
+
+/** Returns `{ childId, epoch, revision }` for the account's partitions. The private one has no child. */
+export function listRestorePoints(database, accountId) {
+  const sql = `
+    SELECT NULL AS childId, epoch, revision FROM restore_points WHERE partition_id = :accountId
+    UNION ALL
+    SELECT child_id, epoch, revision FROM memberships JOIN restore_points ON partition_id = child_id
+    WHERE account_id = :accountId`;
+  return database.getStatement(sql).all({ accountId });
+}
+
+/** Gives every deleted memory and child its whole retention time again. */
+export function restartRetention(database) {
+  for (const table of ['private_records', 'children']) {
+    const sql = `UPDATE ${table} SET deleted_at = unixepoch() * 1000 WHERE deleted_at IS NOT NULL`;
+    database.getStatement(sql).run();
+  }
 }

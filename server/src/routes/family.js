@@ -1,13 +1,12 @@
-import { idSchema } from '@minnebo/domain/recordSchemas.js';
 import {
   childReferenceSchema,
+  idParameterSchema,
   inviteRequestSchema,
   joinRequestSchema,
   MAX_REPORT_THUMBNAIL_LENGTH,
   memberUpdateSchema,
   reportSchema,
 } from '@minnebo/domain/requestSchemas.js';
-import { z } from 'zod';
 import { renderInvitePage } from '../mail/invitePage.js';
 import { createInvite, joinChild } from '../services/invites.js';
 import { changeMemberRole, listMembers, removeMember } from '../services/members.js';
@@ -24,7 +23,6 @@ const REPORT_OPTIONS = {
   bodyLimit: 2 * MAX_REPORT_THUMBNAIL_LENGTH,
   config: { isPublic: true, hasStrictLimit: true },
 };
-const idParameterSchema = z.object({ id: idSchema });
 
 export async function registerFamilyRoutes(server) {
   const { context } = server;

@@ -1,7 +1,8 @@
 import send from '@fastify/send';
 import { AppError } from '@minnebo/domain/errors.js';
 import { mediaUrlRequestSchema } from '@minnebo/domain/requestSchemas.js';
-import { createSignedUrls, resolveSignedUrl } from '../services/signedUrls.js';
+import { listMissingFiles } from '../services/media/missingFiles.js';
+import { createSignedUrls, resolveSignedUrl } from '../services/media/signedUrls.js';
 import { parseInput } from '../utils/parseInput.js';
 
 const SEND_OPTIONS = { cacheControl: false, contentType: false, highWaterMark: 1024 ** 2 };
@@ -18,10 +19,15 @@ export async function registerMediaRoutes(server) {
     urls: createSignedUrls(context, accountId, parseInput(mediaUrlRequestSchema, body)),
   }));
 
+  server.get('/media/missing', ({ accountId }) => ({
+    files: listMissingFiles(context, accountId),
+  }));
+
   server.get('/media/:remoteKey', { config: { isPublic: true } }, async (request, reply) => {
     const { remoteKey } = request.params;
-    const { directory, contentType } = resolveSignedUrl(context, remoteKey, request.query);
-    const file = await send(request.raw, remoteKey, { ...SEND_OPTIONS, root: directory });
+    const { path, contentType } = resolveSignedUrl(context, remoteKey, request.query);
+    const root = context.config.mediaDirectory;
+    const file = await send(request.raw, path, { ...SEND_OPTIONS, root });
     // The library's own 404 error names the path on disk.
     if (file.statusCode === 404) throw new AppError('not_found', `file ${remoteKey} was not found`);
     if (file.type === 'error') {

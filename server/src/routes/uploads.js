@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { contentTypeSchema, idSchema } from '@minnebo/domain/recordSchemas.js';
+import { contentTypeSchema, idSchema } from '@minnebo/domain/records/fields.js';
 import { z } from 'zod';
-import { uploadMedia } from '../services/uploads.js';
+import { uploadMedia } from '../services/media/uploads.js';
 import { parseInput } from '../utils/parseInput.js';
 
 const CONTENT_RANGE_PATTERN = /^bytes (\d+)-(\d+)\/(\d+)$/;

@@ -1,6 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { canAddMemory, canManageChild, canWriteRecord } from '@minnebo/domain/permissions.js';
-import { findChild } from '../repositories/children.js';
+import { assertAllowed, isAllowed } from '@minnebo/domain/permissions.js';
+import { findChild, listChildrenOfAccount } from '../repositories/children.js';
+import { listReferencingRecords } from '../repositories/mediaReferences.js';
+import { findMediaRow } from '../repositories/mediaRows.js';
 import { findMembership, findRoleAndStatus } from '../repositories/memberships.js';
 import {
   getPrivatePartition,
@@ -20,26 +22,25 @@ export function authorizePrivateScope(database, accountId) {
   return { accountId, partition, role: 'owner' };
 }
 
-/** Authorizes reading the child's partition or, without `childId`, the caller's private one. */
-export function authorizeRead(database, accountId, childId) {
+/** Authorizes `action` on the child's partition or, without `childId`, the caller's private one. */
+export function authorizeAction(database, accountId, childId, action) {
   if (!childId) return authorizePrivateScope(database, accountId);
   const membership = findRoleAndStatus(database, accountId, childId);
   if (!membership) throw new AppError('not_found', `child ${childId} was not found`);
   if (membership.status !== 'active') {
     throw new AppError('access_removed', `access to child ${childId} was removed`);
   }
+  assertAllowed(action, membership);
   return { accountId, partition: getSharedPartition(childId), role: membership.role };
 }
 
-export function authorizeWrite(database, accountId, childId) {
-  const access = authorizeRead(database, accountId, childId);
-  assertPermitted(canAddMemory(access.role), access.role, `write to child ${childId}`);
-  return access;
-}
-
-export function authorizeOwner(database, accountId, childId) {
-  const access = authorizeRead(database, accountId, childId);
-  assertPermitted(canManageChild(access.role), access.role, `manage child ${childId}`);
+/** Only a member who may write a record can supply a file that the record lacks. */
+export function authorizeUpload(database, accountId, { childId, remoteKey }) {
+  const access = authorizeAction(database, accountId, childId, 'child.contribute');
+  if (findMediaRow(database, access.partition, remoteKey)?.isComplete) return access;
+  for (const record of listReferencingRecords(database, access.partition, remoteKey)) {
+    authorizeRecordWrite(access, record);
+  }
   return access;
 }
 
@@ -47,38 +48,63 @@ export function authorizeOwner(database, accountId, childId) {
 export function authorizeChildCreation(database, accountId, childId) {
   const child = findChild(database, childId);
   if (!child) return { accountId, partition: getSharedPartition(childId), role: 'owner' };
-  if (child.ownerId === null || !findRoleAndStatus(database, accountId, childId)) {
+  const isDeleted = child.ownerId === null || child.deletedAt !== null;
+  if (isDeleted || !findRoleAndStatus(database, accountId, childId)) {
     throw new AppError('child_id_conflict', `childId ${childId} is already in use`);
   }
-  return authorizeWrite(database, accountId, childId);
+  return authorizeAction(database, accountId, childId, 'child.contribute');
 }
 
-/** Returns the caller's access to `partition`, or null. */
-export function findAccess(database, accountId, partition) {
+/** A deleted child has no active member, so its `ownerId` decides. */
+export function authorizeChildRestore(database, accountId, childId) {
+  if (findChild(database, childId)?.ownerId === accountId) return;
+  throw new AppError('not_found', `child ${childId} was not found`);
+}
+
+/** Returns the caller's access to `partition`, in which `role` is null if there is none. */
+export function getAccess(database, accountId, partition) {
   if (partition.scope === 'private') {
-    return partition.id === accountId ? { accountId, partition, role: 'owner' } : null;
+    return { accountId, partition, role: partition.id === accountId ? 'owner' : null };
   }
   const membership = findRoleAndStatus(database, accountId, partition.id);
-  return membership?.status === 'active' ? { accountId, partition, role: membership.role } : null;
+  return { accountId, partition, role: membership?.status === 'active' ? membership.role : null };
+}
+
+export function listReadablePartitions(database, accountId) {
+  const children = listChildrenOfAccount(database, accountId);
+  return [
+    getPrivatePartition(accountId),
+    ...children.filter(({ status }) => status === 'active').map(({ id }) => getSharedPartition(id)),
+  ];
 }
 
 /** Returns the caller's access to the partition from which a move takes its record. */
 export function authorizeMoveSource(database, { accountId, partition }, childId) {
   const sourcePartition =
     partition.scope === 'shared' ? getPrivatePartition(accountId) : getSharedPartition(childId);
-  const access = findAccess(database, accountId, sourcePartition);
-  if (!access) throw new AppError('forbidden', `caller is not a member of child ${childId}`);
+  const access = getAccess(database, accountId, sourcePartition);
+  assertAllowed('child.read', access);
   return access;
 }
 
-export function authorizeRecordWrite({ accountId, role }, { type, id, authorId }) {
-  const isPermitted = canWriteRecord({ role, type, isAuthor: authorId === accountId });
-  assertPermitted(isPermitted, role, `write ${type} ${id}`);
+export function authorizeRecordWrite({ accountId, partition, role }, { type, authorId }) {
+  if (partition.scope === 'private') return;
+  assertAllowed(`${type}.write`, { role, isAuthor: authorId === accountId });
+}
+
+/** An author who has lost the right to hide a record learns that the family still has it. */
+export function authorizeRecordHiding(access, record) {
+  const { accountId, role } = access;
+  const isAuthor = record.authorId === accountId;
+  if (isAuthor && !isAllowed(`${record.type}.write`, { role, isAuthor })) {
+    throw new AppError('still_shared', `role ${role} cannot hide ${record.type} ${record.id}`);
+  }
+  authorizeRecordWrite(access, record);
 }
 
 /** Only an owner names another author, which uploading a journal after a restore needs. */
-export function resolveAuthorId({ accountId, role }, requestedAuthorId) {
-  return canManageChild(role) && requestedAuthorId ? requestedAuthorId : accountId;
+export function resolveAuthorId(access, requestedAuthorId) {
+  return requestedAuthorId && isAllowed('child.own', access) ? requestedAuthorId : access.accountId;
 }
 
 /** Returns the membership. With `isSelfAllowed`, a member can act on their own. */
@@ -88,13 +114,10 @@ export function authorizeMembershipChange(database, accountId, membershipId, { i
   if (!membership || !findRoleAndStatus(database, accountId, membership.childId)) {
     throw new AppError('not_found', `membership ${membershipId} was not found`);
   }
-  const { role } = authorizeRead(database, accountId, membership.childId);
   const isSelf = isSelfAllowed && membership.accountId === accountId;
-  assertPermitted(canManageChild(role) || isSelf, role, `change membership ${membershipId}`);
-  assertPermitted(membership.role !== 'owner', role, "change the owner's membership");
+  authorizeAction(database, accountId, membership.childId, isSelf ? 'child.read' : 'member.manage');
+  if (membership.role === 'owner') {
+    throw new AppError('forbidden', `membership ${membershipId} is the owner's`);
+  }
   return membership;
-}
-
-function assertPermitted(isPermitted, role, action) {
-  if (!isPermitted) throw new AppError('forbidden', `role ${role} cannot ${action}`);
 }

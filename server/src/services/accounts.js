@@ -16,8 +16,7 @@ import {
 import { deleteReportsOfAccount } from '../repositories/reports.js';
 import { deleteSignInState } from '../repositories/signInStates.js';
 import { authorizePrivateScope } from './access.js';
-import { deleteChild } from './children.js';
-import { runMediaTransaction } from './mediaTransaction.js';
+import { purgeChild } from './children.js';
 import { createToken } from './tokens.js';
 
 export const DEFAULT_LANGUAGE = 'en';
@@ -46,13 +45,12 @@ export function updateProfile({ database }, accountId, fields) {
 /** Memories that the account contributed to other owners' children stay with those owners. */
 export function deleteAccountData(context, accountId) {
   const { database } = context;
-  return runMediaTransaction(context, (transaction) => {
+  return database.runTransaction(() => {
     const { partition } = authorizePrivateScope(database, accountId);
     for (const child of listChildrenOfAccount(database, accountId)) {
-      if (child.ownerId === accountId) deleteChild(transaction, child.id, accountId);
+      if (child.ownerId === accountId) purgeChild(context, child.id, accountId);
     }
     deletePartition(database, partition);
-    transaction.deletedPartitions.push(partition);
     deleteAppliedChanges(database, accountId);
     deleteReportsOfAccount(database, accountId);
     deleteSignInState(database, findAccount(database, accountId).email);

@@ -3,16 +3,11 @@ import { cp, mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/prom
 import path from 'node:path';
 import { DATABASE_FILES, withDatabase } from '../repositories/database.js';
 import { lockDataDirectory } from '../repositories/dataDirectory.js';
-import {
-  flushPath,
-  getMediaPath,
-  linkFile,
-  MEDIA_DIRECTORY_NAME,
-} from '../repositories/mediaFiles.js';
-import { deleteIncompleteMediaRows, iterateCompleteMediaRows } from '../repositories/mediaRows.js';
+import { flushPath, linkFile, MEDIA_DIRECTORY_NAME } from '../repositories/mediaFiles.js';
+import { deleteIncompleteMediaRows, iterateCompleteMediaPaths } from '../repositories/mediaRows.js';
 import { deleteAllInvites, revokeNonOwnerMemberships } from '../repositories/memberships.js';
 import { SCOPES } from '../repositories/partitions.js';
-import { renewServerEpoch } from '../repositories/serverState.js';
+import { renewServerEpoch, restartRetention } from '../repositories/serverState.js';
 import { deleteAllSignInStates } from '../repositories/signInStates.js';
 import { deleteAllTokens } from '../repositories/tokens.js';
 
@@ -83,11 +78,10 @@ async function createSnapshot(database, dataDirectory, snapshotDirectory) {
 
 function linkMediaFiles(database, dataDirectory, snapshotDirectory) {
   for (const scope of SCOPES) {
-    for (const { partitionId, remoteKey } of iterateCompleteMediaRows(database, scope)) {
-      const partition = { scope, id: partitionId };
+    for (const mediaPath of iterateCompleteMediaPaths(database, scope)) {
       linkFile(
-        getMediaPath(dataDirectory, partition, remoteKey),
-        getMediaPath(snapshotDirectory, partition, remoteKey),
+        path.join(dataDirectory, MEDIA_DIRECTORY_NAME, mediaPath),
+        path.join(snapshotDirectory, MEDIA_DIRECTORY_NAME, mediaPath),
       );
     }
   }
@@ -100,7 +94,7 @@ async function copyEntries(sourceDirectory, targetDirectory) {
     });
   }
   for (const name of await readdir(targetDirectory, { recursive: true })) {
-    flushPath(path.join(targetDirectory, name));
+    await flushPath(path.join(targetDirectory, name));
   }
 }
 
@@ -113,6 +107,7 @@ function assertIntegrity({ connection }) {
 function revokeRestoredAccess(database) {
   return database.runTransaction(() => {
     renewServerEpoch(database);
+    restartRetention(database);
     deleteAllTokens(database);
     deleteAllSignInStates(database);
     deleteAllInvites(database);
@@ -131,5 +126,5 @@ async function replaceEntries(stagingDirectory, dataDirectory) {
   for (const name of ENTRY_NAMES) {
     await rename(path.join(stagingDirectory, name), path.join(dataDirectory, name));
   }
-  flushPath(dataDirectory);
+  await flushPath(dataDirectory);
 }

@@ -1,15 +1,33 @@
-import { listRemoteKeys } from '@minnebo/domain/media.js';
+import { RETENTION_MS } from '@minnebo/domain/retention.js';
 import { v7 as createUuid } from 'uuid';
-import { insertChild, markChildDeleted } from '../repositories/children.js';
-import { insertOwnerMembership, revokeMembershipsOfChild } from '../repositories/memberships.js';
+import {
+  insertChild,
+  listChildrenOfAccount,
+  markChildPurged,
+  setChildDeletedAt,
+} from '../repositories/children.js';
+import {
+  activateMembership,
+  clearChildProfiles,
+  insertOwnerMembership,
+  revokeMembershipsOfChild,
+} from '../repositories/memberships.js';
 import {
   deletePartition,
   getPrivatePartition,
   getSharedPartition,
   insertPartition,
 } from '../repositories/partitions.js';
-import { deletePrivateRecordsOfChild } from '../repositories/records.js';
-import { releaseMedia } from './mediaReferences.js';
+import {
+  countMemoriesOfChild,
+  deletePrivateRecordsOfChild,
+  findRecord,
+} from '../repositories/records.js';
+import { deleteReportsOfChild } from '../repositories/reports.js';
+import { formatTimestamp } from '../utils/time.js';
+import { authorizeAction, authorizeChildRestore } from './access.js';
+import { updateMediaReferences } from './media/references.js';
+import { runRecordTransaction } from './sync/recordTransaction.js';
 
 export function createChild({ database, getNowMs }, childId, ownerId) {
   insertChild(database, childId, ownerId);
@@ -22,15 +40,55 @@ export function createChild({ database, getNowMs }, childId, ownerId) {
   });
 }
 
+/** `purgeAt` is null unless the child is deleted. */
+export function listOwnedChildren({ database }, accountId) {
+  return listChildrenOfAccount(database, accountId)
+    .filter((child) => child.ownerId === accountId)
+    .map(({ id, deletedAt }) => ({
+      id,
+      name: findRecord(database, getSharedPartition(id), id).data.name,
+      memoryCount: countMemoriesOfChild(database, accountId, id),
+      purgeAt: deletedAt && formatTimestamp(deletedAt + RETENTION_MS),
+    }));
+}
+
+export function deleteOwnedChild(context, accountId, childId) {
+  return runRecordTransaction(context, (transaction) => {
+    authorizeAction(context.database, accountId, childId, 'child.delete');
+    return { revision: deleteChild(transaction, childId) };
+  });
+}
+
+/** Removes every member, and keeps the records until `purgeChild`. Returns the deletion's revision. */
+export function deleteChild({ database, getNowMs, revisionCounter }, childId) {
+  revokeMembershipsOfChild(database, childId);
+  deleteReportsOfChild(database, childId);
+  setChildDeletedAt(database, childId, getNowMs());
+  return revisionCounter.incrementRevision(getSharedPartition(childId));
+}
+
+/** Only the owner gets the child back. Restoring a child that is not deleted changes nothing else. */
+export function restoreChild(context, accountId, childId) {
+  const { database } = context;
+  return runRecordTransaction(context, ({ revisionCounter }) => {
+    authorizeChildRestore(database, accountId, childId);
+    setChildDeletedAt(database, childId, null);
+    activateMembership(database, accountId, childId);
+    revisionCounter.incrementRevision(getSharedPartition(childId));
+  });
+}
+
 /** Leaves no tombstones: every device learns of the deletion from the `removed` status. */
-export function deleteChild(transaction, childId, ownerId) {
-  const { database } = transaction;
-  const partition = getSharedPartition(childId);
-  deletePartition(database, partition);
-  transaction.deletedPartitions.push(partition);
-  for (const record of deletePrivateRecordsOfChild(database, ownerId, childId)) {
-    releaseMedia(transaction, getPrivatePartition(ownerId), listRemoteKeys(record.data));
+export function purgeChild(context, childId, ownerId) {
+  const { database } = context;
+  deletePartition(database, getSharedPartition(childId));
+  for (const { id, data } of deletePrivateRecordsOfChild(database, ownerId, childId)) {
+    updateMediaReferences(context, getPrivatePartition(ownerId), id, {
+      previousData: data,
+      data: null,
+    });
   }
   revokeMembershipsOfChild(database, childId);
-  markChildDeleted(database, childId);
+  clearChildProfiles(database, childId);
+  markChildPurged(database, childId);
 }

@@ -4,7 +4,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { INVITE_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
 import { v7 as createUuid } from 'uuid';
-import { markChildShared } from '../repositories/children.js';
+import { findChild, markChildShared } from '../repositories/children.js';
 import {
   acceptInvite,
   findMembershipByCode,
@@ -13,9 +13,11 @@ import {
   listMemberships,
 } from '../repositories/memberships.js';
 import { DAY_MS, formatTimestamp } from '../utils/time.js';
-import { authorizeOwner } from './access.js';
+import { authorizeAction } from './access.js';
 import { getEntitlement } from './entitlements.js';
 import { assertBelowHourlyLimit, recordAttempt } from './hourlyLimits.js';
+import { hideEarlierRecords } from './sync/earlierRecords.js';
+import { runRecordTransaction } from './sync/recordTransaction.js';
 
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
 const FAILED_JOIN_LIMIT = { name: 'failed join count', maxCount: 10 };
@@ -31,10 +33,11 @@ export function formatInvite({ config }, { id, inviteCode, inviteExpiresAt }) {
   return { id, inviteCode, inviteUrl, expiresAt: formatTimestamp(inviteExpiresAt) };
 }
 
-export function createInvite(context, accountId, { childId, role }) {
+/** `earlierVisibility` counts only in the child's first invite. */
+export function createInvite(context, accountId, { childId, role, earlierVisibility = null }) {
   const { database, getNowMs } = context;
-  return database.runTransaction(() => {
-    authorizeOwner(database, accountId, childId);
+  return runRecordTransaction(context, (transaction) => {
+    authorizeAction(database, accountId, childId, 'member.manage');
     assertBelowMemberLimit(context, accountId, childId);
     const createdAt = getNowMs();
     const invite = {
@@ -46,7 +49,10 @@ export function createInvite(context, accountId, { childId, role }) {
       createdAt,
     };
     insertInvite(database, invite);
-    markChildShared(database, childId);
+    if (!findChild(database, childId).isShared) {
+      markChildShared(database, childId, earlierVisibility);
+      if (earlierVisibility === 'private') hideEarlierRecords(transaction, childId, accountId);
+    }
     return formatInvite(context, invite);
   });
 }

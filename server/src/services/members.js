@@ -1,17 +1,17 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { canManageChild } from '@minnebo/domain/permissions.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
 import {
   listMemberships,
   revokeMembership,
   updateMembershipRole,
 } from '../repositories/memberships.js';
-import { authorizeMembershipChange, authorizeRead } from './access.js';
+import { authorizeAction, authorizeMembershipChange } from './access.js';
 import { formatInvite } from './invites.js';
 
 export function listMembers(context, accountId, childId) {
-  const { role } = authorizeRead(context.database, accountId, childId);
+  const access = authorizeAction(context.database, accountId, childId, 'child.read');
   const memberships = listMemberships(context.database, childId, context.getNowMs());
-  if (canManageChild(role)) {
+  if (isAllowed('member.manage', access)) {
     return memberships.map((membership) => formatMemberForOwner(context, membership));
   }
   return memberships.filter(({ status }) => status !== 'invited').map(formatMember);

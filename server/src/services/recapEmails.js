@@ -2,12 +2,12 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { buildRecapMessage, MAX_THUMBNAIL_COUNT } from '../mail/recapMessage.js';
-import { getMediaPath } from '../repositories/mediaFiles.js';
-import { findMediaRow } from '../repositories/mediaRows.js';
+import { resolveMediaPath } from '../repositories/mediaFiles.js';
+import { findReadableMediaRow } from '../repositories/mediaRows.js';
 import { listMemberships } from '../repositories/memberships.js';
 import { hasRecapDelivery, insertRecapDelivery } from '../repositories/recapDeliveries.js';
 import { findRecord } from '../repositories/records.js';
-import { authorizeOwner } from './access.js';
+import { authorizeAction } from './access.js';
 
 // thumbnailKey can name any upload, and a mail server rejects an oversized message.
 const MAX_THUMBNAIL_BYTES = 2 * 1024 ** 2;
@@ -20,7 +20,7 @@ export function emailRecap(context, accountId, target) {
 
 async function sendPendingMessages(context, accountId, { childId, recapId }) {
   const { database, mailer } = context;
-  const { partition } = authorizeOwner(database, accountId, childId);
+  const { partition } = authorizeAction(database, accountId, childId, 'recap.write');
   const recap = findRecord(database, partition, recapId);
   if (recap?.type !== 'recap' || !recap.data) {
     throw new AppError('not_found', `sent recap ${recapId} was not found`);
@@ -61,17 +61,17 @@ function assertAllDelivered(recipients, outcomes) {
 
 /** Prefers each memory's first thumbnail, so that one occasion does not fill the message. */
 function listThumbnailPaths({ database, config }, partition, memoryIds) {
-  const keysByMemory = memoryIds.map((memoryId) => {
+  const rowsByMemory = memoryIds.map((memoryId) => {
     const media = findRecord(database, partition, memoryId)?.data?.media ?? [];
     return media
-      .map(({ thumbnailKey }) => thumbnailKey)
-      .filter((remoteKey) => isAttachable(findMediaRow(database, partition, remoteKey)));
+      .map(({ thumbnailKey }) => findReadableMediaRow(database, partition, thumbnailKey))
+      .filter(isAttachable);
   });
-  const firstKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(0, 1));
-  const otherKeys = keysByMemory.flatMap((remoteKeys) => remoteKeys.slice(1));
-  return [...sampleEvenly(firstKeys, MAX_THUMBNAIL_COUNT), ...otherKeys]
+  const firstRows = rowsByMemory.flatMap((rows) => rows.slice(0, 1));
+  const otherRows = rowsByMemory.flatMap((rows) => rows.slice(1));
+  return [...sampleEvenly(firstRows, MAX_THUMBNAIL_COUNT), ...otherRows]
     .slice(0, MAX_THUMBNAIL_COUNT)
-    .map((remoteKey) => getMediaPath(config.dataDirectory, partition, remoteKey));
+    .map((row) => resolveMediaPath(config, row.path));
 }
 
 function isAttachable(row) {

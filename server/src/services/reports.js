@@ -26,8 +26,8 @@ export function submitReport(context, accountId, report) {
 /** A report that was queued offline must not bring deleted content back to the server. */
 function isContentDeleted(database, { memoryId, content }) {
   const memory = findReportedMemory(database, memoryId);
-  if (memory) return Boolean(memory.isPurged);
-  return findChild(database, content.childId)?.ownerId === null;
+  const child = findChild(database, memory?.childId ?? content.childId);
+  return Boolean(memory?.isPurged || child?.deletedAt) || (!memory && child?.ownerId === null);
 }
 
 function assertBelowReportLimit({ database, getNowMs }, accountId) {

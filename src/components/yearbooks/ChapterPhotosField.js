@@ -1,4 +1,4 @@
-import { MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/recordSchemas.js';
+import { MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/records/fields.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listIds } from '../../utils/collections.js';

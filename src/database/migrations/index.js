@@ -5,9 +5,10 @@ import collections from './002-collections.js';
 import letters from './003-letters.js';
 import sync from './004-sync.js';
 import family from './005-family.js';
+import recordLayer from './006-record-layer.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
-const MIGRATIONS = [journal, collections, letters, sync, family];
+const MIGRATIONS = [journal, collections, letters, sync, family, recordLayer];
 
 export async function applyMigrations(connection) {
   const { user_version: schemaVersion } = await connection.getFirstAsync('PRAGMA user_version', []);
@@ -21,6 +22,8 @@ export async function applyMigrations(connection) {
 
   await runAtomically(connection, async () => {
     for (const sql of MIGRATIONS.slice(schemaVersion)) await connection.execAsync(sql);
+    // The next sync pulls everything again, for the types and fields that the old schema lacked.
+    await connection.execAsync('DELETE FROM sync_cursors');
     await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

@@ -1,3 +1,4 @@
+import { listMediaRecords } from '@minnebo/domain/backupFormat.js';
 import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { filterMediaByType, getFileExtension } from '@minnebo/domain/media.js';
 import { isYearbookCleared } from '@minnebo/domain/yearbook.js';
@@ -25,7 +26,7 @@ export async function collectContents(context, options, task) {
     return { targetPath, bytes };
   }
 
-  await runSteps([...records.children, ...records.memories], task, async (record) => {
+  await runSteps(listMediaRecords(records), task, async (record) => {
     for (const item of record.media) {
       const paths = getArchivePaths(record, item);
       const original = await addFile(item.localPath, paths.file);
@@ -65,7 +66,7 @@ export function summarizeRecords(records) {
       yearbooks: yearbooks.filter((yearbook) => !isYearbookCleared(yearbook)).length,
       letters: letters.length,
     },
-    incompleteRecords: [...children, ...records.memories].filter((record) =>
+    incompleteRecords: listMediaRecords(records).filter((record) =>
       record.media.some((item) => !item.file),
     ),
   };

@@ -13,21 +13,13 @@ export async function writeManifest(context, { records, exportedAt, directory })
   const { serverEpoch, syncedIds } = records;
   const convertRow = (row) => ({
     ...row,
-    updatedAt: row.updatedAt ?? undefined,
+    authorId: isAuthoredBy(row, userId) ? accountId : row.authorId,
     isSynced: syncedIds.has(row.id),
   });
   const collections = Object.fromEntries(
     Object.values(COLLECTION_KEYS).map((key) => [key, records[key].map(convertRow)]),
   );
-  const manifest = createManifest({
-    exportedAt,
-    accountId,
-    serverEpoch,
-    ...collections,
-    memories: collections.memories.map((memory) =>
-      isAuthoredBy(memory, userId) ? { ...memory, authorId: accountId } : memory,
-    ),
-  });
+  const manifest = createManifest({ exportedAt, accountId, serverEpoch, ...collections });
   await context.files.writeText(
     context.files.getCacheUri(`${directory}/${MANIFEST_FILE_NAME}`),
     `${JSON.stringify(manifest, null, 2)}\n`,

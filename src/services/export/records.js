@@ -1,12 +1,11 @@
 import { COLLECTION_KEYS } from '@minnebo/domain/backupFormat.js';
-import { filterByDateRange } from '@minnebo/domain/calendarDate.js';
-import { canManageChild } from '@minnebo/domain/permissions.js';
-import { getYearbookRange } from '@minnebo/domain/yearbook.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { selectSyncedRecordIds } from '../../database/backup.js';
 import { selectChildren } from '../../database/children.js';
 import { selectRecordsOfChild } from '../../database/records.js';
 import { listIds } from '../../utils/collections.js';
-import { getUserId, isAuthoredBy } from '../access.js';
+import { getUserId, isOwnRecord } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { listLetters } from '../letters/letters.js';
 import { getSetting } from '../settings.js';
@@ -38,7 +37,7 @@ async function readSnapshot(context) {
 
 /** Returns the unlocked letters that this device can decrypt, with their `title` and `body`. */
 async function listOpenLetters(context, children) {
-  const ownedChildren = children.filter((child) => canManageChild(child.role));
+  const ownedChildren = children.filter((child) => isAllowed('child.own', child));
   const letterLists = await Promise.all(ownedChildren.map(({ id }) => listLetters(context, id)));
   return letterLists.flat().filter((letter) => letter.status === 'open');
 }
@@ -50,35 +49,35 @@ async function listExportableJournals(context) {
   for (const child of await selectChildren(context.database)) {
     const rowsByType = await selectRecordsOfChild(context.database, child.id);
     const journal = Object.fromEntries(
-      rowsByType.map(([type, rows]) => [COLLECTION_KEYS[type], rows]),
+      rowsByType.map(([type, rows]) => [
+        COLLECTION_KEYS[type],
+        rows.filter((row) => isOwnRecord(child, row, userId)),
+      ]),
     );
-    const ownMemories = journal.memories.filter((memory) => isAuthoredBy(memory, userId));
-    if (canManageChild(child.role)) {
+    if (isAllowed('child.own', child)) {
       journals.push(journal);
-    } else if (ownMemories.length > 0) {
-      journals.push(joinJournals([{ children: [{ ...child, media: [] }], memories: ownMemories }]));
+    } else if (journal.memories.length > 0) {
+      journals.push({ ...journal, children: [{ ...child, media: [] }] });
     }
   }
   return journals;
 }
 
-/** A recap or a yearbook can quote a memory, so it is omitted together with that memory. */
 function omitHiddenContent(journal, { format, includesPrivate }) {
   if (format === 'json' && includesPrivate) return journal;
 
   const isIncluded = (memory) => !memory.deletedAt && (includesPrivate || !memory.isPrivate);
-  const memories = journal.memories.filter(isIncluded);
-  const omittedMemories = journal.memories.filter((memory) => !isIncluded(memory));
-  const memoryIds = new Set(listIds(memories));
-  const [{ birthDate }] = journal.children;
-  const hasOmittedMemory = (yearbook) =>
-    filterByDateRange(omittedMemories, getYearbookRange(yearbook, birthDate)).length > 0;
-  return {
-    ...journal,
-    memories,
-    recaps: journal.recaps.filter((recap) => recap.memoryIds.every((id) => memoryIds.has(id))),
-    yearbooks: journal.yearbooks.filter((yearbook) => !hasOmittedMemory(yearbook)),
+  const selection = {
+    memoryIds: new Set(listIds(journal.memories.filter(isIncluded))),
+    omittedMemories: journal.memories.filter((memory) => !isIncluded(memory)),
+    birthDate: journal.children[0].birthDate,
   };
+  return Object.fromEntries(
+    Object.values(RECORD_TYPES).map(({ export: rules }) => [
+      rules.key,
+      journal[rules.key].filter((row) => rules.isIncluded(row, selection)),
+    ]),
+  );
 }
 
 function joinJournals(journals) {

@@ -1,7 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { childTable, selectChildren } from '../../database/children.js';
 import {
-  hasSentChanges,
   selectNonPrivateMemories,
   selectUnsyncedNonPrivateMemories,
 } from '../../database/family.js';
@@ -9,7 +8,7 @@ import { memoryTable } from '../../database/memories.js';
 import { saveRecords } from '../../database/records.js';
 import { selectByIds } from '../../database/table.js';
 import { indexById, listIds } from '../../utils/collections.js';
-import { getChild, getManagedChild } from '../access.js';
+import { getChild, authorizeChild } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { getTimestamp } from '../time.js';
@@ -18,7 +17,7 @@ import { getTimestamp } from '../time.js';
 // without the private toggle.
 
 export async function validateEarlierVisibility(context, childId, earlierVisibility) {
-  const { sharedCloud } = await getManagedChild(context, childId);
+  const { sharedCloud } = await authorizeChild(context, childId, 'member.manage');
   if (sharedCloud || earlierVisibility) return;
   throw new AppError('earlierVisibility_required', 'earlierVisibility is not set', {
     field: 'earlierVisibility',
@@ -46,28 +45,28 @@ export async function applyEarlierVisibility(context, childId, earlierVisibility
   }
 }
 
-/**
- * Handles each child that `status` reports as shared by another device. The owner's choice there
- * did not cover the memories that only this device has, so they become private.
- */
-export function applyRemoteFirstInvites(context, status, { hasPulled }) {
+/** Call it after the pull, before which every memory restored from an export looks unsynced. */
+export function applyRemoteFirstInvites(context, status) {
   const remoteChildrenById = indexById(status.children);
   return runInTransaction(context, async (transactionContext) => {
-    const { database } = transactionContext;
-    for (const { id, sharedCloud } of await selectChildren(database)) {
-      if (sharedCloud || !remoteChildrenById.get(id)?.sharedCloud) continue;
-      // Until a pull, every restored memory looks unsynced. A sent change implies an earlier pull.
-      if (!hasPulled && !(await hasSentChanges(database, id))) continue;
-      const memories = await selectUnsyncedNonPrivateMemories(database, id);
-      await saveVisibility(transactionContext, memories, { isPrivate: true });
-      await markChildShared(transactionContext, id);
+    for (const { id } of await selectChildren(transactionContext.database)) {
+      const { sharedCloud, earlierVisibility } = remoteChildrenById.get(id) ?? {};
+      if (sharedCloud) await markChildShared(transactionContext, id, earlierVisibility);
     }
   });
 }
 
-/** Runs in the context's transaction. From here on, the Composer shows the private toggle. */
-export async function markChildShared(context, childId) {
+/**
+ * Applies the first invite's choice to the memories that the server lacks, in the context's
+ * transaction. From here on, the Composer shows the private toggle.
+ */
+export async function markChildShared(context, childId, earlierVisibility) {
   const child = await getChild(context, childId);
+  if (child.sharedCloud) return;
+  if (earlierVisibility !== 'shared') {
+    const memories = await selectUnsyncedNonPrivateMemories(context.database, childId);
+    await saveVisibility(context, memories, { isPrivate: true });
+  }
   await childTable.upsertRows(context.database, [{ ...child, sharedCloud: true }]);
   await updateSettings(context, { [getMarkedIdsKey(childId)]: null });
 }

@@ -1,9 +1,9 @@
-import { canManageChild } from '@minnebo/domain/permissions.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
 import { childTable } from '../../database/children.js';
 import { MEMBER_FIELDS, memberTable, selectMembers } from '../../database/members.js';
 import { selectById } from '../../database/table.js';
 import { indexById, listIds } from '../../utils/collections.js';
-import { getManagedChild, getUserId } from '../access.js';
+import { authorizeChild, getUserId } from '../access.js';
 import { sendApiRequest } from '../api.js';
 import { getTimestamp } from '../time.js';
 
@@ -46,14 +46,14 @@ export async function refreshMembers(context, childId, signal) {
 
 /** `member` can be a pending invite. */
 export async function changeMemberRole(context, { member, role }) {
-  await getManagedChild(context, member.childId);
+  await authorizeChild(context, member.childId, 'member.manage');
   const request = { method: 'PATCH', path: `/members/${member.id}`, body: { role } };
   await updateStoredMember(context, member.id, await sendApiRequest(context, request));
 }
 
 /** Removes a member or cancels an invite. The row stays, because it names the member's memories. */
 export async function removeMember(context, member) {
-  await getManagedChild(context, member.childId);
+  await authorizeChild(context, member.childId, 'member.manage');
   await sendApiRequest(context, { method: 'DELETE', path: `/members/${member.id}` });
   await updateStoredMember(context, member.id, { status: 'removed' });
 }
@@ -67,7 +67,7 @@ function updateStoredMember({ database }, id, fields) {
 
 /** The server gives the owner every member's email, so a member without one came from a backup. */
 function isRestoredAuthor(child, { userId, email }) {
-  return canManageChild(child.role) && userId !== null && email === null;
+  return isAllowed('child.own', child) && userId !== null && email === null;
 }
 
 function isSameMember(row, storedRow) {

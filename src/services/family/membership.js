@@ -1,9 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { parseInviteCode } from '@minnebo/domain/inviteCode.js';
-import { canManageChild } from '@minnebo/domain/permissions.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
 import { childTable, selectChildren } from '../../database/children.js';
-import { countMemoriesByAuthor, hasUnsentPrivacyChanges } from '../../database/family.js';
-import { deleteChildSyncRows } from '../../database/syncState.js';
+import { countMemoriesByAuthor } from '../../database/family.js';
+import { hasUnconfirmedHidings } from '../../database/outbox.js';
 import { selectById } from '../../database/table.js';
 import { awaitWithTimeout } from '../../utils/cancellation.js';
 import { getChild, getUserId } from '../access.js';
@@ -14,7 +14,8 @@ import { deleteReleasedFiles } from '../media/files.js';
 import { getAccount } from '../session.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { enableSync, runSync } from '../sync/index.js';
-import { applyRemoval } from '../sync/removal.js';
+import { storeLocalRecords } from '../sync/localRecords.js';
+import { endMembership, loadRecordsOfChild } from '../sync/removal.js';
 import { getFamily, refreshMembers } from './members.js';
 
 // The user's own membership of another owner's child.
@@ -48,7 +49,7 @@ export async function refreshFamily(context, childId) {
   try {
     await refreshMembers(context, childId);
   } catch (error) {
-    if (error.code !== 'access_removed' || canManageChild(child.role)) throw error;
+    if (error.code !== 'access_removed' || isAllowed('child.own', child)) throw error;
     await endAccess(context, childId);
   }
 }
@@ -72,8 +73,8 @@ export async function leaveFamily(context, { childId, isConfirmed = false }) {
  * made private. Once the membership has ended, that change can no longer be sent.
  */
 export async function assertPrivacyChangesSent(context, { id, role, accessStatus }) {
-  if (canManageChild(role) || accessStatus !== 'active') return;
-  if (!(await hasUnsentPrivacyChanges(context.database, id))) return;
+  if (isAllowed('child.own', { role }) || accessStatus !== 'active') return;
+  if (!(await hasUnconfirmedHidings(context.database, id))) return;
   throw new AppError('confirmation_required', `childId ${id} has unsent privacy changes`, {
     reason: 'unsentPrivacyChanges',
   });
@@ -84,15 +85,18 @@ export async function countOwnMemories(context, childId) {
   return countMemoriesByAuthor(context.database, childId, await getUserId(context));
 }
 
-/** Deletes a child that the user has lost access to, on this device only. */
+/** Deletes a child that the user has lost access to, and queues the purge of its private records. */
 export async function deleteRemovedChild(context, childId) {
   await runInTransaction(context, async (transactionContext) => {
     const { accessStatus } = await getChild(transactionContext, childId);
     if (accessStatus !== 'removed') {
       throw new AppError('forbidden', `childId ${childId} has accessStatus ${accessStatus}`);
     }
-    await childTable.deleteRows(transactionContext.database, [childId]);
-    await deleteChildSyncRows(transactionContext.database, childId);
+    const updates = (await loadRecordsOfChild(transactionContext, childId)).map(
+      ({ type, id, base }) =>
+        base?.scope === 'private' ? { type, id, base, isPending: true } : { type, id },
+    );
+    await storeLocalRecords(transactionContext, updates);
   });
   await deleteReleasedFiles(context);
 }
@@ -102,7 +106,7 @@ async function assertNoJournalUpload(context) {
   const { id, email } = await getAccount(context);
   const journalAccountId = (await getSetting(context, 'journalAccountId')) ?? id;
   const children = await selectChildren(context.database);
-  if (journalAccountId === id && !children.some((child) => canManageChild(child.role))) return;
+  if (journalAccountId === id && !children.some((child) => isAllowed('child.own', child))) return;
   throw new AppError('confirmation_required', `sync would upload the journal to account ${id}`, {
     reason: journalAccountId === id ? 'ownJournal' : 'otherAccount',
     email,
@@ -128,8 +132,8 @@ async function pullJoinedChild(context, childId) {
 }
 
 async function endAccess(context, childId) {
-  await runInTransaction(context, (transactionContext) =>
-    applyRemoval(transactionContext, childId),
+  await runInTransaction(context, async (transactionContext) =>
+    endMembership(transactionContext, await getChild(transactionContext, childId)),
   );
   await deleteReleasedFiles(context);
 }

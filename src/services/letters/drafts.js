@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { letterDraftTable, selectLetterDrafts } from '../../database/letters.js';
-import { getManagedChild } from '../access.js';
+import { authorizeChild } from '../access.js';
 import { createEncryptedRow, decryptContent, replaceContent } from './content.js';
 import { deleteReleasedLetterKeys, getLetterKey } from './keys.js';
 
@@ -12,7 +12,7 @@ export function hasLetterText({ title, body }) {
 
 /** Returns the child's `{ childId, title, body, unlockDate }`, which is empty without a draft. */
 export async function openLetterDraft(context, childId) {
-  await getManagedChild(context, childId);
+  await authorizeChild(context, childId, 'letter.write');
   const row = await findDraftRow(context, childId);
   return { childId, ...(row ? await decryptDraft(context, row) : EMPTY_DRAFT) };
 }

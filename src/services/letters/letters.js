@@ -4,7 +4,7 @@ import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { letterTable, selectLetters } from '../../database/letters.js';
 import { purgeRecords, saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
-import { getManagedChild } from '../access.js';
+import { authorizeChild } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTimestamp, getToday } from '../time.js';
@@ -17,7 +17,7 @@ import { deleteReleasedLetterKeys, getLetterKey, isRecoveryCodeConfirmed } from 
 
 /** Returns the child's described letters in the order of their unlock dates. */
 export async function listLetters(context, childId) {
-  await getManagedChild(context, childId);
+  await authorizeChild(context, childId, 'letter.write');
   const letters = await selectLetters(context.database, childId);
   return Promise.all(letters.map((letter) => describeLetter(context, letter)));
 }
@@ -28,7 +28,7 @@ export async function getLetter(context, id) {
 
 /** Returns the normalized draft, or throws if it cannot be locked. */
 export async function validateLetterDraft(context, { childId, title, body, unlockDate }) {
-  const child = await getManagedChild(context, childId);
+  const child = await authorizeChild(context, childId, 'letter.write');
   await assertChildHasFeature(context, child, 'letters');
   const fields = { title: normalizeLine(title), body: normalizeParagraphs(body), unlockDate };
   validateLetter(fields, getToday(context));
@@ -61,7 +61,7 @@ export async function deleteLetter(context, id) {
 async function getManagedLetter(context, id) {
   const letter = await selectById(context.database, letterTable, id);
   if (!letter) throw new AppError('not_found', `letterId ${id} does not exist`);
-  await getManagedChild(context, letter.childId);
+  await authorizeChild(context, letter.childId, 'letter.write');
   return letter;
 }
 

@@ -4,6 +4,8 @@ import { deleteReleasedFileRows, selectReleasedFiles } from '../../database/rele
 import { createId } from '../ids.js';
 
 export const MEDIA_DIRECTORY = 'media';
+/** In the cache directory. It holds the copy that the share sheet was last opened with. */
+export const SHARED_MEDIA_DIRECTORY = 'shared-media';
 
 // Leaves room for the database, so that text can still be saved after media is refused.
 const RESERVED_BYTES = 20 * 1024 ** 2;
@@ -11,6 +13,11 @@ const RESERVED_BYTES = 20 * 1024 ** 2;
 /** Returns an unused relative path. It is never derived from a key that another device chose. */
 export function createMediaPath(context, contentType) {
   return `${MEDIA_DIRECTORY}/${createId(context)}.${getFileExtension(contentType)}`;
+}
+
+/** The copy's directory is named after the media file, with which it is deleted. */
+export function getSharedCopyUri({ files }, path, fileName) {
+  return files.getCacheUri(`${path.replace(MEDIA_DIRECTORY, SHARED_MEDIA_DIRECTORY)}/${fileName}`);
 }
 
 export function listMediaPaths(media) {
@@ -43,9 +50,20 @@ export async function deleteReleasedFiles(context) {
   if (releasedFiles.length === 0) return;
   const unusedFiles = releasedFiles.filter((file) => !file.isReferenced);
   await deleteMediaFiles(context, unusedFiles.map(getPath));
+  await deleteOrphanedSharedCopies(context);
   await context.database.runTransaction((transaction) =>
     deleteReleasedFileRows(transaction, releasedFiles.map(getPath)),
   );
+}
+
+async function deleteOrphanedSharedCopies({ files }) {
+  const directoryUri = files.getCacheUri(SHARED_MEDIA_DIRECTORY);
+  const [entry] = await files.listDirectory(directoryUri);
+  if (!entry) return;
+  const sourceBytes = await files.getFileSize(
+    files.getDocumentUri(`${MEDIA_DIRECTORY}/${entry.name}`),
+  );
+  if (sourceBytes === null) await files.deleteDirectory(directoryUri);
 }
 
 function getPath(file) {

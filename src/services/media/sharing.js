@@ -3,11 +3,8 @@ import { getFileExtension } from '@minnebo/domain/media.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getMemory } from '../memories.js';
 import { downloadOriginal } from '../sync/downloads.js';
-import { assertFreeSpace } from './files.js';
+import { assertFreeSpace, getSharedCopyUri, SHARED_MEDIA_DIRECTORY } from './files.js';
 import { cleanMediaFile } from './videoCleaning.js';
-
-// Relative to the cache directory.
-const SHARED_MEDIA_DIRECTORY = 'shared-media';
 
 /** Opens the share sheet with the original of one item. The file's name holds only the date. */
 export async function shareMediaItem(context, { memoryId, itemId }, task) {
@@ -22,7 +19,7 @@ export async function shareMediaItem(context, { memoryId, itemId }, task) {
   await cleanMediaFile(context, { path, contentType: item.contentType });
   await assertFreeSpace(context, bytes);
   const fileName = `Minnebo-${memory.date}.${getFileExtension(item.contentType)}`;
-  const uri = files.getCacheUri(`${SHARED_MEDIA_DIRECTORY}/${fileName}`);
+  const uri = getSharedCopyUri(context, path, fileName);
   await files.copyFile(files.getDocumentUri(path), uri);
   throwIfAborted(task?.signal);
   await sharing.shareFile(uri, { contentType: item.contentType, title: fileName });

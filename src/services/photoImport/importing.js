@@ -1,10 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { MAX_TITLE_LENGTH } from '@minnebo/domain/recordSchemas.js';
+import { MAX_TITLE_LENGTH } from '@minnebo/domain/records/fields.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
 import pLimit from 'p-limit';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getFallbackTitle } from '../../utils/formatters.js';
-import { getWritableChild } from '../access.js';
+import { authorizeChild } from '../access.js';
 import { deleteAssetFiles, deleteMediaFiles, listMediaPaths } from '../media/files.js';
 import { importAsset } from '../media/importing.js';
 import { buildMemory, saveMemory } from '../memories.js';
@@ -65,7 +65,7 @@ export async function importPhotos(
 
 /** Rejects before the first photo what `saveMemory` would reject in the middle of the run. */
 async function validateEntries(context, childId, entries) {
-  const child = await getWritableChild(context, childId);
+  const child = await authorizeChild(context, childId, 'child.contribute');
   if (entries.some((entry) => entry.photos.length > 1)) {
     await assertChildHasFeature(context, child, 'occasions');
   }

@@ -2,7 +2,7 @@ import { isUsableCaptureDate, parseCaptureDate } from '@minnebo/domain/captureDa
 import { selectImportedHashes } from '../../database/photoImport.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { splitIntoChunks } from '../../utils/collections.js';
-import { getWritableChild } from '../access.js';
+import { authorizeChild } from '../access.js';
 import { createId } from '../ids.js';
 import { deleteAssetFiles } from '../media/files.js';
 import { pickLibraryAssets, runCancellablePick } from '../media/picking.js';
@@ -16,7 +16,7 @@ const HASH_CHUNK_SIZE = 5;
  * `status` is `selected`, `duplicate`, `unreadable`, or `undated` with a null `date`.
  */
 export async function pickPhotos(context, childId, options = {}) {
-  const child = await getWritableChild(context, childId);
+  const child = await authorizeChild(context, childId, 'child.contribute');
   const assets = await runCancellablePick(context, options.signal, () =>
     pickLibraryAssets(context, { types: ['photo'], selectionLimit: 0 }),
   );

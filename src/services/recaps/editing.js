@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { MAX_BODY_LENGTH } from '@minnebo/domain/recordSchemas.js';
+import { MAX_BODY_LENGTH } from '@minnebo/domain/records/fields.js';
 import { normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
 import { selectListedFacts, selectPeriodFacts } from '../../database/recapMemories.js';
@@ -7,7 +7,7 @@ import { recapTable } from '../../database/recaps.js';
 import { saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
 import { listIds } from '../../utils/collections.js';
-import { getManagedChild } from '../access.js';
+import { authorizeChild } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getTranslator } from '../settings.js';
 import { getTimestamp } from '../time.js';
@@ -76,7 +76,7 @@ export function updateRecap(context, id, getChanges) {
 async function getManagedRecap(context, id) {
   const recap = await selectById(context.database, recapTable, id);
   if (!recap) throw createRecapNotFoundError(id);
-  return { recap, child: await getManagedChild(context, recap.childId) };
+  return { recap, child: await authorizeChild(context, recap.childId, 'recap.write') };
 }
 
 async function listPeriodFacts({ database }, recap) {

@@ -1,4 +1,3 @@
-import { canManageChild } from '@minnebo/domain/permissions.js';
 import {
   getRecapId,
   isRecapAutomatic,
@@ -13,7 +12,7 @@ import { recapTable, selectDuePeriods } from '../../database/recaps.js';
 import { saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
 import { listIds, splitIntoChunks } from '../../utils/collections.js';
-import { getActiveRole } from '../access.js';
+import { isChildActionAllowed } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getChildPlan } from '../plans.js';
 import { getSetting, getTranslator } from '../settings.js';
@@ -31,7 +30,7 @@ export async function generateDueRecaps(context) {
   const t = await getTranslator(context);
   const writtenRecaps = [];
   for (const child of await selectChildren(context.database)) {
-    if (!canManageChild(getActiveRole(child))) continue;
+    if (!isChildActionAllowed(child, 'recap.write')) continue;
     if ((await getChildPlan(context, child)) !== 'premium') continue;
     if (await isPartlyPulled(context, child)) continue;
     const recaps = await writeDueRecaps(context, t, child);

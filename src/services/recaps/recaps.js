@@ -1,7 +1,7 @@
 import { getAgeInYears, getBirthday } from '@minnebo/domain/age.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { filterVisualMedia } from '@minnebo/domain/media.js';
-import { canManageChild } from '@minnebo/domain/permissions.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { hasFamilyMembers } from '../../database/family.js';
 import { memoryTable } from '../../database/memories.js';
@@ -57,7 +57,7 @@ export function createRecapNotFoundError(id) {
 async function getVisibleRecap(context, id) {
   const recap = await selectById(context.database, recapSummaryTable, id);
   const role = recap && getActiveRole(await getChild(context, recap.childId));
-  if (canManageChild(role) || (role && recap.sentAt)) return recap;
+  if (isAllowed('recap.write', { role }) || (role && recap.sentAt)) return recap;
   throw createRecapNotFoundError(id);
 }
 
@@ -69,7 +69,7 @@ async function buildRecapQuery(context, childId, period) {
     { length: getAgeInYears(child.birthDate, getToday(context)) + 1 },
     (_, ageInYears) => getBirthday(child.birthDate, ageInYears),
   );
-  return { childId, period, isSentOnly: !canManageChild(role), birthdays };
+  return { childId, period, isSentOnly: !isAllowed('recap.write', { role }), birthdays };
 }
 
 function buildPage(items, offset) {

@@ -22,10 +22,7 @@ export function sendRecap(context, id) {
 }
 
 export function withdrawRecap(context, id) {
-  return updateRecap(context, id, async (transactionContext) => {
-    await assertSyncEnabled(transactionContext);
-    return { sentAt: null };
-  });
+  return updateRecap(context, id, () => ({ sentAt: null }));
 }
 
 /**

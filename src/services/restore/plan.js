@@ -1,13 +1,13 @@
 import { COLLECTION_KEYS, createBackupError } from '@minnebo/domain/backupFormat.js';
-import { getContentKey, isNewerVersion, mergeNewerVersion } from '@minnebo/domain/backupMerge.js';
-import { canManageChild, canWriteRecord } from '@minnebo/domain/permissions.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { getExpiryCutoff } from '@minnebo/domain/retention.js';
 import { selectUsedRecordId } from '../../database/backup.js';
 import { selectChildren } from '../../database/children.js';
 import { outboxTable } from '../../database/outbox.js';
 import { selectRecordsOfChild } from '../../database/records.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
-import { getActiveRole, getUserId, isAuthoredBy } from '../access.js';
+import { getActor, getUserId } from '../access.js';
 import { getSetting } from '../settings.js';
 
 /**
@@ -23,7 +23,8 @@ export async function planRestore(context, manifest) {
   for (const match of matchRecords('child', manifest.children, storedChildren)) {
     const { restored, stored } = match;
     // An owner's backup holds private records that a member's phone must not get.
-    const isForbidden = stored && canManageChild(restored.role) && !canManageChild(stored.role);
+    const isForbidden =
+      stored && isAllowed('child.own', restored) && !isAllowed('child.own', stored);
     if (isForbidden) skippedChildren.push(restored);
     else stepLists.push(await planChild(context, state, match));
   }
@@ -65,6 +66,10 @@ function matchRecords(type, records, storedRows) {
   }));
 }
 
+function getContentKey(type, record) {
+  return JSON.stringify(RECORD_TYPES[type].export.listContentValues(record));
+}
+
 async function planChild(context, state, { restored, stored }) {
   const child = stored ?? buildChildRow(state, restored);
   const rowsByType = await selectRecordsOfChild(context.database, child.id);
@@ -80,7 +85,7 @@ async function planChild(context, state, { restored, stored }) {
 
 /** The next sync replaces the membership fields with the server's. */
 function buildChildRow({ accountId }, restoredChild) {
-  const ownerId = canManageChild(restoredChild.role) ? accountId : null;
+  const ownerId = isAllowed('child.own', restoredChild) ? accountId : null;
   return { ...restoredChild, ownerId, ownerPlan: 'free' };
 }
 
@@ -90,39 +95,44 @@ function listRestoredRecords({ manifest, userId, expiryCutoff }, type, { restore
     const { role, accessStatus, sharedCloud } = child;
     return [{ ...child, ...restoredChild, role, accessStatus, sharedCloud }];
   }
-  const records = manifest[COLLECTION_KEYS[type]]
-    .filter((record) => record.childId === restoredChild.id)
-    .map((record) => ({ ...record, childId: child.id }));
-  if (type !== 'memory') return canManageChild(restoredChild.role) ? records : [];
-
+  const isOwnersBackup = isAllowed('child.own', restoredChild);
   // A relative's backup on the owner's phone keeps the relative as the author.
-  const isFromRelative = canManageChild(child.role) && !canManageChild(restoredChild.role);
-  const isOwnMemory = (memory) => !isFromRelative && memory.authorId === manifest.accountId;
-  return records
-    .filter((memory) => !memory.deletedAt || memory.deletedAt > expiryCutoff)
-    .map((memory) => (isOwnMemory(memory) ? { ...memory, authorId: userId } : memory));
+  const isFromRelative = isAllowed('child.own', child) && !isOwnersBackup;
+  const isByUser = (record) => !isFromRelative && record.authorId === manifest.accountId;
+  return manifest[COLLECTION_KEYS[type]]
+    .filter(
+      (record) => record.childId === restoredChild.id && (isOwnersBackup || 'authorId' in record),
+    )
+    .filter((record) => !record.deletedAt || record.deletedAt > expiryCutoff)
+    .map((record) => ({
+      ...record,
+      childId: child.id,
+      ...(isByUser(record) && { authorId: userId }),
+    }));
 }
 
-/** A memory that a shared journal lacks may have been deleted or hidden, so it returns as private. */
+/** A record that a shared journal lacks may have been deleted or hidden, so it returns as private. */
 function planAddition({ hasSyncedSinceExport, queuedIds }, storedChild, { type, restored }) {
+  const { visibility, getScope } = RECORD_TYPES[type];
   const isMadePrivate =
-    type === 'memory' &&
-    Boolean(storedChild?.sharedCloud) &&
-    !restored.isPrivate &&
+    Boolean(visibility && storedChild?.sharedCloud) &&
+    getScope({ ...restored, deletedAt: null }) === 'shared' &&
     (hasSyncedSinceExport || queuedIds.has(restored.id));
-  const row = isMadePrivate ? { ...restored, isPrivate: true } : restored;
+  const row = isMadePrivate ? { ...restored, ...visibility.hiddenFields } : restored;
   return { action: 'add', row, isMadePrivate };
 }
 
 function planMerge({ userId }, child, { type, restored, stored }) {
-  const isAuthor = isAuthoredBy(stored, userId);
   const isUpdate =
     restored.id === stored.id &&
-    isNewerVersion(restored, stored) &&
-    canWriteRecord({ role: getActiveRole(child), type, isAuthor });
+    Date.parse(restored.updatedAt) > Date.parse(stored.updatedAt) &&
+    isAllowed(`${type}.write`, getActor(child, stored, userId));
   if (!isUpdate) return { action: 'keep', row: stored };
-  const { record, needsConflictCopy } = mergeNewerVersion(type, { stored, restored });
-  return { action: 'update', row: record, needsConflictCopy };
+  const { record, conflictCopy } = RECORD_TYPES[type].export.mergeNewerVersion({
+    stored,
+    restored,
+  });
+  return { action: 'update', row: record, conflictCopy };
 }
 
 /** An added record with the ID of another child's record, or of another type, would replace it. */

@@ -8,9 +8,9 @@ import {
   sentChangeTable,
 } from '../../database/syncState.js';
 import { listIds } from '../../utils/collections.js';
-import { getUserId } from '../access.js';
-import { createConflictCopy } from '../conflictCopy.js';
+import { saveConflictCopies } from '../conflictCopy.js';
 import { createId } from '../ids.js';
+import { updateSettings } from '../settings.js';
 import { listStepRows } from './plan.js';
 
 /** Stores the rows of `steps` in the context's transaction. */
@@ -23,14 +23,14 @@ export async function storeRows(context, steps, { serverEpoch }) {
     await saveRecords(database, type, listStepRows(typeSteps, 'update'));
     // A repair changes only device paths, so there is nothing to sync.
     await table.upsertRows(database, listStepRows(typeSteps, 'repair'));
+    const copies = typeSteps
+      .filter((step) => step.conflictCopy)
+      .map((step) => ({ ...step.conflictCopy, copyReason: 'restore' }));
+    await saveConflictCopies(context, type, copies);
   }
   await updateSyncedEpochs(database, listIds(listSyncedRows(steps)), serverEpoch);
-
-  const userId = await getUserId(context);
-  const conflictCopies = steps
-    .filter((step) => step.needsConflictCopy)
-    .map((step) => createConflictCopy(context, step.stored, userId));
-  await saveRecords(database, 'memory', conflictCopies);
+  // The restored files can be ones that the server lacks.
+  await updateSettings(context, { missingFilesVersion: null });
   await storeAuthorNames(context, listStepRows(steps, 'add'));
 }
 

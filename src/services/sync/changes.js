@@ -1,101 +1,81 @@
-import { getRecordScope } from '@minnebo/domain/scopes.js';
+import { extractRecordData, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { outboxTable } from '../../database/outbox.js';
-import { saveRecords } from '../../database/records.js';
-import { selectRecapsToWithdraw } from '../../database/sync.js';
-import {
-  deleteChildSyncRows,
-  selectSentChanges,
-  sentChangeTable,
-} from '../../database/syncState.js';
+import { sentChangeTable } from '../../database/syncState.js';
 import { getUserId, isAuthoredBy } from '../access.js';
 import { createId } from '../ids.js';
+import { getTimestamp } from '../time.js';
 import { rejectEntry } from './failures.js';
-import { extractRecordData, loadLocalRecords } from './localRecords.js';
 
 /**
- * A story describes its memories, so the family must not get it once one of them is private or
- * deleted. The server checks this too, but only for the memories that it has received.
+ * Returns the change for each queued record, and stores it first, so that its result can be asked
+ * for if the response is lost. A record's `missingKeys` are the files that the device lacks.
  */
-export async function withdrawRecaps({ database }) {
-  const recaps = await selectRecapsToWithdraw(database);
-  if (recaps.length === 0) return;
-  await saveRecords(
-    database,
-    'recap',
-    recaps.map((recap) => ({ ...recap, sentAt: null })),
-  );
-}
-
-/** Stores a change for each queued record before it is sent, so that a repeat is identical. */
 export async function stageChanges(context, localRecords) {
   const userId = await getUserId(context);
   const sentChanges = [];
   for (const localRecord of localRecords) {
-    const { type, row, base, entry } = localRecord;
+    const { type, id, row, base, entry } = localRecord;
     const data = row && extractRecordData(type, row);
-    if (data) sentChanges.push(buildWrite(context, localRecord, data, userId));
+    if (isHiding(localRecord)) sentChanges.push(buildHiding(context, localRecord));
+    else if (data) sentChanges.push(buildWrite(context, localRecord, data, userId));
     else if (row) await rejectEntry(context, entry, 'invalid_record');
-    else if (base) sentChanges.push(buildDeletion(context, localRecord));
-    else await discardUnsyncedPurge(context, entry);
+    // After a restore, the tombstone stops a device that missed the purge from uploading the record.
+    else if (base || entry.formerBase) sentChanges.push(buildPurge(context, localRecord));
+    else await outboxTable.deleteRows(context.database, [id]);
   }
   await sentChangeTable.upsertRows(context.database, sentChanges);
   return sentChanges;
 }
 
-/**
- * Returns the changes without a result. One that `isWithheld` would give the family a record that
- * the user has since made private or deleted, so only its result may be asked for.
- */
-export async function listUnacknowledgedChanges(context) {
-  const sentChanges = await selectSentChanges(context.database);
-  if (sentChanges.length === 0) return [];
-  await withdrawRecaps(context);
-  const localRecords = await loadLocalRecords(
-    context,
-    sentChanges.map(({ change }) => change),
-  );
-  return sentChanges.map((sentChange, index) => {
-    const { type, row } = localRecords[index];
-    const wasShared = sentChange.scope === 'shared' && sentChange.change.operation !== 'delete';
-    const isShared = row && getRecordScope(type, row) === 'shared';
-    return { ...sentChange, isWithheld: wasShared && !isShared && type !== 'child' };
-  });
+/** True if the record's next change carries no files. */
+export function hasPreliminaryChange(localRecord) {
+  return isHiding(localRecord) || isChildCreation(localRecord);
+}
+
+function isHiding({ base, entry }) {
+  return base?.scope === 'shared' && entry.scope === 'private';
 }
 
 /** The server accepts uploads only for a child that it has, so the avatar follows separately. */
-export function isChildCreation({ type, base }) {
-  return type === 'child' && !base;
+function isChildCreation({ id, base, entry }) {
+  return id === entry.childId && !base;
+}
+
+function buildHiding(context, localRecord) {
+  const { type, row, base } = localRecord;
+  const { schema, hiddenFields } = RECORD_TYPES[type].visibility;
+  const purgedRow = { ...base.data, ...hiddenFields, deletedAt: getTimestamp(context) };
+  const data = schema.parse(row ?? purgedRow);
+  return keepEntry(buildSentChange(context, localRecord, { operation: 'hide', data }));
 }
 
 function buildWrite(context, localRecord, data, userId) {
-  const { type, row, base } = localRecord;
-  const scope = getRecordScope(type, data);
+  const { row, base, entry, missingKeys } = localRecord;
   const isAvatarDeferred = isChildCreation(localRecord) && data.media.length > 0;
-  const sentChange = buildSentChange(context, localRecord, scope, {
-    operation: base && base.scope !== scope ? 'move' : 'put',
+  const sentChange = buildSentChange(context, localRecord, {
+    operation: base && base.scope !== entry.scope ? 'move' : 'put',
     authorId: row.authorId && !isAuthoredBy(row, userId) ? row.authorId : userId,
     data: isAvatarDeferred ? { ...data, media: [] } : data,
+    ...(missingKeys.length > 0 && { missingKeys }),
   });
-  // Without a version, the acknowledgement leaves the outbox entry in place.
-  return isAvatarDeferred ? { ...sentChange, version: null } : sentChange;
+  return isAvatarDeferred ? keepEntry(sentChange) : sentChange;
 }
 
-function buildDeletion(context, localRecord) {
-  return buildSentChange(context, localRecord, localRecord.base.scope, { operation: 'delete' });
+function buildPurge(context, localRecord) {
+  return buildSentChange(context, localRecord, { operation: 'delete' });
 }
 
-function buildSentChange(context, { type, id, base, entry }, scope, fields) {
+function buildSentChange(context, { type, id, base, entry }, fields) {
   return {
     id,
     childId: entry.childId,
-    scope,
+    scope: entry.scope,
     version: entry.version,
     change: { changeId: createId(context), type, id, baseRevision: base?.revision ?? 0, ...fields },
   };
 }
 
-function discardUnsyncedPurge({ database }, { type, id }) {
-  return type === 'child'
-    ? deleteChildSyncRows(database, id)
-    : outboxTable.deleteRows(database, [id]);
+/** Without a version, the acknowledgement leaves the outbox entry in place. */
+function keepEntry(sentChange) {
+  return { ...sentChange, version: null };
 }

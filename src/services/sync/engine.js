@@ -1,8 +1,9 @@
+import { selectUnconfirmedHidings } from '../../database/outbox.js';
 import { getAccount } from '../session.js';
 import { getSetting } from '../settings.js';
 import { downloadAllFiles } from './downloads.js';
 import { isInterruption } from './failures.js';
-import { syncRecords } from './run.js';
+import { syncHidings, syncRecords } from './run.js';
 import { createSerialTask } from './serialTask.js';
 
 const INITIAL_TASK_STATE = {
@@ -38,7 +39,7 @@ function createEngine(context) {
     return createSerialTask(async (signal) => {
       updateTaskState(taskName, { isRunning: true });
       try {
-        if (await isSyncAllowed(context)) await execute(signal);
+        if (!(await isOtherAccountSignedIn(context))) await execute(signal);
         updateTaskState(taskName, INITIAL_TASK_STATE);
       } catch (error) {
         const failureCount = isInterruption(error) ? 0 : activity[taskName].failureCount + 1;
@@ -50,10 +51,13 @@ function createEngine(context) {
 
   const onStateChange = (fields) => updateTaskState('records', fields);
   return {
-    records: createTrackedTask('records', (signal) =>
-      syncRecords(context, { signal, onStateChange }),
-    ),
-    downloads: createTrackedTask('downloads', (signal) => downloadAllFiles(context, signal)),
+    records: createTrackedTask('records', async (signal) => {
+      if (await isSyncEnabled(context)) await syncRecords(context, { signal, onStateChange });
+      else if (await canSendHidings(context)) await syncHidings(context, signal);
+    }),
+    downloads: createTrackedTask('downloads', async (signal) => {
+      if (await isSyncEnabled(context)) await downloadAllFiles(context, signal);
+    }),
     getActivity: () => activity,
     addActivityListener(listener) {
       listeners.add(listener);
@@ -63,8 +67,16 @@ function createEngine(context) {
 }
 
 /** A journal never syncs with another account than the one that it was assigned to. */
-async function isSyncAllowed(context) {
-  if (!(await getSetting(context, 'isSyncEnabled'))) return false;
+async function isOtherAccountSignedIn(context) {
   const account = await getAccount(context);
-  return !account || account.id === (await getSetting(context, 'journalAccountId'));
+  return account !== null && account.id !== (await getSetting(context, 'journalAccountId'));
+}
+
+function isSyncEnabled(context) {
+  return getSetting(context, 'isSyncEnabled');
+}
+
+async function canSendHidings(context) {
+  const hidings = await selectUnconfirmedHidings(context.database);
+  return hidings.length > 0 && (await getAccount(context)) !== null;
 }

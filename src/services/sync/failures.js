@@ -2,6 +2,8 @@ import { incrementFailureCounts, outboxTable } from '../../database/outbox.js';
 
 export const MAX_FAILURE_COUNT = 5;
 
+// So many failed records have a common cause, such as a full server, so the run tries no more.
+const MAX_FAILED_RECORD_COUNT = 5;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
@@ -26,6 +28,10 @@ export function isInterruption(error) {
 
 export function isRejection(error) {
   return REJECTION_CODES.includes(error.code);
+}
+
+export function hasTooManyFailures(errorsByRecordId) {
+  return errorsByRecordId.size >= MAX_FAILED_RECORD_COUNT;
 }
 
 /** Doubles with each failure. `jitter` is 0 to 1, and selects from the upper half of that delay. */

@@ -20,14 +20,27 @@ export function enableSync(context, { isAccountChangeConfirmed = false } = {}) {
       }
       await assignJournalToAccount(transactionContext, account.id);
     }
-    await updateSettings(transactionContext, { isSyncEnabled: true });
+    await updateSettings(transactionContext, { isSyncEnabled: true, isSyncPaused: false });
   });
 }
 
-/** Turns sync off, and resolves when no run is active. Local data and the outbox stay. */
+/** Turns sync off, and resolves when no run is active. Only hidings are sent afterwards. */
 export async function stopSync(context) {
   await updateSettings(context, { isSyncEnabled: false });
   await cancelSyncRuns(context);
+}
+
+/** Like `stopSync`, until `resumeSync` is called. */
+export async function pauseSync(context) {
+  if (await getSetting(context, 'isSyncEnabled')) {
+    await updateSettings(context, { isSyncPaused: true });
+  }
+  await stopSync(context);
+}
+
+/** Turns sync on if `pauseSync` turned it off. The journal's account must be signed in. */
+export async function resumeSync(context) {
+  if (await getSetting(context, 'isSyncPaused')) await enableSync(context);
 }
 
 export async function cancelSyncRuns(context) {

@@ -1,21 +1,19 @@
-import { RECORD_SCHEMAS } from '@minnebo/domain/recordSchemas.js';
-import { enqueueChanges, outboxTable } from '../../database/outbox.js';
-import { RECORD_TABLES, saveRecords } from '../../database/records.js';
-import { baseTable, tombstoneTable } from '../../database/syncState.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { enqueueChanges, enqueuePurges, outboxTable } from '../../database/outbox.js';
+import { RECORD_TABLES } from '../../database/records.js';
+import { baseTable } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
-import { getUserId } from '../access.js';
-import { createConflictCopy } from '../conflictCopy.js';
+import { saveConflictCopies } from '../conflictCopy.js';
 
 /**
- * Returns `{ type, id, row, base, entry, tombstone }` for each `{ type, id }`, in order. `base` is the
+ * Returns `{ type, id, row, base, entry }` for each `{ type, id }`, in order. `base` is the
  * server's last known version, and `entry` the outbox entry. Each is undefined if it does not exist.
  */
 export async function loadLocalRecords({ database }, references) {
   const ids = listIds(references);
   const basesById = indexById(await selectByIds(database, baseTable, ids));
   const entriesById = indexById(await selectByIds(database, outboxTable, ids));
-  const tombstonesById = indexById(await selectByIds(database, tombstoneTable, ids));
   const rows = [];
   for (const [type, group] of groupByKey(references, getType)) {
     rows.push(...(await selectByIds(database, RECORD_TABLES[type], listIds(group))));
@@ -27,40 +25,35 @@ export async function loadLocalRecords({ database }, references) {
     row: rowsById.get(id),
     base: basesById.get(id),
     entry: entriesById.get(id),
-    tombstone: tombstonesById.get(id),
   }));
 }
 
 /**
- * Writes each update, `{ type, id, row, base, isPending, conflictingRow }`, in the context's
- * transaction. A null `row` or `base` is deleted, and `conflictingRow` becomes a conflict copy.
+ * Writes each update, `{ type, id, row, base, isPending, copy }`, in the context's transaction. An
+ * absent `row` or `base` is deleted, and `copy` becomes a conflict copy if the type has them.
  */
 export async function storeLocalRecords(context, updates) {
   const { database } = context;
   await replaceRows(database, baseTable, updates, 'base');
+  await outboxTable.deleteRows(database, listIds(updates.filter((update) => !update.isPending)));
   for (const [type, group] of groupByKey(updates, getType)) {
     await replaceRows(database, RECORD_TABLES[type], group, 'row');
-    const pendingRows = group
-      .filter((update) => update.isPending)
-      .map(({ row, base }) => row ?? base);
-    await enqueueChanges(database, type, pendingRows);
+    const pendingUpdates = group.filter((update) => update.isPending);
+    const pendingPurges = pendingUpdates.filter((update) => !update.row);
+    await enqueueChanges(database, type, listValues(pendingUpdates, 'row'));
+    await enqueuePurges(database, type, listValues(pendingPurges, 'base'));
+    if (RECORD_TYPES[type].buildCopy) {
+      await saveConflictCopies(context, type, listValues(group, 'copy'));
+    }
   }
-  await outboxTable.deleteRows(database, listIds(updates.filter((update) => !update.isPending)));
-
-  const userId = await getUserId(context);
-  const conflictCopies = updates
-    .filter((update) => update.conflictingRow)
-    .map((update) => createConflictCopy(context, update.conflictingRow, userId));
-  if (conflictCopies.length > 0) await saveRecords(database, 'memory', conflictCopies);
 }
 
-/** Returns the synced fields of `row`, or undefined if the server would reject them. */
-export function extractRecordData(type, row) {
-  return RECORD_SCHEMAS[type].safeParse({ ...row, updatedAt: row.updatedAt ?? undefined }).data;
+function listValues(updates, field) {
+  return updates.map((update) => update[field]).filter(Boolean);
 }
 
 async function replaceRows(database, table, updates, field) {
-  await table.upsertRows(database, updates.map((update) => update[field]).filter(Boolean));
+  await table.upsertRows(database, listValues(updates, field));
   await table.deleteRows(database, listIds(updates.filter((update) => !update[field])));
 }
 

@@ -1,74 +1,84 @@
-import { listRemoteKeys } from '@minnebo/domain/media.js';
-import { getRecapId } from '@minnebo/domain/recap.js';
-import { getYearbookId } from '@minnebo/domain/yearbook.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { childTable } from '../../database/children.js';
-import { draftTable } from '../../database/drafts.js';
-import { letterDraftTable } from '../../database/letters.js';
+import { draftTable, upsertDraft } from '../../database/drafts.js';
+import { letterDraftTable, selectLetterDrafts } from '../../database/letters.js';
 import { saveRecords, selectRecordsOfChild } from '../../database/records.js';
 import { deleteChildSyncRows } from '../../database/syncState.js';
-import { listIds } from '../../utils/collections.js';
 import { createId } from '../ids.js';
-import { getLetterKey, storeLetterKey } from '../letters/keys.js';
 import { getSetting, updateSettings } from '../settings.js';
+import { copySecrets } from './secrets.js';
 
 /**
  * Replaces an owned child and its records with copies under new IDs, in the context's transaction.
- * The copies keep the files on the device, and are queued as a new, unshared child.
+ * The copies keep their media items, and are queued as a new, unshared child.
  */
 export async function assignNewIds(context, childId) {
   const { database } = context;
-  const rowsByType = await selectRecordsOfChild(database, childId);
-  const newIds = createIdMap(context, childId, rowsByType);
+  const [[, [child]], ...rowsByType] = await selectRecordsOfChild(database, childId);
+  const mapId = createIdMapper(context, childId, rowsByType);
 
+  await saveRecords(database, 'child', [{ ...child, id: mapId(childId), sharedCloud: false }]);
   for (const [type, rows] of rowsByType) {
-    const copies = replaceIds(rows, newIds);
-    if (type === 'child') copies[0].sharedCloud = false;
-    if (type === 'letter') await copyLetterKeys(context, rows, newIds);
-    await saveRecords(database, type, copies);
+    await copySecrets(context, type, rows, mapId);
+    await saveRecords(
+      database,
+      type,
+      rows.map((row) => mapRow(type, row, mapId)),
+    );
   }
-  for (const table of [draftTable, letterDraftTable]) {
-    const drafts = await table.selectRows(database, 'WHERE child_id = ?', [childId]);
-    await table.upsertRows(database, replaceIds(drafts, newIds));
-  }
+  await moveDrafts(database, childId, mapId);
   if ((await getSetting(context, 'selectedChildId')) === childId) {
-    await updateSettings(context, { selectedChildId: newIds.get(childId) });
+    await updateSettings(context, { selectedChildId: mapId(childId) });
   }
   await childTable.deleteRows(database, [childId]);
   await deleteChildSyncRows(database, childId);
 }
 
-/** Returns a Map from each record ID, media item ID and remote key to its replacement. */
-function createIdMap(context, childId, rowsByType) {
+/** Returns the function that replaces the ID of each of the child's records, and keeps any other. */
+function createIdMapper(context, childId, rowsByType) {
   const newChildId = createId(context);
-  const newIds = new Map();
+  const newIds = new Map([[childId, newChildId]]);
   for (const [type, rows] of rowsByType) {
     for (const row of rows) {
-      newIds.set(row.id, createRecordId(context, type, { ...row, childId: newChildId }));
-      const mediaIds = [...listIds(row.media ?? []), ...listRemoteKeys(row)];
-      for (const id of mediaIds) newIds.set(id, createId(context));
+      const derivedId = RECORD_TYPES[type].deriveId({ ...row, childId: newChildId });
+      newIds.set(row.id, derivedId ?? createId(context));
     }
   }
-  return newIds;
+  return (id) => newIds.get(id) ?? id;
 }
 
-function createRecordId(context, type, row) {
-  if (type === 'child') return row.childId;
-  if (type === 'recap') return getRecapId(row);
-  if (type === 'yearbook') return getYearbookId(row);
-  return createId(context);
+function mapRow(type, row, mapId) {
+  const references = RECORD_TYPES[type].mapReferences(row, mapId);
+  return { ...row, ...references, id: mapId(row.id), childId: mapId(row.childId) };
 }
 
-/** Returns a deep copy of `rows`. The ID of a draft can join two IDs with a colon. */
-function replaceIds(rows, newIds) {
-  const replaceId = (id) => newIds.get(id) ?? id;
-  return JSON.parse(JSON.stringify(rows), (key, value) =>
-    typeof value === 'string' ? value.split(':').map(replaceId).join(':') : value,
+async function moveDrafts(database, childId, mapId) {
+  for (const { content } of await draftTable.selectRows(database, 'WHERE child_id = ?', [
+    childId,
+  ])) {
+    await upsertDraft(database, mapDraft(content, mapId));
+  }
+  const letterDrafts = await selectLetterDrafts(database, childId);
+  await letterDraftTable.upsertRows(
+    database,
+    letterDrafts.map((draft) => ({ ...draft, childId: mapId(childId) })),
   );
 }
 
-async function copyLetterKeys(context, letters, newIds) {
-  for (const letter of letters) {
-    const key = await getLetterKey(context, letter);
-    if (key) await storeLetterKey(context, newIds.get(letter.id), key);
-  }
+function mapDraft(draft, mapId) {
+  const { childId, memoryId, milestoneId } = draft.target;
+  return {
+    ...draft,
+    // The draft of a milestone joins the IDs of the child and the milestone.
+    id: draft.id.split(':').map(mapId).join(':'),
+    childId: mapId(draft.childId),
+    target: {
+      ...draft.target,
+      childId: mapId(childId),
+      memoryId: mapId(memoryId),
+      milestoneId: mapId(milestoneId),
+    },
+    initialMemory: mapRow('memory', draft.initialMemory, mapId),
+    memory: mapRow('memory', draft.memory, mapId),
+  };
 }

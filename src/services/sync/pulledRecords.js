@@ -1,75 +1,100 @@
+import { isAllowed } from '@minnebo/domain/permissions.js';
+import { getRecordChildId, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { selectChildren } from '../../database/children.js';
-import { RECORD_TABLES } from '../../database/records.js';
-import { tombstoneTable } from '../../database/syncState.js';
-import { indexById } from '../../utils/collections.js';
+import { outboxTable } from '../../database/outbox.js';
+import { commonRevisionTable, tombstoneTable } from '../../database/syncState.js';
+import { selectById } from '../../database/table.js';
+import { indexById, listIds } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
-import { getLetterKey, storeLetterKey } from '../letters/keys.js';
-import { getSetting } from '../settings.js';
-import { getTimestamp } from '../time.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
-import {
-  reconcilePulledRecord,
-  reconcileSupersededRecord,
-  reconcileTombstone,
-} from './reconcile.js';
-import { buildPulledTombstone, isSuperseded } from './tombstones.js';
+import { getPartitionScope } from './partitions.js';
+import { reconcilePulledRecord, reconcileTombstone } from './reconcile.js';
+import { isDeletedChild, storeFormerChildren } from './removal.js';
+import { omitSecret, storeSecret } from './secrets.js';
 
-/** Merges a page of `scope` into the journal, in the context's transaction. */
-export async function applyPulledRecords(context, scope, pulledRecords) {
-  // A newer server can hold record types that this version has no table for.
-  const records = pulledRecords.filter((record) => record.type in RECORD_TABLES);
-  const localRecords = await loadLocalRecords(context, records);
-  const childrenById = indexById(await selectChildren(context.database));
-  const userId = await getUserId(context);
-  const serverEpoch = await getSetting(context, 'serverEpoch');
+/** Merges pulled records into the journal, in the context's transaction. */
+export async function applyPulledRecords(context, { partitionId, status }, records) {
+  const { database } = context;
+  const matches = await matchRecords(context, { partitionId, status }, records);
+  const commonRevision = (await selectById(database, commonRevisionTable, partitionId))?.revision;
   const updates = [];
-  const tombstones = [];
-  for (const [index, localRecord] of localRecords.entries()) {
-    const record = { ...records[index], scope, childId: getChildId(records[index], localRecord) };
-    const child = childrenById.get(record.childId);
-    if (!isApplicable(record, localRecord, child)) continue;
-    updates.push(await createUpdate(context, record, omitSyncedEntry(localRecord, serverEpoch)));
-    if (!record.data) tombstones.push(buildPulledTombstone(record, child, userId));
+  for (const match of matches) {
+    updates.push(await createUpdate(context, match, commonRevision ?? 0));
   }
+
+  const orphanedRows = updates.filter((_, index) => !matches[index].child).map(({ row }) => row);
+  await storeFormerChildren(context, status, orphanedRows.filter(Boolean));
   await storeLocalRecords(context, updates);
-  await tombstoneTable.upsertRows(context.database, tombstones.filter(Boolean));
+  await storeTombstones(context, matches);
+  // Queueing resets an entry's failure count, which would make a persistent conflict loop forever.
+  const unchangedEntries = matches
+    .filter(isKnownRevision)
+    .map(({ localRecord }) => localRecord.entry);
+  await outboxTable.upsertRows(database, unchangedEntries.filter(Boolean));
 }
 
-function getChildId(record, { row, base, entry }) {
-  return record.type === 'child' ? record.id : (record.data ?? row ?? base ?? entry)?.childId;
+/** Returns `{ record, localRecord, child }` for each record that concerns this device. */
+async function matchRecords(context, { partitionId, status }, records) {
+  // A newer server can hold types that this version has no table for. An upgrade pulls them again.
+  const knownRecords = records.filter((record) => record.type in RECORD_TYPES);
+  const localRecords = await loadLocalRecords(context, knownRecords);
+  const childrenById = indexById(await selectChildren(context.database));
+  const deletedChildIds = listIds(status.children.filter(isDeletedChild));
+  const scope = getPartitionScope(partitionId);
+  return localRecords
+    .map((localRecord, index) => {
+      const childId = getChildId(knownRecords[index], localRecord);
+      return {
+        record: { ...knownRecords[index], scope, childId },
+        localRecord,
+        child: childrenById.get(childId),
+      };
+    })
+    .filter((match) => isApplicable(match, deletedChildIds))
+    .map((match) => ({ ...match, localRecord: omitSyncedEntry(match.localRecord, status) }));
 }
 
-function isApplicable(record, { row, base }, child) {
-  // The private scope is pulled again from the start when the missing child arrives.
-  if (!child) return false;
+function getChildId({ id, data }, { row, base, entry }) {
+  const source = data ?? row ?? base ?? entry;
+  return source && getRecordChildId(id, source);
+}
+
+function isApplicable({ record, localRecord: { base, entry }, child }, deletedChildIds) {
+  // Restoring a deleted child pulls its private records again.
+  if (record.data) return !deletedChildIds.includes(record.childId);
   // A removed member also gets the tombstones that moves to the shared scope left behind.
-  if (!record.data) return child.accessStatus === 'active';
-  const isKnown = base?.scope === record.scope && base.revision === record.revision;
-  // A known letter can bring a key that the secure store lost in a phone transfer.
-  return !isKnown || (record.type === 'letter' && row !== undefined);
+  return child?.accessStatus === 'active' || (base ?? entry)?.scope === 'private';
 }
 
 /** A restored row that this server already had is no local change, so it gets no conflict copy. */
-function omitSyncedEntry(localRecord, serverEpoch) {
-  const isSynced = serverEpoch !== null && localRecord.entry?.syncedEpoch === serverEpoch;
+function omitSyncedEntry(localRecord, { serverEpoch }) {
+  const isSynced = localRecord.entry?.syncedEpoch === serverEpoch;
   return isSynced ? { ...localRecord, entry: undefined } : localRecord;
 }
 
-function createUpdate(context, record, localRecord) {
-  if (!record.data) return reconcileTombstone(localRecord);
-  if (isSuperseded(record, localRecord)) return reconcileSupersededRecord(localRecord, record);
-  if (record.type === 'letter') return createLetterUpdate(context, record, localRecord);
-  return reconcilePulledRecord(localRecord, record, getTimestamp(context));
+function isKnownRevision({ record, localRecord: { base } }) {
+  return base?.scope === record.scope && base.revision === record.revision;
 }
 
-/** Moves the key to the secure store, so that no table holds it. */
-async function createLetterUpdate(context, record, localRecord) {
-  const { key, ...data } = record.data;
-  const update = reconcilePulledRecord(localRecord, { ...record, data }, getTimestamp(context));
-  if (key) {
-    const wrappedKey = await storeLetterKey(context, record.id, key);
-    return { ...update, row: { ...update.row, wrappedKey } };
-  }
-  const hasKeyToSend = (await getLetterKey(context, update.row)) !== null;
-  return { ...update, isPending: update.isPending || hasKeyToSend };
+function createUpdate(context, { record, localRecord }, commonRevision) {
+  if (!record.data) return reconcileTombstone(localRecord);
+  const update = reconcilePulledRecord(localRecord, omitSecret(record), commonRevision);
+  return storeSecret(context, record, update);
+}
+
+/**
+ * A restored server lacks the tombstones that are newer than its backup, so an owner's devices keep
+ * them. Another author's record can have moved to that author's private scope, which is no purge.
+ */
+async function storeTombstones(context, matches) {
+  const { database } = context;
+  const userId = await getUserId(context);
+  const tombstones = matches
+    .filter(({ record, child }) => !record.data && child && isAllowed('child.own', child))
+    .map(({ record }) => ({ ...record, isPurge: record.authorId === userId }));
+  await tombstoneTable.deleteRows(
+    database,
+    matches.map(({ record }) => record.id),
+  );
+  await tombstoneTable.upsertRows(database, tombstones);
 }

@@ -1,87 +1,105 @@
-import { hasSameContent } from '@minnebo/domain/mergeMemory.js';
-import { mergeRecord } from '@minnebo/domain/mergeRecord.js';
-import { extractRecordData } from './localRecords.js';
+import { keepOmittedFields } from '@minnebo/domain/records/fields.js';
+import { extractRecordData, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 
 // Decides what becomes of a local record. Each function returns an update for `storeLocalRecords`.
 
-// In a merge without a base, these take the server's value, and no conflict copy keeps the local one.
-const OVERWRITTEN_FIELDS = {
-  child: ['name', 'birthDate', 'media'],
-  memory: ['date', 'milestoneId'],
-  milestone: ['title', 'infoText', 'typicalAgeMonthsFrom', 'typicalAgeMonthsTo'],
-};
+/**
+ * `record` is the pulled version, in the form of a base. `commonRevision` is 0 except after a server
+ * restore, when a record up to that revision is one that the restore has brought back.
+ */
+export function reconcilePulledRecord(localRecord, record, commonRevision) {
+  const { type, row, entry } = localRecord;
+  if (!entry) return { ...localRecord, row: buildRow(localRecord, record), base: record };
+  const isRolledBack = !localRecord.base && entry.formerBase && record.revision <= commonRevision;
+  if (!row) return reconcileQueuedPurge(localRecord, record, isRolledBack);
 
-/** `remoteBase` is the pulled version, in the form of a base. `timestamp` is the current time. */
-export function reconcilePulledRecord(localRecord, remoteBase, timestamp) {
-  const { type, id, row, base, entry } = localRecord;
-  const local = entry && getPendingData(localRecord, remoteBase, timestamp);
-  if (!local) return { type, id, row: buildRow(localRecord, remoteBase), base: remoteBase };
-
-  const remote = remoteBase.data;
-  const merge = mergeRecord(type, { base: base?.data, local, remote });
-  const data = { ...merge.data, ...getFieldsNewerThanBackup(localRecord, local, remoteBase) };
+  const remote = record.data;
+  // The local version descends from a rolled-back one, so with that as its base it wins whole.
+  const isDescendant = isRolledBack && entry.formerBase.scope === record.scope;
+  const base = isDescendant ? remote : localRecord.base?.data;
+  const local = keepOmittedFields(extractRecordData(type, row) ?? row, base);
+  const { data, conflictCopy } = RECORD_TYPES[type].merge({ base, local, remote });
   return {
-    type,
-    id,
-    row: buildRow(localRecord, { ...remoteBase, data }),
-    base: remoteBase,
-    isPending: serializeData(type, data) !== serializeData(type, remote),
-    conflictingRow: merge.needsConflictCopy && row,
+    ...buildUpdate(localRecord, record, data),
+    copy: conflictCopy && { ...addDevicePaths(conflictCopy, row), copyReason: 'edit' },
   };
 }
 
-/** Deletes the record, and keeps a pending edit as a conflict copy. */
-export function reconcileTombstone(localRecord) {
-  const { type, id } = localRecord;
-  return { type, id, row: null, base: null, conflictingRow: getEditedMemory(localRecord) };
+/** Deletes the record, and keeps any queued change to an undeleted one as a conflict copy. */
+export function reconcileTombstone({ type, id, row, base, entry }) {
+  const isChanged = entry && row && !row.deletedAt && !isSameEdit(type, row, base?.data);
+  return { type, id, row: null, base: null, copy: isChanged && { ...row, copyReason: 'removal' } };
 }
 
-/**
- * Repeats a purge that a server restore has undone. A memory that had only left the shared scope
- * becomes private, because this device cannot tell whether its author shared it again later.
- */
-export function reconcileSupersededRecord(localRecord, remoteBase) {
-  const { type, id, tombstone } = localRecord;
-  const row = tombstone.isPurge ? null : { ...buildRow(localRecord, remoteBase), isPrivate: true };
-  return { type, id, row, base: remoteBase, isPending: true };
-}
-
-/** Reverts the record to its base, or deletes it if it has none, and keeps a conflict copy. */
+/** Returns null if the change cannot be dropped without losing content. */
 export function reconcileForbiddenChange(localRecord) {
-  const { base } = localRecord;
-  return { ...reconcileTombstone(localRecord), base, row: base && buildRow(localRecord, base) };
+  const { type, row, base, entry } = localRecord;
+  const { buildCopy, visibility } = RECORD_TYPES[type];
+  if (base?.scope === 'shared') return revertToBase(localRecord);
+  if (row && !buildCopy) return null;
+  // The private scope forbids only an ID that is in use elsewhere.
+  if (entry.scope === 'private') {
+    return { ...reconcileTombstone(localRecord), copy: row && { ...row, copyReason: 'removal' } };
+  }
+  if (!base) return revertToBase(localRecord);
+  const refusalFields = { ...visibility.hiddenFields, isConflictCopy: true, copyReason: 'refusal' };
+  return { ...localRecord, row: { ...row, ...refusalFields }, isPending: true };
 }
 
-/** Returns the row of a memory with text or media that the server lacks, and otherwise null. */
-export function getEditedMemory({ type, row, base, entry }) {
-  const isEdited = type === 'memory' && row && entry && !(base && hasSameContent(row, base.data));
-  return isEdited ? row : null;
+/** Drops the queued change, and keeps its content as a conflict copy. */
+export function revertToBase(localRecord) {
+  const { type, id, row, base } = localRecord;
+  const hasContent = row && RECORD_TYPES[type].hasUnsentContent(row, base?.data);
+  return {
+    type,
+    id,
+    row: base && buildRow(localRecord, base),
+    base,
+    copy: hasContent && { ...row, copyReason: 'refusal' },
+  };
 }
 
-function getPendingData({ type, row, base }, remoteBase, timestamp) {
-  if (row) return extractRecordData(type, row) ?? row;
-  if (type !== 'memory') return null;
-  // A newer record cancels the purge, but not the deletion that came before it.
-  const { data } = base ?? remoteBase;
-  return { ...data, deletedAt: data.deletedAt ?? timestamp };
+/** A purge covers only what its user had seen. Any other version is kept, hidden. */
+function reconcileQueuedPurge(localRecord, record, isRolledBack) {
+  const { type, base, entry } = localRecord;
+  const isCovered = isRolledBack
+    ? !entry.formerBase.isHiddenElsewhere
+    : isSameEdit(type, record.data, base?.data);
+  if (isCovered) return { ...localRecord, base: record, isPending: true };
+  const data = { ...record.data, ...RECORD_TYPES[type].visibility?.hiddenFields };
+  return buildUpdate(localRecord, record, data);
+}
+
+function buildUpdate(localRecord, record, data) {
+  const { type, id } = localRecord;
+  return {
+    type,
+    id,
+    row: buildRow(localRecord, { ...record, data }),
+    base: record,
+    isPending: serializeData(type, data) !== serializeData(type, record.data),
+  };
 }
 
 /** Keeps the row's device-only fields, such as a child's role and a letter's wrapped key. */
-function buildRow({ type, id, row }, { authorId, data }) {
-  return { ...row, ...data, id, [type === 'child' ? 'ownerId' : 'authorId']: authorId };
+function buildRow({ id, row }, { authorId, data }) {
+  return { ...row, ...data, id, authorId };
 }
 
-/** After a server restore, returns the local values unless the backup's record is the newer one. */
-function getFieldsNewerThanBackup(
-  { type, base, entry: { formerBase } },
-  local,
-  { scope, revision },
-) {
-  if (base || formerBase?.scope !== scope || formerBase.revision < revision) return {};
-  const fields = OVERWRITTEN_FIELDS[type] ?? [];
-  return Object.fromEntries(fields.map((field) => [field, local[field]]));
+function addDevicePaths(data, row) {
+  return {
+    ...data,
+    media: row.media.filter((item) => data.media.some(({ id }) => id === item.id)),
+  };
+}
+
+/** Compares everything but the time of the edit. */
+function isSameEdit(type, data, baseData) {
+  if (!baseData) return false;
+  const { updatedAt } = baseData;
+  return serializeData(type, { ...data, updatedAt }) === serializeData(type, baseData);
 }
 
 function serializeData(type, data) {
-  return JSON.stringify(extractRecordData(type, data));
+  return JSON.stringify(extractRecordData(type, data) ?? data);
 }

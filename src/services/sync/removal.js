@@ -1,77 +1,111 @@
-import { canManageChild } from '@minnebo/domain/permissions.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { childTable } from '../../database/children.js';
 import { draftTable } from '../../database/drafts.js';
 import { memberTable, selectMembers } from '../../database/members.js';
 import { selectRecordsOfChild } from '../../database/records.js';
-import {
-  baseTable,
-  cursorTable,
-  deleteChildSyncRows,
-  deleteSentChangesOfChild,
-} from '../../database/syncState.js';
-import { selectById } from '../../database/table.js';
-import { listIds } from '../../utils/collections.js';
+import { cursorTable, deleteChildSyncRows, tombstoneTable } from '../../database/syncState.js';
+import { groupByKey, listIds } from '../../utils/collections.js';
 import { getUserId, isAuthoredBy } from '../access.js';
+import { getTranslator } from '../settings.js';
+import { getTimestamp, getToday } from '../time.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import { assignNewIds } from './newIds.js';
-import { getEditedMemory } from './reconcile.js';
 
-/** Applies the status `removed`, which for the owner means that the child was deleted. */
-export async function applyRemoval(context, childId) {
-  const { database } = context;
-  const child = await selectById(database, childTable, childId);
-  if (!child) return deleteChildSyncRows(database, childId);
-  if (!canManageChild(child.role)) return deleteOtherAuthorsRecords(context, child);
+// Every function runs in the context's transaction. `remoteChild` is an entry of the sync status.
 
-  const hasSynced = (await selectById(database, baseTable, childId)) !== null;
-  if (!hasSynced) return assignNewIds(context, childId);
-  return deleteOwnedChild(context, childId);
+/** For the owner, the status `removed` means that the child was deleted. */
+export function isDeletedChild(remoteChild) {
+  return remoteChild.status === 'removed' && isAllowed('child.own', remoteChild);
 }
 
-/** The deletion did not cover unsent memories and letters, so the child stays with only those. */
-async function deleteOwnedChild(context, childId) {
-  const { database } = context;
-  const localRecords = await loadLocalRecords(context, await listChildContent(context, childId));
-  const unsentRows = localRecords.filter(hasUnsentContent).map(({ row }) => row);
-  if (unsentRows.length === 0) {
-    await childTable.deleteRows(database, [childId]);
-    return deleteChildSyncRows(database, childId);
-  }
-  const keptIds = new Set(unsentRows.flatMap((row) => [row.id, row.milestoneId]));
-  await deleteRecords(
-    context,
-    localRecords.filter(({ id }) => !keptIds.has(id)),
-  );
-  return assignNewIds(context, childId);
-}
-
-function hasUnsentContent(localRecord) {
-  const { type, base } = localRecord;
-  return type === 'letter' ? !base : getEditedMemory(localRecord)?.deletedAt === null;
+export async function applyRemoval(context, child, remoteChild) {
+  if (!isAllowed('child.own', child)) return endMembership(context, child);
+  await keepUnsentRecords(context, child.id);
+  // Otherwise the phone held another account's copy of a child from which this account was removed.
+  if (isDeletedChild(remoteChild)) await storeChildTombstone(context, remoteChild);
 }
 
 /** Keeps the user's own memories, and the child's name and birth date, which they are shown with. */
-async function deleteOtherAuthorsRecords(context, child) {
+export async function endMembership(context, child) {
   const { database } = context;
-  const userId = await getUserId(context);
-  const records = await listChildContent(context, child.id);
-  await deleteRecords(
-    context,
-    records.filter(({ row }) => !isAuthoredBy(row, userId)),
-  );
+  await deleteOtherAuthorsRecords(context, child.id);
   await memberTable.deleteRows(database, listIds(await selectMembers(database, child.id)));
-  await deleteSentChangesOfChild(database, child.id);
   await cursorTable.deleteRows(database, [child.id]);
   if (child.accessStatus !== 'removed' || child.media.length > 0) {
     await childTable.upsertRows(database, [{ ...child, accessStatus: 'removed', media: [] }]);
   }
 }
 
-/** Returns `{ type, id, row }` for each record of the child, except its own row. */
-async function listChildContent({ database }, childId) {
-  return (await selectRecordsOfChild(database, childId))
-    .filter(([type]) => type !== 'child')
-    .flatMap(([type, rows]) => rows.map((row) => ({ type, id: row.id, row })));
+export async function deleteOtherAuthorsRecords(context, childId) {
+  const userId = await getUserId(context);
+  const [, ...localRecords] = await loadRecordsOfChild(context, childId);
+  await deleteRecords(
+    context,
+    localRecords.filter(({ row }) => !isAuthoredBy(row, userId)),
+  );
+}
+
+/** Deletes the child from this device, and queues nothing. */
+export async function deleteChildRows({ database }, childId) {
+  await childTable.deleteRows(database, [childId]);
+  await deleteChildSyncRows(database, childId);
+}
+
+/** `revision` is null once the server has purged the child, which is later than any backup of it. */
+export function storeChildTombstone({ database }, { id, revision }) {
+  const tombstone = { id, type: 'child', childId: id, scope: 'shared', isPurge: true };
+  return tombstoneTable.upsertRows(database, [
+    { ...tombstone, revision: revision ?? Number.MAX_SAFE_INTEGER },
+  ]);
+}
+
+/** Stores a removed child for each of a former member's private `rows` on a new phone. */
+export async function storeFormerChildren(context, status, rows) {
+  for (const [id, group] of groupByKey(rows, (row) => row.childId)) {
+    const t = await getTranslator(context);
+    const [earliestDate = getToday(context)] = group.map((row) => row.date).sort();
+    const child = {
+      id,
+      // The server has no profile of a child that its owner has deleted.
+      name: t('family.formerJournal'),
+      birthDate: earliestDate,
+      ...status.children.find((remoteChild) => remoteChild.id === id)?.profile,
+      createdAt: getTimestamp(context),
+      media: [],
+      role: 'contributor',
+      accessStatus: 'removed',
+      ownerPlan: 'free',
+      sharedCloud: true,
+    };
+    await childTable.upsertRows(context.database, [child]);
+  }
+}
+
+/** Returns the local record of the child, followed by those of everything that belongs to it. */
+export async function loadRecordsOfChild(context, childId) {
+  const rowsByType = await selectRecordsOfChild(context.database, childId);
+  const references = rowsByType.flatMap(([type, rows]) => rows.map(({ id }) => ({ type, id })));
+  return loadLocalRecords(context, references);
+}
+
+export function hasUnsentContent({ type, row, base, entry }) {
+  return Boolean(entry) && RECORD_TYPES[type].hasUnsentContent(row, base?.data);
+}
+
+/** The deletion did not cover what the server lacked, so that stays, with the child, under new IDs. */
+async function keepUnsentRecords(context, childId) {
+  const [childRecord, ...localRecords] = await loadRecordsOfChild(context, childId);
+  const hasSynced = childRecord.base || childRecord.entry?.formerBase;
+  if (hasSynced && !localRecords.some(hasUnsentContent)) return deleteChildRows(context, childId);
+
+  const keptRecords = localRecords.filter((record) => !record.base || hasUnsentContent(record));
+  const keptIds = new Set(keptRecords.flatMap(({ row }) => [row.id, row.milestoneId]));
+  await deleteRecords(
+    context,
+    localRecords.filter(({ id }) => !keptIds.has(id)),
+  );
+  return assignNewIds(context, childId);
 }
 
 async function deleteRecords(context, records) {

@@ -2,89 +2,97 @@ import { outboxTable } from '../../database/outbox.js';
 import {
   baseTable,
   cursorTable,
-  deleteChildSyncRows,
   rewindCursors,
   selectCursor,
   sentChangeTable,
   tombstoneTable,
+  UNKNOWN_REVISION,
 } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
-import { indexById, listIds } from '../../utils/collections.js';
+import { groupByKey, indexById, listIds } from '../../utils/collections.js';
 import { MAX_FAILURE_COUNT, recordFailure, rejectEntry } from './failures.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import { assignNewIds } from './newIds.js';
+import { getPartitionId } from './partitions.js';
 import { reconcileForbiddenChange } from './reconcile.js';
 
 // Every function runs in the context's transaction.
 
-/** Applies the `result` of each of a partition's `sentChanges`. */
-export async function applyResults(context, partitionId, sentChanges) {
+/** Applies the `result` of each of `sentChanges`. A cancelled change stays queued. */
+export async function applyResults(context, sentChanges) {
   const { database } = context;
-  // A restore can have reset a child while its changes were in transit.
+  // A restore or a child's deletion can have discarded a change while it was in transit.
   const storedById = indexById(await selectByIds(database, sentChangeTable, listIds(sentChanges)));
   const currentChanges = sentChanges.filter(({ id }) => storedById.has(id));
   await sentChangeTable.deleteRows(database, listIds(currentChanges));
+  // A record's hidingState depends on its sent change and its base.
+  database.markChanged('outbox', listIds(currentChanges));
 
-  const appliedChanges = currentChanges.filter(({ result }) => result.status === 'applied');
-  await updateBases(context, appliedChanges);
-  await deleteUnchangedEntries(context, appliedChanges);
-  await advanceCursor(context, partitionId, appliedChanges);
-
-  for (const { change, version, result } of currentChanges) {
-    if (result.status === 'conflict') await applyConflict(context, change);
-    if (result.status === 'rejected') {
-      await applyRejection(context, { ...change, version }, result.error.code);
-    }
+  const changesByOutcome = groupByKey(currentChanges, getOutcome);
+  const listChanges = (outcome) => changesByOutcome.get(outcome) ?? [];
+  await confirmHidings(context, listChanges('hidden'));
+  await updateBases(context, listChanges('applied'));
+  await deleteUnchangedEntries(context, listChanges('applied'));
+  await advanceCursors(context, listChanges('applied'));
+  for (const { change } of listChanges('conflict')) await applyConflict(context, change);
+  for (const { change, version, result } of listChanges('rejected')) {
+    await applyRejection(context, { ...change, version }, result.error.code);
   }
 }
 
 /**
- * `version` is that of the outbox entry when its change or upload was sent, or null for a child
- * whose avatar follows separately.
+ * `version` is that of the outbox entry when its change or upload was sent, or null for a change
+ * that another one follows.
  */
 export async function applyRejection(context, { type, id, version }, errorCode) {
   const [localRecord] = await loadLocalRecords(context, [{ type, id }]);
-  const { row, base, entry } = localRecord;
-  if (!entry) return;
-  if (errorCode === 'child_id_conflict' && row) {
-    await assignNewIds(context, entry.childId);
-  } else if (errorCode === 'forbidden' && (type === 'memory' || (row && base))) {
-    await storeLocalRecords(context, [reconcileForbiddenChange(localRecord)]);
-  } else if (version === null || version === entry.version) {
-    await rejectEntry(context, entry, errorCode);
-  }
+  const { entry } = localRecord;
+  // The newer version of an edited record gets its own answer.
+  if (!entry || (version !== null && version !== entry.version)) return;
+  const update = errorCode === 'forbidden' && reconcileForbiddenChange(localRecord);
+  if (update) await storeLocalRecords(context, [update]);
+  else if (errorCode === 'child_id_conflict') await assignNewIds(context, entry.childId);
+  else await rejectEntry(context, entry, errorCode);
+}
+
+/** A hiding gets `conflict` if the record has already left the shared scope. */
+function getOutcome({ change, result }) {
+  const isHidden = change.operation === 'hide' && ['applied', 'conflict'].includes(result.status);
+  return isHidden ? 'hidden' : result.status;
+}
+
+/** The server has hidden its own version, which can be newer than the base, so a pull follows. */
+async function confirmHidings({ database }, hidings) {
+  const basesById = indexById(await selectByIds(database, baseTable, listIds(hidings)));
+  const bases = hidings.map(({ id, change, result }) => {
+    const base = basesById.get(id);
+    const data = result.status === 'applied' ? { ...base.data, ...change.data } : base.data;
+    return { ...base, scope: 'private', revision: UNKNOWN_REVISION, data };
+  });
+  await baseTable.upsertRows(database, bases);
 }
 
 /** The next pull brings the newer record, and merging it queues the entry afresh. */
 async function applyConflict(context, change) {
-  const { database } = context;
-  // The newer child cancels its deletion, and is then pulled as on a new phone.
-  if (change.type === 'child' && change.operation === 'delete') {
-    return deleteChildSyncRows(database, change.id);
-  }
   const [{ entry }] = await loadLocalRecords(context, [change]);
   if (entry.failureCount >= MAX_FAILURE_COUNT) return rejectEntry(context, entry, 'conflict');
-  // A pull did not resolve the previous conflict, so its cause lies behind the cursors.
-  if (entry.failureCount > 0) await rewindCursors(database, entry.childId);
+  // The previous pull did not bring the conflicting record, so its revision is below a cursor.
+  if (entry.failureCount > 0) await rewindCursors(context.database, entry.childId);
   return recordFailure(context, [entry.id], 'conflict');
 }
 
 async function updateBases({ database }, appliedChanges) {
-  const bases = appliedChanges.map(({ id, childId, scope, change, result }) => ({
-    id,
+  const bases = appliedChanges.map(({ childId, scope, change, result }) => ({
+    ...change,
     childId,
     scope,
     revision: result.revision,
-    authorId: change.authorId,
-    data: change.data,
   }));
   await baseTable.upsertRows(
     database,
     bases.filter((base) => base.data),
   );
-  const tombstones = bases
-    .filter((base) => !base.data)
-    .map(({ id, revision }) => ({ id, revision, isPurge: true }));
+  const tombstones = bases.filter((base) => !base.data).map((base) => ({ ...base, isPurge: true }));
   await baseTable.deleteRows(database, listIds(tombstones));
   await tombstoneTable.upsertRows(database, tombstones);
 }
@@ -98,10 +106,12 @@ async function deleteUnchangedEntries({ database }, appliedChanges) {
 }
 
 /** Passes this device's own writes when no other write lies between, so they are not pulled back. */
-async function advanceCursor({ database }, partitionId, appliedChanges) {
-  let revision = await selectCursor(database, partitionId);
-  for (const { result } of appliedChanges) {
-    if (result.revision === revision + 1) revision += 1;
+async function advanceCursors({ database }, appliedChanges) {
+  for (const [partitionId, group] of groupByKey(appliedChanges, getPartitionId)) {
+    let revision = await selectCursor(database, partitionId);
+    for (const { result } of group) {
+      if (result.revision === revision + 1) revision += 1;
+    }
+    await cursorTable.upsertRows(database, [{ id: partitionId, revision }]);
   }
-  await cursorTable.upsertRows(database, [{ id: partitionId, revision }]);
 }

@@ -1,4 +1,5 @@
-import { sumUploadBytes } from '../../database/outbox.js';
+import { QUEUED_HIDINGS, sumUploadBytes } from '../../database/outbox.js';
+import { throwIfAborted } from '../../utils/cancellation.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { sendApiRequest } from '../api.js';
 import { applyRemoteFirstInvites } from '../family/earlierMemories.js';
@@ -7,8 +8,11 @@ import { deleteReleasedFiles } from '../media/files.js';
 import { updateSettings } from '../settings.js';
 import { getTimestamp } from '../time.js';
 import { isInterruption, recordFailure } from './failures.js';
+import { uploadMissingFiles } from './fileRepair.js';
 import { pullPartitions } from './pull.js';
-import { pushNextRecords, resendChanges } from './push.js';
+import { pushHidings, pushNextRecords } from './push.js';
+import { resolveSentChanges } from './pushRequests.js';
+import { repeatChildDeletions } from './serverRestore.js';
 import { applyStatus } from './status.js';
 
 // A smaller upload ends so soon that its progress would only make the Timeline jump.
@@ -20,15 +24,14 @@ const MIN_PROGRESS_BYTES = 8 * 1024 ** 2;
  */
 export async function syncRecords(context, { signal, onStateChange }) {
   const uploadBytes = await sumUploadBytes(context.database);
+  let sentBytes = 0;
   const run = {
-    signal,
-    uploads: new Map(),
-    uploadErrors: new Map(),
-    sentBytes: 0,
+    ...createRun(signal),
     onPull: () => onStateChange({ hasPulled: true }),
-    onProgress() {
+    onBytesSent(byteCount) {
+      sentBytes += byteCount;
       if (uploadBytes < MIN_PROGRESS_BYTES) return;
-      onStateChange({ progress: Math.min(run.sentBytes / uploadBytes, 1) });
+      onStateChange({ progress: Math.min(sentBytes / uploadBytes, 1) });
     },
   };
   try {
@@ -38,26 +41,78 @@ export async function syncRecords(context, { signal, onStateChange }) {
     await recordError(context, null, error);
     throw error;
   }
-  for (const [recordId, error] of run.uploadErrors) await recordError(context, [recordId], error);
-  const [uploadError] = run.uploadErrors.values();
-  if (uploadError) throw uploadError;
+  await reportRecordErrors(context, run);
   await updateSettings(context, { lastSyncedAt: getTimestamp(context) });
+}
+
+/** The whole run while sync is off. */
+export async function syncHidings(context, signal) {
+  const run = createRun(signal);
+  await sendHidings(context, run);
+  await reportRecordErrors(context, run);
+}
+
+/** `pushErrors` and `uploadErrors` map a record's ID to the error that ends its part in the run. */
+function createRun(signal) {
+  return { signal, uploads: new Map(), pushErrors: new Map(), uploadErrors: new Map() };
+}
+
+async function reportRecordErrors(context, { pushErrors, uploadErrors }) {
+  const errorsById = new Map([...pushErrors, ...uploadErrors]);
+  for (const [recordId, error] of errorsById) await recordError(context, [recordId], error);
+  const [firstError] = errorsById.values();
+  if (firstError) throw Object.assign(firstError, { isRecordError: true });
 }
 
 async function recordError(context, recordIds, error) {
   if (!isInterruption(error)) await recordFailure(context, recordIds, getErrorCode(error));
 }
 
-/** Returns true if it sent anything. The next round then pulls what that caused or conflicted with. */
+/**
+ * Returns true if another round must follow. A new hiding aborts the transfers, which can take
+ * minutes, and the next round sends it first.
+ */
 async function runRound(context, run) {
+  const controller = new AbortController();
+  const abortTransfers = () => controller.abort();
+  run.signal.addEventListener('abort', abortTransfers);
+  const removeChangeListener = context.database.addChangeListener((changes) => {
+    for (const id of changes.get(QUEUED_HIDINGS) ?? []) {
+      // A hiding needs neither the upload nor the content that has failed.
+      run.uploadErrors.delete(id);
+      run.pushErrors.delete(id);
+      abortTransfers();
+    }
+  });
+  try {
+    throwIfAborted(run.signal);
+    await sendHidings(context, run);
+    const hasSentChanges = await exchangeRecords(context, { ...run, signal: controller.signal });
+    return hasSentChanges || controller.signal.aborted;
+  } catch (error) {
+    if (error.code !== 'cancelled' || run.signal.aborted) throw error;
+    return true;
+  } finally {
+    removeChangeListener();
+    run.signal.removeEventListener('abort', abortTransfers);
+  }
+}
+
+/** Leaves no sent change without a result, which a pull would merge as another device's. */
+async function sendHidings(context, run) {
+  do {
+    await resolveSentChanges(context, run);
+  } while (await pushHidings(context, run));
+}
+
+/** Returns true if it sent anything. The next round then pulls what that caused or conflicted with. */
+async function exchangeRecords(context, run) {
   const status = await sendApiRequest(context, { path: '/sync/status', signal: run.signal });
+  if (await repeatChildDeletions(context, run, status)) return true;
   await runInTransaction(context, (transactionContext) => applyStatus(transactionContext, status));
-  await applyRemoteFirstInvites(context, status, { hasPulled: false });
-  // A pull before the acknowledgement would merge this device's own change as someone else's.
-  if (await resendChanges(context, run)) return true;
   await pullPartitions(context, run, status);
-  await applyRemoteFirstInvites(context, status, { hasPulled: true });
+  await applyRemoteFirstInvites(context, status);
   run.onPull();
   await deleteReleasedFiles(context);
-  return pushNextRecords(context, run);
+  return (await pushNextRecords(context, run)) || uploadMissingFiles(context, run, status);
 }

@@ -1,4 +1,4 @@
-import { QUEUED_RECORDS } from '../../database/outbox.js';
+import { QUEUED_HIDINGS, QUEUED_RECORDS } from '../../database/outbox.js';
 import { getSyncEngine } from './engine.js';
 import { calculateRetryDelay } from './failures.js';
 import { requestDownloads, requestSync } from './index.js';
@@ -15,9 +15,12 @@ export function startAutomaticSync(context) {
 
   function handleCommit(changes) {
     // A write during the backoff waits for the timer, or an import would use up the retries at once.
-    const isBackingOff = engine.getActivity().records.failureCount > 0;
-    const isSettingChanged = TRIGGER_SETTINGS.some((key) => changes.get('settings')?.has(key));
-    if (isSettingChanged || (changes.has(QUEUED_RECORDS) && !isBackingOff)) requestSync(context);
+    const { failureCount, error } = engine.getActivity().records;
+    const isBackingOff = failureCount > 0 && !error.isRecordError;
+    const isUrgent =
+      changes.has(QUEUED_HIDINGS) ||
+      TRIGGER_SETTINGS.some((key) => changes.get('settings')?.has(key));
+    if (isUrgent || (changes.has(QUEUED_RECORDS) && !isBackingOff)) requestSync(context);
     // The files of a pulled page do not wait for the run's uploads.
     if (changes.has('sync_cursors')) requestDownloads(context);
   }

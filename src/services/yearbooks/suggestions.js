@@ -1,6 +1,6 @@
 import { getAgeInMonths } from '@minnebo/domain/age.js';
 import { filterMediaByType } from '@minnebo/domain/media.js';
-import { MAX_BODY_LENGTH, MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/recordSchemas.js';
+import { MAX_BODY_LENGTH, MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/records/fields.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { groupByKey } from '../../utils/collections.js';
 import { formatExcerpt, hasExcerpt } from './excerpts.js';

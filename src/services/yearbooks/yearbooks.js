@@ -1,10 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { mergeYearbook } from '@minnebo/domain/mergeRecord.js';
 import {
   MAX_BODY_LENGTH,
   MAX_CHAPTER_PHOTO_COUNT,
   MAX_TITLE_LENGTH,
-} from '@minnebo/domain/recordSchemas.js';
+} from '@minnebo/domain/records/fields.js';
+import { mergeYearbook } from '@minnebo/domain/records/yearbook.js';
 import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
 import {
@@ -20,7 +20,7 @@ import { countMemoriesByRange } from '../../database/memoryRanges.js';
 import { saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
 import { selectCoverPhoto, selectYearbooks, yearbookTable } from '../../database/yearbooks.js';
-import { getManagedChild } from '../access.js';
+import { authorizeChild } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
@@ -31,11 +31,11 @@ import { formatDateRange, suggestCoverTitle } from './headings.js';
 export async function getYearbookRecord(context, id) {
   const record = await selectById(context.database, yearbookTable, id);
   if (!record) throw new AppError('not_found', `yearbookId ${id} does not exist`);
-  return { record, child: await getManagedChild(context, record.childId) };
+  return { record, child: await authorizeChild(context, record.childId, 'yearbook.write') };
 }
 
 export async function listYearbookRecords(context, childId) {
-  await getManagedChild(context, childId);
+  await authorizeChild(context, childId, 'yearbook.write');
   const records = await selectYearbooks(context.database, childId);
   return records.filter((record) => !isYearbookCleared(record));
 }
@@ -57,7 +57,7 @@ export async function getCover(context, record, child) {
 
 /** Returns the cover of each of the child's yearbooks, newest year first. */
 export async function listCovers(context, childId) {
-  const child = await getManagedChild(context, childId);
+  const child = await authorizeChild(context, childId, 'yearbook.write');
   const records = await listYearbookRecords(context, childId);
   const covers = await Promise.all(records.map((record) => getCover(context, record, child)));
   return covers.sort((first, second) => second.start.localeCompare(first.start));
@@ -65,7 +65,7 @@ export async function listCovers(context, childId) {
 
 /** Returns the years that a yearbook can cover, newest first within each `yearType`. */
 export async function listYearOptions(context, childId) {
-  const child = await getManagedChild(context, childId);
+  const child = await authorizeChild(context, childId, 'yearbook.write');
   const t = await getTranslator(context);
   const records = await listYearbookRecords(context, childId);
   const years = listChildYears(context, child).reverse();
@@ -83,7 +83,7 @@ export async function listYearOptions(context, childId) {
 export function createYearbook(context, { childId, yearType, year }) {
   return runInTransaction(context, async (transactionContext) => {
     const key = { childId, yearType, year };
-    const child = await getManagedChild(transactionContext, childId);
+    const child = await authorizeChild(transactionContext, childId, 'yearbook.write');
     const record = findYear(await selectYearbooks(transactionContext.database, childId), key);
     if (record && !isYearbookCleared(record)) return record.id;
 
@@ -117,7 +117,7 @@ export async function saveCover(context, { baseRecord, title, photoId }) {
   const coverTitle = normalizeLine(title);
   validateRequiredText('title', coverTitle);
   validateTextLength('title', coverTitle, MAX_TITLE_LENGTH);
-  const child = await getManagedChild(context, baseRecord.childId);
+  const child = await authorizeChild(context, baseRecord.childId, 'yearbook.write');
   const suggestedTitle = suggestCoverTitle(await getTranslator(context), baseRecord, child);
   await saveEdit(context, baseRecord, {
     coverTitle,

@@ -5,14 +5,11 @@ import { deleteAllData } from '../../../src/services/deleteAllData.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { getSetting, updateSettings } from '../../../src/services/settings.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
-import {
-  listServerMedia,
-  startContributionScenario,
-  startSharedScenario,
-} from '../../support/family.js';
+import { startContributionScenario, startSharedScenario } from '../../support/family.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { addLetter } from '../../support/letters.js';
 import { renderApp } from '../../support/renderApp.js';
+import { countMediaRows, waitForFileCount } from '../../support/serverInspection.js';
 import {
   countMediaFiles,
   listAllRows,
@@ -59,9 +56,7 @@ describe('on the server', () => {
     await deleteDeviceData(phone);
 
     expect(await listChildren((await createSyncedDevice(server, OWNER_EMAIL)).context)).toEqual([]);
-    expect([...listServerMedia(server, 'shared'), ...listServerMedia(server, 'private')]).toEqual(
-      [],
-    );
+    await waitForFileCount(server, '', 0);
   });
 
   test('ends the access of the members', async () => {
@@ -226,6 +221,6 @@ describe('the screen', () => {
     await pressButton('Delete anyway');
 
     expect(await screen.findByText('The data on this phone is deleted')).toBeOnTheScreen();
-    expect(listServerMedia(server, 'shared')).toHaveLength(2);
+    expect(countMediaRows(server, 'shared')).toBe(2);
   });
 });

@@ -1,4 +1,5 @@
-import { deleteChild, saveChild } from '../../../src/services/children.js';
+import { deleteChild } from '../../../src/services/childDeletion.js';
+import { saveChild } from '../../../src/services/children.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { discardBackup, restoreBackup } from '../../../src/services/restore/restoreBackup.js';
 import {

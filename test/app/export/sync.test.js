@@ -1,5 +1,5 @@
 import { updateDisplayName } from '../../../src/services/account.js';
-import { deleteChild } from '../../../src/services/children.js';
+import { deleteChild } from '../../../src/services/childDeletion.js';
 import { previewExport } from '../../../src/services/export/contents.js';
 import { downloadMissingMedia } from '../../../src/services/export/exportJournal.js';
 import { refreshMembers } from '../../../src/services/family/members.js';

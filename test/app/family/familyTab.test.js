@@ -172,7 +172,7 @@ describe('a member', () => {
 
   test('can leave although a deletion is not synced', async () => {
     const { member, memory } = await startContributionScenario();
-    await stopSync(member.context);
+    member.adapters.network.failRequests('POST /sync');
     await deleteMemory(member.context, memory.id);
     await openFamilyTab(member);
 

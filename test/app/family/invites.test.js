@@ -4,14 +4,9 @@ import { getFamily, refreshMembers, removeMember } from '../../../src/services/f
 import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
 import { getSetting } from '../../../src/services/settings.js';
 import { enableSync } from '../../../src/services/sync/index.js';
-import {
-  inviteMember,
-  joinOnNewDevice,
-  listServerMedia,
-  startFamilyScenario,
-} from '../../support/family.js';
+import { inviteMember, joinOnNewDevice, startFamilyScenario } from '../../support/family.js';
 import { addMemory } from '../../support/fixtures.js';
-import { containsText } from '../../support/serverInspection.js';
+import { countMediaRows, containsText } from '../../support/serverInspection.js';
 import { createSyncedDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import { findMemory, listTitles, OWNER_EMAIL } from '../../support/syncScenario.js';
 
@@ -55,7 +50,7 @@ describe('the first invite', () => {
       body?.includes('A hard night'),
     );
     expect(requests.map(({ path }) => path)).toEqual(['/sync/private/push']);
-    expect(listServerMedia(server, 'shared')).toHaveLength(0);
+    expect(countMediaRows(server, 'shared')).toBe(0);
   });
 
   test('moves synced memories that are kept private out of shared.db', async () => {

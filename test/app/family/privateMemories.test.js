@@ -2,9 +2,9 @@ import { getLifetimeMap } from '../../../src/services/lifetimeMap.js';
 import { listOnThisDayMemories } from '../../../src/services/onThisDay.js';
 import { downloadOriginal } from '../../../src/services/sync/downloads.js';
 import { getTimelinePage } from '../../../src/services/timeline.js';
-import { getLastSignedUrl, listServerMedia, startSharedScenario } from '../../support/family.js';
+import { getLastSignedUrl, startSharedScenario } from '../../support/family.js';
 import { addMemory } from '../../support/fixtures.js';
-import { containsText } from '../../support/serverInspection.js';
+import { countMediaRows, containsText } from '../../support/serverInspection.js';
 import { countMediaFiles } from '../../support/storage.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';
 import { editMemory, findMemory, listTitles, OWNER_EMAIL } from '../../support/syncScenario.js';
@@ -33,11 +33,11 @@ describe('a memory that is created private', () => {
     expect(containsText(server, 'shared.db', 'A hard night')).toBe(false);
   });
 
-  test('has its files under media/private and not under media/shared', async () => {
+  test('has its files in the private scope only', async () => {
     const { server } = await startPhotoScenario({ isPrivate: true });
 
-    expect(listServerMedia(server, 'private')).toHaveLength(2);
-    expect(listServerMedia(server, 'shared')).toHaveLength(0);
+    expect(countMediaRows(server, 'private')).toBe(2);
+    expect(countMediaRows(server, 'shared')).toBe(0);
   });
 
   test('reaches the family with its thumbnail once it is shared', async () => {

@@ -1,5 +1,5 @@
 import { letterTable } from '../../../src/database/letters.js';
-import { deleteChild } from '../../../src/services/children.js';
+import { deleteChild } from '../../../src/services/childDeletion.js';
 import { openLetterDraft, saveLetterDraft } from '../../../src/services/letters/drafts.js';
 import {
   countKeylessLetters,

@@ -1,4 +1,4 @@
-import { RECORD_SCHEMAS } from '@minnebo/domain/recordSchemas.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { letterTable } from '../../../src/database/letters.js';
 import {
   discardLetterDraft,
@@ -95,7 +95,7 @@ describe('a locked letter', () => {
 
     const [row] = await letterTable.selectRows(device.context.database);
 
-    expect(RECORD_SCHEMAS.letter.safeParse(row).success).toBe(true);
+    expect(RECORD_TYPES.letter.schema.safeParse(row).success).toBe(true);
   });
 });
 

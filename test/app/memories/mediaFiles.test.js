@@ -1,4 +1,5 @@
-import { deleteChild, saveChild } from '../../../src/services/children.js';
+import { deleteChild } from '../../../src/services/childDeletion.js';
+import { saveChild } from '../../../src/services/children.js';
 import { commitDraft, discardDraft, openDraft, saveDraft } from '../../../src/services/drafts.js';
 import { deleteReleasedFiles } from '../../../src/services/media/files.js';
 import { importAsset } from '../../../src/services/media/importing.js';

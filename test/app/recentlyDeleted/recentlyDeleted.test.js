@@ -92,8 +92,11 @@ describe('on one device', () => {
     expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
   });
 
-  test('startup purges a memory after 30 days', async () => {
-    device.adapters.clock.advanceTime(30 * DAY_MS);
+  test('startup purges a memory after 30 days of use', async () => {
+    for (let dayIndex = 0; dayIndex <= 30; dayIndex += 1) {
+      await purgeExpiredMemories(device.context);
+      device.adapters.clock.advanceTime(DAY_MS);
+    }
 
     await renderApp(device);
 

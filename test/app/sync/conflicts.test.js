@@ -154,11 +154,11 @@ test('keeps the edit of a purged memory as a private copy', async () => {
   await expectMemories([{ body: 'Late edit', isPrivate: true, isConflictCopy: true, media: [{}] }]);
 });
 
-test('cancels a pending purge of a memory with a newer edit, and leaves it deleted', async () => {
+test('cancels a pending purge of a memory with a newer edit, and keeps it as private', async () => {
   await editMemory(phone, memory, { body: 'Newer edit' });
   await deleteAndPurge(otherPhone);
 
   await exchangeChanges(phone, otherPhone);
 
-  await expectMemories([{ id: memory.id, body: 'Newer edit', deletedAt: expect.any(String) }]);
+  await expectMemories([{ id: memory.id, body: 'Newer edit', isPrivate: true, deletedAt: null }]);
 });

@@ -70,13 +70,10 @@ test('uploads a memory that the backup lacks, with its files', async () => {
   expect(await countMediaFiles(await addOwnerPhone(server))).toBe(4);
 });
 
-test('keeps a later title in a conflict copy', async () => {
+test('keeps a later title', async () => {
   await restoreServerAfter(() => editMemory(phone, memory, { title: 'Edited' }));
 
-  await expectRows('memory', [
-    { title: 'Shared' },
-    { title: 'Edited', isConflictCopy: true, media: [{ type: 'photo' }] },
-  ]);
+  await expectRows('memory', [{ title: 'Edited', isConflictCopy: false }]);
 });
 
 test('keeps a later date', async () => {
@@ -136,7 +133,7 @@ test('repeats the purge of another phone', async () => {
   await expectRows('memory', []);
 });
 
-test('purges a memory again that a stale phone has uploaded', async () => {
+test('hides a purged memory that a stale phone has uploaded', async () => {
   await backUpServer();
   const laterMemory = await addMemory(phone, child, { title: 'Later' });
   await syncDevice(phone);
@@ -146,7 +143,7 @@ test('purges a memory again that a stale phone has uploaded', async () => {
 
   await restoreServer(stalePhone, phone);
 
-  await expectRows('memory', [{ title: 'Shared' }]);
+  await expectRows('memory', [{ title: 'Shared' }, { title: 'Later', isPrivate: true }]);
 });
 
 test.each([

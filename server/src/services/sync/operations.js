@@ -1,46 +1,99 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { listRemoteKeys } from '@minnebo/domain/media.js';
-import { findChild } from '../../repositories/children.js';
-import { getPrivatePartition } from '../../repositories/partitions.js';
-import {
-  findRecord,
-  listPartitionsOfRecord,
-  listSentRecapsOfMemory,
-  saveRecord,
-} from '../../repositories/records.js';
+import { keepOmittedFields } from '@minnebo/domain/records/fields.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { findRecord, listPartitionsOfRecord } from '../../repositories/records.js';
 import {
   authorizeMoveSource,
+  authorizeRecordHiding,
   authorizeRecordWrite,
-  findAccess,
+  getAccess,
   resolveAuthorId,
 } from '../access.js';
 import { createChild, deleteChild } from '../children.js';
 import {
-  assertMediaComplete,
-  assertMediaUnreferenced,
-  diffRemoteKeys,
-  moveMedia,
-  referenceMedia,
-  releaseMedia,
-} from '../mediaReferences.js';
+  assertMediaUploaded,
+  assertNoFileReplaced,
+  copyReadableMedia,
+  listAddedKeys,
+} from '../media/references.js';
+import { moveRecord, writeRecord } from './recordWrites.js';
 import { validateRecordType, validateSharedData } from './validation.js';
 
 // Each operation returns the record's new revision. It makes every check before its first write,
 // so a conflict or rejection leaves nothing to roll back.
 
-function assertUnusedId(database, { accountId, partition }, id) {
-  const partitions = listPartitionsOfRecord(database, id);
-  if (partitions.length === 0) return;
-  const isInOtherScope = partitions.some(
-    (other) => other.scope !== partition.scope && findAccess(database, accountId, other),
+export const OPERATIONS = { put: applyPut, delete: applyDelete, move: applyMove, hide: applyHide };
+
+function applyPut(transaction, target, change) {
+  const record = getWritableRecord(transaction, target, change);
+  if (record.data === null) throw new AppError('conflict', `record ${record.id} is a tombstone`);
+  validateSharedData(transaction, target, change, record.data);
+  prepareAddedMedia(transaction, target, change, record.data);
+
+  if (!target.isStored) createChild(transaction, record.id, target.accountId);
+  return writeRecord(
+    transaction,
+    target.partition,
+    record,
+    keepOmittedFields(change.data, record.data),
   );
-  const errorCode = isInOtherScope ? 'conflict' : 'forbidden';
-  throw new AppError(errorCode, `record ${id} exists in another partition`);
 }
 
-function assertBaseRevision({ revision }, { baseRevision }) {
-  if (revision === baseRevision) return;
-  throw new AppError('conflict', `baseRevision ${baseRevision} is not revision ${revision}`);
+function applyDelete(transaction, target, change) {
+  const { partition } = target;
+  const record = getWritableRecord(transaction, target, change);
+  if (partition.scope === 'shared' && record.id === partition.id) {
+    return deleteChild(transaction, record.id);
+  }
+  return writeRecord(transaction, partition, record, null);
+}
+
+function applyMove(transaction, target, change) {
+  const { database } = transaction;
+  const { partition } = target;
+  const source = authorizeMoveSource(database, target, change.data.childId);
+  const record = findRecord(database, source.partition, change.id);
+  if (!record?.data) {
+    throw new AppError('conflict', `record ${change.id} is not in the other scope`);
+  }
+  authorizeRecordWrite(source, record);
+  authorizeRecordWrite(target, record);
+  validateRecordType(record, change);
+  assertBaseRevision(record, change);
+  validateSharedData(transaction, target, change, record.data);
+  assertNoFileReplaced(transaction, source.partition, partition, listRemoteKeys(record.data));
+  prepareAddedMedia(transaction, target, change, record.data);
+
+  const data = keepOmittedFields(change.data, record.data);
+  return moveRecord(transaction, { sourcePartition: source.partition, partition }, record, data);
+}
+
+/** Moves the stored version to the caller's private scope, whatever `baseRevision` is. */
+function applyHide(transaction, { accountId, partition }, change) {
+  const { database } = transaction;
+  const { sourcePartition, record } = findSharedRecord(database, change.id);
+  if (!record) throw new AppError('conflict', `record ${change.id} is not in the shared scope`);
+  authorizeRecordHiding(getAccess(database, accountId, sourcePartition), record);
+  validateRecordType(record, change);
+
+  // A deletion must not cover an edit that its user has not seen.
+  const isStale = record.revision !== change.baseRevision;
+  const visibility = isStale ? RECORD_TYPES[record.type].visibility.hiddenFields : change.data;
+  const data = { ...record.data, ...visibility };
+  return moveRecord(transaction, { sourcePartition, partition }, record, data);
+}
+
+/** The last step of an operation that can fail. */
+function prepareAddedMedia(transaction, target, { data, missingKeys = [] }, previousData) {
+  const addedKeys = listAddedKeys(data, previousData);
+  assertMediaUploaded(transaction, target.partition, addedKeys, missingKeys);
+  if (!target.isStored) return;
+  copyReadableMedia(
+    transaction,
+    target,
+    missingKeys.filter((key) => addedKeys.includes(key)),
+  );
 }
 
 /** Returns the record that a put or delete replaces. A new one has revision 0 and no `data`. */
@@ -60,79 +113,30 @@ function getWritableRecord({ database }, target, change) {
   return record;
 }
 
-/** Stores `data` under the partition's next revision, and returns that revision. */
-function writeRecord({ database, revisionCounter }, partition, { type, id, authorId }, data) {
-  const revision = revisionCounter.incrementRevision(partition);
-  saveRecord(database, partition, { type, id, revision, authorId, data });
-  return revision;
+function assertUnusedId(database, { accountId, partition }, id) {
+  const partitions = listPartitionsOfRecord(database, id);
+  if (partitions.length === 0) return;
+  const isInOtherScope = partitions.some(
+    (other) => other.scope !== partition.scope && getAccess(database, accountId, other).role,
+  );
+  if (isInOtherScope) throw new AppError('conflict', `record ${id} exists in the other scope`);
+
+  // After a restore, the family can again have a memory that a now removed member had hidden.
+  const { sourcePartition, record } = findSharedRecord(database, id);
+  if (record) authorizeRecordHiding(getAccess(database, accountId, sourcePartition), record);
+  throw new AppError('forbidden', `record ${id} exists in another partition`);
 }
 
-/** A recap's story describes its memories, so the family loses it together with any of them. */
-function withdrawRecaps(transaction, partition, memoryId) {
-  const { database } = transaction;
-  for (const recap of listSentRecapsOfMemory(database, partition.id, memoryId)) {
-    const ownerPartition = getPrivatePartition(findChild(database, partition.id).ownerId);
-    writeRecord(transaction, ownerPartition, recap, { ...recap.data, sentAt: null });
-    writeRecord(transaction, partition, recap, null);
-  }
+function assertBaseRevision({ revision }, { baseRevision }) {
+  if (revision === baseRevision) return;
+  throw new AppError('conflict', `baseRevision ${baseRevision} is not revision ${revision}`);
 }
 
-function saveTombstone(transaction, partition, record) {
-  if (partition.scope === 'shared' && record.type === 'memory') {
-    withdrawRecaps(transaction, partition, record.id);
-  }
-  return writeRecord(transaction, partition, record, null);
+/** Returns `{ sourcePartition, record }`, which is empty unless a shared partition has the record. */
+function findSharedRecord(database, id) {
+  const sourcePartition = listPartitionsOfRecord(database, id).find(
+    ({ scope }) => scope === 'shared',
+  );
+  const record = sourcePartition && findRecord(database, sourcePartition, id);
+  return record?.data ? { sourcePartition, record } : {};
 }
-
-function putRecord(transaction, target, change) {
-  const { partition, accountId } = target;
-  const record = getWritableRecord(transaction, target, change);
-  if (record.data === null) throw new AppError('conflict', `record ${record.id} is a tombstone`);
-  validateSharedData(transaction, target, change, record.data);
-  const { addedKeys, removedKeys } = diffRemoteKeys(record.data, change.data);
-  assertMediaComplete(transaction, partition, addedKeys);
-  assertMediaUnreferenced(transaction, partition, addedKeys);
-
-  if (record.type === 'child' && record.revision === 0) {
-    createChild(transaction, record.id, accountId);
-  }
-  referenceMedia(transaction, partition, addedKeys, record.id);
-  releaseMedia(transaction, partition, removedKeys);
-  return writeRecord(transaction, partition, record, change.data);
-}
-
-function deleteRecord(transaction, target, change) {
-  const { partition, accountId } = target;
-  const record = getWritableRecord(transaction, target, change);
-
-  releaseMedia(transaction, partition, listRemoteKeys(record.data));
-  const revision = saveTombstone(transaction, partition, record);
-  if (record.type === 'child' && record.data) deleteChild(transaction, record.id, accountId);
-  return revision;
-}
-
-function moveRecord(transaction, target, change) {
-  const { database } = transaction;
-  const { partition } = target;
-  const source = authorizeMoveSource(database, target, change.data.childId);
-  const record = findRecord(database, source.partition, change.id);
-  if (!record?.data) {
-    throw new AppError('conflict', `record ${change.id} is not in the other scope`);
-  }
-  authorizeRecordWrite(source, record);
-  authorizeRecordWrite(target, record);
-  validateRecordType(record, change);
-  assertBaseRevision(record, change);
-  validateSharedData(transaction, target, change, record.data);
-  const { addedKeys, retainedKeys, removedKeys } = diffRemoteKeys(record.data, change.data);
-  assertMediaComplete(transaction, partition, addedKeys);
-  assertMediaUnreferenced(transaction, partition, [...addedKeys, ...retainedKeys]);
-
-  referenceMedia(transaction, partition, addedKeys, record.id);
-  moveMedia(transaction, source.partition, partition, retainedKeys);
-  releaseMedia(transaction, source.partition, removedKeys);
-  saveTombstone(transaction, source.partition, record);
-  return writeRecord(transaction, partition, record, change.data);
-}
-
-export const OPERATIONS = { put: putRecord, delete: deleteRecord, move: moveRecord };

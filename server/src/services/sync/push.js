@@ -1,24 +1,28 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { findAppliedRevision, insertAppliedChange } from '../../repositories/appliedChanges.js';
-import { findChild } from '../../repositories/children.js';
-import { hasPartition } from '../../repositories/partitions.js';
-import { authorizeChildCreation, authorizeWrite } from '../access.js';
-import { runMediaTransaction } from '../mediaTransaction.js';
+import { hasPartition, SCOPES } from '../../repositories/partitions.js';
+import { authorizeAction, authorizeChildCreation, getAccess } from '../access.js';
 import { OPERATIONS } from './operations.js';
-import { createRevisionCounter } from './revisionCounter.js';
-import { getMemoryDateRange, parseChange } from './validation.js';
+import { runRecordTransaction } from './recordTransaction.js';
+import { loadSharedLimits, parseChange } from './validation.js';
+
+// Stored in place of a revision, which is never 0.
+const CANCELLED_REVISION = 0;
 
 /** Without `childId`, the changes go to the caller's private scope. */
-export function pushChanges(context, accountId, { childId, changes }) {
+export function pushChanges(context, accountId, { childId, sharedCloud, changes }) {
   const { database } = context;
-  const revisionCounter = createRevisionCounter(database);
-  return runMediaTransaction({ revisionCounter, ...context }, (transaction) => {
+  return runRecordTransaction(context, (transaction) => {
     const access =
       childId && isChildCreation(changes[0])
         ? authorizeChildCreation(database, accountId, childId)
-        : authorizeWrite(database, accountId, childId);
-    const results = processChanges(transaction, access, changes);
-    revisionCounter.saveRevisions();
+        : authorizeAction(database, accountId, childId, 'child.contribute');
+    let target = loadTarget(transaction, access, sharedCloud);
+    const results = changes.map((change) => {
+      const result = processChange(transaction, target, change);
+      if (change.id === childId) target = loadTarget(transaction, access, sharedCloud);
+      return { changeId: change.changeId, ...result };
+    });
     return { results };
   });
 }
@@ -27,30 +31,30 @@ function isChildCreation(change) {
   return change?.operation === 'put' && change.type === 'child' && change.baseRevision === 0;
 }
 
-function processChanges(transaction, access, changes) {
-  let target = loadTarget(transaction, access);
-  return changes.map((change) => {
-    const result = processChange(transaction, target, change);
-    if (change.type === 'child') target = loadTarget(transaction, access);
-    return result;
-  });
-}
-
 /** Returns the access, with what every change needs to know about the partition. */
-function loadTarget(transaction, { accountId, partition, role }) {
-  const isStored = hasPartition(transaction.database, partition);
-  const dateRange = getMemoryDateRange(transaction, partition);
-  return { accountId, partition, role, isStored, dateRange };
+function loadTarget(transaction, { accountId, partition, role }, sharedCloud) {
+  const { database } = transaction;
+  return {
+    accountId,
+    partition,
+    role,
+    isStored: hasPartition(database, partition),
+    isActive: getAccess(database, accountId, partition).role !== null,
+    sharedLimits: loadSharedLimits(transaction, partition, sharedCloud),
+  };
 }
 
 function processChange(transaction, target, input) {
-  const { changeId } = input;
   try {
-    return { changeId, status: 'applied', revision: applyChange(transaction, target, input) };
+    const resolveChange = input.operation === 'cancel' ? cancelChange : applyChange;
+    const revision = resolveChange(transaction, target, input);
+    return revision === CANCELLED_REVISION
+      ? { status: 'cancelled' }
+      : { status: 'applied', revision };
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
-    if (error.code === 'conflict') return { changeId, status: 'conflict' };
-    return { changeId, status: 'rejected', error: { code: error.code, message: error.message } };
+    if (error.code === 'conflict') return { status: 'conflict' };
+    return { status: 'rejected', error: { code: error.code, message: error.message } };
   }
 }
 
@@ -60,17 +64,29 @@ function applyChange(transaction, target, input) {
   const { accountId, partition } = target;
   const { changeId } = input;
   const appliedRevision = findAppliedRevision(database, partition.scope, accountId, changeId);
-  if (appliedRevision) return appliedRevision;
+  if (appliedRevision !== undefined) return appliedRevision;
 
   const change = parseChange(input, partition);
-  assertPartitionWritable(database, target, change);
+  assertPartitionWritable(target, change);
   const revision = OPERATIONS[change.operation](transaction, target, change);
   insertAppliedChange(database, partition.scope, { accountId, changeId, revision });
   return revision;
 }
 
+/** Returns the revision that the change got in either scope. If it got none, it never will. */
+function cancelChange({ database }, { accountId }, { changeId }) {
+  const appliedRevision = SCOPES.map((scope) =>
+    findAppliedRevision(database, scope, accountId, changeId),
+  ).find((revision) => revision !== undefined);
+  if (appliedRevision !== undefined) return appliedRevision;
+  for (const scope of SCOPES) {
+    insertAppliedChange(database, scope, { accountId, changeId, revision: CANCELLED_REVISION });
+  }
+  return CANCELLED_REVISION;
+}
+
 // An earlier change of the same push can have deleted the child, or failed to create it.
-function assertPartitionWritable(database, { partition, isStored }, change) {
-  if (isStored || (isChildCreation(change) && !findChild(database, partition.id))) return;
+function assertPartitionWritable({ partition, isStored, isActive }, change) {
+  if (isActive || (!isStored && isChildCreation(change))) return;
   throw new AppError('invalid_record', `child ${partition.id} does not exist`);
 }

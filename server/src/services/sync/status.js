@@ -1,21 +1,39 @@
 import { listChildrenOfAccount } from '../../repositories/children.js';
 import { getPartitionRevision, getPrivatePartition } from '../../repositories/partitions.js';
-import { getServerEpoch } from '../../repositories/serverState.js';
+import { getServerEpoch, listRestorePoints } from '../../repositories/serverState.js';
 import { getEntitlement } from '../entitlements.js';
+import { getMissingFilesVersion } from '../media/missingFiles.js';
 
 export function getSyncStatus(context, accountId) {
   const { database } = context;
   return database.readSnapshot(() => ({
     serverEpoch: getServerEpoch(database),
+    restorePoints: listRestorePoints(database, accountId),
     privateRevision: getPartitionRevision(database, getPrivatePartition(accountId)),
+    missingFilesVersion: getMissingFilesVersion(context, accountId),
     children: listChildrenOfAccount(database, accountId).map((child) =>
-      formatChild(context, child),
+      child.status === 'active' ? formatActiveChild(context, child) : formatRemovedChild(child),
     ),
   }));
 }
 
-function formatChild(context, { id, role, status, revision, ownerId, isShared }) {
-  if (status === 'removed') return { id, status };
-  const ownerPlan = getEntitlement(context, ownerId).plan;
-  return { id, role, status, revision, ownerPlan, sharedCloud: Boolean(isShared) };
+function formatActiveChild(context, child) {
+  const { id, role, status, revision, earlierVisibility } = child;
+  const ownerPlan = getEntitlement(context, child.ownerId).plan;
+  return {
+    id,
+    role,
+    status,
+    revision,
+    ownerPlan,
+    sharedCloud: Boolean(child.isShared),
+    earlierVisibility,
+  };
+}
+
+/** A removed member learns nothing that has changed since the removal. */
+function formatRemovedChild({ id, role, status, revision, profileJson }) {
+  return role === 'owner'
+    ? { id, role, status, revision }
+    : { id, role, status, profile: JSON.parse(profileJson) };
 }

@@ -9,6 +9,8 @@ export default {
     not_found_memory: 'This memory has been deleted or is no longer shared with you.',
     not_found_route: 'This link does not lead anywhere in Minnebo.',
     forbidden: 'Your role in this journal does not allow that.',
+    still_shared: 'The family can still see this. Only the journal’s owner can hide it now.',
+    journal_account_required: 'Sign in to this journal’s account first.',
     name_required: 'Enter a name.',
     title_required: 'Enter a title.',
     body_required: 'Write a few words first.',

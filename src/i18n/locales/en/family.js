@@ -1,6 +1,7 @@
 export default {
   family: {
     shared: 'Shared journal',
+    formerJournal: 'Earlier journal',
     notShared: 'Not shared',
     inviteHint: 'Let those closest to {{name}} follow along.',
     emptyTitle: 'Nobody is invited yet',

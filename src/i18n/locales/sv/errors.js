@@ -10,6 +10,8 @@ export default {
     not_found_memory: 'Minnet har raderats eller delas inte längre med dig.',
     not_found_route: 'Länken leder inte någonstans i Minnebo.',
     forbidden: 'Din roll i den här dagboken tillåter inte det.',
+    still_shared: 'Familjen kan fortfarande se det här. Nu kan bara dagbokens ägare dölja det.',
+    journal_account_required: 'Logga in på dagbokens konto först.',
     name_required: 'Skriv ett namn.',
     title_required: 'Skriv en rubrik.',
     body_required: 'Skriv några ord först.',

@@ -1,6 +1,7 @@
 export default {
   family: {
     shared: 'Delad dagbok',
+    formerJournal: 'Tidigare dagbok',
     notShared: 'Inte delad',
     inviteHint: 'Låt {{name, possessive}} närmaste följa med.',
     emptyTitle: 'Ingen är inbjuden än',

@@ -4,8 +4,18 @@ import {
   setPartitionRevision,
 } from '../../repositories/partitions.js';
 
-/** Counts the revisions of one push in memory, so that each partition's row is written once. */
-export function createRevisionCounter(database) {
+/** Runs `task(transaction)` atomically. `transaction` is the context plus a `revisionCounter`. */
+export function runRecordTransaction(context, task) {
+  return context.database.runTransaction(() => {
+    const revisionCounter = createRevisionCounter(context.database);
+    const result = task({ revisionCounter, ...context });
+    revisionCounter.saveRevisions();
+    return result;
+  });
+}
+
+/** Counts a transaction's revisions in memory, so that each partition's row is written once. */
+function createRevisionCounter(database) {
   const revisionsByScope = { shared: new Map(), private: new Map() };
 
   /** Returns the partition's new revision. */
@@ -16,7 +26,6 @@ export function createRevisionCounter(database) {
     return revision;
   }
 
-  /** Must run in the transaction that stored the records. */
   function saveRevisions() {
     for (const scope of SCOPES) {
       for (const [id, revision] of revisionsByScope[scope]) {

@@ -1,18 +1,17 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { getPartitionDirectory } from '../repositories/mediaFiles.js';
-import { findMediaRow } from '../repositories/mediaRows.js';
-import { createSignature, isValidSignature } from '../utils/signatures.js';
-import { MINUTE_MS } from '../utils/time.js';
-import { authorizeRead } from './access.js';
+import { findReadableMediaRow } from '../../repositories/mediaRows.js';
+import { createSignature, isValidSignature } from '../../utils/signatures.js';
+import { MINUTE_MS } from '../../utils/time.js';
+import { authorizeAction } from '../access.js';
 
 const URL_LIFETIME_MS = 15 * MINUTE_MS;
 
-/** Omits each key that no record of the partition references. */
+/** Omits each key that has no file, or that no record of the partition references. */
 export function createSignedUrls(context, accountId, { childId, remoteKeys }) {
   const { database, getNowMs } = context;
   const referencedKeys = database.readSnapshot(() => {
-    const { partition } = authorizeRead(database, accountId, childId);
-    return remoteKeys.filter((remoteKey) => findMediaRow(database, partition, remoteKey)?.recordId);
+    const { partition } = authorizeAction(database, accountId, childId, 'child.read');
+    return remoteKeys.filter((remoteKey) => findReadableMediaRow(database, partition, remoteKey));
   });
   const parameters = { accountId, expires: String(getNowMs() + URL_LIFETIME_MS) };
   if (childId) parameters.childId = childId;
@@ -29,13 +28,10 @@ export function resolveSignedUrl({ database, config, signingSecret, getNowMs }, 
   }
   if (Number(query.expires) <= getNowMs()) throw new AppError('forbidden', 'URL has expired');
 
-  const { partition } = authorizeRead(database, query.accountId, query.childId);
-  const row = findMediaRow(database, partition, remoteKey);
-  if (!row?.recordId) throw new AppError('not_found', `remoteKey ${remoteKey} was not found`);
-  return {
-    directory: getPartitionDirectory(config.dataDirectory, partition),
-    contentType: row.contentType,
-  };
+  const { partition } = authorizeAction(database, query.accountId, query.childId, 'child.read');
+  const row = findReadableMediaRow(database, partition, remoteKey);
+  if (!row) throw new AppError('not_found', `remoteKey ${remoteKey} was not found`);
+  return row;
 }
 
 function buildSignedUrl({ config, signingSecret }, remoteKey, parameters) {

@@ -1,0 +1,47 @@
+import { mergeFields } from './threeWayMerge.js';
+
+const DEFAULT_RULES = {
+  /** Returns `shared`, which the family reads, or `private`, which only one account reads. */
+  getScope: (_data) => 'private',
+  /** Decides the action `<type>.write` in the shared scope. `isAuthor` is true for a new record. */
+  canWrite: ({ role }) => role === 'owner',
+  /** Returns the merged `data`, and as `conflictCopy` the local content that `data` lacks. */
+  merge: (versions) => ({ data: mergeFields(versions) }),
+  /**
+   * For a type that moves between the scopes: `{ schema, hiddenFields }`. `schema` picks the fields
+   * that decide the scope, and `hiddenFields` make a record private without deleting it.
+   */
+  visibility: null,
+  /** Throws unless the shared scope can hold `data`. Takes `{ previousData, birthDate, today }`. */
+  validateSharedData: (_data, _limits) => {},
+  /** Lists the memories that the record describes. The family loses it together with any of them. */
+  listSourceIds: (_data) => [],
+  /** Returns the ID that every device derives for `data`, or null if the ID is random. */
+  deriveId: (_data) => null,
+  /** Returns the fields other than `childId` that hold record IDs, with each passed through `mapId`. */
+  mapReferences: (_data, _mapId) => ({}),
+  /** True if `data` has user content that the server's `baseData`, which can be absent, lacks. */
+  hasUnsentContent: (_data, _baseData) => false,
+  /** For a type with conflict copies: returns a new private record with the content of a row. */
+  buildCopy: null,
+  /** A field that is sent to the server but that a device keeps out of its database. */
+  secretField: null,
+};
+
+const DEFAULT_EXPORT_RULES = {
+  /** An export with an earlier `formatVersion` lacks the collection. */
+  firstFormatVersion: 1,
+  /** Decides whether an export without some memories holds the record. */
+  isIncluded: (_row, _selection) => true,
+  /** Applies a backup's newer `restored` version. Returns `{ record, conflictCopy }`. */
+  mergeNewerVersion: ({ stored, restored }) => ({ record: { ...stored, ...restored } }),
+};
+
+/**
+ * Returns the definition of a record type. `rules` needs `schema`, which parses the synced `data`
+ * and drops every other key. `rules.export` needs the manifest's `key`, the `schema` of an entry,
+ * and `listContentValues(record)`, which identifies a record whose ID has been replaced.
+ */
+export function defineRecordType(rules) {
+  return { ...DEFAULT_RULES, ...rules, export: { ...DEFAULT_EXPORT_RULES, ...rules.export } };
+}

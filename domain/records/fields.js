@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { MAX_MEDIA_BYTES, MAX_VOICE_DURATION_SEC } from '../media.js';
+import { DURATION_TOLERANCE_SEC, PLAN_LIMITS } from '../plans.js';
+
+// The fields that several record types have. The bounds are the Premium limits, whatever the plan.
+
+export const MAX_NAME_LENGTH = 40;
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_BODY_LENGTH = 5000;
+export const MAX_CHAPTER_PHOTO_COUNT = 6;
+// A merge keeps both edited versions of a story or chapter, so the stored text can exceed a body.
+const MAX_MERGED_TEXT_LENGTH = 10 * MAX_BODY_LENGTH;
+
+const MAX_DURATION_SEC = {
+  photo: 0,
+  video: PLAN_LIMITS.premium.videoDurationSec + DURATION_TOLERANCE_SEC,
+  audio: MAX_VOICE_DURATION_SEC + DURATION_TOLERANCE_SEC,
+};
+
+export const idSchema = z.uuid().lowercase();
+export const contentTypeSchema = z.string().regex(/^(image\/jpeg|(video|audio)\/[\w.+-]{1,64})$/);
+export const timestampSchema = z.iso.datetime();
+export const titleSchema = z.string().max(MAX_TITLE_LENGTH);
+export const bodySchema = z.string().max(MAX_BODY_LENGTH);
+export const mergedTextSchema = z.string().max(MAX_MERGED_TEXT_LENGTH);
+
+export const mediaItemSchema = z
+  .object({
+    id: idSchema,
+    type: z.enum(['photo', 'video', 'audio']),
+    remoteKey: idSchema,
+    thumbnailKey: idSchema.nullable(),
+    contentType: contentTypeSchema,
+    bytes: z.int().min(1).max(MAX_MEDIA_BYTES),
+    width: z.int().min(1).nullable(),
+    height: z.int().min(1).nullable(),
+    durationSec: z.number().min(0).nullable(),
+    // MD5 of the picked file, which lets an import skip a photo that the journal already has.
+    sourceHash: z.string().max(64).nullish(),
+  })
+  .refine((item) => (item.durationSec ?? 0) <= MAX_DURATION_SEC[item.type], {
+    path: ['durationSec'],
+    error: 'durationSec exceeds the maximum for the media type',
+  });
+
+// No segment can hold a dot or a percent sign, so the path cannot leave the archive.
+const archivePathSchema = z
+  .string()
+  .regex(/^media(\/[\w-]{1,100}){1,4}\.\w{1,8}$/)
+  .nullable();
+
+// An export of version 1.0.0 can hold more items than a plan allows, so the array has no maximum.
+export const exportedMediaSchema = z.array(
+  mediaItemSchema.safeExtend({ file: archivePathSchema, thumbnailFile: archivePathSchema }),
+);
+
+/**
+ * Declares a field that an app can be without. Parsing omits a null, so the empty column that an
+ * upgrade adds never erases the server's value. Every field added to a released type needs this.
+ */
+export function defineOptionalField(schema) {
+  return schema.nullish().overwrite((value) => value ?? undefined);
+}
+
+/**
+ * Returns `value` with each field that it omits taken from `storedValue`, at any depth. The objects
+ * in an array are matched by `id`, or by index if they have none.
+ */
+export function keepOmittedFields(value, storedValue) {
+  if (!isContainer(value) || !isContainer(storedValue)) {
+    return value === undefined ? storedValue : value;
+  }
+  if (Array.isArray(value)) {
+    return value.map((item, index) =>
+      keepOmittedFields(
+        item,
+        item.id ? storedValue.find(({ id }) => id === item.id) : storedValue[index],
+      ),
+    );
+  }
+  return Object.fromEntries(
+    Object.keys({ ...value, ...storedValue }).map((field) => [
+      field,
+      keepOmittedFields(value[field], storedValue[field]),
+    ]),
+  );
+}
+
+function isContainer(value) {
+  return typeof value === 'object' && value !== null;
+}

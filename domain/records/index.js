@@ -1,0 +1,23 @@
+import child from './child.js';
+import letter from './letter.js';
+import memory from './memory.js';
+import milestone from './milestone.js';
+import recap from './recap.js';
+import yearbook from './yearbook.js';
+
+/** Every synced and exported type. A type comes after those that its records refer to. */
+export const RECORD_TYPES = { child, memory, milestone, recap, yearbook, letter };
+
+export function getRecordScope(type, data) {
+  return RECORD_TYPES[type].getScope(data);
+}
+
+/** Every record belongs to a child. Only a child's own record has no `childId`. */
+export function getRecordChildId(id, data) {
+  return data.childId ?? id;
+}
+
+/** Returns the synced fields of `row`, or undefined if the server would reject them. */
+export function extractRecordData(type, row) {
+  return RECORD_TYPES[type].schema.safeParse(row).data;
+}

@@ -1,0 +1,158 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { MAX_MEDIA_BYTES } from '@minnebo/domain/media.js';
+import { findChild } from '../../repositories/children.js';
+import { createMediaPath, resolveMediaPath, writeChunks } from '../../repositories/mediaFiles.js';
+import { setMediaMissing } from '../../repositories/mediaReferences.js';
+import {
+  deleteMediaRow,
+  findMediaRow,
+  saveMediaRow,
+  updateMediaProgress,
+} from '../../repositories/mediaRows.js';
+import { getUsedBytes } from '../../repositories/partitions.js';
+import { insertReleasedPath } from '../../repositories/releasedPaths.js';
+import { authorizeUpload } from '../access.js';
+
+// An upload is `{ accountId, childId, partition, remoteKey, contentType, range, declaredBytes }`.
+// `range` is `{ startOffset, byteCount }`, or null for a whole file. `declaredBytes` is the size of
+// the file, or null when the request has neither Content-Range nor Content-Length.
+
+/** Stores a whole file or one range of it. Requests for the same file run one at a time. */
+export function uploadMedia(context, accountId, { chunks, ...fields }) {
+  const { partition } = authorizeUpload(context.database, accountId, fields);
+  const upload = { ...fields, accountId, partition };
+  return context.mutex.runExclusive(`${partition.id}/${upload.remoteKey}`, () =>
+    receiveUpload(context, upload, chunks),
+  );
+}
+
+async function receiveUpload(context, upload, chunks) {
+  const { database } = context;
+  const storedRow = findMediaRow(database, upload.partition, upload.remoteKey);
+  if (storedRow?.isComplete) return formatProgress(storedRow);
+
+  const availableBytes = getAvailableBytes(context, upload.partition, storedRow);
+  validateFileSize(upload.declaredBytes ?? 0, availableBytes);
+  validateResumption(upload, storedRow);
+  const row = upload.range?.startOffset ? storedRow : await startFile(context, upload);
+  if (row.isComplete) return formatProgress(row);
+  try {
+    const validChunks = validateChunks(chunks, upload.range, availableBytes);
+    return formatProgress(await appendChunks(context, upload, row, validChunks));
+  } catch (error) {
+    await database.runTransaction(() => discardUnresumableFile(database, upload, row.path));
+    throw error;
+  }
+}
+
+/** Replaces any earlier attempt with an empty row, which reserves the quota and a new path. */
+function startFile(context, upload) {
+  const { accountId, partition, remoteKey, contentType } = upload;
+  const totalBytes = upload.declaredBytes ?? 0;
+  return changeRow(context, upload, totalBytes, () =>
+    saveMediaRow(context.database, partition, {
+      remoteKey,
+      path: createMediaPath(accountId),
+      uploaderId: accountId,
+      contentType,
+      totalBytes,
+      receivedBytes: 0,
+      updatedAt: context.getNowMs(),
+    }),
+  );
+}
+
+async function appendChunks(context, upload, row, chunks) {
+  const { database, config, getNowMs } = context;
+  const { partition, remoteKey } = upload;
+  const filePath = resolveMediaPath(config, row.path);
+  const receivedBytes =
+    row.receivedBytes + (await writeChunks(filePath, row.receivedBytes, chunks));
+  const totalBytes = upload.declaredBytes ?? receivedBytes;
+
+  return changeRow(context, upload, totalBytes, (currentRow) => {
+    if (!currentRow) throw createOffsetError(row.receivedBytes, 0);
+    const progress = { remoteKey, totalBytes, receivedBytes, updatedAt: getNowMs() };
+    updateMediaProgress(database, partition, progress);
+    if (receivedBytes === totalBytes) setMediaMissing(database, partition, remoteKey, false);
+  });
+}
+
+/**
+ * Calls `applyChange(row)` in a transaction unless the file is complete, and returns the resulting
+ * row. The membership, the row and the quota can all have changed since the request began.
+ */
+function changeRow(context, upload, totalBytes, applyChange) {
+  const { database } = context;
+  const { accountId, partition, remoteKey } = upload;
+  return database.runTransaction(() => {
+    authorizeUpload(database, accountId, upload);
+    const row = findMediaRow(database, partition, remoteKey);
+    if (row?.isComplete) return row;
+    validateFileSize(totalBytes, getAvailableBytes(context, partition, row));
+    applyChange(row);
+    return findMediaRow(database, partition, remoteKey);
+  });
+}
+
+function discardUnresumableFile(database, { partition, remoteKey }, path) {
+  if (findMediaRow(database, partition, remoteKey)?.receivedBytes === 0) {
+    deleteMediaRow(database, partition, remoteKey);
+  }
+  // The queue can have processed a deleted row's path before this request created the file.
+  insertReleasedPath(database, partition.scope, path);
+}
+
+function formatProgress({ receivedBytes, isComplete }) {
+  return { receivedBytes, isComplete: Boolean(isComplete) };
+}
+
+/** Returns the owner's remaining quota, counting the bytes that `row` has reserved as available. */
+function getAvailableBytes({ database, config }, { scope, id }, row) {
+  const ownerId = scope === 'shared' ? findChild(database, id).ownerId : id;
+  return config.storageQuotaBytes - getUsedBytes(database, ownerId) + (row?.totalBytes ?? 0);
+}
+
+function validateFileSize(totalBytes, availableBytes) {
+  if (totalBytes > MAX_MEDIA_BYTES) {
+    throw new AppError('payload_too_large', `size ${totalBytes} exceeds ${MAX_MEDIA_BYTES} bytes`);
+  }
+  if (totalBytes > availableBytes) {
+    throw new AppError('quota_exceeded', `size ${totalBytes} exceeds the remaining storage quota`);
+  }
+}
+
+function validateResumption({ accountId, remoteKey, range, declaredBytes }, row) {
+  if (row && row.uploaderId !== accountId) {
+    throw new AppError('forbidden', `upload ${remoteKey} was started by another account`);
+  }
+  if (!range) return;
+  const receivedBytes = row?.receivedBytes ?? 0;
+  if (range.startOffset !== receivedBytes) {
+    throw createOffsetError(range.startOffset, receivedBytes);
+  }
+  if (receivedBytes > 0 && row.totalBytes !== declaredBytes) {
+    const message = `Content-Range total ${declaredBytes} is not the first chunk's ${row.totalBytes}`;
+    throw new AppError('invalid_request', message);
+  }
+}
+
+function createOffsetError(startOffset, receivedBytes) {
+  const message = `Content-Range start ${startOffset} is not receivedBytes ${receivedBytes}`;
+  return new AppError('offset_mismatch', message, { receivedBytes });
+}
+
+/** Yields `chunks`, and throws as soon as their size contradicts the request or a limit. */
+async function* validateChunks(chunks, range, availableBytes) {
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    byteCount += chunk.length;
+    if (range && byteCount > range.byteCount) break;
+    validateFileSize(byteCount, availableBytes);
+    yield chunk;
+  }
+  if (range && byteCount !== range.byteCount) {
+    throw new AppError('invalid_request', `body length is not Content-Range's ${range.byteCount}`);
+  }
+  if (byteCount === 0) throw new AppError('invalid_request', 'body is empty');
+}

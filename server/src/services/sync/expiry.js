@@ -1,0 +1,33 @@
+import { RETENTION_MS } from '@minnebo/domain/retention.js';
+import { listChildrenDeletedBefore } from '../../repositories/children.js';
+import { getPrivatePartition } from '../../repositories/partitions.js';
+import { listRecordsDeletedBefore } from '../../repositories/records.js';
+import { purgeChild } from '../children.js';
+import { runRecordTransaction } from './recordTransaction.js';
+import { writeRecord } from './recordWrites.js';
+
+// Bounds how long one transaction delays other requests.
+const RECORD_BATCH_SIZE = 200;
+
+/** Purges the memories and children whose deletion the server received RETENTION_MS ago. */
+export async function purgeExpiredRecords(context, signal) {
+  const cutoffMs = context.getNowMs() - RETENTION_MS;
+  let hasMore = true;
+  while (hasMore && !signal.aborted) {
+    hasMore = await runRecordTransaction(context, (transaction) =>
+      purgeBatch(transaction, cutoffMs),
+    );
+  }
+}
+
+/** Returns false if there was nothing to purge. */
+function purgeBatch(transaction, cutoffMs) {
+  const { database } = transaction;
+  const records = listRecordsDeletedBefore(database, cutoffMs, RECORD_BATCH_SIZE);
+  for (const record of records) {
+    writeRecord(transaction, getPrivatePartition(record.partitionId), record, null);
+  }
+  const [child] = listChildrenDeletedBefore(database, cutoffMs);
+  if (child) purgeChild(transaction, child.id, child.ownerId);
+  return records.length > 0 || child !== undefined;
+}

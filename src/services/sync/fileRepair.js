@@ -1,0 +1,42 @@
+import { isAllowed } from '@minnebo/domain/permissions.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { selectChildren } from '../../database/children.js';
+import { indexById } from '../../utils/collections.js';
+import { getActor, getUserId } from '../access.js';
+import { sendApiRequest } from '../api.js';
+import { getSetting, updateSettings } from '../settings.js';
+import { loadLocalRecords } from './localRecords.js';
+import { getPartitionId } from './partitions.js';
+import { listFiles, uploadFiles } from './uploads.js';
+
+/**
+ * Uploads the files that the server's records reference and that only devices have. Returns false if
+ * there was no file to try.
+ */
+export async function uploadMissingFiles(context, run, { missingFilesVersion }) {
+  if (missingFilesVersion === (await getSetting(context, 'missingFilesVersion'))) return false;
+  const uploads = missingFilesVersion ? await listRepairUploads(context, run) : [];
+  if (await uploadFiles(context, run, uploads)) return true;
+  if (run.uploadErrors.size === 0) await updateSettings(context, { missingFilesVersion });
+  return false;
+}
+
+async function listRepairUploads(context, { signal }) {
+  const { files } = await sendApiRequest(context, { path: '/media/missing', signal });
+  const knownFiles = files.filter((file) => file.type in RECORD_TYPES);
+  const references = knownFiles.map(({ type, recordId }) => ({ type, id: recordId }));
+  const childrenById = indexById(await selectChildren(context.database));
+  const userId = await getUserId(context);
+  const isWritable = ({ type, row, base }) =>
+    base.scope === 'private' ||
+    isAllowed(`${type}.write`, getActor(childrenById.get(base.childId), row, userId));
+
+  // Only the record's own file is sent. Matching by remoteKey alone would let a member's record
+  // request a file that has since become private.
+  return (await loadLocalRecords(context, references)).flatMap((localRecord, index) => {
+    const { row, base } = localRecord;
+    if (!row || !base || !isWritable(localRecord)) return [];
+    const { remoteKey } = knownFiles[index];
+    return listFiles(row, getPartitionId(base)).filter((file) => file.remoteKey === remoteKey);
+  });
+}
