@@ -55,6 +55,12 @@ test('recaps without family', async ({ page, t }) => {
   await captureScreen(page, 'recap-invite');
 });
 
+function refuseNextEmail(page) {
+  const missedRecipients = [{ displayName: 'Birgitta', email: 'birgitta@example.test' }];
+  const json = { error: { code: 'service_unavailable', recipientCount: 1, missedRecipients } };
+  return page.route('**/email', (route) => route.fulfill({ status: 503, json }), { times: 1 });
+}
+
 test('sending a recap', async ({ page, t, language }) => {
   page.setDefaultTimeout(FIRST_SYNC_TIMEOUT_MS);
   const { owner } = await createDemoFamily(language);
@@ -67,6 +73,10 @@ test('sending a recap', async ({ page, t, language }) => {
   await getButton(page, t('recaps.sendToFamily')).click();
   await page.getByRole('switch', { name: t('recaps.emailSwitch') }).click();
   await captureScreen(page, 'recap-send');
+  await refuseNextEmail(page);
+  await getButton(page, t('recaps.send')).click();
+  await page.getByText(t('errors.recap_email_missed')).waitFor();
+  await captureScreen(page, 'recap-email-missed');
   await getButton(page, t('recaps.send')).click();
   await page.getByText(t('recaps.emailed', { count: 2 })).waitFor();
   await captureScreen(page, 'recap-sent');
