@@ -8,6 +8,7 @@ import { createReportDeletionTriggers } from './repositories/reports.js';
 import { registerAccountRoutes } from './routes/accounts.js';
 import { registerChildRoutes } from './routes/children.js';
 import { registerFamilyRoutes } from './routes/family.js';
+import { registerHealthRoutes } from './routes/health.js';
 import { registerMediaRoutes } from './routes/media.js';
 import { registerSyncRoutes } from './routes/sync.js';
 import { registerUploadRoutes } from './routes/uploads.js';
@@ -40,7 +41,7 @@ export async function buildServer({
     // Fastify's own 503 body does not have the API's error shape.
     return503OnClosing: false,
   });
-  const context = openContext({ config, receiptVerifiers, getNow, log: server.log });
+  const context = await openContext({ config, receiptVerifiers, getNow, log: server.log });
   createReportDeletionTriggers(context.database);
   const jobs = [createCleanupJob(context), createFileDeletionJob(context)];
 
@@ -63,7 +64,7 @@ export async function buildServer({
   addReceiveTimeout(server);
   await addRequestGuard(server);
 
-  server.get('/health', { config: { isPublic: true } }, () => ({ status: 'ok' }));
+  server.register(registerHealthRoutes);
   server.register(registerAccountRoutes);
   server.register(registerChildRoutes);
   server.register(registerSyncRoutes);

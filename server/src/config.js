@@ -26,6 +26,15 @@ const environmentSchema = z.object({
     .int()
     .min(0)
     .default(100 * 1024 ** 3),
+  DISK_RESERVE_BYTES: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .default(1024 ** 3),
+  ACCEL_REDIRECT_PREFIX: z
+    .string()
+    .regex(/^(\/[\w-]+)+\/?$/, 'expected a URL path such as /internal-media/')
+    .optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -41,6 +50,12 @@ export function getDataDirectory(env) {
   return resolveOperatorPath(env, env.DATA_DIRECTORY);
 }
 
+export function getDirectories(env) {
+  const dataDirectory = getDataDirectory(env);
+  const mediaPath = env.MEDIA_DIRECTORY || path.join(dataDirectory, 'media');
+  return { dataDirectory, mediaDirectory: resolveOperatorPath(env, mediaPath) };
+}
+
 /** Throws an error that names each missing or invalid variable. An empty variable is unset. */
 export function loadConfig(env) {
   const definedEntries = Object.entries(env).filter(([, value]) => value !== '');
@@ -52,8 +67,9 @@ export function loadConfig(env) {
   return {
     host: variables.HOST,
     port: variables.PORT,
-    dataDirectory: getDataDirectory(env),
-    mediaDirectory: path.join(getDataDirectory(env), 'media'),
+    ...getDirectories(env),
+    diskReserveBytes: variables.DISK_RESERVE_BYTES,
+    accelRedirectPrefix: variables.ACCEL_REDIRECT_PREFIX,
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,

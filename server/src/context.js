@@ -1,15 +1,19 @@
 import { assertDatabaseExists, openDatabase } from './repositories/database.js';
 import { loadSigningSecret, lockDataDirectory } from './repositories/dataDirectory.js';
-import { hasMediaDirectory } from './repositories/mediaFiles.js';
+import { hasMediaStore } from './repositories/mediaMarker.js';
 import { createMailer } from './services/mailer.js';
+import { openMediaStore } from './services/media/mediaStore.js';
 import { createKeyedMutex } from './utils/keyedMutex.js';
 
 /** Opens the resources that every service receives as its first argument. */
-export function openContext({ config, receiptVerifiers, getNow, log }) {
+export async function openContext({ config, receiptVerifiers, getNow, log }) {
   const directoryLock = lockDataDirectory(config.dataDirectory);
+  let database;
   try {
-    // With a new, empty database, the cleanup job would delete every existing media file.
-    if (hasMediaDirectory(config.dataDirectory)) assertDatabaseExists(config.dataDirectory);
+    // A mistyped DATA_DIRECTORY must not get a new, empty database.
+    if (hasMediaStore(config.mediaDirectory)) assertDatabaseExists(config.dataDirectory);
+    database = openDatabase(config.dataDirectory);
+    await openMediaStore({ database, config });
     return {
       config,
       receiptVerifiers,
@@ -19,9 +23,10 @@ export function openContext({ config, receiptVerifiers, getNow, log }) {
       signingSecret: loadSigningSecret(config.dataDirectory),
       mailer: createMailer(config, log),
       mutex: createKeyedMutex(),
-      database: openDatabase(config.dataDirectory),
+      database,
     };
   } catch (error) {
+    database?.connection.close();
     directoryLock.close();
     throw error;
   }

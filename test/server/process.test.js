@@ -119,7 +119,7 @@ describe('startup fails', () => {
 
   test('when media exists without its database', async (testContext) => {
     const env = createEnv();
-    fs.mkdirSync(path.join(env.DATA_DIRECTORY, 'media'), { recursive: true });
+    fs.mkdirSync(path.join(env.DATA_DIRECTORY, 'media/shared'), { recursive: true });
 
     await assert.rejects(startProcess(testContext, env), /holds no shared\.db/);
   });

@@ -54,6 +54,7 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
 
   return {
     url,
+    config,
     dataDirectory,
     inbox,
     messages: inbox.messages,

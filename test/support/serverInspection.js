@@ -16,7 +16,7 @@ export function listMediaFiles({ dataDirectory }, uploaderId = '') {
   const directory = path.join(dataDirectory, 'media', uploaderId);
   if (!existsSync(directory)) return [];
   return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
+    .filter((entry) => entry.isFile() && entry.name !== 'media-store-id')
     .map((entry) => path.join(entry.parentPath, entry.name));
 }
 

@@ -32,7 +32,7 @@ const ERROR_BY_PARSER_CODE = {
     message: `URL and headers exceed ${maxHeaderSize} bytes`,
   },
 };
-const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'disk_reserve_reached'];
 
 export function handleError(error, request, reply) {
   const { statusCode, ...body } = describeError(error);

@@ -4,6 +4,7 @@ import recordStores from './003-record-stores.js';
 import reportsAndRefunds from './004-reports-and-refunds.js';
 import recordLayer from './005-record-layer.js';
 import mediaStore from './006-media-store.js';
+import mediaMarker from './007-media-marker.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -14,4 +15,5 @@ export const MIGRATIONS = [
   reportsAndRefunds,
   recordLayer,
   mediaStore,
+  mediaMarker,
 ];

@@ -12,10 +12,6 @@ export const MEDIA_DIRECTORY_NAME = 'media';
 const WRITE_BUFFER_BYTES = 4 * 1024 ** 2;
 const FLUSH_INTERVAL_BYTES = 8 * 1024 ** 2;
 
-export function hasMediaDirectory(dataDirectory) {
-  return fs.existsSync(path.join(dataDirectory, MEDIA_DIRECTORY_NAME));
-}
-
 /** Returns an unused path in the uploader's directory. No part of it comes from a request. */
 export function createMediaPath(uploaderId) {
   return `${uploaderId}/${randomUUID()}`;

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { DATABASE_FILES, withDatabase } from '../repositories/database.js';
 import { lockDataDirectory } from '../repositories/dataDirectory.js';
 import { flushPath, linkFile, MEDIA_DIRECTORY_NAME } from '../repositories/mediaFiles.js';
+import { getMediaStore, writeMarker } from '../repositories/mediaMarker.js';
 import { deleteIncompleteMediaRows, iterateCompleteMediaPaths } from '../repositories/mediaRows.js';
 import { deleteAllInvites, revokeNonOwnerMemberships } from '../repositories/memberships.js';
 import { SCOPES } from '../repositories/partitions.js';
@@ -74,6 +75,7 @@ async function createSnapshot(database, dataDirectory, snapshotDirectory) {
   }
   linkMediaFiles(database, dataDirectory, snapshotDirectory);
   connection.exec('COMMIT');
+  await writeMarker(path.join(snapshotDirectory, MEDIA_DIRECTORY_NAME), getMediaStore(database).id);
 }
 
 function linkMediaFiles(database, dataDirectory, snapshotDirectory) {

@@ -1,6 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_MEDIA_BYTES } from '@minnebo/domain/media.js';
 import { findChild } from '../../repositories/children.js';
+import { findFileStats } from '../../repositories/durableFiles.js';
 import { createMediaPath, resolveMediaPath, writeChunks } from '../../repositories/mediaFiles.js';
 import { setMediaMissing } from '../../repositories/mediaReferences.js';
 import {
@@ -12,6 +13,8 @@ import {
 import { getUsedBytes } from '../../repositories/partitions.js';
 import { insertReleasedPath } from '../../repositories/releasedPaths.js';
 import { authorizeUpload } from '../access.js';
+import { assertDiskReserve, enforceDiskReserve } from './diskReserve.js';
+import { assertMediaMounted } from './mediaStore.js';
 
 // An upload is `{ accountId, childId, partition, remoteKey, contentType, range, declaredBytes }`.
 // `range` is `{ startOffset, byteCount }`, or null for a whole file. `declaredBytes` is the size of
@@ -27,13 +30,16 @@ export function uploadMedia(context, accountId, { chunks, ...fields }) {
 }
 
 async function receiveUpload(context, upload, chunks) {
-  const { database } = context;
+  const { database, config } = context;
+  await assertMediaMounted(context);
+  await discardTruncatedUpload(context, upload);
   const storedRow = findMediaRow(database, upload.partition, upload.remoteKey);
   if (storedRow?.isComplete) return formatProgress(storedRow);
 
   const availableBytes = getAvailableBytes(context, upload.partition, storedRow);
   validateFileSize(upload.declaredBytes ?? 0, availableBytes);
   validateResumption(upload, storedRow);
+  await assertDiskReserve(config);
   const row = upload.range?.startOffset ? storedRow : await startFile(context, upload);
   if (row.isComplete) return formatProgress(row);
   try {
@@ -43,6 +49,19 @@ async function receiveUpload(context, upload, chunks) {
     await database.runTransaction(() => discardUnresumableFile(database, upload, row.path));
     throw error;
   }
+}
+
+/** An upload whose partial file has lost bytes starts again from offset 0. */
+async function discardTruncatedUpload({ database, config }, { partition, remoteKey }) {
+  const row = findMediaRow(database, partition, remoteKey);
+  if (!row || row.isComplete) return;
+  const stats = await findFileStats(resolveMediaPath(config, row.path));
+  if ((stats?.size ?? 0) >= row.receivedBytes) return;
+  await database.runTransaction(() => {
+    // A move can have replaced the row with a complete one meanwhile.
+    if (findMediaRow(database, partition, remoteKey)?.isComplete) return;
+    deleteMediaRow(database, partition, remoteKey);
+  });
 }
 
 /** Replaces any earlier attempt with an empty row, which reserves the quota and a new path. */
@@ -67,7 +86,8 @@ async function appendChunks(context, upload, row, chunks) {
   const { partition, remoteKey } = upload;
   const filePath = resolveMediaPath(config, row.path);
   const receivedBytes =
-    row.receivedBytes + (await writeChunks(filePath, row.receivedBytes, chunks));
+    row.receivedBytes +
+    (await writeChunks(filePath, row.receivedBytes, enforceDiskReserve(config, chunks)));
   const totalBytes = upload.declaredBytes ?? receivedBytes;
 
   return changeRow(context, upload, totalBytes, (currentRow) => {
