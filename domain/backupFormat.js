@@ -7,7 +7,10 @@ import { getRecordChildId, RECORD_TYPES } from './records/index.js';
 
 export const MANIFEST_FILE_NAME = 'memories.json';
 const FORMAT_NAME = 'minnebo-backup';
-const FORMAT_VERSION = 1;
+// An earlier app refuses an export with a collection that it would drop.
+const FORMAT_VERSION = Math.max(
+  ...Object.values(RECORD_TYPES).map((definition) => definition.export.firstFormatVersion),
+);
 
 /** The manifest's key for each record type. */
 export const COLLECTION_KEYS = Object.fromEntries(
@@ -18,7 +21,7 @@ const offsetTimestampSchema = z.iso.datetime({ offset: true });
 
 const manifestSchema = z.object({
   format: z.literal(FORMAT_NAME),
-  formatVersion: z.literal(FORMAT_VERSION),
+  formatVersion: z.int().min(1).max(FORMAT_VERSION),
   exportedAt: z.iso.datetime(),
   accountId: idSchema.nullable(),
   serverEpoch: z.string().nullable().default(null),

@@ -21,3 +21,11 @@ export function getRecordChildId(id, data) {
 export function extractRecordData(type, row) {
   return RECORD_TYPES[type].schema.safeParse(row).data;
 }
+
+/** Lists the records that `data` refers to, other than its child and the sources that it outlives. */
+export function listRequiredIds(type, data) {
+  const { mapReferences, listSourceIds } = RECORD_TYPES[type];
+  const sourceIds = new Set(listSourceIds(data));
+  const referencedIds = Object.values(mapReferences(data, (id) => id)).flat();
+  return referencedIds.filter((id) => id && !sourceIds.has(id));
+}

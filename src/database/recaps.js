@@ -17,12 +17,28 @@ const SUMMARY_FIELDS = [
 const LISTED_MEMORIES = `json_each(recaps.memory_ids) AS listed
   CROSS JOIN memories ON memories.id = listed.value`;
 
-export const recapTable = defineTable({
+const table = defineTable({
   name: 'recaps',
   fields: [...SUMMARY_FIELDS, 'memoryIds', 'updatedAt'],
   booleanFields: ['isStoryEdited'],
   jsonFields: ['memoryIds'],
 });
+
+export const recapTable = {
+  ...table,
+
+  /** Returns the sent recaps that a queued change would leave listing a memory that is not shared. */
+  selectRowsWithHiddenSources: (database) =>
+    table.selectRows(
+      database,
+      `WHERE sent_at IS NOT NULL AND child_id IN (SELECT id FROM children WHERE role = 'owner')
+         AND EXISTS (
+           SELECT 1 FROM json_each(memory_ids) AS listed
+           WHERE EXISTS (SELECT 1 FROM outbox WHERE outbox.id IN (recaps.id, listed.value))
+             AND NOT EXISTS (SELECT 1 FROM memories WHERE memories.id = listed.value AND ${IS_SHARED})
+         )`,
+    ),
+};
 
 /** What the screens show of a recap. Read-only. */
 export const recapSummaryTable = defineTable({

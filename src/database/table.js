@@ -66,7 +66,7 @@ export function defineTable({
     transaction.markChanged(name, ids);
   }
 
-  return { name, selectRows, upsertRows, deleteRows };
+  return { name, fields, selectRows, upsertRows, deleteRows };
 }
 
 /** Returns the rows that exist, in no particular order. */

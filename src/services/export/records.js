@@ -56,7 +56,7 @@ async function listExportableJournals(context) {
     );
     if (isAllowed('child.own', child)) {
       journals.push(journal);
-    } else if (journal.memories.length > 0) {
+    } else if (Object.values(journal).some((rows) => rows.some((row) => row.childId))) {
       journals.push({ ...journal, children: [{ ...child, media: [] }] });
     }
   }

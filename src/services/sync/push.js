@@ -1,8 +1,8 @@
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { MAX_PUSH_CHANGE_COUNT } from '@minnebo/domain/requestSchemas.js';
 import { selectChildren } from '../../database/children.js';
 import { selectHidingEntries, selectNextEntries } from '../../database/outbox.js';
-import { saveRecords } from '../../database/records.js';
-import { selectRecapsToWithdraw } from '../../database/sync.js';
+import { RECORD_TABLES, saveRecords } from '../../database/records.js';
 import { indexById } from '../../utils/collections.js';
 import { runInTransaction } from '../journal.js';
 import { stageChanges } from './changes.js';
@@ -35,7 +35,7 @@ async function pushEntries(context, run, selectEntries) {
 
 async function stageEntries(context, run, selectEntries) {
   const { database } = context;
-  await withdrawRecaps(context);
+  await hideDependents(context);
   const entries = await selectEntries(database, {
     skippedIds: [...run.pushErrors.keys(), ...run.uploadErrors.keys()],
     limit: MAX_PUSH_CHANGE_COUNT,
@@ -55,12 +55,11 @@ async function stageEntries(context, run, selectEntries) {
  * A story describes its memories, so the family must not get it once one of them is private or
  * deleted. The server checks this too, but only for the memories that it has received.
  */
-async function withdrawRecaps({ database }) {
-  const recaps = await selectRecapsToWithdraw(database);
-  if (recaps.length === 0) return;
-  await saveRecords(
-    database,
-    'recap',
-    recaps.map((recap) => ({ ...recap, sentAt: null })),
-  );
+async function hideDependents({ database }) {
+  for (const [type, { visibility }] of Object.entries(RECORD_TYPES)) {
+    const rows = await RECORD_TABLES[type].selectRowsWithHiddenSources?.(database);
+    if (!rows?.length) continue;
+    const hiddenRows = rows.map((row) => ({ ...row, ...visibility.hiddenFields }));
+    await saveRecords(database, type, hiddenRows);
+  }
 }

@@ -1,5 +1,5 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
-import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { listRequiredIds, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { childTable } from '../../database/children.js';
 import { draftTable } from '../../database/drafts.js';
 import { memberTable, selectMembers } from '../../database/members.js';
@@ -100,7 +100,9 @@ async function keepUnsentRecords(context, childId) {
   if (hasSynced && !localRecords.some(hasUnsentContent)) return deleteChildRows(context, childId);
 
   const keptRecords = localRecords.filter((record) => !record.base || hasUnsentContent(record));
-  const keptIds = new Set(keptRecords.flatMap(({ row }) => [row.id, row.milestoneId]));
+  const keptIds = new Set(
+    keptRecords.flatMap(({ type, row }) => [row.id, ...listRequiredIds(type, row)]),
+  );
   await deleteRecords(
     context,
     localRecords.filter(({ id }) => !keptIds.has(id)),
