@@ -1,3 +1,4 @@
+import { markRecordsChanged } from './records.js';
 import { IN_LIST } from './table.js';
 
 // A file is one `variant` of a media item: its thumbnail or its original.
@@ -45,13 +46,11 @@ export async function selectOriginalFile(database, { recordId, remoteKey }) {
   return file;
 }
 
-/** Stores each file's `path`, and returns the paths whose item is gone or already has a file. */
+/** Stores each file's `path`, unless its item is gone or already has a file. */
 export async function updateFilePaths(transaction, files) {
-  const unusedPaths = [];
-  for (const file of files) {
-    if (!(await updateFilePath(transaction, file))) unusedPaths.push(file.path);
-  }
-  return unusedPaths;
+  for (const file of files) await updateFilePath(transaction, file);
+  const recordIds = files.map((file) => file.recordId);
+  await markRecordsChanged(transaction, recordIds);
 }
 
 function selectSyncedFiles(database, variant, clauses, parameters) {
@@ -69,15 +68,12 @@ function selectSyncedFiles(database, variant, clauses, parameters) {
   );
 }
 
-async function updateFilePath(transaction, { variant, recordId, childId, remoteKey, path }) {
+async function updateFilePath(transaction, { variant, recordId, remoteKey, path }) {
   const columns = VARIANT_COLUMNS[variant];
   // The unary plus keeps SQLite off the path's index, where every missing file has the same NULL.
-  const { changes } = await transaction.runStatement(
+  await transaction.runStatement(
     `UPDATE media_items SET ${columns.path} = ?
      WHERE record_id = ? AND ${columns.key} = ? AND +${columns.path} IS NULL`,
     [path, recordId, remoteKey],
   );
-  if (changes === 0) return false;
-  transaction.markChanged(recordId === childId ? 'children' : 'memories', [recordId]);
-  return true;
 }

@@ -5,6 +5,7 @@ import { memoryTable } from './memories.js';
 import { milestoneTable } from './milestones.js';
 import { enqueueChanges, enqueuePurges } from './outbox.js';
 import { recapTable } from './recaps.js';
+import { IN_LIST } from './table.js';
 import { yearbookTable } from './yearbooks.js';
 
 /** The table of each of RECORD_TYPES, in the same order. */
@@ -37,4 +38,12 @@ export async function selectRecordsOfChild(database, childId) {
     rowsByType.push([type, await table.selectRows(database, `WHERE ${column} = ?`, [childId])]);
   }
   return rowsByType;
+}
+
+/** Reports each of `ids` as changed in the table that holds it. */
+export async function markRecordsChanged(transaction, ids) {
+  for (const { name } of Object.values(RECORD_TABLES)) {
+    const sql = `SELECT id FROM ${name} WHERE id ${IN_LIST}`;
+    transaction.markChanged(name, listIds(await transaction.getRows(sql, [JSON.stringify(ids)])));
+  }
 }

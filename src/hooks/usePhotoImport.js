@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { deleteAssetFiles } from '../services/media/files.js';
-import { deleteOrphanedImportFiles } from '../services/photoImport/cleanup.js';
 import { importPhotos } from '../services/photoImport/importing.js';
 import { pickPhotos } from '../services/photoImport/picking.js';
 import {
@@ -11,7 +10,6 @@ import {
 import { groupByKey, listIds } from '../utils/collections.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
-import { useStartupTask } from './useStartupTask.js';
 
 /** `data` is the picked photos. Their files are deleted at the next pick, and with the screen. */
 export function usePickPhotos() {
@@ -86,8 +84,4 @@ export function usePhotoReview(childId, pickedPhotos) {
         entries: listSelectedEntries(days, titlesByPhotoId),
       }),
   };
-}
-
-export function usePhotoImportCleanup() {
-  useStartupTask(deleteOrphanedImportFiles);
 }

@@ -8,7 +8,7 @@ import { saveRecords } from '../database/records.js';
 import { authorizeChild, isChildActionAllowed } from './access.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
-import { deleteMediaFiles, deleteReleasedFiles, listMediaPaths } from './media/files.js';
+import { listMediaPaths, releaseMediaPaths } from './media/files.js';
 import { importAsset } from './media/importing.js';
 import { pickLibraryAssets, runCancellablePick } from './media/picking.js';
 import { getChildPlan, getEntitlement } from './plans.js';
@@ -58,14 +58,13 @@ export async function saveChild(context, { id, name, birthDate, avatarAsset }) {
     birthDate,
     ...(avatarAsset !== undefined && { media }),
   };
-  const child = await runInTransaction(context, (transactionContext) =>
-    writeChild(transactionContext, id, changes),
-  ).catch(async (error) => {
-    await deleteMediaFiles(context, listMediaPaths(media));
-    throw error;
-  });
-  await deleteReleasedFiles(context);
-  return child;
+  try {
+    return await runInTransaction(context, (transactionContext) =>
+      writeChild(transactionContext, id, changes),
+    );
+  } finally {
+    await releaseMediaPaths(context, listMediaPaths(media));
+  }
 }
 
 async function writeChild(context, id, changes) {

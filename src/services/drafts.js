@@ -5,11 +5,14 @@ import {
   selectDraft,
   upsertDraft,
 } from '../database/drafts.js';
-import { insertReleasedFiles } from '../database/releasedFiles.js';
-import { logUnexpectedError } from '../utils/errors.js';
 import { assertMemoryEditable, authorizeChild } from './access.js';
 import { runInTransaction } from './journal.js';
-import { deleteReleasedFiles, listMediaPaths } from './media/files.js';
+import {
+  deleteReleasedFiles,
+  endReservations,
+  listMediaPaths,
+  releaseMediaPaths,
+} from './media/files.js';
 import { buildMemory, getMemory, saveMemory } from './memories.js';
 
 // A draft holds `memory` and the `initialMemory` that it started from. There is one per edited
@@ -63,21 +66,20 @@ export function setDraftMedia(draft, media) {
 }
 
 export async function saveDraft(context, draft) {
-  await context.database.runTransaction(async (transaction) => {
-    await upsertDraft(transaction, draft);
-    // A released file stays while a draft uses it, and afterwards only if a memory does.
-    await insertReleasedFiles(transaction, listMediaPaths(draft.memory.media));
-  });
+  await context.database.runTransaction((transaction) => upsertDraft(transaction, draft));
+  // Only a stored draft protects its files, so they stay reserved after a failed save.
+  endReservations(context, listMediaPaths(draft.memory.media));
 }
 
 export async function discardDraft(context, draft) {
   await context.database.runTransaction((transaction) => deleteDraftRow(transaction, draft.id));
-  await deleteReleasedFiles(context);
+  await releaseMediaPaths(context, listMediaPaths(draft.memory.media));
 }
 
 /**
  * The draft of a purged or hidden memory would keep its text and files forever. Call this only at
- * startup: an open Composer needs those files to save the edit as a private copy.
+ * startup: an open Composer needs those files to save the edit as a private copy. It also deletes the
+ * files of every operation that the previous process did not finish.
  */
 export async function discardOrphanedDrafts(context) {
   await context.database.runTransaction(deleteOrphanedDraftRows);
@@ -90,8 +92,7 @@ export async function commitDraft(context, draft) {
     await deleteDraftRow(transactionContext.database, draft.id);
     return saveMemory(transactionContext, draft.memory, draft.isNew ? null : draft.initialMemory);
   });
-  // The memory is saved, so this failure must not be presented as a failed save.
-  await deleteReleasedFiles(context).catch((error) => logUnexpectedError(context, error));
+  await releaseMediaPaths(context, listMediaPaths(draft.memory.media));
   return memory;
 }
 

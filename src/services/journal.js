@@ -4,7 +4,10 @@ import { openDatabase } from '../database/connection.js';
 // put two transaction queues on one native connection.
 const contextsByAdapters = new WeakMap();
 
-/** Returns the `context` that every service takes first: the adapters and the open database. */
+/**
+ * Returns the `context` that every service takes first: the adapters, the open database, and the
+ * media paths that running operations have reserved.
+ */
 export function openJournal(adapters) {
   if (!contextsByAdapters.has(adapters)) contextsByAdapters.set(adapters, createContext(adapters));
   return contextsByAdapters.get(adapters);
@@ -19,7 +22,7 @@ export function runInTransaction(context, callback) {
 
 async function createContext(adapters) {
   try {
-    return { ...adapters, database: await openDatabase(adapters.sqlite) };
+    return { ...adapters, database: await openDatabase(adapters.sqlite), reservedPaths: new Set() };
   } catch (error) {
     contextsByAdapters.delete(adapters);
     throw error;

@@ -1,4 +1,5 @@
 import { saveChild } from '../../src/services/children.js';
+import { endReservations, listMediaPaths } from '../../src/services/media/files.js';
 import { importAsset } from '../../src/services/media/importing.js';
 import { buildMemory, saveMemory } from '../../src/services/memories.js';
 import { createAudioAsset, createPhotoAsset, createVideoAsset } from '../fakes/assets.js';
@@ -24,7 +25,9 @@ export async function addMemory(device, child, { kind = 'text', assets, ...field
     (assets ?? createDefaultAssets(device, kind)).map((asset) => importAsset(context, asset)),
   );
   const defaults = { childId: child.id, kind, title: 'A quiet morning', body: 'We read a book.' };
-  return saveMemory(context, buildMemory(context, { ...defaults, media, ...fields }));
+  const memory = await saveMemory(context, buildMemory(context, { ...defaults, media, ...fields }));
+  endReservations(context, listMediaPaths(media));
+  return memory;
 }
 
 function createDefaultAssets(device, kind) {

@@ -6,7 +6,11 @@ import { selectById } from '../../src/database/table.js';
 import { getChild } from '../../src/services/access.js';
 import { sendApiRequest } from '../../src/services/api.js';
 import { runInTransaction } from '../../src/services/journal.js';
-import { deleteReleasedFiles } from '../../src/services/media/files.js';
+import {
+  deleteReleasedFiles,
+  endReservations,
+  listMediaPaths,
+} from '../../src/services/media/files.js';
 import { importAsset } from '../../src/services/media/importing.js';
 import { saveMemory } from '../../src/services/memories.js';
 import { enableSync } from '../../src/services/sync/index.js';
@@ -80,6 +84,7 @@ export async function addPhoto(device, memory, fields) {
   const item = await importAsset(device.context, createPhotoAsset(device));
   const { media } = await findMemory(device, memory);
   await editMemory(device, memory, { ...fields, media: [...media, item] });
+  endReservations(device.context, listMediaPaths([item]));
   return item;
 }
 

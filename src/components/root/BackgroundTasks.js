@@ -3,7 +3,6 @@ import { useRestoreCleanup } from '../../hooks/useBackupRestore.js';
 import { useOrphanedDraftCleanup } from '../../hooks/useDraft.js';
 import { usePickerRecovery } from '../../hooks/useDraftMedia.js';
 import { useLetterKeyCleanup } from '../../hooks/useLetters.js';
-import { usePhotoImportCleanup } from '../../hooks/usePhotoImport.js';
 import { useEntitlementRefresh } from '../../hooks/usePremium.js';
 import { useRecapGeneration } from '../../hooks/useRecaps.js';
 import { useExpiredMemoryPurge } from '../../hooks/useRecentlyDeleted.js';
@@ -14,7 +13,6 @@ import { useVideoCleaning } from '../../hooks/useVideoCleaning.js';
 /** Runs the work that belongs to no screen. A component of its own, so the routes do not re-render. */
 export default function BackgroundTasks() {
   useOrphanedDraftCleanup();
-  usePhotoImportCleanup();
   usePickerRecovery();
   useSessionMaintenance();
   useAutomaticSync();

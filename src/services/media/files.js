@@ -1,6 +1,11 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { getFileExtension } from '@minnebo/domain/media.js';
-import { deleteReleasedFileRows, selectReleasedFiles } from '../../database/releasedFiles.js';
+import {
+  deleteReleasedFileRows,
+  insertReleasedFiles,
+  selectReleasedFiles,
+} from '../../database/releasedFiles.js';
+import { logUnexpectedError } from '../../utils/errors.js';
 import { createId } from '../ids.js';
 
 export const MEDIA_DIRECTORY = 'media';
@@ -33,9 +38,24 @@ export async function assertFreeSpace({ files }, requiredBytes) {
   );
 }
 
-/** Only for files that were never committed to a row or a draft. */
-export async function deleteMediaFiles({ files }, paths) {
-  for (const path of paths) await files.deleteFile(files.getDocumentUri(path));
+/**
+ * Call it before creating the files. The rows let the next start delete the files of a terminated
+ * operation, and `reservedPaths` protects them until this one calls `releaseMediaPaths`.
+ */
+export function reserveMediaPaths({ database, reservedPaths }, paths) {
+  for (const path of paths) reservedPaths.add(path);
+  return database.runTransaction((transaction) => insertReleasedFiles(transaction, paths));
+}
+
+/** Call it when the operation ends, with any result. A file stays only if a row or a draft uses it. */
+export async function releaseMediaPaths(context, paths) {
+  endReservations(context, paths);
+  // A failure must not hide the operation's result. The next cleanup repeats the deletion.
+  await deleteReleasedFiles(context).catch((error) => logUnexpectedError(context, error));
+}
+
+export function endReservations({ reservedPaths }, paths) {
+  for (const path of paths) reservedPaths.delete(path);
 }
 
 /** Deletes a picker's or recorder's temporary copies, which are large and still carry their location. */
@@ -46,14 +66,13 @@ export async function deleteAssetFiles({ files }, assets) {
 
 /** Deletes the files that no row or draft uses any more. Call it after the transaction commits. */
 export async function deleteReleasedFiles(context) {
-  const releasedFiles = await selectReleasedFiles(context.database);
+  const { database, files, reservedPaths } = context;
+  const releasedFiles = await selectReleasedFiles(database, [...reservedPaths]);
   if (releasedFiles.length === 0) return;
-  const unusedFiles = releasedFiles.filter((file) => !file.isReferenced);
-  await deleteMediaFiles(context, unusedFiles.map(getPath));
+  const unusedPaths = releasedFiles.filter((file) => !file.isReferenced).map((file) => file.path);
+  for (const path of unusedPaths) await files.deleteFile(files.getDocumentUri(path));
   await deleteOrphanedSharedCopies(context);
-  await context.database.runTransaction((transaction) =>
-    deleteReleasedFileRows(transaction, releasedFiles.map(getPath)),
-  );
+  await database.runTransaction((transaction) => deleteReleasedFileRows(transaction, unusedPaths));
 }
 
 async function deleteOrphanedSharedCopies({ files }) {
@@ -64,8 +83,4 @@ async function deleteOrphanedSharedCopies({ files }) {
     files.getDocumentUri(`${MEDIA_DIRECTORY}/${entry.name}`),
   );
   if (sourceBytes === null) await files.deleteDirectory(directoryUri);
-}
-
-function getPath(file) {
-  return file.path;
 }

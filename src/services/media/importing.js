@@ -9,7 +9,13 @@ import { cleanVideo } from '@minnebo/domain/video/cleanVideo.js';
 import { openVideoFile } from '@minnebo/domain/video/storedVideo.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { createId } from '../ids.js';
-import { assertFreeSpace, createMediaPath, deleteMediaFiles, listMediaPaths } from './files.js';
+import {
+  assertFreeSpace,
+  createMediaPath,
+  listMediaPaths,
+  releaseMediaPaths,
+  reserveMediaPaths,
+} from './files.js';
 
 const PHOTO_ENCODING = { maxDimension: 4096, quality: 0.88 };
 // Sharp on a full-width card at three pixels per point.
@@ -19,18 +25,19 @@ const FILE_WRITERS = { photo: writePhotoFiles, video: writeVideoFiles, audio: wr
 
 /**
  * Stores a picked or recorded asset in the document directory, without its location, and returns
- * the media item. A failure leaves no file behind.
+ * the media item, whose paths the caller must release. A failure leaves no file behind.
  */
 export async function importAsset(context, asset) {
   const { files } = context;
   const item = createMediaItem(context, asset);
   try {
     await validateAssetSize(context, asset);
+    await reserveMediaPaths(context, listMediaPaths([item]));
     const properties = await FILE_WRITERS[asset.type](context, asset, item);
     const bytes = await files.getFileSize(files.getDocumentUri(item.localPath));
     return { ...item, ...properties, bytes };
   } catch (error) {
-    await deleteMediaFiles(context, listMediaPaths([item]));
+    await releaseMediaPaths(context, listMediaPaths([item]));
     throw convertReadError(context, error, asset.type);
   }
 }

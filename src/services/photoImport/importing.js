@@ -5,12 +5,11 @@ import pLimit from 'p-limit';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getFallbackTitle } from '../../utils/formatters.js';
 import { authorizeChild } from '../access.js';
-import { deleteAssetFiles, deleteMediaFiles, listMediaPaths } from '../media/files.js';
+import { deleteAssetFiles, listMediaPaths, releaseMediaPaths } from '../media/files.js';
 import { importAsset } from '../media/importing.js';
 import { buildMemory, saveMemory } from '../memories.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
-import { runWithImportMarker } from './cleanup.js';
 
 // A decoded 48-megapixel photo holds about 200 MB of native memory.
 const MAX_CONCURRENT_DECODE_COUNT = 2;
@@ -56,10 +55,7 @@ export async function importPhotos(
     }
   }
 
-  const enqueueTask = pLimit(MAX_CONCURRENT_DECODE_COUNT);
-  await runWithImportMarker(context, () =>
-    Promise.all(entries.map((entry) => enqueueTask(importEntry, entry))),
-  );
+  await pLimit(MAX_CONCURRENT_DECODE_COUNT).map(entries, importEntry);
   return result;
 }
 
@@ -104,9 +100,8 @@ async function savePhotoMemory(context, memory, photos, { signal, reportPhoto })
       });
     }
     return statuses;
-  } catch (error) {
-    await deleteMediaFiles(context, listMediaPaths(media));
-    throw error;
+  } finally {
+    await releaseMediaPaths(context, listMediaPaths(media));
   }
 }
 

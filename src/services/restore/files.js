@@ -1,39 +1,24 @@
 import { listMediaItems } from '@minnebo/domain/backupFormat.js';
 import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
-import { createMediaPath, deleteMediaFiles } from '../media/files.js';
+import { createMediaPath } from '../media/files.js';
 import { cleanMediaFile } from '../media/videoCleaning.js';
-import { getSetting, updateSettings } from '../settings.js';
 import { RESTORE_DIRECTORY } from './archive.js';
 
 // Each path field of a stored media item, with the manifest's field for the same file.
 const FILE_FIELDS = { localPath: 'file', thumbnailPath: 'thumbnailFile' };
 
-/**
- * Returns a Map from each file of the backup to a new media path. The paths are stored first, so
- * `deleteRestoreFiles` finds the files even if the process ends before the restore commits.
- */
-export async function reserveMediaPaths(context, manifest) {
+/** Returns a Map from each file of the backup to a new media path. */
+export function createTargetPaths(context, manifest) {
   const targetPaths = new Map();
   for (const { file, thumbnailFile, contentType } of listMediaItems(manifest)) {
     if (file) targetPaths.set(file, createMediaPath(context, contentType));
     if (thumbnailFile) targetPaths.set(thumbnailFile, createMediaPath(context, JPEG_CONTENT_TYPE));
   }
-  await updateSettings(context, { uncommittedRestorePaths: [...targetPaths.values()] });
   return targetPaths;
 }
 
-/** Call it in the transaction that stores the rows. */
-export function commitMediaPaths(context) {
-  return updateSettings(context, { uncommittedRestorePaths: null });
-}
-
-/** Deletes the extracted backup, and the media of a restore that did not commit. */
-export async function deleteRestoreFiles(context) {
-  await context.files.deleteDirectory(context.files.getCacheUri(RESTORE_DIRECTORY));
-  const paths = await getSetting(context, 'uncommittedRestorePaths');
-  if (!paths) return;
-  await deleteMediaFiles(context, paths);
-  await updateSettings(context, { uncommittedRestorePaths: null });
+export function deleteExtractedBackup({ files }) {
+  return files.deleteDirectory(files.getCacheUri(RESTORE_DIRECTORY));
 }
 
 /** Returns `{ itemIndex, field, file }` for each file that the step's row lacks and the backup has. */

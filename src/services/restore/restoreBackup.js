@@ -5,15 +5,10 @@ import { confirmBackupSaved } from '../export/backupStatus.js';
 import { summarizeRecords } from '../export/contents.js';
 import { enqueueOperation } from '../export/operationQueue.js';
 import { runInTransaction } from '../journal.js';
-import { deleteReleasedFiles } from '../media/files.js';
+import { releaseMediaPaths, reserveMediaPaths } from '../media/files.js';
 import { updateSettings } from '../settings.js';
 import { readArchive } from './archive.js';
-import {
-  commitMediaPaths,
-  deleteRestoreFiles,
-  moveNeededFiles,
-  reserveMediaPaths,
-} from './files.js';
+import { createTargetPaths, deleteExtractedBackup, moveNeededFiles } from './files.js';
 import { planRestore } from './plan.js';
 import { previewChanges } from './preview.js';
 import { storeRows } from './rows.js';
@@ -33,31 +28,32 @@ export async function openBackup(context, task) {
  */
 export function restoreBackup(context, backup, task) {
   return enqueueOperation(context, async () => {
+    const targetPaths = createTargetPaths(context, backup.manifest);
     try {
-      const targetPaths = await reserveMediaPaths(context, backup.manifest);
+      await reserveMediaPaths(context, [...targetPaths.values()]);
       await runInTransaction(context, (transactionContext) =>
         mergeBackup(transactionContext, { ...backup, targetPaths }, task),
       );
     } finally {
-      await deleteRestoreFiles(context);
+      await releaseMediaPaths(context, [...targetPaths.values()]);
+      await deleteExtractedBackup(context);
     }
-    await deleteReleasedFiles(context);
   });
 }
 
-/** Deletes the files of an opened backup, and those of a restore that the process did not finish. */
+/** Deletes the files of a backup that this process or the previous one opened. */
 export function discardBackup(context) {
-  return enqueueOperation(context, () => deleteRestoreFiles(context));
+  return enqueueOperation(context, () => deleteExtractedBackup(context));
 }
 
 async function inspectArchive(context, archive, task) {
   try {
-    await deleteRestoreFiles(context);
+    await deleteExtractedBackup(context);
     const backup = await readArchive(context, archive, createSubtask(task, 0, 0.95));
     const changes = await previewChanges(context, backup.manifest, createSubtask(task, 0.95, 1));
     return { ...backup, contents: summarizeRecords(backup.manifest), changes };
   } catch (error) {
-    await deleteRestoreFiles(context);
+    await deleteExtractedBackup(context);
     throw error;
   }
 }
@@ -72,7 +68,6 @@ async function mergeBackup(context, backup, task) {
     steps.push(await moveNeededFiles(context, step, backup));
   });
   await storeRows(context, steps, manifest);
-  await commitMediaPaths(context);
 
   const childStep = steps.find((step) => step.type === 'child' && step.action === 'add');
   if (childStep) await updateSettings(context, { selectedChildId: childStep.row.id });

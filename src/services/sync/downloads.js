@@ -16,7 +16,12 @@ import {
   sendApiRequest,
   TRANSFER_TIMEOUT_MS,
 } from '../api.js';
-import { assertFreeSpace, createMediaPath, deleteMediaFiles } from '../media/files.js';
+import {
+  assertFreeSpace,
+  createMediaPath,
+  releaseMediaPaths,
+  reserveMediaPaths,
+} from '../media/files.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
 
 // A batch shares one request for signed URLs and one commit. It is small enough that the URLs do not
@@ -25,16 +30,13 @@ const MAX_BATCH_BYTES = 32 * 1024 ** 2;
 const MIN_COUNTED_BYTES = MAX_BATCH_BYTES / 64;
 // After this many, the newest are selected again, because a pull can have brought newer ones.
 const THUMBNAILS_PER_QUERY = 512;
-// In the cache. A batch waits here for its commit, so termination leaves no media file without a row.
-const STAGING_DIRECTORY = 'downloads';
 // A download that is slower than this counts as stalled.
 const MIN_BYTES_PER_MS = 4;
 
 /** Downloads the missing thumbnails, and then the originals. A failed file delays no other. */
 export async function downloadAllFiles(context, signal) {
-  const { database, files } = context;
+  const { database } = context;
   const run = { signal, skippedThumbnailKeys: [], lastError: null };
-  await files.deleteDirectory(files.getCacheUri(STAGING_DIRECTORY));
   await downloadThumbnails(context, run);
   const originals = await selectMissingOriginals(database, await getUserId(context));
   for (const batch of splitIntoBatches(originals)) {
@@ -53,8 +55,9 @@ export async function downloadOriginal(context, item, signal) {
   const urls = await fetchSignedUrls(context, [file], signal);
   if (!urls[file.remoteKey]) throw createUnavailableError(item);
   const download = createDownload(context, file, urls);
-  await fetchFile(context, download, context.files.getDocumentUri(download.path), signal);
-  await storePaths(context, [download]);
+  const run = { signal, lastError: null };
+  await storeDownloads(context, run, [download]);
+  if (run.lastError) throw run.lastError;
   return (await getOriginalFile(context, item)).path;
 }
 
@@ -87,29 +90,14 @@ function splitIntoBatches(files) {
 
 /** Returns the remote keys of the files that it skipped. */
 async function downloadBatch(context, run, batch) {
-  const { files } = context;
   const urls = await fetchSignedUrls(context, batch, run.signal);
   const downloads = batch.map((file) => createDownload(context, file, urls));
-  const getStagingUri = ({ path }) => files.getCacheUri(`${STAGING_DIRECTORY}/${path}`);
-  const stagedDownloads = [];
-  await pLimit(CONCURRENT_TRANSFER_COUNT).map(downloads, async (download) => {
-    // A file without a URL was moved or deleted, which the next pull shows.
-    if (!download.url) return;
-    try {
-      await fetchFile(context, download, getStagingUri(download), run.signal);
-      stagedDownloads.push(download);
-    } catch (error) {
-      run.lastError = error;
-    }
-  });
-
-  for (const download of stagedDownloads) {
-    await files.moveFile(getStagingUri(download), files.getDocumentUri(download.path));
-  }
-  await storePaths(context, stagedDownloads);
+  // A file without a URL was moved or deleted, which the next pull shows.
+  const availableDownloads = downloads.filter((download) => download.url);
+  const completedDownloads = await storeDownloads(context, run, availableDownloads);
   // The remaining files are no smaller, so they would not fit either.
   if (run.lastError && getErrorCode(run.lastError) === 'disk_full') throw run.lastError;
-  return downloads.filter((download) => !stagedDownloads.includes(download)).map(getRemoteKey);
+  return downloads.filter((download) => !completedDownloads.includes(download)).map(getRemoteKey);
 }
 
 function createDownload(context, file, urls) {
@@ -136,15 +124,27 @@ async function fetchSignedUrls(context, files, signal) {
   return urls;
 }
 
-async function storePaths(context, downloads) {
-  let unusedPaths = downloads.map((download) => download.path);
+/** Returns the completed `downloads`, whose paths share one commit. A failure sets `run.lastError`. */
+async function storeDownloads(context, run, downloads) {
+  const { database, files } = context;
+  const paths = downloads.map((download) => download.path);
+  const completedDownloads = [];
   try {
-    unusedPaths = await context.database.runTransaction((transaction) =>
-      updateFilePaths(transaction, downloads),
+    await reserveMediaPaths(context, paths);
+    await pLimit(CONCURRENT_TRANSFER_COUNT).map(downloads, async (download) => {
+      try {
+        await fetchFile(context, download, files.getDocumentUri(download.path), run.signal);
+        completedDownloads.push(download);
+      } catch (error) {
+        run.lastError = error;
+      }
+    });
+    await database.runTransaction((transaction) =>
+      updateFilePaths(transaction, completedDownloads),
     );
+    return completedDownloads;
   } finally {
-    // A memory can have been deleted or made private during the download.
-    await deleteMediaFiles(context, unusedPaths);
+    await releaseMediaPaths(context, paths);
   }
 }
 

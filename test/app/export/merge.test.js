@@ -1,7 +1,8 @@
 import { deleteChild } from '../../../src/services/childDeletion.js';
 import { saveChild } from '../../../src/services/children.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { discardBackup, restoreBackup } from '../../../src/services/restore/restoreBackup.js';
+import { deleteReleasedFiles } from '../../../src/services/media/files.js';
+import { restoreBackup } from '../../../src/services/restore/restoreBackup.js';
 import {
   createCancellingTask,
   exportArchive,
@@ -191,7 +192,7 @@ describe('leaves no row or file behind', () => {
       restoreBackup(newPhone.context, backup, { onProgress });
     });
 
-    await discardBackup(newPhone.context);
+    await deleteReleasedFiles(newPhone.context);
 
     await expectEmptyJournal();
   });

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
+import { deleteReleasedFiles } from '../../../src/services/media/files.js';
 import { importAsset } from '../../../src/services/media/importing.js';
-import { deleteOrphanedImportFiles } from '../../../src/services/photoImport/cleanup.js';
 import { importPhotos } from '../../../src/services/photoImport/importing.js';
 import { listSavedMemories } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
@@ -46,15 +46,18 @@ test("after a terminated import, the next start keeps only the saved memory's fi
 });
 
 test('the cleanup keeps an uncommitted file of the running process', async () => {
-  const { files } = device.adapters;
-  const { listDirectory } = files;
-  let item;
-  jest.spyOn(files, 'listDirectory').mockImplementationOnce(async (uri) => {
-    item = await importAsset(device.context, createPhotoAsset(device));
-    return listDirectory(uri);
-  });
+  const item = await importAsset(device.context, createPhotoAsset(device));
 
-  await deleteOrphanedImportFiles(device.context);
+  await deleteReleasedFiles(device.context);
 
   expect(await listStoredPaths()).toContain(item.localPath);
+});
+
+test('the next start deletes a picked photo that reached no draft', async () => {
+  await importAsset(device.context, createPhotoAsset(device));
+  await device.restartApp();
+
+  await deleteReleasedFiles(device.context);
+
+  expect(await listStoredPaths()).toEqual([savedItem.localPath, savedItem.thumbnailPath]);
 });
