@@ -31,8 +31,6 @@ const DEFAULT_RULES = {
 const DEFAULT_EXPORT_RULES = {
   /** An export with an earlier `formatVersion` lacks the collection. */
   firstFormatVersion: 1,
-  /** Decides whether an export without some memories holds the record. */
-  isIncluded: (_row, _selection) => true,
   /** Applies a backup's newer `restored` version. Returns `{ record, conflictCopy }`. */
   mergeNewerVersion: ({ stored, restored }) => ({ record: { ...stored, ...restored } }),
 };
@@ -43,5 +41,9 @@ const DEFAULT_EXPORT_RULES = {
  * and `listContentValues(record)`, which identifies a record whose ID has been replaced.
  */
 export function defineRecordType(rules) {
-  return { ...DEFAULT_RULES, ...rules, export: { ...DEFAULT_EXPORT_RULES, ...rules.export } };
+  const definition = { ...DEFAULT_RULES, ...rules };
+  /** Decides whether a partial export holds the record. By default, a hidden one counts as private. */
+  const isIncluded = (row, { includesPrivate }) =>
+    includesPrivate || !definition.visibility || definition.getScope(row) === 'shared';
+  return { ...definition, export: { ...DEFAULT_EXPORT_RULES, isIncluded, ...rules.export } };
 }

@@ -68,6 +68,7 @@ function omitHiddenContent(journal, { format, includesPrivate }) {
 
   const isIncluded = (memory) => !memory.deletedAt && (includesPrivate || !memory.isPrivate);
   const selection = {
+    includesPrivate,
     memoryIds: new Set(listIds(journal.memories.filter(isIncluded))),
     omittedMemories: journal.memories.filter((memory) => !isIncluded(memory)),
     birthDate: journal.children[0].birthDate,
