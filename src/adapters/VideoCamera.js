@@ -1,7 +1,9 @@
 import { CameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 import { useAudioSession } from './audioSession.js';
+import RotatingCameraView from './RotatingCameraView.js';
 
 // About 1 MB per second, so that a three-minute video can be uploaded over a mobile network.
 const VIDEO_BITS_PER_SECOND = 8_000_000;
@@ -16,8 +18,10 @@ export default function VideoCamera({ ref, facing, style, onReady, onError }) {
     stopRecording: () => cameraRef.current?.stopRecording(),
   }));
 
+  // responsiveOrientationWhenOrientationLocked has no effect on Android.
+  const Viewfinder = Platform.OS === 'android' ? RotatingCameraView : CameraView;
   return (
-    <CameraView
+    <Viewfinder
       ref={cameraRef}
       mode="video"
       facing={facing}

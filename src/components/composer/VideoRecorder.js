@@ -80,7 +80,7 @@ export default function VideoRecorder({ maxDurationSec, onFinish }) {
             size="regular"
             label={t('recorder.switchCamera')}
             onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
-            style={styles.switchButton}
+            style={[styles.switchButton, { right: insets.right + SPACING.xl }]}
           />
         )}
       </View>
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   },
   recordShape: { width: 62, height: 62, borderRadius: CORNER_RADII.pill },
   stopShape: { width: 32, height: 32, borderRadius: 8 },
-  switchButton: { position: 'absolute', right: SPACING.xl },
+  switchButton: { position: 'absolute' },
 });

@@ -12,13 +12,18 @@ export default function FullScreenModal({ status, onClose, children }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const topBarPosition = {
+    top: insets.top + SPACING.md,
+    left: insets.left + SPACING.lg,
+    right: insets.right + SPACING.lg,
+  };
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={[styles.page, { backgroundColor: palette.viewerBackground }]}>
         {children}
-        <View style={[styles.topBar, { top: insets.top + SPACING.md }]}>
+        <View style={[styles.topBar, topBarPosition]}>
           <IconButton icon="close" variant="overlay" label={t('common.close')} onPress={onClose} />
           {status}
         </View>
@@ -31,8 +36,6 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   topBar: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
