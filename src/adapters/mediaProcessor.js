@@ -7,26 +7,37 @@ const VIDEO_LOAD_TIMEOUT_MS = 20_000;
 const THUMBNAIL_TIME_SEC = 0.5;
 
 /** `source` is a URI or a native image reference. Decoding applies the EXIF orientation. */
-async function encodeJpeg(source, { maxDimension, quality }) {
+async function encodeImage(source, maxDimension, saveOptions) {
   const context = ImageManipulator.manipulate(source);
   let originalImage;
   let scaledImage;
   try {
     originalImage = await context.renderAsync();
     const { width, height } = originalImage;
-    if (Math.max(width, height) > maxDimension) {
-      context.resize(width >= height ? { width: maxDimension } : { height: maxDimension });
+    const scale = maxDimension / Math.max(width, height);
+    if (scale < 1) {
+      // Android would round the short side of a very long image down to 0, and then reject it.
+      const scaleLength = (length) => Math.max(1, Math.round(length * scale));
+      context.resize({ width: scaleLength(width), height: scaleLength(height) });
       scaledImage = await context.renderAsync();
     }
     const image = scaledImage ?? originalImage;
-    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    return { uri: jpeg.uri, width: jpeg.width, height: jpeg.height };
+    const file = await image.saveAsync(saveOptions);
+    return { uri: file.uri, width: file.width, height: file.height };
   } finally {
     // A decoded 12-megapixel photo holds 48 MB of native memory until it is released.
     scaledImage?.release();
     originalImage?.release();
     context.release();
   }
+}
+
+function encodeJpeg(source, { maxDimension, quality }) {
+  return encodeImage(source, maxDimension, { format: SaveFormat.JPEG, compress: quality });
+}
+
+function encodePng(source, { maxDimension }) {
+  return encodeImage(source, maxDimension, { format: SaveFormat.PNG });
 }
 
 function waitForDuration(player) {
@@ -54,4 +65,4 @@ async function inspectVideo(uri, thumbnailOptions) {
   }
 }
 
-export const mediaProcessor = { encodeJpeg, inspectVideo };
+export const mediaProcessor = { encodeJpeg, encodePng, inspectVideo };

@@ -16,6 +16,7 @@ import {
   releaseMediaPaths,
   reserveMediaPaths,
 } from './files.js';
+import { flattenImage } from './transparency.js';
 
 const PHOTO_ENCODING = { maxDimension: 4096, quality: 0.88 };
 // Sharp on a full-width card at three pixels per point.
@@ -76,8 +77,18 @@ async function validateAssetSize(context, asset) {
   await assertFreeSpace(context, bytes);
 }
 
-async function writePhotoFiles({ files, mediaProcessor }, asset, item) {
-  const photo = await mediaProcessor.encodeJpeg(asset.uri, PHOTO_ENCODING);
+async function encodePhoto(context, uri) {
+  const flattenedUri = await flattenImage(context, uri);
+  try {
+    return await context.mediaProcessor.encodeJpeg(flattenedUri ?? uri, PHOTO_ENCODING);
+  } finally {
+    if (flattenedUri) await context.files.deleteFile(flattenedUri);
+  }
+}
+
+async function writePhotoFiles(context, asset, item) {
+  const { files, mediaProcessor } = context;
+  const photo = await encodePhoto(context, asset.uri);
   const thumbnail = await mediaProcessor.encodeJpeg(photo.uri, THUMBNAIL_ENCODING);
   await files.moveFile(photo.uri, files.getDocumentUri(item.localPath));
   await files.moveFile(thumbnail.uri, files.getDocumentUri(item.thumbnailPath));

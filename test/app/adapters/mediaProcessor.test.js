@@ -5,7 +5,7 @@ import { mediaProcessor } from '../../../src/adapters/mediaProcessor.js';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.useFakeTimers();
@@ -28,7 +28,10 @@ function mockImage(originalSize) {
   const context = createSharedObject({
     resize({ width, height }) {
       const scale = width ? width / size.width : height / size.height;
-      size = { width: size.width * scale, height: size.height * scale };
+      size = {
+        width: width ?? Math.trunc(size.width * scale),
+        height: height ?? Math.trunc(size.height * scale),
+      };
     },
     async renderAsync() {
       const renderedSize = size;
@@ -63,6 +66,7 @@ describe('encodeJpeg', () => {
     [4000, 3000, 1000, 750],
     [3000, 4000, 750, 1000],
     [8, 12, 8, 12],
+    [4000, 2, 1000, 1],
   ])('stores %i by %i as %i by %i', async (width, height, expectedWidth, expectedHeight) => {
     mockImage({ width, height });
 
@@ -90,6 +94,14 @@ describe('encodeJpeg', () => {
       'Could not load the image',
     );
   });
+});
+
+test('encodePng returns a scaled PNG', async () => {
+  mockImage({ width: 4000, height: 3000 });
+
+  const png = await mediaProcessor.encodePng('file:///a.webp', { maxDimension: 256 });
+
+  expect(png).toEqual({ uri: 'file:///output.png', width: 256, height: 192 });
 });
 
 describe('inspectVideo', () => {
