@@ -3,12 +3,10 @@ import { joinUri, listFilePaths, readBlob, writeBlob } from './files.js';
 
 configure({ useWebWorkers: false });
 
-async function createArchive(directoryUri, archiveUri, { onProgress } = {}) {
+async function createArchive(directoryUri, archiveUri) {
   const writer = new ZipWriter(new BlobWriter('application/zip'), { level: 0 });
-  const filePaths = await listFilePaths(directoryUri);
-  for (const [index, filePath] of filePaths.entries()) {
+  for (const filePath of await listFilePaths(directoryUri)) {
     await writer.add(filePath, new BlobReader(await readBlob(joinUri(directoryUri, filePath))));
-    onProgress?.((index + 1) / filePaths.length);
   }
   await writeBlob(archiveUri, await writer.close());
 }

@@ -1,5 +1,6 @@
 import { archiver } from './archiver.js';
 import DatePicker from './DatePicker.js';
+import { createDocumentPicker } from './documentPicker.js';
 import { files, startFileWorker } from './files.js';
 import { inspectVideo } from './inspectVideo.js';
 import { mediaPicker } from './mediaPicker.js';
@@ -17,6 +18,7 @@ export async function createBrowserAdapters(deviceAdapters) {
   return {
     archiver,
     audio: { ...deviceAdapters.audio, useRecorder },
+    documentPicker: createDocumentPicker(deviceAdapters.documentPicker),
     files,
     mediaPicker,
     mediaProcessor: { ...deviceAdapters.mediaProcessor, inspectVideo },

@@ -1,6 +1,7 @@
 import { readBlob } from './files.js';
 
-async function shareFile(uri) {
+/** Returns the name of the downloaded file. */
+export async function downloadFile(uri) {
   const blob = await readBlob(uri);
   const fileName = decodeURIComponent(uri.split('/').at(-1));
   const link = document.createElement('a');
@@ -8,6 +9,10 @@ async function shareFile(uri) {
   // printer.js writes HTML, which the app names as a PDF.
   link.download = blob.type === 'text/html' ? fileName.replace(/\.pdf$/, '.html') : fileName;
   link.click();
+  return link.download;
 }
 
-export const sharing = { shareFile, shareText: (text) => navigator.clipboard.writeText(text) };
+export const sharing = {
+  shareFile: downloadFile,
+  shareText: (text) => navigator.clipboard.writeText(text),
+};

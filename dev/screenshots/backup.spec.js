@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { downloadExport, unzipWebsite } from '../../test/browser/support/backup.js';
 import { test } from '../../test/browser/support/fixtures.js';
-import { openPreview, pickFiles } from '../../test/browser/support/preview.js';
+import { openPreview, pickFiles, receiveSharedFile } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
@@ -20,8 +20,13 @@ test('export and restore', async ({ browser, page, t }) => {
   await page.getByRole('button', { name: t('export.title') }).click();
   await page.getByText(t('export.sizeHint')).waitFor();
   await captureScreen(page, 'export');
+  await page.getByRole('radio', { name: t('export.format_html') }).click();
+  await page.getByText(t('export.sizeHint')).waitFor();
+  await captureScreen(page, 'export-html');
   const archivePath = await downloadExport(page, t, 'json');
   await captureScreen(page, 'export-ready');
+  await receiveSharedFile(getButton(page, t('export.saveToDirectory')));
+  await captureScreen(page, 'export-saved');
 
   const newPage = await browser.newPage();
   await openPreview(newPage);

@@ -19,6 +19,8 @@ test('yearbooks', async ({ page, t }) => {
 
   await getButton('yearbook.create').click();
   await captureWhenVisible(getButton('yearbook.editCover'), 'detail');
+  await getButton('yearbook.saveToDirectory').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'yearbook-pdf-options');
 
   await getButton('yearbook.editCover').click();
   await captureWhenVisible(getButton('yearbook.choosePhoto'), 'cover');

@@ -6,16 +6,8 @@ function convertUriToPath(uri) {
   return decodeURIComponent(uri.replace(/^file:\/\//, ''));
 }
 
-async function runWithProgress(operation, onProgress) {
-  const subscription = subscribe(({ progress }) => onProgress?.(progress));
-  try {
-    await operation();
-  } finally {
-    subscription.remove();
-  }
-}
-
-async function createArchive(directoryUri, archiveUri, { signal, onProgress } = {}) {
+// Android reports all of media/ as one step, so the library's progress is of no use here.
+async function createArchive(directoryUri, archiveUri, { signal } = {}) {
   // Android appends to an existing archive.
   await files.deleteFile(archiveUri);
   createParentDirectory(archiveUri);
@@ -23,14 +15,16 @@ async function createArchive(directoryUri, archiveUri, { signal, onProgress } = 
   const options = { compressionLevel: BEST_SPEED, signal };
   // With a list, iOS checks for a cancel after each file. With a single path, it never does.
   const sourcePaths = [convertUriToPath(directoryUri)];
-  await runWithProgress(() => zip(sourcePaths, convertUriToPath(archiveUri), options), onProgress);
+  await zip(sourcePaths, convertUriToPath(archiveUri), options);
 }
 
 async function extractArchive(archiveUri, directoryUri, { signal, onProgress } = {}) {
-  await runWithProgress(
-    () => unzip(convertUriToPath(archiveUri), convertUriToPath(directoryUri), { signal }),
-    onProgress,
-  );
+  const subscription = subscribe(({ progress }) => onProgress?.(progress));
+  try {
+    await unzip(convertUriToPath(archiveUri), convertUriToPath(directoryUri), { signal });
+  } finally {
+    subscription.remove();
+  }
 }
 
 async function getUncompressedBytes(archiveUri) {

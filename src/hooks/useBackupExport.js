@@ -3,9 +3,11 @@ import { previewExport } from '../services/export/contents.js';
 import {
   downloadMissingMedia,
   exportJournal,
+  saveExport,
   shareExport,
 } from '../services/export/exportJournal.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
+import { useDirectorySaving } from './useDirectorySaving.js';
 import { useJournal } from './useJournal.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
@@ -28,4 +30,9 @@ export function useExport(options) {
     onSettled: () => previewQuery.refetch(),
   });
   return { previewQuery, downloadMutation, exportMutation, shareMutation };
+}
+
+export function useSaveExport() {
+  const { showSavedFileName } = useDirectorySaving();
+  return useServiceMutation(saveExport, { onSuccess: showSavedFileName });
 }

@@ -13,6 +13,7 @@ import { showDialog } from '../store/dialog.js';
 import { getErrorMessage } from '../utils/errors.js';
 import { navigateBack } from '../utils/navigation.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
+import { useDirectorySaving } from './useDirectorySaving.js';
 import { useErrorPresenter } from './useErrorPresenter.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -98,7 +99,9 @@ export function useDeleteYearbook(id) {
 export function useExportYearbook() {
   const { t } = useTranslation();
   const presentError = useErrorPresenter();
+  const { showSavedFileName } = useDirectorySaving();
   const mutation = useCancellableMutation(exportYearbook, {
+    onSuccess: showSavedFileName,
     onError(error, variables) {
       if (error.code === 'private_content') confirmPrivateContent(error, variables);
       else presentError(error);

@@ -3,6 +3,7 @@ import { throwIfAborted } from './cancellation.js';
 // A `task` is the optional `{ signal, onProgress }` of long work. Progress runs from 0 to 1.
 
 const STEPS_PER_YIELD = 100;
+const POLLING_INTERVAL_MS = 250;
 
 /** Returns a task whose progress covers `start` to `end` of `task`. */
 export function createSubtask(task, start, end) {
@@ -25,4 +26,18 @@ export async function runSteps(items, task, runStep) {
 
 export function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve));
+}
+
+/** Awaits a native `write` that reports no progress, and reports the growth of its file instead. */
+export async function trackFileWrite(files, write, { uri, expectedBytes }, task) {
+  const timerId = setInterval(async () => {
+    const bytes = await files.getFileSize(uri);
+    if (bytes && expectedBytes) task.onProgress(Math.min(bytes / expectedBytes, 1));
+  }, POLLING_INTERVAL_MS);
+  try {
+    await write;
+  } finally {
+    clearInterval(timerId);
+  }
+  task.onProgress(1);
 }

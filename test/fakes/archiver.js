@@ -9,7 +9,8 @@ import yazl from 'yazl';
 
 export function createFakeArchiver(disk) {
   return {
-    async createArchive(directoryUri, archiveUri, { onProgress } = {}) {
+    // Like Android's within a directory, it reports no progress and ignores the signal.
+    async createArchive(directoryUri, archiveUri) {
       const directory = fileURLToPath(directoryUri);
       const entries = fs
         .readdirSync(directory, { recursive: true })
@@ -18,14 +19,12 @@ export function createFakeArchiver(disk) {
       const totalBytes = entries.reduce((sum, { stats }) => sum + stats.size, 0);
       const archivePath = disk.prepareWrite(archiveUri, totalBytes);
 
-      onProgress?.(0);
       const archive = new yazl.ZipFile();
       for (const { name } of entries) {
         archive.addFile(path.join(directory, name), name, { compress: false });
       }
       archive.end();
       await pipeline(archive.outputStream, fs.createWriteStream(archivePath));
-      onProgress?.(1);
     },
 
     extractArchive: (archiveUri, directoryUri, { onProgress } = {}) =>

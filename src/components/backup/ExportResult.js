@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSaveExport } from '../../hooks/useBackupExport.js';
 import { useConfirmBackupSaved } from '../../hooks/useBackupStatus.js';
+import { useDirectorySaving } from '../../hooks/useDirectorySaving.js';
 import { navigateBack } from '../../utils/navigation.js';
+import { SPACING } from '../../utils/theme.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
 import MessageView from '../common/MessageView.js';
@@ -10,12 +14,15 @@ import RecoveryCodeCard from '../letters/RecoveryCodeCard.js';
 export default function ExportResult({ archive, onShare }) {
   const { t } = useTranslation();
   const confirmMutation = useConfirmBackupSaved();
+  const saveMutation = useSaveExport();
+  const { canSaveToDirectory } = useDirectorySaving();
   const { format, isBackup } = archive;
 
   const footer = (
     <FooterBar>
       <Button
         label={t(isBackup ? 'export.confirmSaved' : 'common.done')}
+        disabled={saveMutation.isPending}
         onPress={isBackup ? () => confirmMutation.mutate(archive) : navigateBack}
       />
     </FooterBar>
@@ -28,14 +35,29 @@ export default function ExportResult({ archive, onShare }) {
         color="success"
         title={t('export.ready')}
         message={t('export.readyHint', { context: format })}
-        action={{
-          variant: 'secondary',
-          icon: 'share-outline',
-          label: t('export.share'),
-          onPress: onShare,
-        }}
-      />
+      >
+        <View style={styles.actions}>
+          {canSaveToDirectory && (
+            <Button
+              variant="secondary"
+              icon="folder-outline"
+              label={t(saveMutation.isPending ? 'export.saving' : 'export.saveToDirectory')}
+              isLoading={saveMutation.isPending}
+              onPress={() => saveMutation.mutate(archive)}
+            />
+          )}
+          <Button
+            variant="secondary"
+            icon="share-outline"
+            label={t(canSaveToDirectory ? 'export.share' : 'export.saveOrShare')}
+            disabled={saveMutation.isPending}
+            onPress={onShare}
+          />
+        </View>
+      </MessageView>
       {format === 'json' && <RecoveryCodeCard />}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: SPACING.sm } });

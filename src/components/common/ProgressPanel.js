@@ -14,17 +14,24 @@ export default function ProgressPanel({ label, mutation }) {
   const palette = usePalette();
   // A locked screen suspends the app, which would pause work that takes minutes.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  // A native step, such as zipping or printing, runs to its end after a cancellation.
+  const status = mutation.isCancelled ? t('common.stopping') : label;
 
   return (
     <Card style={styles.panel}>
       <View style={styles.row}>
         <ActivityIndicator aria-hidden color={palette.accent} />
         <AppText variant="small" weight="semiBold" style={styles.label}>
-          {label}
+          {status}
         </AppText>
-        <Button variant="text" label={t('common.cancel')} onPress={mutation.cancelMutation} />
+        <Button
+          variant="text"
+          label={t('common.cancel')}
+          disabled={mutation.isCancelled}
+          onPress={mutation.cancelMutation}
+        />
       </View>
-      <ProgressBar label={label} progress={mutation.progress} />
+      <ProgressBar label={status} progress={mutation.progress} />
     </Card>
   );
 }

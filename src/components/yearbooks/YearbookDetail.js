@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDirectorySaving } from '../../hooks/useDirectorySaving.js';
 import { useDeleteYearbook, useExportYearbook } from '../../hooks/useYearbooks.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import EditDeleteBar from '../common/EditDeleteBar.js';
 import FooterBar from '../common/FooterBar.js';
+import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
 import ProgressPanel from '../common/ProgressPanel.js';
 import ScrollScreen from '../common/ScrollScreen.js';
@@ -19,6 +21,7 @@ export default function YearbookDetail({ yearbook: { cover, chapters } }) {
   const { id } = cover;
   const { t } = useTranslation();
   const exportMutation = useExportYearbook();
+  const { canSaveToDirectory } = useDirectorySaving();
   const confirmDeletion = useDeleteYearbook(id);
 
   const footer = exportMutation.isPending ? (
@@ -59,6 +62,14 @@ export default function YearbookDetail({ yearbook: { cover, chapters } }) {
       </ListSection>
       <ListSection>
         <PaperSizeRow />
+        {canSaveToDirectory && (
+          <ListRow
+            icon="folder-outline"
+            title={t('yearbook.saveToDirectory')}
+            disabled={exportMutation.isPending}
+            onPress={() => exportMutation.mutate({ id, savesToDirectory: true })}
+          />
+        )}
       </ListSection>
     </ScrollScreen>
   );

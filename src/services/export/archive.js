@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { sumValues } from '../../utils/collections.js';
-import { createSubtask, runSteps } from '../../utils/progress.js';
+import { createSubtask, runSteps, trackFileWrite } from '../../utils/progress.js';
 import { writeWebsite } from './html/website.js';
 import { writeManifest } from './manifest.js';
 
@@ -17,7 +17,13 @@ export async function writeArchive(context, contents, archiveUri, task) {
   const stagingUri = files.getCacheUri(STAGING_DIRECTORY);
   try {
     const expectedBytes = await stageFiles(context, contents, createSubtask(task, 0, 0.6));
-    await archiver.createArchive(stagingUri, archiveUri, createSubtask(task, 0.6, 1));
+    // Photos and videos hardly compress, so the zip file grows to about the staged size.
+    await trackFileWrite(
+      files,
+      archiver.createArchive(stagingUri, archiveUri, { signal: task.signal }),
+      { uri: archiveUri, expectedBytes },
+      createSubtask(task, 0.6, 1),
+    );
     await assertArchiveSize(context, archiveUri, expectedBytes);
     throwIfAborted(task.signal);
   } catch (error) {

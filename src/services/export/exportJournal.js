@@ -25,6 +25,11 @@ export function shareExport({ sharing }, { uri, fileName }) {
   return sharing.shareFile(uri, { contentType: 'application/zip', title: fileName });
 }
 
+/** Copies the zip file to a directory that the user picks. Returns its name there, or null on cancel. */
+export function saveExport(context, { uri }) {
+  return enqueueOperation(context, () => context.documentPicker.saveToDirectory(uri));
+}
+
 /** Downloads the missing originals of the preview's `incompleteRecords` that the server has. */
 export async function downloadMissingMedia(context, incompleteRecords, task) {
   const items = incompleteRecords.flatMap((record) => record.media).filter((item) => !item.file);

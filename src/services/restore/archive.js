@@ -6,7 +6,7 @@ import {
 } from '@minnebo/domain/backupFormat.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getErrorCode } from '../../utils/errors.js';
-import { createSubtask, runSteps } from '../../utils/progress.js';
+import { createSubtask, runSteps, trackFileWrite } from '../../utils/progress.js';
 import { STYLESHEET_PATH } from '../export/html/layout.js';
 import { assertFreeSpace } from '../media/files.js';
 
@@ -25,8 +25,8 @@ const MAX_WRAPPER_DEPTH = 3;
  * the path of a file that the archive lacks or holds with another size is null.
  */
 export async function readArchive(context, archive, task) {
-  const archiveUri = await cacheArchive(context, archive);
-  await extractArchive(context, archiveUri, createSubtask(task, 0, 0.9));
+  const archiveUri = await cacheArchive(context, archive, createSubtask(task, 0, 0.3));
+  await extractArchive(context, archiveUri, createSubtask(task, 0.3, 0.9));
   await context.files.deleteFile(archiveUri);
   const directory = await findManifestDirectory(context);
   const manifest = await readManifest(context, directory);
@@ -35,7 +35,7 @@ export async function readArchive(context, archive, task) {
 }
 
 /** The archiver cannot read a content URI, and a temporary copy must not outlive the restore. */
-async function cacheArchive(context, { uri, bytes, isTemporaryCopy }) {
+async function cacheArchive(context, { uri, bytes, isTemporaryCopy }, task) {
   const { files } = context;
   const cachedUri = files.getCacheUri(`${RESTORE_DIRECTORY}/backup.zip`);
   if (isTemporaryCopy) {
@@ -43,7 +43,8 @@ async function cacheArchive(context, { uri, bytes, isTemporaryCopy }) {
   } else {
     // The copy and its extracted contents exist at the same time.
     await assertFreeSpace(context, 2 * bytes);
-    await files.copyFile(uri, cachedUri);
+    const copy = files.copyFile(uri, cachedUri);
+    await trackFileWrite(files, copy, { uri: cachedUri, expectedBytes: bytes }, task);
   }
   return cachedUri;
 }

@@ -24,12 +24,13 @@ export async function getPaperSize(context) {
 }
 
 /**
- * Prints the yearbook and opens the share sheet. A book with a private photo or text rejects with
- * `private_content` unless `isPrivateContentConfirmed` is true.
+ * Prints the yearbook and opens the share sheet or, if `savesToDirectory`, the directory picker.
+ * Returns the name of a saved file, and otherwise null. A book with a private photo or text rejects
+ * with `private_content` unless `isPrivateContentConfirmed` is true.
  */
 export async function exportYearbook(
   context,
-  { id, isPrivateContentConfirmed = false },
+  { id, savesToDirectory = false, isPrivateContentConfirmed = false },
   task = {},
 ) {
   const t = await getTranslator(context);
@@ -39,8 +40,10 @@ export async function exportYearbook(
   const uri = await enqueueOperation(context, () => writePdf(context, t, yearbook, task));
   throwIfAborted(task.signal);
   task.onProgress?.(1);
+  if (savesToDirectory) return context.documentPicker.saveToDirectory(uri);
   const { title } = yearbook.cover;
   await context.sharing.shareFile(uri, { contentType: 'application/pdf', title });
+  return null;
 }
 
 function assertNoPrivateContent(t, { cover, chapters }) {

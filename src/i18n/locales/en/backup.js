@@ -61,7 +61,11 @@ export default {
     readyHint_json:
       'Save it somewhere other than this phone, such as a computer or your cloud storage.',
     readyHint_html: 'To read it, unzip it on a computer and open index.html.',
-    share: 'Save or share',
+    share: 'Share',
+    saveOrShare: 'Save or share',
+    saveToDirectory: 'Save to folder',
+    saving: 'Saving…',
+    savedAs: 'Saved as {{fileName}}',
     confirmSaved: 'I have saved the file',
   },
   htmlExport: {

@@ -3,6 +3,7 @@ export default {
     add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
+    stopping: 'Stopping…',
     close: 'Close',
     delete: 'Delete',
     discard: 'Discard',

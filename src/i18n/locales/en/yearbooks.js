@@ -51,6 +51,7 @@ export default {
     paperSize: 'Paper size',
     paperSizes: { a4: 'A4', letter: 'US Letter' },
     exportPdf: 'Export PDF',
+    saveToDirectory: 'Save PDF to folder',
     exporting: 'Making your book…',
     privateTitle: 'Include private memories?',
     includeAndExport: 'Include and export',

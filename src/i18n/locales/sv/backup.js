@@ -61,7 +61,11 @@ export default {
     readyHint_json:
       'Spara den någon annanstans än i telefonen, till exempel på en dator eller i din molnlagring.',
     readyHint_html: 'Packa upp den på en dator och öppna index.html för att läsa.',
-    share: 'Spara eller dela',
+    share: 'Dela',
+    saveOrShare: 'Spara eller dela',
+    saveToDirectory: 'Spara i en mapp',
+    saving: 'Sparar…',
+    savedAs: 'Sparad som {{fileName}}',
     confirmSaved: 'Jag har sparat filen',
   },
   htmlExport: {

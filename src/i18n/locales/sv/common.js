@@ -3,6 +3,7 @@ export default {
     add: 'Lägg till',
     back: 'Tillbaka',
     cancel: 'Avbryt',
+    stopping: 'Avbryter…',
     close: 'Stäng',
     delete: 'Radera',
     discard: 'Släng',

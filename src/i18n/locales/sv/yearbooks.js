@@ -51,6 +51,7 @@ export default {
     paperSize: 'Pappersformat',
     paperSizes: { a4: 'A4', letter: 'US Letter' },
     exportPdf: 'Exportera PDF',
+    saveToDirectory: 'Spara PDF i en mapp',
     exporting: 'Skapar din bok …',
     privateTitle: 'Vill du ta med privata minnen?',
     includeAndExport: 'Ta med och exportera',

@@ -77,12 +77,12 @@ class FileSystemFile extends FileSystemPath {
     return fs.promises.readFile(this.path, 'base64');
   }
 
-  copy(target, { overwrite = false } = {}) {
-    return fs.promises.copyFile(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+  copy(target, options) {
+    return copyFile(this.path, target, options);
   }
 
   async move(target, options) {
-    await this.copy(target, options);
+    await copyFile(this.path, target, options);
     this.delete();
     Object.assign(this, { uri: target.uri, path: target.path });
   }
@@ -103,6 +103,16 @@ class FileSystemFile extends FileSystemPath {
   }
 }
 
+async function copyFile(sourcePath, target, { overwrite = false } = {}) {
+  const isDirectory = target instanceof FileSystemDirectory;
+  const targetPath = isDirectory ? path.join(target.path, path.basename(sourcePath)) : target.path;
+  if (!overwrite && fs.existsSync(targetPath)) {
+    const code = 'ERR_DESTINATION_ALREADY_EXISTS';
+    throw Object.assign(new Error('Destination already exists'), { code });
+  }
+  await fs.promises.copyFile(sourcePath, targetPath);
+}
+
 export default {
   FileSystemDirectory,
   FileSystemFile,
@@ -114,4 +124,5 @@ export default {
   availableDiskSpace: 5000,
   getFreeDiskStorageAsync: async () => 8000,
   downloadFileAsync: jest.fn(),
+  pickDirectoryAsync: jest.fn(),
 };
