@@ -13,8 +13,9 @@ export const CONCURRENT_TRANSFER_COUNT = 4;
 const DEFAULT_TIMEOUT_MS = 30_000;
 const HTTP_NO_CONTENT = 204;
 const HTTP_REQUEST_TIMEOUT = 408;
-const HTTP_CONTENT_TOO_LARGE = 413;
 const HTTP_INSUFFICIENT_STORAGE = 507;
+// A proxy answers with its own page, which has no error code.
+const DEFAULT_CODES_BY_STATUS = { 413: 'payload_too_large', 500: 'internal_error' };
 
 /**
  * Returns the response's JSON, or null for a 204. `request` is `{ method, path, query, body, bytes,
@@ -78,8 +79,7 @@ async function readJson(response) {
   try {
     return JSON.parse(await response.text());
   } catch (error) {
-    // A proxy refuses a large request with its own page.
-    if (response.status === HTTP_CONTENT_TOO_LARGE) return null;
+    if (response.status in DEFAULT_CODES_BY_STATUS) return null;
     throw error;
   }
 }
@@ -90,8 +90,7 @@ function buildUrl(apiUrl, { path, query = {} }) {
 }
 
 function createResponseError(status, error) {
-  const defaultCode =
-    status === HTTP_CONTENT_TOO_LARGE ? 'payload_too_large' : 'server_unreachable';
+  const defaultCode = DEFAULT_CODES_BY_STATUS[status] ?? 'server_unreachable';
   const { code = defaultCode, message = `status is ${status}`, ...details } = error ?? {};
   if (status === HTTP_REQUEST_TIMEOUT) return new AppError('server_unreachable', message);
   if (status === HTTP_INSUFFICIENT_STORAGE) return new AppError('server_storage_full', message);
