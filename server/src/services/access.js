@@ -92,14 +92,18 @@ export function authorizeRecordWrite({ accountId, partition, role }, { type, aut
   assertAllowed(`${type}.write`, { role, isAuthor: authorId === accountId });
 }
 
-/** An author who has lost the right to hide a record learns that the family still has it. */
-export function authorizeRecordHiding(access, record) {
-  const { accountId, role } = access;
+/**
+ * An author who has lost the right to hide a record learns that the family still has it. The owner
+ * keeps that right in a deleted child, whose restore would otherwise bring the record back as shared.
+ */
+export function authorizeRecordHiding(database, accountId, partition, record) {
+  const isOwner = findChild(database, partition.id).ownerId === accountId;
+  const role = isOwner ? 'owner' : getAccess(database, accountId, partition).role;
   const isAuthor = record.authorId === accountId;
   if (isAuthor && !isAllowed(`${record.type}.write`, { role, isAuthor })) {
     throw new AppError('still_shared', `role ${role} cannot hide ${record.type} ${record.id}`);
   }
-  authorizeRecordWrite(access, record);
+  authorizeRecordWrite({ accountId, partition, role }, record);
 }
 
 /** Only an owner names another author, which uploading a journal after a restore needs. */

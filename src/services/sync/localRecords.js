@@ -1,7 +1,7 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { enqueueChanges, enqueuePurges, outboxTable } from '../../database/outbox.js';
 import { RECORD_TABLES } from '../../database/records.js';
-import { baseTable } from '../../database/syncState.js';
+import { baseTable, sentChangeTable } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
 import { saveConflictCopies } from '../conflictCopy.js';
@@ -35,7 +35,10 @@ export async function loadLocalRecords({ database }, references) {
 export async function storeLocalRecords(context, updates) {
   const { database } = context;
   await replaceRows(database, baseTable, updates, 'base');
-  await outboxTable.deleteRows(database, listIds(updates.filter((update) => !update.isPending)));
+  const settledIds = listIds(updates.filter((update) => !update.isPending));
+  await outboxTable.deleteRows(database, settledIds);
+  // The result of a sent change cannot be applied without its entry and base.
+  await sentChangeTable.deleteRows(database, settledIds);
   for (const [type, group] of groupByKey(updates, getType)) {
     await replaceRows(database, RECORD_TABLES[type], group, 'row');
     const pendingUpdates = group.filter((update) => update.isPending);

@@ -10,7 +10,7 @@ import { extractRecordData, RECORD_TYPES } from '@minnebo/domain/records/index.j
 export function reconcilePulledRecord(localRecord, record, commonRevision) {
   const { type, row, entry } = localRecord;
   if (!entry) return { ...localRecord, row: buildRow(localRecord, record), base: record };
-  const isRolledBack = !localRecord.base && entry.formerBase && record.revision <= commonRevision;
+  const isRolledBack = hasLaterFormerBase(localRecord) && record.revision <= commonRevision;
   if (!row) return reconcileQueuedPurge(localRecord, record, isRolledBack);
 
   const remote = record.data;
@@ -57,6 +57,11 @@ export function revertToBase(localRecord) {
     base,
     copy: hasContent && { ...row, copyReason: 'refusal' },
   };
+}
+
+/** After a hiding that it has not pulled, the device can have missed an edit that the backup has. */
+function hasLaterFormerBase({ base, entry: { formerBase } }) {
+  return !base && formerBase && !formerBase.isRevisionUnknown;
 }
 
 /** A purge covers only what its user had seen. Any other version is kept, hidden. */

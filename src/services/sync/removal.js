@@ -19,11 +19,9 @@ export function isDeletedChild(remoteChild) {
   return remoteChild.status === 'removed' && isAllowed('child.own', remoteChild);
 }
 
-export async function applyRemoval(context, child, remoteChild) {
+export function applyRemoval(context, child) {
   if (!isAllowed('child.own', child)) return endMembership(context, child);
-  await keepUnsentRecords(context, child.id);
-  // Otherwise the phone held another account's copy of a child from which this account was removed.
-  if (isDeletedChild(remoteChild)) await storeChildTombstone(context, remoteChild);
+  return keepUnsentRecords(context, child.id);
 }
 
 /** Keeps the user's own memories, and the child's name and birth date, which they are shown with. */

@@ -12,7 +12,7 @@ import { uploadMissingFiles } from './fileRepair.js';
 import { pullPartitions } from './pull.js';
 import { pushHidings, pushNextRecords } from './push.js';
 import { resolveSentChanges } from './pushRequests.js';
-import { repeatChildDeletions } from './serverRestore.js';
+import { repeatChildRequests } from './restoredChildren.js';
 import { applyStatus } from './status.js';
 
 // A smaller upload ends so soon that its progress would only make the Timeline jump.
@@ -108,7 +108,7 @@ async function sendHidings(context, run) {
 /** Returns true if it sent anything. The next round then pulls what that caused or conflicted with. */
 async function exchangeRecords(context, run) {
   const status = await sendApiRequest(context, { path: '/sync/status', signal: run.signal });
-  if (await repeatChildDeletions(context, run, status)) return true;
+  if (await repeatChildRequests(context, run, status)) return true;
   await runInTransaction(context, (transactionContext) => applyStatus(transactionContext, status));
   await pullPartitions(context, run, status);
   await applyRemoteFirstInvites(context, status);

@@ -1,4 +1,5 @@
-import { selectChildren } from '../../database/children.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
+import { childTable, selectChildren } from '../../database/children.js';
 import { enqueuePurges, outboxTable } from '../../database/outbox.js';
 import {
   baseTable,
@@ -10,7 +11,6 @@ import {
 } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
-import { sendApiRequest } from '../api.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { getPartitionId } from './partitions.js';
 import { enqueueWritableRows } from './recovery.js';
@@ -29,6 +29,7 @@ export async function applyServerRestore(context, status) {
     await enqueueLostVersions(context, isLost);
     await enqueueLostPurges(context, isLost);
     await rewindPartitions(context, status, getCommonRevision);
+    await markMembershipsRemoved(context);
   }
   const { serverEpoch, restorePoints } = status;
   if ((await getSetting(context, 'serverEpoch')) !== serverEpoch) {
@@ -36,29 +37,8 @@ export async function applyServerRestore(context, status) {
   }
 }
 
-/**
- * Deletes each child again whose deletion a restore has lost, unless it has changed since the
- * restore. Returns true if it deleted one, which outdates `status`.
- */
-export async function repeatChildDeletions(context, { signal }, status) {
-  const activeChildren = status.children.filter((child) => child.status === 'active');
-  const tombstones = await selectByIds(context.database, tombstoneTable, listIds(activeChildren));
-  const getCommonRevision = tombstones.length > 0 && (await detectRestore(context, status));
-  if (!getCommonRevision) return false;
-
-  const childrenById = indexById(activeChildren);
-  const lostDeletions = tombstones.filter(({ id, revision }) => {
-    const commonRevision = getCommonRevision(id);
-    return revision > commonRevision && childrenById.get(id).revision === commonRevision;
-  });
-  for (const { id } of lostDeletions) {
-    await sendApiRequest(context, { method: 'DELETE', path: `/children/${id}`, signal });
-  }
-  return lostDeletions.length > 0;
-}
-
 /** Returns `getCommonRevision(partitionId)`, or null if the server has not been restored. */
-async function detectRestore(context, status) {
+export async function detectRestore(context, status) {
   const serverEpoch = await getSetting(context, 'serverEpoch');
   if (serverEpoch === null || serverEpoch === status.serverEpoch) {
     return (await hasCursorAheadOfServer(context, status)) ? () => 0 : null;
@@ -104,7 +84,10 @@ async function enqueueLostVersions(context, isLost) {
   for (const child of await selectChildren(database)) {
     await enqueueWritableRows(context, child, (row) => basesById.has(row.id));
   }
-  await storeFormerBases(database, bases, ({ scope }) => ({ scope }));
+  await storeFormerBases(database, bases, ({ scope, revision }) => ({
+    scope,
+    isRevisionUnknown: revision === UNKNOWN_REVISION,
+  }));
 }
 
 async function enqueueLostPurges({ database }, isLost) {
@@ -138,4 +121,14 @@ async function rewindPartitions({ database }, status, getCommonRevision) {
     revision: Math.min(getCommonRevision(id), earlierById.get(id)?.revision ?? Infinity),
   }));
   await commonRevisionTable.upsertRows(database, commonRevisions);
+}
+
+/** A restore removes every member, so one who is already active again must be handled as rejoined. */
+async function markMembershipsRemoved({ database }) {
+  const children = await selectChildren(database);
+  const joinedChildren = children.filter((child) => !isAllowed('child.own', child));
+  await childTable.upsertRows(
+    database,
+    joinedChildren.map((child) => ({ ...child, accessStatus: 'removed' })),
+  );
 }

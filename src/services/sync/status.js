@@ -3,8 +3,14 @@ import { childTable, selectChildren } from '../../database/children.js';
 import { clearOutboxErrors } from '../../database/outbox.js';
 import { rewindCursors } from '../../database/syncState.js';
 import { indexById } from '../../utils/collections.js';
+import { listUnconfirmedHidings } from './hidings.js';
 import { assignNewIds } from './newIds.js';
-import { applyRemoval, deleteOtherAuthorsRecords } from './removal.js';
+import {
+  applyRemoval,
+  deleteOtherAuthorsRecords,
+  isDeletedChild,
+  storeChildTombstone,
+} from './removal.js';
 import { applyServerRestore } from './serverRestore.js';
 
 export function getMembershipFields({ role, ownerPlan, sharedCloud }) {
@@ -19,11 +25,14 @@ export async function applyStatus(context, status) {
   for (const child of await selectChildren(context.database)) {
     const remoteChild = remoteChildrenById.get(child.id);
     if (remoteChild?.status === 'active') await applyMembership(context, child, remoteChild);
-    else if (remoteChild) await applyRemoval(context, child, remoteChild);
+    else if (remoteChild) await applyRemoval(context, child);
     // The server does not know this membership. The rows stay, but the user can no longer open them.
     else if (!isAllowed('child.own', child)) {
       await updateChild(context, child, { accessStatus: 'removed' });
     }
+  }
+  for (const remoteChild of status.children.filter(isDeletedChild)) {
+    await storeChildTombstone(context, remoteChild);
   }
 }
 
@@ -40,10 +49,20 @@ async function applyMembership(context, child, remoteChild) {
     await deleteOtherAuthorsRecords(context, child.id);
     await rewindCursors(database, child.id);
   }
-  if (hasRejoined || child.role !== remoteChild.role) await clearOutboxErrors(database, child.id);
+  if (hasRejoined || (await hasRoleChanged(context, child, remoteChild))) {
+    await clearOutboxErrors(database, child.id);
+  }
   // `applyRemoteFirstInvites` turns sharedCloud on, once it has applied the owner's choice.
   const sharedCloud = child.sharedCloud && remoteChild.sharedCloud;
   await updateChild(context, child, { ...getMembershipFields(remoteChild), sharedCloud });
+}
+
+/** A refused hiding that `role` allows shows that the role was lost and regained between two statuses. */
+async function hasRoleChanged(context, child, { role }) {
+  if (child.role !== role) return true;
+  return (await listUnconfirmedHidings(context, child.id))
+    .filter(({ hidingState }) => hidingState === 'refused')
+    .some(({ type }) => isAllowed(`${type}.write`, { role, isAuthor: true }));
 }
 
 async function updateChild({ database }, child, fields) {

@@ -167,3 +167,12 @@ test('does not share a memory that its contributor made private after the backup
 
   await expectSharedTitles(['Shared']);
 });
+
+test('keeps a later private version whole when an earlier backup had no private record', async () => {
+  await restoreServerAfter(() => {});
+  const privateMemory = await addMemory(phone, child, { title: 'Private', isPrivate: true });
+
+  await restoreServerAfter(() => editMemory(phone, privateMemory, { title: 'Edited' }));
+
+  await expectRows('memory', [{ title: 'Shared' }, { title: 'Edited' }]);
+});

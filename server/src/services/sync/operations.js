@@ -74,7 +74,7 @@ function applyHide(transaction, { accountId, partition }, change) {
   const { database } = transaction;
   const { sourcePartition, record } = findSharedRecord(database, change.id);
   if (!record) throw new AppError('conflict', `record ${change.id} is not in the shared scope`);
-  authorizeRecordHiding(getAccess(database, accountId, sourcePartition), record);
+  authorizeRecordHiding(database, accountId, sourcePartition, record);
   validateRecordType(record, change);
 
   // A deletion must not cover an edit that its user has not seen.
@@ -123,7 +123,7 @@ function assertUnusedId(database, { accountId, partition }, id) {
 
   // After a restore, the family can again have a memory that a now removed member had hidden.
   const { sourcePartition, record } = findSharedRecord(database, id);
-  if (record) authorizeRecordHiding(getAccess(database, accountId, sourcePartition), record);
+  if (record) authorizeRecordHiding(database, accountId, sourcePartition, record);
   throw new AppError('forbidden', `record ${id} exists in another partition`);
 }
 

@@ -1,0 +1,32 @@
+import { selectCursor, tombstoneTable } from '../../database/syncState.js';
+import { selectById } from '../../database/table.js';
+import { sendApiRequest } from '../api.js';
+import { isDeletedChild } from './removal.js';
+import { detectRestore } from './serverRestore.js';
+
+/**
+ * Repeats each deletion or restore of a child that a server restore has lost, unless the child has
+ * changed since. Returns true if it sent one, which outdates `status`.
+ */
+export async function repeatChildRequests(context, { signal }, status) {
+  const getCommonRevision = await detectRestore(context, status);
+  if (!getCommonRevision) return false;
+  for (const remoteChild of status.children) {
+    if (remoteChild.revision !== getCommonRevision(remoteChild.id)) continue;
+    const request = await findLostRequest(context, remoteChild);
+    if (!request) continue;
+    await sendApiRequest(context, { ...request, signal });
+    return true;
+  }
+  return false;
+}
+
+async function findLostRequest({ database }, remoteChild) {
+  const { id, revision } = remoteChild;
+  if (isDeletedChild(remoteChild)) {
+    const isPulledLater = (await selectCursor(database, id)) > revision;
+    return isPulledLater ? { method: 'POST', path: `/children/${id}/restore` } : null;
+  }
+  const isDeletedLater = (await selectById(database, tombstoneTable, id))?.revision > revision;
+  return isDeletedLater ? { method: 'DELETE', path: `/children/${id}` } : null;
+}

@@ -1,0 +1,10 @@
+import { getAccount, startSession } from '../../src/services/session.js';
+
+/** Restores the backup, which revokes every token, and gives each of `devices` a new session. */
+export async function restoreServer(server, backupDirectory, devices) {
+  await server.restoreBackup(backupDirectory);
+  for (const { context } of devices) {
+    const { token, account } = await server.createSession((await getAccount(context)).email);
+    await startSession(context, token, { account });
+  }
+}
