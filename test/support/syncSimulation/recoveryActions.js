@@ -1,0 +1,57 @@
+import { DAY_MS } from '@minnebo/domain/calendarDate.js';
+import { purgeExpiredMemories } from '../../../src/services/recentlyDeleted.js';
+import { restoreServer } from '../serverRestore.js';
+import { discardSyncState, readJournal } from '../syncScenario.js';
+import { listContent, listServerContent } from './contentOracle.js';
+import { syncAllDevices } from './convergence.js';
+import { findLocalChild, readSharedMemories } from './family.js';
+import { restoreFamily } from './familyActions.js';
+
+const CLOCK_OFFSETS_MS = [-100 * DAY_MS, 0, 100 * DAY_MS];
+
+/** Wrong clocks and restored data. */
+export const RECOVERY_ACTIONS = {
+  async shiftClock({ server }, device, index) {
+    const journal = await readJournal(device);
+    const offsetMs = CLOCK_OFFSETS_MS[index % CLOCK_OFFSETS_MS.length];
+    device.adapters.clock.setNow(server.clock.getNow().getTime() + offsetMs);
+
+    await purgeExpiredMemories(device.context);
+
+    expect(await readJournal(device)).toEqual(journal);
+  },
+  async restoreExport(family, device) {
+    if (!(await findLocalChild(family, device))) return;
+    await discardSyncState(device, family.child);
+    await family.privacy.recordExportRestore(device);
+  },
+  backUpServer,
+  restoreBackup,
+  /** When every device has the latest versions, a restore shows the family nothing that was removed. */
+  async restoreBackupWhenSynced(family) {
+    await restoreFamily(family);
+    await syncAllDevices(family);
+    const earlierContent = listSharedContent(family);
+
+    await restoreBackup(family);
+    await restoreFamily(family);
+    await syncAllDevices(family);
+
+    expect(listSharedContent(family).filter((item) => !earlierContent.includes(item))).toEqual([]);
+  },
+};
+
+async function backUpServer(family) {
+  const directory = await family.server.createBackup();
+  family.backup = { directory, content: listServerContent(family) };
+}
+
+async function restoreBackup({ server, devices, backup, content, privacy }) {
+  await restoreServer(server, backup.directory, Object.values(devices));
+  await content.recordServerRestore(backup.content);
+  await privacy.recordServerRestore();
+}
+
+function listSharedContent(family) {
+  return readSharedMemories(family).flatMap(listContent);
+}
