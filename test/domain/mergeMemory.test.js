@@ -116,3 +116,20 @@ for (const [field, value, expected] of [
     assert.equal(hasSameContent(BASE, { ...BASE, [field]: value }), expected);
   });
 }
+
+test('the photos above the limit go to a conflict copy', () => {
+  const media = buildMedia(...Array.from({ length: 19 }, (_, index) => `base${index}`));
+  const buildVersion = (...ids) => ({
+    ...BASE,
+    media: [...media, ...buildMedia(...ids)].map((item) => ({ ...item, type: 'photo' })),
+  });
+
+  const { data, conflictCopy } = mergeChanges(
+    buildVersion('local'),
+    buildVersion('remote'),
+    buildVersion(),
+  );
+
+  assert.deepEqual(data.media, buildVersion('remote').media);
+  assert.deepEqual(conflictCopy.media, [{ id: 'local', type: 'photo' }]);
+});

@@ -62,6 +62,15 @@ describe('recap', () => {
     assert.deepEqual(RECORD_TYPES.recap.merge({ base: sentBase, local, remote: base }).data, local);
   });
 
+  for (const hiddenSide of ['local', 'remote']) {
+    test(`stays hidden without a base when the ${hiddenSide} side has hidden it`, () => {
+      const sent = { ...base, sentAt: '2026-06-15T10:00:00.000Z' };
+      const versions = { base: null, local: sent, remote: sent, [hiddenSide]: base };
+
+      assert.equal(RECORD_TYPES.recap.merge(versions).data.sentAt, null);
+    });
+  }
+
   test('replaces an edited story that only one side has regenerated', () => {
     const edited = buildEdited('Edited', 'a', 'b');
     const local = buildGenerated('New', 'a');

@@ -75,6 +75,20 @@ const ROUTES = [
     ACCOUNTS,
     (caller) => caller.callApi('POST', '/entitlement/verify', {}),
   ],
+  ['GET /children', ACCOUNTS, (caller) => caller.callApi('GET', '/children')],
+  [
+    'DELETE /children/:id',
+    OWNER,
+    (caller, { childId }) => caller.callApi('DELETE', `/children/${childId}`),
+  ],
+  [
+    'POST /children/:id/restore',
+    [NO_CONTENT, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, NO_TOKEN],
+    async (caller, { owner, childId }) => {
+      await owner.fetchBody('DELETE', `/children/${childId}`);
+      return caller.callApi('POST', `/children/${childId}/restore`);
+    },
+  ],
   ['GET /sync/status', ACCOUNTS, (caller) => caller.callApi('GET', '/sync/status')],
   [
     'POST /sync/push',
@@ -98,6 +112,7 @@ const ROUTES = [
     (caller, { childId }) => caller.putMedia(childId, randomUUID()),
   ],
   ['PUT /media/:remoteKey (private)', ACCOUNTS, (caller) => caller.putMedia(null, randomUUID())],
+  ['GET /media/missing', ACCOUNTS, (caller) => caller.callApi('GET', '/media/missing')],
   [
     'POST /media/urls (shared)',
     MEMBERS,

@@ -10,13 +10,24 @@ import {
   PHOTO_CONTENT,
   signInClient,
 } from '../support/serverClient.js';
-import { buildChange, buildChild, buildMemory, buildPhotoItem } from '../support/serverFixtures.js';
+import {
+  buildChange,
+  buildChild,
+  buildMemory,
+  buildPhotoItem,
+  SERVER_NOW,
+  TIMESTAMP,
+} from '../support/serverFixtures.js';
 
-const server = await startTestServer();
+const server = await startTestServer({ getNow: () => new Date(SERVER_NOW) });
 after(server.stopServer);
 
 function buildChildDeletion(childId) {
   return buildChange('delete', { type: 'child', id: childId, revision: 1 });
+}
+
+async function listChildren(client) {
+  return (await client.fetchBody('GET', '/children')).children;
 }
 
 describe('creating a child', () => {
@@ -152,5 +163,58 @@ describe('deleting a child', () => {
     await owner.applyChange(childId, buildChildDeletion(childId));
 
     assert.equal(getOutcome(await relative.joinChild(inviteCode)), '400 invalid_invite');
+  });
+});
+
+describe('GET /children', () => {
+  test('counts the undeleted memories that the owner can read', async () => {
+    const { owner, childId } = await createOwner(server);
+    const contributor = await addMember(server, { owner, childId }, 'contributor');
+    await contributor.applyChange(childId, buildMemory(childId));
+    await contributor.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    await owner.applyChange(null, buildMemory(childId, { deletedAt: TIMESTAMP }));
+
+    assert.deepEqual(await listChildren(owner), [
+      { id: childId, name: 'Mira', memoryCount: 2, purgeAt: null },
+    ]);
+  });
+
+  test('omits a joined child', async () => {
+    const viewer = await addMember(server, await createOwner(server), 'viewer');
+
+    assert.deepEqual(await listChildren(viewer), []);
+  });
+
+  test('gives a deleted child a purgeAt in 30 days', async () => {
+    const { owner, childId } = await createOwner(server);
+
+    await owner.fetchBody('DELETE', `/children/${childId}`);
+
+    assert.equal((await listChildren(owner))[0].purgeAt, '2026-07-15T09:00:00.000Z');
+  });
+});
+
+describe('POST /children/:id/restore', () => {
+  test('gives the owner the records and files back', async () => {
+    const { owner, childId } = await createOwner(server);
+    const memory = await owner.createPhotoMemory(childId);
+    await owner.fetchBody('DELETE', `/children/${childId}`);
+
+    await owner.fetchBody('POST', `/children/${childId}/restore`);
+
+    assert.deepEqual((await owner.pullRecord(childId, memory.id)).data, memory.data);
+    assert.equal(await owner.downloadText(childId, memory.remoteKey), PHOTO_CONTENT);
+    assert.equal((await listChildren(owner))[0].purgeAt, null);
+  });
+
+  test('leaves the members removed', async () => {
+    const { owner, childId } = await createOwner(server);
+    const viewer = await addMember(server, { owner, childId }, 'viewer');
+    await owner.fetchBody('DELETE', `/children/${childId}`);
+
+    await owner.fetchBody('POST', `/children/${childId}/restore`);
+
+    assert.equal((await viewer.fetchStatus()).children[0].status, 'removed');
   });
 });

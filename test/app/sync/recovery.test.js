@@ -163,3 +163,18 @@ test('a reset child that equals the copy on the server is not pushed again', asy
   expect(requests).toEqual(['GET /sync/status', 'GET /sync/pull', 'GET /sync/private/pull']);
   await expectNoFurtherChange(phone);
 });
+
+test('a child that is reset while a page is in transit is pulled from the start', async () => {
+  const otherPhone = await addOwnerPhone(server);
+  await addMemory(otherPhone, child, { title: 'Later' });
+  await syncDevice(otherPhone);
+  const response = phone.adapters.network.holdResponse('GET /sync/pull');
+
+  const requests = recordRequests(phone, () => syncDevice(phone));
+  await response.waitUntilHeld();
+  await discardSyncState(phone, child);
+  response.releaseResponse();
+
+  expect(await requests).not.toContain('POST /sync/push');
+  await expectConvergence(phone, otherPhone);
+});
