@@ -11,9 +11,8 @@ export function getExpiryCutoff(now) {
 
 /** Rounds up, so a memory has 1 day left until it expires. */
 export function countRemainingDays(deletedAt, now) {
-  const elapsedDayCount = Math.floor((now.getTime() - Date.parse(deletedAt)) / DAY_MS);
   // `deletedAt` and `now` can both come from a wrong clock, which does not decide the purge.
-  return Math.max(1, RETENTION_DAY_COUNT - Math.max(0, elapsedDayCount));
+  return subtractFromRetention(Math.max(0, now.getTime() - Date.parse(deletedAt)));
 }
 
 /**
@@ -29,7 +28,20 @@ export function advanceDeletionTimer({ checkedAt, elapsedMs, longestIntervalMs }
   };
 }
 
+export function isDeletionTimerExpired(timer) {
+  return getCountedMs(timer) >= RETENTION_MS;
+}
+
+/** `countRemainingDays` for a memory whose purge `timer` decides. */
+export function countRemainingTimerDays(timer) {
+  return subtractFromRetention(getCountedMs(timer));
+}
+
 /** The longest interval does not count, because it can be a jump of the clock. */
-export function isDeletionTimerExpired({ elapsedMs, longestIntervalMs }) {
-  return elapsedMs - longestIntervalMs >= RETENTION_MS;
+function getCountedMs({ elapsedMs, longestIntervalMs }) {
+  return elapsedMs - longestIntervalMs;
+}
+
+function subtractFromRetention(elapsedMs) {
+  return Math.max(1, RETENTION_DAY_COUNT - Math.floor(elapsedMs / DAY_MS));
 }

@@ -1,6 +1,7 @@
 import {
   advanceDeletionTimer,
   countRemainingDays,
+  countRemainingTimerDays,
   isDeletionTimerExpired,
 } from '@minnebo/domain/retention.js';
 import { memoryTable } from '../database/memories.js';
@@ -16,12 +17,10 @@ import { getTimestamp } from './time.js';
 // therefore the user's own to list and purge, whatever their role is now.
 
 /** Returns the deleted memories of every child, each with `remainingDayCount`. */
-export async function listDeletedMemories({ clock, database }) {
-  const now = clock.getNow();
-  return (await selectDeletedMemories(database)).map((memory) => ({
-    ...memory,
-    remainingDayCount: countRemainingDays(memory.deletedAt, now),
-  }));
+export async function listDeletedMemories(context) {
+  const memories = await selectDeletedMemories(context.database);
+  const dayCounts = await listRemainingDayCounts(context, memories);
+  return memories.map((memory, index) => ({ ...memory, remainingDayCount: dayCounts[index] }));
 }
 
 /** Deletes permanently. Skips a memory that another device restored after the user chose `ids`. */
@@ -38,18 +37,31 @@ export async function purgeExpiredMemories(context) {
   await purgeMemories(context, (transaction) => advanceTimers(transaction, getTimestamp(context)));
 }
 
+async function listRemainingDayCounts(context, memories) {
+  if (await getSetting(context, 'isSyncEnabled')) {
+    return memories.map(({ deletedAt }) => countRemainingDays(deletedAt, context.clock.getNow()));
+  }
+  const timers = await calculateTimers(context.database, memories, getTimestamp(context));
+  return timers.map(countRemainingTimerDays);
+}
+
 /** Returns the memories whose timers have expired. */
 async function advanceTimers(transaction, now) {
   const memories = await selectDeletedMemories(transaction);
-  const storedTimersById = indexById(await deletionTimerTable.selectRows(transaction));
-  const timers = memories.map(({ id, deletedAt }) => {
+  const timers = await calculateTimers(transaction, memories, now);
+  await deletionTimerTable.upsertRows(transaction, timers);
+  return memories.filter((_, index) => isDeletionTimerExpired(timers[index]));
+}
+
+/** Returns each memory's timer at the timestamp `now`, without storing it. */
+async function calculateTimers(database, memories, now) {
+  const storedTimersById = indexById(await deletionTimerTable.selectRows(database));
+  return memories.map(({ id, deletedAt }) => {
     const storedTimer = storedTimersById.get(id);
     const newTimer = { checkedAt: deletedAt, elapsedMs: 0, longestIntervalMs: 0 };
     const timer = storedTimer?.deletedAt === deletedAt ? storedTimer : newTimer;
     return { id, deletedAt, ...advanceDeletionTimer(timer, now) };
   });
-  await deletionTimerTable.upsertRows(transaction, timers);
-  return memories.filter((_, index) => isDeletionTimerExpired(timers[index]));
 }
 
 async function purgeMemories(context, selectMemories) {

@@ -23,6 +23,13 @@ async function addDeletedMemory(device, child, fields) {
   return memory;
 }
 
+async function simulateDailyUse(device, dayCount) {
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+    await purgeExpiredMemories(device.context);
+    device.adapters.clock.advanceTime(DAY_MS);
+  }
+}
+
 function openRecentlyDeleted(device) {
   return renderApp(device, { initialUrl: '/recently-deleted' });
 }
@@ -38,11 +45,20 @@ describe('on one device', () => {
   });
 
   test('shows the days that a memory has left', async () => {
-    device.adapters.clock.advanceTime(12 * DAY_MS);
+    await simulateDailyUse(device, 13);
 
     await openRecentlyDeleted(device);
 
     expect(await screen.findByText('18 days left')).toBeOnTheScreen();
+  });
+
+  test('leaves an interval that the timer ignores out of the days left', async () => {
+    await simulateDailyUse(device, 5);
+    device.adapters.clock.advanceTime(60 * DAY_MS);
+
+    await openRecentlyDeleted(device);
+
+    expect(await screen.findByText('26 days left')).toBeOnTheScreen();
   });
 
   test('names the child when the journal has several', async () => {
@@ -93,10 +109,7 @@ describe('on one device', () => {
   });
 
   test('startup purges a memory after 30 days of use', async () => {
-    for (let dayIndex = 0; dayIndex <= 30; dayIndex += 1) {
-      await purgeExpiredMemories(device.context);
-      device.adapters.clock.advanceTime(DAY_MS);
-    }
+    await simulateDailyUse(device, 31);
 
     await renderApp(device);
 
@@ -107,7 +120,7 @@ describe('on one device', () => {
   });
 
   test('the purge keeps a memory until the 30 days have passed', async () => {
-    device.adapters.clock.advanceTime(30 * DAY_MS - 1);
+    await simulateDailyUse(device, 30);
 
     await purgeExpiredMemories(device.context);
 
