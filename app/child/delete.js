@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import DeleteChildForm from '../../src/components/children/DeleteChildForm.js';
+import DeleteChildScreen from '../../src/components/children/DeleteChildScreen.js';
 import ManagedChildScreen from '../../src/components/children/ManagedChildScreen.js';
 
 export default function DeleteChildRoute() {
   const { childId } = useLocalSearchParams();
   return (
     <ManagedChildScreen childId={childId}>
-      {(child) => <DeleteChildForm child={child} />}
+      {(child) => <DeleteChildScreen child={child} />}
     </ManagedChildScreen>
   );
 }

@@ -24,6 +24,15 @@ export function updateSyncedEpochs(transaction, ids, serverEpoch) {
   ]);
 }
 
+/** Marks those of the queued records with `ids` that belong to a shared child. */
+export function markPossiblyShared(transaction, ids) {
+  return transaction.runStatement(
+    `UPDATE outbox SET may_be_shared = 1
+     WHERE id ${IN_LIST} AND child_id IN (SELECT id FROM children WHERE shared_cloud)`,
+    [JSON.stringify(ids)],
+  );
+}
+
 /** Returns `{ memoryCount, oldestUpdatedAt }` of the owned children's memories saved after `since`. */
 export function summarizeMemoriesSavedAfter(database, since) {
   return database.getRow(

@@ -11,6 +11,15 @@ export function selectUnsyncedNonPrivateMemories(database, childId) {
   return memoryTable.selectRows(database, clauses, [childId]);
 }
 
+/** Returns the author's undeleted memories, newest first. */
+export function selectMemoriesByAuthor(database, childId, authorId) {
+  return memoryTable.selectRows(
+    database,
+    'WHERE child_id = ? AND author_id = ? AND deleted_at IS NULL ORDER BY date DESC, id DESC',
+    [childId, authorId],
+  );
+}
+
 /** Returns `{ memoryCount, deletedMemoryCount }`. */
 export function countMemoriesByAuthor(database, childId, authorId) {
   return database.getRow(

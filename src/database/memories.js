@@ -94,6 +94,16 @@ export function countChildMemories(database, childId) {
   );
 }
 
+/** Returns the newest undeleted memories of which the server has no version. */
+export function selectUnsentMemories(database, childId, limit) {
+  return memoryTable.selectRows(
+    database,
+    `WHERE child_id = ? AND deleted_at IS NULL AND id NOT IN (SELECT id FROM sync_bases)
+     ORDER BY date DESC, id DESC LIMIT ?`,
+    [childId, limit],
+  );
+}
+
 function addFilterFields(memory) {
   return {
     ...memory,

@@ -41,11 +41,14 @@ const HIDING_STATE = `CASE
   WHEN ${IS_HIDING} OR outbox.scope = 'private' AND EXISTS (
     SELECT 1 FROM sent_changes WHERE sent_changes.id = outbox.id AND sent_changes.scope = 'shared'
   ) THEN 'pending'
+  WHEN may_be_shared AND outbox.scope = 'private' AND outbox.id NOT IN (SELECT id FROM sync_bases)
+    THEN 'unknown'
 END`;
 
 /**
  * Returns SQL that is NULL unless the server can still share a record that this device has hidden:
- * `pending` until the server confirms the hiding, and `refused` if the user may no longer hide it.
+ * `pending` until the server confirms the hiding, `refused` if the user may no longer hide it, and
+ * `unknown` for a record from an export until the next sync.
  */
 export function buildHidingStateSql(idColumn) {
   return `(SELECT ${HIDING_STATE} FROM outbox WHERE outbox.id = ${idColumn})`;
@@ -98,11 +101,11 @@ export function selectNextEntries(database, { skippedIds, limit }) {
   );
 }
 
-/** Returns `{ pendingCount, failedCount, errorCode }`. */
+/** Returns `{ pendingCount, failedCount, errorCode }`, without refused hidings, which no retry sends. */
 export function selectOutboxSummary(database) {
   return database.getRow(
     `SELECT count(*) AS pendingCount, count(error_code) AS failedCount, max(error_code) AS errorCode
-     FROM outbox WHERE ${IS_SENDABLE}`,
+     FROM outbox WHERE ${IS_SENDABLE} AND error_code IS NOT 'still_shared'`,
   );
 }
 

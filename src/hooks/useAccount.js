@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { sendChangedLanguage, signOut, updateDisplayName } from '../services/account.js';
+import { sendChangedLanguage, updateDisplayName } from '../services/account.js';
 import { discardStaleToken } from '../services/session.js';
 import { runInBackground } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
@@ -16,10 +16,6 @@ export function useAccount() {
 
 export function useUpdateDisplayName() {
   return useServiceMutation(updateDisplayName);
-}
-
-export function useSignOut() {
-  return useServiceMutation(signOut);
 }
 
 /** Opens the sign-in screen when the session expires, and keeps the account's language current. */

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { deleteChild } from '../services/childDeletion.js';
 import {
   assertCanAddChild,
   listChildren,
@@ -48,8 +47,4 @@ export function usePickAvatar() {
 
 export function useSaveChild() {
   return useServiceMutation(saveChild, { onSuccess: resetTimelineQuery });
-}
-
-export function useDeleteChild() {
-  return useServiceMutation(deleteChild, { onSuccess: () => router.dismissTo('/') });
 }

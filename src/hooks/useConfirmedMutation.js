@@ -1,5 +1,4 @@
-import { AppError } from '@minnebo/domain/errors.js';
-import { showDialog } from '../store/dialog.js';
+import { requireConfirmation } from '../store/dialog.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
 /**
@@ -12,9 +11,8 @@ export function useConfirmedMutation(service, { getDialogOptions, ...options }) 
       return await service(context, variables);
     } catch (error) {
       if (error.code !== 'confirmation_required') throw error;
-      const isConfirmed = await showDialog(getDialogOptions(error.details));
-      if (!isConfirmed) throw new AppError('cancelled', 'confirmation was declined');
-      return service(context, { ...variables, isConfirmed });
+      await requireConfirmation(getDialogOptions(error.details));
+      return service(context, { ...variables, isConfirmed: true });
     }
   }, options);
 }

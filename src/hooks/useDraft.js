@@ -13,6 +13,7 @@ import {
 } from '../services/drafts.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { getErrorMessage, logUnexpectedError } from '../utils/errors.js';
+import { useAuthorLossConfirmation } from './useAuthorLossConfirmation.js';
 import { useJournal } from './useJournal.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -31,6 +32,7 @@ export function useInitialDraft(target) {
 export function useDraftEditor(initialDraft) {
   const { t } = useTranslation();
   const context = useJournal();
+  const confirmAuthorLoss = useAuthorLossConfirmation('hide');
   const [draft, setDraft] = useState(initialDraft);
   // Imports and title suggestions finish later, and must change the newest draft.
   const draftRef = useRef(initialDraft);
@@ -47,7 +49,11 @@ export function useDraftEditor(initialDraft) {
     }
   }
 
-  const saveMutation = useServiceMutation(() => closeDraft(commitDraft));
+  const saveMutation = useServiceMutation(async () => {
+    const { isNew, initialMemory, memory } = draftRef.current;
+    if (!isNew && memory.isPrivate) await confirmAuthorLoss(initialMemory);
+    return closeDraft(commitDraft);
+  });
   const discardMutation = useServiceMutation(() => closeDraft(discardDraft));
 
   function updateDraft(getNextDraft) {

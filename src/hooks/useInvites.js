@@ -4,6 +4,7 @@ import { assertCanInvite, createInvite, shareInvite } from '../services/family/i
 import { acceptInvite, savePendingInviteCode } from '../services/family/membership.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
 import { resetToTimeline } from '../utils/navigation.js';
+import { addDisconnectionWarnings } from '../utils/syncFormatters.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useConfirmedMutation } from './useConfirmedMutation.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -34,10 +35,14 @@ export function useSignInToJoin() {
 export function useAcceptInvite() {
   const { t } = useTranslation();
   return useConfirmedMutation(acceptInvite, {
-    getDialogOptions: ({ reason, email }) => ({
+    getDialogOptions: ({ reason, email, disconnection }) => ({
       icon: 'cloud-upload-outline',
       title: t('join.uploadTitle'),
-      message: t(`join.uploadMessages.${reason}`, { email }),
+      message: addDisconnectionWarnings(
+        t,
+        t(`join.uploadMessages.${reason}`, { email }),
+        disconnection,
+      ),
       confirmLabel: t('join.uploadConfirm'),
       cancelLabel: t('common.notNow'),
     }),

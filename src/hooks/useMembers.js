@@ -5,6 +5,7 @@ import {
   countOwnMemories,
   deleteRemovedChild,
   leaveFamily,
+  listOwnMemories,
   refreshFamily,
 } from '../services/family/membership.js';
 import { requestSync } from '../services/sync/index.js';
@@ -12,6 +13,7 @@ import { useAccount } from './useAccount.js';
 import { useConfirmedMutation } from './useConfirmedMutation.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useLocalQuery } from './useLocalQuery.js';
+import { MEMORY_TABLES } from './useMemories.js';
 import { useServiceMutation } from './useServiceMutation.js';
 import { useSetting } from './useSettings.js';
 
@@ -81,6 +83,14 @@ export function useOwnMemoryCounts(childId) {
     queryKey: ['ownMemoryCounts', childId],
     tables: ['memories'],
     queryFn: (context) => countOwnMemories(context, childId),
+  });
+}
+
+export function useOwnMemories(childId) {
+  return useLocalQuery({
+    queryKey: ['ownMemories', childId],
+    tables: MEMORY_TABLES,
+    queryFn: (context) => listOwnMemories(context, childId),
   });
 }
 

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { listSharedChildHidings } from '../services/family/visibility.js';
 import { deleteMemory, getMemory, restoreMemory } from '../services/memories.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { navigateBack } from '../utils/navigation.js';
+import { useAuthorLossConfirmation } from './useAuthorLossConfirmation.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
@@ -24,10 +26,18 @@ export function useRestoreMemory() {
 export function useDeleteMemory() {
   const { t } = useTranslation();
   const restoreMutation = useRestoreMemory();
-  return useServiceMutation(deleteMemory, {
-    onSuccess(result, id) {
+  const confirmAuthorLoss = useAuthorLossConfirmation('delete');
+
+  async function confirmAndDelete(context, memory) {
+    await confirmAuthorLoss(memory);
+    await deleteMemory(context, memory.id);
+    return (await listSharedChildHidings(context)).find(({ id }) => id === memory.id);
+  }
+
+  return useServiceMutation(confirmAndDelete, {
+    onSuccess(hiding, { id }) {
       navigateBack();
-      showSnackbar(t('memory.deleted'), {
+      showSnackbar(t(hiding ? 'hiding.deleted' : 'memory.deleted'), {
         label: t('common.undo'),
         onPress: () => restoreMutation.mutate(id),
       });

@@ -1,26 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { getPrivateBadge } from '../utils/formatters.js';
+import { getHidingBadge } from '../utils/syncFormatters.js';
+import { useHidingState } from './useHidings.js';
 import { useSetting } from './useSettings.js';
 
 /** Returns the `StatusPill` props that apply to `memory`. */
-export function useMemoryBadges({
-  kind,
-  authorId,
-  authorName,
-  isPrivate,
-  isConflictCopy,
-  syncState,
-}) {
+export function useMemoryBadges(memory) {
   const { t } = useTranslation();
   const userId = useSetting('journalAccountId');
+  const hidingState = useHidingState(memory);
+  const { kind, authorId, authorName, isPrivate, isConflictCopy, copyReason, syncState } = memory;
   const hasOtherAuthor = authorName && userId && authorId !== userId;
 
   return [
     kind === 'milestone' && { icon: 'star', label: t('memory.kinds.milestone') },
     hasOtherAuthor && { icon: 'person', label: t('memory.author', { name: authorName }) },
-    isPrivate && getPrivateBadge(t),
-    isConflictCopy && { icon: 'copy', color: 'warning', label: t('memory.conflictCopy') },
+    hidingState ? getHidingBadge(t, hidingState) : isPrivate && getPrivateBadge(t),
+    isConflictCopy && {
+      icon: 'copy',
+      color: 'warning',
+      label: t('memory.conflictCopy', { context: copyReason }),
+    },
     syncState === 'pending' && { color: 'warning', label: t('memory.pending') },
-    syncState === 'error' && { color: 'danger', label: t('memory.notSynced') },
+    syncState === 'error' &&
+      hidingState !== 'refused' && { color: 'danger', label: t('memory.notSynced') },
   ].filter(Boolean);
 }

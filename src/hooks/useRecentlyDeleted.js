@@ -12,7 +12,7 @@ export function useDeletedMemories() {
   const today = useToday();
   return useLocalQuery({
     queryKey: ['deletedMemories', today],
-    tables: ['memories', 'children'],
+    tables: ['memories', 'children', 'outbox'],
     queryFn: listDeletedMemories,
   });
 }

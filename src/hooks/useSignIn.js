@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { isCompleteSignInCode, requestSignInCode, verifySignInCode } from '../services/account.js';
+import { listDeletedChildren } from '../services/childDeletion.js';
 import { listChildren } from '../services/children.js';
 import { pullRecords } from '../services/sync/index.js';
 import { showDialog } from '../store/dialog.js';
@@ -23,6 +25,7 @@ export function useCodeVerification({ email, shouldEnableSync }) {
     if (!(await confirmAndEnableSync()) || (await hasChildren(context))) return;
     await pullRecords(context);
     if (await hasChildren(context)) return;
+    if ((await listDeletedChildren(context)).length > 0) return { hasOnlyDeletedChildren: true };
     await showDialog({
       icon: 'cloud-outline',
       title: t('signIn.noJournalTitle'),
@@ -32,7 +35,7 @@ export function useCodeVerification({ email, shouldEnableSync }) {
   });
 
   function finishSignIn() {
-    if (shouldEnableSync) firstSyncMutation.mutate(undefined, { onSettled: navigateBack });
+    if (shouldEnableSync) firstSyncMutation.mutate(undefined, { onSettled: leaveSignIn });
     else navigateBack();
   }
 
@@ -51,6 +54,11 @@ export function useCodeVerification({ email, shouldEnableSync }) {
       else verifyMutation.clearError();
     },
   };
+}
+
+function leaveSignIn(firstSyncResult) {
+  if (firstSyncResult?.hasOnlyDeletedChildren) router.replace('/recently-deleted');
+  else navigateBack();
 }
 
 async function hasChildren(context) {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { previewDisconnection } from '../services/disconnection.js';
 import { getSyncEngine } from '../services/sync/engine.js';
 import {
   enableSync,
@@ -15,6 +16,7 @@ import { showDialog } from '../store/dialog.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { awaitWithTimeout } from '../utils/cancellation.js';
 import { getErrorMessage } from '../utils/errors.js';
+import { addDisconnectionWarnings } from '../utils/syncFormatters.js';
 import { useAccount } from './useAccount.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useJournal } from './useJournal.js';
@@ -48,6 +50,12 @@ export function useEnableSync() {
   const account = useAccount();
   const mutation = useServiceMutation(useSyncActivation());
   return () => (account ? mutation.mutate() : router.navigate('/sign-in?intent=sync'));
+}
+
+/** False while the setting loads, so that a warning does not flash at startup. */
+export function useIsSyncDisabled() {
+  const isEnabled = useSetting('isSyncEnabled');
+  return isEnabled !== undefined && !isEnabled;
 }
 
 export function useStopSync() {
@@ -88,10 +96,11 @@ export function useSyncActivation() {
   const context = useJournal();
 
   async function confirmAccountChange({ email }) {
+    const question = t('sync.otherAccountMessage', { email });
     const isConfirmed = await showDialog({
       icon: 'swap-horizontal-outline',
       title: t('sync.otherAccountTitle'),
-      message: t('sync.otherAccountMessage', { email }),
+      message: addDisconnectionWarnings(t, question, await previewDisconnection(context)),
       confirmLabel: t('sync.otherAccountConfirm'),
       cancelLabel: t('common.notNow'),
     });

@@ -1,7 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { validateConfirmationText } from '@minnebo/domain/validation.js';
-import { countChildMemories } from '../database/memories.js';
+import { countChildMemories, selectUnsentMemories } from '../database/memories.js';
 import { isKnownToServer } from '../database/syncState.js';
+import { MAX_NAMED_MEMORY_COUNT } from '../utils/syncFormatters.js';
 import { authorizeChild } from './access.js';
 import { sendApiRequest } from './api.js';
 import { runInTransaction } from './journal.js';
@@ -26,6 +27,11 @@ export async function previewChildDeletion(context, id) {
   const remoteChild = (await fetchOwnedChildren(context)).find((child) => child.id === id);
   const totalCount = (remoteChild?.memoryCount ?? 0) + unsentMemoryCount;
   return { isSynced, memoryCount: Math.max(memoryCount, totalCount), unsentMemoryCount };
+}
+
+/** Returns as many of the memories that `unsentMemoryCount` counts as a message names. */
+export function listNewestUnsentMemories({ database }, id) {
+  return selectUnsentMemories(database, id, MAX_NAMED_MEMORY_COUNT);
 }
 
 /** `confirmationText` must be the child's name. A synced child is deleted on the server first. */

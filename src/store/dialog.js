@@ -1,3 +1,4 @@
+import { AppError } from '@minnebo/domain/errors.js';
 import { create } from 'zustand';
 
 export const useDialogStore = create(() => ({ dialog: null }));
@@ -9,6 +10,11 @@ export const useDialogStore = create(() => ({ dialog: null }));
 export function showDialog(options) {
   closeDialog(false);
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...options, resolve } }));
+}
+
+/** `showDialog` as a step of a mutation: rejects with code `cancelled` unless the user confirms. */
+export async function requireConfirmation(options) {
+  if (!(await showDialog(options))) throw new AppError('cancelled', 'confirmation was declined');
 }
 
 export function closeDialog(isConfirmed) {

@@ -2,6 +2,7 @@ import { getAgeInYears } from '@minnebo/domain/age.js';
 import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { getRecapKind } from '@minnebo/domain/recap.js';
 import { formatList } from './formatters.js';
+import { getHidingBadge } from './syncFormatters.js';
 
 export function formatRecapTitle(t, { name, birthDate }, recap) {
   const { start, end } = recap;
@@ -28,7 +29,8 @@ export function formatRecapFacts(t, { period, memoryCount }) {
 }
 
 /** Family members see only sent recaps, so only the owner gets a badge. */
-export function listRecapBadges(t, { canManage }, { sentAt, isQueued }) {
+export function listRecapBadges(t, { canManage, sharedCloud }, { sentAt, isQueued, hidingState }) {
+  if (sharedCloud && hidingState) return [getHidingBadge(t, hidingState)];
   if (!canManage || !sentAt) return [];
   return [
     isQueued

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignOut, useUpdateDisplayName } from '../../hooks/useAccount.js';
+import { useUpdateDisplayName } from '../../hooks/useAccount.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useSyncStatus } from '../../hooks/useSync.js';
-import { showDialog } from '../../store/dialog.js';
+import { useSignOut } from '../../hooks/useSignOut.js';
 import Avatar from '../common/Avatar.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
@@ -11,6 +10,7 @@ import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
 import RowContent from '../common/RowContent.js';
 import DisplayNameField from './DisplayNameField.js';
+import DownloadProgress from './DownloadProgress.js';
 
 export default function AccountForm({ account }) {
   const { t } = useTranslation();
@@ -18,25 +18,10 @@ export default function AccountForm({ account }) {
   const [displayName, setDisplayName] = useState(savedName);
   const nameMutation = useUpdateDisplayName();
   const signOutMutation = useSignOut();
-  const { isEnabled, pendingCount } = useSyncStatus();
   const { closeForm } = useDiscardGuard(displayName !== savedName);
 
   function saveName() {
     nameMutation.mutate(displayName, { onSuccess: closeForm });
-  }
-
-  async function confirmSignOut() {
-    const hasUnsentChanges = isEnabled && pendingCount > 0;
-    const isConfirmed = await showDialog({
-      icon: 'log-out-outline',
-      title: t('account.signOutTitle'),
-      message: hasUnsentChanges
-        ? t('account.signOutUnsent', { count: pendingCount })
-        : t('account.signOutMessage'),
-      confirmLabel: t('account.signOut'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) signOutMutation.mutate();
   }
 
   return (
@@ -62,7 +47,6 @@ export default function AccountForm({ account }) {
         error={nameMutation.getFieldError('displayName')}
         value={displayName}
         autoComplete="given-name"
-
         onChangeText={setDisplayName}
         onSubmitEditing={saveName}
       />
@@ -72,9 +56,10 @@ export default function AccountForm({ account }) {
           title={t('account.signOut')}
           subtitle={t('account.signOutHint')}
           disabled={signOutMutation.isPending}
-          onPress={confirmSignOut}
+          onPress={() => signOutMutation.mutate()}
         />
       </ListSection>
+      <DownloadProgress mutation={signOutMutation} />
     </FormScreen>
   );
 }

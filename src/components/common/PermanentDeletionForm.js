@@ -11,7 +11,9 @@ import TextField from './TextField.js';
 /** Warns, offers an export, and asks the user to type `expectedText`. `children` follow the warning. */
 export default function PermanentDeletionForm({
   title,
+  warningTitle,
   warning,
+  submitLabel,
   expectedText,
   mutation,
   onSubmit,
@@ -26,7 +28,7 @@ export default function PermanentDeletionForm({
       footer={
         <Button
           variant="danger"
-          label={t('deletion.submit')}
+          label={submitLabel ?? t('deletion.submit')}
           isLoading={mutation.isPending}
           onPress={() => onSubmit(confirmationText)}
         />
@@ -35,7 +37,7 @@ export default function PermanentDeletionForm({
       <TextCard
         icon="warning-outline"
         color="danger"
-        title={t('deletion.warningTitle')}
+        title={warningTitle ?? t('deletion.warningTitle')}
         text={warning}
       />
       {children}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useUnconfirmedHidings } from '../../hooks/useHidings.js';
 import { useTitleSuggestion } from '../../hooks/useTitleSuggestion.js';
 import { useToday } from '../../hooks/useToday.js';
 import DateField from '../common/DateField.js';
@@ -10,9 +11,11 @@ export default function MemoryFields({ child, editor }) {
   const { t } = useTranslation();
   const today = useToday();
   const setTypedTitle = useTitleSuggestion(editor);
-  const { memory, initialMemory, rejectedCaptureDate } = editor.draft;
+  const hidings = useUnconfirmedHidings(child.id);
+  const { isNew, memory, initialMemory, rejectedCaptureDate } = editor.draft;
   const { getFieldError } = editor.saveMutation;
   const isBodyFirst = memory.kind === 'text' || memory.kind === 'quote';
+  const wasShared = child.sharedCloud && !isNew && !initialMemory.isPrivate;
 
   const bodyField = (
     <TextField
@@ -61,6 +64,7 @@ export default function MemoryFields({ child, editor }) {
       {(child.sharedCloud || initialMemory.isPrivate) && (
         <PrivateSwitch
           value={memory.isPrivate}
+          isStillShared={wasShared || hidings.some(({ id }) => id === memory.id)}
           onChange={(isPrivate) => editor.updateMemory({ isPrivate })}
         />
       )}

@@ -2,15 +2,17 @@ import { useTranslation } from 'react-i18next';
 import ListSection from '../common/ListSection.js';
 import SwitchRow from '../common/SwitchRow.js';
 
-export default function PrivateSwitch({ value, onChange }) {
+/** `isStillShared` is true for a stored memory that the family can have at this moment. */
+export default function PrivateSwitch({ value, isStillShared = false, onChange }) {
   const { t } = useTranslation();
+  const privateHint = t(isStillShared ? 'hiding.privateHint' : 'composer.privateOn');
 
   return (
     <ListSection>
       <SwitchRow
         icon={value ? 'lock-closed-outline' : 'people-outline'}
         title={t('memory.private')}
-        subtitle={t(value ? 'composer.privateOn' : 'composer.privateOff')}
+        subtitle={value ? privateHint : t('composer.privateOff')}
         value={value}
         onChange={onChange}
       />

@@ -7,8 +7,10 @@ import { SPACING } from '../../utils/theme.js';
 import Button from '../common/Button.js';
 import MessageView from '../common/MessageView.js';
 import QueryView from '../common/QueryView.js';
+import SharingNotice from '../timeline/SharingNotice.js';
 
-export default function AccessRemovedView({ child: { id, name } }) {
+export default function AccessRemovedView({ child }) {
+  const { id, name } = child;
   const { t } = useTranslation();
   const countsQuery = useOwnMemoryCounts(id);
   const deleteMutation = useDeleteRemovedChild();
@@ -27,8 +29,11 @@ export default function AccessRemovedView({ child: { id, name } }) {
 
   return (
     <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+      <View style={styles.notice}>
+        <SharingNotice child={child} />
+      </View>
       <QueryView query={countsQuery}>
-        {({ memoryCount }) => (
+        {({ memoryCount, deletedMemoryCount }) => (
           <MessageView
             icon="lock-closed-outline"
             title={t('accessRemoved.title')}
@@ -36,10 +41,17 @@ export default function AccessRemovedView({ child: { id, name } }) {
           >
             <View style={styles.actions}>
               {memoryCount > 0 && (
-                <Button
-                  label={t('accessRemoved.export')}
-                  onPress={() => router.navigate(`/export?childId=${id}`)}
-                />
+                <>
+                  <Button
+                    label={t('ownMemories.open')}
+                    onPress={() => router.navigate(`/memory?childId=${id}`)}
+                  />
+                  <Button
+                    variant="secondary"
+                    label={t('accessRemoved.export')}
+                    onPress={() => router.navigate(`/export?childId=${id}`)}
+                  />
+                </>
               )}
               <Button
                 variant="secondary"
@@ -49,7 +61,7 @@ export default function AccessRemovedView({ child: { id, name } }) {
               <Button
                 variant="text"
                 label={t('accessRemoved.delete')}
-                onPress={() => confirmDeletion(memoryCount)}
+                onPress={() => confirmDeletion(memoryCount + deletedMemoryCount)}
               />
             </View>
           </MessageView>
@@ -61,5 +73,6 @@ export default function AccessRemovedView({ child: { id, name } }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  notice: { paddingHorizontal: SPACING.lg },
   actions: { width: '100%', maxWidth: 340, gap: SPACING.sm },
 });

@@ -3,37 +3,36 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDeleteMemory } from '../../hooks/useMemories.js';
 import { useMemoryBadges } from '../../hooks/useMemoryBadges.js';
 import { formatAge } from '../../utils/formatters.js';
-import { navigateBack, openComposer } from '../../utils/navigation.js';
+import { navigateBack } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import BadgeRow from '../common/BadgeRow.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
-import EditDeleteBar from '../common/EditDeleteBar.js';
 import FactTile from '../common/FactTile.js';
 import IconButton from '../common/IconButton.js';
 import Notice from '../common/Notice.js';
 import Screen from '../common/Screen.js';
+import HidingNotice from '../family/HidingNotice.js';
 import MediaGallery from '../media/MediaGallery.js';
 import VideoLocationNotice from '../media/VideoLocationNotice.js';
 import VoicePlayer from '../media/VoicePlayer.js';
+import MemoryActions from './MemoryActions.js';
 import QuoteBlock from './QuoteBlock.js';
 
 export default function MemoryDetail({ child, memory }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const badges = useMemoryBadges(memory);
-  const deleteMutation = useDeleteMemory();
   const { id, kind, title, body, date, media } = memory;
   const visualMedia = filterVisualMedia(media);
   const hasGallery = visualMedia.length > 0;
 
   return (
     <Screen title={hasGallery ? undefined : t(`memory.kinds.${kind}`)}>
-      <ScrollView contentContainerStyle={!memory.isEditable && { paddingBottom: insets.bottom }}>
+      <ScrollView contentContainerStyle={!memory.isDeletable && { paddingBottom: insets.bottom }}>
         {hasGallery && <MediaGallery memory={memory} items={visualMedia} />}
         <View style={styles.content}>
           {kind === 'quote' && (
@@ -47,8 +46,12 @@ export default function MemoryDetail({ child, memory }) {
             </AppText>
           )}
           <BadgeRow badges={badges} />
+          <HidingNotice record={memory} />
           {memory.isConflictCopy && (
-            <Notice color="warning" message={t('memory.conflictCopyExplanation')} />
+            <Notice
+              color="warning"
+              message={t('memory.conflictCopyExplanation', { context: memory.copyReason })}
+            />
           )}
           <VideoLocationNotice memory={memory} />
           <View style={styles.facts}>
@@ -81,12 +84,7 @@ export default function MemoryDetail({ child, memory }) {
           style={[styles.backButton, { top: insets.top + SPACING.md }]}
         />
       )}
-      {memory.isEditable && (
-        <EditDeleteBar
-          action={{ onPress: () => openComposer({ memoryId: id }) }}
-          onDelete={() => deleteMutation.mutate(id)}
-        />
-      )}
+      {memory.isDeletable && <MemoryActions memory={memory} />}
     </Screen>
   );
 }

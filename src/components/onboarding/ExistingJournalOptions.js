@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useCanHaveDeletedChildren } from '../../hooks/useChildDeletion.js';
 import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
 
 export default function ExistingJournalOptions() {
   const { t } = useTranslation();
+  const canHaveDeletedChildren = useCanHaveDeletedChildren();
 
   return (
     <ListSection>
@@ -23,6 +25,13 @@ export default function ExistingJournalOptions() {
         title={t('onboarding.restore')}
         onPress={() => router.navigate('/restore')}
       />
+      {canHaveDeletedChildren && (
+        <ListRow
+          icon="trash-bin-outline"
+          title={t('settings.recentlyDeleted')}
+          onPress={() => router.navigate('/recently-deleted')}
+        />
+      )}
     </ListSection>
   );
 }

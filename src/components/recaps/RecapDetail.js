@@ -15,6 +15,7 @@ import FooterBar from '../common/FooterBar.js';
 import IconButton from '../common/IconButton.js';
 import QueryView from '../common/QueryView.js';
 import Screen from '../common/Screen.js';
+import HidingNotice from '../family/HidingNotice.js';
 import MemoryCard from '../memory/MemoryCard.js';
 import RecapCollage from './RecapCollage.js';
 import RecapHeading from './RecapHeading.js';
@@ -53,6 +54,7 @@ export default function RecapDetail({ child, recap }) {
         </Card>
       )}
       <RecapHeading child={child} recap={recap} role="heading" variant="title" />
+      <HidingNotice record={recap} />
       {child.canManage && <RecapNotice recap={recap} onUpdate={openUpdateSheet} />}
       <Card isPadded>
         <AppText selectable>{recap.story}</AppText>

@@ -9,6 +9,7 @@ export default function RecapNotice({ recap, onUpdate }) {
   const saveMutation = useSaveRecapStory();
   const { id, story, memoryCount, hiddenMemoryCount, addedMemoryCount } = recap;
   const hasSharedMemories = memoryCount + addedMemoryCount > hiddenMemoryCount;
+  const isHidden = !recap.sentAt && !recap.hidingState;
 
   function addMemories() {
     if (recap.isStoryEdited) {
@@ -21,7 +22,9 @@ export default function RecapNotice({ recap, onUpdate }) {
       <Notice
         icon="lock-closed-outline"
         color="warning"
-        message={t('recaps.hidden', { count: hiddenMemoryCount })}
+        message={t(isHidden ? 'recaps.hidden' : 'hiding.recapMemories', {
+          count: hiddenMemoryCount,
+        })}
         action={hasSharedMemories && { label: t('recaps.update'), onPress: onUpdate }}
       />
     );

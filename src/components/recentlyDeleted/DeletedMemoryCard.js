@@ -2,7 +2,9 @@ import { filterVisualMedia } from '@minnebo/domain/media.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChildren } from '../../hooks/useChildren.js';
+import { useHidingState } from '../../hooks/useHidings.js';
 import { getMemoryLabel, getPrivateBadge } from '../../utils/formatters.js';
+import { getHidingBadge } from '../../utils/syncFormatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import BadgeRow from '../common/BadgeRow.js';
@@ -18,6 +20,7 @@ const WARNING_DAY_COUNT = 3;
 export default function DeletedMemoryCard({ memory, onRestore, onPurge }) {
   const { t } = useTranslation();
   const children = useChildren();
+  const hidingState = useHidingState(memory);
   const { childId, kind, date, media, isPrivate, remainingDayCount } = memory;
   const [picture] = filterVisualMedia(media);
   const label = getMemoryLabel(t, memory);
@@ -27,7 +30,7 @@ export default function DeletedMemoryCard({ memory, onRestore, onPurge }) {
       color: remainingDayCount <= WARNING_DAY_COUNT ? 'danger' : 'textMuted',
       label: t('recentlyDeleted.daysLeft', { count: remainingDayCount }),
     },
-    isPrivate && getPrivateBadge(t),
+    hidingState ? getHidingBadge(t, hidingState) : isPrivate && getPrivateBadge(t),
   ].filter(Boolean);
 
   return (

@@ -1,6 +1,7 @@
 import { RETENTION_DAY_COUNT } from '@minnebo/domain/retention.js';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useDeletedChildren } from '../../hooks/useChildDeletion.js';
 import { useChildren } from '../../hooks/useChildren.js';
 import { useRestoreMemory } from '../../hooks/useMemories.js';
 import { usePurgeMemories } from '../../hooks/useRecentlyDeleted.js';
@@ -11,16 +12,20 @@ import { SPACING } from '../../utils/theme.js';
 import AppList from '../common/AppList.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
+import LoadingView from '../common/LoadingView.js';
 import MessageView from '../common/MessageView.js';
 import Notice from '../common/Notice.js';
+import DeletedChildren from './DeletedChildren.js';
 import DeletedMemoryCard from './DeletedMemoryCard.js';
 
 export default function DeletedMemoryList({ memories }) {
   const { t } = useTranslation();
   const hasSharedChild = useChildren().some((child) => child.sharedCloud);
+  const childrenQuery = useDeletedChildren();
   const restoreMutation = useRestoreMemory();
   const purgeMutation = usePurgeMemories();
   const explanation = t('recentlyDeleted.explanation', { dayCount: RETENTION_DAY_COUNT });
+  const isHiddenFromFamily = hasSharedChild && !memories.some((memory) => memory.hidingState);
 
   function restoreMemory({ id, date }) {
     restoreMutation.mutate(id, {
@@ -40,17 +45,15 @@ export default function DeletedMemoryList({ memories }) {
     if (isConfirmed) purgeMutation.mutate(ids);
   }
 
-  if (memories.length === 0) {
-    return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
-        <MessageView
-          icon="trash-bin-outline"
-          title={t('recentlyDeleted.emptyTitle')}
-          message={explanation}
-        />
-      </ScrollView>
+  function renderEmptyState() {
+    if (memories.length > 0 || childrenQuery.data?.length > 0) return null;
+    if (childrenQuery.isLoading) return <LoadingView />;
+    const title = t(
+      childrenQuery.isError ? 'recentlyDeleted.noMemoriesTitle' : 'recentlyDeleted.emptyTitle',
     );
+    return <MessageView icon="trash-bin-outline" title={title} message={explanation} />;
   }
+
   return (
     <>
       <AppList
@@ -64,12 +67,21 @@ export default function DeletedMemoryList({ memories }) {
         )}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <Notice
-            message={
-              hasSharedChild ? `${explanation} ${t('recentlyDeleted.sharingNote')}` : explanation
-            }
-          />
+          <View style={styles.header}>
+            <DeletedChildren query={childrenQuery} />
+            {memories.length > 0 && (
+              <Notice
+                message={
+                  isHiddenFromFamily
+                    ? `${explanation} ${t('recentlyDeleted.sharingNote')}`
+                    : explanation
+                }
+              />
+            )}
+          </View>
         }
+        ListFooterComponent={renderEmptyState()}
+        ListFooterComponentStyle={styles.footer}
       />
       {memories.length > 1 && (
         <FooterBar>
@@ -87,6 +99,7 @@ export default function DeletedMemoryList({ memories }) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.lg },
-  emptyContent: { flexGrow: 1 },
+  content: { flexGrow: 1, padding: SPACING.lg },
+  header: { gap: SPACING.md },
+  footer: { flexGrow: 1 },
 });

@@ -8,6 +8,7 @@ import ChipGroup from '../common/ChipGroup.js';
 import VideoLocationBanner from '../media/VideoLocationBanner.js';
 import OnThisDayCard from '../onThisDay/OnThisDayCard.js';
 import OnThisDayOffer from '../onThisDay/OnThisDayOffer.js';
+import SharingNotice from './SharingNotice.js';
 
 const FILTERS = ['all', 'photos', 'quotes', 'voice', 'milestones'];
 
@@ -20,6 +21,7 @@ export default function TimelineListHeader({ child }) {
 
   return (
     <View style={styles.header}>
+      <SharingNotice child={child} />
       <SyncBanner />
       {hasPrompts && <VideoLocationBanner childId={child.id} />}
       {hasPrompts && hasPremium && <OnThisDayCard child={child} />}

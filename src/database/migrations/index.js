@@ -7,9 +7,19 @@ import sync from './004-sync.js';
 import family from './005-family.js';
 import recordLayer from './006-record-layer.js';
 import reservedPaths from './007-reserved-paths.js';
+import restoredSharing from './008-restored-sharing.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
-const MIGRATIONS = [journal, collections, letters, sync, family, recordLayer, reservedPaths];
+const MIGRATIONS = [
+  journal,
+  collections,
+  letters,
+  sync,
+  family,
+  recordLayer,
+  reservedPaths,
+  restoredSharing,
+];
 
 export async function applyMigrations(connection) {
   const { user_version: schemaVersion } = await connection.getFirstAsync('PRAGMA user_version', []);

@@ -5,6 +5,7 @@ import collections from './en/collections.js';
 import common from './en/common.js';
 import errors from './en/errors.js';
 import family from './en/family.js';
+import hiding from './en/hiding.js';
 import letters from './en/letters.js';
 import memory from './en/memory.js';
 import milestones from './en/milestones.js';
@@ -26,6 +27,7 @@ export default [
   common,
   errors,
   family,
+  hiding,
   letters,
   memory,
   milestones,

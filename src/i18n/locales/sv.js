@@ -5,6 +5,7 @@ import collections from './sv/collections.js';
 import common from './sv/common.js';
 import errors from './sv/errors.js';
 import family from './sv/family.js';
+import hiding from './sv/hiding.js';
 import letters from './sv/letters.js';
 import memory from './sv/memory.js';
 import milestones from './sv/milestones.js';
@@ -26,6 +27,7 @@ export default [
   common,
   errors,
   family,
+  hiding,
   letters,
   memory,
   milestones,

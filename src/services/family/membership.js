@@ -2,13 +2,14 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { parseInviteCode } from '@minnebo/domain/inviteCode.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { childTable, selectChildren } from '../../database/children.js';
-import { countMemoriesByAuthor } from '../../database/family.js';
+import { countMemoriesByAuthor, selectMemoriesByAuthor } from '../../database/family.js';
 import { hasUnconfirmedHidings } from '../../database/outbox.js';
 import { selectById } from '../../database/table.js';
 import { awaitWithTimeout } from '../../utils/cancellation.js';
 import { getChild, getUserId } from '../access.js';
 import { updateDisplayName } from '../account.js';
 import { sendApiRequest } from '../api.js';
+import { previewDisconnection } from '../disconnection.js';
 import { runInTransaction } from '../journal.js';
 import { deleteReleasedFiles } from '../media/files.js';
 import { getAccount } from '../session.js';
@@ -85,6 +86,10 @@ export async function countOwnMemories(context, childId) {
   return countMemoriesByAuthor(context.database, childId, await getUserId(context));
 }
 
+export async function listOwnMemories(context, childId) {
+  return selectMemoriesByAuthor(context.database, childId, await getUserId(context));
+}
+
 /** Deletes a child that the user has lost access to, and queues the purge of its private records. */
 export async function deleteRemovedChild(context, childId) {
   await runInTransaction(context, async (transactionContext) => {
@@ -110,6 +115,7 @@ async function assertNoJournalUpload(context) {
   throw new AppError('confirmation_required', `sync would upload the journal to account ${id}`, {
     reason: journalAccountId === id ? 'ownJournal' : 'otherAccount',
     email,
+    ...(journalAccountId !== id && { disconnection: await previewDisconnection(context) }),
   });
 }
 

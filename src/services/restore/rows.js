@@ -1,4 +1,5 @@
-import { updateSyncedEpochs } from '../../database/backup.js';
+import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { markPossiblyShared, updateSyncedEpochs } from '../../database/backup.js';
 import { memberTable } from '../../database/members.js';
 import { RECORD_TABLES, saveRecords } from '../../database/records.js';
 import {
@@ -29,6 +30,7 @@ export async function storeRows(context, steps, { serverEpoch }) {
     await saveConflictCopies(context, type, copies);
   }
   await updateSyncedEpochs(database, listIds(listSyncedRows(steps)), serverEpoch);
+  await markPossiblyShared(database, listIds(listStepRows(steps.filter(isPossiblyShared), 'add')));
   // The restored files can be ones that the server lacks.
   await updateSettings(context, { missingFilesVersion: null });
   await storeAuthorNames(context, listStepRows(steps, 'add'));
@@ -59,6 +61,12 @@ function listSyncedRows(steps) {
   const addedRows = listStepRows(steps, 'add');
   const addedIds = new Set(listIds(addedRows));
   return addedRows.filter((row) => row.isSynced && addedIds.has(row.childId ?? row.id));
+}
+
+/** A hidden row that the export had not synced can be a hiding that never reached the server. */
+function isPossiblyShared({ action, type, row }) {
+  const { visibility, getScope } = RECORD_TYPES[type];
+  return action === 'add' && Boolean(visibility) && (getScope(row) === 'shared' || !row.isSynced);
 }
 
 /** The member list supplies author names. The server's list replaces these rows. */

@@ -200,7 +200,7 @@ describe('a member', () => {
     await removeMember(owner.context, membership);
     await renderApp(member);
 
-    await pressButton('Remove from this phone');
+    await pressButton('Remove this journal');
     await pressButton('Remove');
 
     expect(await screen.findByText('Welcome to Minnebo')).toBeOnTheScreen();

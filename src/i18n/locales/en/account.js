@@ -30,7 +30,8 @@ export default {
     signOut: 'Sign out',
     signOutHint: 'The journal stays on this phone',
     signOutTitle: 'Sign out?',
-    signOutMessage: 'Sync is turned off, and the journal stays on this phone.',
+    signOutMessage: 'The journal stays on this phone.',
+    signOutSynced: 'The journal stays on this phone. Sync continues when you sign in again.',
     signOutUnsent_one:
       '{{count}} change has not been synced yet. It stays on this phone with the rest of the journal.',
     signOutUnsent_other:
@@ -77,6 +78,17 @@ export default {
     otherAccountMessage:
       'This journal was last synced with another account. Do you want to back it up to {{email}}, private memories and letters included?',
     otherAccountConfirm: 'Back up to this account',
+  },
+  missingFiles: {
+    summary_one: '{{count}} photo, video or recording is not on this phone yet.',
+    summary_other: '{{count}} photos, videos or recordings are not on this phone yet.',
+    memories: 'This affects {{names}}.',
+    disconnection:
+      'Only the account that the journal was synced with can download what is missing.',
+    offerTitle: 'Download what is missing first?',
+    download: 'Download first',
+    skip: 'Continue without',
+    downloading: 'Downloading what is missing',
   },
   errors: {
     email_invalid: 'Enter a full email address, such as name@example.com.',

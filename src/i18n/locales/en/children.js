@@ -23,7 +23,25 @@ export default {
     removePhoto: 'Remove photo',
     photoIsOptional: 'Optional',
     deleteJournal: 'Delete {{name, possessive}} journal',
-    deleteWarning:
-      'Every memory, photo, video, recording, recap, yearbook and letter in {{name, possessive}} journal is deleted. If the journal is synced, it also disappears from your other phones and for everyone you share it with.',
+  },
+  childDeletion: {
+    contents_zero: '{{name, possessive}} journal has no memories.',
+    contents_one: '{{name, possessive}} journal has {{count}} memory.',
+    contents_other: '{{name, possessive}} journal has {{count}} memories.',
+    local:
+      'It is deleted from this phone with every photo, video, recording, recap, yearbook and letter.',
+    syncedTitle: 'Can be restored for {{dayCount}} days',
+    synced:
+      'It is deleted from all your phones with every photo, video, recording, recap, yearbook and letter, and its members lose access at once.\n\nYou can restore it from Recently deleted, but without its members. After {{dayCount}} days it is gone for good.',
+    unsent_one:
+      '{{count}} memory has not been synced and cannot be restored: {{names}}. Sync or export first to keep it.',
+    unsent_other:
+      '{{count}} memories have not been synced and cannot be restored: {{names}}. Sync or export first to keep them.',
+    familyKeeps:
+      'This phone has not synced the journal, so the family keeps it. To delete it for them too, turn on sync first.',
+    submit: 'Delete journal',
+    unavailableTitle: 'Cannot delete it right now',
+    unavailableMessage:
+      'This journal is synced, so it must be deleted from your account too. {{reason}}',
   },
 };

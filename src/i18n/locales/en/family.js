@@ -35,8 +35,7 @@ export default {
     signedOut:
       'You are signed out. The family gets none of your changes, not even when you make a memory private.',
     signInAndSync: 'Sign in and sync',
-    syncDisabled:
-      'Sync is off. The family gets none of your changes, not even when you make a memory private.',
+    syncDisabled: 'Sync is off, so you and the family do not get each other’s new memories.',
     enableSync: 'Turn on sync',
     outdated: 'The list may be out of date. {{reason}}',
   },
@@ -90,6 +89,13 @@ export default {
     },
     uploadConfirm: 'Sync and join',
   },
+  ownMemories: {
+    title: 'My memories',
+    open: 'Show my memories',
+    explanation:
+      'You can delete your private memories. Those you shared can only be hidden by the journal’s owner.',
+    emptyTitle: 'You have no memories left here',
+  },
   accessRemoved: {
     title: 'Access removed',
     message_zero:
@@ -99,13 +105,13 @@ export default {
     message_other:
       'You no longer have access to {{name, possessive}} journal. The {{count}} memories you added are still on this phone.',
     export: 'Export my memories',
-    delete: 'Remove from this phone',
-    deleteTitle: 'Remove {{name}} from this phone?',
+    delete: 'Remove this journal',
+    deleteTitle: 'Remove {{name, possessive}} journal?',
     deleteMessage_zero: 'You can still join again with a new invite.',
     deleteMessage_one:
-      'The memory you added is deleted from this phone. Export it first if you want to keep it.',
+      'The memory you added is deleted from this phone. If it is private or in Recently deleted, sync also deletes it for good from your account and your other phones. If the family can see it, they keep it. Export it first if you want to keep it.',
     deleteMessage_other:
-      'The {{count}} memories you added are deleted from this phone. Export them first if you want to keep them.',
+      'The {{count}} memories you added are deleted from this phone. Sync also deletes the private and recently deleted ones for good from your account and your other phones. The family keeps those it can see. Export them first if you want to keep them.',
     deleteConfirm: 'Remove',
   },
   report: {

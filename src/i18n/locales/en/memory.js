@@ -19,6 +19,15 @@ export default {
     conflictCopy: 'Your other version',
     conflictCopyExplanation:
       'This memory was changed somewhere else while you were editing it, so your version is kept here as a private copy. Edit and save it to keep it, or delete it.',
+    conflictCopy_removal: 'Your kept version',
+    conflictCopyExplanation_removal:
+      'This memory was deleted or hidden before your changes reached it, so your version is kept here as a private copy.',
+    conflictCopy_refusal: 'Could not be shared',
+    conflictCopyExplanation_refusal:
+      'You could no longer add or change memories in this journal when this was sent, so your version is kept here as a private copy.',
+    conflictCopy_restore: 'Kept during a restore',
+    conflictCopyExplanation_restore:
+      'The backup and this phone had different versions of this memory, so this one is kept as a private copy. Edit and save it to keep it, or delete it.',
     report: 'Report',
     deleted: 'Moved to Recently deleted',
   },

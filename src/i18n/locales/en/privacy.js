@@ -18,7 +18,7 @@ export default {
     },
     family: {
       title: 'What your family sees',
-      text: 'Members see the child’s name, birth date and photo, shared memories, sent recaps and each other’s names. Only the owner sees their email addresses. No member sees your private memories, letters or yearbooks.\n\nThe owner can edit or delete any shared memory. A memory that you make private leaves a member’s phone once both phones have synced. A removed member’s phone deletes the family’s memories at its next sync.\n\nA recap that you email travels as ordinary email. Emails, screenshots and saved copies cannot be taken back.',
+      text: 'Members see the child’s name, birth date and photo, shared memories, sent recaps and each other’s names. Only the owner sees their email addresses. No member sees your private memories, letters or yearbooks.\n\nThe owner can edit any shared memory, and hide or delete it even for its author. When you hide or delete something shared, Minnebo tells the server as soon as you are online and signed in, even with sync off, and until then says that the family can still see it. It leaves a member’s phone at that phone’s next sync. A removed member’s phone deletes the family’s memories at its next sync.\n\nA recap that you email travels as ordinary email. Emails, screenshots and saved copies cannot be taken back.',
     },
     media: {
       title: 'Location',
@@ -34,7 +34,7 @@ export default {
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'Delete all data empties the app on this phone. If you are signed in, it first deletes your account and the journals you own from the server. Memories you shared in someone else’s journal stay there. Reports sent without an account can stay for up to 90 days.\n\nDeleted data can remain on the server’s disks and in its backups. Your other phones, phone backups and exports keep their copies. Signing out or turning off sync deletes nothing.',
+      text: 'The server keeps a deleted memory or a child’s deleted journal for 30 days, so that you can restore it.\n\nDelete all data cannot be undone. It empties the app on this phone. If you are signed in, it first deletes your account and the journals you own from the server. Memories you shared in someone else’s journal stay there. Reports sent without an account can stay for up to 90 days.\n\nDeleted data can remain on the server’s disks and in its backups. Your other phones, phone backups and exports keep their copies. Signing out or turning off sync deletes nothing.',
     },
   },
   deleteAllData: {

@@ -4,6 +4,7 @@ export default {
       'Memories that you delete stay here for {{dayCount}} days, in case you change your mind.',
     sharingNote: 'The family cannot see them unless you restore them.',
     emptyTitle: 'Nothing has been deleted lately',
+    noMemoriesTitle: 'No deleted memories',
     daysLeft_one: '1 day left',
     daysLeft_other: '{{count}} days left',
     restore: 'Restore',
@@ -13,5 +14,15 @@ export default {
     purgeTitle_one: 'Delete this memory for good?',
     purgeTitle_other: 'Delete {{count}} memories for good?',
     purgeMessage: 'The text, photos, videos and recordings go too. This cannot be undone.',
+  },
+  deletedChildren: {
+    title: '{{name, possessive}} journal',
+    deadline: 'Kept until {{purgeAt, longDate}}. Members need a new invite.',
+    unavailable: 'Could not check for deleted journals. {{reason}}',
+    restoreTitle: 'Restore {{name, possessive}} journal?',
+    restoreMessage:
+      'This turns on sync, which saves every journal on this phone to your account, private memories and letters included.',
+    restoreConfirm: 'Sync and restore',
+    restored: '{{name, possessive}} journal is back',
   },
 };

@@ -30,7 +30,9 @@ export default {
     signOut: 'Logga ut',
     signOutHint: 'Dagboken finns kvar på telefonen',
     signOutTitle: 'Vill du logga ut?',
-    signOutMessage: 'Synken stängs av och dagboken finns kvar på den här telefonen.',
+    signOutMessage: 'Dagboken finns kvar på den här telefonen.',
+    signOutSynced:
+      'Dagboken finns kvar på den här telefonen. Synken fortsätter när du loggar in igen.',
     signOutUnsent_one:
       '{{count}} ändring har inte synkats än. Den finns kvar på telefonen med resten av dagboken.',
     signOutUnsent_other:
@@ -77,6 +79,16 @@ export default {
     otherAccountMessage:
       'Dagboken synkades senast med ett annat konto. Vill du säkerhetskopiera den till {{email}}, även privata minnen och brev?',
     otherAccountConfirm: 'Säkerhetskopiera',
+  },
+  missingFiles: {
+    summary_one: '{{count}} foto, video eller inspelning finns inte på telefonen än.',
+    summary_other: '{{count}} foton, videor eller inspelningar finns inte på telefonen än.',
+    memories: 'Det gäller {{names}}.',
+    disconnection: 'Det som saknas går bara att hämta med kontot som dagboken har synkats med.',
+    offerTitle: 'Vill du hämta det som saknas först?',
+    download: 'Hämta först',
+    skip: 'Fortsätt utan',
+    downloading: 'Hämtar det som saknas',
   },
   errors: {
     email_invalid: 'Ange en fullständig e-postadress, till exempel namn@example.com.',

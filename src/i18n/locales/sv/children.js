@@ -23,7 +23,25 @@ export default {
     removePhoto: 'Ta bort foto',
     photoIsOptional: 'Valfritt',
     deleteJournal: 'Radera {{name, possessive}} dagbok',
-    deleteWarning:
-      'Alla minnen, foton, videor, inspelningar, återblickar, årsböcker och brev i {{name, possessive}} dagbok raderas. Om dagboken synkas försvinner den också från dina andra telefoner och för alla du delar den med.',
+  },
+  childDeletion: {
+    contents_zero: '{{name, possessive}} dagbok har inga minnen.',
+    contents_one: '{{name, possessive}} dagbok har {{count}} minne.',
+    contents_other: '{{name, possessive}} dagbok har {{count}} minnen.',
+    local:
+      'Den raderas från telefonen med alla foton, videor, inspelningar, återblickar, årsböcker och brev.',
+    syncedTitle: 'Går att återställa i {{dayCount}} dagar',
+    synced:
+      'Den raderas från alla dina telefoner med alla foton, videor, inspelningar, återblickar, årsböcker och brev, och medlemmarna förlorar åtkomsten direkt.\n\nDu kan återställa den från Senast raderade, men utan medlemmarna. Efter {{dayCount}} dagar är den borta för gott.',
+    unsent_one:
+      '{{count}} minne har inte synkats och går inte att återställa: {{names}}. Synka eller exportera först om du vill behålla det.',
+    unsent_other:
+      '{{count}} minnen har inte synkats och går inte att återställa: {{names}}. Synka eller exportera först om du vill behålla dem.',
+    familyKeeps:
+      'Telefonen har inte synkat dagboken, så familjen har den kvar. Slå först på synk om du vill radera den även för dem.',
+    submit: 'Radera dagboken',
+    unavailableTitle: 'Går inte att radera just nu',
+    unavailableMessage:
+      'Dagboken är synkad och måste därför raderas från ditt konto också. {{reason}}',
   },
 };

@@ -34,8 +34,7 @@ export default {
     signedOut:
       'Du är utloggad. Familjen får inga av dina ändringar, inte ens när du gör ett minne privat.',
     signInAndSync: 'Logga in och synka',
-    syncDisabled:
-      'Synk är avstängd. Familjen får inga av dina ändringar, inte ens när du gör ett minne privat.',
+    syncDisabled: 'Synken är avstängd, så du och familjen får inte varandras nya minnen.',
     enableSync: 'Slå på synk',
     outdated: 'Listan kan vara inaktuell. {{reason}}',
   },
@@ -91,6 +90,13 @@ export default {
     },
     uploadConfirm: 'Synka och gå med',
   },
+  ownMemories: {
+    title: 'Mina minnen',
+    open: 'Visa mina minnen',
+    explanation:
+      'Du kan radera dina privata minnen. De som du har delat kan bara dagbokens ägare dölja.',
+    emptyTitle: 'Du har inga minnen kvar här',
+  },
   accessRemoved: {
     title: 'Åtkomsten har tagits bort',
     message_zero:
@@ -100,13 +106,13 @@ export default {
     message_other:
       'Du har inte längre åtkomst till {{name, possessive}} dagbok. De {{count}} minnen du lade till finns kvar i telefonen.',
     export: 'Exportera mina minnen',
-    delete: 'Ta bort från telefonen',
-    deleteTitle: 'Ta bort {{name}} från telefonen?',
+    delete: 'Ta bort dagboken',
+    deleteTitle: 'Ta bort {{name, possessive}} dagbok?',
     deleteMessage_zero: 'Du kan gå med igen om du får en ny inbjudan.',
     deleteMessage_one:
-      'Minnet du lade till raderas från telefonen. Exportera det först om du vill behålla det.',
+      'Minnet du lade till raderas från telefonen. Är det privat eller nyligen raderat försvinner det vid nästa synk för gott även från ditt konto och dina andra telefoner. Om familjen kan se det har de det kvar. Exportera det först om du vill behålla det.',
     deleteMessage_other:
-      'De {{count}} minnen du lade till raderas från telefonen. Exportera dem först om du vill behålla dem.',
+      'De {{count}} minnen du lade till raderas från telefonen. Privata och nyligen raderade minnen försvinner vid nästa synk för gott även från ditt konto och dina andra telefoner. Familjen har kvar dem som de kan se. Exportera minnena först om du vill behålla dem.',
     deleteConfirm: 'Ta bort',
   },
   report: {

@@ -19,6 +19,15 @@ export default {
     conflictCopy: 'Din andra version',
     conflictCopyExplanation:
       'Minnet ändrades någon annanstans medan du redigerade det, så din version finns kvar här som en privat kopia. Redigera och spara den för att behålla den, eller radera den.',
+    conflictCopy_removal: 'Din sparade version',
+    conflictCopyExplanation_removal:
+      'Minnet raderades eller doldes innan dina ändringar kom fram, så din version finns kvar här som en privat kopia.',
+    conflictCopy_refusal: 'Kunde inte delas',
+    conflictCopyExplanation_refusal:
+      'När det här skickades kunde du inte längre lägga till eller ändra minnen i dagboken, så din version finns kvar här som en privat kopia.',
+    conflictCopy_restore: 'Sparat vid återställning',
+    conflictCopyExplanation_restore:
+      'Säkerhetskopian och telefonen hade olika versioner av minnet, så den här finns kvar som en privat kopia. Redigera och spara den för att behålla den, eller radera den.',
     report: 'Anmäl',
     deleted: 'Flyttat till Senast raderade',
   },

@@ -18,7 +18,7 @@ export default {
     },
     family: {
       title: 'Det här ser familjen',
-      text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen, skickade återblickar och varandras namn. Bara ägaren ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nÄgaren kan ändra eller radera alla delade minnen. Ett minne som du gör privat försvinner från en medlems telefon när båda telefonerna har synkat. Hos en borttagen medlem raderas familjens minnen vid nästa synk.\n\nEn återblick som du mejlar skickas som vanlig e-post. Mejl, skärmbilder och sparade kopior går inte att ta tillbaka.',
+      text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen, skickade återblickar och varandras namn. Bara ägaren ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nÄgaren kan ändra alla delade minnen och dölja eller radera dem, även för den som lade till dem. När du döljer eller raderar något delat får servern veta det så snart du är uppkopplad och inloggad, även om synken är avstängd. Fram till dess visar Minnebo att familjen fortfarande ser det. Det försvinner från en medlems telefon nästa gång den synkar. Hos en borttagen medlem raderas familjens minnen vid nästa synk.\n\nEn återblick som du mejlar skickas som vanlig e-post. Mejl, skärmbilder och sparade kopior går inte att ta tillbaka.',
     },
     media: {
       title: 'Plats',
@@ -34,7 +34,7 @@ export default {
     },
     deletion: {
       title: 'Radera din data',
-      text: 'När du raderar all data töms appen i den här telefonen. Är du inloggad raderas först ditt konto och de dagböcker du äger från servern. Minnen som du har delat i någon annans dagbok finns kvar. Anmälningar som skickats utan konto kan ligga kvar i upp till 90 dagar.\n\nRaderad data kan ligga kvar på serverns diskar och i dess säkerhetskopior. Dina andra telefoner, telefonernas säkerhetskopior och dina exporter påverkas inte. Inget raderas när du loggar ut eller stänger av synk.',
+      text: 'Servern sparar raderade minnen och dagböcker i 30 dagar, så att du kan återställa dem.\n\nNär du raderar all data töms appen i den här telefonen, och det går inte att ångra. Är du inloggad raderas först ditt konto och de dagböcker du äger från servern. Minnen som du har delat i någon annans dagbok finns kvar. Anmälningar som skickats utan konto kan ligga kvar i upp till 90 dagar.\n\nRaderad data kan ligga kvar på serverns diskar och i dess säkerhetskopior. Dina andra telefoner, telefonernas säkerhetskopior och dina exporter påverkas inte. Inget raderas när du loggar ut eller stänger av synk.',
     },
   },
   deleteAllData: {

@@ -3,6 +3,7 @@ export default {
     explanation: 'Minnen som du raderar ligger kvar här i {{dayCount}} dagar, ifall du ångrar dig.',
     sharingNote: 'Familjen ser dem bara om du återställer dem.',
     emptyTitle: 'Inget har raderats på sistone',
+    noMemoriesTitle: 'Inga raderade minnen',
     daysLeft_one: '1 dag kvar',
     daysLeft_other: '{{count}} dagar kvar',
     restore: 'Återställ',
@@ -12,5 +13,15 @@ export default {
     purgeTitle_one: 'Vill du radera minnet för gott?',
     purgeTitle_other: 'Vill du radera {{count}} minnen för gott?',
     purgeMessage: 'Text, foton, videor och inspelningar försvinner. Det går inte att ångra.',
+  },
+  deletedChildren: {
+    title: '{{name, possessive}} dagbok',
+    deadline: 'Sparas till den {{purgeAt, longDate}}. Medlemmar behöver en ny inbjudan.',
+    unavailable: 'Det gick inte att söka efter raderade dagböcker. {{reason}}',
+    restoreTitle: 'Vill du återställa {{name, possessive}} dagbok?',
+    restoreMessage:
+      'Då slås synk på, och alla dagböcker på telefonen sparas på ditt konto, även privata minnen och brev.',
+    restoreConfirm: 'Synka och återställ',
+    restored: '{{name, possessive}} dagbok är tillbaka',
   },
 };

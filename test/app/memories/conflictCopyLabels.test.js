@@ -1,0 +1,22 @@
+import { screen } from '@testing-library/react-native';
+import { createDeviceWithChild } from '../../support/device.js';
+import { addMemory } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
+import { saveRow } from '../../support/syncScenario.js';
+
+test.each([
+  [null, 'Your other version', /^This memory was changed somewhere else/],
+  ['edit', 'Your other version', /^This memory was changed somewhere else/],
+  ['removal', 'Your kept version', /^This memory was deleted or hidden/],
+  ['refusal', 'Could not be shared', /^You could no longer add or change/],
+  ['restore', 'Kept during a restore', /^The backup and this phone had different/],
+])('labels a conflict copy with copyReason %s', async (copyReason, expectedLabel, expectedText) => {
+  const { device, child } = await createDeviceWithChild();
+  const memory = await addMemory(device, child, { isPrivate: true });
+  await saveRow(device, 'memory', { ...memory, isConflictCopy: true, copyReason });
+
+  await renderApp(device, { initialUrl: `/memory/${memory.id}` });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
