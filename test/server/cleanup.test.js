@@ -5,7 +5,7 @@ import { DAY_MS } from '../../server/src/utils/time.js';
 import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
 import { addMember, createOwner, PHOTO_CONTENT } from '../support/serverClient.js';
-import { buildChange, buildLetter, SERVER_NOW } from '../support/serverFixtures.js';
+import { buildChange, buildLetter, buildMemory, SERVER_NOW } from '../support/serverFixtures.js';
 import {
   createLogCollector,
   listMediaFiles,
@@ -108,3 +108,35 @@ for (const [deletedAt, ageMs, isPurgeExpected] of [
     assert.equal((await owner.pullRecord(null, memory.id)).data === null, isPurgeExpected);
   });
 }
+
+for (const [ageMs, expectedStatus] of [
+  [365 * DAY_MS - 1, 'applied'],
+  [365 * DAY_MS, 'conflict'],
+]) {
+  test(`a retry after ${ageMs} ms gets ${expectedStatus} and keeps a later edit`, async () => {
+    const { owner, childId } = await createOwner(server);
+    const change = buildMemory(childId);
+    const memory = await owner.applyChange(childId, change);
+    await owner.applyChange(childId, buildChange('put', memory, { title: 'Edited' }));
+    clock.advanceTime(ageMs);
+    await runStartupCleanup();
+
+    const result = await owner.pushChange(childId, change);
+
+    assert.equal(result.status, expectedStatus);
+    assert.equal((await owner.pullRecord(childId, memory.id)).data.title, 'Edited');
+  });
+}
+
+test('a retry after a year does not delete a restored child again', async () => {
+  const { owner, childId } = await createOwner(server);
+  const deletion = buildChange('delete', await owner.pullRecord(childId, childId));
+  await owner.applyChange(childId, deletion);
+  await owner.callApi('POST', `/children/${childId}/restore`);
+  clock.advanceTime(365 * DAY_MS);
+  await runStartupCleanup();
+
+  const result = await owner.pushChange(childId, deletion);
+
+  assert.equal(result.status, 'conflict');
+});

@@ -5,6 +5,7 @@ import reportsAndRefunds from './004-reports-and-refunds.js';
 import recordLayer from './005-record-layer.js';
 import mediaStore from './006-media-store.js';
 import mediaMarker from './007-media-marker.js';
+import storageBounds from './008-storage-bounds.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -16,4 +17,5 @@ export const MIGRATIONS = [
   recordLayer,
   mediaStore,
   mediaMarker,
+  storageBounds,
 ];

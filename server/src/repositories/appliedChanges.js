@@ -1,14 +1,35 @@
 import { SCOPES } from './partitions.js';
 
+// Per account and scope. No quota can refuse a hiding or a cancel, so the oldest rows make room.
+const MAX_APPLIED_CHANGE_COUNT = 100_000;
+
 export function findAppliedRevision(database, scope, accountId, changeId) {
   const sql = 'SELECT revision FROM {scope}_applied_changes WHERE account_id = ? AND change_id = ?';
   return database.getScopedStatement(scope, sql).pluck().get(accountId, changeId);
 }
 
-export function insertAppliedChange(database, scope, { accountId, changeId, revision }) {
-  const sql =
-    'INSERT INTO {scope}_applied_changes (account_id, change_id, revision) VALUES (?, ?, ?)';
-  database.getScopedStatement(scope, sql).run(accountId, changeId, revision);
+export function insertAppliedChange(database, scope, { accountId, changeId, revision, appliedAt }) {
+  const sequence = getLastSequence(database, scope, accountId) + 1;
+  const sql = `
+    INSERT INTO {scope}_applied_changes (account_id, change_id, revision, sequence, applied_at)
+    VALUES (?, ?, ?, ?, ?)`;
+  database.getScopedStatement(scope, sql).run(accountId, changeId, revision, sequence, appliedAt);
+  if (sequence > MAX_APPLIED_CHANGE_COUNT) {
+    deleteOldestChanges(database, scope, accountId, sequence - MAX_APPLIED_CHANGE_COUNT);
+  }
+}
+
+export function listAccountsWithChangesBefore(database, scope, cutoffMs) {
+  const sql = `
+    SELECT id FROM accounts WHERE ? >= (
+      SELECT applied_at FROM {scope}_applied_changes WHERE account_id = id ORDER BY sequence LIMIT 1
+    )`;
+  return database.getScopedStatement(scope, sql).pluck().all(cutoffMs);
+}
+
+export function deleteAppliedChangesBefore(database, scope, accountId, cutoffMs) {
+  const sql = 'DELETE FROM {scope}_applied_changes WHERE account_id = ? AND applied_at <= ?';
+  database.getScopedStatement(scope, sql).run(accountId, cutoffMs);
 }
 
 export function deleteAppliedChanges(database, accountId) {
@@ -16,4 +37,14 @@ export function deleteAppliedChanges(database, accountId) {
     const sql = 'DELETE FROM {scope}_applied_changes WHERE account_id = ?';
     database.getScopedStatement(scope, sql).run(accountId);
   }
+}
+
+function getLastSequence(database, scope, accountId) {
+  const sql = 'SELECT max(sequence) FROM {scope}_applied_changes WHERE account_id = ?';
+  return database.getScopedStatement(scope, sql).pluck().get(accountId) ?? 0;
+}
+
+function deleteOldestChanges(database, scope, accountId, lastSequence) {
+  const sql = 'DELETE FROM {scope}_applied_changes WHERE account_id = ? AND sequence <= ?';
+  database.getScopedStatement(scope, sql).run(accountId, lastSequence);
 }

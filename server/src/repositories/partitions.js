@@ -33,14 +33,25 @@ export function setPartitionRevision(database, { scope, id }, revision) {
   database.getScopedStatement(scope, sql).run(revision, id);
 }
 
-/** Sums the declared media sizes of the account's private partition and owned children. */
+/** Sums the records and declared media sizes of the account's private partition and owned children. */
 export function getUsedBytes(database, accountId) {
   const sql = `
-    SELECT total(media_bytes) FROM (
-      SELECT media_bytes FROM private_partitions WHERE id = :accountId
+    SELECT total(media_bytes + record_bytes) FROM (
+      SELECT media_bytes, record_bytes FROM private_partitions WHERE id = :accountId
       UNION ALL
-      SELECT media_bytes FROM memberships JOIN shared_partitions ON shared_partitions.id = child_id
+      SELECT media_bytes, record_bytes
+      FROM memberships JOIN shared_partitions ON shared_partitions.id = child_id
       WHERE account_id = :accountId AND role = 'owner'
     )`;
   return database.getStatement(sql).pluck().get({ accountId });
+}
+
+export function getExcessBytes(database, accountId) {
+  const sql = 'SELECT excess_bytes FROM accounts WHERE id = ?';
+  return database.getStatement(sql).pluck().get(accountId);
+}
+
+export function setExcessBytes(database, accountId, excessBytes) {
+  const sql = 'UPDATE accounts SET excess_bytes = ? WHERE id = ?';
+  database.getStatement(sql).run(excessBytes, accountId);
 }

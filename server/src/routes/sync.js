@@ -5,20 +5,30 @@ import {
   sharedPullSchema,
   sharedPushSchema,
 } from '@minnebo/domain/requestSchemas.js';
+import { z } from 'zod';
+import { listRemainingQuotas } from '../services/quota.js';
 import { pullPageJson } from '../services/sync/pull.js';
 import { pushChanges } from '../services/sync/push.js';
 import { getSyncStatus } from '../services/sync/status.js';
 import { parseInput } from '../utils/parseInput.js';
 
 const SCOPE_ROUTES = [
-  { prefix: '/sync', pushSchema: sharedPushSchema, pullSchema: sharedPullSchema },
-  { prefix: '/sync/private', pushSchema: privatePushSchema, pullSchema: privatePullSchema },
+  { prefix: '/sync', pushSchema: z.compile(sharedPushSchema), pullSchema: sharedPullSchema },
+  {
+    prefix: '/sync/private',
+    pushSchema: z.compile(privatePushSchema),
+    pullSchema: privatePullSchema,
+  },
 ];
 
 export async function registerSyncRoutes(server) {
   const { context } = server;
 
   server.get('/sync/status', ({ accountId }) => getSyncStatus(context, accountId));
+
+  server.get('/sync/quota', ({ accountId }) => ({
+    partitions: listRemainingQuotas(context, accountId),
+  }));
 
   for (const { prefix, pushSchema, pullSchema } of SCOPE_ROUTES) {
     server.post(`${prefix}/push`, { bodyLimit: MAX_PUSH_BYTES }, ({ accountId, body }) =>

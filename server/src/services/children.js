@@ -28,6 +28,7 @@ import { formatTimestamp } from '../utils/time.js';
 import { authorizeAction, authorizeChildRestore } from './access.js';
 import { updateMediaReferences } from './media/references.js';
 import { runRecordTransaction } from './sync/recordTransaction.js';
+import { writeRecord } from './sync/recordWrites.js';
 
 export function createChild({ database, getNowMs }, childId, ownerId) {
   insertChild(database, childId, ownerId);
@@ -70,11 +71,14 @@ export function deleteChild({ database, getNowMs, revisionCounter }, childId) {
 /** Only the owner gets the child back. Restoring a child that is not deleted changes nothing else. */
 export function restoreChild(context, accountId, childId) {
   const { database } = context;
-  return runRecordTransaction(context, ({ revisionCounter }) => {
+  return runRecordTransaction(context, (transaction) => {
     authorizeChildRestore(database, accountId, childId);
     setChildDeletedAt(database, childId, null);
     activateMembership(database, accountId, childId);
-    revisionCounter.incrementRevision(getSharedPartition(childId));
+    // The record's new revision makes a late retry of the deletion conflict.
+    const partition = getSharedPartition(childId);
+    const record = findRecord(database, partition, childId);
+    writeRecord(transaction, partition, record, record.data);
   });
 }
 

@@ -7,7 +7,7 @@ import { deleteSignInStatesBefore } from '../repositories/signInStates.js';
 import { createPeriodicJob } from '../utils/periodicJob.js';
 import { DAY_MS, HOUR_MS } from '../utils/time.js';
 import { REPORT_RETENTION_MS } from './reports.js';
-import { purgeExpiredRecords } from './sync/expiry.js';
+import { deleteExpiredChanges, purgeExpiredRecords } from './sync/expiry.js';
 
 const CLEANUP_INTERVAL_MS = 6 * HOUR_MS;
 const UPLOAD_RETENTION_MS = 7 * DAY_MS;
@@ -21,6 +21,7 @@ export function createCleanupJob(context) {
     log: context.log,
     async runTask(signal) {
       await purgeExpiredRecords(context, signal);
+      await deleteExpiredChanges(context, signal);
       await deleteExpiredRows(context);
       context.log.info('cleanup completed');
     },

@@ -1,6 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_MEDIA_BYTES } from '@minnebo/domain/media.js';
-import { findChild } from '../../repositories/children.js';
 import { findFileStats } from '../../repositories/durableFiles.js';
 import { createMediaPath, resolveMediaPath, writeChunks } from '../../repositories/mediaFiles.js';
 import { setMediaMissing } from '../../repositories/mediaReferences.js';
@@ -10,9 +9,9 @@ import {
   saveMediaRow,
   updateMediaProgress,
 } from '../../repositories/mediaRows.js';
-import { getUsedBytes } from '../../repositories/partitions.js';
 import { insertReleasedPath } from '../../repositories/releasedPaths.js';
 import { authorizeUpload } from '../access.js';
+import { getRemainingQuota } from '../quota.js';
 import { assertDiskReserve, enforceDiskReserve } from './diskReserve.js';
 import { assertMediaMounted } from './mediaStore.js';
 
@@ -36,7 +35,7 @@ async function receiveUpload(context, upload, chunks) {
   const storedRow = findMediaRow(database, upload.partition, upload.remoteKey);
   if (storedRow?.isComplete) return formatProgress(storedRow);
 
-  const availableBytes = getAvailableBytes(context, upload.partition, storedRow);
+  const availableBytes = getAvailableBytes(context, upload, storedRow);
   validateFileSize(upload.declaredBytes ?? 0, availableBytes);
   validateResumption(upload, storedRow);
   await assertDiskReserve(config);
@@ -109,7 +108,7 @@ function changeRow(context, upload, totalBytes, applyChange) {
     authorizeUpload(database, accountId, upload);
     const row = findMediaRow(database, partition, remoteKey);
     if (row?.isComplete) return row;
-    validateFileSize(totalBytes, getAvailableBytes(context, partition, row));
+    validateFileSize(totalBytes, getAvailableBytes(context, upload, row));
     applyChange(row);
     return findMediaRow(database, partition, remoteKey);
   });
@@ -128,9 +127,8 @@ function formatProgress({ receivedBytes, isComplete }) {
 }
 
 /** Returns the owner's remaining quota, counting the bytes that `row` has reserved as available. */
-function getAvailableBytes({ database, config }, { scope, id }, row) {
-  const ownerId = scope === 'shared' ? findChild(database, id).ownerId : id;
-  return config.storageQuotaBytes - getUsedBytes(database, ownerId) + (row?.totalBytes ?? 0);
+function getAvailableBytes(context, upload, row) {
+  return getRemainingQuota(context, upload) + (row?.totalBytes ?? 0);
 }
 
 function validateFileSize(totalBytes, availableBytes) {

@@ -1,13 +1,19 @@
 import { RETENTION_MS } from '@minnebo/domain/retention.js';
+import {
+  deleteAppliedChangesBefore,
+  listAccountsWithChangesBefore,
+} from '../../repositories/appliedChanges.js';
 import { listChildrenDeletedBefore } from '../../repositories/children.js';
-import { getPrivatePartition } from '../../repositories/partitions.js';
+import { getPrivatePartition, SCOPES } from '../../repositories/partitions.js';
 import { listRecordsDeletedBefore } from '../../repositories/records.js';
+import { DAY_MS } from '../../utils/time.js';
 import { purgeChild } from '../children.js';
 import { runRecordTransaction } from './recordTransaction.js';
 import { writeRecord } from './recordWrites.js';
 
 // Bounds how long one transaction delays other requests.
 const RECORD_BATCH_SIZE = 200;
+const APPLIED_CHANGE_RETENTION_MS = 365 * DAY_MS;
 
 /** Purges the memories and children whose deletion the server received RETENTION_MS ago. */
 export async function purgeExpiredRecords(context, signal) {
@@ -17,6 +23,19 @@ export async function purgeExpiredRecords(context, signal) {
     hasMore = await runRecordTransaction(context, (transaction) =>
       purgeBatch(transaction, cutoffMs),
     );
+  }
+}
+
+/** A later retry has a stale `baseRevision`, and so gets `conflict`. */
+export async function deleteExpiredChanges({ database, getNowMs }, signal) {
+  const cutoffMs = getNowMs() - APPLIED_CHANGE_RETENTION_MS;
+  for (const scope of SCOPES) {
+    for (const accountId of listAccountsWithChangesBefore(database, scope, cutoffMs)) {
+      if (signal.aborted) return;
+      await database.runTransaction(() =>
+        deleteAppliedChangesBefore(database, scope, accountId, cutoffMs),
+      );
+    }
   }
 }
 

@@ -17,6 +17,7 @@ import {
   copyReadableMedia,
   listAddedKeys,
 } from '../media/references.js';
+import { reserveStorage, validateFieldLengths } from './bounds.js';
 import { moveRecord, writeRecord } from './recordWrites.js';
 import { validateRecordType, validateSharedData } from './validation.js';
 
@@ -28,8 +29,9 @@ export const OPERATIONS = { put: applyPut, delete: applyDelete, move: applyMove,
 function applyPut(transaction, target, change) {
   const record = getWritableRecord(transaction, target, change);
   if (record.data === null) throw new AppError('conflict', `record ${record.id} is a tombstone`);
+  validateFieldLengths(change.data, record.data);
   validateSharedData(transaction, target, change, record.data);
-  prepareAddedMedia(transaction, target, change, record.data);
+  prepareStorage(transaction, target, change, record.data);
 
   if (!target.isStored) createChild(transaction, record.id, target.accountId);
   return writeRecord(
@@ -46,6 +48,7 @@ function applyDelete(transaction, target, change) {
   if (partition.scope === 'shared' && record.id === partition.id) {
     return deleteChild(transaction, record.id);
   }
+  reserveStorage(transaction, target, change, record.data);
   return writeRecord(transaction, partition, record, null);
 }
 
@@ -61,9 +64,10 @@ function applyMove(transaction, target, change) {
   authorizeRecordWrite(target, record);
   validateRecordType(record, change);
   assertBaseRevision(record, change);
+  validateFieldLengths(change.data, record.data);
   validateSharedData(transaction, target, change, record.data);
   assertNoFileReplaced(transaction, source.partition, partition, listRemoteKeys(record.data));
-  prepareAddedMedia(transaction, target, change, record.data);
+  prepareStorage(transaction, target, change, record.data);
 
   const data = keepOmittedFields(change.data, record.data);
   return moveRecord(transaction, { sourcePartition: source.partition, partition }, record, data);
@@ -76,6 +80,7 @@ function applyHide(transaction, { accountId, partition }, change) {
   if (!record) throw new AppError('conflict', `record ${change.id} is not in the shared scope`);
   authorizeRecordHiding(database, accountId, sourcePartition, record);
   validateRecordType(record, change);
+  validateFieldLengths(change.data, record.data);
 
   // A deletion must not cover an edit that its user has not seen.
   const isStale = record.revision !== change.baseRevision;
@@ -85,9 +90,11 @@ function applyHide(transaction, { accountId, partition }, change) {
 }
 
 /** The last step of an operation that can fail. */
-function prepareAddedMedia(transaction, target, { data, missingKeys = [] }, previousData) {
+function prepareStorage(transaction, target, change, previousData) {
+  const { data, missingKeys = [] } = change;
   const addedKeys = listAddedKeys(data, previousData);
   assertMediaUploaded(transaction, target.partition, addedKeys, missingKeys);
+  reserveStorage(transaction, target, change, previousData);
   if (!target.isStored) return;
   copyReadableMedia(
     transaction,

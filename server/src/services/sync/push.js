@@ -2,6 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { findAppliedRevision, insertAppliedChange } from '../../repositories/appliedChanges.js';
 import { hasPartition, SCOPES } from '../../repositories/partitions.js';
 import { authorizeAction, authorizeChildCreation, getAccess } from '../access.js';
+import { createPushQuota } from '../quota.js';
 import { OPERATIONS } from './operations.js';
 import { runRecordTransaction } from './recordTransaction.js';
 import { loadSharedLimits, parseChange } from './validation.js';
@@ -41,6 +42,7 @@ function loadTarget(transaction, { accountId, partition, role }, sharedCloud) {
     isStored: hasPartition(database, partition),
     isActive: getAccess(database, accountId, partition).role !== null,
     sharedLimits: loadSharedLimits(transaction, partition, sharedCloud),
+    quota: createPushQuota(transaction, { accountId, partition }),
   };
 }
 
@@ -69,19 +71,19 @@ function applyChange(transaction, target, input) {
   const change = parseChange(input, partition);
   assertPartitionWritable(target, change);
   const revision = OPERATIONS[change.operation](transaction, target, change);
-  insertAppliedChange(database, partition.scope, { accountId, changeId, revision });
+  const appliedAt = transaction.getNowMs();
+  insertAppliedChange(database, partition.scope, { accountId, changeId, revision, appliedAt });
   return revision;
 }
 
 /** Returns the revision that the change got in either scope. If it got none, it never will. */
-function cancelChange({ database }, { accountId }, { changeId }) {
+function cancelChange({ database, getNowMs }, { accountId }, { changeId }) {
   const appliedRevision = SCOPES.map((scope) =>
     findAppliedRevision(database, scope, accountId, changeId),
   ).find((revision) => revision !== undefined);
   if (appliedRevision !== undefined) return appliedRevision;
-  for (const scope of SCOPES) {
-    insertAppliedChange(database, scope, { accountId, changeId, revision: CANCELLED_REVISION });
-  }
+  const change = { accountId, changeId, revision: CANCELLED_REVISION, appliedAt: getNowMs() };
+  for (const scope of SCOPES) insertAppliedChange(database, scope, change);
   return CANCELLED_REVISION;
 }
 

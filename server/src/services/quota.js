@@ -1,0 +1,66 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { isAllowed } from '@minnebo/domain/permissions.js';
+import { findChild } from '../repositories/children.js';
+import { getExcessBytes, getUsedBytes, setExcessBytes } from '../repositories/partitions.js';
+import { getAccess, listReadablePartitions } from './access.js';
+
+// What edits can add to a full quota, so that a full journal stays editable but cannot grow for ever.
+const MAX_EXCESS_BYTES = 4 * 1024 ** 2;
+
+/** Returns the remaining quota of the partition's owner, as far as the caller may use it. */
+export function getRemainingQuota({ database, config }, access) {
+  const { accountId } = access;
+  const ownerId = getOwnerId(database, access);
+  // Hiding takes a record to its author's quota unchecked, which a member could otherwise repeat.
+  const isMemberAboveQuota =
+    accountId !== ownerId &&
+    getUsedBytes(database, accountId) > config.storageQuotaBytes + MAX_EXCESS_BYTES;
+  if (isMemberAboveQuota) return 0;
+  return Math.max(0, config.storageQuotaBytes - getUsedBytes(database, ownerId));
+}
+
+/** Lists each partition that the account can add to. The private one has no child. */
+export function listRemainingQuotas(context, accountId) {
+  const { database } = context;
+  return listReadablePartitions(database, accountId)
+    .filter((partition) => isAllowed('child.contribute', getAccess(database, accountId, partition)))
+    .map((partition) => ({
+      childId: partition.scope === 'shared' ? partition.id : null,
+      remainingBytes: getRemainingQuota(context, { accountId, partition }),
+    }));
+}
+
+/** Tracks one push's use of the quota. It reads the usage again only when a change does not fit. */
+export function createPushQuota(transaction, access) {
+  const { database } = transaction;
+  const ownerId = getOwnerId(database, access);
+  let remainingBytes = 0;
+
+  function tryReserveBytes(byteCount) {
+    if (byteCount > remainingBytes) {
+      remainingBytes = getRemainingQuota(transaction, access);
+      if (byteCount > remainingBytes) return false;
+      if (getExcessBytes(database, ownerId) > 0) setExcessBytes(database, ownerId, 0);
+    }
+    remainingBytes -= byteCount;
+    return true;
+  }
+
+  /** Throws `quota_exceeded` unless `byteCount` fits. With `isEdit`, it can use MAX_EXCESS_BYTES. */
+  function reserveBytes(byteCount, { isEdit }) {
+    if (byteCount <= 0 || tryReserveBytes(byteCount)) return;
+    const excessBytes = getExcessBytes(database, ownerId) + byteCount;
+    if (!isEdit || excessBytes > MAX_EXCESS_BYTES) {
+      throw new AppError('quota_exceeded', `size ${byteCount} exceeds the remaining storage quota`);
+    }
+    setExcessBytes(database, ownerId, excessBytes);
+  }
+
+  return { reserveBytes };
+}
+
+/** A child that the push is about to create goes to the caller. */
+function getOwnerId(database, { accountId, partition }) {
+  if (partition.scope === 'private') return partition.id;
+  return findChild(database, partition.id)?.ownerId ?? accountId;
+}
