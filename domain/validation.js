@@ -1,6 +1,6 @@
 import { isCalendarDate } from './calendarDate.js';
 import { AppError } from './errors.js';
-import { normalizeSearchText } from './text.js';
+import { countCodePoints, normalizeSearchText } from './text.js';
 
 export function validateRequiredText(field, text) {
   if (text.length > 0) return;
@@ -8,7 +8,7 @@ export function validateRequiredText(field, text) {
 }
 
 export function validateTextLength(field, text, maxLength) {
-  const { length } = text;
+  const length = countCodePoints(text);
   if (length <= maxLength) return;
   throw new AppError('text_too_long', `${field} length ${length} exceeds maxLength ${maxLength}`, {
     field,

@@ -1,4 +1,8 @@
-import { normalizeParagraphs, stripEnclosingQuotes } from '@minnebo/domain/text.js';
+import {
+  countCodePoints,
+  normalizeParagraphs,
+  stripEnclosingQuotes,
+} from '@minnebo/domain/text.js';
 import { awaitWithTimeout } from '../utils/cancellation.js';
 import { logUnexpectedError } from '../utils/errors.js';
 
@@ -18,7 +22,8 @@ export async function generateText(context, request, { maxLength, timeoutMs }) {
     },
   );
   const text = stripEnclosingQuotes(normalizeParagraphs(answer));
-  const isUsable = text.length > 0 && text.length <= maxLength && !REFUSAL_PATTERN.test(text);
+  const isUsable =
+    text.length > 0 && countCodePoints(text) <= maxLength && !REFUSAL_PATTERN.test(text);
   return isUsable ? text : null;
 }
 

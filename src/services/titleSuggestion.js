@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@minnebo/domain/records/fields.js';
-import { normalizeLine } from '@minnebo/domain/text.js';
+import { normalizeLine, truncateText } from '@minnebo/domain/text.js';
 import { formatAge } from '../utils/formatters.js';
 import { getChild } from './access.js';
 import { getTranslator } from './settings.js';
@@ -18,7 +18,7 @@ export async function generateTitle(context, { childId, date, body }) {
     context,
     {
       instructions: t('titlePrompt.instructions'),
-      prompt: `${facts}\n${body.slice(0, MAX_PROMPT_BODY_LENGTH)}`.trim(),
+      prompt: `${facts}\n${truncateText(body, MAX_PROMPT_BODY_LENGTH)}`.trim(),
       maxTokens: MAX_TOKEN_COUNT,
     },
     { maxLength: MAX_TITLE_LENGTH, timeoutMs: MODEL_TIMEOUT_MS },

@@ -1,13 +1,15 @@
-import { normalizeLine } from '@minnebo/domain/text.js';
+import { countCodePoints, normalizeLine, truncateText } from '@minnebo/domain/text.js';
 
 /**
- * Returns `text` on one line. If it exceeds `maxLength` characters, it is cut after the last whole
+ * Returns `text` on one line. If it exceeds `maxLength` code points, it is cut after the last whole
  * sentence, or after the last whole word if the sentences fill less than a quarter of `maxLength`.
  */
 export function shortenText(text, maxLength) {
-  const characters = [...normalizeLine(text)];
-  const prefix = characters.slice(0, maxLength).join('');
-  if (characters.length <= maxLength) return prefix;
+  const line = normalizeLine(text);
+  const prefix = truncateText(line, maxLength);
+  if (prefix === line) return line;
   const sentences = prefix.match(/^.*[.!?](?= )/)?.[0] ?? '';
-  return sentences.length > maxLength / 4 ? sentences : `${prefix.replace(/[,;:]? \S*$/, '')}…`;
+  return countCodePoints(sentences) > maxLength / 4
+    ? sentences
+    : `${prefix.replace(/[,;:]? \S*$/, '')}…`;
 }

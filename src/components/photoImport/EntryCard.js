@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@minnebo/domain/records/fields.js';
-import { normalizeLine } from '@minnebo/domain/text.js';
+import { countCodePoints, normalizeLine } from '@minnebo/domain/text.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,7 @@ function EntryCard({
   const { t } = useTranslation();
   const fallbackTitle = getFallbackTitle(t, date);
   const title = typedTitle ?? fallbackTitle;
-  const { length } = normalizeLine(title);
+  const length = countCodePoints(normalizeLine(title));
   const manuallyDatedPhotos = photos.filter((photo) => photo.captureDate !== date);
 
   return (

@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_TITLE_LENGTH } from '@minnebo/domain/records/fields.js';
-import { normalizeLine } from '@minnebo/domain/text.js';
+import { countCodePoints, normalizeLine } from '@minnebo/domain/text.js';
 import pLimit from 'p-limit';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getFallbackTitle } from '../../utils/formatters.js';
@@ -65,7 +65,9 @@ async function validateEntries(context, childId, entries) {
   if (entries.some((entry) => entry.photos.length > 1)) {
     await assertChildHasFeature(context, child, 'occasions');
   }
-  const invalidEntry = entries.find(({ title }) => normalizeLine(title).length > MAX_TITLE_LENGTH);
+  const invalidEntry = entries.find(
+    ({ title }) => countCodePoints(normalizeLine(title)) > MAX_TITLE_LENGTH,
+  );
   if (!invalidEntry) return;
   throw new AppError(
     'import_title_too_long',

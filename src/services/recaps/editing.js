@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_BODY_LENGTH } from '@minnebo/domain/records/fields.js';
-import { normalizeParagraphs } from '@minnebo/domain/text.js';
+import { countCodePoints, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
 import { selectListedFacts, selectPeriodFacts } from '../../database/recapMemories.js';
 import { recapTable } from '../../database/recaps.js';
@@ -26,7 +26,7 @@ export function saveRecapStory(context, { id, story, baseStory, shouldRelist = f
   return updateRecap(context, id, async (transactionContext, recap) => {
     validateRequiredText('story', text);
     // A merge can leave a story that is already longer than the limit.
-    validateTextLength('story', text, Math.max(MAX_BODY_LENGTH, recap.story.length));
+    validateTextLength('story', text, Math.max(MAX_BODY_LENGTH, countCodePoints(recap.story)));
     const isEditedElsewhere = recap.isStoryEdited && ![baseStory, text].includes(recap.story);
     return {
       story: isEditedElsewhere ? `${recap.story}\n\n${text}` : text,

@@ -1,7 +1,7 @@
 import { getAgeInMonths, getAgeInYears } from '@minnebo/domain/age.js';
 import { getRecapKind } from '@minnebo/domain/recap.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
-import { normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
+import { countCodePoints, normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
 import { groupByKey } from '../../utils/collections.js';
 import { formatAge, formatList, formatQuote } from '../../utils/formatters.js';
 import { shortenText } from '../../utils/shortenText.js';
@@ -140,7 +140,7 @@ function describeMilestones(t, milestones) {
 /** Prefers a quote that fits whole. */
 function describeQuote(t, child, quotes) {
   if (quotes.length === 0) return null;
-  const shortQuotes = quotes.filter(({ body }) => body.length <= MAX_EXCERPT_LENGTH);
+  const shortQuotes = quotes.filter(({ body }) => countCodePoints(body) <= MAX_EXCERPT_LENGTH);
   const { body } = sampleEvenly(shortQuotes, 1)[0] ?? quotes[0];
   return t('recapStory.quote', { name: child.name, quote: formatQuote(t, getExcerpt(body)) });
 }

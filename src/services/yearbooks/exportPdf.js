@@ -1,4 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { truncateText } from '@minnebo/domain/text.js';
 import { PAPER_SIZES } from '@minnebo/domain/yearbook.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { enqueueOperation } from '../export/operationQueue.js';
@@ -79,6 +80,6 @@ async function writePdf(context, t, yearbook, task) {
 
 function getFileName(t, title) {
   const words = title.replace(/['’]/g, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*/gu) ?? [];
-  const baseName = [...words.join(' ')].slice(0, MAX_FILE_NAME_LENGTH).join('').trim();
+  const baseName = truncateText(words.join(' '), MAX_FILE_NAME_LENGTH).trim();
   return `${baseName || t('yearbook.title')}.pdf`;
 }

@@ -2,6 +2,7 @@ import { getAgeInMonths } from '@minnebo/domain/age.js';
 import { filterMediaByType } from '@minnebo/domain/media.js';
 import { MAX_BODY_LENGTH, MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/records/fields.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
+import { countCodePoints } from '@minnebo/domain/text.js';
 import { groupByKey } from '../../utils/collections.js';
 import { formatExcerpt, hasExcerpt } from './excerpts.js';
 
@@ -52,7 +53,7 @@ export function suggestText(t, { child, range, memories, today }) {
   let text = '';
   for (const memory of selectHighlights(sharedMemories.filter(hasExcerpt))) {
     const longerText = `${text}\n\n${formatExcerpt(t, memory)}`.trim();
-    if (longerText.length <= MAX_BODY_LENGTH) text = longerText;
+    if (countCodePoints(longerText) <= MAX_BODY_LENGTH) text = longerText;
   }
   if (text !== '') return text;
 

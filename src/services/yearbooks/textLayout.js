@@ -1,3 +1,4 @@
+import { splitGraphemes } from '@minnebo/domain/text.js';
 import { sumValues } from '../../utils/collections.js';
 
 // Work Sans advance widths in em: the wider of Regular and SemiBold, rounded up to 0.05.
@@ -22,9 +23,6 @@ const WIDTHS_BY_CHARACTER = new Map(
 // Upper bounds for characters that the system's fallback fonts draw, such as Chinese and emoji.
 const OTHER_LETTER_WIDTH = 1;
 const SYMBOL_WIDTH = 1.4;
-
-// A flag, or a character with its accents, skin tone and joined emoji. Hermes has no Intl.Segmenter.
-const GRAPHEME_PATTERN = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gu;
 
 /**
  * Splits single-spaced `text` into lines of at most `maxWidth` points. A word is broken only if it
@@ -69,10 +67,6 @@ export function wrapTextEvenly(text, { fontSize, maxWidth }) {
 
 function measureText(text, fontSize) {
   return fontSize * sumValues(splitGraphemes(text).map(getGraphemeWidth));
-}
-
-function splitGraphemes(text) {
-  return text.match(GRAPHEME_PATTERN) ?? [];
 }
 
 function getGraphemeWidth(grapheme) {

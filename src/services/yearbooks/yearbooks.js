@@ -5,7 +5,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '@minnebo/domain/records/fields.js';
 import { mergeYearbook } from '@minnebo/domain/records/yearbook.js';
-import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
+import { countCodePoints, normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
 import {
   createClearedYearbook,
@@ -105,7 +105,7 @@ export function createYearbook(context, { childId, yearType, year }) {
 export async function saveChapter(context, { baseRecord, month, text, photoIds }) {
   const chapter = encodeChapter(month, { text: text && normalizeParagraphs(text), photoIds });
   // A text that sync joined from two devices can exceed the limit, and must stay saveable.
-  const maxLength = Math.max(MAX_BODY_LENGTH, baseRecord.chapters[month - 1].text.length);
+  const maxLength = Math.max(MAX_BODY_LENGTH, countCodePoints(baseRecord.chapters[month - 1].text));
   validateTextLength('text', chapter.text, maxLength);
   validatePhotoCount(chapter.photoIds.length);
   const chapters = baseRecord.chapters.map((other) => (other.month === month ? chapter : other));
