@@ -31,6 +31,8 @@ const IS_SENDABLE = `(
   OR outbox.child_id IN (SELECT id FROM children WHERE access_status = 'active')
 )`;
 
+const HAS_QUOTA_ERROR = "error_code = 'quota_exceeded'";
+
 const IS_HIDING = `outbox.scope = 'private' AND EXISTS (
   SELECT 1 FROM sync_bases WHERE sync_bases.id = outbox.id AND sync_bases.scope = 'shared'
 )`;
@@ -133,11 +135,23 @@ export async function incrementFailureCounts(transaction, ids, { errorCode, maxC
 }
 
 /** Clears the errors of one child's entries, or of all if `childId` is null. */
-export async function clearOutboxErrors(transaction, childId = null) {
+export function clearOutboxErrors(transaction, childId = null) {
+  return clearErrors(transaction, 'child_id = coalesce(?, child_id)', [childId]);
+}
+
+export async function hasQuotaErrors(database) {
+  return (await database.getRow(`SELECT 1 FROM outbox WHERE ${HAS_QUOTA_ERROR}`)) !== null;
+}
+
+export function clearQuotaErrors(transaction) {
+  return clearErrors(transaction, HAS_QUOTA_ERROR);
+}
+
+async function clearErrors(transaction, condition, parameters) {
   const entries = await transaction.getRows(
     `UPDATE outbox SET failure_count = 0, error_code = NULL, is_rejected = 0
-     WHERE error_code IS NOT NULL AND child_id = coalesce(?, child_id) RETURNING id`,
-    [childId],
+     WHERE error_code IS NOT NULL AND ${condition} RETURNING id`,
+    parameters,
   );
   transaction.markChanged('outbox', listIds(entries));
 }

@@ -8,6 +8,7 @@ import family from './005-family.js';
 import recordLayer from './006-record-layer.js';
 import reservedPaths from './007-reserved-paths.js';
 import restoredSharing from './008-restored-sharing.js';
+import fullSyncTime from './009-full-sync-time.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -19,6 +20,7 @@ const MIGRATIONS = [
   recordLayer,
   reservedPaths,
   restoredSharing,
+  fullSyncTime,
 ];
 
 export async function applyMigrations(connection) {

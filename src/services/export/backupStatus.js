@@ -8,9 +8,9 @@ const REMINDER_DELAY_DAYS = 30;
 
 /** Returns `{ method, timestamp }` of the latest backup, by `export` or `sync`. Null without one. */
 export async function getLastBackup(context) {
-  const lastSyncedAt = await getSetting(context, 'lastSyncedAt');
-  const timestamp = getLatestTimestamp(await getSetting(context, 'lastExportedAt'), lastSyncedAt);
-  return timestamp && { method: timestamp === lastSyncedAt ? 'sync' : 'export', timestamp };
+  const syncedAt = await getSetting(context, 'lastFullySyncedAt');
+  const timestamp = getLatestTimestamp(await getSetting(context, 'lastExportedAt'), syncedAt);
+  return timestamp && { method: timestamp === syncedAt ? 'sync' : 'export', timestamp };
 }
 
 /** The share sheet does not report a cancel, so an export counts only once the user confirms it. */

@@ -28,6 +28,7 @@ export async function assignJournalToAccount(context, accountId) {
     journalAccountId: accountId,
     serverEpoch: null,
     lastSyncedAt: null,
+    lastFullySyncedAt: null,
   });
   // A journal that has never synced has no sync state, and all its rows are queued.
   if (previousUserId === LOCAL_AUTHOR_ID) return;

@@ -1,4 +1,4 @@
-import { QUEUED_HIDINGS, sumUploadBytes } from '../../database/outbox.js';
+import { QUEUED_HIDINGS, selectOutboxSummary, sumUploadBytes } from '../../database/outbox.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { sendApiRequest } from '../api.js';
@@ -12,6 +12,7 @@ import { uploadMissingFiles } from './fileRepair.js';
 import { pullPartitions } from './pull.js';
 import { pushHidings, pushNextRecords } from './push.js';
 import { resolveSentChanges } from './pushRequests.js';
+import { resumeAfterQuotaErrors } from './quota.js';
 import { repeatChildRequests } from './restoredChildren.js';
 import { applyStatus } from './status.js';
 
@@ -42,7 +43,7 @@ export async function syncRecords(context, { signal, onStateChange }) {
     throw error;
   }
   await reportRecordErrors(context, run);
-  await updateSettings(context, { lastSyncedAt: getTimestamp(context) });
+  await storeSyncTime(context);
 }
 
 /** The whole run while sync is off. */
@@ -62,6 +63,16 @@ async function reportRecordErrors(context, { pushErrors, uploadErrors }) {
   for (const [recordId, error] of errorsById) await recordError(context, [recordId], error);
   const [firstError] = errorsById.values();
   if (firstError) throw Object.assign(firstError, { isRecordError: true });
+}
+
+/** The journal counts as backed up only if the server has refused nothing. */
+async function storeSyncTime(context) {
+  const timestamp = getTimestamp(context);
+  const { pendingCount } = await selectOutboxSummary(context.database);
+  await updateSettings(context, {
+    lastSyncedAt: timestamp,
+    ...(pendingCount === 0 && { lastFullySyncedAt: timestamp }),
+  });
 }
 
 async function recordError(context, recordIds, error) {
@@ -114,5 +125,9 @@ async function exchangeRecords(context, run) {
   await applyRemoteFirstInvites(context, status);
   run.onPull();
   await deleteReleasedFiles(context);
-  return (await pushNextRecords(context, run)) || uploadMissingFiles(context, run, status);
+  return (
+    (await pushNextRecords(context, run)) ||
+    (await uploadMissingFiles(context, run, status)) ||
+    resumeAfterQuotaErrors(context, run)
+  );
 }

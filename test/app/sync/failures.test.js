@@ -237,11 +237,11 @@ describe('a memory that the server rejects', () => {
   });
 });
 
-test('sends an upload that exceeded the quota again on Retry', async () => {
+test('sends an upload that the server refused again on Retry', async () => {
   await addMemory(phone, child, { kind: 'photo', title: 'Photo' });
-  network.failRequests('PUT /media', { status: 413, code: 'quota_exceeded', times: 1 });
+  network.failRequests('PUT /media', { status: 413, code: 'payload_too_large', times: 1 });
   await syncDevice(phone);
-  expect(await getOutboxSummary(phone.context)).toMatchObject({ errorCode: 'quota_exceeded' });
+  expect(await getOutboxSummary(phone.context)).toMatchObject({ errorCode: 'payload_too_large' });
 
   await retrySync(phone.context);
 

@@ -68,6 +68,7 @@ export default {
       internal_error: 'The server has a problem.',
       server_storage_full: 'The server is out of space.',
       quota_exceeded: 'The journal’s storage on the server is full.',
+      child_limit_exceeded: 'This account cannot sync any more children.',
       payload_too_large: 'A file is too large for the server.',
       unsupported_media_type: 'The server does not accept the file’s format.',
       invalid_record: 'Check the date and the number of photos of anything marked “Not synced”.',

@@ -69,6 +69,7 @@ export default {
       internal_error: 'Servern har problem.',
       server_storage_full: 'Servern har slut på utrymme.',
       quota_exceeded: 'Dagbokens utrymme på servern är fullt.',
+      child_limit_exceeded: 'Det går inte att synka fler barn med det här kontot.',
       payload_too_large: 'En fil är för stor för servern.',
       unsupported_media_type: 'Servern tar inte emot filformatet.',
       invalid_record: 'Kontrollera datum och antal foton i det som är märkt ”Inte synkat”.',
