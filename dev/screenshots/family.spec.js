@@ -73,6 +73,9 @@ test('report, leave and join', async ({ page, t, language }) => {
   await clickButton(page, t('family.leave', { name: 'Mira' }));
   await clickButton(page.getByRole('alertdialog'), t('family.leaveConfirm'));
   await captureWhenVisible(page, t('accessRemoved.export'), 'access-removed');
+  await clickButton(page, t('ownMemories.open'));
+  await captureWhenVisible(page, t('ownMemories.explanation'), 'own-memories');
+  await clickButton(page, t('common.back'));
   await clickButton(page, t('family.join'));
   await page.getByRole('textbox', { name: t('invite.code') }).fill('7K2M-9XQ4');
   await clickButton(page, t('join.submit'));
