@@ -34,7 +34,9 @@ export async function applyResults(context, sentChanges) {
   await updateBases(context, listChanges('applied'));
   await deleteUnchangedEntries(context, listChanges('applied'));
   await advanceCursors(context, listChanges('applied'));
-  for (const { change } of listChanges('conflict')) await applyConflict(context, change);
+  for (const { change, result } of listChanges('conflict')) {
+    await applyConflict(context, change, result.error?.code ?? 'conflict');
+  }
   for (const { change, version, result } of listChanges('rejected')) {
     await applyRejection(context, { ...change, version }, result.error.code);
   }
@@ -55,8 +57,10 @@ export async function applyRejection(context, { type, id, version }, errorCode) 
   else await rejectEntry(context, entry, errorCode);
 }
 
-/** A hiding gets `conflict` if the record has already left the shared scope. */
 function getOutcome({ change, result }) {
+  // An uploaded file is deleted if another record drops the last reference to it before the push.
+  if (result.error?.code === 'media_missing') return 'conflict';
+  // A hiding gets `conflict` if the record has already left the shared scope.
   const isHidden = change.operation === 'hide' && ['applied', 'conflict'].includes(result.status);
   return isHidden ? 'hidden' : result.status;
 }
@@ -72,13 +76,13 @@ async function confirmHidings({ database }, hidings) {
   await baseTable.upsertRows(database, bases);
 }
 
-/** The next pull brings the newer record, and merging it queues the entry afresh. */
-async function applyConflict(context, change) {
+/** The next round pulls, merges and uploads again. Merging a newer record queues the entry afresh. */
+async function applyConflict(context, change, errorCode) {
   const [{ entry }] = await loadLocalRecords(context, [change]);
-  if (entry.failureCount >= MAX_FAILURE_COUNT) return rejectEntry(context, entry, 'conflict');
+  if (entry.failureCount >= MAX_FAILURE_COUNT) return rejectEntry(context, entry, errorCode);
   // The previous pull did not bring the conflicting record, so its revision is below a cursor.
   if (entry.failureCount > 0) await rewindCursors(context.database, entry.childId);
-  return recordFailure(context, [entry.id], 'conflict');
+  return recordFailure(context, [entry.id], errorCode);
 }
 
 async function updateBases({ database }, appliedChanges) {

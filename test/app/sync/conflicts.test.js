@@ -162,3 +162,19 @@ test('cancels a pending purge of a memory with a newer edit, and keeps it as pri
 
   await expectMemories([{ id: memory.id, body: 'Newer edit', isPrivate: true, deletedAt: null }]);
 });
+
+test("uploads a conflict copy's photo again when the original drops it before the push", async () => {
+  await editMemory(phone, memory, { isPrivate: true });
+  await syncDevices(phone, otherPhone);
+  await editMemory(otherPhone, memory, { body: 'First' });
+  await editMemory(phone, memory, { body: 'Second' });
+  await syncDevice(otherPhone);
+  await editMemory(otherPhone, memory, { kind: 'text', media: [] });
+  const dropPhotoFirst = (request, forwardRequest) => syncDevice(otherPhone).then(forwardRequest);
+  const isCopyPush = ({ body }) => body?.includes('Second');
+  phone.adapters.network.interceptRequests(isCopyPush, dropPhotoFirst, { times: 1 });
+
+  await syncDevices(phone, otherPhone);
+
+  await expectConvergence(phone, otherPhone);
+});

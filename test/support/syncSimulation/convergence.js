@@ -1,7 +1,8 @@
 import { isMemoryShared } from '@minnebo/domain/records/memory.js';
 import { outboxTable } from '../../../src/database/outbox.js';
+import { sendApiRequest } from '../../../src/services/api.js';
 import { getOutboxSummary, retrySync } from '../../../src/services/sync/index.js';
-import { expectNoFurtherChange, readJournal } from '../syncScenario.js';
+import { readJournal, recordRequests } from '../syncScenario.js';
 import { syncWithoutFault } from './faults.js';
 
 // A device's second sync can still send the result of a merge, which the others pull in the third.
@@ -35,8 +36,16 @@ export async function expectSameJournals({ child, devices }) {
       pendingCount: 0,
       errorCode: null,
     });
-    await expectNoFurtherChange(device);
+    await expectIdleSync(device);
   }
+}
+
+/** A device keeps asking for a file only while the server lacks it too. */
+async function expectIdleSync(device) {
+  const { files } = await sendApiRequest(device.context, { path: '/media/missing' });
+  const requests = await recordRequests(device, () => syncWithoutFault(device));
+  const isFileRequest = (request) => files.length > 0 && request === 'POST /media/urls';
+  expect(requests.filter((request) => !isFileRequest(request))).toEqual(['GET /sync/status']);
 }
 
 async function hasQuotaError({ context }) {

@@ -26,6 +26,16 @@ export function createPrivacyOracle(family) {
     state.hasBases = true;
   }
 
+  /** A device can repeat a hiding only if it still has the memory, or its purge. */
+  async function recordLostBases(device) {
+    const state = states.get(device);
+    const sql =
+      'SELECT id FROM memories UNION SELECT id FROM outbox UNION SELECT id FROM tombstones';
+    const ids = listIds(await device.context.database.getRows(sql));
+    state.hiddenIds = new Set(ids.filter((id) => state.hiddenIds.has(id)));
+    state.hasBases = false;
+  }
+
   return {
     recordCreation: (device, { id }) => states.get(device).shareableIds.push(id),
 
@@ -42,20 +52,14 @@ export function createPrivacyOracle(family) {
       }
     },
 
-    /** An export holds no purge. */
-    async recordExportRestore(device) {
-      const state = states.get(device);
-      const ids = listIds(await listFamilyMemories(family, device));
-      state.hiddenIds = new Set(ids.filter((id) => state.hiddenIds.has(id)));
-      state.hasBases = false;
-    },
+    recordExportRestore: recordLostBases,
 
     /** A device repeats what it shows as shared, and cannot know of a hiding that it has not pulled. */
     async recordServerRestore() {
       for (const [device, state] of states) {
         const memories = await listFamilyMemories(family, device);
         state.shareableIds = listIds(memories.filter(isMemoryShared));
-        state.hasBases = false;
+        await recordLostBases(device);
       }
     },
 
