@@ -13,6 +13,7 @@ const MEDIA_TYPES_BY_KIND = {
   occasion: ['photo', 'video', 'audio'],
 };
 
+const LIBRARY_KINDS = ['photo', 'video'];
 const KINDS_WITH_REQUIRED_BODY = ['text', 'quote'];
 const KINDS_WITH_REQUIRED_MEDIA = ['photo', 'video', 'voice', 'occasion'];
 
@@ -35,6 +36,19 @@ export function filterMediaForKind(media, kind) {
   return acceptedMedia;
 }
 
+/** Returns the types that the library offers. `selectKindForMedia` makes the kind fit the pick. */
+export function listLibraryMediaTypes(memory) {
+  if (LIBRARY_KINDS.includes(memory.kind)) return ['photo', 'video'];
+  return listAddableMediaTypes(memory).filter((type) => type !== 'audio');
+}
+
+/** A photo or video memory becomes the kind that holds all of `media`. Any other kind stays. */
+export function selectKindForMedia(chosenKind, media) {
+  if (!LIBRARY_KINDS.includes(chosenKind)) return chosenKind;
+  const canHoldMedia = (kind) => filterMediaForKind(media, kind).length === media.length;
+  return [chosenKind, ...LIBRARY_KINDS].find(canHoldMedia) ?? 'occasion';
+}
+
 export function validateMemoryDate(date, { birthDate, today }) {
   validatePastDate('date', date, today);
   if (date >= birthDate) return;
@@ -54,7 +68,11 @@ export function validateMediaCount(itemCount) {
   );
 }
 
-export function validateMemory({ kind, date, title, body, media }, { birthDate, today }) {
+/** A date equal to `savedDate` is accepted, because `today` moves back when the user travels west. */
+export function validateMemory(
+  { kind, date, title, body, media },
+  { birthDate, today, savedDate },
+) {
   if (KINDS_WITH_REQUIRED_MEDIA.includes(kind) && media.length === 0) {
     throw new AppError('media_required', `media is empty for kind ${kind}`, {
       field: 'media',
@@ -63,7 +81,7 @@ export function validateMemory({ kind, date, title, body, media }, { birthDate, 
   }
   if (KINDS_WITH_REQUIRED_BODY.includes(kind)) validateRequiredText('body', body);
   validateMediaCount(media.length);
-  validateMemoryDate(date, { birthDate, today });
+  if (!savedDate || date !== savedDate) validateMemoryDate(date, { birthDate, today });
   validateTextLength('title', title, MAX_TITLE_LENGTH);
   validateTextLength('body', body, MAX_BODY_LENGTH);
 }

@@ -11,6 +11,17 @@ export async function selectDraft(database, id) {
   return row?.content ?? null;
 }
 
+/** Returns the drafts of the child's new memories, the last begun first. */
+export async function selectNewDrafts(database, childId) {
+  const rows = await draftTable.selectRows(
+    database,
+    `WHERE child_id = ? AND json_extract(content, '$.isNew')
+     ORDER BY json_extract(content, '$.memory.id') DESC`,
+    [childId],
+  );
+  return rows.map((row) => row.content);
+}
+
 export function upsertDraft(transaction, draft) {
   return draftTable.upsertRows(transaction, [
     { id: draft.id, childId: draft.childId, content: draft },

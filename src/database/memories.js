@@ -62,17 +62,26 @@ export function selectMemoriesInRange(database, { childId, start, end }) {
   );
 }
 
-/** Includes Recently deleted, because those memories can be restored. Null without memories. */
-export async function selectEarliestMemoryDate(database, childId) {
-  const { date } = await database.getRow(
-    `SELECT min(date) AS date FROM (
-       SELECT min(date) AS date FROM memories WHERE child_id = ? AND deleted_at IS NULL
+/**
+ * Returns `{ date, isDeleted }`, or null without memories. Includes Recently deleted, because those
+ * memories can be restored.
+ */
+export async function selectEarliestMemory(database, childId) {
+  const row = await database.getRow(
+    `SELECT date, isDeleted FROM (
+       SELECT min(date) AS date, 0 AS isDeleted
+       FROM memories WHERE child_id = ? AND deleted_at IS NULL
        UNION ALL
-       SELECT min(date) FROM memories WHERE child_id = ? AND deleted_at IS NOT NULL
-     )`,
+       SELECT min(date), 1 FROM memories WHERE child_id = ? AND deleted_at IS NOT NULL
+     )
+     WHERE date IS NOT NULL ORDER BY date, isDeleted LIMIT 1`,
     [childId, childId],
   );
-  return date;
+  return row ? { date: row.date, isDeleted: row.isDeleted === 1 } : null;
+}
+
+export async function selectEarliestMemoryDate(database, childId) {
+  return (await selectEarliestMemory(database, childId))?.date ?? null;
 }
 
 export async function countVoiceMemories(database, childId) {

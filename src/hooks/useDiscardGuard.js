@@ -7,9 +7,10 @@ import { navigateBack } from '../utils/navigation.js';
 
 /**
  * Asks before any way of leaving the screen discards unsaved input. After saving, a form calls
- * `closeForm()`, or `allowNavigation()` before it navigates elsewhere.
+ * `closeForm()`, or `allowNavigation()` before it navigates elsewhere. `dialogTexts` replaces texts
+ * of the dialog.
  */
-export function useDiscardGuard(hasUnsavedChanges) {
+export function useDiscardGuard(hasUnsavedChanges, dialogTexts) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAllowedRef = useRef(false);
@@ -22,6 +23,7 @@ export function useDiscardGuard(hasUnsavedChanges) {
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       isDestructive: true,
+      ...dialogTexts,
     });
   }
 

@@ -1,16 +1,20 @@
-import { filterMediaForKind } from '@minnebo/domain/memory.js';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   commitDraft,
   discardDraft,
   discardOrphanedDrafts,
   hasDraftChanges,
+  listDrafts,
   openDraft,
+  restartDraft,
   saveDraft,
+  setDraftChild,
   setDraftDate,
+  setDraftKind,
   setDraftMedia,
 } from '../services/drafts.js';
+import { getToday } from '../services/time.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { getErrorMessage, logUnexpectedError } from '../utils/errors.js';
 import { useAuthorLossConfirmation } from './useAuthorLossConfirmation.js';
@@ -28,6 +32,16 @@ export function useInitialDraft(target) {
   });
 }
 
+/** Returns the child's drafts other than `draft`. They cannot change while `draft` is open. */
+export function useOtherDrafts({ id, childId }) {
+  const { data: drafts = [] } = useLocalQuery({
+    queryKey: ['otherDrafts', childId, id],
+    tables: [],
+    queryFn: (context) => listDrafts(context, childId),
+  });
+  return drafts.filter((draft) => draft.id !== id);
+}
+
 /** Holds the draft being edited, and stores it after every change. */
 export function useDraftEditor(initialDraft) {
   const { t } = useTranslation();
@@ -38,6 +52,9 @@ export function useDraftEditor(initialDraft) {
   const draftRef = useRef(initialDraft);
   // False once the draft is saved, discarded or left. A late change would store it again.
   const isOpenRef = useRef(true);
+  // Resolves to whether the newest draft was stored.
+  const lastWriteRef = useRef(Promise.resolve(true));
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
 
   async function closeDraft(service) {
     isOpenRef.current = false;
@@ -56,51 +73,60 @@ export function useDraftEditor(initialDraft) {
   });
   const discardMutation = useServiceMutation(() => closeDraft(discardDraft));
 
+  async function storeDraft(nextDraft) {
+    try {
+      await saveDraft(context, nextDraft);
+      setHasWriteFailed(false);
+      return true;
+    } catch (error) {
+      setHasWriteFailed(true);
+      logUnexpectedError(context, error);
+      showSnackbar(getErrorMessage(t, error));
+      return false;
+    }
+  }
+
   function updateDraft(getNextDraft) {
     if (!isOpenRef.current) return;
     saveMutation.clearError();
-    draftRef.current = getNextDraft(draftRef.current);
+    const nextDraft = getNextDraft(draftRef.current);
+    // A new memory begins with its first content, and again after all of it is erased.
+    const isBeginning = nextDraft.isNew && ![draftRef.current, nextDraft].every(hasDraftChanges);
+    draftRef.current = isBeginning ? restartDraft(nextDraft, getToday(context)) : nextDraft;
     setDraft(draftRef.current);
-    saveDraft(context, draftRef.current).catch((error) => {
-      logUnexpectedError(context, error);
-      showSnackbar(getErrorMessage(t, error));
-    });
+    lastWriteRef.current = storeDraft(draftRef.current);
   }
 
   function updateMemory(changes) {
     updateDraft((current) => ({ ...current, memory: { ...current.memory, ...changes } }));
   }
 
-  function updateMedia(getNextMedia) {
-    updateDraft((current) => setDraftMedia(current, getNextMedia(current.memory.media)));
+  function removeMediaItem(itemId) {
+    const media = draftRef.current.memory.media.filter(({ id }) => id !== itemId);
+    updateDraft((current) => setDraftMedia(current, media));
   }
-
-  const announceKeptDraft = useEffectEvent(() => {
-    if (isOpenRef.current && hasDraftChanges(draftRef.current)) {
-      showSnackbar(t('composer.draftKept'));
-    }
-  });
 
   useEffect(() => {
     isOpenRef.current = true;
     return () => {
-      announceKeptDraft();
       isOpenRef.current = false;
     };
   }, []);
 
+  const hasChanges = hasDraftChanges(draft);
   return {
     draft,
-    hasChanges: hasDraftChanges(draft),
-    isRestored: hasDraftChanges(initialDraft),
+    hasChanges,
+    hasUnstoredChanges: hasChanges && hasWriteFailed,
     getDraft: () => draftRef.current,
+    waitForLastWrite: () => lastWriteRef.current,
     updateDraft,
     updateMemory,
-    removeMediaItem: (itemId) => updateMedia((media) => media.filter(({ id }) => id !== itemId)),
-    changeKind(kind) {
-      updateMedia((media) => filterMediaForKind(media, kind));
-      updateMemory({ kind });
-    },
+    removeMediaItem,
+    changeKind: (kind) => updateDraft((current) => setDraftKind(current, kind)),
+    changeChild: (child) =>
+      updateDraft((current) => setDraftChild(current, child, getToday(context))),
+    deferDraft: () => updateDraft((current) => ({ ...current, isDeferred: true })),
     chooseDate: (date) => updateDraft((current) => setDraftDate(current, date)),
     saveMutation,
     discardMutation,

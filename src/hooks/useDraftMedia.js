@@ -9,15 +9,18 @@ import {
 } from '../services/draftMedia.js';
 import { deleteAssetFiles } from '../services/media/files.js';
 import { assertPlanAllowsMemory } from '../services/memories.js';
+import { getToday } from '../services/time.js';
 import { getErrorCode } from '../utils/errors.js';
 import { openComposer } from '../utils/navigation.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
+import { useJournal } from './useJournal.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
 const RETRYABLE_ERROR_CODES = ['disk_full', 'timeout'];
 
 /** Adds picked and recorded media to the draft of `editor`. */
 export function useDraftMedia({ getDraft, updateDraft }) {
+  const journalContext = useJournal();
   // `video` or `audio` while that recorder is open.
   const [recorderType, setRecorderType] = useState(null);
   // A recording exists nowhere else, so an asset is kept while a retry can store it.
@@ -57,9 +60,11 @@ export function useDraftMedia({ getDraft, updateDraft }) {
     { onSuccess: (result, type) => setRecorderType(type) },
   );
 
+  const pendingMutation = [importMutation, pickMutation].find(({ isPending }) => isPending) ?? null;
   return {
-    pendingMutation: [importMutation, pickMutation].find(({ isPending }) => isPending) ?? null,
+    pendingMutation,
     recorderType,
+    isAddingMedia: recorderType !== null || pendingMutation !== null,
     hasUnstoredAssets: unstoredAssets.length > 0,
     pickFromLibrary: () => pickMutation.mutate(pickDraftAssets),
     capturePhoto: () => pickMutation.mutate(captureDraftPhoto),
@@ -67,7 +72,10 @@ export function useDraftMedia({ getDraft, updateDraft }) {
     /** `asset` is null if nothing was recorded. */
     closeRecorder(asset) {
       setRecorderType(null);
-      if (asset) importAssets([asset]);
+      if (!asset) return;
+      // A voice recording can be about an earlier day, so it proposes no date.
+      const captureDate = asset.type === 'video' ? getToday(journalContext) : null;
+      importAssets([{ ...asset, captureDate }]);
     },
     retryImport() {
       setUnstoredAssets([]);
@@ -79,7 +87,11 @@ export function useDraftMedia({ getDraft, updateDraft }) {
 /** Reopens the Composer if the app was destroyed while its system picker was open. */
 export function usePickerRecovery() {
   const mutation = useServiceMutation(recoverPickedAssets, {
-    onSuccess: (draft) => draft && openComposer(draft.target),
+    onSuccess(draft) {
+      if (!draft) return;
+      const { id, childId, isNew } = draft;
+      openComposer(isNew ? { childId, draftId: id } : { memoryId: id });
+    },
   });
   const startRecovery = useEffectEvent(() => mutation.mutate());
   useEffect(() => startRecovery(), []);

@@ -6,12 +6,16 @@ import { useTimelineQueryStore } from '../store/timelineQuery.js';
 
 /** Returns the `useTimeline` query for the user's choices. Its identity changes only with its content. */
 export function useTimelineQuery({ id: childId, birthDate }) {
-  const { filter, ageInYears, searchText: typedText } = useTimelineQueryStore();
+  const { filter, ageInYears, endDate, searchText: typedText } = useTimelineQueryStore();
   const searchText = normalizeSearchText(typedText ?? '');
 
-  return useMemo(() => {
-    const range =
-      ageInYears === null ? null : getAgeYearRange(birthDate, getBirthday(birthDate, ageInYears));
-    return { childId, filter, searchText, range };
-  }, [childId, birthDate, filter, ageInYears, searchText]);
+  return useMemo(
+    () => ({ childId, filter, searchText, range: getDateRange(birthDate, ageInYears, endDate) }),
+    [childId, birthDate, filter, ageInYears, endDate, searchText],
+  );
+}
+
+function getDateRange(birthDate, ageInYears, endDate) {
+  if (ageInYears !== null) return getAgeYearRange(birthDate, getBirthday(birthDate, ageInYears));
+  return endDate && { start: birthDate, end: endDate };
 }

@@ -6,8 +6,8 @@ import { getFallbackTitle } from '../utils/formatters.js';
 import { useJournal } from './useJournal.js';
 
 /**
- * Suggests a title when the draft gains a photo or changes its date: the fallback at once, and the
- * model's title when it arrives. Returns `setTypedTitle(title)`, which ends the suggestions.
+ * Suggests a title when the draft gains a photo or changes its date or child: the fallback at once,
+ * and the model's title when it arrives. Returns `setTypedTitle(title)`, which ends the suggestions.
  */
 export function useTitleSuggestion({ draft, getDraft, updateDraft, updateMemory }) {
   const { t } = useTranslation();
@@ -38,11 +38,17 @@ export function useTitleSuggestion({ draft, getDraft, updateDraft, updateMemory 
     }));
 }
 
-/** A suggestion is made for a date, and only for a memory with a photo. */
-function getSuggestionKey({ media, date }) {
-  return filterMediaByType(media, 'photo').length > 0 ? date : '';
+/** A suggestion is made for a child and a date, and only for a memory with a photo. */
+function getSuggestionKey(memory) {
+  return hasPhoto(memory) ? `${memory.childId}:${memory.date}` : '';
 }
 
-function acceptsSuggestion({ memory, isTitleTyped }) {
-  return !isTitleTyped && (memory.titleSuggested || memory.title === '');
+function acceptsSuggestion({ memory, initialMemory, isTitleTyped }) {
+  if (isTitleTyped) return false;
+  // A photo is saved without a title only if the user has cleared the suggestion.
+  return memory.titleSuggested || (memory.title === '' && !hasPhoto(initialMemory));
+}
+
+function hasPhoto({ media }) {
+  return filterMediaByType(media, 'photo').length > 0;
 }

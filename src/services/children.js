@@ -3,7 +3,7 @@ import { isAllowed } from '@minnebo/domain/permissions.js';
 import { assertWithinLimit } from '@minnebo/domain/plans.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
 import { selectChildren } from '../database/children.js';
-import { selectEarliestMemoryDate } from '../database/memories.js';
+import { selectEarliestMemory } from '../database/memories.js';
 import { saveRecords } from '../database/records.js';
 import { authorizeChild, isChildActionAllowed } from './access.js';
 import { createId } from './ids.js';
@@ -72,8 +72,11 @@ async function writeChild(context, id, changes) {
     ? await authorizeChild(context, id, 'child.write')
     : await createOwnedChild(context);
   const child = { ...storedChild, ...changes, updatedAt: getTimestamp(context) };
-  const earliestMemoryDate = await selectEarliestMemoryDate(context.database, child.id);
-  validateChild(child, { today: getToday(context), earliestMemoryDate });
+  validateChild(child, {
+    today: getToday(context),
+    earliestMemory: await selectEarliestMemory(context.database, child.id),
+    savedBirthDate: storedChild.birthDate,
+  });
   await saveRecords(context.database, 'child', [child]);
   if (!id) await updateSettings(context, { selectedChildId: child.id });
   return child;

@@ -1,6 +1,10 @@
 import { isUsableCaptureDate, parseCaptureDate } from '@minnebo/domain/captureDate.js';
 import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from '@minnebo/domain/media.js';
-import { listAddableMediaTypes, validateMediaCount } from '@minnebo/domain/memory.js';
+import {
+  listAddableMediaTypes,
+  listLibraryMediaTypes,
+  validateMediaCount,
+} from '@minnebo/domain/memory.js';
 import { assertWithinLimit, PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { selectDraft } from '../database/drafts.js';
 import { getChild } from './access.js';
@@ -34,9 +38,10 @@ export async function captureDraftPhoto(context, draft, { signal } = {}) {
 }
 
 export async function pickDraftAssets(context, draft, { signal } = {}) {
-  const types = listAddableMediaTypes(draft.memory).filter((type) => type !== 'audio');
-  // The last type is video where the memory can take one, so a full photo quota does not block it.
-  await assertCanAddMedia(context, draft.memory, types.at(-1));
+  // A full photo quota must not block a memory that can still take a video.
+  const canAddVideo = listAddableMediaTypes(draft.memory).includes('video');
+  await assertCanAddMedia(context, draft.memory, canAddVideo ? 'video' : 'photo');
+  const types = listLibraryMediaTypes(draft.memory);
   const selectionLimit = await getSelectionLimit(context, draft.memory);
   return runSystemPicker(context, draft, { signal }, () =>
     pickLibraryAssets(context, { types, selectionLimit }),
@@ -52,7 +57,7 @@ export async function importDraftAsset(context, memory, asset) {
   validateMediaCount(media.length);
   assertWithinLimit('premium', 'photos', filterMediaByType(media, 'photo').length);
   const { birthDate } = await getChild(context, memory.childId);
-  const captureDate = parseCaptureDate(asset);
+  const captureDate = asset.captureDate ?? parseCaptureDate(asset);
   return {
     item: await importAsset(context, asset),
     captureDate,
@@ -95,7 +100,6 @@ function assertCanAddMedia(context, memory, type) {
 }
 
 async function getSelectionLimit(context, { childId, kind, media }) {
-  if (kind === 'video') return 1;
   if (kind === 'occasion') return MAX_MEDIA_ITEM_COUNT - media.length;
   const plan = await getChildPlan(context, await getChild(context, childId));
   return Math.max(1, PLAN_LIMITS[plan].photos - filterMediaByType(media, 'photo').length);

@@ -1,8 +1,11 @@
+import { isUsableCaptureDate } from '@minnebo/domain/captureDate.js';
+import { filterMediaForKind, selectKindForMedia } from '@minnebo/domain/memory.js';
 import { hasSameContent, mergeMemory } from '@minnebo/domain/records/memory.js';
 import {
   deleteDraftRow,
   deleteOrphanedDraftRows,
   selectDraft,
+  selectNewDrafts,
   upsertDraft,
 } from '../database/drafts.js';
 import { assertMemoryEditable, authorizeChild } from './access.js';
@@ -14,22 +17,26 @@ import {
   releaseMediaPaths,
 } from './media/files.js';
 import { buildMemory, getMemory, saveMemory } from './memories.js';
+import { updateSettings } from './settings.js';
 
-// A draft holds `memory` and the `initialMemory` that it started from. There is one per edited
-// memory, one per milestone being recorded, and one per child for any other new memory.
+// A draft holds `memory` and the `initialMemory` that it started from. An edited memory has one
+// draft, and a child has any number of drafts of new memories.
 
 /**
- * Returns the stored draft, or a new one. `target` is `{ memoryId }` to edit a memory, and otherwise
- * `{ childId, milestoneId, title }`, where only `childId` is required.
+ * Returns a stored draft, or a new one. `target` is one of:
+ * - `{ memoryId }`: the edit of that memory.
+ * - `{ childId }`: the child's latest draft that is not deferred.
+ * - `{ childId, milestoneId, title }`: the draft that records that milestone.
+ * - `{ childId, draftId }`: that draft.
+ * - `{ childId, isBlank }`: always a new draft.
  */
-export async function openDraft(context, target) {
-  const draft = target.memoryId
-    ? await createEditDraft(context, target.memoryId)
-    : await createNewDraft(context, target);
-  const storedDraft = await selectDraft(context.database, draft.id);
-  if (!storedDraft || !hasDraftChanges(storedDraft)) return { ...draft, target, captureDates: [] };
-  if (!draft.isNew) return rebaseDraft(storedDraft, draft.memory);
-  return draft.isChildShared && !storedDraft.isChildShared ? markPrivate(storedDraft) : storedDraft;
+export function openDraft(context, target) {
+  return target.memoryId ? openEditDraft(context, target.memoryId) : openNewDraft(context, target);
+}
+
+/** Returns the child's drafts of new memories that have content, also for a deleted milestone. */
+export async function listDrafts({ database }, childId) {
+  return (await selectNewDrafts(database, childId)).filter(hasDraftChanges);
 }
 
 export function hasDraftChanges({ isNew, initialMemory, memory }) {
@@ -48,21 +55,39 @@ export function setDraftDate(draft, date) {
   };
 }
 
-/**
- * Until the user chooses a date, it follows the first valid capture date of `media`. Each of
- * `draft.captureDates` is `{ itemId, date, isValid }`.
- */
+/** Makes `today` the day on which a new memory was begun. */
+export function restartDraft(draft, today) {
+  const initialMemory = { ...draft.initialMemory, date: today };
+  return proposeDate({ ...draft, initialMemory, isRestored: false });
+}
+
+/** The kind follows `media`, and returns to `chosenKind` when that can hold it again. */
 export function setDraftMedia(draft, media) {
-  if (draft.isDateChosen) return { ...draft, memory: { ...draft.memory, media } };
-  const candidates = draft.captureDates.filter(({ itemId }) =>
-    media.some(({ id }) => id === itemId),
+  const chosenKind = draft.chosenKind ?? draft.memory.kind;
+  const kind = selectKindForMedia(chosenKind, media);
+  return proposeDate({ ...draft, chosenKind, memory: { ...draft.memory, kind, media } });
+}
+
+export function setDraftKind(draft, chosenKind) {
+  return setDraftMedia(
+    { ...draft, chosenKind },
+    filterMediaForKind(draft.memory.media, chosenKind),
   );
-  const proposedDate = candidates.find(({ isValid }) => isValid)?.date;
-  return {
+}
+
+/** Moves the draft of a new memory to another child. A private draft stays private. */
+export function setDraftChild(draft, { id: childId, birthDate, sharedCloud }, today) {
+  return proposeDate({
     ...draft,
-    memory: { ...draft.memory, media, date: proposedDate ?? draft.initialMemory.date },
-    rejectedCaptureDate: proposedDate ? null : candidates[0]?.date,
-  };
+    childId,
+    isChildShared: sharedCloud,
+    initialMemory: { ...draft.initialMemory, childId },
+    memory: { ...draft.memory, childId },
+    captureDates: draft.captureDates.map((capture) => ({
+      ...capture,
+      isValid: isUsableCaptureDate(capture.date, { birthDate, today }),
+    })),
+  });
 }
 
 export async function saveDraft(context, draft) {
@@ -86,36 +111,77 @@ export async function discardOrphanedDrafts(context) {
   await deleteReleasedFiles(context);
 }
 
-/** Saves the draft's memory and deletes the draft in one transaction. Returns the memory. */
+/** Saves and returns the draft's memory, deletes the draft, and selects a new memory's child. */
 export async function commitDraft(context, draft) {
   const memory = await runInTransaction(context, async (transactionContext) => {
     await deleteDraftRow(transactionContext.database, draft.id);
+    if (draft.isNew) await updateSettings(transactionContext, { selectedChildId: draft.childId });
     return saveMemory(transactionContext, draft.memory, draft.isNew ? null : draft.initialMemory);
   });
   await releaseMediaPaths(context, listMediaPaths(draft.memory.media));
   return memory;
 }
 
-async function createNewDraft(context, { childId, milestoneId = null, title = '' }) {
-  const child = await authorizeChild(context, childId, 'child.contribute');
+async function openNewDraft(context, target) {
+  const child = await authorizeChild(context, target.childId, 'child.contribute');
+  const drafts = await selectNewDrafts(context.database, child.id);
+  const storedDraft = drafts.find(
+    (draft) => hasDraftChanges(draft) && matchesTarget(draft, target),
+  );
+  if (storedDraft) {
+    const draft = { ...storedDraft, isRestored: true, isDeferred: false };
+    return child.sharedCloud && !draft.isChildShared ? markPrivate(draft) : draft;
+  }
+
+  const { childId, milestoneId = null, title = '' } = target;
   const kind = milestoneId ? 'milestone' : 'photo';
   const memory = buildMemory(context, { childId, kind, milestoneId, title });
+  // Reusing the ID of an empty draft keeps empty rows from accumulating.
+  const { id } = drafts.find((draft) => !hasDraftChanges(draft)) ?? memory;
+  return { ...buildDraft(memory, { isNew: true }), id, isChildShared: child.sharedCloud };
+}
+
+function matchesTarget(draft, { draftId, milestoneId = null, isBlank }) {
+  if (draftId) return draft.id === draftId;
+  return !isBlank && !draft.isDeferred && draft.memory.milestoneId === milestoneId;
+}
+
+async function openEditDraft(context, memoryId) {
+  const memory = await getMemory(context, memoryId);
+  await assertMemoryEditable(context, memory);
+  const storedDraft = await selectDraft(context.database, memoryId);
+  if (!storedDraft || !hasDraftChanges(storedDraft)) return buildDraft(memory, { isNew: false });
+  return rebaseDraft({ ...storedDraft, isRestored: true }, memory);
+}
+
+function buildDraft(memory, { isNew }) {
+  const { id, childId } = memory;
   return {
-    id: milestoneId ? `${childId}:${milestoneId}` : childId,
+    id,
     childId,
-    isNew: true,
+    isNew,
     initialMemory: memory,
     memory,
-    isDateChosen: false,
-    isChildShared: child.sharedCloud,
+    isDateChosen: !isNew,
+    captureDates: [],
   };
 }
 
-async function createEditDraft(context, memoryId) {
-  const memory = await getMemory(context, memoryId);
-  await assertMemoryEditable(context, memory);
-  const { id, childId } = memory;
-  return { id, childId, isNew: false, initialMemory: memory, memory, isDateChosen: true };
+/**
+ * Until the user chooses a date, it follows the first valid capture date of the media. Each of
+ * `draft.captureDates` is `{ itemId, date, isValid }`.
+ */
+function proposeDate(draft) {
+  if (draft.isDateChosen) return draft;
+  const candidates = draft.captureDates.filter(({ itemId }) =>
+    draft.memory.media.some(({ id }) => id === itemId),
+  );
+  const proposedDate = candidates.find(({ isValid }) => isValid)?.date;
+  return {
+    ...draft,
+    memory: { ...draft.memory, date: proposedDate ?? draft.initialMemory.date },
+    rejectedCaptureDate: proposedDate ? null : candidates[0]?.date,
+  };
 }
 
 /** Applies what changed since the draft was stored. A conflict is left to Save, which keeps both texts. */

@@ -82,9 +82,10 @@ export function restoreMemory(context, id) {
 
 async function writeMemory(context, memory, baseMemory) {
   const { birthDate } = await authorizeChild(context, memory.childId, 'child.contribute');
-  validateMemory(memory, { birthDate, today: getToday(context) });
-  await assertPlanAllowsMemory(context, memory);
   const storedMemory = await selectById(context.database, memoryTable, memory.id);
+  const savedDate = (baseMemory ?? storedMemory)?.date;
+  validateMemory(memory, { birthDate, today: getToday(context), savedDate });
+  await assertPlanAllowsMemory(context, memory);
   if (storedMemory) return writeEdit(context, { memory, baseMemory, storedMemory });
   if (!baseMemory) return storeMemory(context, { ...memory, authorId: await getUserId(context) });
   // A memory that was purged or hidden during the edit must not reach the family again.

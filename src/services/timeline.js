@@ -33,6 +33,11 @@ export function patchTimelinePages(pages, changedIds, currentMemories) {
   }));
 }
 
+export function isBeyondPages(pages, memory) {
+  const { nextCursor } = pages.at(-1);
+  return nextCursor !== null && compareNewestFirst(memory, nextCursor) > 0;
+}
+
 function compareNewestFirst(first, second) {
   if (first.date !== second.date) return first.date > second.date ? -1 : 1;
   if (first.id !== second.id) return first.id > second.id ? -1 : 1;

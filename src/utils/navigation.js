@@ -12,9 +12,14 @@ export function resetToTimeline() {
   router.replace('/');
 }
 
-/** `params` is `{ memoryId }` to edit, or `{ childId }` with an optional `milestoneId` and `title`. */
+/** `params` is a target of `openDraft`. */
 export function openComposer(params) {
   router.navigate({ pathname: '/memory/form', params });
+}
+
+/** Replaces the open Composer with one for another draft. */
+export function replaceComposer(params) {
+  router.replace({ pathname: '/memory/form', params });
 }
 
 export function openMemory(memoryId) {

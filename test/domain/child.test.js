@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { validateChild } from '@minnebo/domain/child.js';
 
 const CHILD = { name: 'Mira', birthDate: '2024-02-29' };
-const BOUNDS = { today: '2025-09-03', earliestMemoryDate: null };
+const BOUNDS = { today: '2025-09-03', earliestMemory: null };
 
 for (const [description, overrides] of [
   ['a name of 40 characters', { name: 'å'.repeat(40) }],
@@ -25,13 +25,25 @@ for (const [description, overrides, code] of [
   });
 }
 
-test('accepts a birthDate equal to earliestMemoryDate', () => {
-  assert.doesNotThrow(() => validateChild(CHILD, { ...BOUNDS, earliestMemoryDate: '2024-02-29' }));
+test('accepts a birthDate equal to earliestMemory.date', () => {
+  assert.doesNotThrow(() =>
+    validateChild(CHILD, { ...BOUNDS, earliestMemory: { date: '2024-02-29' } }),
+  );
 });
 
-test('rejects a birthDate after earliestMemoryDate', () => {
-  assert.throws(() => validateChild(CHILD, { ...BOUNDS, earliestMemoryDate: '2024-02-28' }), {
+test('rejects a birthDate after earliestMemory.date', () => {
+  assert.throws(() => validateChild(CHILD, { ...BOUNDS, earliestMemory: { date: '2024-02-28' } }), {
     code: 'birth_date_after_memory',
     details: { field: 'birthDate', date: '2024-02-28' },
   });
+});
+
+test('accepts an unchanged birthDate after earliestMemory.date', () => {
+  const bounds = {
+    ...BOUNDS,
+    earliestMemory: { date: '2024-02-28' },
+    savedBirthDate: '2024-02-29',
+  };
+
+  assert.doesNotThrow(() => validateChild(CHILD, bounds));
 });

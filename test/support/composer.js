@@ -33,6 +33,14 @@ export async function startSlowPick({ adapters: { mediaPicker } }, buttonName, a
   return finishPick;
 }
 
+export async function recordVideo(device) {
+  await pressButton('Record video');
+  await pressButton('Start recording');
+  await screen.findByRole('button', { name: 'Stop recording' });
+  device.camera.advanceRecording(3);
+  await pressButton('Stop recording');
+}
+
 /** Presses Save, and waits for the confirmation. */
 export async function submitComposer() {
   await pressButton('Save');

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useChildForm } from '../../hooks/useChildForm.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
@@ -12,7 +12,9 @@ import ChildFields from './ChildFields.js';
 export default function ChildForm({ child }) {
   const { t } = useTranslation();
   const form = useChildForm(child);
-  const { closeForm } = useDiscardGuard(form.hasChanges);
+  // Deleting the child closes this form from the screen above it, and leaves nothing to keep.
+  const isFocused = useIsFocused();
+  const { closeForm } = useDiscardGuard(form.hasChanges && isFocused);
 
   return (
     <FormScreen

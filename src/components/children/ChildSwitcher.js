@@ -10,9 +10,8 @@ import AppText from '../common/AppText.js';
 import BottomSheet from '../common/BottomSheet.js';
 import Button from '../common/Button.js';
 import Icon from '../common/Icon.js';
-import ListSection from '../common/ListSection.js';
-import RadioRow from '../common/RadioRow.js';
 import ChildAvatar from './ChildAvatar.js';
+import ChildOptions from './ChildOptions.js';
 
 /** Shows the selected `child`, and opens a sheet to switch or add one. */
 export default function ChildSwitcher({ child }) {
@@ -23,9 +22,9 @@ export default function ChildSwitcher({ child }) {
   const addMutation = useStartAddChild();
   const sheetRef = useRef(null);
 
-  async function selectChild(childId) {
+  async function selectChild({ id }) {
     await sheetRef.current.closeSheet();
-    selectMutation.mutate(childId);
+    selectMutation.mutate(id);
   }
 
   async function addChild() {
@@ -54,18 +53,7 @@ export default function ChildSwitcher({ child }) {
         </View>
       </AppPressable>
       <BottomSheet ref={sheetRef} title={t('child.sectionTitle')}>
-        <ListSection>
-          {children.map((option) => (
-            <RadioRow
-              key={option.id}
-              leading={<ChildAvatar child={option} />}
-              title={option.name}
-              subtitle={formatAge(t, option.birthDate, today)}
-              isSelected={option.isSelected}
-              onPress={() => selectChild(option.id)}
-            />
-          ))}
-        </ListSection>
+        <ChildOptions options={children} selectedId={child.id} onSelect={selectChild} />
         <Button variant="secondary" icon="add" label={t('child.add')} onPress={addChild} />
       </BottomSheet>
     </>

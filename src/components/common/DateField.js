@@ -1,11 +1,12 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useJournal } from '../../hooks/useJournal.js';
-import { useActiveColorScheme, usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/usePalette.js';
 import { SPACING } from '../../utils/theme.js';
+import AppDatePicker from './AppDatePicker.js';
 import AppPressable from './AppPressable.js';
 import AppText from './AppText.js';
+import Button from './Button.js';
 import Field from './Field.js';
 import Icon from './Icon.js';
 import { getInputStyle } from './inputStyle.js';
@@ -20,31 +21,15 @@ export default function DateField({
   maximumDate,
   onChange,
 }) {
-  const { t, i18n } = useTranslation();
-  const { DatePicker } = useJournal();
+  const { t } = useTranslation();
   const palette = usePalette();
-  const colorScheme = useActiveColorScheme();
   const [isOpen, setIsOpen] = useState(false);
-  const isValueProposedRef = useRef(false);
   const valueText = value ? t('format.date', { date: value }) : t('common.chooseDate');
+  const pickerDate = value ?? maximumDate ?? minimumDate;
 
   function togglePicker() {
     Keyboard.dismiss();
-    // The iOS calendar reports no change for the day that it opens on, so the field takes that day.
-    isValueProposedRef.current = !value;
-    if (!value) onChange(maximumDate ?? minimumDate);
     setIsOpen(!isOpen);
-  }
-
-  function pickDate(date) {
-    isValueProposedRef.current = false;
-    onChange(date);
-  }
-
-  // Cancelling Android's dialog leaves an empty field empty.
-  function closePicker() {
-    if (isValueProposedRef.current) onChange(null);
-    setIsOpen(false);
   }
 
   return (
@@ -64,17 +49,23 @@ export default function DateField({
         </AppText>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
       </AppPressable>
-      {isOpen && value && (
-        <DatePicker
-          value={value}
+      {isOpen && (
+        <AppDatePicker
+          value={pickerDate}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           label={label}
-          language={i18n.language}
-          colorScheme={colorScheme}
-          accentColor={palette.accent}
-          onChange={pickDate}
-          onClose={closePicker}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+      {/* The iOS calendar reports no change for the day that it opens on. */}
+      {isOpen && !value && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('common.useDate', { date: pickerDate })}
+          onPress={() => onChange(pickerDate)}
         />
       )}
     </Field>

@@ -1,78 +1,59 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
+import { useComposerExit } from '../../hooks/useComposerExit.js';
 import { useDraftEditor } from '../../hooks/useDraft.js';
 import { useDraftMedia } from '../../hooks/useDraftMedia.js';
-import { showDialog } from '../../store/dialog.js';
-import { showSnackbar } from '../../store/snackbar.js';
-import { resetTimelineQuery } from '../../store/timelineQuery.js';
-import { navigateBack } from '../../utils/navigation.js';
-import Button from '../common/Button.js';
+import ChildScreen from '../children/ChildScreen.js';
 import FormScreen from '../common/FormScreen.js';
 import IconButton from '../common/IconButton.js';
+import ComposerFooter from './ComposerFooter.js';
 import KindSelector from './KindSelector.js';
 import MediaField from './MediaField.js';
 import MemoryFields from './MemoryFields.js';
+import OtherDrafts from './OtherDrafts.js';
 import RestoredDraftNotice from './RestoredDraftNotice.js';
 
-export default function Composer({ child, initialDraft }) {
+export default function Composer({ initialDraft }) {
   const { t } = useTranslation();
   const editor = useDraftEditor(initialDraft);
   const draftMedia = useDraftMedia(editor);
-  const { draft, saveMutation, discardMutation } = editor;
-  // Leaving or saving now would drop a recording or a file that is not in the draft yet.
-  const isAddingMedia = draftMedia.recorderType !== null || draftMedia.pendingMutation !== null;
-  usePreventRemove(isAddingMedia, () => showSnackbar(t('composer.mediaInProgress')));
+  const { saveAndClose, discardAndClose } = useComposerExit(editor, draftMedia);
+  const { draft } = editor;
 
-  function closeAfterSave({ date }) {
-    // A filter could hide the new memory, which would look like a failed save.
-    if (draft.isNew) resetTimelineQuery();
-    showSnackbar(draft.isNew ? t('composer.savedOn', { date }) : t('composer.changesSaved'));
-    navigateBack();
-  }
-
-  async function confirmDiscard() {
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
-      title: t('composer.discardTitle'),
-      message: t('composer.discardMessage'),
-      confirmLabel: t('composer.discardDraft'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) discardMutation.mutate(undefined, { onSuccess: navigateBack });
-  }
+  const discardButton = editor.hasChanges && !draftMedia.isAddingMedia && (
+    <IconButton
+      icon="trash-outline"
+      variant="plain"
+      label={t('common.discard')}
+      onPress={discardAndClose}
+    />
+  );
 
   return (
-    <FormScreen
-      title={t(draft.isNew ? 'composer.newTitle' : 'composer.editTitle', {
-        context: draft.memory.kind,
-      })}
-      headerAction={
-        editor.hasChanges &&
-        !isAddingMedia && (
-          <IconButton
-            icon="trash-outline"
-            variant="plain"
-            label={t('common.discard')}
-            onPress={confirmDiscard}
-          />
-        )
-      }
-      footer={
-        <Button
-          label={t('common.save')}
-          disabled={isAddingMedia}
-          isLoading={saveMutation.isSubmitted}
-          onPress={() => saveMutation.mutate(undefined, { onSuccess: closeAfterSave })}
-        />
-      }
-    >
-      {editor.isRestored && <RestoredDraftNotice draft={draft} />}
-      {draft.memory.kind !== 'milestone' && (
-        <KindSelector child={child} editor={editor} isLocked={isAddingMedia} />
+    <ChildScreen childId={draft.childId}>
+      {(child) => (
+        <FormScreen
+          title={t(draft.isNew ? 'composer.newTitle' : 'composer.editTitle', {
+            context: draft.memory.kind,
+          })}
+          headerAction={discardButton}
+          footer={
+            <ComposerFooter
+              child={child}
+              editor={editor}
+              draftMedia={draftMedia}
+              onSave={saveAndClose}
+            />
+          }
+        >
+          {draft.isRestored && <RestoredDraftNotice editor={editor} />}
+          {draft.isNew && <OtherDrafts draft={draft} />}
+          {draft.memory.kind !== 'milestone' && (
+            <KindSelector child={child} editor={editor} isLocked={draftMedia.isAddingMedia} />
+          )}
+          <MediaField child={child} editor={editor} draftMedia={draftMedia} />
+          <MemoryFields child={child} editor={editor} />
+        </FormScreen>
       )}
-      <MediaField child={child} editor={editor} draftMedia={draftMedia} />
-      <MemoryFields child={child} editor={editor} />
-    </FormScreen>
+    </ChildScreen>
   );
 }

@@ -14,6 +14,7 @@ export default function DraftMediaList({ media, onRemove }) {
   const { t } = useTranslation();
   const [viewerIndex, setViewerIndex] = useState(null);
   const visualMedia = filterVisualMedia(media);
+  const isSingle = visualMedia.length === 1;
 
   // What the app recorded exists nowhere else.
   async function confirmRemoval({ id, type }) {
@@ -44,7 +45,7 @@ export default function DraftMediaList({ media, onRemove }) {
       {visualMedia.length > 0 && (
         <View style={styles.grid}>
           {visualMedia.map((item, index) => (
-            <View key={item.id} style={[styles.tile, visualMedia.length === 1 && styles.onlyTile]}>
+            <View key={item.id} style={[styles.tile, isSingle && styles.onlyTile]}>
               <AppPressable
                 label={t('media.open', {
                   context: item.type,
@@ -53,7 +54,10 @@ export default function DraftMediaList({ media, onRemove }) {
                 })}
                 onPress={() => setViewerIndex(index)}
               >
-                <MediaThumbnail item={item} style={styles.thumbnail} />
+                <MediaThumbnail
+                  item={item}
+                  style={[styles.thumbnail, isSingle && styles.onlyThumbnail]}
+                />
               </AppPressable>
               {renderRemoveButton(item, { variant: 'overlay', style: styles.removeButton })}
             </View>
@@ -84,6 +88,8 @@ const styles = StyleSheet.create({
   tile: { width: '50%', padding: SPACING.xs },
   onlyTile: { width: '100%' },
   thumbnail: { aspectRatio: 4 / 3, borderRadius: CORNER_RADII.tile },
+  // Leaves room for the title and the story on the first screen.
+  onlyThumbnail: { aspectRatio: 16 / 9 },
   removeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   recording: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   player: { flex: 1 },

@@ -1,15 +1,18 @@
 import { filterMediaForKind } from '@minnebo/domain/memory.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { usePalette } from '../../hooks/usePalette.js';
 import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
-import ChipGroup from '../common/ChipGroup.js';
-import { KIND_ICONS } from '../memory/kindIcons.js';
+import { CORNER_RADII } from '../../utils/theme.js';
+import KindOption from './KindOption.js';
 
 const SELECTABLE_KINDS = ['photo', 'video', 'voice', 'text', 'quote', 'occasion'];
 
 export default function KindSelector({ child, editor, isLocked }) {
   const { t } = useTranslation();
+  const palette = usePalette();
   const requireFeature = useFeatureGate(child);
   const { memory, initialMemory } = editor.draft;
 
@@ -37,15 +40,23 @@ export default function KindSelector({ child, editor, isLocked }) {
   }
 
   return (
-    <ChipGroup
-      label={t('composer.kindLabel')}
-      options={SELECTABLE_KINDS.map((value) => ({
-        value,
-        icon: KIND_ICONS[value],
-        label: t(`memory.kinds.${value}`),
-      }))}
-      value={memory.kind}
-      onChange={selectKind}
-    />
+    <View
+      role="radiogroup"
+      aria-label={t('composer.kindLabel')}
+      style={[styles.row, { backgroundColor: palette.surface }]}
+    >
+      {SELECTABLE_KINDS.map((kind) => (
+        <KindOption
+          key={kind}
+          kind={kind}
+          isSelected={kind === memory.kind}
+          onPress={() => selectKind(kind)}
+        />
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: CORNER_RADII.input },
+});

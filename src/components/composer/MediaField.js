@@ -1,4 +1,3 @@
-import { listAddableMediaTypes } from '@minnebo/domain/memory.js';
 import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { useTranslation } from 'react-i18next';
 import Field from '../common/Field.js';
@@ -6,7 +5,8 @@ import Notice from '../common/Notice.js';
 import ProgressPanel from '../common/ProgressPanel.js';
 import VideoLocationNotice from '../media/VideoLocationNotice.js';
 import DraftMediaList from './DraftMediaList.js';
-import MediaSourceButtons from './MediaSourceButtons.js';
+import EmptyMediaArea from './EmptyMediaArea.js';
+import { listMediaSources } from './mediaSources.js';
 import VideoRecorder from './VideoRecorder.js';
 import VoiceRecorder from './VoiceRecorder.js';
 
@@ -14,23 +14,26 @@ export default function MediaField({ child, editor, draftMedia }) {
   const { t } = useTranslation();
   const { memory } = editor.draft;
   const { pendingMutation, recorderType, closeRecorder } = draftMedia;
-  const addableTypes = listAddableMediaTypes(memory);
-  if (addableTypes.length === 0 && memory.media.length === 0) return null;
+  const [mainSource] = listMediaSources(memory, draftMedia);
+  if (!mainSource && memory.media.length === 0) return null;
 
+  // The footer starts a recording or a pick at any scroll position, so `isExpanded` reveals it.
   function renderInput() {
-    if (recorderType === 'audio') return <VoiceRecorder onFinish={closeRecorder} />;
-    if (pendingMutation) {
-      return <ProgressPanel label={t('composer.addingMedia')} mutation={pendingMutation} />;
+    if (recorderType === 'audio') {
+      return (
+        <Field isExpanded>
+          <VoiceRecorder onFinish={closeRecorder} />
+        </Field>
+      );
     }
-    return (
-      addableTypes.length > 0 && (
-        <MediaSourceButtons
-          types={addableTypes}
-          isCompact={memory.media.length > 0}
-          draftMedia={draftMedia}
-        />
-      )
-    );
+    if (pendingMutation) {
+      return (
+        <Field isExpanded>
+          <ProgressPanel label={t('composer.addingMedia')} mutation={pendingMutation} />
+        </Field>
+      );
+    }
+    return memory.media.length === 0 && <EmptyMediaArea source={mainSource} />;
   }
 
   return (

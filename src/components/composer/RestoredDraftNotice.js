@@ -1,10 +1,23 @@
 import { useTranslation } from 'react-i18next';
+import { replaceComposer } from '../../utils/navigation.js';
 import Notice from '../common/Notice.js';
 
-export default function RestoredDraftNotice({ draft }) {
+export default function RestoredDraftNotice({ editor: { draft, deferDraft } }) {
   const { t } = useTranslation();
-  const message = t(getMessageKey(draft), { date: draft.initialMemory.date });
-  return <Notice icon="time-outline" message={message} />;
+  const canStartNew = draft.isNew && draft.memory.kind !== 'milestone';
+
+  function startNewMemory() {
+    deferDraft();
+    replaceComposer({ childId: draft.childId, isBlank: true });
+  }
+
+  return (
+    <Notice
+      icon="time-outline"
+      message={t(getMessageKey(draft), { date: draft.initialMemory.date })}
+      action={canStartNew && { label: t('composer.startNew'), onPress: startNewMemory }}
+    />
+  );
 }
 
 function getMessageKey({ isNew, predatesSharing, memory }) {

@@ -4,17 +4,11 @@ import { SPACING } from '../../utils/theme.js';
 import AppList from '../common/AppList.js';
 import AppText from '../common/AppText.js';
 import MemoryCard from './MemoryCard.js';
+import { listSectionRows } from './sectionRows.js';
 
 /** Cards under headings. A section is `{ title, memories }` with a unique title. Takes `FlatList` props. */
 export default function MemoryList({ sections, birthDate, ...listProps }) {
-  const rows = useMemo(
-    () =>
-      sections.flatMap(({ title, memories }) => [
-        { id: title, kind: 'heading', title },
-        ...memories,
-      ]),
-    [sections],
-  );
+  const rows = useMemo(() => listSectionRows(sections), [sections]);
   const renderRow = useCallback(
     ({ item }) => (
       <View style={styles.row}>

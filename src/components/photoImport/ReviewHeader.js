@@ -5,7 +5,7 @@ import { SPACING } from '../../utils/theme.js';
 import ListSection from '../common/ListSection.js';
 import Notice from '../common/Notice.js';
 import SwitchRow from '../common/SwitchRow.js';
-import PrivateSwitch from '../composer/PrivateSwitch.js';
+import PrivateSwitch from './PrivateSwitch.js';
 
 /** The choices and notices that apply to the whole pick. */
 export default function ReviewHeader({ child, review, onChooseDate }) {

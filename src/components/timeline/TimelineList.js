@@ -2,13 +2,16 @@ import { useScrollToTop } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useScrollToMemory } from '../../hooks/useScrollToMemory.js';
 import { usePullToRefresh } from '../../hooks/useSync.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
 import { useTimelineQuery } from '../../hooks/useTimelineQuery.js';
+import { clearTargetMemory } from '../../store/timelineQuery.js';
 import { groupByKey } from '../../utils/collections.js';
 import { FLOATING_BUTTON_INSET } from '../../utils/theme.js';
 import QueryView from '../common/QueryView.js';
 import MemoryList from '../memory/MemoryList.js';
+import { listSectionRows } from '../memory/sectionRows.js';
 import EmptyTimeline from './EmptyTimeline.js';
 import TimelineListHeader from './TimelineListHeader.js';
 
@@ -27,6 +30,16 @@ export default function TimelineList({ child }) {
   const sections = useMemo(() => listMonthSections(t, data?.pages ?? []), [t, data]);
   // Placeholder data is the previous query's result, so it does not prove that this one is empty.
   const isEmpty = sections.length === 0 && !isPlaceholderData;
+  const scrollProps = useScrollToMemory(listRef, {
+    childId: child.id,
+    pages: isPlaceholderData ? undefined : data?.pages,
+    findRowIndex: (memoryId) => listSectionRows(sections).findIndex(({ id }) => id === memoryId),
+  });
+
+  function handleDragStart() {
+    Keyboard.dismiss();
+    clearTargetMemory();
+  }
 
   return (
     <MemoryList
@@ -39,7 +52,7 @@ export default function TimelineList({ child }) {
       onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
+      onScrollBeginDrag={handleDragStart}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<TimelineListHeader child={child} />}
       ListFooterComponent={
@@ -47,6 +60,7 @@ export default function TimelineList({ child }) {
           {() => isEmpty && <EmptyTimeline child={child} query={query} />}
         </QueryView>
       }
+      {...scrollProps}
       {...refreshProps}
     />
   );

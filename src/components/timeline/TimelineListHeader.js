@@ -4,6 +4,7 @@ import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timeline
 import { SPACING } from '../../utils/theme.js';
 import SyncBanner from '../account/SyncBanner.js';
 import BackupReminder from '../backup/BackupReminder.js';
+import Button from '../common/Button.js';
 import ChipGroup from '../common/ChipGroup.js';
 import VideoLocationBanner from '../media/VideoLocationBanner.js';
 import OnThisDayCard from '../onThisDay/OnThisDayCard.js';
@@ -15,8 +16,8 @@ const FILTERS = ['all', 'photos', 'quotes', 'voice', 'milestones'];
 export default function TimelineListHeader({ child }) {
   const { t } = useTranslation();
   const query = useTimelineQueryStore();
-  // A search or a year shows its results first. A chip hides nothing, so the chips do not move.
-  const hasPrompts = query.searchText === null && query.ageInYears === null;
+  // A search or a date range shows its results first. A chip hides nothing, so the chips stay put.
+  const hasPrompts = query.searchText === null && query.ageInYears === null && !query.endDate;
   const hasPremium = child.plan === 'premium';
 
   return (
@@ -34,6 +35,15 @@ export default function TimelineListHeader({ child }) {
         value={query.filter}
         onChange={(filter) => updateTimelineQuery({ filter })}
       />
+      {query.endDate && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon="arrow-up"
+          label={t('timeline.showNewer')}
+          onPress={() => updateTimelineQuery({ endDate: null })}
+        />
+      )}
     </View>
   );
 }

@@ -66,18 +66,10 @@ async function moveDrafts(database, childId, mapId) {
 }
 
 function mapDraft(draft, mapId) {
-  const { childId, memoryId, milestoneId } = draft.target;
   return {
     ...draft,
-    // The draft of a milestone joins the IDs of the child and the milestone.
-    id: draft.id.split(':').map(mapId).join(':'),
+    id: mapId(draft.id),
     childId: mapId(draft.childId),
-    target: {
-      ...draft.target,
-      childId: mapId(childId),
-      memoryId: mapId(memoryId),
-      milestoneId: mapId(milestoneId),
-    },
     initialMemory: mapRow('memory', draft.initialMemory, mapId),
     memory: mapRow('memory', draft.memory, mapId),
   };

@@ -64,6 +64,40 @@ test('saves an occasion with a photo and a video', async () => {
   ]);
 });
 
+test.each([
+  ['video', 'Photo', [createVideoAsset]],
+  ['photo', 'Video', [createPhotoAsset]],
+  ['occasion', 'Photo', [createPhotoAsset, createVideoAsset]],
+])('sets the kind %s from a library pick under %s', async (kind, kindLabel, assetFactories) => {
+  const { device, child } = await openComposerOnNewDevice(kindLabel, { plan: 'premium' });
+  const assets = assetFactories.map((createAsset) => createAsset(device));
+
+  await pickFromLibrary(device, assets);
+  await screen.findAllByRole('button', { name: /^Remove/ });
+  await submitComposer();
+
+  expect(await listSavedMemories(device, child)).toMatchObject([{ kind }]);
+});
+
+test('returns to the kind photo when the video of a mixed pick is removed', async () => {
+  const { device } = await openComposerOnNewDevice('Photo', { plan: 'premium' });
+  await pickFromLibrary(device, [createPhotoAsset(device), createVideoAsset(device)]);
+
+  await pressButton('Remove video');
+  await pressButton('Remove');
+
+  expect(await screen.findByRole('radio', { name: 'Photo', checked: true })).toBeOnTheScreen();
+});
+
+test('opens the library from the dashed area', async () => {
+  const { device } = await openComposerOnNewDevice('Photo');
+  device.adapters.mediaPicker.queueAssets([createPhotoAsset(device)]);
+
+  await pressButton('Add a photo or video');
+
+  expect(await screen.findByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
+});
+
 test('opens the Premium sheet for an occasion on the free plan', async () => {
   await openComposerOnNewDevice('Occasion', { plan: 'free' });
 

@@ -2,12 +2,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { commitDraft, openDraft, saveDraft } from '../../../src/services/drafts.js';
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
-import { listSavedMemories, openComposer } from '../../support/composer.js';
+import {
+  listSavedMemories,
+  openComposer,
+  recordVideo,
+  submitComposer,
+} from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { setMembership } from '../../support/membership.js';
 import { renderApp } from '../../support/renderApp.js';
 import { listStoredFiles } from '../../support/storage.js';
+import { typeText } from '../../support/userActions.js';
 
 let device;
 let child;
@@ -39,6 +45,29 @@ describe('the draft of a new memory', () => {
     await openComposer(device);
 
     expect(screen.getByText('This is your unsaved draft from June 17, 2026.')).toBeOnTheScreen();
+  });
+
+  test('takes the date of today once its content is erased', async () => {
+    device.adapters.clock.setNow('2026-07-06T12:00');
+    await openComposer(device, 'Text');
+
+    await typeText('Story', '');
+    await typeText('Story', 'Something else');
+    await submitComposer();
+
+    expect(await listSavedMemories(device, child)).toMatchObject([{ date: '2026-07-06' }]);
+  });
+
+  test('takes the date of a video that is recorded before the text is erased', async () => {
+    device.adapters.clock.setNow('2026-07-06T12:00');
+    await openComposer(device, 'Video');
+
+    await recordVideo(device);
+    await screen.findByRole('button', { name: 'Remove video' });
+    await typeText('Story', '');
+    await submitComposer();
+
+    expect(await listSavedMemories(device, child)).toMatchObject([{ date: '2026-07-06' }]);
   });
 
   test('is private if it was begun before the child was shared', async () => {

@@ -5,7 +5,9 @@ import {
   pickFromLibrary,
   submitComposer,
 } from '../../support/composer.js';
-import { createPhotoAsset } from '../../support/fixtures.js';
+import { createDeviceWithChild } from '../../support/device.js';
+import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
 import { chooseDate, pressButton, typeText } from '../../support/userActions.js';
 
 function pickPhotoTakenAt(device, dateTimeOriginal) {
@@ -80,6 +82,17 @@ test('updates a suggested title when the date changes', async () => {
   await chooseDate('Date', '2026-01-05');
 
   expect(await screen.findByDisplayValue('Moment on January 5, 2026')).toBeOnTheScreen();
+});
+
+test('keeps a cleared title empty when a later edit changes the date', async () => {
+  const { device, child } = await createDeviceWithChild();
+  const memory = await addMemory(device, child, { kind: 'photo', title: '' });
+  await renderApp(device, { initialUrl: `/memory/form?memoryId=${memory.id}` });
+
+  await chooseDate('Date', '2026-01-05');
+  await submitComposer();
+
+  expect(await listSavedMemories(device, child)).toMatchObject([{ title: '', date: '2026-01-05' }]);
 });
 
 describe('while the text model has not answered', () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { listChildren } from '../../../src/services/children.js';
+import { deleteMemory } from '../../../src/services/memories.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -76,6 +77,52 @@ test('rejects a birth date after the earliest memory', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText(/after the earliest memory, April 1, 2025/)).toBeOnTheScreen();
+});
+
+test('says that the memory before a birth date is in Recently deleted', async () => {
+  const { device, child } = await openChildForm();
+  const memory = await addMemory(device, child, { date: '2025-04-01' });
+  await deleteMemory(device.context, memory.id);
+
+  await chooseDate('Birth date', '2025-04-02');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/April 1, 2025 is in Recently deleted/)).toBeOnTheScreen();
+});
+
+describe('an empty birth date field', () => {
+  beforeEach(async () => {
+    await renderApp(await createDevice());
+    await pressButton('Birth date, Choose a date');
+  });
+
+  test('stays empty when it is opened and closed', async () => {
+    await pressButton(/^Birth date, /);
+
+    expect(screen.getByRole('button', { name: 'Birth date, Choose a date' })).toBeOnTheScreen();
+  });
+
+  test('can take the date that its calendar opens on', async () => {
+    await pressButton('Use June 17, 2026');
+
+    expect(screen.getByRole('button', { name: 'Birth date, June 17, 2026' })).toBeOnTheScreen();
+  });
+});
+
+test('opens the Timeline after a child with unsaved changes is deleted', async () => {
+  const device = await createDevice({ plan: 'premium' });
+  await addChild(device, { name: 'Elias' });
+  await addChild(device);
+  await renderApp(device, { initialUrl: '/settings' });
+  await pressButton(/^Mira, Born/);
+  await typeText('Child’s name', 'Mira Li');
+
+  await pressButton(/^Delete Mira/);
+  await typeText('Type “Mira” to confirm', 'Mira');
+  await pressButton('Delete permanently');
+
+  expect(await screen.findByRole('button', { name: 'Elias, switch child' })).toBeOnTheScreen();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
 
 test('asks before unsaved changes are discarded', async () => {

@@ -16,6 +16,7 @@ export default {
     loading: 'Loading',
     premium: 'Premium',
     chooseDate: 'Choose a date',
+    useDate: 'Use {{date, longDate}}',
     loadFailed: 'This could not be loaded',
     unavailable: 'Not available',
     goToTimeline: 'Go to the Timeline',

@@ -21,6 +21,8 @@ export default {
     date_before_birth: 'The date cannot be before the birth date, {{birthDate, longDate}}.',
     birth_date_after_memory:
       'The birth date cannot be after the earliest memory, {{date, longDate}}.',
+    birth_date_after_memory_deleted:
+      'A memory from {{date, longDate}} is in Recently deleted, under Settings. Delete it there for good, or restore it and change its date.',
     media_required_photo: 'Add a photo, or choose Text to save only words.',
     media_required_video: 'Add a video first.',
     media_required_voice: 'Make a recording first.',

@@ -2,6 +2,7 @@ export default {
   timeline: {
     addMemory: 'Add memory',
     importPhotos: 'Import photos',
+    showNewer: 'Show newer memories',
     showAll: 'Show all memories',
     filterLabel: 'Filter',
     filters: {

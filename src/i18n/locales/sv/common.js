@@ -16,6 +16,7 @@ export default {
     loading: 'Laddar',
     premium: 'Premium',
     chooseDate: 'Välj datum',
+    useDate: 'Välj {{date, longDate}}',
     loadFailed: 'Det här gick inte att ladda',
     unavailable: 'Inte tillgängligt',
     goToTimeline: 'Gå till tidslinjen',

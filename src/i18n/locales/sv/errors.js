@@ -22,6 +22,8 @@ export default {
     date_before_birth: 'Datumet kan inte ligga före födelsedatumet, {{birthDate, longDate}}.',
     birth_date_after_memory:
       'Födelsedatumet kan inte ligga efter det tidigaste minnet, {{date, longDate}}.',
+    birth_date_after_memory_deleted:
+      'Ett minne från den {{date, longDate}} ligger i Senast raderade under Inställningar. Radera det permanent där, eller återställ det och ändra datumet.',
     media_required_photo: 'Lägg till ett foto, eller välj Text för att bara spara ord.',
     media_required_video: 'Lägg till en video först.',
     media_required_voice: 'Gör en inspelning först.',

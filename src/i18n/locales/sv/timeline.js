@@ -2,6 +2,7 @@ export default {
   timeline: {
     addMemory: 'Lägg till minne',
     importPhotos: 'Importera foton',
+    showNewer: 'Visa nyare minnen',
     showAll: 'Visa alla minnen',
     filterLabel: 'Filter',
     filters: {

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette.js';
+import { SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import AppText from '../common/AppText.js';
+import Icon from '../common/Icon.js';
+
+const COLORS = {
+  readOnly: { background: 'surface', caption: 'textMuted', value: 'text' },
+  pressable: { background: 'surface', caption: 'textMuted', value: 'accent' },
+  highlighted: { background: 'accent', caption: 'onAccent', value: 'onAccent' },
+};
+
+/** One value of `SummaryBar`. With `onPress` it is a control, and takes `AppPressable` props. */
+export default function SummaryCell({
+  icon,
+  caption,
+  value,
+  label = `${caption}, ${value}`,
+  isHighlighted = false,
+  style,
+  onPress,
+  ...pressableProps
+}) {
+  const palette = usePalette();
+  const restingColors = onPress ? COLORS.pressable : COLORS.readOnly;
+  const colors = isHighlighted ? COLORS.highlighted : restingColors;
+  const cellStyle = [styles.cell, { backgroundColor: palette[colors.background] }, style];
+
+  const content = (
+    <>
+      <View style={styles.captionRow}>
+        <Icon name={icon} size={12} color={colors.caption} />
+        <AppText variant="caption" color={colors.caption}>
+          {caption}
+        </AppText>
+      </View>
+      <AppText
+        variant="small"
+        weight="semiBold"
+        color={colors.value}
+        align="center"
+        numberOfLines={1}
+      >
+        {value}
+      </AppText>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible aria-label={label} style={cellStyle}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <AppPressable label={label} style={cellStyle} onPress={onPress} {...pressableProps}>
+      {content}
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, justifyContent: 'center', padding: 6 },
+  captionRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+});

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+import { openComposer, submitComposer } from '../../support/composer.js';
+import { createDeviceWithChild } from '../../support/device.js';
+import { addDailyMemories } from '../../support/timeline.js';
+import { chooseDate, pressButton, typeText } from '../../support/userActions.js';
+
+describe('after saving a memory that is older than the loaded pages', () => {
+  beforeEach(async () => {
+    const { device, child } = await createDeviceWithChild();
+    await addDailyMemories(device, child, 31);
+    await openComposer(device, 'Text');
+    await typeText('Story', 'The first night at home.');
+    await chooseDate('Date', '2025-03-16');
+    await submitComposer();
+  });
+
+  test('the Timeline starts at that memory', async () => {
+    expect(await screen.findByText('The first night at home.')).toBeOnTheScreen();
+  });
+
+  test('a button returns to the newest memories', async () => {
+    await screen.findByText('The first night at home.');
+
+    await pressButton('Show newer memories');
+
+    expect(await screen.findByText('Memory 1')).toBeOnTheScreen();
+  });
+});
