@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { getSharedPartition } from '../../server/src/repositories/partitions.js';
 import { saveRecord } from '../../server/src/repositories/records.js';
-import { startTestServer } from '../support/server.js';
+import { loadReleasedServerData } from '../support/releasedFixtures.js';
+import { startServerForTest, startTestServer } from '../support/server.js';
 import { createOwner, getChangeOutcome } from '../support/serverClient.js';
 import { buildChange, buildChild, buildMemory, buildRecap } from '../support/serverFixtures.js';
 
@@ -106,4 +107,15 @@ test('a move reads no recap that does not list the memory', async () => {
   const result = await owner.pushChange(null, buildChange('move', memory, { isPrivate: true }));
 
   assert.equal(getChangeOutcome(result), 'applied');
+});
+
+test('an upgrade counts the stored records exactly as their deletion frees them', async (testContext) => {
+  const releasedServer = await startServerForTest(testContext);
+  await loadReleasedServerData(releasedServer);
+  const { getStatement, runTransaction } = releasedServer.getDatabase();
+
+  await runTransaction(() => getStatement('DELETE FROM shared_records').run());
+
+  const sql = 'SELECT DISTINCT record_bytes FROM shared_partitions';
+  assert.deepEqual(getStatement(sql).pluck().all(), [0]);
 });

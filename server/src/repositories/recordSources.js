@@ -6,9 +6,11 @@ export function insertRecordSources(database, childId, recordId, sourceIds) {
 }
 
 export function deleteRecordSources(database, childId, recordId, sourceIds) {
-  const sql =
-    'DELETE FROM shared_record_sources WHERE partition_id = ? AND source_id = ? AND record_id = ?';
-  for (const sourceId of sourceIds) database.getStatement(sql).run(childId, sourceId, recordId);
+  if (sourceIds.length === 0) return;
+  const sql = `
+    DELETE FROM shared_record_sources
+    WHERE partition_id = ? AND source_id IN (SELECT value FROM json_each(?)) AND record_id = ?`;
+  database.getStatement(sql).run(childId, JSON.stringify(sourceIds), recordId);
 }
 
 /** Lists the IDs of the shared records that have `sourceId` as a source. */
