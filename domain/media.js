@@ -19,6 +19,10 @@ export function getFileExtension(contentType) {
   return FILE_EXTENSIONS[contentType] ?? 'mp4';
 }
 
+export function isVideoContentType(contentType) {
+  return contentType.startsWith('video/');
+}
+
 export function filterMediaByType(media, type) {
   return media.filter((item) => item.type === type);
 }
@@ -32,4 +36,13 @@ export function filterVisualMedia(media) {
 export function listRemoteKeys(data) {
   const remoteKeys = (data?.media ?? []).flatMap((item) => [item.remoteKey, item.thumbnailKey]);
   return [...new Set(remoteKeys)].filter((remoteKey) => remoteKey !== null);
+}
+
+/** Maps each remote key of a record's `data` to its checksum, if the record has one. */
+export function getChecksumsByKey(data) {
+  const entries = (data?.media ?? []).flatMap((item) => [
+    [item.remoteKey, item.checksum],
+    [item.thumbnailKey, item.thumbnailChecksum],
+  ]);
+  return Object.fromEntries(entries);
 }

@@ -98,6 +98,11 @@ export const mediaUrlRequestSchema = z.object({
   remoteKeys: z.array(z.unknown()).max(MAX_MEDIA_URL_COUNT).pipe(z.array(idSchema)),
 });
 
+export const mediaVerificationSchema = z.object({
+  childId: idSchema.nullish(),
+  remoteKey: idSchema,
+});
+
 export const idParameterSchema = z.object({ id: idSchema });
 export const childReferenceSchema = z.object({ childId: idSchema });
 export const inviteRequestSchema = z.object({

@@ -41,5 +41,10 @@ export default defineRecordType({
 });
 
 function mergeChild(versions) {
-  return { ...mergeFields(versions), media: mergeSelection(versions, 'media') };
+  return { ...mergeFields(versions), media: mergeSelection(versions, 'media', getAvatarId) };
+}
+
+/** An avatar that has only gained its checksums is not a new one. */
+function getAvatarId(child) {
+  return child.media[0]?.id;
 }

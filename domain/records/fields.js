@@ -19,6 +19,8 @@ const MAX_DURATION_SEC = {
 
 export const idSchema = z.uuid().lowercase();
 export const contentTypeSchema = z.string().regex(/^(image\/jpeg|(video|audio)\/[\w.+-]{1,64})$/);
+/** The MD5 of a stored file, after cleaning. */
+export const checksumSchema = z.string().regex(/^[\da-f]{32}$/);
 export const timestampSchema = z.iso.datetime();
 export const titleSchema = z.string().max(MAX_TITLE_LENGTH);
 export const bodySchema = z.string().max(MAX_BODY_LENGTH);
@@ -37,6 +39,8 @@ export const mediaItemSchema = z
     durationSec: z.number().min(0).nullable(),
     // MD5 of the picked file, which lets an import skip a photo that the journal already has.
     sourceHash: z.string().max(64).nullish(),
+    checksum: defineOptionalField(checksumSchema),
+    thumbnailChecksum: defineOptionalField(checksumSchema),
   })
   .refine((item) => (item.durationSec ?? 0) <= MAX_DURATION_SEC[item.type], {
     path: ['durationSec'],

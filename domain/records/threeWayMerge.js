@@ -26,10 +26,11 @@ export function mergeFields(versions) {
 }
 
 /** When both sides changed a choice of photos, a choice wins over an empty one. */
-export function mergeSelection(versions, field) {
-  const isConflict = isChangedOnBothSides(versions, createFieldSerializer(field));
+export function mergeSelection(versions, field, getValue = createFieldSerializer(field)) {
+  const isConflict = isChangedOnBothSides(versions, getValue);
   const isRemoteEmpty = !versions.remote[field]?.length;
-  return isConflict && isRemoteEmpty ? versions.local[field] : mergeField(versions, field);
+  const side = isConflict && isRemoteEmpty ? versions.local : selectChangedSide(versions, getValue);
+  return side[field];
 }
 
 /** Merges a text that is generated until `editedField` is true. `sources` are the kept sides. */

@@ -24,7 +24,7 @@ export async function openVideoFile(files, path) {
 export async function cleanStoredVideo(files, { path, temporaryPath }) {
   const original = await openVideoFile(files, path);
   if (original.size !== null) {
-    const status = await readStatus(original);
+    const status = await readVideoStatus(original);
     if (status !== 'unclean') return status;
     await writeCleanCopy(files, original, { path, temporaryPath });
   } else if ((await files.getFileSize(temporaryPath)) === null) {
@@ -35,7 +35,8 @@ export async function cleanStoredVideo(files, { path, temporaryPath }) {
   return 'cleaned';
 }
 
-async function readStatus(file) {
+/** Returns `already_clean`, `unclean` or `unsupported`. */
+export async function readVideoStatus(file) {
   try {
     return (await isVideoClean(file)) ? 'already_clean' : 'unclean';
   } catch (error) {

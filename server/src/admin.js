@@ -1,14 +1,28 @@
-import { getDataDirectory, resolveOperatorPath } from './config.js';
+import { getDataDirectory, getDirectories, resolveOperatorPath } from './config.js';
 import { vacuumDatabases, withDatabase } from './repositories/database.js';
 import { iterateReports } from './repositories/reports.js';
 import { createBackup, restoreBackup } from './services/backups.js';
 import { grantPremium } from './services/entitlements.js';
+import { verifyAllFiles } from './services/media/verification.js';
 import { closeReport, exportReport, formatReportLine } from './services/reportReview.js';
 
 const dataDirectory = getDataDirectory(process.env);
 
 function resolvePath(typedPath) {
   return resolveOperatorPath(process.env, typedPath);
+}
+
+/** Prints each file that is not intact, and exits with 1 if any needs repair. */
+async function verifyMedia(database) {
+  const counts = { intact: 0, missing: 0, damaged: 0, uncleanable: 0 };
+  const config = getDirectories(process.env);
+  for await (const { path, status } of verifyAllFiles({ database, config })) {
+    counts[status] += 1;
+    if (status !== 'intact') console.log(`${status} ${path}`);
+  }
+  const totals = Object.entries(counts).map(([status, count]) => `${count} ${status}`);
+  console.log(`Files: ${totals.join(', ')}.`);
+  if (counts.missing + counts.damaged > 0) process.exitCode = 1;
 }
 
 const COMMANDS = [
@@ -63,6 +77,11 @@ const COMMANDS = [
       await restoreBackup(dataDirectory, resolvePath(directory));
       console.log(`Restored ${dataDirectory} from ${directory}.`);
     },
+  },
+  {
+    name: 'verify-media',
+    parameters: [],
+    runCommand: () => withDatabase(dataDirectory, verifyMedia),
   },
   {
     name: 'vacuum-databases',

@@ -13,6 +13,7 @@ import { registerMediaRoutes } from './routes/media.js';
 import { registerSyncRoutes } from './routes/sync.js';
 import { registerUploadRoutes } from './routes/uploads.js';
 import { createCleanupJob } from './services/cleanup.js';
+import { createChecksumJob } from './services/media/checksumBackfill.js';
 import { createFileDeletionJob } from './services/media/deletionQueue.js';
 import { createReceiptVerifiers } from './stores/index.js';
 
@@ -43,7 +44,11 @@ export async function buildServer({
   });
   const context = await openContext({ config, receiptVerifiers, getNow, log: server.log });
   createReportDeletionTriggers(context.database);
-  const jobs = [createCleanupJob(context), createFileDeletionJob(context)];
+  const jobs = [
+    createCleanupJob(context),
+    createFileDeletionJob(context),
+    createChecksumJob(context),
+  ];
 
   server.decorate('context', context);
   server.decorateReply('errorCode', null);

@@ -70,7 +70,7 @@ test('omits keys that are unknown, unreferenced or in another partition', async 
 
   const body = await owner.fetchBody('POST', '/media/urls', { childId, remoteKeys });
 
-  assert.deepEqual(body, { urls: {} });
+  assert.deepEqual(body, { urls: {}, files: {} });
 });
 
 test("omits another account's private file", async () => {

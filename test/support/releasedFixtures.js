@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { calculateHash } from './fileDamage.js';
 
 // Relative to the repository root, because Jest lacks import.meta and node:test lacks __dirname.
 const FIXTURE_DIRECTORY = path.resolve('test/fixtures/released-1.0.0');
@@ -42,8 +42,4 @@ export function addMediaHashes(item, originalBytes, thumbnailBytes) {
 
 export function sortById(records) {
   return [...records].sort((first, second) => first.id.localeCompare(second.id));
-}
-
-function calculateHash(bytes) {
-  return createHash('md5').update(bytes).digest('hex');
 }

@@ -68,14 +68,17 @@ export function createClient(url, { token, account } = {}) {
   function putMedia(
     childId,
     remoteKey,
-    { body = PHOTO_CONTENT, contentType = 'image/jpeg', range } = {},
+    { body = PHOTO_CONTENT, contentType = 'image/jpeg', range, checksum } = {},
   ) {
-    const query = childId ? `?childId=${childId}` : '';
+    const query = new URLSearchParams({
+      ...(childId && { childId }),
+      ...(checksum && { checksum }),
+    });
     const headers = {
       'Content-Type': contentType,
       ...(range && { 'Content-Range': `bytes ${range}` }),
     };
-    return sendRequest(`${url}/media/${remoteKey}${query}`, {
+    return sendRequest(`${url}/media/${remoteKey}?${query}`, {
       method: 'PUT',
       token,
       body,

@@ -66,3 +66,12 @@ export async function startUpload(server, { client, childId, remoteKey, headers,
   await waitUntil(() => countCopies() > copyCount);
   return request;
 }
+
+/** Returns the absolute path of the file that the server has for `remoteKey`. */
+export function getServerFilePath(server, remoteKey) {
+  const sql = `
+    SELECT path FROM shared_media WHERE remote_key = :remoteKey
+    UNION SELECT path FROM private_media WHERE remote_key = :remoteKey`;
+  const row = server.getDatabase().getStatement(sql).get({ remoteKey });
+  return path.join(server.dataDirectory, 'media', row.path);
+}

@@ -42,3 +42,11 @@ export async function startServerProcess(env) {
 
   return { url, logMessages, stopProcess };
 }
+
+/** Returns the `stdout` of `verify-media`, and its exit `code` unless that is 0. */
+export function runVerifyMedia(server) {
+  return runAdminCommand(server.dataDirectory, ['verify-media']).catch((error) => {
+    if (error.stderr) throw error;
+    return error;
+  });
+}

@@ -6,6 +6,7 @@ import recordLayer from './005-record-layer.js';
 import mediaStore from './006-media-store.js';
 import mediaMarker from './007-media-marker.js';
 import storageBounds from './008-storage-bounds.js';
+import mediaChecksums from './009-media-checksums.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -18,4 +19,5 @@ export const MIGRATIONS = [
   mediaStore,
   mediaMarker,
   storageBounds,
+  mediaChecksums,
 ];

@@ -1,3 +1,8 @@
+const FROM_REFERENCING_RECORDS = `
+  FROM {scope}_media_references AS reference
+  JOIN {scope}_records AS record ON id = record_id AND record.partition_id = reference.partition_id
+  WHERE reference.partition_id = ? AND remote_key = ?`;
+
 export function insertMediaReference(database, partition, { remoteKey, recordId, isMissing }) {
   const sql = `
     INSERT INTO {scope}_media_references (partition_id, remote_key, record_id, is_missing)
@@ -22,12 +27,14 @@ export function setMediaMissing(database, partition, remoteKey, isMissing) {
 
 /** Returns the `type` and `authorId` of each record that references the file. */
 export function listReferencingRecords(database, partition, remoteKey) {
-  const sql = `
-    SELECT type, author_id AS authorId
-    FROM {scope}_media_references AS reference
-    JOIN {scope}_records AS record ON id = record_id AND record.partition_id = reference.partition_id
-    WHERE reference.partition_id = ? AND remote_key = ?`;
+  const sql = `SELECT type, author_id AS authorId ${FROM_REFERENCING_RECORDS}`;
   return database.getScopedStatement(partition.scope, sql).all(partition.id, remoteKey);
+}
+
+export function listReferencingData(database, partition, remoteKey) {
+  const sql = `SELECT data ${FROM_REFERENCING_RECORDS}`;
+  const rows = database.getScopedStatement(partition.scope, sql).all(partition.id, remoteKey);
+  return rows.map((row) => JSON.parse(row.data));
 }
 
 /** Lists the references without a file in the partitions that the account can read. */

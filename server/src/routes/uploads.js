@@ -1,11 +1,15 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { contentTypeSchema, idSchema } from '@minnebo/domain/records/fields.js';
+import { checksumSchema, contentTypeSchema, idSchema } from '@minnebo/domain/records/fields.js';
 import { z } from 'zod';
 import { uploadMedia } from '../services/media/uploads.js';
 import { parseInput } from '../utils/parseInput.js';
 
 const CONTENT_RANGE_PATTERN = /^bytes (\d+)-(\d+)\/(\d+)$/;
-const targetSchema = z.object({ remoteKey: idSchema, childId: idSchema.optional() });
+const targetSchema = z.object({
+  remoteKey: idSchema,
+  childId: idSchema.optional(),
+  checksum: checksumSchema.optional(),
+});
 
 export async function registerUploadRoutes(server) {
   // Within this plugin, Fastify leaves the body unread, so that the route can stream it to disk.

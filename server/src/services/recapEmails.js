@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { AppError } from '@minnebo/domain/errors.js';
 import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
@@ -71,7 +72,8 @@ function listThumbnailPaths({ database, config }, partition, memoryIds) {
   const otherRows = rowsByMemory.flatMap((rows) => rows.slice(1));
   return [...sampleEvenly(firstRows, MAX_THUMBNAIL_COUNT), ...otherRows]
     .slice(0, MAX_THUMBNAIL_COUNT)
-    .map((row) => resolveMediaPath(config, row.path));
+    .map((row) => resolveMediaPath(config, row.path))
+    .filter((filePath) => existsSync(filePath));
 }
 
 function isAttachable(row) {

@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { listRemoteKeys } from '@minnebo/domain/media.js';
+import { getChecksumsByKey, listRemoteKeys } from '@minnebo/domain/media.js';
 import {
   deleteMediaReference,
   insertMediaReference,
@@ -9,9 +9,11 @@ import {
   deleteMediaRow,
   findMediaRow,
   findReadableMediaRow,
+  isStoredFile,
   saveMediaRow,
 } from '../../repositories/mediaRows.js';
 import { listReadablePartitions } from '../access.js';
+import { areDifferentFiles, getKnownFile } from './knownFiles.js';
 
 // A record references the files of its own partition by remoteKey. A file enters another partition
 // as a second row with the same path, so only rows change.
@@ -34,25 +36,61 @@ export function assertMediaUploaded({ database }, partition, remoteKeys, missing
 /** Stops a member from replacing another record's file by moving in a record with its key. */
 export function assertNoFileReplaced({ database }, sourcePartition, partition, remoteKeys) {
   for (const remoteKey of remoteKeys) {
-    const storedRow = findReadableMediaRow(database, partition, remoteKey);
-    const movedRow = storedRow && findReadableMediaRow(database, sourcePartition, remoteKey);
-    if (movedRow && movedRow.totalBytes !== storedRow.totalBytes) {
-      throw new AppError('media_missing', `remoteKey ${remoteKey} belongs to another file`);
-    }
+    const storedFile = getKnownFile(database, partition, remoteKey);
+    if (!storedFile.isReferenced) continue;
+    assertSameFile(remoteKey, storedFile, getKnownFile(database, sourcePartition, remoteKey));
   }
 }
 
-/** Gives the target partition each file that it lacks and that the caller can read elsewhere. */
-export function copyReadableMedia({ database }, { accountId, partition }, remoteKeys) {
+/** Stops a record from showing other bytes than its author's, which the partition has for a key. */
+export function assertChecksumsMatch({ database }, partition, data, remoteKeys) {
+  const checksumsByKey = getChecksumsByKey(data);
+  for (const remoteKey of remoteKeys.filter((key) => checksumsByKey[key])) {
+    const checksum = checksumsByKey[remoteKey];
+    assertSameFile(remoteKey, getKnownFile(database, partition, remoteKey), { checksum });
+  }
+}
+
+/**
+ * A device and the server each hash their own copy of a file that had no checksum. Returns `data`
+ * without each such checksum that the server's copy does not confirm, so neither copy displaces the
+ * other, and the edit still applies.
+ */
+export function omitUnconfirmedChecksums({ database }, partition, data, previousData) {
+  if (!data.media || !previousData) return data;
+  const previousChecksums = getChecksumsByKey(previousData);
+  function confirmChecksum(remoteKey, checksum) {
+    const isChanged = remoteKey in previousChecksums && checksum !== previousChecksums[remoteKey];
+    if (!checksum || !isChanged) return checksum;
+    return getKnownFile(database, partition, remoteKey).checksum === checksum
+      ? checksum
+      : undefined;
+  }
+  const media = data.media.map((item) => ({
+    ...item,
+    checksum: confirmChecksum(item.remoteKey, item.checksum),
+    thumbnailChecksum: confirmChecksum(item.thumbnailKey, item.thumbnailChecksum),
+  }));
+  return { ...data, media };
+}
+
+/** Gives the target partition each file of `data` that it lacks and the caller can read elsewhere. */
+export function copyReadableMedia({ database }, { accountId, partition }, data, remoteKeys) {
   for (const remoteKey of remoteKeys) {
     if (findMediaRow(database, partition, remoteKey)?.isComplete) continue;
-    copyMediaRow(database, listReadablePartitions(database, accountId), partition, remoteKey);
+    const checksum = getChecksumsByKey(data)[remoteKey];
+    const sourceRow = listReadablePartitions(database, accountId)
+      .map((sourcePartition) => findReadableMediaRow(database, sourcePartition, remoteKey))
+      .find((row) => row && !areDifferentFiles(row, { checksum }));
+    if (sourceRow) copyMediaRow(database, partition, sourceRow);
   }
 }
 
+/** A damaged file moves too, because it is kept until its replacement is complete. */
 export function copyMedia({ database }, sourcePartition, partition, remoteKeys) {
   for (const remoteKey of remoteKeys) {
-    copyMediaRow(database, [sourcePartition], partition, remoteKey);
+    const row = findMediaRow(database, sourcePartition, remoteKey);
+    if (isStoredFile(row)) copyMediaRow(database, partition, row);
   }
 }
 
@@ -70,11 +108,16 @@ export function updateMediaReferences({ database }, partition, recordId, { previ
   }
 }
 
-function copyMediaRow(database, sourcePartitions, partition, remoteKey) {
-  const row = sourcePartitions
-    .map((sourcePartition) => findReadableMediaRow(database, sourcePartition, remoteKey))
-    .find(Boolean);
-  if (!row) return;
+/** Never displaces the file that a record of `partition` has or awaits. */
+function copyMediaRow(database, partition, row) {
+  const storedFile = getKnownFile(database, partition, row.remoteKey);
+  const isDisplacing = storedFile.isComplete || areDifferentFiles(storedFile, row);
+  if (storedFile.isReferenced && isDisplacing) return;
   saveMediaRow(database, partition, row);
-  setMediaMissing(database, partition, remoteKey, false);
+  setMediaMissing(database, partition, row.remoteKey, row.isDamaged);
+}
+
+function assertSameFile(remoteKey, file, otherFile) {
+  if (!areDifferentFiles(file, otherFile)) return;
+  throw new AppError('media_missing', `remoteKey ${remoteKey} belongs to another file`);
 }

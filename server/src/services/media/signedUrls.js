@@ -3,21 +3,25 @@ import { findReadableMediaRow } from '../../repositories/mediaRows.js';
 import { createSignature, isValidSignature } from '../../utils/signatures.js';
 import { MINUTE_MS } from '../../utils/time.js';
 import { authorizeAction } from '../access.js';
+import { backfillChecksum } from './checksumBackfill.js';
 
 const URL_LIFETIME_MS = 15 * MINUTE_MS;
 
-/** Omits each key that has no file, or that no record of the partition references. */
-export function createSignedUrls(context, accountId, { childId, remoteKeys }) {
-  const { database, getNowMs } = context;
-  const referencedKeys = database.readSnapshot(() => {
-    const { partition } = authorizeAction(database, accountId, childId, 'child.read');
-    return remoteKeys.filter((remoteKey) => findReadableMediaRow(database, partition, remoteKey));
-  });
-  const parameters = { accountId, expires: String(getNowMs() + URL_LIFETIME_MS) };
+/**
+ * Returns `{ urls, files }` by remote key, where a file is `{ checksum, bytes }`. Omits each key that
+ * has no intact file, or that no record of the partition references.
+ */
+export async function createSignedUrls(context, accountId, { childId, remoteKeys }) {
+  const rows = await listHashedRows(context, accountId, { childId, remoteKeys });
+  const parameters = { accountId, expires: String(context.getNowMs() + URL_LIFETIME_MS) };
   if (childId) parameters.childId = childId;
-  return Object.fromEntries(
-    referencedKeys.map((remoteKey) => [remoteKey, buildSignedUrl(context, remoteKey, parameters)]),
-  );
+  const urls = {};
+  const files = {};
+  for (const { remoteKey, checksum, totalBytes } of rows) {
+    urls[remoteKey] = buildSignedUrl(context, remoteKey, parameters);
+    files[remoteKey] = { checksum, bytes: totalBytes };
+  }
+  return { urls, files };
 }
 
 /** Rechecks the membership and the file, so a removal or a privacy change revokes issued URLs. */
@@ -30,8 +34,25 @@ export function resolveSignedUrl({ database, config, signingSecret, getNowMs }, 
 
   const { partition } = authorizeAction(database, query.accountId, query.childId, 'child.read');
   const row = findReadableMediaRow(database, partition, remoteKey);
-  if (!row) throw new AppError('not_found', `remoteKey ${remoteKey} was not found`);
+  // A URL from before an upgrade or a restore must not serve a video that is not yet cleaned.
+  if (!row?.checksum) throw new AppError('not_found', `remoteKey ${remoteKey} was not found`);
   return row;
+}
+
+/** A requested file does not wait for the background job to reach it. */
+async function listHashedRows(context, accountId, { childId, remoteKeys }) {
+  const { database } = context;
+  const readRows = () =>
+    database.readSnapshot(() => {
+      const { partition } = authorizeAction(database, accountId, childId, 'child.read');
+      const rows = remoteKeys.map((key) => findReadableMediaRow(database, partition, key));
+      return { partition, rows: rows.filter(Boolean) };
+    });
+  const { partition, rows } = readRows();
+  const unhashedRows = rows.filter((row) => !row.checksum);
+  if (unhashedRows.length === 0) return rows;
+  for (const { remoteKey } of unhashedRows) await backfillChecksum(context, partition, remoteKey);
+  return readRows().rows.filter((row) => row.checksum);
 }
 
 function buildSignedUrl({ config, signingSecret }, remoteKey, parameters) {

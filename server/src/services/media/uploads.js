@@ -1,11 +1,12 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_MEDIA_BYTES } from '@minnebo/domain/media.js';
 import { findFileStats } from '../../repositories/durableFiles.js';
+import { createChecksumHash } from '../../repositories/mediaContent.js';
 import { createMediaPath, resolveMediaPath, writeChunks } from '../../repositories/mediaFiles.js';
-import { setMediaMissing } from '../../repositories/mediaReferences.js';
 import {
   deleteMediaRow,
   findMediaRow,
+  isStoredFile,
   saveMediaRow,
   updateMediaProgress,
 } from '../../repositories/mediaRows.js';
@@ -14,28 +15,41 @@ import { authorizeUpload } from '../access.js';
 import { getRemainingQuota } from '../quota.js';
 import { assertDiskReserve, enforceDiskReserve } from './diskReserve.js';
 import { assertMediaMounted } from './mediaStore.js';
+import {
+  assertNoFileConflict,
+  hashChunks,
+  publishUpload,
+  verifyReceivedFile,
+  WRONG_CONTENT_CODES,
+} from './uploadCompletion.js';
 
-// An upload is `{ accountId, childId, partition, remoteKey, contentType, range, declaredBytes }`.
-// `range` is `{ startOffset, byteCount }`, or null for a whole file. `declaredBytes` is the size of
-// the file, or null when the request has neither Content-Range nor Content-Length.
+// An upload is `{ accountId, childId, partition, remoteKey, rowKey, contentType, checksum, range,
+// declaredBytes }`. `rowKey` is the key of the row that receives the bytes. `range` is
+// `{ startOffset, byteCount }`, or null for a whole file. `declaredBytes` is the size of the file, or
+// null when the request has neither Content-Range nor Content-Length.
 
 /** Stores a whole file or one range of it. Requests for the same file run one at a time. */
 export function uploadMedia(context, accountId, { chunks, ...fields }) {
-  const { partition } = authorizeUpload(context.database, accountId, fields);
-  const upload = { ...fields, accountId, partition };
-  return context.mutex.runExclusive(`${partition.id}/${upload.remoteKey}`, () =>
-    receiveUpload(context, upload, chunks),
-  );
+  const { database, mutex } = context;
+  const { remoteKey } = fields;
+  const { partition } = authorizeUpload(database, accountId, fields);
+  return mutex.runExclusive(`${partition.id}/${remoteKey}`, () => {
+    // A replacement has its own row until it is complete, so the damaged file is kept until then.
+    const isReplacement = findMediaRow(database, partition, remoteKey)?.isDamaged;
+    const rowKey = isReplacement ? `${remoteKey}/${accountId}` : remoteKey;
+    return receiveUpload(context, { ...fields, accountId, partition, rowKey }, chunks);
+  });
 }
 
 async function receiveUpload(context, upload, chunks) {
   const { database, config } = context;
   await assertMediaMounted(context);
   await discardTruncatedUpload(context, upload);
-  const storedRow = findMediaRow(database, upload.partition, upload.remoteKey);
+  assertNoFileConflict(database, upload, { checksum: upload.checksum });
+  const storedRow = findMediaRow(database, upload.partition, upload.rowKey);
   if (storedRow?.isComplete) return formatProgress(storedRow);
 
-  const availableBytes = getAvailableBytes(context, upload, storedRow);
+  const availableBytes = getAvailableBytes(context, upload);
   validateFileSize(upload.declaredBytes ?? 0, availableBytes);
   validateResumption(upload, storedRow);
   await assertDiskReserve(config);
@@ -45,31 +59,30 @@ async function receiveUpload(context, upload, chunks) {
     const validChunks = validateChunks(chunks, upload.range, availableBytes);
     return formatProgress(await appendChunks(context, upload, row, validChunks));
   } catch (error) {
-    await database.runTransaction(() => discardUnresumableFile(database, upload, row.path));
+    await database.runTransaction(() => discardUnresumableFile(database, upload, row.path, error));
     throw error;
   }
 }
 
 /** An upload whose partial file has lost bytes starts again from offset 0. */
-async function discardTruncatedUpload({ database, config }, { partition, remoteKey }) {
-  const row = findMediaRow(database, partition, remoteKey);
-  if (!row || row.isComplete) return;
+async function discardTruncatedUpload({ database, config }, { partition, rowKey }) {
+  const row = findPartialRow(database, partition, rowKey);
+  if (!row) return;
   const stats = await findFileStats(resolveMediaPath(config, row.path));
   if ((stats?.size ?? 0) >= row.receivedBytes) return;
   await database.runTransaction(() => {
     // A move can have replaced the row with a complete one meanwhile.
-    if (findMediaRow(database, partition, remoteKey)?.isComplete) return;
-    deleteMediaRow(database, partition, remoteKey);
+    if (findPartialRow(database, partition, rowKey)) deleteMediaRow(database, partition, rowKey);
   });
 }
 
 /** Replaces any earlier attempt with an empty row, which reserves the quota and a new path. */
 function startFile(context, upload) {
-  const { accountId, partition, remoteKey, contentType } = upload;
+  const { accountId, partition, rowKey, contentType } = upload;
   const totalBytes = upload.declaredBytes ?? 0;
   return changeRow(context, upload, totalBytes, () =>
     saveMediaRow(context.database, partition, {
-      remoteKey,
+      remoteKey: rowKey,
       path: createMediaPath(accountId),
       uploaderId: accountId,
       contentType,
@@ -82,18 +95,22 @@ function startFile(context, upload) {
 
 async function appendChunks(context, upload, row, chunks) {
   const { database, config, getNowMs } = context;
-  const { partition, remoteKey } = upload;
   const filePath = resolveMediaPath(config, row.path);
+  const isWholeFile = !upload.range || upload.range.byteCount === upload.declaredBytes;
+  const hash = isWholeFile ? createChecksumHash() : null;
+  const hashedChunks = hashChunks(enforceDiskReserve(config, chunks), hash);
   const receivedBytes =
-    row.receivedBytes +
-    (await writeChunks(filePath, row.receivedBytes, enforceDiskReserve(config, chunks)));
+    row.receivedBytes + (await writeChunks(filePath, row.receivedBytes, hashedChunks));
   const totalBytes = upload.declaredBytes ?? receivedBytes;
+  const isComplete = receivedBytes === totalBytes;
+  const checksum = isComplete ? await verifyReceivedFile(context, upload, row, hash) : null;
 
   return changeRow(context, upload, totalBytes, (currentRow) => {
     if (!currentRow) throw createOffsetError(row.receivedBytes, 0);
-    const progress = { remoteKey, totalBytes, receivedBytes, updatedAt: getNowMs() };
-    updateMediaProgress(database, partition, progress);
-    if (receivedBytes === totalBytes) setMediaMissing(database, partition, remoteKey, false);
+    assertNoFileConflict(database, upload, { checksum, totalBytes });
+    const progress = { totalBytes, receivedBytes, checksum, updatedAt: getNowMs() };
+    updateMediaProgress(database, upload.partition, { ...progress, remoteKey: upload.rowKey });
+    if (isComplete) publishUpload(database, upload);
   });
 }
 
@@ -103,20 +120,30 @@ async function appendChunks(context, upload, row, chunks) {
  */
 function changeRow(context, upload, totalBytes, applyChange) {
   const { database } = context;
-  const { accountId, partition, remoteKey } = upload;
+  const { accountId, partition, remoteKey, rowKey } = upload;
   return database.runTransaction(() => {
     authorizeUpload(database, accountId, upload);
-    const row = findMediaRow(database, partition, remoteKey);
+    const row = findMediaRow(database, partition, rowKey);
     if (row?.isComplete) return row;
-    validateFileSize(totalBytes, getAvailableBytes(context, upload, row));
+    // A move has brought in a damaged file, so the upload starts again as its replacement.
+    if (row?.isDamaged) throw createOffsetError(upload.range?.startOffset, 0);
+    validateFileSize(totalBytes, getAvailableBytes(context, upload));
     applyChange(row);
-    return findMediaRow(database, partition, remoteKey);
+    return (
+      findMediaRow(database, partition, rowKey) ?? findMediaRow(database, partition, remoteKey)
+    );
   });
 }
 
-function discardUnresumableFile(database, { partition, remoteKey }, path) {
-  if (findMediaRow(database, partition, remoteKey)?.receivedBytes === 0) {
-    deleteMediaRow(database, partition, remoteKey);
+function findPartialRow(database, partition, rowKey) {
+  const row = findMediaRow(database, partition, rowKey);
+  return isStoredFile(row) ? undefined : row;
+}
+
+function discardUnresumableFile(database, { partition, rowKey }, path, error) {
+  const row = findPartialRow(database, partition, rowKey);
+  if (row && (row.receivedBytes === 0 || WRONG_CONTENT_CODES.includes(error.code))) {
+    deleteMediaRow(database, partition, rowKey);
   }
   // The queue can have processed a deleted row's path before this request created the file.
   insertReleasedPath(database, partition.scope, path);
@@ -126,8 +153,11 @@ function formatProgress({ receivedBytes, isComplete }) {
   return { receivedBytes, isComplete: Boolean(isComplete) };
 }
 
-/** Returns the owner's remaining quota, counting the bytes that `row` has reserved as available. */
-function getAvailableBytes(context, upload, row) {
+/** Returns the owner's remaining quota, counting the bytes that the file has reserved as available. */
+function getAvailableBytes(context, upload) {
+  const row = findMediaRow(context.database, upload.partition, upload.remoteKey);
+  // The damaged file already counts, so its replacement fits even if the quota is exceeded.
+  if (row?.isDamaged) return row.totalBytes;
   return getRemainingQuota(context, upload) + (row?.totalBytes ?? 0);
 }
 

@@ -12,10 +12,12 @@ import {
 } from '../access.js';
 import { createChild, deleteChild } from '../children.js';
 import {
+  assertChecksumsMatch,
   assertMediaUploaded,
   assertNoFileReplaced,
   copyReadableMedia,
   listAddedKeys,
+  omitUnconfirmedChecksums,
 } from '../media/references.js';
 import { reserveStorage, validateFieldLengths } from './bounds.js';
 import { moveRecord, writeRecord } from './recordWrites.js';
@@ -34,12 +36,8 @@ function applyPut(transaction, target, change) {
   prepareStorage(transaction, target, change, record.data);
 
   if (!target.isStored) createChild(transaction, record.id, target.accountId);
-  return writeRecord(
-    transaction,
-    target.partition,
-    record,
-    keepOmittedFields(change.data, record.data),
-  );
+  const data = buildStoredData(transaction, target.partition, record, change);
+  return writeRecord(transaction, target.partition, record, data);
 }
 
 function applyDelete(transaction, target, change) {
@@ -69,7 +67,7 @@ function applyMove(transaction, target, change) {
   assertNoFileReplaced(transaction, source.partition, partition, listRemoteKeys(record.data));
   prepareStorage(transaction, target, change, record.data);
 
-  const data = keepOmittedFields(change.data, record.data);
+  const data = buildStoredData(transaction, source.partition, record, change);
   return moveRecord(transaction, { sourcePartition: source.partition, partition }, record, data);
 }
 
@@ -89,16 +87,23 @@ function applyHide(transaction, { accountId, partition }, change) {
   return moveRecord(transaction, { sourcePartition, partition }, record, data);
 }
 
+function buildStoredData(transaction, partition, record, change) {
+  const data = omitUnconfirmedChecksums(transaction, partition, change.data, record.data);
+  return keepOmittedFields(data, record.data);
+}
+
 /** The last step of an operation that can fail. */
 function prepareStorage(transaction, target, change, previousData) {
   const { data, missingKeys = [] } = change;
   const addedKeys = listAddedKeys(data, previousData);
   assertMediaUploaded(transaction, target.partition, addedKeys, missingKeys);
+  assertChecksumsMatch(transaction, target.partition, data, addedKeys);
   reserveStorage(transaction, target, change, previousData);
   if (!target.isStored) return;
   copyReadableMedia(
     transaction,
     target,
+    data,
     missingKeys.filter((key) => addedKeys.includes(key)),
   );
 }
