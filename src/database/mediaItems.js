@@ -17,6 +17,8 @@ export const mediaItemTable = defineTable({
     'height',
     'durationSec',
     'sourceHash',
+    'checksum',
+    'thumbnailChecksum',
   ],
   writeOnlyFields: ['itemIndex'],
 });
@@ -55,7 +57,7 @@ async function replaceMediaItems(transaction, records) {
   const storedMediaByRecordId = await selectMediaByRecordId(transaction, recordIds);
   const items = records.flatMap((record) =>
     record.media.map((item, itemIndex) => ({
-      ...keepStoredPaths(item, storedMediaByRecordId.get(record.id) ?? []),
+      ...keepStoredFiles(item, storedMediaByRecordId.get(record.id) ?? []),
       recordId: record.id,
       itemIndex,
     })),
@@ -67,11 +69,14 @@ async function replaceMediaItems(transaction, records) {
 }
 
 // A pulled item has no device paths. Storing it as it is would release the files on the device.
-function keepStoredPaths(item, storedMedia) {
+// A file also keeps its own checksum, so an older copy that differs elsewhere never replaces it.
+function keepStoredFiles(item, storedMedia) {
   const storedItem = storedMedia.find(({ remoteKey }) => remoteKey === item.remoteKey);
   return {
     ...item,
     localPath: item.localPath ?? storedItem?.localPath,
     thumbnailPath: item.thumbnailPath ?? storedItem?.thumbnailPath,
+    checksum: (storedItem?.localPath ? storedItem : item).checksum,
+    thumbnailChecksum: (storedItem?.thumbnailPath ? storedItem : item).thumbnailChecksum,
   };
 }

@@ -1,4 +1,5 @@
 import { markRecordsChanged } from './records.js';
+import { insertReleasedFiles } from './releasedFiles.js';
 import { IN_LIST } from './table.js';
 
 // A file is one `variant` of a media item: its thumbnail or its original.
@@ -8,8 +9,15 @@ const VARIANT_COLUMNS = {
     path: 'thumbnail_path',
     contentType: "'image/jpeg'",
     bytes: 0,
+    checksum: 'thumbnail_checksum',
   },
-  original: { key: 'remote_key', path: 'local_path', contentType: 'content_type', bytes: 'bytes' },
+  original: {
+    key: 'remote_key',
+    path: 'local_path',
+    contentType: 'content_type',
+    bytes: 'bytes',
+    checksum: 'checksum',
+  },
 };
 
 /** Returns avatars first, and then the newest memories. */
@@ -36,6 +44,13 @@ export function selectMissingOriginals(database, userId) {
   );
 }
 
+export async function selectDamagedFiles(database) {
+  return [
+    ...(await selectSyncedFiles(database, 'thumbnail', 'thumbnail_path IN damaged_files', [])),
+    ...(await selectSyncedFiles(database, 'original', 'local_path IN damaged_files', [])),
+  ];
+}
+
 /** Returns null unless the item belongs to a synced record that the user can still read. */
 export async function selectOriginalFile(database, { recordId, remoteKey }) {
   const clauses = 'record_id = ? AND remote_key = ?';
@@ -46,7 +61,7 @@ export async function selectOriginalFile(database, { recordId, remoteKey }) {
   return file;
 }
 
-/** Stores each file's `path`, unless its item is gone or already has a file. */
+/** Replaces each file's `previousPath`, which can be null, with `path` if its item still has it. */
 export async function updateFilePaths(transaction, files) {
   for (const file of files) await updateFilePath(transaction, file);
   const recordIds = files.map((file) => file.recordId);
@@ -54,11 +69,12 @@ export async function updateFilePaths(transaction, files) {
 }
 
 function selectSyncedFiles(database, variant, clauses, parameters) {
-  const { key, path, contentType, bytes } = VARIANT_COLUMNS[variant];
+  const { key, path, contentType, bytes, checksum } = VARIANT_COLUMNS[variant];
   // CROSS JOIN makes SQLite start from the index on the path, so an idle run reads almost no rows.
   return database.getRows(
     `SELECT '${variant}' AS variant, record_id AS recordId, ${key} AS remoteKey, ${path} AS path,
-       ${contentType} AS contentType, ${bytes} AS bytes, sync_bases.child_id AS childId, scope
+       ${contentType} AS contentType, ${bytes} AS bytes, ${checksum} AS checksum,
+       sync_bases.child_id AS childId, scope
      FROM media_items
      CROSS JOIN sync_bases ON sync_bases.id = record_id
      CROSS JOIN children ON children.id = sync_bases.child_id
@@ -68,12 +84,14 @@ function selectSyncedFiles(database, variant, clauses, parameters) {
   );
 }
 
-async function updateFilePath(transaction, { variant, recordId, remoteKey, path }) {
+async function updateFilePath(transaction, file) {
+  const { variant, recordId, remoteKey, path, previousPath, checksum } = file;
   const columns = VARIANT_COLUMNS[variant];
   // The unary plus keeps SQLite off the path's index, where every missing file has the same NULL.
-  await transaction.runStatement(
-    `UPDATE media_items SET ${columns.path} = ?
-     WHERE record_id = ? AND ${columns.key} = ? AND +${columns.path} IS NULL`,
-    [path, recordId, remoteKey],
+  const { changes } = await transaction.runStatement(
+    `UPDATE media_items SET ${columns.path} = ?, ${columns.checksum} = ?
+     WHERE record_id = ? AND ${columns.key} = ? AND +${columns.path} IS ?`,
+    [path, checksum, recordId, remoteKey, previousPath],
   );
+  if (changes > 0 && previousPath) await insertReleasedFiles(transaction, [previousPath]);
 }

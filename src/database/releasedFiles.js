@@ -1,6 +1,6 @@
 import { IN_LIST } from './table.js';
 
-const IS_REFERENCED =
+export const IS_REFERENCED =
   'EXISTS (SELECT 1 FROM media_items WHERE local_path = path OR thumbnail_path = path)';
 
 export function insertReleasedFiles(transaction, paths) {

@@ -1,4 +1,3 @@
-import { cleanAllVideos } from '../services/media/videoCleaning.js';
 import {
   findMemoryWithUnreadWarning,
   hasVideoWarning,
@@ -6,11 +5,6 @@ import {
 } from '../services/media/videoWarnings.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
-import { useStartupTask } from './useStartupTask.js';
-
-export function useVideoCleaning() {
-  useStartupTask(cleanAllVideos);
-}
 
 export function useHasVideoWarning(memory) {
   return useLocalQuery({

@@ -133,6 +133,13 @@ describe('child', () => {
     });
   });
 
+  test('keeps a new avatar if the other side has only hashed the old one', () => {
+    const local = { ...base, media: [{ id: 'b' }] };
+    const remote = { ...base, media: [{ id: 'a', checksum: '0'.repeat(32) }] };
+
+    assert.deepEqual(RECORD_TYPES.child.merge({ base, local, remote }).data.media, [{ id: 'b' }]);
+  });
+
   test('takes the remote value of a field that both sides changed', () => {
     const versions = {
       base,

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { MEDIA_DIRECTORY } from '../../src/services/media/files.js';
 
 export function listStoredFiles({ context: { files } }) {
@@ -11,6 +12,10 @@ export async function countMediaFiles(device) {
 
 export async function listCachedNames({ context: { files } }, directory) {
   return (await files.listDirectory(files.getCacheUri(directory))).map((entry) => entry.name);
+}
+
+export function getDeviceFilePath({ context: { files } }, path) {
+  return fileURLToPath(files.getDocumentUri(path));
 }
 
 export function getFileHash({ context: { files } }, path) {

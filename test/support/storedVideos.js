@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { mediaItemTable } from '../../src/database/mediaItems.js';
 import { openDraft, saveDraft } from '../../src/services/drafts.js';
 import { importAsset } from '../../src/services/media/importing.js';
 import { LOCATION, readSampleVideo } from '../fakes/sampleVideos.js';
@@ -7,16 +8,22 @@ import { addMemory, createVideoAsset } from './fixtures.js';
 
 export async function addUncleanedVideo(device, child, { bytes, ...fields } = {}) {
   const memory = await addMemory(device, child, { kind: 'video', ...fields });
-  writeUncleanedVideo(device, memory.media[0], bytes);
-  return memory;
+  const item = writeUncleanedVideo(device, memory.media[0], bytes);
+  await device.context.database.runTransaction((transaction) =>
+    mediaItemTable.upsertRows(transaction, [{ ...item, recordId: memory.id, itemIndex: 0 }]),
+  );
+  return { ...memory, media: [item] };
 }
 
 export async function addUncleanedDraft(device, child, bytes) {
   const item = await importAsset(device.context, createVideoAsset(device));
   const draft = await openDraft(device.context, { childId: child.id });
-  draft.memory = { ...draft.memory, kind: 'video', media: [item] };
+  draft.memory = {
+    ...draft.memory,
+    kind: 'video',
+    media: [writeUncleanedVideo(device, item, bytes)],
+  };
   await saveDraft(device.context, draft);
-  writeUncleanedVideo(device, item, bytes);
   return draft;
 }
 
@@ -25,11 +32,12 @@ export async function hasStoredLocation({ context: { files } }, { media }) {
   return (await files.readText(files.getDocumentUri(media[0].localPath))).includes(LOCATION);
 }
 
-/** Replaces the item's file, as if a version that cleaned less had stored it. */
+/** Replaces the item's file, and returns the item as version 1.0.0 would have stored it. */
 function writeUncleanedVideo(
   { context: { files } },
   item,
   bytes = readSampleVideo('location.mov'),
 ) {
   writeFileSync(fileURLToPath(files.getDocumentUri(item.localPath)), bytes);
+  return { ...item, bytes: bytes.length, checksum: null, thumbnailChecksum: null };
 }

@@ -3,12 +3,12 @@ import { useRestoreCleanup } from '../../hooks/useBackupRestore.js';
 import { useOrphanedDraftCleanup } from '../../hooks/useDraft.js';
 import { usePickerRecovery } from '../../hooks/useDraftMedia.js';
 import { useLetterKeyCleanup } from '../../hooks/useLetters.js';
+import { useMediaMaintenance } from '../../hooks/useMediaFiles.js';
 import { useEntitlementRefresh } from '../../hooks/usePremium.js';
 import { useRecapGeneration } from '../../hooks/useRecaps.js';
 import { useExpiredMemoryPurge } from '../../hooks/useRecentlyDeleted.js';
 import { useReportDelivery } from '../../hooks/useReports.js';
 import { useAutomaticSync } from '../../hooks/useSync.js';
-import { useVideoCleaning } from '../../hooks/useVideoCleaning.js';
 
 /** Runs the work that belongs to no screen. A component of its own, so the routes do not re-render. */
 export default function BackgroundTasks() {
@@ -20,7 +20,7 @@ export default function BackgroundTasks() {
   useExpiredMemoryPurge();
   useLetterKeyCleanup();
   useRecapGeneration();
-  useVideoCleaning();
+  useMediaMaintenance();
   useReportDelivery();
   useRestoreCleanup();
   return null;

@@ -9,6 +9,7 @@ import recordLayer from './006-record-layer.js';
 import reservedPaths from './007-reserved-paths.js';
 import restoredSharing from './008-restored-sharing.js';
 import fullSyncTime from './009-full-sync-time.js';
+import checksums from './010-checksums.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -21,6 +22,7 @@ const MIGRATIONS = [
   reservedPaths,
   restoredSharing,
   fullSyncTime,
+  checksums,
 ];
 
 export async function applyMigrations(connection) {

@@ -1,9 +1,11 @@
-import { listMediaRecords } from '@minnebo/domain/backupFormat.js';
+import { listMediaItems, listMediaRecords } from '@minnebo/domain/backupFormat.js';
 import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { filterMediaByType, getFileExtension } from '@minnebo/domain/media.js';
 import { isYearbookCleared } from '@minnebo/domain/yearbook.js';
+import { selectDamagedPaths } from '../../database/storedFiles.js';
 import { sumValues } from '../../utils/collections.js';
-import { runSteps } from '../../utils/progress.js';
+import { createSubtask, runSteps } from '../../utils/progress.js';
+import { getOriginalFile, getThumbnailFile, verifyStoredFile } from '../media/verification.js';
 import { collectRecords } from './records.js';
 
 // An upper estimate of the JSON or HTML around the text of one memory.
@@ -11,29 +13,38 @@ const RECORD_OVERHEAD_BYTES = 2048;
 
 /**
  * Returns `{ records, fileCopies, estimatedBytes }`. Each media item of `records` gets `file` and
- * `thumbnailFile`: its paths in the archive, or null for a file that is not on this device.
+ * `thumbnailFile`: its paths in the archive, or null for a file that is missing or damaged.
  * `options` is `{ format, includesPrivate, includesLetters, childId }`.
  */
 export async function collectContents(context, options, task) {
   const records = await collectRecords(context, options);
+  await runSteps(listMediaItems(records), createSubtask(task, 0, 0.9), async (item) => {
+    const checksum = await verifyStoredFile(context, getOriginalFile(item));
+    const thumbnailChecksum = await verifyStoredFile(context, getThumbnailFile(item));
+    item.checksum ??= checksum;
+    item.thumbnailChecksum ??= thumbnailChecksum;
+  });
+  return planFileCopies(context, records, createSubtask(task, 0.9, 1));
+}
+
+/** Reads only the size of each file, and omits those that are known to be damaged. */
+async function planFileCopies(context, records, task) {
+  const damagedPaths = await selectDamagedPaths(context.database);
   const fileCopies = [];
 
   async function addFile(sourcePath, targetPath) {
     const sourceUri = sourcePath && context.files.getDocumentUri(sourcePath);
     const bytes = sourceUri && (await context.files.getFileSize(sourceUri));
-    if (!bytes) return null;
+    if (!bytes || damagedPaths.has(sourcePath)) return null;
     fileCopies.push({ sourceUri, targetPath, bytes });
-    return { targetPath, bytes };
+    return targetPath;
   }
 
   await runSteps(listMediaRecords(records), task, async (record) => {
     for (const item of record.media) {
       const paths = getArchivePaths(record, item);
-      const original = await addFile(item.localPath, paths.file);
-      const thumbnail = await addFile(item.thumbnailPath, paths.thumbnailFile);
-      item.bytes = original?.bytes ?? item.bytes;
-      item.file = original?.targetPath ?? null;
-      item.thumbnailFile = thumbnail?.targetPath ?? null;
+      item.file = await addFile(item.localPath, paths.file);
+      item.thumbnailFile = await addFile(item.thumbnailPath, paths.thumbnailFile);
     }
   });
 
@@ -46,7 +57,8 @@ export async function collectContents(context, options, task) {
 
 /** Returns what the export screen shows before the export starts. */
 export async function previewExport(context, options, task) {
-  const { records, estimatedBytes } = await collectContents(context, options, task);
+  const records = await collectRecords(context, options);
+  const { estimatedBytes } = await planFileCopies(context, records, task);
   return { ...summarizeRecords(records), estimatedBytes };
 }
 

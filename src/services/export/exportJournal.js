@@ -1,11 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { filterMediaByType } from '@minnebo/domain/media.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { getRecoveryCode } from '../letters/keys.js';
 import { assertFreeSpace } from '../media/files.js';
-import { cleanMediaFile } from '../media/videoCleaning.js';
 import { getTranslator } from '../settings.js';
-import { downloadOriginal } from '../sync/downloads.js';
+import { replaceOriginal } from '../sync/downloads.js';
 import { getTimestamp, getToday } from '../time.js';
 import { EXPORT_DIRECTORY, writeArchive } from './archive.js';
 import { collectContents, summarizeRecords } from './contents.js';
@@ -34,7 +32,7 @@ export function saveExport(context, { uri }) {
 export async function downloadMissingMedia(context, incompleteRecords, task) {
   const items = incompleteRecords.flatMap((record) => record.media).filter((item) => !item.file);
   await runSteps(items, task, (item) =>
-    downloadOriginal(context, item, task?.signal).catch((error) => {
+    replaceOriginal(context, item, task?.signal).catch((error) => {
       if (error.code !== 'not_found') throw error;
     }),
   );
@@ -49,11 +47,10 @@ async function createExport(context, options, task) {
   // Wraps every letter key under the code that the user is shown, before the rows are read.
   await getRecoveryCode(context);
 
-  const contents = await collectContents(context, options, createSubtask(task, 0, 0.05));
+  const contents = await collectContents(context, options, createSubtask(task, 0, 0.15));
   assertMissingMediaAccepted(contents.records, options.acceptedRecordIds);
   // The staged files and the zip file exist at the same time.
   await assertFreeSpace(context, 2 * contents.estimatedBytes);
-  await cleanExportedVideos(context, contents.records, createSubtask(task, 0.05, 0.15));
 
   const t = await getTranslator(context);
   const fileName = t('export.fileName', { context: format, date: getToday(context) });
@@ -66,13 +63,6 @@ async function createExport(context, options, task) {
   );
   const isBackup = format === 'json' && contents.records.isComplete;
   return { format, uri, fileName, exportedAt, isBackup };
-}
-
-function cleanExportedVideos(context, { memories }, task) {
-  const videos = memories.flatMap((memory) => filterMediaByType(memory.media, 'video'));
-  return runSteps(videos, task, ({ localPath, contentType }) =>
-    cleanMediaFile(context, { path: localPath, contentType }),
-  );
 }
 
 function assertMissingMediaAccepted(records, acceptedRecordIds) {

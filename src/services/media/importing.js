@@ -29,18 +29,25 @@ const FILE_WRITERS = { photo: writePhotoFiles, video: writeVideoFiles, audio: wr
  * the media item, whose paths the caller must release. A failure leaves no file behind.
  */
 export async function importAsset(context, asset) {
-  const { files } = context;
   const item = createMediaItem(context, asset);
   try {
     await validateAssetSize(context, asset);
     await reserveMediaPaths(context, listMediaPaths([item]));
     const properties = await FILE_WRITERS[asset.type](context, asset, item);
-    const bytes = await files.getFileSize(files.getDocumentUri(item.localPath));
-    return { ...item, ...properties, bytes };
+    return { ...item, ...properties, ...(await measureFiles(context, item)) };
   } catch (error) {
     await releaseMediaPaths(context, listMediaPaths([item]));
     throw convertReadError(context, error, asset.type);
   }
+}
+
+async function measureFiles({ files }, { localPath, thumbnailPath }) {
+  const readChecksum = (path) => path && files.getFileHash(files.getDocumentUri(path));
+  return {
+    bytes: await files.getFileSize(files.getDocumentUri(localPath)),
+    checksum: await readChecksum(localPath),
+    thumbnailChecksum: await readChecksum(thumbnailPath),
+  };
 }
 
 /** Logs a native error and returns it as `media_unreadable`. `reason` is the media type. */

@@ -1,3 +1,4 @@
+import { isVideoContentType } from '@minnebo/domain/media.js';
 import { cleanStoredVideo } from '@minnebo/domain/video/storedVideo.js';
 import pLimit from 'p-limit';
 import { selectVideoPaths } from '../../database/videos.js';
@@ -19,7 +20,7 @@ const statesByFiles = new WeakMap();
  * download stored can hold its location. One that cannot be parsed is kept, and gets a warning.
  */
 export async function cleanMediaFile(context, { path, contentType }) {
-  if (path && contentType.startsWith('video/')) await cleanVideoOnce(context, path);
+  if (path && isVideoContentType(contentType)) await cleanVideoOnce(context, path);
 }
 
 /**

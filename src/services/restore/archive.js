@@ -9,6 +9,7 @@ import { getErrorCode } from '../../utils/errors.js';
 import { createSubtask, runSteps, trackFileWrite } from '../../utils/progress.js';
 import { STYLESHEET_PATH } from '../export/html/layout.js';
 import { assertFreeSpace } from '../media/files.js';
+import { getOriginalFile, getThumbnailFile, readMatchingChecksum } from '../media/verification.js';
 
 /** Relative to the cache directory. */
 export const RESTORE_DIRECTORY = 'restore';
@@ -22,7 +23,7 @@ const MAX_WRAPPER_DEPTH = 3;
 
 /**
  * Extracts the picked `archive` to the cache, and returns `{ manifest, directory }`. In `manifest`,
- * the path of a file that the archive lacks or holds with another size is null.
+ * the path of a file that the archive lacks or holds with other bytes is null.
  */
 export async function readArchive(context, archive, task) {
   const archiveUri = await cacheArchive(context, archive, createSubtask(task, 0, 0.3));
@@ -96,10 +97,11 @@ async function readManifest({ files }, directory) {
   return parseManifest(await files.readText(uri));
 }
 
-async function clearUnusablePaths({ files }, { manifest, directory }, task) {
-  const getSize = (path) => path && files.getFileSize(files.getCacheUri(`${directory}/${path}`));
+async function clearUnusablePaths(context, { manifest, directory }, task) {
+  const isIntact = (path, file) =>
+    path && readMatchingChecksum(context, context.files.getCacheUri(`${directory}/${path}`), file);
   await runSteps(listMediaItems(manifest), task, async (item) => {
-    if ((await getSize(item.file)) !== item.bytes) item.file = null;
-    if (!(await getSize(item.thumbnailFile))) item.thumbnailFile = null;
+    if (!(await isIntact(item.file, getOriginalFile(item)))) item.file = null;
+    if (!(await isIntact(item.thumbnailFile, getThumbnailFile(item)))) item.thumbnailFile = null;
   });
 }

@@ -1,9 +1,14 @@
-import { JPEG_CONTENT_TYPE, listRemoteKeys } from '@minnebo/domain/media.js';
+import { listRemoteKeys } from '@minnebo/domain/media.js';
 import pLimit from 'p-limit';
 import { throwIfAborted } from '../../utils/cancellation.js';
-import { CONCURRENT_TRANSFER_COUNT, sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
+import {
+  CONCURRENT_TRANSFER_COUNT,
+  createConnectionError,
+  sendApiRequest,
+  TRANSFER_TIMEOUT_MS,
+} from '../api.js';
 import { runInTransaction } from '../journal.js';
-import { cleanMediaFile } from '../media/videoCleaning.js';
+import { getOriginalFile, getThumbnailFile, verifyStoredFile } from '../media/verification.js';
 import { hasPreliminaryChange } from './changes.js';
 import { hasTooManyFailures, isRejection } from './failures.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
@@ -14,16 +19,13 @@ const CHUNK_BYTES = 4 * 1024 ** 2;
 // It also bounds the bytes that are in memory at once.
 const CHUNKS_PER_ROUND = 4;
 
-// `run.uploads` maps an upload's `id` to the server's last `{ receivedBytes, isComplete }`, or to
-// `{ isMissing }` if the device cannot supply the file.
+// `run.uploads` maps an upload's `id` to the server's last `{ receivedBytes, isComplete }` with the
+// verified `checksum`, or to `{ isMissing }` if the device cannot supply the file.
 
 /** Returns an upload for each original and thumbnail of `row`. */
 export function listFiles(row, partitionId) {
   return (row.media ?? [])
-    .flatMap((item) => [
-      { remoteKey: item.remoteKey, path: item.localPath, contentType: item.contentType },
-      { remoteKey: item.thumbnailKey, path: item.thumbnailPath, contentType: JPEG_CONTENT_TYPE },
-    ])
+    .flatMap((item) => [getOriginalFile(item), getThumbnailFile(item)])
     .filter(({ remoteKey }) => remoteKey)
     .map((file) => ({
       ...file,
@@ -88,14 +90,18 @@ function canSendChunk(run, round, upload) {
 
 async function uploadFile(context, run, round, upload) {
   const { files } = context;
-  await cleanMediaFile(context, upload);
-  const uri = upload.path && files.getDocumentUri(upload.path);
+  const checksum =
+    run.uploads.get(upload.id)?.checksum ?? (await verifyStoredFile(context, upload));
+  const uri = checksum && files.getDocumentUri(upload.path);
   const totalBytes = uri && (await files.getFileSize(uri));
   if (!totalBytes) return markMissing(run, upload);
 
   try {
-    await sendChunks(context, run, round, { ...upload, uri, totalBytes });
+    await sendChunks(context, run, round, { ...upload, uri, totalBytes, checksum });
   } catch (error) {
+    if (error.code === 'file_conflict') return markMissing(run, upload);
+    // The file was intact when it was read, so the transfer failed, and the next run repeats it.
+    if (error.code === 'checksum_mismatch') throw createConnectionError(context, error);
     if (!isRejection(error) || !upload.entry) throw error;
     await runInTransaction(context, (transactionContext) =>
       applyRejection(transactionContext, upload.entry, error.code),
@@ -115,7 +121,7 @@ async function sendChunks(context, run, round, upload) {
     round.remainingBytes -= byteCount;
     const bytes = await context.files.readBytes(upload.uri, offset, byteCount);
     const progress = await sendChunk(context, run, upload, { bytes, offset });
-    run.uploads.set(upload.id, progress);
+    run.uploads.set(upload.id, { ...progress, checksum: upload.checksum });
     run.onBytesSent(progress.receivedBytes - offset);
   }
 }
@@ -125,7 +131,7 @@ async function sendChunk(context, { signal }, upload, { bytes, offset }) {
     return await sendApiRequest(context, {
       method: 'PUT',
       path: `/media/${upload.remoteKey}`,
-      query: getPartitionParameters(upload.partitionId),
+      query: { ...getPartitionParameters(upload.partitionId), checksum: upload.checksum },
       headers: {
         'Content-Type': upload.contentType,
         'Content-Range': `bytes ${offset}-${offset + bytes.length - 1}/${upload.totalBytes}`,

@@ -9,6 +9,7 @@ import { hasVideoWarning } from '../../../src/services/media/videoWarnings.js';
 import { LOCATION, readSampleVideo, readTruncatedVideo } from '../../fakes/sampleVideos.js';
 import {
   editArchive,
+  editManifestText,
   exportArchive,
   readExportedText,
   restoreOnNewPhone,
@@ -153,12 +154,13 @@ test('cleans a video before it is uploaded', async () => {
   expect(sentText).not.toContain(LOCATION);
 });
 
-test('cleans a restored video', async () => {
+test('cleans a restored video that has no checksum', async () => {
   const memory = await addUncleanedVideo(device, child);
   const file = `media/2026/2026-06-17_${memory.media[0].remoteKey}.mp4`;
-  const archiveUri = await editArchive(device, await exportArchive(device), (directory) =>
-    writeFileSync(`${directory}/${file}`, readSampleVideo('location.mov'), { flag: 'r+' }),
-  );
+  const archiveUri = await editArchive(device, await exportArchive(device), (directory) => {
+    writeFileSync(`${directory}/${file}`, readSampleVideo('location.mov'), { flag: 'r+' });
+    editManifestText(directory, (text) => text.replace(/"checksum": "\w+",/, ''));
+  });
 
   const newPhone = await restoreOnNewPhone(archiveUri);
 

@@ -49,7 +49,8 @@ export default {
     sizeHint: 'Needs twice that much free space while it is made',
     empty:
       'There is nothing to export. An export holds your own children, and the memories that you wrote for others.',
-    missingMedia: 'These have files that are not on this phone. Their text is still exported.',
+    missingMedia:
+      'These have files that are missing or damaged on this phone. Their text is still exported.',
     download: 'Download files',
     downloading: 'Downloading…',
     submit: 'Export',
@@ -134,7 +135,8 @@ export default {
     downloading: 'Downloading the original…',
   },
   errors: {
-    export_incomplete: 'Some files are not on this phone. Check the list, and then export again.',
+    export_incomplete:
+      'Some files are missing or damaged on this phone. Check the list, and then export again.',
     backup_rejected_unreadable:
       'This file could not be unzipped. It is incomplete, damaged, protected by a password or not a zip file. Copy or download it again.',
     backup_rejected_foreign:

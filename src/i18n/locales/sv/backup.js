@@ -49,7 +49,8 @@ export default {
     sizeHint: 'Kräver dubbelt så mycket ledigt utrymme medan filen skapas',
     empty:
       'Det finns inget att exportera. En export innehåller dina egna barns dagböcker och de minnen som du har skrivit i andras.',
-    missingMedia: 'De här har filer som inte finns i telefonen. Texten exporteras ändå.',
+    missingMedia:
+      'De här har filer som saknas eller är skadade i telefonen. Texten exporteras ändå.',
     download: 'Hämta filerna',
     downloading: 'Hämtar…',
     submit: 'Exportera',
@@ -136,7 +137,7 @@ export default {
   },
   errors: {
     export_incomplete:
-      'Några filer finns inte i telefonen. Titta i listan och exportera sedan igen.',
+      'Några filer saknas eller är skadade i telefonen. Titta i listan och exportera sedan igen.',
     backup_rejected_unreadable:
       'Filen gick inte att packa upp. Den är ofullständig, skadad, lösenordsskyddad eller ingen zip-fil. Kopiera eller hämta den igen.',
     backup_rejected_foreign:
