@@ -1,12 +1,15 @@
-import { getDataDirectory, getDirectories, resolveOperatorPath } from './config.js';
+import { getDirectories, resolveOperatorPath } from './config.js';
 import { vacuumDatabases, withDatabase } from './repositories/database.js';
 import { iterateReports } from './repositories/reports.js';
-import { createBackup, restoreBackup } from './services/backups.js';
+import { createBackup } from './services/backups/createBackup.js';
+import { deleteReplacedData } from './services/backups/replacedData.js';
+import { restoreBackup } from './services/backups/restoreBackup.js';
 import { grantPremium } from './services/entitlements.js';
 import { verifyAllFiles } from './services/media/verification.js';
 import { closeReport, exportReport, formatReportLine } from './services/reportReview.js';
 
-const dataDirectory = getDataDirectory(process.env);
+const config = getDirectories(process.env);
+const { dataDirectory } = config;
 
 function resolvePath(typedPath) {
   return resolveOperatorPath(process.env, typedPath);
@@ -15,7 +18,6 @@ function resolvePath(typedPath) {
 /** Prints each file that is not intact, and exits with 1 if any needs repair. */
 async function verifyMedia(database) {
   const counts = { intact: 0, missing: 0, damaged: 0, uncleanable: 0 };
-  const config = getDirectories(process.env);
   for await (const { path, status } of verifyAllFiles({ database, config })) {
     counts[status] += 1;
     if (status !== 'intact') console.log(`${status} ${path}`);
@@ -23,6 +25,10 @@ async function verifyMedia(database) {
   const totals = Object.entries(counts).map(([status, count]) => `${count} ${status}`);
   console.log(`Files: ${totals.join(', ')}.`);
   if (counts.missing + counts.damaged > 0) process.exitCode = 1;
+}
+
+function warnAboutPaths(label, mediaPaths) {
+  for (const mediaPath of mediaPaths) console.warn(`${label}: ${mediaPath}`);
 }
 
 const COMMANDS = [
@@ -66,16 +72,37 @@ const COMMANDS = [
     name: 'create-backup',
     parameters: ['<directory>'],
     async runCommand(directory) {
-      await createBackup(dataDirectory, resolvePath(directory));
+      const result = await createBackup(config, resolvePath(directory));
+      warnAboutPaths('Missing or damaged, earlier copy kept', result.retainedPaths);
+      warnAboutPaths('Missing or damaged, not backed up', result.missingPaths);
       console.log(`Backed up ${dataDirectory} to ${directory}.`);
+      console.log(`Media files copied: ${result.copiedCount}.`);
     },
   },
   {
     name: 'restore-backup',
     parameters: ['<directory>'],
     async runCommand(directory) {
-      await restoreBackup(dataDirectory, resolvePath(directory));
+      const result = await restoreBackup(config, resolvePath(directory));
+      warnAboutPaths('Missing or damaged, not restored', result.missingPaths);
       console.log(`Restored ${dataDirectory} from ${directory}.`);
+      console.log(`Any replaced databases are in ${result.replacedDirectory}.`);
+      console.log(
+        `Unreferenced media files kept: ${result.unreferencedCount}, listed in ${result.listPath}.`,
+      );
+      console.log('Run delete-replaced-data when you no longer need them.');
+    },
+  },
+  {
+    name: 'delete-replaced-data',
+    parameters: [],
+    async runCommand() {
+      const queuedCount = await withDatabase(dataDirectory, (database) =>
+        deleteReplacedData({ database, config }),
+      );
+      console.log(
+        `Deleted the replaced databases. Media files queued for deletion: ${queuedCount}.`,
+      );
     },
   },
   {

@@ -12,6 +12,7 @@ import { registerHealthRoutes } from './routes/health.js';
 import { registerMediaRoutes } from './routes/media.js';
 import { registerSyncRoutes } from './routes/sync.js';
 import { registerUploadRoutes } from './routes/uploads.js';
+import { createSnapshotJob } from './services/backups/snapshots.js';
 import { createCleanupJob } from './services/cleanup.js';
 import { createChecksumJob } from './services/media/checksumBackfill.js';
 import { createFileDeletionJob } from './services/media/deletionQueue.js';
@@ -48,6 +49,7 @@ export async function buildServer({
     createCleanupJob(context),
     createFileDeletionJob(context),
     createChecksumJob(context),
+    createSnapshotJob(context),
   ];
 
   server.decorate('context', context);

@@ -21,6 +21,11 @@ async function backUpAndRestore() {
   await server.restoreBackup(await server.createBackup());
 }
 
+function getPrivateDatabasePath(backupDirectory) {
+  const manifest = JSON.parse(fs.readFileSync(path.join(backupDirectory, 'backup.json')));
+  return path.join(backupDirectory, manifest.databaseDirectory, 'private.db');
+}
+
 describe('restore-backup', () => {
   test('restores the records and media of both scopes into an empty server', async () => {
     const { owner, childId } = await createOwner(server);
@@ -111,8 +116,8 @@ describe('restore-backup', () => {
   for (const [description, damageBackup] of Object.entries({
     'an interrupted': (directory) => fs.rmSync(path.join(directory, 'backup.json')),
     'a corrupt': (directory) =>
-      fs.writeFileSync(path.join(directory, 'private.db'), 'a'.repeat(999)),
-    'an emptied': (directory) => fs.truncateSync(path.join(directory, 'private.db')),
+      fs.writeFileSync(getPrivateDatabasePath(directory), 'a'.repeat(999)),
+    'an emptied': (directory) => fs.truncateSync(getPrivateDatabasePath(directory)),
   })) {
     test(`keeps the current data when given ${description} backup`, async () => {
       const backupDirectory = await server.createBackup();
@@ -129,8 +134,8 @@ describe('restore-backup', () => {
 });
 
 describe('create-backup', () => {
-  test('refuses a directory that is not empty', async () => {
-    const commandArguments = ['create-backup', await server.createBackup()];
+  test('refuses a directory with other content', async () => {
+    const commandArguments = ['create-backup', path.dirname(server.dataDirectory)];
 
     await assert.rejects(runAdminCommand(server.dataDirectory, commandArguments), {
       stderr: /is not empty/,

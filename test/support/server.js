@@ -4,7 +4,7 @@ import path from 'node:path';
 import { buildServer } from '../../server/src/buildServer.js';
 import { loadConfig } from '../../server/src/config.js';
 import { createSession } from '../../server/src/services/accounts.js';
-import { restoreBackup } from '../../server/src/services/backups.js';
+import { restoreBackup } from '../../server/src/services/backups/restoreBackup.js';
 import { grantPremium } from '../../server/src/services/entitlements.js';
 import { startInbox } from './serverInbox.js';
 import { runAdminCommand } from './serverProcess.js';
@@ -47,6 +47,12 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
     await Promise.allSettled([sendRequest(`${url}/health`)]);
   }
 
+  function runCommand(...commandArguments) {
+    return runAdminCommand(dataDirectory, commandArguments, {
+      MEDIA_DIRECTORY: config.mediaDirectory,
+    });
+  }
+
   // The port is known only after the first listen, and every restart reuses it.
   const url = await startListening();
   config.port = server.server.address().port;
@@ -72,14 +78,15 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
     /** Returns the backup's directory. */
     async createBackup() {
       const directory = await mkdtemp(path.join(rootDirectory, 'backup-'));
-      await runAdminCommand(dataDirectory, ['create-backup', directory]);
+      await runCommand('create-backup', directory);
       return directory;
     },
-    restoreBackup: (directory) => runWhileStopped(() => restoreBackup(dataDirectory, directory)),
+    restoreBackup: (directory) => runWhileStopped(() => restoreBackup(config, directory)),
     restartServer: () => runWhileStopped(() => {}),
     /** Restarts with an empty data directory. */
     resetServer: () => runWhileStopped(() => rm(dataDirectory, { recursive: true })),
     runWhileStopped,
+    runCommand,
 
     async stopServer() {
       await stopListening();

@@ -1,3 +1,4 @@
+import Database from 'better-sqlite3';
 import { getEmailForms } from '../utils/emailAddresses.js';
 
 const SELECT_ACCOUNTS = 'SELECT id, email, display_name AS displayName, language FROM accounts';
@@ -10,6 +11,16 @@ export function findAccount(database, id) {
 export function findAccountByEmail(database, email) {
   const sql = `${SELECT_ACCOUNTS} WHERE email IN (:unicodeEmail, :asciiEmail)`;
   return database.getStatement(sql).get(getEmailForms(email));
+}
+
+/** Reads a copy of shared.db without migrating it. */
+export function listAccountIdsInFile(databasePath) {
+  const connection = new Database(databasePath, { readonly: true });
+  try {
+    return connection.prepare('SELECT id FROM accounts').pluck().all();
+  } finally {
+    connection.close();
+  }
 }
 
 export function insertAccount(database, account) {

@@ -1,22 +1,30 @@
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import Database from 'better-sqlite3';
+import { acquireFileLock, isFileLocked } from './fileLocks.js';
 
-/**
- * Creates `dataDirectory` and locks it until `close()` is called on the result. The lock is
- * SQLite's file lock, which the operating system also releases when the process is killed.
- */
+const SERVER_LOCK_NAME = 'server.lock';
+const BACKUP_LOCK_NAME = 'backup.lock';
+
+/** Creates `dataDirectory` and locks it until `close()` is called on the result. */
 export function lockDataDirectory(dataDirectory) {
   fs.mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
-  const lock = new Database(path.join(dataDirectory, 'server.lock'), { timeout: 0 });
-  try {
-    return lock.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
-  } catch (error) {
-    lock.close();
-    if (error.code !== 'SQLITE_BUSY') throw error;
-    throw new Error(`DATA_DIRECTORY ${dataDirectory} is in use by a running server`);
-  }
+  const busyMessage = `DATA_DIRECTORY ${dataDirectory} is in use by a running server or restore`;
+  return acquireFileLock(path.join(dataDirectory, SERVER_LOCK_NAME), busyMessage);
+}
+
+export function isServerRunning(dataDirectory) {
+  return isFileLocked(path.join(dataDirectory, SERVER_LOCK_NAME));
+}
+
+/** Excludes other backups and suspends the deletion queue, until `close()` is called on the result. */
+export function lockBackups(dataDirectory) {
+  const busyMessage = `DATA_DIRECTORY ${dataDirectory} is in use by a running backup`;
+  return acquireFileLock(path.join(dataDirectory, BACKUP_LOCK_NAME), busyMessage);
+}
+
+export function isBackupRunning(dataDirectory) {
+  return isFileLocked(path.join(dataDirectory, BACKUP_LOCK_NAME));
 }
 
 /** Returns the HMAC key, and generates it on the first start. */

@@ -10,14 +10,20 @@ export const DATABASE_FILES = [
   { schema: 'private', fileName: 'private.db' },
 ];
 
+// Exists while restore-backup exchanges the files, when they can be from two different states.
+export const PENDING_RESTORE_NAME = 'restore-pending';
+
 // A statement waits this long for the lock of an operator command.
 const BUSY_TIMEOUT_MS = 20_000;
 
+export function listDatabasePaths(directory) {
+  return DATABASE_FILES.map(({ fileName }) => path.join(directory, fileName));
+}
+
 /** Opens shared.db with private.db attached, and migrates both. */
 export function openDatabase(dataDirectory) {
-  const [sharedPath, privatePath] = DATABASE_FILES.map(({ fileName }) =>
-    path.join(dataDirectory, fileName),
-  );
+  assertNoPendingRestore(dataDirectory);
+  const [sharedPath, privatePath] = listDatabasePaths(dataDirectory);
   const connection = new Database(sharedPath, { timeout: BUSY_TIMEOUT_MS });
   try {
     connection.prepare('ATTACH DATABASE ? AS private').run(privatePath);
@@ -36,6 +42,7 @@ export function openDatabase(dataDirectory) {
 }
 
 export function assertDatabaseExists(dataDirectory) {
+  assertNoPendingRestore(dataDirectory);
   for (const { fileName } of DATABASE_FILES) {
     if (!existsSync(path.join(dataDirectory, fileName))) {
       throw new Error(`DATA_DIRECTORY ${dataDirectory} holds no ${fileName}`);
@@ -59,6 +66,18 @@ export function vacuumDatabases({ connection }) {
   // The temporary copy is as large as the database.
   connection.pragma('temp_store = FILE');
   for (const { schema } of DATABASE_FILES) connection.exec(`VACUUM ${schema}`);
+}
+
+export function assertIntegrity({ connection }) {
+  const result = connection.pragma('quick_check', { simple: true });
+  if (result !== 'ok') throw new Error(`database is corrupt: ${result}`);
+}
+
+function assertNoPendingRestore(dataDirectory) {
+  if (!existsSync(path.join(dataDirectory, PENDING_RESTORE_NAME))) return;
+  throw new Error(
+    `DATA_DIRECTORY ${dataDirectory} has an interrupted restore: repeat restore-backup`,
+  );
 }
 
 function configureConnection(connection) {

@@ -57,11 +57,6 @@ export function updateMediaProgress(database, partition, row) {
   database.getScopedStatement(partition.scope, sql).run({ ...row, partitionId: partition.id });
 }
 
-export function iterateCompleteMediaPaths(database, scope) {
-  const sql = `SELECT path FROM {scope}_media WHERE ${IS_COMPLETE}`;
-  return database.getScopedStatement(scope, sql).pluck().iterate();
-}
-
 export function deleteIncompleteMediaRows(database, scope) {
   database.getScopedStatement(scope, `DELETE FROM {scope}_media WHERE NOT ${IS_COMPLETE}`).run();
 }

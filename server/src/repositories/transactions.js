@@ -9,6 +9,7 @@ export function createTransactionScheduler(connection) {
   const queuedJobs = [];
   const preCommitActions = new Map();
   let scheduledFlush = null;
+  let areCommitsSuspended = false;
 
   const beginStatement = connection.prepare('BEGIN');
   const commitStatement = connection.prepare('COMMIT');
@@ -21,7 +22,7 @@ export function createTransactionScheduler(connection) {
       scheduledFlush = null;
       // Inside the open read transaction, a commit would be a savepoint, and not durable.
       if (connection.inTransaction) commitStatement.run();
-      if (queuedJobs.length > 0) commitGroup();
+      if (queuedJobs.length > 0 && !areCommitsSuspended) commitGroup();
     });
   }
 
@@ -85,5 +86,16 @@ export function createTransactionScheduler(connection) {
     return task();
   }
 
-  return { runTransaction, runBeforeCommit, readSnapshot };
+  /** Queues every transaction until the asynchronous `task` has settled. Reads continue. */
+  async function runWithoutCommits(task) {
+    areCommitsSuspended = true;
+    try {
+      return await task();
+    } finally {
+      areCommitsSuspended = false;
+      scheduleFlush();
+    }
+  }
+
+  return { runTransaction, runBeforeCommit, readSnapshot, runWithoutCommits };
 }

@@ -1,36 +1,64 @@
 import { rm } from 'node:fs/promises';
+import { isBackupRunning } from '../../repositories/dataDirectory.js';
 import { resolveMediaPath } from '../../repositories/mediaFiles.js';
 import { SCOPES } from '../../repositories/partitions.js';
-import { deleteReleasedPathsThrough, listReleasedPaths } from '../../repositories/releasedPaths.js';
+import { deleteReleasedPath, listReleasedPaths } from '../../repositories/releasedPaths.js';
 import { createPeriodicJob } from '../../utils/periodicJob.js';
+import { MINUTE_MS } from '../../utils/time.js';
+import { assertMediaMounted } from './mediaStore.js';
 
 // The only code that deletes a media file. A row exists before its file does, and deleting the row
 // queues its path, so a crash at any point leaves no file behind.
 
 const POLL_INTERVAL_MS = 500;
+const RETRY_INTERVAL_MS = 10 * MINUTE_MS;
 const BATCH_SIZE = 500;
 
 export function createFileDeletionJob(context) {
+  // The entries through lastFailedId stay queued, and are skipped until retryAtMs.
+  const queues = SCOPES.map((scope) => ({ scope, lastFailedId: 0, retryAtMs: 0 }));
   return createPeriodicJob({
     name: 'file deletion',
     intervalMs: POLL_INTERVAL_MS,
     log: context.log,
     async runTask(signal) {
-      for (const scope of SCOPES) await deleteReleasedFiles(context, scope, signal);
+      for (const queue of queues) await deleteReleasedFiles(context, queue, signal);
     },
   });
 }
 
-async function deleteReleasedFiles({ database, config }, scope, signal) {
-  while (!signal.aborted) {
-    const entries = listReleasedPaths(database, scope, BATCH_SIZE);
-    if (entries.length === 0) return;
-    // A new row gets a new path or that of an existing row, so an unused path stays unused.
-    for (const { path } of entries.filter((entry) => !entry.isUsed)) {
-      await rm(resolveMediaPath(config, path), { force: true });
-    }
-    await database.runTransaction(() =>
-      deleteReleasedPathsThrough(database, scope, entries.at(-1).id),
-    );
+async function deleteReleasedFiles(context, queue, signal) {
+  const { database, config, getNowMs } = context;
+  if (getNowMs() >= queue.retryAtMs) {
+    queue.lastFailedId = 0;
+    queue.retryAtMs = getNowMs() + RETRY_INTERVAL_MS;
   }
+  while (!signal.aborted) {
+    const page = { afterId: queue.lastFailedId, limit: BATCH_SIZE };
+    const entries = listReleasedPaths(database, queue.scope, page);
+    // A new row gets a new path or that of an existing row, so an unused path stays unused. A backup
+    // that starts after this check therefore needs none of these files.
+    if (entries.length === 0 || isBackupRunning(config.dataDirectory)) return;
+    await deleteBatch(context, queue, entries);
+  }
+}
+
+async function deleteBatch(context, queue, entries) {
+  const { database, config, log } = context;
+  const finishedIds = [];
+  await assertMediaMounted(context);
+  for (const { id, path, isUsed } of entries) {
+    try {
+      if (!isUsed) await rm(resolveMediaPath(config, path), { force: true });
+      finishedIds.push(id);
+    } catch (error) {
+      log.error({ err: error }, 'file cannot be deleted');
+      queue.lastFailedId = id;
+    }
+  }
+  // If the mount has vanished meanwhile, rm has succeeded without deleting anything.
+  await assertMediaMounted(context);
+  await database.runTransaction(() => {
+    for (const id of finishedIds) deleteReleasedPath(database, queue.scope, id);
+  });
 }

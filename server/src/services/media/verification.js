@@ -41,9 +41,12 @@ export async function verifyReportedFile(context, accountId, { childId, remoteKe
 
 /** A damaged file is kept but not served, and its references ask the devices for a copy. */
 export async function setFileDamaged(context, path, isDamaged) {
-  const { database } = context;
   await assertMediaMounted(context);
-  await database.runTransaction(() => {
+  await saveDamageStatus(context.database, path, isDamaged);
+}
+
+export function saveDamageStatus(database, path, isDamaged) {
+  return database.runTransaction(() => {
     for (const { partition, remoteKey } of setMediaDamaged(database, path, isDamaged)) {
       setMediaMissing(database, partition, remoteKey, isDamaged);
     }
@@ -58,7 +61,8 @@ async function verifyFile(context, row) {
   return status;
 }
 
-async function readFileStatus(filePath, { totalBytes, checksum }) {
+/** Returns `intact`, `missing` or `damaged`. */
+export async function readFileStatus(filePath, { totalBytes, checksum }) {
   try {
     const hasChecksum = (await calculateChecksum(filePath)) === checksum;
     const isIntact = checksum ? hasChecksum : (await getFileSize(filePath)) === totalBytes;

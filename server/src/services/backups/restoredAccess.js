@@ -1,0 +1,23 @@
+import { deleteIncompleteMediaRows } from '../../repositories/mediaRows.js';
+import { deleteAllInvites, revokeNonOwnerMemberships } from '../../repositories/memberships.js';
+import { SCOPES } from '../../repositories/partitions.js';
+import { deleteAllReleasedPaths } from '../../repositories/releasedPaths.js';
+import { renewServerEpoch, restartRetention } from '../../repositories/serverState.js';
+import { deleteAllSignInStates } from '../../repositories/signInStates.js';
+import { deleteAllTokens } from '../../repositories/tokens.js';
+
+/** A backup predates later sign-outs, removals and privacy changes, so it grants no access. */
+export function revokeRestoredAccess(database) {
+  return database.runTransaction(() => {
+    renewServerEpoch(database);
+    restartRetention(database);
+    deleteAllTokens(database);
+    deleteAllSignInStates(database);
+    deleteAllInvites(database);
+    revokeNonOwnerMemberships(database);
+    // A backup holds no partial files.
+    for (const scope of SCOPES) deleteIncompleteMediaRows(database, scope);
+    // The data that the restore replaces can still need a file that the backup had queued.
+    for (const scope of SCOPES) deleteAllReleasedPaths(database, scope);
+  });
+}
