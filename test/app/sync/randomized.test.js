@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { createContentOracle } from '../../support/syncSimulation/contentOracle.js';
 import { expectSameJournals, syncAllDevices } from '../../support/syncSimulation/convergence.js';
 import { DEVICE_NAMES, startFamily } from '../../support/syncSimulation/family.js';
-import { FAMILY_ACTIONS, restoreFamily } from '../../support/syncSimulation/familyActions.js';
+import {
+  FAMILY_ACTIONS,
+  restoreAndSyncFamily,
+  restoreFamily,
+} from '../../support/syncSimulation/familyActions.js';
 import { FAULTY_SYNCS, syncWithoutFault } from '../../support/syncSimulation/faults.js';
 import { MEMORY_ACTIONS } from '../../support/syncSimulation/memoryActions.js';
 import { createPrivacyOracle } from '../../support/syncSimulation/privacyOracle.js';
@@ -63,8 +67,7 @@ test.each(stepLists.map((steps) => ({ steps })))(
     const family = await startSimulation();
 
     for (const step of steps) await performStep(family, step);
-    await restoreFamily(family);
-    await syncAllDevices(family);
+    await restoreAndSyncFamily(family);
 
     await family.content.expectNothingLost();
     await expectSameJournals(family);

@@ -1,6 +1,7 @@
 import { getUserId } from '../../../src/services/access.js';
 import { sendApiRequest } from '../../../src/services/api.js';
 import { deleteChild } from '../../../src/services/childDeletion.js';
+import { syncAllDevices } from './convergence.js';
 import { fetchMembership, findLocalChild, listFamilyMemories } from './family.js';
 
 /** What the owner does on the server. No other device learns of it before its next sync. */
@@ -36,6 +37,14 @@ export async function restoreFamily(family) {
     if (isActive) await changeMembership(family, member, { method: 'PATCH', body: { role } });
     else await inviteMember(family, member, role);
   }
+}
+
+/** Loops because a sync can repeat a deletion of the child that a server restore has lost. */
+export async function restoreAndSyncFamily(family) {
+  do {
+    await restoreFamily(family);
+    await syncAllDevices(family);
+  } while (!(await findLocalChild(family, family.devices.owner)));
 }
 
 async function inviteMember(family, { context }, role) {

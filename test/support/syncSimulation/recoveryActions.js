@@ -3,9 +3,8 @@ import { purgeExpiredMemories } from '../../../src/services/recentlyDeleted.js';
 import { restoreServer } from '../serverRestore.js';
 import { discardSyncState, readJournal } from '../syncScenario.js';
 import { listContent, listServerContent } from './contentOracle.js';
-import { syncAllDevices } from './convergence.js';
 import { findLocalChild, readSharedMemories } from './family.js';
-import { restoreFamily } from './familyActions.js';
+import { restoreAndSyncFamily } from './familyActions.js';
 
 const CLOCK_OFFSETS_MS = [-100 * DAY_MS, 0, 100 * DAY_MS];
 
@@ -29,13 +28,11 @@ export const RECOVERY_ACTIONS = {
   restoreBackup,
   /** When every device has the latest versions, a restore shows the family nothing that was removed. */
   async restoreBackupWhenSynced(family) {
-    await restoreFamily(family);
-    await syncAllDevices(family);
+    await restoreAndSyncFamily(family);
     const earlierContent = listSharedContent(family);
 
     await restoreBackup(family);
-    await restoreFamily(family);
-    await syncAllDevices(family);
+    await restoreAndSyncFamily(family);
 
     expect(listSharedContent(family).filter((item) => !earlierContent.includes(item))).toEqual([]);
   },
