@@ -1,3 +1,4 @@
+import { limitImageSize } from '@minnebo/domain/imageSize.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
 import { awaitWithTimeout } from '../utils/cancellation.js';
@@ -7,18 +8,15 @@ const VIDEO_LOAD_TIMEOUT_MS = 20_000;
 const THUMBNAIL_TIME_SEC = 0.5;
 
 /** `source` is a URI or a native image reference. Decoding applies the EXIF orientation. */
-async function encodeImage(source, maxDimension, saveOptions) {
+async function encodeImage(source, sizeLimits, saveOptions) {
   const context = ImageManipulator.manipulate(source);
   let originalImage;
   let scaledImage;
   try {
     originalImage = await context.renderAsync();
-    const { width, height } = originalImage;
-    const scale = maxDimension / Math.max(width, height);
-    if (scale < 1) {
-      // Android would round the short side of a very long image down to 0, and then reject it.
-      const scaleLength = (length) => Math.max(1, Math.round(length * scale));
-      context.resize({ width: scaleLength(width), height: scaleLength(height) });
+    const size = limitImageSize(originalImage, sizeLimits);
+    if (size.width < originalImage.width || size.height < originalImage.height) {
+      context.resize(size);
       scaledImage = await context.renderAsync();
     }
     const image = scaledImage ?? originalImage;
@@ -32,12 +30,12 @@ async function encodeImage(source, maxDimension, saveOptions) {
   }
 }
 
-function encodeJpeg(source, { maxDimension, quality }) {
-  return encodeImage(source, maxDimension, { format: SaveFormat.JPEG, compress: quality });
+function encodeJpeg(source, { quality, ...sizeLimits }) {
+  return encodeImage(source, sizeLimits, { format: SaveFormat.JPEG, compress: quality });
 }
 
-function encodePng(source, { maxDimension }) {
-  return encodeImage(source, maxDimension, { format: SaveFormat.PNG });
+function encodePng(source, sizeLimits) {
+  return encodeImage(source, sizeLimits, { format: SaveFormat.PNG });
 }
 
 function waitForDuration(player) {

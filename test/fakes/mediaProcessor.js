@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { limitImageSize } from '@minnebo/domain/imageSize.js';
 import { imageSize } from 'image-size';
 import { buildJpeg, readMp4DurationSec } from './mediaFiles.js';
 import { convertToJpeg, resizePng } from './rasterImages.js';
@@ -8,11 +9,9 @@ const VIDEO_FRAME_SIZE = { width: 64, height: 36 };
 
 /** Reads real headers and rejects any other file. It reports a JPEG's scaled size without resampling. */
 export function createFakeMediaProcessor(disk) {
-  async function encodeImage(uri, { maxDimension }, extension, encodeBytes) {
+  async function encodeImage(uri, sizeLimits, extension, encodeBytes) {
     const bytes = readFileSync(fileURLToPath(uri));
-    const { width, height } = imageSize(bytes);
-    const scale = Math.min(1, maxDimension / Math.max(width, height));
-    const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+    const size = limitImageSize(imageSize(bytes), sizeLimits);
     return { uri: disk.writeTemporaryFile(extension, encodeBytes(bytes, size)), ...size };
   }
 

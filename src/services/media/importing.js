@@ -1,5 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import {
+  getThumbnailDimension,
+  PHOTO_SIZE_LIMITS,
+  THUMBNAIL_DIMENSION,
+} from '@minnebo/domain/imageSize.js';
+import {
   JPEG_CONTENT_TYPE,
   MAX_MEDIA_BYTES,
   MAX_VOICE_DURATION_SEC,
@@ -18,9 +23,8 @@ import {
 } from './files.js';
 import { flattenImage } from './transparency.js';
 
-const PHOTO_ENCODING = { maxDimension: 4096, quality: 0.88 };
-// Sharp on a full-width card at three pixels per point.
-const THUMBNAIL_ENCODING = { maxDimension: 1280, quality: 0.72 };
+const PHOTO_ENCODING = { ...PHOTO_SIZE_LIMITS, quality: 0.88 };
+const THUMBNAIL_ENCODING = { maxDimension: THUMBNAIL_DIMENSION, quality: 0.72 };
 
 const FILE_WRITERS = { photo: writePhotoFiles, video: writeVideoFiles, audio: writeAudioFile };
 
@@ -96,7 +100,10 @@ async function encodePhoto(context, uri) {
 async function writePhotoFiles(context, asset, item) {
   const { files, mediaProcessor } = context;
   const photo = await encodePhoto(context, asset.uri);
-  const thumbnail = await mediaProcessor.encodeJpeg(photo.uri, THUMBNAIL_ENCODING);
+  const thumbnail = await mediaProcessor.encodeJpeg(photo.uri, {
+    ...THUMBNAIL_ENCODING,
+    maxDimension: getThumbnailDimension(photo),
+  });
   await files.moveFile(photo.uri, files.getDocumentUri(item.localPath));
   await files.moveFile(thumbnail.uri, files.getDocumentUri(item.thumbnailPath));
   const sourceHash = asset.sourceHash ?? (await files.getFileHash(asset.uri));

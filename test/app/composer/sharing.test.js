@@ -7,9 +7,10 @@ import {
   submitComposer,
 } from '../../support/composer.js';
 import { createDeviceWithChild } from '../../support/device.js';
-import { createVideoAsset } from '../../support/fixtures.js';
+import { addMemory, createVideoAsset } from '../../support/fixtures.js';
 import { setMembership } from '../../support/membership.js';
-import { typeText } from '../../support/userActions.js';
+import { renderApp } from '../../support/renderApp.js';
+import { pressControl, typeText } from '../../support/userActions.js';
 
 test('has no private toggle before the first invite', async () => {
   await openComposerOnNewDevice('Text');
@@ -28,6 +29,17 @@ test('shares a new memory of a shared child by default', async () => {
   await submitComposer();
 
   expect(await listSavedMemories(device, child)).toMatchObject([{ isPrivate: false }]);
+});
+
+test('says that the family sees a shared memory until its hiding is sent', async () => {
+  const { device, child } = await createDeviceWithChild();
+  await setMembership(device, child, { sharedCloud: true });
+  const memory = await addMemory(device, child);
+  await renderApp(device, { initialUrl: `/memory/form?memoryId=${memory.id}` });
+
+  await pressControl('switch', 'Private');
+
+  expect(screen.getByText(/The family sees this until/)).toBeOnTheScreen();
 });
 
 describe('a contributor who picks a video of 33 seconds', () => {

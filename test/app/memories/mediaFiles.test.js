@@ -36,10 +36,24 @@ test('finds a stored file after the cache is cleared and the document directory 
   expect(await files.getFileSize(files.getDocumentUri(media[0].localPath))).toBe(media[0].bytes);
 });
 
-test('limits a photo to 4096 pixels on the long side', async () => {
+test('limits a photo to about 16 million pixels', async () => {
   const asset = createPhotoAsset(device, { width: 6000, height: 8000 });
 
-  expect(await importAsset(device.context, asset)).toMatchObject({ width: 3072, height: 4096 });
+  expect(await importAsset(device.context, asset)).toMatchObject({ width: 3547, height: 4730 });
+});
+
+test('keeps every pixel of a long screenshot', async () => {
+  const asset = createPhotoAsset(device, { width: 1080, height: 11_000 });
+
+  expect(await importAsset(device.context, asset)).toMatchObject({ width: 1080, height: 11_000 });
+});
+
+test('makes the thumbnail of a long screenshot 720 pixels wide', async () => {
+  const encodeJpeg = jest.spyOn(device.adapters.mediaProcessor, 'encodeJpeg');
+
+  await importAsset(device.context, createPhotoAsset(device, { width: 1080, height: 11_000 }));
+
+  expect(await encodeJpeg.mock.results.at(-1).value).toMatchObject({ width: 720, height: 7333 });
 });
 
 test('stores a video without its location', async () => {
