@@ -5,9 +5,11 @@ import AppPressable from './AppPressable.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
-export default function Chip({ label, icon, isSelected, onPress }) {
+/** With `isSegment`, the icon is above the label, so that six fit in a row of 288 points. */
+export default function Chip({ label, icon, isSelected, isSegment = false, onPress }) {
   const palette = usePalette();
   const contentColor = isSelected ? 'background' : 'text';
+  const shapeStyle = isSegment ? styles.segment : [styles.chip, icon && styles.chipWithIcon];
   const colors = {
     backgroundColor: isSelected ? palette.text : palette.surface,
     borderColor: palette.divider,
@@ -19,10 +21,10 @@ export default function Chip({ label, icon, isSelected, onPress }) {
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, icon && styles.chipWithIcon, colors]}
+      style={[shapeStyle, colors]}
     >
-      {icon && <Icon name={icon} size={16} color={contentColor} />}
-      <AppText variant="small" weight="semiBold" color={contentColor}>
+      {icon && <Icon name={icon} size={isSegment ? 18 : 16} color={contentColor} />}
+      <AppText variant={isSegment ? 'caption' : 'small'} weight="semiBold" color={contentColor}>
         {label}
       </AppText>
     </AppPressable>
@@ -41,4 +43,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   chipWithIcon: { paddingHorizontal: SPACING.md },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 7,
+    borderRadius: CORNER_RADII.input,
+  },
 });

@@ -6,7 +6,8 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { CORNER_RADII } from '../../utils/theme.js';
-import KindOption from './KindOption.js';
+import Chip from '../common/Chip.js';
+import { KIND_ICONS } from '../memory/kindIcons.js';
 
 const SELECTABLE_KINDS = ['photo', 'video', 'voice', 'text', 'quote', 'occasion'];
 
@@ -46,9 +47,11 @@ export default function KindSelector({ child, editor, isLocked }) {
       style={[styles.row, { backgroundColor: palette.surface }]}
     >
       {SELECTABLE_KINDS.map((kind) => (
-        <KindOption
+        <Chip
           key={kind}
-          kind={kind}
+          isSegment
+          icon={KIND_ICONS[kind]}
+          label={t(`memory.kinds.${kind}`)}
           isSelected={kind === memory.kind}
           onPress={() => selectKind(kind)}
         />
