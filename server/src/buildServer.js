@@ -10,6 +10,7 @@ import { registerChildRoutes } from './routes/children.js';
 import { registerFamilyRoutes } from './routes/family.js';
 import { registerHealthRoutes } from './routes/health.js';
 import { registerMediaRoutes } from './routes/media.js';
+import { registerPullRoutes } from './routes/pull.js';
 import { registerSyncRoutes } from './routes/sync.js';
 import { registerUploadRoutes } from './routes/uploads.js';
 import { createSnapshotJob } from './services/backups/snapshots.js';
@@ -75,6 +76,7 @@ export async function buildServer({
   server.register(registerAccountRoutes);
   server.register(registerChildRoutes);
   server.register(registerSyncRoutes);
+  server.register(registerPullRoutes);
   server.register(registerUploadRoutes);
   server.register(registerMediaRoutes);
   server.register(registerFamilyRoutes);

@@ -96,6 +96,11 @@ const ROUTES = [
     (caller, { childId }) => caller.pushChanges(childId, [buildMemory(childId)]),
   ],
   [
+    'GET /sync/newest',
+    MEMBERS,
+    (caller, { childId }) => caller.callApi('GET', `/sync/newest?childId=${childId}`),
+  ],
+  [
     'GET /sync/pull',
     MEMBERS,
     (caller, { childId }) => caller.callApi('GET', `/sync/pull?childId=${childId}&since=0`),

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { startTestServer } from '../support/server.js';
 import { addMember, createOwner } from '../support/serverClient.js';
 import { buildChange, buildLetter, buildMemory, buildRecap } from '../support/serverFixtures.js';
-import { getSuccessBody } from '../support/serverRequests.js';
+import { getSuccessBody, sendRequest } from '../support/serverRequests.js';
 
 const server = await startTestServer();
 after(server.stopServer);
@@ -140,3 +140,21 @@ test('forbids caching a page', async () => {
 
   assert.equal(headers.get('Cache-Control'), 'private, no-store');
 });
+
+for (const [acceptedEncoding, expectedEncoding] of [
+  ['gzip, deflate, br', 'gzip'],
+  ['identity', null],
+]) {
+  test(`a client that accepts ${acceptedEncoding} gets the encoding ${expectedEncoding}`, async () => {
+    const { owner, childId } = await createOwner(server);
+    await createMemories(owner, childId, 200);
+
+    const { headers, body } = await sendRequest(`${server.url}/sync/pull?childId=${childId}`, {
+      token: owner.token,
+      headers: { 'Accept-Encoding': acceptedEncoding },
+    });
+
+    assert.equal(headers.get('Content-Encoding'), expectedEncoding);
+    assert.equal(body.records.length, 201);
+  });
+}

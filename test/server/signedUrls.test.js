@@ -129,6 +129,49 @@ test('making the memory private revokes the URL', async () => {
   assert.equal(getOutcome(await sendRequest(url)), '404 not_found');
 });
 
+async function createExpiredUrl() {
+  const scenario = await createViewerUrl();
+  clock.advanceTime(60 * MINUTE_MS);
+  const requestRange = async ({ token }) =>
+    getOutcome(await sendRequest(scenario.url, { token, headers: { Range: 'bytes=2-4' } }));
+  return { ...scenario, requestRange };
+}
+
+test('an expired URL serves a session of its own account', async () => {
+  const { viewer, requestRange } = await createExpiredUrl();
+
+  assert.equal(await requestRange(viewer), '206');
+});
+
+test("an expired URL refuses another member's session", async () => {
+  const { owner, requestRange } = await createExpiredUrl();
+
+  assert.equal(await requestRange(owner), '403 forbidden');
+});
+
+for (const [event, expectedOutcome, revokeAccess] of [
+  ['a sign-out', '403 forbidden', ({ viewer }) => viewer.fetchBody('DELETE', '/auth/token')],
+  [
+    'a removal',
+    '403 access_removed',
+    ({ owner, viewer }) => owner.fetchBody('DELETE', `/members/${viewer.membershipId}`),
+  ],
+  [
+    'a hiding',
+    '404 not_found',
+    ({ owner, memory }) =>
+      owner.applyChange(null, buildChange('move', memory, { isPrivate: true })),
+  ],
+]) {
+  test(`${event} ends the session's use of an expired URL`, async () => {
+    const scenario = await createExpiredUrl();
+
+    await revokeAccess(scenario);
+
+    assert.equal(await scenario.requestRange(scenario.viewer), expectedOutcome);
+  });
+}
+
 test('a URL survives a restart', async () => {
   const { url } = await createViewerUrl();
 

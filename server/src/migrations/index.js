@@ -7,6 +7,7 @@ import mediaStore from './006-media-store.js';
 import mediaMarker from './007-media-marker.js';
 import storageBounds from './008-storage-bounds.js';
 import mediaChecksums from './009-media-checksums.js';
+import memoriesByDate from './010-memories-by-date.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -20,4 +21,5 @@ export const MIGRATIONS = [
   mediaMarker,
   storageBounds,
   mediaChecksums,
+  memoriesByDate,
 ];

@@ -16,6 +16,12 @@ const SELECT_MOVED_RECORD = {
       AND account_id = :accountId AND status = 'active'`,
 };
 
+// By scope: selects the records of one child that the caller can read.
+const CHILD_CONDITIONS = {
+  shared: 'partition_id = :childId',
+  private: "partition_id = :accountId AND data ->> 'childId' = :childId AND deleted_at IS NULL",
+};
+
 /** A tombstone has `data: null`. */
 export function findRecord(database, partition, id) {
   const row = database.getScopedStatement(partition.scope, SELECT_RECORD).get(id, partition.id);
@@ -68,6 +74,16 @@ export function readRecordsJson(database, { partition, accountId, since }, limit
   return database
     .getScopedStatement(partition.scope, sql)
     .get({ partitionId: partition.id, accountId, since, limit });
+}
+
+/** Lists undeleted memories in the Timeline's order, from the index `{scope}_memories_by_date`. */
+export function listNewestMemories(database, scope, { accountId, childId, limit }) {
+  const sql = `
+    SELECT ${RECORD_COLUMNS} FROM {scope}_records
+    WHERE ${CHILD_CONDITIONS[scope]} AND type = 'memory' AND data IS NOT NULL
+    ORDER BY data ->> 'date' DESC, id DESC LIMIT :limit`;
+  const rows = database.getScopedStatement(scope, sql).all({ accountId, childId, limit });
+  return rows.map(parseRecord);
 }
 
 export function listRecordIds(database, partition) {

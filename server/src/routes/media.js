@@ -23,7 +23,7 @@ export async function registerMediaRoutes(server) {
 
   server.get('/media/:remoteKey', { config: { isPublic: true } }, async (request, reply) => {
     const { remoteKey } = request.params;
-    const row = resolveSignedUrl(context, remoteKey, request.query);
+    const row = resolveSignedUrl(context, request.accountId, remoteKey, request.query);
     return sendMediaFile(context, row, reply);
   });
 }

@@ -1,24 +1,17 @@
 import {
   MAX_PUSH_BYTES,
-  privatePullSchema,
   privatePushSchema,
-  sharedPullSchema,
   sharedPushSchema,
 } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';
 import { listRemainingQuotas } from '../services/quota.js';
-import { pullPageJson } from '../services/sync/pull.js';
 import { pushChanges } from '../services/sync/push.js';
 import { getSyncStatus } from '../services/sync/status.js';
 import { parseInput } from '../utils/parseInput.js';
 
 const SCOPE_ROUTES = [
-  { prefix: '/sync', pushSchema: z.compile(sharedPushSchema), pullSchema: sharedPullSchema },
-  {
-    prefix: '/sync/private',
-    pushSchema: z.compile(privatePushSchema),
-    pullSchema: privatePullSchema,
-  },
+  { prefix: '/sync', pushSchema: z.compile(sharedPushSchema) },
+  { prefix: '/sync/private', pushSchema: z.compile(privatePushSchema) },
 ];
 
 export async function registerSyncRoutes(server) {
@@ -30,14 +23,9 @@ export async function registerSyncRoutes(server) {
     partitions: listRemainingQuotas(context, accountId),
   }));
 
-  for (const { prefix, pushSchema, pullSchema } of SCOPE_ROUTES) {
+  for (const { prefix, pushSchema } of SCOPE_ROUTES) {
     server.post(`${prefix}/push`, { bodyLimit: MAX_PUSH_BYTES }, ({ accountId, body }) =>
       pushChanges(context, accountId, parseInput(pushSchema, body)),
     );
-
-    server.get(`${prefix}/pull`, ({ accountId, query }, reply) => {
-      reply.type('application/json');
-      return pullPageJson(context, accountId, parseInput(pullSchema, query));
-    });
   }
 }

@@ -24,13 +24,19 @@ export async function createSignedUrls(context, accountId, { childId, remoteKeys
   return { urls, files };
 }
 
-/** Rechecks the membership and the file, so a removal or a privacy change revokes issued URLs. */
-export function resolveSignedUrl({ database, config, signingSecret, getNowMs }, remoteKey, query) {
+/**
+ * Rechecks the membership and the file, so a removal or a privacy change revokes issued URLs. A URL
+ * does not expire for a session of its own account, so a player can go on requesting ranges.
+ */
+export function resolveSignedUrl(context, accountId, remoteKey, query) {
+  const { database, signingSecret, getNowMs } = context;
   const signedValues = listSignedValues(remoteKey, query);
   if (!isValidSignature(signingSecret, signedValues, String(query.signature))) {
     throw new AppError('forbidden', 'signature does not match the URL');
   }
-  if (Number(query.expires) <= getNowMs()) throw new AppError('forbidden', 'URL has expired');
+  if (Number(query.expires) <= getNowMs() && accountId !== query.accountId) {
+    throw new AppError('forbidden', 'URL has expired');
+  }
 
   const { partition } = authorizeAction(database, query.accountId, query.childId, 'child.read');
   const row = findReadableMediaRow(database, partition, remoteKey);
