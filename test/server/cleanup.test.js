@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { DAY_MS } from '../../server/src/utils/time.js';
 import { createFakeClock } from '../fakes/clock.js';
 import { startTestServer } from '../support/server.js';
-import { addMember, createOwner, PHOTO_CONTENT } from '../support/serverClient.js';
+import { addMember, createOwner, PHOTO_CONTENT, signInClient } from '../support/serverClient.js';
 import { buildChange, buildLetter, buildMemory, SERVER_NOW } from '../support/serverFixtures.js';
 import {
   createLogCollector,
@@ -45,7 +45,7 @@ test('keeps referenced files in both scopes', async () => {
   const sharedMemory = await owner.createPhotoMemory(childId);
   const privateMemory = await owner.createPhotoMemory(childId, { isPrivate: true });
 
-  clock.advanceTime(365 * DAY_MS);
+  clock.advanceTime(300 * DAY_MS);
   await runStartupCleanup();
 
   assert.equal(await owner.downloadText(childId, sharedMemory.remoteKey), PHOTO_CONTENT);
@@ -55,7 +55,7 @@ test('keeps referenced files in both scopes', async () => {
 test('keeps a member whose accepted invite has expired', async () => {
   const viewer = await addMember(server, await createOwner(server), 'viewer');
 
-  clock.advanceTime(365 * DAY_MS);
+  clock.advanceTime(300 * DAY_MS);
   await runStartupCleanup();
 
   assert.equal((await viewer.fetchStatus()).children[0].status, 'active');
@@ -120,11 +120,12 @@ for (const [ageMs, expectedStatus] of [
     await owner.applyChange(childId, buildChange('put', memory, { title: 'Edited' }));
     clock.advanceTime(ageMs);
     await runStartupCleanup();
+    const newSession = await signInClient(server, owner.email);
 
-    const result = await owner.pushChange(childId, change);
+    const result = await newSession.pushChange(childId, change);
 
     assert.equal(result.status, expectedStatus);
-    assert.equal((await owner.pullRecord(childId, memory.id)).data.title, 'Edited');
+    assert.equal((await newSession.pullRecord(childId, memory.id)).data.title, 'Edited');
   });
 }
 
@@ -135,8 +136,9 @@ test('a retry after a year does not delete a restored child again', async () => 
   await owner.callApi('POST', `/children/${childId}/restore`);
   clock.advanceTime(365 * DAY_MS);
   await runStartupCleanup();
+  const newSession = await signInClient(server, owner.email);
 
-  const result = await owner.pushChange(childId, deletion);
+  const result = await newSession.pushChange(childId, deletion);
 
   assert.equal(result.status, 'conflict');
 });

@@ -81,7 +81,7 @@ test("omits another account's private file", async () => {
   assert.equal(await viewer.fetchMediaUrl(null, remoteKey), undefined);
 });
 
-for (const parameter of ['accountId', 'childId', 'expires', 'signature']) {
+for (const parameter of ['accountId', 'deviceId', 'childId', 'expires', 'signature']) {
   test(`rejects a URL with a changed ${parameter}`, async () => {
     const url = new URL((await createViewerUrl()).url);
 

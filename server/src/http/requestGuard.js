@@ -4,13 +4,14 @@ import { authenticateToken } from '../services/tokens.js';
 import { MINUTE_MS } from '../utils/time.js';
 import { createConcurrencyLimit } from './concurrencyLimit.js';
 
-export function getBearerToken(request) {
+function getBearerToken(request) {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
 /**
- * Sets `request.accountId` and applies the rate limits before a body is read. A route needs a token
- * unless its config has `isPublic`. Routes with `hasStrictLimit` share 1% of the limit per address.
+ * Sets `request.accountId` and `request.deviceId`, and applies the rate limits before a body is read.
+ * A route needs a token unless its config has `isPublic`. Routes with `hasStrictLimit` share 1% of
+ * the limit per address.
  */
 export async function addRequestGuard(server) {
   const { context } = server;
@@ -28,10 +29,11 @@ export async function addRequestGuard(server) {
   const enforceConcurrencyLimit = createConcurrencyLimit(maxConcurrentRequests);
 
   server.decorateRequest('accountId', null);
+  server.decorateRequest('deviceId', null);
   server.addHook('preParsing', async (request, reply) => {
     const { isPublic, hasStrictLimit } = request.routeOptions.config;
     const token = getBearerToken(request);
-    if (token) request.accountId = authenticateToken(context, token);
+    if (token) Object.assign(request, authenticateToken(context, token, 'app'));
 
     enforceConcurrencyLimit(getClientKey(request), request, reply);
     await enforceRateLimit(checkGeneralLimit, request);

@@ -8,6 +8,7 @@ import mediaMarker from './007-media-marker.js';
 import storageBounds from './008-storage-bounds.js';
 import mediaChecksums from './009-media-checksums.js';
 import memoriesByDate from './010-memories-by-date.js';
+import devices from './011-devices.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -22,4 +23,5 @@ export const MIGRATIONS = [
   storageBounds,
   mediaChecksums,
   memoriesByDate,
+  devices,
 ];

@@ -1,20 +1,24 @@
+import { deviceNameSchema } from '@minnebo/domain/accountSchemas.js';
 import {
   accountUpdateSchema,
   codeRequestSchema,
   codeVerificationSchema,
   entitlementRequestSchema,
+  idParameterSchema,
 } from '@minnebo/domain/requestSchemas.js';
-import { getBearerToken } from '../http/requestGuard.js';
 import { deleteAccountData, updateProfile } from '../services/accounts.js';
 import { verifyEntitlement } from '../services/entitlements.js';
 import { requestCode, verifyCode } from '../services/signIn.js';
-import { revokeToken } from '../services/tokens.js';
+import { listDevices, revokeToken } from '../services/tokens.js';
 import { canonicalEmailSchema } from '../utils/emailAddresses.js';
 import { parseInput } from '../utils/parseInput.js';
 
 const SIGN_IN_OPTIONS = { config: { isPublic: true, hasStrictLimit: true } };
 const requestSchema = codeRequestSchema.extend({ email: canonicalEmailSchema });
-const verificationSchema = codeVerificationSchema.extend({ email: canonicalEmailSchema });
+const verificationSchema = codeVerificationSchema.extend({
+  email: canonicalEmailSchema,
+  deviceName: deviceNameSchema,
+});
 
 export async function registerAccountRoutes(server) {
   const { context } = server;
@@ -24,12 +28,22 @@ export async function registerAccountRoutes(server) {
     return reply.code(204).send();
   });
 
-  server.post('/auth/verify', SIGN_IN_OPTIONS, ({ body }) =>
-    verifyCode(context, parseInput(verificationSchema, body)),
-  );
+  server.post('/auth/verify', SIGN_IN_OPTIONS, ({ body }) => {
+    const { email, code, deviceName } = parseInput(verificationSchema, body);
+    return verifyCode(context, { email, code, device: { kind: 'app', name: deviceName } });
+  });
 
-  server.delete('/auth/token', async (request, reply) => {
-    await revokeToken(context, getBearerToken(request));
+  server.delete('/auth/token', async ({ accountId, deviceId }, reply) => {
+    await revokeToken(context, { accountId, deviceId });
+    return reply.code(204).send();
+  });
+
+  server.get('/account/devices', ({ accountId, deviceId }) => ({
+    devices: listDevices(context, { accountId, deviceId }),
+  }));
+
+  server.delete('/account/devices/:id', async ({ accountId, params }, reply) => {
+    await revokeToken(context, { accountId, deviceId: parseInput(idParameterSchema, params).id });
     return reply.code(204).send();
   });
 

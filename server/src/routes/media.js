@@ -8,8 +8,8 @@ import { parseInput } from '../utils/parseInput.js';
 export async function registerMediaRoutes(server) {
   const { context } = server;
 
-  server.post('/media/urls', ({ accountId, body }) =>
-    createSignedUrls(context, accountId, parseInput(mediaUrlRequestSchema, body)),
+  server.post('/media/urls', ({ accountId, deviceId, body }) =>
+    createSignedUrls(context, { accountId, deviceId }, parseInput(mediaUrlRequestSchema, body)),
   );
 
   server.post('/media/verify', async ({ accountId, body }, reply) => {

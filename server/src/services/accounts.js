@@ -22,7 +22,7 @@ import { createToken } from './tokens.js';
 export const DEFAULT_LANGUAGE = 'en';
 
 /** Returns `{ token, account }`, and creates a missing account. Runs in the caller's transaction. */
-export function createSession(context, { email, language }) {
+export function createSession(context, { email, language, device }) {
   const { database, getNowMs } = context;
   const existingAccount = findAccountByEmail(database, email);
   const id = existingAccount?.id ?? createUuid();
@@ -31,7 +31,7 @@ export function createSession(context, { email, language }) {
     insertPartition(database, getPrivatePartition(id));
   }
   updateAccount(database, id, { language });
-  return { token: createToken(context, id), account: getProfile(database, id) };
+  return { token: createToken(context, id, device), account: getProfile(database, id) };
 }
 
 export function updateProfile({ database }, accountId, fields) {

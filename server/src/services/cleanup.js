@@ -4,6 +4,7 @@ import { deleteInvitesExpiredBefore } from '../repositories/memberships.js';
 import { SCOPES } from '../repositories/partitions.js';
 import { deleteReportsBefore } from '../repositories/reports.js';
 import { deleteSignInStatesBefore } from '../repositories/signInStates.js';
+import { deleteExpiredTokens } from '../repositories/tokens.js';
 import { createPeriodicJob } from '../utils/periodicJob.js';
 import { DAY_MS, HOUR_MS } from '../utils/time.js';
 import { REPORT_RETENTION_MS } from './reports.js';
@@ -32,6 +33,7 @@ function deleteExpiredRows({ database, getNowMs }) {
   const nowMs = getNowMs();
   return database.runTransaction(() => {
     deleteExpiredAttempts(database, nowMs);
+    deleteExpiredTokens(database, nowMs);
     deleteSignInStatesBefore(database, nowMs - UNUSED_CODE_RETENTION_MS);
     deleteInvitesExpiredBefore(database, nowMs - UNUSED_CODE_RETENTION_MS);
     deleteReportsBefore(database, nowMs - REPORT_RETENTION_MS);

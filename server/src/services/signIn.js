@@ -52,7 +52,8 @@ export async function requestCode(context, { email, language = null }) {
   );
 }
 
-export async function verifyCode(context, { email, code }) {
+/** `device` is the `{ kind, name }` of the new token. */
+export async function verifyCode(context, { email, code, device }) {
   const { database } = context;
   const session = await database.runTransaction(() => {
     const state = getState(context, email);
@@ -63,7 +64,7 @@ export async function verifyCode(context, { email, code }) {
       return null;
     }
     deleteSignInState(database, email);
-    return createSession(context, { email, language: state.language });
+    return createSession(context, { email, language: state.language, device });
   });
   if (!session) throw new AppError('invalid_code', 'code is wrong, expired or already used');
   return session;

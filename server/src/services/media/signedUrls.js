@@ -1,5 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { findReadableMediaRow } from '../../repositories/mediaRows.js';
+import { hasToken } from '../../repositories/tokens.js';
 import { createSignature, isValidSignature } from '../../utils/signatures.js';
 import { MINUTE_MS } from '../../utils/time.js';
 import { authorizeAction } from '../access.js';
@@ -11,9 +12,9 @@ const URL_LIFETIME_MS = 15 * MINUTE_MS;
  * Returns `{ urls, files }` by remote key, where a file is `{ checksum, bytes }`. Omits each key that
  * has no intact file, or that no record of the partition references.
  */
-export async function createSignedUrls(context, accountId, { childId, remoteKeys }) {
+export async function createSignedUrls(context, { accountId, deviceId }, { childId, remoteKeys }) {
   const rows = await listHashedRows(context, accountId, { childId, remoteKeys });
-  const parameters = { accountId, expires: String(context.getNowMs() + URL_LIFETIME_MS) };
+  const parameters = { accountId, deviceId, expires: String(context.getNowMs() + URL_LIFETIME_MS) };
   if (childId) parameters.childId = childId;
   const urls = {};
   const files = {};
@@ -38,6 +39,9 @@ export function resolveSignedUrl(context, accountId, remoteKey, query) {
     throw new AppError('forbidden', 'URL has expired');
   }
 
+  if (!hasToken(database, query.deviceId)) {
+    throw new AppError('forbidden', `device ${query.deviceId} was signed out`);
+  }
   const { partition } = authorizeAction(database, query.accountId, query.childId, 'child.read');
   const row = findReadableMediaRow(database, partition, remoteKey);
   // A URL from before an upgrade or a restore must not serve a video that is not yet cleaned.
@@ -67,6 +71,6 @@ function buildSignedUrl({ config, signingSecret }, remoteKey, parameters) {
   return `${config.publicUrl}/media/${remoteKey}?${query}`;
 }
 
-function listSignedValues(remoteKey, { accountId, childId, expires }) {
-  return ['media URL', remoteKey, accountId, childId, expires];
+function listSignedValues(remoteKey, { accountId, deviceId, childId, expires }) {
+  return ['media URL', remoteKey, accountId, deviceId, childId, expires];
 }
