@@ -1,20 +1,33 @@
 import { AppError } from './errors.js';
 import { RECORD_TYPES } from './records/index.js';
 
-// What each role may do with a child. The app's services and the server both decide here. An actor
-// is `{ role, isAuthor }`, where `role` is null for a removed member. An account's private scope
-// needs no role.
+// What each role may do with a child. The app's services and the server both decide here. An
+// account's private scope needs no role. An actor is:
+// - `role`: null for a removed member
+// - `isPrimary`: the actor is the child's `ownerId`
+// - `isAuthor`: the actor wrote the record
+// - `isAuthorOwner`: the record is in the shared scope, and its author is an owner
 
 export const INVITE_ROLES = ['contributor', 'viewer'];
+export const ROLES = ['owner', ...INVITE_ROLES];
 
 const RULES_BY_ACTION = {
-  'child.read': allowRoles('owner', 'contributor', 'viewer'),
+  'child.read': allowRoles(...ROLES),
   // Adding memories, which pushes and uploads need.
   'child.contribute': allowRoles('owner', 'contributor'),
-  // Holding the whole journal: its plan, its export and its copy of every original.
-  'child.own': allowRoles('owner'),
-  'child.delete': allowRoles('owner'),
+  // Exporting what other members wrote.
+  'child.export': allowRoles('owner'),
+  // Giving the child Premium with one's own plan.
+  'child.subscribe': allowRoles('owner'),
+  // Having the child in one's quota and child limit, and uploading whatever the server lacks of it.
+  'child.own': isPrimaryOwner,
+  'child.delete': isPrimaryOwner,
+  'child.transfer': isPrimaryOwner,
+  'child.leave': (actor) => ROLES.includes(actor.role) && !isPrimaryOwner(actor),
+  // Inviting, changing and removing contributors and viewers.
   'member.manage': allowRoles('owner'),
+  // Promoting, demoting and removing owners.
+  'owner.manage': isPrimaryOwner,
   ...Object.fromEntries(
     Object.entries(RECORD_TYPES).map(([type, { canWrite }]) => [`${type}.write`, canWrite]),
   ),
@@ -27,6 +40,20 @@ export function isAllowed(action, actor) {
 export function assertAllowed(action, actor) {
   if (isAllowed(action, actor)) return;
   throw new AppError('forbidden', `role ${actor.role} is not allowed the action ${action}`);
+}
+
+/** Returns the action that granting or revoking `role` needs. */
+export function getRoleAction(role) {
+  return role === 'owner' ? 'owner.manage' : 'member.manage';
+}
+
+/** Returns the role of a member who is added from a sibling. Only a promotion makes an owner. */
+export function getSiblingRole(role) {
+  return role === 'owner' ? 'contributor' : role;
+}
+
+function isPrimaryOwner({ role, isPrimary }) {
+  return role === 'owner' && isPrimary;
 }
 
 function allowRoles(...roles) {

@@ -15,6 +15,11 @@ export const PRODUCT_IDS = {
 // Recorders overshoot their maximum duration.
 export const DURATION_TOLERANCE_SEC = 1;
 
+/** A child has Premium if any of its `owners` has. */
+export function combineOwnerPlans(owners) {
+  return owners.some(({ plan }) => plan === 'premium') ? 'premium' : 'free';
+}
+
 /**
  * Throws when `value` exceeds `PLAN_LIMITS[plan][limit]`: `premium_required` if Premium allows the
  * value, and `limit_exceeded` if no plan does.

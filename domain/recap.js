@@ -1,5 +1,5 @@
-import { v5 as createUuidV5 } from 'uuid';
 import { addDays, countDaysBetween, DAY_MS } from './calendarDate.js';
+import { deriveRecordId } from './derivedId.js';
 import {
   getAgeYearRange,
   getCalendarYearRange,
@@ -9,9 +9,8 @@ import {
 
 export const MIN_RECAP_MEMORY_COUNT = 3;
 
-/** Every device derives the same ID, so two phones that generate a recap produce one record. */
-export function getRecapId({ childId, period, start }) {
-  return createUuidV5(`${period}:${start}`, childId);
+export function getRecapId({ childId, period, start, accountId }) {
+  return deriveRecordId(`${period}:${start}`, { childId, accountId });
 }
 
 /** Returns each `{ period, start, end }` that ends on or after `firstDate` and before `today`. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { normalizeCode } from './crockfordCode.js';
 import { MAX_MEDIA_ITEM_COUNT } from './media.js';
-import { INVITE_ROLES } from './permissions.js';
+import { INVITE_ROLES, ROLES } from './permissions.js';
+import { PLAN_LIMITS } from './plans.js';
 import { idSchema, MAX_BODY_LENGTH, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from './records/fields.js';
 import { RECORD_TYPES } from './records/index.js';
 import { normalizeLine } from './text.js';
@@ -39,7 +40,7 @@ export const emailSchema = typedTextSchema
   .pipe(z.email({ pattern: EMAIL_PATTERN }));
 const languageSchema = z.enum(['en', 'sv']);
 const typedCodeSchema = z.string().max(64, { abort: true });
-const roleSchema = z.enum(INVITE_ROLES);
+const earlierVisibilitySchema = z.enum(['shared', 'private']).nullish();
 
 export const codeRequestSchema = z.object({
   email: emailSchema,
@@ -107,11 +108,21 @@ export const idParameterSchema = z.object({ id: idSchema });
 export const childReferenceSchema = z.object({ childId: idSchema });
 export const inviteRequestSchema = z.object({
   childId: idSchema,
-  role: roleSchema,
-  earlierVisibility: z.enum(['shared', 'private']).nullish(),
+  role: z.enum(INVITE_ROLES),
+  earlierVisibility: earlierVisibilitySchema,
 });
 export const joinRequestSchema = z.object({ code: typedCodeSchema.overwrite(normalizeCode) });
-export const memberUpdateSchema = z.object({ role: roleSchema });
+export const memberAdditionSchema = z.object({
+  childId: idSchema,
+  membershipIds: z
+    .array(z.unknown())
+    .min(1)
+    .max(PLAN_LIMITS.premium.members)
+    .pipe(z.array(idSchema)),
+  earlierVisibility: earlierVisibilitySchema,
+});
+export const memberUpdateSchema = z.object({ role: z.enum(ROLES) });
+export const transferRequestSchema = z.object({ membershipId: idSchema });
 
 export const reportSchema = z.object({
   id: idSchema,

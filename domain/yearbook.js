@@ -1,6 +1,7 @@
-import { v5 as createUuidV5, NIL as NIL_UUID } from 'uuid';
+import { NIL as NIL_UUID } from 'uuid';
 import { ADULT_AGE_YEARS, getAgeInYears } from './age.js';
 import { addDays, addMonths, splitDate } from './calendarDate.js';
+import { deriveRecordId } from './derivedId.js';
 
 // A yearbook record stores only the owner's edits. Suggested text and photos are derived from the
 // memories on each read, so the record keeps no copy of a memory that is later private or deleted.
@@ -41,9 +42,8 @@ export function getYearbookRange(yearbook, birthDate) {
   return { start: ranges[0].start, end: ranges[CHAPTER_COUNT - 1].end };
 }
 
-/** Every device derives the same ID, so sync merges their yearbooks into one. */
-export function getYearbookId({ childId, yearType, year }) {
-  return createUuidV5(`yearbook/${yearType}/${year}`, childId);
+export function getYearbookId({ childId, yearType, year, accountId }) {
+  return deriveRecordId(`yearbook/${yearType}/${year}`, { childId, accountId });
 }
 
 /**

@@ -4,6 +4,7 @@ import { defineRecordType } from './defineRecordType.js';
 import {
   defineOptionalField,
   exportedMediaSchema,
+  idSchema,
   MAX_NAME_LENGTH,
   mediaItemSchema,
   timestampSchema,
@@ -24,10 +25,12 @@ const schema = z.object({
 export default defineRecordType({
   schema,
   getScope: () => 'shared',
+  canWrite: ({ role }) => role === 'owner',
   merge: (versions) => ({ data: mergeChild(versions) }),
   export: {
     key: 'children',
     schema: schema.extend({
+      authorId: idSchema.nullish(),
       role: z.enum(['owner', 'contributor', 'viewer']),
       accessStatus: z.enum(['active', 'removed']),
       sharedCloud: z.boolean(),

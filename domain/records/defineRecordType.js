@@ -1,10 +1,15 @@
 import { mergeFields } from './threeWayMerge.js';
 
+/** An owner writes every shared record except another owner's. */
+export function isWritableAsOwner({ role, isAuthor, isAuthorOwner }) {
+  return role === 'owner' && (isAuthor || !isAuthorOwner);
+}
+
 const DEFAULT_RULES = {
   /** Returns `shared`, which the family reads, or `private`, which only one account reads. */
   getScope: (_data) => 'private',
   /** Decides the action `<type>.write` in the shared scope. `isAuthor` is true for a new record. */
-  canWrite: ({ role }) => role === 'owner',
+  canWrite: isWritableAsOwner,
   /** Returns the merged `data`, and as `conflictCopy` the local content that `data` lacks. */
   merge: (versions) => ({ data: mergeFields(versions) }),
   /**
@@ -12,11 +17,15 @@ const DEFAULT_RULES = {
    * that decide the scope, and `hiddenFields` make a record private without deleting it.
    */
   visibility: null,
+  /** If true, a hidden record goes to its author's private scope, whoever hides it. */
+  returnsToAuthor: false,
+  /** Returns a key that only one of a child's shared records of this type can have, or null. */
+  getUniqueKey: (_data) => null,
   /** Throws unless the shared scope can hold `data`. Takes `{ previousData, birthDate, today }`. */
   validateSharedData: (_data, _limits) => {},
   /** Lists the memories that the record describes. The family loses it together with any of them. */
   listSourceIds: (_data) => [],
-  /** Returns the ID that every device derives for `data`, or null if the ID is random. */
+  /** Returns the ID that the child's author derives for `data`, or null if the ID is random. */
   deriveId: (_data) => null,
   /** Returns the fields other than `childId` that hold record IDs, with each passed through `mapId`. */
   mapReferences: (_data, _mapId) => ({}),

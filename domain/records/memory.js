@@ -3,7 +3,7 @@ import { calendarDateSchema } from '../calendarDate.js';
 import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from '../media.js';
 import { validateMemoryDate } from '../memory.js';
 import { PLAN_LIMITS } from '../plans.js';
-import { defineRecordType } from './defineRecordType.js';
+import { defineRecordType, isWritableAsOwner } from './defineRecordType.js';
 import {
   bodySchema,
   defineOptionalField,
@@ -40,7 +40,7 @@ const schema = z.object({
 export default defineRecordType({
   schema,
   getScope: (memory) => (isMemoryShared(memory) ? 'shared' : 'private'),
-  canWrite: ({ role, isAuthor }) => role === 'owner' || (role === 'contributor' && isAuthor),
+  canWrite: (actor) => isWritableAsOwner(actor) || (actor.role === 'contributor' && actor.isAuthor),
   merge: mergeMemory,
   visibility: {
     schema: schema.pick({ isPrivate: true, deletedAt: true }),

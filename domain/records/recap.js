@@ -29,12 +29,15 @@ export default defineRecordType({
   getScope: (recap) => (recap.sentAt ? 'shared' : 'private'),
   merge: (versions) => ({ data: mergeRecap(versions) }),
   visibility: { schema: schema.pick({ sentAt: true }), hiddenFields: { sentAt: null } },
+  // The sender's devices derive its ID, which no other account could give back to them.
+  returnsToAuthor: true,
+  getUniqueKey: ({ period, start }) => `${period}:${start}`,
   listSourceIds: (recap) => recap.memoryIds,
   deriveId: getRecapId,
   mapReferences: (recap, mapId) => ({ memoryIds: recap.memoryIds.map(mapId) }),
   export: {
     key: 'recaps',
-    schema,
+    schema: schema.extend({ authorId: idSchema.nullish() }),
     listContentValues: (recap) => [recap.childId, recap.period, recap.start, recap.end],
     // The story can quote any of its memories.
     isIncluded: (recap, { memoryIds }) => recap.memoryIds.every((id) => memoryIds.has(id)),

@@ -1,4 +1,4 @@
-import { getDirectories, resolveOperatorPath } from './config.js';
+import { getDirectories, getStorageQuotaBytes, resolveOperatorPath } from './config.js';
 import { vacuumDatabases, withDatabase } from './repositories/database.js';
 import { iterateReports } from './repositories/reports.js';
 import { createBackup } from './services/backups/createBackup.js';
@@ -7,6 +7,7 @@ import { restoreBackup } from './services/backups/restoreBackup.js';
 import { grantPremium } from './services/entitlements.js';
 import { verifyAllFiles } from './services/media/verification.js';
 import { closeReport, exportReport, formatReportLine } from './services/reportReview.js';
+import { transferChildByEmail } from './services/transfers.js';
 
 const config = getDirectories(process.env);
 const { dataDirectory } = config;
@@ -38,6 +39,20 @@ const COMMANDS = [
     async runCommand(email, date) {
       await withDatabase(dataDirectory, (database) => grantPremium(database, { email, date }));
       console.log(`Granted Premium to ${email} through ${date}.`);
+    },
+  },
+  {
+    name: 'transfer-child',
+    parameters: ['<email>', '<child name or ID>', '<new email>'],
+    async runCommand(email, child, newEmail) {
+      const storageQuotaBytes = getStorageQuotaBytes(process.env);
+      const { id } = await withDatabase(dataDirectory, (database) =>
+        transferChildByEmail(
+          { database, config: { storageQuotaBytes }, getNowMs: Date.now },
+          { email, child, newEmail },
+        ),
+      );
+      console.log(`Transferred child ${id} to ${newEmail}.`);
     },
   },
   {

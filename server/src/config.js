@@ -50,6 +50,10 @@ export function getDataDirectory(env) {
   return resolveOperatorPath(env, env.DATA_DIRECTORY);
 }
 
+export function getStorageQuotaBytes(env) {
+  return environmentSchema.shape.STORAGE_QUOTA_BYTES.parse(env.STORAGE_QUOTA_BYTES || undefined);
+}
+
 export function getDirectories(env) {
   const dataDirectory = getDataDirectory(env);
   const mediaPath = env.MEDIA_DIRECTORY || path.join(dataDirectory, 'media');

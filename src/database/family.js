@@ -33,7 +33,9 @@ export function countMemoriesByAuthor(database, childId, authorId) {
 export async function hasFamilyMembers(database, childId) {
   const { hasFamily } = await database.getRow(
     `SELECT shared_cloud AND (
-       SELECT coalesce(max(members.role <> 'owner' AND status <> 'removed'), true)
+       SELECT coalesce(max(
+         (members.role <> 'owner' OR user_id <> owner_id) AND status <> 'removed'
+       ), true)
        FROM members WHERE child_id = children.id
      ) AS hasFamily FROM children WHERE id = ?`,
     [childId],

@@ -15,7 +15,7 @@ export const MEMBER_FIELDS = [
 
 export const memberTable = defineTable({ name: 'members', fields: MEMBER_FIELDS });
 
-/** Returns the owner first, and then the others in the order of their invites. */
+/** Returns the owners first, and then the others in the order of their invites. */
 export function selectMembers(database, childId) {
   const clauses = "WHERE child_id = ? ORDER BY role != 'owner', id";
   return memberTable.selectRows(database, clauses, [childId]);

@@ -5,6 +5,7 @@ import { defineTable, IN_LIST } from './table.js';
 const SUMMARY_FIELDS = [
   'id',
   'childId',
+  'authorId',
   'period',
   'start',
   'end',

@@ -13,7 +13,7 @@ export async function replaceAccountId(transaction, previousIds, accountId) {
     transaction.markChanged(name, listIds(rows));
   }
   const children = await transaction.getRows(
-    "UPDATE children SET owner_id = ? WHERE role = 'owner' RETURNING id",
+    'UPDATE children SET owner_id = ? WHERE is_primary RETURNING id',
     [accountId],
   );
   transaction.markChanged('children', listIds(children));

@@ -1,24 +1,48 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { assertAllowed, isAllowed } from '@minnebo/domain/permissions.js';
+import { getRecordScope } from '@minnebo/domain/records/index.js';
 import { childTable } from '../database/children.js';
 import { selectById } from '../database/table.js';
 import { getSetting } from './settings.js';
 
-/** The `authorId` of memories saved before the first sync, which replaces it. */
+/** The `authorId` of records saved before the first sync, which replaces it. */
 export const LOCAL_AUTHOR_ID = 'local';
+
+/** The membership of a child that the user has created, and that the server does not have yet. */
+export async function getCreatorFields(context) {
+  return {
+    authorId: await getUserId(context),
+    role: 'owner',
+    accessStatus: 'active',
+    isPrimary: true,
+    ownerId: await getSetting(context, 'journalAccountId'),
+    owners: null,
+    ownerPlan: 'free',
+    sharedCloud: false,
+    syncedAccountId: null,
+  };
+}
 
 /** `journalAccountId` is the account that last synced this journal. It outlives a sign-out. */
 export async function getUserId(context) {
   return (await getSetting(context, 'journalAccountId')) ?? LOCAL_AUTHOR_ID;
 }
 
-export function isAuthoredBy(memory, userId) {
-  return memory.authorId === userId || memory.authorId === LOCAL_AUTHOR_ID;
+export function isAuthoredBy({ authorId }, userId) {
+  return authorId === userId || authorId === LOCAL_AUTHOR_ID;
 }
 
-/** True for every record of the user's own child, and for what the user wrote in another journal. */
-export function isOwnRecord(child, row, userId) {
-  return isAllowed('child.own', child) || isAuthoredBy(row, userId);
+/** True for what the user wrote, and for everything in their private scope. */
+export function isOwnRecord(type, row, userId) {
+  return isAuthoredBy(row, userId) || getRecordScope(type, row) === 'private';
+}
+
+/** Returns the `accountId` with which the user derives the IDs of the child's records. */
+export async function getDerivationAccountId(context, child) {
+  const userId = await getUserId(context);
+  if (isAuthoredBy(child, userId)) return null;
+  // A restored export has no account until the user signs in.
+  return userId === LOCAL_AUTHOR_ID ? child.syncedAccountId : userId;
 }
 
 /** A removed member has no role. */
@@ -26,13 +50,18 @@ export function getActiveRole(child) {
   return child.accessStatus === 'active' ? child.role : null;
 }
 
-/** Returns the user as the actor of a permission on `row`, which belongs to `child`. */
-export function getActor(child, row, userId) {
-  return { role: getActiveRole(child), isAuthor: isAuthoredBy(row, userId) };
+/** Decides the action `<type>.write` on `row`, which belongs to `child`. */
+export function isRecordWritable(child, { type, row }, userId) {
+  const isByOwner = Boolean(child.owners?.some((owner) => owner.userId === row.authorId));
+  return isAllowed(`${type}.write`, {
+    ...getActor(child),
+    isAuthor: isAuthoredBy(row, userId),
+    isAuthorOwner: isByOwner && getRecordScope(type, row) === 'shared',
+  });
 }
 
 export function isChildActionAllowed(child, action) {
-  return isAllowed(action, { role: getActiveRole(child) });
+  return isAllowed(action, getActor(child));
 }
 
 export async function getChild({ database }, childId) {
@@ -44,16 +73,20 @@ export async function getChild({ database }, childId) {
 /** Returns the child if the user's role allows `action`. */
 export async function authorizeChild(context, childId, action) {
   const child = await getChild(context, childId);
-  assertAllowed(action, { role: getActiveRole(child) });
+  assertAllowed(action, getActor(child));
   return child;
 }
 
 export async function isMemoryEditable(context, memory) {
   const child = await getChild(context, memory.childId);
-  return isAllowed('memory.write', getActor(child, memory, await getUserId(context)));
+  return isRecordWritable(child, { type: 'memory', row: memory }, await getUserId(context));
 }
 
 export async function assertMemoryEditable(context, memory) {
   if (await isMemoryEditable(context, memory)) return;
   throw new AppError('forbidden', `memoryId ${memory.id} is not editable with the user's role`);
+}
+
+function getActor(child) {
+  return { role: getActiveRole(child), isPrimary: child.isPrimary };
 }

@@ -5,7 +5,7 @@ import { normalizeLine } from '@minnebo/domain/text.js';
 import { selectChildren } from '../database/children.js';
 import { selectEarliestMemory } from '../database/memories.js';
 import { saveRecords } from '../database/records.js';
-import { authorizeChild, isChildActionAllowed } from './access.js';
+import { authorizeChild, getCreatorFields, isChildActionAllowed } from './access.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
 import { listMediaPaths, releaseMediaPaths } from './media/files.js';
@@ -25,6 +25,9 @@ export async function listChildren(context) {
       ...child,
       plan: await getChildPlan(context, child),
       canManage: isChildActionAllowed(child, 'child.write'),
+      canManageOwners: isChildActionAllowed(child, 'owner.manage'),
+      canDelete: isChildActionAllowed(child, 'child.delete'),
+      canLeave: isChildActionAllowed(child, 'child.leave'),
       canAddMemory: isChildActionAllowed(child, 'child.contribute'),
       isSelected: child === selectedChild,
     })),
@@ -86,12 +89,8 @@ async function createOwnedChild(context) {
   await assertCanAddChild(context);
   return {
     id: createId(context),
-    ownerId: await getSetting(context, 'journalAccountId'),
     createdAt: getTimestamp(context),
     media: [],
-    role: 'owner',
-    accessStatus: 'active',
-    ownerPlan: 'free',
-    sharedCloud: false,
+    ...(await getCreatorFields(context)),
   };
 }

@@ -1,6 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
-import { assertPremiumFeature } from '@minnebo/domain/plans.js';
+import { assertPremiumFeature, combineOwnerPlans } from '@minnebo/domain/plans.js';
+import { getUserId } from './access.js';
 import { getAccount } from './session.js';
 import { getSetting } from './settings.js';
 import { getTimestamp } from './time.js';
@@ -19,9 +20,17 @@ export function hasExpired(context, { expiresAt }) {
   return expiresAt !== null && expiresAt <= getTimestamp(context);
 }
 
-/** A child follows its owner's plan, also on a family member's device. */
+/** A child has Premium if any owner has. The user's own purchase counts before the next sync. */
 export async function getChildPlan(context, child) {
-  return isAllowed('child.own', child) ? (await getEntitlement(context)).plan : child.ownerPlan;
+  if (!isAllowed('child.subscribe', child)) return child.ownerPlan;
+  const otherOwners = await listOtherOwners(context, child);
+  return combineOwnerPlans([await getEntitlement(context), ...otherOwners]);
+}
+
+/** Returns `{ userId, displayName, plan }` for each of the child's owners other than the user. */
+export async function listOtherOwners(context, { owners }) {
+  const userId = await getUserId(context);
+  return (owners ?? []).filter((owner) => owner.userId !== userId);
 }
 
 /**
@@ -33,7 +42,7 @@ export async function assertChildPlanAllows(context, child, assertAllowed) {
   try {
     assertAllowed(plan);
   } catch (error) {
-    if (error.code !== 'premium_required' || isAllowed('child.own', child)) throw error;
+    if (error.code !== 'premium_required' || isAllowed('child.subscribe', child)) throw error;
     throw new AppError('owner_premium_required', error.message, error.details);
   }
 }

@@ -5,26 +5,37 @@ import { assertAllowed, isAllowed } from '@minnebo/domain/permissions.js';
 // A user who is not a member has no role.
 const ROLES = ['owner', 'contributor', 'viewer', null];
 
-for (const [action, isAuthor, expectedRoles] of [
-  ['child.read', false, ['owner', 'contributor', 'viewer']],
-  ['child.contribute', false, ['owner', 'contributor']],
-  ['child.own', false, ['owner']],
-  ['child.delete', false, ['owner']],
-  ['member.manage', false, ['owner']],
-  ['memory.write', true, ['owner', 'contributor']],
-  ['memory.write', false, ['owner']],
-  ['child.write', true, ['owner']],
-  ['milestone.write', true, ['owner']],
-  ['recap.write', true, ['owner']],
-  ['yearbook.write', true, ['owner']],
-  ['letter.write', true, ['owner']],
+for (const [action, facts, expectedRoles] of [
+  ['child.read', {}, ['owner', 'contributor', 'viewer']],
+  ['child.contribute', {}, ['owner', 'contributor']],
+  ['child.export', {}, ['owner']],
+  ['child.subscribe', {}, ['owner']],
+  ...['child.own', 'child.delete', 'child.transfer', 'owner.manage'].flatMap((action) => [
+    [action, { isPrimary: true }, ['owner']],
+    [action, { isPrimary: false }, []],
+  ]),
+  ['child.leave', { isPrimary: false }, ['owner', 'contributor', 'viewer']],
+  ['member.manage', {}, ['owner']],
+  ['memory.write', { isAuthor: true }, ['owner', 'contributor']],
+  ['memory.write', { isAuthor: false }, ['owner']],
+  ['memory.write', { isAuthor: false, isAuthorOwner: true }, []],
+  ['child.write', { isAuthor: false, isAuthorOwner: true }, ['owner']],
+  ['milestone.write', { isAuthor: true }, ['owner']],
+  ['recap.write', { isAuthor: true, isAuthorOwner: true }, ['owner']],
+  ['recap.write', { isAuthor: false, isAuthorOwner: true }, []],
+  ['yearbook.write', { isAuthor: true }, ['owner']],
+  ['letter.write', { isAuthor: true }, ['owner']],
 ]) {
-  test(`allows ${action} to [${expectedRoles}] when isAuthor is ${isAuthor}`, () => {
-    const roles = ROLES.filter((role) => isAllowed(action, { role, isAuthor }));
+  test(`allows ${action} to [${expectedRoles}] with ${JSON.stringify(facts)}`, () => {
+    const roles = ROLES.filter((role) => isAllowed(action, { role, ...facts }));
 
     assert.deepEqual(roles, expectedRoles);
   });
 }
+
+test('does not allow child.leave to the primary owner', () => {
+  assert.equal(isAllowed('child.leave', { role: 'owner', isPrimary: true }), false);
+});
 
 test('assertAllowed throws forbidden', () => {
   assert.throws(() => assertAllowed('child.delete', { role: 'viewer' }), { code: 'forbidden' });

@@ -62,7 +62,7 @@ describe('validation', () => {
     ['two email addresses', emailSchema, 'anna@example.test,erik@example.test'],
     ['a blank displayName', accountUpdateSchema, { displayName: '  ' }],
     ['a store without a receipt', entitlementRequestSchema, { store: 'apple' }],
-    ['a change of role to owner', memberUpdateSchema, { role: 'owner' }],
+    ['an unknown role', memberUpdateSchema, { role: 'admin' }],
     ['a negative since', privatePullSchema, { since: '-1' }],
     ['a push of 201 changes', privatePushSchema, buildPush(201)],
   ]) {

@@ -27,20 +27,30 @@ const BAD_INVITE = '400 invalid_invite';
 // Each list of outcomes is in the order of CALLERS.
 const CALLERS = [
   'owner',
+  'second owner',
   'contributor',
   'viewer',
   'removed member',
   'unrelated account',
   'no token',
 ];
-const PUBLIC = [OK, OK, OK, OK, OK, OK];
-const ACCOUNTS = [OK, OK, OK, OK, OK, NO_TOKEN];
-const MEMBERS = [OK, OK, OK, REMOVED, NOT_FOUND, NO_TOKEN];
-const WRITERS = [OK, OK, FORBIDDEN, REMOVED, NOT_FOUND, NO_TOKEN];
-const OWNER = [OK, FORBIDDEN, FORBIDDEN, REMOVED, NOT_FOUND, NO_TOKEN];
+const PUBLIC = [OK, OK, OK, OK, OK, OK, OK];
+const ACCOUNTS = [OK, OK, OK, OK, OK, OK, NO_TOKEN];
+const MEMBERS = [OK, OK, OK, OK, REMOVED, NOT_FOUND, NO_TOKEN];
+const WRITERS = [OK, OK, OK, FORBIDDEN, REMOVED, NOT_FOUND, NO_TOKEN];
+const OWNERS = [OK, OK, FORBIDDEN, FORBIDDEN, REMOVED, NOT_FOUND, NO_TOKEN];
+const PRIMARY_OWNER = [OK, FORBIDDEN, FORBIDDEN, FORBIDDEN, REMOVED, NOT_FOUND, NO_TOKEN];
 
 function withNoContent(outcomes) {
   return outcomes.map((outcome) => (outcome === OK ? NO_CONTENT : outcome));
+}
+
+/** Returns a call on the membership of a new member with `role`. */
+function createMemberCall(role, method, body) {
+  return async (caller, family) => {
+    const { membershipId } = await addMember(server, family, role);
+    return caller.callApi(method, `/members/${membershipId}`, body);
+  };
 }
 
 const ROUTES = [
@@ -78,17 +88,26 @@ const ROUTES = [
   ['GET /children', ACCOUNTS, (caller) => caller.callApi('GET', '/children')],
   [
     'DELETE /children/:id',
-    OWNER,
+    PRIMARY_OWNER,
     (caller, { childId }) => caller.callApi('DELETE', `/children/${childId}`),
   ],
   [
     'POST /children/:id/restore',
-    [NO_CONTENT, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, NO_TOKEN],
+    [NO_CONTENT, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, NO_TOKEN],
     async (caller, { owner, childId }) => {
       await owner.fetchBody('DELETE', `/children/${childId}`);
       return caller.callApi('POST', `/children/${childId}/restore`);
     },
   ],
+  [
+    'POST /children/:id/transfer',
+    withNoContent(PRIMARY_OWNER),
+    async (caller, family) => {
+      const { membershipId } = await addMember(server, family, 'owner');
+      return caller.transferChild(family.childId, membershipId);
+    },
+  ],
+  ['GET /sync/quota', ACCOUNTS, (caller) => caller.callApi('GET', '/sync/quota')],
   ['GET /sync/status', ACCOUNTS, (caller) => caller.callApi('GET', '/sync/status')],
   [
     'POST /sync/push',
@@ -146,13 +165,13 @@ const ROUTES = [
   ],
   [
     'POST /invites',
-    OWNER,
+    OWNERS,
     (caller, { childId }) => caller.callApi('POST', '/invites', { childId, role: 'viewer' }),
   ],
   ['GET /invites/:inviteCode', PUBLIC, (caller) => caller.callApi('GET', '/invites/ABCD2345')],
   [
     'POST /invites/join',
-    [BAD_INVITE, BAD_INVITE, BAD_INVITE, OK, OK, NO_TOKEN],
+    [BAD_INVITE, BAD_INVITE, BAD_INVITE, BAD_INVITE, OK, OK, NO_TOKEN],
     async (caller, { owner, childId }) => {
       const { inviteCode } = await owner.createInvite(childId);
       return caller.joinChild(inviteCode);
@@ -164,24 +183,33 @@ const ROUTES = [
     (caller, { childId }) => caller.callApi('GET', `/members?childId=${childId}`),
   ],
   [
-    'PATCH /members/:id',
-    OWNER,
+    'POST /members',
+    withNoContent(OWNERS),
     async (caller, family) => {
       const { membershipId } = await addMember(server, family, 'viewer');
-      return caller.callApi('PATCH', `/members/${membershipId}`, { role: 'contributor' });
+      return caller.addSiblingMembers(family.childId, [membershipId]);
     },
   ],
+  ['PATCH /members/:id', OWNERS, createMemberCall('viewer', 'PATCH', { role: 'contributor' })],
   [
-    'DELETE /members/:id',
-    withNoContent(OWNER),
-    async (caller, family) => {
-      const { membershipId } = await addMember(server, family, 'viewer');
-      return caller.callApi('DELETE', `/members/${membershipId}`);
-    },
+    'PATCH /members/:id (promotion)',
+    PRIMARY_OWNER,
+    createMemberCall('viewer', 'PATCH', { role: 'owner' }),
+  ],
+  [
+    'PATCH /members/:id (demotion)',
+    PRIMARY_OWNER,
+    createMemberCall('owner', 'PATCH', { role: 'viewer' }),
+  ],
+  ['DELETE /members/:id', withNoContent(OWNERS), createMemberCall('viewer', 'DELETE')],
+  [
+    'DELETE /members/:id (owner)',
+    withNoContent(PRIMARY_OWNER),
+    createMemberCall('owner', 'DELETE'),
   ],
   [
     'POST /recaps/:id/email',
-    OWNER,
+    OWNERS,
     async (caller, { owner, childId }) => {
       const recap = await owner.applyChange(childId, buildRecap(childId));
       return caller.callApi('POST', `/recaps/${recap.id}/email`, { childId });
@@ -196,6 +224,7 @@ const ROUTES = [
 
 async function createCaller(callerName, family) {
   if (callerName === 'owner') return family.owner;
+  if (callerName === 'second owner') return addMember(server, family, 'owner');
   if (callerName === 'no token') return createClient(server.url);
   if (callerName === 'unrelated account') return signInClient(server);
   if (callerName !== 'removed member') return addMember(server, family, callerName);

@@ -78,9 +78,10 @@ describe('restore-backup', () => {
     assert.equal(getOutcome(await client.callApi('GET', '/sync/status')), '401 unauthenticated');
   });
 
-  test('removes members and invites, and keeps owners', async () => {
+  test('removes members and invites, and keeps the primary owner', async () => {
     const { owner, childId } = await createOwner(server, { isPremium: true });
     await addMember(server, { owner, childId }, 'viewer');
+    await addMember(server, { owner, childId }, 'owner');
     await owner.createInvite(childId, 'contributor');
 
     await backUpAndRestore();
@@ -89,7 +90,7 @@ describe('restore-backup', () => {
     const members = await client.listMembers(childId);
     assert.deepEqual(
       members.map(({ role, status }) => `${status} ${role}`),
-      ['active owner', 'removed viewer'],
+      ['active owner', 'removed viewer', 'removed contributor'],
     );
   });
 

@@ -43,6 +43,8 @@ describe('creating a child', () => {
         role: 'owner',
         status: 'active',
         revision: 2,
+        ownerId: client.id,
+        owners: [{ userId: client.id, displayName: null, plan: 'free' }],
         ownerPlan: 'free',
         sharedCloud: false,
         earlierVisibility: null,

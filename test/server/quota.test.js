@@ -15,7 +15,7 @@ import {
   buildChange,
   buildMemory,
   buildPhotoItem,
-  buildRecap,
+  buildRecaps,
   TIMESTAMP,
 } from '../support/serverFixtures.js';
 
@@ -205,7 +205,7 @@ describe('after edits have added 4 MiB to a full quota', () => {
   async function createExhaustedAccount() {
     const { owner, childId } = await createOwner(server);
     const memory = await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
-    const recaps = Array.from({ length: 128 }, () => buildRecap(childId, { story: '' }));
+    const recaps = buildRecaps(childId, 128, { story: '' });
     const { results } = (await owner.pushChanges(childId, recaps)).body;
     await fillQuota(owner);
     const edits = recaps.map((recap, index) =>

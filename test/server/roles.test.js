@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestServer } from '../support/server.js';
-import { createFamily, getChangeOutcome } from '../support/serverClient.js';
+import { addMember, createFamily, getChangeOutcome } from '../support/serverClient.js';
 import {
   buildChange,
   buildChild,
@@ -24,11 +24,17 @@ const MEMORY_ACTIONS = {
 for (const [action, pushAction] of Object.entries(MEMORY_ACTIONS)) {
   for (const [callerRole, authorRole, expectedOutcome] of [
     ['owner', 'contributor', 'applied'],
+    ['owner', 'secondOwner', 'rejected forbidden'],
+    ['secondOwner', 'owner', 'rejected forbidden'],
+    ['secondOwner', 'secondOwner', 'applied'],
+    ['secondOwner', 'contributor', 'applied'],
     ['contributor', 'contributor', 'applied'],
     ['contributor', 'owner', 'rejected forbidden'],
   ]) {
     test(`the ${callerRole} ${action} the ${authorRole}'s memory: ${expectedOutcome}`, async () => {
-      const { childId, ...clients } = await createFamily(server);
+      const family = await createFamily(server);
+      const { childId } = family;
+      const clients = { ...family, secondOwner: await addMember(server, family, 'owner') };
       const memory = await clients[authorRole].applyChange(childId, buildMemory(childId));
 
       const result = await pushAction(clients[callerRole], memory);

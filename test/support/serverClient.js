@@ -133,6 +133,10 @@ export function createClient(url, { token, account } = {}) {
     fetchStatus: () => fetchBody('GET', '/sync/status'),
     createInvite: (childId, role = 'viewer') => fetchBody('POST', '/invites', { childId, role }),
     joinChild: (code) => callApi('POST', '/invites/join', { code }),
+    addSiblingMembers: (childId, membershipIds, fields) =>
+      callApi('POST', '/members', { childId, membershipIds, ...fields }),
+    transferChild: (childId, membershipId) =>
+      callApi('POST', `/children/${childId}/transfer`, { membershipId }),
     listMembers: async (childId) => (await fetchBody('GET', `/members?childId=${childId}`)).members,
   };
 }
@@ -151,8 +155,9 @@ export async function createOwner(server, { isPremium = false } = {}) {
 /** Returns the client of a new account that has joined the child, with its `membershipId`. */
 export async function addMember(server, { owner, childId }, role) {
   const member = await signInClient(server);
-  const invite = await owner.createInvite(childId, role);
+  const invite = await owner.createInvite(childId, role === 'owner' ? 'viewer' : role);
   getSuccessBody(await member.joinChild(invite.inviteCode));
+  if (role === 'owner') await owner.fetchBody('PATCH', `/members/${invite.id}`, { role });
   return { ...member, membershipId: invite.id, inviteCode: invite.inviteCode };
 }
 

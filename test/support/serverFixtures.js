@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@minnebo/domain/calendarDate.js';
+import { getWeekRange } from '@minnebo/domain/recapPeriod.js';
 
 export const TIMESTAMP = '2026-01-02T10:00:00.000Z';
 export const SERVER_NOW = '2026-06-15T09:00:00.000Z';
@@ -47,6 +49,13 @@ export function buildRecap(childId, fields = {}) {
     sentAt: TIMESTAMP,
     ...fields,
   });
+}
+
+/** Returns recaps of consecutive weeks, because the shared scope holds one per period. */
+export function buildRecaps(childId, recapCount, fields) {
+  return Array.from({ length: recapCount }, (_, weekIndex) =>
+    buildRecap(childId, { ...getWeekRange(addDays('2025-12-29', 7 * weekIndex)), ...fields }),
+  );
 }
 
 export function buildLetter(childId) {

@@ -40,13 +40,17 @@ export async function addMember({ owner, member, child, role }) {
   const { inviteCode } = await sendApiRequest(owner.context, {
     method: 'POST',
     path: '/invites',
-    body: { childId: child.id, role },
+    body: { childId: child.id, role: role === 'owner' ? 'viewer' : role },
   });
   const membership = await sendApiRequest(member.context, {
     method: 'POST',
     path: '/invites/join',
     body: { code: inviteCode },
   });
+  if (role === 'owner') {
+    const request = { method: 'PATCH', path: `/members/${membership.id}`, body: { role } };
+    await sendApiRequest(owner.context, request);
+  }
   await syncDevices(owner, member);
   return membership;
 }

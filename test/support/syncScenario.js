@@ -3,7 +3,7 @@ import { memoryTable } from '../../src/database/memories.js';
 import { purgeRecords, RECORD_TABLES, saveRecords } from '../../src/database/records.js';
 import { deleteChildSyncRows, rewindCursors } from '../../src/database/syncState.js';
 import { selectById } from '../../src/database/table.js';
-import { getChild } from '../../src/services/access.js';
+import { getChild, getUserId } from '../../src/services/access.js';
 import { sendApiRequest } from '../../src/services/api.js';
 import { runInTransaction } from '../../src/services/journal.js';
 import {
@@ -65,7 +65,8 @@ export function findMemory({ context }, { id }) {
   return selectById(context.database, memoryTable, id);
 }
 
-export function saveRow({ context }, type, row) {
+export async function saveRow({ context }, type, fields) {
+  const row = { authorId: await getUserId(context), ...fields };
   return context.database.runTransaction((transaction) => saveRecords(transaction, type, [row]));
 }
 

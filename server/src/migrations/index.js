@@ -9,6 +9,7 @@ import storageBounds from './008-storage-bounds.js';
 import mediaChecksums from './009-media-checksums.js';
 import memoriesByDate from './010-memories-by-date.js';
 import devices from './011-devices.js';
+import severalOwners from './012-several-owners.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -24,4 +25,5 @@ export const MIGRATIONS = [
   mediaChecksums,
   memoriesByDate,
   devices,
+  severalOwners,
 ];

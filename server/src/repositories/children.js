@@ -11,6 +11,10 @@ export function insertChild(database, id, ownerId) {
   database.getStatement('INSERT INTO children (id, owner_id) VALUES (?, ?)').run(id, ownerId);
 }
 
+export function setChildOwner(database, id, ownerId) {
+  database.getStatement('UPDATE children SET owner_id = ? WHERE id = ?').run(ownerId, id);
+}
+
 export function markChildShared(database, id, earlierVisibility) {
   const sql = 'UPDATE children SET is_shared = 1, earlier_visibility = ? WHERE id = ?';
   database.getStatement(sql).run(earlierVisibility, id);

@@ -1,12 +1,19 @@
+const IS_PRIMARY = `EXISTS (
+  SELECT 1 FROM children WHERE children.id = child_id AND owner_id = account_id
+)`;
+
 const SELECT_MEMBERSHIPS = `
   SELECT memberships.id, child_id AS childId, account_id AS accountId, role, status,
     invite_code AS inviteCode, invite_expires_at AS inviteExpiresAt,
-    email, display_name AS displayName, language
+    email, display_name AS displayName, language, ${IS_PRIMARY} AS isPrimary
   FROM memberships LEFT JOIN accounts ON accounts.id = account_id`;
 
-// Keeps the child's name and birth date as the member last saw them.
+// Keeps the child's name and birth date as the member last saw them. Only the primary owner stays an
+// owner, so the role of a removed membership tells a device whether the child is its own.
 const REVOKE_MEMBERSHIPS = `
-  UPDATE memberships SET status = 'removed', child_profile = (
+  UPDATE memberships SET status = 'removed',
+  role = iif(role = 'owner' AND NOT ${IS_PRIMARY}, 'contributor', role),
+  child_profile = (
     SELECT json_object('name', data ->> 'name', 'birthDate', data ->> 'birthDate')
     FROM shared_records WHERE shared_records.id = child_id AND partition_id = child_id
   ) WHERE status <> 'removed'`;
@@ -19,8 +26,11 @@ export function findMembershipByCode(database, inviteCode) {
   return database.getStatement(`${SELECT_MEMBERSHIPS} WHERE invite_code = ?`).get(inviteCode);
 }
 
+/** Returns `{ role, status, isPrimary }`. */
 export function findRoleAndStatus(database, accountId, childId) {
-  const sql = 'SELECT role, status FROM memberships WHERE account_id = ? AND child_id = ?';
+  const sql = `
+    SELECT role, status, ${IS_PRIMARY} AS isPrimary
+    FROM memberships WHERE account_id = ? AND child_id = ?`;
   return database.getStatement(sql).get(accountId, childId);
 }
 
@@ -33,10 +43,20 @@ export function listMemberships(database, childId, nowMs) {
   return database.getStatement(sql).all(childId, nowMs);
 }
 
-export function insertOwnerMembership(database, membership) {
+export function listOwners(database, childId) {
+  const sql = `
+    SELECT account_id AS userId, display_name AS displayName
+    FROM memberships JOIN accounts ON accounts.id = account_id
+    WHERE child_id = ? AND role = 'owner' AND status = 'active' ORDER BY memberships.id`;
+  return database.getStatement(sql).all(childId);
+}
+
+/** Creates the account's membership of the child, or reuses its earlier one. */
+export function saveActiveMembership(database, membership) {
   const sql = `
     INSERT INTO memberships (id, child_id, account_id, role, status, created_at)
-    VALUES (:id, :childId, :accountId, 'owner', 'active', :createdAt)`;
+    VALUES (:id, :childId, :accountId, :role, 'active', :createdAt)
+    ON CONFLICT (account_id, child_id) DO UPDATE SET role = excluded.role, status = 'active'`;
   database.getStatement(sql).run(membership);
 }
 
@@ -78,8 +98,8 @@ export function clearChildProfiles(database, childId) {
     .run(childId);
 }
 
-export function revokeNonOwnerMemberships(database) {
-  database.getStatement(`${REVOKE_MEMBERSHIPS} AND role <> 'owner'`).run();
+export function revokeNonPrimaryMemberships(database) {
+  database.getStatement(`${REVOKE_MEMBERSHIPS} AND NOT ${IS_PRIMARY}`).run();
 }
 
 export function deleteAllInvites(database) {

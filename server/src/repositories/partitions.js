@@ -33,15 +33,20 @@ export function setPartitionRevision(database, { scope, id }, revision) {
   database.getScopedStatement(scope, sql).run(revision, id);
 }
 
-/** Sums the records and declared media sizes of the account's private partition and owned children. */
+/** Sums the partition's records and declared media sizes. */
+export function getPartitionBytes(database, { scope, id }) {
+  const sql = 'SELECT media_bytes + record_bytes FROM {scope}_partitions WHERE id = ?';
+  return database.getScopedStatement(scope, sql).pluck().get(id);
+}
+
+/** Sums the account's private partition and the children of which it is the primary owner. */
 export function getUsedBytes(database, accountId) {
   const sql = `
     SELECT total(media_bytes + record_bytes) FROM (
       SELECT media_bytes, record_bytes FROM private_partitions WHERE id = :accountId
       UNION ALL
       SELECT media_bytes, record_bytes
-      FROM memberships JOIN shared_partitions ON shared_partitions.id = child_id
-      WHERE account_id = :accountId AND role = 'owner'
+      FROM children JOIN shared_partitions USING (id) WHERE owner_id = :accountId
     )`;
   return database.getStatement(sql).pluck().get({ accountId });
 }

@@ -54,6 +54,18 @@ export function saveRecord(database, partition, { type, id, revision, authorId, 
     .run(id, partition.id, revision, type, authorId, dataJson);
 }
 
+export function setUniqueKey(database, childId, id, uniqueKey) {
+  const sql = 'UPDATE shared_records SET unique_key = ? WHERE id = ? AND partition_id = ?';
+  database.getStatement(sql).run(uniqueKey, id, childId);
+}
+
+/** Returns the ID of another shared record of the child that has `uniqueKey`. */
+export function findDuplicateId(database, childId, { type, id, uniqueKey }) {
+  const sql = `
+    SELECT id FROM shared_records WHERE partition_id = ? AND type = ? AND unique_key = ? AND id <> ?`;
+  return database.getStatement(sql).pluck().get(childId, type, uniqueKey, id);
+}
+
 /** Lists the byte length of the data of the first `limit` records after `since`. */
 export function listRecordSizes(database, { partition, accountId, since }, limit) {
   const sql = buildPullSql(partition.scope, 'coalesce(octet_length(data), 0)');

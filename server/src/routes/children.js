@@ -1,5 +1,6 @@
-import { idParameterSchema } from '@minnebo/domain/requestSchemas.js';
+import { idParameterSchema, transferRequestSchema } from '@minnebo/domain/requestSchemas.js';
 import { deleteOwnedChild, listOwnedChildren, restoreChild } from '../services/children.js';
+import { transferChild } from '../services/transfers.js';
 import { parseInput } from '../utils/parseInput.js';
 
 export async function registerChildRoutes(server) {
@@ -13,6 +14,13 @@ export async function registerChildRoutes(server) {
 
   server.post('/children/:id/restore', async ({ accountId, params }, reply) => {
     await restoreChild(context, accountId, parseInput(idParameterSchema, params).id);
+    return reply.code(204).send();
+  });
+
+  server.post('/children/:id/transfer', async ({ accountId, params, body }, reply) => {
+    const { id: childId } = parseInput(idParameterSchema, params);
+    const { membershipId } = parseInput(transferRequestSchema, body);
+    await transferChild(context, accountId, { childId, membershipId });
     return reply.code(204).send();
   });
 }

@@ -4,12 +4,18 @@ import {
   inviteRequestSchema,
   joinRequestSchema,
   MAX_REPORT_THUMBNAIL_LENGTH,
+  memberAdditionSchema,
   memberUpdateSchema,
   reportSchema,
 } from '@minnebo/domain/requestSchemas.js';
 import { renderInvitePage } from '../mail/invitePage.js';
 import { createInvite, joinChild } from '../services/invites.js';
-import { changeMemberRole, listMembers, removeMember } from '../services/members.js';
+import {
+  addSiblingMembers,
+  changeMemberRole,
+  listMembers,
+  removeMember,
+} from '../services/members.js';
 import { emailRecap } from '../services/recapEmails.js';
 import { submitReport } from '../services/reports.js';
 import { parseInput } from '../utils/parseInput.js';
@@ -45,6 +51,11 @@ export async function registerFamilyRoutes(server) {
   server.get('/members', ({ accountId, query }) => ({
     members: listMembers(context, accountId, parseInput(childReferenceSchema, query).childId),
   }));
+
+  server.post('/members', async ({ accountId, body }, reply) => {
+    await addSiblingMembers(context, accountId, parseInput(memberAdditionSchema, body));
+    return reply.code(204).send();
+  });
 
   server.patch('/members/:id', ({ accountId, params, body }) => {
     const { id } = parseInput(idParameterSchema, params);

@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { assertAllowed, isAllowed } from '@minnebo/domain/permissions.js';
+import { assertAllowed, getRoleAction, isAllowed } from '@minnebo/domain/permissions.js';
 import { findChild, listChildrenOfAccount } from '../repositories/children.js';
 import { listReferencingRecords } from '../repositories/mediaReferences.js';
 import { findMediaRow } from '../repositories/mediaRows.js';
@@ -10,8 +10,12 @@ import {
   hasPartition,
 } from '../repositories/partitions.js';
 
-// Every access decision of the server. A granted access is `{ accountId, partition, role }`.
+// Every access decision of the server. A granted access is
+// `{ accountId, partition, role, isPrimary }`.
 // A write is authorized inside its transaction, so a concurrent removal cannot be overtaken.
+
+const FULL_ACCESS = { role: 'owner', isPrimary: true };
+const NO_ACCESS = { role: null, isPrimary: false };
 
 /** Fails if the account was deleted after its token was checked. */
 export function authorizePrivateScope(database, accountId) {
@@ -19,7 +23,7 @@ export function authorizePrivateScope(database, accountId) {
   if (!hasPartition(database, partition)) {
     throw new AppError('unauthenticated', `account ${accountId} was deleted`);
   }
-  return { accountId, partition, role: 'owner' };
+  return { accountId, partition, ...FULL_ACCESS };
 }
 
 /** Authorizes `action` on the child's partition or, without `childId`, the caller's private one. */
@@ -31,7 +35,8 @@ export function authorizeAction(database, accountId, childId, action) {
     throw new AppError('access_removed', `access to child ${childId} was removed`);
   }
   assertAllowed(action, membership);
-  return { accountId, partition: getSharedPartition(childId), role: membership.role };
+  const { role, isPrimary } = membership;
+  return { accountId, partition: getSharedPartition(childId), role, isPrimary };
 }
 
 /** Only a member who may write a record can supply a file that the record lacks. */
@@ -39,7 +44,7 @@ export function authorizeUpload(database, accountId, { childId, remoteKey }) {
   const access = authorizeAction(database, accountId, childId, 'child.contribute');
   if (findMediaRow(database, access.partition, remoteKey)?.isComplete) return access;
   for (const record of listReferencingRecords(database, access.partition, remoteKey)) {
-    authorizeRecordWrite(access, record);
+    authorizeRecordWrite(database, access, record);
   }
   return access;
 }
@@ -47,7 +52,7 @@ export function authorizeUpload(database, accountId, { childId, remoteKey }) {
 /** Authorizes a push that starts by creating the child. An unused `childId` goes to the caller. */
 export function authorizeChildCreation(database, accountId, childId) {
   const child = findChild(database, childId);
-  if (!child) return { accountId, partition: getSharedPartition(childId), role: 'owner' };
+  if (!child) return { accountId, partition: getSharedPartition(childId), ...FULL_ACCESS };
   const isDeleted = child.ownerId === null || child.deletedAt !== null;
   if (isDeleted || !findRoleAndStatus(database, accountId, childId)) {
     throw new AppError('child_id_conflict', `childId ${childId} is already in use`);
@@ -64,10 +69,10 @@ export function authorizeChildRestore(database, accountId, childId) {
 /** Returns the caller's access to `partition`, in which `role` is null if there is none. */
 export function getAccess(database, accountId, partition) {
   if (partition.scope === 'private') {
-    return { accountId, partition, role: partition.id === accountId ? 'owner' : null };
+    return { accountId, partition, ...(partition.id === accountId ? FULL_ACCESS : NO_ACCESS) };
   }
-  const membership = findRoleAndStatus(database, accountId, partition.id);
-  return { accountId, partition, role: membership?.status === 'active' ? membership.role : null };
+  const { status, role, isPrimary } = findRoleAndStatus(database, accountId, partition.id) ?? {};
+  return { accountId, partition, ...(status === 'active' ? { role, isPrimary } : NO_ACCESS) };
 }
 
 export function listReadablePartitions(database, accountId) {
@@ -87,41 +92,64 @@ export function authorizeMoveSource(database, { accountId, partition }, childId)
   return access;
 }
 
-export function authorizeRecordWrite({ accountId, partition, role }, { type, authorId }) {
+/** Authorizes bringing a record into the partition, from another one or as a new record. */
+export function authorizeRecordAddition({ accountId, partition, role }, { type, authorId }) {
   if (partition.scope === 'private') return;
   assertAllowed(`${type}.write`, { role, isAuthor: authorId === accountId });
 }
 
-/**
- * An author who has lost the right to hide a record learns that the family still has it. The owner
- * keeps that right in a deleted child, whose restore would otherwise bring the record back as shared.
- */
-export function authorizeRecordHiding(database, accountId, partition, record) {
-  const isOwner = findChild(database, partition.id).ownerId === accountId;
-  const role = isOwner ? 'owner' : getAccess(database, accountId, partition).role;
-  const isAuthor = record.authorId === accountId;
-  if (isAuthor && !isAllowed(`${record.type}.write`, { role, isAuthor })) {
-    throw new AppError('still_shared', `role ${role} cannot hide ${record.type} ${record.id}`);
-  }
-  authorizeRecordWrite({ accountId, partition, role }, record);
+/** Authorizes changing a record that the partition holds. */
+export function authorizeRecordWrite(database, access, record) {
+  if (access.partition.scope === 'private') return;
+  assertAllowed(`${record.type}.write`, getActor(database, access, record));
 }
 
-/** Only an owner names another author, which uploading a journal after a restore needs. */
+/**
+ * An author who has lost the right to hide a record learns that the family still has it. The primary
+ * owner keeps that right in a deleted child, whose restore would otherwise share the record again.
+ */
+export function authorizeRecordHiding(database, accountId, partition, record) {
+  const access =
+    findChild(database, partition.id).ownerId === accountId
+      ? { accountId, partition, ...FULL_ACCESS }
+      : getAccess(database, accountId, partition);
+  const { type, id } = record;
+  const actor = getActor(database, access, record);
+  if (actor.isAuthor && !isAllowed(`${type}.write`, actor)) {
+    throw new AppError('still_shared', `role ${actor.role} cannot hide ${type} ${id}`);
+  }
+  assertAllowed(`${type}.write`, actor);
+}
+
+/** Only the primary owner names another author, which uploading a journal after a restore needs. */
 export function resolveAuthorId(access, requestedAuthorId) {
   return requestedAuthorId && isAllowed('child.own', access) ? requestedAuthorId : access.accountId;
 }
 
-/** Returns the membership. With `isSelfAllowed`, a member can act on their own. */
-export function authorizeMembershipChange(database, accountId, membershipId, { isSelfAllowed }) {
+/** Returns the membership, which can be an invite, if the caller may perform `getAction(membership)`. */
+export function authorizeMembership(database, accountId, membershipId, getAction) {
   const membership = findMembership(database, membershipId);
   // A non-member learns neither that the membership exists nor its childId.
   if (!membership || !findRoleAndStatus(database, accountId, membership.childId)) {
     throw new AppError('not_found', `membership ${membershipId} was not found`);
   }
-  const isSelf = isSelfAllowed && membership.accountId === accountId;
-  authorizeAction(database, accountId, membership.childId, isSelf ? 'child.read' : 'member.manage');
-  if (membership.role === 'owner') {
-    throw new AppError('forbidden', `membership ${membershipId} is the owner's`);
+  authorizeAction(database, accountId, membership.childId, getAction(membership));
+  return membership;
+}
+
+/** Returns the membership. With `isSelfAllowed`, a member can act on their own. */
+export function authorizeMembershipChange(database, accountId, membershipId, { isSelfAllowed }) {
+  const membership = authorizeMembership(database, accountId, membershipId, (member) =>
+    isSelfAllowed && member.accountId === accountId ? 'child.leave' : getRoleAction(member.role),
+  );
+  if (membership.isPrimary) {
+    throw new AppError('forbidden', `membership ${membershipId} is the primary owner's`);
   }
   return membership;
+}
+
+function getActor(database, { accountId, partition, role, isPrimary }, { authorId }) {
+  const isAuthor = authorId === accountId;
+  const authorRole = isAuthor ? role : getAccess(database, authorId, partition).role;
+  return { role, isPrimary, isAuthor, isAuthorOwner: authorRole === 'owner' };
 }

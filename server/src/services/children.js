@@ -9,8 +9,8 @@ import {
 import {
   activateMembership,
   clearChildProfiles,
-  insertOwnerMembership,
   revokeMembershipsOfChild,
+  saveActiveMembership,
 } from '../repositories/memberships.js';
 import {
   deletePartition,
@@ -33,10 +33,11 @@ import { writeRecord } from './sync/recordWrites.js';
 export function createChild({ database, getNowMs }, childId, ownerId) {
   insertChild(database, childId, ownerId);
   insertPartition(database, getSharedPartition(childId));
-  insertOwnerMembership(database, {
+  saveActiveMembership(database, {
     id: createUuid(),
     childId,
     accountId: ownerId,
+    role: 'owner',
     createdAt: getNowMs(),
   });
 }
@@ -68,7 +69,7 @@ export function deleteChild({ database, getNowMs, revisionCounter }, childId) {
   return revisionCounter.incrementRevision(getSharedPartition(childId));
 }
 
-/** Only the owner gets the child back. Restoring a child that is not deleted changes nothing else. */
+/** Only the primary owner gets the child back. Restoring an undeleted child changes nothing else. */
 export function restoreChild(context, accountId, childId) {
   const { database } = context;
   return runRecordTransaction(context, (transaction) => {

@@ -3,6 +3,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { emailSchema } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';
 import { findAccountByEmail } from '../repositories/accounts.js';
+import { listOwners } from '../repositories/memberships.js';
 import {
   findActivePurchase,
   findPurchase,
@@ -26,6 +27,14 @@ export function getEntitlement({ database, getNowMs }, accountId) {
     period: purchase.period,
     expiresAt: formatTimestamp(purchase.expiresAt),
   };
+}
+
+/** Returns `{ userId, displayName, plan }` for each of the child's owners. */
+export function listOwnerPlans(context, childId) {
+  return listOwners(context.database, childId).map((owner) => ({
+    ...owner,
+    plan: getEntitlement(context, owner.userId).plan,
+  }));
 }
 
 /** Verifies `receipt` or, without one, the account's stored receipts. */

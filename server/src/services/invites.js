@@ -1,22 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { encodeCode } from '@minnebo/domain/crockfordCode.js';
 import { AppError } from '@minnebo/domain/errors.js';
-import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { INVITE_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
 import { v7 as createUuid } from 'uuid';
-import { findChild, markChildShared } from '../repositories/children.js';
 import {
   acceptInvite,
   findMembershipByCode,
   findRoleAndStatus,
   insertInvite,
-  listMemberships,
 } from '../repositories/memberships.js';
 import { DAY_MS, formatTimestamp } from '../utils/time.js';
 import { authorizeAction } from './access.js';
-import { getEntitlement } from './entitlements.js';
 import { assertBelowHourlyLimit, recordAttempt } from './hourlyLimits.js';
-import { hideEarlierRecords } from './sync/earlierRecords.js';
+import { prepareForMembers } from './sharing.js';
 import { runRecordTransaction } from './sync/recordTransaction.js';
 
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
@@ -33,12 +29,11 @@ export function formatInvite({ config }, { id, inviteCode, inviteExpiresAt }) {
   return { id, inviteCode, inviteUrl, expiresAt: formatTimestamp(inviteExpiresAt) };
 }
 
-/** `earlierVisibility` counts only in the child's first invite. */
-export function createInvite(context, accountId, { childId, role, earlierVisibility = null }) {
+export function createInvite(context, accountId, { childId, role, earlierVisibility }) {
   const { database, getNowMs } = context;
   return runRecordTransaction(context, (transaction) => {
     authorizeAction(database, accountId, childId, 'member.manage');
-    assertBelowMemberLimit(context, accountId, childId);
+    prepareForMembers(transaction, { childId, addedCount: 1, earlierVisibility });
     const createdAt = getNowMs();
     const invite = {
       id: createUuid(),
@@ -49,10 +44,6 @@ export function createInvite(context, accountId, { childId, role, earlierVisibil
       createdAt,
     };
     insertInvite(database, invite);
-    if (!findChild(database, childId).isShared) {
-      markChildShared(database, childId, earlierVisibility);
-      if (earlierVisibility === 'private') hideEarlierRecords(transaction, childId, accountId);
-    }
     return formatInvite(context, invite);
   });
 }
@@ -70,18 +61,6 @@ export async function joinChild(context, accountId, code) {
   });
   if (reason) throw new AppError('invalid_invite', REJECTION_MESSAGES[reason], { reason });
   return { id: invite.id, childId: invite.childId, role: invite.role };
-}
-
-/** Pending invites count as members. */
-function assertBelowMemberLimit(context, ownerId, childId) {
-  const { plan } = getEntitlement(context, ownerId);
-  const maximum = PLAN_LIMITS[plan].members;
-  const members = listMemberships(context.database, childId, context.getNowMs()).filter(
-    ({ role, status }) => role !== 'owner' && status !== 'removed',
-  );
-  if (members.length < maximum) return;
-  const message = `memberCount ${members.length} reached the maximum ${maximum} of plan ${plan}`;
-  throw new AppError('plan_limit_exceeded', message, { plan, maximum });
 }
 
 /** Returns a key of REJECTION_MESSAGES, or null if the join succeeds. */

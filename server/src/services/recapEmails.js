@@ -32,7 +32,7 @@ async function sendPendingMessages(context, accountId, { childId, recapId }) {
     recap: recap.data,
     thumbnailPaths: listThumbnailPaths(context, partition, recap.data.memoryIds),
   };
-  const recipients = listPendingRecipients(context, childId, recap);
+  const recipients = listPendingRecipients(context, { childId, senderId: accountId }, recap);
   const outcomes = await Promise.allSettled(
     recipients.map(async (recipient) => {
       const message = buildRecapMessage({ ...content, language: recipient.language });
@@ -80,8 +80,8 @@ function isAttachable(row) {
   return row?.contentType === JPEG_CONTENT_TYPE && row.totalBytes <= MAX_THUMBNAIL_BYTES;
 }
 
-function listPendingRecipients({ database, getNowMs }, childId, recap) {
+function listPendingRecipients({ database, getNowMs }, { childId, senderId }, recap) {
   return listMemberships(database, childId, getNowMs())
-    .filter(({ role, status }) => role !== 'owner' && status === 'active')
+    .filter(({ accountId, status }) => accountId !== senderId && status === 'active')
     .filter(({ accountId }) => !hasRecapDelivery(database, accountId, recap));
 }

@@ -10,6 +10,7 @@ import reservedPaths from './007-reserved-paths.js';
 import restoredSharing from './008-restored-sharing.js';
 import fullSyncTime from './009-full-sync-time.js';
 import checksums from './010-checksums.js';
+import severalOwners from './011-several-owners.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -23,6 +24,7 @@ const MIGRATIONS = [
   restoredSharing,
   fullSyncTime,
   checksums,
+  severalOwners,
 ];
 
 export async function applyMigrations(connection) {

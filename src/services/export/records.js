@@ -37,24 +37,24 @@ async function readSnapshot(context) {
 
 /** Returns the unlocked letters that this device can decrypt, with their `title` and `body`. */
 async function listOpenLetters(context, children) {
-  const ownedChildren = children.filter((child) => isAllowed('child.own', child));
-  const letterLists = await Promise.all(ownedChildren.map(({ id }) => listLetters(context, id)));
+  const letterLists = await Promise.all(children.map(({ id }) => listLetters(context, id)));
   return letterLists.flat().filter((letter) => letter.status === 'open');
 }
 
-/** Returns the records of each child. Of another owner's child, only the user's own memories. */
+/** Returns the records of each child. Unless the user is an owner, only their own. */
 async function listExportableJournals(context) {
   const userId = await getUserId(context);
   const journals = [];
   for (const child of await selectChildren(context.database)) {
+    const isWhole = isAllowed('child.export', child);
     const rowsByType = await selectRecordsOfChild(context.database, child.id);
     const journal = Object.fromEntries(
       rowsByType.map(([type, rows]) => [
         COLLECTION_KEYS[type],
-        rows.filter((row) => isOwnRecord(child, row, userId)),
+        rows.filter((row) => isWhole || isOwnRecord(type, row, userId)),
       ]),
     );
-    if (isAllowed('child.own', child)) {
+    if (isWhole) {
       journals.push(journal);
     } else if (Object.values(journal).some((rows) => rows.some((row) => row.childId))) {
       journals.push({ ...journal, children: [{ ...child, media: [] }] });

@@ -1,10 +1,11 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
-import { childTable } from '../../database/children.js';
+import { childTable, updateChild } from '../../database/children.js';
 import { MEMBER_FIELDS, memberTable, selectMembers } from '../../database/members.js';
 import { selectById } from '../../database/table.js';
 import { indexById, listIds } from '../../utils/collections.js';
-import { authorizeChild, getUserId } from '../access.js';
+import { authorizeChild, getChild, getUserId } from '../access.js';
 import { sendApiRequest } from '../api.js';
+import { runInTransaction } from '../journal.js';
 import { getTimestamp } from '../time.js';
 
 /** Returns the stored `{ members, invites }`, without removed members and expired invites. */
@@ -35,8 +36,9 @@ export async function refreshMembers(context, childId, signal) {
     const storedRowsById = indexById(storedRows);
     const rowsById = indexById(rows);
     const userIds = rows.map((row) => row.userId);
-    const obsoleteRows = storedRows.filter((row) =>
-      isRestoredAuthor(child, row) ? userIds.includes(row.userId) : !rowsById.has(row.id),
+    const obsoleteRows = storedRows.filter(
+      (row) =>
+        !rowsById.has(row.id) && (!isRestoredAuthor(child, row) || userIds.includes(row.userId)),
     );
     const changedRows = rows.filter((row) => !isSameMember(row, storedRowsById.get(row.id)));
     await memberTable.deleteRows(transaction, listIds(obsoleteRows));
@@ -49,6 +51,17 @@ export async function changeMemberRole(context, { member, role }) {
   await authorizeChild(context, member.childId, 'member.manage');
   const request = { method: 'PATCH', path: `/members/${member.id}`, body: { role } };
   await updateStoredMember(context, member.id, await sendApiRequest(context, request));
+}
+
+/** Makes `member`, who is an owner, the primary owner. The user stays an owner. */
+export async function transferChild(context, { id: membershipId, childId, userId }) {
+  await authorizeChild(context, childId, 'child.transfer');
+  const path = `/children/${childId}/transfer`;
+  await sendApiRequest(context, { method: 'POST', path, body: { membershipId } });
+  await runInTransaction(context, async (transactionContext) => {
+    const child = await getChild(transactionContext, childId);
+    await updateChild(transactionContext.database, child, { ownerId: userId, isPrimary: false });
+  });
 }
 
 /** Removes a member or cancels an invite. The row stays, because it names the member's memories. */
@@ -65,9 +78,9 @@ function updateStoredMember({ database }, id, fields) {
   });
 }
 
-/** The server gives the owner every member's email, so a member without one came from a backup. */
+/** The server gives an owner every member's email, so a member without one came from a backup. */
 function isRestoredAuthor(child, { userId, email }) {
-  return isAllowed('child.own', child) && userId !== null && email === null;
+  return isAllowed('member.manage', child) && userId !== null && email === null;
 }
 
 function isSameMember(row, storedRow) {

@@ -6,7 +6,7 @@ import { countMemoriesByAuthor, selectMemoriesByAuthor } from '../../database/fa
 import { hasUnconfirmedHidings } from '../../database/outbox.js';
 import { selectById } from '../../database/table.js';
 import { awaitWithTimeout } from '../../utils/cancellation.js';
-import { getChild, getUserId } from '../access.js';
+import { getChild, getUserId, isChildActionAllowed } from '../access.js';
 import { updateDisplayName } from '../account.js';
 import { sendApiRequest } from '../api.js';
 import { previewDisconnection } from '../disconnection.js';
@@ -55,7 +55,7 @@ export async function refreshFamily(context, childId) {
   }
 }
 
-/** The child stays on the device, as removed, only if it holds memories that the user wrote. */
+/** The child stays on the device, as removed, only if it holds something that the user wrote. */
 export async function leaveFamily(context, { childId, isConfirmed = false }) {
   await refreshFamily(context, childId);
   if (!isConfirmed) await assertPrivacyChangesSent(context, await getChild(context, childId));
@@ -65,16 +65,17 @@ export async function leaveFamily(context, { childId, isConfirmed = false }) {
     await sendApiRequest(context, { method: 'DELETE', path: `/members/${membership.id}` });
   }
   await endAccess(context, childId);
-  const { memoryCount, deletedMemoryCount } = await countOwnMemories(context, childId);
-  if (memoryCount + deletedMemoryCount === 0) await deleteRemovedChild(context, childId);
+  const [, ...ownRecords] = await loadRecordsOfChild(context, childId);
+  if (ownRecords.length === 0) await deleteRemovedChild(context, childId);
 }
 
 /**
  * Rejects with `confirmation_required` if the owner still has a memory that the member has deleted or
  * made private. Once the membership has ended, that change can no longer be sent.
  */
-export async function assertPrivacyChangesSent(context, { id, role, accessStatus }) {
-  if (isAllowed('child.own', { role }) || accessStatus !== 'active') return;
+export async function assertPrivacyChangesSent(context, child) {
+  const { id } = child;
+  if (!isChildActionAllowed(child, 'child.leave')) return;
   if (!(await hasUnconfirmedHidings(context.database, id))) return;
   throw new AppError('confirmation_required', `childId ${id} has unsent privacy changes`, {
     reason: 'unsentPrivacyChanges',

@@ -13,17 +13,17 @@ import { deleteLetterDraftRow } from './drafts.js';
 import { deleteReleasedLetterKeys, getLetterKey, isRecoveryCodeConfirmed } from './keys.js';
 
 // A described letter is `{ id, childId, unlockDate, createdAt, hasKey, status }`. `status` is
-// locked, keyless, damaged or open, and only an open letter has `title` and `body`.
+// locked, keyless, damaged or open, and only an open letter has `title` and `body`. A device holds only
+// its user's letters, so only writing one needs a role.
 
 /** Returns the child's described letters in the order of their unlock dates. */
 export async function listLetters(context, childId) {
-  await authorizeChild(context, childId, 'letter.write');
   const letters = await selectLetters(context.database, childId);
   return Promise.all(letters.map((letter) => describeLetter(context, letter)));
 }
 
 export async function getLetter(context, id) {
-  return describeLetter(context, await getManagedLetter(context, id));
+  return describeLetter(context, await getLetterRow(context, id));
 }
 
 /** Returns the normalized draft, or throws if it cannot be locked. */
@@ -51,17 +51,16 @@ export async function lockLetter(context, draft) {
 }
 
 export async function deleteLetter(context, id) {
-  const letter = await getManagedLetter(context, id);
+  const letter = await getLetterRow(context, id);
   await context.database.runTransaction((transaction) =>
     purgeRecords(transaction, 'letter', [letter]),
   );
   await deleteReleasedLetterKeys(context);
 }
 
-async function getManagedLetter(context, id) {
+async function getLetterRow(context, id) {
   const letter = await selectById(context.database, letterTable, id);
   if (!letter) throw new AppError('not_found', `letterId ${id} does not exist`);
-  await authorizeChild(context, letter.childId, 'letter.write');
   return letter;
 }
 

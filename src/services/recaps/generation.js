@@ -12,7 +12,7 @@ import { recapTable, selectDuePeriods } from '../../database/recaps.js';
 import { saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
 import { listIds, splitIntoChunks } from '../../utils/collections.js';
-import { isChildActionAllowed } from '../access.js';
+import { getDerivationAccountId, getUserId, isChildActionAllowed } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getChildPlan } from '../plans.js';
 import { getSetting, getTranslator } from '../settings.js';
@@ -83,6 +83,8 @@ function filterDuePeriods({ database }, { id: childId }, periods) {
 }
 
 async function writeTemplateRecaps(context, t, child, candidatePeriods) {
+  const authorId = await getUserId(context);
+  const accountId = await getDerivationAccountId(context, child);
   const recaps = [];
   // The owner or sync can have changed a recap since the first check.
   for (const period of await filterDuePeriods(context, child, candidatePeriods)) {
@@ -90,7 +92,8 @@ async function writeTemplateRecaps(context, t, child, candidatePeriods) {
     const memories = await selectPeriodFacts(context.database, recap);
     recaps.push({
       ...recap,
-      id: period.id ?? getRecapId(recap),
+      id: period.id ?? getRecapId({ ...recap, accountId }),
+      authorId,
       story: buildTemplateStory(t, { child, recap, memories }),
       isStoryEdited: false,
       memoryIds: listIds(memories),

@@ -4,10 +4,11 @@ import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { getExpiryCutoff } from '@minnebo/domain/retention.js';
 import { selectUsedRecordId } from '../../database/backup.js';
 import { selectChildren } from '../../database/children.js';
+import { selectMembers } from '../../database/members.js';
 import { outboxTable } from '../../database/outbox.js';
 import { selectRecordsOfChild } from '../../database/records.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
-import { getActor, getUserId } from '../access.js';
+import { getUserId, isRecordWritable } from '../access.js';
 import { getSetting } from '../settings.js';
 
 /**
@@ -21,11 +22,7 @@ export async function planRestore(context, manifest) {
   const stepLists = [];
   const skippedChildren = [];
   for (const match of matchRecords('child', manifest.children, storedChildren)) {
-    const { restored, stored } = match;
-    // An owner's backup holds private records that a member's phone must not get.
-    const isForbidden =
-      stored && isAllowed('child.own', restored) && !isAllowed('child.own', stored);
-    if (isForbidden) skippedChildren.push(restored);
+    if (await isOtherOwnersBackup(context, state, match)) skippedChildren.push(match.restored);
     else stepLists.push(await planChild(context, state, match));
   }
   const steps = stepLists.flat();
@@ -47,6 +44,15 @@ async function loadState(context, manifest) {
     queuedIds: new Set(listIds(await outboxTable.selectRows(context.database))),
     expiryCutoff: getExpiryCutoff(context.clock.getNow()),
   };
+}
+
+/** An owner's backup holds private records that no other member's phone must get. */
+async function isOtherOwnersBackup({ database }, { manifest, userId }, { restored, stored }) {
+  if (!stored || !isAllowed('child.export', restored)) return false;
+  if (!isAllowed('child.export', stored)) return true;
+  if ([null, userId].includes(manifest.accountId)) return false;
+  const members = [...(stored.owners ?? []), ...(await selectMembers(database, stored.id))];
+  return members.some((member) => member.userId === manifest.accountId);
 }
 
 /** Returns `{ type, restored, stored }` for each of `records`, matched by ID or else by content. */
@@ -84,24 +90,36 @@ async function planChild(context, state, { restored, stored }) {
 }
 
 /** The next sync replaces the membership fields with the server's. */
-function buildChildRow({ accountId }, restoredChild) {
-  const ownerId = isAllowed('child.own', restoredChild) ? accountId : null;
-  return { ...restoredChild, ownerId, ownerPlan: 'free' };
+function buildChildRow({ manifest, userId, accountId }, restoredChild) {
+  const isOwner = isAllowed('child.export', restoredChild);
+  return {
+    ...restoredChild,
+    ...(isOwner && isByExporter(manifest, restoredChild) && { authorId: userId }),
+    isPrimary: isOwner,
+    ownerId: isOwner ? accountId : null,
+    ownerPlan: 'free',
+    syncedAccountId: manifest.accountId,
+  };
+}
+
+/** A record that names no author is in the exporting account's private scope, or its own. */
+function isByExporter({ accountId }, { authorId = accountId }) {
+  return authorId === accountId;
 }
 
 /** Returns the backup's records of one child, with this journal's child ID, membership and author. */
 function listRestoredRecords({ manifest, userId, expiryCutoff }, type, { restoredChild, child }) {
   if (type === 'child') {
-    const { role, accessStatus, sharedCloud } = child;
-    return [{ ...child, ...restoredChild, role, accessStatus, sharedCloud }];
+    const { authorId, role, accessStatus, sharedCloud } = child;
+    return [{ ...child, ...restoredChild, authorId, role, accessStatus, sharedCloud }];
   }
-  const isOwnersBackup = isAllowed('child.own', restoredChild);
+  const isOwnersBackup = isAllowed('child.export', restoredChild);
   // A relative's backup on the owner's phone keeps the relative as the author.
-  const isFromRelative = isAllowed('child.own', child) && !isOwnersBackup;
-  const isByUser = (record) => !isFromRelative && record.authorId === manifest.accountId;
+  const isFromRelative = isAllowed('child.export', child) && !isOwnersBackup;
+  const isByUser = (record) => !isFromRelative && isByExporter(manifest, record);
   return manifest[COLLECTION_KEYS[type]]
     .filter(
-      (record) => record.childId === restoredChild.id && (isOwnersBackup || 'authorId' in record),
+      (record) => record.childId === restoredChild.id && (!isFromRelative || 'authorId' in record),
     )
     .filter((record) => !record.deletedAt || record.deletedAt > expiryCutoff)
     .map((record) => ({
@@ -126,7 +144,7 @@ function planMerge({ userId }, child, { type, restored, stored }) {
   const isUpdate =
     restored.id === stored.id &&
     Date.parse(restored.updatedAt) > Date.parse(stored.updatedAt) &&
-    isAllowed(`${type}.write`, getActor(child, stored, userId));
+    isRecordWritable(child, { type, row: stored }, userId);
   if (!isUpdate) return { action: 'keep', row: stored };
   const { record, conflictCopy } = RECORD_TYPES[type].export.mergeNewerVersion({
     stored,

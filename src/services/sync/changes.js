@@ -19,8 +19,7 @@ export async function stageChanges(context, localRecords) {
     if (isHiding(localRecord)) sentChanges.push(buildHiding(context, localRecord));
     else if (data) sentChanges.push(buildWrite(context, localRecord, data, userId));
     else if (row) await rejectEntry(context, entry, 'invalid_record');
-    // After a restore, the tombstone stops a device that missed the purge from uploading the record.
-    else if (base || entry.formerBase) sentChanges.push(buildPurge(context, localRecord));
+    else if (base || isLostPurge(localRecord)) sentChanges.push(buildPurge(context, localRecord));
     else await outboxTable.deleteRows(context.database, [id]);
   }
   await sentChangeTable.upsertRows(context.database, sentChanges);
@@ -30,6 +29,14 @@ export async function stageChanges(context, localRecords) {
 /** True if the record's next change carries no files. */
 export function hasPreliminaryChange(localRecord) {
   return isHiding(localRecord) || isChildCreation(localRecord);
+}
+
+/**
+ * After a restore, the tombstone stops a device that missed the purge from uploading the record. It
+ * would also stop the author to whom a record has returned.
+ */
+function isLostPurge({ type, entry }) {
+  return Boolean(entry.formerBase) && !RECORD_TYPES[type].returnsToAuthor;
 }
 
 function isHiding({ base, entry }) {

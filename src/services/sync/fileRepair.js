@@ -1,8 +1,7 @@
-import { isAllowed } from '@minnebo/domain/permissions.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { selectChildren } from '../../database/children.js';
 import { indexById } from '../../utils/collections.js';
-import { getActor, getUserId } from '../access.js';
+import { getUserId, isRecordWritable } from '../access.js';
 import { sendApiRequest } from '../api.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { loadLocalRecords } from './localRecords.js';
@@ -29,7 +28,7 @@ async function listRepairUploads(context, { signal }) {
   const userId = await getUserId(context);
   const isWritable = ({ type, row, base }) =>
     base.scope === 'private' ||
-    isAllowed(`${type}.write`, getActor(childrenById.get(base.childId), row, userId));
+    isRecordWritable(childrenById.get(base.childId), { type, row }, userId);
 
   // Only the record's own file is sent. Matching by remoteKey alone would let a member's record
   // request a file that has since become private.

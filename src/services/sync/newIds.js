@@ -4,6 +4,7 @@ import { draftTable, upsertDraft } from '../../database/drafts.js';
 import { letterDraftTable, selectLetterDrafts } from '../../database/letters.js';
 import { saveRecords, selectRecordsOfChild } from '../../database/records.js';
 import { deleteChildSyncRows } from '../../database/syncState.js';
+import { getCreatorFields } from '../access.js';
 import { createId } from '../ids.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { copySecrets } from './secrets.js';
@@ -17,7 +18,8 @@ export async function assignNewIds(context, childId) {
   const [[, [child]], ...rowsByType] = await selectRecordsOfChild(database, childId);
   const mapId = createIdMapper(context, childId, rowsByType);
 
-  await saveRecords(database, 'child', [{ ...child, id: mapId(childId), sharedCloud: false }]);
+  const creatorFields = await getCreatorFields(context);
+  await saveRecords(database, 'child', [{ ...child, ...creatorFields, id: mapId(childId) }]);
   for (const [type, rows] of rowsByType) {
     await copySecrets(context, type, rows, mapId);
     await saveRecords(

@@ -11,9 +11,9 @@ import { getUserId } from '../access.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { refreshMembers } from '../family/members.js';
 import { runInTransaction } from '../journal.js';
+import { getMembershipFields } from './membershipFields.js';
 import { getPartitionParameters, getPartitionPath } from './partitions.js';
 import { applyPulledRecords } from './pulledRecords.js';
-import { getMembershipFields } from './status.js';
 
 /** Pulls each partition that is ahead of its cursor. No sent change may be without a result. */
 export async function pullPartitions(context, run, status) {
@@ -59,7 +59,8 @@ function storeNewChild(context, source, record) {
   return runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
     if (await selectById(database, childTable, id)) return;
-    const child = { ...data, ...getMembershipFields(remoteChild), id, ownerId: authorId };
+    const membership = getMembershipFields(remoteChild, await getUserId(transactionContext));
+    const child = { ...data, ...membership, id, authorId };
     await childTable.upsertRows(database, [child]);
     await applyPulledRecords(transactionContext, source, [record]);
     // The child's private records were skipped if it was deleted.

@@ -4,6 +4,7 @@ import { selectChildren } from '../../database/children.js';
 import { selectHidingEntries, selectNextEntries } from '../../database/outbox.js';
 import { RECORD_TABLES, saveRecords } from '../../database/records.js';
 import { indexById } from '../../utils/collections.js';
+import { getUserId, isRecordWritable } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { stageChanges } from './changes.js';
 import { hasTooManyFailures } from './failures.js';
@@ -35,7 +36,8 @@ async function pushEntries(context, run, selectEntries) {
 
 async function stageEntries(context, run, selectEntries) {
   const { database } = context;
-  await hideDependents(context);
+  const childrenById = indexById(await selectChildren(database));
+  await hideDependents(context, childrenById);
   const entries = await selectEntries(database, {
     skippedIds: [...run.pushErrors.keys(), ...run.uploadErrors.keys()],
     limit: MAX_PUSH_CHANGE_COUNT,
@@ -47,7 +49,6 @@ async function stageEntries(context, run, selectEntries) {
     localRecords.filter((localRecord) => !waitingRecords.includes(localRecord)),
   );
   const sentChanges = await stageChanges(context, readyRecords);
-  const childrenById = indexById(await selectChildren(database));
   return { readyRecords, waitingRecords, sentChanges, childrenById };
 }
 
@@ -55,11 +56,15 @@ async function stageEntries(context, run, selectEntries) {
  * A story describes its memories, so the family must not get it once one of them is private or
  * deleted. The server checks this too, but only for the memories that it has received.
  */
-async function hideDependents({ database }) {
+async function hideDependents(context, childrenById) {
+  const { database } = context;
   for (const [type, { visibility }] of Object.entries(RECORD_TYPES)) {
     const rows = await RECORD_TABLES[type].selectRowsWithHiddenSources?.(database);
     if (!rows?.length) continue;
-    const hiddenRows = rows.map((row) => ({ ...row, ...visibility.hiddenFields }));
+    const userId = await getUserId(context);
+    const hiddenRows = rows
+      .filter((row) => isRecordWritable(childrenById.get(row.childId), { type, row }, userId))
+      .map((row) => ({ ...row, ...visibility.hiddenFields }));
     await saveRecords(database, type, hiddenRows);
   }
 }

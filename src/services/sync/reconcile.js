@@ -1,5 +1,6 @@
 import { keepOmittedFields } from '@minnebo/domain/records/fields.js';
 import { extractRecordData, RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { isAuthoredBy } from '../access.js';
 
 // Decides what becomes of a local record. Each function returns an update for `storeLocalRecords`.
 
@@ -32,11 +33,11 @@ export function reconcileTombstone({ type, id, row, base, entry }) {
 }
 
 /** Returns null if the change cannot be dropped without losing content. */
-export function reconcileForbiddenChange(localRecord) {
+export function reconcileForbiddenChange(localRecord, userId) {
   const { type, row, base, entry } = localRecord;
   const { buildCopy, visibility } = RECORD_TYPES[type];
   if (base?.scope === 'shared') return revertToBase(localRecord);
-  if (row && !buildCopy) return null;
+  if (row && !buildCopy) return reconcileWithoutCopy(localRecord, userId);
   // The private scope forbids only an ID that is in use elsewhere.
   if (entry.scope === 'private') {
     return { ...reconcileTombstone(localRecord), copy: row && { ...row, copyReason: 'removal' } };
@@ -44,6 +45,15 @@ export function reconcileForbiddenChange(localRecord) {
   if (!base) return revertToBase(localRecord);
   const refusalFields = { ...visibility.hiddenFields, isConflictCopy: true, copyReason: 'refusal' };
   return { ...localRecord, row: { ...row, ...refusalFields }, isPending: true };
+}
+
+/** A record that the shared scope refuses stays private, unless its author is the one who holds it. */
+function reconcileWithoutCopy(localRecord, userId) {
+  const { type, row, base, entry } = localRecord;
+  const { visibility, returnsToAuthor } = RECORD_TYPES[type];
+  if (returnsToAuthor && !base && !isAuthoredBy(row, userId)) return revertToBase(localRecord);
+  if (!visibility || entry.scope === 'private') return null;
+  return { ...localRecord, row: { ...row, ...visibility.hiddenFields }, isPending: true };
 }
 
 /** Drops the queued change, and keeps its content as a conflict copy. */

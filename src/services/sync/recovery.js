@@ -1,3 +1,4 @@
+import { isAllowed } from '@minnebo/domain/permissions.js';
 import { selectChildren } from '../../database/children.js';
 import { enqueueChanges } from '../../database/outbox.js';
 import { selectRecordsOfChild } from '../../database/records.js';
@@ -9,13 +10,13 @@ import { updateSettings } from '../settings.js';
 
 // Every function runs in the context's transaction.
 
-/** Queues those of the child's rows that `isSelected` accepts and that are the user's to write. */
+/** Queues those of the child's rows that `isSelected` accepts and that are the user's to upload. */
 export async function enqueueWritableRows(context, child, isSelected = () => true) {
   const { database } = context;
   const userId = await getUserId(context);
   for (const [type, rows] of await selectRecordsOfChild(database, child.id)) {
-    const writableRows = rows.filter((row) => isSelected(row) && isOwnRecord(child, row, userId));
-    await enqueueChanges(database, type, writableRows);
+    const isUploaded = (row) => isAllowed('child.own', child) || isOwnRecord(type, row, userId);
+    await enqueueChanges(database, type, rows.filter(isSelected).filter(isUploaded));
   }
 }
 

@@ -1,12 +1,12 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { listRequiredIds, RECORD_TYPES } from '@minnebo/domain/records/index.js';
-import { childTable } from '../../database/children.js';
+import { childTable, updateChild } from '../../database/children.js';
 import { draftTable } from '../../database/drafts.js';
 import { memberTable, selectMembers } from '../../database/members.js';
 import { selectRecordsOfChild } from '../../database/records.js';
 import { cursorTable, deleteChildSyncRows, tombstoneTable } from '../../database/syncState.js';
 import { groupByKey, listIds } from '../../utils/collections.js';
-import { getUserId, isAuthoredBy } from '../access.js';
+import { getUserId, isOwnRecord } from '../access.js';
 import { getTranslator } from '../settings.js';
 import { getTimestamp, getToday } from '../time.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
@@ -14,34 +14,44 @@ import { assignNewIds } from './newIds.js';
 
 // Every function runs in the context's transaction. `remoteChild` is an entry of the sync status.
 
-/** For the owner, the status `removed` means that the child was deleted. */
-export function isDeletedChild(remoteChild) {
-  return remoteChild.status === 'removed' && isAllowed('child.own', remoteChild);
+const FORMER_CHILD_FIELDS = {
+  media: [],
+  role: 'contributor',
+  accessStatus: 'removed',
+  isPrimary: false,
+  owners: null,
+};
+
+/** The server demotes any other owner that it removes, so this is the user's own deleted child. */
+export function isDeletedChild({ status, role }) {
+  return status === 'removed' && role === 'owner';
 }
 
-export function applyRemoval(context, child) {
-  if (!isAllowed('child.own', child)) return endMembership(context, child);
-  return keepUnsentRecords(context, child.id);
+/** A journal that has never synced with this account is the user's own, whatever its ID was. */
+export async function applyRemoval(context, child, remoteChild) {
+  const [{ base, entry }] = await loadLocalRecords(context, [{ type: 'child', id: child.id }]);
+  const hasSynced = Boolean(base || entry?.formerBase);
+  const isOwnJournal = isDeletedChild(remoteChild) || (isAllowed('child.own', child) && !hasSynced);
+  return isOwnJournal
+    ? keepUnsentRecords(context, child.id, hasSynced)
+    : endMembership(context, child);
 }
 
-/** Keeps the user's own memories, and the child's name and birth date, which they are shown with. */
+/** Keeps the user's own records, and the child's name and birth date, which they are shown with. */
 export async function endMembership(context, child) {
   const { database } = context;
   await deleteOtherAuthorsRecords(context, child.id);
   await memberTable.deleteRows(database, listIds(await selectMembers(database, child.id)));
   await cursorTable.deleteRows(database, [child.id]);
-  if (child.accessStatus !== 'removed' || child.media.length > 0) {
-    await childTable.upsertRows(database, [{ ...child, accessStatus: 'removed', media: [] }]);
-  }
+  await updateChild(database, child, FORMER_CHILD_FIELDS);
 }
 
+/** An owner's unsent edit of another author's record stays as a conflict copy. */
 export async function deleteOtherAuthorsRecords(context, childId) {
   const userId = await getUserId(context);
   const [, ...localRecords] = await loadRecordsOfChild(context, childId);
-  await deleteRecords(
-    context,
-    localRecords.filter(({ row }) => !isAuthoredBy(row, userId)),
-  );
+  const otherRecords = localRecords.filter(({ type, row }) => !isOwnRecord(type, row, userId));
+  await deleteRecords(context, otherRecords);
 }
 
 /** Deletes the child from this device, and queues nothing. */
@@ -70,9 +80,7 @@ export async function storeFormerChildren(context, status, rows) {
       birthDate: earliestDate,
       ...status.children.find((remoteChild) => remoteChild.id === id)?.profile,
       createdAt: getTimestamp(context),
-      media: [],
-      role: 'contributor',
-      accessStatus: 'removed',
+      ...FORMER_CHILD_FIELDS,
       ownerPlan: 'free',
       sharedCloud: true,
     };
@@ -92,9 +100,8 @@ export function hasUnsentContent({ type, row, base, entry }) {
 }
 
 /** The deletion did not cover what the server lacked, so that stays, with the child, under new IDs. */
-async function keepUnsentRecords(context, childId) {
-  const [childRecord, ...localRecords] = await loadRecordsOfChild(context, childId);
-  const hasSynced = childRecord.base || childRecord.entry?.formerBase;
+async function keepUnsentRecords(context, childId, hasSynced) {
+  const [, ...localRecords] = await loadRecordsOfChild(context, childId);
   if (hasSynced && !localRecords.some(hasUnsentContent)) return deleteChildRows(context, childId);
 
   const keptRecords = localRecords.filter((record) => !record.base || hasUnsentContent(record));
@@ -109,9 +116,11 @@ async function keepUnsentRecords(context, childId) {
 }
 
 async function deleteRecords(context, records) {
-  await storeLocalRecords(
-    context,
-    records.map(({ type, id }) => ({ type, id, row: null, base: null })),
-  );
+  const updates = records.map((record) => ({
+    type: record.type,
+    id: record.id,
+    copy: record.base && hasUnsentContent(record) && { ...record.row, copyReason: 'refusal' },
+  }));
+  await storeLocalRecords(context, updates);
   await draftTable.deleteRows(context.database, listIds(records));
 }

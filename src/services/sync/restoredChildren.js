@@ -1,5 +1,6 @@
 import { selectCursor, tombstoneTable } from '../../database/syncState.js';
 import { selectById } from '../../database/table.js';
+import { getUserId } from '../access.js';
 import { sendApiRequest } from '../api.js';
 import { isDeletedChild } from './removal.js';
 import { detectRestore } from './serverRestore.js';
@@ -21,12 +22,15 @@ export async function repeatChildRequests(context, { signal }, status) {
   return false;
 }
 
-async function findLostRequest({ database }, remoteChild) {
-  const { id, revision } = remoteChild;
+async function findLostRequest(context, remoteChild) {
+  const { database } = context;
+  const { id, revision, ownerId } = remoteChild;
   if (isDeletedChild(remoteChild)) {
     const isPulledLater = (await selectCursor(database, id)) > revision;
     return isPulledLater ? { method: 'POST', path: `/children/${id}/restore` } : null;
   }
+  // The restore can also have undone the transfer that let the user delete the child.
+  if (ownerId !== (await getUserId(context))) return null;
   const isDeletedLater = (await selectById(database, tombstoneTable, id))?.revision > revision;
   return isDeletedLater ? { method: 'DELETE', path: `/children/${id}` } : null;
 }

@@ -10,6 +10,7 @@ import {
 } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
+import { getUserId } from '../access.js';
 import { MAX_FAILURE_COUNT, recordFailure, rejectEntry } from './failures.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import { assignNewIds } from './newIds.js';
@@ -17,6 +18,8 @@ import { getPartitionId } from './partitions.js';
 import { reconcileForbiddenChange } from './reconcile.js';
 
 // Every function runs in the context's transaction.
+
+const REFUSAL_CODES = ['forbidden', 'already_shared'];
 
 /** Applies the `result` of each of `sentChanges`. A cancelled change stays queued. */
 export async function applyResults(context, sentChanges) {
@@ -51,7 +54,9 @@ export async function applyRejection(context, { type, id, version }, errorCode) 
   const { entry } = localRecord;
   // The newer version of an edited record gets its own answer.
   if (!entry || (version !== null && version !== entry.version)) return;
-  const update = errorCode === 'forbidden' && reconcileForbiddenChange(localRecord);
+  const update =
+    REFUSAL_CODES.includes(errorCode) &&
+    reconcileForbiddenChange(localRecord, await getUserId(context));
   if (update) await storeLocalRecords(context, [update]);
   else if (errorCode === 'child_id_conflict') await assignNewIds(context, entry.childId);
   else await rejectEntry(context, entry, errorCode);

@@ -1,5 +1,5 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
-import { childTable, selectChildren } from '../../database/children.js';
+import { childTable, selectChildren, updateChild } from '../../database/children.js';
 import { enqueuePurges, outboxTable } from '../../database/outbox.js';
 import {
   baseTable,
@@ -11,9 +11,11 @@ import {
 } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
+import { getUserId } from '../access.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { getPartitionId } from './partitions.js';
 import { enqueueWritableRows } from './recovery.js';
+import { isDeletedChild } from './removal.js';
 
 // Restoring a backup starts a new epoch, and loses every revision after the backup. A partition's
 // common revision is the last one that this device and the restored server share. What the device
@@ -26,6 +28,7 @@ export async function applyServerRestore(context, status) {
     const isLost = (version) =>
       version.revision === UNKNOWN_REVISION ||
       version.revision > getCommonRevision(getPartitionId(version));
+    await updatePrimaryOwners(context, status);
     await enqueueLostVersions(context, isLost);
     await enqueueLostPurges(context, isLost);
     await rewindPartitions(context, status, getCommonRevision);
@@ -74,6 +77,19 @@ async function hasCursorAheadOfServer({ database }, { children, privateRevision 
     const partition = partitionsById.get(id);
     return partition?.status !== 'removed' && revision > (partition?.revision ?? 0);
   });
+}
+
+/** A restore can undo a transfer, and it is the server's primary owner who repeats the journal. */
+async function updatePrimaryOwners(context, status) {
+  const { database } = context;
+  const userId = await getUserId(context);
+  const remoteChildrenById = indexById(status.children);
+  for (const child of await selectChildren(database)) {
+    const remoteChild = remoteChildrenById.get(child.id);
+    if (!remoteChild || child.syncedAccountId !== userId) continue;
+    const isPrimary = remoteChild.ownerId === userId || isDeletedChild(remoteChild);
+    await updateChild(database, child, { isPrimary, ...(isPrimary && { role: 'owner' }) });
+  }
 }
 
 async function enqueueLostVersions(context, isLost) {

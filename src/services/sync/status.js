@@ -1,9 +1,11 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
-import { childTable, selectChildren } from '../../database/children.js';
+import { selectChildren, updateChild } from '../../database/children.js';
 import { clearOutboxErrors } from '../../database/outbox.js';
 import { rewindCursors } from '../../database/syncState.js';
 import { indexById } from '../../utils/collections.js';
+import { getUserId } from '../access.js';
 import { listUnconfirmedHidings } from './hidings.js';
+import { getMembershipFields } from './membershipFields.js';
 import { assignNewIds } from './newIds.js';
 import {
   applyRemoval,
@@ -13,10 +15,6 @@ import {
 } from './removal.js';
 import { applyServerRestore } from './serverRestore.js';
 
-export function getMembershipFields({ role, ownerPlan, sharedCloud }) {
-  return { accessStatus: 'active', role, ownerPlan, sharedCloud };
-}
-
 /** Applies a response of `GET /sync/status`, in the context's transaction. */
 export async function applyStatus(context, status) {
   const remoteChildrenById = indexById(status.children);
@@ -25,10 +23,10 @@ export async function applyStatus(context, status) {
   for (const child of await selectChildren(context.database)) {
     const remoteChild = remoteChildrenById.get(child.id);
     if (remoteChild?.status === 'active') await applyMembership(context, child, remoteChild);
-    else if (remoteChild) await applyRemoval(context, child);
+    else if (remoteChild) await applyRemoval(context, child, remoteChild);
     // The server does not know this membership. The rows stay, but the user can no longer open them.
     else if (!isAllowed('child.own', child)) {
-      await updateChild(context, child, { accessStatus: 'removed' });
+      await updateChild(context.database, child, { accessStatus: 'removed' });
     }
   }
   for (const remoteChild of status.children.filter(isDeletedChild)) {
@@ -38,8 +36,8 @@ export async function applyStatus(context, status) {
 
 async function applyMembership(context, child, remoteChild) {
   const { database } = context;
-  // The phone holds another account's copy of this child, whose private records are not the member's.
-  if (isAllowed('child.own', child) && !isAllowed('child.own', remoteChild)) {
+  const userId = await getUserId(context);
+  if (isOtherOwnersJournal(child, remoteChild, userId)) {
     await assignNewIds(context, child.id);
     return;
   }
@@ -54,7 +52,16 @@ async function applyMembership(context, child, remoteChild) {
   }
   // `applyRemoteFirstInvites` turns sharedCloud on, once it has applied the owner's choice.
   const sharedCloud = child.sharedCloud && remoteChild.sharedCloud;
-  await updateChild(context, child, { ...getMembershipFields(remoteChild), sharedCloud });
+  await updateChild(database, child, { ...getMembershipFields(remoteChild, userId), sharedCloud });
+}
+
+/** True if the rows came from another owner's phone or export, with that owner's private records. */
+function isOtherOwnersJournal(child, remoteChild, userId) {
+  if (child.syncedAccountId === userId || !isAllowed('child.export', child)) return false;
+  return (
+    !isAllowed('child.export', remoteChild) ||
+    remoteChild.owners.some((owner) => owner.userId === child.syncedAccountId)
+  );
 }
 
 /** A refused hiding that `role` allows shows that the role was lost and regained between two statuses. */
@@ -63,9 +70,4 @@ async function hasRoleChanged(context, child, { role }) {
   return (await listUnconfirmedHidings(context, child.id))
     .filter(({ hidingState }) => hidingState === 'refused')
     .some(({ type }) => isAllowed(`${type}.write`, { role, isAuthor: true }));
-}
-
-async function updateChild({ database }, child, fields) {
-  const isChanged = Object.entries(fields).some(([field, value]) => child[field] !== value);
-  if (isChanged) await childTable.upsertRows(database, [{ ...child, ...fields }]);
 }

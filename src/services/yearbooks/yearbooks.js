@@ -20,7 +20,7 @@ import { countMemoriesByRange } from '../../database/memoryRanges.js';
 import { saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
 import { selectCoverPhoto, selectYearbooks, yearbookTable } from '../../database/yearbooks.js';
-import { authorizeChild } from '../access.js';
+import { authorizeChild, getDerivationAccountId } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
@@ -91,7 +91,8 @@ export function createYearbook(context, { childId, yearType, year }) {
     if (!findYear(listChildYears(context, child), key)) {
       throw new AppError('year_invalid', `year ${year} is out of range for yearType ${yearType}`);
     }
-    const id = record?.id ?? getYearbookId(key);
+    const accountId = await getDerivationAccountId(transactionContext, child);
+    const id = record?.id ?? getYearbookId({ ...key, accountId });
     const coverTitle = suggestCoverTitle(await getTranslator(transactionContext), key, child);
     await writeRecord(transactionContext, { ...createClearedYearbook({ ...key, id }), coverTitle });
     return id;

@@ -79,7 +79,8 @@ async function listOwnContent(device) {
   const userId = await getUserId(context);
   const content = [];
   for (const memory of await listRows(device, 'memory')) {
-    if (!isOwnRecord(await getChild(context, memory.childId), memory, userId)) continue;
+    const { isPrimary } = await getChild(context, memory.childId);
+    if (!isPrimary && !isOwnRecord('memory', memory, userId)) continue;
     const media = memory.media.filter((item) => item.localPath);
     for (const { localPath, bytes } of media) {
       expect(await files.getFileSize(files.getDocumentUri(localPath))).toBe(bytes);

@@ -1,5 +1,5 @@
 import { deleteIncompleteMediaRows } from '../../repositories/mediaRows.js';
-import { deleteAllInvites, revokeNonOwnerMemberships } from '../../repositories/memberships.js';
+import { deleteAllInvites, revokeNonPrimaryMemberships } from '../../repositories/memberships.js';
 import { SCOPES } from '../../repositories/partitions.js';
 import { deleteAllReleasedPaths } from '../../repositories/releasedPaths.js';
 import { renewServerEpoch, restartRetention } from '../../repositories/serverState.js';
@@ -14,7 +14,7 @@ export function revokeRestoredAccess(database) {
     deleteAllTokens(database);
     deleteAllSignInStates(database);
     deleteAllInvites(database);
-    revokeNonOwnerMemberships(database);
+    revokeNonPrimaryMemberships(database);
     // A backup holds no partial files.
     for (const scope of SCOPES) deleteIncompleteMediaRows(database, scope);
     // The data that the restore replaces can still need a file that the backup had queued.

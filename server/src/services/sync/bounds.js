@@ -47,9 +47,12 @@ function getMaxLength(field, value) {
   return field.endsWith('At') ? MAX_TIMESTAMP_LENGTH : Infinity;
 }
 
-function assertBelowChildLimit(database, accountId) {
+export function assertBelowChildLimit(database, accountId) {
   const children = listChildrenOfAccount(database, accountId);
-  const childCount = children.filter((child) => isAllowed('child.own', child)).length;
+  // A purged child has no ownerId, and no other owner than its last primary one.
+  const childCount = children.filter(
+    ({ role, ownerId }) => role === 'owner' && (ownerId ?? accountId) === accountId,
+  ).length;
   if (childCount < MAX_CHILD_COUNT) return;
   const message = `childCount ${childCount} has reached the maximum ${MAX_CHILD_COUNT}`;
   throw new AppError('child_limit_exceeded', message);

@@ -1,10 +1,12 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { listRemoteKeys } from '@minnebo/domain/media.js';
+import { assertAllowed } from '@minnebo/domain/permissions.js';
 import { keepOmittedFields } from '@minnebo/domain/records/fields.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { findRecord, listPartitionsOfRecord } from '../../repositories/records.js';
 import {
   authorizeMoveSource,
+  authorizeRecordAddition,
   authorizeRecordHiding,
   authorizeRecordWrite,
   getAccess,
@@ -20,7 +22,7 @@ import {
   omitUnconfirmedChecksums,
 } from '../media/references.js';
 import { reserveStorage, validateFieldLengths } from './bounds.js';
-import { moveRecord, writeRecord } from './recordWrites.js';
+import { getHidingPartition, moveRecord, writeRecord } from './recordWrites.js';
 import { validateRecordType, validateSharedData } from './validation.js';
 
 // Each operation returns the record's new revision. It makes every check before its first write,
@@ -44,6 +46,7 @@ function applyDelete(transaction, target, change) {
   const { partition } = target;
   const record = getWritableRecord(transaction, target, change);
   if (partition.scope === 'shared' && record.id === partition.id) {
+    assertAllowed('child.delete', target);
     return deleteChild(transaction, record.id);
   }
   reserveStorage(transaction, target, change, record.data);
@@ -58,8 +61,9 @@ function applyMove(transaction, target, change) {
   if (!record?.data) {
     throw new AppError('conflict', `record ${change.id} is not in the other scope`);
   }
-  authorizeRecordWrite(source, record);
-  authorizeRecordWrite(target, record);
+  authorizeRecordWrite(database, source, record);
+  authorizeRecordAddition(target, record);
+  if (partition.scope === 'private') assertHeldByCaller(database, source, record);
   validateRecordType(record, change);
   assertBaseRevision(record, change);
   validateFieldLengths(change.data, record.data);
@@ -71,8 +75,8 @@ function applyMove(transaction, target, change) {
   return moveRecord(transaction, { sourcePartition: source.partition, partition }, record, data);
 }
 
-/** Moves the stored version to the caller's private scope, whatever `baseRevision` is. */
-function applyHide(transaction, { accountId, partition }, change) {
+/** Moves the stored version to a private scope, whatever `baseRevision` is. */
+function applyHide(transaction, { accountId }, change) {
   const { database } = transaction;
   const { sourcePartition, record } = findSharedRecord(database, change.id);
   if (!record) throw new AppError('conflict', `record ${change.id} is not in the shared scope`);
@@ -84,7 +88,13 @@ function applyHide(transaction, { accountId, partition }, change) {
   const isStale = record.revision !== change.baseRevision;
   const visibility = isStale ? RECORD_TYPES[record.type].visibility.hiddenFields : change.data;
   const data = { ...record.data, ...visibility };
+  const partition = getHidingPartition(database, record, accountId);
   return moveRecord(transaction, { sourcePartition, partition }, record, data);
+}
+
+function assertHeldByCaller(database, { accountId }, record) {
+  if (getHidingPartition(database, record, accountId).id === accountId) return;
+  throw new AppError('forbidden', `${record.type} ${record.id} can move only to its author`);
 }
 
 function buildStoredData(transaction, partition, record, change) {
@@ -118,7 +128,8 @@ function getWritableRecord({ database }, target, change) {
     revision: 0,
     authorId: resolveAuthorId(target, change.authorId),
   };
-  authorizeRecordWrite(target, record);
+  if (storedRecord) authorizeRecordWrite(database, target, record);
+  else authorizeRecordAddition(target, record);
   validateRecordType(record, change);
   assertBaseRevision(record, change);
   if (!storedRecord) assertUnusedId(database, target, id);

@@ -33,12 +33,13 @@ function isChildCreation(change) {
 }
 
 /** Returns the access, with what every change needs to know about the partition. */
-function loadTarget(transaction, { accountId, partition, role }, sharedCloud) {
+function loadTarget(transaction, { accountId, partition, role, isPrimary }, sharedCloud) {
   const { database } = transaction;
   return {
     accountId,
     partition,
     role,
+    isPrimary,
     isStored: hasPartition(database, partition),
     isActive: getAccess(database, accountId, partition).role !== null,
     sharedLimits: loadSharedLimits(transaction, partition, sharedCloud),

@@ -1,8 +1,14 @@
 import { listRemoteKeys } from '@minnebo/domain/media.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { findChild } from '../../repositories/children.js';
+import { findRoleAndStatus } from '../../repositories/memberships.js';
 import { getPrivatePartition } from '../../repositories/partitions.js';
-import { findRecord, saveRecord, setRecordDeletedAt } from '../../repositories/records.js';
+import {
+  findRecord,
+  saveRecord,
+  setRecordDeletedAt,
+  setUniqueKey,
+} from '../../repositories/records.js';
 import {
   deleteRecordSources,
   insertRecordSources,
@@ -25,6 +31,7 @@ export function writeRecord(transaction, partition, record, data) {
 
   const revision = revisionCounter.incrementRevision(partition);
   saveRecord(database, partition, { type, id, revision, authorId, data });
+  if (partition.scope === 'shared') updateUniqueKey(database, partition, record, data);
   if (data?.deletedAt || previousData?.deletedAt) {
     setRecordDeletedAt(database, partition, id, data?.deletedAt ? getNowMs() : null);
   }
@@ -40,13 +47,27 @@ export function moveRecord(transaction, { sourcePartition, partition }, record, 
   return writeRecord(transaction, partition, { ...record, data: null }, data);
 }
 
-/** Moves a shared record to the private scope of the child's owner. */
+/** Returns the private partition that gets a shared record when `accountId` hides it. */
+export function getHidingPartition(database, { type, authorId, data }, accountId) {
+  // A deleted account has no membership, and neither has the author of an imported record.
+  const isReturned =
+    RECORD_TYPES[type].returnsToAuthor && findRoleAndStatus(database, authorId, data.childId);
+  return getPrivatePartition(isReturned ? authorId : accountId);
+}
+
+/** Hides a shared record on behalf of the child's primary owner. */
 export function hideForOwner(transaction, sourcePartition, record) {
-  const partition = getPrivatePartition(
-    findChild(transaction.database, sourcePartition.id).ownerId,
-  );
+  const { database } = transaction;
+  const { ownerId } = findChild(database, sourcePartition.id);
+  const partition = getHidingPartition(database, record, ownerId);
   const data = { ...record.data, ...RECORD_TYPES[record.type].visibility.hiddenFields };
   return moveRecord(transaction, { sourcePartition, partition }, record, data);
+}
+
+function updateUniqueKey(database, partition, record, data) {
+  const getKey = (version) => (version ? RECORD_TYPES[record.type].getUniqueKey(version) : null);
+  const uniqueKey = getKey(data);
+  if (uniqueKey !== getKey(record.data)) setUniqueKey(database, partition.id, record.id, uniqueKey);
 }
 
 function updateSources(database, partition, record, data) {

@@ -1,7 +1,8 @@
+import { combineOwnerPlans } from '@minnebo/domain/plans.js';
 import { listChildrenOfAccount } from '../../repositories/children.js';
 import { getPartitionRevision, getPrivatePartition } from '../../repositories/partitions.js';
 import { getServerEpoch, listRestorePoints } from '../../repositories/serverState.js';
-import { getEntitlement } from '../entitlements.js';
+import { listOwnerPlans } from '../entitlements.js';
 import { getMissingFilesVersion } from '../media/missingFiles.js';
 
 export function getSyncStatus(context, accountId) {
@@ -18,14 +19,16 @@ export function getSyncStatus(context, accountId) {
 }
 
 function formatActiveChild(context, child) {
-  const { id, role, status, revision, earlierVisibility } = child;
-  const ownerPlan = getEntitlement(context, child.ownerId).plan;
+  const { id, role, status, revision, ownerId, earlierVisibility } = child;
+  const owners = listOwnerPlans(context, id);
   return {
     id,
     role,
     status,
     revision,
-    ownerPlan,
+    ownerId,
+    owners,
+    ownerPlan: combineOwnerPlans(owners),
     sharedCloud: Boolean(child.isShared),
     earlierVisibility,
   };

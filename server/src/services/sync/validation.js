@@ -3,7 +3,12 @@ import { getRecordChildId, getRecordScope, RECORD_TYPES } from '@minnebo/domain/
 import { changeSchema } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';
 import { findChild } from '../../repositories/children.js';
-import { findBirthDate, findRecord, listPartitionsOfRecord } from '../../repositories/records.js';
+import {
+  findBirthDate,
+  findDuplicateId,
+  findRecord,
+  listPartitionsOfRecord,
+} from '../../repositories/records.js';
 import { parseInput } from '../../utils/parseInput.js';
 import { formatTimestamp, HOUR_MS } from '../../utils/time.js';
 
@@ -64,6 +69,14 @@ export function validateSharedData(
     throw new AppError('invalid_record', error.message);
   }
   validateSources(database, partition, change.id, definition.listSourceIds(change.data));
+  validateUniqueKey(database, partition, change);
+}
+
+function validateUniqueKey(database, partition, { type, id, data }) {
+  const uniqueKey = RECORD_TYPES[type].getUniqueKey(data);
+  const duplicateId = uniqueKey && findDuplicateId(database, partition.id, { type, id, uniqueKey });
+  if (!duplicateId) return;
+  throw new AppError('already_shared', `${type} ${duplicateId} already has the key ${uniqueKey}`);
 }
 
 function getDataSchema({ operation, type }) {
