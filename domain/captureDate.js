@@ -1,4 +1,4 @@
-import { isCalendarDate, isDateInRange } from './calendarDate.js';
+import { getLocalDate, isCalendarDate, isDateInRange } from './calendarDate.js';
 
 const YEAR = '((?:19|20)\\d{2})';
 const NUMBER = '(\\d{1,2})';
@@ -7,8 +7,31 @@ const MONTH_NAME = '([a-z]{3,9})';
 const SEPARATOR = '([-_.:/ ])';
 const OPTIONAL_SEPARATORS = '[-_., ]*';
 
+// In `August 2 2026-05-03`, the year starts a date with its own separators. In `2-Aug-2026-10-11`
+// and `Aug 2 2026-10-11-12`, a time follows it.
+const SEPARATE_DATE = ['-', '_', '\\.']
+  .map(
+    (separator) =>
+      `(?<!${separator})\\d{4}${separator}[01]\\d${separator}[0-3]\\d(?!${separator}?\\d)`,
+  )
+  .join('|');
+const FINAL_YEAR = `(?!${SEPARATE_DATE})${YEAR}`;
+
 // `listDates` receives a match and returns each reading of it, as a date or null.
 const DATE_FORMATS = [
+  {
+    // PXL_20251219_013000123. Pixel phones name their files in UTC.
+    pattern: `pxl_${YEAR}(\\d{2})(\\d{2})_([01]\\d|2[0-3])([0-5]\\d)\\d{5}`,
+    listDates: ([, year, month, day, hour, minute]) => {
+      const utcDate = buildDate(year, month, day);
+      return [utcDate && getLocalDate(`${utcDate}T${hour}:${minute}:00Z`)];
+    },
+  },
+  {
+    // FB_IMG_1766088000000: Unix time in milliseconds, from 2011 to 2039.
+    pattern: '(?:1[3-9]|2[01])\\d{11}',
+    listDates: ([timestampMs]) => [getLocalDate(Number(timestampMs))],
+  },
   {
     // 2025:12:18 (EXIF), 2025-12-18, 2025_12_18, 2025.12.18, 2025-1-8
     pattern: `${YEAR}${SEPARATOR}${NUMBER}\\2${NUMBER}`,
@@ -29,17 +52,18 @@ const DATE_FORMATS = [
   },
   {
     // 18 Dec 2025, 18 december 2025
-    pattern: [DAY, MONTH_NAME, YEAR].join(OPTIONAL_SEPARATORS),
+    pattern: [DAY, MONTH_NAME, FINAL_YEAR].join(OPTIONAL_SEPARATORS),
     listDates: ([, day, name, year]) => [buildDate(year, getMonthNumber(name), day)],
   },
   {
     // Dec 18, 2025, December 18th 2025
-    pattern: [MONTH_NAME, DAY, YEAR].join(OPTIONAL_SEPARATORS),
+    pattern: [MONTH_NAME, DAY, FINAL_YEAR].join(OPTIONAL_SEPARATORS),
     listDates: ([, name, day, year]) => [buildDate(year, getMonthNumber(name), day)],
   },
 ];
 // Digits inside a UUID or a hash can spell a date by chance.
 const RANDOM_ID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|[\da-f]{24,}/g;
+const TIME_PATTERN = /[ T](\d{2}:\d{2}:\d{2})/;
 
 const MONTH_NAMES = [
   ['january', 'januari'],
@@ -56,18 +80,33 @@ const MONTH_NAMES = [
   ['december'],
 ];
 
-/** Returns the EXIF wall-clock date, else the date in `fileName`, else null. */
-export function parseCaptureDate({ exif, fileName }) {
-  return (
-    parseFirstDate(exif?.DateTimeOriginal ?? '') ??
-    parseFirstDate(exif?.DateTimeDigitized ?? '') ??
-    parseFirstDate((fileName ?? '').toLowerCase().replace(RANDOM_ID_PATTERN, ''))
+/**
+ * Returns the wall-clock date in `exif` or in a video's `creationTime`, else the date in `fileName`,
+ * else null.
+ */
+export function parseCaptureDate({ fileName, ...metadata }) {
+  return parseFirstDate(
+    findEmbeddedTimestamp(metadata) ??
+      (fileName ?? '').toLowerCase().replace(RANDOM_ID_PATTERN, ''),
   );
+}
+
+/** Returns the wall-clock time in `exif` or `creationTime` as `YYYY-MM-DDTHH:mm:ss`, or null. */
+export function parseCaptureTime(metadata) {
+  const timestamp = findEmbeddedTimestamp(metadata) ?? '';
+  const [, time] = TIME_PATTERN.exec(timestamp) ?? [];
+  return time ? `${parseFirstDate(timestamp)}T${time}` : null;
 }
 
 /** A camera with a wrong clock gives a date that no memory can have. `captureDate` can be null. */
 export function isUsableCaptureDate(captureDate, { birthDate, today }) {
   return captureDate !== null && isDateInRange(captureDate, { start: birthDate, end: today });
+}
+
+function findEmbeddedTimestamp({ exif, creationTime }) {
+  return [exif?.DateTimeOriginal, exif?.DateTimeDigitized, creationTime].find(
+    (timestamp) => timestamp && parseFirstDate(timestamp),
+  );
 }
 
 /**

@@ -7,9 +7,9 @@ import { captureScreen } from './captureScreen.js';
 const DATE = addDays(getLocalDate(new Date()), -120);
 
 /** The appended byte makes the photo differ from the demo journal's copy. */
-function createFile(demoName, name) {
+function createFile(demoName, name, mimeType = 'image/jpeg') {
   const buffer = Buffer.concat([readFileSync(getDemoMediaPath(demoName)), Buffer.alloc(1)]);
-  return { name, mimeType: 'image/jpeg', buffer };
+  return { name, mimeType, buffer };
 }
 
 test('photo import', async ({ page, t }) => {
@@ -21,6 +21,7 @@ test('photo import', async ({ page, t }) => {
       createFile(`${demoName}.jpg`, `${DATE} (${index}).jpg`),
     ),
     createFile('bath.jpg', `${addDays(DATE, 3)}.jpg`),
+    createFile('swing.mp4', `${DATE}.mp4`, 'video/mp4'),
     createFile('snow.jpg', 'IMG_4821.jpg'),
     createFile('pram.jpg', '2001-01-01.jpg'),
   ]);
@@ -35,11 +36,12 @@ test('photo import', async ({ page, t }) => {
   await captureScreen(page, 'photo-import-date');
   await page.getByRole('button', { name: t('common.done'), exact: true }).click();
   await page.getByRole('checkbox').nth(1).click();
-  await captureScreen(page, 'photo-import-review');
-  await page.getByRole('switch', { name: t('photoImport.groupDays') }).click();
   await captureScreen(page, 'photo-import-grouped');
+  await page.getByRole('switch', { name: t('photoImport.groupDays') }).click();
+  await captureScreen(page, 'photo-import-review');
 
-  await page.getByRole('button', { name: t('photoImport.submit', { count: 6 }) }).click();
+  const items = t('photoImport.typeCounts.photo', { count: 6 });
+  await page.getByRole('button', { name: t('photoImport.submit', { count: 6, items }) }).click();
   await page.getByText(t('photoImport.doneTitle')).waitFor();
   await captureScreen(page, 'photo-import-result');
 });

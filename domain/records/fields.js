@@ -37,8 +37,10 @@ export const mediaItemSchema = z
     width: z.int().min(1).nullable(),
     height: z.int().min(1).nullable(),
     durationSec: z.number().min(0).nullable(),
-    // MD5 of the picked file, which lets an import skip a photo that the journal already has.
+    // Identifies the picked file, which lets an import skip one that the journal already has.
     sourceHash: z.string().max(64).nullish(),
+    // Identifies its capture second and file name. They are hashed because members can read this.
+    captureHash: defineOptionalField(z.string().max(64)),
     checksum: defineOptionalField(checksumSchema),
     thumbnailChecksum: defineOptionalField(checksumSchema),
   })

@@ -86,6 +86,12 @@ export function readFourCharacterCode(box, payloadOffset) {
   return decodeFourCharacterCode(readUint(box, payloadOffset));
 }
 
+/** Returns up to `maxBytes` of the payload of a loaded box, as Latin-1 text. */
+export function readText({ buffer, payloadStart, end }, maxBytes) {
+  const payload = buffer.bytes.subarray(payloadStart - buffer.start, end - buffer.start);
+  return String.fromCharCode(...payload.subarray(0, maxBytes));
+}
+
 export function readVersion(box) {
   return readUint(box, 0, 1);
 }
@@ -148,6 +154,6 @@ function decodeUint({ start, bytes }, offset, byteCount) {
   return value;
 }
 
-function decodeFourCharacterCode(code) {
+export function decodeFourCharacterCode(code) {
   return String.fromCharCode(code >>> 24, (code >>> 16) & 0xff, (code >>> 8) & 0xff, code & 0xff);
 }

@@ -23,8 +23,8 @@ async function generateKey() {
   return key.encoded('base64');
 }
 
-function deriveKey(secret) {
-  return digestStringAsync(CryptoDigestAlgorithm.SHA256, secret, {
+function hashText(text) {
+  return digestStringAsync(CryptoDigestAlgorithm.SHA256, text, {
     encoding: CryptoEncoding.BASE64,
   });
 }
@@ -48,4 +48,11 @@ async function decryptText(ciphertext, key) {
   return new TextDecoder().decode(plaintext.slice(0, bytes.length - IV_BYTES - TAG_BYTES));
 }
 
-export const crypto = { getRandomBytes, generateKey, deriveKey, encryptText, decryptText };
+export const crypto = {
+  getRandomBytes,
+  hashText,
+  generateKey,
+  deriveKey: hashText,
+  encryptText,
+  decryptText,
+};

@@ -17,6 +17,7 @@ export const mediaItemTable = defineTable({
     'height',
     'durationSec',
     'sourceHash',
+    'captureHash',
     'checksum',
     'thumbnailChecksum',
   ],

@@ -1,12 +1,13 @@
-import { IN_LIST } from './table.js';
-
-/** Returns those of `sourceHashes` that an undeleted memory of the child already has. */
-export async function selectImportedHashes(database, childId, sourceHashes) {
+/**
+ * Returns `{ sourceHash, deletedAt }` for each of the child's media items that has one of the two
+ * hashes. `deletedAt` is that of its memory.
+ */
+export function selectMatchingItems(database, childId, { sourceHash, captureHash }) {
   // CROSS JOIN fixes the join order. Starting from `memories` would read all of the child's rows.
-  const rows = await database.getRows(
-    `SELECT source_hash AS sourceHash FROM media_items CROSS JOIN memories ON memories.id = record_id
-     WHERE source_hash ${IN_LIST} AND child_id = ? AND deleted_at IS NULL`,
-    [JSON.stringify(sourceHashes), childId],
+  return database.getRows(
+    `SELECT source_hash AS sourceHash, deleted_at AS deletedAt
+     FROM media_items CROSS JOIN memories ON memories.id = record_id
+     WHERE (source_hash = ? OR capture_hash = ?) AND child_id = ?`,
+    [sourceHash, captureHash, childId],
   );
-  return rows.map((row) => row.sourceHash);
 }

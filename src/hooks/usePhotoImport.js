@@ -1,8 +1,11 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { deleteAssetFiles } from '../services/media/files.js';
 import { importPhotos } from '../services/photoImport/importing.js';
-import { pickPhotos } from '../services/photoImport/picking.js';
+import { deletePhotoFiles, pickPhotos } from '../services/photoImport/picking.js';
 import {
+  applyChosenDate,
+  applyDurationLimit,
+  applyTypedTitle,
+  exceedsDurationLimit,
   findTypedTitle,
   listReviewDays,
   listSelectedEntries,
@@ -20,10 +23,7 @@ export function usePickPhotos() {
   useEffect(() => {
     if (!photos) return;
     return () => {
-      deleteAssetFiles(
-        context,
-        photos.map((photo) => photo.asset),
-      );
+      deletePhotoFiles(context, photos);
     };
   }, [context, photos]);
 
@@ -31,18 +31,23 @@ export function usePickPhotos() {
 }
 
 /** Holds the user's choices for `pickedPhotos`, and imports them. A stopped import can run again. */
-export function usePhotoReview(childId, pickedPhotos) {
-  const [photos, setPhotos] = useState(pickedPhotos);
-  const [groupedDates, setGroupedDates] = useState(() => new Set());
+export function usePhotoReview(child, pickedPhotos) {
+  const [reviewedPhotos, setReviewedPhotos] = useState(pickedPhotos);
   // Separate from `photos`, so that typing a title does not regroup hundreds of them.
   const [titlesByPhotoId, setTitlesByPhotoId] = useState({});
   const [isPrivate, setIsPrivate] = useState(false);
-  const days = useMemo(() => listReviewDays(photos, groupedDates), [photos, groupedDates]);
+  // Derived, so that a purchase during the review admits the longer videos.
+  const photos = useMemo(
+    () => applyDurationLimit(reviewedPhotos, child.plan),
+    [reviewedPhotos, child.plan],
+  );
+  const { days, setDayGrouping, setAllGrouping } = useReviewDays(photos, child.plan);
   const photosByStatus = useMemo(() => groupByKey(photos, (photo) => photo.status), [photos]);
+  const listPhotos = useCallback((status) => photosByStatus.get(status) ?? [], [photosByStatus]);
 
   const importMutation = useCancellableMutation(importPhotos, {
     onSuccess: ({ statusesByPhotoId }) =>
-      setPhotos((current) =>
+      setReviewedPhotos((current) =>
         current.map((photo) => ({
           ...photo,
           status: statusesByPhotoId.get(photo.id) ?? photo.status,
@@ -50,38 +55,64 @@ export function usePhotoReview(childId, pickedPhotos) {
       ),
   });
 
-  const updatePhotos = useCallback((targetPhotos, changes) => {
+  const updatePhotos = useCallback((targetPhotos, updatePhoto) => {
     const ids = new Set(listIds(targetPhotos));
-    setPhotos((current) =>
-      current.map((photo) => (ids.has(photo.id) ? { ...photo, ...changes } : photo)),
+    setReviewedPhotos((current) =>
+      current.map((photo) => (ids.has(photo.id) ? updatePhoto(photo) : photo)),
     );
   }, []);
 
-  const setTitle = useCallback((photoId, title) => {
-    setTitlesByPhotoId((current) => ({ ...current, [photoId]: title }));
-  }, []);
+  const setStatus = useCallback(
+    (targetPhoto, status) => updatePhotos([targetPhoto], (photo) => ({ ...photo, status })),
+    [updatePhotos],
+  );
 
-  function setGrouping(dates, isGrouped) {
-    const otherDates = [...groupedDates].filter((date) => !dates.includes(date));
-    setGroupedDates(new Set(isGrouped ? [...otherDates, ...dates] : otherDates));
-  }
+  const setTitle = useCallback((entry, title) => {
+    setTitlesByPhotoId((current) => applyTypedTitle(entry, current, title));
+  }, []);
 
   return {
     days,
-    photosByStatus,
     isPrivate,
     importMutation,
-    countPhotos: (status) => photosByStatus.get(status)?.length ?? 0,
+    listPhotos,
+    hasPremiumVideo: listPhotos('tooLong').some((video) => !exceedsDurationLimit(video, 'premium')),
     getTypedTitle: (entry) => findTypedTitle(entry, titlesByPhotoId),
-    updatePhotos,
+    chooseDate: (targetPhotos, date) =>
+      updatePhotos(targetPhotos, (photo) => applyChosenDate(photo, date)),
+    setStatus,
     setTitle,
-    setGrouping,
+    setDayGrouping,
+    setAllGrouping,
     setIsPrivate,
     startImport: () =>
       importMutation.mutate({
-        childId,
+        childId: child.id,
         isPrivate,
         entries: listSelectedEntries(days, titlesByPhotoId),
       }),
   };
+}
+
+/** With Premium, every day starts grouped, including one that a chosen date adds later. */
+function useReviewDays(photos, plan) {
+  const [isGroupedByDefault, setIsGroupedByDefault] = useState(plan === 'premium');
+  const [isGroupedByDate, setIsGroupedByDate] = useState({});
+  const days = useMemo(() => {
+    const groupedDates = photos
+      .map((photo) => photo.date)
+      .filter((date) => isGroupedByDate[date] ?? isGroupedByDefault);
+    return listReviewDays(photos, new Set(groupedDates));
+  }, [photos, isGroupedByDate, isGroupedByDefault]);
+
+  function setDayGrouping(date, isGrouped) {
+    setIsGroupedByDate((current) => ({ ...current, [date]: isGrouped }));
+  }
+
+  function setAllGrouping(isGrouped) {
+    setIsGroupedByDefault(isGrouped);
+    setIsGroupedByDate({});
+  }
+
+  return { days, setDayGrouping, setAllGrouping };
 }

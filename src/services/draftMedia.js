@@ -1,4 +1,4 @@
-import { isUsableCaptureDate, parseCaptureDate } from '@minnebo/domain/captureDate.js';
+import { isUsableCaptureDate } from '@minnebo/domain/captureDate.js';
 import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from '@minnebo/domain/media.js';
 import {
   listAddableMediaTypes,
@@ -10,6 +10,7 @@ import { selectDraft } from '../database/drafts.js';
 import { getChild } from './access.js';
 import { requirePermissions } from './devicePermissions.js';
 import { saveDraft, setDraftMedia } from './drafts.js';
+import { readCapture } from './media/assetMetadata.js';
 import { deleteAssetFiles } from './media/files.js';
 import { importAsset } from './media/importing.js';
 import { runWithPickMarker, takeInterruptedPick } from './media/interruptedPicks.js';
@@ -57,7 +58,7 @@ export async function importDraftAsset(context, memory, asset) {
   validateMediaCount(media.length);
   assertWithinLimit('premium', 'photos', filterMediaByType(media, 'photo').length);
   const { birthDate } = await getChild(context, memory.childId);
-  const captureDate = asset.captureDate ?? parseCaptureDate(asset);
+  const captureDate = asset.captureDate ?? (await readCapture(context, asset)).captureDate;
   return {
     item: await importAsset(context, asset),
     captureDate,

@@ -12,8 +12,16 @@ export function createPhotoAsset(device, { width = 64, height = 48, bytes, ...fi
 }
 
 export function createVideoAsset(device, options = {}) {
-  const { durationSec = 5, payloadBytes = 1024, bytes, ...fields } = options;
-  return createAsset(device, 'mp4', bytes ?? buildMp4({ durationSec, payloadBytes }), {
+  const {
+    durationSec = 5,
+    payloadBytes = 1024,
+    createdAt,
+    creationDate,
+    bytes,
+    ...fields
+  } = options;
+  const content = bytes ?? buildMp4({ durationSec, payloadBytes, createdAt, creationDate });
+  return createAsset(device, 'mp4', content, {
     type: 'video',
     contentType: 'video/mp4',
     durationSec,

@@ -11,11 +11,16 @@ const KEY_BYTES = 32;
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
+async function hashText(text) {
+  return createHash('sha256').update(text).digest('base64');
+}
+
 export function createFakeCrypto() {
   return {
     getRandomBytes: (byteCount) => randomFillSync(new Uint8Array(byteCount)),
     generateKey: async () => randomBytes(KEY_BYTES).toString('base64'),
-    deriveKey: async (secret) => createHash('sha256').update(secret).digest('base64'),
+    hashText,
+    deriveKey: hashText,
     async encryptText(text, key) {
       const iv = randomBytes(IV_BYTES);
       const cipher = createCipheriv(ALGORITHM, Buffer.from(key, 'base64'), iv);

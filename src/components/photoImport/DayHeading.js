@@ -4,10 +4,11 @@ import { formatAge } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
+import { formatPhotoCount } from './formatPhotoCount.js';
 
 export default function DayHeading({ child, day, onChangeGrouping }) {
   const { t } = useTranslation();
-  const { date, photoCount, isGrouped } = day;
+  const { date, photos, isGrouped } = day;
   const dateText = t('format.date', { date });
   const groupingLabel = t(isGrouped ? 'photoImport.splitDay' : 'photoImport.groupDay');
 
@@ -18,15 +19,15 @@ export default function DayHeading({ child, day, onChangeGrouping }) {
           {dateText}
         </AppText>
         <AppText variant="small" color="textMuted">
-          {`${formatAge(t, child.birthDate, date)} · ${t('photoImport.photoCount', { count: photoCount })}`}
+          {`${formatAge(t, child.birthDate, date)} · ${formatPhotoCount(t, 'photoImport.dayCount', photos)}`}
         </AppText>
       </View>
-      {photoCount > 1 && child.plan === 'premium' && (
+      {photos.length > 1 && child.plan === 'premium' && (
         <Button
           variant="text"
           label={groupingLabel}
           accessibleLabel={`${groupingLabel}: ${dateText}`}
-          onPress={() => onChangeGrouping([date], !isGrouped)}
+          onPress={() => onChangeGrouping(date, !isGrouped)}
         />
       )}
     </View>

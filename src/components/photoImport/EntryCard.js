@@ -9,18 +9,14 @@ import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import TextField from '../common/TextField.js';
+import MatchLegend from './MatchLegend.js';
 import PhotoCheckbox from './PhotoCheckbox.js';
 import { THUMBNAIL_SIZE } from './PickedThumbnail.js';
 
 /** The photos and the title of one future memory. `typedTitle` is undefined until the user types. */
-function EntryCard({
-  entry: { date, photos },
-  typedTitle,
-  onChangeTitle,
-  onChangePhotos,
-  onChooseDate,
-}) {
+function EntryCard({ entry, typedTitle, onChangeTitle, onChangeStatus, onChooseDate }) {
   const { t } = useTranslation();
+  const { date, photos } = entry;
   const fallbackTitle = getFallbackTitle(t, date);
   const title = typedTitle ?? fallbackTitle;
   const length = countCodePoints(normalizeLine(title));
@@ -32,7 +28,7 @@ function EntryCard({
         <PhotoCheckbox
           key={photo.id}
           photo={photo}
-          onChangeStatus={(status) => onChangePhotos([photo], { status })}
+          onChangeStatus={(status) => onChangeStatus(photo, status)}
         />
       ))}
       <View style={photos.length > 1 ? styles.fullRow : styles.restOfRow}>
@@ -50,7 +46,7 @@ function EntryCard({
               t('errors.text_too_long', { length, maxLength: MAX_TITLE_LENGTH })
             }
             style={styles.title}
-            onChangeText={(text) => onChangeTitle(photos[0].id, text)}
+            onChangeText={(text) => onChangeTitle(entry, text)}
           />
         ) : (
           <AppText color="textMuted" align="center">
@@ -58,6 +54,7 @@ function EntryCard({
           </AppText>
         )}
       </View>
+      <MatchLegend photos={photos} />
       {manuallyDatedPhotos.length > 0 && (
         <Button
           variant="text"

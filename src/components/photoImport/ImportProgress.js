@@ -3,10 +3,11 @@ import FooterBar from '../common/FooterBar.js';
 import MessageView from '../common/MessageView.js';
 import ProgressPanel from '../common/ProgressPanel.js';
 import ScrollScreen from '../common/ScrollScreen.js';
+import { formatPhotoCount } from './formatPhotoCount.js';
 
 export default function ImportProgress({ importMutation }) {
   const { t } = useTranslation();
-  const photoCount = importMutation.variables.entries.flatMap((entry) => entry.photos).length;
+  const photos = importMutation.variables.entries.flatMap((entry) => entry.photos);
   const percentage = Math.round(importMutation.progress * 100);
 
   return (
@@ -23,7 +24,7 @@ export default function ImportProgress({ importMutation }) {
     >
       <MessageView
         icon="download-outline"
-        title={t('photoImport.progressTitle', { count: photoCount })}
+        title={formatPhotoCount(t, 'photoImport.progressTitle', photos)}
         message={t('photoImport.progressMessage')}
       />
     </ScrollScreen>

@@ -8,18 +8,21 @@ import ListSection from '../common/ListSection.js';
 import MessageView from '../common/MessageView.js';
 import RowContent from '../common/RowContent.js';
 import ScrollScreen from '../common/ScrollScreen.js';
+import { formatPhotoCount } from './formatPhotoCount.js';
+import LongVideoNotice from './LongVideoNotice.js';
 
-export default function ImportResult({ review, onPickMore }) {
+export default function ImportResult({ child, review, onPickMore }) {
   const { t } = useTranslation();
-  const { importMutation } = review;
+  const { importMutation, listPhotos } = review;
   const stopError = importMutation.data?.stopError;
+  const rows = listResultRows(review);
 
   return (
     <ScrollScreen
       title={t('timeline.importPhotos')}
       footer={
         <FooterBar>
-          {stopError ? (
+          {listPhotos('selected').length > 0 ? (
             <Button
               variant="secondary"
               label={t('photoImport.resume')}
@@ -32,12 +35,19 @@ export default function ImportResult({ review, onPickMore }) {
         </FooterBar>
       }
     >
-      <MessageView {...getHeadline(t, stopError, review.countPhotos('imported'))} />
-      <ListSection>
-        {listResultRows(review).map(({ name, count, ...content }) => (
-          <RowContent key={name} title={t(`photoImport.result.${name}`, { count })} {...content} />
-        ))}
-      </ListSection>
+      <MessageView {...getHeadline(t, stopError, listPhotos('imported').length)} />
+      {rows.length > 0 && (
+        <ListSection>
+          {rows.map(({ name, photos, ...content }) => (
+            <RowContent
+              key={name}
+              title={formatPhotoCount(t, `photoImport.result.${name}`, photos)}
+              {...content}
+            />
+          ))}
+        </ListSection>
+      )}
+      <LongVideoNotice child={child} review={review} />
     </ScrollScreen>
   );
 }
@@ -66,22 +76,23 @@ function getHeadline(t, stopError, importedCount) {
   return { icon: 'checkmark', color: 'success', title: t('photoImport.doneTitle') };
 }
 
-function listResultRows({ countPhotos, photosByStatus }) {
-  const unreadableNames = (photosByStatus.get('unreadable') ?? []).map(
-    ({ asset }) => asset.fileName,
-  );
+function listResultRows({ listPhotos }) {
+  const likelyDuplicates = listPhotos('skipped').filter((photo) => photo.match === 'likely');
+  const untickedPhotos = listPhotos('skipped').filter((photo) => photo.match !== 'likely');
+  const duplicates = [...listPhotos('duplicate'), ...likelyDuplicates];
+  const unreadableNames = listPhotos('unreadable').map(({ asset }) => asset.fileName);
   return [
-    { name: 'imported', count: countPhotos('imported'), icon: 'images-outline', color: 'success' },
-    { name: 'remaining', count: countPhotos('selected'), icon: 'hourglass-outline' },
-    { name: 'duplicate', count: countPhotos('duplicate'), icon: 'copy-outline' },
-    { name: 'skipped', count: countPhotos('skipped'), icon: 'remove-circle-outline' },
-    { name: 'undated', count: countPhotos('undated'), icon: 'calendar-outline' },
+    { name: 'imported', photos: listPhotos('imported'), icon: 'images-outline', color: 'success' },
+    { name: 'remaining', photos: listPhotos('selected'), icon: 'hourglass-outline' },
+    { name: 'duplicate', photos: duplicates, icon: 'copy-outline' },
+    { name: 'skipped', photos: untickedPhotos, icon: 'remove-circle-outline' },
+    { name: 'undated', photos: listPhotos('undated'), icon: 'calendar-outline' },
     {
       name: 'unreadable',
-      count: unreadableNames.length,
+      photos: listPhotos('unreadable'),
       icon: 'warning-outline',
       color: 'warning',
       subtitle: unreadableNames.filter(Boolean).join(', '),
     },
-  ].filter((row) => row.count > 0);
+  ].filter((row) => row.photos.length > 0);
 }

@@ -9,6 +9,7 @@ import FooterBar from '../common/FooterBar.js';
 import Screen from '../common/Screen.js';
 import DayHeading from './DayHeading.js';
 import EntryCard from './EntryCard.js';
+import { formatPhotoCount } from './formatPhotoCount.js';
 import PhotoDateSheet from './PhotoDateSheet.js';
 import ReviewHeader from './ReviewHeader.js';
 import UndatedPhotoCard from './UndatedPhotoCard.js';
@@ -16,24 +17,23 @@ import UndatedPhotoCard from './UndatedPhotoCard.js';
 export default function ImportReview({ child, review }) {
   const { t } = useTranslation();
   const [photosToDate, setPhotosToDate] = useState(null);
-  const { days, photosByStatus } = review;
-  const rows = useMemo(
-    () => listRows(photosByStatus.get('undated') ?? [], days),
-    [photosByStatus, days],
-  );
-  const selectedCount = review.countPhotos('selected');
+  const { days, listPhotos } = review;
+  const rows = useMemo(() => listRows(listPhotos('undated'), days), [listPhotos, days]);
+  const selectedPhotos = listPhotos('selected');
 
   function renderRow({ item: { photo, day, entry } }) {
     if (photo) {
       return <UndatedPhotoCard child={child} photo={photo} onChooseDate={setPhotosToDate} />;
     }
-    if (day) return <DayHeading child={child} day={day} onChangeGrouping={review.setGrouping} />;
+    if (day) {
+      return <DayHeading child={child} day={day} onChangeGrouping={review.setDayGrouping} />;
+    }
     return (
       <EntryCard
         entry={entry}
         typedTitle={review.getTypedTitle(entry)}
         onChangeTitle={review.setTitle}
-        onChangePhotos={review.updatePhotos}
+        onChangeStatus={review.setStatus}
         onChooseDate={setPhotosToDate}
       />
     );
@@ -54,8 +54,8 @@ export default function ImportReview({ child, review }) {
       />
       <FooterBar>
         <Button
-          label={t('photoImport.submit', { count: selectedCount })}
-          disabled={selectedCount === 0}
+          label={formatPhotoCount(t, 'photoImport.submit', selectedPhotos)}
+          disabled={selectedPhotos.length === 0}
           onPress={review.startImport}
         />
       </FooterBar>
@@ -63,7 +63,7 @@ export default function ImportReview({ child, review }) {
         <PhotoDateSheet
           photos={photosToDate}
           birthDate={child.birthDate}
-          onSubmit={(date) => review.updatePhotos(photosToDate, { date, status: 'selected' })}
+          onSubmit={(date) => review.chooseDate(photosToDate, date)}
           onClose={() => setPhotosToDate(null)}
         />
       )}

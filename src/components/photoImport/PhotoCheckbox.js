@@ -4,12 +4,18 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import Icon from '../common/Icon.js';
+import { MATCH_ICONS } from './MatchLegend.js';
 import PickedThumbnail from './PickedThumbnail.js';
 
-export default function PhotoCheckbox({ photo: { asset, date, status }, onChangeStatus }) {
+export default function PhotoCheckbox({ photo: { asset, date, status, match }, onChangeStatus }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const isSelected = status === 'selected';
+  const labelParts = [
+    t(`photoImport.typeLabels.${asset.type}`, { date }),
+    asset.fileName,
+    match && t(`photoImport.matches.${match}`, { count: 1 }),
+  ];
   const markColors = {
     backgroundColor: isSelected ? palette.accent : palette.scrim,
     borderColor: palette.onStrong,
@@ -18,14 +24,19 @@ export default function PhotoCheckbox({ photo: { asset, date, status }, onChange
   return (
     <AppPressable
       role="checkbox"
-      label={[t('photoImport.photoLabel', { date }), asset.fileName].filter(Boolean).join(', ')}
+      label={labelParts.filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={() => onChangeStatus(isSelected ? 'skipped' : 'selected')}
     >
       <PickedThumbnail asset={asset} style={!isSelected && styles.skipped} />
-      <View style={[styles.mark, markColors]}>
+      <View style={[styles.mark, styles.checkMark, markColors]}>
         {isSelected && <Icon name="checkmark" size={14} color="onAccent" />}
       </View>
+      {match && (
+        <View style={[styles.mark, styles.matchMark, { backgroundColor: palette.scrim }]}>
+          <Icon name={MATCH_ICONS[match]} size={14} color="onStrong" />
+        </View>
+      )}
     </AppPressable>
   );
 }
@@ -35,12 +46,12 @@ const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     top: SPACING.xs,
-    right: SPACING.xs,
     width: 24,
     height: 24,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
     borderRadius: CORNER_RADII.pill,
   },
+  checkMark: { right: SPACING.xs, borderWidth: 2 },
+  matchMark: { left: SPACING.xs },
 });

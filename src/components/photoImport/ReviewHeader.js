@@ -5,20 +5,21 @@ import { SPACING } from '../../utils/theme.js';
 import ListSection from '../common/ListSection.js';
 import Notice from '../common/Notice.js';
 import SwitchRow from '../common/SwitchRow.js';
+import { formatPhotoCount } from './formatPhotoCount.js';
+import LongVideoNotice from './LongVideoNotice.js';
 import PrivateSwitch from './PrivateSwitch.js';
 
 /** The choices and notices that apply to the whole pick. */
 export default function ReviewHeader({ child, review, onChooseDate }) {
   const { t } = useTranslation();
   const requireFeature = useFeatureGate(child);
-  const groupableDays = review.days.filter((day) => day.photoCount > 1);
-  const duplicateCount = review.countPhotos('duplicate');
-  const undatedPhotos = review.photosByStatus.get('undated');
+  const groupableDays = review.days.filter((day) => day.photos.length > 1);
+  const duplicates = review.listPhotos('duplicate');
+  const undatedPhotos = review.listPhotos('undated');
 
   function changeGrouping(isGrouped) {
-    const dates = review.days.map((day) => day.date);
-    if (isGrouped) requireFeature('occasions', () => review.setGrouping(dates, true));
-    else review.setGrouping(dates, false);
+    if (isGrouped) requireFeature('occasions', () => review.setAllGrouping(true));
+    else review.setAllGrouping(false);
   }
 
   return (
@@ -37,17 +38,18 @@ export default function ReviewHeader({ child, review, onChooseDate }) {
       {child.sharedCloud && (
         <PrivateSwitch value={review.isPrivate} onChange={review.setIsPrivate} />
       )}
-      {duplicateCount > 0 && (
+      <LongVideoNotice child={child} review={review} />
+      {duplicates.length > 0 && (
         <Notice
           icon="copy-outline"
-          message={t('photoImport.duplicateNotice', { count: duplicateCount })}
+          message={formatPhotoCount(t, 'photoImport.duplicateNotice', duplicates)}
         />
       )}
-      {undatedPhotos && (
+      {undatedPhotos.length > 0 && (
         <Notice
           icon="calendar-outline"
           color="warning"
-          message={t('photoImport.undatedNotice', { count: undatedPhotos.length })}
+          message={formatPhotoCount(t, 'photoImport.undatedNotice', undatedPhotos)}
           action={
             undatedPhotos.length > 1 && {
               label: t('photoImport.setAllDates'),

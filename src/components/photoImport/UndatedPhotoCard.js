@@ -12,15 +12,15 @@ export default function UndatedPhotoCard({ child, photo, onChooseDate }) {
       <ListRow
         leading={<PickedThumbnail asset={photo.asset} style={styles.thumbnail} />}
         title={t('common.chooseDate')}
-        subtitle={explainMissingDate(t, photo.captureDate, child)}
+        subtitle={explainMissingDate(t, photo, child)}
         onPress={() => onChooseDate([photo])}
       />
     </Card>
   );
 }
 
-function explainMissingDate(t, date, { name, birthDate }) {
-  if (date === null) return t('photoImport.noCaptureDate');
+function explainMissingDate(t, { asset, captureDate: date }, { name, birthDate }) {
+  if (date === null) return t('photoImport.noCaptureDate', { context: asset.type });
   return t(date < birthDate ? 'photoImport.captureBeforeBirth' : 'photoImport.captureInFuture', {
     date,
     name,

@@ -11,6 +11,7 @@ import restoredSharing from './008-restored-sharing.js';
 import fullSyncTime from './009-full-sync-time.js';
 import checksums from './010-checksums.js';
 import severalOwners from './011-several-owners.js';
+import captureHash from './012-capture-hash.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -25,6 +26,7 @@ const MIGRATIONS = [
   fullSyncTime,
   checksums,
   severalOwners,
+  captureHash,
 ];
 
 export async function applyMigrations(connection) {

@@ -11,9 +11,11 @@ import {
 } from '@minnebo/domain/media.js';
 import { assertVideoDuration } from '@minnebo/domain/plans.js';
 import { cleanVideo } from '@minnebo/domain/video/cleanVideo.js';
+import { UNSUPPORTED_VIDEO_CODE } from '@minnebo/domain/video/errors.js';
 import { openVideoFile } from '@minnebo/domain/video/storedVideo.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { createId } from '../ids.js';
+import { calculateAssetHashes } from './assetMetadata.js';
 import {
   assertFreeSpace,
   createMediaPath,
@@ -25,6 +27,8 @@ import { flattenImage } from './transparency.js';
 
 const PHOTO_ENCODING = { ...PHOTO_SIZE_LIMITS, quality: 0.88 };
 const THUMBNAIL_ENCODING = { maxDimension: THUMBNAIL_DIMENSION, quality: 0.72 };
+
+const ASSET_ERROR_CODES = ['media_unreadable', 'media_too_large', UNSUPPORTED_VIDEO_CODE];
 
 const FILE_WRITERS = { photo: writePhotoFiles, video: writeVideoFiles, audio: writeAudioFile };
 
@@ -38,11 +42,17 @@ export async function importAsset(context, asset) {
     await validateAssetSize(context, asset);
     await reserveMediaPaths(context, listMediaPaths([item]));
     const properties = await FILE_WRITERS[asset.type](context, asset, item);
-    return { ...item, ...properties, ...(await measureFiles(context, item)) };
+    const hashes = asset.hashes ?? (await calculateAssetHashes(context, asset));
+    return { ...item, ...properties, ...hashes, ...(await measureFiles(context, item)) };
   } catch (error) {
     await releaseMediaPaths(context, listMediaPaths([item]));
     throw convertReadError(context, error, asset.type);
   }
+}
+
+/** True if the asset's file is at fault, so that importing another one can still succeed. */
+export function isAssetError(error) {
+  return ASSET_ERROR_CODES.includes(error.code);
 }
 
 async function measureFiles({ files }, { localPath, thumbnailPath }) {
@@ -55,7 +65,7 @@ async function measureFiles({ files }, { localPath, thumbnailPath }) {
 }
 
 /** Logs a native error and returns it as `media_unreadable`. `reason` is the media type. */
-function convertReadError({ logger }, error, reason) {
+export function convertReadError({ logger }, error, reason) {
   if (getErrorCode(error) !== 'unexpected') return error;
   logger.logError(error);
   return new AppError('media_unreadable', `${reason} is unreadable: ${error.message}`, { reason });
@@ -75,7 +85,6 @@ function createMediaItem(context, asset) {
     width: null,
     height: null,
     durationSec: null,
-    sourceHash: null,
   };
 }
 
@@ -106,8 +115,7 @@ async function writePhotoFiles(context, asset, item) {
   });
   await files.moveFile(photo.uri, files.getDocumentUri(item.localPath));
   await files.moveFile(thumbnail.uri, files.getDocumentUri(item.thumbnailPath));
-  const sourceHash = asset.sourceHash ?? (await files.getFileHash(asset.uri));
-  return { width: photo.width, height: photo.height, sourceHash };
+  return { width: photo.width, height: photo.height };
 }
 
 async function writeVideoFiles({ files, mediaProcessor }, asset, item) {

@@ -5,11 +5,12 @@ import pLimit from 'p-limit';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getFallbackTitle } from '../../utils/formatters.js';
 import { authorizeChild } from '../access.js';
-import { deleteAssetFiles, listMediaPaths, releaseMediaPaths } from '../media/files.js';
-import { importAsset } from '../media/importing.js';
+import { listMediaPaths, releaseMediaPaths } from '../media/files.js';
+import { importAsset, isAssetError } from '../media/importing.js';
 import { buildMemory, saveMemory } from '../memories.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
+import { deletePhotoFiles } from './picking.js';
 
 // A decoded 48-megapixel photo holds about 200 MB of native memory.
 const MAX_CONCURRENT_DECODE_COUNT = 2;
@@ -46,10 +47,7 @@ export async function importPhotos(
     try {
       const statuses = await savePhotoMemory(context, memory, photos, { signal, reportPhoto });
       photos.forEach(({ id }, index) => result.statusesByPhotoId.set(id, statuses[index]));
-      await deleteAssetFiles(
-        context,
-        photos.map((photo) => photo.asset),
-      );
+      await deletePhotoFiles(context, photos);
     } catch (error) {
       result.stopError ??= error;
     }
@@ -97,7 +95,7 @@ async function savePhotoMemory(context, memory, photos, { signal, reportPhoto })
     if (media.length > 0) {
       await saveMemory(context, {
         ...memory,
-        kind: media.length > 1 ? 'occasion' : 'photo',
+        kind: media.length > 1 ? 'occasion' : media[0].type,
         media,
       });
     }
@@ -112,7 +110,7 @@ async function importReadableAsset(context, asset) {
   try {
     return await importAsset(context, asset);
   } catch (error) {
-    if (error.code === 'media_unreadable' || error.code === 'media_too_large') return null;
+    if (isAssetError(error)) return null;
     throw error;
   }
 }

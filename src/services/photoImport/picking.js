@@ -1,68 +1,89 @@
-import { isUsableCaptureDate, parseCaptureDate } from '@minnebo/domain/captureDate.js';
-import { selectImportedHashes } from '../../database/photoImport.js';
+import { isUsableCaptureDate } from '@minnebo/domain/captureDate.js';
+import { selectMatchingItems } from '../../database/photoImport.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
-import { splitIntoChunks } from '../../utils/collections.js';
 import { authorizeChild } from '../access.js';
 import { createId } from '../ids.js';
+import { calculateAssetHashes, readCapture } from '../media/assetMetadata.js';
 import { deleteAssetFiles } from '../media/files.js';
+import { convertReadError, isAssetError } from '../media/importing.js';
 import { pickLibraryAssets, runCancellablePick } from '../media/picking.js';
 import { getToday } from '../time.js';
+import { getInitialStatus } from './review.js';
 
-// Hashing blocks the JavaScript thread. The query after each chunk lets progress and Cancel through.
-const HASH_CHUNK_SIZE = 5;
+const REVIEW_THUMBNAIL_ENCODING = { maxDimension: 400, quality: 0.7 };
 
 /**
- * Opens the system picker, and returns `{ id, asset, captureDate, date, status }` for each photo.
- * `status` is `selected`, `duplicate`, `unreadable`, or `undated` with a null `date`.
+ * Opens the system picker, and returns `{ id, asset, captureDate, date, status, match }` for each
+ * photo or video; the import calls both photos. `status` is `selected`, `skipped`, `duplicate`,
+ * `unreadable`, or `undated` with a null `date`. `match` is the result of `findMatch`.
  */
-export async function pickPhotos(context, childId, options = {}) {
+export async function pickPhotos(context, childId, { signal, onProgress } = {}) {
   const child = await authorizeChild(context, childId, 'child.contribute');
-  const assets = await runCancellablePick(context, options.signal, () =>
-    pickLibraryAssets(context, { types: ['photo'], selectionLimit: 0 }),
+  const assets = await runCancellablePick(context, signal, () =>
+    pickLibraryAssets(context, { types: ['photo', 'video'], selectionLimit: 0 }),
   );
+  const pick = { child, today: getToday(context), pickedHashes: new Set() };
+  const photos = [];
   try {
-    return await inspectAssets(context, child, assets, options);
+    for (const asset of assets) {
+      photos.push({ id: createId(context), ...(await classifyAsset(context, asset, pick)) });
+      throwIfAborted(signal);
+      onProgress?.(photos.length / assets.length);
+    }
+    return photos;
   } catch (error) {
-    await deleteAssetFiles(context, assets);
+    await deletePhotoFiles(context, photos);
+    await deleteAssetFiles(context, assets.slice(photos.length));
     throw error;
   }
 }
 
-async function inspectAssets(context, child, assets, { signal, onProgress }) {
-  const today = getToday(context);
-  const knownHashes = new Set();
-  const photos = [];
+/** Deletes the picker's copies of `photos`, and the thumbnails that the review shows for videos. */
+export function deletePhotoFiles(context, photos) {
+  const temporaryFiles = photos.flatMap(({ asset }) => [asset, asset.thumbnail]).filter(Boolean);
+  return deleteAssetFiles(context, temporaryFiles);
+}
 
-  for (const chunk of splitIntoChunks(assets, HASH_CHUNK_SIZE)) {
-    const hashes = await Promise.all(chunk.map((asset) => getSourceHash(context, asset)));
-    const importedHashes = await selectImportedHashes(context.database, child.id, hashes);
-    throwIfAborted(signal);
-    importedHashes.forEach((hash) => knownHashes.add(hash));
-
-    for (const [index, sourceHash] of hashes.entries()) {
-      const asset = { ...chunk[index], sourceHash };
-      photos.push({
-        id: createId(context),
-        asset,
-        ...classifyAsset(asset, { knownHashes, birthDate: child.birthDate, today }),
-      });
-      knownHashes.add(sourceHash);
-    }
-    onProgress?.(photos.length / assets.length);
+async function classifyAsset(context, pickedAsset, { child, today, pickedHashes }) {
+  const asset = await inspectAsset(context, pickedAsset);
+  if (!asset) {
+    return { asset: pickedAsset, captureDate: null, date: null, status: 'unreadable', match: null };
   }
-  return photos;
+  const { captureDate, hashes } = asset;
+  const match = await findMatch(context, child.id, hashes, pickedHashes);
+  for (const hash of Object.values(hashes).filter(Boolean)) pickedHashes.add(hash);
+  const isDated = isUsableCaptureDate(captureDate, { birthDate: child.birthDate, today });
+  const date = isDated ? captureDate : null;
+  return { asset, captureDate, date, status: getInitialStatus(date, match), match };
 }
 
-/** Returns null for a missing or empty file. */
-async function getSourceHash({ files }, { uri }) {
-  return (await files.getFileSize(uri)) ? files.getFileHash(uri) : null;
+/** Returns `asset` with what the review needs, or null if the file cannot be imported. */
+async function inspectAsset(context, asset) {
+  if (!(await context.files.getFileSize(asset.uri))) return null;
+  try {
+    return {
+      ...asset,
+      ...(await readCapture(context, asset)),
+      hashes: await calculateAssetHashes(context, asset),
+      ...(asset.type === 'video' &&
+        (await context.mediaProcessor.inspectVideo(asset.uri, REVIEW_THUMBNAIL_ENCODING))),
+    };
+  } catch (error) {
+    if (isAssetError(convertReadError(context, error, asset.type))) return null;
+    throw error;
+  }
 }
 
-function classifyAsset(asset, { knownHashes, birthDate, today }) {
-  const captureDate = parseCaptureDate(asset);
-  const isUsable = isUsableCaptureDate(captureDate, { birthDate, today });
-  const dates = { captureDate, date: isUsable ? captureDate : null };
-  if (asset.sourceHash === null) return { ...dates, status: 'unreadable' };
-  if (knownHashes.has(asset.sourceHash)) return { ...dates, status: 'duplicate' };
-  return { ...dates, status: isUsable ? 'selected' : 'undated' };
+/**
+ * Returns `exact` if the journal or the pick has the same file, `likely` if it has the same capture
+ * second and file name, `deleted` if only Recently deleted has either, and otherwise null.
+ */
+async function findMatch({ database }, childId, hashes, pickedHashes) {
+  // Hashing blocks the JavaScript thread. This query lets progress and Cancel through.
+  const items = await selectMatchingItems(database, childId, hashes);
+  const journalHashes = items.filter((item) => !item.deletedAt).map((item) => item.sourceHash);
+  const { sourceHash, captureHash } = hashes;
+  if (journalHashes.includes(sourceHash) || pickedHashes.has(sourceHash)) return 'exact';
+  if (journalHashes.length > 0 || pickedHashes.has(captureHash)) return 'likely';
+  return items.length > 0 ? 'deleted' : null;
 }

@@ -1,8 +1,35 @@
-import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
+import { DURATION_TOLERANCE_SEC, PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { groupByKey, splitIntoChunks } from '../../utils/collections.js';
 
+const PENDING_STATUSES = ['selected', 'skipped', 'undated'];
+
+/** Returns the status of a readable photo that the user has not ticked or unticked. */
+export function getInitialStatus(date, match) {
+  if (match === 'exact') return 'duplicate';
+  if (date === null) return 'undated';
+  return match === 'likely' ? 'skipped' : 'selected';
+}
+
+export function applyChosenDate(photo, date) {
+  const status = photo.status === 'undated' ? getInitialStatus(date, photo.match) : photo.status;
+  return { ...photo, date, status };
+}
+
+export function exceedsDurationLimit({ asset }, plan) {
+  return asset.durationSec > PLAN_LIMITS[plan].videoDurationSec + DURATION_TOLERANCE_SEC;
+}
+
+/** Gives the status `tooLong` to each video that is left to review and that `plan` does not allow. */
+export function applyDurationLimit(photos, plan) {
+  return photos.map((photo) =>
+    PENDING_STATUSES.includes(photo.status) && exceedsDurationLimit(photo, plan)
+      ? { ...photo, status: 'tooLong' }
+      : photo,
+  );
+}
+
 /**
- * Returns `{ date, photoCount, isGrouped, entries }` for each day with photos left to review, oldest
+ * Returns `{ date, photos, isGrouped, entries }` for each day with photos left to review, oldest
  * first. An entry, `{ id, date, photos }`, becomes one memory. On `groupedDates` (a Set), an entry
  * holds several photos.
  */
@@ -18,7 +45,7 @@ export function listReviewDays(photos, groupedDates) {
       date,
       photos: entryPhotos,
     }));
-    return { date, photoCount: dayPhotos.length, isGrouped, entries };
+    return { date, photos: dayPhotos, isGrouped, entries };
   });
 }
 
@@ -29,14 +56,32 @@ export function listSelectedEntries(days, titlesByPhotoId = {}) {
     .map((entry) => ({
       date: entry.date,
       title: findTypedTitle(entry, titlesByPhotoId) ?? '',
-      photos: entry.photos.filter((photo) => photo.status === 'selected'),
+      photos: listSelectedPhotos(entry),
     }))
     .filter((entry) => entry.photos.length > 0);
 }
 
-/** A title is stored under its entry's first photo, and follows that photo when a day is regrouped. */
-export function findTypedTitle({ photos }, titlesByPhotoId) {
-  return photos.map(({ id }) => titlesByPhotoId[id]).find((title) => title !== undefined);
+/** Returns the first title of the entry's ticked photos, or undefined. */
+export function findTypedTitle(entry, titlesByPhotoId) {
+  return listSelectedPhotos(entry)
+    .map(({ id }) => titlesByPhotoId[id])
+    .find((title) => title !== undefined);
+}
+
+/**
+ * Returns `titlesByPhotoId` with `title` under each ticked photo of `entry` that has no other title,
+ * so that a group keeps it when one of them is unticked.
+ */
+export function applyTypedTitle(entry, titlesByPhotoId, title) {
+  const previousTitle = findTypedTitle(entry, titlesByPhotoId);
+  const changes = listSelectedPhotos(entry)
+    .filter(({ id }) => [undefined, previousTitle].includes(titlesByPhotoId[id]))
+    .map(({ id }) => [id, title]);
+  return { ...titlesByPhotoId, ...Object.fromEntries(changes) };
+}
+
+function listSelectedPhotos({ photos }) {
+  return photos.filter((photo) => photo.status === 'selected');
 }
 
 /** Spreads a day over the fewest occasions, so that 21 photos become 11 and 10, not 20 and 1. */
@@ -51,5 +96,5 @@ function compareOldestFirst(first, second) {
 
 // IDs ascend in the order of the pick, which decides among photos without a capture time.
 function getSortKey({ id, date, asset }) {
-  return `${date} ${asset.exif?.DateTimeOriginal ?? ''} ${id}`;
+  return `${date} ${asset.captureTime ?? ''} ${id}`;
 }

@@ -1,11 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { importPhotos } from '../../../src/services/photoImport/importing.js';
-import { listReviewDays, listSelectedEntries } from '../../../src/services/photoImport/review.js';
 import { getErrorCode } from '../../../src/utils/errors.js';
 import { listSavedMemories } from '../../support/composer.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import { createUnreadableAsset } from '../../support/fixtures.js';
-import { createDatedAssets, pickAssets } from '../../support/photoImport.js';
+import { createDatedAssets, importAssets } from '../../support/photoImport.js';
 import { listStoredFiles } from '../../support/storage.js';
 
 let device;
@@ -14,16 +12,6 @@ let child;
 beforeEach(async () => {
   ({ device, child } = await createDeviceWithChild());
 });
-
-async function importAssets(assets, { isGrouped = false, ...options } = {}) {
-  const photos = await pickAssets(device, child, assets);
-  const days = listReviewDays(photos, new Set(isGrouped ? ['2025-09-03'] : []));
-  return importPhotos(
-    device.context,
-    { childId: child.id, entries: listSelectedEntries(days) },
-    options,
-  );
-}
 
 /** Returns the options that cancel an import when its first photo is done. */
 function createCancellingOptions() {
@@ -34,7 +22,9 @@ function createCancellingOptions() {
 test('an occasion is saved without its unreadable photo', async () => {
   const unreadableAsset = { ...createUnreadableAsset(device), fileName: '2025-09-03.jpg' };
 
-  await importAssets([unreadableAsset, ...createDatedAssets(device, 2)], { isGrouped: true });
+  await importAssets(device, child, [unreadableAsset, ...createDatedAssets(device, 2)], {
+    isGrouped: true,
+  });
 
   expect(await listSavedMemories(device, child)).toMatchObject([
     { kind: 'occasion', media: [{ type: 'photo' }, { type: 'photo' }] },
@@ -44,13 +34,18 @@ test('an occasion is saved without its unreadable photo', async () => {
 test('reports progress after each photo', async () => {
   const onProgress = jest.fn();
 
-  await importAssets(createDatedAssets(device, 4), { onProgress });
+  await importAssets(device, child, createDatedAssets(device, 4), { onProgress });
 
   expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
 });
 
 test('a cancel keeps the finished memory and only its files', async () => {
-  const { stopError } = await importAssets(createDatedAssets(device, 5), createCancellingOptions());
+  const { stopError } = await importAssets(
+    device,
+    child,
+    createDatedAssets(device, 5),
+    createCancellingOptions(),
+  );
 
   expect(stopError.code).toBe('cancelled');
   expect(await listSavedMemories(device, child)).toHaveLength(1);
@@ -58,7 +53,7 @@ test('a cancel keeps the finished memory and only its files', async () => {
 });
 
 test('a cancel inside an occasion leaves no memory and no file', async () => {
-  await importAssets(createDatedAssets(device, 3), {
+  await importAssets(device, child, createDatedAssets(device, 3), {
     isGrouped: true,
     ...createCancellingOptions(),
   });
@@ -70,7 +65,9 @@ test('a cancel inside an occasion leaves no memory and no file', async () => {
 test('a commit that meets a full disk stops the run and leaves no file', async () => {
   const onProgress = () => device.adapters.sqlite.setDiskFull(true);
 
-  const { stopError } = await importAssets(createDatedAssets(device, 3), { onProgress });
+  const { stopError } = await importAssets(device, child, createDatedAssets(device, 3), {
+    onProgress,
+  });
 
   expect(getErrorCode(stopError)).toBe('disk_full');
   expect(await listStoredFiles(device)).toEqual([]);
@@ -79,7 +76,7 @@ test('a commit that meets a full disk stops the run and leaves no file', async (
 test("deletes the picker's copy of an imported photo", async () => {
   const assets = createDatedAssets(device, 1);
 
-  await importAssets(assets);
+  await importAssets(device, child, assets);
 
   expect(await device.adapters.files.getFileSize(assets[0].uri)).toBeNull();
 });
@@ -97,7 +94,7 @@ test('decodes two photos at a time', async () => {
     return encodeJpeg(uri, options);
   };
 
-  await importAssets(createDatedAssets(device, 6));
+  await importAssets(device, child, createDatedAssets(device, 6));
 
   expect(Math.max(...activeCounts)).toBe(2);
 });
@@ -105,7 +102,7 @@ test('decodes two photos at a time', async () => {
 test('rejects occasions on the free plan', async () => {
   device.adapters.billing.setPlan('free');
 
-  const run = importAssets(createDatedAssets(device, 2), { isGrouped: true });
+  const run = importAssets(device, child, createDatedAssets(device, 2), { isGrouped: true });
 
   await expect(run).rejects.toMatchObject({ code: 'premium_required' });
 });

@@ -47,7 +47,7 @@ test.each(FORM_PICKS)(
   },
 );
 
-test.each([...FORM_PICKS, ['the photo import', 'Choose photos', openPhotoImport]])(
+test.each([...FORM_PICKS, ['the photo import', 'Choose photos and videos', openPhotoImport]])(
   'Cancel in %s takes effect while "%s" is pending',
   async (screenName, buttonName, openScreen) => {
     const { device } = await openScreen();

@@ -1,0 +1,43 @@
+import { parseCaptureDate, parseCaptureTime } from '@minnebo/domain/captureDate.js';
+import { readCreationTime } from '@minnebo/domain/video/creationTime.js';
+import { readSampleExcerpt } from '@minnebo/domain/video/sampleExcerpt.js';
+import { openVideoFile } from '@minnebo/domain/video/storedVideo.js';
+
+/** Returns the wall-clock `{ captureDate, captureTime }` of a picked asset. Each can be null. */
+export async function readCapture({ files, clock }, { type, uri, exif, fileName }) {
+  const creationTime =
+    type === 'video'
+      ? await readCreationTime(await openVideoFile(files, uri), clock.getNow())
+      : null;
+  const metadata = { exif, creationTime, fileName };
+  return { captureDate: parseCaptureDate(metadata), captureTime: parseCaptureTime(metadata) };
+}
+
+/** Returns `{ sourceHash, captureHash }`, by which a later import recognizes a photo or video. */
+export async function calculateAssetHashes(context, asset) {
+  return {
+    sourceHash: await calculateSourceHash(context, asset),
+    captureHash: await calculateCaptureHash(context, asset),
+  };
+}
+
+async function calculateSourceHash({ files, crypto }, { type, uri }) {
+  if (type === 'audio') return null;
+  if (type === 'photo') return files.getFileHash(uri);
+  // A member has every byte of a video except its metadata, so a hash of the whole picked file
+  // would let them test guesses of the erased location.
+  const file = await openVideoFile(files, uri);
+  const excerpt = await readSampleExcerpt(file);
+  return crypto.hashText(`${file.size} ${excerpt.join()}`);
+}
+
+async function calculateCaptureHash(context, asset) {
+  const { captureTime } = await readCapture(context, asset);
+  if (!captureTime || !asset.fileName) return null;
+  // A transfer between phones can turn IMG_0001.HEIC into img_0001.jpg.
+  const baseName = asset.fileName
+    .replace(/\.\w+$/, '')
+    .normalize()
+    .toLowerCase();
+  return context.crypto.hashText(`${captureTime} ${baseName}`);
+}
