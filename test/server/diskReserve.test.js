@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import fsPromises from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { after, beforeEach, test } from 'node:test';
 import { startTestServer } from '../support/server.js';
 import { createEmail, createOwner, getOutcome, PHOTO_CONTENT } from '../support/serverClient.js';
@@ -18,6 +20,16 @@ function raiseReserveAboveFreeSpace() {
   server.config.diskReserveBytes = Number.MAX_SAFE_INTEGER;
 }
 
+function mockInodeCounts(testContext, { totalCount, freeCount }) {
+  const stats = { bavail: 1000, bsize: 4096, files: totalCount, ffree: freeCount };
+  const { mock } = testContext.mock.method(fsPromises, 'statfs', async () => stats);
+  syncBuiltinESMExports();
+  testContext.after(() => {
+    mock.restore();
+    syncBuiltinESMExports();
+  });
+}
+
 test('refuses an upload at the reserve', async () => {
   const { owner, childId } = await createOwner(server);
   raiseReserveAboveFreeSpace();
@@ -27,6 +39,19 @@ test('refuses an upload at the reserve', async () => {
   assert.equal(getOutcome(response), '507 internal_error');
   assert.deepEqual(listMediaFiles(server, owner.id), []);
 });
+
+for (const [totalCount, freeCount, expectedOutcome] of [
+  [1_000_000, 999, '507 internal_error'],
+  [1_000_000, 1000, '200'],
+  [0, 0, '200'],
+]) {
+  test(`answers an upload with ${expectedOutcome} at ${freeCount} of ${totalCount} inodes free`, async (testContext) => {
+    const { owner, childId } = await createOwner(server);
+    mockInodeCounts(testContext, { totalCount, freeCount });
+
+    assert.equal(getOutcome(await owner.putMedia(childId, randomUUID())), expectedOutcome);
+  });
+}
 
 test('stops a running upload at the reserve', async () => {
   const { owner, childId } = await createOwner(server);
@@ -76,5 +101,5 @@ test('reports low space in /health', async () => {
 
   const { status, body } = await sendRequest(`${server.url}/health`);
 
-  assert.deepEqual([status, body], [503, { status: 'low_disk_space' }]);
+  assert.deepEqual([status, body], [200, { status: 'low_disk_space' }]);
 });

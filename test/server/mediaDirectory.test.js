@@ -119,7 +119,7 @@ describe('a mount that vanishes at run time', () => {
 
     const { status, body } = await sendRequest(`${server.url}/health`);
 
-    assert.deepEqual([status, body], [503, { status: 'media_unavailable' }]);
+    assert.deepEqual([status, body], [200, { status: 'media_unavailable' }]);
   });
 
   test('fails a backup', async (testContext) => {

@@ -11,9 +11,12 @@ export function findFileStats(filePath) {
   return stat(filePath).catch(ignoreMissingFile);
 }
 
-export async function getFreeBytes(directory) {
-  const { bavail: blockCount, bsize: blockBytes } = await statfs(directory);
-  return blockCount * blockBytes;
+/** Returns `{ freeBytes, freeInodeCount }`. */
+export async function getFreeSpace(directory) {
+  const stats = await statfs(directory);
+  // A file system without an inode limit, such as Btrfs, reports 0 of 0.
+  const freeInodeCount = stats.files > 0 ? stats.ffree : Infinity;
+  return { freeBytes: stats.bavail * stats.bsize, freeInodeCount };
 }
 
 /** After a crash, `filePath` has either its earlier content or all of `content`. */

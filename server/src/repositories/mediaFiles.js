@@ -38,12 +38,6 @@ export async function writeChunks(filePath, startOffset, chunks) {
   return output.bytesWritten;
 }
 
-export function linkFile(sourcePath, targetPath) {
-  fs.mkdirSync(path.dirname(targetPath), { recursive: true });
-  fs.rmSync(targetPath, { force: true });
-  fs.linkSync(sourcePath, targetPath);
-}
-
 /** Calls fsync on a file or directory. */
 export async function flushPath(entryPath) {
   const handle = await open(entryPath, 'r');

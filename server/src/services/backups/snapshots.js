@@ -9,7 +9,7 @@ import {
 } from '../../repositories/databaseCopies.js';
 import { isBackupRunning, isServerRunning } from '../../repositories/dataDirectory.js';
 import {
-  getFreeBytes,
+  getFreeSpace,
   ignoreMissingFile,
   writeFileAtomically,
 } from '../../repositories/durableFiles.js';
@@ -86,5 +86,5 @@ async function hasSpaceForSnapshot(dataDirectory) {
   for (const filePath of listDatabasePaths(dataDirectory)) {
     snapshotBytes += (await stat(filePath)).size;
   }
-  return snapshotBytes < (await getFreeBytes(dataDirectory)) / 2;
+  return snapshotBytes < (await getFreeSpace(dataDirectory)).freeBytes / 2;
 }

@@ -1,18 +1,23 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { getFreeBytes } from '../../repositories/durableFiles.js';
+import { getFreeSpace } from '../../repositories/durableFiles.js';
 
 // Uploads leave DISK_RESERVE_BYTES free, because even a sign-in or a deletion needs disk space.
 
 const CHECK_INTERVAL_BYTES = 4 * 1024 ** 2;
+// Tiny files can use every inode while most of the bytes are free, and a commit creates a file.
+const RESERVED_INODE_COUNT = 1000;
 
 export async function isDiskSpaceLow({ dataDirectory, mediaDirectory, diskReserveBytes }) {
-  const freeByteCounts = await Promise.all([dataDirectory, mediaDirectory].map(getFreeBytes));
-  return Math.min(...freeByteCounts) < diskReserveBytes;
+  const freeSpaces = await Promise.all([dataDirectory, mediaDirectory].map(getFreeSpace));
+  return freeSpaces.some(
+    ({ freeBytes, freeInodeCount }) =>
+      freeBytes < diskReserveBytes || freeInodeCount < RESERVED_INODE_COUNT,
+  );
 }
 
 export async function assertDiskReserve(config) {
   if (!(await isDiskSpaceLow(config))) return;
-  const message = `free disk space is below DISK_RESERVE_BYTES ${config.diskReserveBytes}`;
+  const message = `free disk space is below DISK_RESERVE_BYTES ${config.diskReserveBytes} or ${RESERVED_INODE_COUNT} inodes`;
   throw new AppError('disk_reserve_reached', message);
 }
 
