@@ -9,6 +9,9 @@ import { verifyAllFiles } from './services/media/verification.js';
 import { closeReport, exportReport, formatReportLine } from './services/reportReview.js';
 import { transferChildByEmail } from './services/transfers.js';
 
+// The command has done its work, but its result lacks some media files.
+const INCOMPLETE_EXIT_CODE = 3;
+
 const config = getDirectories(process.env);
 const { dataDirectory } = config;
 
@@ -18,7 +21,7 @@ function resolvePath(typedPath) {
 
 /** Prints each file that is not intact, and exits with 1 if any needs repair. */
 async function verifyMedia(database) {
-  const counts = { intact: 0, missing: 0, damaged: 0, uncleanable: 0 };
+  const counts = { intact: 0, missing: 0, damaged: 0, uncleanable: 0, unreferenced: 0 };
   for await (const { path, status } of verifyAllFiles({ database, config })) {
     counts[status] += 1;
     if (status !== 'intact') console.log(`${status} ${path}`);
@@ -92,6 +95,7 @@ const COMMANDS = [
       warnAboutPaths('Missing or damaged, not backed up', result.missingPaths);
       console.log(`Backed up ${dataDirectory} to ${directory}.`);
       console.log(`Media files copied: ${result.copiedCount}.`);
+      if (result.missingPaths.length > 0) process.exitCode = INCOMPLETE_EXIT_CODE;
     },
   },
   {
@@ -106,6 +110,7 @@ const COMMANDS = [
         `Unreferenced media files kept: ${result.unreferencedCount}, listed in ${result.listPath}.`,
       );
       console.log('Run delete-replaced-data when you no longer need them.');
+      if (result.missingPaths.length > 0) process.exitCode = INCOMPLETE_EXIT_CODE;
     },
   },
   {

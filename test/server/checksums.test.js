@@ -11,12 +11,14 @@ import {
   PHOTO_CONTENT,
 } from '../support/serverClient.js';
 import { buildChange, buildMemory, buildPhotoItem } from '../support/serverFixtures.js';
-import { waitForFileCount } from '../support/serverInspection.js';
+import { createLogCollector, waitForFileCount } from '../support/serverInspection.js';
 import { getSuccessBody, sendRequest } from '../support/serverRequests.js';
 
 const PHOTO_CHECKSUM = '781e5e245d69b566979b86e28d23f2c7';
 const OTHER_CONTENT = 'abcdefghij';
 const OTHER_CHECKSUM = 'a925576942e94b2ef57a066101b48876';
+
+const { entries: logEntries, logger } = createLogCollector();
 
 let server;
 let owner;
@@ -25,7 +27,7 @@ let childId;
 let remoteKey;
 
 before(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ logger });
 });
 after(() => server.stopServer());
 beforeEach(async () => {
@@ -184,4 +186,15 @@ describe('a record', () => {
       assert.equal(data.media[0].checksum, expectedChecksum);
     });
   }
+
+  test("has the server's file logged if its checksum contradicts that file", async () => {
+    await owner.putMedia(childId, remoteKey);
+    const memory = await owner.applyChange(childId, buildPhotoMemory());
+    const media = [{ ...memory.data.media[0], checksum: OTHER_CHECKSUM }];
+
+    await owner.applyChange(childId, buildChange('put', memory, { media }));
+
+    const logEntry = logEntries.find((entry) => entry.path?.startsWith(owner.id));
+    assert.equal(logEntry.msg, "a device's copy differs from the stored file");
+  });
 });

@@ -12,6 +12,7 @@ import {
   createStoredPhoto,
   downloadAfterRestore,
   getBackupPath,
+  listMissingKeys,
   removePhoto,
   startServerWithBackup,
   startServerWithPhoto,
@@ -60,19 +61,30 @@ test('leaves the earlier backup usable when the manifest cannot be written', asy
   assert.equal(await downloadAfterRestore(journal, photo), PHOTO_CONTENT);
 });
 
-test('names a missing file, and backs up the others', async (testContext) => {
+test('names a missing file, backs up the others, and exits with 3', async (testContext) => {
   const journal = await startServerWithBackup(testContext);
   const { server, backupDirectory } = journal;
   const lostPhoto = await createStoredPhoto(journal);
   const otherPhoto = await createStoredPhoto(journal);
   fs.rmSync(lostPhoto.livePath);
 
-  const { stderr } = await server.runCommand('create-backup', backupDirectory);
+  await assert.rejects(server.runCommand('create-backup', backupDirectory), {
+    code: 3,
+    stderr: `Missing or damaged, not backed up: ${lostPhoto.mediaPath}\n`,
+  });
 
-  assert.equal(stderr, `Missing or damaged, not backed up: ${lostPhoto.mediaPath}\n`);
   await server.resetServer();
   await server.restoreBackup(backupDirectory);
   assert.equal(await downloadAfterRestore(journal, otherPhoto), PHOTO_CONTENT);
+});
+
+test('asks the devices for a file that it finds missing', async (testContext) => {
+  const { server, owner, photo, backupDirectory } = await startServerWithBackup(testContext);
+  fs.rmSync(photo.livePath);
+
+  await createBackup(server.config, backupDirectory);
+
+  assert.deepEqual(await listMissingKeys(owner), [photo.remoteKey]);
 });
 
 for (const [description, damageFile] of Object.entries({

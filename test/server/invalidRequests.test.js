@@ -43,6 +43,12 @@ const CASES = [
     /^changes: .*200/,
   ],
   [
+    '201 malformed changes',
+    () => owner.pushChanges(childId, Array(201).fill({})),
+    '400 invalid_request',
+    /^changes: [^;]*200[^;]*$/,
+  ],
+  [
     'a change without changeId',
     () => owner.pushChanges(childId, [{}]),
     '400 invalid_request',

@@ -10,6 +10,7 @@ import { buildMemory, buildPhotoItem, buildRecap } from '../support/serverFixtur
 import { getServerFilePath, waitForEmptyDeletionQueue } from '../support/serverInspection.js';
 import { runVerifyMedia } from '../support/serverProcess.js';
 import { sendRequest } from '../support/serverRequests.js';
+import { listMissingKeys } from './support/storedFiles.js';
 
 let server;
 let owner;
@@ -28,11 +29,6 @@ beforeEach(async () => {
 });
 afterEach(() => server.stopServer());
 
-async function listMissingKeys() {
-  const { files } = await owner.fetchBody('GET', '/media/missing');
-  return files.map((file) => file.remoteKey);
-}
-
 function reportFile(client = owner) {
   return client.callApi('POST', '/media/verify', { childId, remoteKey });
 }
@@ -47,7 +43,7 @@ describe('verify-media', () => {
 
       assert.equal(code, 1);
       assert.match(stdout, new RegExp(path.basename(filePath)));
-      assert.deepEqual(await listMissingKeys(), [remoteKey]);
+      assert.deepEqual(await listMissingKeys(owner), [remoteKey]);
     });
   }
 
@@ -58,8 +54,17 @@ describe('verify-media', () => {
 
     const { stdout } = await runVerifyMedia(server);
 
-    assert.equal(stdout, 'Files: 1 intact, 0 missing, 0 damaged, 0 uncleanable.\n');
+    assert.equal(stdout, 'Files: 1 intact, 0 missing, 0 damaged, 0 uncleanable, 0 unreferenced.\n');
     assert.equal(await owner.downloadText(childId, remoteKey), PHOTO_CONTENT);
+  });
+
+  test('names a file without a row', async () => {
+    const fileName = randomUUID();
+    writeFileSync(path.join(path.dirname(filePath), fileName), PHOTO_CONTENT);
+
+    const { stdout } = await runVerifyMedia(server);
+
+    assert.match(stdout, new RegExp(`^unreferenced ${owner.id}/${fileName}$`, 'm'));
   });
 
   test('marks nothing while the media directory is not mounted', async () => {
@@ -68,7 +73,7 @@ describe('verify-media', () => {
 
     await assert.rejects(runVerifyMedia(server), /MEDIA_DIRECTORY/);
 
-    assert.deepEqual(await listMissingKeys(), []);
+    assert.deepEqual(await listMissingKeys(owner), []);
   });
 });
 
@@ -77,7 +82,7 @@ test('a download that finds its file gone marks it', async () => {
   FILE_DAMAGES.deleted(filePath);
 
   assert.equal(getOutcome(await sendRequest(url)), '404 not_found');
-  assert.deepEqual(await listMissingKeys(), [remoteKey]);
+  assert.deepEqual(await listMissingKeys(owner), [remoteKey]);
 });
 
 test('a recap is emailed without a thumbnail that is gone', async () => {
@@ -93,7 +98,7 @@ test('a recap is emailed without a thumbnail that is gone', async () => {
 
 test('reporting an intact file changes nothing', async () => {
   assert.equal(getOutcome(await reportFile(contributor)), '204');
-  assert.deepEqual(await listMissingKeys(), []);
+  assert.deepEqual(await listMissingKeys(owner), []);
 });
 
 describe('a damaged file', () => {
@@ -120,7 +125,7 @@ describe('a damaged file', () => {
 
     assert.equal(existsSync(filePath), false);
     assert.equal(await contributor.downloadText(childId, remoteKey), PHOTO_CONTENT);
-    assert.deepEqual(await listMissingKeys(), []);
+    assert.deepEqual(await listMissingKeys(owner), []);
   });
 
   test('is replaced while the account exceeds its quota', async () => {
@@ -152,7 +157,7 @@ describe('a damaged file', () => {
       baseRevision: memory.revision,
       data: { isPrivate: true, deletedAt: null },
     });
-    assert.deepEqual(await listMissingKeys(), [remoteKey]);
+    assert.deepEqual(await listMissingKeys(owner), [remoteKey]);
 
     await owner.putMedia(null, remoteKey);
 

@@ -11,10 +11,12 @@ import {
   listMediaFiles,
   waitForEmptyDeletionQueue,
 } from '../support/serverInspection.js';
+import { runAdminCommand } from '../support/serverProcess.js';
 import {
   createStoredPhoto,
   downloadAfterRestore,
   getBackupPath,
+  listMissingKeys,
   readDirectoryContent,
   startServerWithBackup,
 } from './support/storedFiles.js';
@@ -121,11 +123,18 @@ test('asks the devices for a file that has no intact copy', async (testContext) 
   await server.restoreBackup(backupDirectory);
 
   const client = await signInClient(server, owner.email);
-  const { files } = await client.fetchBody('GET', '/media/missing');
-  assert.deepEqual(
-    files.map(({ remoteKey }) => remoteKey),
-    [photo.remoteKey],
-  );
+  assert.deepEqual(await listMissingKeys(client), [photo.remoteKey]);
+});
+
+test('names a file that has no intact copy, and exits with 3', async (testContext) => {
+  const { server, photo, backupDirectory } = await startServerWithBackup(testContext);
+  fs.writeFileSync(getBackupPath(backupDirectory, photo), DAMAGED_CONTENT);
+  const newDataDirectory = `${server.dataDirectory}-new`;
+
+  await assert.rejects(runAdminCommand(newDataDirectory, ['restore-backup', backupDirectory]), {
+    code: 3,
+    stderr: `Missing or damaged, not restored: ${photo.mediaPath}\n`,
+  });
 });
 
 describe('an interrupted restore', () => {

@@ -38,6 +38,12 @@ export async function downloadAfterRestore({ server, owner, childId }, { remoteK
   return (await signInClient(server, owner.email)).downloadText(childId, remoteKey);
 }
 
+/** Returns the key of each file that the server asks the client's devices to upload. */
+export async function listMissingKeys(client) {
+  const { files } = await client.fetchBody('GET', '/media/missing');
+  return files.map((file) => file.remoteKey);
+}
+
 export function getBackupPath(backupDirectory, { mediaPath }) {
   return path.join(backupDirectory, 'media', mediaPath);
 }

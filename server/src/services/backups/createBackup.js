@@ -12,7 +12,7 @@ import {
 import { flushPath, resolveMediaPath } from '../../repositories/mediaFiles.js';
 import { isPathUsed, iterateStoredFiles } from '../../repositories/mediaInventory.js';
 import { assertMediaMounted, openMediaStore } from '../media/mediaStore.js';
-import { readFileStatus } from '../media/verification.js';
+import { readFileStatus, saveDamageStatus } from '../media/verification.js';
 import {
   prepareBackupDirectory,
   readManifest,
@@ -26,6 +26,7 @@ const DATABASE_DIRECTORY_PREFIX = 'databases-';
 /**
  * Returns `{ copiedCount, retainedPaths, missingPaths }`. Both lists name live files that are
  * missing or damaged: the backup has an earlier copy of the first kind, and none of the second.
+ * Both are marked for repair.
  */
 export function createBackup(config, backupDirectory) {
   return withDatabase(config.dataDirectory, async (database) => {
@@ -59,6 +60,7 @@ async function updateBackup(context, backupDirectory) {
     });
     await deleteUnusedDatabases(backupDirectory);
     await deleteUnusedFiles(snapshot, backupDirectory);
+    await markForRepair(context.database, [...result.retainedPaths, ...result.missingPaths]);
     return result;
   });
 }
@@ -80,6 +82,10 @@ async function copyChangedFiles(snapshot, config, backupDirectory) {
     }
   });
   return result;
+}
+
+function markForRepair(database, mediaPaths) {
+  return Promise.all(mediaPaths.map((mediaPath) => saveDamageStatus(database, mediaPath, true)));
 }
 
 /** Deletes those of earlier backups and of interrupted ones. */

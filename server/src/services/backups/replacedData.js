@@ -1,10 +1,8 @@
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { withDatabase } from '../../repositories/database.js';
-import { walkMediaFiles } from '../../repositories/mediaCopies.js';
-import { isPathUsed } from '../../repositories/mediaInventory.js';
 import { insertReleasedPath } from '../../repositories/releasedPaths.js';
-import { assertMediaMounted } from '../media/mediaStore.js';
+import { assertMediaMounted, listUnreferencedPaths } from '../media/mediaStore.js';
 
 const REPLACED_NAME_PATTERN = /^replaced-[\dTZ-]+$/;
 const QUEUE_BATCH_SIZE = 5000;
@@ -39,13 +37,4 @@ export async function deleteReplacedData(context) {
     await rm(path.join(config.dataDirectory, name), { recursive: true });
   }
   return mediaPaths.length;
-}
-
-/** A row exists before its file, so a running upload is never listed. */
-async function listUnreferencedPaths({ database, config }) {
-  const mediaPaths = [];
-  for await (const mediaPath of walkMediaFiles(config.mediaDirectory)) {
-    if (!isPathUsed(database, mediaPath)) mediaPaths.push(mediaPath);
-  }
-  return mediaPaths;
 }

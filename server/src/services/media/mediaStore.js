@@ -1,6 +1,7 @@
 import { findFileStats } from '../../repositories/durableFiles.js';
+import { walkMediaFiles } from '../../repositories/mediaCopies.js';
 import { resolveMediaPath } from '../../repositories/mediaFiles.js';
-import { listRandomStoredFiles } from '../../repositories/mediaInventory.js';
+import { isPathUsed, listRandomStoredFiles } from '../../repositories/mediaInventory.js';
 import {
   createMediaDirectory,
   getMediaStore,
@@ -35,6 +36,15 @@ export async function assertMediaMounted({ database, config: { mediaDirectory } 
   if (markerId === id) return;
   const marker = markerId ? `${MARKER_NAME} ${markerId}` : `no ${MARKER_NAME} file`;
   throw new Error(`MEDIA_DIRECTORY ${mediaDirectory} has ${marker}; the database expects ${id}`);
+}
+
+/** A row exists before its file, so a running upload is never listed. */
+export async function listUnreferencedPaths({ database, config }) {
+  const mediaPaths = [];
+  for await (const mediaPath of walkMediaFiles(config.mediaDirectory)) {
+    if (!isPathUsed(database, mediaPath)) mediaPaths.push(mediaPath);
+  }
+  return mediaPaths;
 }
 
 /** Half is enough, because a few lost files must not prevent an upgrade. */

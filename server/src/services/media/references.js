@@ -56,15 +56,17 @@ export function assertChecksumsMatch({ database }, partition, data, remoteKeys) 
  * without each such checksum that the server's copy does not confirm, so neither copy displaces the
  * other, and the edit still applies.
  */
-export function omitUnconfirmedChecksums({ database }, partition, data, previousData) {
+export function omitUnconfirmedChecksums({ database, log }, partition, data, previousData) {
   if (!data.media || !previousData) return data;
   const previousChecksums = getChecksumsByKey(previousData);
   function confirmChecksum(remoteKey, checksum) {
     const isChanged = remoteKey in previousChecksums && checksum !== previousChecksums[remoteKey];
     if (!checksum || !isChanged) return checksum;
-    return getKnownFile(database, partition, remoteKey).checksum === checksum
-      ? checksum
-      : undefined;
+    const knownFile = getKnownFile(database, partition, remoteKey);
+    if (areDifferentFiles(knownFile, { checksum })) {
+      log.warn({ path: knownFile.path, checksum }, "a device's copy differs from the stored file");
+    }
+    return knownFile.checksum === checksum ? checksum : undefined;
   }
   const media = data.media.map((item) => ({
     ...item,

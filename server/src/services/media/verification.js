@@ -11,9 +11,12 @@ import {
   setMediaDamaged,
 } from '../../repositories/mediaRows.js';
 import { authorizeAction } from '../access.js';
-import { assertMediaMounted } from './mediaStore.js';
+import { assertMediaMounted, listUnreferencedPaths } from './mediaStore.js';
 
-/** Yields `{ path, status }` for each file: `intact`, `missing`, `damaged` or `uncleanable`. */
+/**
+ * Yields `{ path, status }` for each file: `intact`, `missing`, `damaged`, `uncleanable` or, without a
+ * row, `unreferenced`.
+ */
 export async function* verifyAllFiles(context) {
   const { database } = context;
   for (const { partition, remoteKey } of iterateStoredMediaKeys(database)) {
@@ -26,6 +29,7 @@ export async function* verifyAllFiles(context) {
     if (findRow()?.path !== row.path) continue;
     yield { path: row.path, status: isUncleanable ? 'uncleanable' : status };
   }
+  for (const path of await listUnreferencedPaths(context)) yield { path, status: 'unreferenced' };
 }
 
 /** Checks a file whose downloads the caller could not verify. */
