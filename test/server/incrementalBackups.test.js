@@ -102,6 +102,16 @@ for (const [description, damageFile] of Object.entries({
   });
 }
 
+test('counts a file as missing if its earlier copy is damaged too', async (testContext) => {
+  const { server, photo, backupDirectory } = await startServerWithBackup(testContext);
+  fs.rmSync(photo.livePath);
+  fs.writeFileSync(getBackupPath(backupDirectory, photo), '9876543210');
+
+  const { missingPaths } = await createBackup(server.config, backupDirectory);
+
+  assert.deepEqual(missingPaths, [photo.mediaPath]);
+});
+
 test('updates a backup of release 1.0.0 without copying its media again', async (testContext) => {
   const server = await startServerForTest(testContext);
   const dataDirectory = path.join(server.dataDirectory, '../released');

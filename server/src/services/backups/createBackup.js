@@ -25,7 +25,7 @@ const DATABASE_DIRECTORY_PREFIX = 'databases-';
 
 /**
  * Returns `{ copiedCount, retainedPaths, missingPaths }`. Both lists name live files that are
- * missing or damaged: the backup has an earlier copy of the first kind, and none of the second.
+ * missing or damaged: the backup has an intact copy of the first kind, and none of the second.
  * Both are marked for repair.
  */
 export function createBackup(config, backupDirectory) {
@@ -78,7 +78,8 @@ async function copyChangedFiles(snapshot, config, backupDirectory) {
       await copyFileAtomically(livePath, copyPath);
       result.copiedCount += 1;
     } else {
-      (hasCopy ? result.retainedPaths : result.missingPaths).push(file.path);
+      const isCopyIntact = (await readFileStatus(copyPath, file)) === 'intact';
+      (isCopyIntact ? result.retainedPaths : result.missingPaths).push(file.path);
     }
   });
   return result;
