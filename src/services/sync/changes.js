@@ -1,3 +1,4 @@
+import { listRemoteKeys } from '@minnebo/domain/media.js';
 import { extractRecordData, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { outboxTable } from '../../database/outbox.js';
 import { sentChangeTable } from '../../database/syncState.js';
@@ -28,7 +29,7 @@ export async function stageChanges(context, localRecords) {
 
 /** True if the record's next change carries no files. */
 export function hasPreliminaryChange(localRecord) {
-  return isHiding(localRecord) || isChildCreation(localRecord);
+  return isHiding(localRecord) || hasDeferredFiles(localRecord);
 }
 
 /**
@@ -43,9 +44,16 @@ function isHiding({ base, entry }) {
   return base?.scope === 'shared' && entry.scope === 'private';
 }
 
-/** The server accepts uploads only for a child that it has, so the avatar follows separately. */
-function isChildCreation({ id, base, entry }) {
-  return id === entry.childId && !base;
+/**
+ * True if the record's new files follow in a second change. The server accepts uploads only for a
+ * child that it has, and a refused upload must not delay a deletion.
+ */
+function hasDeferredFiles({ id, row, base, entry }) {
+  const isChildCreation = id === entry.childId && !base;
+  const isDeletion = Boolean(row?.deletedAt && base && !base.data.deletedAt);
+  if (!isChildCreation && !isDeletion) return false;
+  const baseKeys = listRemoteKeys(base?.data);
+  return listRemoteKeys(row).some((remoteKey) => !baseKeys.includes(remoteKey));
 }
 
 function buildHiding(context, localRecord) {
@@ -58,14 +66,14 @@ function buildHiding(context, localRecord) {
 
 function buildWrite(context, localRecord, data, userId) {
   const { row, base, entry, missingKeys } = localRecord;
-  const isAvatarDeferred = isChildCreation(localRecord) && data.media.length > 0;
+  const isPreliminary = hasDeferredFiles(localRecord);
   const sentChange = buildSentChange(context, localRecord, {
     operation: base && base.scope !== entry.scope ? 'move' : 'put',
     authorId: row.authorId && !isAuthoredBy(row, userId) ? row.authorId : userId,
-    data: isAvatarDeferred ? { ...data, media: [] } : data,
+    data: isPreliminary ? { ...data, media: base?.data.media ?? [] } : data,
     ...(missingKeys.length > 0 && { missingKeys }),
   });
-  return isAvatarDeferred ? keepEntry(sentChange) : sentChange;
+  return isPreliminary ? keepEntry(sentChange) : sentChange;
 }
 
 function buildPurge(context, localRecord) {
