@@ -7,6 +7,7 @@ import { DURATION_TOLERANCE_SEC, PLAN_LIMITS } from '../plans.js';
 export const MAX_NAME_LENGTH = 40;
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_BODY_LENGTH = 5000;
+export const MAX_TIMESTAMP_LENGTH = 40;
 export const MAX_CHAPTER_PHOTO_COUNT = 6;
 // A merge keeps both edited versions of a story or chapter, so the stored text can exceed a body.
 const MAX_MERGED_TEXT_LENGTH = 10 * MAX_BODY_LENGTH;
@@ -66,6 +67,13 @@ export const exportedMediaSchema = z.array(
  */
 export function defineOptionalField(schema) {
   return schema.nullish().overwrite((value) => value ?? undefined);
+}
+
+/** `timestampSchema` has no maximum, because a stored record must still parse. */
+export function listOverlongTimestampFields(data) {
+  return Object.keys(data).filter(
+    (field) => field.endsWith('At') && data[field]?.length > MAX_TIMESTAMP_LENGTH,
+  );
 }
 
 /**

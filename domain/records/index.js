@@ -1,4 +1,5 @@
 import child from './child.js';
+import { listOverlongTimestampFields } from './fields.js';
 import letter from './letter.js';
 import memory from './memory.js';
 import milestone from './milestone.js';
@@ -19,7 +20,17 @@ export function getRecordChildId(id, data) {
 
 /** Returns the synced fields of `row`, or undefined if the server would reject them. */
 export function extractRecordData(type, row) {
-  return RECORD_TYPES[type].schema.safeParse(row).data;
+  const { data } = RECORD_TYPES[type].schema.safeParse(row);
+  return data && truncateOverlongTimestamps(data);
+}
+
+/** Version 1.0.0 accepted any number of decimals, which a restored server would refuse. */
+function truncateOverlongTimestamps(data) {
+  const entries = listOverlongTimestampFields(data).map((field) => [
+    field,
+    data[field].replace(/(\.\d{3})\d+/, '$1'),
+  ]);
+  return { ...data, ...Object.fromEntries(entries) };
 }
 
 /** Lists the records that `data` refers to, other than its child and the sources that it outlives. */

@@ -1,7 +1,11 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { listRemoteKeys } from '@minnebo/domain/media.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
-import { keepOmittedFields } from '@minnebo/domain/records/fields.js';
+import {
+  keepOmittedFields,
+  listOverlongTimestampFields,
+  MAX_TIMESTAMP_LENGTH,
+} from '@minnebo/domain/records/fields.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { listChildrenOfAccount } from '../../repositories/children.js';
 import { findMediaRow } from '../../repositories/mediaRows.js';
@@ -11,19 +15,13 @@ import { listReadablePartitions } from '../access.js';
 const MAX_CHILD_COUNT = 200;
 // What the triggers that maintain record_bytes count for a row without its data.
 const RECORD_ROW_BYTES = 256;
-const MAX_TIMESTAMP_LENGTH = 40;
-const MAX_LIST_LENGTH = 20_000;
 
-/**
- * Bounds the timestamps and lists that the schemas leave open. A stored record can exceed these, and
- * must still parse for an edit, an export or a restore.
- */
-export function validateFieldLengths(data, previousData) {
-  for (const [field, value] of Object.entries(data)) {
-    const maxLength = Math.max(getMaxLength(field, value), previousData?.[field]?.length ?? 0);
-    if (value?.length > maxLength) {
-      throw new AppError('invalid_record', `${field}: length ${value.length} exceeds ${maxLength}`);
-    }
+/** A stored timestamp can exceed the maximum, and its record stays editable. */
+export function validateTimestamps(data, previousData) {
+  for (const field of listOverlongTimestampFields(data)) {
+    if (data[field] === previousData?.[field]) continue;
+    const message = `${field}: length ${data[field].length} exceeds ${MAX_TIMESTAMP_LENGTH}`;
+    throw new AppError('invalid_record', message);
   }
 }
 
@@ -40,11 +38,6 @@ export function reserveStorage({ database }, target, change, previousData) {
   const fileBytes = sumCopiedBytes(database, target, copiedKeys);
   const isEdit = fileBytes === 0 && (!isAddition || change.operation === 'delete');
   target.quota.reserveBytes(recordBytes + fileBytes, { isEdit });
-}
-
-function getMaxLength(field, value) {
-  if (Array.isArray(value)) return MAX_LIST_LENGTH;
-  return field.endsWith('At') ? MAX_TIMESTAMP_LENGTH : Infinity;
 }
 
 export function assertBelowChildLimit(database, accountId) {

@@ -21,7 +21,7 @@ import {
   listAddedKeys,
   omitUnconfirmedChecksums,
 } from '../media/references.js';
-import { reserveStorage, validateFieldLengths } from './bounds.js';
+import { reserveStorage, validateTimestamps } from './bounds.js';
 import { getHidingPartition, moveRecord, writeRecord } from './recordWrites.js';
 import { validateRecordType, validateSharedData } from './validation.js';
 
@@ -33,7 +33,7 @@ export const OPERATIONS = { put: applyPut, delete: applyDelete, move: applyMove,
 function applyPut(transaction, target, change) {
   const record = getWritableRecord(transaction, target, change);
   if (record.data === null) throw new AppError('conflict', `record ${record.id} is a tombstone`);
-  validateFieldLengths(change.data, record.data);
+  validateTimestamps(change.data, record.data);
   validateSharedData(transaction, target, change, record.data);
   prepareStorage(transaction, target, change, record.data);
 
@@ -66,7 +66,7 @@ function applyMove(transaction, target, change) {
   if (partition.scope === 'private') assertHeldByCaller(database, source, record);
   validateRecordType(record, change);
   assertBaseRevision(record, change);
-  validateFieldLengths(change.data, record.data);
+  validateTimestamps(change.data, record.data);
   validateSharedData(transaction, target, change, record.data);
   assertNoFileReplaced(transaction, source.partition, partition, listRemoteKeys(record.data));
   prepareStorage(transaction, target, change, record.data);
@@ -82,7 +82,7 @@ function applyHide(transaction, { accountId }, change) {
   if (!record) throw new AppError('conflict', `record ${change.id} is not in the shared scope`);
   authorizeRecordHiding(database, accountId, sourcePartition, record);
   validateRecordType(record, change);
-  validateFieldLengths(change.data, record.data);
+  validateTimestamps(change.data, record.data);
 
   // A deletion must not cover an edit that its user has not seen.
   const isStale = record.revision !== change.baseRevision;
