@@ -63,3 +63,23 @@ test('letters', async ({ page, t, language }) => {
   await getButton('recoveryCode.submit').click();
   await captureWhenVisible(page.getByRole('alert'), 'letter-recover');
 });
+
+test('unreadable letter draft', async ({ page, t }) => {
+  const getButton = (key) => page.getByRole('button', { name: t(key), exact: true });
+  await openPreview(page, { path: '/letter', plan: 'premium', demo: true });
+  await getButton('letters.write').click();
+  await page.getByLabel(t('letters.bodyLabel')).fill('Mira');
+  await page.goBack();
+  await page.getByText(t('letters.draftWaiting')).waitFor();
+
+  await page.evaluate(damageLetterKeys);
+  await openPreview(page, { path: '/letter', plan: 'premium' });
+  await getButton('letters.continueDraft').click();
+  await getButton('letters.startOver').waitFor();
+  await captureScreen(page, 'letter-draft-unreadable');
+});
+
+function damageLetterKeys() {
+  const names = Object.keys(localStorage).filter((name) => /letter/i.test(name));
+  for (const name of names) localStorage.setItem(name, 'damaged');
+}

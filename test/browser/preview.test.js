@@ -2,12 +2,17 @@ import { signIn } from './support/accounts.js';
 import { expect, test } from './support/fixtures.js';
 import { getDemoMediaPath, openPreview, pickFiles } from './support/preview.js';
 
-async function openComposer(page, kindLabel) {
-  await openPreview(page);
+async function startJournal(page, plan) {
+  await openPreview(page, { plan });
   await page.getByLabel('Child’s name').fill('Mira');
   await page.getByRole('button', { name: 'Birth date' }).click();
   await page.getByTestId('date-picker').fill('2025-03-14');
   await page.getByRole('button', { name: 'Start the journal' }).click();
+  await page.getByText('Save your first moment').waitFor();
+}
+
+async function openComposer(page, kindLabel) {
+  await startJournal(page, 'free');
   await page.getByRole('button', { name: 'Add memory' }).first().click();
   await page.getByText(kindLabel, { exact: true }).last().click();
 }
@@ -40,6 +45,24 @@ test('plays a picked video after a reload', async ({ page }) => {
   await page.getByRole('button', { name: 'Play video 1 of 1' }).click();
 
   await expect(page.locator('video')).toHaveJSProperty('ended', true);
+});
+
+test('decrypts a letter after a reload', async ({ page }) => {
+  await startJournal(page, 'premium');
+  await openPreview(page, { path: '/letter', plan: 'premium' });
+  await page.getByRole('button', { name: 'Write a letter' }).click();
+  await page.getByLabel('Your letter').fill('Dear Mira, on to Åre ⛷️');
+  await page.getByRole('radio', { name: '18th birthday' }).click();
+  await page.getByRole('button', { name: 'Lock letter' }).click();
+  await page.getByRole('button', { name: 'Lock it' }).click();
+  await page.getByRole('button', { name: 'I have saved the code' }).click();
+  await page.getByRole('button', { name: 'Write a letter' }).waitFor();
+  await page.clock.setSystemTime('2043-03-15T12:00:00Z');
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Letter to Mira' }).click();
+
+  await expect(page.getByText('Dear Mira, on to Åre ⛷️')).toBeVisible();
 });
 
 test('plays a recorded video', async ({ page }) => {
