@@ -93,6 +93,8 @@ for (const [description, damageFile] of Object.entries({
 })) {
   test(`keeps the earlier copy of a file that is now ${description}`, async (testContext) => {
     const { server, photo, backupDirectory } = await startServerWithBackup(testContext);
+    // The copy and the damage could otherwise get the same mtime.
+    fs.utimesSync(getBackupPath(backupDirectory, photo), 0, 0);
     damageFile(photo.livePath);
 
     const { retainedPaths } = await createBackup(server.config, backupDirectory);
