@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import migrateReportsAndRefunds from '../../server/src/migrations/004-reports-and-refunds.js';
+import reportsOfDeletedChildren from '../../server/src/migrations/013-reports-of-deleted-children.js';
 import { MIGRATIONS } from '../../server/src/migrations/index.js';
 import { createCertificateChain, signTransaction } from './support/appleStore.js';
 
@@ -30,6 +31,27 @@ test('deletes only the reports of purged memories', () => {
 
   const ids = connection.prepare('SELECT id FROM reports ORDER BY id').pluck().all();
   assert.deepEqual(ids, ['moved', 'shared', 'unsynced']);
+});
+
+test('deletes only the reports that can be of a deleted child', () => {
+  const connection = openVersion3Database();
+  connection.exec(`
+    INSERT INTO accounts VALUES ('member', 'member@example.test', NULL, 'en', 0);
+    INSERT INTO children (id) VALUES ('deletedChild');
+    INSERT INTO memberships
+      VALUES ('membership', 'deletedChild', 'member', 'viewer', 'removed', NULL, NULL, 0);
+    INSERT INTO shared_partitions (id) VALUES ('child');
+    INSERT INTO shared_records VALUES ('stored', 'child', 1, 'memory', 'owner', '{}');
+    INSERT INTO reports VALUES
+      ('deleted', 'member', 'deleted', 'other', 0, '', '{}'),
+      ('stored', 'member', 'stored', 'other', 0, '', '{}'),
+      ('unsynced', 'otherAccount', 'unsynced', 'other', 0, '', '{}');
+  `);
+
+  connection.exec(reportsOfDeletedChildren);
+
+  const ids = connection.prepare('SELECT id FROM reports ORDER BY id').pluck().all();
+  assert.deepEqual(ids, ['stored', 'unsynced']);
 });
 
 test('records the refunds among the stored receipts', async () => {

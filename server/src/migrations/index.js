@@ -10,6 +10,7 @@ import mediaChecksums from './009-media-checksums.js';
 import memoriesByDate from './010-memories-by-date.js';
 import devices from './011-devices.js';
 import severalOwners from './012-several-owners.js';
+import reportsOfDeletedChildren from './013-reports-of-deleted-children.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -26,4 +27,5 @@ export const MIGRATIONS = [
   memoriesByDate,
   devices,
   severalOwners,
+  reportsOfDeletedChildren,
 ];
