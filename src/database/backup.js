@@ -2,9 +2,6 @@ import { listIds } from '../utils/collections.js';
 import { RECORD_TABLES } from './records.js';
 import { IN_LIST } from './table.js';
 
-const IS_OWNED_MEMORY = `deleted_at IS NULL
-  AND child_id IN (SELECT id FROM children WHERE role = 'owner')`;
-
 /** Returns one of `ids` that a record of any type has, or null. */
 export async function selectUsedRecordId(database, ids) {
   const selects = Object.values(RECORD_TABLES).map(({ name }) => `SELECT id FROM ${name}`);
@@ -33,11 +30,20 @@ export function markPossiblyShared(transaction, ids) {
   );
 }
 
-/** Returns `{ memoryCount, oldestUpdatedAt }` of the owned children's memories saved after `since`. */
-export function summarizeMemoriesSavedAfter(database, since) {
+/**
+ * Returns `{ memoryCount, oldestUpdatedAt }` of the owned children's memories saved after `since`.
+ * The count stops at `maxCount`, so the cost does not grow with the journal.
+ */
+export function summarizeMemoriesSavedAfter(database, since, maxCount) {
+  const condition = 'child_id = children.id AND deleted_at IS NULL AND memories.updated_at > ?';
   return database.getRow(
-    `SELECT count(*) AS memoryCount, min(updated_at) AS oldestUpdatedAt FROM memories
-     WHERE ${IS_OWNED_MEMORY} AND updated_at > ?`,
-    [since ?? ''],
+    `SELECT (
+       SELECT count(*) FROM (
+         SELECT 1 FROM children CROSS JOIN memories ON ${condition} WHERE role = 'owner' LIMIT ?
+       )
+     ) AS memoryCount,
+     min((SELECT min(memories.updated_at) FROM memories WHERE ${condition})) AS oldestUpdatedAt
+     FROM children WHERE role = 'owner'`,
+    [since ?? '', maxCount, since ?? ''],
   );
 }

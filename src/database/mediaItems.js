@@ -1,3 +1,4 @@
+import { getRecordChildId } from '@minnebo/domain/records/index.js';
 import { groupByKey, listIds } from '../utils/collections.js';
 import { defineTable, IN_LIST } from './table.js';
 
@@ -21,7 +22,7 @@ export const mediaItemTable = defineTable({
     'checksum',
     'thumbnailChecksum',
   ],
-  writeOnlyFields: ['itemIndex'],
+  writeOnlyFields: ['itemIndex', 'recordChildId'],
 });
 
 /** Like `defineTable`, for rows that have a `media` array. */
@@ -60,6 +61,7 @@ async function replaceMediaItems(transaction, records) {
     record.media.map((item, itemIndex) => ({
       ...keepStoredFiles(item, storedMediaByRecordId.get(record.id) ?? []),
       recordId: record.id,
+      recordChildId: getRecordChildId(record.id, record),
       itemIndex,
     })),
   );

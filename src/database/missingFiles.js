@@ -39,7 +39,13 @@ export function selectMissingOriginals(database, userId) {
   return selectSyncedFiles(
     database,
     'original',
-    "local_path IS NULL AND (role = 'owner' OR memories.author_id = ?) ORDER BY bytes",
+    `+local_path IS NULL AND record_id IN (
+       SELECT record_id FROM media_items INDEXED BY media_items_missing
+       WHERE local_path IS NULL AND record_child_id IN (SELECT id FROM children WHERE role = 'owner')
+       UNION ALL
+       SELECT id FROM memories
+       WHERE author_id = ? AND child_id IN (SELECT id FROM children WHERE role != 'owner')
+     ) ORDER BY bytes`,
     [userId],
   );
 }

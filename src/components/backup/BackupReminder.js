@@ -20,7 +20,9 @@ export default function BackupReminder() {
     <Card>
       <RowContent
         title={t('backup.reminderTitle')}
-        subtitle={t('backup.reminderMessage', { count: reminder.memoryCount })}
+        subtitle={t(reminder.hasMore ? 'backup.reminderMessageMore' : 'backup.reminderMessage', {
+          count: reminder.memoryCount,
+        })}
       >
         <IconButton
           icon="close"

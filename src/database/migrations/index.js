@@ -12,6 +12,7 @@ import fullSyncTime from './009-full-sync-time.js';
 import checksums from './010-checksums.js';
 import severalOwners from './011-several-owners.js';
 import captureHash from './012-capture-hash.js';
+import startupChecks from './013-startup-checks.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -27,6 +28,7 @@ const MIGRATIONS = [
   checksums,
   severalOwners,
   captureHash,
+  startupChecks,
 ];
 
 export async function applyMigrations(connection) {

@@ -5,6 +5,7 @@ import { getTimestamp } from '../time.js';
 
 const FIRST_REMINDER_MEMORY_COUNT = 10;
 const REMINDER_DELAY_DAYS = 30;
+const MAX_COUNTED_MEMORIES = 1000;
 
 /** Returns `{ method, timestamp }` of the latest backup, by `export` or `sync`. Null without one. */
 export async function getLastBackup(context) {
@@ -22,19 +23,30 @@ export function dismissBackupReminder(context) {
   return updateSettings(context, { backupReminderDismissedAt: getTimestamp(context) });
 }
 
-/** Returns `{ memoryCount }`, the memories without a backup, or null if no reminder is due. */
+/** Returns `{ memoryCount, hasMore }` for the memories without a backup, or null if no reminder is due. */
 export async function getBackupReminder(context) {
   if (await getSetting(context, 'isSyncEnabled')) return null;
   const backedUpAt = (await getLastBackup(context))?.timestamp;
   const dismissedAt = await getSetting(context, 'backupReminderDismissedAt');
   if (!(await isReminderDue(context, getLatestTimestamp(backedUpAt, dismissedAt)))) return null;
-  const { memoryCount } = await summarizeMemoriesSavedAfter(context.database, backedUpAt);
-  return { memoryCount };
+  const { memoryCount } = await summarizeMemoriesSavedAfter(
+    context.database,
+    backedUpAt,
+    MAX_COUNTED_MEMORIES + 1,
+  );
+  return {
+    memoryCount: Math.min(memoryCount, MAX_COUNTED_MEMORIES),
+    hasMore: memoryCount > MAX_COUNTED_MEMORIES,
+  };
 }
 
 /** `since` is the time of the last backup or dismissal, or null before the first. */
 async function isReminderDue({ clock, database }, since) {
-  const { memoryCount, oldestUpdatedAt } = await summarizeMemoriesSavedAfter(database, since);
+  const { memoryCount, oldestUpdatedAt } = await summarizeMemoriesSavedAfter(
+    database,
+    since,
+    FIRST_REMINDER_MEMORY_COUNT,
+  );
   if (!since) return memoryCount >= FIRST_REMINDER_MEMORY_COUNT;
   if (memoryCount === 0) return false;
   return clock.getNow() - Date.parse(oldestUpdatedAt) >= REMINDER_DELAY_DAYS * DAY_MS;

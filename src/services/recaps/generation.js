@@ -7,6 +7,7 @@ import {
 import { selectChildren } from '../../database/children.js';
 import { selectEarliestMemoryDate } from '../../database/memories.js';
 import { hasOutboxEntries } from '../../database/outbox.js';
+import { finishRecapCheck, startRecapCheck } from '../../database/recapChecks.js';
 import { selectListedFacts, selectPeriodFacts } from '../../database/recapMemories.js';
 import { recapTable, selectDuePeriods } from '../../database/recaps.js';
 import { saveRecords } from '../../database/records.js';
@@ -62,10 +63,12 @@ async function isPartlyPulled(context, child) {
 }
 
 async function writeDueRecaps(context, t, child) {
-  const firstDate = await selectEarliestMemoryDate(context.database, child.id);
-  if (!firstDate) return [];
-  const { birthDate } = child;
-  const endedPeriods = listEndedPeriods({ birthDate, firstDate, today: getToday(context) });
+  const today = getToday(context);
+  const check = await startRecapCheck(context.database, child.id);
+  if (!check || check.uncheckedFrom >= today) return [];
+  const earliestDate = (await selectEarliestMemoryDate(context.database, child.id)) ?? today;
+  const firstDate = earliestDate > check.uncheckedFrom ? earliestDate : check.uncheckedFrom;
+  const endedPeriods = listEndedPeriods({ birthDate: child.birthDate, firstDate, today });
   const duePeriods = await filterDuePeriods(context, child, endedPeriods);
 
   const recaps = [];
@@ -75,6 +78,7 @@ async function writeDueRecaps(context, t, child) {
     );
     recaps.push(...batch);
   }
+  await finishRecapCheck(context.database, check, today);
   return recaps;
 }
 

@@ -11,6 +11,7 @@ export default {
     reminderTitle: 'Keep a second copy',
     reminderMessage_one: 'One memory is only on this phone.',
     reminderMessage_other: '{{count}} memories are only on this phone.',
+    reminderMessageMore: 'More than {{count}} memories are only on this phone.',
     dismissReminder: 'Hide the backup reminder',
     enableSync: 'Turn on sync',
     avatar: 'Profile photo',

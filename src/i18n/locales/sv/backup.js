@@ -11,6 +11,7 @@ export default {
     reminderTitle: 'Spara en extra kopia',
     reminderMessage_one: 'Ett minne finns bara i den här telefonen.',
     reminderMessage_other: '{{count}} minnen finns bara i den här telefonen.',
+    reminderMessageMore: 'Över {{count}} minnen finns bara i den här telefonen.',
     dismissReminder: 'Dölj påminnelsen om säkerhetskopia',
     enableSync: 'Slå på synk',
     avatar: 'Profilbild',
