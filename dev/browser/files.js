@@ -99,8 +99,8 @@ export const files = {
     const parts = [blob.slice(0, offset), bytes, blob.slice(offset + bytes.length)];
     await writeBlob(uri, new Blob(parts, { type: blob.type }));
   },
-  async downloadFile(url, targetUri, { signal } = {}) {
-    const response = await fetch(url, { signal });
+  async downloadFile(url, targetUri, { headers, signal } = {}) {
+    const response = await fetch(url, { headers, signal });
     if (!response.ok) throw new Error(`download failed with status ${response.status}`);
     await writeBlob(targetUri, await response.blob());
   },

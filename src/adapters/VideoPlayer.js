@@ -1,11 +1,15 @@
+import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
 import { useAudioSession } from './audioSession.js';
 import { pauseActivePlayer } from './usePlayer.js';
 
-export default function VideoPlayer({ uri, label, style }) {
-  const player = useVideoPlayer(uri);
+export default function VideoPlayer({ uri, headers, label, style, onError }) {
+  const player = useVideoPlayer({ uri, headers });
   useAudioSession();
+  useEventListener(player, 'statusChange', ({ error }) => {
+    if (error) onError(error.message);
+  });
 
   useEffect(() => {
     pauseActivePlayer();

@@ -94,11 +94,11 @@ async function writeBytes(uri, offset, bytes) {
   }
 }
 
-async function downloadFile(url, targetUri, { signal } = {}) {
+async function downloadFile(url, targetUri, { headers, signal } = {}) {
   // Android leaves a partial file behind when a download fails.
   const temporaryUri = getCacheUri(`download-${randomUUID()}`);
   try {
-    await File.downloadFileAsync(url, new File(temporaryUri), { signal });
+    await File.downloadFileAsync(url, new File(temporaryUri), { headers, signal });
     await moveFile(temporaryUri, targetUri);
   } finally {
     await deleteFile(temporaryUri);

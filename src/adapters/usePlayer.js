@@ -1,3 +1,4 @@
+import { useEventListener } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect } from 'react';
 import { releaseAudioSession, retainAudioSession } from './audioSession.js';
@@ -36,8 +37,8 @@ async function startPlayer(player) {
   if (activePlayer === player) player.play();
 }
 
-export function usePlayer(uri) {
-  const player = useAudioPlayer(uri, PLAYER_OPTIONS);
+export function usePlayer(uri, { headers, onError } = {}) {
+  const player = useAudioPlayer({ uri, headers }, PLAYER_OPTIONS);
   const latestStatus = useAudioPlayerStatus(player);
   // When `uri` changes, as in a recycled list row, the hook keeps the previous player's status.
   const status = latestStatus.id === player.id ? latestStatus : player.currentStatus;
@@ -48,6 +49,11 @@ export function usePlayer(uri) {
     retainAudioSession(player);
     return () => releaseAudioSession(player);
   }, [player, status.playing]);
+
+  // Only one update has the error, and React can skip that one when it renders.
+  useEventListener(player, 'playbackStatusUpdate', ({ error }) => {
+    if (error) onError(error);
+  });
 
   // Calling a released player throws.
   useEffect(() => () => clearActivePlayer(player), [player]);

@@ -31,6 +31,16 @@ export function selectMissingThumbnails(database, { skippedKeys, limit }) {
   );
 }
 
+export function selectMissingThumbnailsOfItems(database, items) {
+  const listValues = (field) => JSON.stringify(items.map((item) => item[field]));
+  return selectSyncedFiles(
+    database,
+    'thumbnail',
+    `+thumbnail_path IS NULL AND record_id ${IN_LIST} AND thumbnail_key ${IN_LIST}`,
+    [listValues('recordId'), listValues('thumbnailKey')],
+  );
+}
+
 /**
  * Covers what an export contains: the owned children, and the user's own memories of others.
  * Returns the smallest first.

@@ -1,7 +1,11 @@
+import { AppError } from '@minnebo/domain/errors.js';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { maintainMediaFiles } from '../services/media/maintenance.js';
+import { canStream, getOriginalSource } from '../services/media/originalSource.js';
 import { shareMediaItem } from '../services/media/sharing.js';
-import { downloadOriginal } from '../services/sync/downloads.js';
+import { requestThumbnail } from '../services/sync/index.js';
+import { pauseBackgroundTransfers } from '../services/sync/transferPriority.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useJournal } from './useJournal.js';
 import { useStartupTask } from './useStartupTask.js';
@@ -16,18 +20,46 @@ export function useMediaUri(relativePath) {
   return relativePath ? files.getDocumentUri(relativePath) : null;
 }
 
-/** Returns `{ uri, error, retryDownload }` for the full-size file of an item that the user opened. */
-export function useOriginalFile(item) {
+/** Returns null while the thumbnail is missing, and then downloads it before any other file. */
+export function useThumbnailUri({ recordId, thumbnailKey, thumbnailPath } = {}) {
   const context = useJournal();
-  const downloadQuery = useQuery({
-    queryKey: ['originalFile', item.recordId, item.remoteKey, item.localPath],
-    queryFn: ({ signal }) => downloadOriginal(context, item, signal),
+  useEffect(() => {
+    if (thumbnailKey && !thumbnailPath) {
+      return requestThumbnail(context, { recordId, thumbnailKey });
+    }
+  }, [context, recordId, thumbnailKey, thumbnailPath]);
+  return useMediaUri(thumbnailPath);
+}
+
+/** `source` is that of `getOriginalSource` for an item that the user opened, or null. */
+export function useOriginalSource(item) {
+  const context = useJournal();
+  const localUri = useMediaUri(item.localPath);
+  const [playbackError, setPlaybackError] = useState(null);
+  const sourceQuery = useQuery({
+    // A stream is not restarted when its file arrives on the device.
+    queryKey: ['originalSource', item.recordId, item.remoteKey, !canStream(item) && item.localPath],
+    queryFn: ({ signal }) => getOriginalSource(context, item, signal),
   });
+  const error = sourceQuery.error ?? playbackError;
+  const source = error ? null : (sourceQuery.data ?? (localUri && { uri: localUri }));
+  const isStreamingVideo = source?.isStream && item.type === 'video';
+
+  useEffect(() => {
+    if (isStreamingVideo) return pauseBackgroundTransfers(context);
+  }, [context, isStreamingVideo]);
 
   return {
-    uri: useMediaUri(downloadQuery.error ? null : (downloadQuery.data ?? item.localPath)),
-    error: downloadQuery.error,
-    retryDownload: () => downloadQuery.refetch(),
+    source,
+    error,
+    reportPlaybackError(message) {
+      const reason = source?.isStream ? 'stream' : 'file';
+      setPlaybackError(new AppError('playback_failed', message, { reason }));
+    },
+    async reloadSource() {
+      await sourceQuery.refetch();
+      setPlaybackError(null);
+    },
   };
 }
 

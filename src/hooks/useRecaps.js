@@ -9,34 +9,30 @@ import {
   getRecapPage,
 } from '../services/recaps/recaps.js';
 import { emailRecap, sendRecap, withdrawRecap } from '../services/recaps/sending.js';
+import { PARTIAL_PULL_SETTING } from '../services/sync/partialPull.js';
 import { useJournal } from './useJournal.js';
 import { refreshQueries, useLocalQuery } from './useLocalQuery.js';
 import { MEMORY_TABLES } from './useMemories.js';
 import { useServiceMutation } from './useServiceMutation.js';
-import { useSetting } from './useSettings.js';
 import { useToday } from './useToday.js';
 
 const RECAP_TABLES = ['recaps', 'media_items', ...MEMORY_TABLES];
 const GENERATION_KEY = 'recapGeneration';
 // An import or a pull commits many times, and generation should follow only the last commit.
 const GENERATION_DELAY_MS = 2000;
+const TRIGGER_SETTINGS = ['entitlement', PARTIAL_PULL_SETTING];
 
-/**
- * Generates the due recaps on mount, on each new day and when the first sync completes. All callers
- * share one run.
- */
+/** Generates the due recaps on mount and on each new day. All callers share one run. */
 export function useRecapGenerationQuery() {
-  const lastSyncedAt = useSetting('lastSyncedAt');
   return useLocalQuery({
-    queryKey: [GENERATION_KEY, useToday(), Boolean(lastSyncedAt)],
-    enabled: lastSyncedAt !== undefined,
+    queryKey: [GENERATION_KEY, useToday()],
     tables: [],
     queryFn: generateDueRecaps,
     refetchOnMount: 'always',
   });
 }
 
-/** Also generates after a change of memories, children or the plan. */
+/** Also generates after a change of memories, children or the plan, and after a partial pull ends. */
 export function useRecapGeneration() {
   const { database } = useJournal();
   const queryClient = useQueryClient();
@@ -46,8 +42,8 @@ export function useRecapGeneration() {
     let timerId;
     const runGeneration = () => refreshQueries(queryClient, { queryKey: [GENERATION_KEY] });
     const removeListener = database.addChangeListener((changes) => {
-      const hasPlanChanged = changes.get('settings')?.has('entitlement');
-      if (!changes.has('memories') && !changes.has('children') && !hasPlanChanged) return;
+      const hasSettingChanged = TRIGGER_SETTINGS.some((key) => changes.get('settings')?.has(key));
+      if (!changes.has('memories') && !changes.has('children') && !hasSettingChanged) return;
       clearTimeout(timerId);
       timerId = setTimeout(runGeneration, GENERATION_DELAY_MS);
     });

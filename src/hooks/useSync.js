@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { previewDisconnection } from '../services/disconnection.js';
 import { getSyncEngine } from '../services/sync/engine.js';
 import {
@@ -11,6 +12,7 @@ import {
   runSync,
   stopSync,
 } from '../services/sync/index.js';
+import { startPolling } from '../services/sync/polling.js';
 import { startAutomaticSync } from '../services/sync/triggers.js';
 import { showDialog } from '../store/dialog.js';
 import { showSnackbar } from '../store/snackbar.js';
@@ -31,6 +33,7 @@ export function useAutomaticSync() {
   const context = useJournal();
   useEffect(() => startAutomaticSync(context), [context]);
   useForegroundEffect(() => requestSync(context));
+  useForegroundPolling(context);
 }
 
 /** Returns the `refreshing` and `onRefresh` props of a list. */
@@ -62,7 +65,7 @@ export function useStopSync() {
   return useServiceMutation(stopSync);
 }
 
-/** `uploadProgress` is 0 to 1 while files are being uploaded, and otherwise null. */
+/** `pullProgress` and `uploadProgress` are 0 to 1 during a long transfer, and otherwise null. */
 export function useSyncStatus() {
   const engine = getSyncEngine(useJournal());
   const { records, downloads } = useSyncExternalStore(
@@ -80,6 +83,7 @@ export function useSyncStatus() {
     isEnabled: Boolean(useSetting('isSyncEnabled')),
     lastSyncedAt: useSetting('lastSyncedAt'),
     isSyncing: records.isRunning,
+    pullProgress: records.pullProgress,
     uploadProgress: records.progress,
     runError: records.error,
     isDownloading: downloads.isRunning,
@@ -117,6 +121,20 @@ export function useSyncActivation() {
       return confirmAccountChange(error.details);
     }
   };
+}
+
+function useForegroundPolling(context) {
+  useEffect(() => {
+    let stopPolling = startPolling(context);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      stopPolling();
+      if (appState === 'active') stopPolling = startPolling(context);
+    });
+    return () => {
+      subscription.remove();
+      stopPolling();
+    };
+  }, [context]);
 }
 
 function useManualSync(service) {

@@ -40,3 +40,13 @@ export function addDisconnectionWarnings(t, message, disconnection) {
     .filter(Boolean)
     .join('\n\n');
 }
+
+/** Returns `{ icon, label, progress }` during a long pull or upload, and otherwise null. */
+export function describeSyncProgress(t, { pullProgress, uploadProgress }) {
+  const progress = pullProgress ?? uploadProgress;
+  if (progress === null) return null;
+  const percentage = Math.round(progress * 100);
+  return pullProgress === null
+    ? { icon: 'cloud-upload-outline', label: t('sync.uploading', { percentage }), progress }
+    : { icon: 'cloud-download-outline', label: t('sync.pulling', { percentage }), progress };
+}

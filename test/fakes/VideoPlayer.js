@@ -1,5 +1,15 @@
 import { View } from 'react-native';
 
-export default function VideoPlayer({ uri, label, style }) {
-  return <View testID="video-player" accessible aria-label={label} uri={uri} style={style} />;
+export default function VideoPlayer({ uri, headers, label, style, onError }) {
+  return (
+    <View
+      testID="video-player"
+      accessible
+      aria-label={label}
+      uri={uri}
+      headers={headers}
+      onError={onError}
+      style={style}
+    />
+  );
 }

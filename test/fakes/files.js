@@ -60,8 +60,8 @@ export function createFakeFiles(disk, network) {
         fs.writeSync(descriptor, bytes, 0, bytes.length, offset),
       );
     },
-    async downloadFile(url, targetUri, { signal } = {}) {
-      const response = await network.sendDownloadRequest(url, { signal });
+    async downloadFile(url, targetUri, { headers, signal } = {}) {
+      const response = await network.sendDownloadRequest(url, { headers, signal });
       if (!response.ok) {
         throw new Error(`Unable to download a file: response has status ${response.status}`);
       }

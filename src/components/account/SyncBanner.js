@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useRetrySync, useSyncStatus } from '../../hooks/useSync.js';
 import { getErrorCode } from '../../utils/errors.js';
+import { describeSyncProgress } from '../../utils/syncFormatters.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Notice from '../common/Notice.js';
 import ProgressBar from '../common/ProgressBar.js';
 
-/** Shows an upload's progress, or what stops the sync and how to continue. */
+/** Shows a transfer's progress, or what stops the sync and how to continue. */
 export default function SyncBanner() {
   const { t } = useTranslation();
   const account = useAccount();
@@ -30,14 +31,15 @@ export default function SyncBanner() {
     return <Notice icon="cloud-offline-outline" color="danger" message={message} action={action} />;
   }
 
-  if (status.uploadProgress === null) return null;
-  const label = t('sync.uploading', { percentage: Math.round(status.uploadProgress * 100) });
+  const transfer = describeSyncProgress(t, status);
+  if (!transfer) return null;
+  const { label, progress } = transfer;
   return (
     <Card isPadded>
       <AppText aria-hidden variant="small" weight="semiBold">
         {label}
       </AppText>
-      <ProgressBar label={label} progress={status.uploadProgress} />
+      <ProgressBar label={label} progress={progress} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { useTranslation } from 'react-i18next';
 import { useRetrySync, useSyncStatus } from '../../hooks/useSync.js';
 import { useToday } from '../../hooks/useToday.js';
+import { describeSyncProgress } from '../../utils/syncFormatters.js';
 import Icon from '../common/Icon.js';
 import ListRow from '../common/ListRow.js';
 
@@ -23,11 +24,9 @@ export default function SyncStatusRow() {
 }
 
 function describeStatus(t, status) {
-  const { uploadProgress, isSyncing, isDownloading, runError, downloadError } = status;
-  if (uploadProgress !== null) {
-    const percentage = Math.round(uploadProgress * 100);
-    return { icon: 'cloud-upload-outline', title: t('sync.uploading', { percentage }) };
-  }
+  const { isSyncing, isDownloading, runError, downloadError } = status;
+  const transfer = describeSyncProgress(t, status);
+  if (transfer) return { icon: transfer.icon, title: transfer.label };
   if (isSyncing) return { icon: 'sync-outline', title: t('sync.syncing') };
   if (runError?.code === 'offline') {
     return { icon: 'cloud-offline-outline', color: 'warning', title: t('sync.offline') };

@@ -1,7 +1,7 @@
-import { useMediaUri } from '../../hooks/useMediaFiles.js';
+import { useThumbnailUri } from '../../hooks/useMediaFiles.js';
 import Avatar from '../common/Avatar.js';
 
 export default function ChildAvatar({ child, size }) {
-  const uri = useMediaUri(child.media[0]?.thumbnailPath);
+  const uri = useThumbnailUri(child.media[0]);
   return <Avatar name={child.name} uri={uri} size={size} />;
 }

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { useMediaUri } from '../../hooks/useMediaFiles.js';
+import { useThumbnailUri } from '../../hooks/useMediaFiles.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { formatDuration } from '../../utils/formatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
@@ -10,7 +10,7 @@ import Icon from '../common/Icon.js';
 /** The thumbnail of a photo or video, sized by `style`. An icon stands in until it is downloaded. */
 export default function MediaThumbnail({ item, contentFit = 'cover', hasPlayBadge = true, style }) {
   const palette = usePalette();
-  const uri = useMediaUri(item.thumbnailPath);
+  const uri = useThumbnailUri(item);
 
   return (
     <View style={[styles.frame, { backgroundColor: palette.surfaceMuted }, style]}>

@@ -26,12 +26,16 @@ export default function MediaViewer({ items, initialIndex, onClose }) {
     marginBottom: insets.bottom,
   };
 
-  function renderOriginal(item, uri) {
+  function renderOriginal(item, source) {
     return item.type === 'video' ? (
-      <VideoPlayer uri={uri} label={t('memory.kinds.video')} style={[styles.video, videoMargins]} />
+      <VideoPlayer
+        {...source}
+        label={t('memory.kinds.video')}
+        style={[styles.video, videoMargins]}
+      />
     ) : (
       <ZoomablePhoto
-        uri={uri}
+        uri={source.uri}
         label={t('memory.kinds.photo')}
         aspectRatio={getAspectRatio(item)}
         isZoomed={isZoomed}
@@ -52,7 +56,9 @@ export default function MediaViewer({ items, initialIndex, onClose }) {
             style={[StyleSheet.absoluteFill, styles.thumbnail]}
           />
         )}
-        {isVisible && <OriginalFile item={item}>{(uri) => renderOriginal(item, uri)}</OriginalFile>}
+        {isVisible && (
+          <OriginalFile item={item}>{(source) => renderOriginal(item, source)}</OriginalFile>
+        )}
       </View>
     );
   }

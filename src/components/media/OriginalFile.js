@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { useOriginalFile } from '../../hooks/useMediaFiles.js';
+import { useOriginalSource } from '../../hooks/useMediaFiles.js';
 import { getErrorMessage } from '../../utils/errors.js';
 import Card from '../common/Card.js';
 import LoadingView from '../common/LoadingView.js';
 import Notice from '../common/Notice.js';
 
-/** Renders `children(uri)` once the full-size file of `item` is on the device. */
+/** Renders `children({ uri, headers, onError })` once `item` can be shown at full size. */
 export default function OriginalFile({ item, children }) {
   const { t } = useTranslation();
-  const { uri, error, retryDownload } = useOriginalFile(item);
+  const { source, error, reportPlaybackError, reloadSource } = useOriginalSource(item);
 
-  if (uri) return children(uri);
+  if (source) {
+    return children({ uri: source.uri, headers: source.headers, onError: reportPlaybackError });
+  }
   if (!error) return <LoadingView />;
   return (
     <Card>
@@ -18,7 +20,7 @@ export default function OriginalFile({ item, children }) {
         icon="cloud-offline-outline"
         color="warning"
         message={getErrorMessage(t, error)}
-        action={{ label: t('common.retry'), onPress: retryDownload }}
+        action={{ label: t('common.retry'), onPress: reloadSource }}
       />
     </Card>
   );

@@ -4,9 +4,12 @@ import { useJournal } from '../../hooks/useJournal.js';
 import PlaybackControls from './PlaybackControls.js';
 
 /** Plays `uri` when mounted. */
-export default function VoicePlayback({ uri, durationSec }) {
+export default function VoicePlayback({ uri, headers, durationSec, onError }) {
   const { usePlayer } = useJournal().audio;
-  const { isPlaying, positionSec, startPlayback, pausePlayback } = usePlayer(uri);
+  const { isPlaying, positionSec, startPlayback, pausePlayback } = usePlayer(uri, {
+    headers,
+    onError,
+  });
   const presentError = useErrorPresenter();
 
   function togglePlayback() {

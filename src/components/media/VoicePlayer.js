@@ -18,7 +18,7 @@ export default function VoicePlayer({ item }) {
   }
   return (
     <OriginalFile item={item}>
-      {(uri) => <VoicePlayback uri={uri} durationSec={item.durationSec} />}
+      {(source) => <VoicePlayback {...source} durationSec={item.durationSec} />}
     </OriginalFile>
   );
 }

@@ -3,7 +3,7 @@ import { createSubtask, runSteps } from '../../utils/progress.js';
 import { getRecoveryCode } from '../letters/keys.js';
 import { assertFreeSpace } from '../media/files.js';
 import { getTranslator } from '../settings.js';
-import { replaceOriginal } from '../sync/downloads.js';
+import { replaceOriginal } from '../sync/originals.js';
 import { getTimestamp, getToday } from '../time.js';
 import { EXPORT_DIRECTORY, writeArchive } from './archive.js';
 import { collectContents, summarizeRecords } from './contents.js';

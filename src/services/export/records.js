@@ -9,10 +9,12 @@ import { getUserId, isOwnRecord } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { listLetters } from '../letters/letters.js';
 import { getSetting } from '../settings.js';
+import { hasPartlyPulledChild } from '../sync/partialPull.js';
 
 /**
  * Returns the rows to export, under the keys of `COLLECTION_KEYS`. `isComplete` is false if `options`
- * leave out a child or the private memories. `syncedIds` are the rows that `serverEpoch` has.
+ * leave out a child or the private memories, or if the journal `isPartlyPulled`. `syncedIds` are the
+ * rows that `serverEpoch` has.
  */
 export async function collectRecords(context, options) {
   // One transaction, so that a sync cannot change the journal between two queries.
@@ -20,7 +22,8 @@ export async function collectRecords(context, options) {
   const selectedJournals = journals
     .filter(({ children: [child] }) => !options.childId || child.id === options.childId)
     .map((journal) => omitHiddenContent(journal, options));
-  const isComplete = options.includesPrivate && selectedJournals.length === journals.length;
+  const isAllSelected = options.includesPrivate && selectedJournals.length === journals.length;
+  const isComplete = isAllSelected && !syncState.isPartlyPulled;
   const records = { ...joinJournals(selectedJournals), ...syncState, isComplete };
   if (options.format === 'json') return records;
   const letters = options.includesLetters ? await listOpenLetters(context, records.children) : [];
@@ -30,6 +33,7 @@ export async function collectRecords(context, options) {
 async function readSnapshot(context) {
   return {
     journals: await listExportableJournals(context),
+    isPartlyPulled: await hasPartlyPulledChild(context),
     serverEpoch: await getSetting(context, 'serverEpoch'),
     syncedIds: new Set(await selectSyncedRecordIds(context.database)),
   };

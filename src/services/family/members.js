@@ -21,12 +21,15 @@ export async function getFamily(context, childId) {
   };
 }
 
-/** Stores the server's member list. Only differences are written, since a write reloads memories. */
 export async function refreshMembers(context, childId, signal) {
   const request = { path: '/members', query: { childId }, signal };
   const { members } = await sendApiRequest(context, request);
-  const rows = members.map((member) => ({ ...member, childId }));
+  await storeMembers(context, childId, members);
+}
 
+/** Stores the server's member list. Only differences are written, since a write reloads memories. */
+export async function storeMembers(context, childId, members) {
+  const rows = members.map((member) => ({ ...member, childId }));
   await context.database.runTransaction(async (transaction) => {
     // Access can have ended while the response was in transit.
     const child = await selectById(transaction, childTable, childId);

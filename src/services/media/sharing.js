@@ -2,7 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { getFileExtension } from '@minnebo/domain/media.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getMemory } from '../memories.js';
-import { downloadOriginal } from '../sync/downloads.js';
+import { downloadOriginal } from '../sync/originals.js';
 import { assertFreeSpace, getSharedCopyUri, SHARED_MEDIA_DIRECTORY } from './files.js';
 import { cleanMediaFile } from './videoCleaning.js';
 

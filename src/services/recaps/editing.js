@@ -10,6 +10,7 @@ import { listIds } from '../../utils/collections.js';
 import { authorizeChild } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getTranslator } from '../settings.js';
+import { assertFullyPulled } from '../sync/partialPull.js';
 import { getTimestamp } from '../time.js';
 import { getGenerationTimestamp } from './generation.js';
 import { createRecapNotFoundError } from './recaps.js';
@@ -79,8 +80,9 @@ async function getManagedRecap(context, id) {
   return { recap, child: await authorizeChild(context, recap.childId, 'recap.write') };
 }
 
-async function listPeriodFacts({ database }, recap) {
-  const memories = await selectPeriodFacts(database, recap);
+async function listPeriodFacts(context, recap) {
+  await assertFullyPulled(context, recap.childId);
+  const memories = await selectPeriodFacts(context.database, recap);
   assertHasMemories(recap, memories);
   return memories;
 }

@@ -6,7 +6,6 @@ import {
 } from '@minnebo/domain/recap.js';
 import { selectChildren } from '../../database/children.js';
 import { selectEarliestMemoryDate } from '../../database/memories.js';
-import { hasOutboxEntries } from '../../database/outbox.js';
 import { finishRecapCheck, startRecapCheck } from '../../database/recapChecks.js';
 import { selectListedFacts, selectPeriodFacts } from '../../database/recapMemories.js';
 import { recapTable, selectDuePeriods } from '../../database/recaps.js';
@@ -16,7 +15,8 @@ import { listIds, splitIntoChunks } from '../../utils/collections.js';
 import { getDerivationAccountId, getUserId, isChildActionAllowed } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getChildPlan } from '../plans.js';
-import { getSetting, getTranslator } from '../settings.js';
+import { getTranslator } from '../settings.js';
+import { isPartlyPulled } from '../sync/partialPull.js';
 import { getTimestamp, getToday } from '../time.js';
 import { buildTemplateStory, generateModelStory } from './story.js';
 
@@ -33,7 +33,7 @@ export async function generateDueRecaps(context) {
   for (const child of await selectChildren(context.database)) {
     if (!isChildActionAllowed(child, 'recap.write')) continue;
     if ((await getChildPlan(context, child)) !== 'premium') continue;
-    if (await isPartlyPulled(context, child)) continue;
+    if (await isPartlyPulled(context, child.id)) continue;
     const recaps = await writeDueRecaps(context, t, child);
     writtenRecaps.push(...recaps.map((recap) => ({ child, recap })));
   }
@@ -51,15 +51,6 @@ export function getGenerationTimestamp(context, memories) {
     (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
     getTimestamp(context),
   );
-}
-
-/**
- * Until the first sync completes, a child that was created on this device has outbox entries. Any
- * other child is still being pulled, and can lack memories and its existing recaps.
- */
-async function isPartlyPulled(context, child) {
-  if (await getSetting(context, 'lastSyncedAt')) return false;
-  return !(await hasOutboxEntries(context.database, child.id));
 }
 
 async function writeDueRecaps(context, t, child) {

@@ -1,14 +1,16 @@
 import { selectUnconfirmedHidings } from '../../database/outbox.js';
 import { getAccount } from '../session.js';
 import { getSetting } from '../settings.js';
-import { downloadAllFiles } from './downloads.js';
+import { downloadAllFiles, downloadVisibleThumbnails } from './downloads.js';
 import { isInterruption } from './failures.js';
+import { deleteObsoletePartialFiles } from './fileDownload.js';
 import { syncHidings, syncRecords } from './run.js';
 import { createSerialTask } from './serialTask.js';
 
 const INITIAL_TASK_STATE = {
   isRunning: false,
   hasPulled: false,
+  pullProgress: null,
   progress: null,
   error: null,
   failureCount: 0,
@@ -17,8 +19,9 @@ const INITIAL_TASK_STATE = {
 const enginesByDatabase = new WeakMap();
 
 /**
- * Returns the journal's two tasks. `records` pulls and pushes, and `downloads` fetches files, which
+ * Returns the journal's tasks. `records` pulls and pushes, and `downloads` fetches files, which
  * can take hours and must not delay a new memory. `getActivity()` holds the state of both.
+ * `thumbnails` fetches those of `visibleItems`, the media items that are on screen without one.
  */
 export function getSyncEngine(context) {
   const { database } = context;
@@ -26,8 +29,21 @@ export function getSyncEngine(context) {
   return enginesByDatabase.get(database);
 }
 
+/** True while a failed task waits for its retry. The failure of one record delays no other work. */
+export function isBackingOff({ failureCount, error }) {
+  return failureCount > 0 && !error.isRecordError;
+}
+
+/** True if sync is on and the journal's account is signed in. */
+export async function canSync(context) {
+  const isSignedIn = (await getAccount(context)) !== null;
+  return isSignedIn && !(await isOtherAccountSignedIn(context)) && isSyncEnabled(context);
+}
+
 function createEngine(context) {
   const listeners = new Set();
+  const visibleItems = new Set();
+  let pulledStatus = null;
   let activity = { records: INITIAL_TASK_STATE, downloads: INITIAL_TASK_STATE };
 
   function updateTaskState(taskName, fields) {
@@ -49,15 +65,27 @@ function createEngine(context) {
     });
   }
 
-  const onStateChange = (fields) => updateTaskState('records', fields);
+  const recordCallbacks = {
+    onStateChange: (fields) => updateTaskState('records', fields),
+    onPull(status) {
+      pulledStatus = status;
+      updateTaskState('records', { hasPulled: true, pullProgress: null });
+    },
+  };
   return {
     records: createTrackedTask('records', async (signal) => {
-      if (await isSyncEnabled(context)) await syncRecords(context, { signal, onStateChange });
+      if (await isSyncEnabled(context)) await syncRecords(context, { signal, ...recordCallbacks });
       else if (await canSendHidings(context)) await syncHidings(context, signal);
     }),
     downloads: createTrackedTask('downloads', async (signal) => {
+      await deleteObsoletePartialFiles(context);
       if (await isSyncEnabled(context)) await downloadAllFiles(context, signal);
     }),
+    thumbnails: createSerialTask(async (signal) => {
+      if (await canSync(context)) await downloadVisibleThumbnails(context, visibleItems, signal);
+    }),
+    visibleItems,
+    getPulledStatus: () => pulledStatus,
     getActivity: () => activity,
     addActivityListener(listener) {
       listeners.add(listener);

@@ -44,9 +44,10 @@ export async function resumeSync(context) {
 }
 
 export async function cancelSyncRuns(context) {
-  const { records, downloads } = getSyncEngine(context);
+  const { records, downloads, thumbnails } = getSyncEngine(context);
   await records.cancelRuns();
   await downloads.cancelRuns();
+  await thumbnails.cancelRuns();
 }
 
 /**
@@ -77,6 +78,24 @@ export function requestSync(context) {
 /** Like `requestSync`, for the downloads alone. */
 export function requestDownloads(context) {
   runInBackground(context, downloadMissingFiles);
+}
+
+/**
+ * Downloads the thumbnail of a media item that is on screen before any other file. Returns the
+ * function to call when the item leaves the screen.
+ */
+export function requestThumbnail(context, item) {
+  const { visibleItems } = getSyncEngine(context);
+  visibleItems.add(item);
+  requestVisibleThumbnails(context);
+  return () => {
+    visibleItems.delete(item);
+  };
+}
+
+/** A failure is not reported, because the background downloads cover the same files. */
+export function requestVisibleThumbnails(context) {
+  runInBackground(context, getSyncEngine(context).thumbnails.requestRun);
 }
 
 /** Resolves when the device has every file that it should hold. */

@@ -7,21 +7,70 @@ import {
   selectCursor,
 } from '../../database/syncState.js';
 import { selectById } from '../../database/table.js';
+import { listIds, sumValues } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
-import { refreshMembers } from '../family/members.js';
+import { refreshMembers, storeMembers } from '../family/members.js';
 import { runInTransaction } from '../journal.js';
 import { getMembershipFields } from './membershipFields.js';
+import { markFullyPulled, markPartlyPulled } from './partialPull.js';
 import { getPartitionParameters, getPartitionPath } from './partitions.js';
-import { applyPulledRecords } from './pulledRecords.js';
+import { applyPulledRecords, storeUnknownRecords } from './pulledRecords.js';
+
+// Up to this many revisions arrive in one page per partition, too soon for progress to be useful.
+const MAX_SHORT_PULL_REVISION_COUNT = 500;
 
 /** Pulls each partition that is ahead of its cursor. No sent change may be without a result. */
 export async function pullPartitions(context, run, status) {
-  for (const { id, revision } of status.children.filter((child) => child.status === 'active')) {
-    await pullPartition(context, run, { partitionId: id, status }, revision);
+  const children = status.children.filter((child) => child.status === 'active');
+  const privatePartition = { id: PRIVATE_PARTITION_ID, revision: status.privateRevision };
+  const partitions = [...children, privatePartition];
+  const totalCount = await countPendingRevisions(context, partitions);
+  const isLongPull = totalCount > MAX_SHORT_PULL_REVISION_COUNT;
+
+  async function reportProgress() {
+    if (!isLongPull) return;
+    const pendingCount = await countPendingRevisions(context, partitions);
+    run.onPullProgress(Math.max(0, 1 - pendingCount / totalCount));
   }
-  const source = { partitionId: PRIVATE_PARTITION_ID, status };
-  await pullPartition(context, run, source, status.privateRevision);
+
+  await reportProgress();
+  if (isLongPull) await startLongPull(context, run, status, { children, privatePartition });
+  for (const { id, revision } of partitions) {
+    await pullPartition(context, { ...run, reportProgress }, { partitionId: id, status }, revision);
+  }
+  await markFullyPulled(context);
+}
+
+async function countPendingRevisions({ database }, partitions) {
+  const counts = partitions.map(async ({ id, revision }) =>
+    Math.max(0, revision - (await selectCursor(database, id))),
+  );
+  return sumValues(await Promise.all(counts));
+}
+
+async function startLongPull(context, run, status, { children, privatePartition }) {
+  const pendingChildren = [];
+  for (const child of children) {
+    const pendingCount = await countPendingRevisions(context, [child, privatePartition]);
+    if (pendingCount > 0) pendingChildren.push(child);
+  }
+  await markPartlyPulled(context, listIds(pendingChildren));
+  for (const { id } of pendingChildren) await pullNewestMemories(context, run, status, id);
+}
+
+/** Stores the top of the child's Timeline ahead of the pull, and moves no cursor. */
+async function pullNewestMemories(context, { signal }, status, childId) {
+  const request = { path: '/sync/newest', query: { childId }, signal };
+  const { child, members, sharedRecords, privateRecords } = await sendApiRequest(context, request);
+  const sharedSource = { partitionId: childId, status };
+  const privateSource = { partitionId: PRIVATE_PARTITION_ID, status };
+  await runInTransaction(context, async (transactionContext) => {
+    await storeNewChild(transactionContext, sharedSource, child);
+    await storeMembers(transactionContext, childId, members);
+    await storeUnknownRecords(transactionContext, sharedSource, sharedRecords);
+    await storeUnknownRecords(transactionContext, privateSource, privateRecords);
+  });
 }
 
 async function pullPartition(context, run, source, revision) {
@@ -37,6 +86,7 @@ async function pullPartition(context, run, source, revision) {
     await runInTransaction(context, (transactionContext) =>
       commitPage(transactionContext, source, since, page),
     );
+    await run.reportProgress();
     since = await selectCursor(context.database, partitionId);
     hasMore = page.hasMore || since !== page.cursor;
   }
@@ -63,6 +113,7 @@ function storeNewChild(context, source, record) {
     const child = { ...data, ...membership, id, authorId };
     await childTable.upsertRows(database, [child]);
     await applyPulledRecords(transactionContext, source, [record]);
+    await markPartlyPulled(transactionContext, [id]);
     // The child's private records were skipped if it was deleted.
     await cursorTable.deleteRows(database, [PRIVATE_PARTITION_ID]);
   });

@@ -3,7 +3,7 @@ import { getRecordChildId, RECORD_TYPES } from '@minnebo/domain/records/index.js
 import { selectChildren } from '../../database/children.js';
 import { outboxTable } from '../../database/outbox.js';
 import { commonRevisionTable, tombstoneTable } from '../../database/syncState.js';
-import { selectById } from '../../database/table.js';
+import { selectById, selectByIds } from '../../database/table.js';
 import { indexById, listIds } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
@@ -33,6 +33,17 @@ export async function applyPulledRecords(context, { partitionId, status }, recor
   await outboxTable.upsertRows(database, unchangedEntries.filter(Boolean));
 }
 
+/** Like `applyPulledRecords`, but skips each record that the device knows anything of. */
+export async function storeUnknownRecords(context, source, records) {
+  const localRecords = await loadLocalRecords(context, records);
+  const knownIds = listIds([
+    ...localRecords.filter(({ row, base, entry }) => row || base || entry),
+    ...(await selectByIds(context.database, tombstoneTable, listIds(records))),
+  ]);
+  const unknownRecords = records.filter(({ id }) => !knownIds.includes(id));
+  await applyPulledRecords(context, source, unknownRecords);
+}
+
 /** Returns `{ record, localRecord, child }` for each record that concerns this device. */
 async function matchRecords(context, { partitionId, status }, records) {
   // A newer server can hold types that this version has no table for. An upgrade pulls them again.
@@ -50,7 +61,7 @@ async function matchRecords(context, { partitionId, status }, records) {
         child: childrenById.get(childId),
       };
     })
-    .filter((match) => isApplicable(match, deletedChildIds))
+    .filter((match) => isApplicable(match, deletedChildIds) && !isOlderRevision(match))
     .map((match) => ({ ...match, localRecord: omitSyncedEntry(match.localRecord, status) }));
 }
 
@@ -70,6 +81,12 @@ function isApplicable({ record, localRecord: { base, entry }, child }, deletedCh
 function omitSyncedEntry(localRecord, { serverEpoch }) {
   const isSynced = localRecord.entry?.syncedEpoch === serverEpoch;
   return isSynced ? { ...localRecord, entry: undefined } : localRecord;
+}
+
+/** A conflict shows that the server does not have the base, so its revision then proves nothing. */
+function isOlderRevision({ record, localRecord: { base, entry } }) {
+  if (entry?.errorCode === 'conflict') return false;
+  return base?.scope === record.scope && base.revision > record.revision;
 }
 
 function isKnownRevision({ record, localRecord: { base } }) {

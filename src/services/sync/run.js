@@ -20,15 +20,17 @@ import { applyStatus } from './status.js';
 const MIN_PROGRESS_BYTES = 8 * 1024 ** 2;
 
 /**
- * Pulls and pushes until nothing is left to send. `onStateChange` receives `{ hasPulled }` after the
- * pull, and `{ progress }`, from 0 to 1, during uploads.
+ * Pulls and pushes until nothing is left to send. `onPull` receives the status after each pull.
+ * `onStateChange` receives `{ pullProgress }` during a long pull and `{ progress }` during uploads,
+ * each from 0 to 1.
  */
-export async function syncRecords(context, { signal, onStateChange }) {
+export async function syncRecords(context, { signal, onPull, onStateChange }) {
   const uploadBytes = await sumUploadBytes(context.database);
   let sentBytes = 0;
   const run = {
     ...createRun(signal),
-    onPull: () => onStateChange({ hasPulled: true }),
+    onPull,
+    onPullProgress: (pullProgress) => onStateChange({ pullProgress }),
     onBytesSent(byteCount) {
       sentBytes += byteCount;
       if (uploadBytes < MIN_PROGRESS_BYTES) return;
@@ -123,7 +125,7 @@ async function exchangeRecords(context, run) {
   await runInTransaction(context, (transactionContext) => applyStatus(transactionContext, status));
   await pullPartitions(context, run, status);
   await applyRemoteFirstInvites(context, status);
-  run.onPull();
+  run.onPull(status);
   await deleteReleasedFiles(context);
   return (
     (await pushNextRecords(context, run)) ||

@@ -1,7 +1,7 @@
 import { QUEUED_HIDINGS, QUEUED_RECORDS } from '../../database/outbox.js';
-import { getSyncEngine } from './engine.js';
+import { getSyncEngine, isBackingOff } from './engine.js';
 import { calculateRetryDelay } from './failures.js';
-import { requestDownloads, requestSync } from './index.js';
+import { requestDownloads, requestSync, requestVisibleThumbnails } from './index.js';
 
 const TRIGGER_SETTINGS = ['account', 'isSyncEnabled'];
 
@@ -15,12 +15,11 @@ export function startAutomaticSync(context) {
 
   function handleCommit(changes) {
     // A write during the backoff waits for the timer, or an import would use up the retries at once.
-    const { failureCount, error } = engine.getActivity().records;
-    const isBackingOff = failureCount > 0 && !error.isRecordError;
+    const isDue = changes.has(QUEUED_RECORDS) && !isBackingOff(engine.getActivity().records);
     const isUrgent =
       changes.has(QUEUED_HIDINGS) ||
       TRIGGER_SETTINGS.some((key) => changes.get('settings')?.has(key));
-    if (isUrgent || (changes.has(QUEUED_RECORDS) && !isBackingOff)) requestSync(context);
+    if (isUrgent || isDue) requestSync(context);
     // The files of a pulled page do not wait for the run's uploads.
     if (changes.has('sync_cursors')) requestDownloads(context);
   }
@@ -37,6 +36,7 @@ export function startAutomaticSync(context) {
   const removeListeners = [
     context.database.addChangeListener(handleCommit),
     context.network.addOnlineListener(() => requestSync(context)),
+    context.network.addOnlineListener(() => requestVisibleThumbnails(context)),
     engine.addActivityListener(scheduleRetry),
   ];
   return () => {

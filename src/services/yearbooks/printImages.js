@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { runSteps } from '../../utils/progress.js';
-import { downloadOriginal } from '../sync/downloads.js';
+import { downloadOriginal } from '../sync/originals.js';
 import { MIN_DPI, POINTS_PER_INCH, sumAreas } from './photoLayout.js';
 
 const MAX_DPI = 300;

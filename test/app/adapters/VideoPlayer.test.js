@@ -3,7 +3,11 @@ import { render, screen } from '@testing-library/react-native';
 import VideoPlayer from '../../../src/adapters/VideoPlayer.js';
 
 jest.mock('expo-video', () => ({
-  useVideoPlayer: (uri) => ({ uri, play: jest.fn() }),
+  useVideoPlayer: (source) => ({
+    ...source,
+    play: jest.fn(),
+    addListener: jest.fn(() => ({ remove() {} })),
+  }),
   VideoView: 'VideoView',
 }));
 
@@ -20,4 +24,23 @@ test("shows the video with the system's controls", () => {
     player: { uri: 'file:///a.mov' },
     nativeControls: true,
   });
+});
+
+test('gives the headers to the native player', () => {
+  const headers = { Authorization: 'Bearer token' };
+  render(<VideoPlayer uri="https://example.test/a" headers={headers} label="First steps" />);
+
+  expect(screen.getByLabelText('First steps').props.player.headers).toEqual(headers);
+});
+
+test('reports a playback error', () => {
+  const onError = jest.fn();
+  render(<VideoPlayer uri="https://example.test/a" label="First steps" onError={onError} />);
+  const { addListener } = screen.getByLabelText('First steps').props.player;
+  const { statusChange } = Object.fromEntries(addListener.mock.calls);
+
+  statusChange({ status: 'loading' });
+  statusChange({ status: 'error', error: { message: 'Response code: 404' } });
+
+  expect(onError.mock.calls).toEqual([['Response code: 404']]);
 });

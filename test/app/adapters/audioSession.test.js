@@ -8,7 +8,10 @@ import VideoPlayer from '../../../src/adapters/VideoPlayer.js';
 import { audioSystem } from './nativeMocks/audio.js';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
-jest.mock('expo-video', () => ({ useVideoPlayer: () => ({ play() {} }), VideoView: 'VideoView' }));
+jest.mock('expo-video', () => ({
+  useVideoPlayer: () => ({ play() {}, addListener: () => ({ remove() {} }) }),
+  VideoView: 'VideoView',
+}));
 jest.useFakeTimers();
 
 beforeEach(() => {

@@ -122,6 +122,17 @@ describe('downloadFile', () => {
     expect(await files.readText(TARGET_URI)).toBe('complete');
   });
 
+  test('sends the headers', async () => {
+    fileSystem.downloadFileAsync.mockImplementationOnce(async (_url, file, { headers }) => {
+      file.write(headers.Range);
+      return file.uri;
+    });
+
+    await files.downloadFile(MEDIA_URL, TARGET_URI, { headers: { Range: 'bytes=2-4' } });
+
+    expect(await files.readText(TARGET_URI)).toBe('bytes=2-4');
+  });
+
   test('leaves no file after a failed download', async () => {
     fileSystem.downloadFileAsync.mockImplementationOnce(async (_url, file) => {
       file.write('partial');

@@ -63,3 +63,19 @@ test('a changed uri resets the status', async () => {
 
   expect(result.current.isPlaying).toBe(false);
 });
+
+test('reports an error that the next status no longer has', () => {
+  const onError = jest.fn();
+  renderHook(() => usePlayer('https://example.test/a', { onError }));
+  const nativePlayer = audioSystem.players.at(-1);
+
+  act(() => {
+    nativePlayer.emit('playbackStatusUpdate', {
+      ...nativePlayer.currentStatus,
+      error: 'Source error',
+    });
+    nativePlayer.updateStatus({ playing: false });
+  });
+
+  expect(onError.mock.calls).toEqual([['Source error']]);
+});

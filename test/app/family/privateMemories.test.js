@@ -1,6 +1,6 @@
 import { getLifetimeMap } from '../../../src/services/lifetimeMap.js';
 import { listOnThisDayMemories } from '../../../src/services/onThisDay.js';
-import { downloadOriginal } from '../../../src/services/sync/downloads.js';
+import { downloadOriginal } from '../../../src/services/sync/originals.js';
 import { getTimelinePage } from '../../../src/services/timeline.js';
 import { getLastSignedUrl, startSharedScenario } from '../../support/family.js';
 import { addMemory } from '../../support/fixtures.js';

@@ -6,7 +6,7 @@ import { listLetters } from '../../../src/services/letters/letters.js';
 import { listMilestones } from '../../../src/services/milestones.js';
 import { getRecapMemoryPage, getRecapPage } from '../../../src/services/recaps/recaps.js';
 import { listDeletedMemories } from '../../../src/services/recentlyDeleted.js';
-import { downloadOriginal } from '../../../src/services/sync/downloads.js';
+import { downloadOriginal } from '../../../src/services/sync/originals.js';
 import { getTimelinePage } from '../../../src/services/timeline.js';
 import { listYearbookRecords } from '../../../src/services/yearbooks/yearbooks.js';
 import { listIds } from '../../../src/utils/collections.js';

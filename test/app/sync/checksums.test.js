@@ -1,8 +1,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { verifyNextFiles } from '../../../src/services/media/verification.js';
-import { downloadOriginal } from '../../../src/services/sync/downloads.js';
 import { getSyncEngine } from '../../../src/services/sync/engine.js';
 import { downloadMissingFiles } from '../../../src/services/sync/index.js';
+import { downloadOriginal } from '../../../src/services/sync/originals.js';
 import { calculateHash, FILE_DAMAGES, flipBit } from '../../support/fileDamage.js';
 import { addMemory } from '../../support/fixtures.js';
 import { getServerFilePath } from '../../support/serverInspection.js';

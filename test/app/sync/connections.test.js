@@ -1,6 +1,6 @@
 import { sendApiRequest } from '../../../src/services/api.js';
-import { downloadOriginal } from '../../../src/services/sync/downloads.js';
 import { requestSync, stopSync } from '../../../src/services/sync/index.js';
+import { downloadOriginal } from '../../../src/services/sync/originals.js';
 import { registerCleanup } from '../../support/cleanup.js';
 import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
 import { getFileHash } from '../../support/storage.js';

@@ -2,7 +2,7 @@ import { selectDraft } from '../../../src/database/drafts.js';
 import { updateDisplayName } from '../../../src/services/account.js';
 import { openDraft, saveDraft } from '../../../src/services/drafts.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { downloadOriginal } from '../../../src/services/sync/downloads.js';
+import { downloadOriginal } from '../../../src/services/sync/originals.js';
 import { addMemory } from '../../support/fixtures.js';
 import { countMediaFiles, dumpDatabase, getFileHash } from '../../support/storage.js';
 import { addMember, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';

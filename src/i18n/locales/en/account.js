@@ -47,6 +47,7 @@ export default {
     paused: 'Sync is paused until you sign in',
     signedOut: 'You have been signed out, so sync is paused.',
     syncing: 'Syncing',
+    pulling: 'Fetching memories, {{percentage}}%',
     uploading: 'Uploading, {{percentage}}%',
     downloading: 'Downloading photos',
     downloadFailed: 'Some files are not downloaded',
@@ -112,6 +113,9 @@ export default {
     access_removed: 'You no longer have access to this journal.',
     account_change_unconfirmed:
       'This journal was last synced with another account. Turn on sync in Settings first.',
+    pull_incomplete: 'Some memories have not reached this phone yet. Let sync finish first.',
+    playback_failed: 'This file could not be played.',
+    playback_failed_stream: 'Playback stopped. Check your connection and try again.',
     not_found_media: 'This file is not on this phone, and can no longer be downloaded.',
   },
 };

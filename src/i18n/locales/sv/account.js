@@ -48,6 +48,7 @@ export default {
     paused: 'Synken är pausad tills du loggar in',
     signedOut: 'Du har blivit utloggad, så synken är pausad.',
     syncing: 'Synkar',
+    pulling: 'Hämtar minnen, {{percentage}}\u00a0%',
     uploading: 'Laddar upp, {{percentage}}\u00a0%',
     downloading: 'Hämtar foton',
     downloadFailed: 'Alla filer är inte hämtade',
@@ -112,6 +113,9 @@ export default {
     access_removed: 'Du har inte längre åtkomst till den här dagboken.',
     account_change_unconfirmed:
       'Dagboken synkades senast med ett annat konto. Slå först på synk under Inställningar.',
+    pull_incomplete: 'Alla minnen har inte kommit till telefonen än. Låt synken bli klar först.',
+    playback_failed: 'Filen gick inte att spela upp.',
+    playback_failed_stream: 'Uppspelningen avbröts. Kontrollera anslutningen och försök igen.',
     not_found_media: 'Filen finns inte på den här telefonen och går inte längre att hämta.',
   },
 };

@@ -1,0 +1,191 @@
+import { addDays } from '@minnebo/domain/calendarDate.js';
+import { screen } from '@testing-library/react-native';
+import { saveRecords } from '../../../src/database/records.js';
+import { cursorTable, rewindCursors } from '../../../src/database/syncState.js';
+import { previewChildDeletion } from '../../../src/services/childDeletion.js';
+import { saveChild } from '../../../src/services/children.js';
+import { getLastBackup } from '../../../src/services/export/backupStatus.js';
+import { previewExport } from '../../../src/services/export/contents.js';
+import { exportJournal } from '../../../src/services/export/exportJournal.js';
+import { buildMemory } from '../../../src/services/memories.js';
+import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
+import { getSyncEngine } from '../../../src/services/sync/engine.js';
+import { runSync, stopSync } from '../../../src/services/sync/index.js';
+import { registerCleanup } from '../../support/cleanup.js';
+import { createDevice } from '../../support/device.js';
+import { addMemory } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
+import { signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
+import {
+  editMemory,
+  expectConvergence,
+  findMemory,
+  listRows,
+  OWNER_EMAIL,
+  recordRequests,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
+import { listTimelineTitles } from '../../support/timeline.js';
+
+const BACKUP_OPTIONS = { format: 'json', includesPrivate: true };
+
+/** The server has 602 memories, and the `newestMemory` is on the second page. */
+async function startLongScenario() {
+  const { server, phone, child } = await startOwnerScenario();
+  const { updatedAt, authorId } = await addMemory(phone, child, {
+    title: 'Private',
+    date: '2026-06-16',
+    isPrivate: true,
+  });
+  const fields = { childId: child.id, kind: 'text', title: 'Older', updatedAt, authorId };
+  const memories = Array.from({ length: 600 }, (_, index) =>
+    buildMemory(phone.context, { ...fields, body: 'Hi', date: addDays('2026-05-04', index % 7) }),
+  );
+  await phone.context.database.runTransaction((transaction) =>
+    saveRecords(transaction, 'memory', memories),
+  );
+  const newestMemory = await addMemory(phone, child, { title: 'Newest' });
+  await syncDevice(phone);
+  const newPhone = await createDevice({ server, plan: 'premium' });
+  await signInDevice(newPhone, server, OWNER_EMAIL);
+  return { phone, newPhone, child, newestMemory };
+}
+
+async function interruptPull({ adapters, context }) {
+  adapters.network.failRequests('GET /sync/pull', { times: 1 });
+  await expect(runSync(context)).rejects.toMatchObject({ code: 'server_unreachable' });
+}
+
+test('has the newest memories of both scopes before the first page', async () => {
+  const { newPhone, child } = await startLongScenario();
+
+  await interruptPull(newPhone);
+
+  const titles = await listTimelineTitles(newPhone, child);
+  expect(titles.slice(0, 3)).toEqual(['Newest', 'Private', 'Older']);
+  expect(await cursorTable.selectRows(newPhone.context.database)).toEqual([]);
+});
+
+test('pulls each page once, also when the child was edited last', async () => {
+  const { phone, newPhone, child } = await startLongScenario();
+  await saveChild(phone.context, { ...child, name: 'Mira Lo' });
+  await syncDevice(phone);
+
+  const requests = await recordRequests(newPhone, () => syncDevice(newPhone));
+
+  expect(requests).toEqual([
+    'GET /sync/status',
+    'GET /sync/newest',
+    'GET /sync/pull',
+    'GET /sync/pull',
+    'GET /sync/private/pull',
+  ]);
+  await expectConvergence(phone, newPhone);
+});
+
+test('keeps an edit of a memory that the pull has not reached', async () => {
+  const { phone, newPhone, newestMemory } = await startLongScenario();
+  await interruptPull(newPhone);
+  await editMemory(newPhone, newestMemory, { title: 'Edited' });
+
+  await syncDevices(newPhone, phone);
+
+  expect(await findMemory(phone, newestMemory)).toMatchObject({ title: 'Edited' });
+  expect(await listRows(phone, 'memory')).toHaveLength(602);
+});
+
+test('an older revision does not replace a newer one', async () => {
+  const { phone, child } = await startOwnerScenario();
+  const memory = await addMemory(phone, child, { title: 'Older' });
+  await syncDevice(phone);
+  let firstResponse;
+  phone.adapters.network.interceptRequests('GET /sync/pull', async (_request, forwardRequest) => {
+    firstResponse ??= await forwardRequest();
+    return firstResponse.clone();
+  });
+  async function pullFromStart() {
+    await phone.context.database.runTransaction((transaction) =>
+      rewindCursors(transaction, child.id),
+    );
+    await syncDevice(phone);
+  }
+  await pullFromStart();
+  await editMemory(phone, memory, { title: 'Newer' });
+  await syncDevice(phone);
+
+  await pullFromStart();
+
+  expect(await findMemory(phone, memory)).toMatchObject({ title: 'Newer' });
+});
+
+test('reports its progress after each page', async () => {
+  const { newPhone } = await startLongScenario();
+  const engine = getSyncEngine(newPhone.context);
+  const values = new Set();
+  engine.addActivityListener(() => values.add(engine.getActivity().records.pullProgress));
+
+  await syncDevice(newPhone);
+
+  expect([...values]).toEqual([null, 0, expect.closeTo(0.83), expect.closeTo(0.998), 1]);
+  expect(engine.getActivity().records.pullProgress).toBeNull();
+});
+
+test('the Timeline shows the newest memory and the progress while the rest is pulled', async () => {
+  const { newPhone } = await startLongScenario();
+  await interruptPull(newPhone);
+  newPhone.adapters.network.holdResponse(({ url }) => url.endsWith('since=500'));
+  registerCleanup(() => stopSync(newPhone.context));
+
+  await renderApp(newPhone);
+
+  expect(await screen.findByLabelText('Fetching memories, 83%')).toBeOnTheScreen();
+  expect(await screen.findByText('Newest')).toBeOnTheScreen();
+});
+
+describe('a partly pulled journal', () => {
+  async function startPartialScenario() {
+    const scenario = await startLongScenario();
+    await interruptPull(scenario.newPhone);
+    await scenario.newPhone.restartApp();
+    return scenario;
+  }
+
+  test('gets no recap, also when a new memory is queued', async () => {
+    const { newPhone, child } = await startPartialScenario();
+    await addMemory(newPhone, child);
+
+    expect(await generateDueRecaps(newPhone.context)).toBe(0);
+  });
+
+  test('has no last backup', async () => {
+    const { newPhone } = await startPartialScenario();
+
+    expect(await getLastBackup(newPhone.context)).toBeNull();
+  });
+
+  test("is counted in full before the child's deletion", async () => {
+    const { newPhone, child } = await startPartialScenario();
+
+    expect(await previewChildDeletion(newPhone.context, child.id)).toMatchObject({
+      memoryCount: 602,
+    });
+  });
+
+  test('is reported by the preview of an export', async () => {
+    const { newPhone } = await startPartialScenario();
+
+    expect(await previewExport(newPhone.context, BACKUP_OPTIONS)).toMatchObject({
+      isPartlyPulled: true,
+    });
+  });
+
+  test('exports as a backup only when the pull has ended', async () => {
+    const { newPhone } = await startPartialScenario();
+
+    const partialExport = await exportJournal(newPhone.context, BACKUP_OPTIONS);
+    await syncDevice(newPhone);
+    const wholeExport = await exportJournal(newPhone.context, BACKUP_OPTIONS);
+
+    expect([partialExport.isBackup, wholeExport.isBackup]).toEqual([false, true]);
+  });
+});
