@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { createTimeoutSignal, throwIfAborted } from '../utils/cancellation.js';
+import { awaitWithSignal, createTimeoutSignal, throwIfAborted } from '../utils/cancellation.js';
 import { expireSession, getToken } from './session.js';
 
 /** For a body of up to 4 MiB, which takes this long at 14 kB/s. */
@@ -64,7 +64,10 @@ async function fetchJson(context, request, token) {
       body: body ? JSON.stringify(body) : bytes,
       signal: timeout.signal,
     });
-    return { status: response.status, json: await readJson(response) };
+    // Aborting a request does not always settle the reading of its compressed body.
+    throwIfAborted(timeout.signal);
+    const json = await awaitWithSignal(readJson(response), timeout.signal);
+    return { status: response.status, json };
   } catch (error) {
     // A body that is not JSON comes from a proxy or a captive portal, so it also ends here.
     throwIfAborted(signal);

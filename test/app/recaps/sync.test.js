@@ -6,6 +6,7 @@ import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
 import { getRecap } from '../../../src/services/recaps/recaps.js';
 import { emailRecap, sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
 import { updateSettings } from '../../../src/services/settings.js';
+import { markPartlyPulled } from '../../../src/services/sync/partialPull.js';
 import { createDevice } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 import {
@@ -106,6 +107,15 @@ describe('a new phone of the owner', () => {
     releaseResponse();
 
     expect(await screen.findByText('June 8–14, 2026')).toBeOnTheScreen();
+  });
+});
+
+test('a recap of a partly pulled child cannot be regenerated', async () => {
+  const { phone, recap } = await startRecapScenario();
+  await markPartlyPulled(phone.context, [recap.childId]);
+
+  await expect(regenerateRecap(phone.context, recap.id)).rejects.toMatchObject({
+    code: 'pull_incomplete',
   });
 });
 

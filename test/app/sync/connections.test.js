@@ -51,3 +51,19 @@ test('downloads an opened photo while every background download is stalled', asy
     await getFileHash(phone, memory.media[0].localPath),
   );
 });
+
+test('cancels a request whose body never ends', async () => {
+  const { phone } = await startOwnerScenario();
+  const controller = new AbortController();
+  phone.adapters.network.interceptRequests('', () => ({
+    status: 200,
+    text: () => new Promise(() => setImmediate(() => controller.abort())),
+  }));
+
+  const request = sendApiRequest(phone.context, {
+    path: '/sync/status',
+    signal: controller.signal,
+  });
+
+  await expect(request).rejects.toMatchObject({ code: 'cancelled' });
+});
