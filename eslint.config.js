@@ -60,8 +60,8 @@ export default defineConfig([
   {
     files: ['domain/**'],
     rules: restrictImports(
-      '^(?!(\\.\\.?/|dayjs|zod$|uuid$))',
-      'domain/ imports only dayjs, zod and uuid.',
+      '^(?!(\\.\\.?/|dayjs|escape-html$|i18next$|uuid$|zod$))',
+      'domain/ imports only dayjs, escape-html, i18next, uuid and zod.',
     ),
   },
   {

@@ -1,58 +1,7 @@
-import { getLocalDateTime, isCalendarDate } from '@minnebo/domain/calendarDate.js';
-import { formatPossessive } from '@minnebo/domain/possessive.js';
-import dayjs from 'dayjs';
-import 'dayjs/locale/sv.js';
-import utc from 'dayjs/plugin/utc.js';
-import { createInstance } from 'i18next';
+import { createTranslator } from '@minnebo/domain/i18n/createTranslator.js';
 import englishBundles from './locales/en.js';
 import swedishBundles from './locales/sv.js';
 
-dayjs.extend(utc);
+export { LANGUAGE_OPTIONS, LANGUAGES } from '@minnebo/domain/i18n/languages.js';
 
-const BUNDLES_BY_LANGUAGE = { en: englishBundles, sv: swedishBundles };
-
-// Used in translations as `{{date, longDate}}`. The value is a calendar date or a timestamp.
-const DATE_PATTERNS = {
-  longDate: { en: 'MMMM D, YYYY', sv: 'D MMMM YYYY' },
-  shortDate: { en: 'MMM D, YYYY', sv: 'D MMM YYYY' },
-  dayAndMonth: { en: 'MMMM D', sv: 'D MMMM' },
-  monthAndYear: { en: 'MMMM YYYY', sv: 'MMMM YYYY' },
-  monthName: { en: 'MMMM', sv: 'MMMM' },
-  clockTime: { en: 'h:mm A', sv: 'HH:mm' },
-};
-
-export const LANGUAGES = Object.keys(BUNDLES_BY_LANGUAGE);
-
-/** Each language is named in itself, so that it can be found from any other. */
-export const LANGUAGE_OPTIONS = [
-  { value: 'en', label: 'English' },
-  { value: 'sv', label: 'Svenska' },
-];
-
-export const i18n = createInstance();
-
-// Interpolated values stay plain text. Code that builds HTML escapes the translated string.
-i18n.init({
-  lng: 'en',
-  fallbackLng: 'en',
-  resources: {},
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
-
-for (const [language, bundles] of Object.entries(BUNDLES_BY_LANGUAGE)) {
-  // The deep merge lets each feature add its own keys under `errors`.
-  for (const bundle of bundles) i18n.addResourceBundle(language, 'translation', bundle, true);
-}
-
-const { formatter } = i18n.services;
-formatter.add('possessive', (name, language) => formatPossessive(name, language));
-formatter.add('capitalized', (text) => text.charAt(0).toUpperCase() + text.slice(1));
-for (const [name, patterns] of Object.entries(DATE_PATTERNS)) {
-  formatter.add(name, (value, language) => formatDate(value, language, patterns[language]));
-}
-
-function formatDate(value, language, pattern) {
-  const localValue = isCalendarDate(value) ? value : getLocalDateTime(value);
-  return dayjs.utc(localValue).locale(language).format(pattern);
-}
+export const i18n = createTranslator({ en: englishBundles, sv: swedishBundles });

@@ -1,5 +1,5 @@
+import { renderFontFace } from '@minnebo/domain/fontFace.js';
 import { CHAPTER_COUNT } from '@minnebo/domain/yearbook.js';
-import { renderFontFace } from '../../utils/fontFace.js';
 import { html } from '../../utils/html.js';
 import { PALETTES } from '../../utils/theme.js';
 import { renderArtwork } from './artwork.js';

@@ -32,23 +32,8 @@ export default {
     keepEditing: 'Keep editing',
   },
   deletion: {
-    warningTitle: 'This cannot be undone',
     exportFirst: 'Export first',
     exportHint: 'Keep a copy outside Minnebo',
-    confirmationLabel: 'Type “{{expectedText}}” to confirm',
-    submit: 'Delete permanently',
-  },
-  format: {
-    quote: '“{{text}}”',
-    date: '{{date, longDate}}',
-    shortDate: '{{date, shortDate}}',
-    month: '{{date, monthAndYear, capitalized}}',
-    months_one: '{{count}} month',
-    months_other: '{{count}} months',
-    years_one: '{{count}} year',
-    years_other: '{{count}} years',
-    memories_one: '{{count}} memory',
-    memories_other: '{{count}} memories',
   },
   tabs: {
     timeline: 'Timeline',

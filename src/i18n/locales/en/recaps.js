@@ -7,16 +7,6 @@ export default {
     count_other: '{{count}} recaps',
     filterLabel: 'Period',
     filters: { all: 'All', week: 'Weeks', month: 'Months', year: 'Years' },
-    periods: { week: 'Week', month: 'Month', year: 'Year' },
-    titles: {
-      week: '{{start, dayAndMonth}} – {{end, longDate}}',
-      weekInOneMonth: '{{end, monthName}} {{firstDay}}–{{lastDay}}, {{year}}',
-      month: '{{start, monthAndYear}}',
-      calendarYear: 'The year {{year}}',
-      ageYear_zero: '{{name, possessive}} first year',
-      ageYear: 'The year {{name}} was {{count}}',
-      dateRange: '{{start, shortDate}} – {{end, shortDate}}',
-    },
     empty: {
       all: 'When a week, month or year ends with at least {{minimum}} memories, its story appears here. Private memories are left out.',
       week: 'A week with at least {{minimum}} memories gets its recap on Monday.',

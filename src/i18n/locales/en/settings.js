@@ -9,7 +9,6 @@ export default {
     journal: 'Journal',
     recentlyDeleted: 'Recently deleted',
     deleteAllData: 'Delete all data',
-    privacy: 'Privacy',
     terms: 'Terms of Use',
   },
   support: {

@@ -32,23 +32,8 @@ export default {
     keepEditing: 'Fortsätt redigera',
   },
   deletion: {
-    warningTitle: 'Det här går inte att ångra',
     exportFirst: 'Exportera först',
     exportHint: 'Spara en kopia utanför Minnebo',
-    confirmationLabel: 'Skriv ”{{expectedText}}” för att bekräfta',
-    submit: 'Radera permanent',
-  },
-  format: {
-    quote: '”{{text}}”',
-    date: '{{date, longDate}}',
-    shortDate: '{{date, shortDate}}',
-    month: '{{date, monthAndYear, capitalized}}',
-    months_one: '{{count}} månad',
-    months_other: '{{count}} månader',
-    years_one: '{{count}} år',
-    years_other: '{{count}} år',
-    memories_one: '{{count}} minne',
-    memories_other: '{{count}} minnen',
   },
   tabs: {
     timeline: 'Tidslinje',

@@ -7,16 +7,6 @@ export default {
     count_other: '{{count}} återblickar',
     filterLabel: 'Period',
     filters: { all: 'Alla', week: 'Veckor', month: 'Månader', year: 'År' },
-    periods: { week: 'Vecka', month: 'Månad', year: 'År' },
-    titles: {
-      week: '{{start, dayAndMonth}} – {{end, longDate}}',
-      weekInOneMonth: '{{firstDay}}–{{lastDay}} {{end, monthName}} {{year}}',
-      month: '{{start, monthAndYear, capitalized}}',
-      calendarYear: 'Året {{year}}',
-      ageYear_zero: '{{name, possessive}} första år',
-      ageYear: '{{name, possessive}} år som {{count}}-åring',
-      dateRange: '{{start, shortDate}} – {{end, shortDate}}',
-    },
     empty: {
       all: 'När en vecka, en månad eller ett år med minst {{minimum}} minnen är slut dyker berättelsen upp här. Privata minnen tas inte med.',
       week: 'En vecka med minst {{minimum}} minnen får sin återblick på måndagen.',

@@ -9,7 +9,6 @@ export default {
     journal: 'Dagbok',
     recentlyDeleted: 'Senast raderade',
     deleteAllData: 'Radera all data',
-    privacy: 'Integritet',
     terms: 'Användarvillkor',
   },
   support: {

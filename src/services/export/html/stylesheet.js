@@ -1,4 +1,4 @@
-import { FONT_WEIGHTS, renderFontFace } from '../../../utils/fontFace.js';
+import { FONT_WEIGHTS, renderFontFace } from '@minnebo/domain/fontFace.js';
 import { CORNER_RADII, getTint, PALETTES } from '../../../utils/theme.js';
 
 const FONT_FACES = Object.keys(FONT_WEIGHTS).map((variant) =>

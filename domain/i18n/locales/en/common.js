@@ -1,0 +1,19 @@
+export default {
+  deletion: {
+    warningTitle: 'This cannot be undone',
+    confirmationLabel: 'Type “{{expectedText}}” to confirm',
+    submit: 'Delete permanently',
+  },
+  format: {
+    quote: '“{{text}}”',
+    date: '{{date, longDate}}',
+    shortDate: '{{date, shortDate}}',
+    month: '{{date, monthAndYear, capitalized}}',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    years_one: '{{count}} year',
+    years_other: '{{count}} years',
+    memories_one: '{{count}} memory',
+    memories_other: '{{count}} memories',
+  },
+};

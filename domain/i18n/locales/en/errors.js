@@ -1,0 +1,10 @@
+export default {
+  errors: {
+    not_found_memory: 'This memory has been deleted or is no longer shared with you.',
+    not_found_route: 'This link does not lead anywhere in Minnebo.',
+    forbidden: 'Your role in this journal does not allow that.',
+    body_required: 'Write a few words first.',
+    text_too_long: 'This is {{length}} characters long. The limit is {{maxLength}}.',
+    confirmation_mismatch: 'That does not match “{{expectedText}}”.',
+  },
+};

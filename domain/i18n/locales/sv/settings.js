@@ -1,0 +1,5 @@
+export default {
+  settings: {
+    privacy: 'Integritet',
+  },
+};
