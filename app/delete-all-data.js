@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import Notice from '../src/components/common/Notice.js';
 import PermanentDeletionForm from '../src/components/common/PermanentDeletionForm.js';
+import TransferOffer from '../src/components/family/TransferOffer.js';
 import { useAccount } from '../src/hooks/useAccount.js';
+import { useChildren } from '../src/hooks/useChildren.js';
 import { useDeleteAllData } from '../src/hooks/useDeleteAllData.js';
 import { useEntitlement } from '../src/hooks/usePremium.js';
 import { useSetting } from '../src/hooks/useSettings.js';
@@ -12,6 +14,7 @@ export default function DeleteAllDataRoute() {
   const account = useAccount();
   const lastAccountId = useSetting('lastAccountId');
   const entitlement = useEntitlement().data;
+  const ownedChildren = useChildren().filter((child) => child.canDelete);
   const deleteMutation = useDeleteAllData();
 
   return (
@@ -37,6 +40,7 @@ export default function DeleteAllDataRoute() {
       {entitlement?.plan === 'premium' && entitlement.period && (
         <Notice icon="card-outline" message={t('deleteAllData.subscription')} />
       )}
+      {account && ownedChildren.map((child) => <TransferOffer key={child.id} child={child} />)}
     </PermanentDeletionForm>
   );
 }

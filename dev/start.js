@@ -10,6 +10,7 @@ import { startDevServer } from './server/startDevServer.js';
 
 const TEST_LOGINS = {
   owner: 'owner@example.test',
+  secondOwner: 'second-owner@example.test',
   contributor: 'contributor@example.test',
   viewer: 'viewer@example.test',
 };

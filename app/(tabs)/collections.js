@@ -28,7 +28,7 @@ export default function CollectionsRoute() {
             <MilestonesTile child={child} />
             <RecapsTile child={child} />
             {child.canManage && <YearbooksTile child={child} />}
-            {child.canManage && <LettersTile child={child} />}
+            <LettersTile child={child} />
           </View>
         </>
       )}

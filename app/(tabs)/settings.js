@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AccountSection from '../../src/components/account/AccountSection.js';
 import BackupSection from '../../src/components/backup/BackupSection.js';
 import TabScreen from '../../src/components/common/TabScreen.js';
+import PremiumCoverageNotice from '../../src/components/premium/PremiumCoverageNotice.js';
 import PremiumStatusCard from '../../src/components/premium/PremiumStatusCard.js';
 import AboutSection from '../../src/components/settings/AboutSection.js';
 import ChildrenSection from '../../src/components/settings/ChildrenSection.js';
@@ -14,6 +15,7 @@ export default function SettingsRoute() {
   return (
     <TabScreen title={t('tabs.settings')}>
       <PremiumStatusCard />
+      <PremiumCoverageNotice />
       <AccountSection />
       <ChildrenSection />
       <PreferencesSection />

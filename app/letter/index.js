@@ -1,6 +1,6 @@
-import ManagedChildScreen from '../../src/components/children/ManagedChildScreen.js';
+import ChildScreen from '../../src/components/children/ChildScreen.js';
 import LetterList from '../../src/components/letters/LetterList.js';
 
 export default function LettersRoute() {
-  return <ManagedChildScreen>{(child) => <LetterList child={child} />}</ManagedChildScreen>;
+  return <ChildScreen>{(child) => <LetterList child={child} />}</ChildScreen>;
 }

@@ -8,26 +8,33 @@ import { buildDemoJournal } from '../demo/journal.js';
 import { getDemoMediaPath } from '../demo/mediaPath.js';
 import { createAccountClient } from './devClient.js';
 
-const DISPLAY_NAMES = { owner: 'Elin', contributor: 'Jonas', viewer: 'Birgitta' };
+const DISPLAY_NAMES = {
+  owner: 'Elin',
+  secondOwner: 'Oskar',
+  contributor: 'Jonas',
+  viewer: 'Birgitta',
+};
+const MEMBER_ROLES = { secondOwner: 'owner', contributor: 'contributor', viewer: 'viewer' };
 
 /**
  * Through the HTTP API, gives `emails.owner` Premium and the demo journal, and makes
- * `emails.contributor` and `emails.viewer` its members.
+ * `emails.secondOwner`, `emails.contributor` and `emails.viewer` its members.
  */
 export async function seedDemoFamily({ apiUrl, emails, language = 'en' }) {
   const clients = {};
-  for (const [role, displayName] of Object.entries(DISPLAY_NAMES)) {
-    clients[role] = await createAccountClient(apiUrl, emails[role]);
-    await clients[role]('PATCH', '/account', { json: { displayName, language } });
+  for (const [login, displayName] of Object.entries(DISPLAY_NAMES)) {
+    clients[login] = await createAccountClient(apiUrl, emails[login]);
+    await clients[login]('PATCH', '/account', { json: { displayName, language } });
   }
 
   const billing = createFakeBilling({ plan: 'premium', clock: createFakeClock() });
   await clients.owner('POST', '/entitlement/verify', { json: await billing.restore() });
   const childId = await pushJournal(clients.owner, language);
 
-  for (const role of ['contributor', 'viewer']) {
-    const { inviteCode } = await clients.owner('POST', '/invites', { json: { childId, role } });
-    await clients[role]('POST', '/invites/join', { json: { code: inviteCode } });
+  for (const [login, role] of Object.entries(MEMBER_ROLES)) {
+    const invite = await clients.owner('POST', '/invites', { json: { childId, role: 'viewer' } });
+    await clients[login]('POST', '/invites/join', { json: { code: invite.inviteCode } });
+    await clients.owner('PATCH', `/members/${invite.id}`, { json: { role } });
   }
 }
 

@@ -1,4 +1,7 @@
-import { memoryTable } from './memories.js';
+import { IS_SHARED, memoryTable } from './memories.js';
+
+// A hidden memory is in the user's private scope, whoever wrote it.
+const IS_OWN_MEMORY = `child_id = ? AND (author_id = ? OR NOT (${IS_SHARED}))`;
 
 /** Includes Recently deleted, because restoring such a memory would share it. */
 export function selectNonPrivateMemories(database, childId) {
@@ -15,7 +18,7 @@ export function selectUnsyncedNonPrivateMemories(database, childId) {
 export function selectMemoriesByAuthor(database, childId, authorId) {
   return memoryTable.selectRows(
     database,
-    'WHERE child_id = ? AND author_id = ? AND deleted_at IS NULL ORDER BY date DESC, id DESC',
+    `WHERE ${IS_OWN_MEMORY} AND deleted_at IS NULL ORDER BY date DESC, id DESC`,
     [childId, authorId],
   );
 }
@@ -24,7 +27,7 @@ export function selectMemoriesByAuthor(database, childId, authorId) {
 export function countMemoriesByAuthor(database, childId, authorId) {
   return database.getRow(
     `SELECT count(*) - count(deleted_at) AS memoryCount, count(deleted_at) AS deletedMemoryCount
-     FROM memories WHERE child_id = ? AND author_id = ?`,
+     FROM memories WHERE ${IS_OWN_MEMORY}`,
     [childId, authorId],
   );
 }

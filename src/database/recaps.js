@@ -18,6 +18,13 @@ const SUMMARY_FIELDS = [
 const LISTED_MEMORIES = `json_each(recaps.memory_ids) AS listed
   CROSS JOIN memories ON memories.id = listed.value`;
 
+/** The recap that another owner has sent for the period of the current, unsent `recaps` row. */
+const SENT_DUPLICATE_ID = `(
+  SELECT sent.id FROM recaps AS sent
+  WHERE sent.child_id = recaps.child_id AND sent."end" = recaps."end" AND sent.start = recaps.start
+    AND sent.sent_at IS NOT NULL AND recaps.sent_at IS NULL
+)`;
+
 const table = defineTable({
   name: 'recaps',
   fields: [...SUMMARY_FIELDS, 'memoryIds', 'updatedAt'],
@@ -50,6 +57,7 @@ export const recapSummaryTable = defineTable({
   computedFields: {
     memoryCount: 'json_array_length(memory_ids)',
     isQueued: 'EXISTS (SELECT 1 FROM outbox WHERE outbox.id = recaps.id)',
+    sentDuplicateId: SENT_DUPLICATE_ID,
     hidingState: buildHidingStateSql('recaps.id'),
     visualMemoryIds: `(
       SELECT json_group_array(memories.id) FROM ${LISTED_MEMORIES}
@@ -67,6 +75,7 @@ const IS_CURRENT = `(period <> 'year' OR start LIKE '%-01-01' OR start ${IN_LIST
 
 // A query is `{ childId, period, isSentOnly, birthdays }`, where `period` can be null.
 const QUERY_CONDITION = `child_id = ? AND period = coalesce(?, period)
+  AND ${SENT_DUPLICATE_ID} IS NULL
   AND (sent_at IS NOT NULL OR (NOT ? AND (is_story_edited OR (${IS_CURRENT}))))`;
 
 /** Returns up to `limit` summaries, newest first. */

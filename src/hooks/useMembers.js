@@ -1,6 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { changeMemberRole, getFamily, removeMember } from '../services/family/members.js';
+import {
+  changeMemberRole,
+  getFamily,
+  removeMember,
+  transferChild,
+} from '../services/family/members.js';
 import {
   countOwnMemories,
   deleteRemovedChild,
@@ -9,6 +14,9 @@ import {
   refreshFamily,
 } from '../services/family/membership.js';
 import { requestSync } from '../services/sync/index.js';
+import { requireConfirmation } from '../store/dialog.js';
+import { showSnackbar } from '../store/snackbar.js';
+import { buildOwnerDialog, formatMemberName } from '../utils/memberFormatters.js';
 import { useAccount } from './useAccount.js';
 import { useConfirmedMutation } from './useConfirmedMutation.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
@@ -57,11 +65,22 @@ export function useFamilyRefresh(child) {
 }
 
 export function useChangeMemberRole(options) {
-  return useServiceMutation(changeMemberRole, options);
+  return useMembershipMutation(changeMemberRole, options);
 }
 
 export function useRemoveMember() {
-  return useServiceMutation(removeMember);
+  return useMembershipMutation(removeMember);
+}
+
+/** Asks first. The mutation's variable is the member who becomes the primary owner. */
+export function useTransferChild({ name }) {
+  const { t } = useTranslation();
+  return useServiceMutation(async (context, member) => {
+    const values = { name, memberName: formatMemberName(t, member), email: member.email };
+    await requireConfirmation(buildOwnerDialog(t, 'transfer', values));
+    await transferChild(context, member);
+    showSnackbar(t('owners.transfer.done', values));
+  });
 }
 
 export function useLeaveFamily() {
@@ -96,4 +115,12 @@ export function useOwnMemories(childId) {
 
 export function useDeleteRemovedChild() {
   return useServiceMutation(deleteRemovedChild);
+}
+
+/** Syncs afterwards, because the child's owners and its plan come from the sync status. */
+function useMembershipMutation(service, options) {
+  return useServiceMutation(async (context, variables) => {
+    await service(context, variables);
+    requestSync(context);
+  }, options);
 }

@@ -5,6 +5,7 @@ import {
   refreshEntitlement,
   restorePremium,
 } from '../services/premium.js';
+import { describePremiumCoverage } from '../services/premiumCoverage.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useNetworkTask } from './useNetworkTask.js';
 import { useServiceMutation } from './useServiceMutation.js';
@@ -14,6 +15,14 @@ export function useEntitlement() {
     queryKey: ['entitlement'],
     tables: ['settings'],
     queryFn: getEntitlement,
+  });
+}
+
+export function usePremiumCoverage() {
+  return useLocalQuery({
+    queryKey: ['premiumCoverage'],
+    tables: ['children', 'settings'],
+    queryFn: describePremiumCoverage,
   });
 }
 

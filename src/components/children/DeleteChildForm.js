@@ -4,6 +4,7 @@ import { useDeleteChild } from '../../hooks/useChildDeletion.js';
 import { formatMemoryNames } from '../../utils/syncFormatters.js';
 import Notice from '../common/Notice.js';
 import PermanentDeletionForm from '../common/PermanentDeletionForm.js';
+import TransferOffer from '../family/TransferOffer.js';
 
 /** `preview` is the data of `useChildDeletionPreview`. */
 export default function DeleteChildForm({ child, preview }) {
@@ -38,6 +39,7 @@ export default function DeleteChildForm({ child, preview }) {
       {!isSynced && sharedCloud && (
         <Notice icon="people-outline" message={t('childDeletion.familyKeeps')} />
       )}
+      {isSynced && <TransferOffer child={child} />}
     </PermanentDeletionForm>
   );
 }

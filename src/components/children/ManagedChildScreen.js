@@ -2,7 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import ErrorScreen from '../common/ErrorScreen.js';
 import ChildScreen from './ChildScreen.js';
 
-/** `ChildScreen` for a screen that only the owner can use. The services check the role again. */
+/** `ChildScreen` for a screen that only an owner can use. The services check the role again. */
 export default function ManagedChildScreen({ childId, children }) {
   function renderScreen(child) {
     if (child.canManage) return children(child);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLetters } from '../../hooks/useLetters.js';
 import { useDeleteRemovedChild, useOwnMemoryCounts } from '../../hooks/useMembers.js';
 import { showDialog } from '../../store/dialog.js';
 import { SPACING } from '../../utils/theme.js';
@@ -13,13 +14,16 @@ export default function AccessRemovedView({ child }) {
   const { id, name } = child;
   const { t } = useTranslation();
   const countsQuery = useOwnMemoryCounts(id);
+  const letterCount = useLetters(id).data?.length ?? 0;
   const deleteMutation = useDeleteRemovedChild();
 
   async function confirmDeletion(count) {
+    const warnings = [t('accessRemoved.deleteMessage', { count })];
+    if (letterCount > 0) warnings.push(t('accessRemoved.deleteLetters', { count: letterCount }));
     const isConfirmed = await showDialog({
       icon: 'trash-outline',
       title: t('accessRemoved.deleteTitle', { name }),
-      message: t('accessRemoved.deleteMessage', { count }),
+      message: warnings.join('\n\n'),
       confirmLabel: t('accessRemoved.deleteConfirm'),
       cancelLabel: t('common.cancel'),
       isDestructive: true,
@@ -41,17 +45,23 @@ export default function AccessRemovedView({ child }) {
           >
             <View style={styles.actions}>
               {memoryCount > 0 && (
-                <>
-                  <Button
-                    label={t('ownMemories.open')}
-                    onPress={() => router.navigate(`/memory?childId=${id}`)}
-                  />
-                  <Button
-                    variant="secondary"
-                    label={t('accessRemoved.export')}
-                    onPress={() => router.navigate(`/export?childId=${id}`)}
-                  />
-                </>
+                <Button
+                  label={t('ownMemories.open')}
+                  onPress={() => router.navigate(`/memory?childId=${id}`)}
+                />
+              )}
+              {letterCount > 0 && (
+                <Button
+                  label={t('accessRemoved.letters')}
+                  onPress={() => router.navigate('/letter')}
+                />
+              )}
+              {memoryCount + letterCount > 0 && (
+                <Button
+                  variant="secondary"
+                  label={t(letterCount > 0 ? 'accessRemoved.exportAll' : 'accessRemoved.export')}
+                  onPress={() => router.navigate(`/export?childId=${id}`)}
+                />
               )}
               <Button
                 variant="secondary"

@@ -52,7 +52,7 @@ export default function FamilyOverview({ child }) {
               subtitle={t('family.joinHint')}
               onPress={() => router.navigate('/join')}
             />
-            {!child.canManage && (
+            {child.canLeave && (
               <ListRow
                 icon="exit-outline"
                 color="danger"

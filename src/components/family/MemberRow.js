@@ -1,6 +1,9 @@
+import { INVITE_ROLES, ROLES } from '@minnebo/domain/permissions.js';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTransferChild } from '../../hooks/useMembers.js';
+import { buildOwnerDialog, formatMemberName } from '../../utils/memberFormatters.js';
 import Avatar from '../common/Avatar.js';
 import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
@@ -11,17 +14,31 @@ import MemberSheet from './MemberSheet.js';
 export default function MemberRow({ child, member }) {
   const { t } = useTranslation();
   const sheetRef = useRef(null);
-  const memberName = member.displayName ?? member.email ?? t('family.unnamedMember');
+  const transferMutation = useTransferChild(child);
+  const memberName = formatMemberName(t, member);
+  const isPrimaryAmongOwners = child.owners?.length > 1 && member.userId === child.ownerId;
   const content = {
     leading: <Avatar name={memberName} />,
     title: member.isCurrentUser ? t('family.you', { memberName }) : memberName,
-    subtitle: t(`family.roles.${member.role}`),
+    subtitle: t(isPrimaryAmongOwners ? 'owners.primary' : `family.roles.${member.role}`),
   };
+
+  function getRoleDialog(role) {
+    const values = { memberName, name: child.name, email: member.email };
+    if (role === 'owner') return buildOwnerDialog(t, 'promotion', values);
+    return member.role === 'owner' ? buildOwnerDialog(t, 'demotion', values) : null;
+  }
+
+  async function startTransfer() {
+    await sheetRef.current.closeSheet();
+    transferMutation.mutate(member);
+  }
 
   if (member.isCurrentUser) {
     return <ListRow {...content} onPress={() => router.navigate('/account')} />;
   }
-  if (!child.canManage) return <RowContent {...content} />;
+  const canManageMember = member.role === 'owner' ? child.canManageOwners : child.canManage;
+  if (!canManageMember) return <RowContent {...content} />;
 
   return (
     <>
@@ -30,6 +47,8 @@ export default function MemberRow({ child, member }) {
         sheetRef={sheetRef}
         title={memberName}
         member={member}
+        roles={child.canManageOwners ? ROLES : INVITE_ROLES}
+        getRoleDialog={getRoleDialog}
         removalDialog={{
           title: t('family.removeTitle', { memberName }),
           message: t('family.removeMessage', { memberName, name: child.name }),
@@ -39,6 +58,13 @@ export default function MemberRow({ child, member }) {
       >
         <ListSection>
           <RowContent title={t('signIn.email')} subtitle={member.email} />
+          {member.role === 'owner' && (
+            <ListRow
+              icon="swap-horizontal-outline"
+              title={t('owners.makePrimary')}
+              onPress={startTransfer}
+            />
+          )}
         </ListSection>
       </MemberSheet>
     </>

@@ -9,13 +9,35 @@ import ListSection from '../common/ListSection.js';
 import RoleField from './RoleField.js';
 
 /**
- * The owner's actions on a member or a pending invite. `removalDialog` holds the texts of the
- * confirmation, and `children` precede the role.
+ * An owner's actions on a member or a pending invite. `removalDialog` holds the texts of the
+ * confirmation, and `children` precede the role. `getRoleDialog(role)` returns the confirmation
+ * that a change to `role` needs, or null.
  */
-export default function MemberSheet({ sheetRef, title, member, removalDialog, children }) {
+export default function MemberSheet({
+  sheetRef,
+  title,
+  member,
+  roles,
+  getRoleDialog,
+  removalDialog,
+  children,
+}) {
   const { t } = useTranslation();
   const roleMutation = useChangeMemberRole(NO_ERROR_DIALOG);
+  // A confirmation closes the sheet, so a failure needs the error dialog.
+  const confirmedRoleMutation = useChangeMemberRole();
   const removeMutation = useRemoveMember();
+
+  async function changeRole(role) {
+    if (role === member.role) return;
+    const dialogOptions = getRoleDialog?.(role);
+    if (!dialogOptions) {
+      roleMutation.mutate({ member, role });
+      return;
+    }
+    await sheetRef.current.closeSheet();
+    if (await showDialog(dialogOptions)) confirmedRoleMutation.mutate({ member, role });
+  }
 
   async function confirmRemoval() {
     await sheetRef.current.closeSheet();
@@ -29,7 +51,8 @@ export default function MemberSheet({ sheetRef, title, member, removalDialog, ch
       <RoleField
         value={roleMutation.isPending ? roleMutation.variables.role : member.role}
         error={roleMutation.error && getErrorMessage(t, roleMutation.error)}
-        onChange={(role) => roleMutation.mutate({ member, role })}
+        roles={roles}
+        onChange={changeRole}
       />
       <ListSection>
         <ListRow

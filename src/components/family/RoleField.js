@@ -2,11 +2,11 @@ import { INVITE_ROLES } from '@minnebo/domain/permissions.js';
 import { useTranslation } from 'react-i18next';
 import RadioField from '../common/RadioField.js';
 
-const ROLE_ICONS = { contributor: 'create-outline', viewer: 'eye-outline' };
+const ROLE_ICONS = { owner: 'key-outline', contributor: 'create-outline', viewer: 'eye-outline' };
 
-export default function RoleField(props) {
+export default function RoleField({ roles = INVITE_ROLES, ...props }) {
   const { t } = useTranslation();
-  const options = INVITE_ROLES.map((role) => ({
+  const options = roles.map((role) => ({
     value: role,
     icon: ROLE_ICONS[role],
     title: t(`family.roles.${role}`),

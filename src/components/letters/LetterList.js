@@ -21,7 +21,7 @@ export default function LetterList({ child }) {
   const insets = useSafeAreaInsets();
   const today = useToday();
   const lettersQuery = useLetters(child.id);
-  const hasDraft = useHasLetterDraft(child.id);
+  const hasDraft = useHasLetterDraft(child.id) && child.canManage;
   const requireFeature = useFeatureGate(child);
   const letters = lettersQuery.data ?? [];
   const keylessCount = letters.filter(({ hasKey }) => !hasKey).length;
@@ -56,8 +56,10 @@ export default function LetterList({ child }) {
     <MessageView
       icon="mail-outline"
       title={t('letters.emptyTitle')}
-      message={t('letters.emptyMessage', { name: child.name })}
-      action={{ label: t('letters.write'), onPress: startLetter }}
+      message={t(child.canManage ? 'letters.emptyMessage' : 'owners.lettersOnly', {
+        name: child.name,
+      })}
+      action={child.canManage && { label: t('letters.write'), onPress: startLetter }}
     />
   );
 
@@ -72,7 +74,7 @@ export default function LetterList({ child }) {
         }
         bottomInset={insets.bottom + FLOATING_BUTTON_INSET}
       />
-      {letters.length > 0 && (
+      {letters.length > 0 && child.canManage && (
         <FloatingAddButton
           label={t('letters.write')}
           bottomInset={insets.bottom}

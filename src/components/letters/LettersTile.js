@@ -5,6 +5,8 @@ import CollectionTile from '../common/CollectionTile.js';
 export default function LettersTile({ child }) {
   const { t } = useTranslation();
   const letters = useLetters(child.id).data;
+  // A former owner keeps their letters.
+  if (!child.canManage && !letters?.length) return null;
 
   return (
     <CollectionTile

@@ -12,6 +12,7 @@ import BottomSheet from '../common/BottomSheet.js';
 import Notice from '../common/Notice.js';
 import PolicyLinks from './PolicyLinks.js';
 import PremiumBenefits from './PremiumBenefits.js';
+import PremiumCoverageNotice from './PremiumCoverageNotice.js';
 import PurchaseOptions from './PurchaseOptions.js';
 
 /** Renders the request of `openPremiumSheet`. */
@@ -48,6 +49,7 @@ export default function PremiumSheet() {
         />
       )}
       <PremiumBenefits />
+      <PremiumCoverageNotice />
       <PurchaseOptions closeSheet={closeSheet} onSignIn={signInAndReopen} />
       <PolicyLinks onOpen={showPolicyAndReopen} />
     </BottomSheet>

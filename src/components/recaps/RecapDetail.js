@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRecapMemories, useWithdrawRecap } from '../../hooks/useRecaps.js';
 import { showDialog } from '../../store/dialog.js';
+import { formatOwnerName } from '../../utils/memberFormatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import BottomSheet from '../common/BottomSheet.js';
@@ -13,6 +14,7 @@ import Card from '../common/Card.js';
 import CardList from '../common/CardList.js';
 import FooterBar from '../common/FooterBar.js';
 import IconButton from '../common/IconButton.js';
+import Notice from '../common/Notice.js';
 import QueryView from '../common/QueryView.js';
 import Screen from '../common/Screen.js';
 import HidingNotice from '../family/HidingNotice.js';
@@ -28,6 +30,7 @@ export default function RecapDetail({ child, recap }) {
   const insets = useSafeAreaInsets();
   const memoriesQuery = useRecapMemories(recap.id);
   const withdrawMutation = useWithdrawRecap();
+  const canEdit = recap.canEdit && !recap.sentDuplicateId;
   const sendSheetRef = useRef(null);
   const updateSheetRef = useRef(null);
   const openSendSheet = () => sendSheetRef.current.openSheet();
@@ -55,10 +58,28 @@ export default function RecapDetail({ child, recap }) {
       )}
       <RecapHeading child={child} recap={recap} role="heading" variant="title" />
       <HidingNotice record={recap} />
-      {child.canManage && <RecapNotice recap={recap} onUpdate={openUpdateSheet} />}
+      {recap.sentDuplicateId && (
+        <Notice
+          icon="people-outline"
+          message={t('errors.already_shared')}
+          action={{
+            label: t('owners.openSentRecap'),
+            onPress: () => router.replace(`/recap/${recap.sentDuplicateId}`),
+          }}
+        />
+      )}
+      {child.canManage && !recap.canEdit && (
+        <Notice
+          icon="people-outline"
+          message={t('owners.recapSender', {
+            memberName: formatOwnerName(t, child, recap.authorId),
+          })}
+        />
+      )}
+      {canEdit && <RecapNotice recap={recap} onUpdate={openUpdateSheet} />}
       <Card isPadded>
         <AppText selectable>{recap.story}</AppText>
-        {child.canManage && (
+        {canEdit && (
           <Button
             variant="secondary"
             isCompact
@@ -81,10 +102,10 @@ export default function RecapDetail({ child, recap }) {
         renderCard={(memory) => <MemoryCard memory={memory} birthDate={child.birthDate} />}
         header={header}
         footer={<QueryView query={memoriesQuery}>{() => null}</QueryView>}
-        bottomInset={child.canManage ? 0 : insets.bottom}
+        bottomInset={canEdit ? 0 : insets.bottom}
         onEndReached={memoriesQuery.loadNextPage}
       />
-      {child.canManage && (
+      {canEdit && (
         <>
           <FooterBar style={styles.footer}>
             {recap.sentAt && (

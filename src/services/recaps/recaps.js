@@ -9,7 +9,7 @@ import { countSharedMemories, selectRecapMemoryPage } from '../../database/recap
 import { countMatchingRecaps, recapSummaryTable, selectRecapPage } from '../../database/recaps.js';
 import { selectById, selectByIds } from '../../database/table.js';
 import { indexById } from '../../utils/collections.js';
-import { getActiveRole, getChild } from '../access.js';
+import { getActiveRole, getChild, getUserId, isRecordWritable } from '../access.js';
 import { getToday } from '../time.js';
 
 const PAGE_SIZE = 30;
@@ -35,8 +35,10 @@ export async function countRecaps(context, childId) {
 export async function getRecap(context, id) {
   const [recap] = await addCollages(context, [await getVisibleRecap(context, id)]);
   const { listedCount, unlistedCount } = await countSharedMemories(context.database, recap);
+  const child = await getChild(context, recap.childId);
   return {
     ...recap,
+    canEdit: isRecordWritable(child, { type: 'recap', row: recap }, await getUserId(context)),
     hiddenMemoryCount: recap.memoryCount - listedCount,
     addedMemoryCount: unlistedCount,
     hasFamily: await hasFamilyMembers(context.database, recap.childId),

@@ -9,7 +9,10 @@ import { getRecap } from './recaps.js';
 /** Shows the recap to the family from the next sync on, so it also works offline. */
 export function sendRecap(context, id) {
   return updateRecap(context, id, async (transactionContext, recap) => {
-    const { hiddenMemoryCount } = await getRecap(transactionContext, id);
+    const { hiddenMemoryCount, sentDuplicateId } = await getRecap(transactionContext, id);
+    if (sentDuplicateId) {
+      throw new AppError('already_shared', `recapId ${sentDuplicateId} covers the same period`);
+    }
     if (hiddenMemoryCount > 0) {
       throw new AppError(
         'recap_outdated',

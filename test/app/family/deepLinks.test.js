@@ -15,7 +15,6 @@ const OWNER_ROUTES = [
   '/invite?childId=:childId',
   '/milestone/form',
   '/recap/form?id=:recapId',
-  '/letter',
   '/letter/form?childId=:childId',
   '/yearbook',
   '/yearbook/form',

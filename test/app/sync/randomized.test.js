@@ -4,6 +4,7 @@ import { expectSameJournals, syncAllDevices } from '../../support/syncSimulation
 import { DEVICE_NAMES, startFamily } from '../../support/syncSimulation/family.js';
 import {
   FAMILY_ACTIONS,
+  OWNER_ACTIONS,
   restoreAndSyncFamily,
   restoreFamily,
 } from '../../support/syncSimulation/familyActions.js';
@@ -15,7 +16,13 @@ import { RECOVERY_ACTIONS } from '../../support/syncSimulation/recoveryActions.j
 const SEED = Number(process.env.SYNC_TEST_SEED ?? 20260617);
 const RUN_COUNT = Number(process.env.SYNC_TEST_RUN_COUNT ?? 8);
 
-const ACTIONS = { ...MEMORY_ACTIONS, ...FAMILY_ACTIONS, ...RECOVERY_ACTIONS, restoreFamily };
+const ACTIONS = {
+  ...MEMORY_ACTIONS,
+  ...FAMILY_ACTIONS,
+  ...OWNER_ACTIONS,
+  ...RECOVERY_ACTIONS,
+  restoreFamily,
+};
 const SYNCS = { ...FAULTY_SYNCS, syncWithoutFault };
 const WRITER_NAMES = DEVICE_NAMES.filter((deviceName) => deviceName !== 'viewer');
 
@@ -34,6 +41,7 @@ const stepsArbitrary = fc.array(
     { weight: 13, arbitrary: createStepArbitrary({ syncWithoutFault }, DEVICE_NAMES, 0) },
     { weight: 6, arbitrary: createStepArbitrary(RECOVERY_ACTIONS, WRITER_NAMES, 2) },
     { weight: 3, arbitrary: createStepArbitrary(FAMILY_ACTIONS, WRITER_NAMES, 2) },
+    { weight: 7, arbitrary: createStepArbitrary(OWNER_ACTIONS, ['owner'], 1) },
     { weight: 5, arbitrary: createStepArbitrary({ restoreFamily }, ['owner'], 0) },
   ),
   { minLength: 70, maxLength: 100 },
@@ -48,6 +56,7 @@ async function startSimulation() {
   family.wordCount = 0;
   await ACTIONS.createMemory(family, family.devices.contributor, 1);
   await ACTIONS.createMemory(family, family.devices.owner, 1);
+  await ACTIONS.createMemory(family, family.devices.secondOwner, 1);
   await syncAllDevices(family);
   await ACTIONS.backUpServer(family);
   return family;

@@ -8,10 +8,11 @@ export function createEmail(name) {
   return `${name}.${randomBytes(3).toString('hex')}@example.test`;
 }
 
-/** Creates three accounts that share a demo journal, and returns their addresses by role. */
+/** Creates four accounts that share a demo journal, and returns their addresses by role. */
 export async function createDemoFamily(language) {
   const emails = {
     owner: createEmail('elin'),
+    secondOwner: createEmail('oskar'),
     contributor: createEmail('jonas'),
     viewer: createEmail('birgitta'),
   };

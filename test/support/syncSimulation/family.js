@@ -1,17 +1,20 @@
 import { sendApiRequest } from '../../../src/services/api.js';
 import { listChildren } from '../../../src/services/children.js';
+import { startOwnersScenario } from '../owners.js';
 import { joinFamily } from '../sync.js';
-import { addOwnerPhone, listRows, startOwnerScenario } from '../syncScenario.js';
+import { addOwnerPhone, listRows, OTHER_EMAIL } from '../syncScenario.js';
 
-export const DEVICE_NAMES = ['owner', 'secondPhone', 'contributor', 'viewer'];
+export const DEVICE_NAMES = ['owner', 'secondPhone', 'secondOwner', 'contributor', 'viewer'];
 
-/** Returns `{ server, child, devices }`. The first two of DEVICE_NAMES have the owner's account. */
+/** Returns `{ server, child, devices }`. The first two of DEVICE_NAMES share the first owner's account. */
 export async function startFamily() {
-  const { server, phone: owner, child } = await startOwnerScenario();
+  const { server, phone: owner, secondOwner, child } = await startOwnersScenario();
+  // Either owner can be the only one, and must then have room for every member.
+  await server.grantPremium(OTHER_EMAIL, '2030-01-01');
   const contributor = await joinFamily({ server, owner, child, role: 'contributor' });
   const viewer = await joinFamily({ server, owner, child, role: 'viewer' });
   const secondPhone = await addOwnerPhone(server);
-  return { server, child, devices: { owner, secondPhone, contributor, viewer } };
+  return { server, child, devices: { owner, secondPhone, secondOwner, contributor, viewer } };
 }
 
 /** Returns the device's row of the family's child, or undefined once it knows of a deletion. */
@@ -40,4 +43,13 @@ export function readServerMemories({ server }, scope) {
 /** Returns the memories that the server gives a member of the family's child. */
 export function readSharedMemories(family) {
   return readServerMemories(family, 'shared').filter(({ childId }) => childId === family.child.id);
+}
+
+/** Lists the shared memories of other authors that the server would not let `userId` hide. */
+export function listProtectedIds({ server, child }, userId) {
+  const sql = `
+    WITH owners AS (SELECT account_id FROM memberships WHERE child_id = ? AND role = 'owner')
+    SELECT id FROM shared_records WHERE partition_id = ? AND author_id <> ?
+      AND (author_id IN owners OR ? NOT IN owners)`;
+  return server.getDatabase().getStatement(sql).pluck().all(child.id, child.id, userId, userId);
 }

@@ -4,7 +4,7 @@ import { deleteChild } from '../../../src/services/childDeletion.js';
 import { syncAllDevices } from './convergence.js';
 import { fetchMembership, findLocalChild, listFamilyMemories } from './family.js';
 
-/** What the owner does on the server. No other device learns of it before its next sync. */
+/** What the primary owner does on the server. No other device learns of it before its next sync. */
 export const FAMILY_ACTIONS = {
   demoteContributor: (family) =>
     changeMembership(family, family.devices.contributor, {
@@ -17,7 +17,7 @@ export const FAMILY_ACTIONS = {
   },
   async deleteChild(family, device) {
     const child = await findLocalChild(family, device);
-    if (child?.role !== 'owner') return;
+    if (!child?.canDelete || !(await isPrimaryOwner(family, device))) return;
     const memories = await listFamilyMemories(family, device);
     await deleteChild(device.context, { id: child.id, confirmationText: child.name });
     family.content.recordChildDeletion(memories);
@@ -25,18 +25,29 @@ export const FAMILY_ACTIONS = {
   },
 };
 
+/** Each takes effect on whichever of the two owners' accounts is not the primary one. */
+export const OWNER_ACTIONS = {
+  promoteOwner: (family) => changeOtherOwner(family, { method: 'PATCH', body: { role: 'owner' } }),
+  demoteOwner: (family, device, index) =>
+    changeOtherOwner(family, { method: 'PATCH', body: { role: index ? 'contributor' : 'viewer' } }),
+  removeOwner: (family) => changeOtherOwner(family, { method: 'DELETE' }),
+  transferChild,
+};
+
 /** Restores the child if it is deleted, and gives each member their first role again. */
 export async function restoreFamily(family) {
   const { child, devices } = family;
-  if ((await fetchMembership(family, devices.owner)).status === 'removed') {
+  const { primaryOwner, otherOwner } = await getOwners(family);
+  if ((await fetchMembership(family, primaryOwner)).status === 'removed') {
     await sendOwnerRequest(family, { method: 'POST', path: `/children/${child.id}/restore` });
   }
-  for (const role of ['contributor', 'viewer']) {
-    const member = devices[role];
-    const isActive = (await fetchMembership(family, member)).status === 'active';
-    if (isActive) await changeMembership(family, member, { method: 'PATCH', body: { role } });
-    else await inviteMember(family, member, role);
+  const { contributor, viewer } = devices;
+  for (const [role, member] of Object.entries({ owner: otherOwner, contributor, viewer })) {
+    if ((await fetchMembership(family, member)).status !== 'active')
+      await inviteMember(family, member);
+    await changeMembership(family, member, { method: 'PATCH', body: { role } });
   }
+  if (primaryOwner !== devices.owner) await transferChild(family);
 }
 
 /** Loops because a sync can repeat a deletion of the child that a server restore has lost. */
@@ -47,22 +58,54 @@ export async function restoreAndSyncFamily(family) {
   } while (!(await findLocalChild(family, family.devices.owner)));
 }
 
-async function inviteMember(family, { context }, role) {
-  const body = { childId: family.child.id, role };
+async function inviteMember(family, { context }) {
+  const body = { childId: family.child.id, role: 'viewer' };
   const invite = await sendOwnerRequest(family, { method: 'POST', path: '/invites', body });
   const request = { method: 'POST', path: '/invites/join', body: { code: invite.inviteCode } };
   await sendApiRequest(context, request);
 }
 
-async function changeMembership(family, member, request) {
-  if ((await fetchMembership(family, member)).status !== 'active') return;
-  const query = { childId: family.child.id };
-  const { members } = await sendOwnerRequest(family, { path: '/members', query });
-  const userId = await getUserId(member.context);
-  const { id } = members.find((membership) => membership.userId === userId);
-  await sendOwnerRequest(family, { ...request, path: `/members/${id}` });
+async function transferChild(family) {
+  const { otherOwner } = await getOwners(family);
+  if ((await fetchMembership(family, otherOwner)).role !== 'owner') return;
+  const body = { membershipId: await fetchMembershipId(family, otherOwner) };
+  await sendOwnerRequest(family, {
+    method: 'POST',
+    path: `/children/${family.child.id}/transfer`,
+    body,
+  });
 }
 
-function sendOwnerRequest({ devices }, request) {
-  return sendApiRequest(devices.owner.context, request);
+async function changeOtherOwner(family, request) {
+  await changeMembership(family, (await getOwners(family)).otherOwner, request);
+}
+
+async function changeMembership(family, member, request) {
+  if ((await fetchMembership(family, member)).status !== 'active') return;
+  const path = `/members/${await fetchMembershipId(family, member)}`;
+  await sendOwnerRequest(family, { ...request, path });
+}
+
+async function fetchMembershipId(family, { context }) {
+  const query = { childId: family.child.id };
+  const { members } = await sendOwnerRequest(family, { path: '/members', query });
+  const userId = await getUserId(context);
+  return members.find((membership) => membership.userId === userId).id;
+}
+
+async function sendOwnerRequest(family, request) {
+  return sendApiRequest((await getOwners(family)).primaryOwner.context, request);
+}
+
+/** Returns a device of the `primaryOwner` and of the `otherOwner`, who can have lost that role. */
+async function getOwners(family) {
+  const { owner, secondOwner } = family.devices;
+  return (await isPrimaryOwner(family, owner))
+    ? { primaryOwner: owner, otherOwner: secondOwner }
+    : { primaryOwner: secondOwner, otherOwner: owner };
+}
+
+async function isPrimaryOwner({ child }, { context }) {
+  const { children } = await sendApiRequest(context, { path: '/children' });
+  return children.some(({ id }) => id === child.id);
 }

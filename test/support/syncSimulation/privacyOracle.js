@@ -1,7 +1,13 @@
 import { isMemoryShared } from '@minnebo/domain/records/memory.js';
+import { getUserId } from '../../../src/services/access.js';
 import { listUnconfirmedHidings } from '../../../src/services/sync/hidings.js';
 import { indexById, listIds } from '../../../src/utils/collections.js';
-import { findLocalChild, listFamilyMemories, readSharedMemories } from './family.js';
+import {
+  findLocalChild,
+  listFamilyMemories,
+  listProtectedIds,
+  readSharedMemories,
+} from './family.js';
 
 /**
  * Invariant 2, and that a hiding has either arrived or the app says that the family still sees it.
@@ -73,6 +79,9 @@ export function createPrivacyOracle(family) {
       const sharedIds = listIds(readSharedMemories(family));
       expect(sharedIds.filter((id) => !permittedIds.includes(id))).toEqual([]);
       if (hasPulled) await recordPull(device);
+      // A refused hiding of another author's memory is undone, so the device shows it as shared.
+      const userId = await getUserId(device.context);
+      for (const id of listProtectedIds(family, userId)) state.hiddenIds.delete(id);
       const stillSharedIds = sharedIds.filter((id) => state.hiddenIds.has(id));
       if (state.hasBases) await expectHidingStates(family, device, stillSharedIds, hasSentHidings);
       const localChild = await findLocalChild(family, device);

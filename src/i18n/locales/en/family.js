@@ -14,6 +14,7 @@ export default {
     role: 'Role',
     roles: { owner: 'Owner', contributor: 'Contributor', viewer: 'Viewer' },
     roleHints: {
+      owner: 'Manages the journal together with you',
       contributor: 'Sees shared memories and adds their own',
       viewer: 'Sees shared memories and recaps',
     },
@@ -38,6 +39,49 @@ export default {
     syncDisabled: 'Sync is off, so you and the family do not get each other’s new memories.',
     enableSync: 'Turn on sync',
     outdated: 'The list may be out of date. {{reason}}',
+  },
+  owners: {
+    primary: 'Primary owner',
+    makePrimary: 'Make primary owner',
+    promotion: {
+      title: 'Make {{memberName}} an owner?',
+      message:
+        'Check that this is the right person:\n{{email}}\n\nAn owner edits {{name, possessive}} profile, invites and removes members, and can export everything that is shared. Your private memories and letters stay yours alone.',
+      confirm: 'Make owner',
+    },
+    demotion: {
+      title: 'Remove {{memberName}} as an owner?',
+      message:
+        '{{memberName}} stays a member and keeps their own memories and letters, but no longer manages {{name, possessive}} journal. Any Premium they have stops covering it.',
+      confirm: 'Change role',
+    },
+    transfer: {
+      title: 'Hand the journal over to {{memberName}}?',
+      message:
+        '{{email}} becomes the primary owner, who alone can remove owners, including you, and delete {{name, possessive}} journal. Only they can hand it back.\n\nYou stay an owner. Your private memories and letters are not handed over.',
+      confirm: 'Hand over',
+      done: '{{memberName}} is now the primary owner',
+    },
+    offer: 'Hand {{name, possessive}} journal over to {{memberName}}',
+    offerHint: 'Otherwise the others keep only what they wrote',
+    notPrimaryTitle: 'The journal stays with the family',
+    notPrimaryMessage:
+      'Only the primary owner can delete {{name, possessive}} journal. You can leave it on the Family tab.',
+    openFamily: 'Go to Family',
+    lettersOnly: 'Letters to {{name}} are written by the journal’s owners.',
+    recapSender:
+      '{{memberName}} has sent this recap, and is the one who can change it. The family gets one recap of each period.',
+    openSentRecap: 'Show it',
+  },
+  siblingMembers: {
+    title: 'Add from a sibling',
+    hint: 'No new codes are needed',
+    label: 'Who gets {{name, possessive}} journal?',
+    ownerHint: 'An owner joins as a contributor, and can then be made an owner here too.',
+    submit: 'Add to journal',
+    syncAndSubmit: 'Sync and add',
+    added_one: '{{count}} member added',
+    added_other: '{{count}} members added',
   },
   invite: {
     title: 'Invite family',
@@ -77,7 +121,7 @@ export default {
     message: 'With an invite you see the memories that the family shares.',
     codeHint: 'You can also paste the whole link.',
     namePlaceholder: 'Such as Grandma or Jonas',
-    accountHint: 'You join as {{email}}. The journal’s owner sees this address.',
+    accountHint: 'You join as {{email}}. The journal’s owners see this address.',
     signIn: 'Sign in to join',
     submit: 'Join',
     uploadTitle: 'Joining turns on sync',
@@ -105,6 +149,12 @@ export default {
     message_other:
       'You no longer have access to {{name, possessive}} journal. The {{count}} memories you added are still on this phone.',
     export: 'Export my memories',
+    exportAll: 'Export what I wrote',
+    letters: 'Show my letters',
+    deleteLetters_one:
+      'Your letter is deleted for good, also from your account and your other phones.',
+    deleteLetters_other:
+      'Your {{count}} letters are deleted for good, also from your account and your other phones.',
     delete: 'Remove this journal',
     deleteTitle: 'Remove {{name, possessive}} journal?',
     deleteMessage_zero: 'You can still join again with a new invite.',
@@ -138,6 +188,11 @@ export default {
     alreadyQueued: 'Your earlier report of this memory is waiting to be sent.',
   },
   errors: {
+    already_shared:
+      'Another owner has already sent a recap of this period, so this one stays with you.',
+    quota_exceeded_transfer:
+      'Their account does not have enough storage for this journal, so it was not handed over.',
+    members_required: 'Choose at least one person.',
     earlierVisibility_required: 'Choose whether the family may see your earlier memories.',
     privacy_not_synced:
       'No invite was created, because a memory that you made private or deleted is not synced yet. Choose Retry on the Timeline, then invite again.',

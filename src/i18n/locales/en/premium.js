@@ -15,6 +15,15 @@ export default {
         subtitle: 'Premium ended on {{date, longDate}}. Everything you saved is still here.',
       },
     },
+    coverage: {
+      byOthers: '{{name, possessive}} journal has Premium through {{names}}.',
+      byUser: 'Your Premium covers {{name, possessive}} journal for all its owners.',
+      none: 'One owner’s Premium is enough for {{name, possessive}} journal.',
+      ownersOnly: 'Only an owner can give {{name, possessive}} journal Premium.',
+      purchase:
+        'A purchase would add Premium for {{names}}, and room for more children of your own.',
+      noPurchase: 'A purchase would only add Premium to journals that you start yourself.',
+    },
     reasons: {
       children: 'The free plan has room for one child.',
       photos: 'The free plan allows one photo per memory.',

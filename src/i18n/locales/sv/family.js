@@ -13,6 +13,7 @@ export default {
     role: 'Roll',
     roles: { owner: 'Ägare', contributor: 'Medskribent', viewer: 'Läsare' },
     roleHints: {
+      owner: 'Sköter dagboken tillsammans med dig',
       contributor: 'Ser delade minnen och lägger till egna',
       viewer: 'Ser delade minnen och återblickar',
     },
@@ -37,6 +38,49 @@ export default {
     syncDisabled: 'Synken är avstängd, så du och familjen får inte varandras nya minnen.',
     enableSync: 'Slå på synk',
     outdated: 'Listan kan vara inaktuell. {{reason}}',
+  },
+  owners: {
+    primary: 'Huvudägare',
+    makePrimary: 'Gör till huvudägare',
+    promotion: {
+      title: 'Göra {{memberName}} till ägare?',
+      message:
+        'Kontrollera att det är rätt person:\n{{email}}\n\nEn ägare kan ändra {{name, possessive}} profil, bjuda in och ta bort medlemmar och exportera allt som är delat. Dina privata minnen och brev är fortfarande bara dina.',
+      confirm: 'Gör till ägare',
+    },
+    demotion: {
+      title: 'Ta bort {{memberName}} som ägare?',
+      message:
+        '{{memberName}} är kvar som medlem och behåller sina egna minnen och brev, men sköter inte längre {{name, possessive}} dagbok. Har personen Premium slutar det gälla för dagboken.',
+      confirm: 'Ändra roll',
+    },
+    transfer: {
+      title: 'Lämna över dagboken till {{memberName}}?',
+      message:
+        '{{email}} blir huvudägare och är då den enda som kan ta bort ägare, även dig, radera {{name, possessive}} dagbok eller lämna tillbaka den.\n\nDu är kvar som ägare. Dina privata minnen och brev följer inte med.',
+      confirm: 'Lämna över',
+      done: '{{memberName}} är nu huvudägare',
+    },
+    offer: 'Lämna över {{name, possessive}} dagbok till {{memberName}}',
+    offerHint: 'Annars behåller de andra bara det de själva har skrivit',
+    notPrimaryTitle: 'Dagboken finns kvar hos familjen',
+    notPrimaryMessage:
+      'Bara huvudägaren kan radera {{name, possessive}} dagbok. Du kan lämna den på fliken Familj.',
+    openFamily: 'Gå till Familj',
+    lettersOnly: 'Det är dagbokens ägare som skriver brev till {{name}}.',
+    recapSender:
+      '{{memberName}} har skickat den här återblicken och är den som kan ändra den. Familjen får en återblick per period.',
+    openSentRecap: 'Visa den',
+  },
+  siblingMembers: {
+    title: 'Lägg till från ett syskon',
+    hint: 'Inga nya koder behövs',
+    label: 'Vilka ska få se {{name, possessive}} dagbok?',
+    ownerHint: 'En ägare läggs till som medskribent och kan sedan göras till ägare även här.',
+    submit: 'Lägg till i dagboken',
+    syncAndSubmit: 'Synka och lägg till',
+    added_one: '{{count}} medlem har lagts till',
+    added_other: '{{count}} medlemmar har lagts till',
   },
   invite: {
     title: 'Bjud in familjen',
@@ -106,6 +150,11 @@ export default {
     message_other:
       'Du har inte längre åtkomst till {{name, possessive}} dagbok. De {{count}} minnen du lade till finns kvar i telefonen.',
     export: 'Exportera mina minnen',
+    exportAll: 'Exportera det jag har skrivit',
+    letters: 'Visa mina brev',
+    deleteLetters_one: 'Ditt brev raderas för gott, även från ditt konto och dina andra telefoner.',
+    deleteLetters_other:
+      'Dina {{count}} brev raderas för gott, även från ditt konto och dina andra telefoner.',
     delete: 'Ta bort dagboken',
     deleteTitle: 'Ta bort {{name, possessive}} dagbok?',
     deleteMessage_zero: 'Du kan gå med igen om du får en ny inbjudan.',
@@ -140,6 +189,11 @@ export default {
     alreadyQueued: 'Din tidigare anmälan av minnet väntar på att skickas.',
   },
   errors: {
+    already_shared:
+      'En annan ägare har redan skickat en återblick för perioden, så den här stannar hos dig.',
+    quota_exceeded_transfer:
+      'Dagboken får inte plats på mottagarens konto, så den har inte lämnats över.',
+    members_required: 'Välj minst en person.',
     earlierVisibility_required: 'Välj om familjen ska få se dina tidigare minnen.',
     privacy_not_synced:
       'Ingen inbjudan skapades, eftersom ett minne som du har gjort privat eller raderat inte är synkat än. Välj Försök igen på tidslinjen och bjud sedan in på nytt.',

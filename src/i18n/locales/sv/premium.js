@@ -15,6 +15,14 @@ export default {
         subtitle: 'Premium upphörde den {{date, longDate}}. Allt du har sparat finns kvar.',
       },
     },
+    coverage: {
+      byOthers: '{{name, possessive}} dagbok har Premium genom {{names}}.',
+      byUser: 'Ditt Premium gäller för alla ägare av {{name, possessive}} dagbok.',
+      none: 'Det räcker att en av ägarna till {{name, possessive}} dagbok har Premium.',
+      ownersOnly: 'Bara en ägare kan ge {{name, possessive}} dagbok Premium.',
+      purchase: 'Ett köp ger Premium för {{names}} och plats för fler egna barn.',
+      noPurchase: 'Ett köp gör bara skillnad för dagböcker som du startar själv.',
+    },
     reasons: {
       children: 'Gratisversionen har plats för ett barn.',
       photos: 'Gratisversionen tillåter ett foto per minne.',

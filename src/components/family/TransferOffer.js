@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useFamily, useFamilyRefresh, useTransferChild } from '../../hooks/useMembers.js';
+import { formatMemberName } from '../../utils/memberFormatters.js';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+
+/** Offers the primary owner, before a deletion, to hand `child` over to another owner. */
+export default function TransferOffer({ child }) {
+  const { t } = useTranslation();
+  useFamilyRefresh(child);
+  const members = useFamily(child.id).data?.members ?? [];
+  const transferMutation = useTransferChild(child);
+  const otherOwners = members.filter((member) => member.role === 'owner' && !member.isCurrentUser);
+  if (otherOwners.length === 0) return null;
+
+  return (
+    <ListSection>
+      {otherOwners.map((member) => (
+        <ListRow
+          key={member.id}
+          icon="swap-horizontal-outline"
+          title={t('owners.offer', { name: child.name, memberName: formatMemberName(t, member) })}
+          subtitle={t('owners.offerHint')}
+          disabled={transferMutation.isPending}
+          onPress={() => transferMutation.mutate(member)}
+        />
+      ))}
+    </ListSection>
+  );
+}
