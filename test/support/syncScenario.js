@@ -48,7 +48,8 @@ export function discardSyncState(device, child) {
   return runInTransaction(device.context, async (context) => {
     await deleteChildSyncRows(context.database, child.id);
     await rewindCursors(context.database, child.id);
-    await enqueueWritableRows(context, await getChild(context, child.id));
+    const storedChild = await getChild(context, child.id);
+    await enqueueWritableRows(context, { ...storedChild, isPrimary: storedChild.role === 'owner' });
   });
 }
 

@@ -119,8 +119,13 @@ async function deleteRecords(context, records) {
   const updates = records.map((record) => ({
     type: record.type,
     id: record.id,
-    copy: record.base && hasUnsentContent(record) && { ...record.row, copyReason: 'refusal' },
+    copy: isUnsentEdit(record) && { ...record.row, copyReason: 'refusal' },
   }));
   await storeLocalRecords(context, updates);
   await draftTable.deleteRows(context.database, listIds(records));
+}
+
+/** A row from an export is queued too, but is no edit if the server had it. */
+function isUnsentEdit(record) {
+  return hasUnsentContent(record) && !record.entry.syncedEpoch;
 }

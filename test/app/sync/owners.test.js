@@ -11,7 +11,13 @@ import { addMemory } from '../../support/fixtures.js';
 import { addLetter, UNLOCK_TIME } from '../../support/letters.js';
 import { startOwnersScenario, transferToMember } from '../../support/owners.js';
 import { restoreServer } from '../../support/serverRestore.js';
-import { createSyncedDevice, signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
+import {
+  createSyncedDevice,
+  joinFamily,
+  signInDevice,
+  syncDevice,
+  syncDevices,
+} from '../../support/sync.js';
 import {
   changeRole,
   editMemory,
@@ -165,6 +171,19 @@ test("an edit that meets its author's promotion becomes a conflict copy", async 
 
   expect((await listTitles(phone)).sort()).toEqual(['By Elin', 'By Jonas', 'Edited']);
   await expectNoFurtherChange(phone);
+});
+
+test("a second owner keeps an unsent edit of a contributor's memory through a server restore", async () => {
+  const backupDirectory = await server.createBackup();
+  const contributor = await joinFamily({ server, owner: phone, child, role: 'contributor' });
+  const contribution = await addMemory(contributor, child);
+  await syncDevices(contributor, secondOwner);
+  await editMemory(secondOwner, contribution, { title: 'Edited' });
+
+  await restoreServer(server, backupDirectory, [secondOwner]);
+  await syncDevice(secondOwner);
+
+  expect(await listTitles(secondOwner)).toEqual(['Edited']);
 });
 
 describe('a transfer', () => {

@@ -1,6 +1,7 @@
-import { randomBytes } from 'node:crypto';
-import { fetchLatestCode } from '../../../dev/server/devClient.js';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { createAccountClient, fetchLatestCode } from '../../../dev/server/devClient.js';
 import { seedDemoFamily } from '../../../dev/server/seedDemoFamily.js';
+import { buildChild } from '../../support/serverFixtures.js';
 import { API_URL } from './environment.js';
 
 /** Returns an unused address. Tests share one server, which sends an address 10 codes an hour. */
@@ -18,6 +19,14 @@ export async function createDemoFamily(language) {
   };
   await seedDemoFamily({ apiUrl: API_URL, emails, language });
   return emails;
+}
+
+/** Gives the account another child on the server. */
+export async function addRemoteChild(email, name) {
+  const callApi = await createAccountClient(API_URL, email);
+  const childId = randomUUID();
+  const changes = [buildChild(childId, { name, createdAt: new Date() })];
+  await callApi('POST', '/sync/push', { json: { childId, changes } });
 }
 
 /** Clicks `control`, which requests a sign-in code for `email`, and returns that code. */

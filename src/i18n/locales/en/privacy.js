@@ -18,7 +18,7 @@ export default {
     },
     family: {
       title: 'What your family sees',
-      text: 'Members see the child’s name, birth date and photo, shared memories, sent recaps and each other’s names. Only the owner sees their email addresses. No member sees your private memories, letters or yearbooks.\n\nThe owner can edit any shared memory, and hide or delete it even for its author. When you hide or delete something shared, Minnebo tells the server as soon as you are online and signed in, even with sync off, and until then says that the family can still see it. It leaves a member’s phone at that phone’s next sync. A removed member’s phone deletes the family’s memories at its next sync.\n\nA recap that you email travels as ordinary email. Emails, screenshots and saved copies cannot be taken back.',
+      text: 'Members see the child’s name, birth date and photo, shared memories, sent recaps and each other’s names. Only the owners see their email addresses. No member sees your private memories, letters or yearbooks.\n\nAn owner can export every shared memory. Unless it is another owner’s, they can also edit it, and hide or delete it even for its author. When you hide or delete something shared, Minnebo tells the server as soon as you are online and signed in, even with sync off, and until then says that the family can still see it. It leaves a member’s phone at that phone’s next sync. A removed member’s phone deletes the family’s memories at its next sync.\n\nA recap that you email travels as ordinary email. Emails, screenshots and saved copies cannot be taken back.',
     },
     media: {
       title: 'Location',

@@ -18,7 +18,7 @@ export default {
     },
     family: {
       title: 'Det här ser familjen',
-      text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen, skickade återblickar och varandras namn. Bara ägaren ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nÄgaren kan ändra alla delade minnen och dölja eller radera dem, även för den som lade till dem. När du döljer eller raderar något delat får servern veta det så snart du är uppkopplad och inloggad, även om synken är avstängd. Fram till dess visar Minnebo att familjen fortfarande ser det. Det försvinner från en medlems telefon nästa gång den synkar. Hos en borttagen medlem raderas familjens minnen vid nästa synk.\n\nEn återblick som du mejlar skickas som vanlig e-post. Mejl, skärmbilder och sparade kopior går inte att ta tillbaka.',
+      text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen, skickade återblickar och varandras namn. Bara ägarna ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nEn ägare kan exportera alla delade minnen. De som inte är en annan ägares kan hen också ändra, dölja eller radera, även för den som lade till dem. När du döljer eller raderar något delat får servern veta det så snart du är uppkopplad och inloggad, även om synken är avstängd. Fram till dess visar Minnebo att familjen fortfarande ser det. Det försvinner från en medlems telefon nästa gång den synkar. Hos en borttagen medlem raderas familjens minnen vid nästa synk.\n\nEn återblick som du mejlar skickas som vanlig e-post. Mejl, skärmbilder och sparade kopior går inte att ta tillbaka.',
     },
     media: {
       title: 'Plats',

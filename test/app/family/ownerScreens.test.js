@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+import { updateDisplayName } from '../../../src/services/account.js';
+import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
+import { sendRecap } from '../../../src/services/recaps/sending.js';
+import { MEMBER_EMAIL, startSharedScenario } from '../../support/family.js';
+import { addLetter, UNLOCK_TIME } from '../../support/letters.js';
+import { startOwnersScenario } from '../../support/owners.js';
+import { addMemories, listRecaps } from '../../support/recaps.js';
+import { renderApp } from '../../support/renderApp.js';
+import { syncDevices } from '../../support/sync.js';
+import { removeMember } from '../../support/syncScenario.js';
+import { pressButton, selectOption } from '../../support/userActions.js';
+
+async function startNamedOwners() {
+  const scenario = await startOwnersScenario();
+  await updateDisplayName(scenario.phone.context, 'Elin');
+  await updateDisplayName(scenario.secondOwner.context, 'Jonas');
+  await syncDevices(scenario.phone, scenario.secondOwner);
+  return scenario;
+}
+
+test("a promotion first shows the member's address", async () => {
+  const { owner } = await startSharedScenario('viewer');
+  await renderApp(owner, { initialUrl: '/family' });
+
+  await pressButton('Mormor, Viewer');
+  await selectOption('Owner');
+  expect(await screen.findByText(/Check that this is the right person/)).toHaveTextContent(
+    MEMBER_EMAIL,
+    { exact: false },
+  );
+  await pressButton('Make owner');
+
+  expect(await screen.findByRole('button', { name: 'Mormor, Owner' })).toBeOnTheScreen();
+});
+
+test('a second owner can invite and leave, but not manage the primary owner', async () => {
+  const { secondOwner } = await startNamedOwners();
+
+  await renderApp(secondOwner, { initialUrl: '/family' });
+
+  expect(await screen.findByText('Primary owner')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Primary owner/ })).toBeNull();
+  expect(screen.getByRole('button', { name: /Invite family/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Leave Mira’s journal' })).toBeOnTheScreen();
+});
+
+test.each(['/child/delete', '/delete-all-data'])('%s offers a transfer', async (initialUrl) => {
+  const { phone } = await startNamedOwners();
+  await renderApp(phone, { initialUrl });
+
+  await pressButton(/Hand Mira’s journal over to Jonas/);
+  await pressButton('Hand over');
+
+  expect(await screen.findByText('Jonas is now the primary owner')).toBeOnTheScreen();
+});
+
+test('Settings says whose Premium covers the child, and what a purchase would add', async () => {
+  const { secondOwner } = await startNamedOwners();
+
+  await renderApp(secondOwner, { initialUrl: '/settings' });
+
+  expect(
+    await screen.findByText(
+      'Mira’s journal has Premium through Elin. A purchase would only add Premium to journals that you start yourself.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('a recap of a period that the other owner has sent leads to theirs', async () => {
+  const { phone, secondOwner, child } = await startNamedOwners();
+  await addMemories(phone, child);
+  await syncDevices(phone, secondOwner);
+  await generateDueRecaps(phone.context);
+  await generateDueRecaps(secondOwner.context);
+  const [ownRecap] = await listRecaps(phone, child);
+  await sendRecap(secondOwner.context, (await listRecaps(secondOwner, child))[0].id);
+  await syncDevices(secondOwner, phone);
+  await renderApp(phone, { initialUrl: `/recap/${ownRecap.id}` });
+
+  await pressButton('Show it');
+
+  expect(await screen.findByText(/^Jonas has sent this recap/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /family/ })).toBeNull();
+});
+
+test('a removed owner opens their letters, and cannot write another', async () => {
+  const { phone, secondOwner, child } = await startOwnersScenario();
+  await addLetter(secondOwner, child);
+  await removeMember(phone, secondOwner);
+  await syncDevices(secondOwner);
+  secondOwner.adapters.clock.setNow(UNLOCK_TIME);
+  await renderApp(secondOwner);
+
+  await pressButton('Show my letters');
+
+  expect(await screen.findByText('For your birthday')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Write/ })).toBeNull();
+});
