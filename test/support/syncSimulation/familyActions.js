@@ -43,8 +43,9 @@ export async function restoreFamily(family) {
   }
   const { contributor, viewer } = devices;
   for (const [role, member] of Object.entries({ owner: otherOwner, contributor, viewer })) {
-    if ((await fetchMembership(family, member)).status !== 'active')
+    if ((await fetchMembership(family, member)).status !== 'active') {
       await inviteMember(family, member);
+    }
     await changeMembership(family, member, { method: 'PATCH', body: { role } });
   }
   if (primaryOwner !== devices.owner) await transferChild(family);
