@@ -51,9 +51,12 @@ export default {
       backgroundColor: '#784163',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
+    // WorkManager, which runs the background sync, merges these two into the manifest.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED', 'android.permission.WAKE_LOCK'],
     // Expo's template and the libraries declare these. The system pickers need no permission.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.FOREGROUND_SERVICE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
@@ -68,6 +71,7 @@ export default {
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-image-picker',
+    'expo-background-task',
     ['expo-audio', { enableBackgroundPlayback: false }],
     // On Android this takes effect because package.json builds expo-camera from source.
     ['expo-camera', { barcodeScannerEnabled: false }],
@@ -90,5 +94,6 @@ export default {
     './plugins/withAndroidBackupRules.js',
     './plugins/withAndroidCameraStorage.js',
     './plugins/withAndroidConfigChanges.js',
+    './plugins/withoutIosBackgroundFetch.js',
   ],
 };

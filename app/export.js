@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ExportNextPart from '../src/components/backup/ExportNextPart.js';
 import ExportOptions, { DEFAULT_EXPORT_OPTIONS } from '../src/components/backup/ExportOptions.js';
 import ExportPreview from '../src/components/backup/ExportPreview.js';
 import ExportResult from '../src/components/backup/ExportResult.js';
@@ -17,13 +18,28 @@ export default function ExportRoute() {
   const { childId } = useLocalSearchParams();
   const [selection, setSelection] = useState(DEFAULT_EXPORT_OPTIONS.json);
   const options = { ...selection, childId };
-  const { previewQuery, downloadMutation, exportMutation, shareMutation } = useExport(options);
+  const {
+    archive,
+    previewQuery,
+    downloadMutation,
+    exportMutation,
+    nextPartMutation,
+    shareMutation,
+  } = useExport(options);
   const { childNames = [], incompleteRecords = [] } = previewQuery.data ?? {};
   const isBusy = exportMutation.isPending || downloadMutation.isPending;
 
-  if (exportMutation.isSuccess) {
-    const archive = exportMutation.data;
-    return <ExportResult archive={archive} onShare={() => shareMutation.mutate(archive)} />;
+  if (nextPartMutation.isPending || nextPartMutation.isError) {
+    return <ExportNextPart savedArchive={nextPartMutation.variables} mutation={nextPartMutation} />;
+  }
+  if (archive) {
+    return (
+      <ExportResult
+        archive={archive}
+        onShare={() => shareMutation.mutate(archive)}
+        onContinue={() => nextPartMutation.mutate(archive)}
+      />
+    );
   }
 
   function startExport() {

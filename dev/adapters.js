@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { createDeviceAdapters } from '../src/adapters/index.js';
+import { defineBackgroundSync } from '../src/services/sync/background.js';
 import { createFakeBilling } from '../test/fakes/billing.js';
 import { loadDemoJournal } from './demo/loadDemoJournal.js';
 
@@ -17,6 +18,7 @@ export async function createDevAdapters() {
   }
 
   adapters.billing = createFakeBilling({ plan: options.plan, clock: adapters.clock });
+  defineBackgroundSync(adapters);
   if (options.demo === '1') await loadDemoJournal(adapters);
   return adapters;
 }

@@ -17,7 +17,7 @@ export const MAX_REPORT_THUMBNAIL_LENGTH = 1024 ** 2;
 export const MAX_EMAIL_LENGTH = 254;
 export const REPORT_REASONS = ['inappropriate', 'wrong', 'other'];
 
-const MAX_MEDIA_URL_COUNT = 200;
+export const MAX_MEDIA_URL_COUNT = 200;
 const MAX_RECEIPT_LENGTH = 32 * 1024;
 const MAX_TYPED_TEXT_LENGTH = 1000;
 

@@ -13,7 +13,7 @@ try {
   await checkAndroidProject(path.join(projectDirectory, 'android'));
   console.log('android: permissions, backup rules and configChanges are as expected');
   checkIosProject(path.join(projectDirectory, 'ios'));
-  console.log('ios: permission texts and the scene manifest are as expected');
+  console.log('ios: permission texts, background modes and the scene manifest are as expected');
 
   const outputDirectory = path.join(temporaryDirectory, 'bundles');
   exportBundles(outputDirectory);

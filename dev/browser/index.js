@@ -1,4 +1,5 @@
 import { archiver } from './archiver.js';
+import { backgroundTask } from './backgroundTask.js';
 import DatePicker from './DatePicker.js';
 import { createDocumentPicker } from './documentPicker.js';
 import { files, startFileWorker } from './files.js';
@@ -18,6 +19,7 @@ export async function createBrowserAdapters(deviceAdapters) {
   return {
     archiver,
     audio: { ...deviceAdapters.audio, useRecorder },
+    backgroundTask,
     documentPicker: createDocumentPicker(deviceAdapters.documentPicker),
     files,
     mediaPicker,

@@ -16,12 +16,20 @@ function listPermissionKeys(text) {
   return keys.filter((key) => key !== DEVELOPMENT_PERMISSION_KEY).sort();
 }
 
+function listArrayStrings(plist, key) {
+  const [, items = ''] = plist.match(new RegExp(`<key>${key}</key>(.*?)</array>`, 's')) ?? [];
+  return [...items.matchAll(/<string>(.*?)<\/string>/g)].map(([, value]) => value);
+}
+
 export function checkIosProject(iosDirectory) {
   const readText = (filePath) => readFileSync(path.join(iosDirectory, 'Minnebo', filePath), 'utf8');
 
   const infoPlist = readText('Info.plist');
   assert.deepEqual(listPermissionKeys(infoPlist), EXPECTED_PERMISSION_KEYS);
-  assert.ok(!infoPlist.includes('UIBackgroundModes'), 'Info.plist declares UIBackgroundModes');
+  assert.deepEqual(listArrayStrings(infoPlist, 'UIBackgroundModes'), ['processing']);
+  assert.deepEqual(listArrayStrings(infoPlist, 'BGTaskSchedulerPermittedIdentifiers'), [
+    'com.expo.modules.backgroundtask.processing',
+  ]);
   assert.ok(!infoPlist.includes('Allow $(PRODUCT_NAME)'), "Info.plist has a plugin's default text");
   assert.ok(
     infoPlist.includes('UIApplicationSceneManifest'),

@@ -1,4 +1,5 @@
 import { archiver } from './archiver.js';
+import { backgroundTask } from './backgroundTask.js';
 import { billing } from './billing.js';
 import { clock } from './clock.js';
 import { crypto } from './crypto.js';
@@ -28,6 +29,7 @@ export function createDeviceAdapters() {
   return {
     archiver,
     audio: { usePlayer, useRecorder },
+    backgroundTask,
     billing,
     clock,
     crypto,

@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { previewExport } from '../services/export/contents.js';
 import {
   downloadMissingMedia,
   exportJournal,
+  exportNextPart,
   saveExport,
   shareExport,
 } from '../services/export/exportJournal.js';
@@ -11,25 +13,43 @@ import { useDirectorySaving } from './useDirectorySaving.js';
 import { useJournal } from './useJournal.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
-/** `options` are those of `previewExport`. A finished export opens the share sheet. */
+/**
+ * `options` are those of `previewExport`. `archive` is the last finished file, for which the share
+ * sheet opens.
+ */
 export function useExport(options) {
   const context = useJournal();
+  const [archive, setArchive] = useState(null);
   // The preview checks every file, which is too slow to repeat after each commit of a running sync.
   const previewQuery = useQuery({
     queryKey: ['exportPreview', options],
     queryFn: ({ signal }) => previewExport(context, options, { signal }),
   });
   const shareMutation = useServiceMutation(shareExport);
+
+  function presentArchive(newArchive) {
+    setArchive(newArchive);
+    shareMutation.mutate(newArchive);
+  }
+
   const exportMutation = useCancellableMutation(exportJournal, {
-    onSettled(archive, error) {
-      if (archive) shareMutation.mutate(archive);
-      else if (error.code === 'export_incomplete') previewQuery.refetch();
+    onSettled(newArchive, error) {
+      if (newArchive) presentArchive(newArchive);
+      else if (error.code !== 'cancelled') previewQuery.refetch();
     },
   });
+  const nextPartMutation = useCancellableMutation(exportNextPart, { onSuccess: presentArchive });
   const downloadMutation = useCancellableMutation(downloadMissingMedia, {
     onSettled: () => previewQuery.refetch(),
   });
-  return { previewQuery, downloadMutation, exportMutation, shareMutation };
+  return {
+    archive,
+    previewQuery,
+    downloadMutation,
+    exportMutation,
+    nextPartMutation,
+    shareMutation,
+  };
 }
 
 export function useSaveExport() {

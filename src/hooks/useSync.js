@@ -3,6 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { previewDisconnection } from '../services/disconnection.js';
+import { updateBackgroundSchedule } from '../services/sync/background.js';
 import { getSyncEngine } from '../services/sync/engine.js';
 import {
   enableSync,
@@ -17,12 +18,13 @@ import { startAutomaticSync } from '../services/sync/triggers.js';
 import { showDialog } from '../store/dialog.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { awaitWithTimeout } from '../utils/cancellation.js';
-import { getErrorMessage } from '../utils/errors.js';
+import { getErrorMessage, runInBackground } from '../utils/errors.js';
 import { addDisconnectionWarnings } from '../utils/syncFormatters.js';
 import { useAccount } from './useAccount.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useJournal } from './useJournal.js';
 import { useLocalQuery } from './useLocalQuery.js';
+import { useMutationAfterDownload } from './useMutationAfterDownload.js';
 import { useServiceMutation } from './useServiceMutation.js';
 import { useSetting } from './useSettings.js';
 
@@ -32,6 +34,8 @@ const REFRESH_TIMEOUT_MS = 10_000;
 export function useAutomaticSync() {
   const context = useJournal();
   useEffect(() => startAutomaticSync(context), [context]);
+  const isEnabled = useSetting('isSyncEnabled');
+  useEffect(() => runInBackground(context, updateBackgroundSchedule), [context, isEnabled]);
   useForegroundEffect(() => requestSync(context));
   useForegroundPolling(context);
 }
@@ -62,7 +66,7 @@ export function useIsSyncDisabled() {
 }
 
 export function useStopSync() {
-  return useServiceMutation(stopSync);
+  return useMutationAfterDownload(stopSync);
 }
 
 /** `pullProgress` and `uploadProgress` are 0 to 1 during a long transfer, and otherwise null. */

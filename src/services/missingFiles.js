@@ -5,8 +5,10 @@ import { awaitWithSignal } from '../utils/cancellation.js';
 import { runInBackground } from '../utils/errors.js';
 import { MAX_NAMED_MEMORY_COUNT } from '../utils/syncFormatters.js';
 import { getUserId } from './access.js';
+import { assertFreeSpace } from './media/files.js';
 import { getAccount } from './session.js';
 import { getSetting } from './settings.js';
+import { setKeepsOriginals } from './storage/eviction.js';
 import { downloadAllFiles } from './sync/downloads.js';
 import { downloadMissingFiles } from './sync/index.js';
 
@@ -14,7 +16,7 @@ import { downloadMissingFiles } from './sync/index.js';
 
 /** Returns `{ fileCount, memoryCount, sampleMemories, canDownload }`. */
 export async function summarizeMissingFiles(context) {
-  const files = await listMissingOriginals(context);
+  const files = await listServerOnlyOriginals(context);
   const memoryFiles = files.filter(({ recordId, childId }) => recordId !== childId);
   const memoryIds = [...new Set(memoryFiles.map((file) => file.recordId))];
   const sampleIds = memoryIds.slice(0, MAX_NAMED_MEMORY_COUNT);
@@ -22,34 +24,44 @@ export async function summarizeMissingFiles(context) {
     fileCount: files.length,
     memoryCount: memoryIds.length,
     sampleMemories: await selectByIds(context.database, memoryTable, sampleIds),
-    canDownload: (await getAccount(context))?.id === (await getUserId(context)),
+    canDownload: await canDownloadOriginals(context),
   };
 }
 
-/** Downloads the missing files with sync on or off. */
+export async function canDownloadOriginals(context) {
+  return (await getAccount(context))?.id === (await getUserId(context));
+}
+
+/** Downloads the missing files on any network and with sync on or off, and keeps them afterwards. */
 export async function completeDownloads(context, { signal, onProgress }) {
   const totalBytes = await sumMissingBytes(context);
+  await assertFreeSpace(context, totalBytes);
+  await setKeepsOriginals(context, true);
   const reportProgress = async () =>
     onProgress(Math.max(0, 1 - (await sumMissingBytes(context)) / totalBytes));
   const removeListener = context.database.addChangeListener(() =>
     runInBackground(context, reportProgress),
   );
   try {
-    // With sync on, the engine's task owns the staging directory. With sync off, it does not run.
-    if (await getSetting(context, 'isSyncEnabled')) {
-      await awaitWithSignal(downloadMissingFiles(context), signal);
-    } else {
-      await downloadAllFiles(context, signal);
-    }
+    // The engine's task goes first, or both would fetch the files that it may download.
+    await awaitWithSignal(downloadMissingFiles(context), signal);
+    await downloadAllFiles(context, signal);
   } finally {
     removeListener();
   }
 }
 
 async function sumMissingBytes(context) {
-  return (await listMissingOriginals(context)).reduce((sum, file) => sum + file.bytes, 0);
+  return (await listServerOnlyOriginals(context)).reduce((sum, file) => sum + file.bytes, 0);
 }
 
-async function listMissingOriginals(context) {
+/** Leaves out the originals that the server has reported missing too. */
+export async function listServerOnlyOriginals(context) {
+  const serverMissingKeys = new Set(await getSetting(context, 'serverMissingKeys'));
+  const files = await listMissingOriginals(context);
+  return files.filter(({ remoteKey }) => !serverMissingKeys.has(remoteKey));
+}
+
+export async function listMissingOriginals(context) {
   return selectMissingOriginals(context.database, await getUserId(context));
 }

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createFakeArchiver } from './archiver.js';
+import { createFakeBackgroundTask } from './backgroundTask.js';
 import { createFakeBilling } from './billing.js';
 import { createFakeClock } from './clock.js';
 import { createFakeCrypto } from './crypto.js';
@@ -43,6 +44,7 @@ export function createFakeAdapters({
 
   return {
     archiver: createFakeArchiver(disk),
+    backgroundTask: createFakeBackgroundTask(),
     billing: createFakeBilling({ plan, clock }),
     clock,
     crypto: createFakeCrypto(),

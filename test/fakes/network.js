@@ -10,9 +10,11 @@ const MAX_REQUESTS_PER_HOST = 5;
  */
 export function createFakeNetwork({ apiUrl, isOnline: isInitiallyOnline }) {
   const listeners = new Set();
+  const meteredListeners = new Set();
   const requests = [];
   let interceptors = [];
   let isOnline = isInitiallyOnline;
+  let isMetered = false;
 
   async function executeRequest(url, options) {
     const request = { method: 'GET', ...options, url, path: new URL(url).pathname };
@@ -45,6 +47,13 @@ export function createFakeNetwork({ apiUrl, isOnline: isInitiallyOnline }) {
         listeners.delete(listener);
       };
     },
+    isMetered: () => isMetered,
+    addMeteredListener(listener) {
+      meteredListeners.add(listener);
+      return () => {
+        meteredListeners.delete(listener);
+      };
+    },
 
     // expo-file-system has its own OkHttp client, so downloads have their own queue.
     sendDownloadRequest: createHttpClient(executeRequest),
@@ -52,6 +61,10 @@ export function createFakeNetwork({ apiUrl, isOnline: isInitiallyOnline }) {
     setOnline(value) {
       isOnline = value;
       for (const listener of listeners) listener(value);
+    },
+    setMetered(value) {
+      isMetered = value;
+      for (const listener of meteredListeners) listener(value);
     },
     interceptRequests,
     clearInterceptors() {

@@ -4,7 +4,7 @@ import {
   sharedPushSchema,
 } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';
-import { listRemainingQuotas } from '../services/quota.js';
+import { getAccountUsage, listRemainingQuotas } from '../services/quota.js';
 import { pushChanges } from '../services/sync/push.js';
 import { getSyncStatus } from '../services/sync/status.js';
 import { parseInput } from '../utils/parseInput.js';
@@ -20,6 +20,7 @@ export async function registerSyncRoutes(server) {
   server.get('/sync/status', ({ accountId }) => getSyncStatus(context, accountId));
 
   server.get('/sync/quota', ({ accountId }) => ({
+    ...getAccountUsage(context, accountId),
     partitions: listRemainingQuotas(context, accountId),
   }));
 

@@ -19,6 +19,10 @@ export function getRemainingQuota({ database, config }, access) {
   return Math.max(0, config.storageQuotaBytes - getUsedBytes(database, ownerId));
 }
 
+export function getAccountUsage({ database, config }, accountId) {
+  return { usedBytes: getUsedBytes(database, accountId), quotaBytes: config.storageQuotaBytes };
+}
+
 /** Lists each partition that the account can add to. The private one has no child. */
 export function listRemainingQuotas(context, accountId) {
   const { database } = context;

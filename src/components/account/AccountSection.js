@@ -6,6 +6,7 @@ import { useEnableSync, useStopSync } from '../../hooks/useSync.js';
 import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
 import SwitchRow from '../common/SwitchRow.js';
+import DownloadProgress from './DownloadProgress.js';
 import SyncStatusRow from './SyncStatusRow.js';
 
 export default function AccountSection() {
@@ -29,6 +30,7 @@ export default function AccountSection() {
         value={isEnabled}
         onChange={toggleSync}
       />
+      <DownloadProgress mutation={stopMutation} />
       {isEnabled && account && <SyncStatusRow />}
       <ListRow
         icon="person-outline"

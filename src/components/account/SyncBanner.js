@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useUnacknowledgedLostFileCount } from '../../hooks/useStorage.js';
 import { useRetrySync, useSyncStatus } from '../../hooks/useSync.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { describeSyncProgress } from '../../utils/syncFormatters.js';
@@ -8,6 +9,8 @@ import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Notice from '../common/Notice.js';
 import ProgressBar from '../common/ProgressBar.js';
+import LostFilesNotice from '../storage/LostFilesNotice.js';
+import WaitingVideoNotice from '../storage/WaitingVideoNotice.js';
 
 /** Shows a transfer's progress, or what stops the sync and how to continue. */
 export default function SyncBanner() {
@@ -15,6 +18,7 @@ export default function SyncBanner() {
   const account = useAccount();
   const status = useSyncStatus();
   const retryMutation = useRetrySync();
+  const lostFileCount = useUnacknowledgedLostFileCount();
   if (!status.isEnabled) return null;
 
   if (account === null) {
@@ -31,8 +35,10 @@ export default function SyncBanner() {
     return <Notice icon="cloud-offline-outline" color="danger" message={message} action={action} />;
   }
 
+  if (lostFileCount > 0) return <LostFilesNotice fileCount={lostFileCount} />;
+
   const transfer = describeSyncProgress(t, status);
-  if (!transfer) return null;
+  if (!transfer) return <WaitingVideoNotice />;
   const { label, progress } = transfer;
   return (
     <Card isPadded>

@@ -1,5 +1,6 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { useTranslation } from 'react-i18next';
+import { useHasWaitingDownloads, useWaitingVideoCount } from '../../hooks/useMeteredNetwork.js';
 import { useRetrySync, useSyncStatus } from '../../hooks/useSync.js';
 import { useToday } from '../../hooks/useToday.js';
 import { describeSyncProgress } from '../../utils/syncFormatters.js';
@@ -11,11 +12,13 @@ export default function SyncStatusRow() {
   const { t } = useTranslation();
   const today = useToday();
   const status = useSyncStatus();
+  const waitingVideoCount = useWaitingVideoCount();
+  const hasWaitingDownloads = useHasWaitingDownloads();
   const retryMutation = useRetrySync();
 
   return (
     <ListRow
-      {...describeStatus(t, status)}
+      {...describeStatus(t, { ...status, waitingVideoCount, hasWaitingDownloads })}
       subtitle={formatLastSync(t, status.lastSyncedAt, today)}
       trailing={<Icon name="refresh-outline" color="textMuted" />}
       onPress={retryMutation.mutate}
@@ -35,6 +38,7 @@ function describeStatus(t, status) {
     const title = runError ? t('sync.failed') : t('sync.rejected', { count: status.failedCount });
     return { icon: 'alert-circle-outline', color: 'warning', title };
   }
+  if (status.waitingVideoCount > 0) return { icon: 'wifi-outline', title: t('metered.waiting') };
   if (status.pendingCount > 0) {
     return { icon: 'time-outline', title: t('sync.waiting', { count: status.pendingCount }) };
   }
@@ -42,6 +46,7 @@ function describeStatus(t, status) {
   if (downloadError) {
     return { icon: 'cloud-download-outline', color: 'warning', title: t('sync.downloadFailed') };
   }
+  if (status.hasWaitingDownloads) return { icon: 'wifi-outline', title: t('metered.downloads') };
   return { icon: 'checkmark-circle-outline', color: 'success', title: t('sync.upToDate') };
 }
 

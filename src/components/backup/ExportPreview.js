@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
+import { formatSize } from '../../utils/formatSize.js';
 import Notice from '../common/Notice.js';
 import RowContent from '../common/RowContent.js';
 import ContentsCard from './ContentsCard.js';
@@ -9,7 +10,7 @@ import MissingMediaCard from './MissingMediaCard.js';
 export default function ExportPreview({ preview, onDownload }) {
   const { t } = useTranslation();
   const account = useAccount();
-  const { childNames, estimatedBytes, incompleteRecords } = preview;
+  const { childNames, estimatedBytes, downloadBytes, parts, incompleteRecords } = preview;
   if (childNames.length === 0) return <Notice message={t('export.empty')} />;
 
   return (
@@ -22,17 +23,17 @@ export default function ExportPreview({ preview, onDownload }) {
       <ContentsCard title={t('export.contents')} contents={preview}>
         <RowContent
           icon="document-outline"
-          title={formatSize(t, estimatedBytes)}
-          subtitle={t('export.sizeHint')}
+          title={t('export.size', { size: formatSize(t, estimatedBytes) })}
+          subtitle={t(parts.length > 1 ? 'export.partsHint' : 'export.sizeHint')}
         />
+        {downloadBytes > 0 && (
+          <RowContent
+            icon="cloud-download-outline"
+            title={t('export.downloadSize', { size: formatSize(t, downloadBytes) })}
+            subtitle={t('export.downloadHint')}
+          />
+        )}
       </ContentsCard>
     </>
   );
-}
-
-function formatSize(t, bytes) {
-  const megabytes = Math.ceil(bytes / 1e6);
-  return megabytes < 1000
-    ? t('export.megabytes', { size: megabytes })
-    : t('export.gigabytes', { size: Math.ceil(megabytes / 100) / 10 });
 }

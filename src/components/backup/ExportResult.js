@@ -8,23 +8,31 @@ import { SPACING } from '../../utils/theme.js';
 import Button from '../common/Button.js';
 import FooterBar from '../common/FooterBar.js';
 import MessageView from '../common/MessageView.js';
+import Notice from '../common/Notice.js';
 import ScrollScreen from '../common/ScrollScreen.js';
 import RecoveryCodeCard from '../letters/RecoveryCodeCard.js';
 
-export default function ExportResult({ archive, onShare }) {
+export default function ExportResult({ archive, onShare, onContinue }) {
   const { t } = useTranslation();
   const confirmMutation = useConfirmBackupSaved();
   const saveMutation = useSaveExport();
   const { canSaveToDirectory } = useDirectorySaving();
-  const { format, isBackup } = archive;
+  const { format, isBackup, partNumber, partCount } = archive;
+  const isLastPart = partNumber === partCount;
+
+  function getFooterAction() {
+    if (!isLastPart) return { label: t('export.confirmPartSaved'), onPress: onContinue };
+    if (!isBackup) return { label: t('common.done'), onPress: navigateBack };
+    return {
+      label: t(partCount > 1 ? 'export.confirmAllSaved' : 'export.confirmSaved'),
+      onPress: () => confirmMutation.mutate(archive),
+    };
+  }
 
   const footer = (
     <FooterBar>
-      <Button
-        label={t(isBackup ? 'export.confirmSaved' : 'common.done')}
-        disabled={saveMutation.isPending}
-        onPress={isBackup ? () => confirmMutation.mutate(archive) : navigateBack}
-      />
+      {!isLastPart && <Notice message={t('export.nextPartHint')} />}
+      <Button {...getFooterAction()} disabled={saveMutation.isPending} />
     </FooterBar>
   );
 
@@ -33,7 +41,7 @@ export default function ExportResult({ archive, onShare }) {
       <MessageView
         icon="checkmark"
         color="success"
-        title={t('export.ready')}
+        title={t(partCount > 1 ? 'export.partReady' : 'export.ready', { partNumber, partCount })}
         message={t('export.readyHint', { context: format })}
       >
         <View style={styles.actions}>
@@ -55,7 +63,7 @@ export default function ExportResult({ archive, onShare }) {
           />
         </View>
       </MessageView>
-      {format === 'json' && <RecoveryCodeCard />}
+      {isLastPart && format === 'json' && <RecoveryCodeCard />}
     </ScrollScreen>
   );
 }

@@ -12,6 +12,7 @@ import BadgeRow from '../common/BadgeRow.js';
 import Card from '../common/Card.js';
 import MediaCollage from '../media/MediaCollage.js';
 import VoicePlayer from '../media/VoicePlayer.js';
+import WaitingVideoNotice from '../storage/WaitingVideoNotice.js';
 import QuoteBlock from './QuoteBlock.js';
 
 function MemoryCard({ memory, birthDate }) {
@@ -47,11 +48,14 @@ function MemoryCard({ memory, birthDate }) {
           <BadgeRow badges={badges} />
         </View>
       </AppPressable>
-      {/* Outside the pressable, where a screen reader can reach the play button. */}
+      {/* Outside the pressable, where a screen reader can reach the buttons. */}
       {recording && (
-        <View style={styles.player}>
+        <View style={styles.control}>
           <VoicePlayer key={recording.id} item={recording} />
         </View>
+      )}
+      {memory.syncState === 'pending' && (
+        <WaitingVideoNotice recordId={memory.id} style={styles.control} />
       )}
     </Card>
   );
@@ -61,5 +65,5 @@ export default memo(MemoryCard);
 
 const styles = StyleSheet.create({
   text: { gap: SPACING.xs, padding: SPACING.lg },
-  player: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  control: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -18,6 +18,11 @@ export default function JournalSection() {
         />
       )}
       <ListRow
+        icon="pie-chart-outline"
+        title={t('storage.title')}
+        onPress={() => router.navigate('/storage')}
+      />
+      <ListRow
         icon="trash-bin-outline"
         title={t('settings.recentlyDeleted')}
         onPress={() => router.navigate('/recently-deleted')}

@@ -13,6 +13,7 @@ import checksums from './010-checksums.js';
 import severalOwners from './011-several-owners.js';
 import captureHash from './012-capture-hash.js';
 import startupChecks from './013-startup-checks.js';
+import storage from './014-storage.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -29,6 +30,7 @@ const MIGRATIONS = [
   severalOwners,
   captureHash,
   startupChecks,
+  storage,
 ];
 
 export async function applyMigrations(connection) {

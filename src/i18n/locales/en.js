@@ -15,6 +15,7 @@ import privacy from './en/privacy.js';
 import recaps from './en/recaps.js';
 import recentlyDeleted from './en/recentlyDeleted.js';
 import settings from './en/settings.js';
+import storage from './en/storage.js';
 import terms from './en/terms.js';
 import timeline from './en/timeline.js';
 import yearbooks from './en/yearbooks.js';
@@ -37,6 +38,7 @@ export default [
   recaps,
   recentlyDeleted,
   settings,
+  storage,
   terms,
   timeline,
   yearbooks,

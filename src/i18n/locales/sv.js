@@ -15,6 +15,7 @@ import privacy from './sv/privacy.js';
 import recaps from './sv/recaps.js';
 import recentlyDeleted from './sv/recentlyDeleted.js';
 import settings from './sv/settings.js';
+import storage from './sv/storage.js';
 import terms from './sv/terms.js';
 import timeline from './sv/timeline.js';
 import yearbooks from './sv/yearbooks.js';
@@ -37,6 +38,7 @@ export default [
   recaps,
   recentlyDeleted,
   settings,
+  storage,
   terms,
   timeline,
   yearbooks,

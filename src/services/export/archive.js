@@ -4,6 +4,7 @@ import { sumValues } from '../../utils/collections.js';
 import { createSubtask, runSteps, trackFileWrite } from '../../utils/progress.js';
 import { writeWebsite } from './html/website.js';
 import { writeManifest } from './manifest.js';
+import { downloadServerFile } from './serverFiles.js';
 
 /** Relative to the cache directory. */
 export const EXPORT_DIRECTORY = 'export';
@@ -44,8 +45,15 @@ async function stageFiles(context, { format, exportedAt, records, fileCopies }, 
     createSubtask(task, 0, 0.2),
   );
   const documentBytes = await getDirectorySize(files, files.getCacheUri(STAGING_DIRECTORY));
-  await runSteps(fileCopies, createSubtask(task, 0.2, 1), ({ sourceUri, targetPath }) =>
-    files.copyFile(sourceUri, files.getCacheUri(`${STAGING_DIRECTORY}/${targetPath}`)),
+  await runSteps(
+    fileCopies,
+    createSubtask(task, 0.2, 1),
+    ({ sourceUri, serverFile, targetPath }) => {
+      const targetUri = files.getCacheUri(`${STAGING_DIRECTORY}/${targetPath}`);
+      return serverFile
+        ? downloadServerFile(context, serverFile, targetUri, task.signal)
+        : files.copyFile(sourceUri, targetUri);
+    },
   );
   return documentBytes + sumValues(fileCopies.map((copy) => copy.bytes));
 }

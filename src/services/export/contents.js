@@ -6,18 +6,22 @@ import { selectDamagedPaths } from '../../database/storedFiles.js';
 import { sumValues } from '../../utils/collections.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { getOriginalFile, getThumbnailFile, verifyStoredFile } from '../media/verification.js';
+import { planParts } from './parts.js';
 import { collectRecords } from './records.js';
+import { findServerFiles } from './serverFiles.js';
 
 // An upper estimate of the JSON or HTML around the text of one memory.
 const RECORD_OVERHEAD_BYTES = 2048;
 
 /**
- * Returns `{ records, fileCopies, estimatedBytes }`. Each media item of `records` gets `file` and
- * `thumbnailFile`: its paths in the archive, or null for a file that is missing or damaged.
- * `options` is `{ format, includesPrivate, includesLetters, childId }`.
+ * Returns `{ records, fileCopies, estimatedBytes, serverError }`. Each media item of `records` gets
+ * `file` and `thumbnailFile`: its paths in the archive, or null for a file that is missing or damaged.
+ * `options` is `{ format, includesPrivate, includesLetters, childId, memoryIds }`.
  */
 export async function collectContents(context, options, task) {
   const records = await collectRecords(context, options);
+  const memoryIds = new Set(options.memoryIds);
+  records.memories = records.memories.filter(({ id }) => memoryIds.has(id));
   await runSteps(listMediaItems(records), createSubtask(task, 0, 0.9), async (item) => {
     const checksum = await verifyStoredFile(context, getOriginalFile(item));
     const thumbnailChecksum = await verifyStoredFile(context, getThumbnailFile(item));
@@ -30,36 +34,55 @@ export async function collectContents(context, options, task) {
 /** Reads only the size of each file, and omits those that are known to be damaged. */
 async function planFileCopies(context, records, task) {
   const damagedPaths = await selectDamagedPaths(context.database);
+  const items = listMediaItems(records);
+  const { serverFiles, serverError } = await findServerFiles(context, items, task?.signal);
   const fileCopies = [];
 
-  async function addFile(sourcePath, targetPath) {
-    const sourceUri = sourcePath && context.files.getDocumentUri(sourcePath);
-    const bytes = sourceUri && (await context.files.getFileSize(sourceUri));
-    if (!bytes || damagedPaths.has(sourcePath)) return null;
-    fileCopies.push({ sourceUri, targetPath, bytes });
+  async function findSource({ path, remoteKey }) {
+    const serverFile = serverFiles.get(remoteKey);
+    if (serverFile) return { serverFile, bytes: serverFile.bytes };
+    if (!path || damagedPaths.has(path)) return null;
+    const sourceUri = context.files.getDocumentUri(path);
+    return { sourceUri, bytes: await context.files.getFileSize(sourceUri) };
+  }
+
+  async function addFile(record, file, targetPath) {
+    const source = await findSource(file);
+    if (!source?.bytes) return null;
+    fileCopies.push({ ...source, recordId: record.id, targetPath });
     return targetPath;
   }
 
   await runSteps(listMediaRecords(records), task, async (record) => {
     for (const item of record.media) {
       const paths = getArchivePaths(record, item);
-      item.file = await addFile(item.localPath, paths.file);
-      item.thumbnailFile = await addFile(item.thumbnailPath, paths.thumbnailFile);
+      item.file = await addFile(record, getOriginalFile(item), paths.file);
+      item.thumbnailFile = await addFile(record, getThumbnailFile(item), paths.thumbnailFile);
     }
   });
+  return { records, fileCopies, serverError, ...estimateSizes(records, fileCopies) };
+}
 
-  const sizes = [
-    ...fileCopies.map((copy) => copy.bytes),
-    ...records.memories.map((memory) => memory.body.length + RECORD_OVERHEAD_BYTES),
-  ];
-  return { records, fileCopies, estimatedBytes: sumValues(sizes) };
+function estimateSizes(records, fileCopies) {
+  const bytesByRecordId = new Map(
+    records.memories.map(({ id, body }) => [id, body.length + RECORD_OVERHEAD_BYTES]),
+  );
+  for (const { recordId, bytes } of fileCopies) {
+    bytesByRecordId.set(recordId, (bytesByRecordId.get(recordId) ?? 0) + bytes);
+  }
+  return { bytesByRecordId, estimatedBytes: sumValues([...bytesByRecordId.values()]) };
 }
 
 /** Returns what the export screen shows before the export starts. */
 export async function previewExport(context, options, task) {
-  const records = await collectRecords(context, options);
-  const { estimatedBytes } = await planFileCopies(context, records, task);
-  return { ...summarizeRecords(records), estimatedBytes };
+  const contents = await planFileCopies(context, await collectRecords(context, options), task);
+  const downloads = contents.fileCopies.filter((copy) => copy.serverFile);
+  return {
+    ...summarizeRecords(contents.records),
+    estimatedBytes: contents.estimatedBytes,
+    downloadBytes: sumValues(downloads.map((copy) => copy.bytes)),
+    parts: await planParts(context, contents),
+  };
 }
 
 /** `incompleteRecords` are the children and memories that lack the original of a media item. */

@@ -1,22 +1,45 @@
+import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { getRecoveryCode } from '../letters/keys.js';
 import { assertFreeSpace } from '../media/files.js';
 import { getTranslator } from '../settings.js';
 import { replaceOriginal } from '../sync/originals.js';
-import { getTimestamp, getToday } from '../time.js';
+import { runForegroundTransfer } from '../sync/transferPriority.js';
+import { getTimestamp } from '../time.js';
 import { EXPORT_DIRECTORY, writeArchive } from './archive.js';
-import { collectContents, summarizeRecords } from './contents.js';
+import { collectContents, previewExport, summarizeRecords } from './contents.js';
 import { enqueueOperation } from './operationQueue.js';
+import { SPACE_FACTOR } from './parts.js';
 
 /**
- * Writes the zip file and returns `{ format, uri, fileName, exportedAt, isBackup }`. `options` is
+ * Writes the zip file, or the first part of a journal that does not fit, and returns the archive:
+ * `{ format, uri, fileName, exportedAt, partNumber, partCount, isBackup }`. `options` is
  * `{ format, includesPrivate, includesLetters, childId, acceptedRecordIds }`. JSON ignores
- * `includesLetters`, because its letters are encrypted. A record with media that is not on this
- * device rejects with `export_incomplete` unless `acceptedRecordIds` lists it.
+ * `includesLetters`, because its letters are encrypted. A record with a file that is neither on this
+ * device nor available from the server rejects the export unless `acceptedRecordIds` lists it.
  */
 export function exportJournal(context, options, task) {
-  return enqueueOperation(context, () => createExport(context, options, task));
+  return enqueueOperation(context, async () => {
+    // All parts have this time, so a memory that is saved between two does not count as backed up.
+    const exportedAt = getTimestamp(context);
+    await deletePreviousExport(context);
+    const { parts } = await previewExport(context, options, createSubtask(task, 0, 0.02));
+    const maxPartBytes = parts.reduce(
+      (maxBytes, part) => Math.max(maxBytes, part.estimatedBytes),
+      0,
+    );
+    await assertFreeSpace(context, SPACE_FACTOR * maxPartBytes);
+    return createPart(context, { options, exportedAt, parts }, 1, createSubtask(task, 0.02, 1));
+  });
+}
+
+/** Replaces the zip file of `archive`, which the user has saved, with the next part. */
+export function exportNextPart(context, { plan, partNumber }, task) {
+  return enqueueOperation(context, async () => {
+    await deletePreviousExport(context);
+    return createPart(context, plan, partNumber + 1, task);
+  });
 }
 
 export function shareExport({ sharing }, { uri, fileName }) {
@@ -38,39 +61,43 @@ export async function downloadMissingMedia(context, incompleteRecords, task) {
   );
 }
 
-async function createExport(context, options, task) {
-  const { files } = context;
+/** The receiving app can read a shared file later, so it stays until the next one is made. */
+function deletePreviousExport({ files }) {
+  return files.deleteDirectory(files.getCacheUri(EXPORT_DIRECTORY));
+}
+
+async function createPart(context, plan, partNumber, task) {
+  const { options, exportedAt, parts } = plan;
   const { format } = options;
-  const exportedAt = getTimestamp(context);
-  // The receiving app can read a shared file later, so the previous export is deleted only now.
-  await files.deleteDirectory(files.getCacheUri(EXPORT_DIRECTORY));
+  const partCount = parts.length;
   // Wraps every letter key under the code that the user is shown, before the rows are read.
   await getRecoveryCode(context);
 
-  const contents = await collectContents(context, options, createSubtask(task, 0, 0.15));
-  assertMissingMediaAccepted(contents.records, options.acceptedRecordIds);
-  // The staged files and the zip file exist at the same time.
-  await assertFreeSpace(context, 2 * contents.estimatedBytes);
+  const partOptions = { ...options, memoryIds: parts[partNumber - 1].memoryIds };
+  const contents = await collectContents(context, partOptions, createSubtask(task, 0, 0.15));
+  assertMissingMediaAccepted(contents, options.acceptedRecordIds);
+  await assertFreeSpace(context, SPACE_FACTOR * contents.estimatedBytes);
 
   const t = await getTranslator(context);
-  const fileName = t('export.fileName', { context: format, date: getToday(context) });
-  const uri = files.getCacheUri(`${EXPORT_DIRECTORY}/${fileName}`);
-  await writeArchive(
-    context,
-    { ...contents, format, exportedAt },
-    uri,
-    createSubtask(task, 0.15, 1),
+  const fileName = t(partCount > 1 ? 'export.partFileName' : 'export.fileName', {
+    context: format,
+    date: getLocalDate(new Date(exportedAt)),
+    partNumber,
+    partCount,
+  });
+  const uri = context.files.getCacheUri(`${EXPORT_DIRECTORY}/${fileName}`);
+  // Background downloads would fetch the same files, and take the space that the part needs.
+  await runForegroundTransfer(context, () =>
+    writeArchive(context, { ...contents, format, exportedAt }, uri, createSubtask(task, 0.15, 1)),
   );
-  const isBackup = format === 'json' && contents.records.isComplete;
-  return { format, uri, fileName, exportedAt, isBackup };
+  const isBackup = format === 'json' && contents.records.isComplete && partNumber === partCount;
+  return { format, uri, fileName, exportedAt, partNumber, partCount, isBackup, plan };
 }
 
-function assertMissingMediaAccepted(records, acceptedRecordIds) {
+function assertMissingMediaAccepted({ records, serverError }, acceptedRecordIds) {
   const acceptedIds = new Set(acceptedRecordIds);
   const record = summarizeRecords(records).incompleteRecords.find(({ id }) => !acceptedIds.has(id));
   if (!record) return;
-  throw new AppError(
-    'export_incomplete',
-    `record ${record.id} lacks a file and is not in acceptedRecordIds`,
-  );
+  const message = `record ${record.id} lacks a file and is not in acceptedRecordIds`;
+  throw serverError ?? new AppError('export_incomplete', message);
 }

@@ -29,8 +29,12 @@ export function listMediaPaths(media) {
   return media.flatMap((item) => [item.localPath, item.thumbnailPath]).filter(Boolean);
 }
 
-export async function assertFreeSpace({ files }, requiredBytes) {
-  const availableBytes = (await files.getAvailableBytes()) - RESERVED_BYTES;
+export async function getUsableBytes({ files }) {
+  return (await files.getAvailableBytes()) - RESERVED_BYTES;
+}
+
+export async function assertFreeSpace(context, requiredBytes) {
+  const availableBytes = await getUsableBytes(context);
   if (requiredBytes <= availableBytes) return;
   throw new AppError(
     'disk_full',

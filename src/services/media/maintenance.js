@@ -1,4 +1,5 @@
 import { selectDamagedPaths } from '../../database/storedFiles.js';
+import { trimOriginalCache } from '../storage/eviction.js';
 import { requestDownloads } from '../sync/index.js';
 import { verifyNextFiles } from './verification.js';
 import { cleanAllVideos } from './videoCleaning.js';
@@ -8,4 +9,5 @@ export async function maintainMediaFiles(context) {
   await verifyNextFiles(context);
   if ((await selectDamagedPaths(context.database)).size > 0) requestDownloads(context);
   await cleanAllVideos(context);
+  await trimOriginalCache(context);
 }

@@ -1,5 +1,6 @@
 import { getToken } from '../session.js';
-import { downloadOriginal, fetchOriginalUrl, hasLocalOriginal } from '../sync/originals.js';
+import { openOriginal } from '../storage/eviction.js';
+import { fetchOriginalUrl, hasLocalOriginal } from '../sync/originals.js';
 
 /** A video or recording plays while it loads, and a photo is shown when it is complete. */
 export function canStream(item) {
@@ -14,5 +15,5 @@ export async function getOriginalSource(context, item, signal) {
     const headers = { Authorization: `Bearer ${await getToken(context)}` };
     return { uri, headers, isStream: true };
   }
-  return { uri: context.files.getDocumentUri(await downloadOriginal(context, item, signal)) };
+  return { uri: context.files.getDocumentUri(await openOriginal(context, item, signal)) };
 }

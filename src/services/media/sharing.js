@@ -2,7 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { getFileExtension } from '@minnebo/domain/media.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getMemory } from '../memories.js';
-import { downloadOriginal } from '../sync/originals.js';
+import { openOriginal } from '../storage/eviction.js';
 import { assertFreeSpace, getSharedCopyUri, SHARED_MEDIA_DIRECTORY } from './files.js';
 import { cleanMediaFile } from './videoCleaning.js';
 
@@ -11,7 +11,7 @@ export async function shareMediaItem(context, { memoryId, itemId }, task) {
   const { files, sharing } = context;
   const memory = await getMemory(context, memoryId);
   const item = memory.media.find(({ id }) => id === itemId);
-  const path = item && (await downloadOriginal(context, item, task?.signal));
+  const path = item && (await openOriginal(context, item, task?.signal));
   const bytes = path && (await files.getFileSize(files.getDocumentUri(path)));
   if (!bytes) throw new AppError('not_found', `itemId ${itemId} has no file`, { reason: 'media' });
 

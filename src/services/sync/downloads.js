@@ -20,10 +20,13 @@ const THUMBNAILS_PER_QUERY = 512;
 // About a screen of cards. They appear together, and the next batch follows any scrolling.
 const VISIBLE_THUMBNAILS_PER_BATCH = 8;
 
-/** Downloads the missing thumbnails first. A failed file delays no other. */
-export function downloadAllFiles(context, signal) {
+/**
+ * Downloads the missing thumbnails first. A failed file delays no other. `filterFiles(files)` returns
+ * those that may be downloaded now.
+ */
+export function downloadAllFiles(context, signal, filterFiles = (files) => files) {
   return runBackgroundTransfer(context, signal, (transferSignal) =>
-    downloadRemainingFiles(context, transferSignal),
+    downloadRemainingFiles(context, transferSignal, filterFiles),
   );
 }
 
@@ -42,15 +45,16 @@ export function downloadVisibleThumbnails(context, items, signal) {
   });
 }
 
-async function downloadRemainingFiles(context, signal) {
+async function downloadRemainingFiles(context, signal, filterFiles) {
   const { database } = context;
-  const run = { signal, skippedThumbnailKeys: [], lastError: null };
+  const run = { signal, filterFiles, skippedThumbnailKeys: [], lastError: null };
   await downloadThumbnails(context, run);
   throwIfAborted(signal);
   const originals = await selectMissingOriginals(database, await getUserId(context));
   const damagedFiles = await selectDamagedFiles(database);
-  for (const batch of splitIntoBatches([...damagedFiles, ...originals])) {
-    await downloadBatch(context, run, batch);
+  for (const batch of splitIntoBatches(await filterFiles([...damagedFiles, ...originals]))) {
+    // The network, the free space or a setting can have changed since the run started.
+    await downloadBatch(context, run, await filterFiles(batch));
     // The originals can take hours, which the thumbnail of a new memory must not wait for.
     await downloadThumbnails(context, run);
   }
@@ -60,10 +64,11 @@ async function downloadRemainingFiles(context, signal) {
 async function downloadThumbnails(context, run) {
   let thumbnails;
   do {
-    thumbnails = await selectMissingThumbnails(context.database, {
+    const missingThumbnails = await selectMissingThumbnails(context.database, {
       skippedKeys: run.skippedThumbnailKeys,
       limit: THUMBNAILS_PER_QUERY,
     });
+    thumbnails = await run.filterFiles(missingThumbnails);
     for (const batch of splitIntoBatches(thumbnails)) {
       run.skippedThumbnailKeys.push(...(await downloadBatch(context, run, batch)));
     }

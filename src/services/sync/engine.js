@@ -1,6 +1,8 @@
 import { selectUnconfirmedHidings } from '../../database/outbox.js';
 import { getAccount } from '../session.js';
 import { getSetting } from '../settings.js';
+import { filterBackgroundDownloads } from '../storage/downloadPolicy.js';
+import { trimOriginalCache } from '../storage/eviction.js';
 import { downloadAllFiles, downloadVisibleThumbnails } from './downloads.js';
 import { isInterruption } from './failures.js';
 import { deleteObsoletePartialFiles } from './fileDownload.js';
@@ -79,7 +81,9 @@ function createEngine(context) {
     }),
     downloads: createTrackedTask('downloads', async (signal) => {
       await deleteObsoletePartialFiles(context);
-      if (await isSyncEnabled(context)) await downloadAllFiles(context, signal);
+      if (!(await isSyncEnabled(context))) return;
+      if (await getSetting(context, 'evictsOriginals')) await trimOriginalCache(context, signal);
+      await downloadAllFiles(context, signal, (files) => filterBackgroundDownloads(context, files));
     }),
     thumbnails: createSerialTask(async (signal) => {
       if (await canSync(context)) await downloadVisibleThumbnails(context, visibleItems, signal);

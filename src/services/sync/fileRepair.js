@@ -4,9 +4,13 @@ import { indexById } from '../../utils/collections.js';
 import { getUserId, isRecordWritable } from '../access.js';
 import { sendApiRequest } from '../api.js';
 import { getSetting, updateSettings } from '../settings.js';
+import { isWaitingForUnmeteredNetwork } from '../storage/meteredNetwork.js';
 import { loadLocalRecords } from './localRecords.js';
 import { getPartitionId } from './partitions.js';
 import { listFiles, uploadFiles } from './uploads.js';
+
+// Equals no version of the server's, so the next run reads the list again, also if it is now empty.
+const UNFINISHED_VERSION = 'unfinished';
 
 /**
  * Uploads the files that the server's records reference and that only devices have. Returns false if
@@ -14,14 +18,24 @@ import { listFiles, uploadFiles } from './uploads.js';
  */
 export async function uploadMissingFiles(context, run, { missingFilesVersion }) {
   if (missingFilesVersion === (await getSetting(context, 'missingFilesVersion'))) return false;
-  const uploads = missingFilesVersion ? await listRepairUploads(context, run) : [];
-  if (await uploadFiles(context, run, uploads)) return true;
-  if (run.uploadErrors.size === 0) await updateSettings(context, { missingFilesVersion });
+  const { files } = missingFilesVersion
+    ? await sendApiRequest(context, { path: '/media/missing', signal: run.signal })
+    : { files: [] };
+  await updateSettings(context, {
+    missingFilesVersion: UNFINISHED_VERSION,
+    serverMissingKeys: files.map((file) => file.remoteKey),
+  });
+  const uploads = await listRepairUploads(context, files);
+  const allowedUploads = (await isWaitingForUnmeteredNetwork(context))
+    ? uploads.filter(({ contentType }) => !contentType.startsWith('video/'))
+    : uploads;
+  if (await uploadFiles(context, run, allowedUploads)) return true;
+  const isComplete = run.uploadErrors.size === 0 && allowedUploads.length === uploads.length;
+  if (isComplete) await updateSettings(context, { missingFilesVersion });
   return false;
 }
 
-async function listRepairUploads(context, { signal }) {
-  const { files } = await sendApiRequest(context, { path: '/media/missing', signal });
+async function listRepairUploads(context, files) {
   const knownFiles = files.filter((file) => file.type in RECORD_TYPES);
   const references = knownFiles.map(({ type, recordId }) => ({ type, id: recordId }));
   const childrenById = indexById(await selectChildren(context.database));

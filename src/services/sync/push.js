@@ -3,9 +3,11 @@ import { MAX_PUSH_CHANGE_COUNT } from '@minnebo/domain/requestSchemas.js';
 import { selectChildren } from '../../database/children.js';
 import { selectHidingEntries, selectNextEntries } from '../../database/outbox.js';
 import { RECORD_TABLES, saveRecords } from '../../database/records.js';
+import { selectFileSourceIds } from '../../database/unsentMedia.js';
 import { indexById } from '../../utils/collections.js';
 import { getUserId, isRecordWritable } from '../access.js';
 import { runInTransaction } from '../journal.js';
+import { listWaitingVideos } from '../storage/meteredNetwork.js';
 import { stageChanges } from './changes.js';
 import { hasTooManyFailures } from './failures.js';
 import { loadLocalRecords } from './localRecords.js';
@@ -19,7 +21,19 @@ export function pushHidings(context, run) {
 
 /** Returns false if there was nothing to send. */
 export function pushNextRecords(context, run) {
-  return pushEntries(context, run, selectNextEntries);
+  return pushEntries(context, run, async (database, { skippedIds, limit }) => {
+    const deferredIds = await listDeferredIds({ ...context, database });
+    return selectNextEntries(database, { skippedIds: [...skippedIds, ...deferredIds], limit });
+  });
+}
+
+/** These records wait for an unmetered network, or for a copy that takes over one of their files. */
+async function listDeferredIds(context) {
+  const videos = await listWaitingVideos(context);
+  return [
+    ...videos.map((video) => video.recordId),
+    ...(await selectFileSourceIds(context.database)),
+  ];
 }
 
 /** Pushes the selected records whose files the server has, and then uploads files for the others. */

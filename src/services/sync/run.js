@@ -1,11 +1,13 @@
 import { QUEUED_HIDINGS, selectOutboxSummary, sumUploadBytes } from '../../database/outbox.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
+import { sumValues } from '../../utils/collections.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { sendApiRequest } from '../api.js';
 import { applyRemoteFirstInvites } from '../family/earlierMemories.js';
 import { runInTransaction } from '../journal.js';
 import { deleteReleasedFiles } from '../media/files.js';
 import { updateSettings } from '../settings.js';
+import { listWaitingVideos } from '../storage/meteredNetwork.js';
 import { getTimestamp } from '../time.js';
 import { isInterruption, recordFailure } from './failures.js';
 import { uploadMissingFiles } from './fileRepair.js';
@@ -25,7 +27,8 @@ const MIN_PROGRESS_BYTES = 8 * 1024 ** 2;
  * each from 0 to 1.
  */
 export async function syncRecords(context, { signal, onPull, onStateChange }) {
-  const uploadBytes = await sumUploadBytes(context.database);
+  const waitingBytes = sumValues((await listWaitingVideos(context)).map((video) => video.bytes));
+  const uploadBytes = (await sumUploadBytes(context.database)) - waitingBytes;
   let sentBytes = 0;
   const run = {
     ...createRun(signal),

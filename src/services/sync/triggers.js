@@ -3,10 +3,16 @@ import { getSyncEngine, isBackingOff } from './engine.js';
 import { calculateRetryDelay } from './failures.js';
 import { requestDownloads, requestSync, requestVisibleThumbnails } from './index.js';
 
-const TRIGGER_SETTINGS = ['account', 'isSyncEnabled'];
+const TRIGGER_SETTINGS = [
+  'account',
+  'isSyncEnabled',
+  'allowsMeteredTransfers',
+  'approvedVideoKeys',
+  'evictsOriginals',
+];
 
 /**
- * Syncs after a write or a sign-in, when the network returns, and with backoff after a failure.
+ * Syncs after a write or a sign-in, when the network changes, and with backoff after a failure.
  * Returns the function that stops it.
  */
 export function startAutomaticSync(context) {
@@ -37,6 +43,7 @@ export function startAutomaticSync(context) {
     context.database.addChangeListener(handleCommit),
     context.network.addOnlineListener(() => requestSync(context)),
     context.network.addOnlineListener(() => requestVisibleThumbnails(context)),
+    context.network.addMeteredListener(() => requestSync(context)),
     engine.addActivityListener(scheduleRetry),
   ];
   return () => {

@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { runSteps } from '../../utils/progress.js';
-import { downloadOriginal } from '../sync/originals.js';
+import { openOriginal } from '../storage/eviction.js';
 import { MIN_DPI, POINTS_PER_INCH, sumAreas } from './photoLayout.js';
 
 const MAX_DPI = 300;
@@ -38,7 +38,7 @@ export async function encodeImages(context, t, { frames, stagingDirectory }, tas
 
 async function encodeImage(context, t, { photo, width, height }, { dpi, signal }) {
   const { files, mediaProcessor } = context;
-  const localPath = await downloadOriginal(context, photo, signal).catch((error) =>
+  const localPath = await openOriginal(context, photo, signal).catch((error) =>
     rethrowPhotoError(t, photo, 'notDownloaded', error),
   );
   // The short side is rounded up first, so that rounding takes neither side below `dpi`.

@@ -4,6 +4,8 @@ import { createFakeAdapters } from '../../fakes/index.js';
 import { createFakeReactAdapters } from '../../fakes/reactAdapters.js';
 import { registerCleanup } from '../../support/cleanup.js';
 
+jest.mock('expo-background-task', () => ({}));
+jest.mock('expo-task-manager', () => ({}));
 jest.mock('expo-video', () => ({}));
 
 function listMemberNames(adapters) {

@@ -2,8 +2,8 @@ import './nativeMocks/install.js';
 import { DeviceEventEmitter } from 'react-native';
 import { createNetwork } from '../../../src/adapters/network.js';
 
-function emitConnection(isConnected, type = 'wifi') {
-  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type, isConnected });
+function emitConnection(isConnected, type = 'wifi', details = null) {
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type, isConnected, details });
 }
 
 beforeEach(() => {
@@ -63,4 +63,28 @@ test('sendRequest calls fetch', async () => {
   await createNetwork().sendRequest('https://example.test/reports', { method: 'POST' });
 
   expect(fetch).toHaveBeenCalledWith('https://example.test/reports', { method: 'POST' });
+});
+
+test.each([
+  [{ isConnectionExpensive: true }, true],
+  [{ isConnectionExpensive: false }, false],
+  [null, true],
+])('the details %j make isMetered return %p', (details, expected) => {
+  const network = createNetwork();
+
+  emitConnection(true, 'wifi', details);
+
+  expect(network.isMetered()).toBe(expected);
+});
+
+test('a metered listener is called only when the cost changes', () => {
+  const listener = jest.fn();
+  const network = createNetwork();
+  emitConnection(true, 'cellular', { isConnectionExpensive: true });
+  network.addMeteredListener(listener);
+
+  emitConnection(true, 'wifi', { isConnectionExpensive: true });
+  emitConnection(true, 'wifi', { isConnectionExpensive: false });
+
+  expect(listener.mock.calls).toEqual([[false]]);
 });

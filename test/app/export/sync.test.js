@@ -1,7 +1,5 @@
 import { updateDisplayName } from '../../../src/services/account.js';
 import { deleteChild } from '../../../src/services/childDeletion.js';
-import { previewExport } from '../../../src/services/export/contents.js';
-import { downloadMissingMedia } from '../../../src/services/export/exportJournal.js';
 import { refreshMembers } from '../../../src/services/family/members.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { getSyncEngine } from '../../../src/services/sync/engine.js';
@@ -15,6 +13,7 @@ import {
 import { createDevice } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 import { addLetter } from '../../support/letters.js';
+import { countMediaFiles } from '../../support/storage.js';
 import { joinFamily, signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   editMemory,
@@ -254,14 +253,12 @@ test('a member’s phone skips the owner’s backup of the same child', async ()
   expect(await listTitles(relative)).toEqual(['By the owner']);
 });
 
-test('downloads the originals that an export would lack', async () => {
+test('exports the original and the thumbnail that a new phone has not downloaded', async () => {
   const newPhone = await createDevice({ server });
   await signInDevice(newPhone, server, OWNER_EMAIL);
   await getSyncEngine(newPhone.context).records.requestRun();
-  const { incompleteRecords } = await previewExport(newPhone.context, HTML_OPTIONS);
 
-  await downloadMissingMedia(newPhone.context, incompleteRecords);
+  const archiveUri = await exportArchive(newPhone);
 
-  expect(incompleteRecords).toHaveLength(1);
-  expect((await previewExport(newPhone.context, HTML_OPTIONS)).incompleteRecords).toEqual([]);
+  expect(await countMediaFiles(await restoreOnNewPhone(archiveUri))).toBe(2);
 });

@@ -86,7 +86,7 @@ export default {
     summary_other: '{{count}} photos, videos or recordings are not on this phone yet.',
     memories: 'This affects {{names}}.',
     disconnection:
-      'Only the account that the journal was synced with can download what is missing.',
+      'To download what is missing, sign in with the account that the journal was synced with, and open Storage in Settings.',
     offerTitle: 'Download what is missing first?',
     download: 'Download first',
     skip: 'Continue without',

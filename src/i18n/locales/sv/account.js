@@ -86,7 +86,8 @@ export default {
     summary_one: '{{count}} foto, video eller inspelning finns inte på telefonen än.',
     summary_other: '{{count}} foton, videor eller inspelningar finns inte på telefonen än.',
     memories: 'Det gäller {{names}}.',
-    disconnection: 'Det som saknas går bara att hämta med kontot som dagboken har synkats med.',
+    disconnection:
+      'För att hämta det som saknas loggar du in med kontot som dagboken har synkats med och öppnar Lagring i Inställningar.',
     offerTitle: 'Vill du hämta det som saknas först?',
     download: 'Hämta först',
     skip: 'Fortsätt utan',

@@ -59,7 +59,8 @@ function createRecapsPage(t, { child, memories, recaps }) {
   const memoriesById = indexById(memories);
   const items = recaps.map((recap) => ({ ...recap, date: recap.end }));
   return createCollectionPage(t, 'recaps', items, (recap) => {
-    const thumbnails = listThumbnails(recap.memoryIds.map((id) => memoriesById.get(id)));
+    // A part of an export holds only some of the memories.
+    const thumbnails = listThumbnails(recap.memoryIds.flatMap((id) => memoriesById.get(id) ?? []));
     return renderStoryCard({
       badge: t(`recaps.periods.${recap.period}`),
       title: formatRecapTitle(t, child, recap),

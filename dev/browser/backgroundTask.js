@@ -1,0 +1,6 @@
+// A closed tab runs nothing.
+export const backgroundTask = {
+  defineTask() {},
+  async scheduleTask() {},
+  async unscheduleTask() {},
+};

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../common/Button.js';
+import FooterBar from '../common/FooterBar.js';
+import MessageView from '../common/MessageView.js';
+import ProgressPanel from '../common/ProgressPanel.js';
+import ScrollScreen from '../common/ScrollScreen.js';
+
+/** The part after `savedArchive`, while `mutation` makes it and after a failure or a cancellation. */
+export default function ExportNextPart({ savedArchive, mutation }) {
+  const { t } = useTranslation();
+  const { partNumber, partCount } = savedArchive;
+
+  const footer = (
+    <FooterBar>
+      {mutation.isPending ? (
+        <ProgressPanel label={t('export.running')} mutation={mutation} />
+      ) : (
+        <Button label={t('export.resume')} onPress={() => mutation.mutate(savedArchive)} />
+      )}
+    </FooterBar>
+  );
+
+  return (
+    <ScrollScreen title={t('export.title')} footer={footer}>
+      <MessageView
+        icon="documents-outline"
+        title={t('export.part', { partNumber: partNumber + 1, partCount })}
+        message={t('export.unfinishedHint')}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountUsage } from '../../hooks/useStorage.js';
+import { getErrorMessage } from '../../utils/errors.js';
+import { formatSize } from '../../utils/formatSize.js';
+import { SPACING } from '../../utils/theme.js';
+import Icon from '../common/Icon.js';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+import ProgressBar from '../common/ProgressBar.js';
+import RowContent from '../common/RowContent.js';
+
+export default function AccountUsageSection({ serverOnlyBytes, disabled, onDownload }) {
+  const { t } = useTranslation();
+
+  return (
+    <ListSection title={t('storage.account')}>
+      <QuotaRow />
+      {serverOnlyBytes > 0 && (
+        <ListRow
+          icon="cloud-download-outline"
+          title={t('storage.download')}
+          subtitle={t('storage.downloadHint', { size: formatSize(t, serverOnlyBytes) })}
+          disabled={disabled}
+          onPress={onDownload}
+        />
+      )}
+    </ListSection>
+  );
+}
+
+function QuotaRow() {
+  const { t } = useTranslation();
+  const { data: usage, error, refetch } = useAccountUsage();
+  if (error) {
+    return (
+      <ListRow
+        icon="cloud-offline-outline"
+        color="warning"
+        title={t('common.retry')}
+        subtitle={getErrorMessage(t, error)}
+        trailing={<Icon name="refresh-outline" color="textMuted" />}
+        onPress={refetch}
+      />
+    );
+  }
+  if (!usage) return <RowContent icon="cloud-outline" title={t('storage.accountLoading')} />;
+
+  const { usedBytes, quotaBytes } = usage;
+  const label = t('storage.accountUsage', {
+    used: formatSize(t, usedBytes),
+    quota: formatSize(t, quotaBytes),
+  });
+  return (
+    <>
+      <RowContent icon="cloud-outline" title={label} />
+      <View style={styles.bar}>
+        <ProgressBar label={label} progress={usedBytes / quotaBytes} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

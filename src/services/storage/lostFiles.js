@@ -1,0 +1,35 @@
+import { RECORD_TABLES } from '../../database/records.js';
+import { selectByIds } from '../../database/table.js';
+import { listMissingOriginals } from '../missingFiles.js';
+import { getSetting, updateSettings } from '../settings.js';
+
+// An original is lost if neither this device nor the server has it, as after restoring a server
+// backup that is older than an eviction. Its reference stays, so that another device or an export
+// can supply it.
+
+/** Returns the user's own memories and children that have a lost original. */
+export async function listRecordsWithLostFiles(context) {
+  const recordIds = (await listLostOriginals(context)).map((file) => file.recordId);
+  const rowLists = await Promise.all(
+    Object.values(RECORD_TABLES).map((table) => selectByIds(context.database, table, recordIds)),
+  );
+  return rowLists.flat();
+}
+
+export async function countUnacknowledgedLostFiles(context) {
+  const acknowledgedKeys = new Set(await getSetting(context, 'acknowledgedLostKeys'));
+  const files = await listLostOriginals(context);
+  return files.filter(({ remoteKey }) => !acknowledgedKeys.has(remoteKey)).length;
+}
+
+export async function acknowledgeLostFiles(context) {
+  const acknowledgedLostKeys = await getSetting(context, 'serverMissingKeys');
+  await updateSettings(context, { acknowledgedLostKeys });
+}
+
+async function listLostOriginals(context) {
+  const serverMissingKeys = new Set(await getSetting(context, 'serverMissingKeys'));
+  if (serverMissingKeys.size === 0) return [];
+  const files = await listMissingOriginals(context);
+  return files.filter(({ remoteKey }) => serverMissingKeys.has(remoteKey));
+}
