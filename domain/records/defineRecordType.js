@@ -40,6 +40,8 @@ const DEFAULT_RULES = {
 const DEFAULT_EXPORT_RULES = {
   /** An export with an earlier `formatVersion` lacks the collection. */
   firstFormatVersion: 1,
+  /** True for a record that the app shows as deleted. The restore preview does not count it. */
+  isDeleted: (record) => Boolean(record.deletedAt),
   /** Applies a backup's newer `restored` version. Returns `{ record, conflictCopy }`. */
   mergeNewerVersion: ({ stored, restored }) => ({ record: { ...stored, ...restored } }),
 };

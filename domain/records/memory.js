@@ -80,7 +80,7 @@ export default defineRecordType({
         isPrivate: stored.isPrivate || restored.isPrivate,
         deletedAt: stored.deletedAt,
       },
-      conflictCopy: hasSameContent(stored, restored) ? null : stored,
+      conflictCopy: containsContent(restored, stored) ? null : stored,
     }),
   },
 });
@@ -95,6 +95,15 @@ export function hasSameContent(memory, otherMemory) {
     memory.title === otherMemory.title &&
     memory.body === otherMemory.body &&
     joinMediaIds(memory) === joinMediaIds(otherMemory)
+  );
+}
+
+/** True if replacing `otherMemory` with `memory` loses no media, and no text that the user wrote. */
+function containsContent(memory, otherMemory) {
+  return (
+    (otherMemory.titleSuggested || memory.title.includes(otherMemory.title)) &&
+    memory.body.includes(otherMemory.body) &&
+    otherMemory.media.every((item) => hasItem(memory, item))
   );
 }
 
@@ -140,7 +149,6 @@ function isUndeletedEdit(memory, base) {
 /** Applies both sides' additions and removals. */
 function mergeMedia({ base, local, remote }) {
   if (!base) return remote.media;
-  const hasItem = (memory, item) => memory.media.some(({ id }) => id === item.id);
   return [
     ...remote.media.filter((item) => hasItem(local, item) || !hasItem(base, item)),
     ...local.media.filter((item) => !hasItem(base, item) && !hasItem(remote, item)),
@@ -160,6 +168,10 @@ function splitExcessMedia(items) {
 
 function isWithinPhotoLimit(media) {
   return filterMediaByType(media, 'photo').length <= MAX_PHOTO_COUNT;
+}
+
+function hasItem(memory, item) {
+  return memory.media.some(({ id }) => id === item.id);
 }
 
 function joinMediaIds(memory) {

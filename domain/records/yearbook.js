@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { filterByDateRange } from '../calendarDate.js';
-import { getYearbookId, getYearbookRange } from '../yearbook.js';
+import { getYearbookId, getYearbookRange, isYearbookCleared } from '../yearbook.js';
 import { defineRecordType } from './defineRecordType.js';
 import {
   defineOptionalField,
@@ -39,6 +39,7 @@ export default defineRecordType({
     key: 'yearbooks',
     schema,
     listContentValues: (yearbook) => [yearbook.childId, yearbook.yearType, yearbook.year],
+    isDeleted: isYearbookCleared,
     // A chapter can quote any memory of its year.
     isIncluded: (yearbook, { omittedMemories, birthDate }) =>
       filterByDateRange(omittedMemories, getYearbookRange(yearbook, birthDate)).length === 0,

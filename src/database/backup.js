@@ -47,3 +47,11 @@ export function summarizeMemoriesSavedAfter(database, since, maxCount) {
     [since ?? '', maxCount, since ?? ''],
   );
 }
+
+/** Returns `{ id, date }` of the child's undeleted memories before `birthDate`. */
+export function selectMemoriesBeforeBirth(database, { id, birthDate }) {
+  return database.getRows(
+    'SELECT id, date FROM memories WHERE child_id = ? AND deleted_at IS NULL AND date < ?',
+    [id, birthDate],
+  );
+}

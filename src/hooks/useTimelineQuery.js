@@ -1,4 +1,4 @@
-import { getBirthday } from '@minnebo/domain/age.js';
+import { getBirthday, includeDatesBeforeBirth } from '@minnebo/domain/age.js';
 import { getAgeYearRange } from '@minnebo/domain/recapPeriod.js';
 import { normalizeSearchText } from '@minnebo/domain/text.js';
 import { useMemo } from 'react';
@@ -16,6 +16,9 @@ export function useTimelineQuery({ id: childId, birthDate }) {
 }
 
 function getDateRange(birthDate, ageInYears, endDate) {
-  if (ageInYears !== null) return getAgeYearRange(birthDate, getBirthday(birthDate, ageInYears));
-  return endDate && { start: birthDate, end: endDate };
+  const range =
+    ageInYears === null
+      ? endDate && { start: birthDate, end: endDate }
+      : getAgeYearRange(birthDate, getBirthday(birthDate, ageInYears));
+  return range && includeDatesBeforeBirth(range, birthDate);
 }

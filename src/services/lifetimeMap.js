@@ -1,4 +1,4 @@
-import { ADULT_AGE_YEARS, getAgeInMonths } from '@minnebo/domain/age.js';
+import { ADULT_AGE_YEARS, getAgeInMonths, includeDatesBeforeBirth } from '@minnebo/domain/age.js';
 import { addDays, addMonths } from '@minnebo/domain/calendarDate.js';
 import { filterVisualMedia } from '@minnebo/domain/media.js';
 import { memoryTable } from '../database/memories.js';
@@ -26,11 +26,12 @@ export async function getLifetimeMap(context, { childId, today }) {
     start: ranges[0].start,
     end: ranges[11].end,
   }));
+  const getQueryRange = (range) => includeDatesBeforeBirth(range, birthDate);
   const monthsByYear = splitIntoChunks(
-    await countMemoriesByRange(database, childId, monthRanges),
+    await countMemoriesByRange(database, childId, monthRanges.map(getQueryRange)),
     12,
   );
-  const covers = await listCovers(database, childId, yearRanges);
+  const covers = await listCovers(database, childId, yearRanges.map(getQueryRange));
 
   const years = yearRanges.map(({ start, end }, ageInYears) => ({
     ageInYears,

@@ -7,7 +7,9 @@ import { createId } from '../../src/services/ids.js';
 import { openBackup, restoreBackup } from '../../src/services/restore/restoreBackup.js';
 import { createDevice } from './device.js';
 import { addMemory } from './fixtures.js';
+import { renderApp } from './renderApp.js';
 import { saveRow } from './syncScenario.js';
+import { pressButton } from './userActions.js';
 
 export const HTML_OPTIONS = { format: 'html', includesPrivate: false };
 
@@ -23,6 +25,12 @@ export async function exportArchive({ context }, options, task) {
 export function openArchive({ context }, archiveUri, task) {
   context.documentPicker.queueArchive(archiveUri);
   return openBackup(context, task);
+}
+
+export async function renderRestorePreview(device, archiveUri) {
+  await renderApp(device, { initialUrl: '/restore' });
+  device.adapters.documentPicker.queueArchive(archiveUri);
+  await pressButton('Choose backup file');
 }
 
 /** Returns the opened backup, which holds the preview. */

@@ -1,4 +1,6 @@
+import { COLLECTION_KEYS } from '@minnebo/domain/backupFormat.js';
 import { useTranslation } from 'react-i18next';
+import { formatList } from '../../utils/formatters.js';
 import ListSection from '../common/ListSection.js';
 import Notice from '../common/Notice.js';
 import RowContent from '../common/RowContent.js';
@@ -9,6 +11,7 @@ const CHANGE_ICONS = {
   added: 'add',
   madePrivate: 'lock-closed-outline',
   updated: 'refresh-outline',
+  addedAsDeleted: 'trash-bin-outline',
   repaired: 'image-outline',
   kept: 'checkmark',
   stillDeleted: 'trash-bin-outline',
@@ -16,10 +19,11 @@ const CHANGE_ICONS = {
 
 export default function RestorePreview({ backup: { manifest, contents, changes } }) {
   const { t } = useTranslation();
-  const counts = Object.entries(changes.counts).filter(([, count]) => count > 0);
+  const rows = listChangeRows(t, changes);
   const warnings = [
     ...changes.skippedChildNames.map((name) => t('restore.skippedChild', { name })),
     ...changes.duplicateChildNames.map((name) => t('restore.duplicateChild', { name })),
+    ...changes.earlyMemoryCounts.map((values) => t('restore.beforeBirth', values)),
   ];
 
   return (
@@ -28,13 +32,13 @@ export default function RestorePreview({ backup: { manifest, contents, changes }
         title={t('restore.contents', { date: manifest.exportedAt })}
         contents={contents}
       />
-      {counts.length > 0 && (
+      {rows.length > 0 && (
         <ListSection title={t('restore.changesTitle')}>
-          {counts.map(([name, count]) => (
+          {rows.map(({ name, title }) => (
             <RowContent
               key={name}
               icon={CHANGE_ICONS[name]}
-              title={t(`restore.changes.${name}`, { count })}
+              title={title}
               subtitle={t(`restore.changeHints.${name}`)}
             />
           ))}
@@ -45,4 +49,23 @@ export default function RestorePreview({ backup: { manifest, contents, changes }
       <MissingMediaCard records={contents.incompleteRecords} message={t('restore.missingMedia')} />
     </>
   );
+}
+
+function listChangeRows(t, { typeCounts, counts }) {
+  const buildRow = (name, values) => ({ name, title: t(`restore.changes.${name}`, values) });
+  return [
+    ...Object.entries(typeCounts)
+      .filter(([, countsByType]) => Object.keys(countsByType).length > 0)
+      .map(([name, countsByType]) => buildRow(name, { records: formatRecords(t, countsByType) })),
+    ...Object.entries(counts)
+      .filter(([, count]) => count > 0)
+      .map(([name, count]) => buildRow(name, { count })),
+  ];
+}
+
+function formatRecords(t, countsByType) {
+  const phrases = Object.entries(countsByType).map(([type, count]) =>
+    t(`backup.counts.${COLLECTION_KEYS[type]}`, { count }),
+  );
+  return formatList(t, phrases);
 }

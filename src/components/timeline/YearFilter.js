@@ -1,7 +1,8 @@
+import { getBirthday } from '@minnebo/domain/age.js';
+import { getAgeYearRange } from '@minnebo/domain/recapPeriod.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../../hooks/usePalette.js';
-import { useTimelineQuery } from '../../hooks/useTimelineQuery.js';
 import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
@@ -9,13 +10,13 @@ import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 
 /** Names the year of life that the Timeline is limited to. A tap removes the limit. */
-export default function YearFilter({ child }) {
+export default function YearFilter({ child: { birthDate } }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { ageInYears } = useTimelineQueryStore();
-  const { range } = useTimelineQuery(child);
-  if (!range) return null;
+  if (ageInYears === null) return null;
 
+  const range = getAgeYearRange(birthDate, getBirthday(birthDate, ageInYears));
   const yearName = t('lifetimeMap.age', { count: ageInYears });
   return (
     <AppPressable

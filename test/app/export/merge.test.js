@@ -1,7 +1,8 @@
 import { deleteChild } from '../../../src/services/childDeletion.js';
 import { saveChild } from '../../../src/services/children.js';
-import { deleteMemory } from '../../../src/services/memories.js';
 import { deleteReleasedFiles } from '../../../src/services/media/files.js';
+import { importAsset } from '../../../src/services/media/importing.js';
+import { deleteMemory } from '../../../src/services/memories.js';
 import { restoreBackup } from '../../../src/services/restore/restoreBackup.js';
 import {
   createCancellingTask,
@@ -11,7 +12,7 @@ import {
   restoreOnNewPhone,
 } from '../../support/backup.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
-import { addMemory } from '../../support/fixtures.js';
+import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
 import { countMediaFiles, deleteOriginal, getFileHash } from '../../support/storage.js';
 import {
   editMemory,
@@ -125,9 +126,52 @@ describe('a newer backup', () => {
 
     expect(await listRows(tablet, 'memory')).toMatchObject([
       { id: memory.id, title: 'Edited' },
-      { title: 'Original', isPrivate: true, isConflictCopy: true },
+      { title: 'Original', isPrivate: true, isConflictCopy: true, copyReason: 'restore' },
     ]);
     expect(await countMediaFiles(tablet)).toBe(2);
+  });
+
+  test.each([
+    ['a longer story', { body: 'We read a book. Then she slept.' }],
+    ['a longer title', { title: 'The Original one' }],
+  ])('with %s makes no copy', async (description, changes) => {
+    await editMemory(phone, memory, changes);
+
+    await restoreArchive(tablet, await exportArchive(phone));
+
+    expect(await listRows(tablet, 'memory')).toMatchObject([changes]);
+  });
+
+  test('with an added photo makes no copy', async () => {
+    const item = await importAsset(phone.context, createPhotoAsset(phone));
+    await editMemory(phone, memory, { media: [...memory.media, item] });
+
+    await restoreArchive(tablet, await exportArchive(phone));
+
+    expect(await listRows(tablet, 'memory')).toMatchObject([
+      { media: [{ id: memory.media[0].id }, { id: item.id }] },
+    ]);
+  });
+
+  test('makes no copy of a suggested title', async () => {
+    await editMemory(tablet, memory, { title: 'Moment on June 17, 2026', titleSuggested: true });
+    await editMemory(phone, memory, { title: 'Edited' });
+
+    await restoreArchive(tablet, await exportArchive(phone));
+
+    expect(await listTitles(tablet)).toEqual(['Edited']);
+  });
+
+  test('keeps a replaced photo in a copy', async () => {
+    const item = await importAsset(phone.context, createPhotoAsset(phone));
+    await editMemory(phone, memory, { media: [item] });
+
+    await restoreArchive(tablet, await exportArchive(phone));
+
+    expect(await listRows(tablet, 'memory')).toMatchObject([
+      { media: [{ remoteKey: item.remoteKey }] },
+      { media: [{ remoteKey: memory.media[0].remoteKey }], copyReason: 'restore' },
+    ]);
   });
 
   test('leaves a private memory private', async () => {

@@ -121,7 +121,7 @@ test('the later version becomes a conflict copy of a record edited since the res
 
   expect(await listVersions(phone)).toMatchObject([
     { body: 'After the restore', isPrivate: false },
-    { body: 'Before the restore', isPrivate: true, isConflictCopy: true },
+    { body: 'Before the restore', isPrivate: true, isConflictCopy: true, copyReason: 'restore' },
   ]);
   await expectConvergence(phone, otherPhone);
 });

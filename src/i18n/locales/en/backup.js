@@ -23,6 +23,10 @@ export default {
       videos_other: '{{count}} videos',
       recordings_one: '{{count}} recording',
       recordings_other: '{{count}} recordings',
+      children_one: '{{count}} child',
+      children_other: '{{count}} children',
+      memories_one: '{{count}} memory',
+      memories_other: '{{count}} memories',
       milestones_one: '{{count}} milestone',
       milestones_other: '{{count}} milestones',
       recaps_one: '{{count}} recap',
@@ -106,12 +110,12 @@ export default {
     contents: 'Backup from {{date, longDate}}',
     changesTitle: 'On this phone',
     changes: {
-      added_one: 'One memory will be added',
-      added_other: '{{count}} memories will be added',
+      added: '{{records}} will be added',
+      addedAsDeleted_one: 'One memory goes to Recently deleted',
+      addedAsDeleted_other: '{{count}} memories go to Recently deleted',
       madePrivate_one: 'One comes back as private',
       madePrivate_other: '{{count}} come back as private',
-      updated_one: 'One memory will be updated',
-      updated_other: '{{count}} memories will be updated',
+      updated: '{{records}} will be updated',
       repaired_one: 'One memory gets its files back',
       repaired_other: '{{count}} memories get their files back',
       kept_one: 'One memory is already here',
@@ -121,8 +125,10 @@ export default {
     },
     changeHints: {
       added: 'Only in the backup',
+      addedAsDeleted: 'Deleted before the backup was made',
       madePrivate: 'You choose what the family sees again',
-      updated: 'The backup is newer. Replaced text and media are kept as a private copy.',
+      updated:
+        'The backup is newer. Text and media that a memory would lose are kept as a private copy.',
       repaired: 'The files are missing on this phone',
       kept: 'This phone’s version is kept',
       stillDeleted: 'See Recently deleted in Settings',
@@ -131,6 +137,10 @@ export default {
       'On this phone, {{name, possessive}} journal belongs to someone else, so it is not restored.',
     duplicateChild:
       'This phone has another journal for {{name}}. You will have both, and can delete one in Settings.',
+    beforeBirth_one:
+      'After the restore, one memory is dated before {{name, possessive}} birth date, {{birthDate, longDate}}. It counts toward the first year, and you can correct either date.',
+    beforeBirth_other:
+      'After the restore, {{count}} memories are dated before {{name, possessive}} birth date, {{birthDate, longDate}}. They count toward the first year, and you can correct the dates.',
     noChanges: 'This backup has nothing to add to this phone.',
     missingMedia:
       'These have files that are missing or damaged in the backup. Everything else is restored.',

@@ -23,6 +23,10 @@ export default {
       videos_other: '{{count}} videor',
       recordings_one: '{{count}} inspelning',
       recordings_other: '{{count}} inspelningar',
+      children_one: '{{count}} barn',
+      children_other: '{{count}} barn',
+      memories_one: '{{count}} minne',
+      memories_other: '{{count}} minnen',
       milestones_one: '{{count}} milstolpe',
       milestones_other: '{{count}} milstolpar',
       recaps_one: '{{count}} återblick',
@@ -106,12 +110,12 @@ export default {
     contents: 'Säkerhetskopia från {{date, longDate}}',
     changesTitle: 'I den här telefonen',
     changes: {
-      added_one: 'Ett minne läggs till',
-      added_other: '{{count}} minnen läggs till',
+      added: '{{records}} läggs till',
+      addedAsDeleted_one: 'Ett minne hamnar i Senast raderade',
+      addedAsDeleted_other: '{{count}} minnen hamnar i Senast raderade',
       madePrivate_one: 'Ett kommer tillbaka som privat',
       madePrivate_other: '{{count}} kommer tillbaka som privata',
-      updated_one: 'Ett minne uppdateras',
-      updated_other: '{{count}} minnen uppdateras',
+      updated: '{{records}} uppdateras',
       repaired_one: 'Ett minne får tillbaka sina filer',
       repaired_other: '{{count}} minnen får tillbaka sina filer',
       kept_one: 'Ett minne finns redan här',
@@ -121,8 +125,10 @@ export default {
     },
     changeHints: {
       added: 'Finns bara i säkerhetskopian',
+      addedAsDeleted: 'Raderades innan säkerhetskopian gjordes',
       madePrivate: 'Du väljer vad familjen får se igen',
-      updated: 'Säkerhetskopian är nyare. Text och filer som ersätts sparas som en privat kopia.',
+      updated:
+        'Säkerhetskopian är nyare. Text och filer som ett minne skulle förlora sparas som en privat kopia.',
       repaired: 'Filerna saknas i telefonen',
       kept: 'Telefonens version behålls',
       stillDeleted: 'Se Senast raderade i Inställningar',
@@ -131,6 +137,10 @@ export default {
       'I den här telefonen tillhör {{name, possessive}} dagbok någon annan, så den återställs inte.',
     duplicateChild:
       'Det finns redan en annan dagbok för {{name}} i telefonen. Du får båda och kan radera den ena i Inställningar.',
+    beforeBirth_one:
+      'Efter återställningen är ett minne daterat före {{name, possessive}} födelsedatum, {{birthDate, longDate}}. Det räknas till det första året, och du kan rätta datumen efteråt.',
+    beforeBirth_other:
+      'Efter återställningen är {{count}} minnen daterade före {{name, possessive}} födelsedatum, {{birthDate, longDate}}. De räknas till det första året, och du kan rätta datumen efteråt.',
     noChanges: 'Säkerhetskopian har inget att lägga till i den här telefonen.',
     missingMedia:
       'De här har filer som saknas eller är skadade i säkerhetskopian. Allt annat återställs.',
