@@ -11,9 +11,11 @@ async function readExif(file) {
 }
 
 async function convertFile({ uri, mimeType, name, file }) {
-  const type = mimeType.startsWith('video/') ? 'video' : 'photo';
+  // Chromium on Linux does not recognize an iPhone's upper-case extension.
+  const contentType = name.endsWith('.MOV') ? 'video/quicktime' : mimeType;
+  const type = contentType.startsWith('video/') ? 'video' : 'photo';
   const exif = type === 'photo' ? await readExif(file) : null;
-  return { type, uri, contentType: mimeType, fileName: name, exif, durationSec: null };
+  return { type, uri, contentType, fileName: name, exif, durationSec: null };
 }
 
 /** In a browser, expo-image-picker reads no EXIF, and rejects a whole pick that has one HEIC file. */

@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    paddingVertical: SPACING.xs / 2,
   },
 });

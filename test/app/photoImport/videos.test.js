@@ -123,7 +123,7 @@ describe('on the free plan, with a video of 25 seconds and one of 20', () => {
   });
 
   test('a purchase during the review admits the longer one', async () => {
-    await pressButton('See Premium');
+    await pressButton('Longer videos with Premium');
     await pressButton(/^Monthly/);
 
     expect(await screen.findByText('Import 2 videos')).toBeOnTheScreen();

@@ -38,7 +38,7 @@ export default {
       '{{count}} videos are longer than the free plan’s {{seconds}} seconds and are left out:',
     tooLong_premium_one: '1 video is longer than {{minutes}} minutes and is left out:',
     tooLong_premium_other: '{{count}} videos are longer than {{minutes}} minutes and are left out:',
-    seePremium: 'See Premium',
+    seePremium: 'Longer videos with Premium',
     undatedNotice_one: '{{items}} needs a date. Without one, it is skipped.',
     undatedNotice_other: '{{items}} need a date. Without one, they are skipped.',
     noCaptureDate: 'This photo has no date',
