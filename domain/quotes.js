@@ -1,0 +1,38 @@
+import { normalizeSearchText, stripEnclosingQuotes } from './text.js';
+
+/** Joins a memory's title and date in a subheading. */
+export const SUBHEADING_SEPARATOR = ' · ';
+
+// A shorter passage, such as "We had fun.", could equally be the writer's own sentence.
+const MIN_PASSAGE_LENGTH = 16;
+// A long sentence is recognized by its start, because a text can hold a shortened copy.
+const MAX_PASSAGE_LENGTH = 60;
+
+/**
+ * True if `text` contains a sentence or title of the memory. A short one counts only in quotation
+ * marks or as a subheading, and a paraphrase is not recognized.
+ */
+export function quotesMemory(text, memory) {
+  return listQuotedMemories(text, [memory]).length > 0;
+}
+
+export function listQuotedMemories(text, memories) {
+  const searchText = normalizeSearchText(text);
+  return memories.filter((memory) =>
+    listPassages(memory).some((passage) => searchText.includes(passage)),
+  );
+}
+
+function listPassages(memory) {
+  const title = normalizeSearchText(memory.title);
+  const body = stripEnclosingQuotes(memory.body);
+  const sentences = [title, ...[body, ...body.split(/[.!?\n]/)].map(normalizeSearchText)];
+  return [
+    title && `${title}${SUBHEADING_SEPARATOR}`,
+    title && `"${title}"`,
+    body && `"${normalizeSearchText(body)}"`,
+    ...sentences.filter((sentence) => sentence.length >= MIN_PASSAGE_LENGTH),
+  ]
+    .filter(Boolean)
+    .map((passage) => passage.slice(0, MAX_PASSAGE_LENGTH));
+}
