@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { AppError } from './errors.js';
 import { idSchema } from './records/fields.js';
-import { getRecordChildId, RECORD_TYPES } from './records/index.js';
+import { ATTACHMENT_TYPES, getParentId, getRecordChildId, RECORD_TYPES } from './records/index.js';
 
 // The manifest of a JSON export. docs/export-format.md describes it.
 
@@ -30,7 +30,22 @@ const manifestSchema = z.object({
 
 /** Returns a manifest with only the fields of the format. Throws if it could not be restored. */
 export function createManifest(fields) {
-  return manifestSchema.parse({ format: FORMAT_NAME, formatVersion: FORMAT_VERSION, ...fields });
+  return manifestSchema.parse({
+    format: FORMAT_NAME,
+    formatVersion: FORMAT_VERSION,
+    ...omitOrphanedAttachments(fields),
+  });
+}
+
+/** Returns `collections` without the attachments whose parent it lacks. */
+export function omitOrphanedAttachments(collections) {
+  const entries = ATTACHMENT_TYPES.map((type) => {
+    const parents = collections[COLLECTION_KEYS[RECORD_TYPES[type].parent.type]];
+    const parentIds = new Set(parents.map((parent) => parent.id));
+    const key = COLLECTION_KEYS[type];
+    return [key, collections[key].filter((row) => parentIds.has(getParentId(type, row)))];
+  });
+  return { ...collections, ...Object.fromEntries(entries) };
 }
 
 /** Returns the validated manifest, or throws `backup_rejected` with the `reason`. */

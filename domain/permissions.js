@@ -1,8 +1,8 @@
 import { AppError } from './errors.js';
-import { RECORD_TYPES } from './records/index.js';
+import { ATTACHMENT_TYPES, RECORD_TYPES } from './records/index.js';
 
 // What each role may do with a child. The app's services and the server both decide here. An
-// account's private scope needs no role. An actor is:
+// account's private scope needs no role, except for attachments. An actor is:
 // - `role`: null for a removed member
 // - `isPrimary`: the actor is the child's `ownerId`
 // - `isAuthor`: the actor wrote the record
@@ -30,6 +30,9 @@ const RULES_BY_ACTION = {
   'owner.manage': isPrimaryOwner,
   ...Object.fromEntries(
     Object.entries(RECORD_TYPES).map(([type, { canWrite }]) => [`${type}.write`, canWrite]),
+  ),
+  ...Object.fromEntries(
+    ATTACHMENT_TYPES.map((type) => [`${type}.delete`, RECORD_TYPES[type].canDelete]),
   ),
 };
 

@@ -5,11 +5,23 @@ export function isWritableAsOwner({ role, isAuthor, isAuthorOwner }) {
   return role === 'owner' && (isAuthor || !isAuthorOwner);
 }
 
+/** A viewer is read-only, also for what they wrote in an earlier role. */
+export function isWritableAsAuthor({ role, isAuthor }) {
+  return isAuthor && (role === 'owner' || role === 'contributor');
+}
+
 const DEFAULT_RULES = {
   /** Returns `shared`, which the family reads, or `private`, which only one account reads. */
   getScope: (_data) => 'private',
   /** Decides the action `<type>.write` in the shared scope. `isAuthor` is true for a new record. */
   canWrite: isWritableAsOwner,
+  /**
+   * For an attachment: `{ type, field, isOnePerAuthor }`. `field` holds the ID of a record of `type`.
+   * The server keeps an attachment in its parent's partition, so a device never moves one.
+   */
+  parent: null,
+  /** Decides the action `<type>.delete` on an attachment. Any other deletion is a write. */
+  canDelete: null,
   /** Returns the merged `data`, and as `conflictCopy` the local content that `data` lacks. */
   merge: (versions) => ({ data: mergeFields(versions) }),
   /**
@@ -52,9 +64,18 @@ const DEFAULT_EXPORT_RULES = {
  * and `listContentValues(record)`, which identifies a record whose ID has been replaced.
  */
 export function defineRecordType(rules) {
-  const definition = { ...DEFAULT_RULES, ...rules };
+  const parentRules = rules.parent && buildParentRules(rules.parent);
+  const definition = { ...DEFAULT_RULES, ...parentRules, ...rules };
   /** Decides whether a partial export holds the record. By default, a hidden one counts as private. */
   const isIncluded = (row, { includesPrivate }) =>
     includesPrivate || !definition.visibility || definition.getScope(row) === 'shared';
   return { ...definition, export: { ...DEFAULT_EXPORT_RULES, isIncluded, ...rules.export } };
+}
+
+function buildParentRules({ field }) {
+  return {
+    // An attachment has no visibility of its own, and writing one needs a role in either scope.
+    getScope: () => 'shared',
+    mapReferences: (data, mapId) => ({ [field]: mapId(data[field]) }),
+  };
 }

@@ -50,6 +50,11 @@ export const mediaItemSchema = z
     error: 'durationSec exceeds the maximum for the media type',
   });
 
+export const exportedAuthorFields = {
+  authorId: idSchema.nullable(),
+  authorName: z.string().nullable(),
+};
+
 // No segment can hold a dot or a percent sign, so the path cannot leave the archive.
 const archivePathSchema = z
   .string()

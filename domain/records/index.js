@@ -1,13 +1,36 @@
 import child from './child.js';
+import comment from './comment.js';
 import { listOverlongTimestampFields } from './fields.js';
 import letter from './letter.js';
 import memory from './memory.js';
 import milestone from './milestone.js';
+import reaction from './reaction.js';
 import recap from './recap.js';
 import yearbook from './yearbook.js';
 
 /** Every synced and exported type. A type comes after those that its records refer to. */
-export const RECORD_TYPES = { child, memory, milestone, recap, yearbook, letter };
+export const RECORD_TYPES = {
+  child,
+  memory,
+  milestone,
+  recap,
+  yearbook,
+  letter,
+  comment,
+  reaction,
+};
+
+/** The types whose records are attached to a parent record. */
+export const ATTACHMENT_TYPES = Object.keys(RECORD_TYPES).filter(isAttachmentType);
+
+export function isAttachmentType(type) {
+  return RECORD_TYPES[type].parent !== null;
+}
+
+/** Returns null unless `data` is that of an attachment. */
+export function getParentId(type, data) {
+  return isAttachmentType(type) && data ? data[RECORD_TYPES[type].parent.field] : null;
+}
 
 export function getRecordScope(type, data) {
   return RECORD_TYPES[type].getScope(data);
@@ -33,10 +56,10 @@ function truncateOverlongTimestamps(data) {
   return { ...data, ...Object.fromEntries(entries) };
 }
 
-/** Lists the records that `data` refers to, other than its child and the sources that it outlives. */
+/** Lists the records that `data` refers to, other than its child, its parent and its sources. */
 export function listRequiredIds(type, data) {
   const { mapReferences, listSourceIds } = RECORD_TYPES[type];
   const sourceIds = new Set(listSourceIds(data));
   const referencedIds = Object.values(mapReferences(data, (id) => id)).flat();
-  return referencedIds.filter((id) => id && !sourceIds.has(id));
+  return referencedIds.filter((id) => id && id !== getParentId(type, data) && !sourceIds.has(id));
 }

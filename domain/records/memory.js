@@ -3,10 +3,11 @@ import { calendarDateSchema } from '../calendarDate.js';
 import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from '../media.js';
 import { validateMemoryDate } from '../memory.js';
 import { PLAN_LIMITS } from '../plans.js';
-import { defineRecordType, isWritableAsOwner } from './defineRecordType.js';
+import { defineRecordType, isWritableAsAuthor, isWritableAsOwner } from './defineRecordType.js';
 import {
   bodySchema,
   defineOptionalField,
+  exportedAuthorFields,
   exportedMediaSchema,
   idSchema,
   mediaItemSchema,
@@ -40,7 +41,7 @@ const schema = z.object({
 export default defineRecordType({
   schema,
   getScope: (memory) => (isMemoryShared(memory) ? 'shared' : 'private'),
-  canWrite: (actor) => isWritableAsOwner(actor) || (actor.role === 'contributor' && actor.isAuthor),
+  canWrite: (actor) => isWritableAsOwner(actor) || isWritableAsAuthor(actor),
   merge: mergeMemory,
   visibility: {
     schema: schema.pick({ isPrivate: true, deletedAt: true }),
@@ -62,11 +63,7 @@ export default defineRecordType({
   }),
   export: {
     key: 'memories',
-    schema: schema.extend({
-      authorId: idSchema.nullable(),
-      authorName: z.string().nullable(),
-      media: exportedMediaSchema,
-    }),
+    schema: schema.extend({ ...exportedAuthorFields, media: exportedMediaSchema }),
     listContentValues: ({ childId, kind, date, title, body, media }) => [
       [childId, kind, date, title, body],
       media.map((item) => [item.bytes, item.sourceHash]),

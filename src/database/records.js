@@ -1,11 +1,15 @@
+import { ATTACHMENT_TYPES } from '@minnebo/domain/records/index.js';
 import { listIds } from '../utils/collections.js';
 import { childTable } from './children.js';
+import { commentTable } from './comments.js';
 import { letterTable } from './letters.js';
 import { memoryTable } from './memories.js';
 import { milestoneTable } from './milestones.js';
-import { enqueueChanges, enqueuePurges } from './outbox.js';
+import { enqueueChanges, enqueuePurges, outboxTable } from './outbox.js';
+import { reactionTable } from './reactions.js';
 import { recapTable } from './recaps.js';
-import { IN_LIST } from './table.js';
+import { baseTable, sentChangeTable } from './syncState.js';
+import { IN_LIST, selectByIds } from './table.js';
 import { yearbookTable } from './yearbooks.js';
 
 /** The table of each of RECORD_TYPES, in the same order. */
@@ -16,6 +20,8 @@ export const RECORD_TABLES = {
   recap: recapTable,
   yearbook: yearbookTable,
   letter: letterTable,
+  comment: commentTable,
+  reaction: reactionTable,
 };
 
 /** Stores a local change together with its outbox entry. */
@@ -28,6 +34,7 @@ export async function saveRecords(transaction, type, rows) {
 export async function purgeRecords(transaction, type, rows) {
   await RECORD_TABLES[type].deleteRows(transaction, listIds(rows));
   await enqueuePurges(transaction, type, rows);
+  await deleteUnsyncedAttachments(transaction, listIds(rows));
 }
 
 /** Returns `[type, rows]` for each record type, starting with the child's own row. */
@@ -45,5 +52,17 @@ export async function markRecordsChanged(transaction, ids) {
   for (const { name } of Object.values(RECORD_TABLES)) {
     const sql = `SELECT id FROM ${name} WHERE id ${IN_LIST}`;
     transaction.markChanged(name, listIds(await transaction.getRows(sql, [JSON.stringify(ids)])));
+  }
+}
+
+/** The others wait for their tombstones, because a purge that meets an edit keeps the parent. */
+async function deleteUnsyncedAttachments(transaction, parentIds) {
+  for (const type of ATTACHMENT_TYPES) {
+    const ids = listIds(await RECORD_TABLES[type].selectRowsOfParents(transaction, parentIds));
+    const syncedIds = new Set(listIds(await selectByIds(transaction, baseTable, ids)));
+    const unsyncedIds = ids.filter((id) => !syncedIds.has(id));
+    for (const table of [RECORD_TABLES[type], outboxTable, sentChangeTable]) {
+      await table.deleteRows(transaction, unsyncedIds);
+    }
   }
 }

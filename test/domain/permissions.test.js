@@ -25,6 +25,12 @@ for (const [action, facts, expectedRoles] of [
   ['recap.write', { isAuthor: false, isAuthorOwner: true }, []],
   ['yearbook.write', { isAuthor: true }, ['owner']],
   ['letter.write', { isAuthor: true }, ['owner']],
+  ...['comment.write', 'reaction.write', 'reaction.delete'].flatMap((action) => [
+    [action, { isAuthor: true }, ['owner', 'contributor']],
+    [action, { isAuthor: false }, []],
+  ]),
+  ['comment.delete', { isAuthor: true }, ['owner', 'contributor']],
+  ['comment.delete', { isAuthor: false, isAuthorOwner: true }, ['owner']],
 ]) {
   test(`allows ${action} to [${expectedRoles}] with ${JSON.stringify(facts)}`, () => {
     const roles = ROLES.filter((role) => isAllowed(action, { role, ...facts }));

@@ -38,6 +38,15 @@ export function buildMemory(childId, fields = {}) {
   });
 }
 
+export function buildComment(memory, fields = {}) {
+  const { data } = buildReaction(memory);
+  return buildCreation('comment', { ...data, body: 'What a smile!', ...fields });
+}
+
+export function buildReaction({ id, data: { childId } }) {
+  return buildCreation('reaction', { childId, memoryId: id, createdAt: TIMESTAMP });
+}
+
 export function buildRecap(childId, fields = {}) {
   return buildCreation('recap', {
     childId,

@@ -11,6 +11,7 @@ import memoriesByDate from './010-memories-by-date.js';
 import devices from './011-devices.js';
 import severalOwners from './012-several-owners.js';
 import reportsOfDeletedChildren from './013-reports-of-deleted-children.js';
+import attachments from './014-attachments.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -28,4 +29,5 @@ export const MIGRATIONS = [
   devices,
   severalOwners,
   reportsOfDeletedChildren,
+  attachments,
 ];

@@ -37,21 +37,45 @@ export function listPartitionsOfRecord(database, id) {
   return database.getStatement(sql).all(id, id);
 }
 
+/** Returns `{ partition, record }` from any partition, or undefined if there are only tombstones. */
+export function findLiveRecord(database, id) {
+  return listPartitionsOfRecord(database, id)
+    .map((partition) => ({ partition, record: findRecord(database, partition, id) }))
+    .find(({ record }) => record.data);
+}
+
+/** Lists the records that are attached to `parentId`, in order of arrival. */
+export function listAttachments(database, partition, parentId) {
+  const sql = `
+    SELECT ${RECORD_COLUMNS} FROM {scope}_records
+    WHERE partition_id = ? AND parent_id = ? ORDER BY revision`;
+  const rows = database.getScopedStatement(partition.scope, sql).all(partition.id, parentId);
+  return rows.map(parseRecord);
+}
+
+export function listAttachmentsOfAuthor(database, scope, authorId) {
+  const sql = `
+    SELECT ${RECORD_COLUMNS}, partition_id AS partitionId FROM {scope}_records
+    WHERE author_id = ? AND parent_id IS NOT NULL`;
+  return database.getScopedStatement(scope, sql).all(authorId).map(parseRecord);
+}
+
 export function findBirthDate(database, childId) {
   const sql = "SELECT data ->> 'birthDate' FROM shared_records WHERE id = ? AND partition_id = ?";
   return database.getStatement(sql).pluck().get(childId, childId);
 }
 
 /** Creates or replaces the record. */
-export function saveRecord(database, partition, { type, id, revision, authorId, data }) {
+export function saveRecord(database, partition, { type, id, revision, authorId, parentId, data }) {
   const sql = `
-    INSERT INTO {scope}_records (id, partition_id, revision, type, author_id, data)
-    VALUES (?, ?, ?, ?, ?, ?)
-    ON CONFLICT DO UPDATE SET revision = excluded.revision, data = excluded.data`;
+    INSERT INTO {scope}_records (id, partition_id, revision, type, author_id, parent_id, data)
+    VALUES (?, ?, ?, ?, ?, ?, ?)
+    ON CONFLICT DO UPDATE
+      SET revision = excluded.revision, parent_id = excluded.parent_id, data = excluded.data`;
   const dataJson = data && JSON.stringify(data);
   database
     .getScopedStatement(partition.scope, sql)
-    .run(id, partition.id, revision, type, authorId, dataJson);
+    .run(id, partition.id, revision, type, authorId, parentId, dataJson);
 }
 
 export function setUniqueKey(database, childId, id, uniqueKey) {

@@ -104,6 +104,18 @@ export function authorizeRecordWrite(database, access, record) {
   assertAllowed(`${record.type}.write`, getActor(database, access, record));
 }
 
+/** `verb` is `write` or `delete`. Holding an attachment in one's private scope grants neither. */
+export function authorizeAttachment(database, accountId, childId, { type, authorId }, verb) {
+  const { role } = getAccess(database, accountId, getSharedPartition(childId));
+  assertAllowed(`${type}.${verb}`, { role, isAuthor: authorId === accountId });
+}
+
+/** An attachment keeps its author, so only the primary owner can upload another member's. */
+export function authorizeAttachmentAddition(database, accountId, childId, record) {
+  if (isAllowed('child.own', getAccess(database, accountId, getSharedPartition(childId)))) return;
+  authorizeAttachment(database, accountId, childId, record, 'write');
+}
+
 /**
  * An author who has lost the right to hide a record learns that the family still has it. The primary
  * owner keeps that right in a deleted child, whose restore would otherwise share the record again.

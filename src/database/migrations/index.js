@@ -14,6 +14,7 @@ import severalOwners from './011-several-owners.js';
 import captureHash from './012-capture-hash.js';
 import startupChecks from './013-startup-checks.js';
 import storage from './014-storage.js';
+import attachments from './015-attachments.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -31,6 +32,7 @@ const MIGRATIONS = [
   captureHash,
   startupChecks,
   storage,
+  attachments,
 ];
 
 export async function applyMigrations(connection) {

@@ -1,4 +1,4 @@
-import { COLLECTION_KEYS } from '@minnebo/domain/backupFormat.js';
+import { COLLECTION_KEYS, omitOrphanedAttachments } from '@minnebo/domain/backupFormat.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { selectSyncedRecordIds } from '../../database/backup.js';
@@ -52,12 +52,13 @@ async function listExportableJournals(context) {
   for (const child of await selectChildren(context.database)) {
     const isWhole = isAllowed('child.export', child);
     const rowsByType = await selectRecordsOfChild(context.database, child.id);
-    const journal = Object.fromEntries(
+    const collections = Object.fromEntries(
       rowsByType.map(([type, rows]) => [
         COLLECTION_KEYS[type],
         rows.filter((row) => isWhole || isOwnRecord(type, row, userId)),
       ]),
     );
+    const journal = omitOrphanedAttachments(collections);
     if (isWhole) {
       journals.push(journal);
     } else if (Object.values(journal).some((rows) => rows.some((row) => row.childId))) {

@@ -80,13 +80,28 @@ async function planChild(context, state, { restored, stored }) {
   const child = stored ?? buildChildRow(state, restored);
   const rowsByType = await selectRecordsOfChild(context.database, child.id);
 
-  return rowsByType.flatMap(([type, storedRows]) => {
-    const records = listRestoredRecords(state, type, { restoredChild: restored, child });
-    return matchRecords(type, records, storedRows).map((match) => ({
+  const stepsByType = {};
+  for (const [type, storedRows] of rowsByType) {
+    const backupRecords = listRestoredRecords(state, type, { restoredChild: restored, child });
+    const records = resolveParents(type, backupRecords, stepsByType);
+    stepsByType[type] = matchRecords(type, records, storedRows).map((match) => ({
       ...match,
       ...(match.stored ? planMerge(state, child, match) : planAddition(state, stored, match)),
     }));
-  });
+  }
+  return Object.values(stepsByType).flat();
+}
+
+/** Gives each attachment the ID that its parent has in this journal, and omits one without a parent. */
+function resolveParents(type, records, stepsByType) {
+  const { parent } = RECORD_TYPES[type];
+  if (!parent) return records;
+  const parentIds = new Map(
+    stepsByType[parent.type].map(({ restored, row }) => [restored.id, row.id]),
+  );
+  return records
+    .map((record) => ({ ...record, [parent.field]: parentIds.get(record[parent.field]) }))
+    .filter((record) => record[parent.field]);
 }
 
 /** The next sync replaces the membership fields with the server's. */

@@ -1,5 +1,11 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
-import { listRequiredIds, RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import {
+  getParentId,
+  getRecordScope,
+  isAttachmentType,
+  listRequiredIds,
+  RECORD_TYPES,
+} from '@minnebo/domain/records/index.js';
 import { childTable, updateChild } from '../../database/children.js';
 import { draftTable } from '../../database/drafts.js';
 import { memberTable, selectMembers } from '../../database/members.js';
@@ -46,12 +52,25 @@ export async function endMembership(context, child) {
   await updateChild(database, child, FORMER_CHILD_FIELDS);
 }
 
-/** An owner's unsent edit of another author's record stays as a conflict copy. */
+/**
+ * An owner's unsent edit of another author's record stays as a conflict copy. Only a private record
+ * keeps its attachments.
+ */
 export async function deleteOtherAuthorsRecords(context, childId) {
   const userId = await getUserId(context);
   const [, ...localRecords] = await loadRecordsOfChild(context, childId);
-  const otherRecords = localRecords.filter(({ type, row }) => !isOwnRecord(type, row, userId));
-  await deleteRecords(context, otherRecords);
+  const privateIds = new Set(
+    listIds(localRecords.filter(({ type, row }) => getRecordScope(type, row) === 'private')),
+  );
+  function isKept({ type, row, base }) {
+    const isOwn = isOwnRecord(type, row, userId);
+    if (!isAttachmentType(type)) return isOwn;
+    return privateIds.has(getParentId(type, row)) && (isOwn || base?.scope === 'private');
+  }
+  await deleteRecords(
+    context,
+    localRecords.filter((record) => !isKept(record)),
+  );
 }
 
 /** Deletes the child from this device, and queues nothing. */

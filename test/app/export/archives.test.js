@@ -172,7 +172,7 @@ describe('names the cause and changes nothing for', () => {
   test.each([
     ['{"memories": []}', 'not a Minnebo backup'],
     ['null', 'not a Minnebo backup'],
-    ['{"format": "minnebo-backup", "formatVersion": 2}', 'newer version of Minnebo'],
+    ['{"format": "minnebo-backup", "formatVersion": 3}', 'newer version of Minnebo'],
     ['{"format": "minnebo-ba', 'is cut off'],
   ])('the manifest %s', async (text, expectedMessage) => {
     const replaceManifest = (directory) => editManifestText(directory, () => text);

@@ -136,7 +136,7 @@ function getWritableRecord({ database }, target, change) {
   return record;
 }
 
-function assertUnusedId(database, { accountId, partition }, id) {
+export function assertUnusedId(database, { accountId, partition }, id) {
   const partitions = listPartitionsOfRecord(database, id);
   if (partitions.length === 0) return;
   const isInOtherScope = partitions.some(
@@ -150,7 +150,7 @@ function assertUnusedId(database, { accountId, partition }, id) {
   throw new AppError('forbidden', `record ${id} exists in another partition`);
 }
 
-function assertBaseRevision({ revision }, { baseRevision }) {
+export function assertBaseRevision({ revision }, { baseRevision }) {
   if (revision === baseRevision) return;
   throw new AppError('conflict', `baseRevision ${baseRevision} is not revision ${revision}`);
 }

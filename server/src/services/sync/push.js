@@ -1,8 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { isAttachmentType } from '@minnebo/domain/records/index.js';
 import { findAppliedRevision, insertAppliedChange } from '../../repositories/appliedChanges.js';
 import { hasPartition, SCOPES } from '../../repositories/partitions.js';
 import { authorizeAction, authorizeChildCreation, getAccess } from '../access.js';
 import { createPushQuota } from '../quota.js';
+import { ATTACHMENT_OPERATIONS } from './attachmentOperations.js';
 import { OPERATIONS } from './operations.js';
 import { runRecordTransaction } from './recordTransaction.js';
 import { loadSharedLimits, parseChange } from './validation.js';
@@ -71,7 +73,8 @@ function applyChange(transaction, target, input) {
 
   const change = parseChange(input, partition);
   assertPartitionWritable(target, change);
-  const revision = OPERATIONS[change.operation](transaction, target, change);
+  const operations = isAttachmentType(change.type) ? ATTACHMENT_OPERATIONS : OPERATIONS;
+  const revision = operations[change.operation](transaction, target, change);
   const appliedAt = transaction.getNowMs();
   insertAppliedChange(database, partition.scope, { accountId, changeId, revision, appliedAt });
   return revision;

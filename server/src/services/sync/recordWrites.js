@@ -1,10 +1,12 @@
 import { listRemoteKeys } from '@minnebo/domain/media.js';
-import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { getParentId, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { findChild } from '../../repositories/children.js';
 import { findRoleAndStatus } from '../../repositories/memberships.js';
-import { getPrivatePartition } from '../../repositories/partitions.js';
+import { getPrivatePartition, SCOPES } from '../../repositories/partitions.js';
 import {
   findRecord,
+  listAttachments,
+  listAttachmentsOfAuthor,
   saveRecord,
   setRecordDeletedAt,
   setUniqueKey,
@@ -27,10 +29,12 @@ export function writeRecord(transaction, partition, record, data) {
     updateSources(database, partition, record, data);
     if (!data) hideDependents(transaction, partition, id);
   }
+  if (!data) purgeAttachments(transaction, partition, id);
   updateMediaReferences(transaction, partition, id, { previousData, data });
 
   const revision = revisionCounter.incrementRevision(partition);
-  saveRecord(database, partition, { type, id, revision, authorId, data });
+  const parentId = getParentId(type, data);
+  saveRecord(database, partition, { type, id, revision, authorId, parentId, data });
   if (partition.scope === 'shared') updateUniqueKey(database, partition, record, data);
   if (data?.deletedAt || previousData?.deletedAt) {
     setRecordDeletedAt(database, partition, id, data?.deletedAt ? getNowMs() : null);
@@ -38,13 +42,30 @@ export function writeRecord(transaction, partition, record, data) {
   return revision;
 }
 
-/** Stores `data` in `partition` with the record's files, and leaves a tombstone in the source. */
+/** Stores `data` in `partition` with its files and attachments, and leaves tombstones in the source. */
 export function moveRecord(transaction, { sourcePartition, partition }, record, data) {
   const previousKeys = listRemoteKeys(record.data);
   const retainedKeys = listRemoteKeys(data).filter((key) => previousKeys.includes(key));
   copyMedia(transaction, sourcePartition, partition, retainedKeys);
+  // What one child's family wrote must not follow a record whose childId has changed.
+  const attachments = listAttachments(transaction.database, sourcePartition, record.id).filter(
+    (attachment) => attachment.data.childId === data.childId,
+  );
   writeRecord(transaction, sourcePartition, record, null);
-  return writeRecord(transaction, partition, { ...record, data: null }, data);
+  const revision = writeRecord(transaction, partition, { ...record, data: null }, data);
+  for (const attachment of attachments) {
+    writeRecord(transaction, partition, { ...attachment, data: null }, attachment.data);
+  }
+  return revision;
+}
+
+/** Covers every partition, including other accounts' private ones. */
+export function purgeAttachmentsOfAuthor(transaction, authorId) {
+  for (const scope of SCOPES) {
+    for (const record of listAttachmentsOfAuthor(transaction.database, scope, authorId)) {
+      writeRecord(transaction, { scope, id: record.partitionId }, record, null);
+    }
+  }
 }
 
 /** Returns the private partition that gets a shared record when `accountId` hides it. */
@@ -62,6 +83,12 @@ export function hideForOwner(transaction, sourcePartition, record) {
   const partition = getHidingPartition(database, record, ownerId);
   const data = { ...record.data, ...RECORD_TYPES[record.type].visibility.hiddenFields };
   return moveRecord(transaction, { sourcePartition, partition }, record, data);
+}
+
+function purgeAttachments(transaction, partition, parentId) {
+  for (const attachment of listAttachments(transaction.database, partition, parentId)) {
+    writeRecord(transaction, partition, attachment, null);
+  }
 }
 
 function updateUniqueKey(database, partition, record, data) {

@@ -1,5 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { getRecordChildId, getRecordScope, RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import {
+  getRecordChildId,
+  getRecordScope,
+  isAttachmentType,
+  RECORD_TYPES,
+} from '@minnebo/domain/records/index.js';
 import { changeSchema } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';
 import { findChild } from '../../repositories/children.js';
@@ -80,6 +85,9 @@ function validateUniqueKey(database, partition, { type, id, data }) {
 }
 
 function getDataSchema({ operation, type }) {
+  if (isAttachmentType(type) && operation !== 'put') {
+    throw new AppError('invalid_record', `type ${type} moves only with its parent`);
+  }
   if (operation !== 'hide') return compiledDataSchemas[type];
   const { visibility } = RECORD_TYPES[type];
   if (!visibility) throw new AppError('invalid_record', `type ${type} cannot be hidden`);
@@ -88,7 +96,7 @@ function getDataSchema({ operation, type }) {
 
 function validatePartition({ type, id }, data, partition) {
   const expectedScope = getRecordScope(type, data);
-  if (partition.scope !== expectedScope) {
+  if (partition.scope !== expectedScope && !isAttachmentType(type)) {
     throw new AppError('invalid_record', `${type} ${id} belongs in the ${expectedScope} scope`);
   }
   const childId = getRecordChildId(id, data);
