@@ -131,6 +131,8 @@ export const reportSchema = z.object({
   note: z.string().max(MAX_BODY_LENGTH).default(''),
   content: z.object({
     childId: idSchema.optional(),
+    // Set if `body` is the text of one of the memory's comments.
+    commentId: idSchema.optional(),
     title: z.string().max(MAX_TITLE_LENGTH),
     body: z.string().max(MAX_BODY_LENGTH),
     thumbnailBase64: z.string().max(MAX_REPORT_THUMBNAIL_LENGTH).pipe(z.base64()).nullish(),

@@ -62,6 +62,17 @@ export function deleteReportsOfAccount(database, accountId) {
   database.getStatement('DELETE FROM reports WHERE account_id = ?').run(accountId);
 }
 
+/** A report outlives its comment, whose tombstone still names the author. */
+export function deleteReportsOfCommentAuthor(database, authorId) {
+  const sql = `
+    DELETE FROM reports WHERE :authorId IN (
+      SELECT author_id FROM shared_records WHERE id = content ->> 'commentId'
+      UNION ALL
+      SELECT author_id FROM private_records WHERE id = content ->> 'commentId'
+    )`;
+  database.getStatement(sql).run({ authorId });
+}
+
 export function deleteReportsBefore(database, cutoffMs) {
   database.getStatement('DELETE FROM reports WHERE received_at <= ?').run(cutoffMs);
 }

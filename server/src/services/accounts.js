@@ -13,10 +13,12 @@ import {
   getPrivatePartition,
   insertPartition,
 } from '../repositories/partitions.js';
-import { deleteReportsOfAccount } from '../repositories/reports.js';
+import { deleteReportsOfAccount, deleteReportsOfCommentAuthor } from '../repositories/reports.js';
 import { deleteSignInState } from '../repositories/signInStates.js';
 import { authorizePrivateScope } from './access.js';
 import { purgeChild } from './children.js';
+import { runRecordTransaction } from './sync/recordTransaction.js';
+import { purgeAttachmentsOfAuthor } from './sync/recordWrites.js';
 import { createToken } from './tokens.js';
 
 export const DEFAULT_LANGUAGE = 'en';
@@ -45,12 +47,14 @@ export function updateProfile({ database }, accountId, fields) {
 /** Memories that the account contributed to other owners' children stay with those owners. */
 export function deleteAccountData(context, accountId) {
   const { database } = context;
-  return database.runTransaction(() => {
+  return runRecordTransaction(context, (transaction) => {
     const { partition } = authorizePrivateScope(database, accountId);
     for (const child of listChildrenOfAccount(database, accountId)) {
       if (child.ownerId === accountId) purgeChild(context, child.id, accountId);
     }
     deletePartition(database, partition);
+    purgeAttachmentsOfAuthor(transaction, accountId);
+    deleteReportsOfCommentAuthor(database, accountId);
     deleteAppliedChanges(database, accountId);
     deleteReportsOfAccount(database, accountId);
     deleteSignInState(database, findAccount(database, accountId).email);

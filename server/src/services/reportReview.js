@@ -3,7 +3,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { findAccount } from '../repositories/accounts.js';
 import { findChild } from '../repositories/children.js';
 import { getSharedPartition } from '../repositories/partitions.js';
-import { findRecord } from '../repositories/records.js';
+import { findRecord, listPartitionsOfRecord } from '../repositories/records.js';
 import { deleteReport, findReport, findReportedMemory } from '../repositories/reports.js';
 import { formatTimestamp } from '../utils/time.js';
 
@@ -47,6 +47,7 @@ function listSummaryFields(database, { email, memoryId, note, content }) {
   return [
     `reporter: ${email ?? 'anonymous'}`,
     ...listMemoryFields(database, memoryId),
+    ...listCommentFields(database, content.commentId),
     `title: ${quoteText(content.title)}`,
     `note: ${quoteText(note)}`,
   ];
@@ -63,6 +64,14 @@ function listMemoryFields(database, memoryId) {
     `owner: ${formatAccount(database, findChild(database, childId)?.ownerId)}`,
     `author: ${formatAccount(database, authorId)}`,
   ];
+}
+
+function listCommentFields(database, commentId) {
+  if (!commentId) return [];
+  const [partition] = listPartitionsOfRecord(database, commentId);
+  if (!partition) return ['comment: not synced'];
+  const { authorId } = findRecord(database, partition, commentId);
+  return [`comment author: ${formatAccount(database, authorId)}`];
 }
 
 function formatAccount(database, accountId) {
