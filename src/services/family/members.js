@@ -1,3 +1,4 @@
+import { AppError } from '@minnebo/domain/errors.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { childTable, updateChild } from '../../database/children.js';
 import { MEMBER_FIELDS, memberTable, selectMembers } from '../../database/members.js';
@@ -59,8 +60,7 @@ export async function changeMemberRole(context, { member, role }) {
 /** Makes `member`, who is an owner, the primary owner. The user stays an owner. */
 export async function transferChild(context, { id: membershipId, childId, userId }) {
   await authorizeChild(context, childId, 'child.transfer');
-  const path = `/children/${childId}/transfer`;
-  await sendApiRequest(context, { method: 'POST', path, body: { membershipId } });
+  await requestTransfer(context, childId, membershipId);
   await runInTransaction(context, async (transactionContext) => {
     const child = await getChild(transactionContext, childId);
     await updateChild(transactionContext.database, child, { ownerId: userId, isPrimary: false });
@@ -72,6 +72,16 @@ export async function removeMember(context, member) {
   await authorizeChild(context, member.childId, 'member.manage');
   await sendApiRequest(context, { method: 'DELETE', path: `/members/${member.id}` });
   await updateStoredMember(context, member.id, { status: 'removed' });
+}
+
+async function requestTransfer(context, childId, membershipId) {
+  try {
+    const path = `/children/${childId}/transfer`;
+    await sendApiRequest(context, { method: 'POST', path, body: { membershipId } });
+  } catch (error) {
+    if (!['quota_exceeded', 'child_limit_exceeded'].includes(error.code)) throw error;
+    throw new AppError('quota_exceeded', error.message, { reason: 'transfer' });
+  }
 }
 
 function updateStoredMember({ database }, id, fields) {

@@ -7,7 +7,7 @@ import { recapTable } from '../../database/recaps.js';
 import { saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
 import { listIds } from '../../utils/collections.js';
-import { authorizeChild } from '../access.js';
+import { getChild, getUserId, isRecordWritable } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getTranslator } from '../settings.js';
 import { assertFullyPulled } from '../sync/partialPull.js';
@@ -77,7 +77,11 @@ export function updateRecap(context, id, getChanges) {
 async function getManagedRecap(context, id) {
   const recap = await selectById(context.database, recapTable, id);
   if (!recap) throw createRecapNotFoundError(id);
-  return { recap, child: await authorizeChild(context, recap.childId, 'recap.write') };
+  const child = await getChild(context, recap.childId);
+  if (!isRecordWritable(child, { type: 'recap', row: recap }, await getUserId(context))) {
+    throw new AppError('forbidden', `recapId ${id} is not editable by the user`);
+  }
+  return { recap, child };
 }
 
 async function listPeriodFacts(context, recap) {

@@ -13,6 +13,7 @@ const OWNER_ROUTES = [
   '/child/form?childId=:childId',
   '/child/delete?childId=:childId',
   '/invite?childId=:childId',
+  '/sibling-members?childId=:childId',
   '/milestone/form',
   '/recap/form?id=:recapId',
   '/letter/form?childId=:childId',

@@ -1,6 +1,6 @@
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
 import { getRecap } from '../../../src/services/recaps/recaps.js';
-import { sendRecap } from '../../../src/services/recaps/sending.js';
+import { sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
 import { getOutboxSummary } from '../../../src/services/sync/index.js';
 import { listIds } from '../../../src/utils/collections.js';
 import { startOwnersScenario } from '../../support/owners.js';
@@ -47,6 +47,14 @@ test('an owner cannot send a period that the other has sent', async () => {
 
   await expect(sendRecap(phone.context, firstRecap.id)).rejects.toMatchObject({
     code: 'already_shared',
+  });
+});
+
+test("an owner cannot withdraw the other's recap", async () => {
+  await sendSecondRecap();
+
+  await expect(withdrawRecap(phone.context, secondRecap.id)).rejects.toMatchObject({
+    code: 'forbidden',
   });
 });
 

@@ -3,6 +3,7 @@ import { isMemoryEditable } from '../../../src/services/access.js';
 import { deleteChild } from '../../../src/services/childDeletion.js';
 import { assertCanAddChild, listChildren } from '../../../src/services/children.js';
 import { deleteAllData } from '../../../src/services/deleteAllData.js';
+import { assertCanInvite } from '../../../src/services/family/invites.js';
 import { leaveFamily } from '../../../src/services/family/membership.js';
 import { listLetters } from '../../../src/services/letters/letters.js';
 import { createYearbook } from '../../../src/services/yearbooks/yearbooks.js';
@@ -25,6 +26,7 @@ import {
   listRows,
   listTitles,
   OTHER_EMAIL,
+  OWNER_EMAIL,
   removeMember,
   switchAccount,
 } from '../../support/syncScenario.js';
@@ -67,6 +69,15 @@ describe('a second owner', () => {
 
   test('can still add a child of their own on the free plan', async () => {
     await expect(assertCanAddChild(secondOwner.context)).resolves.toBeUndefined();
+  });
+
+  test('counts toward the member limit', async () => {
+    await server.grantPremium(OWNER_EMAIL, '2020-01-01');
+    await syncDevice(secondOwner);
+
+    await expect(assertCanInvite(secondOwner.context, child.id)).rejects.toMatchObject({
+      code: 'premium_required',
+    });
   });
 
   test('exports the whole shared journal', async () => {

@@ -77,6 +77,7 @@ export default {
     title: 'Add from a sibling',
     hint: 'No new codes are needed',
     label: 'Who gets {{name, possessive}} journal?',
+    empty: 'There is nobody to add',
     ownerHint: 'An owner joins as a contributor, and can then be made an owner here too.',
     submit: 'Add to journal',
     syncAndSubmit: 'Sync and add',

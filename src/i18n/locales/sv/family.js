@@ -76,6 +76,7 @@ export default {
     title: 'Lägg till från ett syskon',
     hint: 'Inga nya koder behövs',
     label: 'Vilka ska få se {{name, possessive}} dagbok?',
+    empty: 'Det finns ingen att lägga till',
     ownerHint: 'En ägare läggs till som medskribent och kan sedan göras till ägare även här.',
     submit: 'Lägg till i dagboken',
     syncAndSubmit: 'Synka och lägg till',
