@@ -19,22 +19,38 @@ export const COLLECTION_KEYS = Object.fromEntries(
 
 const offsetTimestampSchema = z.iso.datetime({ offset: true });
 
-const manifestSchema = z.object({
+// Validating this many takes a few milliseconds in an interpreter.
+const RECORDS_PER_CHUNK = 500;
+
+const collectionSchema = z.array(z.unknown());
+const outlineSchema = z.object({
   format: z.literal(FORMAT_NAME),
   formatVersion: z.int().min(1).max(FORMAT_VERSION),
   exportedAt: z.iso.datetime(),
   accountId: idSchema.nullable(),
   serverEpoch: z.string().nullable().default(null),
-  ...Object.fromEntries(Object.values(RECORD_TYPES).map(defineCollection)),
+  ...Object.fromEntries(
+    Object.values(RECORD_TYPES).map(({ export: { key, firstFormatVersion } }) => [
+      key,
+      firstFormatVersion === 1 ? collectionSchema : collectionSchema.default([]),
+    ]),
+  ),
 });
 
-/** Returns a manifest with only the fields of the format. Throws if it could not be restored. */
-export function createManifest(fields) {
-  return manifestSchema.parse({
-    format: FORMAT_NAME,
-    formatVersion: FORMAT_VERSION,
-    ...omitOrphanedAttachments(fields),
-  });
+const RECORD_SCHEMAS_BY_KEY = Object.fromEntries(
+  Object.values(RECORD_TYPES).map(({ export: { key, schema } }) => [
+    key,
+    z.object({ id: idSchema, ...schema.shape, isSynced: z.boolean().default(false) }),
+  ]),
+);
+
+/**
+ * Returns a manifest with only the fields of the format. Rejects if it could not be restored.
+ * `yieldControl` is awaited between chunks of records.
+ */
+export function createManifest(fields, yieldControl) {
+  const header = { format: FORMAT_NAME, formatVersion: FORMAT_VERSION };
+  return validateManifest({ ...header, ...omitOrphanedAttachments(fields) }, yieldControl);
 }
 
 /** Returns `collections` without the attachments whose parent it lacks. */
@@ -48,8 +64,8 @@ export function omitOrphanedAttachments(collections) {
   return { ...collections, ...Object.fromEntries(entries) };
 }
 
-/** Returns the validated manifest, or throws `backup_rejected` with the `reason`. */
-export function parseManifest(text) {
+/** Returns the validated manifest, or rejects with `backup_rejected` and the `reason`. */
+export async function parseManifest(text, yieldControl) {
   const value = parseJson(text);
   if (value?.format !== FORMAT_NAME) {
     throw createBackupError('foreign', `format is not ${FORMAT_NAME}`);
@@ -58,8 +74,7 @@ export function parseManifest(text) {
     const message = `formatVersion ${value.formatVersion} exceeds ${FORMAT_VERSION}`;
     throw createBackupError('newerVersion', message);
   }
-  const { data: manifest, error } = manifestSchema.safeParse(value);
-  if (error) throw createFieldError(error.issues[0].path, error.issues[0].message);
+  const manifest = await validateManifest(value, yieldControl);
   validateReferences(manifest);
   return manifest;
 }
@@ -79,18 +94,32 @@ export function listMediaItems(collections) {
   return listMediaRecords(collections).flatMap((record) => record.media);
 }
 
-function defineCollection({ export: { key, schema, firstFormatVersion } }) {
-  const isSynced = z.boolean().default(false);
-  const collectionSchema = z.array(z.object({ id: idSchema, ...schema.shape, isSynced }));
-  return [key, firstFormatVersion === 1 ? collectionSchema : collectionSchema.default([])];
+async function validateManifest(value, yieldControl) {
+  const manifest = validateObject(outlineSchema, value, []);
+  for (const [key, schema] of Object.entries(RECORD_SCHEMAS_BY_KEY)) {
+    const records = [];
+    for (const [index, record] of manifest[key].entries()) {
+      records.push(validateObject(schema, record, [key, index]));
+      if (records.length % RECORDS_PER_CHUNK === 0) await yieldControl();
+    }
+    manifest[key] = records;
+  }
+  return manifest;
+}
+
+function validateObject(schema, value, path) {
+  const timestamps = Object.keys(schema.shape)
+    .filter((field) => field.endsWith('At') && typeof value?.[field] === 'string')
+    .map((field) => [field, normalizeTimestamp(value[field])]);
+  const { data, error } = schema.safeParse({ ...value, ...Object.fromEntries(timestamps) });
+  if (error) throw createFieldError([...path, ...error.issues[0].path], error.issues[0].message);
+  return data;
 }
 
 function parseJson(text) {
   try {
     // trimStart also removes a byte order mark.
-    return JSON.parse(text.trimStart(), (key, value) =>
-      key.endsWith('At') && typeof value === 'string' ? normalizeTimestamp(value) : value,
-    );
+    return JSON.parse(text.trimStart());
   } catch (error) {
     throw createBackupError('invalidJson', error.message);
   }
@@ -111,8 +140,9 @@ function validateReferences(manifest) {
   const childIds = new Set(manifest.children.map((child) => child.id));
   const recordIds = new Set();
   for (const key of Object.values(COLLECTION_KEYS)) {
-    for (const [index, { id, ...data }] of manifest[key].entries()) {
-      const childId = getRecordChildId(id, data);
+    for (const [index, record] of manifest[key].entries()) {
+      const { id } = record;
+      const childId = getRecordChildId(id, record);
       if (recordIds.has(id)) throw createFieldError([key, index, 'id'], `${id} is not unique`);
       if (!childIds.has(childId)) {
         throw createFieldError([key, index, 'childId'], `${childId} is not in children`);

@@ -2,7 +2,7 @@ import { throwIfAborted } from './cancellation.js';
 
 // A `task` is the optional `{ signal, onProgress }` of long work. Progress runs from 0 to 1.
 
-const STEPS_PER_YIELD = 100;
+const MAX_BLOCK_MS = 30;
 const POLLING_INTERVAL_MS = 250;
 
 /** Returns a task whose progress covers `start` to `end` of `task`. */
@@ -15,12 +15,16 @@ export function createSubtask(task, start, end) {
 
 /** Awaits `runStep(item)` for one item after the other. */
 export async function runSteps(items, task, runStep) {
+  let lastYieldTime = performance.now();
   for (const [index, item] of items.entries()) {
     throwIfAborted(task?.signal);
     await runStep(item);
     task?.onProgress?.((index + 1) / items.length);
     // Some file functions are synchronous on a device. Without a timer, no tap could cancel them.
-    if ((index + 1) % STEPS_PER_YIELD === 0) await yieldToEventLoop();
+    if (performance.now() - lastYieldTime >= MAX_BLOCK_MS) {
+      await yieldToEventLoop();
+      lastYieldTime = performance.now();
+    }
   }
 }
 

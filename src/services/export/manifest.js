@@ -3,6 +3,7 @@ import {
   createManifest,
   MANIFEST_FILE_NAME,
 } from '@minnebo/domain/backupFormat.js';
+import { yieldToEventLoop } from '../../utils/progress.js';
 import { getUserId, isAuthoredBy } from '../access.js';
 import { getSetting } from '../settings.js';
 
@@ -19,7 +20,10 @@ export async function writeManifest(context, { records, exportedAt, directory })
   const collections = Object.fromEntries(
     Object.values(COLLECTION_KEYS).map((key) => [key, records[key].map(convertRow)]),
   );
-  const manifest = createManifest({ exportedAt, accountId, serverEpoch, ...collections });
+  const manifest = await createManifest(
+    { exportedAt, accountId, serverEpoch, ...collections },
+    yieldToEventLoop,
+  );
   await context.files.writeText(
     context.files.getCacheUri(`${directory}/${MANIFEST_FILE_NAME}`),
     `${JSON.stringify(manifest, null, 2)}\n`,

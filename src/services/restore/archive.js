@@ -6,7 +6,7 @@ import {
 } from '@minnebo/domain/backupFormat.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getErrorCode } from '../../utils/errors.js';
-import { createSubtask, runSteps, trackFileWrite } from '../../utils/progress.js';
+import { createSubtask, runSteps, trackFileWrite, yieldToEventLoop } from '../../utils/progress.js';
 import { STYLESHEET_PATH } from '../export/html/layout.js';
 import { assertFreeSpace } from '../media/files.js';
 import { getOriginalFile, getThumbnailFile, readMatchingChecksum } from '../media/verification.js';
@@ -94,7 +94,7 @@ async function readManifest({ files }, directory) {
   if (bytes > MAX_MANIFEST_BYTES) {
     throw createBackupError('tooLarge', `bytes ${bytes} exceeds the maximum ${MAX_MANIFEST_BYTES}`);
   }
-  return parseManifest(await files.readText(uri));
+  return parseManifest(await files.readText(uri), yieldToEventLoop);
 }
 
 async function clearUnusablePaths(context, { manifest, directory }, task) {
