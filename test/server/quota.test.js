@@ -237,3 +237,12 @@ describe('after edits have added 4 MiB to a full quota', () => {
     assert.equal(await pushForOutcome(owner, null, change), 'applied');
   });
 });
+
+test('tiny files fill the quota by their number', async () => {
+  const client = await signInClient(server);
+  for (let batchIndex = 0; batchIndex < 21; batchIndex += 1) {
+    await Promise.all(Array.from({ length: 50 }, () => uploadBytes(client, null, 1)));
+  }
+
+  assert.equal(await uploadBytes(client, null, 1), '413 quota_exceeded');
+});

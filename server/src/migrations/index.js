@@ -12,6 +12,7 @@ import devices from './011-devices.js';
 import severalOwners from './012-several-owners.js';
 import reportsOfDeletedChildren from './013-reports-of-deleted-children.js';
 import attachments from './014-attachments.js';
+import fileCounts from './015-file-counts.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -30,4 +31,5 @@ export const MIGRATIONS = [
   severalOwners,
   reportsOfDeletedChildren,
   attachments,
+  fileCounts,
 ];

@@ -40,15 +40,19 @@ export function getPartitionBytes(database, { scope, id }) {
 }
 
 /** Sums the account's private partition and the children of which it is the primary owner. */
-export function getUsedBytes(database, accountId) {
+export function getUsage(database, accountId) {
   const sql = `
-    SELECT total(media_bytes + record_bytes) FROM (
-      SELECT media_bytes, record_bytes FROM private_partitions WHERE id = :accountId
+    SELECT total(media_bytes + record_bytes) AS usedBytes, total(file_count) AS fileCount FROM (
+      SELECT media_bytes, record_bytes, file_count FROM private_partitions WHERE id = :accountId
       UNION ALL
-      SELECT media_bytes, record_bytes
+      SELECT media_bytes, record_bytes, file_count
       FROM children JOIN shared_partitions USING (id) WHERE owner_id = :accountId
     )`;
-  return database.getStatement(sql).pluck().get({ accountId });
+  return database.getStatement(sql).get({ accountId });
+}
+
+export function getUsedBytes(database, accountId) {
+  return getUsage(database, accountId).usedBytes;
 }
 
 export function getExcessBytes(database, accountId) {

@@ -1,11 +1,19 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { findChild } from '../repositories/children.js';
-import { getExcessBytes, getUsedBytes, setExcessBytes } from '../repositories/partitions.js';
+import {
+  getExcessBytes,
+  getUsage,
+  getUsedBytes,
+  setExcessBytes,
+} from '../repositories/partitions.js';
 import { getAccess, listReadablePartitions } from './access.js';
 
 // What edits can add to a full quota, so that a full journal stays editable but cannot grow for ever.
 const MAX_EXCESS_BYTES = 4 * 1024 ** 2;
+// Tiny files would use up the file system's inodes within the quota. A thumbnail is about 150 kB.
+const QUOTA_BYTES_PER_FILE = 64 * 1024;
+const MIN_FILE_LIMIT = 1000;
 
 /** Returns the remaining quota of the partition's owner, as far as the caller may use it. */
 export function getRemainingQuota({ database, config }, access) {
@@ -16,7 +24,9 @@ export function getRemainingQuota({ database, config }, access) {
     accountId !== ownerId &&
     getUsedBytes(database, accountId) > config.storageQuotaBytes + MAX_EXCESS_BYTES;
   if (isMemberAboveQuota) return 0;
-  return Math.max(0, config.storageQuotaBytes - getUsedBytes(database, ownerId));
+  const { usedBytes, fileCount } = getUsage(database, ownerId);
+  const fileLimit = Math.max(MIN_FILE_LIMIT, config.storageQuotaBytes / QUOTA_BYTES_PER_FILE);
+  return fileCount > fileLimit ? 0 : Math.max(0, config.storageQuotaBytes - usedBytes);
 }
 
 export function getAccountUsage({ database, config }, accountId) {
