@@ -15,6 +15,13 @@ export default function ExportPreview({ preview, onDownload }) {
 
   return (
     <>
+      {preview.isPartlyPulled && (
+        <Notice
+          icon="cloud-download-outline"
+          color="warning"
+          message={t('errors.pull_incomplete')}
+        />
+      )}
       <MissingMediaCard
         records={incompleteRecords}
         message={t('export.missingMedia')}

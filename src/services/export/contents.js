@@ -82,6 +82,7 @@ export async function previewExport(context, options, task) {
     estimatedBytes: contents.estimatedBytes,
     downloadBytes: sumValues(downloads.map((copy) => copy.bytes)),
     parts: await planParts(context, contents),
+    isPartlyPulled: contents.records.isPartlyPulled,
   };
 }
 

@@ -170,6 +170,15 @@ describe('a partly pulled journal', () => {
     });
   });
 
+  test('is named as such on the export screen', async () => {
+    const { newPhone } = await startPartialScenario();
+    newPhone.adapters.network.setOnline(false);
+
+    await renderApp(newPhone, { initialUrl: '/export' });
+
+    expect(await screen.findByText(/^Some memories have not reached this phone/)).toBeOnTheScreen();
+  });
+
   test('exports as a backup only when the pull has ended', async () => {
     const { newPhone } = await startPartialScenario();
 
