@@ -8,6 +8,10 @@ const SUGGESTION_MARGIN_MONTHS = 2;
 // The last month in which the child is 18.
 const MAX_AGE_MONTHS = ADULT_AGE_YEARS * 12 + 11;
 
+export function isAgeInRange({ typicalAgeMonthsFrom, typicalAgeMonthsTo }, ageInMonths) {
+  return ageInMonths >= typicalAgeMonthsFrom && ageInMonths <= typicalAgeMonthsTo;
+}
+
 export function isMilestoneSuggested({ typicalAgeMonthsFrom, typicalAgeMonthsTo }, ageInMonths) {
   return (
     ageInMonths >= typicalAgeMonthsFrom - SUGGESTION_MARGIN_MONTHS &&

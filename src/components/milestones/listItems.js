@@ -1,4 +1,4 @@
-import { isMilestoneSuggested } from '@minnebo/domain/milestone.js';
+import { isAgeInRange, isMilestoneSuggested } from '@minnebo/domain/milestone.js';
 import { groupByKey, indexById } from '../../utils/collections.js';
 
 // A standard milestone belongs to the first section that contains the start of its range.
@@ -25,8 +25,10 @@ export function buildListItems({ milestones, memories }, { filter, ageInMonths }
     const suggestions = milestones.filter((milestone) =>
       isMilestoneSuggested(milestone, ageInMonths),
     );
+    const unrecordedMilestones = suggestions.filter(({ memory }) => !memory);
     return [
-      ...suggestions.filter(({ memory }) => !memory),
+      ...unrecordedMilestones.filter((milestone) => isAgeInRange(milestone, ageInMonths)),
+      ...unrecordedMilestones.filter((milestone) => !isAgeInRange(milestone, ageInMonths)),
       ...suggestions.filter(({ memory }) => memory),
     ].map(createMilestoneItem);
   }
