@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { i18n } from '../i18n/index.js';
 import { openJournal } from '../services/journal.js';
-import { getDeviceLanguage, getLanguage } from '../services/settings.js';
+import { getDeviceLanguage, getLocale } from '../services/settings.js';
 import { logUnexpectedError } from '../utils/errors.js';
 import { invalidateChangedQueries } from './useLocalQuery.js';
 
@@ -30,7 +30,7 @@ export function useJournalStartup(adapters) {
 async function startJournal(adapters) {
   try {
     const context = await openJournal(adapters);
-    await i18n.changeLanguage(await getLanguage(context));
+    await i18n.changeLanguage(await getLocale(context));
     return { context };
   } catch (error) {
     logUnexpectedError(adapters, error);

@@ -1,4 +1,4 @@
-import { getLanguage, getSetting, updateSettings } from '../services/settings.js';
+import { getLanguage, getLocale, getSetting, updateSettings } from '../services/settings.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
@@ -13,6 +13,10 @@ export function useSetting(key) {
 
 export function useLanguage() {
   return useLocalQuery({ queryKey: ['language'], tables: ['settings'], queryFn: getLanguage }).data;
+}
+
+export function useLocale() {
+  return useLocalQuery({ queryKey: ['locale'], tables: ['settings'], queryFn: getLocale }).data;
 }
 
 export function useUpdateSettings() {

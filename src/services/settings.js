@@ -1,3 +1,4 @@
+import { selectLocale } from '@minnebo/domain/i18n/dateFormats.js';
 import { selectSetting, upsertSettings } from '../database/settings.js';
 import { i18n, LANGUAGES } from '../i18n/index.js';
 
@@ -18,7 +19,12 @@ export async function getLanguage(context) {
   return (await getSetting(context, 'language')) ?? getDeviceLanguage(context);
 }
 
-/** Returns i18next's `t` for the app's language. */
+/** Combines the app's language with the date formats of the phone's region. */
+export async function getLocale(context) {
+  return selectLocale(await getLanguage(context), context.locale.getRegionCode());
+}
+
+/** Returns i18next's `t` for the app's locale. */
 export async function getTranslator(context) {
-  return i18n.getFixedT(await getLanguage(context));
+  return i18n.getFixedT(await getLocale(context));
 }

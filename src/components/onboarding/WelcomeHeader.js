@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUpdateSettings } from '../../hooks/useSettings.js';
+import { useLanguage, useUpdateSettings } from '../../hooks/useSettings.js';
 import { LANGUAGE_OPTIONS } from '../../i18n/index.js';
 import { SPACING } from '../../utils/theme.js';
 import AppLogo from '../common/AppLogo.js';
@@ -8,7 +8,8 @@ import AppText from '../common/AppText.js';
 import ChipGroup from '../common/ChipGroup.js';
 
 export default function WelcomeHeader() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const settingsMutation = useUpdateSettings();
 
   return (
@@ -18,7 +19,7 @@ export default function WelcomeHeader() {
         <ChipGroup
           label={t('settings.language')}
           options={LANGUAGE_OPTIONS}
-          value={i18n.language}
+          value={language}
           onChange={(language) => settingsMutation.mutate({ language })}
         />
       </View>

@@ -9,6 +9,8 @@ export default {
     date: '{{date, longDate}}',
     shortDate: '{{date, shortDate}}',
     month: '{{date, monthAndYear, capitalized}}',
+    weekday: '{{date, weekdayName, capitalized}}',
+    time: '{{timestamp, clockTime}}',
     months_one: '{{count}} month',
     months_other: '{{count}} months',
     years_one: '{{count}} year',

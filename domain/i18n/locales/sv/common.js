@@ -9,6 +9,8 @@ export default {
     date: '{{date, longDate}}',
     shortDate: '{{date, shortDate}}',
     month: '{{date, monthAndYear, capitalized}}',
+    weekday: '{{date, weekdayName, capitalized}}',
+    time: '{{timestamp, clockTime}}',
     months_one: '{{count}} månad',
     months_other: '{{count}} månader',
     years_one: '{{count}} år',
