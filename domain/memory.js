@@ -51,12 +51,13 @@ export function selectKindForMedia(chosenKind, media) {
 
 export function validateMemoryDate(date, { birthDate, today }) {
   validatePastDate('date', date, today);
+  if (date < birthDate) throw createBeforeBirthError({ date, birthDate });
+}
+
+/** For a memory that goes to another child than the one on the screen, so the error names that child. */
+export function validateSiblingDate(date, { name, birthDate }) {
   if (date >= birthDate) return;
-  throw new AppError('date_before_birth', `date ${date} is before birthDate ${birthDate}`, {
-    field: 'date',
-    date,
-    birthDate,
-  });
+  throw createBeforeBirthError({ date, birthDate, name, reason: 'sibling' });
 }
 
 export function validateMediaCount(itemCount) {
@@ -84,4 +85,9 @@ export function validateMemory(
   if (!savedDate || date !== savedDate) validateMemoryDate(date, { birthDate, today });
   validateTextLength('title', title, MAX_TITLE_LENGTH);
   validateTextLength('body', body, MAX_BODY_LENGTH);
+}
+
+function createBeforeBirthError(details) {
+  const message = `date ${details.date} is before birthDate ${details.birthDate}`;
+  return new AppError('date_before_birth', message, { field: 'date', ...details });
 }

@@ -32,6 +32,8 @@ const schema = z.object({
   isConflictCopy: z.boolean().optional(),
   // Why a conflict copy was made: `edit`, `removal`, `refusal` or `restore`.
   copyReason: defineOptionalField(z.string().max(20)),
+  // Common to the memories that one save stored for several children.
+  linkId: defineOptionalField(idSchema),
   media: z
     .array(mediaItemSchema)
     .max(MAX_MEDIA_ITEM_COUNT)
@@ -59,6 +61,7 @@ export default defineRecordType({
     id: createId(),
     isPrivate: true,
     isConflictCopy: true,
+    linkId: null,
     media: memory.media.map((item) => ({ ...item, id: createId() })),
   }),
   export: {

@@ -35,6 +35,7 @@ const table = defineTableWithMedia({
     'isConflictCopy',
     'copyReason',
     'milestoneId',
+    'linkId',
     'updatedAt',
     'deletedAt',
   ],

@@ -20,6 +20,7 @@ export const outboxTable = defineTable({
     'isRejected',
     'formerBase',
     'syncedEpoch',
+    'destinationId',
   ],
   booleanFields: ['isRejected'],
   jsonFields: ['formerBase'],
@@ -78,6 +79,16 @@ export function enqueuePurges(transaction, type, rows) {
   return upsertEntries(transaction, type, rows, () => 'private');
 }
 
+/** `destinationIds` maps the ID of each purged source to that of the record that it was moved to. */
+export function updateDestinationIds(transaction, destinationIds) {
+  return setDestinationIds(transaction, 'id', destinationIds);
+}
+
+/** Makes each source wait for the record that `newIds` maps its destination to. */
+export function replaceDestinationIds(transaction, newIds) {
+  return setDestinationIds(transaction, 'destination_id', newIds);
+}
+
 export function selectHidingEntries(database, { skippedIds, limit }) {
   return outboxTable.selectRows(
     database,
@@ -88,7 +99,8 @@ export function selectHidingEntries(database, { skippedIds, limit }) {
 
 /**
  * Returns the entries to push next, smallest upload first. The records of an active child wait until
- * the server has the child, and a type follows those that it refers to.
+ * the server has the child, and a type follows those that it refers to. The source of a move is
+ * purged after its destination has been acknowledged.
  */
 export function selectNextEntries(database, { skippedIds, limit }) {
   return outboxTable.selectRows(
@@ -96,7 +108,7 @@ export function selectNextEntries(database, { skippedIds, limit }) {
     `WHERE NOT is_rejected AND ${IS_SENDABLE} AND id NOT ${IN_LIST} AND (
        id = child_id OR child_id IN (SELECT id FROM sync_bases)
        OR child_id NOT IN (SELECT id FROM children WHERE access_status = 'active')
-     )
+     ) AND NOT EXISTS (SELECT 1 FROM outbox AS awaited WHERE awaited.id = outbox.destination_id)
      ORDER BY error_code IS NOT NULL, id != child_id, upload_bytes, type_index, rowid
      LIMIT ?`,
     [JSON.stringify(skippedIds), limit],
@@ -145,6 +157,14 @@ export async function hasQuotaErrors(database) {
 
 export function clearQuotaErrors(transaction) {
   return clearErrors(transaction, HAS_QUOTA_ERROR);
+}
+
+function setDestinationIds(transaction, column, idMap) {
+  return transaction.runStatement(
+    `UPDATE outbox SET destination_id = pair.value
+     FROM json_each(?) AS pair WHERE outbox.${column} = pair.key`,
+    [JSON.stringify(Object.fromEntries(idMap))],
+  );
 }
 
 async function clearErrors(transaction, condition, parameters) {

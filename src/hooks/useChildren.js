@@ -14,7 +14,7 @@ import { useServiceMutation } from './useServiceMutation.js';
 export function useChildrenQuery() {
   return useLocalQuery({
     queryKey: ['children'],
-    tables: ['children', 'settings'],
+    tables: ['children', 'pending_merges', 'settings'],
     queryFn: listChildren,
   });
 }

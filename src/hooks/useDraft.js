@@ -6,6 +6,7 @@ import {
   discardOrphanedDrafts,
   hasDraftChanges,
   listDrafts,
+  listDraftSiblings,
   openDraft,
   restartDraft,
   saveDraft,
@@ -13,12 +14,15 @@ import {
   setDraftDate,
   setDraftKind,
   setDraftMedia,
+  setDraftSiblings,
 } from '../services/drafts.js';
 import { getToday } from '../services/time.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { getErrorMessage, logUnexpectedError } from '../utils/errors.js';
 import { useAuthorLossConfirmation } from './useAuthorLossConfirmation.js';
+import { useChildren } from './useChildren.js';
 import { useJournal } from './useJournal.js';
+import { useLinkedChildren } from './useLinkedMemories.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
 import { useStartupTask } from './useStartupTask.js';
@@ -40,6 +44,13 @@ export function useOtherDrafts({ id, childId }) {
     queryFn: (context) => listDrafts(context, childId),
   });
   return drafts.filter((draft) => draft.id !== id);
+}
+
+/** Returns the other children that saving `draft` writes to. */
+export function useDraftSiblings(draft) {
+  const children = useChildren();
+  const linkedChildren = useLinkedChildren(draft.initialMemory);
+  return draft.isNew ? listDraftSiblings(draft, children) : linkedChildren;
 }
 
 /** Holds the draft being edited, and stores it after every change. */
@@ -126,6 +137,8 @@ export function useDraftEditor(initialDraft) {
     changeKind: (kind) => updateDraft((current) => setDraftKind(current, kind)),
     changeChild: (child) =>
       updateDraft((current) => setDraftChild(current, child, getToday(context))),
+    changeSiblings: (child, siblings) =>
+      updateDraft((current) => setDraftSiblings(current, child, siblings)),
     deferDraft: () => updateDraft((current) => ({ ...current, isDeferred: true })),
     chooseDate: (date) => updateDraft((current) => setDraftDate(current, date)),
     saveMutation,

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { listSharedChildHidings } from '../services/family/visibility.js';
-import { deleteMemory, getMemory, restoreMemory } from '../services/memories.js';
+import { deleteMemory, getMemory, restoreMemories, restoreMemory } from '../services/memories.js';
 import { showSnackbar } from '../store/snackbar.js';
 import { navigateBack } from '../utils/navigation.js';
 import { useAuthorLossConfirmation } from './useAuthorLossConfirmation.js';
+import { useLinkedDeletionConfirmation } from './useLinkedMemories.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
@@ -25,21 +26,24 @@ export function useRestoreMemory() {
 /** Deletes the memory, leaves its screen and offers Undo. */
 export function useDeleteMemory() {
   const { t } = useTranslation();
-  const restoreMutation = useRestoreMemory();
+  const restoreMutation = useServiceMutation(restoreMemories);
   const confirmAuthorLoss = useAuthorLossConfirmation('delete');
+  const confirmLinkedDeletion = useLinkedDeletionConfirmation();
 
   async function confirmAndDelete(context, memory) {
     await confirmAuthorLoss(memory);
-    await deleteMemory(context, memory.id);
-    return (await listSharedChildHidings(context)).find(({ id }) => id === memory.id);
+    await confirmLinkedDeletion(memory);
+    const deletedIds = await deleteMemory(context, memory.id);
+    const hidings = await listSharedChildHidings(context);
+    return { deletedIds, isStillShared: hidings.some(({ id }) => deletedIds.includes(id)) };
   }
 
   return useServiceMutation(confirmAndDelete, {
-    onSuccess(hiding, { id }) {
+    onSuccess({ deletedIds, isStillShared }) {
       navigateBack();
-      showSnackbar(t(hiding ? 'hiding.deleted' : 'memory.deleted'), {
+      showSnackbar(t(isStillShared ? 'hiding.deleted' : 'memory.deleted'), {
         label: t('common.undo'),
-        onPress: () => restoreMutation.mutate(id),
+        onPress: () => restoreMutation.mutate(deletedIds),
       });
     },
   });

@@ -36,6 +36,7 @@ export function usePhotoReview(child, pickedPhotos) {
   // Separate from `photos`, so that typing a title does not regroup hundreds of them.
   const [titlesByPhotoId, setTitlesByPhotoId] = useState({});
   const [isPrivate, setIsPrivate] = useState(false);
+  const [siblings, setSiblings] = useState([]);
   // Derived, so that a purchase during the review admits the longer videos.
   const photos = useMemo(
     () => applyDurationLimit(reviewedPhotos, child.plan),
@@ -74,6 +75,7 @@ export function usePhotoReview(child, pickedPhotos) {
   return {
     days,
     isPrivate,
+    siblings,
     importMutation,
     listPhotos,
     hasPremiumVideo: listPhotos('tooLong').some((video) => !exceedsDurationLimit(video, 'premium')),
@@ -85,9 +87,11 @@ export function usePhotoReview(child, pickedPhotos) {
     setDayGrouping,
     setAllGrouping,
     setIsPrivate,
+    setSiblings,
     startImport: () =>
       importMutation.mutate({
         childId: child.id,
+        siblingIds: listIds(siblings),
         isPrivate,
         entries: listSelectedEntries(days, titlesByPhotoId),
       }),

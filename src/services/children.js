@@ -2,9 +2,9 @@ import { validateChild } from '@minnebo/domain/child.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { assertWithinLimit } from '@minnebo/domain/plans.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
-import { selectChildren } from '../database/children.js';
 import { selectEarliestMemory } from '../database/memories.js';
 import { saveRecords } from '../database/records.js';
+import { selectUnmergedChildren } from '../database/siblings.js';
 import { authorizeChild, getCreatorFields, isChildActionAllowed } from './access.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
@@ -17,7 +17,7 @@ import { getTimestamp, getToday } from './time.js';
 
 /** Returns every child with its `plan`, the user's permissions, and whether it `isSelected`. */
 export async function listChildren(context) {
-  const children = await selectChildren(context.database);
+  const children = await selectUnmergedChildren(context.database);
   const selectedChildId = await getSetting(context, 'selectedChildId');
   const selectedChild = children.find((child) => child.id === selectedChildId) ?? children[0];
   return Promise.all(
@@ -37,7 +37,7 @@ export async function listChildren(context) {
 /** Children that the user joined do not count toward the limit. */
 export async function assertCanAddChild(context) {
   const { plan } = await getEntitlement(context);
-  const children = await selectChildren(context.database);
+  const children = await selectUnmergedChildren(context.database);
   const ownedChildCount = children.filter((child) => isAllowed('child.own', child)).length;
   assertWithinLimit(plan, 'children', ownedChildCount + 1);
 }

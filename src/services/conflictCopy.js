@@ -1,4 +1,5 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { replaceDestinationIds } from '../database/outbox.js';
 import { saveRecords } from '../database/records.js';
 import { getUserId } from './access.js';
 import { createId } from './ids.js';
@@ -14,5 +15,8 @@ export async function saveConflictCopies(context, type, rows) {
   };
   const copies = rows.map((row) => RECORD_TYPES[type].buildCopy(row, fields));
   await saveRecords(context.database, type, copies);
+  // If the server has refused the destination of a move, the source waits for this copy instead.
+  const newIds = new Map(rows.map((row, index) => [row.id, copies[index].id]));
+  await replaceDestinationIds(context.database, newIds);
   return copies;
 }

@@ -1,6 +1,7 @@
 import { isUsableCaptureDate } from '@minnebo/domain/captureDate.js';
 import { filterMediaForKind, selectKindForMedia } from '@minnebo/domain/memory.js';
 import { hasSameContent, mergeMemory } from '@minnebo/domain/records/memory.js';
+import { selectChildren } from '../database/children.js';
 import {
   deleteDraftRow,
   deleteOrphanedDraftRows,
@@ -8,7 +9,8 @@ import {
   selectNewDrafts,
   upsertDraft,
 } from '../database/drafts.js';
-import { assertMemoryEditable, authorizeChild } from './access.js';
+import { listIds } from '../utils/collections.js';
+import { assertMemoryEditable, authorizeChild, isChildActionAllowed } from './access.js';
 import { runInTransaction } from './journal.js';
 import {
   deleteReleasedFiles,
@@ -18,9 +20,10 @@ import {
 } from './media/files.js';
 import { buildMemory, getMemory, saveMemory } from './memories.js';
 import { updateSettings } from './settings.js';
+import { saveLinkedMemories } from './siblings/transfers.js';
 
 // A draft holds `memory` and the `initialMemory` that it started from. An edited memory has one
-// draft, and a child has any number of drafts of new memories.
+// draft, and a child has any number of drafts of new memories. Those can have `siblingIds`.
 
 /**
  * Returns a stored draft, or a new one. `target` is one of:
@@ -75,11 +78,23 @@ export function setDraftKind(draft, chosenKind) {
   );
 }
 
-/** Moves the draft of a new memory to another child. A private draft stays private. */
+/** Returns those of `children` that get a linked memory. A deleted or read-only one is left out. */
+export function listDraftSiblings({ childId, siblingIds = [] }, children) {
+  return children
+    .filter(({ id }) => id !== childId && siblingIds.includes(id))
+    .filter((child) => isChildActionAllowed(child, 'child.contribute'));
+}
+
+export function setDraftSiblings(draft, child, siblings) {
+  return { ...draft, siblingIds: listIds(siblings), isChildShared: isAnyShared(child, siblings) };
+}
+
+/** Moves the draft of a new memory to another child alone. A private draft stays private. */
 export function setDraftChild(draft, { id: childId, birthDate, sharedCloud }, today) {
   return proposeDate({
     ...draft,
     childId,
+    siblingIds: [],
     isChildShared: sharedCloud,
     initialMemory: { ...draft.initialMemory, childId },
     memory: { ...draft.memory, childId },
@@ -115,8 +130,10 @@ export async function discardOrphanedDrafts(context) {
 export async function commitDraft(context, draft) {
   const memory = await runInTransaction(context, async (transactionContext) => {
     await deleteDraftRow(transactionContext.database, draft.id);
-    if (draft.isNew) await updateSettings(transactionContext, { selectedChildId: draft.childId });
-    return saveMemory(transactionContext, draft.memory, draft.isNew ? null : draft.initialMemory);
+    if (!draft.isNew) return saveMemory(transactionContext, draft.memory, draft.initialMemory);
+    await updateSettings(transactionContext, { selectedChildId: draft.childId });
+    const siblings = listDraftSiblings(draft, await selectChildren(transactionContext.database));
+    return saveLinkedMemories(transactionContext, draft.memory, listIds(siblings));
   });
   await releaseMediaPaths(context, listMediaPaths(draft.memory.media));
   return memory;
@@ -130,7 +147,8 @@ async function openNewDraft(context, target) {
   );
   if (storedDraft) {
     const draft = { ...storedDraft, isRestored: true, isDeferred: false };
-    return child.sharedCloud && !draft.isChildShared ? markPrivate(draft) : draft;
+    const siblings = listDraftSiblings(draft, await selectChildren(context.database));
+    return isAnyShared(child, siblings) && !draft.isChildShared ? markPrivate(draft) : draft;
   }
 
   const { childId, milestoneId = null, title = '' } = target;
@@ -139,6 +157,10 @@ async function openNewDraft(context, target) {
   // Reusing the ID of an empty draft keeps empty rows from accumulating.
   const { id } = drafts.find((draft) => !hasDraftChanges(draft)) ?? memory;
   return { ...buildDraft(memory, { isNew: true }), id, isChildShared: child.sharedCloud };
+}
+
+function isAnyShared(child, siblings) {
+  return [child, ...siblings].some(({ sharedCloud }) => sharedCloud);
 }
 
 function matchesTarget(draft, { draftId, milestoneId = null, isBlank }) {

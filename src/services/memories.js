@@ -1,22 +1,25 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { validateMemory } from '@minnebo/domain/memory.js';
+import { validateMemory, validateSiblingDate } from '@minnebo/domain/memory.js';
 import { assertMemoryWithinPlan } from '@minnebo/domain/plans.js';
 import { isMemoryShared, mergeMemory } from '@minnebo/domain/records/memory.js';
 import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { countVoiceMemories, memoryTable } from '../database/memories.js';
 import { saveRecords } from '../database/records.js';
 import { selectById } from '../database/table.js';
+import { listIds } from '../utils/collections.js';
 import {
   assertMemoryEditable,
   getChild,
   getUserId,
   authorizeChild,
+  isAuthoredBy,
   isMemoryEditable,
 } from './access.js';
 import { saveConflictCopies } from './conflictCopy.js';
 import { createId } from './ids.js';
 import { runInTransaction } from './journal.js';
 import { assertChildPlanAllows } from './plans.js';
+import { applyLinkedEdit, listLinkedMemories } from './siblings/links.js';
 import { getTimestamp, getToday } from './time.js';
 
 /** Returns an unsaved memory. `fields` holds at least `childId` and `kind`. */
@@ -36,17 +39,23 @@ export function buildMemory(context, fields) {
   };
 }
 
-/** Returns an undeleted memory, with `isEditable` and `isDeletable` for the user's role. */
+/** Returns an undeleted memory, with `isEditable`, `isDeletable` and `isTransferable` for the user. */
 export async function getMemory(context, id) {
-  const memory = await selectById(context.database, memoryTable, id);
-  if (!memory || memory.deletedAt) throw createNotFoundError(id);
+  const memory = await getStoredMemory(context, id);
+  if (memory.deletedAt) throw createNotFoundError(id);
   const isEditable = await isMemoryEditable(context, memory);
-  return { ...memory, isEditable, isDeletable: isEditable || !isMemoryShared(memory) };
+  return {
+    ...memory,
+    isEditable,
+    isDeletable: isEditable || !isMemoryShared(memory),
+    isTransferable: isEditable && isAuthoredBy(memory, await getUserId(context)),
+  };
 }
 
 /**
  * Validates and stores `memory`, and returns the stored version. For an edit, `baseMemory` is the
- * version that the user started from, so a change that sync stored in the meantime is kept.
+ * version that the user started from, so a change that sync stored in the meantime is kept. An
+ * edit also changes the linked memories.
  */
 export function saveMemory(context, memory, baseMemory = null) {
   const editedMemory = {
@@ -70,14 +79,27 @@ export async function assertPlanAllowsMemory(context, memory) {
   );
 }
 
-/** Moves the memory to Recently deleted. */
+/** Moves the memory and its linked memories to Recently deleted, and returns their IDs. */
 export function deleteMemory(context, id) {
-  return setDeletedAt(context, id, getTimestamp(context));
+  return runInTransaction(context, async (transactionContext) => {
+    const memory = await getStoredMemory(transactionContext, id);
+    const memories = [memory, ...(await listLinkedMemories(transactionContext, memory))];
+    for (const row of memories) await setDeletedAt(transactionContext, row, getTimestamp(context));
+    return listIds(memories);
+  });
 }
 
-/** The plan never blocks a restore. */
+/** Restores the memory for its own child only. The plan never blocks a restore. */
 export function restoreMemory(context, id) {
-  return setDeletedAt(context, id, null);
+  return restoreMemories(context, [id]);
+}
+
+export function restoreMemories(context, ids) {
+  return runInTransaction(context, async (transactionContext) => {
+    for (const id of ids) {
+      await setDeletedAt(transactionContext, await getStoredMemory(transactionContext, id), null);
+    }
+  });
 }
 
 async function writeMemory(context, memory, baseMemory) {
@@ -97,15 +119,25 @@ async function writeMemory(context, memory, baseMemory) {
 
 async function writeEdit(context, { memory, baseMemory, storedMemory }) {
   await assertMemoryEditable(context, storedMemory);
-  const { data, conflictCopy } = mergeMemory({
-    base: baseMemory ?? storedMemory,
-    local: memory,
-    remote: storedMemory,
-  });
+  const base = baseMemory ?? storedMemory;
+  const { data, conflictCopy } = mergeMemory({ base, local: memory, remote: storedMemory });
+  for (const linkedMemory of await listLinkedMemories(context, storedMemory)) {
+    await writeLinkedEdit(context, linkedMemory, { base, memory });
+  }
   if (conflictCopy) {
     await saveConflictCopies(context, 'memory', [{ ...conflictCopy, copyReason: 'edit' }]);
   }
   return storeMemory(context, { ...data, authorId: storedMemory.authorId });
+}
+
+async function writeLinkedEdit(context, linkedMemory, edit) {
+  const memory = applyLinkedEdit(linkedMemory, edit);
+  if (!memory) return;
+  if (memory.date !== linkedMemory.date) {
+    validateSiblingDate(memory.date, await getChild(context, memory.childId));
+  }
+  await assertPlanAllowsMemory(context, memory);
+  await storeMemory(context, memory);
 }
 
 async function storeMemory(context, memory) {
@@ -115,14 +147,16 @@ async function storeMemory(context, memory) {
 }
 
 /** The private scope needs no role, but a restore into the shared scope does. */
-function setDeletedAt(context, id, deletedAt) {
-  return runInTransaction(context, async (transactionContext) => {
-    const memory = await selectById(transactionContext.database, memoryTable, id);
-    if (!memory) throw createNotFoundError(id);
-    if (isMemoryShared(memory)) await assertMemoryEditable(transactionContext, memory);
-    const isPrivate = memory.isPrivate || !(await isMemoryEditable(transactionContext, memory));
-    await storeMemory(transactionContext, { ...memory, deletedAt, isPrivate });
-  });
+async function setDeletedAt(context, memory, deletedAt) {
+  if (isMemoryShared(memory)) await assertMemoryEditable(context, memory);
+  const isPrivate = memory.isPrivate || !(await isMemoryEditable(context, memory));
+  await storeMemory(context, { ...memory, deletedAt, isPrivate });
+}
+
+async function getStoredMemory({ database }, id) {
+  const memory = await selectById(database, memoryTable, id);
+  if (!memory) throw createNotFoundError(id);
+  return memory;
 }
 
 function createNotFoundError(id) {

@@ -47,3 +47,10 @@ export function formatList(t, items) {
   if (items.length === 1) return items[0];
   return t('recapStory.list', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
 }
+
+export function formatChildNames(t, children) {
+  return formatList(
+    t,
+    children.map((child) => child.name),
+  );
+}

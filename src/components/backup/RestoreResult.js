@@ -6,6 +6,7 @@ import FooterBar from '../common/FooterBar.js';
 import MessageView from '../common/MessageView.js';
 import ScrollScreen from '../common/ScrollScreen.js';
 import MissingKeyNotice from '../letters/MissingKeyNotice.js';
+import MergeOffer from '../siblings/MergeOffer.js';
 
 export default function RestoreResult() {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export default function RestoreResult() {
       {keylessLetterCount > 0 && (
         <MissingKeyNotice message={t('restore.needsCode', { count: keylessLetterCount })} />
       )}
+      <MergeOffer />
     </ScrollScreen>
   );
 }

@@ -6,6 +6,7 @@ import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
 import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
+import MergeRow from '../siblings/MergeRow.js';
 import ChildFields from './ChildFields.js';
 
 /** Edits `child`, or creates one if it is undefined. */
@@ -31,6 +32,7 @@ export default function ChildForm({ child }) {
       <ChildFields form={form} />
       {child && (
         <ListSection>
+          <MergeRow child={child} />
           <ListRow
             icon="trash-outline"
             color="danger"

@@ -2,15 +2,18 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useChildren } from '../../hooks/useChildren.js';
+import { formatChildNames } from '../../utils/formatters.js';
 import ChildOptions from '../children/ChildOptions.js';
 import BottomSheet from '../common/BottomSheet.js';
+import Button from '../common/Button.js';
+import SiblingSwitches from '../siblings/SiblingSwitches.js';
 import SummaryCell from './SummaryCell.js';
 
 // With a fixed basis, a long name is truncated instead of pushing the other cells to a second row.
 const CELL_FLEX_BASIS = 64;
 
-/** Names the memory's `child`, and opens a sheet of the children that the user can add to. */
-export default function ChildControl({ child, isLocked, onChange }) {
+/** Names the memory's `child` and `siblings`, and opens a sheet in which the user chooses them. */
+export default function ChildControl({ child, siblings, editor, isLocked }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const sheetRef = useRef(null);
@@ -18,7 +21,7 @@ export default function ChildControl({ child, isLocked, onChange }) {
   const canChange = !isLocked && options.some(({ id }) => id !== child.id);
 
   function selectChild(option) {
-    onChange(option);
+    editor.changeChild(option);
     sheetRef.current.closeSheet();
   }
 
@@ -27,12 +30,19 @@ export default function ChildControl({ child, isLocked, onChange }) {
       <SummaryCell
         icon="happy-outline"
         caption={t('composer.child')}
-        value={child.name}
+        value={siblings.length > 0 ? `${child.name} +${siblings.length}` : child.name}
+        label={`${t('composer.child')}, ${formatChildNames(t, [child, ...siblings])}`}
         style={{ flexBasis: CELL_FLEX_BASIS * fontScale }}
         onPress={canChange ? () => sheetRef.current.openSheet() : undefined}
       />
       <BottomSheet ref={sheetRef} title={t('composer.chooseChild')}>
         <ChildOptions options={options} selectedId={child.id} onSelect={selectChild} />
+        <SiblingSwitches
+          child={child}
+          siblings={siblings}
+          onChange={(selection) => editor.changeSiblings(child, selection)}
+        />
+        <Button label={t('common.done')} onPress={() => sheetRef.current.closeSheet()} />
       </BottomSheet>
     </>
   );

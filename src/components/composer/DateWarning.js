@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import FooterWarning from './FooterWarning.js';
 
 /** Explains a date that cannot be saved, or a capture date that was not used. */
-export default function DateWarning({ child: { name, birthDate }, editor }) {
+export default function DateWarning({ child: { name, birthDate }, siblings, editor }) {
   const { t } = useTranslation();
   const { isNew, memory, rejectedCaptureDate } = editor.draft;
   // A change of child can put the chosen date before the birth.
@@ -12,6 +12,11 @@ export default function DateWarning({ child: { name, birthDate }, editor }) {
       : editor.saveMutation.getFieldError('date');
 
   if (error) return <FooterWarning color="danger" message={error} />;
+  const unbornSibling = isNew && siblings.find((sibling) => memory.date < sibling.birthDate);
+  if (unbornSibling) {
+    const message = t('errors.date_before_birth_sibling', { replace: unbornSibling });
+    return <FooterWarning color="danger" message={message} />;
+  }
   if (!rejectedCaptureDate) return null;
   const messageKey =
     rejectedCaptureDate < birthDate ? 'composer.captureBeforeBirth' : 'composer.captureInFuture';

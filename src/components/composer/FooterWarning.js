@@ -5,14 +5,14 @@ import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 
 /** A warning that is small enough to stay above the keyboard. */
-export default function FooterWarning({ message, color = 'warning' }) {
+export default function FooterWarning({ message, icon = 'warning-outline', color = 'warning' }) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   return (
     <View style={styles.row}>
-      <Icon name="warning-outline" size={16} color={color} />
+      <Icon name={icon} size={16} color={color} />
       <AppText
         role="alert"
         variant="caption"

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useDraftSiblings } from '../../hooks/useDraft.js';
 import { useUnconfirmedHidings } from '../../hooks/useHidings.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -9,6 +10,7 @@ import AppDatePicker from '../common/AppDatePicker.js';
 import ChildControl from './ChildControl.js';
 import DateWarning from './DateWarning.js';
 import FooterWarning from './FooterWarning.js';
+import LinkedEditWarning from './LinkedEditWarning.js';
 import SummaryCell from './SummaryCell.js';
 import VisibilityControl from './VisibilityControl.js';
 
@@ -21,6 +23,12 @@ export default function SummaryBar({ child, editor, isChildLocked }) {
   const hidings = useUnconfirmedHidings(child.id);
   const { isNew, memory, initialMemory } = editor.draft;
   const { date } = memory;
+  const siblings = useDraftSiblings(editor.draft);
+  const children = [child, ...siblings];
+  const latestBirthDate = children
+    .map(({ birthDate }) => birthDate)
+    .sort()
+    .at(-1);
   const wasShared = child.sharedCloud && !isNew && !initialMemory.isPrivate;
   const isStillShared = wasShared || hidings.some(({ id }) => id === memory.id);
 
@@ -41,22 +49,24 @@ export default function SummaryBar({ child, editor, isChildLocked }) {
         <AppDatePicker
           label={t('memory.date')}
           value={date}
-          minimumDate={child.birthDate}
+          minimumDate={latestBirthDate}
           maximumDate={today}
           onChange={editor.chooseDate}
           onClose={() => setIsPickerOpen(false)}
         />
       ) : (
-        <DateWarning child={child} editor={editor} />
+        <DateWarning child={child} siblings={siblings} editor={editor} />
       )}
       {memory.isPrivate && isStillShared && <FooterWarning message={t('hiding.privateHint')} />}
+      {!isNew && <LinkedEditWarning draft={editor.draft} linkedChildren={siblings} />}
       <View
         style={[styles.bar, { backgroundColor: palette.divider, borderColor: palette.divider }]}
       >
         <ChildControl
           child={child}
+          siblings={siblings}
+          editor={editor}
           isLocked={isChildLocked || !isNew || memory.kind === 'milestone'}
-          onChange={editor.changeChild}
         />
         <SummaryCell
           icon={isPickerOpen ? 'chevron-down' : 'calendar-outline'}
@@ -67,7 +77,11 @@ export default function SummaryBar({ child, editor, isChildLocked }) {
           aria-expanded={isPickerOpen}
           onPress={togglePicker}
         />
-        <VisibilityControl child={child} editor={editor} isStillShared={isStillShared} />
+        <VisibilityControl
+          hasFamily={children.some(({ sharedCloud }) => sharedCloud)}
+          editor={editor}
+          isStillShared={isStillShared}
+        />
       </View>
     </>
   );

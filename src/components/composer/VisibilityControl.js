@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import SummaryCell from './SummaryCell.js';
 
 /**
- * Says who can see the memory, and is the Private switch once the child is shared. `isStillShared`
+ * Says who can see the memory, and is the Private switch if its children have a family. `isStillShared`
  * is true for a stored memory that the family can have at this moment.
  */
-export default function VisibilityControl({ child, editor, isStillShared }) {
+export default function VisibilityControl({ hasFamily, editor, isStillShared }) {
   const { t } = useTranslation();
   const { memory, initialMemory } = editor.draft;
   const { isPrivate } = memory;
   const privateHintKey = isStillShared ? 'hiding.privateHint' : 'composer.privateOn';
 
-  if (!child.sharedCloud && !initialMemory.isPrivate && !isPrivate) {
+  if (!hasFamily && !initialMemory.isPrivate && !isPrivate) {
     return (
       <SummaryCell
         icon="eye-outline"

@@ -19,6 +19,7 @@ import HidingNotice from '../family/HidingNotice.js';
 import MediaGallery from '../media/MediaGallery.js';
 import VideoLocationNotice from '../media/VideoLocationNotice.js';
 import VoicePlayer from '../media/VoicePlayer.js';
+import SiblingRow from '../siblings/SiblingRow.js';
 import MemoryActions from './MemoryActions.js';
 import QuoteBlock from './QuoteBlock.js';
 
@@ -66,6 +67,7 @@ export default function MemoryDetail({ child, memory }) {
               <AppText selectable>{body}</AppText>
             </Card>
           )}
+          <SiblingRow memory={memory} />
           <Button
             variant="text"
             icon="flag-outline"

@@ -5,6 +5,7 @@ import { SPACING } from '../../utils/theme.js';
 import ListSection from '../common/ListSection.js';
 import Notice from '../common/Notice.js';
 import SwitchRow from '../common/SwitchRow.js';
+import SiblingSwitches from '../siblings/SiblingSwitches.js';
 import { formatPhotoCount } from './formatPhotoCount.js';
 import LongVideoNotice from './LongVideoNotice.js';
 import PrivateSwitch from './PrivateSwitch.js';
@@ -22,6 +23,11 @@ export default function ReviewHeader({ child, review, onChooseDate }) {
     else review.setAllGrouping(false);
   }
 
+  function getBirthDateHint({ birthDate }) {
+    const hasEarlierDay = review.days.some(({ date }) => date < birthDate);
+    return hasEarlierDay ? t('siblings.importHint', { date: birthDate }) : undefined;
+  }
+
   return (
     <View style={styles.header}>
       {groupableDays.length > 0 && (
@@ -35,7 +41,13 @@ export default function ReviewHeader({ child, review, onChooseDate }) {
           />
         </ListSection>
       )}
-      {child.sharedCloud && (
+      <SiblingSwitches
+        child={child}
+        siblings={review.siblings}
+        getSubtitle={getBirthDateHint}
+        onChange={review.setSiblings}
+      />
+      {[child, ...review.siblings].some(({ sharedCloud }) => sharedCloud) && (
         <PrivateSwitch value={review.isPrivate} onChange={review.setIsPrivate} />
       )}
       <LongVideoNotice child={child} review={review} />

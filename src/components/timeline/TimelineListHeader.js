@@ -9,6 +9,7 @@ import ChipGroup from '../common/ChipGroup.js';
 import VideoLocationBanner from '../media/VideoLocationBanner.js';
 import OnThisDayCard from '../onThisDay/OnThisDayCard.js';
 import OnThisDayOffer from '../onThisDay/OnThisDayOffer.js';
+import MergeOffer from '../siblings/MergeOffer.js';
 import SharingNotice from './SharingNotice.js';
 
 const FILTERS = ['all', 'photos', 'quotes', 'voice', 'milestones'];
@@ -24,6 +25,7 @@ export default function TimelineListHeader({ child }) {
     <View style={styles.header}>
       <SharingNotice child={child} />
       <SyncBanner />
+      {hasPrompts && <MergeOffer />}
       {hasPrompts && <VideoLocationBanner childId={child.id} />}
       {hasPrompts && hasPremium && <OnThisDayCard child={child} />}
       {hasPrompts && !hasPremium && child.canManage && <OnThisDayOffer child={child} />}

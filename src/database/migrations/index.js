@@ -15,6 +15,7 @@ import captureHash from './012-capture-hash.js';
 import startupChecks from './013-startup-checks.js';
 import storage from './014-storage.js';
 import attachments from './015-attachments.js';
+import siblings from './016-siblings.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -33,6 +34,7 @@ const MIGRATIONS = [
   startupChecks,
   storage,
   attachments,
+  siblings,
 ];
 
 export async function applyMigrations(connection) {

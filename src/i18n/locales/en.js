@@ -15,6 +15,7 @@ import privacy from './en/privacy.js';
 import recaps from './en/recaps.js';
 import recentlyDeleted from './en/recentlyDeleted.js';
 import settings from './en/settings.js';
+import siblings from './en/siblings.js';
 import storage from './en/storage.js';
 import terms from './en/terms.js';
 import timeline from './en/timeline.js';
@@ -38,6 +39,7 @@ export default [
   recaps,
   recentlyDeleted,
   settings,
+  siblings,
   storage,
   terms,
   timeline,

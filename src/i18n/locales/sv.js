@@ -15,6 +15,7 @@ import privacy from './sv/privacy.js';
 import recaps from './sv/recaps.js';
 import recentlyDeleted from './sv/recentlyDeleted.js';
 import settings from './sv/settings.js';
+import siblings from './sv/siblings.js';
 import storage from './sv/storage.js';
 import terms from './sv/terms.js';
 import timeline from './sv/timeline.js';
@@ -38,6 +39,7 @@ export default [
   recaps,
   recentlyDeleted,
   settings,
+  siblings,
   storage,
   terms,
   timeline,

@@ -2,14 +2,16 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_TITLE_LENGTH } from '@minnebo/domain/records/fields.js';
 import { countCodePoints, normalizeLine } from '@minnebo/domain/text.js';
 import pLimit from 'p-limit';
+import { selectMatchingItems } from '../../database/photoImport.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getFallbackTitle } from '../../utils/formatters.js';
-import { authorizeChild } from '../access.js';
+import { authorizeChild, getChild } from '../access.js';
 import { listMediaPaths, releaseMediaPaths } from '../media/files.js';
 import { importAsset, isAssetError } from '../media/importing.js';
-import { buildMemory, saveMemory } from '../memories.js';
+import { buildMemory } from '../memories.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
+import { saveLinkedMemories } from '../siblings/transfers.js';
 import { deletePhotoFiles } from './picking.js';
 
 // A decoded 48-megapixel photo holds about 200 MB of native memory.
@@ -22,10 +24,10 @@ const MAX_CONCURRENT_DECODE_COUNT = 2;
  */
 export async function importPhotos(
   context,
-  { childId, entries, isPrivate = false },
+  { childId, siblingIds = [], entries, isPrivate = false },
   { signal, onProgress } = {},
 ) {
-  await validateEntries(context, childId, entries);
+  for (const id of [childId, ...siblingIds]) await validateEntries(context, id, entries);
   const t = await getTranslator(context);
   const photoCount = entries.flatMap((entry) => entry.photos).length;
   const result = { statusesByPhotoId: new Map(), stopError: null };
@@ -45,7 +47,11 @@ export async function importPhotos(
       ...resolveTitle(t, title, date),
     });
     try {
-      const statuses = await savePhotoMemory(context, memory, photos, { signal, reportPhoto });
+      const statuses = await savePhotoMemory(context, memory, photos, {
+        siblingIds,
+        signal,
+        reportPhoto,
+      });
       photos.forEach(({ id }, index) => result.statusesByPhotoId.set(id, statuses[index]));
       await deletePhotoFiles(context, photos);
     } catch (error) {
@@ -81,7 +87,7 @@ function resolveTitle(t, typedTitle, date) {
 }
 
 /** Saves `memory` with the readable `photos`, and returns each photo's status. A failure leaves no file. */
-async function savePhotoMemory(context, memory, photos, { signal, reportPhoto }) {
+async function savePhotoMemory(context, memory, photos, { siblingIds, signal, reportPhoto }) {
   const media = [];
   const statuses = [];
   try {
@@ -93,16 +99,31 @@ async function savePhotoMemory(context, memory, photos, { signal, reportPhoto })
       reportPhoto();
     }
     if (media.length > 0) {
-      await saveMemory(context, {
-        ...memory,
-        kind: media.length > 1 ? 'occasion' : media[0].type,
-        media,
-      });
+      const row = { ...memory, kind: media.length > 1 ? 'occasion' : media[0].type, media };
+      await saveLinkedMemories(context, row, await filterSiblingIds(context, siblingIds, row));
     }
     return statuses;
   } finally {
     await releaseMediaPaths(context, listMediaPaths(media));
   }
+}
+
+/** Omits each sibling who was born after the memory, or whose journal has all of its files. */
+async function filterSiblingIds(context, siblingIds, { date, media }) {
+  const selectedIds = [];
+  for (const id of siblingIds) {
+    const { birthDate } = await getChild(context, id);
+    if (date >= birthDate && !(await hasEveryItem(context, id, media))) selectedIds.push(id);
+  }
+  return selectedIds;
+}
+
+async function hasEveryItem({ database }, childId, media) {
+  for (const { sourceHash } of media) {
+    const items = await selectMatchingItems(database, childId, { sourceHash, captureHash: null });
+    if (items.every(({ deletedAt }) => deletedAt)) return false;
+  }
+  return true;
 }
 
 /** Returns null if the file itself is at fault, since that must not stop the other photos. */

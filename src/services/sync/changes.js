@@ -57,9 +57,11 @@ function hasDeferredFiles({ id, row, base, entry }) {
 }
 
 function buildHiding(context, localRecord) {
-  const { type, row, base } = localRecord;
+  const { type, row, base, entry } = localRecord;
   const { schema, hiddenFields } = RECORD_TYPES[type].visibility;
-  const purgedRow = { ...base.data, ...hiddenFields, deletedAt: getTimestamp(context) };
+  // A deleted source would expire on the server, even if the destination of its move never arrives.
+  const deletedAt = entry.destinationId ? null : getTimestamp(context);
+  const purgedRow = { ...base.data, ...hiddenFields, deletedAt };
   const data = schema.parse(row ?? purgedRow);
   return keepEntry(buildSentChange(context, localRecord, { operation: 'hide', data }));
 }

@@ -5,6 +5,7 @@ import { CONCURRENT_TRANSFER_COUNT, sendApiRequest } from '../api.js';
 import { createMediaPath, releaseMediaPaths, reserveMediaPaths } from '../media/files.js';
 import { fetchVerifiedFile } from './fileDownload.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
+import { shareDownloadPaths } from './sharedFiles.js';
 
 /** Returns a download for each of `files` that the server has. */
 export async function prepareDownloads(context, files, signal) {
@@ -28,7 +29,7 @@ export async function prepareDownloads(context, files, signal) {
       });
     }
   }
-  return downloads;
+  return shareDownloadPaths(context, downloads);
 }
 
 /** An item of version 1.0.0 has no checksum, and a thumbnail no recorded size. */
@@ -39,14 +40,15 @@ function isSameFile({ checksum, bytes }, serverFile) {
 /** Returns the completed `downloads`, whose paths share one commit. A failure sets `run.lastError`. */
 export async function storeDownloads(context, run, downloads) {
   const { database } = context;
-  const paths = downloads.map((download) => download.path);
+  const downloadsByPath = groupByKey(downloads, (download) => download.path);
+  const paths = [...downloadsByPath.keys()];
   const completedDownloads = [];
   try {
     await reserveMediaPaths(context, paths);
-    await pLimit(CONCURRENT_TRANSFER_COUNT).map(downloads, async (download) => {
+    await pLimit(CONCURRENT_TRANSFER_COUNT).map(downloadsByPath.values(), async (group) => {
       try {
-        await fetchVerifiedFile(context, download, run.signal);
-        completedDownloads.push(download);
+        if (!group[0].isStored) await fetchVerifiedFile(context, group[0], run.signal);
+        completedDownloads.push(...group);
       } catch (error) {
         run.lastError = error;
       }

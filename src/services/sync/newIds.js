@@ -1,11 +1,13 @@
+import { deriveIdForAccount } from '@minnebo/domain/copiedIds.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { childTable } from '../../database/children.js';
-import { draftTable, upsertDraft } from '../../database/drafts.js';
-import { letterDraftTable, selectLetterDrafts } from '../../database/letters.js';
+import { replaceDestinationIds } from '../../database/outbox.js';
 import { saveRecords, selectRecordsOfChild } from '../../database/records.js';
 import { deleteChildSyncRows } from '../../database/syncState.js';
-import { getCreatorFields } from '../access.js';
+import { selectById } from '../../database/table.js';
+import { getCreatorFields, getUserId } from '../access.js';
 import { createId } from '../ids.js';
+import { mapRow, moveDrafts } from '../recordCopies.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { copySecrets } from './secrets.js';
 
@@ -16,7 +18,8 @@ import { copySecrets } from './secrets.js';
 export async function assignNewIds(context, childId) {
   const { database } = context;
   const [[, [child]], ...rowsByType] = await selectRecordsOfChild(database, childId);
-  const mapId = createIdMapper(context, childId, rowsByType);
+  const newIds = await createIdMap(context, child, rowsByType);
+  const mapId = (id) => newIds.get(id) ?? id;
 
   const creatorFields = await getCreatorFields(context);
   await saveRecords(database, 'child', [{ ...child, ...creatorFields, id: mapId(childId) }]);
@@ -29,6 +32,7 @@ export async function assignNewIds(context, childId) {
     );
   }
   await moveDrafts(database, childId, mapId);
+  await replaceDestinationIds(database, newIds);
   if ((await getSetting(context, 'selectedChildId')) === childId) {
     await updateSettings(context, { selectedChildId: mapId(childId) });
   }
@@ -36,43 +40,29 @@ export async function assignNewIds(context, childId) {
   await deleteChildSyncRows(database, childId);
 }
 
-/** Returns the function that replaces the ID of each of the child's records, and keeps any other. */
-function createIdMapper(context, childId, rowsByType) {
-  const newChildId = createId(context);
-  const newIds = new Map([[childId, newChildId]]);
+/**
+ * Returns the ID that every device gives the copy of another account's child. It is null for a child
+ * that has synced with no other account, and if the device has a child with that ID.
+ */
+export async function findCopyId(context, { id, syncedAccountId }) {
+  const userId = await getUserId(context);
+  if (!syncedAccountId || syncedAccountId === userId) return null;
+  const copyId = deriveIdForAccount(id, syncedAccountId, userId);
+  return (await selectById(context.database, childTable, copyId)) ? null : copyId;
+}
+
+/** Maps the ID of the child and of each of its records to the new one. */
+async function createIdMap(context, child, rowsByType) {
+  const userId = await getUserId(context);
+  const getNewId = (await findCopyId(context, child))
+    ? (id) => deriveIdForAccount(id, child.syncedAccountId, userId)
+    : () => createId(context);
+  const childId = getNewId(child.id);
+  const newIds = new Map([[child.id, childId]]);
   for (const [type, rows] of rowsByType) {
     for (const row of rows) {
-      const derivedId = RECORD_TYPES[type].deriveId({ ...row, childId: newChildId });
-      newIds.set(row.id, derivedId ?? createId(context));
+      newIds.set(row.id, RECORD_TYPES[type].deriveId({ ...row, childId }) ?? getNewId(row.id));
     }
   }
-  return (id) => newIds.get(id) ?? id;
-}
-
-function mapRow(type, row, mapId) {
-  const references = RECORD_TYPES[type].mapReferences(row, mapId);
-  return { ...row, ...references, id: mapId(row.id), childId: mapId(row.childId) };
-}
-
-async function moveDrafts(database, childId, mapId) {
-  for (const { content } of await draftTable.selectRows(database, 'WHERE child_id = ?', [
-    childId,
-  ])) {
-    await upsertDraft(database, mapDraft(content, mapId));
-  }
-  const letterDrafts = await selectLetterDrafts(database, childId);
-  await letterDraftTable.upsertRows(
-    database,
-    letterDrafts.map((draft) => ({ ...draft, childId: mapId(childId) })),
-  );
-}
-
-function mapDraft(draft, mapId) {
-  return {
-    ...draft,
-    id: mapId(draft.id),
-    childId: mapId(draft.childId),
-    initialMemory: mapRow('memory', draft.initialMemory, mapId),
-    memory: mapRow('memory', draft.memory, mapId),
-  };
+  return newIds;
 }

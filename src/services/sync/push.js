@@ -7,6 +7,7 @@ import { selectFileSourceIds } from '../../database/unsentMedia.js';
 import { indexById } from '../../utils/collections.js';
 import { getUserId, isRecordWritable } from '../access.js';
 import { runInTransaction } from '../journal.js';
+import { completeMerges } from '../siblings/pendingMerges.js';
 import { listWaitingVideos } from '../storage/meteredNetwork.js';
 import { stageChanges } from './changes.js';
 import { hasTooManyFailures } from './failures.js';
@@ -19,12 +20,17 @@ export function pushHidings(context, run) {
   return pushEntries(context, run, selectHidingEntries);
 }
 
-/** Returns false if there was nothing to send. */
-export function pushNextRecords(context, run) {
-  return pushEntries(context, run, async (database, { skippedIds, limit }) => {
-    const deferredIds = await listDeferredIds({ ...context, database });
-    return selectNextEntries(database, { skippedIds: [...skippedIds, ...deferredIds], limit });
-  });
+/** Returns false if there was nothing to send. The deletion of a merged child comes last. */
+export async function pushNextRecords(context, run) {
+  const hasSentRecords = await pushEntries(
+    context,
+    run,
+    async (database, { skippedIds, limit }) => {
+      const deferredIds = await listDeferredIds({ ...context, database });
+      return selectNextEntries(database, { skippedIds: [...skippedIds, ...deferredIds], limit });
+    },
+  );
+  return hasSentRecords || completeMerges(context, run);
 }
 
 /** These records wait for an unmetered network, or for a copy that takes over one of their files. */

@@ -6,7 +6,7 @@ import { indexById } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
 import { listUnconfirmedHidings } from './hidings.js';
 import { getMembershipFields } from './membershipFields.js';
-import { assignNewIds } from './newIds.js';
+import { assignNewIds, findCopyId } from './newIds.js';
 import {
   applyRemoval,
   deleteOtherAuthorsRecords,
@@ -27,6 +27,9 @@ export async function applyStatus(context, status) {
     // The server does not know this membership. The rows stay, but the user can no longer open them.
     else if (!isAllowed('child.own', child)) {
       await updateChild(context.database, child, { accessStatus: 'removed' });
+    } else if (remoteChildrenById.has(await findCopyId(context, child))) {
+      // The account already has this journal. With its IDs, the pull merges the two.
+      await assignNewIds(context, child.id);
     }
   }
   for (const remoteChild of status.children.filter(isDeletedChild)) {

@@ -13,6 +13,7 @@ import { hasPreliminaryChange } from './changes.js';
 import { hasTooManyFailures, isRejection } from './failures.js';
 import { getPartitionId, getPartitionParameters } from './partitions.js';
 import { applyRejection } from './results.js';
+import { listAdoptableUploads, omitRepeatedUploads } from './sharedFiles.js';
 
 const CHUNK_BYTES = 4 * 1024 ** 2;
 // After this much, the run pulls and pushes again, so a large video delays only its own memory.
@@ -65,7 +66,12 @@ export function takeMissingKeys(run, localRecords) {
 /** Uploads in order until the round's bytes are used. Returns false if there was no file to try. */
 export async function uploadFiles(context, run, uploads) {
   const round = { remainingBytes: CHUNKS_PER_ROUND * CHUNK_BYTES };
-  const pendingUploads = uploads.filter((upload) => canSendChunk(run, round, upload));
+  const pendingUploads = omitRepeatedUploads(uploads).filter((upload) =>
+    canSendChunk(run, round, upload),
+  );
+  for (const upload of await listAdoptableUploads(context, pendingUploads)) {
+    markMissing(run, upload);
+  }
   await pLimit(CONCURRENT_TRANSFER_COUNT).map(pendingUploads, async (upload) => {
     try {
       if (canSendChunk(run, round, upload)) await uploadFile(context, run, round, upload);

@@ -136,7 +136,7 @@ export default {
     skippedChild:
       'On this phone, {{name, possessive}} journal belongs to someone else, so it is not restored.',
     duplicateChild:
-      'This phone has another journal for {{name}}. You will have both, and can delete one in Settings.',
+      'This phone has another journal for {{name}}. You will have both, and can merge them afterwards.',
     beforeBirth_one:
       'After the restore, one memory is dated before {{name, possessive}} birth date, {{birthDate, longDate}}. It counts toward the first year, and you can correct either date.',
     beforeBirth_other:

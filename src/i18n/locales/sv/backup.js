@@ -136,7 +136,7 @@ export default {
     skippedChild:
       'I den här telefonen tillhör {{name, possessive}} dagbok någon annan, så den återställs inte.',
     duplicateChild:
-      'Det finns redan en annan dagbok för {{name}} i telefonen. Du får båda och kan radera den ena i Inställningar.',
+      'Det finns redan en annan dagbok för {{name}} i telefonen. Du får båda och kan slå ihop dem efteråt.',
     beforeBirth_one:
       'Efter återställningen är ett minne daterat före {{name, possessive}} födelsedatum, {{birthDate, longDate}}. Det räknas till det första året, och du kan rätta datumen efteråt.',
     beforeBirth_other:

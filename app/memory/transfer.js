@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from 'expo-router';
+import ChildScreen from '../../src/components/children/ChildScreen.js';
+import QueryScreen from '../../src/components/common/QueryScreen.js';
+import TransferForm from '../../src/components/siblings/TransferForm.js';
+import { useTransferSource } from '../../src/hooks/useSiblings.js';
+
+export default function TransferMemoryRoute() {
+  const { memoryId } = useLocalSearchParams();
+
+  return (
+    <QueryScreen query={useTransferSource(memoryId)}>
+      {(memory) => (
+        <ChildScreen childId={memory.childId}>
+          {(child) => <TransferForm memory={memory} sourceChild={child} />}
+        </ChildScreen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { useMergeForm } from '../../hooks/useChildMerge.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import Field from '../common/Field.js';
+import FormScreen from '../common/FormScreen.js';
+import ListSection from '../common/ListSection.js';
+import Notice from '../common/Notice.js';
+import ProgressPanel from '../common/ProgressPanel.js';
+import JournalRow from './JournalRow.js';
+import VisibilityField from './VisibilityField.js';
+
+export default function MergeForm({ child }) {
+  const { t } = useTranslation();
+  const form = useMergeForm(child);
+  const { options, otherChild, source, destination, mutation } = form;
+
+  const footer = mutation.isPending ? (
+    <ProgressPanel label={t('merge.progress')} mutation={mutation} />
+  ) : (
+    <Button label={t('merge.submit')} disabled={!otherChild} onPress={form.startMerge} />
+  );
+
+  return (
+    <FormScreen title={t('merge.title')} footer={footer}>
+      {mutation.isCancelled && mutation.isError && <Notice message={t('merge.interrupted')} />}
+      <AppText color="textMuted">{t('merge.introduction')}</AppText>
+      <ListSection>
+        <JournalRow child={child} />
+      </ListSection>
+      <Field label={t('merge.otherJournal')}>
+        <ListSection>
+          {options.map((option) => (
+            <JournalRow
+              key={option.id}
+              child={option}
+              isSelected={option === otherChild}
+              onPress={() => form.selectOtherChild(option)}
+            />
+          ))}
+        </ListSection>
+      </Field>
+      {destination && (
+        <Notice
+          message={t('merge.result', { name: destination.name, date: destination.birthDate })}
+        />
+      )}
+      {source?.sharedCloud && (
+        <Notice
+          icon="people-outline"
+          color="warning"
+          message={t('merge.membersLoseAccess', { date: source.createdAt })}
+        />
+      )}
+      {destination?.sharedCloud && (
+        <VisibilityField
+          child={destination}
+          isPlural
+          hint={t('merge.visibilityHint')}
+          error={mutation.getFieldError('visibility')}
+          value={form.visibility}
+          onChange={form.selectVisibility}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { normalizeSearchText } from '@minnebo/domain/text.js';
+import { isChildActionAllowed } from '../access.js';
+
+/** Returns the other `children` that the user may merge with `child`. */
+export function listMergeableChildren(children, child) {
+  return children.filter((other) => other.id !== child.id && selectMergeDirection(child, other));
+}
+
+/** Returns a mergeable child with the name and birth date of `child`, or undefined. */
+export function findDuplicateChild(children, child) {
+  return listMergeableChildren(children, child).find(
+    ({ name, birthDate }) =>
+      birthDate === child.birthDate &&
+      normalizeSearchText(name) === normalizeSearchText(child.name),
+  );
+}
+
+/**
+ * Returns `{ source, destination }`, or undefined if the user's roles allow no merge. A journal with
+ * a family is kept, and otherwise the older one, so two phones never delete one each.
+ */
+export function selectMergeDirection(child, otherChild) {
+  const [first, second] = [child, otherChild].sort(
+    (left, right) =>
+      right.sharedCloud - left.sharedCloud || (getAgeKey(left) < getAgeKey(right) ? -1 : 1),
+  );
+  return [
+    { source: second, destination: first },
+    { source: first, destination: second },
+  ].find(
+    ({ source, destination }) =>
+      isChildActionAllowed(source, 'child.delete') &&
+      isChildActionAllowed(destination, 'child.write'),
+  );
+}
+
+function getAgeKey({ createdAt, id }) {
+  return `${createdAt} ${id}`;
+}

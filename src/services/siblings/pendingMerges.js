@@ -1,0 +1,57 @@
+import { hasOutboxEntries } from '../../database/outbox.js';
+import { pendingMergeTable, selectStandaloneRecords } from '../../database/siblings.js';
+import { isKnownToServer } from '../../database/syncState.js';
+import { getChild, isChildActionAllowed } from '../access.js';
+import { sendApiRequest } from '../api.js';
+import { deleteChildRows } from '../sync/removal.js';
+
+/** Runs in the context's transaction. A synced child is only hidden, until `completeMerges`. */
+export async function deleteMergedChild(context, { sourceId, destinationId }) {
+  const { database } = context;
+  if (!(await isKnownToServer(database, sourceId))) return deleteChildRows(context, sourceId);
+  const fingerprint = await calculateFingerprint(context, sourceId);
+  return pendingMergeTable.upsertRows(database, [{ id: sourceId, destinationId, fingerprint }]);
+}
+
+/**
+ * Deletes each merged child on the server once both journals have nothing left to send, and shows
+ * one again that has changed since the merge. Call it after a pull. Returns true if it deleted any,
+ * which the next status then removes from the device.
+ */
+export async function completeMerges(context, { signal }) {
+  const { database } = context;
+  let hasDeletedChild = false;
+  for (const merge of await pendingMergeTable.selectRows(database)) {
+    if (await hasSourceChanged(context, merge)) {
+      await database.runTransaction((transaction) =>
+        pendingMergeTable.deleteRows(transaction, [merge.id]),
+      );
+    } else if (await isAcknowledged(context, merge)) {
+      await sendApiRequest(context, { method: 'DELETE', path: `/children/${merge.id}`, signal });
+      hasDeletedChild = true;
+    }
+  }
+  return hasDeletedChild;
+}
+
+async function hasSourceChanged(context, { id, fingerprint }) {
+  const canDelete = isChildActionAllowed(await getChild(context, id), 'child.delete');
+  return !canDelete || fingerprint !== (await calculateFingerprint(context, id));
+}
+
+async function isAcknowledged({ database }, { id, destinationId }) {
+  return (
+    !(await hasOutboxEntries(database, id)) && !(await hasOutboxEntries(database, destinationId))
+  );
+}
+
+/** Covers what the merge leaves in the source: the child's own record, recaps and yearbooks. */
+async function calculateFingerprint({ database }, childId) {
+  const rows = (await selectStandaloneRecords(database, childId)).flatMap(
+    ([, typeRows]) => typeRows,
+  );
+  return rows
+    .map(({ id, updatedAt }) => `${id} ${updatedAt}`)
+    .sort()
+    .join();
+}

@@ -1,0 +1,91 @@
+import { deriveLinkId } from '@minnebo/domain/copiedIds.js';
+import { AppError } from '@minnebo/domain/errors.js';
+import { validateSiblingDate } from '@minnebo/domain/memory.js';
+import { saveRecords } from '../../database/records.js';
+import { createSubtask, runSteps } from '../../utils/progress.js';
+import { authorizeChild } from '../access.js';
+import { runInTransaction } from '../journal.js';
+import { assertPlanAllowsMemory, getMemory, saveMemory } from '../memories.js';
+import { getTimestamp } from '../time.js';
+import {
+  assignMemoryToChild,
+  downloadOriginals,
+  moveRecords,
+  planCopies,
+  validateVisibility,
+} from './destination.js';
+
+// A `transfer` is `{ memoryIds, childId, visibility }`. Each memory has its own transaction, so a
+// cancel or a plan limit keeps those that are done.
+
+const DOWNLOAD_PROGRESS_SHARE = 0.8;
+
+/** Saves a new memory and a linked one for each of `siblingIds`, or nothing. Returns the first. */
+export function saveLinkedMemories(context, memory, siblingIds) {
+  const visibility = memory.isPrivate ? 'private' : 'shared';
+  return runInTransaction(context, async (transactionContext) => {
+    const savedMemory = await saveMemory(transactionContext, memory);
+    for (const childId of siblingIds) {
+      await addMemory(transactionContext, savedMemory.id, { childId, visibility });
+    }
+    return savedMemory;
+  });
+}
+
+/** Gives the child a linked memory for each of `memoryIds`. */
+export function addMemoriesToChild(context, transfer, task) {
+  return transferMemories(context, transfer, task, addMemory);
+}
+
+export function moveMemoriesToChild(context, transfer, task) {
+  return transferMemories(context, transfer, task, moveMemory);
+}
+
+async function transferMemories(context, transfer, task, transferMemory) {
+  const media = [];
+  for (const memoryId of transfer.memoryIds) {
+    const { memory } = await planTransfer(context, memoryId, transfer);
+    media.push(...memory.media);
+  }
+  await downloadOriginals(context, media, createSubtask(task, 0, DOWNLOAD_PROGRESS_SHARE));
+  await runSteps(transfer.memoryIds, createSubtask(task, DOWNLOAD_PROGRESS_SHARE, 1), (memoryId) =>
+    runInTransaction(context, (transactionContext) =>
+      transferMemory(transactionContext, memoryId, transfer),
+    ),
+  );
+}
+
+async function addMemory(context, memoryId, transfer) {
+  const { memory, copy } = await planTransfer(context, memoryId, transfer);
+  if (!copy.isNew) return;
+  const linkId = memory.linkId ?? deriveLinkId(memory.id);
+  const rows = memory.linkId ? [copy.row] : [memory, copy.row];
+  await saveRecords(
+    context.database,
+    'memory',
+    rows.map((row) => ({ ...row, linkId })),
+  );
+}
+
+async function moveMemory(context, memoryId, transfer) {
+  const { memory, copy } = await planTransfer(context, memoryId, transfer);
+  await moveRecords(context, 'memory', { sourceRows: [memory], copies: [copy] });
+}
+
+/** Returns the `memory` and its `copy`, or throws if the user or the child cannot have the copy. */
+async function planTransfer(context, memoryId, { childId, visibility }) {
+  const memory = await getMemory(context, memoryId);
+  if (!memory.isTransferable || memory.childId === childId) {
+    throw new AppError('forbidden', `memoryId ${memoryId} cannot go to childId ${childId}`);
+  }
+  const child = await authorizeChild(context, childId, 'child.contribute');
+  validateSiblingDate(memory.date, child);
+  if (!memory.isPrivate) validateVisibility(child, visibility);
+  const row = {
+    ...assignMemoryToChild(memory, child, visibility),
+    updatedAt: getTimestamp(context),
+  };
+  const [copy] = await planCopies(context, 'memory', [row]);
+  if (copy.isNew) await assertPlanAllowsMemory(context, copy.row);
+  return { memory, copy };
+}
