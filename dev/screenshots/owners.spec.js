@@ -28,12 +28,14 @@ test('promotion, sibling members and transfer', async ({ page, t, language }) =>
 
   await clickButton(/^Mira,/);
   await page.getByText('Elias').last().click();
+  await page.getByText(t('family.emptyTitle')).waitFor();
   await clickButton(t('invite.title'));
   await captureWithButton(t('siblingMembers.title'), 'owners-sibling-offer');
   await clickButton(t('siblingMembers.title'));
   await page.getByRole('switch', { name: 'Oskar' }).click();
   await captureWithButton(t('siblingMembers.submit'), 'owners-sibling-form');
-  await clickButton(t('common.back'));
+  await page.getByRole('radio', { name: t('invite.earlierOptions.shared') }).click();
+  await clickButton(t('siblingMembers.submit'));
 
   await openTab('settings');
   await captureWithButton('Mira', 'owners-premium');
