@@ -20,6 +20,7 @@ export async function createBrowserAdapters(deviceAdapters) {
     archiver,
     audio: { ...deviceAdapters.audio, useRecorder },
     backgroundTask,
+    deviceInfo: { modelName: 'Browser preview' },
     documentPicker: createDocumentPicker(deviceAdapters.documentPicker),
     files,
     mediaPicker,

@@ -4,6 +4,7 @@ import { iterateReports } from './repositories/reports.js';
 import { createBackup } from './services/backups/createBackup.js';
 import { deleteReplacedData } from './services/backups/replacedData.js';
 import { restoreBackup } from './services/backups/restoreBackup.js';
+import { changeEmailAsOperator } from './services/emailChange.js';
 import { grantPremium } from './services/entitlements.js';
 import { verifyAllFiles } from './services/media/verification.js';
 import { closeReport, exportReport, formatReportLine } from './services/reportReview.js';
@@ -36,6 +37,16 @@ function warnAboutPaths(label, mediaPaths) {
 }
 
 const COMMANDS = [
+  {
+    name: 'change-email',
+    parameters: ['<email>', '<new email>'],
+    async runCommand(email, newEmail) {
+      await withDatabase(dataDirectory, (database) =>
+        changeEmailAsOperator(database, { email, newEmail }),
+      );
+      console.log(`Changed ${email} to ${newEmail}.`);
+    },
+  },
   {
     name: 'grant-premium',
     parameters: ['<email>', '<YYYY-MM-DD>'],

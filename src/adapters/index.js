@@ -4,6 +4,7 @@ import { billing } from './billing.js';
 import { clock } from './clock.js';
 import { crypto } from './crypto.js';
 import DatePicker from './DatePicker.js';
+import { deviceInfo } from './deviceInfo.js';
 import { documentPicker } from './documentPicker.js';
 import { files } from './files.js';
 import { fonts } from './fonts.js';
@@ -33,6 +34,7 @@ export function createDeviceAdapters() {
     billing,
     clock,
     crypto,
+    deviceInfo,
     documentPicker,
     files,
     fonts,

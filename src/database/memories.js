@@ -20,6 +20,14 @@ const AUTHOR_NAME = `(
   WHERE members.child_id = memories.child_id AND user_id = memories.author_id
 )`;
 
+// Deleting an account deletes its memberships, and leaves its memories in others' journals.
+const IS_BY_FORMER_MEMBER = `(
+  author_id NOT IN ('local', (SELECT value ->> '$' FROM settings WHERE id = 'journalAccountId'))
+  AND NOT EXISTS (
+    SELECT 1 FROM members WHERE members.child_id = memories.child_id AND user_id = memories.author_id
+  )
+)`;
+
 const table = defineTableWithMedia({
   name: 'memories',
   fields: [
@@ -39,12 +47,13 @@ const table = defineTableWithMedia({
     'updatedAt',
     'deletedAt',
   ],
-  booleanFields: ['titleSuggested', 'isPrivate', 'isConflictCopy'],
+  booleanFields: ['titleSuggested', 'isPrivate', 'isConflictCopy', 'isByFormerMember'],
   writeOnlyFields: ['hasVisualMedia', 'hasAudio', 'searchText'],
   computedFields: {
     syncState: SYNC_STATE,
     hidingState: buildHidingStateSql('memories.id'),
     authorName: AUTHOR_NAME,
+    isByFormerMember: IS_BY_FORMER_MEMBER,
   },
 });
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { sendChangedLanguage, updateDisplayName } from '../services/account.js';
+import { refreshAccount, sendChangedLanguage, updateDisplayName } from '../services/account.js';
+import { requestEmailChange, verifyEmailChange } from '../services/emailChange.js';
 import { discardStaleToken } from '../services/session.js';
 import { runInBackground } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
@@ -18,7 +19,15 @@ export function useUpdateDisplayName() {
   return useServiceMutation(updateDisplayName);
 }
 
-/** Opens the sign-in screen when the session expires, and keeps the account's language current. */
+export function useRequestEmailChange(options) {
+  return useServiceMutation(requestEmailChange, options);
+}
+
+export function useVerifyEmailChange() {
+  return useServiceMutation(verifyEmailChange);
+}
+
+/** Opens the sign-in screen when the session expires, and keeps the account current. */
 export function useSessionMaintenance() {
   const context = useJournal();
   const language = useLanguage();
@@ -31,6 +40,7 @@ export function useSessionMaintenance() {
     previousEmailRef.current = expiredSessionEmail;
   }, [expiredSessionEmail]);
 
+  useNetworkTask(refreshAccount);
   useNetworkTask(sendChangedLanguage);
   useEffect(() => runInBackground(context, sendChangedLanguage), [context, language]);
   useStartupTask(discardStaleToken);

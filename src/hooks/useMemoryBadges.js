@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getPrivateBadge } from '../utils/formatters.js';
+import { formatAuthor, getPrivateBadge } from '../utils/formatters.js';
 import { getHidingBadge } from '../utils/syncFormatters.js';
 import { useHidingState } from './useHidings.js';
 import { useSetting } from './useSettings.js';
@@ -9,12 +9,12 @@ export function useMemoryBadges(memory) {
   const { t } = useTranslation();
   const userId = useSetting('journalAccountId');
   const hidingState = useHidingState(memory);
-  const { kind, authorId, authorName, isPrivate, isConflictCopy, copyReason, syncState } = memory;
-  const hasOtherAuthor = authorName && userId && authorId !== userId;
+  const { kind, authorId, isPrivate, isConflictCopy, copyReason, syncState } = memory;
+  const authorLabel = userId && authorId !== userId && formatAuthor(t, memory);
 
   return [
     kind === 'milestone' && { icon: 'star', label: t('memory.kinds.milestone') },
-    hasOtherAuthor && { icon: 'person', label: t('memory.author', { name: authorName }) },
+    authorLabel && { icon: 'person', label: authorLabel },
     hidingState ? getHidingBadge(t, hidingState) : isPrivate && getPrivateBadge(t),
     isConflictCopy && {
       icon: 'copy',

@@ -21,7 +21,20 @@ export function useCodeVerification({ email, shouldEnableSync }) {
   const confirmAndEnableSync = useSyncActivation();
   const verifyMutation = useServiceMutation(verifySignInCode, NO_ERROR_DIALOG);
 
-  const firstSyncMutation = useServiceMutation(async (context) => {
+  function confirmNewBackup() {
+    return showDialog({
+      icon: 'phone-portrait-outline',
+      title: t('signIn.deletedAccountTitle'),
+      message: t('signIn.deletedAccountMessage', { email }),
+      confirmLabel: t('family.enableSync'),
+      cancelLabel: t('common.notNow'),
+    });
+  }
+
+  const firstSyncMutation = useServiceMutation(async (context, { isPreviousAccountDeleted }) => {
+    const isBackupLost = isPreviousAccountDeleted && (await hasChildren(context));
+    const isSyncRequested = isBackupLost ? await confirmNewBackup() : shouldEnableSync;
+    if (!isSyncRequested) return;
     if (!(await confirmAndEnableSync()) || (await hasChildren(context))) return;
     await pullRecords(context);
     if (await hasChildren(context)) return;
@@ -34,9 +47,8 @@ export function useCodeVerification({ email, shouldEnableSync }) {
     });
   });
 
-  function finishSignIn() {
-    if (shouldEnableSync) firstSyncMutation.mutate(undefined, { onSettled: leaveSignIn });
-    else navigateBack();
+  function finishSignIn(signInResult) {
+    firstSyncMutation.mutate(signInResult, { onSettled: leaveSignIn });
   }
 
   function submitCode(code) {
@@ -46,7 +58,7 @@ export function useCodeVerification({ email, shouldEnableSync }) {
   return {
     error: verifyMutation.error,
     isVerifying: verifyMutation.isSubmitted,
-    isFetchingJournal: firstSyncMutation.isPending,
+    isFetchingJournal: shouldEnableSync && firstSyncMutation.isPending,
     submitCode,
     /** Submits a code that typing, pasting or autofill has completed. */
     handleCodeChange(code) {

@@ -38,6 +38,12 @@ export function getFallbackTitle(t, date) {
   return t('memory.fallbackTitle', { date });
 }
 
+/** Returns null if the author has no name. */
+export function formatAuthor(t, { authorName, isByFormerMember }) {
+  if (isByFormerMember) return t('memory.formerAuthor');
+  return authorName && t('memory.author', { name: authorName });
+}
+
 /** Returns the `StatusPill` props that mark private content. */
 export function getPrivateBadge(t) {
   return { icon: 'lock-closed', color: 'textMuted', label: t('memory.private') };

@@ -48,6 +48,7 @@ export function createFakeAdapters({
     billing: createFakeBilling({ plan, clock }),
     clock,
     crypto: createFakeCrypto(),
+    deviceInfo: { modelName: 'iPhone 15' },
     documentPicker: createFakeDocumentPicker(files),
     files,
     fonts: createFakeFonts(),

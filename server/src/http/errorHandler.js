@@ -14,6 +14,7 @@ const STATUS_BY_CODE = {
   request_timeout: 408,
   child_id_conflict: 409,
   child_limit_exceeded: 409,
+  email_in_use: 409,
   offset_mismatch: 409,
   file_conflict: 409,
   payload_too_large: 413,

@@ -19,7 +19,12 @@ const TEXTS = {
 
 /** Returns the nodemailer fields of the email that carries a sign-in code. */
 export function buildSignInMessage({ language, code }) {
-  const { subject, title, subtitle, validity, footer } = TEXTS[language];
+  return buildCodeMessage({ language, code, texts: {} });
+}
+
+/** `texts` replace those of the sign-in message. */
+export function buildCodeMessage({ language, code, texts }) {
+  const { subject, title, subtitle, validity, footer } = { ...TEXTS[language], ...texts };
   const contentHtml = renderCode(code) + renderParagraph(validity);
   return {
     subject,

@@ -38,6 +38,10 @@ export function updateAccount(database, id, { displayName = null, language = nul
   database.getStatement(sql).run(displayName, language, id);
 }
 
+export function updateAccountEmail(database, id, email) {
+  database.getStatement('UPDATE accounts SET email = ? WHERE id = ?').run(email, id);
+}
+
 /** Cascades to the account's tokens, purchases, memberships and recap deliveries. */
 export function deleteAccount(database, id) {
   database.getStatement('DELETE FROM accounts WHERE id = ?').run(id);

@@ -1,12 +1,17 @@
-import { deviceNameSchema } from '@minnebo/domain/accountSchemas.js';
+import { emailChangeSchema, signInSchema } from '@minnebo/domain/accountSchemas.js';
 import {
   accountUpdateSchema,
   codeRequestSchema,
-  codeVerificationSchema,
   entitlementRequestSchema,
   idParameterSchema,
 } from '@minnebo/domain/requestSchemas.js';
-import { deleteAccountData, updateProfile } from '../services/accounts.js';
+import {
+  deleteAccountData,
+  getProfile,
+  isAccountDeleted,
+  updateProfile,
+} from '../services/accounts.js';
+import { requestEmailChange, verifyEmailChange } from '../services/emailChange.js';
 import { verifyEntitlement } from '../services/entitlements.js';
 import { requestCode, verifyCode } from '../services/signIn.js';
 import { listDevices, revokeToken } from '../services/tokens.js';
@@ -14,11 +19,10 @@ import { canonicalEmailSchema } from '../utils/emailAddresses.js';
 import { parseInput } from '../utils/parseInput.js';
 
 const SIGN_IN_OPTIONS = { config: { isPublic: true, hasStrictLimit: true } };
+const EMAIL_CHANGE_OPTIONS = { config: { hasStrictLimit: true } };
 const requestSchema = codeRequestSchema.extend({ email: canonicalEmailSchema });
-const verificationSchema = codeVerificationSchema.extend({
-  email: canonicalEmailSchema,
-  deviceName: deviceNameSchema,
-});
+const verificationSchema = signInSchema.extend({ email: canonicalEmailSchema });
+const changeVerificationSchema = emailChangeSchema.extend({ email: canonicalEmailSchema });
 
 export async function registerAccountRoutes(server) {
   const { context } = server;
@@ -28,9 +32,12 @@ export async function registerAccountRoutes(server) {
     return reply.code(204).send();
   });
 
-  server.post('/auth/verify', SIGN_IN_OPTIONS, ({ body }) => {
-    const { email, code, deviceName } = parseInput(verificationSchema, body);
-    return verifyCode(context, { email, code, device: { kind: 'app', name: deviceName } });
+  server.post('/auth/verify', SIGN_IN_OPTIONS, async ({ body }) => {
+    const { email, code, deviceName, previousAccountId } = parseInput(verificationSchema, body);
+    const device = { kind: 'app', name: deviceName };
+    const session = await verifyCode(context, { email, code, device });
+    if (!previousAccountId) return session;
+    return { ...session, isPreviousAccountDeleted: isAccountDeleted(context, previousAccountId) };
   });
 
   server.delete('/auth/token', async ({ accountId, deviceId }, reply) => {
@@ -46,6 +53,21 @@ export async function registerAccountRoutes(server) {
     await revokeToken(context, { accountId, deviceId: parseInput(idParameterSchema, params).id });
     return reply.code(204).send();
   });
+
+  server.post(
+    '/account/email/request',
+    EMAIL_CHANGE_OPTIONS,
+    async ({ accountId, body }, reply) => {
+      await requestEmailChange(context, accountId, parseInput(requestSchema, body).email);
+      return reply.code(204).send();
+    },
+  );
+
+  server.post('/account/email/verify', EMAIL_CHANGE_OPTIONS, ({ accountId, body }) =>
+    verifyEmailChange(context, accountId, parseInput(changeVerificationSchema, body)),
+  );
+
+  server.get('/account', ({ accountId }) => getProfile(context.database, accountId));
 
   server.patch('/account', ({ accountId, body }) =>
     updateProfile(context, accountId, parseInput(accountUpdateSchema, body)),

@@ -62,7 +62,11 @@ export function deleteAccountData(context, accountId) {
   });
 }
 
-function getProfile(database, accountId) {
+export function isAccountDeleted({ database }, accountId) {
+  return !findAccount(database, accountId);
+}
+
+export function getProfile(database, accountId) {
   const { id, email, displayName } = findAccount(database, accountId);
   return { id, email, displayName };
 }

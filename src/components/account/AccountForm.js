@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateDisplayName } from '../../hooks/useAccount.js';
@@ -15,10 +16,16 @@ import DownloadProgress from './DownloadProgress.js';
 export default function AccountForm({ account }) {
   const { t } = useTranslation();
   const savedName = account.displayName ?? '';
-  const [displayName, setDisplayName] = useState(savedName);
+  const [typedName, setTypedName] = useState(null);
+  const displayName = typedName ?? savedName;
   const nameMutation = useUpdateDisplayName();
   const signOutMutation = useSignOut();
   const { closeForm } = useDiscardGuard(displayName !== savedName);
+
+  function changeName(text) {
+    nameMutation.clearError();
+    setTypedName(text);
+  }
 
   function saveName() {
     nameMutation.mutate(displayName, { onSuccess: closeForm });
@@ -47,10 +54,22 @@ export default function AccountForm({ account }) {
         error={nameMutation.getFieldError('displayName')}
         value={displayName}
         autoComplete="given-name"
-        onChangeText={setDisplayName}
+        onChangeText={changeName}
         onSubmitEditing={saveName}
       />
       <ListSection>
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('devices.title')}
+          subtitle={t('devices.rowHint')}
+          onPress={() => router.navigate('/devices')}
+        />
+        <ListRow
+          icon="mail-outline"
+          title={t('emailChange.title')}
+          subtitle={t('emailChange.rowHint')}
+          onPress={() => router.navigate('/change-email')}
+        />
         <ListRow
           icon="log-out-outline"
           title={t('account.signOut')}

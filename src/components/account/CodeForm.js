@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCodeVerification, useRequestSignInCode } from '../../hooks/useSignIn.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from '../../utils/theme.js';
 import Button from '../common/Button.js';
 import FormIntroduction from '../common/FormIntroduction.js';
 import FormScreen from '../common/FormScreen.js';
-import TextField from '../common/TextField.js';
+import CodeField from './CodeField.js';
 
 export default function CodeForm({ email, shouldEnableSync, onChangeEmail }) {
   const { t } = useTranslation();
@@ -44,16 +43,13 @@ export default function CodeForm({ email, shouldEnableSync, onChangeEmail }) {
         title={t('signIn.codeHeading')}
         message={t('signIn.codeMessage', { email, length: SIGN_IN_CODE_LENGTH })}
       />
-      <TextField
+      <CodeField
         label={t('signIn.code')}
         hint={t(requestMutation.isSuccess ? 'signIn.codeResent' : 'signIn.codeHint')}
         error={error && getErrorMessage(t, error)}
         value={code}
         autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
         onChangeText={changeCode}
-        style={styles.code}
       />
       <View style={styles.actions}>
         <Button
@@ -75,11 +71,5 @@ export default function CodeForm({ email, shouldEnableSync, onChangeEmail }) {
 }
 
 const styles = StyleSheet.create({
-  code: {
-    fontSize: TEXT_VARIANTS.title.fontSize,
-    fontFamily: FONT_FAMILIES.semiBold,
-    letterSpacing: SPACING.xs,
-    textAlign: 'center',
-  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

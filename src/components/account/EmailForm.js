@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useRequestSignInCode } from '../../hooks/useSignIn.js';
-import { getErrorMessage } from '../../utils/errors.js';
 import Button from '../common/Button.js';
 import FormIntroduction from '../common/FormIntroduction.js';
 import FormScreen from '../common/FormScreen.js';
-import TextField from '../common/TextField.js';
+import EmailField from './EmailField.js';
 
 export default function EmailForm({ email, isSessionExpired, onChangeEmail, onCodeSent }) {
   const { t } = useTranslation();
@@ -28,17 +27,11 @@ export default function EmailForm({ email, isSessionExpired, onChangeEmail, onCo
         title={t(isSessionExpired ? 'signIn.expiredHeading' : 'signIn.emailHeading')}
         message={t(isSessionExpired ? 'signIn.expiredMessage' : 'signIn.emailMessage')}
       />
-      <TextField
+      <EmailField
         label={t('signIn.email')}
         hint={!isSessionExpired && t('signIn.emailHint')}
-        error={requestMutation.error && getErrorMessage(t, requestMutation.error)}
+        mutation={requestMutation}
         value={email}
-        autoFocus
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
         onChangeText={onChangeEmail}
         onSubmitEditing={requestCode}
       />

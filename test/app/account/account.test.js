@@ -1,8 +1,10 @@
+import { i18n } from '../../../src/i18n/index.js';
 import { requestSignInCode, signOut, verifySignInCode } from '../../../src/services/account.js';
 import { sendApiRequest } from '../../../src/services/api.js';
 import { discardStaleToken, getAccount, getToken } from '../../../src/services/session.js';
 import { getSetting, updateSettings } from '../../../src/services/settings.js';
 import { getOutboxSummary } from '../../../src/services/sync/index.js';
+import { getErrorMessage } from '../../../src/utils/errors.js';
 import { createDevice } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 import { signInWithCode } from '../../support/sync.js';
@@ -99,6 +101,16 @@ describe('sign-in', () => {
       code: 'email_locked',
       details: { retryAfterMinutes: 15 },
     });
+  });
+
+  test('says how long to wait at the fifth wrong code', async () => {
+    await Promise.allSettled(Array.from({ length: 4 }, () => verifyCode('00000000')));
+
+    const error = await verifyCode('00000000').catch((rejection) => rejection);
+
+    expect(getErrorMessage(i18n.getFixedT('en'), error)).toBe(
+      'Code not accepted, and that was the last try. Ask for a new code in 15 min.',
+    );
   });
 
   test('reports the minutes to wait after ten codes in an hour', async () => {

@@ -17,9 +17,43 @@ export default {
     resendCode: 'Send a new code',
     changeEmail: 'Change email',
     fetchingJournal: 'Getting your journal',
+    deletedAccountTitle: 'The journal is only on this phone',
+    deletedAccountMessage:
+      'The account that it was synced with has been deleted, so it is no longer backed up or shared. Do you want to back it up to {{email}}?',
     noJournalTitle: 'No journal here yet',
     noJournalMessage:
       '{{email}} has no synced journal. Turn on sync on the phone that has your journal, and it will appear here. You can also start a new one.',
+  },
+  devices: {
+    title: 'Devices',
+    rowHint: 'See where you are signed in',
+    current: 'This phone',
+    unnamed: 'Unnamed phone',
+    lastSeen: 'Last used {{timestamp, shortDate}}',
+    lostTitle: 'Lost a phone?',
+    lostText:
+      'Tap it in the list to sign it out. A device that has not been used for a year is signed out automatically.',
+    signOutTitle: 'Sign out {{name}}?',
+    signOutMessage:
+      'It can no longer fetch or change anything in your account. What is already saved on it stays there.',
+    signedOut: '{{name}} is signed out',
+  },
+  emailChange: {
+    title: 'Change email address',
+    rowHint: 'Your journal, family and Premium stay',
+    emailHeading: 'What is your new address?',
+    emailMessage: 'We will send one code there, and one to {{email}}.',
+    email: 'New email address',
+    emailHint: 'If you can no longer read mail at the old address, contact support.',
+    sendCodes: 'Send codes',
+    codesHeading: 'Check both inboxes',
+    codesMessage: 'The codes work for 10 minutes.',
+    codesResent: 'New codes are on their way. Only the newest ones work.',
+    code: 'Code sent to {{email}}',
+    resendCodes: 'Send new codes',
+    editEmail: 'Edit address',
+    submit: 'Change address',
+    changed: 'Your address has been changed',
   },
   account: {
     title: 'Account',
@@ -96,6 +130,11 @@ export default {
     email_invalid: 'Enter a full email address, such as name@example.com.',
     code_incomplete: 'Enter all {{length}} digits.',
     invalid_code: 'Code not accepted. Check the digits, or ask for a new code.',
+    invalid_code_locked:
+      'Code not accepted, and that was the last try. Ask for a new code in {{retryAfterMinutes}} min.',
+    invalid_request_sameEmail: 'This is already your address.',
+    email_in_use:
+      'That address already has a Minnebo account. Use another address, or delete that account first.',
     email_locked: 'Too many wrong codes. Try again in {{retryAfterMinutes}} min.',
     displayName_required: 'Enter your name.',
     offline: 'You are offline. Connect to the internet and try again.',

@@ -13,6 +13,7 @@ export default {
     date: 'Date',
     age: 'Age',
     author: 'By {{name}}',
+    formerAuthor: 'By a former member',
     private: 'Private',
     pending: 'Pending',
     notSynced: 'Not synced',

@@ -17,9 +17,43 @@ export default {
     resendCode: 'Skicka ny kod',
     changeEmail: 'Ändra e-post',
     fetchingJournal: 'Hämtar din dagbok',
+    deletedAccountTitle: 'Dagboken finns bara på den här telefonen',
+    deletedAccountMessage:
+      'Kontot som den synkades med har raderats, så den är inte längre säkerhetskopierad eller delad. Vill du säkerhetskopiera den till {{email}}?',
     noJournalTitle: 'Ingen dagbok här än',
     noJournalMessage:
       '{{email}} har ingen synkad dagbok. Slå på synk på telefonen där dagboken finns, så dyker den upp här. Du kan också börja på en ny.',
+  },
+  devices: {
+    title: 'Enheter',
+    rowHint: 'Se var du är inloggad',
+    current: 'Den här telefonen',
+    unnamed: 'Namnlös telefon',
+    lastSeen: 'Senast använd {{timestamp, shortDate}}',
+    lostTitle: 'Har du tappat bort en telefon?',
+    lostText:
+      'Tryck på den i listan för att logga ut den. En enhet som inte har använts på ett år loggas ut automatiskt.',
+    signOutTitle: 'Vill du logga ut {{name}}?',
+    signOutMessage:
+      'Den kan då inte hämta eller ändra något på ditt konto. Det som redan är sparat på den finns kvar där.',
+    signedOut: '{{name}} är utloggad',
+  },
+  emailChange: {
+    title: 'Byt e-postadress',
+    rowHint: 'Dagbok, familj och Premium följer med',
+    emailHeading: 'Ange din nya adress',
+    emailMessage: 'Vi skickar en kod dit och en till {{email}}.',
+    email: 'Ny e-postadress',
+    emailHint: 'Kontakta supporten om du inte längre kommer åt den gamla adressen.',
+    sendCodes: 'Skicka koder',
+    codesHeading: 'Kolla båda inkorgarna',
+    codesMessage: 'Koderna gäller i 10 minuter.',
+    codesResent: 'Nya koder är på väg. Bara de senaste fungerar.',
+    code: 'Kod skickad till {{email}}',
+    resendCodes: 'Skicka nya koder',
+    editEmail: 'Rätta adressen',
+    submit: 'Byt adress',
+    changed: 'Din adress har ändrats',
   },
   account: {
     title: 'Konto',
@@ -97,6 +131,11 @@ export default {
     email_invalid: 'Ange en fullständig e-postadress, till exempel namn@example.com.',
     code_incomplete: 'Ange alla {{length}} siffror.',
     invalid_code: 'Koden godkändes inte. Kontrollera siffrorna eller be om en ny kod.',
+    invalid_code_locked:
+      'Koden godkändes inte, och det var sista försöket. Be om en ny kod om {{retryAfterMinutes}} min.',
+    invalid_request_sameEmail: 'Det här är redan din adress.',
+    email_in_use:
+      'Adressen har redan ett konto i Minnebo. Använd en annan adress eller radera det kontot först.',
     email_locked: 'För många felaktiga koder. Försök igen om {{retryAfterMinutes}} min.',
     displayName_required: 'Ange ditt namn.',
     offline: 'Du är offline. Anslut till internet och försök igen.',

@@ -13,6 +13,7 @@ export default {
     date: 'Datum',
     age: 'Ålder',
     author: 'Av {{name}}',
+    formerAuthor: 'Av en tidigare medlem',
     private: 'Privat',
     pending: 'Väntar på synk',
     notSynced: 'Inte synkat',

@@ -1,14 +1,14 @@
 import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
-import { formatAge, formatQuote, getMemoryLabel } from '../../../utils/formatters.js';
+import { formatAge, formatAuthor, formatQuote, getMemoryLabel } from '../../../utils/formatters.js';
 import { html } from '../../../utils/html.js';
 
 export function renderMemoryCard(t, child, memory) {
-  const { kind, date, title, body, authorName, isPrivate, isConflictCopy } = memory;
+  const { kind, date, title, body, isPrivate, isConflictCopy } = memory;
   const media = memory.media.filter((item) => item.file);
   const facts = [
     t('format.date', { date }),
     formatAge(t, child.birthDate, date),
-    authorName && t('memory.author', { name: authorName }),
+    formatAuthor(t, memory),
   ];
   const badges = [
     kind === 'milestone' && `★ ${t('memory.kinds.milestone')}`,
