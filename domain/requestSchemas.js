@@ -107,6 +107,7 @@ export const mediaVerificationSchema = z.object({
 export const idParameterSchema = z.object({ id: idSchema });
 export const childReferenceSchema = z.object({ childId: idSchema });
 export const inviteRequestSchema = z.object({
+  id: idSchema.optional(),
   childId: idSchema,
   role: z.enum(INVITE_ROLES),
   earlierVisibility: earlierVisibilitySchema,

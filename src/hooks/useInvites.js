@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { assertCanInvite, createInvite, shareInvite } from '../services/family/invites.js';
 import { acceptInvite, savePendingInviteCode } from '../services/family/membership.js';
+import { createId } from '../services/ids.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
 import { resetToTimeline } from '../utils/navigation.js';
 import { addDisconnectionWarnings } from '../utils/syncFormatters.js';
 import { useCancellableMutation } from './useCancellableMutation.js';
 import { useConfirmedMutation } from './useConfirmedMutation.js';
+import { useJournal } from './useJournal.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
 /** Opens the invite form, or the Premium sheet at the plan's limit. */
@@ -16,8 +19,13 @@ export function useStartInvite() {
   });
 }
 
+/** Every press sends the same `id`, so a retry after a lost response gets the same invite. */
 export function useCreateInvite() {
-  return useCancellableMutation(createInvite);
+  const journal = useJournal();
+  const [id] = useState(() => createId(journal));
+  return useCancellableMutation((context, fields, task) =>
+    createInvite(context, { ...fields, id }, task),
+  );
 }
 
 export function useShareInvite() {

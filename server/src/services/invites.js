@@ -5,9 +5,11 @@ import { INVITE_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
 import { v7 as createUuid } from 'uuid';
 import {
   acceptInvite,
+  findMembership,
   findMembershipByCode,
   findRoleAndStatus,
   insertInvite,
+  updateMembershipRole,
 } from '../repositories/memberships.js';
 import { DAY_MS, formatTimestamp } from '../utils/time.js';
 import { authorizeAction } from './access.js';
@@ -29,14 +31,20 @@ export function formatInvite({ config }, { id, inviteCode, inviteExpiresAt }) {
   return { id, inviteCode, inviteUrl, expiresAt: formatTimestamp(inviteExpiresAt) };
 }
 
-export function createInvite(context, accountId, { childId, role, earlierVisibility }) {
+export function createInvite(context, accountId, { id, childId, role, earlierVisibility }) {
   const { database, getNowMs } = context;
   return runRecordTransaction(context, (transaction) => {
     authorizeAction(database, accountId, childId, 'member.manage');
+    // A client repeats `id` after a lost response.
+    const storedInvite = id && findMembership(database, id);
+    if (storedInvite?.childId === childId && isPendingInvite(context, storedInvite)) {
+      updateMembershipRole(database, id, role);
+      return formatInvite(context, storedInvite);
+    }
     prepareForMembers(transaction, { childId, addedCount: 1, earlierVisibility });
     const createdAt = getNowMs();
     const invite = {
-      id: createUuid(),
+      id: id && !storedInvite ? id : createUuid(),
       childId,
       role,
       inviteCode: encodeCode(randomBytes(INVITE_CODE_LENGTH)),
@@ -61,6 +69,10 @@ export async function joinChild(context, accountId, code) {
   });
   if (reason) throw new AppError('invalid_invite', REJECTION_MESSAGES[reason], { reason });
   return { id: invite.id, childId: invite.childId, role: invite.role };
+}
+
+function isPendingInvite({ getNowMs }, { status, inviteExpiresAt }) {
+  return status === 'invited' && inviteExpiresAt > getNowMs();
 }
 
 /** Returns a key of REJECTION_MESSAGES, or null if the join succeeds. */

@@ -20,6 +20,12 @@ export default function JoinForm({ initialCode }) {
   const joinMutation = useAcceptInvite();
   const displayName = typedName ?? account?.displayName ?? '';
 
+  function changeField(setValue, text) {
+    signInMutation.clearError();
+    joinMutation.clearError();
+    setValue(text);
+  }
+
   function submitForm() {
     if (account) joinMutation.mutate({ code, displayName });
     else signInMutation.mutate(code);
@@ -50,7 +56,7 @@ export default function JoinForm({ initialCode }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        onChangeText={setCode}
+        onChangeText={(text) => changeField(setCode, text)}
         style={styles.code}
       />
       {account && (
@@ -59,7 +65,7 @@ export default function JoinForm({ initialCode }) {
             placeholder={t('join.namePlaceholder')}
             error={joinMutation.getFieldError('displayName')}
             value={displayName}
-            onChangeText={setTypedName}
+            onChangeText={(text) => changeField(setTypedName, text)}
             onSubmitEditing={submitForm}
           />
           <AppText variant="small" color="textMuted">

@@ -37,12 +37,12 @@ export async function assertCanInvite(context, childId) {
  * `earlierVisibility` is `shared` or `private`, and is required for a child's first invite.
  */
 export async function createInvite(context, fields, task) {
-  const { childId, role, displayName, earlierVisibility } = fields;
+  const { id, childId, role, displayName, earlierVisibility } = fields;
   await validateEarlierVisibility(context, childId, earlierVisibility);
   // As the first request, this fails before any memory changes if the server is unreachable.
   await updateDisplayName(context, displayName);
 
-  const body = { childId, role, earlierVisibility };
+  const body = { id, childId, role, earlierVisibility };
   const response = await shareChild(context, { path: '/invites', body }, task);
   const invite = { ...response, childId, role, status: 'invited' };
   await context.database.runTransaction((transaction) =>

@@ -7,7 +7,7 @@ import { hasUnconfirmedHidings } from '../../database/outbox.js';
 import { selectById } from '../../database/table.js';
 import { awaitWithTimeout } from '../../utils/cancellation.js';
 import { getChild, getUserId, isChildActionAllowed } from '../access.js';
-import { updateDisplayName } from '../account.js';
+import { parseDisplayName, updateDisplayName } from '../account.js';
 import { sendApiRequest } from '../api.js';
 import { previewDisconnection } from '../disconnection.js';
 import { runInTransaction } from '../journal.js';
@@ -33,12 +33,16 @@ export function savePendingInviteCode(context, typedCode) {
  * Accepts an invite, turns sync on and selects the child. If sync would upload the user's own
  * journal, it rejects with `confirmation_required` unless `isConfirmed`.
  */
-export async function acceptInvite(context, { code: typedCode, displayName, isConfirmed = false }) {
+export async function acceptInvite(
+  context,
+  { code: typedCode, displayName: typedName, isConfirmed = false },
+) {
   const code = parseInviteCode(typedCode);
-  await updateDisplayName(context, displayName);
+  const displayName = parseDisplayName(typedName);
   if (!isConfirmed) await assertNoJournalUpload(context);
 
   const { childId } = await requestJoin(context, code);
+  await updateDisplayName(context, displayName);
   await enableSync(context, { isAccountChangeConfirmed: isConfirmed });
   await updateSettings(context, { selectedChildId: childId, pendingInviteCode: null });
   await pullJoinedChild(context, childId);
