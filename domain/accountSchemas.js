@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './records/fields.js';
+import { MAX_RECOVERY_CODE_COUNT, RECOVERY_CODE_LENGTH } from './recoveryCode.js';
 import { codeVerificationSchema, emailSchema } from './requestSchemas.js';
 import { normalizeLine } from './text.js';
 
@@ -20,4 +21,11 @@ export const emailChangeSchema = z.object({
   email: emailSchema,
   currentCode: codeVerificationSchema.shape.code,
   newCode: codeVerificationSchema.shape.code,
+});
+
+export const recoveryCodesSchema = z.object({
+  codes: z
+    .array(z.unknown())
+    .max(MAX_RECOVERY_CODE_COUNT)
+    .pipe(z.array(z.string().length(RECOVERY_CODE_LENGTH))),
 });

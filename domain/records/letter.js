@@ -21,7 +21,12 @@ export default defineRecordType({
   hasUnsentContent: (_letter, baseData) => !baseData,
   export: {
     key: 'letters',
-    schema: schema.omit({ key: true }).extend({ wrappedKey: z.base64().nullable() }),
+    schema: schema
+      .omit({ key: true })
+      .extend({
+        wrappedKey: z.base64().nullable(),
+        otherWrappedKeys: z.array(z.base64()).nullish(),
+      }),
     listContentValues: (letter) => [letter.childId, letter.ciphertext],
   },
 });

@@ -2,7 +2,16 @@ import { defineTable } from './table.js';
 
 export const letterTable = defineTable({
   name: 'letters',
-  fields: ['id', 'childId', 'unlockDate', 'createdAt', 'wrappedKey', 'ciphertext'],
+  fields: [
+    'id',
+    'childId',
+    'unlockDate',
+    'createdAt',
+    'wrappedKey',
+    'otherWrappedKeys',
+    'ciphertext',
+  ],
+  jsonFields: ['otherWrappedKeys'],
 });
 
 export const letterDraftTable = defineTable({
@@ -26,10 +35,14 @@ export function selectReleasedKeys(database) {
   return releasedKeyTable.selectRows(database, 'WHERE id NOT IN (SELECT id FROM letters)');
 }
 
-/** `id` is a letter or a draft. An update cannot bring back a row that was deleted meanwhile. */
-export async function updateWrappedKey(transaction, id, wrappedKey) {
-  for (const tableName of ['letters', 'letter_drafts']) {
-    const sql = `UPDATE ${tableName} SET wrapped_key = ? WHERE id = ?`;
-    await transaction.runStatement(sql, [wrappedKey, id]);
-  }
+// Unlike an upsert, these updates cannot bring back a row that was deleted meanwhile.
+
+export function updateDraftWrappedKey(transaction, id, wrappedKey) {
+  const sql = 'UPDATE letter_drafts SET wrapped_key = ? WHERE id = ?';
+  return transaction.runStatement(sql, [wrappedKey, id]);
+}
+
+export function updateLetterWrappedKeys(transaction, id, [wrappedKey, ...otherWrappedKeys]) {
+  const sql = 'UPDATE letters SET wrapped_key = ?, other_wrapped_keys = ? WHERE id = ?';
+  return transaction.runStatement(sql, [wrappedKey, JSON.stringify(otherWrappedKeys), id]);
 }

@@ -17,6 +17,14 @@ for (const [description, typedCode] of [
   ['lower case', '01v1-abcd-efgh-jkmn-pqrs-twxy'],
   ['spaces and line breaks', ' 01V1 ABCD EFGH\nJKMN PQRS TWXY '],
   ['en dashes', '01V1–ABCD–EFGH–JKMN–PQRS–TWXY'],
+  [
+    'the saved English text',
+    'Recovery code for my letters in Minnebo: 01V1-ABCD-EFGH-JKMN-PQRS-TWXY',
+  ],
+  [
+    'the saved Swedish text, wrapped',
+    'Återställningskod för mina brev i Minnebo: 01V1-ABCD-EFGH-\nJKMN-PQRS-TWXY.',
+  ],
   ['look-alike characters', 'OIUl-ABCD-EFGH-JKMN-PQRS-TWXY'],
 ]) {
   test(`parseRecoveryCode accepts ${description}`, () => {

@@ -74,6 +74,33 @@ const ROUTES = [
     withNoContent(ACCOUNTS),
     (caller) => caller.callApi('DELETE', '/auth/token'),
   ],
+  ['GET /account', ACCOUNTS, (caller) => caller.callApi('GET', '/account')],
+  ['GET /account/devices', ACCOUNTS, (caller) => caller.callApi('GET', '/account/devices')],
+  [
+    'DELETE /account/devices/:id',
+    withNoContent(ACCOUNTS),
+    (caller) => caller.callApi('DELETE', `/account/devices/${randomUUID()}`),
+  ],
+  [
+    'POST /account/email/request',
+    withNoContent(ACCOUNTS),
+    (caller) => caller.callApi('POST', '/account/email/request', { email: createEmail() }),
+  ],
+  [
+    'POST /account/email/verify',
+    ACCOUNTS,
+    (caller) =>
+      caller.callApi('POST', '/account/email/verify', {
+        email: caller.email,
+        currentCode: '',
+        newCode: '',
+      }),
+  ],
+  [
+    'POST /account/recovery-codes',
+    ACCOUNTS,
+    (caller) => caller.callApi('POST', '/account/recovery-codes', { codes: [] }),
+  ],
   ['PATCH /account', ACCOUNTS, (caller) => caller.callApi('PATCH', '/account', { language: 'sv' })],
   [
     'DELETE /account/data',

@@ -13,6 +13,7 @@ import severalOwners from './012-several-owners.js';
 import reportsOfDeletedChildren from './013-reports-of-deleted-children.js';
 import attachments from './014-attachments.js';
 import fileCounts from './015-file-counts.js';
+import recoveryCodes from './016-recovery-codes.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -32,4 +33,5 @@ export const MIGRATIONS = [
   reportsOfDeletedChildren,
   attachments,
   fileCounts,
+  recoveryCodes,
 ];

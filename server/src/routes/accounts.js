@@ -1,4 +1,8 @@
-import { emailChangeSchema, signInSchema } from '@minnebo/domain/accountSchemas.js';
+import {
+  emailChangeSchema,
+  recoveryCodesSchema,
+  signInSchema,
+} from '@minnebo/domain/accountSchemas.js';
 import {
   accountUpdateSchema,
   codeRequestSchema,
@@ -13,6 +17,7 @@ import {
 } from '../services/accounts.js';
 import { requestEmailChange, verifyEmailChange } from '../services/emailChange.js';
 import { verifyEntitlement } from '../services/entitlements.js';
+import { addRecoveryCodes } from '../services/recoveryCodes.js';
 import { requestCode, verifyCode } from '../services/signIn.js';
 import { listDevices, revokeToken } from '../services/tokens.js';
 import { canonicalEmailSchema } from '../utils/emailAddresses.js';
@@ -66,6 +71,10 @@ export async function registerAccountRoutes(server) {
   server.post('/account/email/verify', EMAIL_CHANGE_OPTIONS, ({ accountId, body }) =>
     verifyEmailChange(context, accountId, parseInput(changeVerificationSchema, body)),
   );
+
+  server.post('/account/recovery-codes', async ({ accountId, body }) => ({
+    codes: await addRecoveryCodes(context, accountId, parseInput(recoveryCodesSchema, body).codes),
+  }));
 
   server.get('/account', ({ accountId }) => getProfile(context.database, accountId));
 

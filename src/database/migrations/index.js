@@ -16,6 +16,7 @@ import startupChecks from './013-startup-checks.js';
 import storage from './014-storage.js';
 import attachments from './015-attachments.js';
 import siblings from './016-siblings.js';
+import otherWrappedKeys from './017-other-wrapped-keys.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -35,6 +36,7 @@ const MIGRATIONS = [
   storage,
   attachments,
   siblings,
+  otherWrappedKeys,
 ];
 
 export async function applyMigrations(connection) {

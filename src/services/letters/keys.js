@@ -1,37 +1,43 @@
-import { encodeCode, formatCode } from '@minnebo/domain/crockfordCode.js';
+import { formatCode } from '@minnebo/domain/crockfordCode.js';
 import { AppError } from '@minnebo/domain/errors.js';
-import { parseRecoveryCode, RECOVERY_CODE_LENGTH } from '@minnebo/domain/recoveryCode.js';
-import pLimit from 'p-limit';
+import { parseRecoveryCode } from '@minnebo/domain/recoveryCode.js';
 import {
   letterDraftTable,
   letterTable,
   releasedKeyTable,
   selectReleasedKeys,
-  updateWrappedKey,
+  updateDraftWrappedKey,
+  updateLetterWrappedKeys,
 } from '../../database/letters.js';
 import { saveRecords } from '../../database/records.js';
 import { selectByIds } from '../../database/table.js';
 import { listIds } from '../../utils/collections.js';
+import {
+  addRecoveryCodes,
+  deleteRecoveryCodes,
+  ensureRecoveryCode,
+  listRecoveryCodes,
+} from './recoveryCodes.js';
 
 // Names of entries in the secure store.
-const CODE_ENTRY = 'letterRecoveryCode';
 const CODE_CONFIRMATION_ENTRY = 'letterRecoveryCodeConfirmed';
 const getKeyEntry = (letterId) => `letterKey.${letterId}`;
 
-// Two concurrent first calls would each create a code, and one of the codes would be lost.
-const enqueueCodeAccess = pLimit(1);
-
 /** Returns the key of a letter or draft row, or null if this device lacks it. Runs no query. */
-export async function getLetterKey(context, { id, wrappedKey }) {
-  const key = await context.secureStore.getValue(getKeyEntry(id));
-  return key ?? unwrapKey(context, wrappedKey, await context.secureStore.getValue(CODE_ENTRY));
+export async function getLetterKey(context, row) {
+  const storedKey = await context.secureStore.getValue(getKeyEntry(row.id));
+  if (storedKey) return storedKey;
+  for (const code of await listRecoveryCodes(context)) {
+    const key = await unwrapKey(context, row, code);
+    if (key) return key;
+  }
+  return null;
 }
 
 /** Puts `key` in the secure store, and returns the row's `wrappedKey`. Runs no query. */
 export async function storeLetterKey(context, letterId, key) {
   await context.secureStore.setValue(getKeyEntry(letterId), key);
-  const code = await ensureRecoveryCode(context);
-  return context.crypto.encryptText(key, await context.crypto.deriveKey(code));
+  return wrapKey(context, key, await ensureRecoveryCode(context));
 }
 
 export async function countKeylessLetters(context) {
@@ -41,8 +47,8 @@ export async function countKeylessLetters(context) {
 }
 
 /**
- * Returns the formatted code, or null if this device has no letter's key. A restored row can be
- * wrapped under an older code, so this first wraps every known key under the returned one.
+ * Returns the formatted current code, or null if this device has no letter's key. It first wraps
+ * every known key under every known code, so that each code opens the letters in an export.
  */
 export async function getRecoveryCode(context) {
   let code = null;
@@ -50,7 +56,7 @@ export async function getRecoveryCode(context) {
     const key = await getLetterKey(context, letter);
     if (!key) continue;
     code ??= await ensureRecoveryCode(context);
-    if (!(await unwrapKey(context, letter.wrappedKey, code))) await rewrapKey(context, letter, key);
+    await addMissingWrappedKeys(context, letter, key);
   }
   return code && formatCode(code);
 }
@@ -74,9 +80,10 @@ export async function recoverLetterKeys(context, typedCode) {
   if (rows.length === 0) {
     throw new AppError('recovery_code_rejected', 'code unwraps no missing key', { field: 'code' });
   }
-  const isCurrentCode = (await ensureRecoveryCode(context, code)) === code;
+  const isCurrentCode = (await addRecoveryCodes(context, [code])) === code;
   if (isCurrentCode) await confirmRecoveryCode(context);
-  for (const row of rows) await rewrapKey(context, row, row.key);
+  for (const row of rows) await storeRecoveredKey(context, row);
+  await getRecoveryCode(context);
 
   // The server can hold these letters without a key, so they are pushed again.
   return context.database.runTransaction(async (transaction) => {
@@ -94,37 +101,54 @@ export async function deleteReleasedLetterKeys({ database, secureStore }) {
   await database.runTransaction((transaction) => releasedKeyTable.deleteRows(transaction, ids));
 }
 
-/** Deletes every key and the recovery code. Call it while the tables still hold the IDs. */
-export async function deleteAllLetterKeys({ database, secureStore }) {
+/** Deletes every key and recovery code. Call it while the tables still hold the IDs. */
+export async function deleteAllLetterKeys(context) {
+  const { database, secureStore } = context;
   const rows = [
     ...(await selectEncryptedRows(database)),
     ...(await releasedKeyTable.selectRows(database)),
   ];
-  const entries = [...listIds(rows).map(getKeyEntry), CODE_CONFIRMATION_ENTRY, CODE_ENTRY];
+  const entries = [...listIds(rows).map(getKeyEntry), CODE_CONFIRMATION_ENTRY];
   for (const entry of entries) await secureStore.deleteValue(entry);
+  await deleteRecoveryCodes(context);
 }
 
-/** Returns the stored code. Without one, it stores `initialCode` or else a random code. */
-function ensureRecoveryCode({ crypto, secureStore }, initialCode) {
-  return enqueueCodeAccess(async () => {
-    const storedCode = await secureStore.getValue(CODE_ENTRY);
-    if (storedCode) return storedCode;
-    const code = initialCode ?? encodeCode(crypto.getRandomBytes(RECOVERY_CODE_LENGTH));
-    await secureStore.setValue(CODE_ENTRY, code);
-    return code;
-  });
+async function wrapKey({ crypto }, key, code) {
+  return crypto.encryptText(key, await crypto.deriveKey(code));
 }
 
-/** Returns null unless `wrappedKey` was wrapped under `code`. */
-async function unwrapKey({ crypto }, wrappedKey, code) {
-  if (!wrappedKey || !code) return null;
-  return crypto.decryptText(wrappedKey, await crypto.deriveKey(code)).catch(() => null);
+/** Returns null unless the key of `row` is wrapped under `code`. */
+async function unwrapKey({ crypto }, row, code) {
+  const wrappingKey = await crypto.deriveKey(code);
+  for (const wrappedKey of listWrappedKeys(row)) {
+    const key = await crypto.decryptText(wrappedKey, wrappingKey).catch(() => null);
+    if (key) return key;
+  }
+  return null;
 }
 
-async function rewrapKey(context, { id }, key) {
+function listWrappedKeys({ wrappedKey, otherWrappedKeys }) {
+  return [wrappedKey, ...(otherWrappedKeys ?? [])].filter(Boolean);
+}
+
+/** Keeps the stored ones, which can be under saved codes that this device does not know. */
+async function addMissingWrappedKeys(context, letter, key) {
+  const addedKeys = [];
+  for (const code of await listRecoveryCodes(context)) {
+    if (!(await unwrapKey(context, letter, code)))
+      addedKeys.push(await wrapKey(context, key, code));
+  }
+  if (addedKeys.length === 0) return;
+  await context.database.runTransaction((transaction) =>
+    updateLetterWrappedKeys(transaction, letter.id, [...addedKeys, ...listWrappedKeys(letter)]),
+  );
+}
+
+/** A draft has one wrapped key, which is under the current code. */
+async function storeRecoveredKey(context, { id, key }) {
   const wrappedKey = await storeLetterKey(context, id, key);
   await context.database.runTransaction((transaction) =>
-    updateWrappedKey(transaction, id, wrappedKey),
+    updateDraftWrappedKey(transaction, id, wrappedKey),
   );
 }
 
@@ -133,7 +157,7 @@ async function listRecoverableRows(context, code) {
   const recoverableRows = [];
   for (const row of await selectEncryptedRows(context.database)) {
     if (await getLetterKey(context, row)) continue;
-    const key = await unwrapKey(context, row.wrappedKey, code);
+    const key = await unwrapKey(context, row, code);
     if (key) recoverableRows.push({ id: row.id, key });
   }
   return recoverableRows;

@@ -28,7 +28,7 @@ async function isJournalEmpty({ database }) {
 async function endMemberships({ database }, previousAccountId) {
   const children = (await selectChildren(database)).map((child) =>
     isAllowed('child.own', child)
-      ? { ...child, sharedCloud: false, ownerPlan: 'free' }
+      ? { ...child, sharedCloud: false, owners: null, ownerPlan: 'free' }
       : { ...child, accessStatus: 'removed' },
   );
   await childTable.upsertRows(database, children);

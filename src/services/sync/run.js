@@ -15,6 +15,7 @@ import { pullPartitions } from './pull.js';
 import { pushHidings, pushNextRecords } from './push.js';
 import { resolveSentChanges } from './pushRequests.js';
 import { resumeAfterQuotaErrors } from './quota.js';
+import { exchangeRecoveryCodes } from './recoveryCodeExchange.js';
 import { repeatChildRequests } from './restoredChildren.js';
 import { applyStatus } from './status.js';
 
@@ -124,6 +125,7 @@ async function sendHidings(context, run) {
 /** Returns true if it sent anything. The next round then pulls what that caused or conflicted with. */
 async function exchangeRecords(context, run) {
   const status = await sendApiRequest(context, { path: '/sync/status', signal: run.signal });
+  await exchangeRecoveryCodes(context, run, status);
   if (await repeatChildRequests(context, run, status)) return true;
   await runInTransaction(context, (transactionContext) => applyStatus(transactionContext, status));
   await pullPartitions(context, run, status);

@@ -4,6 +4,7 @@ import { getPartitionRevision, getPrivatePartition } from '../../repositories/pa
 import { getServerEpoch, listRestorePoints } from '../../repositories/serverState.js';
 import { listOwnerPlans } from '../entitlements.js';
 import { getMissingFilesVersion } from '../media/missingFiles.js';
+import { getRecoveryCodesHash } from '../recoveryCodes.js';
 
 export function getSyncStatus(context, accountId) {
   const { database } = context;
@@ -12,6 +13,7 @@ export function getSyncStatus(context, accountId) {
     restorePoints: listRestorePoints(database, accountId),
     privateRevision: getPartitionRevision(database, getPrivatePartition(accountId)),
     missingFilesVersion: getMissingFilesVersion(context, accountId),
+    recoveryCodesHash: getRecoveryCodesHash(database, accountId),
     children: listChildrenOfAccount(database, accountId).map((child) =>
       child.status === 'active' ? formatActiveChild(context, child) : formatRemovedChild(child),
     ),
