@@ -7,6 +7,7 @@ const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription:
       'Minnebo uses the camera when you take a photo or record a video for your child’s journal.',
+    NSFaceIDUsageDescription: 'Minnebo uses Face ID to unlock your journal when app lock is on.',
     NSMicrophoneUsageDescription:
       'Minnebo uses the microphone when you record a voice memory or a video.',
     // The share sheet's Save Image and Save Video actions need this one.
@@ -18,6 +19,8 @@ const PERMISSION_TEXTS = {
   sv: {
     NSCameraUsageDescription:
       'Minnebo använder kameran när du tar ett foto eller spelar in en video till ditt barns dagbok.',
+    NSFaceIDUsageDescription:
+      'Minnebo använder Face ID för att låsa upp dagboken när applåset är på.',
     NSMicrophoneUsageDescription:
       'Minnebo använder mikrofonen när du spelar in ett röstminne eller en video.',
     NSPhotoLibraryAddUsageDescription:
@@ -58,9 +61,8 @@ export default {
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.USE_BIOMETRIC',
-      'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
     ],
   },
@@ -77,7 +79,7 @@ export default {
     ['expo-camera', { barcodeScannerEnabled: false }],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     // The plugin's own backup rules leave the journal out of a phone-to-phone transfer.
-    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {

@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import AppLockProvider from './components/appLock/AppLockProvider.js';
 import JournalProvider from './components/root/JournalProvider.js';
 import PreferencesProvider from './components/root/PreferencesProvider.js';
 import RenderErrorBoundary from './components/root/RenderErrorBoundary.js';
@@ -21,7 +22,9 @@ export default function AppProviders({ adapters, children }) {
             <QueryClientProvider client={queryClient}>
               <RenderErrorBoundary>
                 <JournalProvider adapters={adapters}>
-                  <PreferencesProvider>{children}</PreferencesProvider>
+                  <PreferencesProvider>
+                    <AppLockProvider>{children}</AppLockProvider>
+                  </PreferencesProvider>
                 </JournalProvider>
               </RenderErrorBoundary>
             </QueryClientProvider>

@@ -1,3 +1,4 @@
+import { appLock } from './appLock.js';
 import { archiver } from './archiver.js';
 import { backgroundTask } from './backgroundTask.js';
 import DatePicker from './DatePicker.js';
@@ -17,6 +18,7 @@ export { readUrlOptions } from './urlOptions.js';
 export async function createBrowserAdapters(deviceAdapters) {
   await startFileWorker();
   return {
+    appLock,
     archiver,
     audio: { ...deviceAdapters.audio, useRecorder },
     backgroundTask,

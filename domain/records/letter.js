@@ -21,12 +21,10 @@ export default defineRecordType({
   hasUnsentContent: (_letter, baseData) => !baseData,
   export: {
     key: 'letters',
-    schema: schema
-      .omit({ key: true })
-      .extend({
-        wrappedKey: z.base64().nullable(),
-        otherWrappedKeys: z.array(z.base64()).nullish(),
-      }),
+    schema: schema.omit({ key: true }).extend({
+      wrappedKey: z.base64().nullable(),
+      otherWrappedKeys: z.array(z.base64()).nullish(),
+    }),
     listContentValues: (letter) => [letter.childId, letter.ciphertext],
   },
 });

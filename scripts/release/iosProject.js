@@ -4,6 +4,7 @@ import path from 'node:path';
 
 const EXPECTED_PERMISSION_KEYS = [
   'NSCameraUsageDescription',
+  'NSFaceIDUsageDescription',
   'NSMicrophoneUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { runSystemPicker } from './systemPicker.js';
 
 // Android's document providers label a zip file with any of these types.
 const ARCHIVE_TYPES = [
@@ -11,7 +12,9 @@ const ARCHIVE_TYPES = [
 
 async function pickArchive() {
   // The module copies on the main thread, which would freeze the app for a file of gigabytes.
-  const result = await getDocumentAsync({ type: ARCHIVE_TYPES, copyToCacheDirectory: false });
+  const result = await runSystemPicker(() =>
+    getDocumentAsync({ type: ARCHIVE_TYPES, copyToCacheDirectory: false }),
+  );
   if (result.canceled) return null;
   const [{ uri, size }] = result.assets;
   // iOS returns a copy in the app's temporary directory, and Android a content URI of the original.
@@ -37,7 +40,7 @@ async function saveToDirectory(uri) {
 
 async function pickDirectory() {
   try {
-    return await Directory.pickDirectoryAsync();
+    return await runSystemPicker(() => Directory.pickDirectoryAsync());
   } catch (error) {
     if (error.code === 'ERR_PICKER_CANCELLED') return null;
     throw error;

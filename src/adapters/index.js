@@ -1,3 +1,4 @@
+import { appLock } from './appLock.js';
 import { archiver } from './archiver.js';
 import { backgroundTask } from './backgroundTask.js';
 import { billing } from './billing.js';
@@ -28,6 +29,7 @@ import VideoPlayer from './VideoPlayer.js';
 /** Returns the device implementation of every contract in docs/adapters.md. Call it once. */
 export function createDeviceAdapters() {
   return {
+    appLock,
     archiver,
     audio: { usePlayer, useRecorder },
     backgroundTask,

@@ -6,6 +6,7 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { files } from './files.js';
+import { runSystemPicker } from './systemPicker.js';
 
 const PICKER_MEDIA_TYPES = { photo: 'images', video: 'videos' };
 const DEFAULT_CONTENT_TYPES = { photo: 'image/jpeg', video: 'video/mp4' };
@@ -37,7 +38,7 @@ async function runPicker(launchPicker, options) {
   }
   isPicking = true;
   try {
-    return convertResult(await launchPicker(options));
+    return convertResult(await runSystemPicker(() => launchPicker(options)));
   } finally {
     isPicking = false;
   }

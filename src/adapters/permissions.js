@@ -1,6 +1,7 @@
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
+import { runSystemPicker } from './systemPicker.js';
 
 const PERMISSION_REQUESTS = {
   camera: requestCameraPermissionsAsync,
@@ -8,7 +9,7 @@ const PERMISSION_REQUESTS = {
 };
 
 async function requestPermission(permission) {
-  const { granted } = await PERMISSION_REQUESTS[permission]();
+  const { granted } = await runSystemPicker(PERMISSION_REQUESTS[permission]);
   return granted;
 }
 

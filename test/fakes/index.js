@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createFakeAppLock } from './appLock.js';
 import { createFakeArchiver } from './archiver.js';
 import { createFakeBackgroundTask } from './backgroundTask.js';
 import { createFakeBilling } from './billing.js';
@@ -40,9 +41,11 @@ export function createFakeAdapters({
   const clock = createFakeClock(now);
   const network = createFakeNetwork({ apiUrl, isOnline });
   const files = createFakeFiles(disk, network);
+  const mediaPicker = createFakeMediaPicker();
   const sqlite = createFakeSqlite(directory);
 
   return {
+    appLock: createFakeAppLock(mediaPicker),
     archiver: createFakeArchiver(disk),
     backgroundTask: createFakeBackgroundTask(),
     billing: createFakeBilling({ plan, clock }),
@@ -54,7 +57,7 @@ export function createFakeAdapters({
     fonts: createFakeFonts(),
     locale: createFakeLocale({ language, region }),
     logger: createFakeLogger(),
-    mediaPicker: createFakeMediaPicker(),
+    mediaPicker,
     mediaProcessor: createFakeMediaProcessor(disk),
     network,
     permissions: createFakePermissions(),

@@ -9,12 +9,14 @@ export function createFakeMediaPicker() {
   const pendingAssets = [];
   const cachedAssets = [];
   let isPicking = false;
+  let isLaunchConsumed = false;
 
   async function takeResult() {
     if (isPicking) throw new AppError('picker_busy', 'the previous pick has not settled');
     const { assets = [], completion, error } = queuedResults.shift() ?? {};
     cachedAssets.push(...assets);
     isPicking = true;
+    isLaunchConsumed = false;
     await completion;
     isPicking = false;
     if (error) throw error;
@@ -34,6 +36,11 @@ export function createFakeMediaPicker() {
         .map((asset) => ({ ...asset, fileName: null, exif: null })),
 
     isPicking: () => isPicking,
+    consumeLaunch() {
+      const isLaunchPending = isPicking && !isLaunchConsumed;
+      isLaunchConsumed = true;
+      return isLaunchPending;
+    },
     queueAssets(assets) {
       queuedResults.push({ assets });
     },

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsAppLocked } from '../../hooks/useAppLock.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { closeDialog, useDialogStore } from '../../store/dialog.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
@@ -12,7 +13,9 @@ import IconBadge from './IconBadge.js';
 export default function DialogHost() {
   const palette = usePalette();
   const dialog = useDialogStore((state) => state.dialog);
-  if (!dialog) return null;
+  // A window that opens after the lock's would be above it.
+  const isAppLocked = useIsAppLocked();
+  if (!dialog || isAppLocked) return null;
   const { icon, title, message, confirmLabel, cancelLabel, isDestructive } = dialog;
 
   return (

@@ -24,6 +24,19 @@ export default {
     noJournalMessage:
       '{{email}} has no synced journal. Turn on sync on the phone that has your journal, and it will appear here. You can also start a new one.',
   },
+  appLock: {
+    title: 'App lock',
+    hint: 'Ask for Face ID, Touch ID or your passcode',
+    hint_android: 'Ask for your fingerprint or screen lock. Also blocks screenshots.',
+    enablePrompt: 'Turn on app lock',
+    unlockPrompt: 'Unlock Minnebo',
+    lockedTitle: 'Minnebo is locked',
+    lockedMessage: 'Unlock it the same way as your phone.',
+    unlock: 'Unlock',
+    disabledTitle: 'App lock has been turned off',
+    disabledMessage:
+      'This phone has no passcode. Once it has one, you can turn app lock on again in Settings.',
+  },
   devices: {
     title: 'Devices',
     rowHint: 'See where you are signed in',
@@ -135,6 +148,7 @@ export default {
     invalid_request_sameEmail: 'This is already your address.',
     email_in_use:
       'That address already has a Minnebo account. Use another address, or delete that account first.',
+    passcode_missing: 'Set a passcode in your phone’s settings first. App lock uses the same one.',
     email_locked: 'Too many wrong codes. Try again in {{retryAfterMinutes}} min.',
     displayName_required: 'Enter your name.',
     offline: 'You are offline. Connect to the internet and try again.',

@@ -24,6 +24,19 @@ export default {
     noJournalMessage:
       '{{email}} har ingen synkad dagbok. Slå på synk på telefonen där dagboken finns, så dyker den upp här. Du kan också börja på en ny.',
   },
+  appLock: {
+    title: 'Applås',
+    hint: 'Kräv Face ID, Touch ID eller lösenkod',
+    hint_android: 'Kräv fingeravtryck eller skärmlås. Stoppar även skärmbilder.',
+    enablePrompt: 'Slå på applås',
+    unlockPrompt: 'Lås upp Minnebo',
+    lockedTitle: 'Minnebo är låst',
+    lockedMessage: 'Lås upp på samma sätt som du låser upp telefonen.',
+    unlock: 'Lås upp',
+    disabledTitle: 'Applåset har stängts av',
+    disabledMessage:
+      'Telefonen har ingen lösenkod. När du har valt en kan du slå på applåset igen under Inställningar.',
+  },
   devices: {
     title: 'Enheter',
     rowHint: 'Se var du är inloggad',
@@ -136,6 +149,8 @@ export default {
     invalid_request_sameEmail: 'Det här är redan din adress.',
     email_in_use:
       'Adressen har redan ett konto i Minnebo. Använd en annan adress eller radera det kontot först.',
+    passcode_missing:
+      'Välj först en lösenkod i telefonens inställningar. Applåset använder samma kod.',
     email_locked: 'För många felaktiga koder. Försök igen om {{retryAfterMinutes}} min.',
     displayName_required: 'Ange ditt namn.',
     offline: 'Du är offline. Anslut till internet och försök igen.',
