@@ -8,7 +8,7 @@ import { addRecoveryCodes, listRecoveryCodes } from '../letters/recoveryCodes.js
  */
 export async function exchangeRecoveryCodes(context, { signal }, { recoveryCodesHash }) {
   const codes = await listRecoveryCodes(context);
-  if ((await context.crypto.deriveKey(serializeRecoveryCodes(codes))) === recoveryCodesHash) return;
+  if ((await context.crypto.hashText(serializeRecoveryCodes(codes))) === recoveryCodesHash) return;
   const request = { method: 'POST', path: '/account/recovery-codes', body: { codes }, signal };
   await addRecoveryCodes(context, (await sendApiRequest(context, request)).codes);
 }
