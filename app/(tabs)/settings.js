@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AccountSection from '../../src/components/account/AccountSection.js';
+import AppLockSection from '../../src/components/appLock/AppLockSection.js';
 import BackupSection from '../../src/components/backup/BackupSection.js';
 import TabScreen from '../../src/components/common/TabScreen.js';
 import PremiumCoverageNotice from '../../src/components/premium/PremiumCoverageNotice.js';
@@ -19,6 +20,7 @@ export default function SettingsRoute() {
       <AccountSection />
       <ChildrenSection />
       <PreferencesSection />
+      <AppLockSection />
       <BackupSection />
       <JournalSection />
       <AboutSection />

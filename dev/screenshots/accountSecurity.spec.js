@@ -1,8 +1,8 @@
-import { fetchLatestCode } from '../server/devClient.js';
 import { createEmail, signIn } from '../../test/browser/support/accounts.js';
 import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
+import { fetchLatestCode } from '../server/devClient.js';
 import { captureScreen } from './captureScreen.js';
 
 function pressButton(page, name) {

@@ -26,8 +26,9 @@ async function authenticateUser({ promptMessage, cancelLabel }) {
 
 function setAppSwitcherProtection(isEnabled) {
   // Android hides the picture only together with blocking screenshots.
-  if (Platform.OS === 'android')
+  if (Platform.OS === 'android') {
     return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+  }
   return isEnabled
     ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
     : disableAppSwitcherProtectionAsync();

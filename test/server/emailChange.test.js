@@ -51,8 +51,9 @@ for (const field of ['currentCode', 'newCode']) {
   test(`five wrong values of ${field} lock the change`, async () => {
     const { client, fields } = await requestChange();
 
-    for (let index = 0; index < 5; index += 1)
+    for (let index = 0; index < 5; index += 1) {
       await verifyChange(client, { ...fields, [field]: 'wrong' });
+    }
 
     assert.equal(getOutcome(await verifyChange(client, fields)), '429 email_locked');
   });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings.js';
 import { LANGUAGE_OPTIONS } from '../../i18n/index.js';
-import AppLockRow from '../appLock/AppLockRow.js';
 import ListSection from '../common/ListSection.js';
 import SelectRow from '../common/SelectRow.js';
 
@@ -32,7 +31,6 @@ export default function PreferencesSection() {
         value={selectedColorScheme}
         onChange={(colorScheme) => settingsMutation.mutate({ colorScheme })}
       />
-      <AppLockRow />
     </ListSection>
   );
 }

@@ -135,8 +135,9 @@ function listWrappedKeys({ wrappedKey, otherWrappedKeys }) {
 async function addMissingWrappedKeys(context, letter, key) {
   const addedKeys = [];
   for (const code of await listRecoveryCodes(context)) {
-    if (!(await unwrapKey(context, letter, code)))
+    if (!(await unwrapKey(context, letter, code))) {
       addedKeys.push(await wrapKey(context, key, code));
+    }
   }
   if (addedKeys.length === 0) return;
   await context.database.runTransaction((transaction) =>

@@ -53,7 +53,7 @@ test('does not sync for an account that was made for Premium', async () => {
   const device = await purchaseFromComposer();
 
   const paths = new Set(device.adapters.network.requests.map(({ path }) => path));
-  expect([...paths]).toEqual(['/auth/request', '/auth/verify', '/entitlement/verify']);
+  expect([...paths]).toEqual(['/auth/request', '/auth/verify', '/account', '/entitlement/verify']);
 });
 
 test('shows a restored subscription in Settings', async () => {

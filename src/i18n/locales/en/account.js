@@ -25,6 +25,7 @@ export default {
       '{{email}} has no synced journal. Turn on sync on the phone that has your journal, and it will appear here. You can also start a new one.',
   },
   appLock: {
+    section: 'Security',
     title: 'App lock',
     hint: 'Ask for Face ID, Touch ID or your passcode',
     hint_android: 'Ask for your fingerprint or screen lock. Also blocks screenshots.',
@@ -53,7 +54,7 @@ export default {
   },
   emailChange: {
     title: 'Change email address',
-    rowHint: 'Your journal, family and Premium stay',
+    rowHint: 'You keep the same account',
     emailHeading: 'What is your new address?',
     emailMessage: 'We will send one code there, and one to {{email}}.',
     email: 'New email address',

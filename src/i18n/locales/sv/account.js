@@ -25,6 +25,7 @@ export default {
       '{{email}} har ingen synkad dagbok. Slå på synk på telefonen där dagboken finns, så dyker den upp här. Du kan också börja på en ny.',
   },
   appLock: {
+    section: 'Säkerhet',
     title: 'Applås',
     hint: 'Kräv Face ID, Touch ID eller lösenkod',
     hint_android: 'Kräv fingeravtryck eller skärmlås. Stoppar även skärmbilder.',
@@ -53,7 +54,7 @@ export default {
   },
   emailChange: {
     title: 'Byt e-postadress',
-    rowHint: 'Dagbok, familj och Premium följer med',
+    rowHint: 'Du behåller samma konto',
     emailHeading: 'Ange din nya adress',
     emailMessage: 'Vi skickar en kod dit och en till {{email}}.',
     email: 'Ny e-postadress',
