@@ -12,6 +12,7 @@ const PICKER_TIMEOUT_MS = 10 * 60_000;
 
 export const IsAppLockedContext = createContext(false);
 
+/** A modal that opens without a press waits for this, because it would appear above the lock. */
 export function useIsAppLocked() {
   return use(IsAppLockedContext);
 }

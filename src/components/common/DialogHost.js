@@ -13,7 +13,6 @@ import IconBadge from './IconBadge.js';
 export default function DialogHost() {
   const palette = usePalette();
   const dialog = useDialogStore((state) => state.dialog);
-  // A window that opens after the lock's would be above it.
   const isAppLocked = useIsAppLocked();
   if (!dialog || isAppLocked) return null;
   const { icon, title, message, confirmLabel, cancelLabel, isDestructive } = dialog;

@@ -1,6 +1,7 @@
 import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsAppLocked } from '../../hooks/useAppLock.js';
 import { useRouteStep } from '../../hooks/useRouteStep.js';
 import { useSignInStep } from '../../hooks/useSignInStep.js';
 import {
@@ -19,6 +20,7 @@ import PurchaseOptions from './PurchaseOptions.js';
 export default function PremiumSheet() {
   const { t } = useTranslation();
   const request = usePremiumSheetStore((state) => state.request);
+  const isAppLocked = useIsAppLocked();
   const openRoute = useRouteStep();
   const openSignIn = useSignInStep();
   const sheetRef = useRef(null);
@@ -26,8 +28,8 @@ export default function PremiumSheet() {
   const reopenSheet = () => openPremiumSheet(request?.reason);
 
   useEffect(() => {
-    if (request) sheetRef.current.openSheet();
-  }, [request]);
+    if (request && !isAppLocked) sheetRef.current.openSheet();
+  }, [request, isAppLocked]);
 
   // The screen behind the sheet stays mounted during sign-in, so its draft is kept.
   async function signInAndReopen() {

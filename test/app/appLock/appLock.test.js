@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getSetting, updateSettings } from '../../../src/services/settings.js';
 import { showDialog } from '../../../src/store/dialog.js';
+import { openPremiumSheet } from '../../../src/store/premiumSheet.js';
 import { setAppState } from '../../support/appState.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
@@ -108,6 +109,16 @@ describe('a locked app', () => {
     await answerPrompt(true);
 
     expect(await screen.findByText('About Mira')).toBeOnTheScreen();
+  });
+
+  test('defers the Premium sheet until it is unlocked', async () => {
+    await startLockedApp();
+
+    await act(async () => openPremiumSheet());
+    expect(screen.queryByText('Minnebo Premium', { includeHiddenElements: true })).toBeNull();
+    await answerPrompt(true);
+
+    expect(await screen.findByText('Minnebo Premium')).toBeOnTheScreen();
   });
 
   test('turns the lock off when the phone no longer has a passcode', async () => {

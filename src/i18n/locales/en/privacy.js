@@ -10,11 +10,11 @@ export default {
     },
     account: {
       title: 'Your account',
-      text: 'The server keeps your email address, the name you choose, your language and your Premium receipts. It checks a Google Play receipt with Google, and logs when your account makes a request.',
+      text: 'The server keeps your email address, the name you choose, your language, your Premium receipts, and the model and last use of each signed-in device. It checks a Google Play receipt with Google, and logs when your account makes a request.',
     },
     sync: {
       title: 'Sync is your choice',
-      text: 'Sync starts when you turn it on, sign in to get your journal back, invite someone or join a journal. It stores your whole journal on the server, private memories and letters included. Synced content is not end-to-end encrypted, so the people who run the server can read it, even a locked letter.',
+      text: 'Sync starts when you turn it on, sign in to get your journal back, invite someone or join a journal. It stores your whole journal on the server, including private memories, letters and their recovery codes. Synced content is not end-to-end encrypted, so the people who run the server can read it, even a locked letter.',
     },
     family: {
       title: 'What your family sees',

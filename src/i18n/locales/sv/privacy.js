@@ -10,11 +10,11 @@ export default {
     },
     account: {
       title: 'Ditt konto',
-      text: 'Servern sparar din e-postadress, namnet du väljer, ditt språk och dina kvitton för Premium. Den kontrollerar kvitton från Google Play hos Google och loggar när ditt konto kontaktar den.',
+      text: 'Servern sparar din e-postadress, namnet du väljer, ditt språk, dina kvitton för Premium samt varje inloggad enhets modell och när den senast användes. Den kontrollerar kvitton från Google Play hos Google och loggar när ditt konto kontaktar den.',
     },
     sync: {
       title: 'Du väljer om du vill synka',
-      text: 'Synk startar när du slår på den, loggar in för att hämta din dagbok, bjuder in någon eller går med i en dagbok. Då sparas hela din dagbok på servern, även privata minnen och brev. Det som synkas är inte totalsträckskrypterat (end-to-end), så de som driver servern kan läsa det, även låsta brev.',
+      text: 'Synk startar när du slår på den, loggar in för att hämta din dagbok, bjuder in någon eller går med i en dagbok. Då sparas hela din dagbok på servern, även privata minnen, brev och deras återställningskoder. Det som synkas är inte totalsträckskrypterat (end-to-end), så de som driver servern kan läsa det, även låsta brev.',
     },
     family: {
       title: 'Det här ser familjen',
