@@ -39,7 +39,7 @@ export default function InviteForm({ child, account, mutation }) {
         placeholder={t('invite.namePlaceholder')}
         error={mutation.getFieldError('displayName')}
         value={displayName}
-        onChangeText={(text) => changeChoice(setDisplayName, text)}
+        onChangeText={(text) => changeChoice(mutation, setDisplayName, text)}
       />
     </SharingFormScreen>
   );
