@@ -64,6 +64,7 @@ const DATE_FORMATS = [
 // Digits inside a UUID or a hash can spell a date by chance.
 const RANDOM_ID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|[\da-f]{24,}/g;
 const TIME_PATTERN = /[ T](\d{2}:\d{2}:\d{2})/;
+const MINUTE_KEY_COUNT = 240;
 
 const MONTH_NAMES = [
   ['january', 'januari'],
@@ -96,6 +97,13 @@ export function parseCaptureTime(metadata) {
   const timestamp = findEmbeddedTimestamp(metadata) ?? '';
   const [, time] = TIME_PATTERN.exec(timestamp) ?? [];
   return time ? `${parseFirstDate(timestamp)}T${time}` : null;
+}
+
+/** Returns the minute of the day modulo MINUTE_KEY_COUNT, or null without a `captureTime`. */
+export function getCaptureMinuteKey(captureTime) {
+  if (!captureTime) return null;
+  const [hours, minutes] = captureTime.split('T')[1].split(':').map(Number);
+  return (hours * 60 + minutes) % MINUTE_KEY_COUNT;
 }
 
 /** A camera with a wrong clock gives a date that no memory can have. `captureDate` can be null. */

@@ -1,4 +1,4 @@
-import { normalizeSearchText, stripEnclosingQuotes } from './text.js';
+import { normalizeSearchText, stripEnclosingQuotes, truncateText } from './text.js';
 
 /** Joins a memory's title and date in a subheading. */
 export const SUBHEADING_SEPARATOR = ' · ';
@@ -19,11 +19,23 @@ export function quotesMemory(text, memory) {
 export function listQuotedMemories(text, memories) {
   const searchText = normalizeSearchText(text);
   return memories.filter((memory) =>
-    listPassages(memory).some((passage) => searchText.includes(passage)),
+    listMemoryPassages(memory).some((passage) => searchText.includes(passage)),
   );
 }
 
-function listPassages(memory) {
+/** Returns `{ memoryId, text }` for each passage, for checking many texts against `memories`. */
+export function listPassages(memories) {
+  return memories.flatMap((memory) =>
+    [...new Set(listMemoryPassages(memory))].map((text) => ({ memoryId: memory.id, text })),
+  );
+}
+
+export function findPassages(text, passages) {
+  const searchText = normalizeSearchText(text);
+  return passages.filter((passage) => searchText.includes(passage.text));
+}
+
+function listMemoryPassages(memory) {
   const title = normalizeSearchText(memory.title);
   const body = stripEnclosingQuotes(memory.body);
   const sentences = [title, ...[body, ...body.split(/[.!?\n]/)].map(normalizeSearchText)];
@@ -34,5 +46,5 @@ function listPassages(memory) {
     ...sentences.filter((sentence) => sentence.length >= MIN_PASSAGE_LENGTH),
   ]
     .filter(Boolean)
-    .map((passage) => passage.slice(0, MAX_PASSAGE_LENGTH));
+    .map((passage) => truncateText(passage, MAX_PASSAGE_LENGTH));
 }

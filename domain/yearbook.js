@@ -10,6 +10,12 @@ export const CHAPTER_COUNT = 12;
 export const YEAR_TYPES = ['age', 'calendar'];
 /** In points. */
 export const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
+export const MAX_CHAPTER_PHOTO_COUNT = 20;
+/** Version 1.0.0 cannot sync a longer `photoIds`, so the rest are in `additionalPhotoIds`. */
+export const MAX_PHOTO_IDS_LENGTH = 6;
+/** Holds two whole memories of the greatest length, and more. */
+export const MAX_CHAPTER_TEXT_LENGTH = 15_000;
+export const MAX_DEDICATION_LENGTH = 500;
 
 // An empty `photoIds` means "use the suggestion", so choosing no photos needs its own value.
 const EMPTY_PHOTO_SELECTION = [NIL_UUID];
@@ -21,6 +27,12 @@ export function listYears({ yearType, birthDate, today }) {
   }
   const birthYear = splitDate(birthDate).year;
   return listIntegers(birthYear, Math.min(splitDate(today).year, birthYear + ADULT_AGE_YEARS));
+}
+
+/** Returns the newest finished year that has memories and no book, or the closest to that. */
+export function suggestYearOption(options) {
+  const candidates = options.filter(({ memoryCount, yearbookId }) => memoryCount && !yearbookId);
+  return candidates.find(({ isFinished }) => isFinished) ?? candidates[0] ?? options[0];
 }
 
 /** Returns `{ month, start, end }` for each chapter. `month` is 1 to 12, and `end` is inclusive. */
@@ -59,6 +71,11 @@ export function createClearedYearbook({ id, childId, yearType, year }) {
     coverTitle: '',
     isCoverTitleEdited: false,
     coverPhotoId: null,
+    theme: 'plum',
+    dedication: '',
+    hasCaptions: true,
+    privateMemories: { isIncluded: false, excludedIds: [] },
+    quotedPassages: [],
     chapters: listIntegers(1, CHAPTER_COUNT).map((month) =>
       encodeChapter(month, { text: null, photoIds: null }),
     ),
@@ -66,29 +83,46 @@ export function createClearedYearbook({ id, childId, yearType, year }) {
 }
 
 /** False again when sync merges in an edit that another device made during the deletion. */
-export function isYearbookCleared({ coverTitle, coverPhotoId, chapters }) {
+export function isYearbookCleared({ coverTitle, coverPhotoId, dedication, chapters }) {
   const hasEditedChapter = chapters.some(
     ({ isTextEdited, photoIds }) => isTextEdited || photoIds.length > 0,
   );
-  return coverTitle === '' && coverPhotoId === null && !hasEditedChapter;
+  return coverTitle === '' && coverPhotoId === null && !dedication && !hasEditedChapter;
+}
+
+/** Returns the title that is shown, and then those that other devices wrote at the same time. */
+export function listCoverTitles({ coverTitle }) {
+  return coverTitle.split('\n').filter(Boolean);
 }
 
 /** Returns the stored chapter. A null `text` or `photoIds` selects the suggestion. */
 export function encodeChapter(month, { text, photoIds }) {
+  const storedIds = photoIds?.length === 0 ? EMPTY_PHOTO_SELECTION : (photoIds ?? []);
   return {
     month,
     text: text ?? '',
     isTextEdited: text !== null,
-    photoIds: photoIds?.length === 0 ? EMPTY_PHOTO_SELECTION : (photoIds ?? []),
+    photoIds: storedIds.slice(0, MAX_PHOTO_IDS_LENGTH),
+    additionalPhotoIds: storedIds.slice(MAX_PHOTO_IDS_LENGTH),
   };
 }
 
 /** The inverse of `encodeChapter`. */
-export function decodeChapter({ text, isTextEdited, photoIds }) {
-  return {
-    text: isTextEdited ? text : null,
-    photoIds: photoIds.length > 0 ? photoIds.filter((id) => id !== NIL_UUID) : null,
-  };
+export function decodeChapter(chapter) {
+  return { text: chapter.isTextEdited ? chapter.text : null, photoIds: decodePhotoIds(chapter) };
+}
+
+/** Returns everything that the owner has typed or inserted. */
+export function joinEditedTexts({ coverTitle, isCoverTitleEdited, dedication, chapters }) {
+  return [isCoverTitleEdited && coverTitle, dedication, ...chapters.map(({ text }) => text)]
+    .filter(Boolean)
+    .join('\n');
+}
+
+// Version 1.0.0 leaves `additionalPhotoIds` behind when it resets or empties a selection.
+function decodePhotoIds({ photoIds, additionalPhotoIds = [] }) {
+  if (photoIds.length === 0) return null;
+  return photoIds.includes(NIL_UUID) ? [] : [...new Set([...photoIds, ...additionalPhotoIds])];
 }
 
 function listIntegers(first, last) {

@@ -22,6 +22,21 @@ test('yearbooks', async ({ page, t }) => {
   await getButton('yearbook.saveToDirectory').scrollIntoViewIfNeeded();
   await captureScreen(page, 'yearbook-pdf-options');
 
+  await getButton('yearbook.previewPages').click();
+  await captureWhenVisible(page.getByText(t('yearbook.previewHint')), 'preview');
+  await page.getByRole('radio', { name: t('yearbook.shop.title') }).click();
+  await captureScreen(page, 'yearbook-preview-shop');
+  await getButton('common.back').click();
+
+  await getButton('yearbook.shop.title').click();
+  await captureWhenVisible(getButton('yearbook.shop.exports.shopPages'), 'shop-pages');
+  await page.getByRole('radio', { name: t('yearbook.shop.steps.shopCover') }).click();
+  await page.getByLabel(t('yearbook.shop.width')).fill('222');
+  await page.getByLabel(t('yearbook.shop.spineWidth')).fill('2');
+  await getButton('yearbook.shop.exports.shopCover').click();
+  await captureWhenVisible(page.getByRole('alert'), 'shop-cover');
+  await getButton('common.back').click();
+
   await getButton('yearbook.editCover').click();
   await captureWhenVisible(getButton('yearbook.choosePhoto'), 'cover');
   await getButton('yearbook.choosePhoto').click();

@@ -8,7 +8,6 @@ export const MAX_NAME_LENGTH = 40;
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_BODY_LENGTH = 5000;
 export const MAX_TIMESTAMP_LENGTH = 40;
-export const MAX_CHAPTER_PHOTO_COUNT = 6;
 // A merge keeps both edited versions of a story or chapter, so the stored text can exceed a body.
 const MAX_MERGED_TEXT_LENGTH = 10 * MAX_BODY_LENGTH;
 
@@ -42,6 +41,8 @@ export const mediaItemSchema = z
     sourceHash: z.string().max(64).nullish(),
     // Identifies its capture second and file name. They are hashed because members can read this.
     captureHash: defineOptionalField(z.string().max(64)),
+    // Equal for the shots of one minute. It repeats every four hours, so it gives no time of day.
+    captureMinuteKey: defineOptionalField(z.int().min(0)),
     checksum: defineOptionalField(checksumSchema),
     thumbnailChecksum: defineOptionalField(checksumSchema),
   })

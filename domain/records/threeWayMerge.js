@@ -27,10 +27,13 @@ export function mergeFields(versions) {
 
 /** When both sides changed a choice of photos, a choice wins over an empty one. */
 export function mergeSelection(versions, field, getValue = createFieldSerializer(field)) {
+  return selectSelectionSide(versions, field, getValue)[field];
+}
+
+export function selectSelectionSide(versions, field, getValue) {
   const isConflict = isChangedOnBothSides(versions, getValue);
   const isRemoteEmpty = !versions.remote[field]?.length;
-  const side = isConflict && isRemoteEmpty ? versions.local : selectChangedSide(versions, getValue);
-  return side[field];
+  return isConflict && isRemoteEmpty ? versions.local : selectChangedSide(versions, getValue);
 }
 
 /** Merges a text that is generated until `editedField` is true. `sources` are the kept sides. */

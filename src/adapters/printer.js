@@ -21,10 +21,10 @@ async function printToPdf(html, { width, height }) {
   return uri;
 }
 
-async function mergePdfs(sourceUris, targetUri) {
-  // Only a large yearbook needs the PDF library, so the app does not evaluate it at startup.
+async function mergePdfs(sourceUris, targetUri, pageSize) {
+  // Only a yearbook needs the PDF library, so the app does not evaluate it at startup.
   const { mergePdfFiles } = require('../utils/pdfMerging.js');
-  await mergePdfFiles(files, sourceUris, targetUri);
+  await mergePdfFiles(files, sourceUris, targetUri, pageSize);
 }
 
 export const printer = { printToPdf, mergePdfs };

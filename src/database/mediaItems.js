@@ -19,6 +19,7 @@ export const mediaItemTable = defineTable({
     'durationSec',
     'sourceHash',
     'captureHash',
+    'captureMinuteKey',
     'checksum',
     'thumbnailChecksum',
   ],

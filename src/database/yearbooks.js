@@ -1,6 +1,7 @@
+import { indexById, listIds } from '../utils/collections.js';
 import { mediaItemTable } from './mediaItems.js';
-import { IS_SHARED } from './memories.js';
-import { defineTable } from './table.js';
+import { IS_SHARED, memoryTable } from './memories.js';
+import { defineTable, IN_LIST } from './table.js';
 
 // A photo with a shorter side prints under 10 cm, which is too small for a cover.
 const MIN_COVER_SIDE_PIXELS = 800;
@@ -15,11 +16,17 @@ export const yearbookTable = defineTable({
     'coverTitle',
     'isCoverTitleEdited',
     'coverPhotoId',
+    'theme',
+    'dedication',
+    'hasCaptions',
+    'privateMemories',
+    'quotedPassages',
     'chapters',
     'updatedAt',
   ],
   booleanFields: ['isCoverTitleEdited'],
-  jsonFields: ['chapters'],
+  // As JSON, an unknown `hasCaptions` stays null instead of becoming false.
+  jsonFields: ['hasCaptions', 'privateMemories', 'quotedPassages', 'chapters'],
 });
 
 /** Includes the cleared records of deleted yearbooks. */
@@ -28,28 +35,49 @@ export function selectYearbooks(database, childId) {
 }
 
 /**
- * Returns the photo with `coverPhotoId` if the range still has it. Otherwise returns the suggestion,
- * which is never private: the newest large photo, of a milestone if there is one. Null without photos.
+ * Returns the photo with `coverPhotoId` if the range still has it. Otherwise returns the suggestion:
+ * a large photo, by most hearts, then of a milestone, then the newest. Null without photos.
  */
-export async function selectCoverPhoto(database, { childId, coverPhotoId, start, end }) {
+export async function selectCoverPhoto(database, yearbook, { start, end }) {
+  const { childId, coverPhotoId, privateMemories } = yearbook;
   const [photo = null] = await mediaItemTable.selectRows(
     database,
     `WHERE rowid = (
        SELECT item.rowid FROM memories JOIN media_items AS item ON item.record_id = memories.id
        WHERE child_id = ? AND deleted_at IS NULL AND date BETWEEN ? AND ? AND item.type = 'photo'
-         AND (${IS_SHARED} OR item.id IS ?)
-       ORDER BY item.id IS ? DESC, min(item.width, item.height) >= ? DESC, kind = 'milestone' DESC,
-         date DESC, memories.id, item.item_index
+         AND (${IS_SHARED} OR (? AND memories.id NOT ${IN_LIST}) OR item.id IS ?)
+       ORDER BY item.id IS ? DESC, min(item.width, item.height) >= ? DESC,
+         (SELECT count(*) FROM reactions WHERE memory_id = memories.id) DESC,
+         kind = 'milestone' DESC, date DESC, memories.id, item.item_index
        LIMIT 1
      )`,
-    [childId, start, end, coverPhotoId, coverPhotoId, MIN_COVER_SIDE_PIXELS],
+    [
+      childId,
+      start,
+      end,
+      privateMemories?.isIncluded ? 1 : 0,
+      JSON.stringify(privateMemories?.excludedIds ?? []),
+      coverPhotoId,
+      coverPhotoId,
+      MIN_COVER_SIDE_PIXELS,
+    ],
   );
   return photo;
 }
 
+/** Returns the child's undeleted memories that hold one of `photoIds`, whatever their date. */
+export function selectMemoriesOfPhotos(database, childId, photoIds) {
+  return memoryTable.selectRows(
+    database,
+    `WHERE child_id = ? AND deleted_at IS NULL
+       AND id IN (SELECT record_id FROM media_items WHERE media_items.id ${IN_LIST})`,
+    [childId, JSON.stringify(photoIds)],
+  );
+}
+
 /** Returns the text fields of the child's memories that are private or in Recently deleted. */
 export function selectHiddenMemoryTexts(database, { childId, start, end }) {
-  const select = `SELECT kind, date, title, body FROM memories
+  const select = `SELECT id, kind, date, title, body FROM memories
     WHERE child_id = ? AND date BETWEEN ? AND ?`;
   // Each half of the union matches one partial index. An OR would scan the table.
   return database.getRows(
@@ -57,4 +85,15 @@ export function selectHiddenMemoryTexts(database, { childId, start, end }) {
      UNION ALL ${select} AND deleted_at IS NOT NULL`,
     [childId, start, end, childId, start, end],
   );
+}
+
+/** Returns `memories`, each with its `heartCount`. */
+export async function addHeartCounts(database, memories) {
+  const rows = await database.getRows(
+    `SELECT memory_id AS id, count(*) AS heartCount FROM reactions
+     WHERE memory_id ${IN_LIST} GROUP BY memory_id`,
+    [JSON.stringify(listIds(memories))],
+  );
+  const rowsById = indexById(rows);
+  return memories.map((memory) => ({ ...memory, heartCount: 0, ...rowsById.get(memory.id) }));
 }

@@ -1,6 +1,6 @@
+import { findPassages } from '@minnebo/domain/quotes.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { containsPassage } from '../services/yearbooks/excerpts.js';
 import { saveChapter, saveCover } from '../services/yearbooks/yearbooks.js';
 import { showDialog } from '../store/dialog.js';
 import { indexById, listIds } from '../utils/collections.js';
@@ -11,6 +11,8 @@ export function useCoverForm({ record, cover, photos }) {
   const form = useRecordForm(saveCover, record, {
     title: cover.title,
     photoId: record.coverPhotoId,
+    theme: cover.theme,
+    dedication: cover.dedication,
   });
   const photo = photos.find(({ id }) => id === form.values.photoId) ?? cover.suggestedPhoto;
   return { ...form, photo };
@@ -25,6 +27,11 @@ export function useChapterForm(chapter) {
   const { values, updateValues } = form;
   const photosById = indexById(chapter.candidatePhotos);
   const text = values.text ?? chapter.suggestedText;
+
+  const hasPrivateText =
+    values.text === null
+      ? chapter.isSuggestedTextPrivate
+      : findPassages(text, chapter.privatePassages).length > 0;
 
   function setText(nextText) {
     updateValues({ text: nextText === chapter.suggestedText ? null : nextText });
@@ -45,7 +52,7 @@ export function useChapterForm(chapter) {
   return {
     ...form,
     text,
-    hasPrivateText: values.text !== null && containsPassage(text, chapter.privatePassages),
+    hasPrivateText: hasPrivateText,
     photos:
       values.photoIds?.map((id) => photosById.get(id)).filter(Boolean) ?? chapter.suggestedPhotos,
     setText,

@@ -1,13 +1,18 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChapter, getYearbook } from '../services/yearbooks/content.js';
 import { exportYearbook, getPaperSize } from '../services/yearbooks/exportPdf.js';
+import { layOutBook } from '../services/yearbooks/layout/bookLayout.js';
 import {
+  chooseCoverTitle,
   createYearbook,
   deleteYearbook,
   listCovers,
   listYearbookRecords,
   listYearOptions,
+  setCaptions,
+  setPrivateMemories,
 } from '../services/yearbooks/yearbooks.js';
 import { showDialog } from '../store/dialog.js';
 import { getErrorMessage } from '../utils/errors.js';
@@ -50,6 +55,24 @@ export function useYearbook(id) {
     tables: CONTENT_TABLES,
     queryFn: (context) => getYearbook(context, id),
   });
+}
+
+/** Returns the `{ pageSize, pages }` that the PDF is printed from. */
+export function useBookLayout(yearbook, formatName) {
+  const { t } = useTranslation();
+  return useMemo(() => layOutBook(t, yearbook, formatName), [t, yearbook, formatName]);
+}
+
+export function useChooseCoverTitle() {
+  return useServiceMutation(chooseCoverTitle);
+}
+
+export function useSetCaptions() {
+  return useServiceMutation(setCaptions);
+}
+
+export function useSetPrivateMemories() {
+  return useServiceMutation(setPrivateMemories);
 }
 
 // A form reads once. If it refreshed, a deletion on another device would close it with its text.
@@ -104,7 +127,7 @@ export function useExportYearbook() {
     onSuccess: showSavedFileName,
     onError(error, variables) {
       if (error.code === 'private_content') confirmPrivateContent(error, variables);
-      else presentError(error);
+      else if (!error.details?.field) presentError(error);
     },
   });
 

@@ -20,7 +20,7 @@ test('exports a PDF with a cover and 12 chapters, and opens the share sheet', as
     expect(sharing.sharedFiles).toMatchObject([{ contentType: 'application/pdf' }]),
   );
   const [{ html }] = printer.printJobs;
-  expect(html.match(/<h1.*<\/h1>/s)[0]).toContain('Mira’s first year');
-  expect(html.match(/(?<=>Chapter )\d+/g).join()).toBe('1,2,3,4,5,6,7,8,9,10,11,12');
+  expect(html.match(/data-page="cover".*?<\/section>/s)[0]).toContain('Mira’s first year');
+  expect(html.match(/(?<=>CHAPTER )\d+/g).join()).toBe('1,2,3,4,5,6,7,8,9,10,11,12');
   expect(html).toContain('At the lake');
 });

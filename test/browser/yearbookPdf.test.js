@@ -1,21 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
-import { openJournal } from '../../src/services/journal.js';
-import { exportYearbook } from '../../src/services/yearbooks/exportPdf.js';
-import { mergePdfFiles } from '../../src/utils/pdfMerging.js';
-import { assertPrintJobSize } from '../../src/utils/printJob.js';
-import { createFakeAdapters } from '../fakes/index.js';
-import { buildJpeg } from '../fakes/mediaFiles.js';
-import { addChild } from '../support/fixtures.js';
-import {
-  addLargePhotos,
-  addPhotos,
-  addYearbook,
-  editChapter,
-  editCover,
-} from '../support/yearbooks.js';
+import { addLargePhotos, addPhotos, editChapter, editCover } from '../support/yearbooks.js';
 import { expect, test } from './support/fixtures.js';
 import { openPreview, receiveSharedFile } from './support/preview.js';
+import {
+  createPrintScenario,
+  fillChapters,
+  listLayoutFaults,
+  printPdf,
+} from './support/yearbookPrinting.js';
 
 const CHAPTER_LABELS = Array.from({ length: 12 }, (_, index) => `CHAPTER ${index + 1}`);
 const ASCII_CHARACTERS = Array.from({ length: 94 }, (_, index) => String.fromCharCode(33 + index));
@@ -27,61 +20,6 @@ const LONG_TEXTS = {
     '',
   ),
 };
-
-/** Runs in the page. Returns the text and photos that leave their box or page, or overlap. */
-function listLayoutFaults() {
-  function measureContent(element) {
-    const range = document.createRange();
-    range.selectNodeContents(element);
-    const { top, bottom, ...box } = element.getBoundingClientRect().toJSON();
-    const { left, right } = element.matches('img') ? box : range.getBoundingClientRect();
-    return {
-      top,
-      bottom,
-      left,
-      right,
-      overflowsBox: right > box.right + 1,
-      name: element.textContent || 'photo',
-    };
-  }
-  function isOverlapping(first, second) {
-    return (
-      Math.min(first.right, second.right) - Math.max(first.left, second.left) > 1 &&
-      Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > 1
-    );
-  }
-
-  return [...document.querySelectorAll('section')].flatMap((section) => {
-    const page = section.getBoundingClientRect();
-    const items = [...section.querySelectorAll('img, p, h2, h1 span, footer')].map(measureContent);
-    const isOutsidePage = (item) =>
-      item.left < page.left ||
-      item.right > page.right ||
-      item.top < page.top ||
-      item.bottom > page.bottom;
-    return items
-      .filter(
-        (item, index) =>
-          item.overflowsBox ||
-          isOutsidePage(item) ||
-          items.slice(0, index).some((other) => isOverlapping(item, other)),
-      )
-      .map((item) => item.name);
-  });
-}
-
-/** Implements the `printer` adapter with Chromium, and merges as the phone does. */
-function createChromiumPrinter(page, { disk, files }) {
-  return {
-    async printToPdf(html, { width, height }) {
-      assertPrintJobSize(html);
-      await page.setContent(html);
-      const pdf = await page.pdf({ width: `${width / 72}in`, height: `${height / 72}in` });
-      return disk.writeTemporaryFile('pdf', pdf);
-    },
-    mergePdfs: (sourceUris, targetUri) => mergePdfFiles(files, sourceUris, targetUri),
-  };
-}
 
 function removeWhiteSpace(text) {
   return text.replace(/\s/g, '');
@@ -97,36 +35,14 @@ for (const [paperName, region] of [
     let id;
 
     test.beforeEach(async () => {
-      const adapters = createFakeAdapters({ plan: 'premium', region, now: '2027-01-10T12:00:00' });
-      device = { ...adapters, context: await openJournal(adapters) };
-      child = await addChild(device);
-      id = await addYearbook(device, child);
+      ({ device, child, id } = await createPrintScenario(region));
     });
 
     test.afterEach(() => device.dispose());
 
     /** Returns the text of each page of the PDF. */
     async function printYearbook(page) {
-      const printer = createChromiumPrinter(page, device);
-      await exportYearbook({ ...device.context, printer }, { id });
-      const pdf = await readFile(new URL(device.sharing.sharedFiles[0].uri));
-      return (await extractText(new Uint8Array(pdf))).text;
-    }
-
-    async function fillChapters() {
-      const landscape = { bytes: buildJpeg({ width: 1600, height: 1200 }) };
-      const portrait = { bytes: buildJpeg({ width: 1200, height: 1600 }) };
-      const panorama = { bytes: buildJpeg({ width: 2000, height: 400 }) };
-      const photos = [landscape, portrait, portrait, panorama, landscape, landscape, {}];
-      for (let month = 1; month <= 12; month += 1) {
-        await addPhotos(device, child, {
-          date: `2026-${String(month).padStart(2, '0')}-05`,
-          photoOptions: Array.from(
-            { length: 6 },
-            (_, index) => photos[(month + index) % photos.length],
-          ),
-        });
-      }
+      return (await extractText(await printPdf(page, device, { id }))).text;
     }
 
     test('prints an empty year as a cover and one page per chapter', async ({ page }) => {
@@ -139,7 +55,7 @@ for (const [paperName, region] of [
     });
 
     test('prints a full year as a cover and two pages per chapter', async ({ page }) => {
-      await fillChapters();
+      await fillChapters(device, child);
 
       const pageTexts = await printYearbook(page);
 
@@ -159,7 +75,7 @@ for (const [paperName, region] of [
     });
 
     test('clips and overlaps nothing in a full year with the widest title', async ({ page }) => {
-      await fillChapters();
+      await fillChapters(device, child);
       await editCover(device, id, { title: 'W'.repeat(80) });
 
       await printYearbook(page);
@@ -204,7 +120,7 @@ test('embeds each photo at its printed size, between 200 and 300 dpi', async ({ 
 
   const bookPage = await page.context().newPage();
   await bookPage.setContent(await readFile(await download.path(), 'utf8'));
-  const dpiValues = await bookPage.locator('.chapter img').evaluateAll((images) =>
+  const dpiValues = await bookPage.locator('img').evaluateAll((images) =>
     images.flatMap((image) => {
       const { width, height } = image.getBoundingClientRect();
       return [image.naturalWidth / width, image.naturalHeight / height].map((density) =>

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { addDays } from '@minnebo/domain/calendarDate.js';
+import { keepOmittedFields } from '@minnebo/domain/records/fields.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import {
   createClearedYearbook,
@@ -13,9 +14,11 @@ import {
   listYears,
 } from '@minnebo/domain/yearbook.js';
 import fc from 'fast-check';
+import { NIL as NIL_UUID } from 'uuid';
 import { assertProperty, calendarDateArbitrary } from './properties.js';
 
 const KEY = { childId: '01977d5e-6a00-7000-8000-000000000001', yearType: 'age', year: 1 };
+const PHOTO_IDS = Array.from({ length: 20 }, (_, index) => `photo-${index}`);
 
 describe('listYears', () => {
   for (const [yearType, today, expected] of [
@@ -65,6 +68,28 @@ describe('yearbook record', () => {
 
     assert.equal(isYearbookCleared(record), false);
   });
+
+  test('stores 20 photos with the 6 photoIds that version 1.0.0 accepts', () => {
+    const chapter = encodeChapter(1, { text: null, photoIds: PHOTO_IDS });
+
+    assert.deepEqual(chapter.photoIds, PHOTO_IDS.slice(0, 6));
+  });
+
+  for (const [action, photoIds, expected] of [
+    ['edits only the text', PHOTO_IDS.slice(0, 6), PHOTO_IDS],
+    ['removes a photo', PHOTO_IDS.slice(1, 6), PHOTO_IDS.slice(1)],
+    ['chooses an additional photo', PHOTO_IDS.slice(1, 7), PHOTO_IDS.slice(1)],
+    ['chooses no photos', [NIL_UUID], []],
+    ['returns to the suggestion', [], null],
+  ]) {
+    test(`decodes a chapter of 20 photos after version 1.0.0 ${action}`, () => {
+      const storedChapter = encodeChapter(1, { text: null, photoIds: PHOTO_IDS });
+
+      const chapter = keepOmittedFields({ month: 1, text: 'Hello', photoIds }, storedChapter);
+
+      assert.deepEqual(decodeChapter(chapter).photoIds, expected);
+    });
+  }
 
   for (const edits of [
     { text: null, photoIds: null },

@@ -1,3 +1,6 @@
+import { saveRecords } from '../../src/database/records.js';
+import { createId } from '../../src/services/ids.js';
+import { getTimestamp } from '../../src/services/time.js';
 import { getYearbook } from '../../src/services/yearbooks/content.js';
 import { exportYearbook } from '../../src/services/yearbooks/exportPdf.js';
 import { createYearbook, saveChapter, saveCover } from '../../src/services/yearbooks/yearbooks.js';
@@ -21,6 +24,26 @@ export async function addPhotos(device, child, { photoOptions = [{}], ...fields 
   return { ...memory, photoIds: memory.media.map((item) => item.id) };
 }
 
+/** Saves `photoCount` memories with one photo each, and returns the photo IDs. */
+export async function addPhotoSeries(device, child, photoCount) {
+  const photoIds = [];
+  while (photoIds.length < photoCount) photoIds.push(...(await addPhotos(device, child)).photoIds);
+  return photoIds;
+}
+
+export function addHeart({ context }, { id, childId, authorId }) {
+  const reaction = {
+    id: createId(context),
+    childId,
+    memoryId: id,
+    authorId,
+    createdAt: getTimestamp(context),
+  };
+  return context.database.runTransaction((transaction) =>
+    saveRecords(transaction, 'reaction', [reaction]),
+  );
+}
+
 /** Gives each chapter a photo of 1 MB. With the cover photo, they are 17 MB of HTML. */
 export async function addLargePhotos(device, child) {
   for (let month = 1; month <= 12; month += 1) {
@@ -41,7 +64,7 @@ export async function editChapter({ context }, id, { month = 6, text = null, pho
 
 export async function editCover({ context }, id, fields) {
   const { record, cover } = await getYearbook(context, id);
-  await saveCover(context, { baseRecord: record, title: cover.title, photoId: null, ...fields });
+  await saveCover(context, { ...cover, baseRecord: record, photoId: null, ...fields });
 }
 
 /** Exports the yearbook, and returns the `{ html, width, height }` that the printer received. */

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import { THEMES } from '../../utils/yearbookThemes.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import { getAspectRatio } from '../media/aspectRatio.js';
@@ -10,12 +11,12 @@ const PAPER_ASPECT_RATIO = 0.74;
 const MAX_SMALL_COVER_WIDTH = 160;
 
 /** A likeness of the printed cover, `width` points wide. It grows in height with a long title. */
-export default function BookCover({ title, photo, width }) {
+export default function BookCover({ title, photo, theme, width }) {
   const palette = usePalette();
   const size = { width, minHeight: width / PAPER_ASPECT_RATIO };
 
   return (
-    <View style={[styles.cover, size, { backgroundColor: palette.gradientEnd }]}>
+    <View style={[styles.cover, size, { backgroundColor: THEMES[theme].cover }]}>
       <View style={[styles.spine, { backgroundColor: palette.onStrongFaint }]} />
       {photo ? (
         <MediaThumbnail

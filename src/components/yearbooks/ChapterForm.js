@@ -22,7 +22,7 @@ export default function ChapterForm({ chapter }) {
           {chapter.subtitle}
         </AppText>
       </View>
-      <ChapterPhotosField form={form} candidatePhotos={chapter.candidatePhotos} />
+      <ChapterPhotosField form={form} chapter={chapter} />
       <ChapterTextField form={form} excerpts={chapter.excerpts} />
     </FormScreen>
   );

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import IconButton from '../common/IconButton.js';
+import StatusPill from '../common/StatusPill.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 import PrivatePill from './PrivatePill.js';
 
-export default function ChapterPhotoRow({ photo, index, isLast, onMove, onRemove }) {
+export default function ChapterPhotoRow({ photo, index, isLast, isOutOfRange, onMove, onRemove }) {
   const { t } = useTranslation();
   const position = index + 1;
 
@@ -19,6 +20,7 @@ export default function ChapterPhotoRow({ photo, index, isLast, onMove, onRemove
             {t('yearbook.book.day', { date: photo.memory.date })}
           </AppText>
           {photo.memory.isPrivate && <PrivatePill />}
+          {isOutOfRange && <StatusPill color="warning" label={t('yearbook.otherMonth')} />}
         </View>
       </View>
       <IconButton

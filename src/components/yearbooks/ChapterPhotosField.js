@@ -1,4 +1,5 @@
-import { MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/records/fields.js';
+import { isDateInRange } from '@minnebo/domain/calendarDate.js';
+import { MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/yearbook.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listIds } from '../../utils/collections.js';
@@ -10,10 +11,11 @@ import Notice from '../common/Notice.js';
 import ChapterPhotoRow from './ChapterPhotoRow.js';
 import PhotoPicker from './PhotoPicker.js';
 
-export default function ChapterPhotosField({ form, candidatePhotos }) {
+export default function ChapterPhotosField({ form, chapter }) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { photos, setPhotos } = form;
+  const { candidatePhotos } = chapter;
   const selectedIds = listIds(photos);
   const hasCandidates = candidatePhotos.length > 0;
   const isFull = photos.length === MAX_CHAPTER_PHOTO_COUNT;
@@ -47,6 +49,7 @@ export default function ChapterPhotosField({ form, candidatePhotos }) {
               photo={photo}
               index={index}
               isLast={index === photos.length - 1}
+              isOutOfRange={!isDateInRange(photo.memory.date, chapter)}
               onMove={(targetIndex) => movePhoto(photo, targetIndex)}
               onRemove={() => togglePhoto(photo)}
             />

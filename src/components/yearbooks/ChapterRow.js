@@ -6,6 +6,7 @@ import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import IconBadge from '../common/IconBadge.js';
+import StatusPill from '../common/StatusPill.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 import PrivatePill from './PrivatePill.js';
 
@@ -13,13 +14,15 @@ const PICTURE_SIZE = 72;
 
 export default function ChapterRow({ yearbookId, chapter }) {
   const { t } = useTranslation();
-  const { month, title, text, photos, isPrivate } = chapter;
+  const { month, title, text, photos, isPrivate, outOfRangePhotoCount } = chapter;
   const chapterLabel = t('yearbook.book.chapter', { month });
   const photoCountText = photos.length > 0 && t('yearbook.photoCount', { count: photos.length });
+  const outOfRangeText =
+    outOfRangePhotoCount > 0 && t('yearbook.otherMonthCount', { count: outOfRangePhotoCount });
 
   return (
     <AppPressable
-      label={[chapterLabel, title, photoCountText, isPrivate && t('memory.private')]
+      label={[chapterLabel, title, photoCountText, outOfRangeText, isPrivate && t('memory.private')]
         .filter(Boolean)
         .join(', ')}
       onPress={() =>
@@ -40,6 +43,7 @@ export default function ChapterRow({ yearbookId, chapter }) {
         <AppText variant="small" color="textMuted" numberOfLines={2}>
           {text.replace(/\n+/g, '\n')}
         </AppText>
+        {outOfRangeText && <StatusPill color="warning" label={outOfRangeText} />}
         {isPrivate && <PrivatePill />}
       </View>
       <Icon name="chevron-forward" size={18} color="textMuted" />

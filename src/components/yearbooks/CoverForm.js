@@ -11,6 +11,7 @@ import TextField from '../common/TextField.js';
 import BookCover from './BookCover.js';
 import PhotoPicker from './PhotoPicker.js';
 import PrivatePill from './PrivatePill.js';
+import ThemeField from './ThemeField.js';
 
 export default function CoverForm({ yearbook }) {
   const { t } = useTranslation();
@@ -29,9 +30,10 @@ export default function CoverForm({ yearbook }) {
       footer={<Button label={t('common.save')} isLoading={form.isSaving} onPress={form.saveForm} />}
     >
       <View style={styles.preview}>
-        <BookCover title={values.title} photo={photo} width={180} />
+        <BookCover title={values.title} photo={photo} theme={values.theme} width={180} />
         {photo?.memory.isPrivate && <PrivatePill />}
       </View>
+      <ThemeField value={values.theme} onChange={(theme) => updateValues({ theme })} />
       <TextField
         label={t('yearbook.coverTitle')}
         value={values.title}
@@ -58,6 +60,14 @@ export default function CoverForm({ yearbook }) {
           />
         )}
       </Field>
+      <TextField
+        multiline
+        label={t('yearbook.dedication')}
+        hint={t('yearbook.dedicationHint')}
+        value={values.dedication}
+        error={form.getFieldError('dedication')}
+        onChangeText={(dedication) => updateValues({ dedication })}
+      />
       {isPickerOpen && (
         <PhotoPicker
           title={t('yearbook.coverPhoto')}

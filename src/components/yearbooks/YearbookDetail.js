@@ -13,16 +13,20 @@ import ListSection from '../common/ListSection.js';
 import ProgressPanel from '../common/ProgressPanel.js';
 import ScrollScreen from '../common/ScrollScreen.js';
 import BookCover from './BookCover.js';
+import BookOptions from './BookOptions.js';
 import ChapterRow from './ChapterRow.js';
+import OtherTitlesCard from './OtherTitlesCard.js';
 import PaperSizeRow from './PaperSizeRow.js';
 import PrivatePill from './PrivatePill.js';
 
-export default function YearbookDetail({ yearbook: { cover, chapters } }) {
+export default function YearbookDetail({ yearbook }) {
+  const { cover, chapters } = yearbook;
   const { id } = cover;
   const { t } = useTranslation();
   const exportMutation = useExportYearbook();
   const { canSaveToDirectory } = useDirectorySaving();
   const confirmDeletion = useDeleteYearbook(id);
+  const openRoute = (pathname) => router.navigate({ pathname, params: { id } });
 
   const footer = exportMutation.isPending ? (
     <FooterBar>
@@ -42,25 +46,44 @@ export default function YearbookDetail({ yearbook: { cover, chapters } }) {
   return (
     <ScrollScreen title={t('yearbook.title')} footer={footer}>
       <View style={styles.cover}>
-        <BookCover title={cover.title} photo={cover.photo} width={200} />
+        <BookCover title={cover.title} photo={cover.photo} theme={cover.theme} width={200} />
         <AppText variant="small" color="textMuted" align="center">
           {cover.subtitle}
         </AppText>
         {cover.isPrivate && <PrivatePill />}
+      </View>
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          isCompact
+          icon="book-outline"
+          label={t('yearbook.previewPages')}
+          onPress={() => openRoute('/yearbook/preview')}
+        />
         <Button
           variant="secondary"
           isCompact
           icon="create-outline"
           label={t('yearbook.editCover')}
-          onPress={() => router.navigate({ pathname: '/yearbook/cover', params: { id } })}
+          onPress={() => openRoute('/yearbook/cover')}
         />
       </View>
+      {cover.otherTitles.length > 0 && <OtherTitlesCard yearbook={yearbook} />}
+      <ListSection>
+        <BookOptions yearbook={yearbook} />
+        <ListRow
+          icon="storefront-outline"
+          title={t('yearbook.shop.title')}
+          subtitle={t('yearbook.shop.subtitle')}
+          onPress={() => openRoute('/yearbook/shop')}
+        />
+      </ListSection>
       <ListSection title={t('yearbook.chapters')}>
         {chapters.map((chapter) => (
           <ChapterRow key={chapter.month} yearbookId={id} chapter={chapter} />
         ))}
       </ListSection>
-      <ListSection>
+      <ListSection title={t('yearbook.homePdf')}>
         <PaperSizeRow />
         {canSaveToDirectory && (
           <ListRow
@@ -75,4 +98,7 @@ export default function YearbookDetail({ yearbook: { cover, chapters } }) {
   );
 }
 
-const styles = StyleSheet.create({ cover: { alignItems: 'center', gap: SPACING.md } });
+const styles = StyleSheet.create({
+  cover: { alignItems: 'center', gap: SPACING.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+});

@@ -1,4 +1,4 @@
-import { YEAR_TYPES } from '@minnebo/domain/yearbook.js';
+import { suggestYearOption, YEAR_TYPES } from '@minnebo/domain/yearbook.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChildren } from '../../hooks/useChildren.js';
@@ -23,9 +23,7 @@ export default function YearbookForm({ child }) {
 
   const options = optionsQuery.data?.filter((option) => option.yearType === yearType) ?? [];
   const selectedOption =
-    options.find((option) => option.year === year) ??
-    options.find((option) => option.memoryCount > 0 && !option.yearbookId) ??
-    options[0];
+    options.find((option) => option.year === year) ?? suggestYearOption(options);
 
   function renderOption(option) {
     const details = [

@@ -43,14 +43,14 @@ export default function YearbookList({ child }) {
     }
     return (
       <View style={styles.grid}>
-        {covers.map(({ id, title, subtitle, photo, start, end }) => (
+        {covers.map(({ id, title, subtitle, photo, theme, start, end }) => (
           <AppPressable
             key={id}
             label={`${title}, ${subtitle}`}
             onPress={() => router.navigate(`/yearbook/${id}`)}
             style={[styles.book, { width }]}
           >
-            <BookCover title={title} photo={photo} width={width} />
+            <BookCover title={title} photo={photo} theme={theme} width={width} />
             <AppText variant="caption" color="textMuted" align="center">
               {formatYearRange({ start, end })}
             </AppText>

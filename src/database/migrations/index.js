@@ -17,6 +17,7 @@ import storage from './014-storage.js';
 import attachments from './015-attachments.js';
 import siblings from './016-siblings.js';
 import otherWrappedKeys from './017-other-wrapped-keys.js';
+import yearbookDesign from './018-yearbook-design.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -37,6 +38,7 @@ const MIGRATIONS = [
   attachments,
   siblings,
   otherWrappedKeys,
+  yearbookDesign,
 ];
 
 export async function applyMigrations(connection) {

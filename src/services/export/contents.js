@@ -79,6 +79,7 @@ export async function previewExport(context, options, task) {
   const downloads = contents.fileCopies.filter((copy) => copy.serverFile);
   return {
     ...summarizeRecords(contents.records),
+    omittedYearbookTitles: contents.records.omittedYearbookTitles ?? [],
     estimatedBytes: contents.estimatedBytes,
     downloadBytes: sumValues(downloads.map((copy) => copy.bytes)),
     parts: await planParts(context, contents),

@@ -4,12 +4,13 @@ import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { selectSyncedRecordIds } from '../../database/backup.js';
 import { selectChildren } from '../../database/children.js';
 import { selectRecordsOfChild } from '../../database/records.js';
-import { listIds } from '../../utils/collections.js';
+import { indexById, listIds } from '../../utils/collections.js';
 import { getUserId, isOwnRecord } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { listLetters } from '../letters/letters.js';
-import { getSetting } from '../settings.js';
+import { getSetting, getTranslator } from '../settings.js';
 import { hasPartlyPulledChild } from '../sync/partialPull.js';
+import { listTitles } from '../yearbooks/headings.js';
 
 /**
  * Returns the rows to export, under the keys of `COLLECTION_KEYS`. `isComplete` is false if `options`
@@ -25,7 +26,10 @@ export async function collectRecords(context, options) {
   const isAllSelected = options.includesPrivate && selectedJournals.length === journals.length;
   const isComplete = isAllSelected && !syncState.isPartlyPulled;
   const records = { ...joinJournals(selectedJournals), ...syncState, isComplete };
-  if (options.format === 'json') return records;
+  if (options.format === 'json') {
+    const omittedYearbookTitles = await listOmittedYearbookTitles(context, journals, records);
+    return { ...records, omittedYearbookTitles };
+  }
   const letters = options.includesLetters ? await listOpenLetters(context, records.children) : [];
   return { ...records, yearbooks: [], letters };
 }
@@ -37,6 +41,17 @@ async function readSnapshot(context) {
     serverEpoch: await getSetting(context, 'serverEpoch'),
     syncedIds: new Set(await selectSyncedRecordIds(context.database)),
   };
+}
+
+async function listOmittedYearbookTitles(context, journals, records) {
+  const t = await getTranslator(context);
+  const childrenById = indexById(records.children);
+  return journals
+    .flatMap((journal) => journal.yearbooks)
+    .filter(
+      (yearbook) => childrenById.has(yearbook.childId) && !records.yearbooks.includes(yearbook),
+    )
+    .map((yearbook) => listTitles(t, yearbook, childrenById.get(yearbook.childId))[0]);
 }
 
 /** Returns the unlocked letters that this device can decrypt, with their `title` and `body`. */
@@ -76,7 +91,6 @@ function omitHiddenContent(journal, { format, includesPrivate }) {
     includesPrivate,
     memoryIds: new Set(listIds(journal.memories.filter(isIncluded))),
     omittedMemories: journal.memories.filter((memory) => !isIncluded(memory)),
-    birthDate: journal.children[0].birthDate,
   };
   return Object.fromEntries(
     Object.values(RECORD_TYPES).map(({ export: rules }) => [

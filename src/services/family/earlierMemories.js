@@ -12,6 +12,7 @@ import { getChild, authorizeChild } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { getTimestamp } from '../time.js';
+import { keepYearbookContents } from '../yearbooks/privacy.js';
 
 // The visibility of the memories that were saved before a child's first invite, and therefore
 // without the private toggle.
@@ -36,6 +37,7 @@ export async function applyEarlierVisibility(context, childId, earlierVisibility
 
   if (earlierVisibility === 'private') {
     const memories = await selectNonPrivateMemories(database, childId);
+    await keepYearbookContents(context, childId, memories);
     await saveVisibility(context, memories, { isPrivate: true });
     await updateSettings(context, { [settingKey]: [...markedIds, ...listIds(memories)] });
   } else if (earlierVisibility === 'shared') {

@@ -1,4 +1,8 @@
-import { parseCaptureDate, parseCaptureTime } from '@minnebo/domain/captureDate.js';
+import {
+  getCaptureMinuteKey,
+  parseCaptureDate,
+  parseCaptureTime,
+} from '@minnebo/domain/captureDate.js';
 import { readCreationTime } from '@minnebo/domain/video/creationTime.js';
 import { readSampleExcerpt } from '@minnebo/domain/video/sampleExcerpt.js';
 import { openVideoFile } from '@minnebo/domain/video/storedVideo.js';
@@ -13,11 +17,13 @@ export async function readCapture({ files, clock }, { type, uri, exif, fileName 
   return { captureDate: parseCaptureDate(metadata), captureTime: parseCaptureTime(metadata) };
 }
 
-/** Returns `{ sourceHash, captureHash }`, by which a later import recognizes a photo or video. */
+/** Returns the hashes by which an import recognizes a duplicate, and a yearbook a repeated shot. */
 export async function calculateAssetHashes(context, asset) {
+  const { captureTime } = await readCapture(context, asset);
   return {
     sourceHash: await calculateSourceHash(context, asset),
-    captureHash: await calculateCaptureHash(context, asset),
+    captureHash: await calculateCaptureHash(context, asset, captureTime),
+    captureMinuteKey: getCaptureMinuteKey(captureTime),
   };
 }
 
@@ -31,8 +37,7 @@ async function calculateSourceHash({ files, crypto }, { type, uri }) {
   return crypto.hashText(`${file.size} ${excerpt.join()}`);
 }
 
-async function calculateCaptureHash(context, asset) {
-  const { captureTime } = await readCapture(context, asset);
+async function calculateCaptureHash(context, asset, captureTime) {
   if (!captureTime || !asset.fileName) return null;
   // A transfer between phones can turn IMG_0001.HEIC into img_0001.jpg.
   const baseName = asset.fileName

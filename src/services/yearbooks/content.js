@@ -1,13 +1,19 @@
-import { filterByDateRange } from '@minnebo/domain/calendarDate.js';
+import { filterByDateRange, isDateInRange } from '@minnebo/domain/calendarDate.js';
 import { AppError } from '@minnebo/domain/errors.js';
+import { findPassages } from '@minnebo/domain/quotes.js';
 import { decodeChapter, isYearbookCleared, listChapterRanges } from '@minnebo/domain/yearbook.js';
 import { selectMemoriesInRange } from '../../database/memories.js';
-import { selectCoverPhoto, selectHiddenMemoryTexts } from '../../database/yearbooks.js';
+import {
+  addHeartCounts,
+  selectCoverPhoto,
+  selectMemoriesOfPhotos,
+} from '../../database/yearbooks.js';
 import { indexById } from '../../utils/collections.js';
 import { getTranslator } from '../settings.js';
 import { getToday } from '../time.js';
-import { containsPassage, formatExcerpt, hasExcerpt, listPassages } from './excerpts.js';
+import { formatExcerpt, hasExcerpt } from './excerpts.js';
 import { getChapterHeading } from './headings.js';
+import { filterSuggestibleMemories, listPrivatePassages } from './privacy.js';
 import { listPhotos, suggestPhotos, suggestText } from './suggestions.js';
 import { getCover, getYearbookRecord } from './yearbooks.js';
 
@@ -16,29 +22,30 @@ import { getCover, getYearbookRecord } from './yearbooks.js';
  * current memories for the rest. `photos` are all photos of the year.
  */
 export async function getYearbook(context, id) {
+  const { database } = context;
   const { record, child } = await getYearbookRecord(context, id);
   if (isYearbookCleared(record)) throw new AppError('not_found', `yearbookId ${id} is deleted`);
 
-  const cover = await getCover(context, record, child);
-  const yearRange = { childId: child.id, start: cover.start, end: cover.end };
-  const memories = await selectMemoriesInRange(context.database, yearRange);
-  const privatePassages = listPassages(await selectHiddenMemoryTexts(context.database, yearRange));
-  const photos = listPhotos(memories);
-  const photosById = indexById(photos);
   const t = await getTranslator(context);
+  const cover = await getCover(context, record, child);
+  const { start, end } = cover;
+  const memories = await addHeartCounts(
+    database,
+    await selectMemoriesInRange(database, { childId: child.id, start, end }),
+  );
+  const privatePassages = await listPrivatePassages(context, record, child);
+  const photos = listPhotos(memories);
+  const findPhoto = (item) => photos.find((photo) => photo.id === item?.id) ?? null;
+  const coverPhoto = findPhoto(cover.photo);
+  const suggestedItem = await selectCoverPhoto(database, { ...record, coverPhotoId: null }, cover);
   const sources = {
     record,
     child,
-    memories,
     privatePassages,
-    photosById,
+    memories: filterSuggestibleMemories(record, memories),
+    chosenPhotosById: await getChosenPhotos(context, record),
     today: getToday(context),
   };
-  const coverPhoto = photosById.get(cover.photo?.id) ?? null;
-  const suggestedItem = await selectCoverPhoto(context.database, {
-    ...yearRange,
-    coverPhotoId: null,
-  });
 
   return {
     record,
@@ -46,11 +53,16 @@ export async function getYearbook(context, id) {
     photos,
     memories,
     privatePassages,
+    hasCaptions: Boolean(record.hasCaptions),
+    includesPrivate: Boolean(record.privateMemories?.isIncluded),
+    omittedMemoryCount: memories.length - sources.memories.length,
     cover: {
       ...cover,
       photo: coverPhoto,
-      suggestedPhoto: photosById.get(suggestedItem?.id) ?? null,
-      isPrivate: Boolean(coverPhoto?.memory.isPrivate),
+      suggestedPhoto: findPhoto(suggestedItem),
+      isPrivate:
+        Boolean(coverPhoto?.memory.isPrivate) ||
+        findPassages(cover.dedication, privatePassages).length > 0,
     },
     chapters: listChapterRanges(record, child.birthDate).map((range) =>
       buildChapter(t, range, sources),
@@ -80,18 +92,34 @@ export async function getChapter(context, { id, month }) {
   };
 }
 
-function buildChapter(t, range, { record, child, memories, privatePassages, photosById, today }) {
+/** Returns a Map by ID. A corrected date can have moved a chosen photo out of the year. */
+async function getChosenPhotos({ database }, { childId, chapters }) {
+  const photoIds = chapters.flatMap((chapter) => decodeChapter(chapter).photoIds ?? []);
+  const memories = await addHeartCounts(
+    database,
+    await selectMemoriesOfPhotos(database, childId, photoIds),
+  );
+  return indexById(listPhotos(memories).filter(({ id }) => photoIds.includes(id)));
+}
+
+function buildChapter(t, range, sources) {
+  const { record, child, memories, privatePassages, chosenPhotosById, today } = sources;
   const edits = decodeChapter(record.chapters[range.month - 1]);
   const monthMemories = filterByDateRange(memories, range);
-  const otherChapters = record.chapters.filter(({ month }) => month !== range.month);
-  const usedPhotoIds = new Set(otherChapters.flatMap((chapter) => chapter.photoIds));
-  const suggestedPhotos = suggestPhotos(
-    listPhotos(monthMemories).filter(({ id }) => !usedPhotoIds.has(id)),
-  );
-  const suggestedText = suggestText(t, { child, range, memories: monthMemories, today });
+  const isAvailable = ({ id }) => !chosenPhotosById.has(id) || edits.photoIds?.includes(id);
+  const suggestedPhotos = suggestPhotos(listPhotos(monthMemories).filter(isAvailable));
   // The ID of a deleted photo stays in the record, so restoring its memory brings it back.
-  const photos = edits.photoIds?.map((id) => photosById.get(id)).filter(Boolean) ?? suggestedPhotos;
-  const hasPrivateText = edits.text !== null && containsPassage(edits.text, privatePassages);
+  const photos =
+    edits.photoIds?.map((id) => chosenPhotosById.get(id)).filter(Boolean) ?? suggestedPhotos;
+  const suggestedText = suggestText(t, { child, range, memories: monthMemories, today });
+  const isSuggestedTextPrivate = monthMemories.some(
+    (memory) =>
+      memory.isPrivate && hasExcerpt(memory) && suggestedText.includes(formatExcerpt(t, memory)),
+  );
+  const hasPrivateText =
+    edits.text === null
+      ? isSuggestedTextPrivate
+      : findPassages(edits.text, privatePassages).length > 0;
 
   return {
     ...range,
@@ -101,6 +129,8 @@ function buildChapter(t, range, { record, child, memories, privatePassages, phot
     photos,
     suggestedText,
     suggestedPhotos,
+    isSuggestedTextPrivate,
+    outOfRangePhotoCount: photos.filter(({ memory }) => !isDateInRange(memory.date, range)).length,
     isPrivate: hasPrivateText || photos.some(({ memory }) => memory.isPrivate),
   };
 }

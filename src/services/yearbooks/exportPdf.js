@@ -1,11 +1,13 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { truncateText } from '@minnebo/domain/text.js';
-import { PAPER_SIZES } from '@minnebo/domain/yearbook.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { enqueueOperation } from '../export/operationQueue.js';
 import { getSetting, getTranslator } from '../settings.js';
 import { getYearbook } from './content.js';
-import { layOutBook } from './pageLayout.js';
+import { parseCoverSize } from './coverSize.js';
+import { layOutBook } from './layout/bookLayout.js';
+import { layOutShopCover } from './layout/coverLayout.js';
+import { listPhotoElements } from './layout/elements.js';
 import { printBook } from './printBook.js';
 import { assertPhotosPrintable } from './printImages.js';
 
@@ -13,6 +15,8 @@ import { assertPhotosPrintable } from './printImages.js';
 export const YEARBOOK_DIRECTORY = 'yearbook';
 
 const STAGING_DIRECTORY = `${YEARBOOK_DIRECTORY}/staging`;
+// The print shop needs both files, so exporting the cover must not delete the pages.
+const COVER_DIRECTORY = `${YEARBOOK_DIRECTORY}/cover`;
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 // At up to 4 bytes a character, this stays under the 255-byte limit of a file name.
@@ -28,23 +32,36 @@ export async function getPaperSize(context) {
  * Prints the yearbook and opens the share sheet or, if `savesToDirectory`, the directory picker.
  * Returns the name of a saved file, and otherwise null. A book with a private photo or text rejects
  * with `private_content` unless `isPrivateContentConfirmed` is true.
+ *
+ * `edition` is `home`, `shopPages` or `shopCover`, which needs the typed `coverSize`.
  */
 export async function exportYearbook(
   context,
-  { id, savesToDirectory = false, isPrivateContentConfirmed = false },
+  { id, edition = 'home', coverSize, savesToDirectory = false, isPrivateContentConfirmed = false },
   task = {},
 ) {
   const t = await getTranslator(context);
   const yearbook = await getYearbook(context, id);
-  if (!isPrivateContentConfirmed) assertNoPrivateContent(t, yearbook);
+  const book = await buildBook(context, t, yearbook, { edition, coverSize });
+  const chapters = edition === 'shopCover' ? [] : yearbook.chapters;
+  if (!isPrivateContentConfirmed) assertNoPrivateContent(t, { cover: yearbook.cover, chapters });
 
-  const uri = await enqueueOperation(context, () => writePdf(context, t, yearbook, task));
+  const uri = await enqueueOperation(context, () => writePdf(context, t, book, task));
   throwIfAborted(task.signal);
   task.onProgress?.(1);
   if (savesToDirectory) return context.documentPicker.saveToDirectory(uri);
-  const { title } = yearbook.cover;
-  await context.sharing.shareFile(uri, { contentType: 'application/pdf', title });
+  await context.sharing.shareFile(uri, { contentType: 'application/pdf', title: book.title });
   return null;
+}
+
+/** Returns `{ title, edition, pageSize, pages }`. */
+async function buildBook(context, t, yearbook, { edition, coverSize }) {
+  const formatName = edition === 'home' ? await getPaperSize(context) : 'shop';
+  const layout =
+    edition === 'shopCover'
+      ? layOutShopCover(yearbook.cover, parseCoverSize(coverSize))
+      : layOutBook(t, yearbook, formatName);
+  return { ...layout, edition, title: yearbook.cover.title };
 }
 
 function assertNoPrivateContent(t, { cover, chapters }) {
@@ -59,17 +76,15 @@ function assertNoPrivateContent(t, { cover, chapters }) {
 }
 
 /** Returns the URI of the PDF. */
-async function writePdf(context, t, yearbook, task) {
+async function writePdf(context, t, book, task) {
   const { files } = context;
-  const { cover, chapters } = yearbook;
-  const photos = [cover.photo, ...chapters.flatMap((chapter) => chapter.photos)].filter(Boolean);
+  const photos = book.pages.flatMap(listPhotoElements).map(({ photo }) => photo);
   await assertPhotosPrintable(context, t, photos);
 
-  const paper = PAPER_SIZES[await getPaperSize(context)];
-  const book = { title: cover.title, paper, pages: layOutBook(yearbook, paper) };
-  const targetUri = files.getCacheUri(`${YEARBOOK_DIRECTORY}/${getFileName(t, cover.title)}`);
+  const outputDirectory = book.edition === 'shopCover' ? COVER_DIRECTORY : YEARBOOK_DIRECTORY;
+  const targetUri = files.getCacheUri(`${outputDirectory}/${getFileName(t, book)}`);
   // The receiving app can read a shared file later, so the previous PDF is deleted only now.
-  await files.deleteDirectory(files.getCacheUri(YEARBOOK_DIRECTORY));
+  await files.deleteDirectory(files.getCacheUri(outputDirectory));
   try {
     await printBook(context, t, { book, stagingDirectory: STAGING_DIRECTORY, targetUri }, task);
   } finally {
@@ -78,8 +93,8 @@ async function writePdf(context, t, yearbook, task) {
   return targetUri;
 }
 
-function getFileName(t, title) {
+function getFileName(t, { title, edition }) {
   const words = title.replace(/['’]/g, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*/gu) ?? [];
   const baseName = truncateText(words.join(' '), MAX_FILE_NAME_LENGTH).trim();
-  return `${baseName || t('yearbook.title')}.pdf`;
+  return `${t(`yearbook.fileNames.${edition}`, { title: baseName || t('yearbook.title') })}.pdf`;
 }

@@ -1,5 +1,6 @@
 import { getAgeInMonths } from '@minnebo/domain/age.js';
 import { splitDate } from '@minnebo/domain/calendarDate.js';
+import { listCoverTitles } from '@minnebo/domain/yearbook.js';
 import { formatAge } from '../../utils/formatters.js';
 
 // From the third year the age is shown in years, which would give all 12 chapters the same title.
@@ -9,6 +10,13 @@ export function suggestCoverTitle(t, { yearType, year }, { name }) {
   return yearType === 'age'
     ? t('yearbook.book.ageTitle', { name, ordinal: t(`yearbook.book.ordinals.${year - 1}`) })
     : t('yearbook.book.calendarTitle', { name, year });
+}
+
+/** Returns the title that is shown, and then those that are offered instead. */
+export function listTitles(t, record, child) {
+  return record.isCoverTitleEdited
+    ? listCoverTitles(record)
+    : [suggestCoverTitle(t, record, child)];
 }
 
 export function formatDateRange(t, { start, end }) {

@@ -2,12 +2,12 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { runSteps } from '../../utils/progress.js';
 import { openOriginal } from '../storage/eviction.js';
-import { MIN_DPI, POINTS_PER_INCH, sumAreas } from './photoLayout.js';
+import { MIN_DPI, POINTS_PER_INCH, sumAreas } from './layout/photoLayout.js';
 
 const MAX_DPI = 300;
 const JPEG_QUALITY = 0.82;
-// The print WebView holds a job's images at once, and merging holds the whole PDF in memory.
-const PIXEL_BUDGET = 48_000_000;
+// Merging holds the whole PDF in memory. docs/performance.md has the peak at this size.
+const MAX_TOTAL_IMAGE_BYTES = 80_000_000;
 
 /** Rejects before any slow work if a photo has no pixel size, or has lost its file. */
 export async function assertPhotosPrintable({ files }, t, photos) {
@@ -20,20 +20,32 @@ export async function assertPhotosPrintable({ files }, t, photos) {
 
 /**
  * Returns a Map from frame to the `{ uri, bytes }` of a JPEG in `stagingDirectory`, of the frame's
- * printed size: at 300 dpi, or as low as 200 dpi if the book would exceed PIXEL_BUDGET. One photo is
- * decoded at a time.
+ * printed size: at 300 dpi, or as low as 200 dpi if the book would exceed MAX_TOTAL_IMAGE_BYTES.
+ * One photo is decoded at a time.
  */
 export async function encodeImages(context, t, { frames, stagingDirectory }, task) {
   const { files } = context;
-  const budgetDpi = POINTS_PER_INCH * Math.sqrt(PIXEL_BUDGET / sumAreas(frames));
-  const dpi = Math.max(MIN_DPI, Math.min(MAX_DPI, budgetDpi));
   const imageFiles = new Map();
+  const totals = { bytes: 0, pixelCount: 0 };
   await runSteps(frames, task, async (frame) => {
+    const dpi = calculateDpi(frames.slice(imageFiles.size), totals);
+    const image = await encodeImage(context, t, frame, { dpi, signal: task.signal });
     const uri = files.getCacheUri(`${stagingDirectory}/${imageFiles.size}.jpg`);
-    await files.moveFile(await encodeImage(context, t, frame, { dpi, signal: task.signal }), uri);
-    imageFiles.set(frame, { uri, bytes: await files.getFileSize(uri) });
+    await files.moveFile(image.uri, uri);
+    const bytes = await files.getFileSize(uri);
+    imageFiles.set(frame, { uri, bytes });
+    totals.bytes += bytes;
+    totals.pixelCount += image.width * image.height;
   });
   return imageFiles;
+}
+
+/** Assumes that the remaining photos compress as well as those so far. */
+function calculateDpi(remainingFrames, { bytes, pixelCount }) {
+  if (bytes === 0) return MAX_DPI;
+  const remainingPixelCount = (Math.max(0, MAX_TOTAL_IMAGE_BYTES - bytes) * pixelCount) / bytes;
+  const dpi = POINTS_PER_INCH * Math.sqrt(remainingPixelCount / sumAreas(remainingFrames));
+  return Math.max(MIN_DPI, Math.min(MAX_DPI, dpi));
 }
 
 async function encodeImage(context, t, { photo, width, height }, { dpi, signal }) {
@@ -44,10 +56,9 @@ async function encodeImage(context, t, { photo, width, height }, { dpi, signal }
   // The short side is rounded up first, so that rounding takes neither side below `dpi`.
   const shortSidePixels = Math.ceil((Math.min(width, height) / POINTS_PER_INCH) * dpi);
   const maxDimension = Math.ceil(shortSidePixels * Math.max(width / height, height / width));
-  const { uri } = await mediaProcessor
+  return mediaProcessor
     .encodeJpeg(files.getDocumentUri(localPath), { maxDimension, quality: JPEG_QUALITY })
     .catch((error) => rethrowPhotoError(t, photo, 'unreadable', error));
-  return uri;
 }
 
 function rethrowPhotoError(t, photo, reason, error) {

@@ -1,82 +1,94 @@
-import { getAgeInMonths } from '@minnebo/domain/age.js';
+import { addMonths, isDateInRange } from '@minnebo/domain/calendarDate.js';
 import { filterMediaByType } from '@minnebo/domain/media.js';
-import { MAX_BODY_LENGTH, MAX_CHAPTER_PHOTO_COUNT } from '@minnebo/domain/records/fields.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { countCodePoints } from '@minnebo/domain/text.js';
+import { MAX_CHAPTER_TEXT_LENGTH } from '@minnebo/domain/yearbook.js';
 import { groupByKey } from '../../utils/collections.js';
 import { formatExcerpt, hasExcerpt } from './excerpts.js';
 
-// Leaves room for a large photo on the chapter's first page.
+// Leaves the owner room to add photos without removing any.
+const SUGGESTED_PHOTO_COUNT = 12;
 const TARGET_EXCERPT_COUNT = 4;
 const MAX_QUOTE_COUNT = 3;
-const EMPTY_MONTH_TEXT_COUNT = 4;
+const MILESTONE_SCORE = 2;
 
-/** Returns the photo items of `memories`, each with its `memory`. */
+/** Returns the photo items of `memories`, each with its `memory`. Only a first photo has a `score`. */
 export function listPhotos(memories) {
   return memories.flatMap((memory) =>
-    filterMediaByType(memory.media, 'photo').map((item) => ({ ...item, memory })),
+    filterMediaByType(memory.media, 'photo').map((item, index) => ({
+      ...item,
+      memory,
+      score: index === 0 ? scoreMemory(memory) : 0,
+    })),
   );
 }
 
 /**
- * Returns up to 6 of `photos`, none private: one of each milestone, then others spread over the
- * days. A day gives a second photo only when every day has given one.
+ * Returns the photos with a score, and others spread over the days: a day gives a second photo only
+ * when every day has given one. The best photo is first, and the rest are in order of date.
  */
 export function suggestPhotos(photos) {
-  const sharedPhotos = photos.filter(({ memory }) => !memory.isPrivate);
-  const photosByMilestone = groupByKey(
-    sharedPhotos.filter(({ memory }) => memory.kind === 'milestone'),
-    ({ memory }) => memory.id,
-  );
-  const milestonePhotos = [...photosByMilestone.values()]
-    .map(([firstPhoto]) => firstPhoto)
-    .slice(0, MAX_CHAPTER_PHOTO_COUNT);
-  const otherPhotos = sharedPhotos.filter((photo) => !milestonePhotos.includes(photo));
-  const days = [
-    ...groupByKey([...milestonePhotos, ...otherPhotos], ({ memory }) => memory.date).values(),
-  ];
-
-  const selectedPhotos = new Set(milestonePhotos);
-  for (let roundIndex = 0; roundIndex < MAX_CHAPTER_PHOTO_COUNT; roundIndex += 1) {
-    const candidates = days
-      .map((dayPhotos) => dayPhotos[roundIndex])
-      .filter((photo) => photo && !selectedPhotos.has(photo));
-    const remainingCount = MAX_CHAPTER_PHOTO_COUNT - selectedPhotos.size;
-    for (const photo of sampleEvenly(candidates, remainingCount)) selectedPhotos.add(photo);
-  }
-  return [...milestonePhotos, ...otherPhotos.filter((photo) => selectedPhotos.has(photo))];
+  const candidates = omitRepeatedShots(sortByScore(photos));
+  const photosByDate = groupByKey(candidates, ({ memory }) => memory.date);
+  const getRank = (photo) => photo.score || -photosByDate.get(photo.memory.date).indexOf(photo);
+  const [bestPhoto, ...otherPhotos] = selectByRank(candidates, SUGGESTED_PHOTO_COUNT, getRank);
+  return bestPhoto ? [bestPhoto, ...photos.filter((photo) => otherPhotos.includes(photo))] : [];
 }
 
-/** Returns the month's milestones, quotes and a few other memories, none private, by date. */
+export function sortByScore(photos) {
+  return [...photos].sort((first, second) => second.score - first.score);
+}
+
+/** Returns the month's milestones, quotes and a few other memories, each whole, by date. */
 export function suggestText(t, { child, range, memories, today }) {
-  const sharedMemories = memories.filter((memory) => !memory.isPrivate);
   let text = '';
-  for (const memory of selectHighlights(sharedMemories.filter(hasExcerpt))) {
+  for (const memory of selectHighlights(memories.filter(hasExcerpt), child)) {
     const longerText = `${text}\n\n${formatExcerpt(t, memory)}`.trim();
-    if (countCodePoints(longerText) <= MAX_BODY_LENGTH) text = longerText;
+    if (countCodePoints(longerText) <= MAX_CHAPTER_TEXT_LENGTH) text = longerText;
   }
-  if (text !== '') return text;
-
-  const { name, birthDate } = child;
-  const count = sharedMemories.length;
-  if (count > 0) return t('yearbook.book.moments', { name, count });
-  if (range.end < birthDate) {
-    return t('yearbook.book.beforeBirth', { name, count: getAgeInMonths(range.start, birthDate) });
-  }
-  if (range.end >= today) return t('yearbook.book.upcoming', { name });
-  return t(`yearbook.book.emptyMonth.${range.month % EMPTY_MONTH_TEXT_COUNT}`, { name });
+  if (text !== '' || listPhotos(memories).length > 0) return text;
+  return getEmptyMonthText(t, { child, range, today });
 }
 
-function selectHighlights(memories) {
-  const milestones = memories.filter(({ kind }) => kind === 'milestone');
-  const quotes = sampleEvenly(
-    memories.filter(({ kind }) => kind === 'quote'),
-    MAX_QUOTE_COUNT,
+/** No two chapters get the same sentence, so some get none. */
+function getEmptyMonthText(t, { child: { name, birthDate }, range, today }) {
+  if (range.end < birthDate) {
+    return addMonths(range.start, 2) > birthDate ? t('yearbook.book.beforeBirth', { name }) : '';
+  }
+  if (isDateInRange(today, range)) return t('yearbook.book.upcoming', { name });
+  return range.end < today ? t(`yearbook.book.emptyMonth.${range.month - 1}`, { name }) : '';
+}
+
+function scoreMemory({ heartCount, kind }) {
+  return heartCount + (kind === 'milestone' ? MILESTONE_SCORE : 0);
+}
+
+/** Keeps the first photo of each minute. */
+function omitRepeatedShots(photos) {
+  const getShotKey = ({ id, memory, captureMinuteKey }) =>
+    `${memory.date} ${captureMinuteKey ?? id}`;
+  return [...groupByKey(photos, getShotKey).values()].map(([firstPhoto]) => firstPhoto);
+}
+
+/** Returns `count` items, the highest rank first. A rank that does not fit is sampled evenly. */
+function selectByRank(items, count, getRank) {
+  const groups = [...groupByKey(items, getRank)].sort(([first], [second]) => second - first);
+  const selectedItems = [];
+  for (const [, group] of groups) {
+    selectedItems.push(...sampleEvenly(group, count - selectedItems.length));
+  }
+  return selectedItems;
+}
+
+function selectHighlights(memories, { birthDate }) {
+  const highlights = new Set(
+    memories.filter(({ kind, date }) => kind === 'milestone' || date === birthDate),
   );
-  const others = sampleEvenly(
-    memories.filter(({ kind }) => kind !== 'milestone' && kind !== 'quote'),
-    Math.max(0, TARGET_EXCERPT_COUNT - milestones.length - quotes.length),
-  );
-  const highlights = new Set([...milestones, ...quotes, ...others]);
+  const quotes = memories.filter(({ kind }) => kind === 'quote');
+  for (const quote of selectByRank(quotes, MAX_QUOTE_COUNT, scoreMemory)) highlights.add(quote);
+
+  const others = memories.filter((memory) => memory.kind !== 'quote' && !highlights.has(memory));
+  const otherCount = Math.max(1, TARGET_EXCERPT_COUNT - highlights.size);
+  for (const memory of selectByRank(others, otherCount, scoreMemory)) highlights.add(memory);
   return memories.filter((memory) => highlights.has(memory));
 }

@@ -1,9 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import {
-  MAX_BODY_LENGTH,
-  MAX_CHAPTER_PHOTO_COUNT,
-  MAX_TITLE_LENGTH,
-} from '@minnebo/domain/records/fields.js';
+import { MAX_TITLE_LENGTH } from '@minnebo/domain/records/fields.js';
 import { mergeYearbook } from '@minnebo/domain/records/yearbook.js';
 import { countCodePoints, normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
@@ -14,18 +10,23 @@ import {
   getYearbookRange,
   isYearbookCleared,
   listYears,
+  MAX_CHAPTER_PHOTO_COUNT,
+  MAX_CHAPTER_TEXT_LENGTH,
+  MAX_DEDICATION_LENGTH,
   YEAR_TYPES,
 } from '@minnebo/domain/yearbook.js';
 import { countMemoriesByRange } from '../../database/memoryRanges.js';
 import { saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
 import { selectCoverPhoto, selectYearbooks, yearbookTable } from '../../database/yearbooks.js';
+import { getThemeName } from '../../utils/yearbookThemes.js';
 import { authorizeChild, getDerivationAccountId } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
 import { getTimestamp, getToday } from '../time.js';
-import { formatDateRange, suggestCoverTitle } from './headings.js';
+import { formatDateRange, listTitles, suggestCoverTitle } from './headings.js';
+import { listQuotedPassages } from './privacy.js';
 
 /** Returns `{ record, child }` if the user owns the child. The record can be cleared. */
 export async function getYearbookRecord(context, id) {
@@ -40,18 +41,20 @@ export async function listYearbookRecords(context, childId) {
   return records.filter((record) => !isYearbookCleared(record));
 }
 
-/** Returns `{ id, start, end, title, suggestedTitle, subtitle, photo }`. */
+/** Returns `{ id, start, end, title, otherTitles, subtitle, dedication, theme, photo }`. */
 export async function getCover(context, record, child) {
   const t = await getTranslator(context);
   const range = getYearbookRange(record, child.birthDate);
-  const suggestedTitle = suggestCoverTitle(t, record, child);
+  const [title, ...otherTitles] = listTitles(t, record, child);
   return {
     ...range,
     id: record.id,
-    title: record.isCoverTitleEdited ? normalizeLine(record.coverTitle) : suggestedTitle,
-    suggestedTitle,
+    title,
+    otherTitles,
     subtitle: formatDateRange(t, range),
-    photo: await selectCoverPhoto(context.database, { ...record, ...range }),
+    dedication: record.dedication ?? '',
+    theme: getThemeName(record),
+    photo: await selectCoverPhoto(context.database, record, range),
   };
 }
 
@@ -75,6 +78,7 @@ export async function listYearOptions(context, childId) {
     ...year,
     title: suggestCoverTitle(t, year, child),
     memoryCount: counts[index].memoryCount,
+    isFinished: ranges[index].end < getToday(context),
     yearbookId: findYear(records, year)?.id ?? null,
   }));
 }
@@ -106,25 +110,46 @@ export function createYearbook(context, { childId, yearType, year }) {
 export async function saveChapter(context, { baseRecord, month, text, photoIds }) {
   const chapter = encodeChapter(month, { text: text && normalizeParagraphs(text), photoIds });
   // A text that sync joined from two devices can exceed the limit, and must stay saveable.
-  const maxLength = Math.max(MAX_BODY_LENGTH, countCodePoints(baseRecord.chapters[month - 1].text));
+  const maxLength = Math.max(
+    MAX_CHAPTER_TEXT_LENGTH,
+    countCodePoints(baseRecord.chapters[month - 1].text),
+  );
   validateTextLength('text', chapter.text, maxLength);
-  validatePhotoCount(chapter.photoIds.length);
+  validatePhotoCount(photoIds?.length ?? 0);
   const chapters = baseRecord.chapters.map((other) => (other.month === month ? chapter : other));
   await saveEdit(context, baseRecord, { chapters });
 }
 
 /** A null `photoId` selects the suggestion. */
-export async function saveCover(context, { baseRecord, title, photoId }) {
-  const coverTitle = normalizeLine(title);
+export async function saveCover(context, { baseRecord, ...values }) {
+  const coverTitle = normalizeLine(values.title);
+  const dedication = normalizeParagraphs(values.dedication);
   validateRequiredText('title', coverTitle);
   validateTextLength('title', coverTitle, MAX_TITLE_LENGTH);
+  validateTextLength('dedication', dedication, MAX_DEDICATION_LENGTH);
   const child = await authorizeChild(context, baseRecord.childId, 'yearbook.write');
   const suggestedTitle = suggestCoverTitle(await getTranslator(context), baseRecord, child);
   await saveEdit(context, baseRecord, {
     coverTitle,
     isCoverTitleEdited: coverTitle !== suggestedTitle,
-    coverPhotoId: photoId,
+    coverPhotoId: values.photoId,
+    theme: values.theme,
+    dedication,
   });
+}
+
+/** Keeps one of the titles that devices wrote at the same time, and discards the others. */
+export function chooseCoverTitle(context, { baseRecord, title }) {
+  return saveEdit(context, baseRecord, { coverTitle: title });
+}
+
+export function setCaptions(context, { id, hasCaptions }) {
+  return updateRecord(context, id, (record) => ({ ...record, hasCaptions }));
+}
+
+export function setPrivateMemories(context, { id, isIncluded }) {
+  const privateMemories = { isIncluded, excludedIds: [] };
+  return updateRecord(context, id, (record) => ({ ...record, privateMemories }));
 }
 
 /** Discards the owner's edits. The memories are not affected. */
@@ -143,8 +168,10 @@ function saveEdit(context, base, changes) {
 
 function updateRecord(context, id, getNextRecord) {
   return runInTransaction(context, async (transactionContext) => {
-    const { record } = await getYearbookRecord(transactionContext, id);
-    await writeRecord(transactionContext, getNextRecord(record));
+    const { record, child } = await getYearbookRecord(transactionContext, id);
+    const nextRecord = getNextRecord(record);
+    const quotedPassages = await listQuotedPassages(transactionContext, nextRecord, child);
+    await writeRecord(transactionContext, { ...nextRecord, quotedPassages });
   });
 }
 

@@ -72,6 +72,15 @@ describe('mergePdfs', () => {
     expect(document.getPages().map((page) => page.getWidth())).toEqual([100, 200, 300, 400]);
   });
 
+  test('crops each page to pageSize', async () => {
+    const pageSize = { width: 594.5, height: 826, bleed: 0 };
+
+    await printer.mergePdfs([await writePdf('0.pdf', [595])], TARGET_URI, pageSize);
+
+    const document = await PDFDocument.load(await files.readBase64(TARGET_URI));
+    expect(document.getPage(0).getSize()).toEqual({ width: 594.5, height: 826 });
+  });
+
   test('rejects an empty source instead of omitting its pages', async () => {
     const emptyUri = files.getCacheUri('1.pdf');
     await files.writeText(emptyUri, '');

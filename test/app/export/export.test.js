@@ -46,7 +46,10 @@ describe.each(['json', 'html'])('%s', (format) => {
   test('omits a private memory with its files, recap and yearbook', async () => {
     const fields = { kind: 'photo', title: 'A hard night', isPrivate: true };
     await addRecap(phone, await addMemory(phone, child, fields));
-    await editCover(phone, await addYearbook(phone, child), { title: 'Our year' });
+    await editCover(phone, await addYearbook(phone, child), {
+      title: 'Our year',
+      dedication: 'After “A hard night”',
+    });
 
     const files = await readExportedFiles(phone, { format, includesPrivate: false });
 

@@ -1,3 +1,4 @@
+import { saveChild } from '../../../src/services/children.js';
 import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import {
@@ -84,14 +85,34 @@ describe('editing', () => {
   });
 
   test.each([
-    ['a text of 5,001 characters', editChapter, { text: 'a'.repeat(5001) }, 'text_too_long'],
-    ['7 photos', editChapter, { photoIds: [...'abcdefg'] }, 'limit_exceeded'],
+    ['a text of 15,001 characters', editChapter, { text: 'a'.repeat(15_001) }, 'text_too_long'],
+    ['21 photos', editChapter, { photoIds: Array(21).fill('a') }, 'limit_exceeded'],
+    ['a dedication of 501 characters', editCover, { dedication: 'a'.repeat(501) }, 'text_too_long'],
     ['a blank title', editCover, { title: '  ' }, 'title_required'],
     ['a title of 81 characters', editCover, { title: 'a'.repeat(81) }, 'text_too_long'],
   ])('rejects %s', async (title, saveEdit, fields, code) => {
     await expect(saveEdit(device, id, fields)).rejects.toMatchObject({ code });
   });
 });
+
+test.each([
+  ['another chapter', 1, '2025-04-10'],
+  ['the next year', 12, '2026-03-10'],
+])(
+  'keeps and counts a chosen photo that a corrected birthDate moves to %s',
+  async (title, month, date) => {
+    const firstYearId = await addYearbook(device, child, { yearType: 'age', year: 1 });
+    const { photoIds } = await addPhotos(device, child, { date });
+    await editChapter(device, firstYearId, { month, photoIds });
+
+    await saveChild(device.context, { ...child, birthDate: '2025-03-04' });
+
+    expect(await readChapter(device, firstYearId, month)).toMatchObject({
+      photos: [{ id: photoIds[0] }],
+      outOfRangePhotoCount: 1,
+    });
+  },
+);
 
 describe('a form that is open while the record changes', () => {
   let formValues;

@@ -12,10 +12,10 @@ beforeEach(async () => {
 });
 
 test.each([
-  ['SE', { width: 595, height: 842 }],
-  ['US', { width: 612, height: 792 }],
-  [null, { width: 595, height: 842 }],
-])('prints on the paper of region %s', async (region, expected) => {
+  ['SE', { width: 595, height: 858 }],
+  ['US', { width: 612, height: 808 }],
+  [null, { width: 595, height: 858 }],
+])('prints on the paper of region %s, with 16 points to crop', async (region, expected) => {
   const scenario = await createYearbookScenario({ region });
 
   expect(await exportPrintJob(scenario.device, scenario.id)).toMatchObject(expected);

@@ -1,4 +1,6 @@
+import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import { exportYearbook, YEARBOOK_DIRECTORY } from '../../../src/services/yearbooks/exportPdf.js';
+import { encodeImages } from '../../../src/services/yearbooks/printImages.js';
 import { createDeferred } from '../../fakes/deferred.js';
 import { listCachedNames } from '../../support/storage.js';
 import { addLargePhotos } from '../../support/yearbooks.js';
@@ -31,7 +33,7 @@ async function readSharedBook() {
 test('shares one file with the cover and every page in order', async () => {
   await exportYearbook(device.context, { id });
 
-  const pageLabels = (await readSharedBook()).match(/(?<=class=")cover|(?<=<footer>)\d+/g);
+  const pageLabels = (await readSharedBook()).match(/(?<=data-page=")\w+/g);
   expect(pageLabels.join()).toBe('cover,1,2,3,4,5,6,7,8,9,10,11,12');
 });
 
@@ -82,4 +84,31 @@ test('completes an export that starts while a cancelled one is still printing', 
   const results = await Promise.allSettled([firstExport, exportYearbook(device.context, { id })]);
 
   expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
+});
+
+test.each([
+  [0.1, 300],
+  [6, 252],
+  [20, 200],
+])('encodes photos of %d bytes per pixel at %i dpi', async (bytesPerPixel, expectedDpi) => {
+  const { photos } = await getYearbook(device.context, id);
+  const frames = Array.from({ length: 210 }, () => ({ photo: photos[0], width: 72, height: 72 }));
+  let lastDpi;
+  const mediaProcessor = {
+    async encodeJpeg(uri, { maxDimension }) {
+      lastDpi = maxDimension;
+      const bytes = Buffer.alloc(Math.round(maxDimension ** 2 * bytesPerPixel));
+      const size = { width: maxDimension, height: maxDimension };
+      return { uri: device.disk.writeTemporaryFile('jpg', bytes), ...size };
+    },
+  };
+
+  await encodeImages(
+    { ...device.context, mediaProcessor },
+    null,
+    { frames, stagingDirectory: 'staging' },
+    {},
+  );
+
+  expect(lastDpi).toBeCloseTo(expectedDpi, -1);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { getBounds, layOutPhotos } from '../../../src/services/yearbooks/photoLayout.js';
-import { wrapText } from '../../../src/services/yearbooks/textLayout.js';
+import { getBounds, layOutPhotos } from '../../../src/services/yearbooks/layout/photoLayout.js';
+import { wrapText } from '../../../src/services/yearbooks/layout/textLayout.js';
 import { assertProperty } from '../../domain/properties.js';
 
 const BOX = { left: 50, top: 100, width: 500, height: 600 };

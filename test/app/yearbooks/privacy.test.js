@@ -1,9 +1,12 @@
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import { exportYearbook } from '../../../src/services/yearbooks/exportPdf.js';
+import { inviteMember } from '../../support/family.js';
 import { addMemory } from '../../support/fixtures.js';
+import { startOwnerScenario } from '../../support/syncScenario.js';
 import {
   addPhotos,
+  addYearbook,
   editChapter,
   editCover,
   exportPrintJob,
@@ -95,5 +98,35 @@ test('requires a confirmation to export a chosen photo that became private', asy
   await expect(exportYearbook(device.context, { id })).rejects.toMatchObject({
     code: 'private_content',
     details: { titles: 'Cover, June' },
+  });
+});
+
+describe('after an invite that keeps the earlier memories private', () => {
+  let photoIds;
+
+  beforeEach(async () => {
+    ({ phone: device, child } = await startOwnerScenario());
+    id = await addYearbook(device, child);
+    ({ photoIds } = await addPhotos(device, child, { title: 'Strawberries', body: '' }));
+    await addMemory(device, child, { date: '2026-05-01', title: '', body: 'Rain.' });
+    await addPhotos(device, child, { ...HOSPITAL_MEMORY, kind: 'milestone', isPrivate: true });
+    await inviteMember({ owner: device, child }, { earlierVisibility: 'private' });
+  });
+
+  test('the book has the same suggestions, without a memory that was private before', async () => {
+    const { cover, chapters } = await getYearbook(device.context, id);
+
+    expect(cover.photo.id).toBe(photoIds[0]);
+    expect(chapters[5]).toMatchObject({
+      text: 'Strawberries · June 17',
+      photos: [{ id: photoIds[0] }],
+    });
+  });
+
+  test('the export requires a confirmation', async () => {
+    await expect(exportYearbook(device.context, { id })).rejects.toMatchObject({
+      code: 'private_content',
+      details: { titles: 'Cover, May, June' },
+    });
   });
 });

@@ -5,7 +5,7 @@ import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { deleteOriginal } from '../../support/storage.js';
 import { pressButton, pressControl, selectOption, typeText } from '../../support/userActions.js';
-import { addPhotos, editChapter, readChapter } from '../../support/yearbooks.js';
+import { addPhotos, addPhotoSeries, editChapter, readChapter } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 let device;
@@ -86,24 +86,24 @@ test('shows an edited chapter text', async () => {
 test('keeps an overlong text in the form and names the limit', async () => {
   await openJuneChapter();
 
-  await typeText('Text', 'a'.repeat(5001));
+  await typeText('Text', 'a'.repeat(15_001));
   await pressButton('Save');
 
   expect(
-    await screen.findByText('This is 5001 characters long. The limit is 5000.'),
+    await screen.findByText('This is 15001 characters long. The limit is 15000.'),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Text')).toHaveDisplayValue('a'.repeat(5001));
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('a'.repeat(15_001));
 });
 
 test('clears the length error when the text is shortened', async () => {
   await openJuneChapter();
-  await typeText('Text', 'a'.repeat(5001));
+  await typeText('Text', 'a'.repeat(15_001));
   await pressButton('Save');
-  await screen.findByText(/The limit is 5000/);
+  await screen.findByText(/The limit is 15000/);
 
   await typeText('Text', 'Short.');
 
-  await waitFor(() => expect(screen.queryByText(/The limit is 5000/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/The limit is 15000/)).toBeNull());
 });
 
 test.each([
@@ -129,8 +129,9 @@ test('saves a new photo order', async () => {
   expect(listIds((await readChapter(device, id)).photos)).toEqual([photoIds[1], photoIds[0]]);
 });
 
-test('disables a seventh photo', async () => {
-  await addPhotos(device, child, { photoOptions: Array(7).fill({}) });
+test('disables a 21st photo', async () => {
+  await editChapter(device, id, { photoIds: await addPhotoSeries(device, child, 20) });
+  await addPhotos(device, child);
   await openJuneChapter();
 
   await pressButton('Choose photos');

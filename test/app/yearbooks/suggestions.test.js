@@ -1,7 +1,8 @@
 import { updateSettings } from '../../../src/services/settings.js';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
-import { addMemory } from '../../support/fixtures.js';
-import { addPhotos, addYearbook, readChapter } from '../../support/yearbooks.js';
+import { listIds } from '../../../src/utils/collections.js';
+import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
+import { addHeart, addPhotos, addYearbook, readChapter } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 let device;
@@ -41,20 +42,53 @@ test('puts a milestone photo first', async () => {
   expect(await listPhotoDays()).toEqual([9, 1]);
 });
 
-test('spreads 6 photos over the days of the month', async () => {
-  for (let day = 1; day <= 12; day += 1) {
-    await addPhotos(device, child, { date: `2026-06-${String(day).padStart(2, '0')}` });
-  }
+describe('a month with a photo on each of 24 days', () => {
+  let memories;
 
-  expect(await listPhotoDays()).toEqual([2, 4, 6, 8, 10, 12]);
+  beforeEach(async () => {
+    device.adapters.clock.setNow('2026-07-01T12:00:00');
+    memories = [];
+    for (let day = 1; day <= 24; day += 1) {
+      memories.push(
+        await addPhotos(device, child, { date: `2026-06-${String(day).padStart(2, '0')}` }),
+      );
+    }
+  });
+
+  test('spreads 12 photos over the days', async () => {
+    expect(await listPhotoDays()).toEqual([2, 4, 6, 8, 10, 12, 14, 16, 18, 20, 22, 24]);
+  });
+
+  test('puts the photo with a heart first', async () => {
+    await addHeart(device, memories[8]);
+
+    expect((await listPhotoDays())[0]).toBe(9);
+  });
+
+  test('puts the photo with a heart on the cover', async () => {
+    await addHeart(device, memories[8]);
+
+    expect((await getYearbook(device.context, id)).cover.photo.memory.date).toBe('2026-06-09');
+  });
 });
 
 test('takes a photo from every day before a second one from any', async () => {
   await addPhotos(device, child, { date: '2026-06-01', photoOptions: Array(8).fill({}) });
+  await addPhotos(device, child, { date: '2026-06-02', photoOptions: Array(8).fill({}) });
   await addPhotos(device, child, { date: '2026-06-10' });
   await addPhotos(device, child, { date: '2026-06-11' });
 
-  expect(await listPhotoDays()).toEqual([1, 1, 1, 1, 10, 11]);
+  expect(await listPhotoDays()).toEqual([1, 1, 1, 1, 1, 2, 2, 2, 2, 2, 10, 11]);
+});
+
+test('suggests one photo of each capture minute', async () => {
+  const assets = ['09:15:02', '09:15:04', '09:15:40', '10:15:02'].map((time) => ({
+    ...createPhotoAsset(device),
+    exif: { DateTimeOriginal: `2026:06:17 ${time}` },
+  }));
+  const { media } = await addMemory(device, child, { kind: 'photo', assets });
+
+  expect(listIds((await readChapter(device, id)).photos)).toEqual([media[0].id, media[3].id]);
 });
 
 test('prefers a milestone photo for the cover', async () => {
@@ -78,28 +112,45 @@ test('writes the milestones and quotes of the month by date', async () => {
   );
 });
 
-test('shortens a long memory after a whole sentence', async () => {
-  const sentence = 'We walked all the way around the lake and back.';
-  await addMemory(device, child, { title: '', body: `${sentence} `.repeat(20) });
+test('suggests a memory of 5,000 characters whole', async () => {
+  const body = 'All was well.'.padStart(5000, 'We were met at the door by Dr. Berg.\n\n');
+  await addMemory(device, child, { title: 'The birth', body });
 
-  expect((await readChapter(device, id)).text).toBe(Array(5).fill(sentence).join(' '));
+  expect((await readChapter(device, id)).text).toBe(`The birth · June 17\n${body}`);
 });
 
-test('counts the moments when no memory has words of its own', async () => {
+test.each([
+  ['en', 'age', 1],
+  ['sv', 'age', 1],
+  ['en', 'calendar', 2025],
+  ['en', 'calendar', 2026],
+])(
+  'repeats no sentence in an empty book in %s for %s year %i',
+  async (language, yearType, year) => {
+    await updateSettings(device.context, { language });
+    const yearbookId = await addYearbook(device, child, { yearType, year });
+
+    const { chapters } = await getYearbook(device.context, yearbookId);
+
+    const texts = chapters.map(({ text }) => text).filter(Boolean);
+    expect(texts).toEqual([...new Set(texts)]);
+  },
+);
+
+test('suggests no text when no photo has words of its own', async () => {
   await addPhotos(device, child, {
     title: 'Moment on June 17, 2026',
     titleSuggested: true,
     body: '',
   });
 
-  expect((await readChapter(device, id)).text).toBe('One moment with Mira that we wanted to keep.');
+  expect((await readChapter(device, id)).text).toBe('');
 });
 
 test.each([
-  ['two months before the birth', 2025, 1, 'In 2 months, Mira’s story would begin.'],
   ['before the birth', 2025, 2, 'Mira’s story was about to begin.'],
-  ['in the past', 2026, 4, 'Day by day, Mira grew a little more.'],
-  ['in the future', 2026, 9, 'This part of Mira’s story is still to be written.'],
+  ['in the past', 2026, 1, 'Day by day, Mira grew a little more.'],
+  ['in progress', 2026, 6, 'This part of Mira’s story is still to be written.'],
 ])('has a text for an empty month %s', async (title, year, month, expected) => {
   const yearbookId = await addYearbook(device, child, { year });
 

@@ -1,4 +1,4 @@
-import { sumValues } from '../../utils/collections.js';
+import { sumValues } from '../../../utils/collections.js';
 
 export const POINTS_PER_INCH = 72;
 export const MIN_DPI = 200;
@@ -8,18 +8,21 @@ const PHOTO_GAP = 10;
 /**
  * Returns a frame `{ photo, left, top, width, height }` in points for each photo, centred in `box`.
  * It compares every division of the ordered photos into rows, and into columns. No photo is cropped
- * or stretched, and none is enlarged below MIN_DPI.
+ * or stretched, and none is enlarged below MIN_DPI. `captionHeight` stays free below each photo.
  */
-export function layOutPhotos(photos, box) {
+export function layOutPhotos(photos, box, captionHeight = 0) {
   if (photos.length === 0) return [];
+  // A photo without a pixel size still gets a frame, so that the export can name it.
   const maxFrames = photos.map((photo) => ({
     photo,
-    width: (photo.width / MIN_DPI) * POINTS_PER_INCH,
-    height: (photo.height / MIN_DPI) * POINTS_PER_INCH,
+    width: ((photo.width ?? MIN_DPI) / MIN_DPI) * POINTS_PER_INCH,
+    height: ((photo.height ?? MIN_DPI) / MIN_DPI) * POINTS_PER_INCH,
   }));
-  const rowLayouts = listPartitions(maxFrames).map((rows) => layOutRows(rows, box));
+  const photoBox = { ...box, height: box.height - captionHeight };
+  const gap = { width: PHOTO_GAP, height: PHOTO_GAP + captionHeight };
+  const rowLayouts = listPartitions(maxFrames).map((rows) => layOutRows(rows, photoBox, gap));
   const columnLayouts = listPartitions(maxFrames.map(transposeFrame)).map((columns) =>
-    layOutRows(columns, transposeFrame(box)).map(transposeFrame),
+    layOutRows(columns, transposeFrame(photoBox), transposeFrame(gap)).map(transposeFrame),
   );
   // With very thin photos, the gaps alone can exceed a row's width.
   const validLayouts = [...rowLayouts, ...columnLayouts].filter((frames) =>
@@ -52,13 +55,13 @@ function listPartitions(items) {
 }
 
 /** All rows have the same width: that of `box`, or less if they would otherwise be too tall. */
-function layOutRows(rows, box) {
-  const getGapWidth = (row) => (row.length - 1) * PHOTO_GAP;
+function layOutRows(rows, box, gap) {
+  const getGapWidth = (row) => (row.length - 1) * gap.width;
   const getRatio = (row) => sumValues(row.map(({ width, height }) => width / height));
   // Solves sum((rowWidth - gapWidth) / ratio) + gaps between rows = box.height for rowWidth.
   const widthAtFullHeight =
     (box.height -
-      getGapWidth(rows) +
+      (rows.length - 1) * gap.height +
       sumValues(rows.map((row) => getGapWidth(row) / getRatio(row)))) /
     sumValues(rows.map((row) => 1 / getRatio(row)));
   const rowWidth = Math.min(box.width, widthAtFullHeight);
@@ -74,9 +77,9 @@ function layOutRows(rows, box) {
     let left = box.left + (box.width - usedWidth) / 2;
     for (const frame of sizedRow) {
       frames.push({ ...frame, left, top: top + (rowHeight - frame.height) / 2 });
-      left += frame.width + PHOTO_GAP;
+      left += frame.width + gap.width;
     }
-    top += rowHeight + PHOTO_GAP;
+    top += rowHeight + gap.height;
   }
   const topOffset = box.top + (box.height - getBounds(frames).height) / 2;
   return frames.map((frame) => ({ ...frame, top: frame.top + topOffset }));

@@ -1,5 +1,5 @@
 import { CHAPTER_COUNT } from '@minnebo/domain/yearbook.js';
-import { html } from '../../utils/html.js';
+import { html } from './html.js';
 
 const DISC_RADIUS = 138;
 const RING_RADIUS = 118;
@@ -10,7 +10,7 @@ const LEAF_PATH = `M0 0C-13-10-11-27 0-${LEAF_LENGTH}C11-27 13-10 0 0Z`;
 
 /**
  * The picture of a page without photos: a sprig with one leaf per month so far, in a ring of 12
- * dots. `colors` is `{ background, stem, leaves }`, with two leaf colours.
+ * dots. `colors` is `{ background, stem, leaves }`, with two leaf colours. The preview draws the same SVG.
  */
 export function renderArtwork(month, colors) {
   return html`

@@ -1,5 +1,5 @@
 import { splitGraphemes } from '@minnebo/domain/text.js';
-import { sumValues } from '../../utils/collections.js';
+import { sumValues } from '../../../utils/collections.js';
 
 // Work Sans advance widths in em: the wider of Regular and SemiBold, rounded up to 0.05.
 const CHARACTERS_BY_WIDTH = [
@@ -65,7 +65,7 @@ export function wrapTextEvenly(text, { fontSize, maxWidth }) {
   return lines;
 }
 
-function measureText(text, fontSize) {
+export function measureText(text, fontSize) {
   return fontSize * sumValues(splitGraphemes(text).map(getGraphemeWidth));
 }
 

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDirectorySaving } from '../../hooks/useDirectorySaving.js';
+import { useBookLayout, useExportYearbook, usePaperSize } from '../../hooks/useYearbooks.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import ChipGroup from '../common/ChipGroup.js';
+import Field from '../common/Field.js';
+import FormScreen from '../common/FormScreen.js';
+import ProgressPanel from '../common/ProgressPanel.js';
+import TextField from '../common/TextField.js';
+import BookPage from './BookPage.js';
+
+const EDITIONS = ['shopPages', 'shopCover'];
+const SAMPLE_PAGE_WIDTH = 240;
+const UNITS = ['mm', 'in'];
+const EMPTY_LENGTHS = { width: '', height: '', spineWidth: '' };
+
+export default function PrintShopForm({ yearbook }) {
+  const { id } = yearbook.record;
+  const { t } = useTranslation();
+  const [edition, setEdition] = useState('shopPages');
+  const { pages, pageSize } = useBookLayout(yearbook, 'shop');
+  const mutation = useExportYearbook();
+  const { canSaveToDirectory } = useDirectorySaving();
+  const [values, setValues] = useState(EMPTY_LENGTHS);
+  const coverSize = { unit: usePaperSize() === 'letter' ? 'in' : 'mm', ...values };
+
+  function updateValues(changes) {
+    mutation.clearError();
+    setValues((current) => ({ ...current, ...changes }));
+  }
+
+  function exportPdf({ savesToDirectory }) {
+    mutation.mutate({ id, edition, coverSize, savesToDirectory });
+  }
+
+  const pagesStep = (
+    <>
+      <View aria-hidden style={styles.sample}>
+        <BookPage
+          elements={pages.find(({ chapter }) => chapter).elements}
+          pageSize={pageSize}
+          width={SAMPLE_PAGE_WIDTH}
+        />
+      </View>
+      <AppText>{t('yearbook.shop.pagesMessage', { count: pages.length })}</AppText>
+      <Button
+        variant="secondary"
+        icon="book-outline"
+        label={t('yearbook.previewPages')}
+        onPress={() =>
+          router.navigate({ pathname: '/yearbook/preview', params: { id, format: 'shop' } })
+        }
+      />
+    </>
+  );
+
+  const coverStep = (
+    <>
+      <AppText>{t('yearbook.shop.coverMessage')}</AppText>
+      <Field label={t('yearbook.shop.unit')}>
+        <ChipGroup
+          label={t('yearbook.shop.unit')}
+          options={UNITS.map((value) => ({ value, label: t(`yearbook.shop.units.${value}`) }))}
+          value={coverSize.unit}
+          onChange={(unit) => updateValues({ unit })}
+        />
+      </Field>
+      {Object.keys(EMPTY_LENGTHS).map((field) => (
+        <TextField
+          key={field}
+          label={t(`yearbook.shop.${field}`)}
+          inputMode="decimal"
+          value={values[field]}
+          error={mutation.getFieldError(field)}
+          onChangeText={(text) => updateValues({ [field]: text })}
+        />
+      ))}
+    </>
+  );
+
+  const footer = mutation.isPending ? (
+    <ProgressPanel label={t('yearbook.exporting')} mutation={mutation} />
+  ) : (
+    <Button
+      icon="share-outline"
+      label={t(`yearbook.shop.exports.${edition}`)}
+      onPress={() => exportPdf({ savesToDirectory: false })}
+    />
+  );
+
+  return (
+    <FormScreen title={t('yearbook.shop.title')} footer={footer}>
+      <ChipGroup
+        label={t('yearbook.shop.subtitle')}
+        options={EDITIONS.map((value) => ({ value, label: t(`yearbook.shop.steps.${value}`) }))}
+        value={edition}
+        onChange={setEdition}
+      />
+      {edition === 'shopPages' ? pagesStep : coverStep}
+      {canSaveToDirectory && (
+        <Button
+          variant="text"
+          label={t('yearbook.saveToDirectory')}
+          disabled={mutation.isPending}
+          onPress={() => exportPdf({ savesToDirectory: true })}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ sample: { alignItems: 'center' } });

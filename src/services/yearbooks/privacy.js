@@ -1,0 +1,63 @@
+import { filterByDateRange } from '@minnebo/domain/calendarDate.js';
+import { listPassages } from '@minnebo/domain/quotes.js';
+import { filterQuotedPassages } from '@minnebo/domain/records/yearbook.js';
+import { getYearbookRange, isYearbookCleared } from '@minnebo/domain/yearbook.js';
+import { memoryTable, selectMemoriesInRange } from '../../database/memories.js';
+import { saveRecords } from '../../database/records.js';
+import { selectByIds } from '../../database/table.js';
+import { selectHiddenMemoryTexts, selectYearbooks } from '../../database/yearbooks.js';
+import { listIds } from '../../utils/collections.js';
+import { getChild, getUserId, isAuthoredBy } from '../access.js';
+import { getTimestamp } from '../time.js';
+
+export function filterSuggestibleMemories({ privateMemories }, memories) {
+  const excludedIds = new Set(privateMemories?.excludedIds);
+  return memories.filter(
+    ({ id, isPrivate }) => !isPrivate || (privateMemories?.isIncluded && !excludedIds.has(id)),
+  );
+}
+
+/** Returns the passages of the year's hidden memories, and those quoted from one that is gone. */
+export async function listPrivatePassages({ database }, record, child) {
+  const quotedPassages = record.quotedPassages ?? [];
+  const sourceIds = quotedPassages.map(({ memoryId }) => memoryId);
+  const sources = await selectByIds(database, memoryTable, sourceIds);
+  const visibleIds = listIds(
+    sources.filter(({ isPrivate, deletedAt }) => !isPrivate && !deletedAt),
+  );
+  return [
+    ...listPassages(await selectHiddenMemoryTexts(database, getChildRange(record, child))),
+    ...quotedPassages.filter(({ memoryId }) => !visibleIds.includes(memoryId)),
+  ];
+}
+
+/** Returns the `quotedPassages` to store with `record`. */
+export async function listQuotedPassages(context, record, child) {
+  const memories = await selectMemoriesInRange(context.database, getChildRange(record, child));
+  const userId = await getUserId(context);
+  const passages = listPassages(memories.filter((memory) => !isAuthoredBy(memory, userId)));
+  return filterQuotedPassages(record, [...(record.quotedPassages ?? []), ...passages]);
+}
+
+/**
+ * Call it, in a transaction, before an invite makes `memories` private. The child's yearbooks then
+ * keep suggesting them, but still none that was hidden before.
+ */
+export async function keepYearbookContents(context, childId, memories) {
+  const { database } = context;
+  const child = await getChild(context, childId);
+  for (const record of await selectYearbooks(database, childId)) {
+    const range = getChildRange(record, child);
+    const isAffected = !isYearbookCleared(record) && filterByDateRange(memories, range).length > 0;
+    if (!isAffected || record.privateMemories?.isIncluded) continue;
+    const excludedIds = listIds(await selectHiddenMemoryTexts(database, range));
+    const privateMemories = { isIncluded: true, excludedIds };
+    await saveRecords(database, 'yearbook', [
+      { ...record, privateMemories, updatedAt: getTimestamp(context) },
+    ]);
+  }
+}
+
+function getChildRange(record, child) {
+  return { childId: child.id, ...getYearbookRange(record, child.birthDate) };
+}
