@@ -1,3 +1,4 @@
+import { groupByKey } from '../../../utils/collections.js';
 import { PRINT_COLORS } from '../../../utils/yearbookThemes.js';
 import { sortByScore } from '../suggestions.js';
 import { createPhoto, createTextLines } from './elements.js';
@@ -18,9 +19,9 @@ export function layOutPhotoGroup(photos, box, singleCaptionBox = box) {
   for (let lineCount = 0; lineCount <= MAX_CAPTION_LINE_COUNT; lineCount += 1) {
     const captionHeight = lineCount && CAPTION_MARGIN + lineCount * CAPTION_STYLE.lineHeight;
     const frames = layOutPhotos(photos, box, captionHeight);
-    const captions = frames
-      .filter(({ photo }, index) => photo.caption && photo.caption !== photos[index - 1]?.caption)
-      .map((frame) => layOutCaption(frame, frames.length === 1 ? singleCaptionBox : frame));
+    const captions = selectCaptionedFrames(frames).map((frame) =>
+      layOutCaption(frame, frames.length === 1 ? singleCaptionBox : frame),
+    );
     if (captions.every((lines) => lines.length <= lineCount)) {
       return [...frames.map(createPhoto), ...captions.flat()];
     }
@@ -54,6 +55,14 @@ export function layOutPhotoPages(photos, format) {
   const elements = layOutPhotoGroup(photos, contentBox);
   if (elements) return [{ elements }];
   return splitEvenly(photos, 2).flatMap((half) => layOutPhotoPages(half, format));
+}
+
+/** Photos with the same caption share it, below the widest of them. */
+function selectCaptionedFrames(frames) {
+  const candidates = frames
+    .filter(({ photo }) => photo.caption)
+    .sort((first, second) => second.width - first.width);
+  return [...groupByKey(candidates, ({ photo }) => photo.caption).values()].map(([frame]) => frame);
 }
 
 function layOutCaption({ photo, top, height }, { left, width }) {
