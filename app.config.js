@@ -64,6 +64,7 @@ export default {
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
@@ -74,6 +75,9 @@ export default {
     'expo-sqlite',
     'expo-image-picker',
     'expo-background-task',
+    // Mods run in reverse order, so the removal is listed before the plugin that adds the entitlement.
+    './plugins/withoutIosPushEntitlement.js',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.light.accent }],
     ['expo-audio', { enableBackgroundPlayback: false }],
     // On Android this takes effect because package.json builds expo-camera from source.
     ['expo-camera', { barcodeScannerEnabled: false }],

@@ -28,6 +28,7 @@ const IMAGES = {
     'nest.svg',
     `${MONOCHROME_COLORS}; scale: ${ADAPTIVE_SCALE}`,
   ),
+  'notification-icon.png': createLayer('nest.svg', `${MONOCHROME_COLORS}; scale: 1.3`),
   'splash-light.png': createLayer('nest.svg', LIGHT_COLORS),
   'splash-dark.png': createLayer('nest.svg', DARK_COLORS),
 };

@@ -4,8 +4,17 @@ import Composer from '../../src/components/composer/Composer.js';
 import { useInitialDraft } from '../../src/hooks/useDraft.js';
 
 export default function MemoryFormRoute() {
-  const { memoryId, childId, draftId, isBlank, milestoneId, title } = useLocalSearchParams();
-  const draftQuery = useInitialDraft({ memoryId, childId, draftId, isBlank, milestoneId, title });
+  const { memoryId, childId, draftId, isBlank, milestoneId, questionKey, title } =
+    useLocalSearchParams();
+  const draftQuery = useInitialDraft({
+    memoryId,
+    childId,
+    draftId,
+    isBlank,
+    milestoneId,
+    questionKey,
+    title,
+  });
 
   return (
     <QueryScreen query={draftQuery}>

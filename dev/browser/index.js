@@ -1,3 +1,4 @@
+import { createFakeNotifications } from '../../test/fakes/notifications.js';
 import { appLock } from './appLock.js';
 import { archiver } from './archiver.js';
 import { backgroundTask } from './backgroundTask.js';
@@ -27,6 +28,7 @@ export async function createBrowserAdapters(deviceAdapters) {
     files,
     mediaPicker,
     mediaProcessor: { ...deviceAdapters.mediaProcessor, inspectVideo },
+    notifications: createFakeNotifications(deviceAdapters.clock),
     printer,
     secureStore,
     sharing,

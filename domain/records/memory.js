@@ -27,6 +27,8 @@ const schema = z.object({
   body: bodySchema,
   isPrivate: z.boolean(),
   milestoneId: idSchema.nullable(),
+  // The question that the memory answers.
+  questionKey: defineOptionalField(z.string().max(40)),
   updatedAt: timestampSchema,
   deletedAt: timestampSchema.nullable(),
   isConflictCopy: z.boolean().optional(),

@@ -40,6 +40,10 @@ export function checkIosProject(iosDirectory) {
     readText('AppDelegate.swift').includes('ExpoReactNativeFactoryProvider'),
     'AppDelegate lacks ExpoReactNativeFactoryProvider, which the scene delegate requires',
   );
+  assert.ok(
+    !readText('Minnebo.entitlements').includes('aps-environment'),
+    'Minnebo.entitlements has aps-environment, which local notifications do not need',
+  );
 
   for (const language of ['en', 'sv']) {
     const strings = readText(`Supporting/${language}.lproj/InfoPlist.strings`);

@@ -14,6 +14,7 @@ import { logger } from './logger.js';
 import { mediaPicker } from './mediaPicker.js';
 import { mediaProcessor } from './mediaProcessor.js';
 import { createNetwork } from './network.js';
+import { notifications } from './notifications.js';
 import { permissions } from './permissions.js';
 import { printer } from './printer.js';
 import { secureStore } from './secureStore.js';
@@ -45,6 +46,7 @@ export function createDeviceAdapters() {
     mediaPicker,
     mediaProcessor,
     network: createNetwork(process.env.EXPO_PUBLIC_API_URL),
+    notifications,
     permissions,
     printer,
     secureStore,

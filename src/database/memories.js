@@ -43,6 +43,7 @@ const table = defineTableWithMedia({
     'isConflictCopy',
     'copyReason',
     'milestoneId',
+    'questionKey',
     'linkId',
     'updatedAt',
     'deletedAt',

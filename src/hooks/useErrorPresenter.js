@@ -5,6 +5,8 @@ import { openPremiumSheet } from '../store/premiumSheet.js';
 import { getErrorMessage } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
 
+const PERMISSION_ICONS = { microphone: 'mic-outline', notifications: 'notifications-outline' };
+
 /** Returns `presentError(error)`, which tells the user what failed and offers the next step. */
 export function useErrorPresenter() {
   const { t } = useTranslation();
@@ -32,7 +34,7 @@ function showErrorDialog(t, error) {
 async function offerSystemSettings(t, permissions, error) {
   const { reason } = error.details;
   const isConfirmed = await showDialog({
-    icon: reason === 'microphone' ? 'mic-outline' : 'camera-outline',
+    icon: PERMISSION_ICONS[reason] ?? 'camera-outline',
     title: t('common.permissionTitle', { context: reason }),
     message: getErrorMessage(t, error),
     confirmLabel: t('common.openSettings'),

@@ -8,6 +8,7 @@ import { assertPrivacyChangesSent } from './family/membership.js';
 import { deleteAllLetterKeys } from './letters/keys.js';
 import { MEDIA_DIRECTORY } from './media/files.js';
 import { VIDEO_CLEANING_DIRECTORY } from './media/videoCleaning.js';
+import { deleteReminders } from './reminders/schedule.js';
 import { endSession, getAccount } from './session.js';
 import { getSetting, getTranslator, updateSettings } from './settings.js';
 import { stopSync } from './sync/index.js';
@@ -67,6 +68,7 @@ async function deleteLocalData(context) {
     await files.deleteDirectory(files.getDocumentUri(MEDIA_DIRECTORY));
     await files.deleteDirectory(files.getDocumentUri(VIDEO_CLEANING_DIRECTORY));
     const isCacheCleared = await clearCacheDirectory(context);
+    await deleteReminders(context);
     await deleteAllRows(context.database);
     return { isCacheCleared };
   } catch (error) {

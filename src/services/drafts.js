@@ -19,6 +19,7 @@ import {
   releaseMediaPaths,
 } from './media/files.js';
 import { buildMemory, getMemory, saveMemory } from './memories.js';
+import { getAnswerFields } from './questions.js';
 import { updateSettings } from './settings.js';
 import { saveLinkedMemories } from './siblings/transfers.js';
 
@@ -30,6 +31,7 @@ import { saveLinkedMemories } from './siblings/transfers.js';
  * - `{ memoryId }`: the edit of that memory.
  * - `{ childId }`: the child's latest draft that is not deferred.
  * - `{ childId, milestoneId, title }`: the draft that records that milestone.
+ * - `{ childId, questionKey, title }`: the draft that answers that question.
  * - `{ childId, draftId }`: that draft.
  * - `{ childId, isBlank }`: always a new draft.
  */
@@ -151,9 +153,10 @@ async function openNewDraft(context, target) {
     return isAnyShared(child, siblings) && !draft.isChildShared ? markPrivate(draft) : draft;
   }
 
-  const { childId, milestoneId = null, title = '' } = target;
+  const { childId, milestoneId = null, questionKey, title = '' } = target;
   const kind = milestoneId ? 'milestone' : 'photo';
-  const memory = buildMemory(context, { childId, kind, milestoneId, title });
+  const answerFields = questionKey && getAnswerFields(questionKey);
+  const memory = buildMemory(context, { childId, kind, milestoneId, title, ...answerFields });
   // Reusing the ID of an empty draft keeps empty rows from accumulating.
   const { id } = drafts.find((draft) => !hasDraftChanges(draft)) ?? memory;
   return { ...buildDraft(memory, { isNew: true }), id, isChildShared: child.sharedCloud };
@@ -163,9 +166,10 @@ function isAnyShared(child, siblings) {
   return [child, ...siblings].some(({ sharedCloud }) => sharedCloud);
 }
 
-function matchesTarget(draft, { draftId, milestoneId = null, isBlank }) {
+function matchesTarget(draft, { draftId, milestoneId = null, questionKey, isBlank }) {
   if (draftId) return draft.id === draftId;
-  return !isBlank && !draft.isDeferred && draft.memory.milestoneId === milestoneId;
+  if (isBlank || draft.isDeferred) return false;
+  return draft.memory.milestoneId === milestoneId && draft.memory.questionKey === questionKey;
 }
 
 async function openEditDraft(context, memoryId) {

@@ -16,6 +16,7 @@ import { createFakeLogger } from './logger.js';
 import { createFakeMediaPicker } from './mediaPicker.js';
 import { createFakeMediaProcessor } from './mediaProcessor.js';
 import { createFakeNetwork } from './network.js';
+import { createFakeNotifications } from './notifications.js';
 import { createFakePermissions } from './permissions.js';
 import { createFakePrinter } from './printer.js';
 import { createFakeSecureStore } from './secureStore.js';
@@ -60,6 +61,7 @@ export function createFakeAdapters({
     mediaPicker,
     mediaProcessor: createFakeMediaProcessor(disk),
     network,
+    notifications: createFakeNotifications(clock),
     permissions: createFakePermissions(),
     printer: createFakePrinter(disk),
     secureStore: createFakeSecureStore(),

@@ -3,6 +3,7 @@ import { useComposerExit } from '../../hooks/useComposerExit.js';
 import { useDraftEditor } from '../../hooks/useDraft.js';
 import { useDraftMedia } from '../../hooks/useDraftMedia.js';
 import ChildScreen from '../children/ChildScreen.js';
+import AppText from '../common/AppText.js';
 import FormScreen from '../common/FormScreen.js';
 import IconButton from '../common/IconButton.js';
 import ComposerFooter from './ComposerFooter.js';
@@ -47,6 +48,11 @@ export default function Composer({ initialDraft }) {
         >
           {draft.isRestored && <RestoredDraftNotice editor={editor} />}
           {draft.isNew && <OtherDrafts draft={draft} />}
+          {draft.isNew && draft.memory.questionKey && (
+            <AppText role="heading" variant="heading">
+              {draft.initialMemory.title}
+            </AppText>
+          )}
           {draft.memory.kind !== 'milestone' && (
             <KindSelector child={child} editor={editor} isLocked={draftMedia.isAddingMedia} />
           )}

@@ -7,6 +7,7 @@ import { useMediaMaintenance } from '../../hooks/useMediaFiles.js';
 import { useEntitlementRefresh } from '../../hooks/usePremium.js';
 import { useRecapGeneration } from '../../hooks/useRecaps.js';
 import { useExpiredMemoryPurge } from '../../hooks/useRecentlyDeleted.js';
+import { useNotificationTaps, useReminderSchedule } from '../../hooks/useReminders.js';
 import { useReportDelivery } from '../../hooks/useReports.js';
 import { useAutomaticSync } from '../../hooks/useSync.js';
 
@@ -23,5 +24,7 @@ export default function BackgroundTasks() {
   useMediaMaintenance();
   useReportDelivery();
   useRestoreCleanup();
+  useReminderSchedule();
+  useNotificationTaps();
   return null;
 }

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings.js';
 import { LANGUAGE_OPTIONS } from '../../i18n/index.js';
+import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
 import SelectRow from '../common/SelectRow.js';
 
@@ -30,6 +32,11 @@ export default function PreferencesSection() {
         ]}
         value={selectedColorScheme}
         onChange={(colorScheme) => settingsMutation.mutate({ colorScheme })}
+      />
+      <ListRow
+        icon="notifications-outline"
+        title={t('reminders.title')}
+        onPress={() => router.navigate('/reminders')}
       />
     </ListSection>
   );

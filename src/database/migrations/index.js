@@ -18,6 +18,7 @@ import attachments from './015-attachments.js';
 import siblings from './016-siblings.js';
 import otherWrappedKeys from './017-other-wrapped-keys.js';
 import yearbookDesign from './018-yearbook-design.js';
+import questions from './019-questions.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 const MIGRATIONS = [
@@ -39,6 +40,7 @@ const MIGRATIONS = [
   siblings,
   otherWrappedKeys,
   yearbookDesign,
+  questions,
 ];
 
 export async function applyMigrations(connection) {

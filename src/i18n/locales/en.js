@@ -12,8 +12,10 @@ import milestones from './en/milestones.js';
 import photoImport from './en/photoImport.js';
 import premium from './en/premium.js';
 import privacy from './en/privacy.js';
+import questions from './en/questions.js';
 import recaps from './en/recaps.js';
 import recentlyDeleted from './en/recentlyDeleted.js';
+import reminders from './en/reminders.js';
 import settings from './en/settings.js';
 import siblings from './en/siblings.js';
 import storage from './en/storage.js';
@@ -36,8 +38,10 @@ export default [
   photoImport,
   premium,
   privacy,
+  questions,
   recaps,
   recentlyDeleted,
+  reminders,
   settings,
   siblings,
   storage,

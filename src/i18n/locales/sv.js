@@ -12,8 +12,10 @@ import milestones from './sv/milestones.js';
 import photoImport from './sv/photoImport.js';
 import premium from './sv/premium.js';
 import privacy from './sv/privacy.js';
+import questions from './sv/questions.js';
 import recaps from './sv/recaps.js';
 import recentlyDeleted from './sv/recentlyDeleted.js';
+import reminders from './sv/reminders.js';
 import settings from './sv/settings.js';
 import siblings from './sv/siblings.js';
 import storage from './sv/storage.js';
@@ -36,8 +38,10 @@ export default [
   photoImport,
   premium,
   privacy,
+  questions,
   recaps,
   recentlyDeleted,
+  reminders,
   settings,
   siblings,
   storage,

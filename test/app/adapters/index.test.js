@@ -5,6 +5,10 @@ import { createFakeReactAdapters } from '../../fakes/reactAdapters.js';
 import { registerCleanup } from '../../support/cleanup.js';
 
 jest.mock('expo-background-task', () => ({}));
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: {},
+  setNotificationHandler() {},
+}));
 jest.mock('expo-task-manager', () => ({}));
 jest.mock('expo-video', () => ({}));
 

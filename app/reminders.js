@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../src/components/common/AppText.js';
+import ListSection from '../src/components/common/ListSection.js';
+import QueryView from '../src/components/common/QueryView.js';
+import ScrollScreen from '../src/components/common/ScrollScreen.js';
+import SwitchRow from '../src/components/common/SwitchRow.js';
+import NotificationSection from '../src/components/reminders/NotificationSection.js';
+import { useChildren } from '../src/hooks/useChildren.js';
+import { useReminderStatus } from '../src/hooks/useReminders.js';
+import { useSetting, useUpdateSettings } from '../src/hooks/useSettings.js';
+
+export default function RemindersRoute() {
+  const { t } = useTranslation();
+  const isOwner = useChildren().some((child) => child.canManage);
+  const areQuestionsHidden = useSetting('areQuestionsHidden');
+  const settingsMutation = useUpdateSettings();
+  const remindersQuery = useReminderStatus();
+
+  return (
+    <ScrollScreen title={t('reminders.title')}>
+      {isOwner && (
+        <ListSection>
+          <SwitchRow
+            icon="chatbubble-ellipses-outline"
+            title={t('reminders.timelineQuestions')}
+            subtitle={t('reminders.timelineQuestionsHint')}
+            value={!areQuestionsHidden}
+            onChange={(isEnabled) => settingsMutation.mutate({ areQuestionsHidden: !isEnabled })}
+          />
+        </ListSection>
+      )}
+      <QueryView query={remindersQuery}>
+        {(status) => <NotificationSection {...status} isOwner={isOwner} />}
+      </QueryView>
+      <AppText variant="small" color="textMuted" align="center">
+        {t('reminders.privacyNote')}
+      </AppText>
+    </ScrollScreen>
+  );
+}

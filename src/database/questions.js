@@ -1,0 +1,25 @@
+import { memoryTable } from './memories.js';
+import { IN_LIST } from './table.js';
+
+/** Returns the undeleted memories that answer one of `questionKeys`, newest first. */
+export function selectAnswers(database, childId, questionKeys) {
+  // SQLite would choose an index in date order, and then read every memory of the child.
+  return memoryTable.selectRows(
+    database,
+    `INDEXED BY memories_answers
+     WHERE child_id = ? AND deleted_at IS NULL AND question_key IS NOT NULL
+       AND question_key ${IN_LIST}
+     ORDER BY date DESC, id DESC`,
+    [childId, JSON.stringify(questionKeys)],
+  );
+}
+
+/** Returns the `updatedAt` of the first memory in the Timeline, or null without memories. */
+export async function selectNewestMemoryTimestamp(database, childId) {
+  const row = await database.getRow(
+    `SELECT updated_at AS updatedAt FROM memories
+     WHERE child_id = ? AND deleted_at IS NULL ORDER BY date DESC, id DESC LIMIT 1`,
+    [childId],
+  );
+  return row?.updatedAt ?? null;
+}

@@ -1,0 +1,40 @@
+import {
+  dismissInterview,
+  getDueQuestionType,
+  getInterview,
+  getQuestionKey,
+  swapQuestion,
+} from '../services/questions.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+import { useToday } from './useToday.js';
+
+/** Returns what `DueQuestionCard` shows: `interview`, `question`, or a falsy value for nothing. */
+export function useDueQuestionType(childId) {
+  return useQuestionQuery('dueQuestionType', getDueQuestionType, childId).data;
+}
+
+export function useQuestionKey(childId) {
+  return useQuestionQuery('questionKey', getQuestionKey, childId).data;
+}
+
+export function useInterview(childId) {
+  return useQuestionQuery('interview', getInterview, childId);
+}
+
+export function useSwapQuestion() {
+  return useServiceMutation(swapQuestion);
+}
+
+export function useDismissInterview() {
+  return useServiceMutation(dismissInterview);
+}
+
+function useQuestionQuery(name, service, childId) {
+  const today = useToday();
+  return useLocalQuery({
+    queryKey: [name, childId, today],
+    tables: ['children', 'memories', 'settings'],
+    queryFn: (context) => service(context, { childId, today }),
+  });
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { rebuildReminderSchedule, updateReminderSchedule } from '../services/reminders/schedule.js';
+import { getReminderStatus, updateReminderSettings } from '../services/reminders/settings.js';
+import { updateSettings } from '../services/settings.js';
+import { resetTimelineQuery } from '../store/timelineQuery.js';
+import { runInBackground } from '../utils/errors.js';
+import { useIsAppLocked } from './useAppLock.js';
+import { useChildrenQuery } from './useChildren.js';
+import { useForegroundEffect } from './useForegroundEffect.js';
+import { useJournal } from './useJournal.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { useServiceMutation } from './useServiceMutation.js';
+import { useStartupTask } from './useStartupTask.js';
+
+/** Loads again on foreground, because the permission can change in the system settings. */
+export function useReminderStatus() {
+  const statusQuery = useLocalQuery({
+    queryKey: ['reminderStatus'],
+    tables: ['settings'],
+    queryFn: getReminderStatus,
+  });
+  useForegroundEffect(() => statusQuery.refetch());
+  return statusQuery;
+}
+
+export function useUpdateReminderSettings() {
+  return useServiceMutation(updateReminderSettings);
+}
+
+export function useReminderSchedule() {
+  const context = useJournal();
+  useStartupTask(rebuildReminderSchedule);
+  useForegroundEffect(() => runInBackground(context, updateReminderSchedule));
+  useEffect(
+    () =>
+      context.database.addChangeListener((changes) => {
+        if (affectsSchedule(changes)) runInBackground(context, updateReminderSchedule);
+      }),
+    [context],
+  );
+}
+
+/** A tap waits for the app lock, because its screen can mark news as seen or decrypt a letter. */
+export function useNotificationTaps() {
+  const context = useJournal();
+  const isAppLocked = useIsAppLocked();
+  const childrenQuery = useChildrenQuery();
+
+  const openTappedScreen = useEffectEvent(async () => {
+    const { path, childId } = context.notifications.consumeTap() ?? {};
+    if (childId) {
+      await updateSettings(context, { selectedChildId: childId });
+      resetTimelineQuery();
+      // The screen must not mount with the child that was selected before.
+      await childrenQuery.refetch();
+    }
+    if (path) router.navigate(path);
+  });
+
+  useEffect(() => {
+    if (isAppLocked) return;
+    const handleTap = () => runInBackground(context, () => openTappedScreen());
+    handleTap();
+    return context.notifications.addTapListener(handleTap);
+  }, [context, isAppLocked]);
+}
+
+function affectsSchedule(changes) {
+  return (
+    ['children', 'letters'].some((tableName) => changes.has(tableName)) ||
+    ['language', 'reminders'].some((key) => changes.get('settings')?.has(key))
+  );
+}
