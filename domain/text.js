@@ -3,6 +3,27 @@
 const GRAPHEME_PATTERN =
   /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.?)*/gu;
 
+// Unicode does not decompose these into a letter and an accent.
+const FOLDED_CHARACTERS = {
+  ø: 'o',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ŧ: 't',
+  ŋ: 'n',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+
 /** Normalizes a name or title to NFC with single spaces. */
 export function normalizeLine(text) {
   return normalizeCharacters(text).replace(/\s+/g, ' ').trim();
@@ -13,16 +34,20 @@ export function normalizeParagraphs(text) {
   return normalizeCharacters(text).replace(/\r\n?/g, '\n').trim();
 }
 
-/**
- * Folds case, white space, the optional accent of names such as Linnéa and Michèle, and the curly
- * quotes that phone keyboards insert. The letters å, ä and ö stay distinct from a and o.
- */
+/** `foldCharacters` on one line. Stored search texts hold its result, so a change needs a migration. */
 export function normalizeSearchText(text) {
-  return normalizeLine(text)
-    .toLowerCase()
-    .replace(/[éè]/g, 'e')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"');
+  return foldCharacters(normalizeLine(text));
+}
+
+/** Folds the case, accents and curly quotes of NFC text. Only å, ä and ö stay distinct. */
+export function foldCharacters(text) {
+  return text.toLowerCase().replace(/[^ -~åäö]/gu, (character) => {
+    const base = character
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .normalize('NFC');
+    return FOLDED_CHARACTERS[base] ?? base;
+  });
 }
 
 export function stripEnclosingQuotes(text) {

@@ -1,9 +1,10 @@
+import { normalizeSearchText } from '@minnebo/domain/text.js';
 import { memoryTable } from './memories.js';
 import { defineTable } from './table.js';
 
 const MILESTONE_MEMORY_CONDITION = "child_id = ? AND deleted_at IS NULL AND kind = 'milestone'";
 
-export const milestoneTable = defineTable({
+const table = defineTable({
   name: 'milestones',
   fields: [
     'id',
@@ -14,7 +15,17 @@ export const milestoneTable = defineTable({
     'typicalAgeMonthsTo',
     'updatedAt',
   ],
+  writeOnlyFields: ['searchText'],
 });
+
+export const milestoneTable = {
+  ...table,
+  upsertRows: (transaction, milestones) =>
+    table.upsertRows(
+      transaction,
+      milestones.map((row) => ({ ...row, searchText: normalizeSearchText(row.title) })),
+    ),
+};
 
 export function selectCustomMilestones(database, childId) {
   return milestoneTable.selectRows(database, 'WHERE child_id = ? ORDER BY id DESC', [childId]);

@@ -28,6 +28,9 @@ const CASES_BY_FUNCTION = new Map([
     [
       ['folds case and white space', ' FIRST\n Snow', 'first snow'],
       ['keeps å, ä and ö', 'ÅÄO\u0308', 'åäö'],
+      ['removes accents', 'Zoë Jürgen João İzmir Nguyễn', 'zoe jurgen joao izmir nguyen'],
+      ['folds letters that have no decomposition', 'Søren Łukasz Straße', 'soren lukasz strasse'],
+      ['keeps emoji and other scripts', '👨‍👩‍👧 ❤️ 한글 がき', '👨‍👩‍👧 ❤️ 한글 がき'],
       ['straightens curly quotes', '“Mira’s”', '"mira\'s"'],
     ],
   ],

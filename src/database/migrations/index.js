@@ -19,8 +19,10 @@ import siblings from './016-siblings.js';
 import otherWrappedKeys from './017-other-wrapped-keys.js';
 import yearbookDesign from './018-yearbook-design.js';
 import questions from './019-questions.js';
+import search from './020-search.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
+// Each is SQL, or a function of the connection.
 const MIGRATIONS = [
   journal,
   collections,
@@ -41,6 +43,7 @@ const MIGRATIONS = [
   otherWrappedKeys,
   yearbookDesign,
   questions,
+  search,
 ];
 
 export async function applyMigrations(connection) {
@@ -54,7 +57,11 @@ export async function applyMigrations(connection) {
   if (schemaVersion === MIGRATIONS.length) return;
 
   await runAtomically(connection, async () => {
-    for (const sql of MIGRATIONS.slice(schemaVersion)) await connection.execAsync(sql);
+    for (const migration of MIGRATIONS.slice(schemaVersion)) {
+      await (typeof migration === 'string'
+        ? connection.execAsync(migration)
+        : migration(connection));
+    }
     // The next sync pulls everything again, for the types and fields that the old schema lacked.
     await connection.execAsync('DELETE FROM sync_cursors');
     await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
