@@ -1,5 +1,6 @@
 import { addDays, addMonths } from '@minnebo/domain/calendarDate.js';
 import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
+import { listDemoFeedback } from './feedback.js';
 import { FIRST_YEAR_ENTRIES } from './firstYear.js';
 import { SECOND_YEAR_ENTRIES } from './secondYear.js';
 import { THIRD_YEAR_ENTRIES } from './thirdYear.js';
@@ -29,6 +30,7 @@ export function buildDemoJournal({ today, language }) {
       body,
       milestoneId: findMilestoneId(standardKey),
       media: media.map(describeMediaFile),
+      feedback: listDemoFeedback(en[0], language),
     };
   });
   return { child: { name: 'Mira', birthDate, avatar: describeMediaFile('avatar.jpg') }, memories };

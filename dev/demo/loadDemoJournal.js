@@ -1,11 +1,16 @@
 import { Asset } from 'expo-asset';
+import { memberTable } from '../../src/database/members.js';
+import { saveRecords } from '../../src/database/records.js';
+import { LOCAL_AUTHOR_ID } from '../../src/services/access.js';
 import { listChildren, saveChild } from '../../src/services/children.js';
+import { createId } from '../../src/services/ids.js';
 import { openJournal, runInTransaction } from '../../src/services/journal.js';
 import { importAsset } from '../../src/services/media/importing.js';
 import { buildMemory, saveMemory } from '../../src/services/memories.js';
 import { getLanguage } from '../../src/services/settings.js';
-import { getToday } from '../../src/services/time.js';
+import { getTimestamp, getToday } from '../../src/services/time.js';
 import { createFakeBilling } from '../../test/fakes/billing.js';
+import { DISPLAY_NAMES } from './feedback.js';
 import { buildDemoJournal } from './journal.js';
 
 const requireMedia = require.context('./media');
@@ -29,10 +34,30 @@ async function saveDemoJournal(context) {
   const mediaLists = await Promise.all(
     memories.map(({ media }) => Promise.all(media.map(importFile))),
   );
-  for (const [index, memory] of memories.entries()) {
+  const authorIds = await saveAuthors(context, childId);
+  for (const [index, { feedback, ...memory }] of memories.entries()) {
     const fields = { ...memory, childId, media: mediaLists[index] };
-    await saveMemory(context, buildMemory(context, fields));
+    const { id: memoryId } = await saveMemory(context, buildMemory(context, fields));
+    for (const { type, login, body } of feedback) {
+      const row = { id: createId(context), childId, memoryId, authorId: authorIds[login], body };
+      await saveRecords(context.database, type, [{ ...row, createdAt: getTimestamp(context) }]);
+    }
   }
+}
+
+/** Returns each login's `authorId`. The journal has no family, so the relatives are former members. */
+async function saveAuthors(context, childId) {
+  const relativeIds = { secondOwner: createId(context), contributor: createId(context) };
+  const members = Object.entries(relativeIds).map(([login, userId]) => ({
+    id: createId(context),
+    childId,
+    userId,
+    displayName: DISPLAY_NAMES[login],
+    role: 'contributor',
+    status: 'removed',
+  }));
+  await memberTable.upsertRows(context.database, members);
+  return { ...relativeIds, owner: LOCAL_AUTHOR_ID };
 }
 
 async function loadAsset(file) {

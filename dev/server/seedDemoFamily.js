@@ -4,16 +4,11 @@ import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { imageSize } from 'image-size';
 import { createFakeBilling } from '../../test/fakes/billing.js';
 import { createFakeClock } from '../../test/fakes/clock.js';
+import { DISPLAY_NAMES } from '../demo/feedback.js';
 import { buildDemoJournal } from '../demo/journal.js';
 import { getDemoMediaPath } from '../demo/mediaPath.js';
 import { createAccountClient } from './devClient.js';
 
-const DISPLAY_NAMES = {
-  owner: 'Elin',
-  secondOwner: 'Oskar',
-  contributor: 'Jonas',
-  viewer: 'Birgitta',
-};
 const MEMBER_ROLES = { secondOwner: 'owner', contributor: 'contributor', viewer: 'viewer' };
 
 /**
@@ -29,18 +24,26 @@ export async function seedDemoFamily({ apiUrl, emails, language = 'en' }) {
 
   const billing = createFakeBilling({ plan: 'premium', clock: createFakeClock() });
   await clients.owner('POST', '/entitlement/verify', { json: await billing.restore() });
-  const childId = await pushJournal(clients.owner, language);
+  const { childId, memories } = await pushJournal(clients.owner, language);
 
   for (const [login, role] of Object.entries(MEMBER_ROLES)) {
     const invite = await clients.owner('POST', '/invites', { json: { childId, role: 'viewer' } });
     await clients[login]('POST', '/invites/join', { json: { code: invite.inviteCode } });
     await clients.owner('PATCH', `/members/${invite.id}`, { json: { role } });
   }
+  for (const { id: memoryId, feedback } of memories) {
+    for (const { type, login, body } of feedback) {
+      const scope = { callApi: clients[login], childId, pushPath: '/sync/push' };
+      const data = { childId, memoryId, body, createdAt: new Date() };
+      await pushRecord(scope, { type, id: randomUUID(), data });
+    }
+  }
 }
 
 async function pushJournal(callApi, language) {
   const now = new Date();
-  const { child, memories } = buildDemoJournal({ today: getLocalDate(now), language });
+  const { child, memories: entries } = buildDemoJournal({ today: getLocalDate(now), language });
+  const memories = entries.map((entry) => ({ ...entry, id: randomUUID() }));
   const childId = randomUUID();
   const sharedScope = { callApi, childId, pushPath: '/sync/push', query: `?childId=${childId}` };
   const privateScope = { callApi, pushPath: '/sync/private/push', query: '' };
@@ -57,17 +60,18 @@ async function pushJournal(callApi, language) {
     memories.map((memory) =>
       pushRecord(memory.isPrivate ? privateScope : sharedScope, {
         type: 'memory',
-        id: randomUUID(),
+        id: memory.id,
         data: { ...defaults, ...memory, childId, updatedAt: now },
       }),
     ),
   );
-  return childId;
+  return { childId, memories };
 }
 
 /** Uploads the demo files that `data.media` lists, puts the record and returns its revision. */
 async function pushRecord(scope, { type, id, baseRevision = 0, data }) {
-  const media = await Promise.all(data.media.map((file) => uploadMediaItem(scope, file)));
+  const media =
+    data.media && (await Promise.all(data.media.map((file) => uploadMediaItem(scope, file))));
   const change = { changeId: randomUUID(), operation: 'put', type, id, baseRevision };
   const json = { childId: scope.childId, changes: [{ ...change, data: { ...data, media } }] };
   const [result] = (await scope.callApi('POST', scope.pushPath, { json })).results;

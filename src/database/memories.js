@@ -1,24 +1,14 @@
 import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
 import { normalizeSearchText } from '@minnebo/domain/text.js';
+import { buildIsOwnSql } from './attachments.js';
 import { defineTableWithMedia } from './mediaItems.js';
-import { buildHidingStateSql } from './outbox.js';
+import { buildAuthorNameSql } from './members.js';
+import { buildHidingStateSql, buildSyncStateSql } from './outbox.js';
 
 /** `isMemoryShared` as SQL, in the form that the partial index memories_shared needs. */
 export const IS_SHARED = 'deleted_at IS NULL AND is_private = 0';
 
-const SYNC_STATE = `coalesce((
-  SELECT CASE
-    WHEN NOT EXISTS (SELECT 1 FROM settings WHERE id = 'isSyncEnabled' AND value = 'true')
-      THEN 'local'
-    WHEN error_code IS NULL THEN 'pending'
-    ELSE 'error'
-  END FROM outbox WHERE outbox.id = memories.id
-), 'synced')`;
-
-const AUTHOR_NAME = `(
-  SELECT display_name FROM members
-  WHERE members.child_id = memories.child_id AND user_id = memories.author_id
-)`;
+const REACTIONS = 'FROM reactions WHERE memory_id = memories.id';
 
 // Deleting an account deletes its memberships, and leaves its memories in others' journals.
 const IS_BY_FORMER_MEMBER = `(
@@ -48,12 +38,21 @@ const table = defineTableWithMedia({
     'updatedAt',
     'deletedAt',
   ],
-  booleanFields: ['titleSuggested', 'isPrivate', 'isConflictCopy', 'isByFormerMember'],
+  booleanFields: [
+    'titleSuggested',
+    'isPrivate',
+    'isConflictCopy',
+    'hasOwnReaction',
+    'isByFormerMember',
+  ],
   writeOnlyFields: ['hasVisualMedia', 'hasAudio', 'searchText'],
   computedFields: {
-    syncState: SYNC_STATE,
+    syncState: buildSyncStateSql('memories.id'),
     hidingState: buildHidingStateSql('memories.id'),
-    authorName: AUTHOR_NAME,
+    reactionCount: `(SELECT count(DISTINCT author_id) ${REACTIONS})`,
+    hasOwnReaction: `EXISTS (SELECT 1 ${REACTIONS} AND ${buildIsOwnSql('reactions')})`,
+    commentCount: '(SELECT count(*) FROM comments WHERE memory_id = memories.id)',
+    authorName: buildAuthorNameSql('memories'),
     isByFormerMember: IS_BY_FORMER_MEMBER,
   },
 });

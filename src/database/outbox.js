@@ -1,4 +1,10 @@
-import { getRecordChildId, getRecordScope, RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import {
+  getParentId,
+  getRecordChildId,
+  getRecordScope,
+  isAttachmentType,
+  RECORD_TYPES,
+} from '@minnebo/domain/records/index.js';
 import { listIds } from '../utils/collections.js';
 import { defineTable, IN_LIST } from './table.js';
 
@@ -32,6 +38,11 @@ const IS_SENDABLE = `(
   OR outbox.child_id IN (SELECT id FROM children WHERE access_status = 'active')
 )`;
 
+const IS_WAITING_FOR_PARENT = `EXISTS (
+  SELECT 1 FROM outbox AS parent LEFT JOIN sync_bases USING (id)
+  WHERE parent.id = outbox.parent_id AND sync_bases.scope IS NOT parent.scope
+)`;
+
 const HAS_QUOTA_ERROR = "error_code = 'quota_exceeded'";
 
 const IS_HIDING = `outbox.scope = 'private' AND EXISTS (
@@ -47,6 +58,18 @@ const HIDING_STATE = `CASE
   WHEN may_be_shared AND outbox.scope = 'private' AND outbox.id NOT IN (SELECT id FROM sync_bases)
     THEN 'unknown'
 END`;
+
+/** Returns SQL for a record's `syncState`: `local`, `pending`, `error` or `synced`. */
+export function buildSyncStateSql(idColumn) {
+  return `coalesce((
+    SELECT CASE
+      WHEN NOT EXISTS (SELECT 1 FROM settings WHERE id = 'isSyncEnabled' AND value = 'true')
+        THEN 'local'
+      WHEN error_code IS NULL THEN 'pending'
+      ELSE 'error'
+    END FROM outbox WHERE outbox.id = ${idColumn}
+  ), 'synced')`;
+}
 
 /**
  * Returns SQL that is NULL unless the server can still share a record that this device has hidden:
@@ -71,12 +94,19 @@ export async function hasUnconfirmedHidings(database, childId) {
 
 /** Queues `rows` for the next push. `version` tells an acknowledgement that the row changed again. */
 export function enqueueChanges(transaction, type, rows) {
-  return upsertEntries(transaction, type, rows, (row) => getRecordScope(type, row));
+  return upsertEntries(transaction, type, rows, (row) => ({
+    scope: getRecordScope(type, row),
+    parentId: getParentId(type, row),
+  }));
 }
 
-/** A shared record is hidden before it is purged, so every purge happens in the private scope. */
+/**
+ * A shared record is hidden first, and purged in the private scope. An attachment is not hidden, and
+ * its purge precedes other changes, because sharing its parent would show it to the family.
+ */
 export function enqueuePurges(transaction, type, rows) {
-  return upsertEntries(transaction, type, rows, () => 'private');
+  const fields = isAttachmentType(type) ? { scope: 'shared', typeIndex: 0 } : { scope: 'private' };
+  return upsertEntries(transaction, type, rows, () => fields);
 }
 
 /** `destinationIds` maps the ID of each purged source to that of the record that it was moved to. */
@@ -100,7 +130,8 @@ export function selectHidingEntries(database, { skippedIds, limit }) {
 /**
  * Returns the entries to push next, smallest upload first. The records of an active child wait until
  * the server has the child, and a type follows those that it refers to. The source of a move is
- * purged after its destination has been acknowledged.
+ * purged after its destination has been acknowledged, and an attachment waits until the server has its
+ * parent in the right scope.
  */
 export function selectNextEntries(database, { skippedIds, limit }) {
   return outboxTable.selectRows(
@@ -109,6 +140,7 @@ export function selectNextEntries(database, { skippedIds, limit }) {
        id = child_id OR child_id IN (SELECT id FROM sync_bases)
        OR child_id NOT IN (SELECT id FROM children WHERE access_status = 'active')
      ) AND NOT EXISTS (SELECT 1 FROM outbox AS awaited WHERE awaited.id = outbox.destination_id)
+       AND NOT ${IS_WAITING_FOR_PARENT}
      ORDER BY error_code IS NOT NULL, id != child_id, upload_bytes, type_index, rowid
      LIMIT ?`,
     [JSON.stringify(skippedIds), limit],
@@ -176,15 +208,18 @@ async function clearErrors(transaction, condition, parameters) {
   transaction.markChanged('outbox', listIds(entries));
 }
 
-async function upsertEntries(transaction, type, rows, getScope) {
+async function upsertEntries(transaction, type, rows, getFields) {
+  const typeIndex = Object.keys(RECORD_TYPES).indexOf(type);
   const entries = rows.map((row) => ({
     id: row.id,
     childId: getRecordChildId(row.id, row),
-    scope: getScope(row),
+    typeIndex,
+    ...getFields(row),
   }));
   const storedEntries = await transaction.getRows(
-    `INSERT INTO outbox (id, type, type_index, child_id, scope, upload_bytes)
-     SELECT value ->> 'id', ?, ?, value ->> 'childId', value ->> 'scope', (
+    `INSERT INTO outbox (id, type, type_index, child_id, parent_id, scope, upload_bytes)
+     SELECT value ->> 'id', ?, value ->> 'typeIndex', value ->> 'childId', value ->> 'parentId',
+       value ->> 'scope', (
        SELECT total(bytes) FROM media_items
        WHERE record_id = value ->> 'id' AND NOT EXISTS (
          SELECT 1 FROM sync_bases WHERE sync_bases.id = record_id AND instr(data, remote_key)
@@ -193,10 +228,10 @@ async function upsertEntries(transaction, type, rows, getScope) {
      FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE
        SET version = version + 1, failure_count = 0, error_code = NULL, is_rejected = 0,
-         child_id = excluded.child_id, scope = excluded.scope,
+         child_id = excluded.child_id, parent_id = excluded.parent_id, scope = excluded.scope,
          upload_bytes = excluded.upload_bytes, synced_epoch = NULL
      RETURNING id, ${IS_HIDING} AS isHiding`,
-    [type, Object.keys(RECORD_TYPES).indexOf(type), JSON.stringify(entries)],
+    [type, JSON.stringify(entries)],
   );
   transaction.markChanged('outbox', listIds(rows));
   transaction.markChanged(QUEUED_RECORDS, listIds(rows));

@@ -2,7 +2,7 @@ import { defineTable } from './table.js';
 
 export const reportTable = defineTable({
   name: 'reports',
-  fields: ['id', 'memoryId', 'reason', 'note', 'sentAt', 'content'],
+  fields: ['id', 'memoryId', 'commentId', 'reason', 'note', 'sentAt', 'content'],
   jsonFields: ['content'],
 });
 
@@ -10,10 +10,10 @@ export function selectUnsentReports(database) {
   return reportTable.selectRows(database, 'WHERE sent_at IS NULL ORDER BY rowid');
 }
 
-/** Returns null if the memory was never reported from this device. */
-export async function selectLatestReport(database, memoryId) {
-  const clauses = 'WHERE memory_id = ? ORDER BY rowid DESC LIMIT 1';
-  const [report = null] = await reportTable.selectRows(database, clauses, [memoryId]);
+/** Returns null if the memory, or its comment, was never reported from this device. */
+export async function selectLatestReport(database, memoryId, commentId) {
+  const clauses = 'WHERE memory_id = ? AND comment_id IS ? ORDER BY rowid DESC LIMIT 1';
+  const [report = null] = await reportTable.selectRows(database, clauses, [memoryId, commentId]);
   return report;
 }
 

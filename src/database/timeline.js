@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '@minnebo/domain/text.js';
+import { buildIsOwnSql } from './attachments.js';
 import { memoryTable } from './memories.js';
 import { IN_LIST } from './table.js';
 
@@ -12,6 +13,8 @@ const FILTER_CONDITIONS = {
   quotes: "deleted_at IS NULL AND kind = 'quote'",
   voice: 'deleted_at IS NULL AND has_audio = 1',
   milestones: "deleted_at IS NULL AND kind = 'milestone'",
+  favorites: `deleted_at IS NULL
+    AND id IN (SELECT memory_id FROM reactions WHERE ${buildIsOwnSql('reactions')})`,
 };
 
 /** Returns up to `limit` memories that follow `cursor` (`{ date, id }` or null), newest first. */

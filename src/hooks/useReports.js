@@ -3,12 +3,12 @@ import { useLocalQuery } from './useLocalQuery.js';
 import { useNetworkTask } from './useNetworkTask.js';
 import { useServiceMutation } from './useServiceMutation.js';
 
-/** Returns the user's last report of the memory: undefined while it loads, and null without one. */
-export function useLatestReport(memoryId) {
+/** Returns the user's last report of the content: undefined while it loads, and null without one. */
+export function useLatestReport(memoryId, commentId) {
   return useLocalQuery({
-    queryKey: ['latestReport', memoryId],
+    queryKey: ['latestReport', memoryId, commentId],
     tables: ['reports'],
-    queryFn: (context) => getLatestReport(context, memoryId),
+    queryFn: (context) => getLatestReport(context, memoryId, commentId),
   }).data;
 }
 

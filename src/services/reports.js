@@ -13,6 +13,7 @@ import {
 import { awaitWithTimeout } from '../utils/cancellation.js';
 import { logUnexpectedError } from '../utils/errors.js';
 import { assertServerConfigured, sendApiRequest, TRANSFER_TIMEOUT_MS } from './api.js';
+import { getComment } from './feedback.js';
 import { createId } from './ids.js';
 import { getMemory } from './memories.js';
 import { getTimestamp } from './time.js';
@@ -21,7 +22,7 @@ import { getTimestamp } from './time.js';
 const SUBMISSION_TIMEOUT_MS = 5000;
 
 /** Queues a report and tries to send it. Returns `{ isSent }`. Needs no account. */
-export async function submitReport(context, { memoryId, reason, note: typedNote }) {
+export async function submitReport(context, { memoryId, commentId, reason, note: typedNote }) {
   if (!REPORT_REASONS.includes(reason)) {
     throw new AppError('reason_required', `reason ${reason} is not valid`, { field: 'reason' });
   }
@@ -29,9 +30,10 @@ export async function submitReport(context, { memoryId, reason, note: typedNote 
   validateTextLength('note', note, MAX_BODY_LENGTH);
   assertServerConfigured(context);
 
-  const { childId, title, body, media } = await getMemory(context, memoryId);
-  const content = { childId, title, body, thumbnailBase64: await readThumbnail(context, media) };
-  const report = { id: createId(context), memoryId, reason, note, content };
+  const content = commentId
+    ? await readCommentContent(context, commentId)
+    : await readMemoryContent(context, memoryId);
+  const report = { id: createId(context), memoryId, commentId, reason, note, content };
   await context.database.runTransaction((transaction) =>
     reportTable.upsertRows(transaction, [report]),
   );
@@ -51,8 +53,18 @@ export async function sendQueuedReports(context) {
   }
 }
 
-export function getLatestReport({ database }, memoryId) {
-  return selectLatestReport(database, memoryId);
+export function getLatestReport({ database }, memoryId, commentId = null) {
+  return selectLatestReport(database, memoryId, commentId);
+}
+
+async function readMemoryContent(context, memoryId) {
+  const { childId, title, body, media } = await getMemory(context, memoryId);
+  return { childId, title, body, thumbnailBase64: await readThumbnail(context, media) };
+}
+
+async function readCommentContent(context, commentId) {
+  const { childId, body } = await getComment(context, commentId);
+  return { childId, commentId, title: '', body };
 }
 
 /** The server ignores a repeated `id`, so a retry never reports twice. */

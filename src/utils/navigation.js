@@ -25,3 +25,7 @@ export function replaceComposer(params) {
 export function openMemory(memoryId) {
   router.navigate(`/memory/${memoryId}`);
 }
+
+export function openComments(memoryId, params) {
+  router.navigate({ pathname: '/comment', params: { memoryId, ...params } });
+}

@@ -3,21 +3,31 @@ import { useToday } from '../../hooks/useToday.js';
 import { formatAge } from '../../utils/formatters.js';
 import ListSection from '../common/ListSection.js';
 import RadioRow from '../common/RadioRow.js';
+import NewsMark from '../news/NewsMark.js';
 import ChildAvatar from './ChildAvatar.js';
 
 /** A single choice among the children in `options`. `onSelect` gets the child. */
-export default function ChildOptions({ options, selectedId, onSelect }) {
+export default function ChildOptions({ options, selectedId, newsCounts = {}, onSelect }) {
   const { t } = useTranslation();
   const today = useToday();
+
+  function formatSubtitle({ id, birthDate }) {
+    const age = formatAge(t, birthDate, today);
+    return id in newsCounts ? `${age} · ${t('news.count', { count: newsCounts[id] })}` : age;
+  }
 
   return (
     <ListSection>
       {options.map((child) => (
         <RadioRow
           key={child.id}
-          leading={<ChildAvatar child={child} />}
+          leading={
+            <NewsMark hasNews={child.id in newsCounts}>
+              <ChildAvatar child={child} />
+            </NewsMark>
+          }
           title={child.name}
-          subtitle={formatAge(t, child.birthDate, today)}
+          subtitle={formatSubtitle(child)}
           isSelected={child.id === selectedId}
           onPress={() => onSelect(child)}
         />

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChildren, useSelectChild, useStartAddChild } from '../../hooks/useChildren.js';
+import { useNewsCounts } from '../../hooks/useNews.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatAge } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
@@ -10,6 +11,7 @@ import AppText from '../common/AppText.js';
 import BottomSheet from '../common/BottomSheet.js';
 import Button from '../common/Button.js';
 import Icon from '../common/Icon.js';
+import NewsMark from '../news/NewsMark.js';
 import ChildAvatar from './ChildAvatar.js';
 import ChildOptions from './ChildOptions.js';
 
@@ -21,6 +23,9 @@ export default function ChildSwitcher({ child }) {
   const selectMutation = useSelectChild();
   const addMutation = useStartAddChild();
   const sheetRef = useRef(null);
+  const newsCounts = useNewsCounts();
+  const hasOtherNews = children.some(({ id }) => id !== child.id && id in newsCounts);
+  const label = t('child.switchLabel', { name: child.name });
 
   async function selectChild({ id }) {
     await sheetRef.current.closeSheet();
@@ -35,7 +40,7 @@ export default function ChildSwitcher({ child }) {
   return (
     <>
       <AppPressable
-        label={t('child.switchLabel', { name: child.name })}
+        label={hasOtherNews ? `${label}. ${t('news.otherChild')}` : label}
         onPress={() => sheetRef.current.openSheet()}
         style={styles.button}
       >
@@ -45,7 +50,9 @@ export default function ChildSwitcher({ child }) {
             <AppText variant="heading" weight="bold" numberOfLines={1} style={styles.shrinking}>
               {child.name}
             </AppText>
-            <Icon name="chevron-down" size={16} color="textMuted" />
+            <NewsMark hasNews={hasOtherNews}>
+              <Icon name="chevron-down" size={16} color="textMuted" />
+            </NewsMark>
           </View>
           <AppText variant="small" color="textMuted">
             {formatAge(t, child.birthDate, today)}
@@ -53,7 +60,12 @@ export default function ChildSwitcher({ child }) {
         </View>
       </AppPressable>
       <BottomSheet ref={sheetRef} title={t('child.sectionTitle')}>
-        <ChildOptions options={children} selectedId={child.id} onSelect={selectChild} />
+        <ChildOptions
+          options={children}
+          selectedId={child.id}
+          newsCounts={newsCounts}
+          onSelect={selectChild}
+        />
         <Button variant="secondary" icon="add" label={t('child.add')} onPress={addChild} />
       </BottomSheet>
     </>

@@ -10,6 +10,7 @@ import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
 import BadgeRow from '../common/BadgeRow.js';
 import Card from '../common/Card.js';
+import FeedbackBar from '../feedback/FeedbackBar.js';
 import MediaCollage from '../media/MediaCollage.js';
 import VoicePlayer from '../media/VoicePlayer.js';
 import WaitingVideoNotice from '../storage/WaitingVideoNotice.js';
@@ -57,6 +58,7 @@ function MemoryCard({ memory, birthDate }) {
       {memory.syncState === 'pending' && (
         <WaitingVideoNotice recordId={memory.id} style={styles.control} />
       )}
+      <FeedbackBar memory={memory} />
     </Card>
   );
 }

@@ -16,6 +16,7 @@ import IconButton from '../common/IconButton.js';
 import Notice from '../common/Notice.js';
 import Screen from '../common/Screen.js';
 import HidingNotice from '../family/HidingNotice.js';
+import FeedbackSection from '../feedback/FeedbackSection.js';
 import MediaGallery from '../media/MediaGallery.js';
 import VideoLocationNotice from '../media/VideoLocationNotice.js';
 import VoicePlayer from '../media/VoicePlayer.js';
@@ -67,6 +68,7 @@ export default function MemoryDetail({ child, memory }) {
               <AppText selectable>{body}</AppText>
             </Card>
           )}
+          <FeedbackSection memory={memory} />
           <SiblingRow memory={memory} />
           <Button
             variant="text"

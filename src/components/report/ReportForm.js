@@ -1,4 +1,3 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
 import { REPORT_REASONS } from '@minnebo/domain/requestSchemas.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,6 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useLatestReport, useSubmitReport } from '../../hooks/useReports.js';
 import { showSnackbar } from '../../store/snackbar.js';
-import { getMemoryLabel } from '../../utils/formatters.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
@@ -15,10 +13,11 @@ import RadioField from '../common/RadioField.js';
 import TextCard from '../common/TextCard.js';
 import TextField from '../common/TextField.js';
 
-export default function ReportForm({ memory }) {
+/** Reports the memory or, with `commentId`, one of its comments. `label` stands for that content. */
+export default function ReportForm({ memoryId, commentId, label, hasThumbnail = false }) {
   const { t } = useTranslation();
   const account = useAccount();
-  const latestReport = useLatestReport(memory.id);
+  const latestReport = useLatestReport(memoryId, commentId);
   const [reason, setReason] = useState(null);
   const [note, setNote] = useState('');
   const { closeForm } = useDiscardGuard(note.trim() !== '');
@@ -28,19 +27,19 @@ export default function ReportForm({ memory }) {
     },
   });
 
-  const hasThumbnail = filterVisualMedia(memory.media).length > 0;
+  const textOptions = { context: commentId && 'comment' };
   const disclosure = [
-    t(hasThumbnail ? 'report.contentWithImage' : 'report.content'),
+    t(hasThumbnail ? 'report.contentWithImage' : 'report.content', textOptions),
     account ? t('report.withEmail', { email: account.email }) : t('report.withoutEmail'),
   ].join(' ');
 
   function submitForm() {
-    submitMutation.mutate({ memoryId: memory.id, reason, note }, { onSuccess: closeForm });
+    submitMutation.mutate({ memoryId, commentId, reason, note }, { onSuccess: closeForm });
   }
 
   return (
     <FormScreen
-      title={t('report.title')}
+      title={t('report.title', textOptions)}
       footer={
         <Button
           label={t('report.submit')}
@@ -50,11 +49,12 @@ export default function ReportForm({ memory }) {
       }
     >
       <AppText variant="heading" numberOfLines={2}>
-        {getMemoryLabel(t, memory)}
+        {label}
       </AppText>
       {latestReport && submitMutation.isIdle && (
         <Notice
           message={t(latestReport.sentAt ? 'report.alreadySent' : 'report.alreadyQueued', {
+            ...textOptions,
             sentAt: latestReport.sentAt,
           })}
         />

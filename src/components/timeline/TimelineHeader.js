@@ -5,6 +5,7 @@ import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timeline
 import { SPACING } from '../../utils/theme.js';
 import ChildSwitcher from '../children/ChildSwitcher.js';
 import IconButton from '../common/IconButton.js';
+import NewsPill from '../news/NewsPill.js';
 import SearchBar from './SearchBar.js';
 import YearFilter from './YearFilter.js';
 
@@ -41,6 +42,7 @@ export default function TimelineHeader({ child }) {
         </View>
       )}
       <YearFilter child={child} />
+      {!isSearchOpen && <NewsPill childId={child.id} />}
     </View>
   );
 }

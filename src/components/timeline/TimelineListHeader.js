@@ -12,7 +12,7 @@ import OnThisDayOffer from '../onThisDay/OnThisDayOffer.js';
 import MergeOffer from '../siblings/MergeOffer.js';
 import SharingNotice from './SharingNotice.js';
 
-const FILTERS = ['all', 'photos', 'quotes', 'voice', 'milestones'];
+const FILTERS = ['all', 'photos', 'quotes', 'voice', 'milestones', 'favorites'];
 
 export default function TimelineListHeader({ child }) {
   const { t } = useTranslation();

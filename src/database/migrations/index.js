@@ -20,6 +20,7 @@ import otherWrappedKeys from './017-other-wrapped-keys.js';
 import yearbookDesign from './018-yearbook-design.js';
 import questions from './019-questions.js';
 import search from './020-search.js';
+import news from './021-news.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 // Each is SQL, or a function of the connection.
@@ -44,6 +45,7 @@ const MIGRATIONS = [
   yearbookDesign,
   questions,
   search,
+  news,
 ];
 
 export async function applyMigrations(connection) {

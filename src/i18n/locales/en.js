@@ -5,10 +5,12 @@ import collections from './en/collections.js';
 import common from './en/common.js';
 import errors from './en/errors.js';
 import family from './en/family.js';
+import feedback from './en/feedback.js';
 import hiding from './en/hiding.js';
 import letters from './en/letters.js';
 import memory from './en/memory.js';
 import milestones from './en/milestones.js';
+import news from './en/news.js';
 import photoImport from './en/photoImport.js';
 import premium from './en/premium.js';
 import privacy from './en/privacy.js';
@@ -31,10 +33,12 @@ export default [
   common,
   errors,
   family,
+  feedback,
   hiding,
   letters,
   memory,
   milestones,
+  news,
   photoImport,
   premium,
   privacy,

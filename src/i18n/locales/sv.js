@@ -5,10 +5,12 @@ import collections from './sv/collections.js';
 import common from './sv/common.js';
 import errors from './sv/errors.js';
 import family from './sv/family.js';
+import feedback from './sv/feedback.js';
 import hiding from './sv/hiding.js';
 import letters from './sv/letters.js';
 import memory from './sv/memory.js';
 import milestones from './sv/milestones.js';
+import news from './sv/news.js';
 import photoImport from './sv/photoImport.js';
 import premium from './sv/premium.js';
 import privacy from './sv/privacy.js';
@@ -31,10 +33,12 @@ export default [
   common,
   errors,
   family,
+  feedback,
   hiding,
   letters,
   memory,
   milestones,
+  news,
   photoImport,
   premium,
   privacy,

@@ -1,6 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { parseInviteCode } from '@minnebo/domain/inviteCode.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
+import { isAttachmentType } from '@minnebo/domain/records/index.js';
 import { childTable, selectChildren } from '../../database/children.js';
 import { countMemoriesByAuthor, selectMemoriesByAuthor } from '../../database/family.js';
 import { hasUnconfirmedHidings } from '../../database/outbox.js';
@@ -102,9 +103,12 @@ export async function deleteRemovedChild(context, childId) {
     if (accessStatus !== 'removed') {
       throw new AppError('forbidden', `childId ${childId} has accessStatus ${accessStatus}`);
     }
+    // The server purges an attachment with its parent.
     const updates = (await loadRecordsOfChild(transactionContext, childId)).map(
       ({ type, id, base }) =>
-        base?.scope === 'private' ? { type, id, base, isPending: true } : { type, id },
+        base?.scope === 'private' && !isAttachmentType(type)
+          ? { type, id, base, isPending: true }
+          : { type, id },
     );
     await storeLocalRecords(transactionContext, updates);
   });

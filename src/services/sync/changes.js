@@ -1,7 +1,14 @@
 import { listRemoteKeys } from '@minnebo/domain/media.js';
-import { extractRecordData, RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import {
+  extractRecordData,
+  getParentId,
+  isAttachmentType,
+  RECORD_TYPES,
+} from '@minnebo/domain/records/index.js';
 import { outboxTable } from '../../database/outbox.js';
-import { sentChangeTable } from '../../database/syncState.js';
+import { baseTable, sentChangeTable } from '../../database/syncState.js';
+import { selectByIds } from '../../database/table.js';
+import { indexById } from '../../utils/collections.js';
 import { getUserId, isAuthoredBy } from '../access.js';
 import { createId } from '../ids.js';
 import { getTimestamp } from '../time.js';
@@ -14,7 +21,7 @@ import { rejectEntry } from './failures.js';
 export async function stageChanges(context, localRecords) {
   const userId = await getUserId(context);
   const sentChanges = [];
-  for (const localRecord of localRecords) {
+  for (const localRecord of await addressAttachments(context, localRecords)) {
     const { type, id, row, base, entry } = localRecord;
     const data = row && extractRecordData(type, row);
     if (isHiding(localRecord)) sentChanges.push(buildHiding(context, localRecord));
@@ -30,6 +37,20 @@ export async function stageChanges(context, localRecords) {
 /** True if the record's next change carries no files. */
 export function hasPreliminaryChange(localRecord) {
   return isHiding(localRecord) || hasDeferredFiles(localRecord);
+}
+
+/** Gives each attachment's entry the scope in which the device last saw it, or else its parent. */
+async function addressAttachments({ database }, localRecords) {
+  const parentIds = localRecords.map(({ type, row }) => getParentId(type, row)).filter(Boolean);
+  const parentBasesById = indexById(await selectByIds(database, baseTable, parentIds));
+  return localRecords.map((localRecord) => {
+    const { type, row, base, entry } = localRecord;
+    if (!isAttachmentType(type)) return localRecord;
+    const knownBase = base ?? parentBasesById.get(getParentId(type, row));
+    // Without a base, a row has lost its parent, and a purge is repeated for a restored server.
+    const scope = knownBase?.scope ?? (row ? 'shared' : 'private');
+    return { ...localRecord, entry: { ...entry, scope } };
+  });
 }
 
 /**

@@ -1,5 +1,6 @@
 import { childTable } from '../../database/children.js';
 import { selectMembers } from '../../database/members.js';
+import { insertPulledChildren } from '../../database/news.js';
 import {
   commonRevisionTable,
   cursorTable,
@@ -40,6 +41,9 @@ export async function pullPartitions(context, run, status) {
     await pullPartition(context, { ...run, reportProgress }, { partitionId: id, status }, revision);
   }
   await markFullyPulled(context);
+  await context.database.runTransaction((transaction) =>
+    insertPulledChildren(transaction, listIds(children)),
+  );
 }
 
 async function countPendingRevisions({ database }, partitions) {

@@ -1,11 +1,12 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
-import { getRecordChildId, RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { getRecordChildId, isAttachmentType, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { selectChildren } from '../../database/children.js';
 import { outboxTable } from '../../database/outbox.js';
 import { commonRevisionTable, tombstoneTable } from '../../database/syncState.js';
 import { selectById, selectByIds } from '../../database/table.js';
 import { indexById, listIds } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
+import { recordArrivals } from './arrivals.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import { getPartitionScope } from './partitions.js';
 import { reconcilePulledRecord, reconcileTombstone } from './reconcile.js';
@@ -26,6 +27,7 @@ export async function applyPulledRecords(context, { partitionId, status }, recor
   await storeFormerChildren(context, status, orphanedRows.filter(Boolean));
   await storeLocalRecords(context, updates);
   await storeTombstones(context, matches);
+  await recordArrivals(context, matches);
   // Queueing resets an entry's failure count, which would make a persistent conflict loop forever.
   const unchangedEntries = matches
     .filter(isKnownRevision)
@@ -101,13 +103,15 @@ function createUpdate(context, { record, localRecord }, commonRevision) {
 
 /**
  * A restored server lacks the tombstones that are newer than its backup, so an owner's devices keep
- * them. Another author's record can have moved to that author's private scope, which is no purge.
+ * them. Another author's record can have moved to that author's private scope, which is no purge,
+ * and any attachment can have moved with its parent.
  */
 async function storeTombstones(context, matches) {
   const { database } = context;
   const userId = await getUserId(context);
   const tombstones = matches
     .filter(({ record, child }) => !record.data && child && isAllowed('child.own', child))
+    .filter(({ record }) => !isAttachmentType(record.type))
     .map(({ record }) => ({ ...record, isPurge: record.authorId === userId }));
   await tombstoneTable.deleteRows(
     database,

@@ -1,5 +1,10 @@
 import { keepOmittedFields } from '@minnebo/domain/records/fields.js';
-import { extractRecordData, RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import {
+  extractRecordData,
+  isAttachmentType,
+  RECORD_TYPES,
+} from '@minnebo/domain/records/index.js';
+import { UNKNOWN_REVISION } from '../../database/syncState.js';
 import { isAuthoredBy } from '../access.js';
 
 // Decides what becomes of a local record. Each function returns an update for `storeLocalRecords`.
@@ -30,14 +35,21 @@ export function reconcilePulledRecord(localRecord, record, commonRevision) {
 
 /** Deletes the record, and keeps any queued change to an undeleted one as a conflict copy. */
 export function reconcileTombstone({ type, id, row, base, entry }) {
+  // An attachment can have left with its parent, and would return with it unless the purge is sent.
+  if (isAttachmentType(type) && entry && !row && base?.scope === 'shared') {
+    return { type, id, base: { ...base, revision: UNKNOWN_REVISION }, isPending: true };
+  }
   const isChanged = entry && row && !row.deletedAt && !isSameEdit(type, row, base?.data);
   return { type, id, row: null, base: null, copy: isChanged && { ...row, copyReason: 'removal' } };
 }
 
 /** Returns null if the change cannot be dropped without losing content. */
 export function reconcileForbiddenChange(localRecord, userId) {
-  const { type, row, base, entry } = localRecord;
+  const { type, id, row, base, entry } = localRecord;
   const { buildCopy, visibility } = RECORD_TYPES[type];
+  if (isAttachmentType(type)) {
+    return base?.revision === UNKNOWN_REVISION ? { type, id } : revertToBase(localRecord);
+  }
   if (base?.scope === 'shared') return revertToBase(localRecord);
   if (row && !buildCopy) return reconcileWithoutCopy(localRecord, userId);
   // The private scope forbids only an ID that is in use elsewhere.
@@ -82,7 +94,8 @@ function reconcileQueuedPurge(localRecord, record, isRolledBack) {
   const isCovered = isRolledBack
     ? !entry.formerBase.isHiddenElsewhere
     : isSameEdit(type, record.data, base?.data);
-  if (isCovered) return { ...localRecord, base: record, isPending: true };
+  // An attachment cannot be kept hidden.
+  if (isCovered || isAttachmentType(type)) return { ...localRecord, base: record, isPending: true };
   const data = { ...record.data, ...RECORD_TYPES[type].visibility?.hiddenFields };
   return buildUpdate(localRecord, record, data);
 }

@@ -9,6 +9,7 @@ import {
 import { childTable, updateChild } from '../../database/children.js';
 import { draftTable } from '../../database/drafts.js';
 import { memberTable, selectMembers } from '../../database/members.js';
+import { deletePulledChild } from '../../database/news.js';
 import { selectRecordsOfChild } from '../../database/records.js';
 import { cursorTable, deleteChildSyncRows, tombstoneTable } from '../../database/syncState.js';
 import { groupByKey, listIds } from '../../utils/collections.js';
@@ -71,6 +72,7 @@ export async function deleteOtherAuthorsRecords(context, childId) {
     context,
     localRecords.filter((record) => !isKept(record)),
   );
+  await deletePulledChild(context.database, childId);
 }
 
 /** Deletes the child from this device, and queues nothing. */

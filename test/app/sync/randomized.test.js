@@ -9,6 +9,8 @@ import {
   restoreFamily,
 } from '../../support/syncSimulation/familyActions.js';
 import { FAULTY_SYNCS, syncWithoutFault } from '../../support/syncSimulation/faults.js';
+import { FEEDBACK_ACTIONS } from '../../support/syncSimulation/feedbackActions.js';
+import { createFeedbackOracle } from '../../support/syncSimulation/feedbackOracle.js';
 import { MEMORY_ACTIONS } from '../../support/syncSimulation/memoryActions.js';
 import { createPrivacyOracle } from '../../support/syncSimulation/privacyOracle.js';
 import { RECOVERY_ACTIONS } from '../../support/syncSimulation/recoveryActions.js';
@@ -18,6 +20,7 @@ const RUN_COUNT = Number(process.env.SYNC_TEST_RUN_COUNT ?? 8);
 
 const ACTIONS = {
   ...MEMORY_ACTIONS,
+  ...FEEDBACK_ACTIONS,
   ...FAMILY_ACTIONS,
   ...OWNER_ACTIONS,
   ...RECOVERY_ACTIONS,
@@ -37,6 +40,7 @@ function createStepArbitrary(functionsByName, deviceNames, maxIndex) {
 const stepsArbitrary = fc.array(
   fc.oneof(
     { weight: 48, arbitrary: createStepArbitrary(MEMORY_ACTIONS, WRITER_NAMES, 2) },
+    { weight: 20, arbitrary: createStepArbitrary(FEEDBACK_ACTIONS, WRITER_NAMES, 2) },
     { weight: 25, arbitrary: createStepArbitrary(FAULTY_SYNCS, DEVICE_NAMES, 7) },
     { weight: 13, arbitrary: createStepArbitrary({ syncWithoutFault }, DEVICE_NAMES, 0) },
     { weight: 6, arbitrary: createStepArbitrary(RECOVERY_ACTIONS, WRITER_NAMES, 2) },
@@ -44,7 +48,7 @@ const stepsArbitrary = fc.array(
     { weight: 7, arbitrary: createStepArbitrary(OWNER_ACTIONS, ['owner'], 1) },
     { weight: 5, arbitrary: createStepArbitrary({ restoreFamily }, ['owner'], 0) },
   ),
-  { minLength: 70, maxLength: 100 },
+  { minLength: 80, maxLength: 120 },
 );
 const stepLists = fc.sample(fc.noBias(stepsArbitrary), { seed: SEED, numRuns: RUN_COUNT });
 
@@ -53,10 +57,12 @@ async function startSimulation() {
   const family = await startFamily();
   family.content = createContentOracle(family);
   family.privacy = createPrivacyOracle(family);
+  family.feedback = createFeedbackOracle(family);
   family.wordCount = 0;
   await ACTIONS.createMemory(family, family.devices.contributor, 1);
   await ACTIONS.createMemory(family, family.devices.owner, 1);
   await ACTIONS.createMemory(family, family.devices.secondOwner, 1);
+  await ACTIONS.addComment(family, family.devices.contributor, 0);
   await syncAllDevices(family);
   await ACTIONS.backUpServer(family);
   return family;
@@ -65,8 +71,9 @@ async function startSimulation() {
 async function performStep(family, { name, deviceName, index }) {
   const device = family.devices[deviceName];
   device.adapters.clock.advanceTime(1000);
+  const performSync = () => family.privacy.checkSync(device, () => SYNCS[name](device, index));
   if (name in ACTIONS) await ACTIONS[name](family, device, index);
-  else await family.privacy.checkSync(device, () => SYNCS[name](device, index));
+  else await family.feedback.checkSync(performSync);
   device.adapters.network.clearInterceptors();
 }
 
@@ -79,6 +86,7 @@ test.each(stepLists.map((steps) => ({ steps })))(
     await restoreAndSyncFamily(family);
 
     await family.content.expectNothingLost();
+    await family.feedback.expectNoOrphans();
     await expectSameJournals(family);
   },
 );

@@ -2,6 +2,7 @@ import { isMemoryShared } from '@minnebo/domain/records/memory.js';
 import { outboxTable } from '../../../src/database/outbox.js';
 import { sendApiRequest } from '../../../src/services/api.js';
 import { getOutboxSummary, retrySync } from '../../../src/services/sync/index.js';
+import { indexById } from '../../../src/utils/collections.js';
 import { readJournal, recordRequests } from '../syncScenario.js';
 import { syncWithoutFault } from './faults.js';
 
@@ -23,10 +24,7 @@ export async function syncAllDevices({ devices, privacy }) {
 /** Invariant 3. Every member must be active, and every device synced. */
 export async function expectSameJournals({ child, devices }) {
   const { owner, secondPhone, secondOwner, contributor, viewer } = devices;
-  const readSharedRecords = async (device) =>
-    (await readJournal(device)).filter(
-      ({ id, data }) => id === child.id || (data.childId === child.id && isMemoryShared(data)),
-    );
+  const readSharedRecords = async (device) => filterSharedRecords(await readJournal(device), child);
 
   expect(await readJournal(secondPhone)).toEqual(await readJournal(owner));
   expect(await readSharedRecords(secondOwner)).toEqual(await readSharedRecords(owner));
@@ -39,6 +37,15 @@ export async function expectSameJournals({ child, devices }) {
     });
     await expectIdleSync(device);
   }
+}
+
+/** An attachment is shared if its memory is. */
+function filterSharedRecords(records, child) {
+  const recordsById = indexById(records);
+  const isShared = (data) => isMemoryShared(recordsById.get(data.memoryId)?.data ?? data);
+  return records.filter(
+    ({ id, data }) => id === child.id || (data.childId === child.id && isShared(data)),
+  );
 }
 
 /** A device keeps asking for a file only while the server lacks it too. */

@@ -15,8 +15,8 @@ export default {
     roles: { owner: 'Owner', contributor: 'Contributor', viewer: 'Viewer' },
     roleHints: {
       owner: 'Manages the journal together with you',
-      contributor: 'Sees shared memories and adds their own',
-      viewer: 'Sees shared memories and recaps',
+      contributor: 'Sees shared memories, adds their own, gives hearts and comments',
+      viewer: 'Sees shared memories and recaps, but cannot give hearts or comment',
     },
     remove: 'Remove access',
     removeTitle: 'Remove {{memberName}}?',

@@ -18,7 +18,7 @@ export default {
     },
     family: {
       title: 'What your family sees',
-      text: 'Members see the child’s name, birth date and photo, shared memories, sent recaps and each other’s names. Only the owners see their email addresses. No member sees your private memories, letters or yearbooks.\n\nAn owner can export every shared memory. Unless it is another owner’s, they can also edit it, and hide or delete it even for its author. When you hide or delete something shared, Minnebo tells the server as soon as you are online and signed in, even with sync off, and until then says that the family can still see it. It leaves a member’s phone at that phone’s next sync. A removed member’s phone deletes the family’s memories at its next sync.\n\nA recap that you email travels as ordinary email. Emails, screenshots and saved copies cannot be taken back.',
+      text: 'Members see the child’s name, birth date and photo, shared memories with their hearts and comments, sent recaps and each other’s names. Only the owners see their email addresses. No member sees your private memories, letters or yearbooks.\n\nAn owner can export every shared memory. Unless it is another owner’s, they can also edit it, and hide or delete it even for its author. When you hide or delete something shared, Minnebo tells the server as soon as you are online and signed in, even with sync off, and until then says that the family can still see it. It leaves a member’s phone at that phone’s next sync. A removed member’s phone deletes the family’s memories at its next sync.\n\nA recap that you email travels as ordinary email. Emails, screenshots and saved copies cannot be taken back.',
     },
     media: {
       title: 'Location',
@@ -30,11 +30,11 @@ export default {
     },
     reports: {
       title: 'Reports',
-      text: 'A report sends your reason, your note, the memory’s title and text and a small copy of its first picture to the people who run Minnebo, even if the memory is private. If you are signed in, they also see your email address. A report is deleted after 90 days, or sooner if the memory is deleted from the server for good.',
+      text: 'A report sends your reason, your note, the memory’s title and text and a small copy of its first picture to the people who run Minnebo, even if the memory is private. A report of a comment sends that comment instead of the memory. If you are signed in, they also see your email address. A report is deleted after 90 days, or sooner if the memory is deleted from the server for good.',
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'The server keeps a deleted memory or a child’s deleted journal for 30 days, so that you can restore it.\n\nDelete all data cannot be undone. It empties the app on this phone. If you are signed in, it first deletes your account and the journals you own from the server. Memories you shared in someone else’s journal stay there. Reports sent without an account can stay for up to 90 days.\n\nDeleted data can remain on the server’s disks and in its backups. Your other phones, phone backups and exports keep their copies. Signing out or turning off sync deletes nothing.',
+      text: 'The server keeps a deleted memory or a child’s deleted journal for 30 days, so that you can restore it.\n\nDelete all data cannot be undone. It empties the app on this phone. If you are signed in, it first deletes your account and the journals you own from the server. Memories you shared in someone else’s journal stay there, but your hearts and comments are deleted. Reports sent without an account can stay for up to 90 days.\n\nDeleted data can remain on the server’s disks and in its backups. Your other phones, phone backups and exports keep their copies. Signing out or turning off sync deletes nothing.',
     },
   },
   deleteAllData: {

@@ -11,6 +11,7 @@ export default {
       quotes: 'Quotes',
       voice: 'Voice',
       milestones: 'Milestones',
+      favorites: 'Favourites',
     },
     search: 'Search memories',
     clearSearch: 'Clear the search text',
@@ -31,6 +32,7 @@ export default {
       quotes: 'No quotes here yet',
       voice: 'No recordings here yet',
       milestones: 'No milestones here yet',
+      favorites: 'Memories that you give a heart appear here',
     },
   },
   onThisDay: {

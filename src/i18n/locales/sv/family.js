@@ -14,8 +14,8 @@ export default {
     roles: { owner: 'Ägare', contributor: 'Medskribent', viewer: 'Läsare' },
     roleHints: {
       owner: 'Sköter dagboken tillsammans med dig',
-      contributor: 'Ser delade minnen och lägger till egna',
-      viewer: 'Ser delade minnen och återblickar',
+      contributor: 'Ser delade minnen, lägger till egna, ger hjärtan och kommenterar',
+      viewer: 'Ser delade minnen och återblickar, men kan inte ge hjärtan eller kommentera',
     },
     remove: 'Ta bort åtkomst',
     removeTitle: 'Ta bort {{memberName}}?',

@@ -18,7 +18,7 @@ export default {
     },
     family: {
       title: 'Det här ser familjen',
-      text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen, skickade återblickar och varandras namn. Bara ägarna ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nEn ägare kan exportera alla delade minnen. De som inte är en annan ägares kan hen också ändra, dölja eller radera, även för den som lade till dem. När du döljer eller raderar något delat får servern veta det så snart du är uppkopplad och inloggad, även om synken är avstängd. Fram till dess visar Minnebo att familjen fortfarande ser det. Det försvinner från en medlems telefon nästa gång den synkar. Hos en borttagen medlem raderas familjens minnen vid nästa synk.\n\nEn återblick som du mejlar skickas som vanlig e-post. Mejl, skärmbilder och sparade kopior går inte att ta tillbaka.',
+      text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen med hjärtan och kommentarer, skickade återblickar och varandras namn. Bara ägarna ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nEn ägare kan exportera alla delade minnen. De som inte är en annan ägares kan hen också ändra, dölja eller radera, även för den som lade till dem. När du döljer eller raderar något delat får servern veta det så snart du är uppkopplad och inloggad, även om synken är avstängd. Fram till dess visar Minnebo att familjen fortfarande ser det. Det försvinner från en medlems telefon nästa gång den synkar. Hos en borttagen medlem raderas familjens minnen vid nästa synk.\n\nEn återblick som du mejlar skickas som vanlig e-post. Mejl, skärmbilder och sparade kopior går inte att ta tillbaka.',
     },
     media: {
       title: 'Plats',
@@ -30,11 +30,11 @@ export default {
     },
     reports: {
       title: 'Anmälningar',
-      text: 'När du anmäler skickas anledningen, din kommentar, minnets rubrik och text och en liten kopia av den första bilden till dem som driver Minnebo, även om minnet är privat. Är du inloggad ser de också din e-postadress. Anmälan raderas efter 90 dagar, eller tidigare om minnet raderas permanent från servern.',
+      text: 'När du anmäler skickas anledningen, din kommentar, minnets rubrik och text och en liten kopia av den första bilden till dem som driver Minnebo, även om minnet är privat. Anmäler du en kommentar skickas den i stället för minnet. Är du inloggad ser de också din e-postadress. Anmälan raderas efter 90 dagar, eller tidigare om minnet raderas permanent från servern.',
     },
     deletion: {
       title: 'Radera din data',
-      text: 'Servern sparar raderade minnen och dagböcker i 30 dagar, så att du kan återställa dem.\n\nNär du raderar all data töms appen i den här telefonen, och det går inte att ångra. Är du inloggad raderas först ditt konto och de dagböcker du äger från servern. Minnen som du har delat i någon annans dagbok finns kvar. Anmälningar som skickats utan konto kan ligga kvar i upp till 90 dagar.\n\nRaderad data kan ligga kvar på serverns diskar och i dess säkerhetskopior. Dina andra telefoner, telefonernas säkerhetskopior och dina exporter påverkas inte. Inget raderas när du loggar ut eller stänger av synk.',
+      text: 'Servern sparar raderade minnen och dagböcker i 30 dagar, så att du kan återställa dem.\n\nNär du raderar all data töms appen i den här telefonen, och det går inte att ångra. Är du inloggad raderas först ditt konto och de dagböcker du äger från servern. Minnen som du har delat i någon annans dagbok finns kvar, men dina hjärtan och kommentarer raderas. Anmälningar som skickats utan konto kan ligga kvar i upp till 90 dagar.\n\nRaderad data kan ligga kvar på serverns diskar och i dess säkerhetskopior. Dina andra telefoner, telefonernas säkerhetskopior och dina exporter påverkas inte. Inget raderas när du loggar ut eller stänger av synk.',
     },
   },
   deleteAllData: {

@@ -11,6 +11,7 @@ export default {
       quotes: 'Citat',
       voice: 'Röst',
       milestones: 'Milstolpar',
+      favorites: 'Favoriter',
     },
     search: 'Sök bland minnen',
     clearSearch: 'Rensa söktexten',
@@ -31,6 +32,7 @@ export default {
       quotes: 'Inga citat här än',
       voice: 'Inga inspelningar här än',
       milestones: 'Inga milstolpar här än',
+      favorites: 'Minnen som du ger ett hjärta hamnar här',
     },
   },
   onThisDay: {

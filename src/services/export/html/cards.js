@@ -1,4 +1,5 @@
 import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
+import { formatAuthorName, formatReactionAuthors } from '../../../utils/feedbackFormatters.js';
 import { formatAge, formatAuthor, formatQuote, getMemoryLabel } from '../../../utils/formatters.js';
 import { html } from '../../../utils/html.js';
 
@@ -29,6 +30,8 @@ export function renderMemoryCard(t, child, memory) {
         html`<p class="missing">${t('htmlExport.missingFiles', { count: missingCount })}</p>`
       }
       <p class="muted">${facts.filter(Boolean).join(' · ')}</p>
+      ${renderReactions(t, memory.reactions)}
+      ${memory.comments.map((comment) => renderComment(t, comment))}
     </div>
   </article>`;
 }
@@ -45,6 +48,20 @@ export function renderStoryCard({ badge, title, text, caption, thumbnails = [] }
       <p class="muted">${caption}</p>
     </div>
   </article>`;
+}
+
+function renderReactions(t, reactions) {
+  return (
+    reactions.length > 0 && html`<p class="reactions">♥ ${formatReactionAuthors(t, reactions)}</p>`
+  );
+}
+
+function renderComment(t, comment) {
+  return html`<div class="comment">
+    <strong>${formatAuthorName(t, comment)}</strong>
+    <span class="muted">${t('format.date', { date: comment.createdAt })}</span>
+    ${renderText(comment.body)}
+  </div>`;
 }
 
 function renderText(text) {

@@ -103,6 +103,8 @@ blockquote { font-size: clamp(24px, 3.4vw, 32px); font-weight: 600; line-height:
 .quote h3 { font-size: 17px; font-weight: 400; }
 .badges { display: flex; flex-wrap: wrap; gap: 8px; font-size: 13px; font-weight: 600; }
 .badges span { padding: 3px 12px; border-radius: ${CORNER_RADII.pill}px; background: var(--tint); }
+.reactions { font-size: 14px; font-weight: 600; color: var(--accent); }
+.comment { padding-top: 8px; border-top: 1px solid var(--divider); font-size: 16px; }
 .missing { font-size: 14px; color: var(--warning); }
 
 .gallery { display: grid; grid-template-columns: 1fr 1fr; gap: 3px; }

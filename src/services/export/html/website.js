@@ -1,3 +1,4 @@
+import { groupByKey } from '../../../utils/collections.js';
 import { runSteps } from '../../../utils/progress.js';
 import { getLanguage, getTranslator } from '../../settings.js';
 import { renderIndexPage } from './indexPage.js';
@@ -32,9 +33,27 @@ function buildJournal(t, records, child) {
   const journal = {
     child,
     childNumber: records.children.indexOf(child) + 1,
-    memories: records.memories.filter(belongsToChild),
+    memories: addFeedback(records.memories.filter(belongsToChild), records),
     recaps: records.recaps.filter(belongsToChild),
     letters: records.letters.filter(belongsToChild),
   };
   return { ...journal, pages: listPages(t, journal) };
+}
+
+function addFeedback(memories, { comments, reactions }) {
+  const commentsByMemoryId = groupByMemory(comments);
+  const reactionsByMemoryId = groupByMemory(reactions);
+  return memories.map((memory) => ({
+    ...memory,
+    comments: commentsByMemoryId.get(memory.id) ?? [],
+    reactions: reactionsByMemoryId.get(memory.id) ?? [],
+  }));
+}
+
+/** Each group has its oldest row first. */
+function groupByMemory(rows) {
+  const sortedRows = [...rows].sort(
+    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+  );
+  return groupByKey(sortedRows, (row) => row.memoryId);
 }

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import QueryScreen from '../../src/components/common/QueryScreen.js';
+import CommentsScreen from '../../src/components/feedback/CommentsScreen.js';
+import { useMemory } from '../../src/hooks/useMemories.js';
+
+export default function CommentsRoute() {
+  const { memoryId = '', intent } = useLocalSearchParams();
+  const memoryQuery = useMemory(memoryId);
+  return (
+    <QueryScreen query={memoryQuery}>
+      {(memory) => <CommentsScreen memory={memory} isWriting={intent === 'write'} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import QueryScreen from '../../src/components/common/QueryScreen.js';
+import ReportForm from '../../src/components/report/ReportForm.js';
+import { useComment } from '../../src/hooks/useFeedback.js';
+
+export default function CommentReportRoute() {
+  const { commentId = '' } = useLocalSearchParams();
+  const commentQuery = useComment(commentId);
+  return (
+    <QueryScreen query={commentQuery}>
+      {({ memoryId, body }) => (
+        <ReportForm memoryId={memoryId} commentId={commentId} label={body} />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { getLocalDate } from '@minnebo/domain/calendarDate.js';
+import { addRemoteChild, createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
+import { API_URL } from '../../test/browser/support/environment.js';
+import { test } from '../../test/browser/support/fixtures.js';
+import { openPreview } from '../../test/browser/support/preview.js';
+import { buildComment, buildMemory } from '../../test/support/serverFixtures.js';
+import { buildDemoJournal } from '../demo/journal.js';
+import { createAccountClient } from '../server/devClient.js';
+import { captureScreen } from './captureScreen.js';
+
+const NEWS_TEXTS = {
+  en: { comment: 'Save the blocks for my visit!', title: 'At the library', body: 'Seven books.' },
+  sv: {
+    comment: 'Spara klossarna tills jag kommer!',
+    title: 'På biblioteket',
+    body: 'Sju böcker.',
+  },
+};
+
+// One step waits for the whole demo journal to sync.
+test.use({ actionTimeout: 90_000 });
+
+async function pushNews(email, { comment, title, body }) {
+  const callApi = await createAccountClient(API_URL, email);
+  const [{ id: childId }] = (await callApi('GET', '/sync/status')).children;
+  const [memory] = (await callApi('GET', `/sync/newest?childId=${childId}`)).sharedRecords;
+  const changes = [
+    buildComment(memory, { body: comment, createdAt: new Date() }),
+    buildMemory(childId, { title, body, date: memory.data.date }),
+  ];
+  await callApi('POST', '/sync/push', { json: { childId, changes } });
+}
+
+test('hearts, comments and news', async ({ page, t, language }) => {
+  const getButton = (name) => page.getByRole('button', { name }).last();
+  const { owner, contributor } = await createDemoFamily(language);
+  await openPreview(page, { path: '/sign-in?intent=sync' });
+  await signIn(page, t, owner);
+  const { memories } = buildDemoJournal({ today: getLocalDate(new Date()), language });
+  await getButton(memories.at(-1).title).click();
+  await getButton(t('memory.report')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'feedback-detail');
+  await getButton(t('comments.write')).click();
+  await getButton(t('comments.send')).waitFor();
+  await captureScreen(page, 'feedback-comments');
+  await getButton(t('common.back')).click();
+
+  await pushNews(contributor, NEWS_TEXTS[language]);
+  await addRemoteChild(owner, 'Elias');
+  // A write starts a sync.
+  await getButton(t('reactions.remove')).click();
+  await getButton(t('common.back')).click();
+  const pill = getButton(t('news.count', { count: 2 }));
+  await pill.waitFor();
+  await getButton(t('comments.count', { count: 4 })).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'feedback-timeline');
+
+  await getButton(t('child.switchLabel', { name: 'Mira' })).click();
+  await page.getByRole('radio', { name: 'Elias' }).click();
+  await getButton(t('news.otherChild')).click();
+  await captureScreen(page, 'news-switcher');
+  await page.getByRole('radio', { name: 'Mira' }).click();
+  await pill.click();
+  await page.getByText(NEWS_TEXTS[language].comment).waitFor();
+  await captureScreen(page, 'news');
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette.js';
+import { formatAuthorName } from '../../utils/feedbackFormatters.js';
+import { getMemoryLabel } from '../../utils/formatters.js';
+import { openComments } from '../../utils/navigation.js';
+import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import Card from '../common/Card.js';
+import CommentRow from '../feedback/CommentRow.js';
+import MemorySummary from '../feedback/MemorySummary.js';
+
+export default function CommentCard({ comment }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { body, memory } = comment;
+  const title = t('comments.authorTitle', { name: formatAuthorName(t, comment) });
+
+  return (
+    <Card>
+      <AppPressable
+        label={[title, body, getMemoryLabel(t, memory)].join(', ')}
+        onPress={() => openComments(memory.id)}
+        style={styles.content}
+      >
+        <CommentRow comment={comment} numberOfLines={6} />
+        <View style={[styles.memory, { backgroundColor: palette.background }]}>
+          <MemorySummary memory={memory} />
+        </View>
+      </AppPressable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  memory: { padding: SPACING.sm, borderRadius: CORNER_RADII.tile },
+});

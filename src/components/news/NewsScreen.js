@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNews } from '../../hooks/useNews.js';
+import CardList from '../common/CardList.js';
+import MessageView from '../common/MessageView.js';
+import QueryView from '../common/QueryView.js';
+import Screen from '../common/Screen.js';
+import MemoryCard from '../memory/MemoryCard.js';
+import RecapCard from '../recaps/RecapCard.js';
+import CommentCard from './CommentCard.js';
+
+export default function NewsScreen({ child }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const newsQuery = useNews(child.id);
+
+  function renderCard({ type, record }) {
+    if (type === 'comment') return <CommentCard comment={record} />;
+    if (type === 'recap') return <RecapCard child={child} recap={record} />;
+    return <MemoryCard memory={record} birthDate={child.birthDate} />;
+  }
+
+  return (
+    <Screen title={t('news.title')}>
+      <QueryView query={newsQuery}>
+        {(items) =>
+          items.length > 0 ? (
+            <CardList items={items} renderCard={renderCard} bottomInset={insets.bottom} />
+          ) : (
+            <MessageView
+              icon="sparkles-outline"
+              title={t('news.emptyTitle')}
+              message={t('news.emptyMessage')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import {
+  addComment,
+  deleteComment,
+  getComment,
+  getFeedback,
+  setReaction,
+} from '../services/feedback.js';
+import { requireConfirmation } from '../store/dialog.js';
+import { useChildren } from './useChildren.js';
+import { useLocalQuery } from './useLocalQuery.js';
+import { MEMORY_TABLES } from './useMemories.js';
+import { useServiceMutation } from './useServiceMutation.js';
+
+export function useFeedback(memoryId) {
+  return useLocalQuery({
+    queryKey: ['feedback', memoryId],
+    tables: ['comments', 'reactions', ...MEMORY_TABLES],
+    queryFn: (context) => getFeedback(context, memoryId),
+  });
+}
+
+export function useComment(id) {
+  return useLocalQuery({
+    queryKey: ['comment', id],
+    tables: ['comments'],
+    queryFn: (context) => getComment(context, id),
+  });
+}
+
+/** Returns the controls that the user gets. A comment is offered only where a family can read it. */
+export function useFeedbackControls({ childId }) {
+  const child = useChildren().find(({ id }) => id === childId);
+  return { canReact: child?.canAddMemory, canComment: child?.canAddMemory && child.sharedCloud };
+}
+
+export function useSetReaction() {
+  return useServiceMutation(setReaction);
+}
+
+export function useAddComment() {
+  return useServiceMutation(addComment);
+}
+
+export function useDeleteComment() {
+  const { t } = useTranslation();
+  return useServiceMutation(async (context, id) => {
+    await requireConfirmation({
+      icon: 'trash-outline',
+      title: t('comments.deleteTitle'),
+      message: t('comments.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    await deleteComment(context, id);
+  });
+}

@@ -1,0 +1,37 @@
+export default {
+  reactions: {
+    add: 'Ge ett hjärta',
+    remove: 'Ta tillbaka ditt hjärta',
+    hint: 'Tryck på hjärtat för att spara som favorit',
+    count_one: '{{count}} hjärta',
+    count_other: '{{count}} hjärtan',
+  },
+  comments: {
+    title: 'Kommentarer',
+    count_one: '{{count}} kommentar',
+    count_other: '{{count}} kommentarer',
+    show: 'Visa kommentarer',
+    showAll: 'Visa alla {{count}} kommentarer',
+    write: 'Skriv en kommentar',
+    send: 'Skicka kommentar',
+    emptyTitle: 'Inga kommentarer än',
+    privateNotice: 'Minnet är privat. Om du delar det ser familjen också kommentarerna.',
+    time: '{{createdAt, shortDate}} · {{createdAt, clockTime}}',
+    ownName: 'Du',
+    ownTitle: 'Din kommentar',
+    authorTitle: 'Kommentar från {{name}}',
+    options: 'Alternativ: {{title}}',
+    delete: 'Radera kommentar',
+    deleteTitle: 'Vill du radera kommentaren?',
+    deleteMessage: 'Den raderas för hela familjen och går inte att återställa.',
+    discardTitle: 'Vill du slänga kommentaren?',
+    discardMessage: 'Den har inte skickats.',
+  },
+  report: {
+    title_comment: 'Anmäl kommentar',
+    content_comment:
+      'Den anmälda kommentaren, anledningen och det du skriver här skickas till dem som driver Minnebo.',
+    alreadySent_comment: 'Du anmälde kommentaren den {{sentAt, longDate}}.',
+    alreadyQueued_comment: 'Din tidigare anmälan av kommentaren väntar på att skickas.',
+  },
+};

@@ -1,0 +1,101 @@
+import { deleteComment } from '../../../src/services/feedback.js';
+import { runInTransaction } from '../../../src/services/journal.js';
+import { assignNewIds } from '../../../src/services/sync/newIds.js';
+import {
+  exportArchive,
+  HTML_OPTIONS,
+  readExportedFiles,
+  readExportedText,
+  restoreArchive,
+  restoreOnNewPhone,
+} from '../../support/backup.js';
+import { createDeviceWithChild } from '../../support/device.js';
+import {
+  addReaction,
+  COMMENT_BODY,
+  expectNothingQueued,
+  listCommentBodies,
+  startCommentScenario,
+  writeComment,
+} from '../../support/feedback.js';
+import { addMemory } from '../../support/fixtures.js';
+import { signInDevice, syncDevices } from '../../support/sync.js';
+import { editMemory, findMemory, listRows, OWNER_EMAIL } from '../../support/syncScenario.js';
+
+async function readManifest(device) {
+  return JSON.parse((await readExportedFiles(device))['memories.json']);
+}
+
+test('a JSON export has formatVersion 2', async () => {
+  const { device } = await createDeviceWithChild();
+
+  expect((await readManifest(device)).formatVersion).toBe(2);
+});
+
+test('a restore brings back comments and reactions with their authors', async () => {
+  const { owner, memory } = await startCommentScenario();
+  await addReaction(owner, memory);
+
+  const phone = await restoreOnNewPhone(await exportArchive(owner));
+
+  expect(await listRows(phone, 'comment')).toMatchObject([
+    { body: COMMENT_BODY, authorName: 'Mormor', isOwn: false },
+  ]);
+  expect(await findMemory(phone, memory)).toMatchObject({ reactionCount: 2, hasOwnReaction: true });
+});
+
+test('a restored phone does not give the family a comment that was deleted since the export', async () => {
+  const { server, owner, member, comment } = await startCommentScenario();
+  const phone = await restoreOnNewPhone(await exportArchive(owner), { server });
+  await deleteComment(member.context, comment.id);
+  await signInDevice(phone, server, OWNER_EMAIL);
+
+  await syncDevices(member, phone, member);
+
+  expect(await listCommentBodies(member)).toEqual([]);
+  await expectNothingQueued(phone);
+});
+
+test('a restore adds no duplicate to a journal whose IDs have been replaced', async () => {
+  const { device, child } = await createDeviceWithChild();
+  const memory = await addMemory(device, child);
+  await writeComment(device, memory);
+  await addReaction(device, memory);
+  const archiveUri = await exportArchive(device);
+  await runInTransaction(device.context, (context) => assignNewIds(context, child.id));
+
+  await restoreArchive(device, archiveUri);
+
+  const [{ id: memoryId }] = await listRows(device, 'memory');
+  expect(await listRows(device, 'comment')).toMatchObject([{ memoryId }]);
+  expect(await listRows(device, 'reaction')).toMatchObject([{ memoryId }]);
+});
+
+test("a contributor's export holds nothing about another author's memory", async () => {
+  const { member, child } = await startCommentScenario();
+  await addMemory(member, child);
+
+  expect(await readManifest(member)).toMatchObject({ comments: [], reactions: [] });
+});
+
+test('an HTML export shows who reacted, and a comment as text', async () => {
+  const { owner } = await startCommentScenario('<script>alert(1)</script> {{name}}');
+
+  const text = await readExportedText(owner, HTML_OPTIONS);
+
+  expect(text).toContain('&lt;script&gt;alert(1)&lt;/script&gt; {{name}}');
+  expect(text).not.toContain('<script>');
+  expect(text).toContain('♥ Mormor');
+});
+
+test.each(['json', 'html'])(
+  'a %s export without private memories omits their comments',
+  async (format) => {
+    const { owner, memory } = await startCommentScenario();
+    await editMemory(owner, memory, { isPrivate: true });
+
+    expect(await readExportedText(owner, { format, includesPrivate: false })).not.toContain(
+      COMMENT_BODY,
+    );
+  },
+);
