@@ -9,6 +9,7 @@ import ChipGroup from '../common/ChipGroup.js';
 import VideoLocationBanner from '../media/VideoLocationBanner.js';
 import OnThisDayCard from '../onThisDay/OnThisDayCard.js';
 import OnThisDayOffer from '../onThisDay/OnThisDayOffer.js';
+import DueQuestionCard from '../questions/DueQuestionCard.js';
 import MergeOffer from '../siblings/MergeOffer.js';
 import SharingNotice from './SharingNotice.js';
 
@@ -30,6 +31,7 @@ export default function TimelineListHeader({ child }) {
       {hasPrompts && hasPremium && <OnThisDayCard child={child} />}
       {hasPrompts && !hasPremium && child.canManage && <OnThisDayOffer child={child} />}
       {hasPrompts && child.canManage && <BackupReminder />}
+      {hasPrompts && <DueQuestionCard child={child} />}
       <ChipGroup
         isScrollable
         label={t('timeline.filterLabel')}
