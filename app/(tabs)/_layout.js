@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../src/components/common/AppText.js';
 import Icon from '../../src/components/common/Icon.js';
+import SearchWordsProvider from '../../src/components/search/SearchWordsProvider.js';
 import { useSelectedChild } from '../../src/hooks/useChildren.js';
 import { usePalette } from '../../src/hooks/usePalette.js';
 import { SPACING } from '../../src/utils/theme.js';
@@ -30,11 +31,13 @@ export default function TabNavigator() {
   ];
 
   return (
-    <Tabs screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarStyle }}>
-      {TABS.map(({ name, titleKey, icon }) => (
-        <Tabs.Screen key={name} name={name} options={createTabOptions(t(titleKey), icon)} />
-      ))}
-    </Tabs>
+    <SearchWordsProvider>
+      <Tabs screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarStyle }}>
+        {TABS.map(({ name, titleKey, icon }) => (
+          <Tabs.Screen key={name} name={name} options={createTabOptions(t(titleKey), icon)} />
+        ))}
+      </Tabs>
+    </SearchWordsProvider>
   );
 }
 

@@ -1,10 +1,7 @@
-import { normalizeSearchText } from '@minnebo/domain/text.js';
 import { buildIsOwnSql } from './attachments.js';
 import { memoryTable } from './memories.js';
+import { listSearchConditions } from './search.js';
 import { IN_LIST } from './table.js';
-
-// Each word is a condition. A pasted text could exceed SQLite's expression depth of 1,000.
-const MAX_SEARCH_WORD_COUNT = 50;
 
 // Each condition repeats the WHERE clause of a partial index, which lets SQLite use that index.
 const FILTER_CONDITIONS = {
@@ -23,7 +20,7 @@ export function selectTimelinePage(database, query, { cursor, limit }) {
   if (cursor) conditions.push(['(date, id) < (?, ?)', cursor.date, cursor.id]);
   return selectMatchingMemories(database, conditions, {
     // SQLite would choose a narrower index, and then read every row to test its search_text.
-    indexClause: listSearchWords(query).length > 0 ? 'INDEXED BY memories_search' : '',
+    indexClause: listSearchConditions(query).length > 0 ? 'INDEXED BY memories_search' : '',
     orderClause: `ORDER BY date DESC, id DESC LIMIT ${limit}`,
   });
 }
@@ -43,14 +40,7 @@ function listQueryConditions(query) {
   const { filter = 'all', range = null } = query;
   const conditions = [[FILTER_CONDITIONS[filter]]];
   if (range) conditions.push(['date BETWEEN ? AND ?', range.start, range.end]);
-  for (const word of listSearchWords(query)) {
-    conditions.push(["search_text != '' AND instr(search_text, ?)", word]);
-  }
-  return conditions;
-}
-
-function listSearchWords({ searchText = '' }) {
-  return normalizeSearchText(searchText).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORD_COUNT);
+  return [...conditions, ...listSearchConditions(query)];
 }
 
 function selectMatchingMemories(database, conditions, { indexClause = '', orderClause = '' } = {}) {

@@ -13,6 +13,8 @@ import Card from '../common/Card.js';
 import FeedbackBar from '../feedback/FeedbackBar.js';
 import MediaCollage from '../media/MediaCollage.js';
 import VoicePlayer from '../media/VoicePlayer.js';
+import MarkedText from '../search/MarkedText.js';
+import MilestoneMatch from '../search/MilestoneMatch.js';
 import WaitingVideoNotice from '../storage/WaitingVideoNotice.js';
 import QuoteBlock from './QuoteBlock.js';
 
@@ -35,14 +37,15 @@ function MemoryCard({ memory, birthDate }) {
         <View style={styles.text}>
           {title !== '' && (
             <AppText weight="semiBold" numberOfLines={2}>
-              {title}
+              <MarkedText text={title} />
             </AppText>
           )}
           {body !== '' && kind !== 'quote' && (
             <AppText variant={title ? 'small' : 'body'} numberOfLines={media.length > 0 ? 2 : 5}>
-              {body}
+              <MarkedText text={body} />
             </AppText>
           )}
+          <MilestoneMatch memory={memory} />
           <AppText variant="small" color="textMuted">
             {facts.join(' · ')}
           </AppText>

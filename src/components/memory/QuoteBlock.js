@@ -4,6 +4,7 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { formatQuote } from '../../utils/formatters.js';
 import { getTint, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
+import MarkedText from '../search/MarkedText.js';
 
 export default function QuoteBlock({ text, ...textProps }) {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ export default function QuoteBlock({ text, ...textProps }) {
   return (
     <View style={[styles.block, { backgroundColor: getTint(palette.accent) }]}>
       <AppText variant="title" weight="semiBold" {...textProps}>
-        {formatQuote(t, text)}
+        <MarkedText text={formatQuote(t, text)} visibleLength={70} />
       </AppText>
     </View>
   );
