@@ -1,0 +1,42 @@
+import { test } from '../../test/browser/support/fixtures.js';
+import { openPreview } from '../../test/browser/support/preview.js';
+import { captureScreen } from './captureScreen.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+test('search, questions and reminders', async ({ page, t }) => {
+  const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
+
+  async function answerInterviewQuestion(answer) {
+    await page.getByRole('button', { name: t('questionTexts.interview.food') }).click();
+    await page.getByRole('textbox', { name: t('composer.body_quote') }).fill(answer);
+    await captureScreen(page, 'question-composer');
+    await clickButton(t('common.save'));
+    await page.getByRole('button', { name: answer }).waitFor();
+  }
+
+  async function openAfterDays(dayCount, path) {
+    await page.clock.setSystemTime(Date.now() + dayCount * DAY_MS);
+    await openPreview(page, { path });
+  }
+
+  await openPreview(page, { plan: 'premium', demo: true });
+  await clickButton(t('timeline.search'));
+  await page.getByRole('searchbox').fill(t('standardMilestones.firstSteps.title').split(' ')[0]);
+  await captureScreen(page, 'search-passages');
+
+  await openPreview(page, { path: '/reminders' });
+  await page.getByRole('switch', { name: t('reminders.question.name') }).click();
+  await page.getByText(t('reminders.time'), { exact: true }).waitFor();
+  await captureScreen(page, 'reminders');
+
+  await openPreview(page, { path: '/question' });
+  await page.getByRole('button', { name: t('questions.swap') }).waitFor();
+  await captureScreen(page, 'weekly-question');
+
+  await openAfterDays(190, '/interview');
+  await answerInterviewQuestion('Ketchup');
+  await openAfterDays(190 + 365, '/interview');
+  await answerInterviewQuestion('Tacos');
+  await captureScreen(page, 'interview');
+});
