@@ -1,16 +1,6 @@
-import { getAgeInMonths } from '@minnebo/domain/age.js';
 import { splitDate } from '@minnebo/domain/calendarDate.js';
-import { stripEnclosingQuotes } from '@minnebo/domain/text.js';
 
-const MAX_AGE_SHOWN_IN_MONTHS = 23;
-
-export function formatAge(t, birthDate, date) {
-  // A relative in an earlier time zone can view the journal on the day before the birth date.
-  const monthCount = Math.max(0, getAgeInMonths(birthDate, date));
-  return monthCount <= MAX_AGE_SHOWN_IN_MONTHS
-    ? t('format.months', { count: monthCount })
-    : t('format.years', { count: Math.floor(monthCount / 12) });
-}
+export { formatAge, formatQuote, getMemoryLabel } from '@minnebo/domain/i18n/formatters.js';
 
 /** Formats 83 seconds as `1:23`. */
 export function formatDuration(durationSec) {
@@ -22,16 +12,6 @@ export function formatDuration(durationSec) {
 export function formatYearRange({ start, end }) {
   const [startYear, endYear] = [splitDate(start).year, splitDate(end).year];
   return startYear === endYear ? String(startYear) : `${startYear}–${endYear}`;
-}
-
-/** Returns the text that stands for a memory in a list or an accessibility label. */
-export function getMemoryLabel(t, { kind, title, body }) {
-  return title || body.split('\n')[0] || t(`memory.kinds.${kind}`);
-}
-
-/** Puts `text` in the language's quotation marks, once, whether or not the user typed any. */
-export function formatQuote(t, text) {
-  return t('format.quote', { text: stripEnclosingQuotes(text) });
 }
 
 export function getFallbackTitle(t, date) {

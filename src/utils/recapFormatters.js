@@ -1,27 +1,7 @@
-import { getAgeInYears } from '@minnebo/domain/age.js';
-import { splitDate } from '@minnebo/domain/calendarDate.js';
-import { getRecapKind } from '@minnebo/domain/recap.js';
 import { formatList } from './formatters.js';
 import { getHidingBadge } from './syncFormatters.js';
 
-export function formatRecapTitle(t, { name, birthDate }, recap) {
-  const { start, end } = recap;
-  const kind = getRecapKind(recap, birthDate);
-  if (kind === 'ageYear') {
-    return t('recaps.titles.ageYear', { name, count: getAgeInYears(birthDate, start) });
-  }
-  const first = splitDate(start);
-  const last = splitDate(end);
-  if (first.year !== last.year) return t('recaps.titles.dateRange', { start, end });
-  const key = kind === 'week' && first.month === last.month ? 'weekInOneMonth' : kind;
-  return t(`recaps.titles.${key}`, {
-    start,
-    end,
-    firstDay: first.day,
-    lastDay: last.day,
-    year: last.year,
-  });
-}
+export { formatRecapTitle } from '@minnebo/domain/i18n/formatters.js';
 
 /** Returns for example "Week · 5 memories". */
 export function formatRecapFacts(t, { period, memoryCount }) {

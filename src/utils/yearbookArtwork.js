@@ -1,5 +1,5 @@
+import { html } from '@minnebo/domain/html.js';
 import { CHAPTER_COUNT } from '@minnebo/domain/yearbook.js';
-import { html } from './html.js';
 
 const DISC_RADIUS = 138;
 const RING_RADIUS = 118;

@@ -1,4 +1,4 @@
-import { html } from '../../src/utils/html.js';
+import { html } from '@minnebo/domain/html.js';
 
 test.each([
   ['escapes text', '<b>Åsa & "Bo"</b>', '<p>&lt;b&gt;Åsa &amp; &quot;Bo&quot;&lt;/b&gt;</p>'],

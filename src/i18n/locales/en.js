@@ -13,7 +13,6 @@ import milestones from './en/milestones.js';
 import news from './en/news.js';
 import photoImport from './en/photoImport.js';
 import premium from './en/premium.js';
-import privacy from './en/privacy.js';
 import questions from './en/questions.js';
 import recaps from './en/recaps.js';
 import recentlyDeleted from './en/recentlyDeleted.js';
@@ -41,7 +40,6 @@ export default [
   news,
   photoImport,
   premium,
-  privacy,
   questions,
   recaps,
   recentlyDeleted,

@@ -13,7 +13,6 @@ import milestones from './sv/milestones.js';
 import news from './sv/news.js';
 import photoImport from './sv/photoImport.js';
 import premium from './sv/premium.js';
-import privacy from './sv/privacy.js';
 import questions from './sv/questions.js';
 import recaps from './sv/recaps.js';
 import recentlyDeleted from './sv/recentlyDeleted.js';
@@ -41,7 +40,6 @@ export default [
   news,
   photoImport,
   premium,
-  privacy,
   questions,
   recaps,
   recentlyDeleted,

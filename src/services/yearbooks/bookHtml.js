@@ -1,5 +1,5 @@
 import { FONT_WEIGHTS, renderFontFace } from '@minnebo/domain/fontFace.js';
-import { html } from '../../utils/html.js';
+import { html } from '@minnebo/domain/html.js';
 import { renderArtwork } from '../../utils/yearbookArtwork.js';
 
 // Fonts and images are base64, because the print WebView on iOS cannot load files.

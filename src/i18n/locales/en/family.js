@@ -10,7 +10,6 @@ export default {
     members: 'Members',
     pendingInvites: 'Pending invites',
     you: '{{memberName}} (you)',
-    unnamedMember: 'Family member',
     role: 'Role',
     roles: { owner: 'Owner', contributor: 'Contributor', viewer: 'Viewer' },
     roleHints: {
@@ -118,13 +117,8 @@ export default {
   },
   join: {
     title: 'Join a journal',
-    heading: 'Follow along',
-    message: 'With an invite you see the memories that the family shares.',
     codeHint: 'You can also paste the whole link.',
-    namePlaceholder: 'Such as Grandma or Jonas',
-    accountHint: 'You join as {{email}}. The journal’s owners see this address.',
     signIn: 'Sign in to join',
-    submit: 'Join',
     uploadTitle: 'Joining turns on sync',
     uploadMessages: {
       ownJournal:
@@ -142,7 +136,6 @@ export default {
     emptyTitle: 'You have no memories left here',
   },
   accessRemoved: {
-    title: 'Access removed',
     message_zero:
       'You no longer have access to {{name, possessive}} journal. To come back, ask the owner for a new invite.',
     message_one:
@@ -198,10 +191,6 @@ export default {
     privacy_not_synced:
       'No invite was created, because a memory that you made private or deleted is not synced yet. Choose Retry on the Timeline, then invite again.',
     invite_code_length: 'An invite code has {{length}} letters and digits.',
-    invalid_invite_unknown: 'No invite has this code. Check it and try again.',
-    invalid_invite_used: 'This invite has already been used or was cancelled. Ask for a new one.',
-    invalid_invite_expired: 'This invite has expired. Ask for a new one.',
-    invalid_invite_alreadyMember: 'You are already a member of this journal.',
     reason_required: 'Choose a reason.',
   },
 };

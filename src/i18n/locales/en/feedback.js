@@ -1,7 +1,5 @@
 export default {
   reactions: {
-    add: 'Give a heart',
-    remove: 'Take back your heart',
     hint: 'Tap the heart to make this a favourite',
     count_one: '{{count}} heart',
     count_other: '{{count}} hearts',
@@ -11,9 +9,6 @@ export default {
     count_one: '{{count}} comment',
     count_other: '{{count}} comments',
     show: 'Show comments',
-    showAll: 'Show all {{count}} comments',
-    write: 'Write a comment',
-    send: 'Send comment',
     emptyTitle: 'No comments yet',
     privateNotice: 'This memory is private. If you share it, the family sees its comments too.',
     time: '{{createdAt, shortDate}} · {{createdAt, clockTime}}',
@@ -21,9 +16,7 @@ export default {
     ownTitle: 'Your comment',
     authorTitle: 'Comment from {{name}}',
     options: 'Options: {{title}}',
-    delete: 'Delete comment',
     deleteTitle: 'Delete this comment?',
-    deleteMessage: 'It is deleted for the whole family, and cannot be restored.',
     discardTitle: 'Discard your comment?',
     discardMessage: 'It has not been sent.',
   },

@@ -1,18 +1,8 @@
 export default {
   memory: {
-    kinds: {
-      photo: 'Photo',
-      video: 'Video',
-      voice: 'Voice',
-      text: 'Text',
-      quote: 'Quote',
-      occasion: 'Occasion',
-      milestone: 'Milestone',
-    },
     fallbackTitle: 'Moment on {{date, longDate}}',
     date: 'Date',
     age: 'Age',
-    author: 'By {{name}}',
     formerAuthor: 'By a former member',
     private: 'Private',
     pending: 'Pending',

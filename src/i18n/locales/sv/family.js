@@ -9,7 +9,6 @@ export default {
     members: 'Medlemmar',
     pendingInvites: 'Väntande inbjudningar',
     you: '{{memberName}} (du)',
-    unnamedMember: 'Familjemedlem',
     role: 'Roll',
     roles: { owner: 'Ägare', contributor: 'Medskribent', viewer: 'Läsare' },
     roleHints: {
@@ -119,13 +118,8 @@ export default {
   },
   join: {
     title: 'Gå med i en dagbok',
-    heading: 'Följ med i vardagen',
-    message: 'Med en inbjudan ser du de minnen som familjen delar.',
     codeHint: 'Du kan också klistra in hela länken.',
-    namePlaceholder: 'Till exempel Mormor',
-    accountHint: 'Du går med som {{email}}. Dagbokens ägare ser adressen.',
     signIn: 'Logga in för att gå med',
-    submit: 'Gå med',
     uploadTitle: 'Synk slås på när du går med',
     uploadMessages: {
       ownJournal:
@@ -143,7 +137,6 @@ export default {
     emptyTitle: 'Du har inga minnen kvar här',
   },
   accessRemoved: {
-    title: 'Åtkomsten har tagits bort',
     message_zero:
       'Du har inte längre åtkomst till {{name, possessive}} dagbok. Be ägaren om en ny inbjudan om du vill komma tillbaka.',
     message_one:
@@ -199,11 +192,6 @@ export default {
     privacy_not_synced:
       'Ingen inbjudan skapades, eftersom ett minne som du har gjort privat eller raderat inte är synkat än. Välj Försök igen på tidslinjen och bjud sedan in på nytt.',
     invite_code_length: 'En inbjudningskod har {{length}} bokstäver och siffror.',
-    invalid_invite_unknown:
-      'Det finns ingen inbjudan med den koden. Kontrollera den och försök igen.',
-    invalid_invite_used: 'Inbjudan har redan använts eller återkallats. Be om en ny.',
-    invalid_invite_expired: 'Inbjudan har gått ut. Be om en ny.',
-    invalid_invite_alreadyMember: 'Du är redan med i den här dagboken.',
     reason_required: 'Välj en anledning.',
   },
 };

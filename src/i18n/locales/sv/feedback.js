@@ -1,7 +1,5 @@
 export default {
   reactions: {
-    add: 'Ge ett hjärta',
-    remove: 'Ta tillbaka ditt hjärta',
     hint: 'Tryck på hjärtat för att spara som favorit',
     count_one: '{{count}} hjärta',
     count_other: '{{count}} hjärtan',
@@ -11,9 +9,6 @@ export default {
     count_one: '{{count}} kommentar',
     count_other: '{{count}} kommentarer',
     show: 'Visa kommentarer',
-    showAll: 'Visa alla {{count}} kommentarer',
-    write: 'Skriv en kommentar',
-    send: 'Skicka kommentar',
     emptyTitle: 'Inga kommentarer än',
     privateNotice: 'Minnet är privat. Om du delar det ser familjen också kommentarerna.',
     time: '{{createdAt, shortDate}} · {{createdAt, clockTime}}',
@@ -21,9 +16,7 @@ export default {
     ownTitle: 'Din kommentar',
     authorTitle: 'Kommentar från {{name}}',
     options: 'Alternativ: {{title}}',
-    delete: 'Radera kommentar',
     deleteTitle: 'Vill du radera kommentaren?',
-    deleteMessage: 'Den raderas för hela familjen och går inte att återställa.',
     discardTitle: 'Vill du slänga kommentaren?',
     discardMessage: 'Den har inte skickats.',
   },

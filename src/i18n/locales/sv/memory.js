@@ -1,18 +1,8 @@
 export default {
   memory: {
-    kinds: {
-      photo: 'Foto',
-      video: 'Video',
-      voice: 'Röst',
-      text: 'Text',
-      quote: 'Citat',
-      occasion: 'Händelse',
-      milestone: 'Milstolpe',
-    },
     fallbackTitle: 'Ögonblick den {{date, longDate}}',
     date: 'Datum',
     age: 'Ålder',
-    author: 'Av {{name}}',
     formerAuthor: 'Av en tidigare medlem',
     private: 'Privat',
     pending: 'Väntar på synk',

@@ -1,7 +1,7 @@
+import { html } from '@minnebo/domain/html.js';
 import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
 import { formatAuthorName, formatReactionAuthors } from '../../../utils/feedbackFormatters.js';
 import { formatAge, formatAuthor, formatQuote, getMemoryLabel } from '../../../utils/formatters.js';
-import { html } from '../../../utils/html.js';
 
 export function renderMemoryCard(t, child, memory) {
   const { kind, date, title, body, isPrivate, isConflictCopy } = memory;

@@ -1,4 +1,4 @@
-import { html } from '../../../utils/html.js';
+import { html } from '@minnebo/domain/html.js';
 import { PAGES_DIRECTORY, renderDocument } from './layout.js';
 
 // SVG path data for the tiles that have no photo.

@@ -1,4 +1,4 @@
-import { html } from '../../../utils/html.js';
+import { html } from '@minnebo/domain/html.js';
 
 // Every page but index.html is in PAGES_DIRECTORY, next to the stylesheet and the fonts.
 export const PAGES_DIRECTORY = 'pages';

@@ -1,0 +1,36 @@
+export default {
+  signIn: {
+    emailHeading: 'What is your email?',
+    emailMessage: 'We will send you a code, so there is no password to remember.',
+    email: 'Email address',
+    emailHint: 'New to Minnebo? This also creates your account.',
+    sendCode: 'Send code',
+    codeHeading: 'Check your email',
+    codeMessage: 'Enter the {{length}} digits that we sent to {{email}}.',
+    code: 'Code',
+    codeHint: 'The code works for 10 minutes. No email? Look in your junk mail.',
+    codeResent: 'A new code is on its way. Only the newest one works.',
+    submit: 'Sign in',
+    resendCode: 'Send a new code',
+    changeEmail: 'Change email',
+  },
+  account: {
+    displayName: 'Your name',
+    signOut: 'Sign out',
+  },
+  errors: {
+    email_invalid: 'Enter a full email address, such as name@example.com.',
+    code_incomplete: 'Enter all {{length}} digits.',
+    invalid_code: 'Code not accepted. Check the digits, or ask for a new code.',
+    invalid_code_locked:
+      'Code not accepted, and that was the last try. Ask for a new code in {{retryAfterMinutes}} min.',
+    email_locked: 'Too many wrong codes. Try again in {{retryAfterMinutes}} min.',
+    displayName_required: 'Enter your name.',
+    internal_error: 'The server has a problem. Please try again later.',
+    mail_unavailable: 'The email could not be sent. Please try again later.',
+    rate_limited: 'Too many tries. Try again in {{retryAfterMinutes}} min.',
+    payload_too_large: 'This is too large for the server.',
+    quota_exceeded: 'The journal’s storage on the server is full.',
+    access_removed: 'You no longer have access to this journal.',
+  },
+};

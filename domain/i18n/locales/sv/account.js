@@ -1,0 +1,36 @@
+export default {
+  signIn: {
+    emailHeading: 'Ange din e-post',
+    emailMessage: 'Vi skickar en kod, så du slipper komma ihåg ett lösenord.',
+    email: 'E-postadress',
+    emailHint: 'Ny i Minnebo? Då skapas ditt konto samtidigt.',
+    sendCode: 'Skicka kod',
+    codeHeading: 'Kolla din e-post',
+    codeMessage: 'Ange de {{length}} siffrorna som vi skickade till {{email}}.',
+    code: 'Kod',
+    codeHint: 'Koden gäller i 10 minuter. Inget mejl? Titta i skräpposten.',
+    codeResent: 'En ny kod är på väg. Bara den senaste fungerar.',
+    submit: 'Logga in',
+    resendCode: 'Skicka ny kod',
+    changeEmail: 'Ändra e-post',
+  },
+  account: {
+    displayName: 'Ditt namn',
+    signOut: 'Logga ut',
+  },
+  errors: {
+    email_invalid: 'Ange en fullständig e-postadress, till exempel namn@example.com.',
+    code_incomplete: 'Ange alla {{length}} siffror.',
+    invalid_code: 'Koden godkändes inte. Kontrollera siffrorna eller be om en ny kod.',
+    invalid_code_locked:
+      'Koden godkändes inte, och det var sista försöket. Be om en ny kod om {{retryAfterMinutes}} min.',
+    email_locked: 'För många felaktiga koder. Försök igen om {{retryAfterMinutes}} min.',
+    displayName_required: 'Ange ditt namn.',
+    internal_error: 'Servern har problem. Försök igen senare.',
+    mail_unavailable: 'Mejlet kunde inte skickas. Försök igen senare.',
+    rate_limited: 'För många försök. Försök igen om {{retryAfterMinutes}} min.',
+    payload_too_large: 'Det här är för stort för servern.',
+    quota_exceeded: 'Dagbokens utrymme på servern är fullt.',
+    access_removed: 'Du har inte längre åtkomst till den här dagboken.',
+  },
+};
