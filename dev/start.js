@@ -81,6 +81,7 @@ console.log(`
 Preview        http://localhost:${METRO_PORT}
 Demo journal   http://localhost:${METRO_PORT}/?plan=premium&demo=1
 API            ${apiUrl}
+Family page    ${apiUrl}/family
 Test logins    ${TEST_LOGIN_LIST}
                Each sign-in code is printed here.
 `);

@@ -5,6 +5,8 @@ import { loadConfig } from '../../server/src/config.js';
 import { createFakeReceiptVerifiers } from '../../test/fakes/receiptVerifiers.js';
 import { startInbox } from '../../test/support/serverInbox.js';
 
+const CODE_ROUTES = ['/auth/request', '/family/sign-in', '/delete-account'];
+
 /** Starts the production server with CORS, the fake store and an SMTP inbox on loopback. */
 export async function startDevServer(env) {
   const inbox = await startInbox();
@@ -28,7 +30,7 @@ export async function startDevServer(env) {
   });
   server.addHook('onClose', inbox.stopInbox);
   server.addHook('onResponse', async ({ routeOptions, body }, reply) => {
-    if (routeOptions.url !== '/auth/request' || reply.statusCode !== 204) return;
+    if (!CODE_ROUTES.includes(routeOptions.url) || !body || reply.statusCode >= 400) return;
     for (const listener of codeListeners) listener(body.email, inbox.getLatestCode(body.email));
   });
   server.get('/dev/codes/:email', { config: { isPublic: true, cors: false } }, ({ ip, params }) => {

@@ -10,11 +10,13 @@ import { registerChildRoutes } from './routes/children.js';
 import { registerFamilyRoutes } from './routes/family.js';
 import { registerHealthRoutes } from './routes/health.js';
 import { registerMediaRoutes } from './routes/media.js';
+import { registerPageRoutes } from './routes/pages/index.js';
 import { registerPullRoutes } from './routes/pull.js';
 import { registerSyncRoutes } from './routes/sync.js';
 import { registerUploadRoutes } from './routes/uploads.js';
 import { createSnapshotJob } from './services/backups/snapshots.js';
 import { createCleanupJob } from './services/cleanup.js';
+import { createDigestJob } from './services/digests/delivery.js';
 import { createChecksumJob } from './services/media/checksumBackfill.js';
 import { createFileDeletionJob } from './services/media/deletionQueue.js';
 import { createReceiptVerifiers } from './stores/index.js';
@@ -51,6 +53,7 @@ export async function buildServer({
     createFileDeletionJob(context),
     createChecksumJob(context),
     createSnapshotJob(context),
+    createDigestJob(context),
   ];
 
   server.decorate('context', context);
@@ -80,6 +83,7 @@ export async function buildServer({
   server.register(registerUploadRoutes);
   server.register(registerMediaRoutes);
   server.register(registerFamilyRoutes);
+  server.register(registerPageRoutes);
   return server;
 }
 

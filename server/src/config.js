@@ -8,12 +8,16 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   error: 'expected an IP address or a CIDR range',
 });
 
+const storeUrlSchema = z.url({ protocol: /^https$/, error: 'expected an https:// URL' }).optional();
+
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' }),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string({ error: 'expected an email address' }).includes('@'),
+  APP_STORE_URL: storeUrlSchema,
+  GOOGLE_PLAY_URL: storeUrlSchema,
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((address) => address.trim()))
@@ -77,6 +81,8 @@ export function loadConfig(env) {
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
+    appStoreUrl: variables.APP_STORE_URL,
+    googlePlayUrl: variables.GOOGLE_PLAY_URL,
     trustProxy: variables.TRUST_PROXY,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     maxConcurrentRequests: variables.MAX_CONCURRENT_REQUESTS,

@@ -2,16 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import { startTestServer } from '../support/server.js';
-import {
-  addMember,
-  createClient,
-  createEmail,
-  createOwner,
-  getOutcome,
-  signInClient,
-} from '../support/serverClient.js';
+import { addMember, createEmail, createOwner, getOutcome } from '../support/serverClient.js';
 import { buildMemory, buildRecap, buildReport } from '../support/serverFixtures.js';
 import { sendRequest } from '../support/serverRequests.js';
+import { CALLERS, createCaller } from './support/callers.js';
 
 const server = await startTestServer();
 after(server.stopServer);
@@ -25,15 +19,6 @@ const NOT_FOUND = '404 not_found';
 const BAD_INVITE = '400 invalid_invite';
 
 // Each list of outcomes is in the order of CALLERS.
-const CALLERS = [
-  'owner',
-  'second owner',
-  'contributor',
-  'viewer',
-  'removed member',
-  'unrelated account',
-  'no token',
-];
 const PUBLIC = [OK, OK, OK, OK, OK, OK, OK];
 const ACCOUNTS = [OK, OK, OK, OK, OK, OK, NO_TOKEN];
 const MEMBERS = [OK, OK, OK, OK, REMOVED, NOT_FOUND, NO_TOKEN];
@@ -133,6 +118,17 @@ const ROUTES = [
       const { membershipId } = await addMember(server, family, 'owner');
       return caller.transferChild(family.childId, membershipId);
     },
+  ],
+  [
+    'GET /children/:id/digest',
+    MEMBERS,
+    (caller, { childId }) => caller.callApi('GET', `/children/${childId}/digest`),
+  ],
+  [
+    'PUT /children/:id/digest',
+    withNoContent(MEMBERS),
+    (caller, { childId }) =>
+      caller.callApi('PUT', `/children/${childId}/digest`, { frequency: 'daily' }),
   ],
   ['GET /sync/quota', ACCOUNTS, (caller) => caller.callApi('GET', '/sync/quota')],
   ['GET /sync/status', ACCOUNTS, (caller) => caller.callApi('GET', '/sync/status')],
@@ -249,23 +245,12 @@ const ROUTES = [
   ],
 ];
 
-async function createCaller(callerName, family) {
-  if (callerName === 'owner') return family.owner;
-  if (callerName === 'second owner') return addMember(server, family, 'owner');
-  if (callerName === 'no token') return createClient(server.url);
-  if (callerName === 'unrelated account') return signInClient(server);
-  if (callerName !== 'removed member') return addMember(server, family, callerName);
-  const member = await addMember(server, family, 'contributor');
-  await family.owner.fetchBody('DELETE', `/members/${member.membershipId}`);
-  return member;
-}
-
 for (const [route, expectedOutcomes, callRoute] of ROUTES) {
   describe(route, () => {
     for (const [index, callerName] of CALLERS.entries()) {
       test(`${callerName}: ${expectedOutcomes[index]}`, async () => {
         const family = await createOwner(server, { isPremium: true });
-        const caller = await createCaller(callerName, family);
+        const caller = await createCaller(server, callerName, family);
 
         const response = await callRoute(caller, family);
 

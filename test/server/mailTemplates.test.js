@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { simpleParser } from 'mailparser';
 import nodemailer from 'nodemailer';
-import { renderInvitePage } from '../../server/src/mail/invitePage.js';
 import { buildRecapMessage } from '../../server/src/mail/recapMessage.js';
 import { buildSignInMessage } from '../../server/src/mail/signInMessage.js';
 import { writeTemporaryFile } from './support/temporaryFile.js';
@@ -20,6 +19,7 @@ const RECAP_OPTIONS = {
   childName: 'Mira',
   recap: MONTHLY_RECAP,
   thumbnailPaths: [],
+  pageUrl: 'https://minnebo.example.test/family',
 };
 
 /** Encodes `message` as nodemailer sends it, and parses it as a mail client would. */
@@ -108,7 +108,7 @@ describe('recap message', () => {
 
     const { html } = buildRecapMessage({ ...RECAP_OPTIONS, recap });
 
-    assert.ok(html.includes('First snow.<br>First tooth.'));
+    assert.ok(html.includes('First snow.<br />First tooth.'));
   });
 
   test('shows an attached thumbnail inline', async (testContext) => {
@@ -128,32 +128,5 @@ describe('recap message', () => {
       attachments.map(({ path }) => path),
       ['a', 'b', 'c', 'd', 'e', 'f'],
     );
-  });
-});
-
-describe('invite page', () => {
-  test('links to the join screen of the app', () => {
-    const html = renderInvitePage({ language: 'en', inviteCode: '7K3M9QXD' });
-
-    assert.ok(html.includes('href="minnebo://join?code=7K3M9QXD"'));
-  });
-
-  test('shows the code', () => {
-    const html = renderInvitePage({ language: 'en', inviteCode: '7K3M9QXD' });
-
-    assert.match(html, />7K3M9QXD</);
-  });
-
-  test('is in Swedish for language sv', () => {
-    const html = renderInvitePage({ language: 'sv', inviteCode: '7K3M9QXD' });
-
-    assert.match(html, /<html lang="sv">.*>Öppna i Minnebo</s);
-  });
-
-  test('escapes markup in inviteCode', () => {
-    const html = renderInvitePage({ language: 'en', inviteCode: MARKUP });
-
-    assert.ok(html.includes(ESCAPED_MARKUP));
-    assert.doesNotMatch(html, /<b>/);
   });
 });

@@ -65,6 +65,7 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
     inbox,
     messages: inbox.messages,
     getLatestCode: inbox.getLatestCode,
+    getContext: () => server.context,
     getDatabase: () => server.context.database,
     getHttpServer: () => server.server,
     signIn: (email) => signInByEmail(url, inbox, email),

@@ -39,11 +39,18 @@ const ERROR_BY_PARSER_CODE = {
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'disk_reserve_reached'];
 
 export function handleError(error, request, reply) {
+  const body = setErrorStatus(error, request, reply);
+  reply.type('application/json').send({ error: body });
+}
+
+/** Logs a failure of the server, and returns the fields of `error` that the client may see. */
+export function setErrorStatus(error, request, reply) {
   const { statusCode, ...body } = describeError(error);
   if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
   if (statusCode === 429) reply.header('Retry-After', Math.ceil(body.retryAfterMs / 1000));
   reply.errorCode = body.code;
-  reply.code(statusCode).type('application/json').send({ error: body });
+  reply.code(statusCode);
+  return body;
 }
 
 export function handleNotFound(request) {

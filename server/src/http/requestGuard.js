@@ -3,6 +3,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { authenticateToken } from '../services/tokens.js';
 import { MINUTE_MS } from '../utils/time.js';
 import { createConcurrencyLimit } from './concurrencyLimit.js';
+import { SESSION_COOKIE } from './pageSession.js';
 
 function getBearerToken(request) {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -11,7 +12,8 @@ function getBearerToken(request) {
 /**
  * Sets `request.accountId` and `request.deviceId`, and applies the rate limits before a body is read.
  * A route needs a token unless its config has `isPublic`. Routes with `hasStrictLimit` share 1% of
- * the limit per address.
+ * the limit per address. A route with `isPage` takes only the session cookie, and any other only a
+ * bearer token.
  */
 export async function addRequestGuard(server) {
   const { context } = server;
@@ -31,9 +33,10 @@ export async function addRequestGuard(server) {
   server.decorateRequest('accountId', null);
   server.decorateRequest('deviceId', null);
   server.addHook('preParsing', async (request, reply) => {
-    const { isPublic, hasStrictLimit } = request.routeOptions.config;
-    const token = getBearerToken(request);
-    if (token) Object.assign(request, authenticateToken(context, token, 'app'));
+    const { isPage, isPublic, hasStrictLimit } = request.routeOptions.config;
+    const token = isPage ? request.cookies[SESSION_COOKIE] : getBearerToken(request);
+    const tokenKind = isPage ? 'browser' : 'app';
+    if (token) Object.assign(request, authenticateToken(context, token, tokenKind));
 
     enforceConcurrencyLimit(getClientKey(request), request, reply);
     await enforceRateLimit(checkGeneralLimit, request);

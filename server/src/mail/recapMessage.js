@@ -1,6 +1,6 @@
 import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
 import { formatPossessive } from '@minnebo/domain/possessive.js';
-import { renderDocument, renderGallery, renderParagraph } from './layout.js';
+import { renderButton, renderDocument, renderGallery, renderParagraph } from './layout.js';
 
 export const MAX_THUMBNAIL_COUNT = 6;
 
@@ -8,14 +8,14 @@ const TEXTS = {
   en: {
     periods: { week: 'week', month: 'month', year: 'year' },
     photo: 'Photo',
-    closing: 'Open Minnebo to see all the memories.',
+    linkLabel: 'See it in the journal',
     footer:
       'You got this email because you follow this journal in Minnebo. You can leave it under Family in the app.',
   },
   sv: {
     periods: { week: 'vecka', month: 'månad', year: 'år' },
     photo: 'Foto',
-    closing: 'Öppna Minnebo för att se alla minnen.',
+    linkLabel: 'Se den i dagboken',
     footer:
       'Du får det här mejlet eftersom du följer dagboken i Minnebo. Du kan lämna den under Familj i appen.',
   },
@@ -25,8 +25,8 @@ const TEXTS = {
  * Returns the nodemailer fields of a recap email. The thumbnails are attached, not linked, because
  * a signed URL expires before most emails are read.
  */
-export function buildRecapMessage({ language, childName, recap, thumbnailPaths }) {
-  const { periods, photo, closing, footer } = TEXTS[language];
+export function buildRecapMessage({ language, childName, recap, thumbnailPaths, pageUrl }) {
+  const { periods, photo, linkLabel, footer } = TEXTS[language];
   const title = `${formatPossessive(childName, language)} ${periods[recap.period]}`;
   const subtitle = formatDateRange(recap, language);
   const attachments = thumbnailPaths.slice(0, MAX_THUMBNAIL_COUNT).map(createInlineAttachment);
@@ -34,12 +34,15 @@ export function buildRecapMessage({ language, childName, recap, thumbnailPaths }
     url: `cid:${cid}`,
     description: `${photo} ${index + 1}`,
   }));
-  const contentHtml =
-    renderParagraph(recap.story) + renderGallery(images) + renderParagraph(closing);
+  const content = [
+    renderParagraph(recap.story),
+    renderGallery(images),
+    renderButton({ label: linkLabel, url: pageUrl }),
+  ];
   return {
     subject: `${title}: ${subtitle}`,
-    text: [`${title}\n${subtitle}`, recap.story, closing, footer].join('\n\n'),
-    html: renderDocument({ language, title, subtitle, contentHtml, footer }),
+    text: [`${title}\n${subtitle}`, recap.story, `${linkLabel}: ${pageUrl}`, footer].join('\n\n'),
+    html: renderDocument({ language, title, subtitle, content, footer }),
     attachments,
   };
 }

@@ -14,6 +14,7 @@ import reportsOfDeletedChildren from './013-reports-of-deleted-children.js';
 import attachments from './014-attachments.js';
 import fileCounts from './015-file-counts.js';
 import recoveryCodes from './016-recovery-codes.js';
+import digests from './017-digests.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -34,4 +35,5 @@ export const MIGRATIONS = [
   attachments,
   fileCounts,
   recoveryCodes,
+  digests,
 ];

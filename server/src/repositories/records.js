@@ -1,4 +1,4 @@
-const RECORD_COLUMNS = 'type, id, revision, author_id AS authorId, data';
+export const RECORD_COLUMNS = 'type, id, revision, author_id AS authorId, data';
 const SELECT_RECORD = `SELECT ${RECORD_COLUMNS} FROM {scope}_records WHERE id = ? AND partition_id = ?`;
 // The columns other than data hold validated UUIDs and type names, which need no JSON escaping.
 const RECORD_JSON = `concat(
@@ -167,7 +167,7 @@ export function deletePrivateRecordsOfChild(database, accountId, childId) {
   return database.getStatement(sql).all(accountId, childId).map(parseRecord);
 }
 
-function parseRecord(row) {
+export function parseRecord(row) {
   return { ...row, data: JSON.parse(row.data) };
 }
 

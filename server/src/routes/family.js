@@ -1,3 +1,4 @@
+import { digestUpdateSchema } from '@minnebo/domain/digest.js';
 import {
   childReferenceSchema,
   idParameterSchema,
@@ -8,7 +9,7 @@ import {
   memberUpdateSchema,
   reportSchema,
 } from '@minnebo/domain/requestSchemas.js';
-import { renderInvitePage } from '../mail/invitePage.js';
+import { getDigestFrequency, setDigestFrequency } from '../services/digests/subscriptions.js';
 import { createInvite, joinChild } from '../services/invites.js';
 import {
   addSiblingMembers,
@@ -20,11 +21,6 @@ import { emailRecap } from '../services/recapEmails.js';
 import { submitReport } from '../services/reports.js';
 import { parseInput } from '../utils/parseInput.js';
 
-const INVITE_PAGE_HEADERS = {
-  'Content-Type': 'text/html; charset=utf-8',
-  'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'",
-  'Referrer-Policy': 'no-referrer',
-};
 const REPORT_OPTIONS = {
   bodyLimit: 2 * MAX_REPORT_THUMBNAIL_LENGTH,
   config: { isPublic: true, hasStrictLimit: true },
@@ -36,13 +32,6 @@ export async function registerFamilyRoutes(server) {
   server.post('/invites', ({ accountId, body }) =>
     createInvite(context, accountId, parseInput(inviteRequestSchema, body)),
   );
-
-  // The page never looks the code up, so it cannot be used to guess codes.
-  server.get('/invites/:inviteCode', { config: { isPublic: true } }, (request, reply) => {
-    const { inviteCode } = request.params;
-    reply.headers(INVITE_PAGE_HEADERS);
-    return renderInvitePage({ language: getPageLanguage(request.headers), inviteCode });
-  });
 
   server.post('/invites/join', ({ accountId, body }) =>
     joinChild(context, accountId, parseInput(joinRequestSchema, body).code),
@@ -68,6 +57,17 @@ export async function registerFamilyRoutes(server) {
     return reply.code(204).send();
   });
 
+  server.get('/children/:id/digest', ({ accountId, params }) => ({
+    frequency: getDigestFrequency(context, accountId, parseInput(idParameterSchema, params).id),
+  }));
+
+  server.put('/children/:id/digest', async ({ accountId, params, body }, reply) => {
+    const { id: childId } = parseInput(idParameterSchema, params);
+    const { frequency } = parseInput(digestUpdateSchema, body);
+    await setDigestFrequency(context, accountId, { childId, frequency });
+    return reply.code(204).send();
+  });
+
   server.post('/recaps/:id/email', ({ accountId, params, body }) => {
     const { id } = parseInput(idParameterSchema, params);
     const { childId } = parseInput(childReferenceSchema, body);
@@ -78,8 +78,4 @@ export async function registerFamilyRoutes(server) {
     await submitReport(context, accountId, parseInput(reportSchema, body));
     return reply.code(204).send();
   });
-}
-
-function getPageLanguage(headers) {
-  return /^sv\b/i.test(headers['accept-language'] ?? '') ? 'sv' : 'en';
 }

@@ -3,6 +3,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { buildRecapMessage, MAX_THUMBNAIL_COUNT } from '../mail/recapMessage.js';
+import { getRecapsPath } from '../pages/paths.js';
 import { resolveMediaPath } from '../repositories/mediaFiles.js';
 import { findReadableMediaRow } from '../repositories/mediaRows.js';
 import { listMemberships } from '../repositories/memberships.js';
@@ -20,7 +21,7 @@ export function emailRecap(context, accountId, target) {
 }
 
 async function sendPendingMessages(context, accountId, { childId, recapId }) {
-  const { database, mailer } = context;
+  const { database, mailer, config } = context;
   const { partition } = authorizeAction(database, accountId, childId, 'recap.write');
   const recap = findRecord(database, partition, recapId);
   if (recap?.type !== 'recap' || !recap.data) {
@@ -30,6 +31,7 @@ async function sendPendingMessages(context, accountId, { childId, recapId }) {
   const content = {
     childName: findRecord(database, partition, childId).data.name,
     recap: recap.data,
+    pageUrl: `${config.publicUrl}/${getRecapsPath(childId)}#${recapId}`,
     thumbnailPaths: listThumbnailPaths(context, partition, recap.data.memoryIds),
   };
   const recipients = listPendingRecipients(context, { childId, senderId: accountId }, recap);

@@ -2,6 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { combineOwnerPlans, PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { findChild, markChildShared } from '../repositories/children.js';
 import { listMemberships } from '../repositories/memberships.js';
+import { resetFirstRevisions } from '../repositories/sharedFeed.js';
 import { listOwnerPlans } from './entitlements.js';
 import { hideEarlierRecords } from './sync/earlierRecords.js';
 
@@ -16,6 +17,7 @@ export function prepareForMembers(transaction, { childId, addedCount, earlierVis
   if (isShared) return;
   markChildShared(database, childId, earlierVisibility);
   if (earlierVisibility === 'private') hideEarlierRecords(transaction, childId, ownerId);
+  resetFirstRevisions(database, childId);
 }
 
 /** Everyone but the primary owner counts, and so does a pending invite. */

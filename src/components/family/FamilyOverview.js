@@ -9,6 +9,7 @@ import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
 import TabScreen from '../common/TabScreen.js';
 import AccessRemovedView from './AccessRemovedView.js';
+import DigestRow from './DigestRow.js';
 import FamilyNotice from './FamilyNotice.js';
 import MemberList from './MemberList.js';
 
@@ -46,6 +47,7 @@ export default function FamilyOverview({ child }) {
           {child.sharedCloud && <FamilyNotice refresh={refresh} />}
           <MemberList child={child} isFetching={refresh.isFetching} />
           <ListSection>
+            {refresh.refreshList && <DigestRow childId={child.id} />}
             <ListRow
               icon="key-outline"
               title={t('family.join')}

@@ -1,3 +1,4 @@
+import { SUGGESTED_DIGEST_FREQUENCY } from '@minnebo/domain/digest.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,12 +11,14 @@ import Button from '../common/Button.js';
 import FormIntroduction from '../common/FormIntroduction.js';
 import FormScreen from '../common/FormScreen.js';
 import TextField from '../common/TextField.js';
+import DigestField from './DigestField.js';
 
 export default function JoinForm({ initialCode }) {
   const { t } = useTranslation();
   const account = useAccount();
   const [code, setCode] = useState(initialCode);
   const [typedName, setTypedName] = useState(null);
+  const [digestFrequency, setDigestFrequency] = useState(SUGGESTED_DIGEST_FREQUENCY);
   const signInMutation = useSignInToJoin();
   const joinMutation = useAcceptInvite();
   const displayName = typedName ?? account?.displayName ?? '';
@@ -27,7 +30,7 @@ export default function JoinForm({ initialCode }) {
   }
 
   function submitForm() {
-    if (account) joinMutation.mutate({ code, displayName });
+    if (account) joinMutation.mutate({ code, displayName, digestFrequency });
     else signInMutation.mutate(code);
   }
 
@@ -68,6 +71,7 @@ export default function JoinForm({ initialCode }) {
             onChangeText={(text) => changeField(setTypedName, text)}
             onSubmitEditing={submitForm}
           />
+          <DigestField value={digestFrequency} onChange={setDigestFrequency} />
           <AppText variant="small" color="textMuted">
             {t('join.accountHint', { email: account.email })}
           </AppText>

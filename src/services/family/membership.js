@@ -18,6 +18,7 @@ import { getSetting, updateSettings } from '../settings.js';
 import { enableSync, runSync } from '../sync/index.js';
 import { storeLocalRecords } from '../sync/localRecords.js';
 import { endMembership, loadRecordsOfChild } from '../sync/removal.js';
+import { saveDigestFrequency } from './digest.js';
 import { getFamily, refreshMembers } from './members.js';
 
 // The user's own membership of another owner's child.
@@ -36,7 +37,7 @@ export function savePendingInviteCode(context, typedCode) {
  */
 export async function acceptInvite(
   context,
-  { code: typedCode, displayName: typedName, isConfirmed = false },
+  { code: typedCode, displayName: typedName, digestFrequency, isConfirmed = false },
 ) {
   const code = parseInviteCode(typedCode);
   const displayName = parseDisplayName(typedName);
@@ -44,6 +45,7 @@ export async function acceptInvite(
 
   const { childId } = await requestJoin(context, code);
   await updateDisplayName(context, displayName);
+  if (digestFrequency) await saveDigestFrequency(context, { childId, frequency: digestFrequency });
   await enableSync(context, { isAccountChangeConfirmed: isConfirmed });
   await updateSettings(context, { selectedChildId: childId, pendingInviteCode: null });
   await pullJoinedChild(context, childId);

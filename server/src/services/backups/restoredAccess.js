@@ -1,3 +1,4 @@
+import { disableAllDigests } from '../../repositories/digests.js';
 import { deleteIncompleteMediaRows } from '../../repositories/mediaRows.js';
 import { deleteAllInvites, revokeNonPrimaryMemberships } from '../../repositories/memberships.js';
 import { SCOPES } from '../../repositories/partitions.js';
@@ -15,6 +16,8 @@ export function revokeRestoredAccess(database) {
     deleteAllSignInStates(database);
     deleteAllInvites(database);
     revokeNonPrimaryMemberships(database);
+    // A backup predates later emails and unsubscriptions too.
+    disableAllDigests(database);
     // A backup holds no partial files.
     for (const scope of SCOPES) deleteIncompleteMediaRows(database, scope);
     // The data that the restore replaces can still need a file that the backup had queued.

@@ -4,7 +4,7 @@ import { hasToken } from '../../repositories/tokens.js';
 import { createSignature, isValidSignature } from '../../utils/signatures.js';
 import { MINUTE_MS } from '../../utils/time.js';
 import { authorizeAction } from '../access.js';
-import { backfillChecksum } from './checksumBackfill.js';
+import { listHashedRows } from './readableFiles.js';
 
 const URL_LIFETIME_MS = 15 * MINUTE_MS;
 
@@ -47,22 +47,6 @@ export function resolveSignedUrl(context, accountId, remoteKey, query) {
   // A URL from before an upgrade or a restore must not serve a video that is not yet cleaned.
   if (!row?.checksum) throw new AppError('not_found', `remoteKey ${remoteKey} was not found`);
   return row;
-}
-
-/** A requested file does not wait for the background job to reach it. */
-async function listHashedRows(context, accountId, { childId, remoteKeys }) {
-  const { database } = context;
-  const readRows = () =>
-    database.readSnapshot(() => {
-      const { partition } = authorizeAction(database, accountId, childId, 'child.read');
-      const rows = remoteKeys.map((key) => findReadableMediaRow(database, partition, key));
-      return { partition, rows: rows.filter(Boolean) };
-    });
-  const { partition, rows } = readRows();
-  const unhashedRows = rows.filter((row) => !row.checksum);
-  if (unhashedRows.length === 0) return rows;
-  for (const { remoteKey } of unhashedRows) await backfillChecksum(context, partition, remoteKey);
-  return readRows().rows.filter((row) => row.checksum);
 }
 
 function buildSignedUrl({ config, signingSecret }, remoteKey, parameters) {

@@ -1,0 +1,44 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { SIGN_IN_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
+import { z } from 'zod';
+import { FAMILY_PATH } from '../../pages/paths.js';
+import { canonicalEmailSchema } from '../../utils/emailAddresses.js';
+
+export const PUBLIC_OPTIONS = { config: { isPublic: true } };
+export const CODE_OPTIONS = { config: { isPublic: true, hasStrictLimit: true } };
+
+/** A field as it was typed. Its service validates it, so that the form can show it again. */
+export const typedFieldSchema = z.string().default('');
+/** The page to return to. Starting with a letter, it cannot name another host. */
+export const nextPathSchema = z
+  .string()
+  .regex(/^[a-z][!-~]*$/)
+  .catch(FAMILY_PATH);
+export const emailFormSchema = z.object({
+  email: typedFieldSchema,
+  isResent: z.stringbool().optional(),
+});
+export const codeQuerySchema = emailFormSchema.extend({
+  email: canonicalEmailSchema,
+  next: nextPathSchema,
+});
+
+export function parseEmailField(typedEmail) {
+  const result = canonicalEmailSchema.safeParse(typedEmail);
+  if (result.success) return result.data;
+  throw new AppError('email_invalid', 'email is not a valid address', { field: 'email' });
+}
+
+/** An incomplete code is refused here, so that it does not count toward the lock. */
+export function parseCodeField(typedCode) {
+  const code = typedCode.replace(/\D/g, '');
+  if (code.length === SIGN_IN_CODE_LENGTH) return code;
+  throw new AppError(
+    'code_incomplete',
+    `code length ${code.length} is not ${SIGN_IN_CODE_LENGTH}`,
+    {
+      field: 'code',
+      length: SIGN_IN_CODE_LENGTH,
+    },
+  );
+}

@@ -1,0 +1,63 @@
+import { LANGUAGES } from '@minnebo/domain/i18n/languages.js';
+import { z } from 'zod';
+import {
+  createView,
+  LANGUAGE_COOKIE,
+  redirectToPage,
+  sendPage,
+  setPageCookie,
+} from '../../http/pageSession.js';
+import {
+  renderInvitePage,
+  renderPrivacyPage,
+  renderUnsubscribePage,
+} from '../../pages/publicPages.js';
+import { updateProfile } from '../../services/accounts.js';
+import { cancelSubscription, isSubscribed } from '../../services/digests/subscriptions.js';
+import { parseInput } from '../../utils/parseInput.js';
+import { nextPathSchema, PUBLIC_OPTIONS } from './inputs.js';
+
+// A mail provider posts from its own servers, and the token in the URL is the authorization.
+const UNSUBSCRIBE_OPTIONS = { config: { isPublic: true, allowsAnyOrigin: true } };
+const languageFormSchema = z.object({ language: z.enum(LANGUAGES), next: nextPathSchema });
+
+export async function registerPublicPages(server) {
+  const { context } = server;
+  const { appStoreUrl, googlePlayUrl } = context.config;
+
+  // The page never looks the code up, so it cannot be used to guess codes.
+  server.get('/invites/:inviteCode', PUBLIC_OPTIONS, (request, reply) => {
+    const options = { inviteCode: request.params.inviteCode, appStoreUrl, googlePlayUrl };
+    return sendPage(reply, renderInvitePage(createView(request), options));
+  });
+
+  server.get('/privacy', PUBLIC_OPTIONS, (request, reply) =>
+    sendPage(reply, renderPrivacyPage(createView(request))),
+  );
+
+  server.post('/language', PUBLIC_OPTIONS, async ({ accountId, body }, reply) => {
+    const { language, next } = parseInput(languageFormSchema, body);
+    if (accountId) await updateProfile(context, accountId, { language });
+    setPageCookie(reply, LANGUAGE_COOKIE, language);
+    return redirectToPage(reply, next);
+  });
+}
+
+export async function registerUnsubscribePage(server) {
+  const { context } = server;
+
+  // RFC 8058 allows this encoding too. The body holds nothing that is needed.
+  server.addContentTypeParser('multipart/form-data', { parseAs: 'buffer' }, async () => null);
+
+  // A mail scanner follows every link, so GET only asks.
+  server.get('/unsubscribe/:token', PUBLIC_OPTIONS, (request, reply) => {
+    const state = { isSubscribed: isSubscribed(context, request.params.token) };
+    return sendPage(reply, renderUnsubscribePage(createView(request), state));
+  });
+
+  // RFC 8058 forbids a redirect here.
+  server.post('/unsubscribe/:token', UNSUBSCRIBE_OPTIONS, async (request, reply) => {
+    await cancelSubscription(context, request.params.token);
+    return sendPage(reply, renderUnsubscribePage(createView(request), { isSubscribed: false }));
+  });
+}

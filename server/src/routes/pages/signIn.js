@@ -1,0 +1,106 @@
+import { digestUpdateSchema, SUGGESTED_DIGEST_FREQUENCY } from '@minnebo/domain/digest.js';
+import { z } from 'zod';
+import { handleForm } from '../../http/pageErrors.js';
+import {
+  clearPageCookie,
+  createView,
+  redirectToPage,
+  sendPage,
+  SESSION_COOKIE,
+  setPageCookie,
+} from '../../http/pageSession.js';
+import { addQuery, getJournalPath, SIGN_IN_CODE_PATH, SIGN_IN_PATH } from '../../pages/paths.js';
+import { renderCodePage, renderEmailPage, renderJoinPage } from '../../pages/signInPages.js';
+import {
+  findJoinedChildId,
+  joinInBrowser,
+  requestBrowserCode,
+} from '../../services/familyPage/accounts.js';
+import { verifyCode } from '../../services/signIn.js';
+import { revokeToken } from '../../services/tokens.js';
+import { parseInput } from '../../utils/parseInput.js';
+import {
+  CODE_OPTIONS,
+  codeQuerySchema,
+  emailFormSchema,
+  nextPathSchema,
+  parseCodeField,
+  parseEmailField,
+  PUBLIC_OPTIONS,
+  typedFieldSchema,
+} from './inputs.js';
+
+const emailQuerySchema = z.object({ next: nextPathSchema });
+const codeFormSchema = z.object({ code: typedFieldSchema });
+const joinFormSchema = digestUpdateSchema.extend({ displayName: typedFieldSchema });
+
+export async function registerSignInPages(server) {
+  const { context } = server;
+
+  server.get('/family/sign-in', PUBLIC_OPTIONS, (request, reply) => {
+    const { next } = parseInput(emailQuerySchema, request.query);
+    if (request.accountId) return redirectToPage(reply, next);
+    return sendPage(reply, renderEmailPage(createView(request), {}));
+  });
+
+  // The code has a page of its own, so that reloading it after a visit to the inbox sends no new one.
+  server.post('/family/sign-in', CODE_OPTIONS, (request, reply) => {
+    const { next } = parseInput(emailQuerySchema, request.query);
+    const form = parseInput(emailFormSchema, request.body);
+    return handleForm(reply, {
+      async submitForm() {
+        const email = parseEmailField(form.email);
+        await requestBrowserCode(context, { email, language: createView(request).language });
+        return redirectToPage(reply, addQuery(SIGN_IN_CODE_PATH, { ...form, email, next }));
+      },
+      renderForm: (view, error) => renderEmailPage(view, { ...form, error }),
+    });
+  });
+
+  server.get('/family/sign-in/code', PUBLIC_OPTIONS, (request, reply) => {
+    const query = parseInput(codeQuerySchema, request.query);
+    if (request.accountId) return redirectToPage(reply, query.next);
+    return sendPage(reply, renderCodePage(createView(request), query));
+  });
+
+  server.post('/family/sign-in/code', CODE_OPTIONS, (request, reply) => {
+    const { email, next } = parseInput(codeQuerySchema, request.query);
+    const form = parseInput(codeFormSchema, request.body);
+    return handleForm(reply, {
+      async submitForm() {
+        const code = parseCodeField(form.code);
+        const device = { kind: 'browser', name: createView(request).t('familyPage.deviceName') };
+        const { token } = await verifyCode(context, { email, code, device });
+        setPageCookie(reply, SESSION_COOKIE, token);
+        return redirectToPage(reply, next);
+      },
+      renderForm: (view, error) => renderCodePage(view, { ...form, email, next, error }),
+    });
+  });
+
+  server.post('/family/sign-out', async ({ accountId, deviceId }, reply) => {
+    await revokeToken(context, { accountId, deviceId });
+    clearPageCookie(reply, SESSION_COOKIE);
+    return redirectToPage(reply, SIGN_IN_PATH);
+  });
+
+  server.get('/family/join/:inviteCode', (request, reply) => {
+    // For many members, the invite is the only link to the journal that they keep.
+    const childId = findJoinedChildId(context, request.accountId, request.params.inviteCode);
+    if (childId) return redirectToPage(reply, getJournalPath(childId));
+    const view = createView(request);
+    const form = { displayName: view.account.displayName, frequency: SUGGESTED_DIGEST_FREQUENCY };
+    return sendPage(reply, renderJoinPage(view, form));
+  });
+
+  server.post('/family/join/:inviteCode', ({ accountId, params, body }, reply) => {
+    const form = parseInput(joinFormSchema, body);
+    return handleForm(reply, {
+      async submitForm() {
+        const childId = await joinInBrowser(context, accountId, { ...form, ...params });
+        return redirectToPage(reply, getJournalPath(childId));
+      },
+      renderForm: (view, error) => renderJoinPage(view, { ...form, error }),
+    });
+  });
+}
