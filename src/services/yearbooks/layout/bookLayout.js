@@ -70,12 +70,10 @@ function layOutDedication({ dedication }, { format: { contentBox }, theme }) {
   }));
 }
 
-/** Adds a chapter page's footer, and moves the content away from the binding. */
+/** Numbers a chapter's further pages, and moves the content away from the binding. */
 function finishPage(page, pageNumber, { contentBox, footerTop, bindingOffset }) {
   const { chapter, isChapterStart, background = [], elements } = page;
-  const footerLines = chapter
-    ? [isChapterStart ? `${pageNumber}` : `${chapter.title} · ${pageNumber}`]
-    : [];
+  const footerLines = chapter && !isChapterStart ? [String(pageNumber)] : [];
   const footer = createTextLines(footerLines, { ...contentBox, top: footerTop }, FOOTER_STYLE);
   const offset = pageNumber % 2 === 1 ? bindingOffset : -bindingOffset;
   const content = [...elements, ...footer].map((element) => ({
