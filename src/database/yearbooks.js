@@ -34,6 +34,14 @@ export function selectYearbooks(database, childId) {
   return yearbookTable.selectRows(database, 'WHERE child_id = ?', [childId]);
 }
 
+export function selectYearbooksWithoutPassages(database) {
+  return yearbookTable.selectRows(
+    database,
+    `WHERE quoted_passages IS NULL
+       AND EXISTS (SELECT 1 FROM json_each(chapters) WHERE value ->> 'text' != '')`,
+  );
+}
+
 /**
  * Returns the photo with `coverPhotoId` if the range still has it. Otherwise returns the suggestion:
  * a large photo, by most hearts, then of a milestone, then the newest. Null without photos.

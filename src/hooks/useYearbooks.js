@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getChapter, getYearbook } from '../services/yearbooks/content.js';
 import { exportYearbook, getPaperSize } from '../services/yearbooks/exportPdf.js';
 import { layOutBook } from '../services/yearbooks/layout/bookLayout.js';
+import { backfillQuotedPassages } from '../services/yearbooks/privacy.js';
 import {
   chooseCoverTitle,
   createYearbook,
@@ -22,8 +23,13 @@ import { useDirectorySaving } from './useDirectorySaving.js';
 import { useErrorPresenter } from './useErrorPresenter.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
+import { useStartupTask } from './useStartupTask.js';
 
 const CONTENT_TABLES = ['yearbooks', 'memories', 'media_items', 'children'];
+
+export function useYearbookBackfill() {
+  useStartupTask(backfillQuotedPassages);
+}
 
 export function useYearbookCount(childId) {
   return useLocalQuery({

@@ -10,12 +10,15 @@ import { useExpiredMemoryPurge } from '../../hooks/useRecentlyDeleted.js';
 import { useNotificationTaps, useReminderSchedule } from '../../hooks/useReminders.js';
 import { useReportDelivery } from '../../hooks/useReports.js';
 import { useAutomaticSync } from '../../hooks/useSync.js';
+import { useYearbookBackfill } from '../../hooks/useYearbooks.js';
 
 /** Runs the work that belongs to no screen. A component of its own, so the routes do not re-render. */
 export default function BackgroundTasks() {
   useOrphanedDraftCleanup();
   usePickerRecovery();
   useSessionMaintenance();
+  // Before sync, which can remove the memories that it reads.
+  useYearbookBackfill();
   useAutomaticSync();
   useEntitlementRefresh();
   useExpiredMemoryPurge();

@@ -2,12 +2,18 @@ import { filterByDateRange } from '@minnebo/domain/calendarDate.js';
 import { listPassages } from '@minnebo/domain/quotes.js';
 import { filterQuotedPassages } from '@minnebo/domain/records/yearbook.js';
 import { getYearbookRange, isYearbookCleared } from '@minnebo/domain/yearbook.js';
+import { childTable } from '../../database/children.js';
 import { memoryTable, selectMemoriesInRange } from '../../database/memories.js';
 import { saveRecords } from '../../database/records.js';
-import { selectByIds } from '../../database/table.js';
-import { selectHiddenMemoryTexts, selectYearbooks } from '../../database/yearbooks.js';
+import { selectById, selectByIds } from '../../database/table.js';
+import {
+  selectHiddenMemoryTexts,
+  selectYearbooks,
+  selectYearbooksWithoutPassages,
+} from '../../database/yearbooks.js';
 import { listIds } from '../../utils/collections.js';
 import { getChild, getUserId, isAuthoredBy } from '../access.js';
+import { runInTransaction } from '../journal.js';
 import { getTimestamp } from '../time.js';
 
 export function filterSuggestibleMemories({ privateMemories }, memories) {
@@ -37,6 +43,19 @@ export async function listQuotedPassages(context, record, child) {
   const userId = await getUserId(context);
   const passages = listPassages(memories.filter((memory) => !isAuthoredBy(memory, userId)));
   return filterQuotedPassages(record, [...(record.quotedPassages ?? []), ...passages]);
+}
+
+/** Stores the `quotedPassages` of the yearbooks that version 1.0.0 saved without them. */
+export function backfillQuotedPassages(context) {
+  return runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    for (const record of await selectYearbooksWithoutPassages(database)) {
+      const child = await selectById(database, childTable, record.childId);
+      const quotedPassages = await listQuotedPassages(transactionContext, record, child);
+      if (quotedPassages.length === 0) continue;
+      await saveRecords(database, 'yearbook', [{ ...record, quotedPassages }]);
+    }
+  });
 }
 
 /**
