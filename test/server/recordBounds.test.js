@@ -107,13 +107,13 @@ test('a move reads no recap that does not list the memory', async () => {
     childId,
     buildRecap(childId, { memoryIds: [randomUUID()] }),
   );
-  // Parsing this fails in SQLite and in JavaScript, and a text search for the memory finds it.
-  const sql = 'UPDATE shared_records SET data = ? WHERE id = ?';
-  await database.runTransaction(() => database.getStatement(sql).run(`{"${memory.id}"`, recap.id));
+  // A move that searched the recaps' data instead of their sources would hide this one.
+  const sql = "UPDATE shared_records SET data = json_set(data, '$.memoryIds[0]', ?) WHERE id = ?";
+  await database.runTransaction(() => database.getStatement(sql).run(memory.id, recap.id));
 
-  const result = await owner.pushChange(null, buildChange('move', memory, { isPrivate: true }));
+  await owner.applyChange(null, buildChange('move', memory, { isPrivate: true }));
 
-  assert.equal(getChangeOutcome(result), 'applied');
+  assert.equal((await owner.pullRecord(childId, recap.id)).revision, recap.revision);
 });
 
 test('an upgrade counts the stored records exactly as their deletion frees them', async (testContext) => {

@@ -28,13 +28,15 @@ export function addReceiveTimeout(server) {
   }
 
   server.addHook('onRequest', ({ raw: message, socket }, _reply, done) => {
+    const { headers } = message;
+    if (!headers['content-length'] && !headers['transfer-encoding']) return done();
     startsByMessage.set(message, {
       socket,
       startMs: performance.now(),
       startBytes: socket.bytesRead,
     });
     message.once('end', () => startsByMessage.delete(message));
-    done();
+    return done();
   });
   server.addHook('onClose', async () => clearInterval(timerId));
 }

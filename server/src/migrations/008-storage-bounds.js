@@ -6,11 +6,7 @@ function buildBounds(schema, scope) {
       SELECT 256 * count(*) + coalesce(sum(octet_length(data)), 0) FROM ${scope}_records
       WHERE partition_id = ${scope}_partitions.id
     );
-    CREATE TRIGGER ${schema}.${scope}_record_inserted AFTER INSERT ON ${scope}_records BEGIN
-      UPDATE ${scope}_partitions
-      SET record_bytes = record_bytes + 256 + coalesce(octet_length(NEW.data), 0)
-      WHERE id = NEW.partition_id;
-    END;
+    -- A transaction adds its new rows at its end, because an insert trigger halves the push rate.
     CREATE TRIGGER ${schema}.${scope}_record_updated AFTER UPDATE OF data ON ${scope}_records BEGIN
       UPDATE ${scope}_partitions
       SET record_bytes =

@@ -28,9 +28,10 @@ export function hasPartition(database, partition) {
   return getPartitionRevision(database, partition) !== undefined;
 }
 
-export function setPartitionRevision(database, { scope, id }, revision) {
-  const sql = 'UPDATE {scope}_partitions SET revision = ? WHERE id = ?';
-  database.getScopedStatement(scope, sql).run(revision, id);
+export function updatePartitionCounters(database, { scope, id }, { revision, addedBytes }) {
+  const sql =
+    'UPDATE {scope}_partitions SET revision = ?, record_bytes = record_bytes + ? WHERE id = ?';
+  database.getScopedStatement(scope, sql).run(revision, addedBytes, id);
 }
 
 /** Sums the partition's records and declared media sizes. */

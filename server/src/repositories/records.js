@@ -1,3 +1,6 @@
+/** What the quota counts for a row without its data, here and in the record_bytes triggers. */
+export const RECORD_ROW_BYTES = 256;
+
 export const RECORD_COLUMNS = 'type, id, revision, author_id AS authorId, data';
 const SELECT_RECORD = `SELECT ${RECORD_COLUMNS} FROM {scope}_records WHERE id = ? AND partition_id = ?`;
 // The columns other than data hold validated UUIDs and type names, which need no JSON escaping.
@@ -65,17 +68,24 @@ export function findBirthDate(database, childId) {
   return database.getStatement(sql).pluck().get(childId, childId);
 }
 
-/** Creates or replaces the record. */
+/** Creates or replaces the record. Returns the bytes of a new row, which no trigger counts, or 0. */
 export function saveRecord(database, partition, { type, id, revision, authorId, parentId, data }) {
-  const sql = `
+  // An upsert would include the update triggers, for which SQLite copies each page that it changes.
+  const insertSql = `
     INSERT INTO {scope}_records (id, partition_id, revision, type, author_id, parent_id, data)
-    VALUES (?, ?, ?, ?, ?, ?, ?)
-    ON CONFLICT DO UPDATE
-      SET revision = excluded.revision, parent_id = excluded.parent_id, data = excluded.data`;
+    VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING`;
+  const updateSql = `
+    UPDATE {scope}_records SET revision = ?, parent_id = ?, data = ?
+    WHERE id = ? AND partition_id = ?`;
   const dataJson = data && JSON.stringify(data);
-  database
-    .getScopedStatement(partition.scope, sql)
+  const { changes } = database
+    .getScopedStatement(partition.scope, insertSql)
     .run(id, partition.id, revision, type, authorId, parentId, dataJson);
+  if (changes > 0) return RECORD_ROW_BYTES + Buffer.byteLength(dataJson ?? '');
+  database
+    .getScopedStatement(partition.scope, updateSql)
+    .run(revision, parentId, dataJson, id, partition.id);
+  return 0;
 }
 
 export function setUniqueKey(database, childId, id, uniqueKey) {

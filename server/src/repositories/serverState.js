@@ -1,5 +1,14 @@
-export function getServerEpoch(database) {
-  return database.getStatement('SELECT epoch FROM server_state').pluck().get();
+/** One query, so that an idle status runs none for the lists that are almost always empty. */
+export function getAccountSyncState(database, accountId) {
+  const sql = `
+    SELECT epoch AS serverEpoch,
+      (SELECT revision FROM private_partitions WHERE id = ?) AS privateRevision,
+      EXISTS (SELECT 1 FROM restore_points) AS hasRestorePoints,
+      EXISTS (SELECT 1 FROM private_media_references INDEXED BY private_missing_media WHERE is_missing)
+        OR EXISTS (SELECT 1 FROM shared_media_references INDEXED BY shared_missing_media WHERE is_missing)
+        AS hasMissingFiles
+    FROM server_state`;
+  return database.getStatement(sql).get(accountId);
 }
 
 /** Records where the current epoch ends in each partition, and starts a new one. */

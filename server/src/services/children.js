@@ -62,11 +62,11 @@ export function deleteOwnedChild(context, accountId, childId) {
 }
 
 /** Removes every member, and keeps the records until `purgeChild`. Returns the deletion's revision. */
-export function deleteChild({ database, getNowMs, revisionCounter }, childId) {
+export function deleteChild({ database, getNowMs, partitionCounters }, childId) {
   revokeMembershipsOfChild(database, childId);
   deleteReportsOfChild(database, childId);
   setChildDeletedAt(database, childId, getNowMs());
-  return revisionCounter.incrementRevision(getSharedPartition(childId));
+  return partitionCounters.incrementRevision(getSharedPartition(childId));
 }
 
 /** Only the primary owner gets the child back. Restoring an undeleted child changes nothing else. */

@@ -52,6 +52,7 @@ export function createPushQuota(transaction, access) {
 
   function tryReserveBytes(byteCount) {
     if (byteCount > remainingBytes) {
+      transaction.partitionCounters.saveCounters();
       remainingBytes = getRemainingQuota(transaction, access);
       if (byteCount > remainingBytes) return false;
       if (getExcessBytes(database, ownerId) > 0) setExcessBytes(database, ownerId, 0);

@@ -22,7 +22,7 @@ function applyPut(transaction, target, change) {
 }
 
 function applyAddition(transaction, target, change) {
-  const { database, revisionCounter } = transaction;
+  const { database, partitionCounters } = transaction;
   const { accountId, partition } = target;
   const { type, id, data } = change;
   const record = { type, id, revision: 0, authorId: change.authorId ?? accountId };
@@ -35,7 +35,7 @@ function applyAddition(transaction, target, change) {
 
   writeLateAttachment(transaction, record, data);
   // The tombstone gets a later revision than the result, so that the sender pulls it.
-  const revision = revisionCounter.incrementRevision(partition);
+  const revision = partitionCounters.incrementRevision(partition);
   writeRecord(transaction, partition, record, null);
   return revision;
 }

@@ -9,12 +9,11 @@ import {
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { listChildrenOfAccount } from '../../repositories/children.js';
 import { findMediaRow } from '../../repositories/mediaRows.js';
+import { RECORD_ROW_BYTES } from '../../repositories/records.js';
 import { listReadablePartitions } from '../access.js';
 
 // Deleted and purged children count too, because each keeps a row and an entry in the status.
 const MAX_CHILD_COUNT = 200;
-// What the triggers that maintain record_bytes count for a row without its data.
-const RECORD_ROW_BYTES = 256;
 
 /** A stored timestamp can exceed the maximum, and its record stays editable. */
 export function validateTimestamps(data, previousData) {

@@ -1,38 +1,51 @@
 import {
   getPartitionRevision,
   SCOPES,
-  setPartitionRevision,
+  updatePartitionCounters,
 } from '../../repositories/partitions.js';
 
-/** Runs `task(transaction)` atomically. `transaction` is the context plus a `revisionCounter`. */
+/** Runs `task(transaction)` atomically. `transaction` is the context plus `partitionCounters`. */
 export function runRecordTransaction(context, task) {
   return context.database.runTransaction(() => {
-    const revisionCounter = createRevisionCounter(context.database);
-    const result = task({ revisionCounter, ...context });
-    revisionCounter.saveRevisions();
+    const partitionCounters = createPartitionCounters(context.database);
+    const result = task({ partitionCounters, ...context });
+    partitionCounters.saveCounters();
     return result;
   });
 }
 
-/** Counts a transaction's revisions in memory, so that each partition's row is written once. */
-function createRevisionCounter(database) {
-  const revisionsByScope = { shared: new Map(), private: new Map() };
+/** Counts a transaction's revisions and bytes in memory, so that a partition's row is written once. */
+function createPartitionCounters(database) {
+  const countersByScope = { shared: new Map(), private: new Map() };
+
+  function getCounters(partition) {
+    const countersById = countersByScope[partition.scope];
+    if (!countersById.has(partition.id)) {
+      const revision = getPartitionRevision(database, partition);
+      countersById.set(partition.id, { revision, addedBytes: 0 });
+    }
+    return countersById.get(partition.id);
+  }
 
   /** Returns the partition's new revision. */
   function incrementRevision(partition) {
-    const revisions = revisionsByScope[partition.scope];
-    const revision = (revisions.get(partition.id) ?? getPartitionRevision(database, partition)) + 1;
-    revisions.set(partition.id, revision);
-    return revision;
+    const counters = getCounters(partition);
+    counters.revision += 1;
+    return counters.revision;
   }
 
-  function saveRevisions() {
+  function addRecordBytes(partition, byteCount) {
+    getCounters(partition).addedBytes += byteCount;
+  }
+
+  function saveCounters() {
     for (const scope of SCOPES) {
-      for (const [id, revision] of revisionsByScope[scope]) {
-        setPartitionRevision(database, { scope, id }, revision);
+      for (const [id, counters] of countersByScope[scope]) {
+        updatePartitionCounters(database, { scope, id }, counters);
       }
+      countersByScope[scope].clear();
     }
   }
 
-  return { incrementRevision, saveRevisions };
+  return { incrementRevision, addRecordBytes, saveCounters };
 }

@@ -23,7 +23,7 @@ import { copyMedia, updateMediaReferences } from '../media/references.js';
 
 /** Stores `data`, or a tombstone for null, and keeps everything that depends on it in step. */
 export function writeRecord(transaction, partition, record, data) {
-  const { database, revisionCounter, getNowMs } = transaction;
+  const { database, partitionCounters, getNowMs } = transaction;
   const { type, id, authorId, data: previousData } = record;
   if (partition.scope === 'shared') {
     updateSources(database, partition, record, data);
@@ -32,9 +32,10 @@ export function writeRecord(transaction, partition, record, data) {
   if (!data) purgeAttachments(transaction, partition, id);
   updateMediaReferences(transaction, partition, id, { previousData, data });
 
-  const revision = revisionCounter.incrementRevision(partition);
+  const revision = partitionCounters.incrementRevision(partition);
   const parentId = getParentId(type, data);
-  saveRecord(database, partition, { type, id, revision, authorId, parentId, data });
+  const row = { type, id, revision, authorId, parentId, data };
+  partitionCounters.addRecordBytes(partition, saveRecord(database, partition, row));
   if (partition.scope === 'shared') updateUniqueKey(database, partition, record, data);
   if (data?.deletedAt || previousData?.deletedAt) {
     setRecordDeletedAt(database, partition, id, data?.deletedAt ? getNowMs() : null);

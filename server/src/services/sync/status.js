@@ -1,23 +1,27 @@
 import { combineOwnerPlans } from '@minnebo/domain/plans.js';
 import { listChildrenOfAccount } from '../../repositories/children.js';
-import { getPartitionRevision, getPrivatePartition } from '../../repositories/partitions.js';
-import { getServerEpoch, listRestorePoints } from '../../repositories/serverState.js';
+import { getAccountSyncState, listRestorePoints } from '../../repositories/serverState.js';
 import { listOwnerPlans } from '../entitlements.js';
 import { getMissingFilesVersion } from '../media/missingFiles.js';
 import { getRecoveryCodesHash } from '../recoveryCodes.js';
 
 export function getSyncStatus(context, accountId) {
   const { database } = context;
-  return database.readSnapshot(() => ({
-    serverEpoch: getServerEpoch(database),
-    restorePoints: listRestorePoints(database, accountId),
-    privateRevision: getPartitionRevision(database, getPrivatePartition(accountId)),
-    missingFilesVersion: getMissingFilesVersion(context, accountId),
-    recoveryCodesHash: getRecoveryCodesHash(database, accountId),
-    children: listChildrenOfAccount(database, accountId).map((child) =>
-      child.status === 'active' ? formatActiveChild(context, child) : formatRemovedChild(child),
-    ),
-  }));
+  return database.readSnapshot(() => {
+    const state = getAccountSyncState(database, accountId);
+    return {
+      serverEpoch: state.serverEpoch,
+      restorePoints: state.hasRestorePoints ? listRestorePoints(database, accountId) : [],
+      privateRevision: state.privateRevision,
+      missingFilesVersion: state.hasMissingFiles
+        ? getMissingFilesVersion(context, accountId)
+        : null,
+      recoveryCodesHash: getRecoveryCodesHash(database, accountId),
+      children: listChildrenOfAccount(database, accountId).map((child) =>
+        child.status === 'active' ? formatActiveChild(context, child) : formatRemovedChild(child),
+      ),
+    };
+  });
 }
 
 function formatActiveChild(context, child) {
