@@ -238,10 +238,13 @@ textarea {
   user-select: all;
 }
 
-footer {
+.links {
   display: flex;
   flex-wrap: wrap;
   gap: 0 24px;
+}
+
+footer {
   padding: 32px 8px 0;
 }
 

@@ -7,8 +7,8 @@
 
 nav .button {
   min-height: 52px;
-  padding: 8px 14px;
-  font-size: 0.9rem;
+  padding: 8px;
+  font-size: clamp(0.8rem, 4.6vw, 0.9rem);
 }
 
 nav .button[aria-current='true'] {

@@ -79,7 +79,7 @@ function renderFooter({ t, language, account, path }) {
     renderNote(t('familyPage.signedInAs', { email: account.email })),
     renderActionForm({ action: 'family/sign-out', label: t('account.signOut') }),
   ];
-  return html`<footer>
+  return html`<footer class="links">
     ${session} ${languageForm} ${renderLink('privacy', t('settings.privacy'))}
     ${renderLink(DELETION_PATH, t('accountDeletion.title'))}
   </footer>`;

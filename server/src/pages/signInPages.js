@@ -36,7 +36,7 @@ export function renderCodePage(view, { email, next, code, isResent, error }) {
 
 /** `emailPath` is the page whose form sent the code. */
 export function renderCodeOptions(t, { email, emailPath }) {
-  return html`<div class="row">
+  return html`<div class="links">
     ${renderActionForm({ action: emailPath, values: { email, isResent: true }, label: t('signIn.resendCode') })}
     ${renderLink(emailPath, t('signIn.changeEmail'))}
   </div>`;
