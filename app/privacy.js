@@ -8,6 +8,7 @@ const SECTION_ICONS = {
   account: 'person-outline',
   sync: 'cloud-outline',
   family: 'people-outline',
+  browser: 'mail-outline',
   media: 'location-outline',
   suggestions: 'sparkles-outline',
   reports: 'flag-outline',

@@ -20,6 +20,10 @@ export default {
       title: 'What your family sees',
       text: 'Members see the child’s name, birth date and photo, shared memories with their hearts and comments, sent recaps and each other’s names. Only the owners see their email addresses. No member sees your private memories, letters or yearbooks.\n\nAn owner can export every shared memory. Unless it is another owner’s, they can also edit it, and hide or delete it even for its author. When you hide or delete something shared, Minnebo tells the server as soon as you are online and signed in, even with sync off, and until then says that the family can still see it. It leaves a member’s phone at that phone’s next sync. A removed member’s phone deletes the family’s memories at its next sync.\n\nA recap that you email travels as ordinary email. Emails, screenshots and saved copies cannot be taken back.',
     },
+    browser: {
+      title: 'Email and the family page',
+      text: 'If you choose an email about what is new, it holds the child’s name, counts and a link, and no text or photos. Members can also read what is shared in a web browser. That page uses cookies only for the sign-in and the language, and never shows anything private.',
+    },
     media: {
       title: 'Location',
       text: 'Minnebo never asks where you are. Photos and videos are saved without their location. If it cannot be removed from a video, Minnebo tells you. Some dashboard cameras and drones store the location in the picture itself, and there it stays.',

@@ -20,6 +20,10 @@ export default {
       title: 'Det här ser familjen',
       text: 'Medlemmar ser barnets namn, födelsedatum och foto, delade minnen med hjärtan och kommentarer, skickade återblickar och varandras namn. Bara ägarna ser deras e-postadresser. Ingen medlem ser dina privata minnen, brev eller årsböcker.\n\nEn ägare kan exportera alla delade minnen. De som inte är en annan ägares kan hen också ändra, dölja eller radera, även för den som lade till dem. När du döljer eller raderar något delat får servern veta det så snart du är uppkopplad och inloggad, även om synken är avstängd. Fram till dess visar Minnebo att familjen fortfarande ser det. Det försvinner från en medlems telefon nästa gång den synkar. Hos en borttagen medlem raderas familjens minnen vid nästa synk.\n\nEn återblick som du mejlar skickas som vanlig e-post. Mejl, skärmbilder och sparade kopior går inte att ta tillbaka.',
     },
+    browser: {
+      title: 'Mejl och familjesidan',
+      text: 'Om du väljer att få mejl om det som är nytt innehåller de barnets namn, hur mycket som är nytt och en länk, men varken text eller foton. Medlemmar kan också läsa det som är delat i en webbläsare. Den sidan använder kakor bara för inloggningen och språket, och visar aldrig något privat.',
+    },
     media: {
       title: 'Plats',
       text: 'Minnebo frågar aldrig var du är. Foton och videor sparas utan platsuppgift. Om den inte går att ta bort ur en video får du veta det. Vissa bilkameror och drönare sparar platsen i själva bilden, och där finns den kvar.',
