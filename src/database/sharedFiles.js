@@ -1,7 +1,12 @@
+import { mediaItemTable } from './mediaItems.js';
 import { baseTable } from './syncState.js';
 import { IN_LIST } from './table.js';
 
 // Linked memories and conflict copies have the same remote keys and paths.
+
+export function selectItemsByRemoteKey(database, remoteKey) {
+  return mediaItemTable.selectRows(database, 'WHERE remote_key = ?', [remoteKey]);
+}
 
 /** Returns the bases of the readable records that have one of `localPaths`. */
 export function selectBasesByLocalPaths(database, localPaths) {

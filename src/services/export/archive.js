@@ -45,8 +45,10 @@ async function stageFiles(context, { format, exportedAt, records, fileCopies }, 
     createSubtask(task, 0, 0.2),
   );
   const documentBytes = await getDirectorySize(files, files.getCacheUri(STAGING_DIRECTORY));
+  // Linked memories and conflict copies name the same files, which the archive holds once.
+  const uniqueCopies = [...new Map(fileCopies.map((copy) => [copy.targetPath, copy])).values()];
   await runSteps(
-    fileCopies,
+    uniqueCopies,
     createSubtask(task, 0.2, 1),
     ({ sourceUri, serverFile, targetPath }) => {
       const targetUri = files.getCacheUri(`${STAGING_DIRECTORY}/${targetPath}`);
@@ -55,7 +57,7 @@ async function stageFiles(context, { format, exportedAt, records, fileCopies }, 
         : files.copyFile(sourceUri, targetUri);
     },
   );
-  return documentBytes + sumValues(fileCopies.map((copy) => copy.bytes));
+  return documentBytes + sumValues(uniqueCopies.map((copy) => copy.bytes));
 }
 
 async function getDirectorySize(files, directoryUri) {
