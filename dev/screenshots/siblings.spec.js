@@ -1,7 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
 import { test } from '../../test/browser/support/fixtures.js';
-import { openPreview } from '../../test/browser/support/preview.js';
+import { getDemoMediaPath, openPreview, pickFiles } from '../../test/browser/support/preview.js';
 import { buildDemoJournal } from '../demo/journal.js';
 import { captureScreen } from './captureScreen.js';
 
@@ -54,4 +55,11 @@ test('siblings and merging', async ({ page, t, language }) => {
   await page.getByRole('radio', { name: t('siblings.visibility.private_several') }).click();
   await getButton(t('merge.submit')).click();
   await page.getByText(t('merge.done')).waitFor();
+
+  await openPreview(page, { path: '/photo-import' });
+  const buffer = readFileSync(getDemoMediaPath('beach.jpg'));
+  const file = { name: `${child.birthDate}.jpg`, mimeType: 'image/jpeg', buffer };
+  await pickFiles(getButton(t('photoImport.choose')), [file]);
+  await page.getByRole('switch', { name: 'Leo' }).click();
+  await captureScreen(page, 'siblings-import');
 });

@@ -11,3 +11,14 @@ export function selectMatchingItems(database, childId, { sourceHash, captureHash
     [sourceHash, captureHash, childId],
   );
 }
+
+/** Returns the children with an undeleted memory that was made from the file with `sourceHash`. */
+export async function selectChildIdsWithFile(database, sourceHash) {
+  const rows = await database.getRows(
+    `SELECT DISTINCT child_id AS childId
+     FROM media_items CROSS JOIN memories ON memories.id = record_id
+     WHERE source_hash = ? AND deleted_at IS NULL`,
+    [sourceHash],
+  );
+  return rows.map((row) => row.childId);
+}

@@ -4,6 +4,7 @@ import { deletePhotoFiles, pickPhotos } from '../services/photoImport/picking.js
 import {
   applyChosenDate,
   applyDurationLimit,
+  applySiblings,
   applyTypedTitle,
   exceedsDurationLimit,
   findTypedTitle,
@@ -39,8 +40,8 @@ export function usePhotoReview(child, pickedPhotos) {
   const [siblings, setSiblings] = useState([]);
   // Derived, so that a purchase during the review admits the longer videos.
   const photos = useMemo(
-    () => applyDurationLimit(reviewedPhotos, child.plan),
-    [reviewedPhotos, child.plan],
+    () => applyDurationLimit(applySiblings(reviewedPhotos, siblings), child.plan),
+    [reviewedPhotos, siblings, child.plan],
   );
   const { days, setDayGrouping, setAllGrouping } = useReviewDays(photos, child.plan);
   const photosByStatus = useMemo(() => groupByKey(photos, (photo) => photo.status), [photos]);

@@ -5,7 +5,11 @@ import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 
-export const MATCH_ICONS = { likely: 'copy-outline', deleted: 'trash-bin-outline' };
+export const MATCH_ICONS = {
+  exact: 'people-outline',
+  likely: 'copy-outline',
+  deleted: 'trash-bin-outline',
+};
 
 /** Explains the icons that mark those of `photos` that the journal already has. */
 export default function MatchLegend({ photos }) {

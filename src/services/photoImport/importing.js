@@ -1,17 +1,18 @@
+import { deriveIdForChild, deriveLinkId } from '@minnebo/domain/copiedIds.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_TITLE_LENGTH } from '@minnebo/domain/records/fields.js';
 import { countCodePoints, normalizeLine } from '@minnebo/domain/text.js';
 import pLimit from 'p-limit';
-import { selectMatchingItems } from '../../database/photoImport.js';
+import { selectChildIdsWithFile } from '../../database/photoImport.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getFallbackTitle } from '../../utils/formatters.js';
 import { authorizeChild, getChild } from '../access.js';
+import { runInTransaction } from '../journal.js';
 import { listMediaPaths, releaseMediaPaths } from '../media/files.js';
 import { importAsset, isAssetError } from '../media/importing.js';
-import { buildMemory } from '../memories.js';
+import { buildMemory, saveMemory } from '../memories.js';
 import { assertChildHasFeature } from '../plans.js';
 import { getTranslator } from '../settings.js';
-import { saveLinkedMemories } from '../siblings/transfers.js';
 import { deletePhotoFiles } from './picking.js';
 
 // A decoded 48-megapixel photo holds about 200 MB of native memory.
@@ -98,32 +99,42 @@ async function savePhotoMemory(context, memory, photos, { siblingIds, signal, re
       throwIfAborted(signal);
       reportPhoto();
     }
-    if (media.length > 0) {
-      const row = { ...memory, kind: media.length > 1 ? 'occasion' : media[0].type, media };
-      await saveLinkedMemories(context, row, await filterSiblingIds(context, siblingIds, row));
-    }
+    await runInTransaction(context, (transactionContext) =>
+      saveMemoryForChildren(transactionContext, { ...memory, media }, siblingIds),
+    );
     return statuses;
   } finally {
     await releaseMediaPaths(context, listMediaPaths(media));
   }
 }
 
-/** Omits each sibling who was born after the memory, or whose journal has all of its files. */
-async function filterSiblingIds(context, siblingIds, { date, media }) {
-  const selectedIds = [];
-  for (const id of siblingIds) {
-    const { birthDate } = await getChild(context, id);
-    if (date >= birthDate && !(await hasEveryItem(context, id, media))) selectedIds.push(id);
+/** Gives each child a linked memory with the files that its journal lacks, if there are any. */
+async function saveMemoryForChildren(context, memory, siblingIds) {
+  const rows = [];
+  for (const row of [memory, ...(await buildSiblingMemories(context, memory, siblingIds))]) {
+    const media = await omitStoredItems(context, row);
+    if (media.length === 0) continue;
+    rows.push({ ...row, kind: media.length > 1 ? 'occasion' : media[0].type, media });
   }
-  return selectedIds;
+  const linkId = rows.length > 1 ? deriveLinkId(memory.id) : null;
+  for (const row of rows) await saveMemory(context, { ...row, linkId });
 }
 
-async function hasEveryItem({ database }, childId, media) {
-  for (const { sourceHash } of media) {
-    const items = await selectMatchingItems(database, childId, { sourceHash, captureHash: null });
-    if (items.every(({ deletedAt }) => deletedAt)) return false;
+/** Omits each sibling who was born after the memory. */
+async function buildSiblingMemories(context, memory, siblingIds) {
+  const siblings = await Promise.all(siblingIds.map((id) => getChild(context, id)));
+  return siblings
+    .filter(({ birthDate }) => memory.date >= birthDate)
+    .map(({ id }) => ({ ...memory, id: deriveIdForChild(memory.id, id), childId: id }));
+}
+
+async function omitStoredItems({ database }, { childId, media }) {
+  const items = [];
+  for (const item of media) {
+    const childIds = await selectChildIdsWithFile(database, item.sourceHash);
+    if (!childIds.includes(childId)) items.push(item);
   }
-  return true;
+  return items;
 }
 
 /** Returns null if the file itself is at fault, since that must not stop the other photos. */

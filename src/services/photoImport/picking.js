@@ -1,5 +1,5 @@
 import { isUsableCaptureDate } from '@minnebo/domain/captureDate.js';
-import { selectMatchingItems } from '../../database/photoImport.js';
+import { selectChildIdsWithFile, selectMatchingItems } from '../../database/photoImport.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { authorizeChild } from '../access.js';
 import { createId } from '../ids.js';
@@ -15,7 +15,8 @@ const REVIEW_THUMBNAIL_ENCODING = { maxDimension: 400, quality: 0.7 };
 /**
  * Opens the system picker, and returns `{ id, asset, captureDate, date, status, match }` for each
  * photo or video; the import calls both photos. `status` is `selected`, `skipped`, `duplicate`,
- * `unreadable`, or `undated` with a null `date`. `match` is the result of `findMatch`.
+ * `unreadable`, or `undated` with a null `date`. `match` is the result of `findMatch`. The first copy
+ * of a file that the journal has also gets `childIds`, the children who have it.
  */
 export async function pickPhotos(context, childId, { signal, onProgress } = {}) {
   const child = await authorizeChild(context, childId, 'child.contribute');
@@ -51,10 +52,13 @@ async function classifyAsset(context, pickedAsset, { child, today, pickedHashes 
   }
   const { captureDate, hashes } = asset;
   const match = await findMatch(context, child.id, hashes, pickedHashes);
+  const isStored = match === 'exact' && !pickedHashes.has(hashes.sourceHash);
   for (const hash of Object.values(hashes).filter(Boolean)) pickedHashes.add(hash);
   const isDated = isUsableCaptureDate(captureDate, { birthDate: child.birthDate, today });
   const date = isDated ? captureDate : null;
-  return { asset, captureDate, date, status: getInitialStatus(date, match), match };
+  const photo = { asset, captureDate, date, status: getInitialStatus(date, match), match };
+  if (!isStored) return photo;
+  return { ...photo, childIds: await selectChildIdsWithFile(context.database, hashes.sourceHash) };
 }
 
 /** Returns `asset` with what the review needs, or null if the file cannot be imported. */

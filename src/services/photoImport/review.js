@@ -15,6 +15,18 @@ export function applyChosenDate(photo, date) {
   return { ...photo, date, status };
 }
 
+/** Returns a photo that the child's journal has to the review while one of `siblings` lacks it. */
+export function applySiblings(photos, siblings) {
+  return photos.map((photo) => {
+    const { childIds, date, status } = photo;
+    if (!childIds || ![...PENDING_STATUSES, 'duplicate'].includes(status)) return photo;
+    const lacksPhoto = ({ id, birthDate }) =>
+      !childIds.includes(id) && (!date || date >= birthDate);
+    if (!siblings.some(lacksPhoto)) return { ...photo, status: 'duplicate' };
+    return status === 'duplicate' ? { ...photo, status: getInitialStatus(date, null) } : photo;
+  });
+}
+
 export function exceedsDurationLimit({ asset }, plan) {
   return asset.durationSec > PLAN_LIMITS[plan].videoDurationSec + DURATION_TOLERANCE_SEC;
 }

@@ -95,6 +95,27 @@ describe('with a sibling', () => {
     ]);
   });
 
+  test('the import gives a sibling a photo that only the selected child has', async () => {
+    const bytes = buildJpeg({ width: 64, height: 48 });
+    await addMemory(phone, scenario.child, {
+      kind: 'photo',
+      assets: [createPhotoAsset(phone, { bytes })],
+    });
+    await choosePhotos(phone, [
+      createPhotoAsset(phone, { fileName: '2026-03-01 (1).jpg', bytes }),
+      createPhotoAsset(phone, { fileName: '2026-03-01 (2).jpg' }),
+    ]);
+
+    await pressControl('switch', 'Leo');
+    await finishImport();
+
+    expect(await listMemories(phone, sibling)).toMatchObject([{ media: [{}, {}] }]);
+    expect(await listMemories(phone, scenario.child)).toMatchObject([
+      { media: [{}] },
+      { media: [{}] },
+    ]);
+  });
+
   test('an edit names the other child', async () => {
     const [memory] = await addLinkedMemories(scenario);
 

@@ -28,6 +28,8 @@ export default {
     duplicateNotice_one: '{{items}} is a duplicate and will be skipped.',
     duplicateNotice_other: '{{items}} are duplicates and will be skipped.',
     matches: {
+      exact_one: 'Already here, so only siblings get it',
+      exact_other: '{{count}} are already here, so only siblings get them',
       likely_one: 'Likely a duplicate',
       likely_other: '{{count}} are likely duplicates',
       deleted_one: 'Also in Recently deleted',

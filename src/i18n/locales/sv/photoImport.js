@@ -28,6 +28,8 @@ export default {
     duplicateNotice_one: '{{items}} är en dubblett och hoppas över.',
     duplicateNotice_other: '{{items}} är dubbletter och hoppas över.',
     matches: {
+      exact_one: 'Finns redan här och sparas bara för syskon',
+      exact_other: '{{count}} finns redan här och sparas bara för syskon',
       likely_one: 'Troligen en dubblett',
       likely_other: '{{count}} är troligen dubbletter',
       deleted_one: 'Finns också i Senast raderade',
