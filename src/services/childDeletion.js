@@ -54,7 +54,7 @@ export async function listDeletedChildren(context) {
   return (await fetchOwnedChildren(context)).filter((child) => child.purgeAt);
 }
 
-/** Turns sync on, and resolves when the child's records are on this device again. */
+/** Turns sync on, and resolves when the child's Timeline can be shown again. */
 export async function restoreDeletedChild(context, id) {
   await sendOwnerRequest(context, { method: 'POST', path: `/children/${id}/restore` });
   await enableSync(context);

@@ -15,7 +15,7 @@ import { runInTransaction } from '../journal.js';
 import { deleteReleasedFiles } from '../media/files.js';
 import { getAccount } from '../session.js';
 import { getSetting, updateSettings } from '../settings.js';
-import { enableSync, runSync } from '../sync/index.js';
+import { enableSync, pullRecords, runSync } from '../sync/index.js';
 import { storeLocalRecords } from '../sync/localRecords.js';
 import { endMembership, loadRecordsOfChild } from '../sync/removal.js';
 import { saveDigestFrequency } from './digest.js';
@@ -23,7 +23,6 @@ import { getFamily, refreshMembers } from './members.js';
 
 // The user's own membership of another owner's child.
 
-// A run pulls before it pushes, so the child is stored long before a large upload ends.
 const FIRST_SYNC_TIMEOUT_MS = 10_000;
 
 /** Keeps the code until it is used, since the system can end the app while the user reads email. */
@@ -142,10 +141,13 @@ async function requestJoin(context, code) {
 
 /** Once the child is stored, a slow or failing run no longer delays or fails the join. */
 async function pullJoinedChild(context, childId) {
-  const syncRun = runSync(context);
-  await Promise.allSettled([awaitWithTimeout(syncRun, FIRST_SYNC_TIMEOUT_MS)]);
+  const pull = pullRecords(context);
+  await Promise.allSettled([awaitWithTimeout(pull, FIRST_SYNC_TIMEOUT_MS)]);
   const child = await selectById(context.database, childTable, childId);
-  if (child?.accessStatus !== 'active') await syncRun;
+  if (child?.accessStatus === 'active') return;
+  await pull;
+  // That pull can belong to a run that started before the join.
+  await runSync(context);
 }
 
 async function endAccess(context, childId) {

@@ -12,6 +12,7 @@ import { createSerialTask } from './serialTask.js';
 const INITIAL_TASK_STATE = {
   isRunning: false,
   hasPulled: false,
+  hasPulledNewest: false,
   pullProgress: null,
   progress: null,
   error: null,

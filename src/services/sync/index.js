@@ -59,12 +59,13 @@ export async function runSync(context) {
   requestDownloads(context);
 }
 
-/** Like `runSync`, but resolves as soon as the records are pulled, while the run goes on to push. */
+/** Like `runSync`, but resolves once the records are pulled, or in a long pull the newest ones. */
 export function pullRecords(context) {
   const engine = getSyncEngine(context);
   return new Promise((resolve, reject) => {
     const removeListener = engine.addActivityListener(() => {
-      if (engine.getActivity().records.hasPulled) resolve();
+      const { hasPulled, hasPulledNewest } = engine.getActivity().records;
+      if (hasPulled || hasPulledNewest) resolve();
     });
     runSync(context).then(resolve, reject).finally(removeListener);
   });

@@ -61,6 +61,7 @@ async function startLongPull(context, run, status, { children, privatePartition 
   }
   await markPartlyPulled(context, listIds(pendingChildren));
   for (const { id } of pendingChildren) await pullNewestMemories(context, run, status, id);
+  run.onNewestPull();
 }
 
 /** Stores the top of the child's Timeline ahead of the pull, and moves no cursor. */

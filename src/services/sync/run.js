@@ -25,7 +25,7 @@ const MIN_PROGRESS_BYTES = 8 * 1024 ** 2;
 /**
  * Pulls and pushes until nothing is left to send. `onPull` receives the status after each pull.
  * `onStateChange` receives `{ pullProgress }` during a long pull and `{ progress }` during uploads,
- * each from 0 to 1.
+ * each from 0 to 1, and `{ hasPulledNewest }` when a long pull has stored the newest memories.
  */
 export async function syncRecords(context, { signal, onPull, onStateChange }) {
   const waitingBytes = sumValues((await listWaitingVideos(context)).map((video) => video.bytes));
@@ -34,6 +34,7 @@ export async function syncRecords(context, { signal, onPull, onStateChange }) {
   const run = {
     ...createRun(signal),
     onPull,
+    onNewestPull: () => onStateChange({ hasPulledNewest: true }),
     onPullProgress: (pullProgress) => onStateChange({ pullProgress }),
     onBytesSent(byteCount) {
       sentBytes += byteCount;
