@@ -61,4 +61,4 @@ export default function CommentMenu({ comment }) {
   );
 }
 
-const styles = StyleSheet.create({ menu: { margin: -SPACING.sm } });
+const styles = StyleSheet.create({ menu: { marginHorizontal: -SPACING.sm } });

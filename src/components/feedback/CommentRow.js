@@ -6,32 +6,39 @@ import AppText from '../common/AppText.js';
 import Avatar from '../common/Avatar.js';
 import StatusPill from '../common/StatusPill.js';
 
-/** `children` follow the text, and `textProps` go to the comment's body. */
+const AVATAR_SIZE = 36;
+
+/** `children` end the first line, and `textProps` go to the comment's body. */
 export default function CommentRow({ comment, children, ...textProps }) {
   const { t } = useTranslation();
   const { body, createdAt, syncState } = comment;
   const authorName = formatAuthorName(t, comment);
 
   return (
-    <View style={styles.row}>
-      <Avatar name={authorName} />
-      <View style={styles.text}>
-        <AppText variant="small" weight="bold">
-          {authorName}
-        </AppText>
+    <View>
+      <View style={styles.header}>
+        <Avatar name={authorName} size={AVATAR_SIZE} />
+        <View style={styles.author}>
+          <AppText variant="small" weight="bold">
+            {authorName}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {t('comments.time', { createdAt })}
+          </AppText>
+        </View>
+        {children}
+      </View>
+      <View style={styles.body}>
         <AppText {...textProps}>{body}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {t('comments.time', { createdAt })}
-        </AppText>
         {syncState === 'error' && <StatusPill color="danger" label={t('memory.notSynced')} />}
         {syncState === 'pending' && <StatusPill color="warning" label={t('memory.pending')} />}
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  text: { flex: 1, gap: 2 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  author: { flex: 1 },
+  body: { gap: SPACING.xs, marginLeft: AVATAR_SIZE + SPACING.md },
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { iterateReports } from '../../../server/src/repositories/reports.js';
+import { exportArchive } from '../../support/backup.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import { startFamilyScenario } from '../../support/family.js';
 import {
@@ -105,6 +106,17 @@ test('a report of a comment sends only that comment', async () => {
     title: '',
     body: COMMENT_BODY,
   });
+});
+
+test('the restore preview counts comments and hearts', async () => {
+  const { owner } = await startCommentScenario();
+  const { device } = await createDeviceWithChild();
+  device.adapters.documentPicker.queueArchive(await exportArchive(owner));
+  await renderApp(device, { initialUrl: '/restore' });
+
+  await pressButton('Choose backup file');
+
+  expect(await screen.findByText(/1 comment and 1 heart will be added/)).toBeOnTheScreen();
 });
 
 test('the role choice says who can give hearts and comment', async () => {

@@ -1,6 +1,7 @@
+import { runInTransaction } from '../../../src/services/journal.js';
 import { countNews, listNews, markNewsSeen } from '../../../src/services/news.js';
 import { listIds } from '../../../src/utils/collections.js';
-import { addRecap } from '../../support/backup.js';
+import { addRecap, addTextMemories } from '../../support/backup.js';
 import {
   inviteMember,
   joinOnNewDevice,
@@ -49,6 +50,14 @@ describe('a member who has seen everything', () => {
       { type: 'recap', record: { story: 'June was full of sun.' } },
       { type: 'memory', record: { title: 'Backdated' } },
     ]);
+  });
+
+  test('gets each memory of a long pull as news, including those that are stored first', async () => {
+    await runInTransaction(owner.context, (context) => addTextMemories({ context }, child, 501));
+
+    await syncDevices(owner, member);
+
+    expect(await countNews(member.context)).toEqual({ [child.id]: 501 });
   });
 
   test.each([

@@ -20,6 +20,14 @@ export default {
     discardTitle: 'Discard your comment?',
     discardMessage: 'It has not been sent.',
   },
+  backup: {
+    counts: {
+      comments_one: '{{count}} comment',
+      comments_other: '{{count}} comments',
+      reactions_one: '{{count}} heart',
+      reactions_other: '{{count}} hearts',
+    },
+  },
   report: {
     title_comment: 'Report comment',
     content_comment: 'Your reason, your note and this comment go to the people who run Minnebo.',

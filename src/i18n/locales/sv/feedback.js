@@ -20,6 +20,14 @@ export default {
     discardTitle: 'Vill du slänga kommentaren?',
     discardMessage: 'Den har inte skickats.',
   },
+  backup: {
+    counts: {
+      comments_one: '{{count}} kommentar',
+      comments_other: '{{count}} kommentarer',
+      reactions_one: '{{count}} hjärta',
+      reactions_other: '{{count}} hjärtan',
+    },
+  },
   report: {
     title_comment: 'Anmäl kommentar',
     content_comment:
