@@ -71,6 +71,9 @@ test('the pages of the server', async ({ page, language, viewport }) => {
     await capturePage(section);
   }
 
+  await page.goto(new URL(`/family/${childId}?since=0`, page.url()).href);
+  await capturePage('new');
+
   await callApi('DELETE', `/members/${invite.id}`);
   await page.reload();
   await capturePage('removed');
