@@ -10,7 +10,11 @@ import {
 export const MIN_RECAP_MEMORY_COUNT = 3;
 
 export function getRecapId({ childId, period, start, accountId }) {
-  return deriveRecordId(`${period}:${start}`, { childId, accountId });
+  return deriveRecordId(getPeriodKey({ period, start }), { childId, accountId });
+}
+
+export function getPeriodKey({ period, start }) {
+  return `${period}:${start}`;
 }
 
 /** Returns each `{ period, start, end }` that ends on or after `firstDate` and before `today`. */
@@ -38,6 +42,11 @@ export function getRecapKind({ period, start }, birthDate) {
 /** A recap follows its period's memories until the owner edits or sends it. */
 export function isRecapAutomatic({ isStoryEdited, sentAt }) {
   return !isStoryEdited && !sentAt;
+}
+
+/** Returns the quoted memories as they were then, or null if another device wrote the story. */
+export function getQuotedMemories({ story, quotations }) {
+  return quotations?.story === story ? quotations.memories : null;
 }
 
 /** Counts in UTC milliseconds: this runs after every save, and dayjs is slow for 940 weeks. */

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import ManagedChildScreen from '../../src/components/children/ManagedChildScreen.js';
 import QueryScreen from '../../src/components/common/QueryScreen.js';
+import RecapSentenceForm from '../../src/components/recaps/RecapSentenceForm.js';
 import RecapStoryForm from '../../src/components/recaps/RecapStoryForm.js';
 import { useRecap } from '../../src/hooks/useRecaps.js';
 
@@ -12,7 +13,13 @@ export default function RecapFormRoute() {
     <QueryScreen query={recapQuery}>
       {(recap) => (
         <ManagedChildScreen childId={recap.childId}>
-          {(child) => <RecapStoryForm child={child} recap={recap} isReview={intent === 'review'} />}
+          {(child) =>
+            intent === 'sentence' ? (
+              <RecapSentenceForm child={child} recap={recap} />
+            ) : (
+              <RecapStoryForm child={child} recap={recap} isReview={intent === 'review'} />
+            )
+          }
         </ManagedChildScreen>
       )}
     </QueryScreen>

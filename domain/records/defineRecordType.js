@@ -37,6 +37,11 @@ const DEFAULT_RULES = {
   validateSharedData: (_data, _limits) => {},
   /** Lists the memories that the record describes. The family loses it together with any of them. */
   listSourceIds: (_data) => [],
+  /**
+   * For a type that quotes its sources: `{ sourceFields, isOutdated(data, previousSource, source) }`.
+   * If an edit of one of those fields outdates a shared record, it is hidden with `isOutdated: true`.
+   */
+  quotation: null,
   /** Returns the ID that the child's author derives for `data`, or null if the ID is random. */
   deriveId: (_data) => null,
   /** Returns the fields other than `childId` that hold record IDs, with each passed through `mapId`. */

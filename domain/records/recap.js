@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../calendarDate.js';
-import { getRecapId } from '../recap.js';
+import { listQuotedMemories, quotesRemovedText } from '../quotes.js';
+import { getPeriodKey, getQuotedMemories, getRecapId } from '../recap.js';
 import { defineRecordType } from './defineRecordType.js';
 import { defineOptionalField, idSchema, mergedTextSchema, timestampSchema } from './fields.js';
-import { mergeFields, mergeText } from './threeWayMerge.js';
+import { mergeFields, mergeText, selectChangedSide } from './threeWayMerge.js';
 
 // z.array reports every invalid element. For the millions that fit in a push, that would block the
 // server for seconds, so this stops at the first.
@@ -21,6 +22,8 @@ const schema = z.object({
   isStoryEdited: z.boolean().optional(),
   memoryIds: idListSchema,
   sentAt: timestampSchema.nullable(),
+  // True while it is withdrawn only because words that it quotes were removed from a memory.
+  isOutdated: defineOptionalField(z.boolean()),
   updatedAt: defineOptionalField(timestampSchema),
 });
 
@@ -28,19 +31,27 @@ export default defineRecordType({
   schema,
   getScope: (recap) => (recap.sentAt ? 'shared' : 'private'),
   merge: (versions) => ({ data: mergeRecap(versions) }),
-  visibility: { schema: schema.pick({ sentAt: true }), hiddenFields: { sentAt: null } },
+  visibility: {
+    schema: schema.pick({ sentAt: true }),
+    hiddenFields: { sentAt: null, isOutdated: false },
+  },
   // The sender's devices derive its ID, which no other account could give back to them.
   returnsToAuthor: true,
-  getUniqueKey: ({ period, start }) => `${period}:${start}`,
+  getUniqueKey: getPeriodKey,
   listSourceIds: (recap) => recap.memoryIds,
+  quotation: {
+    sourceFields: ['title', 'body'],
+    isOutdated: ({ story }, previousMemory, memory) =>
+      quotesRemovedText(story, previousMemory, memory),
+  },
   deriveId: getRecapId,
   mapReferences: (recap, mapId) => ({ memoryIds: recap.memoryIds.map(mapId) }),
   export: {
     key: 'recaps',
-    schema: schema.extend({ authorId: idSchema.nullish() }),
+    schema: schema.omit({ isOutdated: true }).extend({ authorId: idSchema.nullish() }),
     listContentValues: (recap) => [recap.childId, recap.period, recap.start, recap.end],
-    // The story can quote any of its memories.
-    isIncluded: (recap, { memoryIds }) => recap.memoryIds.every((id) => memoryIds.has(id)),
+    isDeleted: isMarker,
+    isIncluded: (recap, selection) => !mayQuoteOmittedText(recap, selection),
     mergeNewerVersion: ({ stored, restored }) => ({
       record: {
         ...mergeRecap({ base: null, local: stored, remote: restored }),
@@ -50,21 +61,30 @@ export default defineRecordType({
   },
 });
 
-function mergeRecap(versions) {
-  const recap = mergeFields(versions);
+export function mergeStory(versions) {
   const { text, isEdited, sources } = mergeText(versions, 'story', 'isStoryEdited');
   // memoryIds follows the story, because it withdraws a story that quotes a now private memory.
   const memoryIds =
     versions.local.story === versions.remote.story
-      ? recap.memoryIds
+      ? selectChangedSide(versions, (recap) => recap.memoryIds.join()).memoryIds
       : [...new Set(sources.flatMap((source) => source.memoryIds))];
-  return {
-    ...recap,
-    story: text,
-    isStoryEdited: isEdited,
-    memoryIds,
+  return { story: text, isStoryEdited: isEdited, memoryIds };
+}
+
+function mergeRecap(versions) {
+  const { base, local, remote } = versions;
+  // A marker is written without the user, so it hides nothing that another device has sent.
+  if (isMarker(local)) return remote;
+  if (isMarker(remote)) return local;
+  const recap = {
+    ...mergeFields(versions),
+    ...mergeStory(versions),
     sentAt: mergeSentAt(versions),
   };
+  // A hiding cancels an automatic resend, whether that is still due or another device has made it.
+  const isNewlyHidden = [local, remote].some(isHidden) && !(base && isHidden(base));
+  const isResendCancelled = isNewlyHidden && (recap.isOutdated || base?.isOutdated);
+  return isResendCancelled ? { ...recap, sentAt: null, isOutdated: false } : recap;
 }
 
 /** Without a base, a recap that either side has hidden stays hidden. */
@@ -72,4 +92,22 @@ function mergeSentAt({ base, local, remote }) {
   if (local.sentAt && remote.sentAt) return remote.sentAt;
   if (!base) return null;
   return local.sentAt === base.sentAt ? remote.sentAt : local.sentAt;
+}
+
+function isMarker({ story }) {
+  return story === '';
+}
+
+function isHidden({ sentAt, isOutdated }) {
+  return !sentAt && !isOutdated;
+}
+
+/** A listed memory whose text this device no longer has counts as quoted, unless that is known. */
+function mayQuoteOmittedText(recap, { memoryIds, omittedMemories }) {
+  const omittedIds = new Set(recap.memoryIds.filter((id) => !memoryIds.has(id)));
+  if (omittedIds.size === 0) return false;
+  const memories = omittedMemories.filter(({ id }) => omittedIds.has(id));
+  if (listQuotedMemories(recap.story, memories).length > 0) return true;
+  const isQuoted = getQuotedMemories(recap)?.some(({ id }) => omittedIds.has(id));
+  return isQuoted ?? memories.length < omittedIds.size;
 }

@@ -1,79 +1,115 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { regenerateRecap, saveRecapStory, suggestRecapStory } from '../services/recaps/editing.js';
-import { generateDueRecaps } from '../services/recaps/generation.js';
+import { useTranslation } from 'react-i18next';
 import {
-  countRecaps,
-  getRecap,
-  getRecapMemoryPage,
-  getRecapPage,
-} from '../services/recaps/recaps.js';
+  acceptRecapSuggestion,
+  regenerateRecap,
+  saveRecapStory,
+  suggestRecapStory,
+} from '../services/recaps/editing.js';
+import { generateDueRecaps, refreshModelStory } from '../services/recaps/generation.js';
+import { countRecaps } from '../services/recaps/periods.js';
+import { getRecap, getRecapMemoryPage, getRecapPage } from '../services/recaps/recaps.js';
+import { resendOutdatedRecaps } from '../services/recaps/resending.js';
 import { emailRecap, sendRecap, withdrawRecap } from '../services/recaps/sending.js';
+import { saveRecapSentence } from '../services/recaps/sentence.js';
+import { listRecapSlides } from '../services/recaps/slides.js';
 import { PARTIAL_PULL_SETTING } from '../services/sync/partialPull.js';
+import { logUnexpectedError, runInBackground } from '../utils/errors.js';
 import { useJournal } from './useJournal.js';
-import { refreshQueries, useLocalQuery } from './useLocalQuery.js';
+import { useLocalQuery } from './useLocalQuery.js';
 import { MEMORY_TABLES } from './useMemories.js';
 import { useServiceMutation } from './useServiceMutation.js';
 import { useToday } from './useToday.js';
 
-const RECAP_TABLES = ['recaps', 'media_items', ...MEMORY_TABLES];
-const GENERATION_KEY = 'recapGeneration';
-// An import or a pull commits many times, and generation should follow only the last commit.
-const GENERATION_DELAY_MS = 2000;
-const TRIGGER_SETTINGS = ['entitlement', PARTIAL_PULL_SETTING];
+const PERIOD_TABLES = ['recaps', 'memories', 'children', 'settings'];
+const RECAP_TABLES = [
+  ...PERIOD_TABLES,
+  ...MEMORY_TABLES,
+  'media_items',
+  'reactions',
+  'model_stories',
+];
+// An import or a pull commits many times, and a task should follow only the last commit.
+const TASK_DELAY_MS = 2000;
+const GENERATION_TRIGGERS = {
+  tables: ['memories', 'children'],
+  settings: ['entitlement', 'language', PARTIAL_PULL_SETTING],
+};
+const RESEND_TRIGGERS = { tables: [], settings: ['lastSyncedAt'] };
 
-/** Generates the due recaps on mount and on each new day. All callers share one run. */
-export function useRecapGenerationQuery() {
-  return useLocalQuery({
-    queryKey: [GENERATION_KEY, useToday()],
-    tables: [],
-    queryFn: generateDueRecaps,
-    refetchOnMount: 'always',
-  });
+export function useRecapMaintenance() {
+  useTriggeredTask(generateDueRecaps, GENERATION_TRIGGERS);
+  useTriggeredTask(resendOutdatedRecaps, RESEND_TRIGGERS);
 }
 
-/** Also generates after a change of memories, children or the plan, and after a partial pull ends. */
-export function useRecapGeneration() {
-  const { database } = useJournal();
-  const queryClient = useQueryClient();
-  useRecapGenerationQuery();
+/** Runs `service` on mount, on each new day and after a change of `triggers`, one run at a time. */
+function useTriggeredTask(service, triggers) {
+  const context = useJournal();
+  const today = useToday();
 
   useEffect(() => {
     let timerId;
-    const runGeneration = () => refreshQueries(queryClient, { queryKey: [GENERATION_KEY] });
-    const removeListener = database.addChangeListener((changes) => {
-      const hasSettingChanged = TRIGGER_SETTINGS.some((key) => changes.get('settings')?.has(key));
-      if (!changes.has('memories') && !changes.has('children') && !hasSettingChanged) return;
+    let runPromise = Promise.resolve();
+    function queueRun() {
+      runPromise = runPromise
+        .then(() => service(context))
+        .catch((error) => logUnexpectedError(context, error));
+    }
+    const removeListener = context.database.addChangeListener((changes) => {
+      const isTriggered =
+        triggers.tables.some((table) => changes.has(table)) ||
+        triggers.settings.some((key) => changes.get('settings')?.has(key));
+      if (!isTriggered) return;
       clearTimeout(timerId);
-      timerId = setTimeout(runGeneration, GENERATION_DELAY_MS);
+      timerId = setTimeout(queueRun, TASK_DELAY_MS);
     });
+    queueRun();
     return () => {
       clearTimeout(timerId);
       removeListener();
     };
-  }, [database, queryClient]);
+  }, [context, service, triggers, today]);
+}
+
+/** A changed source makes the recap fall back to its template `story`, which starts the refresh. */
+export function useModelStoryRefresh({ id, story }) {
+  const context = useJournal();
+  useEffect(() => {
+    runInBackground(context, () => refreshModelStory(context, id));
+  }, [context, id, story]);
 }
 
 export function useRecapCount(childId) {
   return useLocalQuery({
-    queryKey: ['recapCount', childId],
-    tables: ['recaps', 'memories', 'children'],
+    queryKey: ['recapCount', childId, useToday()],
+    tables: PERIOD_TABLES,
     queryFn: (context) => countRecaps(context, childId),
   }).data;
 }
 
 /** `query` is `{ childId, period }`. */
 export function useRecaps(query) {
-  return usePagedItems(['recaps', query], (context, offset) =>
+  const { i18n } = useTranslation();
+  return usePagedItems(['recaps', query, useToday(), i18n.language], (context, offset) =>
     getRecapPage(context, query, offset),
   );
 }
 
 export function useRecap(id) {
+  const { i18n } = useTranslation();
   return useLocalQuery({
-    queryKey: ['recap', id],
+    queryKey: ['recap', id, i18n.language],
     tables: RECAP_TABLES,
     queryFn: (context) => getRecap(context, id),
+  });
+}
+
+export function useRecapSlides(id) {
+  return useLocalQuery({
+    queryKey: ['recapSlides', id],
+    tables: RECAP_TABLES,
+    queryFn: (context) => listRecapSlides(context, id),
   });
 }
 
@@ -85,6 +121,14 @@ export function useRecapMemories(id) {
 
 export function useSaveRecapStory() {
   return useServiceMutation(saveRecapStory);
+}
+
+export function useAcceptRecapSuggestion() {
+  return useServiceMutation(acceptRecapSuggestion);
+}
+
+export function useSaveRecapSentence() {
+  return useServiceMutation(saveRecapSentence);
 }
 
 export function useSuggestRecapStory() {

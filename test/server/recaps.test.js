@@ -53,9 +53,50 @@ describe('a sent recap', () => {
       assert.deepEqual((await owner.pullRecord(null, recap.id)).data, {
         ...recap.data,
         sentAt: null,
+        isOutdated: false,
       });
     });
   }
+
+  async function editQuotedMemory(changes) {
+    const { owner, contributor, childId } = await createFamily(server);
+    const memory = await contributor.applyChange(
+      childId,
+      buildMemory(childId, { title: 'A fever' }),
+    );
+    const fields = { story: 'Then came “A fever”.', memoryIds: [memory.id] };
+    const recap = await owner.applyChange(childId, buildRecap(childId, fields));
+    await contributor.applyChange(childId, buildChange('put', memory, changes));
+    return { owner, contributor, childId, recap };
+  }
+
+  test('is withdrawn as outdated when a contributor removes quoted words', async () => {
+    const { owner, contributor, childId, recap } = await editQuotedMemory({ title: 'At home' });
+
+    assert.equal((await contributor.pullRecord(childId, recap.id)).data, null);
+    assert.equal((await owner.pullRecord(null, recap.id)).data.isOutdated, true);
+  });
+
+  test('cannot be emailed after quoted words are removed', async () => {
+    const { owner, recap } = await editQuotedMemory({ title: 'At home' });
+
+    assert.equal(getOutcome(await emailRecap(owner, recap)), '404 not_found');
+  });
+
+  test('stays shared when other words are removed', async () => {
+    const { owner, childId, recap } = await editQuotedMemory({ body: 'Rewritten.' });
+
+    assert.deepEqual((await owner.pullRecord(childId, recap.id)).data, recap.data);
+  });
+
+  test('loses isOutdated when an app that omits the field sends it again', async () => {
+    const { owner, childId, recap } = await editQuotedMemory({ title: 'At home' });
+    const withdrawnRecap = await owner.pullRecord(null, recap.id);
+
+    await owner.applyChange(childId, buildChange('move', { ...withdrawnRecap, data: recap.data }));
+
+    assert.equal((await owner.pullRecord(childId, recap.id)).data.isOutdated, false);
+  });
 
   test('stays shared when a memory that it does not list is deleted', async () => {
     const { owner, contributor, childId } = await createFamily(server);

@@ -101,6 +101,7 @@ export function addRecap(device, memory, fields) {
     start: '2026-06-01',
     end: '2026-06-30',
     story: 'June was full of sun.',
+    isStoryEdited: true,
     memoryIds: [memory.id],
     sentAt: null,
     ...fields,

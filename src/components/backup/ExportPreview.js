@@ -27,6 +27,9 @@ export default function ExportPreview({ preview, onDownload }) {
         message={t('export.missingMedia')}
         action={account && onDownload && { label: t('export.download'), onPress: onDownload }}
       />
+      {preview.omittedRecapTitles.map((title, index) => (
+        <Notice key={index} color="warning" message={t('recaps.omittedFromExport', { title })} />
+      ))}
       {preview.omittedYearbookTitles.map((title, index) => (
         <Notice key={index} color="warning" message={t('yearbook.omittedFromExport', { title })} />
       ))}

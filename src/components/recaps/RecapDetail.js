@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRecapMemories, useWithdrawRecap } from '../../hooks/useRecaps.js';
+import { useModelStoryRefresh, useRecapMemories, useWithdrawRecap } from '../../hooks/useRecaps.js';
 import { showDialog } from '../../store/dialog.js';
 import { formatOwnerName } from '../../utils/memberFormatters.js';
 import { SPACING } from '../../utils/theme.js';
@@ -22,6 +22,7 @@ import MemoryCard from '../memory/MemoryCard.js';
 import RecapCollage from './RecapCollage.js';
 import RecapHeading from './RecapHeading.js';
 import RecapNotice from './RecapNotice.js';
+import RecapSlideshow from './RecapSlideshow.js';
 import RegenerationQuestion from './RegenerationQuestion.js';
 import SendRecapForm from './SendRecapForm.js';
 
@@ -30,13 +31,21 @@ export default function RecapDetail({ child, recap }) {
   const insets = useSafeAreaInsets();
   const memoriesQuery = useRecapMemories(recap.id);
   const withdrawMutation = useWithdrawRecap();
+  const [isSlideshowOpen, setIsSlideshowOpen] = useState(false);
+  useModelStoryRefresh(recap);
   const canEdit = recap.canEdit && !recap.sentDuplicateId;
+  const canSend = canEdit && recap.hasSharedMemories;
+  const needsReview = recap.hiddenMemoryCount > 0 || (recap.isOutdated && recap.isStoryEdited);
   const sendSheetRef = useRef(null);
   const updateSheetRef = useRef(null);
   const openSendSheet = () => sendSheetRef.current.openSheet();
   const closeSendSheet = () => sendSheetRef.current?.closeSheet();
-  const openUpdateSheet = () => updateSheetRef.current.openSheet();
   const closeUpdateSheet = () => updateSheetRef.current?.closeSheet();
+
+  function startReview() {
+    if (recap.hiddenMemoryCount > 0 && recap.canRegenerate) updateSheetRef.current.openSheet();
+    else router.navigate(`/recap/form?id=${recap.id}&intent=review`);
+  }
 
   async function confirmWithdrawal() {
     const isConfirmed = await showDialog({
@@ -56,7 +65,18 @@ export default function RecapDetail({ child, recap }) {
           <RecapCollage items={recap.collageItems} />
         </Card>
       )}
-      <RecapHeading child={child} recap={recap} role="heading" variant="title" />
+      <View style={styles.titleRow}>
+        <View style={styles.title}>
+          <RecapHeading child={child} recap={recap} role="heading" variant="title" />
+        </View>
+        <IconButton
+          icon="play"
+          variant="accent"
+          size="regular"
+          label={t('recaps.slideshow.start')}
+          onPress={() => setIsSlideshowOpen(true)}
+        />
+      </View>
       <HidingNotice record={recap} />
       {recap.sentDuplicateId && (
         <Notice
@@ -76,7 +96,7 @@ export default function RecapDetail({ child, recap }) {
           })}
         />
       )}
-      {canEdit && <RecapNotice recap={recap} onUpdate={openUpdateSheet} />}
+      {canEdit && <RecapNotice recap={recap} onUpdate={startReview} />}
       <Card isPadded>
         <AppText selectable>{recap.story}</AppText>
         {canEdit && (
@@ -102,10 +122,13 @@ export default function RecapDetail({ child, recap }) {
         renderCard={(memory) => <MemoryCard memory={memory} birthDate={child.birthDate} />}
         header={header}
         footer={<QueryView query={memoriesQuery}>{() => null}</QueryView>}
-        bottomInset={canEdit ? 0 : insets.bottom}
+        bottomInset={canSend ? 0 : insets.bottom}
         onEndReached={memoriesQuery.loadNextPage}
       />
-      {canEdit && (
+      {isSlideshowOpen && (
+        <RecapSlideshow child={child} recap={recap} onClose={() => setIsSlideshowOpen(false)} />
+      )}
+      {canSend && (
         <>
           <FooterBar style={styles.footer}>
             {recap.sentAt && (
@@ -120,7 +143,7 @@ export default function RecapDetail({ child, recap }) {
               icon={recap.sentAt ? 'mail-outline' : 'paper-plane-outline'}
               label={t(recap.sentAt ? 'recaps.emailFamily' : 'recaps.sendToFamily')}
               style={styles.sendButton}
-              onPress={recap.hiddenMemoryCount > 0 ? openUpdateSheet : openSendSheet}
+              onPress={needsReview ? startReview : openSendSheet}
             />
           </FooterBar>
           <BottomSheet ref={sendSheetRef} title={t('recaps.sendToFamily')}>
@@ -136,6 +159,8 @@ export default function RecapDetail({ child, recap }) {
 }
 
 const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
   memoriesHeading: { marginTop: SPACING.md },
   footer: { flexDirection: 'row', alignItems: 'center' },
   sendButton: { flex: 1 },

@@ -2,14 +2,12 @@ import { MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRecapCount, useRecapGenerationQuery, useRecaps } from '../../hooks/useRecaps.js';
+import { useRecapCount, useRecaps } from '../../hooks/useRecaps.js';
 import { usePullToRefresh } from '../../hooks/useSync.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
-import { getErrorMessage } from '../../utils/errors.js';
 import { openComposer } from '../../utils/navigation.js';
 import CardList from '../common/CardList.js';
 import ChipGroup from '../common/ChipGroup.js';
-import LoadingView from '../common/LoadingView.js';
 import MessageView from '../common/MessageView.js';
 import Notice from '../common/Notice.js';
 import QueryView from '../common/QueryView.js';
@@ -24,7 +22,6 @@ export default function RecapList({ child }) {
   const [filter, setFilter] = useState('all');
   const recapsQuery = useRecaps({ childId: child.id, period: filter === 'all' ? null : filter });
   const recapCount = useRecapCount(child.id);
-  const generationQuery = useRecapGenerationQuery();
   const refreshProps = usePullToRefresh();
   const recaps = recapsQuery.isSuccess ? recapsQuery.data : [];
   const needsPremium = child.canManage && child.plan !== 'premium';
@@ -34,7 +31,6 @@ export default function RecapList({ child }) {
   };
 
   function renderEmptyView() {
-    if (generationQuery.isFetching) return <LoadingView />;
     const addAction = {
       label: t('recaps.addMemory'),
       onPress: () => openComposer({ childId: child.id }),
@@ -65,13 +61,6 @@ export default function RecapList({ child }) {
       )}
       {needsPremium && recaps.length > 0 && (
         <Notice message={t('recaps.lapsed')} action={premiumAction} />
-      )}
-      {generationQuery.isError && (
-        <Notice
-          color="warning"
-          message={`${t('recaps.generationFailed')} ${getErrorMessage(t, generationQuery.error)}`}
-          action={{ label: t('common.retry'), onPress: generationQuery.refetch }}
-        />
       )}
     </>
   );

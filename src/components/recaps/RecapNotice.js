@@ -1,14 +1,15 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRegenerateRecap, useSaveRecapStory } from '../../hooks/useRecaps.js';
 import Notice from '../common/Notice.js';
 
-/** Tells the owner that the recap no longer matches its period's memories. */
+/** Tells the owner what the recap lacks, or that it no longer matches its period's memories. */
 export default function RecapNotice({ recap, onUpdate }) {
   const { t } = useTranslation();
   const regenerateMutation = useRegenerateRecap();
   const saveMutation = useSaveRecapStory();
-  const { id, story, memoryCount, hiddenMemoryCount, addedMemoryCount } = recap;
-  const hasSharedMemories = memoryCount + addedMemoryCount > hiddenMemoryCount;
+  const { id, story, hiddenMemoryCount, addedMemoryCount, hasSharedMemories } = recap;
+  const openForm = (intent) => router.navigate(`/recap/form?id=${id}&intent=${intent}`);
   const isHidden = !recap.sentAt && !recap.hidingState;
 
   function addMemories() {
@@ -17,6 +18,9 @@ export default function RecapNotice({ recap, onUpdate }) {
     } else regenerateMutation.mutate(id);
   }
 
+  if (!hasSharedMemories && isHidden) {
+    return <Notice icon="lock-closed-outline" message={t('recaps.allHidden')} />;
+  }
   if (hiddenMemoryCount > 0) {
     return (
       <Notice
@@ -26,6 +30,25 @@ export default function RecapNotice({ recap, onUpdate }) {
           count: hiddenMemoryCount,
         })}
         action={hasSharedMemories && { label: t('recaps.update'), onPress: onUpdate }}
+      />
+    );
+  }
+  if (recap.isOutdated && recap.isStoryEdited) {
+    return (
+      <Notice
+        icon="eye-off-outline"
+        color="warning"
+        message={t('recaps.outdated')}
+        action={{ label: t('recaps.review'), onPress: () => openForm('review') }}
+      />
+    );
+  }
+  if (recap.needsWords) {
+    return (
+      <Notice
+        icon="chatbubble-ellipses-outline"
+        message={t('recaps.sentenceRequest')}
+        action={{ label: t('recaps.addSentence'), onPress: () => openForm('sentence') }}
       />
     );
   }

@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useSaveRecapStory, useSuggestRecapStory } from '../../hooks/useRecaps.js';
+import {
+  useAcceptRecapSuggestion,
+  useSaveRecapStory,
+  useSuggestRecapStory,
+} from '../../hooks/useRecaps.js';
 import { showDialog } from '../../store/dialog.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
@@ -13,17 +17,29 @@ import RecapHeading from './RecapHeading.js';
 /** With `isReview`, saving also takes the private and deleted memories out of the recap. */
 export default function RecapStoryForm({ child, recap, isReview }) {
   const { t } = useTranslation();
-  const [baseStory] = useState(recap.story);
+  const [{ story: baseStory, memoryIds: baseMemoryIds }] = useState(recap);
+  const [suggestion, setSuggestion] = useState(null);
   const [story, setStory] = useState(baseStory);
   const saveMutation = useSaveRecapStory();
+  const acceptMutation = useAcceptRecapSuggestion();
   const suggestMutation = useSuggestRecapStory();
   const hasChanges = story !== baseStory;
   const { closeForm } = useDiscardGuard(hasChanges);
 
   function saveStory() {
-    const variables = { id: recap.id, story, baseStory, shouldRelist: isReview };
-    if (hasChanges || isReview) saveMutation.mutate(variables, { onSuccess: closeForm });
-    else closeForm();
+    const { id } = recap;
+    const callbacks = { onSuccess: closeForm };
+    const memoryIds = suggestion?.memoryIds ?? baseMemoryIds;
+    if (story === suggestion?.story) {
+      acceptMutation.mutate({ id, suggestion, baseStory }, callbacks);
+    } else if (hasChanges || isReview) {
+      saveMutation.mutate({ id, story, baseStory, memoryIds, shouldRelist: isReview }, callbacks);
+    } else closeForm();
+  }
+
+  function showSuggestion(newSuggestion) {
+    setSuggestion(newSuggestion);
+    updateStory(newSuggestion.story);
   }
 
   function updateStory(text) {
@@ -42,21 +58,29 @@ export default function RecapStoryForm({ child, recap, isReview }) {
   }
 
   async function suggestStory() {
-    const hasTypedText = hasChanges && story !== suggestMutation.data;
+    const hasTypedText = hasChanges && story !== suggestion?.story;
     if (hasTypedText && !(await confirmReplacement())) return;
-    suggestMutation.mutate(recap.id, { onSuccess: updateStory });
+    suggestMutation.mutate(recap.id, { onSuccess: showSuggestion });
   }
 
   return (
     <FormScreen
       title={t('recaps.editStory')}
       footer={
-        <Button label={t('common.save')} isLoading={saveMutation.isSubmitted} onPress={saveStory} />
+        <Button
+          label={t('common.save')}
+          isLoading={saveMutation.isSubmitted || acceptMutation.isSubmitted}
+          onPress={saveStory}
+        />
       }
     >
       <RecapHeading child={child} recap={recap} variant="heading" />
       {isReview && (
-        <Notice icon="lock-closed-outline" color="warning" message={t('recaps.reviewHint')} />
+        <Notice
+          icon="lock-closed-outline"
+          color="warning"
+          message={t(recap.isOutdated ? 'recaps.outdatedHint' : 'recaps.reviewHint')}
+        />
       )}
       <TextField
         multiline
@@ -68,14 +92,16 @@ export default function RecapStoryForm({ child, recap, isReview }) {
         style={styles.story}
         onChangeText={updateStory}
       />
-      <Button
-        variant="secondary"
-        isCompact
-        icon="sparkles-outline"
-        label={t('recaps.suggest')}
-        isLoading={suggestMutation.isPending}
-        onPress={suggestStory}
-      />
+      {recap.hasSharedMemories && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon="sparkles-outline"
+          label={t('recaps.suggest')}
+          isLoading={suggestMutation.isPending}
+          onPress={suggestStory}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import { usePickerRecovery } from '../../hooks/useDraftMedia.js';
 import { useLetterKeyCleanup } from '../../hooks/useLetters.js';
 import { useMediaMaintenance } from '../../hooks/useMediaFiles.js';
 import { useEntitlementRefresh } from '../../hooks/usePremium.js';
-import { useRecapGeneration } from '../../hooks/useRecaps.js';
+import { useRecapMaintenance } from '../../hooks/useRecaps.js';
 import { useExpiredMemoryPurge } from '../../hooks/useRecentlyDeleted.js';
 import { useNotificationTaps, useReminderSchedule } from '../../hooks/useReminders.js';
 import { useReportDelivery } from '../../hooks/useReports.js';
@@ -23,7 +23,7 @@ export default function BackgroundTasks() {
   useEntitlementRefresh();
   useExpiredMemoryPurge();
   useLetterKeyCleanup();
-  useRecapGeneration();
+  useRecapMaintenance();
   useMediaMaintenance();
   useReportDelivery();
   useRestoreCleanup();

@@ -21,6 +21,7 @@ import yearbookDesign from './018-yearbook-design.js';
 import questions from './019-questions.js';
 import search from './020-search.js';
 import news from './021-news.js';
+import recapsAndLetters from './022-recaps-and-letters.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 // Each is SQL, or a function of the connection.
@@ -46,6 +47,7 @@ const MIGRATIONS = [
   questions,
   search,
   news,
+  recapsAndLetters,
 ];
 
 export async function applyMigrations(connection) {

@@ -79,6 +79,7 @@ export async function previewExport(context, options, task) {
   const downloads = contents.fileCopies.filter((copy) => copy.serverFile);
   return {
     ...summarizeRecords(contents.records),
+    omittedRecapTitles: contents.records.omittedRecapTitles,
     omittedYearbookTitles: contents.records.omittedYearbookTitles ?? [],
     estimatedBytes: contents.estimatedBytes,
     downloadBytes: sumValues(downloads.map((copy) => copy.bytes)),
@@ -99,7 +100,7 @@ export function summarizeRecords(records) {
       photos: filterMediaByType(media, 'photo').length,
       videos: filterMediaByType(media, 'video').length,
       recordings: filterMediaByType(media, 'audio').length,
-      recaps: recaps.length,
+      recaps: recaps.filter((recap) => recap.story).length,
       yearbooks: yearbooks.filter((yearbook) => !isYearbookCleared(yearbook)).length,
       letters: letters.length,
     },

@@ -4,10 +4,12 @@ import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { selectSyncedRecordIds } from '../../database/backup.js';
 import { selectChildren } from '../../database/children.js';
 import { selectRecordsOfChild } from '../../database/records.js';
-import { indexById, listIds } from '../../utils/collections.js';
+import { listIds } from '../../utils/collections.js';
+import { formatRecapTitle } from '../../utils/recapFormatters.js';
 import { getUserId, isOwnRecord } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { listLetters } from '../letters/letters.js';
+import { listExportedRecaps } from '../recaps/exportedRecaps.js';
 import { getSetting, getTranslator } from '../settings.js';
 import { hasPartlyPulledChild } from '../sync/partialPull.js';
 import { listTitles } from '../yearbooks/headings.js';
@@ -20,14 +22,27 @@ import { listTitles } from '../yearbooks/headings.js';
 export async function collectRecords(context, options) {
   // One transaction, so that a sync cannot change the journal between two queries.
   const { journals, ...syncState } = await runInTransaction(context, readSnapshot);
-  const selectedJournals = journals
-    .filter(({ children: [child] }) => !options.childId || child.id === options.childId)
-    .map((journal) => omitHiddenContent(journal, options));
+  const wholeJournals = [];
+  for (const journal of journals) {
+    if (options.childId && journal.children[0].id !== options.childId) continue;
+    const recaps = await listExportedRecaps(context, journal, options.format);
+    wholeJournals.push({ ...journal, recaps });
+  }
+  const selectedJournals = wholeJournals.map((journal) => omitHiddenContent(journal, options));
   const isAllSelected = options.includesPrivate && selectedJournals.length === journals.length;
   const isComplete = isAllSelected && !syncState.isPartlyPulled;
   const records = { ...joinJournals(selectedJournals), ...syncState, isComplete };
+  const t = await getTranslator(context);
+  const listOmittedTitles = (key, formatTitle) =>
+    listOmittedRows(wholeJournals, records, key).map(({ child, row }) => formatTitle(child, row));
+  records.omittedRecapTitles = listOmittedTitles('recaps', (child, recap) =>
+    formatRecapTitle(t, child, recap),
+  );
   if (options.format === 'json') {
-    const omittedYearbookTitles = await listOmittedYearbookTitles(context, journals, records);
+    const omittedYearbookTitles = listOmittedTitles(
+      'yearbooks',
+      (child, yearbook) => listTitles(t, yearbook, child)[0],
+    );
     return { ...records, omittedYearbookTitles };
   }
   const letters = options.includesLetters ? await listOpenLetters(context, records.children) : [];
@@ -43,15 +58,12 @@ async function readSnapshot(context) {
   };
 }
 
-async function listOmittedYearbookTitles(context, journals, records) {
-  const t = await getTranslator(context);
-  const childrenById = indexById(records.children);
-  return journals
-    .flatMap((journal) => journal.yearbooks)
-    .filter(
-      (yearbook) => childrenById.has(yearbook.childId) && !records.yearbooks.includes(yearbook),
-    )
-    .map((yearbook) => listTitles(t, yearbook, childrenById.get(yearbook.childId))[0]);
+/** Returns `{ child, row }` for each row of the collection `key` that `records` lacks. */
+function listOmittedRows(journals, records, key) {
+  const includedRows = new Set(records[key]);
+  return journals.flatMap(({ children: [child], [key]: rows }) =>
+    rows.filter((row) => !includedRows.has(row)).map((row) => ({ child, row })),
+  );
 }
 
 /** Returns the unlocked letters that this device can decrypt, with their `title` and `body`. */

@@ -1,118 +1,137 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { listQuotedMemories } from '@minnebo/domain/quotes.js';
+import { isRecapAutomatic, MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
 import { MAX_BODY_LENGTH } from '@minnebo/domain/records/fields.js';
+import { mergeStory } from '@minnebo/domain/records/recap.js';
 import { countCodePoints, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
-import { selectListedFacts, selectPeriodFacts } from '../../database/recapMemories.js';
-import { recapTable } from '../../database/recaps.js';
+import { selectListedFacts, selectListedTexts } from '../../database/recapMemories.js';
 import { saveRecords } from '../../database/records.js';
-import { selectById } from '../../database/table.js';
 import { listIds } from '../../utils/collections.js';
-import { getChild, getUserId, isRecordWritable } from '../access.js';
+import { getUserId, isRecordWritable } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getTranslator } from '../settings.js';
 import { assertFullyPulled } from '../sync/partialPull.js';
 import { getTimestamp } from '../time.js';
-import { getGenerationTimestamp } from './generation.js';
-import { createRecapNotFoundError } from './recaps.js';
-import { buildTemplateStory, generateModelStory } from './story.js';
+import { loadRecap, loadStoryFacts } from './content.js';
+import { generateModelStory, saveModelStory } from './story/modelStory.js';
+import { buildTemplateStory, replaceMemoryCount } from './story/templateStory.js';
 
-// These functions change an existing recap, so none of them needs Premium.
+// These functions change an existing recap, so none of them needs Premium. `baseStory` is the text
+// that a change started from, so that an edit from another device is kept too.
 
 /**
- * Stores the owner's `story`. `baseStory` is the text that the edit started from, so that an edit
- * from another device is kept too. `shouldRelist` also lists the period's current shared memories.
+ * Stores the owner's `story` about `memoryIds`, which default to the listed ones. `shouldRelist`
+ * lists the current shared memories instead.
  */
-export function saveRecapStory(context, { id, story, baseStory, shouldRelist = false }) {
+export function saveRecapStory(context, { id, story, baseStory, memoryIds, shouldRelist = false }) {
   const text = normalizeParagraphs(story);
-  return updateRecap(context, id, async (transactionContext, recap) => {
+  return updateRecap(context, id, async (transactionContext, { child, recap }) => {
     validateRequiredText('story', text);
     // A merge can leave a story that is already longer than the limit.
     validateTextLength('story', text, Math.max(MAX_BODY_LENGTH, countCodePoints(recap.story)));
-    const isEditedElsewhere = recap.isStoryEdited && ![baseStory, text].includes(recap.story);
-    return {
-      story: isEditedElsewhere ? `${recap.story}\n\n${text}` : text,
-      isStoryEdited: true,
-      updatedAt: getTimestamp(context),
-      ...(shouldRelist &&
-        getListChanges(recap, await listSharedMemoryIds(transactionContext, recap))),
-    };
+    const edit = { story: text, isStoryEdited: true, memoryIds: memoryIds ?? recap.memoryIds };
+    const content = mergeEdit(recap, edit, baseStory);
+    return buildContentChanges(context, recap, {
+      ...content,
+      ...(shouldRelist && (await relistMemories(transactionContext, child, recap, content))),
+    });
   });
 }
 
-/** Returns a new story about the listed shared memories, without storing it. */
+/** Returns `{ story, memoryIds, promptHash }` for the period's shared memories, without storing it. */
 export async function suggestRecapStory(context, id) {
-  const { child, recap } = await getManagedRecap(context, id);
-  const memories = await selectListedFacts(context.database, id);
-  assertHasMemories(recap, memories);
-  return composeStory(context, { child, recap, memories });
+  const { child, recap } = await loadWritableRecap(context, id);
+  const t = await getTranslator(context);
+  const facts = await loadCurrentFacts(context, child, recap);
+  const modelStory = await generateModelStory(context, t, facts);
+  return {
+    ...(modelStory.story ? modelStory : { story: buildTemplateStory(t, facts), promptHash: null }),
+    memoryIds: listIds(facts.memories),
+  };
+}
+
+/** An unchanged suggestion is no edit, so an unsent recap follows its memories again. */
+export function acceptRecapSuggestion(context, { id, suggestion, baseStory }) {
+  const { story, memoryIds, promptHash } = suggestion;
+  return updateRecap(context, id, async (transactionContext, { recap }) => {
+    if (promptHash) await saveModelStory(transactionContext, recap, suggestion);
+    // With fewer memories there is no automatic recap, and the story would be lost.
+    const isStoryEdited = memoryIds.length < MIN_RECAP_MEMORY_COUNT;
+    const content = mergeEdit(recap, { story, memoryIds, isStoryEdited }, baseStory);
+    return buildContentChanges(context, recap, content);
+  });
 }
 
 /** Replaces the memories with the period's shared ones, and the story with a generated one. */
 export async function regenerateRecap(context, id) {
-  const { child, recap } = await getManagedRecap(context, id);
-  const memories = await listPeriodFacts(context, recap);
-  const story = await composeStory(context, { child, recap, memories });
-  await updateRecap(context, id, (transactionContext, storedRecap) => {
-    // The model takes seconds, and an edit that was saved in that time must not be lost.
-    if (storedRecap.isStoryEdited && storedRecap.story !== recap.story) return null;
-    return {
-      story,
-      isStoryEdited: false,
-      ...getListChanges(storedRecap, listIds(memories)),
-      updatedAt: getGenerationTimestamp(context, memories),
-    };
-  });
+  const { recap } = await loadWritableRecap(context, id);
+  const suggestion = await suggestRecapStory(context, id);
+  await acceptRecapSuggestion(context, { id, suggestion, baseStory: recap.story });
 }
 
-/** Stores the fields that `getChanges(transactionContext, recap)` returns, unless it returns null. */
+/**
+ * Stores the recap with the fields that `getChanges(transactionContext, { child, recap, memories })`
+ * returns, unless it returns null.
+ */
 export function updateRecap(context, id, getChanges) {
   return runInTransaction(context, async (transactionContext) => {
-    const { recap } = await getManagedRecap(transactionContext, id);
-    const changes = await getChanges(transactionContext, recap);
+    const content = await loadWritableRecap(transactionContext, id);
+    const changes = await getChanges(transactionContext, content);
     if (!changes) return;
-    await saveRecords(transactionContext.database, 'recap', [{ ...recap, ...changes }]);
+    const { recap } = content;
+    const updatedAt = isRecapAutomatic(recap) ? getTimestamp(context) : recap.updatedAt;
+    await saveRecap(transactionContext, { ...recap, updatedAt, ...changes });
   });
 }
 
-async function getManagedRecap(context, id) {
-  const recap = await selectById(context.database, recapTable, id);
-  if (!recap) throw createRecapNotFoundError(id);
-  const child = await getChild(context, recap.childId);
-  if (!isRecordWritable(child, { type: 'recap', row: recap }, await getUserId(context))) {
-    throw new AppError('forbidden', `recapId ${id} is not editable by the user`);
-  }
-  return { recap, child };
+/** Runs in the context's transaction. */
+export async function saveRecap({ database }, recap) {
+  const { story } = recap;
+  const memories = await selectListedTexts(database, recap);
+  // A memory that has left the device cannot be compared with the story.
+  const quotations =
+    memories.length === recap.memoryIds.length
+      ? { story, memories: listQuotedMemories(story, memories) }
+      : recap.quotations;
+  await saveRecords(database, 'recap', [{ ...recap, isOutdated: false, quotations }]);
 }
 
-async function listPeriodFacts(context, recap) {
-  await assertFullyPulled(context, recap.childId);
-  const memories = await selectPeriodFacts(context.database, recap);
-  assertHasMemories(recap, memories);
-  return memories;
+async function loadWritableRecap(context, id) {
+  const content = await loadRecap(context, id);
+  const record = { type: 'recap', row: content.recap };
+  if (isRecordWritable(content.child, record, await getUserId(context))) return content;
+  throw new AppError('forbidden', `recapId ${id} is not editable by the user`);
 }
 
-/** A memory that has moved out of the period stays listed, because the story can still quote it. */
-async function listSharedMemoryIds(context, recap) {
-  const periodMemories = await listPeriodFacts(context, recap);
-  const listedMemories = await selectListedFacts(context.database, recap.id);
-  return [...new Set(listIds([...periodMemories, ...listedMemories]))];
-}
-
-/** A recap that loses a memory must be sent again, also if sync has not withdrawn it yet. */
-function getListChanges(recap, memoryIds) {
-  const keptIds = new Set(memoryIds);
-  return {
-    memoryIds,
-    sentAt: recap.memoryIds.every((id) => keptIds.has(id)) ? recap.sentAt : null,
-  };
-}
-
-function assertHasMemories(recap, memories) {
-  if (memories.length > 0) return;
+async function loadCurrentFacts(context, child, recap) {
+  await assertFullyPulled(context, child.id);
+  const facts = await loadStoryFacts(context, child, recap);
+  if (facts.memories.length > 0) return facts;
   throw new AppError('recap_empty', `recapId ${recap.id} has no shared memory`);
 }
 
-async function composeStory(context, facts) {
-  const t = await getTranslator(context);
-  return (await generateModelStory(context, t, facts)) ?? buildTemplateStory(t, facts);
+function mergeEdit(recap, edit, baseStory) {
+  if (!recap.isStoryEdited || recap.story === baseStory) return edit;
+  return mergeStory({ base: null, local: edit, remote: recap });
+}
+
+/** A memory that has moved out of the period stays listed, because the story can still quote it. */
+async function relistMemories(context, child, recap, content) {
+  await assertFullyPulled(context, child.id);
+  const { memories } = await loadStoryFacts(context, child, recap);
+  const listedMemories = await selectListedFacts(context.database, content);
+  const memoryIds = [...new Set(listIds([...memories, ...listedMemories]))];
+  const story = replaceMemoryCount(content.story, content.memoryIds.length, memoryIds.length);
+  return { story, memoryIds };
+}
+
+/** A recap that loses a memory must be sent again, also if sync has not withdrawn it yet. */
+function buildContentChanges(context, recap, content) {
+  const keptIds = new Set(content.memoryIds);
+  return {
+    ...content,
+    sentAt: recap.memoryIds.every((id) => keptIds.has(id)) ? recap.sentAt : null,
+    updatedAt: getTimestamp(context),
+  };
 }

@@ -1,31 +1,33 @@
-import { getAgeInYears, getBirthday } from '@minnebo/domain/age.js';
-import { AppError } from '@minnebo/domain/errors.js';
 import { filterVisualMedia } from '@minnebo/domain/media.js';
-import { isAllowed } from '@minnebo/domain/permissions.js';
+import { isRecapAutomatic, MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { hasFamilyMembers } from '../../database/family.js';
 import { memoryTable } from '../../database/memories.js';
-import { countSharedMemories, selectRecapMemoryPage } from '../../database/recapMemories.js';
-import { countMatchingRecaps, recapSummaryTable, selectRecapPage } from '../../database/recaps.js';
+import { countUnlistedMemories, selectRecapMemoryPage } from '../../database/recapMemories.js';
+import { recapStateTable, selectSentDuplicateId } from '../../database/recaps.js';
 import { selectById, selectByIds } from '../../database/table.js';
-import { indexById } from '../../utils/collections.js';
-import { getActiveRole, getChild, getUserId, isRecordWritable } from '../access.js';
-import { getToday } from '../time.js';
+import { indexById, listIds } from '../../utils/collections.js';
+import { getChild, getUserId, isRecordWritable } from '../access.js';
+import { loadContent, loadRecap } from './content.js';
+import { listRecapHeaders } from './periods.js';
+import { findMostLovedMemory, hasVisualMedia, hasWords } from './story/facts.js';
 
-const PAGE_SIZE = 30;
+// Each recap of a page reads all the memories of its period.
+const RECAP_PAGE_SIZE = 8;
+const MEMORY_PAGE_SIZE = 30;
 const COLLAGE_ITEM_COUNT = 3;
 
 // A page is `{ items, nextOffset }`, where `nextOffset` is null on the last page.
 
 /** Returns a page of the recaps that the user may see. `period` is null for all of them. */
-export async function getRecapPage(context, { childId, period = null }, offset = 0) {
-  const query = await buildRecapQuery(context, childId, period);
-  const recaps = await selectRecapPage(context.database, query, { offset, limit: PAGE_SIZE });
-  return buildPage(await addCollages(context, recaps), offset);
-}
-
-export async function countRecaps(context, childId) {
-  return countMatchingRecaps(context.database, await buildRecapQuery(context, childId, null));
+export async function getRecapPage(context, { childId, period }, offset = 0) {
+  const child = await getChild(context, childId);
+  const range = { offset, limit: RECAP_PAGE_SIZE };
+  const items = [];
+  for (const header of await listRecapHeaders(context, child, { period, ...range })) {
+    items.push(await buildSummary(context, await loadContent(context, child, header)));
+  }
+  return buildPage(items, range);
 }
 
 /**
@@ -33,66 +35,51 @@ export async function countRecaps(context, childId) {
  * `addedMemoryCount` the period's shared memories that the recap does not list.
  */
 export async function getRecap(context, id) {
-  const [recap] = await addCollages(context, [await getVisibleRecap(context, id)]);
-  const { listedCount, unlistedCount } = await countSharedMemories(context.database, recap);
-  const child = await getChild(context, recap.childId);
+  const { database } = context;
+  const { child, recap, memories } = await loadRecap(context, id);
+  const addedMemoryCount = await countUnlistedMemories(database, recap);
+  const periodMemoryCount = await countUnlistedMemories(database, { ...recap, memoryIds: [] });
   return {
-    ...recap,
+    ...(await buildSummary(context, { recap, memories })),
     canEdit: isRecordWritable(child, { type: 'recap', row: recap }, await getUserId(context)),
-    hiddenMemoryCount: recap.memoryCount - listedCount,
-    addedMemoryCount: unlistedCount,
-    hasFamily: await hasFamilyMembers(context.database, recap.childId),
+    canRegenerate: periodMemoryCount >= MIN_RECAP_MEMORY_COUNT,
+    hasSharedMemories: memories.length + addedMemoryCount > 0,
+    hiddenMemoryCount: recap.memoryIds.length - memories.length,
+    addedMemoryCount,
+    needsWords: isRecapAutomatic(recap) && recap.period === 'week' && !memories.some(hasWords),
+    sentDuplicateId: recap.sentAt ? null : await selectSentDuplicateId(database, recap),
+    hasFamily: await hasFamilyMembers(database, child.id),
   };
 }
 
 export async function getRecapMemoryPage(context, id, offset = 0) {
-  await getVisibleRecap(context, id);
-  const memories = await selectRecapMemoryPage(context.database, id, { offset, limit: PAGE_SIZE });
-  return buildPage(memories, offset);
+  const { recap } = await loadRecap(context, id);
+  const range = { offset, limit: MEMORY_PAGE_SIZE };
+  return buildPage(await selectRecapMemoryPage(context.database, recap, range), range);
 }
 
-export function createRecapNotFoundError(id) {
-  return new AppError('not_found', `recapId ${id} does not exist`, { reason: 'recap' });
+function buildPage(items, { offset, limit }) {
+  return { items, nextOffset: items.length === limit ? offset + limit : null };
 }
 
-/** Family members see only sent recaps. */
-async function getVisibleRecap(context, id) {
-  const recap = await selectById(context.database, recapSummaryTable, id);
-  const role = recap && getActiveRole(await getChild(context, recap.childId));
-  if (isAllowed('recap.write', { role }) || (role && recap.sentAt)) return recap;
-  throw createRecapNotFoundError(id);
+async function buildSummary({ database }, { recap, memories }) {
+  return {
+    ...recap,
+    isQueued: false,
+    ...(await selectById(database, recapStateTable, recap.id)),
+    memoryCount: recap.memoryIds.length,
+    collageItems: await listCollageItems(database, memories.filter(hasVisualMedia)),
+  };
 }
 
-async function buildRecapQuery(context, childId, period) {
-  const child = await getChild(context, childId);
-  const role = getActiveRole(child);
-  if (!role) throw new AppError('forbidden', `access to childId ${childId} was removed`);
-  const birthdays = Array.from(
-    { length: getAgeInYears(child.birthDate, getToday(context)) + 1 },
-    (_, ageInYears) => getBirthday(child.birthDate, ageInYears),
-  );
-  return { childId, period, isSentOnly: !isAllowed('recap.write', { role }), birthdays };
-}
-
-function buildPage(items, offset) {
-  return { items, nextOffset: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
-}
-
-/** Adds `collageItems`: spread over the period, and from different memories where possible. */
-async function addCollages({ database }, recaps) {
-  const pickMemoryIds = (recap) => sampleEvenly(recap.visualMemoryIds, COLLAGE_ITEM_COUNT);
-  const memories = await selectByIds(database, memoryTable, recaps.flatMap(pickMemoryIds));
-  const memoriesById = indexById(memories);
-
-  return recaps.map((recap) => {
-    const { visualMemoryIds, ...summary } = recap;
-    const mediaLists = pickMemoryIds(recap).map((id) =>
-      filterVisualMedia(memoriesById.get(id)?.media ?? []),
-    );
-    const items = [
-      ...mediaLists.flatMap((media) => media.slice(0, 1)),
-      ...mediaLists.flatMap((media) => media.slice(1)),
-    ];
-    return { ...summary, collageItems: items.slice(0, COLLAGE_ITEM_COUNT) };
-  });
+/** The most loved memory first. The rest are spread over the period, from different memories. */
+async function listCollageItems(database, facts) {
+  const pickedFacts = [findMostLovedMemory(facts), ...sampleEvenly(facts, COLLAGE_ITEM_COUNT)];
+  const ids = [...new Set(listIds(pickedFacts.filter(Boolean)))];
+  const memoriesById = indexById(await selectByIds(database, memoryTable, ids));
+  const mediaLists = ids.map((id) => filterVisualMedia(memoriesById.get(id)?.media ?? []));
+  return [
+    ...mediaLists.flatMap((media) => media.slice(0, 1)),
+    ...mediaLists.flatMap((media) => media.slice(1)),
+  ].slice(0, COLLAGE_ITEM_COUNT);
 }

@@ -1,4 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { selectSentDuplicateId } from '../../database/recaps.js';
 import { sendApiRequest } from '../api.js';
 import { getSetting } from '../settings.js';
 import { runSync } from '../sync/index.js';
@@ -8,8 +9,9 @@ import { getRecap } from './recaps.js';
 
 /** Shows the recap to the family from the next sync on, so it also works offline. */
 export function sendRecap(context, id) {
-  return updateRecap(context, id, async (transactionContext, recap) => {
-    const { hiddenMemoryCount, sentDuplicateId } = await getRecap(transactionContext, id);
+  return updateRecap(context, id, async (transactionContext, { recap, memories }) => {
+    const sentDuplicateId = await selectSentDuplicateId(transactionContext.database, recap);
+    const hiddenMemoryCount = recap.memoryIds.length - memories.length;
     if (sentDuplicateId) {
       throw new AppError('already_shared', `recapId ${sentDuplicateId} covers the same period`);
     }
@@ -18,6 +20,9 @@ export function sendRecap(context, id) {
         'recap_outdated',
         `recapId ${id} has hiddenMemoryCount ${hiddenMemoryCount}`,
       );
+    }
+    if (recap.isOutdated && recap.isStoryEdited) {
+      throw new AppError('recap_needs_review', `recapId ${id} quotes removed words`);
     }
     await assertSyncEnabled(transactionContext);
     return recap.sentAt ? null : { sentAt: getTimestamp(context) };

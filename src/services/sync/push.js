@@ -74,17 +74,22 @@ async function stageEntries(context, run, selectEntries) {
 
 /**
  * A story describes its memories, so the family must not get it once one of them is private or
- * deleted. The server checks this too, but only for the memories that it has received.
+ * deleted, or has lost quoted words. The server checks this too, but only for what it has received.
  */
 async function hideDependents(context, childrenById) {
   const { database } = context;
-  for (const [type, { visibility }] of Object.entries(RECORD_TYPES)) {
-    const rows = await RECORD_TABLES[type].selectRowsWithHiddenSources?.(database);
-    if (!rows?.length) continue;
+
+  async function hideRows(type, rows, fields) {
+    if (!rows?.length) return;
     const userId = await getUserId(context);
     const hiddenRows = rows
       .filter((row) => isRecordWritable(childrenById.get(row.childId), { type, row }, userId))
-      .map((row) => ({ ...row, ...visibility.hiddenFields }));
+      .map((row) => ({ ...row, ...RECORD_TYPES[type].visibility.hiddenFields, ...fields }));
     await saveRecords(database, type, hiddenRows);
+  }
+
+  for (const [type, table] of Object.entries(RECORD_TABLES)) {
+    await hideRows(type, await table.selectRowsWithHiddenSources?.(database));
+    await hideRows(type, await table.selectOutdatedRows?.(database), { isOutdated: true });
   }
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { previewExport } from '../../../src/services/export/contents.js';
 import { exportJournal, exportNextPart } from '../../../src/services/export/exportJournal.js';
+import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
 import { freeUpSpace } from '../../../src/services/storage/eviction.js';
 import { listIds } from '../../../src/utils/collections.js';
@@ -9,6 +10,7 @@ import { createDevice } from '../../support/device.js';
 import { addLargeVideos, AVAILABLE_BYTES_FOR_ONE_VIDEO } from '../../support/exportParts.js';
 import { addMemory } from '../../support/fixtures.js';
 import { addLetter } from '../../support/letters.js';
+import { listRecaps } from '../../support/recaps.js';
 import { countMediaFiles, listCachedNames } from '../../support/storage.js';
 import { syncDevice } from '../../support/sync.js';
 import { listRows, readJournal, startOwnerScenario } from '../../support/syncScenario.js';
@@ -28,7 +30,8 @@ beforeEach(async () => {
     '2025-06-04',
     '2025-06-05',
   ]);
-  await generateDueRecaps(phone.context);
+  const [recap] = await listRecaps(phone, child);
+  await saveRecapStory(phone.context, { id: recap.id, story: 'A year of films.' });
   await addYearbook(phone, child, { year: 2025 });
   await addLetter(phone, child);
 });

@@ -71,6 +71,7 @@ test('of two recaps that are sent offline, the later one to sync stays private',
 });
 
 test('each owner has their own recap again when a memory of the sent one is hidden', async () => {
+  await addMemories(phone, child, [{ date: '2026-06-09' }]);
   await sendSecondRecap();
 
   await editMemory(phone, memories[0], { isPrivate: true });

@@ -1,6 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
+import { memoryTable } from '../../../src/database/memories.js';
+import { previewExport } from '../../../src/services/export/contents.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import {
+  acceptRecapSuggestion,
   regenerateRecap,
   saveRecapStory,
   suggestRecapStory,
@@ -14,6 +17,12 @@ import { createDeviceWithRecap, editMemoryLater, listRecaps } from '../../suppor
 
 const PHOTO = { kind: 'photo', date: '2026-06-10' };
 
+async function createDeviceWithEditedRecap(story = 'A fever, then pancakes.', fieldLists) {
+  const journal = await createDeviceWithRecap(fieldLists);
+  await saveRecapStory(journal.device.context, { id: journal.recap.id, story });
+  return journal;
+}
+
 describe('the collage', () => {
   test('is spread over the memories', async () => {
     const { memories, recap } = await createDeviceWithRecap(Array(9).fill(PHOTO));
@@ -24,7 +33,10 @@ describe('the collage', () => {
   });
 
   test('drops a photo that became private', async () => {
-    const { device, memories, recap } = await createDeviceWithRecap(Array(3).fill(PHOTO));
+    const { device, memories, recap } = await createDeviceWithEditedRecap(
+      'Sun.',
+      Array(3).fill(PHOTO),
+    );
 
     await editMemoryLater(device, memories[0], { isPrivate: true });
 
@@ -33,7 +45,7 @@ describe('the collage', () => {
 });
 
 test('getRecapMemoryPage lists the undeleted memories, oldest first', async () => {
-  const { device, memories, recap } = await createDeviceWithRecap();
+  const { device, memories, recap } = await createDeviceWithEditedRecap();
   await deleteMemory(device.context, memories[1].id);
 
   const { items } = await getRecapMemoryPage(device.context, recap.id);
@@ -66,19 +78,83 @@ describe('saveRecapStory', () => {
   });
 });
 
-test('suggestRecapStory quotes only listed memories that are still shared', async () => {
-  const { device, child, memories, recap } = await createDeviceWithRecap();
+describe('the count in the story agrees with an added memory', () => {
+  test('after a suggestion was saved unchanged', async () => {
+    const { device, child, recap } = await createDeviceWithEditedRecap('Sun.');
+    const suggestion = await suggestRecapStory(device.context, recap.id);
+    await acceptRecapSuggestion(device.context, { id: recap.id, suggestion, baseStory: 'Sun.' });
+
+    await addMemory(device, child, { date: '2026-06-09' });
+
+    expect(await getRecap(device.context, recap.id)).toMatchObject({
+      story: expect.stringContaining('had 4 moments'),
+      memoryCount: 4,
+    });
+  });
+
+  test('after an edit that kept the opening', async () => {
+    const story = 'This week Mira had 3 moments, all of them wet.';
+    const { device, child, recap } = await createDeviceWithEditedRecap(story);
+    await addMemory(device, child, { date: '2026-06-09' });
+
+    await saveRecapStory(device.context, {
+      id: recap.id,
+      story,
+      baseStory: story,
+      shouldRelist: true,
+    });
+
+    expect(await getRecap(device.context, recap.id)).toMatchObject({
+      story: 'This week Mira had 4 moments, all of them wet.',
+      memoryCount: 4,
+    });
+  });
+});
+
+test('suggestRecapStory quotes the shared memories of the period', async () => {
+  const { device, child, memories, recap } = await createDeviceWithEditedRecap();
   await editMemoryLater(device, memories[1], { isPrivate: true });
   await addMemory(device, child, { date: '2026-06-09', title: 'Unlisted' });
 
-  expect(await suggestRecapStory(device.context, recap.id)).toContain(
-    '2 moments, including “Puddles” and “Pancakes”.',
+  expect((await suggestRecapStory(device.context, recap.id)).story).toContain(
+    '3 moments, including “Puddles”, “Unlisted” and “Pancakes”.',
   );
+});
+
+describe('an HTML export', () => {
+  const OPTIONS = { format: 'html', includesPrivate: true };
+
+  test('holds an automatic recap', async () => {
+    const { device } = await createDeviceWithRecap();
+
+    expect((await previewExport(device.context, OPTIONS)).counts.recaps).toBe(1);
+  });
+
+  describe.each([
+    ['is deleted', deleteMemory],
+    [
+      'has left the device',
+      ({ database }, id) =>
+        database.runTransaction((transaction) => memoryTable.deleteRows(transaction, [id])),
+    ],
+  ])('after a memory %s', (description, removeMemory) => {
+    test.each([
+      ['keeps a story that does not quote it', 'A wet week.', 1, []],
+      ['omits and names a story that quotes it', 'Then came “A fever”.', 0, ['June 8–14, 2026']],
+    ])('%s', async (title, story, recaps, omittedRecapTitles) => {
+      const { device, memories } = await createDeviceWithEditedRecap(story);
+      await removeMemory(device.context, memories[1].id);
+
+      const preview = await previewExport(device.context, OPTIONS);
+
+      expect(preview).toMatchObject({ counts: { recaps }, omittedRecapTitles });
+    });
+  });
 });
 
 describe('regenerateRecap', () => {
   test('removes a private memory after Premium has lapsed', async () => {
-    const { device, memories, recap } = await createDeviceWithRecap();
+    const { device, memories, recap } = await createDeviceWithEditedRecap();
     await editMemoryLater(device, memories[1], { isPrivate: true });
     device.adapters.billing.setPlan('lapsed');
 
@@ -106,7 +182,7 @@ describe('regenerateRecap', () => {
   });
 
   test('rejects when no shared memory is left', async () => {
-    const { device, memories, recap } = await createDeviceWithRecap();
+    const { device, memories, recap } = await createDeviceWithEditedRecap();
     for (const { id } of memories) await deleteMemory(device.context, id);
 
     await expect(regenerateRecap(device.context, recap.id)).rejects.toMatchObject({
@@ -120,7 +196,7 @@ describe('sendRecap', () => {
     ['private', (device, memory) => editMemoryLater(device, memory, { isPrivate: true })],
     ['deleted', (device, memory) => deleteMemory(device.context, memory.id)],
   ])('rejects a recap that lists a %s memory', async (description, hideMemory) => {
-    const { device, memories, recap } = await createDeviceWithRecap();
+    const { device, memories, recap } = await createDeviceWithEditedRecap();
     await hideMemory(device, memories[0]);
 
     await expect(sendRecap(device.context, recap.id)).rejects.toMatchObject({

@@ -111,6 +111,22 @@ describe('the story', () => {
     expect(await screen.findByDisplayValue('What a week it was.')).toBeOnTheScreen();
   });
 
+  test('follows a memory that is added after a saved suggestion', async () => {
+    const { device, child, recap } = await createDeviceWithRecap();
+    await saveRecapStory(device.context, { id: recap.id, story: 'Our own words.' });
+    await openRecap(device, recap);
+    await pressButton('Edit story');
+    await pressButton('Suggest a story');
+    await screen.findByDisplayValue(/had 3 moments/);
+    await pressButton('Save');
+    await screen.findByText(/had 3 moments/);
+
+    await addMemory(device, child, { date: '2026-06-09' });
+
+    expect(await screen.findByText(/had 4 moments/)).toBeOnTheScreen();
+    expect(screen.getByText('Week · 4 memories')).toBeOnTheScreen();
+  });
+
   test('stays as edited when a backfilled memory is added to the recap', async () => {
     const { device, child, recap } = await createDeviceWithRecap();
     await saveRecapStory(device.context, { id: recap.id, story: 'Our own words.' });
@@ -126,25 +142,28 @@ describe('the story', () => {
 
 describe('Update', () => {
   test('rewrites the story without offering to send it', async () => {
-    const { device, memories, recap } = await createDeviceWithRecap();
+    const { device, child, memories, recap } = await createDeviceWithRecap();
+    await addMemory(device, child, { date: '2026-06-09' });
+    await saveRecapStory(device.context, { id: recap.id, story: 'A fever, then pancakes.' });
     await editMemoryLater(device, memories[1], { isPrivate: true });
     await openRecap(device, recap);
 
     await pressButton('Update');
     await pressButton('Rewrite the recap');
 
-    expect(await screen.findByText(/^This week Mira had 2 moments/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^This week Mira had 3 moments/)).toBeOnTheScreen();
     expect(screen.queryByText('Nobody to send it to yet')).toBeNull();
   });
 
-  test('is not offered when every memory is private', async () => {
+  test('is replaced by an explanation when every memory is private', async () => {
     const { device, memories, recap } = await createDeviceWithRecap();
+    await saveRecapStory(device.context, { id: recap.id, story: 'Our own words.' });
     for (const memory of memories) await editMemoryLater(device, memory, { isPrivate: true });
 
     await openRecap(device, recap);
 
-    await screen.findByText(/^3 memories here are now private or deleted/);
-    expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
+    await screen.findByText(/^Every memory in this recap is now private or deleted/);
+    expect(screen.queryByRole('button', { name: /Update|Send to family/ })).toBeNull();
   });
 });
 
@@ -198,7 +217,9 @@ describe('Send to family', () => {
   });
 
   test('first asks to regenerate a recap that lists a private memory', async () => {
-    const { phone, memories, recap } = await startRecapScenario();
+    const { phone, child, memories, recap } = await startRecapScenario();
+    await addMemory(phone, child, { date: '2026-06-09' });
+    await saveRecapStory(phone.context, { id: recap.id, story: 'A fever, then pancakes.' });
     await editMemoryLater(phone, memories[1], { isPrivate: true });
     await openRecap(phone, recap);
 
@@ -212,14 +233,13 @@ describe('Send to family', () => {
     expect(screen.queryByText(/A fever/)).toBeNull();
   });
 
-  test('lets the owner review an edited story instead of regenerating it', async () => {
+  test('opens an edited story for review when too few memories remain for a rewrite', async () => {
     const { device, memories, recap } = await createDeviceWithRecap();
     await saveRecapStory(device.context, { id: recap.id, story: 'A fever, then pancakes.' });
     await editMemoryLater(device, memories[1], { isPrivate: true });
     await openRecap(device, recap);
 
     await pressButton('Send to family');
-    await pressButton('Check my own text instead');
     await typeText('Story', 'Mostly pancakes.');
     await pressButton('Save');
 

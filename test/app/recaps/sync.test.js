@@ -45,7 +45,6 @@ describe('two phones of the owner', () => {
     await exchangeChanges(phone, otherPhone);
 
     expect(await listRows(otherPhone, 'recap')).toHaveLength(1);
-    expect(await generateDueRecaps(otherPhone.context)).toBe(0);
     await expectConvergence(phone, otherPhone);
   });
 
@@ -57,6 +56,19 @@ describe('two phones of the owner', () => {
     await exchangeChanges(phone, otherPhone);
 
     expect(await listRecaps(phone, child)).toMatchObject([{ story: 'Our own words.' }]);
+    await expectConvergence(phone, otherPhone);
+  });
+
+  test.each([
+    ['before', (phones) => phones],
+    ['after', (phones) => phones.toReversed()],
+  ])('keep a sent recap that syncs %s the marker of its period', async (order, sortPhones) => {
+    const { phone, otherPhone, child } = await generateOnTwoPhones();
+    await sendRecap(phone.context, (await listRecaps(phone, child))[0].id);
+
+    await exchangeChanges(...sortPhones([phone, otherPhone]));
+
+    expect(await listRecaps(otherPhone, child)).toMatchObject([{ sentAt: expect.any(String) }]);
     await expectConvergence(phone, otherPhone);
   });
 
@@ -95,7 +107,8 @@ describe('a new phone of the owner', () => {
   test('generates nothing from a partly pulled journal', async () => {
     const newPhone = await interruptFirstSync();
 
-    expect(await generateDueRecaps(newPhone.context)).toBe(0);
+    const [child] = await listRows(newPhone, 'child');
+    expect(await listRecaps(newPhone, child)).toEqual([]);
   });
 
   test('generates the due recaps when its first sync completes', async () => {

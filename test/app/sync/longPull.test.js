@@ -7,7 +7,7 @@ import { saveChild } from '../../../src/services/children.js';
 import { getLastBackup } from '../../../src/services/export/backupStatus.js';
 import { exportJournal } from '../../../src/services/export/exportJournal.js';
 import { buildMemory } from '../../../src/services/memories.js';
-import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
+import { countRecaps } from '../../../src/services/recaps/periods.js';
 import { getSyncEngine } from '../../../src/services/sync/engine.js';
 import { runSync, stopSync } from '../../../src/services/sync/index.js';
 import { registerCleanup } from '../../support/cleanup.js';
@@ -153,7 +153,7 @@ describe('a partly pulled journal', () => {
     const { newPhone, child } = await startPartialScenario();
     await addMemory(newPhone, child);
 
-    expect(await generateDueRecaps(newPhone.context)).toBe(0);
+    expect(await countRecaps(newPhone.context, child.id)).toBe(0);
   });
 
   test('has no last backup', async () => {

@@ -18,6 +18,10 @@ import {
 } from '../../repositories/recordSources.js';
 import { copyMedia, updateMediaReferences } from '../media/references.js';
 
+const QUOTED_FIELDS = Object.values(RECORD_TYPES).flatMap(
+  ({ quotation }) => quotation?.sourceFields ?? [],
+);
+
 // Every write of a record. These run in `runRecordTransaction`, check nothing, and return the new
 // revision. `record` is the stored version, whose `data` is absent if the partition has none.
 
@@ -28,6 +32,7 @@ export function writeRecord(transaction, partition, record, data) {
   if (partition.scope === 'shared') {
     updateSources(database, partition, record, data);
     if (!data) hideDependents(transaction, partition, id);
+    else if (previousData) hideOutdatedDependents(transaction, partition, record, data);
   }
   if (!data) purgeAttachments(transaction, partition, id);
   updateMediaReferences(transaction, partition, id, { previousData, data });
@@ -53,7 +58,9 @@ export function moveRecord(transaction, { sourcePartition, partition }, record, 
     (attachment) => attachment.data.childId === data.childId,
   );
   writeRecord(transaction, sourcePartition, record, null);
-  const revision = writeRecord(transaction, partition, { ...record, data: null }, data);
+  // An older app omits isOutdated. If it were kept, a record that its user hides would be resent.
+  const movedData = record.data.isOutdated ? { ...data, isOutdated: false } : data;
+  const revision = writeRecord(transaction, partition, { ...record, data: null }, movedData);
   for (const attachment of attachments) {
     writeRecord(transaction, partition, { ...attachment, data: null }, attachment.data);
   }
@@ -77,12 +84,12 @@ export function getHidingPartition(database, { type, authorId, data }, accountId
   return getPrivatePartition(isReturned ? authorId : accountId);
 }
 
-/** Hides a shared record on behalf of the child's primary owner. */
-export function hideForOwner(transaction, sourcePartition, record) {
+/** Hides a shared record on behalf of the child's primary owner, and also sets `fields`. */
+export function hideForOwner(transaction, sourcePartition, record, fields) {
   const { database } = transaction;
   const { ownerId } = findChild(database, sourcePartition.id);
   const partition = getHidingPartition(database, record, ownerId);
-  const data = { ...record.data, ...RECORD_TYPES[record.type].visibility.hiddenFields };
+  const data = { ...record.data, ...RECORD_TYPES[record.type].visibility.hiddenFields, ...fields };
   return moveRecord(transaction, { sourcePartition, partition }, record, data);
 }
 
@@ -110,5 +117,15 @@ function hideDependents(transaction, partition, sourceId) {
   const { database } = transaction;
   for (const id of listDependentIds(database, partition.id, sourceId)) {
     hideForOwner(transaction, partition, findRecord(database, partition, id));
+  }
+}
+
+function hideOutdatedDependents(transaction, partition, source, data) {
+  const { database } = transaction;
+  if (QUOTED_FIELDS.every((field) => data[field] === source.data[field])) return;
+  for (const id of listDependentIds(database, partition.id, source.id)) {
+    const record = findRecord(database, partition, id);
+    if (!RECORD_TYPES[record.type].quotation?.isOutdated(record.data, source.data, data)) continue;
+    hideForOwner(transaction, partition, record, { isOutdated: true });
   }
 }

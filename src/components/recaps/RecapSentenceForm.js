@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useSaveRecapSentence } from '../../hooks/useRecaps.js';
+import Button from '../common/Button.js';
+import Card from '../common/Card.js';
+import FormScreen from '../common/FormScreen.js';
+import TextField from '../common/TextField.js';
+import RecapCollage from './RecapCollage.js';
+import RecapHeading from './RecapHeading.js';
+
+/** Asks for one sentence about a week without words, with its pictures as a reminder. */
+export default function RecapSentenceForm({ child, recap }) {
+  const { t } = useTranslation();
+  const [sentence, setSentence] = useState('');
+  const saveMutation = useSaveRecapSentence();
+  const { closeForm } = useDiscardGuard(sentence !== '');
+
+  function updateSentence(text) {
+    saveMutation.clearError();
+    setSentence(text);
+  }
+
+  return (
+    <FormScreen
+      title={t('recaps.addSentence')}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={saveMutation.isSubmitted}
+          onPress={() => saveMutation.mutate({ recap, sentence }, { onSuccess: closeForm })}
+        />
+      }
+    >
+      <RecapHeading child={child} recap={recap} variant="heading" />
+      <TextField
+        multiline
+        label={t('recaps.sentence')}
+        hint={t('recaps.sentenceHint')}
+        value={sentence}
+        error={saveMutation.getFieldError('sentence')}
+        onChangeText={updateSentence}
+      />
+      {recap.collageItems.length > 0 && (
+        <Card aria-hidden>
+          <RecapCollage items={recap.collageItems} />
+        </Card>
+      )}
+    </FormScreen>
+  );
+}

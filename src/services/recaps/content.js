@@ -1,0 +1,58 @@
+import { AppError } from '@minnebo/domain/errors.js';
+import { isRecapAutomatic, MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
+import {
+  selectAuthorNames,
+  selectListedFacts,
+  selectPeriodFacts,
+} from '../../database/recapMemories.js';
+import { recapTable } from '../../database/recaps.js';
+import { selectById } from '../../database/table.js';
+import { listIds } from '../../utils/collections.js';
+import { getTranslator } from '../settings.js';
+import { findRecapHeader } from './periods.js';
+import { findModelStory } from './story/modelStory.js';
+import { buildTemplateStory } from './story/templateStory.js';
+
+/** Returns `{ child, recap, memories }`, where `memories` are the facts of its shared memories. */
+export async function loadRecap(context, id) {
+  const { child, header } = await findRecapHeader(context, id);
+  const content = await loadContent(context, child, header);
+  if (isRecapAutomatic(header) && content.memories.length < MIN_RECAP_MEMORY_COUNT) {
+    throw new AppError('not_found', `recapId ${id} has memoryCount ${content.memories.length}`, {
+      reason: 'recapMemories',
+      minimum: MIN_RECAP_MEMORY_COUNT,
+    });
+  }
+  return content;
+}
+
+/** Derives an automatic recap, whatever story an older version or a withdrawal has left in its row. */
+export async function loadContent(context, child, header) {
+  const { database } = context;
+  if (!isRecapAutomatic(header)) {
+    // A sync can have removed the row since the header was read.
+    const recap = (await selectById(database, recapTable, header.id)) ?? buildMarker(header);
+    return { child, recap, memories: await selectListedFacts(database, recap) };
+  }
+  const t = await getTranslator(context);
+  const facts = await loadStoryFacts(context, child, header);
+  const { memories } = facts;
+  if (memories.length === 0) return { child, recap: buildMarker(header), memories };
+  const story = (await findModelStory(context, t, facts))?.story ?? buildTemplateStory(t, facts);
+  return { child, recap: { ...header, story, memoryIds: listIds(memories) }, memories };
+}
+
+/** Returns what a new story about the recap's period is made from. */
+export async function loadStoryFacts({ database }, child, recap) {
+  return {
+    child,
+    recap,
+    memories: await selectPeriodFacts(database, recap),
+    authorNames: await selectAuthorNames(database, child.id),
+  };
+}
+
+/** A marker is a stored recap without content. It says that its period ended during Premium. */
+export function buildMarker(header) {
+  return { ...header, story: '', memoryIds: [], isOutdated: false };
+}
