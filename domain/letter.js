@@ -20,3 +20,8 @@ export function validateLetter({ title, body, unlockDate }, today) {
     field: 'unlockDate',
   });
 }
+
+/** Takes a described letter. */
+export function isLetterUnread({ status, readAt }) {
+  return status === 'open' && !readAt;
+}

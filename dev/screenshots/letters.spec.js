@@ -48,6 +48,9 @@ test('letters', async ({ page, t, language }) => {
   await getButton('letters.write').waitFor();
 
   await page.clock.setSystemTime(dayjs().add(7, 'month').toDate());
+  await openPreview(page, { path: '/collections', plan: 'premium' });
+  await page.getByText(t('letters.unreadCount', { count: 1 })).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'letter-unread-tile');
   await openPreview(page, { path: '/letter', plan: 'premium' });
   const openLetterRow = page.getByRole('button', { name: LETTER_TEXTS[language].title });
   await captureWhenVisible(openLetterRow, 'letters');

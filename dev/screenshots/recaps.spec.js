@@ -3,7 +3,7 @@ import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
 
-// The owner's first sync pulls the journal, downloads its files and pushes the new recaps.
+// The owner's first sync pulls the journal and downloads its files.
 const FIRST_SYNC_TIMEOUT_MS = 90_000;
 
 function getButton(page, name) {
@@ -32,6 +32,15 @@ test('recaps without family', async ({ page, t }) => {
   await openSecondYear(page, t);
   await captureScreen(page, 'recap');
 
+  await getButton(page, t('recaps.slideshow.start')).click();
+  await getButton(page, t('recaps.slideshow.pause')).click();
+  await captureScreen(page, 'recap-slide-story');
+  while ((await page.getByRole('dialog').locator('img').count()) === 0) {
+    await getButton(page, t('recaps.slideshow.next')).click();
+  }
+  await captureScreen(page, 'recap-slide-photo');
+  await getButton(page, t('common.close')).click();
+
   await getButton(page, t('recaps.editStory')).click();
   const storyField = page.getByRole('textbox');
   await storyField.fill(`${await storyField.inputValue()} ♥`);
@@ -53,6 +62,11 @@ test('recaps without family', async ({ page, t }) => {
   await getButton(page, t('recaps.sendToFamily')).click();
   await getButton(page, t('recaps.invite')).hover();
   await captureScreen(page, 'recap-invite');
+
+  const id = new URL(page.url()).pathname.split('/').at(-1);
+  await openPreview(page, { path: `/recap/form?id=${id}&intent=sentence`, plan: 'premium' });
+  await page.getByRole('textbox').waitFor();
+  await captureScreen(page, 'recap-sentence');
 });
 
 function refuseNextEmail(page) {

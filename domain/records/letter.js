@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../calendarDate.js';
 import { defineRecordType } from './defineRecordType.js';
-import { idSchema, timestampSchema } from './fields.js';
+import { defineOptionalField, idSchema, timestampSchema } from './fields.js';
 
 const MAX_CIPHERTEXT_LENGTH = 64 * 1024;
 
@@ -10,6 +10,7 @@ const schema = z.object({
   childId: idSchema,
   unlockDate: calendarDateSchema,
   createdAt: timestampSchema,
+  readAt: defineOptionalField(timestampSchema),
   ciphertext: z.string().min(1).max(MAX_CIPHERTEXT_LENGTH),
   key: z.string().max(128).nullish(),
 });
@@ -17,7 +18,7 @@ const schema = z.object({
 export default defineRecordType({
   schema,
   secretField: 'key',
-  // A letter is never edited.
+  // A letter's text is never edited.
   hasUnsentContent: (_letter, baseData) => !baseData,
   export: {
     key: 'letters',

@@ -7,6 +7,7 @@ export const letterTable = defineTable({
     'childId',
     'unlockDate',
     'createdAt',
+    'readAt',
     'wrappedKey',
     'otherWrappedKeys',
     'ciphertext',

@@ -1,3 +1,5 @@
+import { isLetterUnread } from '@minnebo/domain/letter.js';
+import { useEffect } from 'react';
 import { hasLetterText, openLetterDraft } from '../services/letters/drafts.js';
 import {
   confirmRecoveryCode,
@@ -6,8 +8,15 @@ import {
   getRecoveryCode,
   recoverLetterKeys,
 } from '../services/letters/keys.js';
-import { deleteLetter, getLetter, listLetters } from '../services/letters/letters.js';
+import {
+  deleteLetter,
+  getLetter,
+  listLetters,
+  markLetterRead,
+} from '../services/letters/letters.js';
+import { runInBackground } from '../utils/errors.js';
 import { navigateBack } from '../utils/navigation.js';
+import { useJournal } from './useJournal.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useServiceMutation } from './useServiceMutation.js';
 import { useToday } from './useToday.js';
@@ -28,6 +37,15 @@ export function useLetter(id) {
     tables: ['letters', 'children'],
     queryFn: (context) => getLetter(context, id),
   });
+}
+
+export function useUnreadLetters(childId) {
+  return useLetters(childId).data?.filter(isLetterUnread) ?? [];
+}
+
+export function useMarkLetterRead(id) {
+  const context = useJournal();
+  useEffect(() => runInBackground(context, () => markLetterRead(context, id)), [context, id]);
 }
 
 export function useHasLetterDraft(childId) {

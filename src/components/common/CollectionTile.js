@@ -9,9 +9,18 @@ import IconBadge from './IconBadge.js';
 import StatusPill from './StatusPill.js';
 
 /** A tile of the Collections grid. `countText` is undefined while the count loads. */
-export default function CollectionTile({ icon, title, countText, needsPremium = false, href }) {
+export default function CollectionTile({
+  icon,
+  title,
+  countText,
+  badge,
+  needsPremium = false,
+  href,
+}) {
   const { t } = useTranslation();
-  const label = [title, countText, needsPremium && t('common.premium')].filter(Boolean).join(', ');
+  const label = [title, countText, badge, needsPremium && t('common.premium')]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Card style={styles.tile}>
@@ -23,6 +32,7 @@ export default function CollectionTile({ icon, title, countText, needsPremium = 
             {countText ?? '…'}
           </AppText>
         </View>
+        {badge && <StatusPill label={badge} />}
         {needsPremium && <StatusPill label={t('common.premium')} />}
       </AppPressable>
     </Card>

@@ -1,20 +1,19 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDeleteLetter, useShareText } from '../../hooks/useLetters.js';
+import { useDeleteLetter, useMarkLetterRead, useShareText } from '../../hooks/useLetters.js';
 import { useToday } from '../../hooks/useToday.js';
 import { showDialog } from '../../store/dialog.js';
 import { formatAge } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Card from '../common/Card.js';
 import EditDeleteBar from '../common/EditDeleteBar.js';
-import FactTile from '../common/FactTile.js';
 import IconButton from '../common/IconButton.js';
 import Notice from '../common/Notice.js';
 import ScrollScreen from '../common/ScrollScreen.js';
 import Envelope from './Envelope.js';
 import { formatTimeRemaining } from './formatTimeRemaining.js';
+import LetterSheet from './LetterSheet.js';
 import MissingKeyNotice from './MissingKeyNotice.js';
 
 export default function LetterDetail({ child, letter }) {
@@ -40,6 +39,7 @@ export default function LetterDetail({ child, letter }) {
 function OpenLetter({ child, letter, onDelete }) {
   const { t } = useTranslation();
   const shareMutation = useShareText();
+  useMarkLetterRead(letter.id);
   const title = letter.title || t('letters.untitled', { name: child.name });
   const writtenDate = getLocalDate(letter.createdAt);
   const shareAction = {
@@ -56,22 +56,7 @@ function OpenLetter({ child, letter, onDelete }) {
       title={t('letters.detailTitle')}
       footer={<EditDeleteBar action={shareAction} onDelete={onDelete} />}
     >
-      <AppText selectable role="heading" variant="title">
-        {title}
-      </AppText>
-      <View style={styles.facts}>
-        <FactTile
-          label={t('letters.writtenOn')}
-          value={t('format.shortDate', { date: writtenDate })}
-        />
-        <FactTile
-          label={t('letters.ageThen', { name: child.name })}
-          value={formatAge(t, child.birthDate, writtenDate)}
-        />
-      </View>
-      <Card style={styles.body}>
-        <AppText selectable>{letter.body}</AppText>
-      </Card>
+      <LetterSheet child={child} title={title} body={letter.body} writtenDate={writtenDate} />
     </ScrollScreen>
   );
 }
@@ -116,7 +101,5 @@ function ClosedLetter({ child, letter: { status, hasKey, unlockDate }, onDelete 
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  body: { padding: SPACING.xl },
   lockText: { gap: SPACING.sm, padding: SPACING.lg },
 });

@@ -1,3 +1,4 @@
+import { isLetterUnread } from '@minnebo/domain/letter.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import Card from '../common/Card.js';
@@ -19,6 +20,9 @@ export default function LetterRow({ letter, childName, today }) {
     const subtitle = t('letters.openedOn', { date: unlockDate });
     if (status === 'open') {
       const rowTitle = title || t('letters.untitled', { name: childName });
+      if (isLetterUnread(letter)) {
+        return { icon: 'mail-unread-outline', title: rowTitle, subtitle: t('letters.unread') };
+      }
       return { icon: 'mail-open-outline', color: 'success', title: rowTitle, subtitle };
     }
     return { icon: 'alert-outline', color: 'warning', title: t(`letters.${status}`), subtitle };

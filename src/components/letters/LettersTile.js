@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { useLetters } from '../../hooks/useLetters.js';
+import { useLetters, useUnreadLetters } from '../../hooks/useLetters.js';
 import CollectionTile from '../common/CollectionTile.js';
 
 export default function LettersTile({ child }) {
   const { t } = useTranslation();
   const letters = useLetters(child.id).data;
+  const unreadCount = useUnreadLetters(child.id).length;
   // A former owner keeps their letters.
   if (!child.canManage && !letters?.length) return null;
 
   return (
     <CollectionTile
-      icon="mail-outline"
+      icon={unreadCount > 0 ? 'mail-unread-outline' : 'mail-outline'}
+      badge={unreadCount > 0 && t('letters.unreadCount', { count: unreadCount })}
       title={t('letters.title')}
       countText={letters && getCountText(t, letters)}
       needsPremium={child.plan !== 'premium' && letters?.length === 0}

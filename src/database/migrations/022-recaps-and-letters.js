@@ -11,4 +11,6 @@ export default `
     prompt_hash TEXT NOT NULL,
     story TEXT
   );
+
+  ALTER TABLE letters ADD COLUMN read_at TEXT;
 `;

@@ -12,8 +12,8 @@ import { createEncryptedRow, readLetterContent } from './content.js';
 import { deleteLetterDraftRow } from './drafts.js';
 import { deleteReleasedLetterKeys, getLetterKey, isRecoveryCodeConfirmed } from './keys.js';
 
-// A described letter is `{ id, childId, unlockDate, createdAt, hasKey, status }`. `status` is
-// locked, keyless, damaged or open, and only an open letter has `title` and `body`. A device holds only
+// A described letter is `{ id, childId, unlockDate, createdAt, readAt, hasKey, status }`. `status`
+// is locked, keyless, damaged or open, and only an open letter has `title` and `body`. A device holds only
 // its user's letters, so only writing one needs a role.
 
 /** Returns the child's described letters in the order of their unlock dates. */
@@ -50,6 +50,15 @@ export async function lockLetter(context, draft) {
   return { id: row.id, isCodeConfirmed };
 }
 
+/** Ends the letter's announcement, on the user's other devices too. */
+export function markLetterRead(context, id) {
+  return context.database.runTransaction(async (transaction) => {
+    const letter = await selectById(transaction, letterTable, id);
+    if (!letter || letter.readAt) return;
+    await saveRecords(transaction, 'letter', [{ ...letter, readAt: getTimestamp(context) }]);
+  });
+}
+
 export async function deleteLetter(context, id) {
   const letter = await getLetterRow(context, id);
   await context.database.runTransaction((transaction) =>
@@ -65,9 +74,9 @@ async function getLetterRow(context, id) {
 }
 
 async function describeLetter(context, letter) {
-  const { id, childId, unlockDate, createdAt } = letter;
+  const { id, childId, unlockDate, createdAt, readAt } = letter;
   const hasKey = (await getLetterKey(context, letter)) !== null;
-  const facts = { id, childId, unlockDate, createdAt, hasKey };
+  const facts = { id, childId, unlockDate, createdAt, readAt, hasKey };
   if (isLetterLocked(letter, getToday(context))) return { ...facts, status: 'locked' };
   if (!hasKey) return { ...facts, status: 'keyless' };
   // One ciphertext that fails authentication must not hide the other letters.

@@ -45,7 +45,9 @@ describe.each(['json', 'html'])('%s', (format) => {
 
   test('omits a private memory with its files, recap and yearbook', async () => {
     const fields = { kind: 'photo', title: 'A hard night', isPrivate: true };
-    await addRecap(phone, await addMemory(phone, child, fields), { story: 'After “A hard night”, June was full of sun.' });
+    await addRecap(phone, await addMemory(phone, child, fields), {
+      story: 'After “A hard night”, June was full of sun.',
+    });
     await editCover(phone, await addYearbook(phone, child), {
       title: 'Our year',
       dedication: 'After “A hard night”',

@@ -176,7 +176,7 @@ describe('a letter', () => {
     device.adapters.clock.setNow(UNLOCK_TIME);
     await renderApp(device, { initialUrl: '/letter' });
 
-    await pressButton('For your birthday, Unlocked June 18, 2026');
+    await pressButton('For your birthday, Unlocked, and not read yet');
     await pressButton('Share letter');
 
     await waitFor(() =>

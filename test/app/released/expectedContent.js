@@ -23,6 +23,11 @@ const OWNER_ONLY_MEMORIES = [
 ];
 const OWNER_SHARED_CHANGES = [unsent.ownerAddition, unsent.ownerEdit, unsent.unacknowledged];
 const MEMBER_SHARED_CHANGES = [unsent.memberAddition, unsent.memberEdit];
+// Its story is derived again, so only the opening is the released one.
+const AUTOMATIC_RECAP = {
+  ...recaps.unsent,
+  story: expect.stringMatching(/^This week Mira had 3 moments, including/),
+};
 
 export const OWNER_CONTENT_BEFORE_SYNC = buildOwnerContent([synced.memberEdit]);
 export const OWNER_CONTENT_AFTER_SYNC = buildOwnerContent(MEMBER_SHARED_CHANGES);
@@ -47,7 +52,7 @@ function buildOwnerContent(pulledMemories) {
       ...OWNER_SHARED_CHANGES,
       ...pulledMemories,
     ]),
-    recaps: [recaps.unsent, recaps.sent],
+    recaps: [AUTOMATIC_RECAP, recaps.sent],
     milestones: [milestone],
     yearbooks: [yearbook],
   };

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { getLetter, markLetterRead } from '../../../src/services/letters/letters.js';
+import { addLetter, createDeviceWithLetter, UNLOCK_TIME } from '../../support/letters.js';
+import { renderApp } from '../../support/renderApp.js';
+import { syncDevices } from '../../support/sync.js';
+import {
+  addOwnerPhone,
+  expectNoFurtherChange,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
+import { pressButton } from '../../support/userActions.js';
+
+async function openWithUnlockedLetter(initialUrl) {
+  const { device } = await createDeviceWithLetter();
+  device.adapters.clock.setNow(UNLOCK_TIME);
+  await renderApp(device, { initialUrl });
+}
+
+test('the tile announces an unlocked letter until it is read', async () => {
+  await openWithUnlockedLetter('/collections');
+
+  await pressButton('Letters, 1 letter, 1 to read');
+  await pressButton('For your birthday, Unlocked, and not read yet');
+  await screen.findByText('Written when Mira was 15 months old');
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Letters, 1 letter' })).toBeOnTheScreen();
+});
+
+test('a letter that was read on one phone counts as read on another', async () => {
+  const { server, phone, child } = await startOwnerScenario();
+  const { id } = await addLetter(phone, child);
+  await syncDevices(phone);
+  const otherPhone = await addOwnerPhone(server);
+
+  await markLetterRead(phone.context, id);
+  await syncDevices(phone, otherPhone);
+
+  expect(await getLetter(otherPhone.context, id)).toMatchObject({
+    readAt: expect.any(String),
+    hasKey: true,
+  });
+  await expectNoFurtherChange(phone, otherPhone);
+});
