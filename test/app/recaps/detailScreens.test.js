@@ -1,5 +1,5 @@
-import { act, renderHook, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { act, renderHook, screen } from '@testing-library/react-native';
 import { useSlideshow } from '../../../src/hooks/useSlideshow.js';
 import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { getRecap } from '../../../src/services/recaps/recaps.js';

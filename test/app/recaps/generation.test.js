@@ -6,7 +6,7 @@ import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
 import { getRecap, getRecapPage } from '../../../src/services/recaps/recaps.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
+import { addMemory } from '../../support/fixtures.js';
 import { setMembership } from '../../support/membership.js';
 import {
   addMemories,
