@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import FloatingAddButton from '../../src/components/common/FloatingAddButton.js';
 import Screen from '../../src/components/common/Screen.js';
 import AccessRemovedView from '../../src/components/family/AccessRemovedView.js';
+import SelectionBar from '../../src/components/selection/SelectionBar.js';
 import TimelineHeader from '../../src/components/timeline/TimelineHeader.js';
 import TimelineList from '../../src/components/timeline/TimelineList.js';
 import { useSelectedChild } from '../../src/hooks/useChildren.js';
@@ -20,12 +21,14 @@ export default function TimelineRoute() {
       ) : (
         <TimelineList key={child.id} child={child} />
       )}
-      {child.canAddMemory && (
-        <FloatingAddButton
-          label={t('timeline.addMemory')}
-          onPress={() => openComposer({ childId: child.id })}
-        />
-      )}
+      <SelectionBar child={child}>
+        {child.canAddMemory && (
+          <FloatingAddButton
+            label={t('timeline.addMemory')}
+            onPress={() => openComposer({ childId: child.id })}
+          />
+        )}
+      </SelectionBar>
     </Screen>
   );
 }

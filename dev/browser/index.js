@@ -1,4 +1,5 @@
 import { createFakeNotifications } from '../../test/fakes/notifications.js';
+import AnchoredList from './AnchoredList.js';
 import { appLock } from './appLock.js';
 import { archiver } from './archiver.js';
 import { backgroundTask } from './backgroundTask.js';
@@ -32,6 +33,7 @@ export async function createBrowserAdapters(deviceAdapters) {
     printer,
     secureStore,
     sharing,
+    AnchoredList,
     DatePicker,
     VideoCamera,
   };

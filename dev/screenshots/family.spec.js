@@ -65,6 +65,7 @@ test('report, leave and join', async ({ page, t, language }) => {
   await page.getByRole('textbox', { name: t('composer.body') }).fill('Skansen');
   await clickButton(page, t('common.save'));
   await clickButton(page, 'Skansen');
+  await clickButton(page, t('browsing.moreActions'));
   await clickButton(page, t('memory.report'));
   await captureWhenVisible(page, t('report.disclosureTitle'), 'report');
 

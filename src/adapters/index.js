@@ -1,3 +1,4 @@
+import AnchoredList from './AnchoredList.js';
 import { appLock } from './appLock.js';
 import { archiver } from './archiver.js';
 import { backgroundTask } from './backgroundTask.js';
@@ -54,6 +55,7 @@ export function createDeviceAdapters() {
     sqlite,
     support: createSupport(process.env.EXPO_PUBLIC_SUPPORT_EMAIL),
     textModel,
+    AnchoredList,
     DatePicker,
     VideoCamera,
     VideoPlayer,

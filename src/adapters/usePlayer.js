@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { releaseAudioSession, retainAudioSession } from './audioSession.js';
 
 // On iOS, setAudioModeAsync resets every field that a mode omits.
@@ -55,6 +55,15 @@ export function usePlayer(uri, { headers, onError } = {}) {
     if (error) onError(error);
   });
 
+  // A player cannot seek before it has loaded its file, which is when it has a duration.
+  const pendingPositionRef = useRef(null);
+  const hasDuration = status.duration > 0;
+  useEffect(() => {
+    if (!hasDuration || pendingPositionRef.current === null) return;
+    player.seekTo(pendingPositionRef.current);
+    pendingPositionRef.current = null;
+  }, [player, hasDuration]);
+
   // Calling a released player throws.
   useEffect(() => () => clearActivePlayer(player), [player]);
 
@@ -63,5 +72,9 @@ export function usePlayer(uri, { headers, onError } = {}) {
     positionSec: status.currentTime,
     startPlayback: () => startPlayer(player),
     pausePlayback: async () => player.pause(),
+    async seekPlayback(positionSec) {
+      if (hasDuration) await player.seekTo(positionSec);
+      else pendingPositionRef.current = positionSec;
+    },
   };
 }

@@ -1,11 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useLayoutEffect } from 'react';
 import { isBeyondPages } from '../services/timeline.js';
-import {
-  clearTargetMemory,
-  updateTimelineQuery,
-  useTimelineQueryStore,
-} from '../store/timelineQuery.js';
+import { clearTargetMemory, jumpToDate, useTimelineQueryStore } from '../store/timelineQuery.js';
 
 // A list only estimates the offset of an unmeasured row. Each attempt measures rows nearer to it.
 const SCROLL_ATTEMPT_COUNT = 15;
@@ -24,7 +20,7 @@ export function useScrollToMemory(listRef, { childId, pages, findRowIndex }) {
 
   // Scrolling there would load and render every newer memory, so the list starts at its date.
   useEffect(() => {
-    if (isDistant) updateTimelineQuery({ targetMemory, endDate: targetMemory.date });
+    if (isDistant) jumpToDate(targetMemory.date);
   }, [isDistant, targetMemory]);
 
   // A layout effect stops the timer before it can use the index of a row that has been removed.

@@ -1,25 +1,31 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { getUserId, isAuthoredBy } from '../services/access.js';
 import {
+  getCursorAbove,
+  getNewerTimelinePage,
   getTimelinePage,
   listTimelineMemoriesByIds,
+  listTimelineMonths,
   patchTimelinePages,
 } from '../services/timeline.js';
 import { listIds } from '../utils/collections.js';
 import { useJournal } from './useJournal.js';
-import { refreshQueries } from './useLocalQuery.js';
+import { refreshQueries, useLocalQuery } from './useLocalQuery.js';
 
 // Above this, as in a first sync, reading the loaded pages again is cheaper than patching them. It is
 // less than a page, because a patch that removed a whole page would show the empty state.
 const MAX_PATCHED_MEMORY_COUNT = 20;
 
-/** The pages of `query`. A commit patches only the memories that it changed. */
-export function useTimeline(query) {
+/**
+ * The pages of `query`, starting at the newest memory or at `anchor`, which is a `{ date }` or a
+ * memory's `{ date, id }`. A commit patches only the memories that it changed.
+ */
+export function useTimeline(query, anchor) {
   const context = useJournal();
   const queryClient = useQueryClient();
-  const queryKey = ['timeline', query];
+  const queryKey = ['timeline', query, anchor];
 
   const refreshPages = useEffectEvent(() => {
     refreshQueries(queryClient, { queryKey });
@@ -58,13 +64,56 @@ export function useTimeline(query) {
     });
   }, [context]);
 
-  return useInfiniteQuery({
+  const pagesQuery = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => getTimelinePage(context, query, pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
+    queryFn: ({ pageParam: { cursor, isNewer, upperCursor } }) =>
+      isNewer
+        ? getNewerTimelinePage(context, query, cursor, upperCursor)
+        : getTimelinePage(context, query, cursor),
+    initialPageParam: getInitialPageParam(anchor),
+    getNextPageParam,
+    getPreviousPageParam,
+    placeholderData: anchor ? undefined : keepPreviousData,
     // Structural sharing compares by index, so an insertion would copy every later memory.
     structuralSharing: false,
   });
+
+  // A list reports each end only once, and a request during another fetch would just join that one.
+  const [enqueueLoad] = useState(() => pLimit(1));
+  const loadPage = (fetchPage) =>
+    enqueueLoad(async () => {
+      const options = { cancelRefetch: false };
+      await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
+      await fetchPage(options);
+    });
+
+  const { hasPreviousPage, hasNextPage, fetchPreviousPage, fetchNextPage } = pagesQuery;
+  return {
+    pagesQuery,
+    loadNewerPage: () => hasPreviousPage && loadPage(fetchPreviousPage),
+    loadOlderPage: () => hasNextPage && loadPage(fetchNextPage),
+  };
+}
+
+export function useTimelineMonths(query) {
+  return useLocalQuery({
+    queryKey: ['timelineMonths', query],
+    tables: ['memories'],
+    queryFn: (context) => listTimelineMonths(context, query),
+  });
+}
+
+function getInitialPageParam(anchor) {
+  if (anchor?.id) return { cursor: anchor, isNewer: true };
+  return { cursor: anchor && getCursorAbove(anchor.date) };
+}
+
+// A refetch walks down from the first page. Newer pages are longer than older ones, so without
+// `nextPageParam` it would end above the rows that are on the screen.
+function getPreviousPageParam({ previousCursor: cursor }, pages, pageParam) {
+  return cursor && { cursor, isNewer: true, nextPageParam: { ...pageParam, upperCursor: cursor } };
+}
+
+function getNextPageParam({ nextCursor: cursor }, pages, pageParam) {
+  return pageParam.nextPageParam ?? (cursor && { cursor });
 }

@@ -6,19 +6,18 @@ import { useTimelineQueryStore } from '../store/timelineQuery.js';
 
 /** Returns the `useTimeline` query for the user's choices. Its identity changes only with its content. */
 export function useTimelineQuery({ id: childId, birthDate }) {
-  const { filter, ageInYears, endDate, searchText: typedText } = useTimelineQueryStore();
-  const searchText = normalizeSearchText(typedText ?? '');
+  const filter = useTimelineQueryStore((state) => state.filter);
+  const ageInYears = useTimelineQueryStore((state) => state.ageInYears);
+  const searchText = useTimelineQueryStore((state) => normalizeSearchText(state.searchText ?? ''));
 
   return useMemo(
-    () => ({ childId, filter, searchText, range: getDateRange(birthDate, ageInYears, endDate) }),
-    [childId, birthDate, filter, ageInYears, endDate, searchText],
+    () => ({ childId, filter, searchText, range: getDateRange(birthDate, ageInYears) }),
+    [childId, birthDate, filter, ageInYears, searchText],
   );
 }
 
-function getDateRange(birthDate, ageInYears, endDate) {
-  const range =
-    ageInYears === null
-      ? endDate && { start: birthDate, end: endDate }
-      : getAgeYearRange(birthDate, getBirthday(birthDate, ageInYears));
-  return range && includeDatesBeforeBirth(range, birthDate);
+function getDateRange(birthDate, ageInYears) {
+  if (ageInYears === null) return null;
+  const range = getAgeYearRange(birthDate, getBirthday(birthDate, ageInYears));
+  return includeDatesBeforeBirth(range, birthDate);
 }

@@ -34,14 +34,16 @@ export function createFakeAudio(disk) {
 
   function usePlayer(uri) {
     const [isPlaying, setIsPlaying] = useState(false);
+    const [positionSec, setPositionSec] = useState(0);
     return {
       isPlaying,
-      positionSec: 0,
+      positionSec,
       async startPlayback() {
         playedUris.push(uri);
         setIsPlaying(true);
       },
       pausePlayback: async () => setIsPlaying(false),
+      seekPlayback: async (targetPositionSec) => setPositionSec(targetPositionSec),
     };
   }
 

@@ -1,3 +1,4 @@
+import AnchoredList from '../../src/adapters/AnchoredList.js';
 import { createFakeAudio } from './audio.js';
 import DatePicker from './DatePicker.js';
 import { createFakeVideoCamera } from './videoCamera.js';
@@ -5,5 +6,11 @@ import VideoPlayer from './VideoPlayer.js';
 
 /** Returns the component and hook adapters, which `createFakeAdapters` leaves out. */
 export function createFakeReactAdapters(disk) {
-  return { audio: createFakeAudio(disk), DatePicker, VideoPlayer, ...createFakeVideoCamera(disk) };
+  return {
+    audio: createFakeAudio(disk),
+    AnchoredList,
+    DatePicker,
+    VideoPlayer,
+    ...createFakeVideoCamera(disk),
+  };
 }

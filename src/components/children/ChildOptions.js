@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday.js';
-import { formatAge } from '../../utils/formatters.js';
+import { formatDetailedAge } from '../../utils/formatDetailedAge.js';
 import ListSection from '../common/ListSection.js';
 import RadioRow from '../common/RadioRow.js';
 import NewsMark from '../news/NewsMark.js';
@@ -12,7 +12,7 @@ export default function ChildOptions({ options, selectedId, newsCounts = {}, onS
   const today = useToday();
 
   function formatSubtitle({ id, birthDate }) {
-    const age = formatAge(t, birthDate, today);
+    const age = formatDetailedAge(t, birthDate, today);
     return id in newsCounts ? `${age} · ${t('news.count', { count: newsCounts[id] })}` : age;
   }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useChildren, useSelectChild, useStartAddChild } from '../../hooks/useChildren.js';
 import { useNewsCounts } from '../../hooks/useNews.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatAge } from '../../utils/formatters.js';
+import { formatDetailedAge } from '../../utils/formatDetailedAge.js';
 import { SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
@@ -55,7 +55,7 @@ export default function ChildSwitcher({ child }) {
             </NewsMark>
           </View>
           <AppText variant="small" color="textMuted">
-            {formatAge(t, child.birthDate, today)}
+            {formatDetailedAge(t, child.birthDate, today)}
           </AppText>
         </View>
       </AppPressable>

@@ -8,11 +8,12 @@ import { SPACING } from '../../utils/theme.js';
 import Button from '../common/Button.js';
 import MessageView from '../common/MessageView.js';
 import QueryView from '../common/QueryView.js';
-import SharingNotice from '../timeline/SharingNotice.js';
+import { useSharingNotice } from '../timeline/useSharingNotice.js';
 
 export default function AccessRemovedView({ child }) {
   const { id, name } = child;
   const { t } = useTranslation();
+  const sharingNotice = useSharingNotice(child);
   const countsQuery = useOwnMemoryCounts(id);
   const letterCount = useLetters(id).data?.length ?? 0;
   const deleteMutation = useDeleteRemovedChild();
@@ -34,7 +35,7 @@ export default function AccessRemovedView({ child }) {
   return (
     <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
       <View style={styles.notice}>
-        <SharingNotice child={child} />
+        {sharingNotice}
       </View>
       <QueryView query={countsQuery}>
         {({ memoryCount, deletedMemoryCount }) => (

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING } from '../../utils/theme.js';
+import { CONTROL_SIZES, SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import { getFrameAspectRatio } from './aspectRatio.js';
 import MediaPager from './MediaPager.js';
 import MediaThumbnail from './MediaThumbnail.js';
-import MediaViewer from './MediaViewer.js';
 import PageIndicator from './PageIndicator.js';
 import ShareMediaButton from './ShareMediaButton.js';
+import TimelineViewer from './TimelineViewer.js';
 
 /** The photos and videos at the top of Memory Detail. A tap opens the full-screen viewer. */
-export default function MediaGallery({ memory, items }) {
+export default function MediaGallery({ child, memory, items }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [scrolledIndex, setScrolledIndex] = useState(0);
-  const [viewerIndex, setViewerIndex] = useState(null);
+  const [openItem, setOpenItem] = useState(null);
   // An edit can remove the item that is showing.
   const pageIndex = items[scrolledIndex] ? scrolledIndex : 0;
 
@@ -23,7 +23,7 @@ export default function MediaGallery({ memory, items }) {
     return (
       <AppPressable
         label={t('media.open', { context: item.type, number: index + 1, total: items.length })}
-        onPress={() => setViewerIndex(index)}
+        onPress={() => setOpenItem(item)}
         style={styles.page}
       >
         <MediaThumbnail item={item} style={styles.page} />
@@ -43,11 +43,12 @@ export default function MediaGallery({ memory, items }) {
       <View style={styles.shareButton}>
         <ShareMediaButton memory={memory} item={items[pageIndex]} />
       </View>
-      {viewerIndex !== null && (
-        <MediaViewer
-          items={items}
-          initialIndex={viewerIndex}
-          onClose={() => setViewerIndex(null)}
+      {openItem && (
+        <TimelineViewer
+          child={child}
+          memory={memory}
+          item={openItem}
+          onClose={() => setOpenItem(null)}
         />
       )}
     </View>
@@ -57,5 +58,6 @@ export default function MediaGallery({ memory, items }) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   indicator: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
-  shareButton: { position: 'absolute', top: SPACING.md, right: SPACING.lg },
+  // Beside the menu button of Memory Detail.
+  shareButton: { position: 'absolute', top: SPACING.md, right: SPACING.xl + CONTROL_SIZES.minimum },
 });

@@ -1,6 +1,7 @@
 import { FlatList, useWindowDimensions, View } from 'react-native';
+import { getMediaKey } from './mediaKey.js';
 
-/** Pages horizontally through `items` at the window's width. `height` is in points. */
+/** Pages horizontally through `items` at the window's width. `height` is in points. Takes `FlatList` props. */
 export default function MediaPager({
   items,
   height,
@@ -8,6 +9,7 @@ export default function MediaPager({
   isScrollEnabled = true,
   renderPage,
   onIndexChange,
+  ...listProps
 }) {
   const { width } = useWindowDimensions();
 
@@ -18,6 +20,7 @@ export default function MediaPager({
       showsHorizontalScrollIndicator={false}
       scrollEnabled={isScrollEnabled}
       data={items}
+      keyExtractor={getMediaKey}
       initialScrollIndex={initialIndex}
       initialNumToRender={1}
       windowSize={3}
@@ -27,6 +30,7 @@ export default function MediaPager({
       renderItem={({ item, index }) => (
         <View style={{ width, height }}>{renderPage(item, index)}</View>
       )}
+      {...listProps}
     />
   );
 }

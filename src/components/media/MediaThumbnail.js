@@ -8,7 +8,13 @@ import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 
 /** The thumbnail of a photo or video, sized by `style`. An icon stands in until it is downloaded. */
-export default function MediaThumbnail({ item, contentFit = 'cover', hasPlayBadge = true, style }) {
+export default function MediaThumbnail({
+  item,
+  contentFit = 'cover',
+  hasPlayBadge = true,
+  isDecodedAtViewSize = false,
+  style,
+}) {
   const palette = usePalette();
   const uri = useThumbnailUri(item);
 
@@ -21,6 +27,8 @@ export default function MediaThumbnail({ item, contentFit = 'cover', hasPlayBadg
           source={{ uri }}
           cachePolicy="memory"
           contentFit={contentFit}
+          // Android always decodes at the view's size. By default, iOS decodes the whole file.
+          enforceEarlyResizing={isDecodedAtViewSize}
           style={StyleSheet.absoluteFill}
         />
       ) : (

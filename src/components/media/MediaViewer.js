@@ -10,20 +10,32 @@ import MediaPager from './MediaPager.js';
 import MediaThumbnail from './MediaThumbnail.js';
 import OriginalFile from './OriginalFile.js';
 import PageIndicator from './PageIndicator.js';
+import { useVisibleItem } from './useVisibleItem.js';
 import ZoomablePhoto from './ZoomablePhoto.js';
 
-/** Only the visible page loads its full-size file, so one video plays at a time. */
-export default function MediaViewer({ items, initialIndex, onClose }) {
+/**
+ * Only the visible page loads its full-size file, so one video plays at a time. `renderStatus` and
+ * `renderCaption` are optional and receive the visible item. Takes the props of `MediaPager`.
+ */
+export default function MediaViewer({
+  items,
+  initialIndex,
+  renderStatus,
+  renderCaption,
+  onClose,
+  ...pagerProps
+}) {
   const { t } = useTranslation();
   const { VideoPlayer } = useJournal();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [pageIndex, setPageIndex] = useState(initialIndex);
+  const { pageIndex, pagerKey, setPageIndex } = useVisibleItem(items, initialIndex);
+  const [captionHeight, setCaptionHeight] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
-  // Keeps the player's own controls clear of the Close button and the home bar.
+  // Keeps the player's own controls clear of the Close button, the caption and the home bar.
   const videoMargins = {
     marginTop: insets.top + CONTROL_SIZES.minimum + SPACING.xl,
-    marginBottom: insets.bottom,
+    marginBottom: insets.bottom + captionHeight,
   };
 
   function renderOriginal(item, source) {
@@ -65,17 +77,31 @@ export default function MediaViewer({ items, initialIndex, onClose }) {
 
   return (
     <FullScreenModal
-      status={<PageIndicator pageIndex={pageIndex} pageCount={items.length} />}
+      status={
+        renderStatus?.(items[pageIndex]) ?? (
+          <PageIndicator pageIndex={pageIndex} pageCount={items.length} />
+        )
+      }
       onClose={onClose}
     >
       <MediaPager
+        key={pagerKey}
         items={items}
         height={height}
-        initialIndex={initialIndex}
+        initialIndex={pageIndex}
         isScrollEnabled={!isZoomed}
         renderPage={renderPage}
         onIndexChange={setPageIndex}
+        {...pagerProps}
       />
+      {renderCaption && !isZoomed && (
+        <View
+          style={[styles.caption, { bottom: insets.bottom }]}
+          onLayout={(event) => setCaptionHeight(event.nativeEvent.layout.height)}
+        >
+          {renderCaption(items[pageIndex])}
+        </View>
+      )}
     </FullScreenModal>
   );
 }
@@ -84,4 +110,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   thumbnail: { backgroundColor: 'transparent' },
   video: { flex: 1 },
+  caption: { position: 'absolute', right: 0, left: 0 },
 });

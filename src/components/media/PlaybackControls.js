@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette.js';
-import { formatDuration } from '../../utils/formatters.js';
 import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
-import AppText from '../common/AppText.js';
 import IconButton from '../common/IconButton.js';
-import ProgressBar from '../common/ProgressBar.js';
+import SeekBar from './SeekBar.js';
 
 export default function PlaybackControls({
   isPlaying = false,
   positionSec = 0,
   durationSec,
   onToggle,
+  onSeek,
 }) {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -24,15 +23,7 @@ export default function PlaybackControls({
         label={t(isPlaying ? 'media.pauseRecording' : 'media.playRecording')}
         onPress={onToggle}
       />
-      <View style={styles.progress}>
-        <ProgressBar
-          label={t('media.playbackPosition')}
-          progress={durationSec ? positionSec / durationSec : 0}
-        />
-      </View>
-      <AppText variant="small" weight="semiBold" style={styles.time}>
-        {formatDuration(positionSec || durationSec)}
-      </AppText>
+      <SeekBar positionSec={positionSec} durationSec={durationSec} onSeek={onSeek} />
     </View>
   );
 }
@@ -41,11 +32,9 @@ const styles = StyleSheet.create({
   player: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.lg,
     padding: SPACING.sm,
     paddingRight: SPACING.lg,
     borderRadius: CORNER_RADII.pill,
   },
-  progress: { flex: 1 },
-  time: { fontVariant: ['tabular-nums'] },
 });

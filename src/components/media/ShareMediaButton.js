@@ -4,7 +4,7 @@ import { showSnackbar } from '../../store/snackbar.js';
 import IconButton from '../common/IconButton.js';
 
 /** While the original downloads, the button cancels the download. */
-export default function ShareMediaButton({ memory, item }) {
+export default function ShareMediaButton({ memory, item, variant = 'overlay' }) {
   const { t } = useTranslation();
   const mutation = useShareMediaItem();
 
@@ -17,5 +17,5 @@ export default function ShareMediaButton({ memory, item }) {
     mutation.isPending && !item.localPath
       ? { icon: 'close', label: t('common.cancel'), onPress: mutation.cancelMutation }
       : { icon: 'share-outline', label: t(`shareMedia.${item.type}`), onPress: shareItem };
-  return <IconButton variant="overlay" {...buttonProps} />;
+  return <IconButton variant={variant} {...buttonProps} />;
 }

@@ -3,10 +3,10 @@ import { useErrorPresenter } from '../../hooks/useErrorPresenter.js';
 import { useJournal } from '../../hooks/useJournal.js';
 import PlaybackControls from './PlaybackControls.js';
 
-/** Plays `uri` when mounted. */
-export default function VoicePlayback({ uri, headers, durationSec, onError }) {
+/** Plays `uri` from `startPositionSec` when mounted. */
+export default function VoicePlayback({ uri, headers, durationSec, startPositionSec, onError }) {
   const { usePlayer } = useJournal().audio;
-  const { isPlaying, positionSec, startPlayback, pausePlayback } = usePlayer(uri, {
+  const { isPlaying, positionSec, startPlayback, pausePlayback, seekPlayback } = usePlayer(uri, {
     headers,
     onError,
   });
@@ -16,7 +16,14 @@ export default function VoicePlayback({ uri, headers, durationSec, onError }) {
     (isPlaying ? pausePlayback() : startPlayback()).catch(presentError);
   }
 
-  const startOnMount = useEffectEvent(togglePlayback);
+  function seekToPosition(targetPositionSec) {
+    seekPlayback(targetPositionSec).catch(presentError);
+  }
+
+  const startOnMount = useEffectEvent(() => {
+    if (startPositionSec > 0) seekToPosition(startPositionSec);
+    togglePlayback();
+  });
   useEffect(() => startOnMount(), []);
 
   return (
@@ -25,6 +32,7 @@ export default function VoicePlayback({ uri, headers, durationSec, onError }) {
       positionSec={positionSec}
       durationSec={durationSec}
       onToggle={togglePlayback}
+      onSeek={seekToPosition}
     />
   );
 }

@@ -10,15 +10,28 @@ import VoicePlayback from './VoicePlayback.js';
  */
 export default function VoicePlayer({ item }) {
   const isFocused = useIsFocused();
-  const [isStarted, setIsStarted] = useState(false);
-  if (isStarted && !isFocused) setIsStarted(false);
+  const [startPositionSec, setStartPositionSec] = useState(null);
+  const isStarted = startPositionSec !== null;
+  if (isStarted && !isFocused) setStartPositionSec(null);
 
   if (!isStarted) {
-    return <PlaybackControls durationSec={item.durationSec} onToggle={() => setIsStarted(true)} />;
+    return (
+      <PlaybackControls
+        durationSec={item.durationSec}
+        onToggle={() => setStartPositionSec(0)}
+        onSeek={setStartPositionSec}
+      />
+    );
   }
   return (
     <OriginalFile item={item}>
-      {(source) => <VoicePlayback {...source} durationSec={item.durationSec} />}
+      {(source) => (
+        <VoicePlayback
+          {...source}
+          durationSec={item.durationSec}
+          startPositionSec={startPositionSec}
+        />
+      )}
     </OriginalFile>
   );
 }

@@ -3,7 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMemoryBadges } from '../../hooks/useMemoryBadges.js';
-import { formatAge, getMemoryLabel } from '../../utils/formatters.js';
+import { useMemorySelection } from '../../hooks/useSelection.js';
+import { getMemoryLabel } from '../../utils/formatters.js';
 import { openMemory } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
@@ -15,23 +16,26 @@ import MediaCollage from '../media/MediaCollage.js';
 import VoicePlayer from '../media/VoicePlayer.js';
 import MarkedText from '../search/MarkedText.js';
 import MilestoneMatch from '../search/MilestoneMatch.js';
+import SelectionMark from '../selection/SelectionMark.js';
 import WaitingVideoNotice from '../storage/WaitingVideoNotice.js';
+import { listMemoryFacts } from './listMemoryFacts.js';
 import QuoteBlock from './QuoteBlock.js';
 
-function MemoryCard({ memory, birthDate }) {
+function MemoryCard({ memory, birthDate, isSelectable = false }) {
   const { t } = useTranslation();
   const badges = useMemoryBadges(memory);
-  const { kind, title, body, date, media } = memory;
+  const { isSelecting, isSelected, pressableProps } = useMemorySelection(memory.id, isSelectable);
+  const { kind, title, body, media } = memory;
   const visualMedia = filterVisualMedia(media);
   const [recording] = filterMediaByType(media, 'audio');
-  const facts = [t('format.shortDate', { date }), formatAge(t, birthDate, date)];
+  const facts = listMemoryFacts(t, memory, birthDate);
   const label = [getMemoryLabel(t, memory), ...facts, ...badges.map((badge) => badge.label)].join(
     ', ',
   );
 
   return (
     <Card>
-      <AppPressable label={label} onPress={() => openMemory(memory.id)}>
+      <AppPressable label={label} onPress={() => openMemory(memory.id)} {...pressableProps}>
         {visualMedia.length > 0 && <MediaCollage items={visualMedia} />}
         {kind === 'quote' && <QuoteBlock text={body} numberOfLines={6} />}
         <View style={styles.text}>
@@ -51,6 +55,7 @@ function MemoryCard({ memory, birthDate }) {
           </AppText>
           <BadgeRow badges={badges} />
         </View>
+        {isSelecting && <SelectionMark isSelected={isSelected} inset={SPACING.md} />}
       </AppPressable>
       {/* Outside the pressable, where a screen reader can reach the buttons. */}
       {recording && (

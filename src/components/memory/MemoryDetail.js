@@ -1,15 +1,13 @@
 import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMemoryBadges } from '../../hooks/useMemoryBadges.js';
-import { formatAge } from '../../utils/formatters.js';
+import { formatDetailedAge } from '../../utils/formatDetailedAge.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import BadgeRow from '../common/BadgeRow.js';
-import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import FactTile from '../common/FactTile.js';
 import IconButton from '../common/IconButton.js';
@@ -18,24 +16,29 @@ import Screen from '../common/Screen.js';
 import HidingNotice from '../family/HidingNotice.js';
 import FeedbackSection from '../feedback/FeedbackSection.js';
 import MediaGallery from '../media/MediaGallery.js';
+import ShareMediaButton from '../media/ShareMediaButton.js';
 import VideoLocationNotice from '../media/VideoLocationNotice.js';
 import VoicePlayer from '../media/VoicePlayer.js';
 import SiblingRow from '../siblings/SiblingRow.js';
 import MemoryActions from './MemoryActions.js';
+import MemoryMenu from './MemoryMenu.js';
 import QuoteBlock from './QuoteBlock.js';
 
 export default function MemoryDetail({ child, memory }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const badges = useMemoryBadges(memory);
-  const { id, kind, title, body, date, media } = memory;
+  const { kind, title, body, date, media } = memory;
   const visualMedia = filterVisualMedia(media);
   const hasGallery = visualMedia.length > 0;
 
   return (
-    <Screen title={hasGallery ? undefined : t(`memory.kinds.${kind}`)}>
+    <Screen
+      title={hasGallery ? undefined : t(`memory.kinds.${kind}`)}
+      headerAction={<MemoryMenu memory={memory} variant="plain" />}
+    >
       <ScrollView contentContainerStyle={!memory.isDeletable && { paddingBottom: insets.bottom }}>
-        {hasGallery && <MediaGallery memory={memory} items={visualMedia} />}
+        {hasGallery && <MediaGallery child={child} memory={memory} items={visualMedia} />}
         <View style={styles.content}>
           {kind === 'quote' && (
             <Card>
@@ -58,10 +61,15 @@ export default function MemoryDetail({ child, memory }) {
           <VideoLocationNotice memory={memory} />
           <View style={styles.facts}>
             <FactTile label={t('memory.date')} value={t('format.shortDate', { date })} />
-            <FactTile label={t('memory.age')} value={formatAge(t, child.birthDate, date)} />
+            <FactTile label={t('memory.age')} value={formatDetailedAge(t, child.birthDate, date)} />
           </View>
           {filterMediaByType(media, 'audio').map((item) => (
-            <VoicePlayer key={item.id} item={item} />
+            <View key={item.id} style={styles.recording}>
+              <View style={styles.player}>
+                <VoicePlayer item={item} />
+              </View>
+              <ShareMediaButton memory={memory} item={item} variant="surface" />
+            </View>
           ))}
           {body !== '' && kind !== 'quote' && (
             <Card isPadded>
@@ -70,23 +78,18 @@ export default function MemoryDetail({ child, memory }) {
           )}
           <FeedbackSection memory={memory} />
           <SiblingRow memory={memory} />
-          <Button
-            variant="text"
-            icon="flag-outline"
-            label={t('memory.report')}
-            style={styles.reportButton}
-            onPress={() => router.navigate(`/report?memoryId=${id}`)}
-          />
         </View>
       </ScrollView>
       {hasGallery && (
-        <IconButton
-          icon="chevron-back"
-          variant="overlay"
-          label={t('common.back')}
-          onPress={navigateBack}
-          style={[styles.backButton, { top: insets.top + SPACING.md }]}
-        />
+        <View style={[styles.floatingButtons, { top: insets.top + SPACING.md }]}>
+          <IconButton
+            icon="chevron-back"
+            variant="overlay"
+            label={t('common.back')}
+            onPress={navigateBack}
+          />
+          <MemoryMenu memory={memory} variant="overlay" />
+        </View>
       )}
       {memory.isDeletable && <MemoryActions memory={memory} />}
     </Screen>
@@ -96,6 +99,14 @@ export default function MemoryDetail({ child, memory }) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  reportButton: { alignSelf: 'center' },
-  backButton: { position: 'absolute', left: SPACING.lg },
+  recording: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  player: { flex: 1 },
+  floatingButtons: {
+    position: 'absolute',
+    right: SPACING.lg,
+    left: SPACING.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 });

@@ -4,7 +4,6 @@ import { SPACING } from '../../utils/theme.js';
 import AppList from '../common/AppList.js';
 import AppText from '../common/AppText.js';
 import MemoryCard from './MemoryCard.js';
-import { listSectionRows } from './sectionRows.js';
 
 /** Cards under headings. A section is `{ title, memories }` with a unique title. Takes `FlatList` props. */
 export default function MemoryList({ sections, birthDate, ...listProps }) {
@@ -25,6 +24,13 @@ export default function MemoryList({ sections, birthDate, ...listProps }) {
   );
 
   return <AppList data={rows} renderItem={renderRow} {...listProps} />;
+}
+
+function listSectionRows(sections) {
+  return sections.flatMap(({ title, memories }) => [
+    { id: title, kind: 'heading', title },
+    ...memories,
+  ]);
 }
 
 const styles = StyleSheet.create({

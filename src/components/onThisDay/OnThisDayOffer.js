@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDismissOnThisDayOffer, useOnThisDayOffer } from '../../hooks/useOnThisDay.js';
+import { useDismissOnThisDayOffer } from '../../hooks/useOnThisDay.js';
 import { useToday } from '../../hooks/useToday.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
 import { SPACING } from '../../utils/theme.js';
@@ -9,12 +9,10 @@ import IconButton from '../common/IconButton.js';
 import { formatElapsedTime } from './formatElapsedTime.js';
 
 /** Introduces On This Day to a free owner. Once opened or closed, it never appears again. */
-export default function OnThisDayOffer({ child }) {
+export default function OnThisDayOffer({ offer }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { data: offer } = useOnThisDayOffer(child.id, today);
   const dismissMutation = useDismissOnThisDayOffer();
-  if (!offer) return null;
 
   function openOffer() {
     openPremiumSheet('onThisDay');

@@ -4,6 +4,7 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import Icon from '../common/Icon.js';
+import SelectionMark from '../selection/SelectionMark.js';
 import { MATCH_ICONS } from './MatchLegend.js';
 import PickedThumbnail from './PickedThumbnail.js';
 
@@ -16,10 +17,6 @@ export default function PhotoCheckbox({ photo: { asset, date, status, match }, o
     asset.fileName,
     match && t(`photoImport.matches.${match}`, { count: 1 }),
   ];
-  const markColors = {
-    backgroundColor: isSelected ? palette.accent : palette.scrim,
-    borderColor: palette.onStrong,
-  };
 
   return (
     <AppPressable
@@ -29,11 +26,9 @@ export default function PhotoCheckbox({ photo: { asset, date, status, match }, o
       onPress={() => onChangeStatus(isSelected ? 'skipped' : 'selected')}
     >
       <PickedThumbnail asset={asset} style={!isSelected && styles.skipped} />
-      <View style={[styles.mark, styles.checkMark, markColors]}>
-        {isSelected && <Icon name="checkmark" size={14} color="onAccent" />}
-      </View>
+      <SelectionMark isSelected={isSelected} inset={SPACING.xs} />
       {match && (
-        <View style={[styles.mark, styles.matchMark, { backgroundColor: palette.scrim }]}>
+        <View style={[styles.matchMark, { backgroundColor: palette.scrim }]}>
           <Icon name={MATCH_ICONS[match]} size={14} color="onStrong" />
         </View>
       )}
@@ -43,15 +38,14 @@ export default function PhotoCheckbox({ photo: { asset, date, status, match }, o
 
 const styles = StyleSheet.create({
   skipped: { opacity: 0.35 },
-  mark: {
+  matchMark: {
     position: 'absolute',
     top: SPACING.xs,
+    left: SPACING.xs,
     width: 24,
     height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADII.pill,
   },
-  checkMark: { right: SPACING.xs, borderWidth: 2 },
-  matchMark: { left: SPACING.xs },
 });

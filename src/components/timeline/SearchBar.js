@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { SPACING } from '../../utils/theme.js';
 import Button from '../common/Button.js';
@@ -9,7 +9,7 @@ import SearchBox from './SearchBox.js';
 export default function SearchBar() {
   const { t } = useTranslation();
   const { searchText } = useTimelineQueryStore();
-  useFocusEffect(addBackButtonListener);
+  useBackButton(closeSearch);
 
   return (
     <>
@@ -29,16 +29,6 @@ export default function SearchBar() {
 
 function closeSearch() {
   updateTimelineQuery({ searchText: null });
-}
-
-/** Android's back button closes the search. Without a listener, it would leave the app. */
-function addBackButtonListener() {
-  if (Platform.OS !== 'android') return;
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    closeSearch();
-    return true;
-  });
-  return () => subscription.remove();
 }
 
 const styles = StyleSheet.create({ cancel: { paddingHorizontal: SPACING.xs } });

@@ -14,7 +14,8 @@ export default function SearchBox({ value, onChange }) {
     <View style={[styles.box, { backgroundColor: palette.surface, borderColor: palette.outline }]}>
       <Icon name="search-outline" color="textMuted" />
       <TextInput
-        autoFocus
+        // The box mounts again, with its text, when a selection ends.
+        autoFocus={value === ''}
         role="searchbox"
         aria-label={t('timeline.search')}
         placeholder={t('timeline.search')}

@@ -1,49 +1,58 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelectedIds } from '../../hooks/useSelection.js';
 import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { SPACING } from '../../utils/theme.js';
 import ChildSwitcher from '../children/ChildSwitcher.js';
 import IconButton from '../common/IconButton.js';
 import NewsPill from '../news/NewsPill.js';
+import SelectionTitle from '../selection/SelectionTitle.js';
 import SearchBar from './SearchBar.js';
 import YearFilter from './YearFilter.js';
 
 /** The part of the Timeline that does not scroll. */
 export default function TimelineHeader({ child }) {
-  const { t } = useTranslation();
   const isSearchOpen = useTimelineQueryStore((query) => query.searchText !== null);
+  const selectedIds = useSelectedIds();
+
+  function renderRow() {
+    if (selectedIds) return <SelectionTitle selectedCount={selectedIds.size} />;
+    return isSearchOpen ? <SearchBar /> : <ChildRow child={child} />;
+  }
 
   return (
     <View style={styles.header}>
-      {isSearchOpen ? (
-        <View style={styles.row}>
-          <SearchBar />
-        </View>
-      ) : (
-        <View style={styles.row}>
-          <View style={styles.switcher}>
-            <ChildSwitcher child={child} />
-          </View>
-          {child.canAddMemory && (
-            <IconButton
-              icon="images-outline"
-              label={t('timeline.importPhotos')}
-              onPress={() => router.navigate('/photo-import')}
-            />
-          )}
-          {child.accessStatus === 'active' && (
-            <IconButton
-              icon="search-outline"
-              label={t('timeline.search')}
-              onPress={() => updateTimelineQuery({ searchText: '' })}
-            />
-          )}
-        </View>
-      )}
+      <View style={styles.row}>{renderRow()}</View>
       <YearFilter child={child} />
       {!isSearchOpen && <NewsPill childId={child.id} />}
     </View>
+  );
+}
+
+function ChildRow({ child }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <View style={styles.switcher}>
+        <ChildSwitcher child={child} />
+      </View>
+      {child.canAddMemory && (
+        <IconButton
+          icon="images-outline"
+          label={t('timeline.importPhotos')}
+          onPress={() => router.navigate('/photo-import')}
+        />
+      )}
+      {child.accessStatus === 'active' && (
+        <IconButton
+          icon="search-outline"
+          label={t('timeline.search')}
+          onPress={() => updateTimelineQuery({ searchText: '' })}
+        />
+      )}
+    </>
   );
 }
 

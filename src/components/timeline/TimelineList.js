@@ -1,80 +1,117 @@
 import { useScrollToTop } from 'expo-router';
-import { useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useJournal } from '../../hooks/useJournal.js';
 import { useScrollToMemory } from '../../hooks/useScrollToMemory.js';
 import { usePullToRefresh } from '../../hooks/useSync.js';
 import { useTimeline } from '../../hooks/useTimeline.js';
 import { useTimelineQuery } from '../../hooks/useTimelineQuery.js';
-import { clearTargetMemory } from '../../store/timelineQuery.js';
-import { groupByKey } from '../../utils/collections.js';
+import {
+  clearTargetMemory,
+  jumpToNewest,
+  useTimelineQueryStore,
+} from '../../store/timelineQuery.js';
 import { FLOATING_BUTTON_INSET } from '../../utils/theme.js';
+import AppList from '../common/AppList.js';
 import QueryView from '../common/QueryView.js';
-import MemoryList from '../memory/MemoryList.js';
-import { listSectionRows } from '../memory/sectionRows.js';
+import TimelineViewer from '../media/TimelineViewer.js';
 import EmptyTimeline from './EmptyTimeline.js';
+import MonthPickerSheet from './MonthPickerSheet.js';
 import TimelineListHeader from './TimelineListHeader.js';
+import TimelineRow from './TimelineRow.js';
+import { listTimelineRows } from './timelineRows.js';
+
+// Row 0 is a heading, and newer memories of its month are inserted below it.
+const ANCHOR_POSITION = { minIndexForVisible: 1 };
+const PREFETCH_SCREEN_COUNT = 2;
 
 export default function TimelineList({ child }) {
-  const { t } = useTranslation();
+  const { AnchoredList } = useJournal();
   const query = useTimelineQuery(child);
-  const pagesQuery = useTimeline(query);
+  const anchor = useTimelineQueryStore((state) => state.anchor);
+  const { pagesQuery, loadNewerPage, loadOlderPage } = useTimeline(query, anchor);
   const refreshProps = usePullToRefresh();
+  const [openTile, setOpenTile] = useState(null);
+  const monthPickerRef = useRef(null);
   const listRef = useRef(null);
-  useScrollToTop(listRef);
+  useTabPressScroll(listRef);
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  const { data, isPlaceholderData, hasNextPage, fetchNextPage } = pagesQuery;
-  const sections = useMemo(() => listMonthSections(t, data?.pages ?? []), [t, data]);
+  const { data, isPlaceholderData, hasPreviousPage } = pagesQuery;
+  // A search shows cards, which have the text that matched.
+  const isGrid = query.filter === 'photos' && query.searchText === '';
+  const rows = useMemo(() => listTimelineRows(data?.pages ?? [], { isGrid }), [data, isGrid]);
   // Placeholder data is the previous query's result, so it does not prove that this one is empty.
-  const isEmpty = sections.length === 0 && !isPlaceholderData;
+  const isEmpty = rows.length === 0 && !isPlaceholderData && !hasPreviousPage;
+  const isAtNewest = !anchor || (data !== undefined && !hasPreviousPage);
   const scrollProps = useScrollToMemory(listRef, {
     childId: child.id,
     pages: isPlaceholderData ? undefined : data?.pages,
-    findRowIndex: (memoryId) => listSectionRows(sections).findIndex(({ id }) => id === memoryId),
+    findRowIndex: (memoryId) => rows.findIndex(({ id }) => id === memoryId),
   });
 
-  function handleDragStart() {
-    Keyboard.dismiss();
-    clearTargetMemory();
-  }
+  const renderRow = useCallback(
+    ({ item }) => (
+      <TimelineRow
+        row={item}
+        child={child}
+        query={query}
+        onPressMonth={(monthStart) => monthPickerRef.current.openSheet(monthStart)}
+        onPressTile={setOpenTile}
+      />
+    ),
+    [child, query],
+  );
 
   return (
-    <MemoryList
-      // Android replaces the scroll view when onRefresh is added or removed. A list that stayed
-      // mounted would keep rendering the rows of its old offset, and look blank.
-      key={refreshProps.onRefresh ? 'synced' : 'local'}
-      ref={listRef}
-      sections={sections}
-      birthDate={child.birthDate}
-      onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={handleDragStart}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={<TimelineListHeader child={child} />}
-      ListFooterComponent={
-        <QueryView query={pagesQuery}>
-          {() => isEmpty && <EmptyTimeline child={child} query={query} />}
-        </QueryView>
-      }
-      {...scrollProps}
-      {...refreshProps}
-    />
+    <>
+      <AppList
+        // Android replaces the scroll view when onRefresh is added or removed. A list that stayed
+        // mounted would keep rendering the rows of its old offset, and look blank.
+        key={`${refreshProps.onRefresh ? 'synced' : 'local'}/${anchor?.jumpCount}`}
+        ref={listRef}
+        ListComponent={AnchoredList}
+        data={rows}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={anchor && rows.length > 0 ? ANCHOR_POSITION : undefined}
+        onStartReached={loadNewerPage}
+        onStartReachedThreshold={PREFETCH_SCREEN_COUNT}
+        onEndReached={loadOlderPage}
+        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={handleDragStart}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<TimelineListHeader child={child} isAtNewest={isAtNewest} />}
+        ListFooterComponent={
+          <QueryView query={pagesQuery}>
+            {() => isEmpty && <EmptyTimeline child={child} query={query} />}
+          </QueryView>
+        }
+        {...scrollProps}
+        {...refreshProps}
+      />
+      <MonthPickerSheet ref={monthPickerRef} query={query} />
+      {openTile && <TimelineViewer child={child} {...openTile} onClose={() => setOpenTile(null)} />}
+    </>
   );
 }
 
-function listMonthSections(t, pages) {
-  const memoriesByMonth = groupByKey(
-    pages.flatMap((page) => page.memories),
-    (memory) => memory.date.slice(0, 7),
-  );
-  return [...memoriesByMonth.values()].map((memories) => ({
-    title: t('format.month', { date: memories[0].date }),
-    memories,
-  }));
+/** A press on the active tab returns to the newest memory, also after a jump. */
+function useTabPressScroll(listRef) {
+  const scrollerRef = useRef({
+    scrollToTop() {
+      listRef.current.scrollToOffset({ offset: 0 });
+      jumpToNewest();
+    },
+  });
+  useScrollToTop(scrollerRef);
+}
+
+function handleDragStart() {
+  Keyboard.dismiss();
+  clearTargetMemory();
 }
 
 const styles = StyleSheet.create({ content: { paddingBottom: FLOATING_BUTTON_INSET } });

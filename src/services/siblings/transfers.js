@@ -1,7 +1,9 @@
 import { deriveLinkId } from '@minnebo/domain/copiedIds.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { validateSiblingDate } from '@minnebo/domain/memory.js';
+import { memoryTable } from '../../database/memories.js';
 import { saveRecords } from '../../database/records.js';
+import { selectById } from '../../database/table.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { authorizeChild } from '../access.js';
 import { runInTransaction } from '../journal.js';
@@ -37,8 +39,25 @@ export function addMemoriesToChild(context, transfer, task) {
   return transferMemories(context, transfer, task, addMemory);
 }
 
+/** Returns the moves for `undoMoves`. */
 export function moveMemoriesToChild(context, transfer, task) {
   return transferMemories(context, transfer, task, moveMemory);
+}
+
+/**
+ * Returns each memory to its child, as private as it was there. A linked memory that the other child
+ * had before the move stays. One that was edited after the move returns as private.
+ */
+export function undoMoves(context, moves, task) {
+  return runSteps(moves, task, ({ source, copy }) =>
+    runInTransaction(context, async (transactionContext) => {
+      const memory = await selectById(transactionContext.database, memoryTable, copy.row.id);
+      if (!memory || memory.deletedAt) return;
+      const isPrivate = source.isPrivate || memory.updatedAt !== copy.row.updatedAt;
+      const transfer = { childId: source.childId, visibility: 'shared', fields: { isPrivate } };
+      await (copy.isNew ? moveMemory : addMemory)(transactionContext, memory.id, transfer);
+    }),
+  );
 }
 
 async function transferMemories(context, transfer, task, transferMemory) {
@@ -48,11 +67,13 @@ async function transferMemories(context, transfer, task, transferMemory) {
     media.push(...memory.media);
   }
   await downloadOriginals(context, media, createSubtask(task, 0, DOWNLOAD_PROGRESS_SHARE));
+  const results = [];
   await runSteps(transfer.memoryIds, createSubtask(task, DOWNLOAD_PROGRESS_SHARE, 1), (memoryId) =>
-    runInTransaction(context, (transactionContext) =>
-      transferMemory(transactionContext, memoryId, transfer),
+    runInTransaction(context, async (transactionContext) =>
+      results.push(await transferMemory(transactionContext, memoryId, transfer)),
     ),
   );
+  return results;
 }
 
 async function addMemory(context, memoryId, transfer) {
@@ -70,10 +91,14 @@ async function addMemory(context, memoryId, transfer) {
 async function moveMemory(context, memoryId, transfer) {
   const { memory, copy } = await planTransfer(context, memoryId, transfer);
   await moveRecords(context, 'memory', { sourceRows: [memory], copies: [copy] });
+  return { source: memory, copy };
 }
 
-/** Returns the `memory` and its `copy`, or throws if the user or the child cannot have the copy. */
-async function planTransfer(context, memoryId, { childId, visibility }) {
+/**
+ * Returns the `memory` and its `copy`, or throws if the user or the child cannot have the copy.
+ * `fields` override those of the copy.
+ */
+async function planTransfer(context, memoryId, { childId, visibility, fields }) {
   const memory = await getMemory(context, memoryId);
   if (!memory.isTransferable || memory.childId === childId) {
     throw new AppError('forbidden', `memoryId ${memoryId} cannot go to childId ${childId}`);
@@ -83,6 +108,7 @@ async function planTransfer(context, memoryId, { childId, visibility }) {
   if (!memory.isPrivate) validateVisibility(child, visibility);
   const row = {
     ...assignMemoryToChild(memory, child, visibility),
+    ...fields,
     updatedAt: getTimestamp(context),
   };
   const [copy] = await planCopies(context, 'memory', [row]);

@@ -39,6 +39,23 @@ test.each([
   },
 );
 
+test('seekPlayback moves the position', async () => {
+  const { result } = await renderActivePlayer();
+
+  await act(() => result.current.seekPlayback(6));
+
+  expect(result.current).toMatchObject({ isPlaying: true, positionSec: 6 });
+});
+
+test('seekPlayback before the file has loaded applies once it has', async () => {
+  const { result } = renderHook(usePlayer, { initialProps: 'file:///first.m4a' });
+
+  await act(() => result.current.seekPlayback(6));
+  await act(() => result.current.startPlayback());
+
+  expect(result.current.positionSec).toBe(6);
+});
+
 test('starting a second player pauses the first', async () => {
   const firstPlayer = await renderActivePlayer();
 

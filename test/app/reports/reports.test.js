@@ -34,6 +34,7 @@ test('sends the reason, note, text and thumbnail without an account', async () =
   );
   await renderApp(device, { initialUrl: `/memory/${memory.id}` });
 
+  await pressButton('More');
   await pressButton('Report');
   await selectOption('Wrong information');
   await typeText('Note', ' Not our child ');

@@ -55,8 +55,8 @@ describe('patchTimelinePages', () => {
   const june = { id: 'june', date: '2026-06-01' };
   const april = { id: 'april', date: '2026-04-01' };
   const pages = [
-    { memories: [june], nextCursor: june },
-    { memories: [april], nextCursor: april },
+    { memories: [june], previousCursor: null, nextCursor: june },
+    { memories: [april], previousCursor: june, nextCursor: april },
   ];
 
   test.each([

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { openComposer, submitComposer } from '../../support/composer.js';
 import { createDeviceWithChild } from '../../support/device.js';
-import { addDailyMemories } from '../../support/timeline.js';
-import { chooseDate, pressButton, typeText } from '../../support/userActions.js';
+import { addDailyMemories, listLoadedTitles, scrollUntil } from '../../support/timeline.js';
+import { chooseDate, typeText } from '../../support/userActions.js';
 
 describe('after saving a memory that is older than the loaded pages', () => {
   beforeEach(async () => {
@@ -18,11 +18,9 @@ describe('after saving a memory that is older than the loaded pages', () => {
     expect(await screen.findByText('The first night at home.')).toBeOnTheScreen();
   });
 
-  test('a button returns to the newest memories', async () => {
+  test('the newer memories load above it', async () => {
     await screen.findByText('The first night at home.');
 
-    await pressButton('Show newer memories');
-
-    expect(await screen.findByText('Memory 1')).toBeOnTheScreen();
+    await scrollUntil(() => expect(listLoadedTitles()[0]).toBe('Memory 1'));
   });
 });

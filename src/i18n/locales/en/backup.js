@@ -154,6 +154,7 @@ export default {
   shareMedia: {
     photo: 'Share photo',
     video: 'Share video',
+    audio: 'Share recording',
     downloading: 'Downloading the original…',
   },
   errors: {

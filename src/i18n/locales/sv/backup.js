@@ -155,6 +155,7 @@ export default {
   shareMedia: {
     photo: 'Dela fotot',
     video: 'Dela videon',
+    audio: 'Dela inspelningen',
     downloading: 'Hämtar originalet…',
   },
   errors: {

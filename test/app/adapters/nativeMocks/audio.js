@@ -50,7 +50,8 @@ class AudioRecorder extends EventEmitter {
 
 class AudioPlayer extends EventEmitter {
   id = randomUUID();
-  duration = 10;
+  // The file has loaded, and has its duration, once it plays.
+  duration = 0;
   currentTime = 0;
   playing = false;
   isReleased = false;
@@ -61,7 +62,8 @@ class AudioPlayer extends EventEmitter {
   }
 
   get currentStatus() {
-    return { id: this.id, playing: this.playing, currentTime: this.currentTime };
+    const { id, playing, currentTime, duration } = this;
+    return { id, playing, currentTime, duration };
   }
 
   updateStatus(changes) {
@@ -73,6 +75,7 @@ class AudioPlayer extends EventEmitter {
   play() {
     if (!audioSystem.isPlaybackEnabled) return;
     audioSystem.isSessionActive = true;
+    this.duration = 10;
     this.updateStatus({ playing: this.currentTime < this.duration });
   }
 
@@ -81,7 +84,7 @@ class AudioPlayer extends EventEmitter {
   }
 
   async seekTo(currentTime) {
-    this.updateStatus({ currentTime });
+    this.updateStatus({ currentTime: Math.min(currentTime, this.duration) });
   }
 
   release() {

@@ -5,13 +5,15 @@ import { formatMemoryNames } from '../../utils/syncFormatters.js';
 import Notice from '../common/Notice.js';
 import SyncDisabledNotice from '../family/SyncDisabledNotice.js';
 
-/** At most one notice of how the family's journal differs from this device's, the most urgent first. */
-export default function SharingNotice({ child }) {
+/**
+ * Returns the most urgent notice of how the server's journal differs from this device's, or null.
+ * An unsent hiding and the `failure` of `useSyncFailure` share one notice, so neither hides the other.
+ */
+export function useSharingNotice(child, failure = null) {
   const { t } = useTranslation();
   const hidings = useUnconfirmedHidings(child.id);
   const isSyncDisabled = useIsSyncDisabled();
   const discardMutation = useDiscardRefusedHidings();
-  if (!child.sharedCloud) return null;
 
   const refusedMemories = hidings
     .filter(({ type, hidingState }) => type === 'memory' && hidingState === 'refused')
@@ -29,8 +31,11 @@ export default function SharingNotice({ child }) {
   }
 
   const message = describeHidings(t, hidings);
-  if (isSyncDisabled && child.accessStatus === 'active') {
+  if (isSyncDisabled && child.sharedCloud && child.accessStatus === 'active') {
     return <SyncDisabledNotice message={message} />;
+  }
+  if (failure) {
+    return <Notice {...failure} message={[message, failure.message].filter(Boolean).join(' ')} />;
   }
   return message && <Notice icon="eye-outline" color="warning" message={message} />;
 }

@@ -1,0 +1,79 @@
+import { Component, createRef, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+
+const VISIBLE_ROW_COUNT = 30;
+
+/**
+ * react-native-web's FlatList ignores `maintainVisibleContentPosition`, and does not measure a row
+ * again when it moves. This one does both.
+ */
+export default function AnchoredList({ ref, ...props }) {
+  const keeperRef = useRef(null);
+  useImperativeHandle(ref, () => keeperRef.current.listRef.current);
+  return <PositionKeepingList ref={keeperRef} {...props} />;
+}
+
+// Only a class can read the DOM just before a commit.
+class PositionKeepingList extends Component {
+  listRef = createRef();
+  state = { anchorId: null, insertedRowCount: 0 };
+
+  static getDerivedStateFromProps({ data, maintainVisibleContentPosition }, state) {
+    if (!maintainVisibleContentPosition) return null;
+    const { minIndexForVisible } = maintainVisibleContentPosition;
+    const anchorId = data[minIndexForVisible]?.id;
+    if (anchorId === state.anchorId) return null;
+    const anchorIndex = data.findIndex(({ id }) => id === state.anchorId);
+    return { anchorId, insertedRowCount: Math.max(0, anchorIndex - minIndexForVisible) };
+  }
+
+  getSnapshotBeforeUpdate({ data, maintainVisibleContentPosition }) {
+    if (!maintainVisibleContentPosition || data === this.props.data) return null;
+    const scrollNode = this.listRef.current.getScrollableNode();
+    const row = [...scrollNode.querySelectorAll('[data-row-index]')].find(
+      ({ dataset, offsetTop }) =>
+        Number(dataset.rowIndex) >= maintainVisibleContentPosition.minIndexForVisible &&
+        offsetTop >= scrollNode.scrollTop,
+    );
+    return row ? { row, viewportOffset: row.offsetTop - scrollNode.scrollTop } : null;
+  }
+
+  componentDidUpdate(previousProps, previousState, snapshot) {
+    if (!snapshot?.row.isConnected) return;
+    const scrollNode = this.listRef.current.getScrollableNode();
+    scrollNode.scrollTop = snapshot.row.offsetTop - snapshot.viewportOffset;
+  }
+
+  render() {
+    const { maintainVisibleContentPosition, ...listProps } = this.props;
+    const { insertedRowCount } = this.state;
+    return (
+      <FlatList
+        ref={this.listRef}
+        CellRendererComponent={MeasuredRow}
+        // The first rows are always mounted. That keeps the visible ones when their indexes grow.
+        initialNumToRender={insertedRowCount ? insertedRowCount + VISIBLE_ROW_COUNT : undefined}
+        {...listProps}
+      />
+    );
+  }
+}
+
+function MeasuredRow({ index, style, onLayout, children }) {
+  const nodeRef = useRef(null);
+
+  function reportLayout() {
+    const node = nodeRef.current;
+    // A screen below another has `display: none`, where every row would measure 0.
+    if (!node?.offsetParent) return;
+    const layout = { x: 0, y: node.offsetTop, width: node.offsetWidth, height: node.offsetHeight };
+    onLayout({ nativeEvent: { layout } });
+  }
+  useLayoutEffect(reportLayout);
+
+  return (
+    <View ref={nodeRef} dataSet={{ rowIndex: index }} style={style} onLayout={reportLayout}>
+      {children}
+    </View>
+  );
+}

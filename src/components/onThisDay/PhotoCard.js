@@ -1,0 +1,44 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet } from 'react-native';
+import { usePalette } from '../../hooks/usePalette.js';
+import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import AppText from '../common/AppText.js';
+import MediaThumbnail from '../media/MediaThumbnail.js';
+
+/** A `GradientCard` that the photo or video `item` fills. */
+export default function PhotoCard({ item, overline, title, subtitle, onPress }) {
+  const palette = usePalette();
+
+  return (
+    <AppPressable
+      label={[overline, title, subtitle].join(', ')}
+      onPress={() => onPress()}
+      style={styles.card}
+    >
+      <MediaThumbnail item={item} hasPlayBadge={false} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={['rgba(0,0,0,0)', palette.scrim]}
+        locations={[0, 0.4]}
+        style={styles.caption}
+      >
+        <AppText variant="overline" color="onStrong">
+          {overline}
+        </AppText>
+        <AppText variant="title" color="onStrong">
+          {title}
+        </AppText>
+      </LinearGradient>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 220,
+    justifyContent: 'flex-end',
+    borderRadius: CORNER_RADII.sheet,
+    overflow: 'hidden',
+  },
+  caption: { paddingTop: SPACING.xxl, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/useToday.js';
+import Button from '../common/Button.js';
+import DateField from '../common/DateField.js';
+
+export default function DateChangeForm({ child, selectedCount, onSubmit }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [date, setDate] = useState(null);
+
+  return (
+    <>
+      <DateField
+        label={t('selection.changeDate.field')}
+        value={date}
+        minimumDate={child.birthDate}
+        maximumDate={today}
+        onChange={setDate}
+      />
+      <Button
+        label={t('selection.changeDate.submit', { count: selectedCount })}
+        disabled={date === null}
+        onPress={() => onSubmit(date)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSiblingOptions } from '../../hooks/useSiblings.js';
+import { BULK_ACTION_ICONS } from '../../utils/bulkFormatters.js';
+import { SPACING } from '../../utils/theme.js';
+import AppPressable from '../common/AppPressable.js';
+import AppText from '../common/AppText.js';
+import BottomSheet from '../common/BottomSheet.js';
+import Card from '../common/Card.js';
+import Icon from '../common/Icon.js';
+import DateChangeForm from './DateChangeForm.js';
+import MoveForm from './MoveForm.js';
+
+export default function SelectionActions({ child, selectedCount, onChange, onMove }) {
+  const { t } = useTranslation();
+  const siblings = useSiblingOptions(child.id);
+  const dateSheetRef = useRef(null);
+  const moveSheetRef = useRef(null);
+
+  async function changeDate(date) {
+    await dateSheetRef.current.closeSheet();
+    onChange({ action: 'changeDate', date });
+  }
+
+  async function moveToSibling(transfer) {
+    await moveSheetRef.current.closeSheet();
+    onMove(transfer);
+  }
+
+  return (
+    <Card style={styles.actions}>
+      {child.sharedCloud && (
+        <>
+          <ActionButton action="share" onPress={() => onChange({ action: 'share' })} />
+          <ActionButton action="hide" onPress={() => onChange({ action: 'hide' })} />
+        </>
+      )}
+      <ActionButton action="changeDate" onPress={() => dateSheetRef.current.openSheet()} />
+      <BottomSheet ref={dateSheetRef} title={t('selection.changeDate.label')}>
+        <DateChangeForm child={child} selectedCount={selectedCount} onSubmit={changeDate} />
+      </BottomSheet>
+      {siblings.length > 0 && (
+        <>
+          <ActionButton action="move" onPress={() => moveSheetRef.current.openSheet()} />
+          <BottomSheet ref={moveSheetRef} title={t('selection.move.label')}>
+            <MoveForm siblings={siblings} selectedCount={selectedCount} onSubmit={moveToSibling} />
+          </BottomSheet>
+        </>
+      )}
+      <ActionButton action="delete" color="danger" onPress={() => onChange({ action: 'delete' })} />
+    </Card>
+  );
+}
+
+function ActionButton({ action, color = 'text', onPress }) {
+  const { t } = useTranslation();
+
+  return (
+    <AppPressable label={t(`selection.${action}.label`)} onPress={onPress} style={styles.button}>
+      <Icon name={BULK_ACTION_ICONS[action]} size={22} color={color} />
+      <AppText variant="caption" weight="semiBold" color={color}>
+        {t(`selection.${action}.button`)}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.xs },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,38 @@
+import { getMonthRange } from '@minnebo/domain/recapPeriod.js';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { clearTargetMemory, jumpToDate } from '../../store/timelineQuery.js';
+import BottomSheet from '../common/BottomSheet.js';
+import MonthPicker from './MonthPicker.js';
+
+/** `ref` has `openSheet(monthStart)`. The months are counted only while the sheet is open. */
+export default function MonthPickerSheet({ ref, query }) {
+  const { t } = useTranslation();
+  const sheetRef = useRef(null);
+  const [initialMonthStart, setInitialMonthStart] = useState(null);
+
+  useImperativeHandle(ref, () => ({
+    openSheet(monthStart) {
+      setInitialMonthStart(monthStart);
+      sheetRef.current.openSheet();
+    },
+  }));
+
+  function jumpToMonth(monthStart) {
+    clearTargetMemory();
+    jumpToDate(getMonthRange(monthStart).end);
+    sheetRef.current.closeSheet();
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      title={t('browsing.monthPickerTitle')}
+      onClose={() => setInitialMonthStart(null)}
+    >
+      {initialMonthStart && (
+        <MonthPicker query={query} initialMonthStart={initialMonthStart} onSelect={jumpToMonth} />
+      )}
+    </BottomSheet>
+  );
+}

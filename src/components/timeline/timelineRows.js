@@ -1,0 +1,28 @@
+import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { groupByKey, splitIntoChunks } from '../../utils/collections.js';
+
+export const GRID_COLUMN_COUNT = 3;
+
+/** Returns each month's heading row, followed by its memories or by its rows of tiles. */
+export function listTimelineRows(pages, { isGrid }) {
+  const memoriesByMonth = groupByKey(
+    pages.flatMap((page) => page.memories),
+    (memory) => `${memory.date.slice(0, 7)}-01`,
+  );
+  return [...memoriesByMonth].flatMap(([monthStart, memories]) => [
+    { id: monthStart, kind: 'heading', monthStart },
+    ...(isGrid ? listTileRows(monthStart, memories) : memories),
+  ]);
+}
+
+// A row's ID is its position, so that a deletion keeps the rows that the list has measured.
+function listTileRows(monthStart, memories) {
+  const tiles = memories.flatMap((memory) =>
+    filterVisualMedia(memory.media).map((item) => ({ memory, item })),
+  );
+  return splitIntoChunks(tiles, GRID_COLUMN_COUNT).map((rowTiles, rowIndex) => ({
+    id: `${monthStart}/${rowIndex}`,
+    kind: 'tiles',
+    tiles: rowTiles,
+  }));
+}
