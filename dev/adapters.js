@@ -19,6 +19,7 @@ export async function createDevAdapters() {
 
   adapters.billing = createFakeBilling({ plan: options.plan, clock: adapters.clock });
   defineBackgroundSync(adapters);
-  if (options.demo === '1') await loadDemoJournal(adapters);
+  const isLarge = options.demo === 'large';
+  if (options.demo === '1' || isLarge) await loadDemoJournal(adapters, { isLarge });
   return adapters;
 }

@@ -1,3 +1,4 @@
+import { filterVisualMedia } from '@minnebo/domain/media.js';
 import { Asset } from 'expo-asset';
 import { memberTable } from '../../src/database/members.js';
 import { saveRecords } from '../../src/database/records.js';
@@ -12,19 +13,24 @@ import { getTimestamp, getToday } from '../../src/services/time.js';
 import { createFakeBilling } from '../../test/fakes/billing.js';
 import { DISPLAY_NAMES } from './feedback.js';
 import { buildDemoJournal } from './journal.js';
+import { savePhotoHistory } from './photoHistory.js';
 
 const requireMedia = require.context('./media');
 
 /** Fills an empty journal through the app's services, with Premium whatever the selected plan. */
-export async function loadDemoJournal(adapters) {
+export async function loadDemoJournal(adapters, { isLarge }) {
   const billing = createFakeBilling({ plan: 'premium', clock: adapters.clock });
   const context = await openJournal({ ...adapters, billing });
   const isEmpty = (await listChildren(context)).length === 0;
-  if (isEmpty) await runInTransaction(context, saveDemoJournal);
+  if (isEmpty) {
+    await runInTransaction(context, (transactionContext) =>
+      saveDemoJournal(transactionContext, isLarge),
+    );
+  }
   await context.database.closeConnection();
 }
 
-async function saveDemoJournal(context) {
+async function saveDemoJournal(context, isLarge) {
   const language = await getLanguage(context);
   const { child, memories } = buildDemoJournal({ today: getToday(context), language });
   const avatarAsset = await loadAsset(child.avatar);
@@ -43,6 +49,7 @@ async function saveDemoJournal(context) {
       await saveRecords(context.database, type, [{ ...row, createdAt: getTimestamp(context) }]);
     }
   }
+  if (isLarge) await savePhotoHistory(context, childId, filterVisualMedia(mediaLists.flat()));
 }
 
 /** Returns each login's `authorId`. The journal has no family, so the relatives are former members. */

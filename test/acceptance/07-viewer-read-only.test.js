@@ -24,6 +24,6 @@ test('Memory Detail of a viewer has neither Edit nor Delete', async () => {
 
   await pressButton(/First snow/);
 
-  expect(await screen.findByRole('button', { name: 'Report' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'More' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Edit|^Delete/ })).toBeNull();
 });

@@ -6,10 +6,10 @@ const STARTUP_TIMEOUT_MS = 90_000;
 
 /**
  * Opens the app at `path` and waits for its first screen. The language and theme follow the
- * browser's `locale` and `colorScheme`.
+ * browser's `locale` and `colorScheme`. `demo` is a boolean or `large`.
  */
 export async function openPreview(page, { path = '/', plan = 'free', demo = false } = {}) {
-  const query = new URLSearchParams({ plan, demo: demo ? '1' : '0' });
+  const query = new URLSearchParams({ plan, demo: demo === 'large' ? demo : Number(demo) });
   await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
   await page.locator('#root').getByRole('button').first().waitFor({ timeout: STARTUP_TIMEOUT_MS });
 }

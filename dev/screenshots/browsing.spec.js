@@ -1,0 +1,70 @@
+import { addMonths, getLocalDate } from '@minnebo/domain/calendarDate.js';
+import { expect, test } from '../../test/browser/support/fixtures.js';
+import { openPreview } from '../../test/browser/support/preview.js';
+import { captureScreen } from './captureScreen.js';
+
+const LONG_PRESS_MS = 900;
+const TARGET_DATE = addMonths(getLocalDate(new Date()), -24);
+
+async function openMonthPicker(page, t) {
+  await page
+    .getByRole('button', { name: t('browsing.chooseMonth', { month: '' }) })
+    .first()
+    .click();
+  await page.getByRole('radio', { name: TARGET_DATE.slice(0, 4) }).click();
+}
+
+/** Resolves when the newer month has loaded above the target month, which must not move. */
+async function chooseTargetMonth(page, t) {
+  const getHeading = (date) => page.getByRole('heading', { name: t('format.month', { date }) });
+  const monthName = t('browsing.monthName', { date: TARGET_DATE });
+  await page.getByRole('button', { name: new RegExp(`^${monthName}, `) }).click();
+  await getHeading(addMonths(TARGET_DATE, 1)).waitFor();
+  await expect(getHeading(TARGET_DATE)).toBeInViewport();
+}
+
+test('the grid of 2,000 photos', async ({ page, t }) => {
+  await openPreview(page, { plan: 'premium', demo: 'large' });
+  await page.getByRole('button', { name: t('backup.dismissReminder') }).click();
+  await page.getByRole('radio', { name: t('timeline.filters.photos') }).click();
+  await captureScreen(page, 'browsing-grid');
+
+  await openMonthPicker(page, t);
+  await captureScreen(page, 'browsing-months');
+  await chooseTargetMonth(page, t);
+  await captureScreen(page, 'browsing-jump');
+
+  await page.mouse.click(160, 380, { delay: LONG_PRESS_MS });
+  await page.mouse.click(50, 380);
+  await page.getByText(t('selection.count', { count: 2 })).waitFor();
+  await captureScreen(page, 'browsing-selection');
+  await page.getByRole('button', { name: t('selection.clear') }).click();
+
+  await page.mouse.click(160, 380);
+  await page.getByRole('button', { name: t('common.close') }).waitFor();
+  await page.mouse.wheel(800, 0);
+  await captureScreen(page, 'browsing-viewer');
+  await page.getByRole('button', { name: t('common.close') }).click();
+
+  const laterMonth = t('format.month', { date: addMonths(TARGET_DATE, 3) });
+  await page.mouse.move(160, 380);
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    expect(await page.getByRole('heading', { name: laterMonth }).count()).toBe(1);
+  }).toPass({ intervals: [200] });
+  await captureScreen(page, 'browsing-newer');
+});
+
+test('a deletion after a jump', async ({ page, t }) => {
+  await openPreview(page, { plan: 'premium', demo: 'large' });
+  await openMonthPicker(page, t);
+  await chooseTargetMonth(page, t);
+  await captureScreen(page, 'browsing-cards');
+
+  await page.mouse.click(160, 330);
+  await page.getByRole('button', { name: t('browsing.moreActions'), exact: true }).waitFor();
+  await captureScreen(page, 'browsing-detail');
+  await page.getByRole('button', { name: t('common.delete') }).click();
+  await page.getByRole('button', { name: t('common.undo') }).waitFor();
+  await captureScreen(page, 'browsing-deleted');
+});
