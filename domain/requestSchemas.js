@@ -72,6 +72,7 @@ export const changeSchema = z.object({
   type: z.enum(Object.keys(RECORD_TYPES)),
   id: idSchema,
   baseRevision: z.int().min(0),
+  baseEpoch: z.string().max(64).nullish(),
   authorId: idSchema.nullish(),
   data: z.unknown().optional(),
   missingKeys: z

@@ -11,6 +11,10 @@ export function getAccountSyncState(database, accountId) {
   return database.getStatement(sql).get(accountId);
 }
 
+export function getServerEpoch(database) {
+  return database.getStatement('SELECT epoch FROM server_state').pluck().get();
+}
+
 /** Records where the current epoch ends in each partition, and starts a new one. */
 export function renewServerEpoch(database) {
   // A purged child has no partition, and no device has a later revision of it.
@@ -33,6 +37,12 @@ export function listRestorePoints(database, accountId) {
     SELECT child_id, epoch, revision FROM memberships JOIN restore_points ON partition_id = child_id
     WHERE account_id = :accountId`;
   return database.getStatement(sql).all({ accountId });
+}
+
+/** Returns the partition's last revision of an earlier `epoch`, or 0 if its history lacks that epoch. */
+export function getRestoredRevision(database, partitionId, epoch) {
+  const sql = 'SELECT revision FROM restore_points WHERE partition_id = ? AND epoch = ?';
+  return database.getStatement(sql).pluck().get(partitionId, epoch) ?? 0;
 }
 
 /** Gives every deleted memory and child its whole retention time again. */

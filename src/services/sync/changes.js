@@ -11,6 +11,7 @@ import { selectByIds } from '../../database/table.js';
 import { indexById } from '../../utils/collections.js';
 import { getUserId, isAuthoredBy } from '../access.js';
 import { createId } from '../ids.js';
+import { getSetting } from '../settings.js';
 import { getTimestamp } from '../time.js';
 import { rejectEntry } from './failures.js';
 
@@ -20,11 +21,12 @@ import { rejectEntry } from './failures.js';
  */
 export async function stageChanges(context, localRecords) {
   const userId = await getUserId(context);
+  const baseEpoch = await getSetting(context, 'serverEpoch');
   const sentChanges = [];
   for (const localRecord of await addressAttachments(context, localRecords)) {
     const { type, id, row, base, entry } = localRecord;
     const data = row && extractRecordData(type, row);
-    if (isHiding(localRecord)) sentChanges.push(buildHiding(context, localRecord));
+    if (isHiding(localRecord)) sentChanges.push(buildHiding(context, localRecord, baseEpoch));
     else if (data) sentChanges.push(buildWrite(context, localRecord, data, userId));
     else if (row) await rejectEntry(context, entry, 'invalid_record');
     else if (base || isLostPurge(localRecord)) sentChanges.push(buildPurge(context, localRecord));
@@ -77,14 +79,15 @@ function hasDeferredFiles({ id, row, base, entry }) {
   return listRemoteKeys(row).some((remoteKey) => !baseKeys.includes(remoteKey));
 }
 
-function buildHiding(context, localRecord) {
+/** A hiding precedes the status, so `baseEpoch` lets the server tell a base that a restore has lost. */
+function buildHiding(context, localRecord, baseEpoch) {
   const { type, row, base, entry } = localRecord;
   const { schema, hiddenFields } = RECORD_TYPES[type].visibility;
   // A deleted source would expire on the server, even if the destination of its move never arrives.
   const deletedAt = entry.destinationId ? null : getTimestamp(context);
   const purgedRow = { ...base.data, ...hiddenFields, deletedAt };
   const data = schema.parse(row ?? purgedRow);
-  return keepEntry(buildSentChange(context, localRecord, { operation: 'hide', data }));
+  return keepEntry(buildSentChange(context, localRecord, { operation: 'hide', baseEpoch, data }));
 }
 
 function buildWrite(context, localRecord, data, userId) {

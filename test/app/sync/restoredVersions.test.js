@@ -136,6 +136,31 @@ test('a hiding wins over a record edited since the restore', async () => {
   expect(await listVersions(otherPhone)).toMatchObject([{ date: '2026-06-16', isPrivate: true }]);
 });
 
+describe('a deletion that is sent before the device learns of the restore', () => {
+  test('only hides an edit that has the same revision as its lost base', async () => {
+    await syncEdit(phone, { body: 'Before the restore' });
+    await restoreBackup();
+    await syncEdit(otherPhone, { body: 'After the restore' });
+    await deleteMemory(phone.context, memory.id);
+    await stopSync(phone.context);
+
+    await syncDevices(phone, otherPhone);
+
+    expect(await listVersions(otherPhone)).toMatchObject([
+      { body: 'After the restore', isPrivate: true, deletedAt: null },
+    ]);
+  });
+
+  test('deletes a version that the backup holds', async () => {
+    await restoreBackup();
+    await deleteMemory(phone.context, memory.id);
+
+    await syncDevices(phone, otherPhone);
+
+    expect(await listVersions(otherPhone)).toMatchObject([{ deletedAt: expect.any(String) }]);
+  });
+});
+
 test('a memory that the backup holds as private is not shared again', async () => {
   await syncEdit(phone, { isPrivate: true });
   backupDirectory = await server.createBackup();

@@ -89,6 +89,7 @@ test('a hiding carries only the ID and the visibility', async () => {
       type: 'memory',
       id: sharedMemory.id,
       baseRevision: expect.any(Number),
+      baseEpoch: expect.any(String),
       data: { isPrivate: true, deletedAt: null },
     },
   ]);

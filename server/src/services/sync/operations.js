@@ -4,6 +4,7 @@ import { assertAllowed } from '@minnebo/domain/permissions.js';
 import { keepOmittedFields } from '@minnebo/domain/records/fields.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { findRecord, listPartitionsOfRecord } from '../../repositories/records.js';
+import { getRestoredRevision, getServerEpoch } from '../../repositories/serverState.js';
 import {
   authorizeMoveSource,
   authorizeRecordAddition,
@@ -85,11 +86,18 @@ function applyHide(transaction, { accountId }, change) {
   validateTimestamps(change.data, record.data);
 
   // A deletion must not cover an edit that its user has not seen.
-  const isStale = record.revision !== change.baseRevision;
+  const isStale =
+    record.revision !== change.baseRevision || isBaseLost(database, sourcePartition, change);
   const visibility = isStale ? RECORD_TYPES[record.type].visibility.hiddenFields : change.data;
   const data = { ...record.data, ...visibility };
   const partition = getHidingPartition(database, record, accountId);
   return moveRecord(transaction, { sourcePartition, partition }, record, data);
+}
+
+/** After a restore, other versions get the revisions that it has lost. */
+function isBaseLost(database, partition, { baseEpoch, baseRevision }) {
+  if (!baseEpoch || baseEpoch === getServerEpoch(database)) return false;
+  return baseRevision > getRestoredRevision(database, partition.id, baseEpoch);
 }
 
 function assertHeldByCaller(database, { accountId }, record) {
