@@ -22,6 +22,7 @@ import questions from './019-questions.js';
 import search from './020-search.js';
 import news from './021-news.js';
 import recapsAndLetters from './022-recaps-and-letters.js';
+import earlierRestores from './023-earlier-restores.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 // Each is SQL, or a function of the connection.
@@ -48,6 +49,7 @@ const MIGRATIONS = [
   search,
   news,
   recapsAndLetters,
+  earlierRestores,
 ];
 
 export async function applyMigrations(connection) {

@@ -1,6 +1,7 @@
+import { isMemoryShared } from '@minnebo/domain/records/memory.js';
 import { EXPECTED } from '../../support/releasedFixtures.js';
 import { createSyncedDevice, syncDevice } from '../../support/sync.js';
-import { listRows } from '../../support/syncScenario.js';
+import { editMemory, findMemory, listRows } from '../../support/syncScenario.js';
 import { openReleasedDevice, startReleasedServer } from './scenario.js';
 
 test('an upgrade drops the queued deletion of a child, and pulls that child again', async () => {
@@ -29,4 +30,17 @@ test('an upgrade pulls a record that the cursor had passed', async () => {
   await syncDevice(member);
 
   expect(await listRows(member, 'recap')).toHaveLength(1);
+});
+
+test('a hiding is unconfirmed in a journal that 1.0.0 restored and never synced', async () => {
+  const restoreSql = `
+    DELETE FROM sync_bases; DELETE FROM sync_cursors; DELETE FROM sent_changes; DELETE FROM outbox;
+    INSERT INTO outbox (id, type, child_id, synced_epoch)
+    SELECT id, 'memory', child_id, 'epoch' FROM memories`;
+  const owner = await openReleasedDevice('owner-device', undefined, restoreSql);
+  const memory = (await listRows(owner, 'memory')).find(isMemoryShared);
+
+  await editMemory(owner, memory, { isPrivate: true });
+
+  expect((await findMemory(owner, memory)).hidingState).toBe('unknown');
 });
