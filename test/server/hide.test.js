@@ -95,13 +95,18 @@ describe('hide', () => {
     assert.equal(outcome, 'rejected invalid_record');
   });
 
-  test("is forbidden to everyone else for the owner's memory", async () => {
+  test("tells a contributor that the owner's memory is still shared", async () => {
     const { owner, contributor, childId } = await createFamily(server);
     const memory = await owner.applyChange(childId, buildMemory(childId));
 
-    for (const client of [contributor, await signInClient(server)]) {
-      assert.equal(await pushHiding(client, memory), 'rejected forbidden');
-    }
+    assert.equal(await pushHiding(contributor, memory), 'rejected still_shared');
+  });
+
+  test('is forbidden to a non-member', async () => {
+    const { owner, childId } = await createOwner(server);
+    const memory = await owner.applyChange(childId, buildMemory(childId));
+
+    assert.equal(await pushHiding(await signInClient(server), memory), 'rejected forbidden');
   });
 
   for (const [callerRole, expectedOutcome] of [

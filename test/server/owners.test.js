@@ -98,7 +98,7 @@ describe('a second owner', () => {
       buildChange('hide', memory, { isPrivate: true }),
     );
 
-    assert.equal(getChangeOutcome(result), 'rejected forbidden');
+    assert.equal(getChangeOutcome(result), 'rejected still_shared');
   });
 
   test('cannot name another author', async () => {

@@ -117,8 +117,8 @@ export function authorizeAttachmentAddition(database, accountId, childId, record
 }
 
 /**
- * An author who has lost the right to hide a record learns that the family still has it. The primary
- * owner keeps that right in a deleted child, whose restore would otherwise share the record again.
+ * A current or former member who may not hide a record learns that the family still has it. The
+ * primary owner can hide in a deleted child, whose restore would otherwise share the record again.
  */
 export function authorizeRecordHiding(database, accountId, partition, record) {
   const access =
@@ -127,7 +127,7 @@ export function authorizeRecordHiding(database, accountId, partition, record) {
       : getAccess(database, accountId, partition);
   const { type, id } = record;
   const actor = getActor(database, access, record);
-  if (actor.isAuthor && !isAllowed(`${type}.write`, actor)) {
+  if (!isAllowed(`${type}.write`, actor) && findRoleAndStatus(database, accountId, partition.id)) {
     throw new AppError('still_shared', `role ${actor.role} cannot hide ${type} ${id}`);
   }
   assertAllowed(`${type}.write`, actor);

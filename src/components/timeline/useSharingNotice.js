@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useDiscardRefusedHidings, useUnconfirmedHidings } from '../../hooks/useHidings.js';
+import { useUnconfirmedHidings } from '../../hooks/useHidings.js';
 import { useIsSyncDisabled } from '../../hooks/useSync.js';
-import { formatMemoryNames } from '../../utils/syncFormatters.js';
 import Notice from '../common/Notice.js';
+import RefusedHidingsNotice from '../family/RefusedHidingsNotice.js';
 import SyncDisabledNotice from '../family/SyncDisabledNotice.js';
 
 /**
@@ -13,21 +13,10 @@ export function useSharingNotice(child, failure = null) {
   const { t } = useTranslation();
   const hidings = useUnconfirmedHidings(child.id);
   const isSyncDisabled = useIsSyncDisabled();
-  const discardMutation = useDiscardRefusedHidings();
 
-  const refusedMemories = hidings
-    .filter(({ type, hidingState }) => type === 'memory' && hidingState === 'refused')
-    .flatMap(({ sharedData }) => sharedData ?? []);
-  if (refusedMemories.length > 0) {
-    const names = formatMemoryNames(t, refusedMemories);
-    return (
-      <Notice
-        icon="eye-outline"
-        color="warning"
-        message={t('hiding.refused', { count: refusedMemories.length, names })}
-        action={{ label: t('hiding.acknowledge'), onPress: () => discardMutation.mutate(child.id) }}
-      />
-    );
+  const refusedHidings = hidings.filter(({ hidingState }) => hidingState === 'refused');
+  if (refusedHidings.length > 0) {
+    return <RefusedHidingsNotice child={child} hidings={refusedHidings} />;
   }
 
   const message = describeHidings(t, hidings);

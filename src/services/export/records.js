@@ -6,7 +6,7 @@ import { selectChildren } from '../../database/children.js';
 import { selectRecordsOfChild } from '../../database/records.js';
 import { listIds } from '../../utils/collections.js';
 import { formatRecapTitle } from '../../utils/recapFormatters.js';
-import { getUserId, isOwnRecord } from '../access.js';
+import { getUserId, isAuthoredBy, isOwnRecord } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { listLetters } from '../letters/letters.js';
 import { listExportedRecaps } from '../recaps/exportedRecaps.js';
@@ -82,7 +82,7 @@ async function listExportableJournals(context) {
     const collections = Object.fromEntries(
       rowsByType.map(([type, rows]) => [
         COLLECTION_KEYS[type],
-        rows.filter((row) => isWhole || isOwnRecord(type, row, userId)),
+        rows.filter((row) => isWhole || isExportableByMember(type, row, userId)),
       ]),
     );
     const journal = omitOrphanedAttachments(collections);
@@ -93,6 +93,11 @@ async function listExportableJournals(context) {
     }
   }
   return journals;
+}
+
+/** Another author's record is the user's own only once the server has confirmed its hiding. */
+function isExportableByMember(type, row, userId) {
+  return row.hidingState ? isAuthoredBy(row, userId) : isOwnRecord(type, row, userId);
 }
 
 function omitHiddenContent(journal, { format, includesPrivate }) {

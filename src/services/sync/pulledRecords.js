@@ -18,9 +18,10 @@ export async function applyPulledRecords(context, { partitionId, status }, recor
   const { database } = context;
   const matches = await matchRecords(context, { partitionId, status }, records);
   const commonRevision = (await selectById(database, commonRevisionTable, partitionId))?.revision;
+  const userId = await getUserId(context);
   const updates = [];
   for (const match of matches) {
-    updates.push(await createUpdate(context, match, commonRevision ?? 0));
+    updates.push(await createUpdate(context, match, { commonRevision, userId }));
   }
 
   const orphanedRows = updates.filter((_, index) => !matches[index].child).map(({ row }) => row);
@@ -95,8 +96,8 @@ function isKnownRevision({ record, localRecord: { base } }) {
   return base?.scope === record.scope && base.revision === record.revision;
 }
 
-function createUpdate(context, { record, localRecord }, commonRevision) {
-  if (!record.data) return reconcileTombstone(localRecord);
+function createUpdate(context, { record, localRecord }, { commonRevision = 0, userId }) {
+  if (!record.data) return reconcileTombstone(localRecord, userId);
   const update = reconcilePulledRecord(localRecord, omitSecret(record), commonRevision);
   return storeSecret(context, record, update);
 }

@@ -34,12 +34,13 @@ export function reconcilePulledRecord(localRecord, record, commonRevision) {
 }
 
 /** Deletes the record, and keeps any queued change to an undeleted one as a conflict copy. */
-export function reconcileTombstone({ type, id, row, base, entry }) {
+export function reconcileTombstone({ type, id, row, base, entry }, userId) {
   // An attachment can have left with its parent, and would return with it unless the purge is sent.
   if (isAttachmentType(type) && entry && !row && base?.scope === 'shared') {
     return { type, id, base: { ...base, revision: UNKNOWN_REVISION }, isPending: true };
   }
-  const isChanged = entry && row && !row.deletedAt && !isSameEdit(type, row, base?.data);
+  const isChanged =
+    entry && row && !row.deletedAt && hasOwnChange({ type, row, base, entry }, userId);
   return { type, id, row: null, base: null, copy: isChanged && { ...row, copyReason: 'removal' } };
 }
 
@@ -54,7 +55,10 @@ export function reconcileForbiddenChange(localRecord, userId) {
   if (row && !buildCopy) return reconcileWithoutCopy(localRecord, userId);
   // The private scope forbids only an ID that is in use elsewhere.
   if (entry.scope === 'private') {
-    return { ...reconcileTombstone(localRecord), copy: row && { ...row, copyReason: 'removal' } };
+    return {
+      ...reconcileTombstone(localRecord, userId),
+      copy: row && { ...row, copyReason: 'removal' },
+    };
   }
   if (!base) return revertToBase(localRecord);
   const refusalFields = { ...visibility.hiddenFields, isConflictCopy: true, copyReason: 'refusal' };
@@ -81,6 +85,14 @@ export function revertToBase(localRecord) {
     base,
     copy: hasContent && { ...row, copyReason: 'refusal' },
   };
+}
+
+/** A refused hiding gives the user no copy of another author's record. */
+function hasOwnChange({ type, row, base, entry }, userId) {
+  if (entry.errorCode === 'still_shared' && !isAuthoredBy(row, userId)) {
+    return RECORD_TYPES[type].hasUnsentContent(row, base?.data);
+  }
+  return !isSameEdit(type, row, base?.data);
 }
 
 /** After a hiding that it has not pulled, the device can have missed an edit that the backup has. */

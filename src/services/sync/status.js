@@ -4,7 +4,7 @@ import { clearOutboxErrors } from '../../database/outbox.js';
 import { rewindCursors } from '../../database/syncState.js';
 import { indexById } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
-import { listUnconfirmedHidings } from './hidings.js';
+import { canRetryRefusedHiding } from './hidings.js';
 import { getMembershipFields } from './membershipFields.js';
 import { assignNewIds, findCopyId } from './newIds.js';
 import {
@@ -50,12 +50,13 @@ async function applyMembership(context, child, remoteChild) {
     await deleteOtherAuthorsRecords(context, child.id);
     await rewindCursors(database, child.id);
   }
-  if (hasRejoined || (await hasRoleChanged(context, child, remoteChild))) {
+  const membershipFields = getMembershipFields(remoteChild, userId);
+  if (hasRejoined || (await havePermissionsChanged(context, child, membershipFields))) {
     await clearOutboxErrors(database, child.id);
   }
   // `applyRemoteFirstInvites` turns sharedCloud on, once it has applied the owner's choice.
   const sharedCloud = child.sharedCloud && remoteChild.sharedCloud;
-  await updateChild(database, child, { ...getMembershipFields(remoteChild, userId), sharedCloud });
+  await updateChild(database, child, { ...membershipFields, sharedCloud });
 }
 
 /** True if the rows came from another owner's phone or export, with that owner's private records. */
@@ -67,10 +68,8 @@ function isOtherOwnersJournal(child, remoteChild, userId) {
   );
 }
 
-/** A refused hiding that `role` allows shows that the role was lost and regained between two statuses. */
-async function hasRoleChanged(context, child, { role }) {
-  if (child.role !== role) return true;
-  return (await listUnconfirmedHidings(context, child.id))
-    .filter(({ hidingState }) => hidingState === 'refused')
-    .some(({ type }) => isAllowed(`${type}.write`, { role, isAuthor: true }));
+/** A role can be lost and regained between two statuses, and a record's author can be demoted. */
+async function havePermissionsChanged(context, child, membershipFields) {
+  if (child.role !== membershipFields.role) return true;
+  return canRetryRefusedHiding(context, { ...child, ...membershipFields });
 }

@@ -13,6 +13,7 @@ import { addLetter, UNLOCK_TIME } from '../../support/letters.js';
 import { startOwnersScenario, transferToMember } from '../../support/owners.js';
 import { restoreServer } from '../../support/serverRestore.js';
 import {
+  addMember,
   createSyncedDevice,
   joinFamily,
   signInDevice,
@@ -233,5 +234,24 @@ describe('a transfer', () => {
     ]);
     expect(await listTitles(secondOwner)).toEqual(['By Jonas']);
     await expectNoFurtherChange(phone, secondOwner);
+  });
+
+  test('leaves the new primary owner a copy when a restored backup lacks their membership', async () => {
+    const newOwner = await createSyncedDevice(server, 'mira@example.test');
+    const backupDirectory = await server.createBackup();
+    const { id } = await addMember({ owner: phone, member: newOwner, child, role: 'owner' });
+    await transferToMember(phone, { context: newOwner.context, membershipId: id }, child);
+    await syncDevices(newOwner, phone);
+
+    await restoreServer(server, backupDirectory, [phone, newOwner]);
+    await syncDevices(newOwner, phone);
+
+    const [copiedChild] = await listRows(newOwner, 'child');
+    expect(copiedChild.id).not.toBe(child.id);
+    expect(await listRows(newOwner, 'memory')).toMatchObject([
+      { title: 'By Elin', childId: copiedChild.id, syncState: 'synced' },
+    ]);
+    expect(await listRows(phone, 'child')).toMatchObject([{ id: child.id, isPrimary: true }]);
+    await expectNoFurtherChange(phone, newOwner);
   });
 });

@@ -84,6 +84,8 @@ test.each(stepLists.map((steps) => ({ steps })))(
 
     for (const step of steps) await performStep(family, step);
     await restoreAndSyncFamily(family);
+    await family.privacy.acknowledgeRefusals();
+    await syncAllDevices(family);
 
     await family.content.expectNothingLost();
     await family.feedback.expectNoOrphans();

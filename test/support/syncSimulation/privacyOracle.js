@@ -1,6 +1,9 @@
 import { isMemoryShared } from '@minnebo/domain/records/memory.js';
 import { getUserId } from '../../../src/services/access.js';
-import { listUnconfirmedHidings } from '../../../src/services/sync/hidings.js';
+import {
+  discardRefusedHidings,
+  listUnconfirmedHidings,
+} from '../../../src/services/sync/hidings.js';
 import { indexById, listIds } from '../../../src/utils/collections.js';
 import {
   findLocalChild,
@@ -79,15 +82,24 @@ export function createPrivacyOracle(family) {
       const sharedIds = listIds(readSharedMemories(family));
       expect(sharedIds.filter((id) => !permittedIds.includes(id))).toEqual([]);
       if (hasPulled) await recordPull(device);
-      // A refused hiding of another author's memory is undone, so the device shows it as shared.
-      const userId = await getUserId(device.context);
-      for (const id of listProtectedIds(family, userId)) state.hiddenIds.delete(id);
       const stillSharedIds = sharedIds.filter((id) => state.hiddenIds.has(id));
       if (state.hasBases) await expectHidingStates(family, device, stillSharedIds, hasSentHidings);
       const localChild = await findLocalChild(family, device);
-      if (hasPulled && localChild?.canAddMemory) expect(stillSharedIds).toEqual([]);
+      if (hasPulled && localChild?.canAddMemory) {
+        await expectOnlyProtectedIds(family, device, stillSharedIds);
+      }
       // A device keeps nothing of a deleted child, so it cannot repeat these after a server restore.
       if (!localChild) state.hiddenIds.clear();
+    },
+
+    /** With every role restored, only the hiding of another owner's memory is still refused. */
+    async acknowledgeRefusals() {
+      for (const [device, { hiddenIds }] of states) {
+        const hidings = await listUnconfirmedHidings(device.context, family.child.id);
+        await expectOnlyProtectedIds(family, device, listIds(hidings));
+        await discardRefusedHidings(device.context, family.child.id);
+        for (const { id } of hidings) hiddenIds.delete(id);
+      }
     },
 
     recordChildDeletion: (device) => states.get(device).hiddenIds.clear(),
@@ -100,6 +112,12 @@ function createState() {
 
 function isUnsentAndShared(memory) {
   return memory.syncState !== 'synced' && isMemoryShared(memory);
+}
+
+/** Every hiding that the user's role allows has arrived. */
+async function expectOnlyProtectedIds(family, { context }, stillSharedIds) {
+  const protectedIds = listProtectedIds(family, await getUserId(context));
+  expect(stillSharedIds.filter((id) => !protectedIds.includes(id))).toEqual([]);
 }
 
 async function expectHidingStates(family, device, stillSharedIds, hasSentHidings) {

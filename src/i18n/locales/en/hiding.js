@@ -6,7 +6,7 @@ export default {
       pending:
         'The family can still see this until your change has been sent. That needs a connection, and you must be signed in.',
       refused:
-        'The family can still see this, because you can no longer make changes in this journal. Ask its owner to hide it.',
+        'The family can still see this, because you can no longer hide it. Ask an owner of the journal to do so.',
       unknown:
         'This comes from a backup and has not been synced since. The family may still see it until you sync.',
     },
@@ -21,6 +21,14 @@ export default {
       'The family still sees {{names}}. You can no longer hide it, but the journal’s owner can.',
     refused_other:
       'The family still sees {{names}}. You can no longer hide them, but the journal’s owner can.',
+    refused_owner_one:
+      'The family still sees {{names}}. Its author is now an owner, so only they can hide it.',
+    refused_owner_other:
+      'The family still sees {{names}}. An owner’s memories can only be hidden by that owner.',
+    refusedItems_one:
+      'The family still sees {{count}} item that you can no longer hide. Ask an owner of the journal to hide it.',
+    refusedItems_other:
+      'The family still sees {{count}} items that you can no longer hide. Ask an owner of the journal to hide them.',
     acknowledge: 'I understand',
     moreMemories_one: '{{count}} more memory',
     moreMemories_other: '{{count}} more memories',

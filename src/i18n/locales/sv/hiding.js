@@ -6,7 +6,7 @@ export default {
       pending:
         'Familjen ser det här tills din ändring har skickats. Du behöver vara uppkopplad och inloggad.',
       refused:
-        'Familjen ser fortfarande det här, eftersom du inte längre kan ändra i dagboken. Be ägaren att dölja det.',
+        'Familjen ser fortfarande det här, eftersom du inte längre kan dölja det. Be en ägare till dagboken att göra det.',
       unknown:
         'Det här kommer från en säkerhetskopia och har inte synkats sedan dess. Familjen kanske ser det tills du synkar.',
     },
@@ -21,6 +21,14 @@ export default {
       'Familjen ser fortfarande {{names}}. Du kan inte längre dölja minnet, men det kan dagbokens ägare.',
     refused_other:
       'Familjen ser fortfarande {{names}}. Du kan inte längre dölja minnena, men det kan dagbokens ägare.',
+    refused_owner_one:
+      'Familjen ser fortfarande {{names}}. Den som skrev minnet är nu ägare och den enda som kan dölja det.',
+    refused_owner_other:
+      'Familjen ser fortfarande {{names}}. En ägares minnen kan bara döljas av ägaren själv.',
+    refusedItems_one:
+      'Familjen ser fortfarande {{count}} sak som du inte längre kan dölja. Be en ägare till dagboken att dölja den.',
+    refusedItems_other:
+      'Familjen ser fortfarande {{count}} saker som du inte längre kan dölja. Be en ägare till dagboken att dölja dem.',
     acknowledge: 'Jag förstår',
     moreMemories_one: '{{count}} minne till',
     moreMemories_other: '{{count}} minnen till',
