@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import ChildSwitcher from '../../src/components/children/ChildSwitcher.js';
 import TabScreen from '../../src/components/common/TabScreen.js';
 import AccessRemovedView from '../../src/components/family/AccessRemovedView.js';
+import OwnTextsTile from '../../src/components/family/OwnTextsTile.js';
 import LettersTile from '../../src/components/letters/LettersTile.js';
 import LifetimeMapCard from '../../src/components/lifetimeMap/LifetimeMapCard.js';
 import MilestonesTile from '../../src/components/milestones/MilestonesTile.js';
@@ -27,7 +28,7 @@ export default function CollectionsRoute() {
           <View style={styles.grid}>
             <MilestonesTile child={child} />
             <RecapsTile child={child} />
-            {child.canManage && <YearbooksTile child={child} />}
+            {child.canManage ? <YearbooksTile child={child} /> : <OwnTextsTile child={child} />}
             <LettersTile child={child} />
           </View>
         </>

@@ -1,4 +1,5 @@
 import { IS_SHARED, memoryTable } from './memories.js';
+import { recapTable } from './recaps.js';
 
 // A hidden memory is in the user's private scope, whoever wrote it.
 const IS_OWN_MEMORY = `child_id = ? AND (author_id = ? OR NOT (${IS_SHARED}))`;
@@ -44,4 +45,9 @@ export async function hasFamilyMembers(database, childId) {
     [childId],
   );
   return hasFamily === 1;
+}
+
+export function selectEditedRecaps(database, childId) {
+  const clauses = 'WHERE child_id = ? AND is_story_edited ORDER BY "end" DESC, start DESC';
+  return recapTable.selectRows(database, clauses, [childId]);
 }

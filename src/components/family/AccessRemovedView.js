@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLetters } from '../../hooks/useLetters.js';
 import { useDeleteRemovedChild, useOwnMemoryCounts } from '../../hooks/useMembers.js';
+import { useOwnTexts } from '../../hooks/useOwnTexts.js';
 import { showDialog } from '../../store/dialog.js';
 import { SPACING } from '../../utils/theme.js';
 import Button from '../common/Button.js';
@@ -16,11 +17,13 @@ export default function AccessRemovedView({ child }) {
   const sharingNotice = useSharingNotice(child);
   const countsQuery = useOwnMemoryCounts(id);
   const letterCount = useLetters(id).data?.length ?? 0;
+  const textCount = useOwnTexts(id).data?.length ?? 0;
   const deleteMutation = useDeleteRemovedChild();
 
   async function confirmDeletion(count) {
     const warnings = [t('accessRemoved.deleteMessage', { count })];
     if (letterCount > 0) warnings.push(t('accessRemoved.deleteLetters', { count: letterCount }));
+    if (textCount > 0) warnings.push(t('ownTexts.deleteWarning'));
     const isConfirmed = await showDialog({
       icon: 'trash-outline',
       title: t('accessRemoved.deleteTitle', { name }),
@@ -34,9 +37,7 @@ export default function AccessRemovedView({ child }) {
 
   return (
     <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-      <View style={styles.notice}>
-        {sharingNotice}
-      </View>
+      <View style={styles.notice}>{sharingNotice}</View>
       <QueryView query={countsQuery}>
         {({ memoryCount, deletedMemoryCount }) => (
           <MessageView
@@ -57,10 +58,21 @@ export default function AccessRemovedView({ child }) {
                   onPress={() => router.navigate('/letter')}
                 />
               )}
-              {memoryCount + letterCount > 0 && (
+              {textCount > 0 && (
+                <Button
+                  variant={memoryCount + letterCount > 0 ? 'secondary' : 'primary'}
+                  label={t('ownTexts.open')}
+                  onPress={() => router.navigate(`/own-texts?childId=${id}`)}
+                />
+              )}
+              {memoryCount + letterCount + textCount > 0 && (
                 <Button
                   variant="secondary"
-                  label={t(letterCount > 0 ? 'accessRemoved.exportAll' : 'accessRemoved.export')}
+                  label={t(
+                    letterCount + textCount > 0
+                      ? 'accessRemoved.exportAll'
+                      : 'accessRemoved.export',
+                  )}
                   onPress={() => router.navigate(`/export?childId=${id}`)}
                 />
               )}

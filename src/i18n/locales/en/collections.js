@@ -23,4 +23,14 @@ export default {
     continues: 'The story goes on',
     slider: 'Age',
   },
+  ownTexts: {
+    title: 'My texts',
+    open: 'Show my texts',
+    count_one: '{{count}} text',
+    count_other: '{{count}} texts',
+    explanation: 'What you wrote in yearbooks and recaps as an owner of this journal.',
+    dedication: 'Dedication',
+    recap: 'Recap',
+    deleteWarning: 'Your yearbooks and unsent recaps are deleted for good too.',
+  },
 };

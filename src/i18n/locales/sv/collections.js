@@ -23,4 +23,14 @@ export default {
     continues: 'Berättelsen fortsätter',
     slider: 'Ålder',
   },
+  ownTexts: {
+    title: 'Mina texter',
+    open: 'Visa mina texter',
+    count_one: '{{count}} text',
+    count_other: '{{count}} texter',
+    explanation: 'Det här skrev du i årsböcker och återblickar när du var ägare till dagboken.',
+    dedication: 'Dedikation',
+    recap: 'Återblick',
+    deleteWarning: 'Även dina årsböcker och oskickade återblickar raderas för gott.',
+  },
 };

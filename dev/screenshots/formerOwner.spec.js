@@ -1,0 +1,71 @@
+import { getLocalDate } from '@minnebo/domain/calendarDate.js';
+import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
+import { API_URL } from '../../test/browser/support/environment.js';
+import { test } from '../../test/browser/support/fixtures.js';
+import { openPreview } from '../../test/browser/support/preview.js';
+import { buildMemory, buildRecap } from '../../test/support/serverFixtures.js';
+import { createAccountClient } from '../server/devClient.js';
+import { captureScreen } from './captureScreen.js';
+
+const TEXTS = {
+  en: { title: 'Pancakes with Jonas', story: 'The week when you learned to jump with both feet.' },
+  sv: { title: 'Pannkakor med Jonas', story: 'Veckan då du lärde dig att hoppa jämfota.' },
+};
+
+test.use({ actionTimeout: 60_000 });
+
+/** Adds the contributor's memory and the second owner's unsent recap. Returns the child's ID. */
+async function addRecords(emails, { title, story }) {
+  const callAsContributor = await createAccountClient(API_URL, emails.contributor);
+  const callAsSecondOwner = await createAccountClient(API_URL, emails.secondOwner);
+  const [{ id: childId }] = (await callAsContributor('GET', '/sync/status')).children;
+  const memory = buildMemory(childId, { title, body: '', date: getLocalDate(new Date()) });
+  const recap = buildRecap(childId, { story, isStoryEdited: true, sentAt: null });
+  await callAsContributor('POST', '/sync/push', { json: { childId, changes: [memory] } });
+  await callAsSecondOwner('POST', '/sync/private/push', { json: { changes: [recap] } });
+  return childId;
+}
+
+async function changeSecondOwner(emails, childId, method, json) {
+  const callApi = await createAccountClient(API_URL, emails.owner);
+  const { members } = await callApi('GET', `/members?childId=${childId}`);
+  const { id } = members.find(({ email }) => email === emails.secondOwner);
+  await callApi(method, `/members/${id}`, { json });
+}
+
+test('an owner who is demoted and removed', async ({ page, t, language }) => {
+  const clickButton = (name) => page.getByRole('button', { name }).last().click();
+  const openTab = (key) => page.getByRole('tab', { name: t(`tabs.${key}`) }).click();
+  async function captureText(text, name) {
+    await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
+    await captureScreen(page, name);
+  }
+  const emails = await createDemoFamily(language);
+  const childId = await addRecords(emails, TEXTS[language]);
+  await page.route(`${API_URL}/media/urls`, (route) => route.abort());
+  await openPreview(page, { path: '/sign-in?intent=sync' });
+  await signIn(page, t, emails.secondOwner);
+  await page.getByText(TEXTS[language].title).waitFor();
+
+  await openTab('settings');
+  await page.getByRole('switch', { name: t('sync.title'), exact: true }).click();
+  await captureText(t('missingFiles.offerTitle'), 'download-offer');
+  await clickButton(t('missingFiles.skip'));
+  await openTab('timeline');
+  await captureText(t('family.syncDisabled'), 'sync-off');
+  await page.unrouteAll();
+
+  await changeSecondOwner(emails, childId, 'PATCH', { role: 'contributor' });
+  await clickButton(TEXTS[language].title);
+  await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
+  await captureText(t('authorLoss.delete.title'), 'author-warning');
+  await clickButton(t('authorLoss.delete.confirm'));
+  await captureText(t('hiding.acknowledge'), 'hiding-refused');
+  await clickButton(t('hiding.acknowledge'));
+
+  await changeSecondOwner(emails, childId, 'DELETE');
+  await clickButton(t('family.enableSync'));
+  await captureText(t('ownTexts.open'), 'owner-removed');
+  await clickButton(t('ownTexts.open'));
+  await captureText(TEXTS[language].story, 'own-texts');
+});
