@@ -20,6 +20,9 @@ export default function DeleteAllDataRoute() {
   return (
     <PermanentDeletionForm
       title={t('settings.deleteAllData')}
+      alternative={
+        account && ownedChildren.map((child) => <TransferOffer key={child.id} child={child} />)
+      }
       warning={
         account
           ? t('deleteAllData.accountWarning', { email: account.email })
@@ -40,7 +43,6 @@ export default function DeleteAllDataRoute() {
       {entitlement?.plan === 'premium' && entitlement.period && (
         <Notice icon="card-outline" message={t('deleteAllData.subscription')} />
       )}
-      {account && ownedChildren.map((child) => <TransferOffer key={child.id} child={child} />)}
     </PermanentDeletionForm>
   );
 }

@@ -22,6 +22,7 @@ import { useConfirmedMutation } from './useConfirmedMutation.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { MEMORY_TABLES } from './useMemories.js';
+import { useMutationAfterDownload } from './useMutationAfterDownload.js';
 import { useServiceMutation } from './useServiceMutation.js';
 import { useSetting } from './useSettings.js';
 
@@ -72,10 +73,13 @@ export function useRemoveMember() {
   return useMembershipMutation(removeMember);
 }
 
-/** Asks first. The mutation's variable is the member who becomes the primary owner. */
+/**
+ * Offers to download the missing files, which the new primary owner can withhold, and then asks. The
+ * mutation's variable is that member.
+ */
 export function useTransferChild({ name }) {
   const { t } = useTranslation();
-  return useServiceMutation(async (context, member) => {
+  return useMutationAfterDownload(async (context, member) => {
     const values = { name, memberName: formatMemberName(t, member), email: member.email };
     await requireConfirmation(buildOwnerDialog(t, 'transfer', values));
     await transferChild(context, member);

@@ -16,7 +16,10 @@ function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
-test('promotes a member and transfers the child across three devices', async ({ browser, t }) => {
+test('promotes, transfers and signs out a device across browser contexts', async ({
+  browser,
+  t,
+}) => {
   test.slow();
   const emails = await createDemoFamily('en');
   const elin = await openFamilyTab(browser, t, emails.owner);
@@ -49,6 +52,18 @@ test('promotes a member and transfers the child across three devices', async ({ 
     await oskar.reload();
     await expect(getButton(oskar, 'Oskar (you), Viewer')).toBeVisible();
     await expect(getButton(oskar, /Invite family/)).toBeHidden();
+  });
+
+  await test.step('he signs out his lost phone from a new one', async () => {
+    const newPhone = await openFamilyTab(browser, t, emails.contributor);
+    await getButton(newPhone, 'Jonas (you), Primary owner').click();
+    await getButton(newPhone, /^Devices/).click();
+    await getButton(newPhone, /^Browser preview/).click();
+    await getButton(newPhone.getByRole('alertdialog'), 'Sign out').click();
+    await newPhone.getByText(t('devices.signedOut', { name: 'Browser preview' })).waitFor();
+    await newPhone.context().close();
+    await jonas.reload();
+    await expect(jonas.getByRole('textbox', { name: t('signIn.email') })).toBeVisible();
   });
 
   await Promise.all([elin, oskar, jonas].map((page) => page.context().close()));

@@ -1,12 +1,10 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useChildForm } from '../../hooks/useChildForm.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import Button from '../common/Button.js';
 import FormScreen from '../common/FormScreen.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import MergeRow from '../siblings/MergeRow.js';
+import ChildActions from './ChildActions.js';
 import ChildFields from './ChildFields.js';
 
 /** Edits `child`, or creates one if it is undefined. */
@@ -30,17 +28,7 @@ export default function ChildForm({ child }) {
       }
     >
       <ChildFields form={form} />
-      {child && (
-        <ListSection>
-          <MergeRow child={child} />
-          <ListRow
-            icon="trash-outline"
-            color="danger"
-            title={t('child.deleteJournal', { name: child.name })}
-            onPress={() => router.navigate(`/child/delete?childId=${child.id}`)}
-          />
-        </ListSection>
-      )}
+      {child && <ChildActions child={child} />}
     </FormScreen>
   );
 }

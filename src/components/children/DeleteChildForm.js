@@ -19,6 +19,7 @@ export default function DeleteChildForm({ child, preview }) {
   return (
     <PermanentDeletionForm
       title={t('child.deleteJournal', values)}
+      alternative={isSynced && <TransferOffer child={child} />}
       warningTitle={isSynced ? t('childDeletion.syncedTitle', values) : undefined}
       warning={`${contents} ${consequence}`}
       submitLabel={isSynced ? t('childDeletion.submit') : undefined}
@@ -39,7 +40,6 @@ export default function DeleteChildForm({ child, preview }) {
       {!isSynced && sharedCloud && (
         <Notice icon="people-outline" message={t('childDeletion.familyKeeps')} />
       )}
-      {isSynced && <TransferOffer child={child} />}
     </PermanentDeletionForm>
   );
 }

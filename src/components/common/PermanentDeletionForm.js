@@ -8,9 +8,13 @@ import ListSection from './ListSection.js';
 import TextCard from './TextCard.js';
 import TextField from './TextField.js';
 
-/** Warns, offers an export, and asks the user to type `expectedText`. `children` follow the warning. */
+/**
+ * Warns, offers an export, and asks the user to type `expectedText`. `alternative` precedes the
+ * warning, which fills a small screen, and `children` follow it.
+ */
 export default function PermanentDeletionForm({
   title,
+  alternative,
   warningTitle,
   warning,
   submitLabel,
@@ -34,6 +38,7 @@ export default function PermanentDeletionForm({
         />
       }
     >
+      {alternative}
       <TextCard
         icon="warning-outline"
         color="danger"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStartInvite } from '../../hooks/useInvites.js';
-import { useFamily } from '../../hooks/useMembers.js';
+import { useFamily, useTransferChild } from '../../hooks/useMembers.js';
+import DownloadProgress from '../account/DownloadProgress.js';
 import GradientCard from '../common/GradientCard.js';
 import ListSection from '../common/ListSection.js';
 import LoadingView from '../common/LoadingView.js';
@@ -13,6 +14,7 @@ export default function MemberList({ child, isFetching }) {
   const { t } = useTranslation();
   const familyQuery = useFamily(child.id);
   const inviteMutation = useStartInvite();
+  const transferMutation = useTransferChild(child);
   const { name } = child;
 
   return (
@@ -33,6 +35,7 @@ export default function MemberList({ child, isFetching }) {
           text={t('family.emptyMessage')}
         />
       )}
+      <DownloadProgress mutation={transferMutation} />
       <QueryView query={familyQuery}>
         {({ members, invites }) => (
           <>
@@ -40,7 +43,12 @@ export default function MemberList({ child, isFetching }) {
             {members.length > 0 && (
               <ListSection title={t('family.members')}>
                 {members.map((member) => (
-                  <MemberRow key={member.id} child={child} member={member} />
+                  <MemberRow
+                    key={member.id}
+                    child={child}
+                    member={member}
+                    transferMutation={transferMutation}
+                  />
                 ))}
               </ListSection>
             )}

@@ -2,7 +2,6 @@ import { INVITE_ROLES, ROLES } from '@minnebo/domain/permissions.js';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTransferChild } from '../../hooks/useMembers.js';
 import { buildOwnerDialog, formatMemberName } from '../../utils/memberFormatters.js';
 import Avatar from '../common/Avatar.js';
 import ListRow from '../common/ListRow.js';
@@ -11,10 +10,9 @@ import RowContent from '../common/RowContent.js';
 import MemberSheet from './MemberSheet.js';
 
 /** The user's own row opens their account, where they can change their name. */
-export default function MemberRow({ child, member }) {
+export default function MemberRow({ child, member, transferMutation }) {
   const { t } = useTranslation();
   const sheetRef = useRef(null);
-  const transferMutation = useTransferChild(child);
   const memberName = formatMemberName(t, member);
   const isPrimaryAmongOwners = child.owners?.length > 1 && member.userId === child.ownerId;
   const content = {
@@ -62,6 +60,7 @@ export default function MemberRow({ child, member }) {
             <ListRow
               icon="swap-horizontal-outline"
               title={t('owners.makePrimary')}
+              disabled={transferMutation.isPending}
               onPress={startTransfer}
             />
           )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFamily, useFamilyRefresh, useTransferChild } from '../../hooks/useMembers.js';
 import { formatMemberName } from '../../utils/memberFormatters.js';
+import DownloadProgress from '../account/DownloadProgress.js';
 import ListRow from '../common/ListRow.js';
 import ListSection from '../common/ListSection.js';
 
@@ -12,6 +13,7 @@ export default function TransferOffer({ child }) {
   const transferMutation = useTransferChild(child);
   const otherOwners = members.filter((member) => member.role === 'owner' && !member.isCurrentUser);
   if (otherOwners.length === 0) return null;
+  if (transferMutation.isDownloading) return <DownloadProgress mutation={transferMutation} />;
 
   return (
     <ListSection>

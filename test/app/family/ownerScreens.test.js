@@ -1,15 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { updateDisplayName } from '../../../src/services/account.js';
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
-import { sendRecap } from '../../../src/services/recaps/sending.js';
+import { sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
+import { runSync } from '../../../src/services/sync/index.js';
+import { addRecap } from '../../support/backup.js';
 import { MEMBER_EMAIL, startSharedScenario } from '../../support/family.js';
+import { addMemory } from '../../support/fixtures.js';
 import { addLetter, UNLOCK_TIME } from '../../support/letters.js';
+import { hasOriginal } from '../../support/originals.js';
 import { startOwnersScenario } from '../../support/owners.js';
 import { addMemories, listRecaps } from '../../support/recaps.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';
-import { removeMember } from '../../support/syncScenario.js';
+import { changeRole, removeMember } from '../../support/syncScenario.js';
 import { pressButton, selectOption } from '../../support/userActions.js';
+import { addYearbook, editChapter } from '../../support/yearbooks.js';
 
 async function startNamedOwners() {
   const scenario = await startOwnersScenario();
@@ -55,6 +60,32 @@ test.each(['/child/delete', '/delete-all-data'])('%s offers a transfer', async (
   expect(await screen.findByText('Jonas is now the primary owner')).toBeOnTheScreen();
 });
 
+test('a transfer first offers to download the originals that only the server has', async () => {
+  const { phone, secondOwner, child } = await startNamedOwners();
+  const memory = await addMemory(secondOwner, child, { kind: 'photo' });
+  await syncDevices(secondOwner);
+  phone.adapters.network.failRequests('GET /media');
+  await runSync(phone.context);
+  await renderApp(phone, { initialUrl: '/child/delete' });
+  await pressButton(/Hand Mira’s journal over to Jonas/);
+  await screen.findByText('Download what is missing first?');
+  phone.adapters.network.clearInterceptors();
+
+  await pressButton('Download first');
+
+  await screen.findByRole('button', { name: 'Hand over' });
+  expect(await hasOriginal(phone, memory)).toBe(true);
+});
+
+test('a second owner is not offered to delete the journal', async () => {
+  const { secondOwner, child } = await startOwnersScenario();
+
+  await renderApp(secondOwner, { initialUrl: `/child/form?childId=${child.id}` });
+
+  await screen.findByDisplayValue('Mira');
+  expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
+});
+
 test('Settings says whose Premium covers the child, and what a purchase would add', async () => {
   const { secondOwner } = await startNamedOwners();
 
@@ -96,4 +127,38 @@ test('a removed owner opens their letters, and cannot write another', async () =
 
   expect(await screen.findByText('For your birthday')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Write/ })).toBeNull();
+});
+
+test.each([
+  ['removed', removeMember, 'Show my texts'],
+  ['demoted', (owner, member) => changeRole(owner, member, 'viewer'), 'My texts, 2 texts'],
+])('a %s owner reads their yearbook and recap texts', async (status, endOwnership, buttonName) => {
+  const { phone, secondOwner, child } = await startOwnersScenario();
+  await editChapter(secondOwner, await addYearbook(secondOwner, child), { text: 'You swam.' });
+  const memory = await addMemory(secondOwner, child);
+  await addRecap(secondOwner, memory, { story: 'A sunny month.', isStoryEdited: true });
+  await endOwnership(phone, secondOwner);
+  await syncDevices(secondOwner);
+  await renderApp(secondOwner, { initialUrl: '/collections' });
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText('You swam.')).toBeOnTheScreen();
+  expect(screen.getByText('A sunny month.')).toBeOnTheScreen();
+});
+
+test('a demoted owner is told that the family still sees a recap that they hid', async () => {
+  const { phone, secondOwner, child } = await startOwnersScenario();
+  await addMemories(secondOwner, child);
+  await generateDueRecaps(secondOwner.context);
+  const [recap] = await listRecaps(secondOwner, child);
+  await sendRecap(secondOwner.context, recap.id);
+  await syncDevices(secondOwner);
+  await withdrawRecap(secondOwner.context, recap.id);
+  await changeRole(phone, secondOwner, 'contributor');
+
+  await renderApp(secondOwner);
+
+  expect(await screen.findByText(/^The family still sees 1 item/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ export default {
     promotion: {
       title: 'Göra {{memberName}} till ägare?',
       message:
-        'Kontrollera att det är rätt person:\n{{email}}\n\nEn ägare kan ändra {{name, possessive}} profil, bjuda in och ta bort medlemmar och exportera allt som är delat. Dina privata minnen och brev är fortfarande bara dina.',
+        'Kontrollera att det är rätt person:\n{{email}}\n\nEn ägare sköter {{name, possessive}} dagbok och kan exportera allt som är delat, men ser inget privat.',
       confirm: 'Gör till ägare',
     },
     demotion: {
@@ -54,9 +54,9 @@ export default {
       confirm: 'Ändra roll',
     },
     transfer: {
-      title: 'Lämna över dagboken till {{memberName}}?',
+      title: 'Lämna över till {{memberName}}?',
       message:
-        '{{email}} blir huvudägare och är då den enda som kan ta bort ägare, även dig, radera {{name, possessive}} dagbok eller lämna tillbaka den.\n\nDu är kvar som ägare. Dina privata minnen och brev följer inte med.',
+        'Då kan bara {{email}} ta bort ägare och radera eller lämna över {{name, possessive}} dagbok.\n\nDu är kvar som ägare. Inget privat följer med.',
       confirm: 'Lämna över',
       done: '{{memberName}} är nu huvudägare',
     },

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useMergeableChildren } from '../../hooks/useChildMerge.js';
+import ListRow from '../common/ListRow.js';
+import ListSection from '../common/ListSection.js';
+
+export default function ChildActions({ child }) {
+  const { t } = useTranslation();
+  const canMerge = useMergeableChildren(child).length > 0;
+  if (!canMerge && !child.canDelete) return null;
+
+  return (
+    <ListSection>
+      {canMerge && (
+        <ListRow
+          icon="git-merge-outline"
+          title={t('merge.row')}
+          onPress={() => router.navigate(`/child/merge?childId=${child.id}`)}
+        />
+      )}
+      {child.canDelete && (
+        <ListRow
+          icon="trash-outline"
+          color="danger"
+          title={t('child.deleteJournal', { name: child.name })}
+          onPress={() => router.navigate(`/child/delete?childId=${child.id}`)}
+        />
+      )}
+    </ListSection>
+  );
+}
