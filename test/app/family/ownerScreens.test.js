@@ -156,6 +156,7 @@ test('a demoted owner is told that the family still sees a recap that they hid',
   await syncDevices(secondOwner);
   await withdrawRecap(secondOwner.context, recap.id);
   await changeRole(phone, secondOwner, 'contributor');
+  await syncDevices(secondOwner);
 
   await renderApp(secondOwner);
 
