@@ -48,7 +48,9 @@ test('letters', async ({ page, t, language }) => {
   await getButton('letters.write').waitFor();
 
   await page.clock.setSystemTime(dayjs().add(7, 'month').toDate());
-  await openPreview(page, { path: '/collections', plan: 'premium' });
+  await openPreview(page, { path: '/', plan: 'premium' });
+  await captureWhenVisible(page.getByText(t('letters.announcementOverline')), 'letter-unread');
+  await page.getByText(t('tabs.collections')).click();
   await page.getByText(t('letters.unreadCount', { count: 1 })).scrollIntoViewIfNeeded();
   await captureScreen(page, 'letter-unread-tile');
   await openPreview(page, { path: '/letter', plan: 'premium' });

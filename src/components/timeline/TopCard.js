@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useBackupReminder } from '../../hooks/useBackupStatus.js';
 import { useDuplicatedChild } from '../../hooks/useChildMerge.js';
+import { useUnreadLetters } from '../../hooks/useLetters.js';
 import { useWaitingVideoCount } from '../../hooks/useMeteredNetwork.js';
 import { useOnThisDayMemories, useOnThisDayOffer } from '../../hooks/useOnThisDay.js';
 import { useDueQuestionType } from '../../hooks/useQuestions.js';
@@ -12,6 +13,7 @@ import { useMemoryWithUnreadWarning } from '../../hooks/useVideoCleaning.js';
 import { describeSyncProgress } from '../../utils/syncFormatters.js';
 import SyncProgressCard from '../account/SyncProgressCard.js';
 import BackupReminder from '../backup/BackupReminder.js';
+import UnreadLetterCard from '../letters/UnreadLetterCard.js';
 import VideoLocationBanner from '../media/VideoLocationBanner.js';
 import OnThisDayCard from '../onThisDay/OnThisDayCard.js';
 import OnThisDayOffer from '../onThisDay/OnThisDayOffer.js';
@@ -52,6 +54,7 @@ function useStatusCards(child) {
 function usePromptCards(child) {
   const today = useToday();
   const warnedMemory = useMemoryWithUnreadWarning(child.id);
+  const unreadLetters = useUnreadLetters(child.id);
   const duplicatedChild = useDuplicatedChild();
   const backupReminder = useBackupReminder();
   const dueQuestionType = useDueQuestionType(child.id);
@@ -61,6 +64,7 @@ function usePromptCards(child) {
 
   return [
     warnedMemory && <VideoLocationBanner childId={child.id} />,
+    unreadLetters.length > 0 && <UnreadLetterCard child={child} letters={unreadLetters} />,
     duplicatedChild && <MergeOffer />,
     child.canManage && backupReminder && <BackupReminder />,
     dueQuestionType === 'interview' && <DueQuestionCard child={child} />,

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { isLetterUnread } from '@minnebo/domain/letter.js';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getLetter, markLetterRead } from '../../../src/services/letters/letters.js';
 import { addLetter, createDeviceWithLetter, UNLOCK_TIME } from '../../support/letters.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -15,6 +16,23 @@ async function openWithUnlockedLetter(initialUrl) {
   device.adapters.clock.setNow(UNLOCK_TIME);
   await renderApp(device, { initialUrl });
 }
+
+test('the Timeline announces an unlocked letter until it is read', async () => {
+  await openWithUnlockedLetter('/');
+
+  await pressButton(/A letter to Mira has unlocked/);
+  await screen.findByText('You fell asleep in the blueberries.');
+  await pressButton('Back');
+
+  await screen.findByText('Save your first moment');
+  await waitFor(() => expect(screen.queryByText('A letter to Mira has unlocked')).toBeNull());
+});
+
+test('a locked letter is not unread', async () => {
+  const { device, letter } = await createDeviceWithLetter();
+
+  expect(isLetterUnread(await getLetter(device.context, letter.id))).toBe(false);
+});
 
 test('the tile announces an unlocked letter until it is read', async () => {
   await openWithUnlockedLetter('/collections');
