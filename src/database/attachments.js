@@ -36,7 +36,7 @@ export function defineAttachmentTable({ name, fields = [], computedFields }) {
 }
 
 /** Returns `isAuthoredBy` as SQL, for the user and a row of `tableName`. */
-export function buildIsOwnSql(tableName) {
+function buildIsOwnSql(tableName) {
   const accountId = "(SELECT value ->> '$' FROM settings WHERE id = 'journalAccountId')";
   return `${tableName}.author_id IN ('local', ${accountId})`;
 }

@@ -1,14 +1,11 @@
 import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
 import { normalizeSearchText } from '@minnebo/domain/text.js';
-import { buildIsOwnSql } from './attachments.js';
 import { defineTableWithMedia } from './mediaItems.js';
 import { buildAuthorNameSql } from './members.js';
 import { buildHidingStateSql, buildSyncStateSql } from './outbox.js';
 
 /** `isMemoryShared` as SQL, in the form that the partial index memories_shared needs. */
 export const IS_SHARED = 'deleted_at IS NULL AND is_private = 0';
-
-const REACTIONS = 'FROM reactions WHERE memory_id = memories.id';
 
 // Deleting an account deletes its memberships, and leaves its memories in others' journals.
 const IS_BY_FORMER_MEMBER = `(
@@ -49,8 +46,10 @@ const table = defineTableWithMedia({
   computedFields: {
     syncState: buildSyncStateSql('memories.id'),
     hidingState: buildHidingStateSql('memories.id'),
-    reactionCount: `(SELECT count(DISTINCT author_id) ${REACTIONS})`,
-    hasOwnReaction: `EXISTS (SELECT 1 ${REACTIONS} AND ${buildIsOwnSql('reactions')})`,
+    reactionCount:
+      '(SELECT count(DISTINCT author_id) FROM reactions WHERE memory_id = memories.id)',
+    // Only triggers write this column.
+    hasOwnReaction: 'has_own_reaction',
     commentCount: '(SELECT count(*) FROM comments WHERE memory_id = memories.id)',
     authorName: buildAuthorNameSql('memories'),
     isByFormerMember: IS_BY_FORMER_MEMBER,

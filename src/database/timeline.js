@@ -1,5 +1,4 @@
 import { listIds } from '../utils/collections.js';
-import { buildIsOwnSql } from './attachments.js';
 import { memoryTable } from './memories.js';
 import { listSearchConditions } from './search.js';
 import { IN_LIST } from './table.js';
@@ -13,8 +12,7 @@ const FILTER_CONDITIONS = {
   quotes: "deleted_at IS NULL AND kind = 'quote'",
   voice: 'deleted_at IS NULL AND has_audio = 1',
   milestones: "deleted_at IS NULL AND kind = 'milestone'",
-  favorites: `deleted_at IS NULL
-    AND id IN (SELECT memory_id FROM reactions WHERE ${buildIsOwnSql('reactions')})`,
+  favorites: 'deleted_at IS NULL AND has_own_reaction = 1',
 };
 
 /** Returns up to `limit` memories that follow `cursor` (`{ date, id }` or null), newest first. */

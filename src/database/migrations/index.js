@@ -23,6 +23,7 @@ import search from './020-search.js';
 import news from './021-news.js';
 import recapsAndLetters from './022-recaps-and-letters.js';
 import earlierRestores from './023-earlier-restores.js';
+import favorites from './024-favorites.js';
 
 // The schema version is the number of applied migrations. A released migration never changes.
 // Each is SQL, or a function of the connection.
@@ -50,6 +51,7 @@ const MIGRATIONS = [
   news,
   recapsAndLetters,
   earlierRestores,
+  favorites,
 ];
 
 export async function applyMigrations(connection) {
