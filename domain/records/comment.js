@@ -16,6 +16,12 @@ export default defineRecordType({
   parent: { type: 'memory', field: 'memoryId', isOnePerAuthor: false },
   canWrite: isWritableAsAuthor,
   canDelete: (actor) => actor.role === 'owner' || isWritableAsAuthor(actor),
+  getFallbackMemoryFields: ({ childId, body }) => ({
+    childId,
+    body,
+    kind: 'text',
+    copyReason: 'comment',
+  }),
   export: {
     key: 'comments',
     firstFormatVersion: 2,

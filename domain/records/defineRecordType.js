@@ -22,6 +22,8 @@ const DEFAULT_RULES = {
   parent: null,
   /** Decides the action `<type>.delete` on an attachment. Any other deletion is a write. */
   canDelete: null,
+  /** For an attachment with text: returns the fields of the memory that keeps it if it is refused. */
+  getFallbackMemoryFields: (_data) => null,
   /** Returns the merged `data`, and as `conflictCopy` the local content that `data` lacks. */
   merge: (versions) => ({ data: mergeFields(versions) }),
   /**

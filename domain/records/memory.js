@@ -32,7 +32,7 @@ const schema = z.object({
   updatedAt: timestampSchema,
   deletedAt: timestampSchema.nullable(),
   isConflictCopy: z.boolean().optional(),
-  // Why a conflict copy was made: `edit`, `removal`, `refusal` or `restore`.
+  // Why a conflict copy was made: `edit`, `removal`, `refusal`, `restore` or a refused `comment`.
   copyReason: defineOptionalField(z.string().max(20)),
   // Common to the memories that one save stored for several children.
   linkId: defineOptionalField(idSchema),

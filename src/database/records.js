@@ -55,14 +55,21 @@ export async function markRecordsChanged(transaction, ids) {
   }
 }
 
-/** The others wait for their tombstones, because a purge that meets an edit keeps the parent. */
-async function deleteUnsyncedAttachments(transaction, parentIds) {
+/**
+ * Returns the deleted `[type, rows]` for each attachment type. Synced attachments wait for their
+ * tombstones, because a purge that meets an edit keeps the parent.
+ */
+export async function deleteUnsyncedAttachments(transaction, parentIds) {
+  if (parentIds.length === 0) return [];
+  const rowsByType = [];
   for (const type of ATTACHMENT_TYPES) {
-    const ids = listIds(await RECORD_TABLES[type].selectRowsOfParents(transaction, parentIds));
-    const syncedIds = new Set(listIds(await selectByIds(transaction, baseTable, ids)));
-    const unsyncedIds = ids.filter((id) => !syncedIds.has(id));
+    const rows = await RECORD_TABLES[type].selectRowsOfParents(transaction, parentIds);
+    const syncedIds = new Set(listIds(await selectByIds(transaction, baseTable, listIds(rows))));
+    const unsyncedRows = rows.filter(({ id }) => !syncedIds.has(id));
     for (const table of [RECORD_TABLES[type], outboxTable, sentChangeTable]) {
-      await table.deleteRows(transaction, unsyncedIds);
+      await table.deleteRows(transaction, listIds(unsyncedRows));
     }
+    rowsByType.push([type, unsyncedRows]);
   }
+  return rowsByType;
 }

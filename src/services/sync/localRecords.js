@@ -1,10 +1,11 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { enqueueChanges, enqueuePurges, outboxTable } from '../../database/outbox.js';
-import { RECORD_TABLES } from '../../database/records.js';
+import { deleteUnsyncedAttachments, RECORD_TABLES, saveRecords } from '../../database/records.js';
 import { baseTable, sentChangeTable } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
 import { saveConflictCopies } from '../conflictCopy.js';
+import { createId } from '../ids.js';
 
 /**
  * Returns `{ type, id, row, base, entry }` for each `{ type, id }`, in order. `base` is the
@@ -34,6 +35,10 @@ export async function loadLocalRecords({ database }, references) {
  */
 export async function storeLocalRecords(context, updates) {
   const { database } = context;
+  const replacedIds = listIds(updates.filter(({ copy }) => copy?.copyReason === 'removal'));
+  // `updates` can also hold the tombstones of these attachments.
+  const attachmentsByType = await deleteUnsyncedAttachments(database, replacedIds);
+  const copyIds = new Map();
   await replaceRows(database, baseTable, updates, 'base');
   const settledIds = listIds(updates.filter((update) => !update.isPending));
   await outboxTable.deleteRows(database, settledIds);
@@ -46,8 +51,20 @@ export async function storeLocalRecords(context, updates) {
     await enqueueChanges(database, type, listValues(pendingUpdates, 'row'));
     await enqueuePurges(database, type, listValues(pendingPurges, 'base'));
     if (RECORD_TYPES[type].buildCopy) {
-      await saveConflictCopies(context, type, listValues(group, 'copy'));
+      const originals = listValues(group, 'copy');
+      const copies = await saveConflictCopies(context, type, originals);
+      originals.forEach(({ id }, index) => copyIds.set(id, copies[index].id));
     }
+  }
+  await attachToCopies(context, attachmentsByType, copyIds);
+}
+
+/** The copy of a purged record keeps its restored and unsent attachments. Their IDs can be purged too. */
+async function attachToCopies(context, attachmentsByType, copyIds) {
+  for (const [type, rows] of attachmentsByType) {
+    const { field } = RECORD_TYPES[type].parent;
+    const copyRow = (row) => ({ ...row, id: createId(context), [field]: copyIds.get(row[field]) });
+    await saveRecords(context.database, type, rows.map(copyRow));
   }
 }
 

@@ -18,6 +18,7 @@ import { getTranslator } from '../settings.js';
 import { getTimestamp, getToday } from '../time.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import { assignNewIds } from './newIds.js';
+import { saveRefusedAttachments } from './refusedAttachments.js';
 
 // Every function runs in the context's transaction. `remoteChild` is an entry of the sync status.
 
@@ -68,10 +69,9 @@ export async function deleteOtherAuthorsRecords(context, childId) {
     if (!isAttachmentType(type)) return isOwn;
     return privateIds.has(getParentId(type, row)) && (isOwn || base?.scope === 'private');
   }
-  await deleteRecords(
-    context,
-    localRecords.filter((record) => !isKept(record)),
-  );
+  const deletedRecords = localRecords.filter((record) => !isKept(record));
+  await saveRefusedAttachments(context, deletedRecords);
+  await deleteRecords(context, deletedRecords);
   await deletePulledChild(context.database, childId);
 }
 

@@ -16,6 +16,7 @@ import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import { assignNewIds } from './newIds.js';
 import { getPartitionId } from './partitions.js';
 import { reconcileForbiddenChange } from './reconcile.js';
+import { saveRefusedAttachments } from './refusedAttachments.js';
 
 // Every function runs in the context's transaction.
 
@@ -57,9 +58,14 @@ export async function applyRejection(context, { type, id, version }, errorCode) 
   const update =
     REFUSAL_CODES.includes(errorCode) &&
     reconcileForbiddenChange(localRecord, await getUserId(context));
-  if (update) await storeLocalRecords(context, [update]);
-  else if (errorCode === 'child_id_conflict') await assignNewIds(context, entry.childId);
-  else await rejectEntry(context, entry, errorCode);
+  if (update) {
+    await saveRefusedAttachments(context, [localRecord]);
+    await storeLocalRecords(context, [update]);
+  } else if (errorCode === 'child_id_conflict') {
+    await assignNewIds(context, entry.childId);
+  } else {
+    await rejectEntry(context, entry, errorCode);
+  }
 }
 
 function getOutcome({ change, result }) {

@@ -14,13 +14,21 @@ import {
   addReaction,
   COMMENT_BODY,
   expectNothingQueued,
+  limitPullPagesToOneRecord,
   listCommentBodies,
+  purgeMemory,
   startCommentScenario,
   writeComment,
 } from '../../support/feedback.js';
 import { addMemory } from '../../support/fixtures.js';
 import { signInDevice, syncDevices } from '../../support/sync.js';
-import { editMemory, findMemory, listRows, OWNER_EMAIL } from '../../support/syncScenario.js';
+import {
+  addOwnerPhone,
+  editMemory,
+  findMemory,
+  listRows,
+  OWNER_EMAIL,
+} from '../../support/syncScenario.js';
 
 async function readManifest(device) {
   return JSON.parse((await readExportedFiles(device))['memories.json']);
@@ -55,6 +63,30 @@ test('a restored phone does not give the family a comment that was deleted since
   expect(await listCommentBodies(member)).toEqual([]);
   await expectNothingQueued(phone);
 });
+
+test.each([
+  ['one page', () => {}],
+  ['separate pages', limitPullPagesToOneRecord],
+])(
+  'a restored memory keeps its feedback when the purge is pulled in %s',
+  async (description, configurePull) => {
+    const { server, owner, member, memory, comment } = await startCommentScenario();
+    const archiveUri = await exportArchive(owner);
+    await purgeMemory(owner, memory);
+    await restoreArchive(owner, archiveUri);
+    configurePull(owner);
+
+    await syncDevices(owner, member);
+
+    const phone = await addOwnerPhone(server);
+    expect(await listRows(phone, 'memory')).toMatchObject([
+      { isPrivate: true, commentCount: 1, reactionCount: 1 },
+    ]);
+    expect(await listRows(phone, 'comment')).toMatchObject([{ authorId: comment.authorId }]);
+    expect(await listCommentBodies(member)).toEqual([]);
+    await expectNothingQueued(owner);
+  },
+);
 
 test('a restore adds no duplicate to a journal whose IDs have been replaced', async () => {
   const { device, child } = await createDeviceWithChild();

@@ -1,11 +1,11 @@
 import { deleteComment, getFeedback } from '../../../src/services/feedback.js';
-import { deleteMemory } from '../../../src/services/memories.js';
-import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import {
   addReaction,
   COMMENT_BODY,
   expectNothingQueued,
+  limitPullPagesToOneRecord,
   listCommentBodies,
+  purgeMemory,
   removeReaction,
   startCommentScenario,
   startFeedbackScenario,
@@ -32,18 +32,14 @@ async function setPrivate(device, memory, isPrivate) {
   await syncDevice(device);
 }
 
-async function purgeMemory(device, { id }) {
-  await deleteMemory(device.context, id);
-  await purgeDeletedMemories(device.context, [id]);
-  await syncDevice(device);
-}
-
 const OWNER_ACTIONS = {
   'hides the memory': ({ owner, memory }) => setPrivate(owner, memory, true),
   'purges the memory': ({ owner, memory }) => purgeMemory(owner, memory),
-  'removes the member': ({ owner, membership }) =>
-    removeMember(owner, { membershipId: membership.id }),
 };
+
+function endMembership({ owner, membership }) {
+  return removeMember(owner, { membershipId: membership.id });
+}
 
 function demoteMember({ owner, membership }) {
   return changeRole(owner, { membershipId: membership.id }, 'viewer');
@@ -90,15 +86,31 @@ test.each(Object.entries(OWNER_ACTIONS))(
   },
 );
 
-test("a demoted member's unsent comment is dropped without an error", async () => {
-  const scenario = await startFeedbackScenario();
-  await writeComment(scenario.member, scenario.memory);
+test.each([
+  ['demoted', demoteMember],
+  ['removed', endMembership],
+])("a %s member's unsent comment is kept as a private memory", async (description, revokeRole) => {
+  const scenario = await startCommentScenario('Sent');
+  const { member, memory } = scenario;
+  await writeComment(member, memory, 'Unsent');
 
-  await demoteMember(scenario);
+  await revokeRole(scenario);
+  await syncDevice(member);
+
+  const copies = (await listRows(member, 'memory')).filter((row) => row.isConflictCopy);
+  expect(copies).toMatchObject([{ body: 'Unsent', isPrivate: true, copyReason: 'comment' }]);
+  expect(await listCommentBodies(member)).not.toContain('Unsent');
+  await expectNothingQueued(member);
+});
+
+test("a removed member's phone keeps no sent comment or reaction", async () => {
+  const scenario = await startCommentScenario();
+
+  await endMembership(scenario);
   await syncDevice(scenario.member);
 
-  expect(await listCommentBodies(scenario.member)).toEqual([]);
-  await expectNothingQueued(scenario.member);
+  expect(await dumpDatabase(scenario.member)).not.toContain(COMMENT_BODY);
+  expect(await listRows(scenario.member, 'reaction')).toEqual([]);
 });
 
 test('earlier and late comments return with their memory', async () => {
@@ -159,15 +171,7 @@ test('a comment that is pulled before its memory is shown once the memory has ar
   await syncDevice(owner);
   await editMemory(owner, memory, { title: 'Edited' });
   await syncDevice(owner);
-  member.adapters.network.interceptRequests('GET /sync/pull', async (request, forwardRequest) => {
-    const page = await (await forwardRequest()).json();
-    const [record] = page.records;
-    return Response.json({
-      records: [record],
-      cursor: record.revision,
-      hasMore: page.records.length > 1,
-    });
-  });
+  limitPullPagesToOneRecord(member);
 
   await syncDevice(member);
 
@@ -247,6 +251,18 @@ describe('reactions of one account', () => {
     const requests = await recordRequests(phone, () => syncDevices(phone, secondPhone));
 
     expect(requests).not.toContain('POST /sync/push');
+    expect(await findMemory(secondPhone, memory)).toMatchObject({ hasOwnReaction: true });
+  });
+
+  test('a reaction that is pulled before its memory makes it a favorite', async () => {
+    const memory = await addMemory(phone, child);
+    await addReaction(phone, memory);
+    await syncDevice(phone);
+    await editMemory(phone, memory, { title: 'Edited' });
+    limitPullPagesToOneRecord(secondPhone);
+
+    await syncDevices(phone, secondPhone);
+
     expect(await findMemory(secondPhone, memory)).toMatchObject({ hasOwnReaction: true });
   });
 

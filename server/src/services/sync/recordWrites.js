@@ -34,7 +34,6 @@ export function writeRecord(transaction, partition, record, data) {
     if (!data) hideDependents(transaction, partition, id);
     else if (previousData) hideOutdatedDependents(transaction, partition, record, data);
   }
-  if (!data) purgeAttachments(transaction, partition, id);
   updateMediaReferences(transaction, partition, id, { previousData, data });
 
   const revision = partitionCounters.incrementRevision(partition);
@@ -45,6 +44,8 @@ export function writeRecord(transaction, partition, record, data) {
   if (data?.deletedAt || previousData?.deletedAt) {
     setRecordDeletedAt(database, partition, id, data?.deletedAt ? getNowMs() : null);
   }
+  // A device must pull the parent's tombstone first, so that a conflict copy can keep its attachments.
+  if (!data) purgeAttachments(transaction, partition, id);
   return revision;
 }
 

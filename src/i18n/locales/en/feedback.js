@@ -20,6 +20,11 @@ export default {
     discardTitle: 'Discard your comment?',
     discardMessage: 'It has not been sent.',
   },
+  memory: {
+    conflictCopy_comment: 'Comment not sent',
+    conflictCopyExplanation_comment:
+      'You could no longer comment in this journal when this was sent, so your words are kept here. Only you can see them.',
+  },
   backup: {
     counts: {
       comments_one: '{{count}} comment',

@@ -20,6 +20,11 @@ export default {
     discardTitle: 'Vill du slänga kommentaren?',
     discardMessage: 'Den har inte skickats.',
   },
+  memory: {
+    conflictCopy_comment: 'Kommentaren skickades inte',
+    conflictCopyExplanation_comment:
+      'När kommentaren skulle skickas kunde du inte längre kommentera i dagboken, så texten finns kvar här. Bara du kan se den.',
+  },
   backup: {
     counts: {
       comments_one: '{{count}} kommentar',
