@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { i18n } from '../../server/src/i18n/index.js';
 import { buildDigestMessage } from '../../server/src/mail/digestMessage.js';
 import { renderUnsubscribePage } from '../../server/src/pages/publicPages.js';
@@ -52,6 +53,9 @@ test('the pages of the server', async ({ page, language, viewport }) => {
   await capturePage('code');
   await fillLatestCode(page, t, email);
   await clickButton('signIn.submit');
+  await page.getByRole('link', { name: 'Minnebo' }).click();
+  await capturePage('no-journal');
+  await page.goBack();
   await page.getByLabel(t('account.displayName')).fill('Farmor');
   await capturePage('join');
   await clickButton('join.submit');
@@ -73,6 +77,8 @@ test('the pages of the server', async ({ page, language, viewport }) => {
 
   await page.goto(new URL(`/family/${childId}?since=0`, page.url()).href);
   await capturePage('new');
+  await page.goto(new URL(`/family/${childId}/memories/${randomUUID()}`, page.url()).href);
+  await capturePage('error');
 
   await callApi('DELETE', `/members/${invite.id}`);
   await page.reload();
@@ -88,10 +94,12 @@ test('the pages of the server', async ({ page, language, viewport }) => {
   await clickButton('deletion.submit');
   await capturePage('deleted');
 
-  // The dev server sends its first digest after a day, so these two are rendered here.
+  // The dev server sends its first digest after a day, so these are rendered here.
   const view = { t, language, basePath: '/', path: '' };
   await page.setContent(renderUnsubscribePage(view, { isSubscribed: true }));
   await capturePage('unsubscribe');
+  await page.setContent(renderUnsubscribePage(view, { isSubscribed: false }));
+  await capturePage('unsubscribed');
   const counts = { memory: 5, comment: 2 };
   await page.goto('about:blank');
   await page.setContent(

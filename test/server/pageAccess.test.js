@@ -4,7 +4,7 @@ import {
   createPageClient,
   getMemoryPagePath,
   postComment,
-  postHeart,
+  postReaction,
   signInOnPage,
 } from '../support/pageClient.js';
 import { startTestServer } from '../support/server.js';
@@ -75,9 +75,9 @@ const ROUTES = [
     (browser, { memory }) => postComment(browser, memory, 'Lovely'),
   ],
   [
-    'POST /family/:childId/memories/:memoryId/heart',
+    'POST /family/:childId/memories/:memoryId/reaction',
     WRITERS,
-    (browser, { memory }) => postHeart(browser, memory),
+    (browser, { memory }) => postReaction(browser, memory),
   ],
   [
     'POST /family/:childId/memories/:memoryId/delete-comment',

@@ -13,6 +13,13 @@ import { createEmail, getOutcome, signInClient } from '../support/serverClient.j
 const server = await startTestServer();
 after(server.stopServer);
 
+test('an unknown path below /family gets an error page that links to the journal', async () => {
+  const page = await createPageClient(server).openPage('/family/sign-in/unknown');
+
+  assert.equal(page.status, 404);
+  assert.match(page.body, /href="family">Open the journal</);
+});
+
 describe('the invite page', () => {
   test('has no store links by default', async () => {
     const { body } = await createPageClient(server).openPage('/invites/ABCD2345');

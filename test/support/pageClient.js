@@ -55,8 +55,8 @@ export function postComment(browser, memory, body, formId = randomUUID()) {
   return browser.postForm(getMemoryPagePath(memory), { formId, body });
 }
 
-export function postHeart(browser, memory, isGiven = true) {
-  return browser.postForm(`${getMemoryPagePath(memory)}/heart`, { isGiven });
+export function postReaction(browser, memory, hasOwnReaction = true) {
+  return browser.postForm(`${getMemoryPagePath(memory)}/reaction`, { hasOwnReaction });
 }
 
 /** Returns the headings of a page's cards. */

@@ -66,6 +66,8 @@ export default {
     message: 'Enter the email address of your Minnebo account, and we will send you a code.',
     warning:
       'The account is deleted with its hearts, its comments and the journals it owns, and their members lose access. To leave a journal to another owner, first hand it over in the app.\n\nMemories you shared in someone else’s journal stay there. Your phones keep their own copy.',
+    subscription:
+      'If you pay for Premium, cancel it in the app store where you bought it. Deleting the account does not end it.',
     doneTitle: 'Your account is deleted',
     noAccountTitle: 'There is no account to delete',
     noAccountMessage: 'No Minnebo account has the address {{email}}.',

@@ -65,6 +65,8 @@ export default {
     message: 'Ange e-postadressen till ditt Minnebo-konto, så skickar vi en kod.',
     warning:
       'Kontot raderas med sina hjärtan, sina kommentarer och de dagböcker det äger, och medlemmarna förlorar åtkomsten. Ska en annan ägare behålla en dagbok lämnar du först över den i appen.\n\nMinnen du har delat i någon annans dagbok finns kvar där. Dina telefoner behåller sin egen kopia.',
+    subscription:
+      'Om du betalar för Premium behöver du avsluta prenumerationen i appbutiken där du köpte den. Den upphör inte när kontot raderas.',
     doneTitle: 'Ditt konto är raderat',
     noAccountTitle: 'Det finns inget konto att radera',
     noAccountMessage: 'Inget Minnebo-konto har adressen {{email}}.',

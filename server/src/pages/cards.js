@@ -9,7 +9,7 @@ import { filterMediaByType, filterVisualMedia, getFileExtension } from '@minnebo
 import { renderHeading, renderNote, renderText } from './layout.js';
 import { getMediaPath, getMemoryPath } from './paths.js';
 
-export function renderMemoryCard(t, child, memory, responses) {
+export function renderMemoryCard(t, child, memory, feedback) {
   const { id, kind, date, title, body, authorName } = memory;
   const media = memory.media.filter(({ remoteKey }) => remoteKey);
   const facts = [
@@ -32,7 +32,7 @@ export function renderMemoryCard(t, child, memory, responses) {
       ${kind !== 'quote' && renderText(body)}
       ${filterMediaByType(media, 'audio').map((item) => renderAudio(child, item, label))}
       ${filterMediaByType(media, 'video').map((item) => renderDownloadLink(t, memory, item))}
-      ${media.length < memory.media.length && renderNote(t('familyPage.missingFile'))} ${responses}
+      ${media.length < memory.media.length && renderNote(t('familyPage.missingFile'))} ${feedback}
     </div>
   </article>`;
 }

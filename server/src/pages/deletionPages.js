@@ -45,7 +45,7 @@ export function renderDeletionResultPage(view, { email, isDeleted }) {
   return renderMessagePage(view, {
     title: isDeleted ? t('accountDeletion.doneTitle') : t('accountDeletion.noAccountTitle'),
     message: isDeleted
-      ? t('deleteAllData.subscription')
+      ? t('accountDeletion.subscription')
       : t('accountDeletion.noAccountMessage', { email }),
     hasJournalLink: false,
   });
@@ -55,6 +55,6 @@ function renderWarning(t) {
   return renderCard([
     renderHeading(t('deletion.warningTitle')),
     renderText(t('accountDeletion.warning')),
-    renderText(t('deleteAllData.subscription')),
+    renderText(t('accountDeletion.subscription')),
   ]);
 }

@@ -86,7 +86,7 @@ blockquote {
 }
 
 /* A form returns to one of these, with what is above it still in view. */
-.responses,
+.feedback,
 .comment {
   scroll-margin-top: 50vh;
 }

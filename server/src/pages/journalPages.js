@@ -1,10 +1,10 @@
 import { html } from '@minnebo/domain/html.js';
 import { formatAge } from '@minnebo/domain/i18n/formatters.js';
 import { renderMemoryCard, renderRecapCard } from './cards.js';
+import { renderFeedback, renderFeedbackSummary } from './feedback.js';
 import { renderForm, renderFrequencyField } from './forms.js';
 import { renderCard, renderHeading, renderLinkButton, renderPage, renderText } from './layout.js';
 import { addQuery, getDigestPath, getJournalPath, getMediaPath, getRecapsPath } from './paths.js';
-import { renderResponses, renderResponseSummary } from './responses.js';
 
 export function renderMemoriesPage(view, journal, { memories, recaps, nextCursor, since }) {
   const { t } = view;
@@ -12,7 +12,7 @@ export function renderMemoriesPage(view, journal, { memories, recaps, nextCursor
   const path = getJournalPath(child.id);
   const cards = [
     ...memories.map((memory) =>
-      renderMemoryCard(t, child, memory, renderResponseSummary(view, memory)),
+      renderMemoryCard(t, child, memory, renderFeedbackSummary(view, memory)),
     ),
     ...recaps.map((recap) => renderRecapCard(t, child, recap)),
   ];
@@ -44,7 +44,7 @@ export function renderRecapsPage(view, journal, { recaps, nextCursor }) {
 export function renderMemoryPage(view, journal, memory, draft = {}) {
   const { t } = view;
   return renderJournalPage(view, journal, null, [
-    renderMemoryCard(t, journal.child, memory, renderResponses(view, memory, draft)),
+    renderMemoryCard(t, journal.child, memory, renderFeedback(view, memory, draft)),
     renderLinkButton(getJournalPath(memory.childId), t('familyPage.showAll'), 'secondary'),
   ]);
 }

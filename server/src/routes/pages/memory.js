@@ -4,8 +4,8 @@ import { handleForm } from '../../http/pageErrors.js';
 import { createView, redirectToPage, sendPage } from '../../http/pageSession.js';
 import { renderMemoryPage } from '../../pages/journalPages.js';
 import { getMemoryPath } from '../../pages/paths.js';
+import { addComment, deleteComment, setReaction } from '../../services/familyPage/feedback.js';
 import { getJournal, getMemory } from '../../services/familyPage/journals.js';
-import { addComment, deleteComment, setReaction } from '../../services/familyPage/responses.js';
 import { parseInput } from '../../utils/parseInput.js';
 import { nextPathSchema, typedFieldSchema } from './inputs.js';
 
@@ -13,7 +13,7 @@ const MEMORY_ROUTE = '/family/:childId/memories/:memoryId';
 const targetSchema = z.object({ childId: idSchema, memoryId: idSchema });
 const commentFormSchema = z.object({ formId: idSchema, body: typedFieldSchema });
 const deletionFormSchema = z.object({ commentId: idSchema, next: nextPathSchema });
-const reactionFormSchema = z.object({ isGiven: z.stringbool(), next: nextPathSchema });
+const reactionFormSchema = z.object({ hasOwnReaction: z.stringbool(), next: nextPathSchema });
 
 export async function registerMemoryPages(server) {
   const { context } = server;
@@ -46,9 +46,9 @@ export async function registerMemoryPages(server) {
     return redirectToPage(reply, next);
   });
 
-  server.post(`${MEMORY_ROUTE}/heart`, async ({ accountId, params, body }, reply) => {
-    const { isGiven, next } = parseInput(reactionFormSchema, body);
-    await setReaction(context, accountId, parseInput(targetSchema, params), isGiven);
+  server.post(`${MEMORY_ROUTE}/reaction`, async ({ accountId, params, body }, reply) => {
+    const { hasOwnReaction, next } = parseInput(reactionFormSchema, body);
+    await setReaction(context, accountId, parseInput(targetSchema, params), hasOwnReaction);
     return redirectToPage(reply, next);
   });
 }

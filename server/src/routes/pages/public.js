@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@minnebo/domain/i18n/languages.js';
 import { z } from 'zod';
+import { handleNotFound } from '../../http/errorHandler.js';
 import {
   createView,
   LANGUAGE_COOKIE,
@@ -34,6 +35,9 @@ export async function registerPublicPages(server) {
   server.get('/privacy', PUBLIC_OPTIONS, (request, reply) =>
     sendPage(reply, renderPrivacyPage(createView(request))),
   );
+
+  // A mistyped link would otherwise get the API's JSON error.
+  server.get('/family/*', PUBLIC_OPTIONS, handleNotFound);
 
   server.post('/language', PUBLIC_OPTIONS, async ({ accountId, body }, reply) => {
     const { language, next } = parseInput(languageFormSchema, body);

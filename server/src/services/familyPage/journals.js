@@ -100,6 +100,8 @@ function loadMemory(database, access, { id, authorId, data }) {
       canDelete: isAllowed(`${record.type}.delete`, { role, isAuthor }),
     };
   });
+  // The app's order. By revision, a comment that was written offline would be out of date order.
+  attachments.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
   return {
     ...data,
     id,
@@ -107,7 +109,7 @@ function loadMemory(database, access, { id, authorId, data }) {
     media: loadMedia(database, access, data),
     comments: attachments.filter(({ type }) => type === 'comment'),
     reactions: attachments.filter(({ type }) => type === 'reaction'),
-    canRespond: isAllowed('comment.write', { role, isAuthor: true }),
+    canGiveFeedback: isAllowed('comment.write', { role, isAuthor: true }),
   };
 }
 

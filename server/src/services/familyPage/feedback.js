@@ -27,9 +27,9 @@ export async function deleteComment(context, accountId, target, commentId) {
   await applyChanges(context, accountId, memory, comments.map(buildDeletion));
 }
 
-export async function setReaction(context, accountId, target, isGiven) {
+export async function setReaction(context, accountId, target, hasOwnReaction) {
   const memory = getMemory(context, accountId, target);
-  const changes = isGiven
+  const changes = hasOwnReaction
     ? [buildCreation('reaction', createUuid(), buildAttachmentData(context, memory))]
     : memory.reactions.filter(({ isAuthor }) => isAuthor).map(buildDeletion);
   await applyChanges(context, accountId, memory, changes);

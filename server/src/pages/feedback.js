@@ -8,27 +8,27 @@ const SUMMARY_COMMENT_COUNT = 3;
 const HEART_SHAPE = 'M12 21 4 12.6a5.3 5.3 0 0 1 8-6.9 5.3 5.3 0 0 1 8 6.9Z';
 
 /** The hearts and the latest comments of a memory in a list. */
-export function renderResponseSummary(view, memory) {
+export function renderFeedbackSummary(view, memory) {
   const { t } = view;
-  const { id, childId, comments, canRespond } = memory;
-  if (!canRespond && comments.length + memory.reactions.length === 0) return null;
+  const { id, childId, comments, canGiveFeedback } = memory;
+  if (!canGiveFeedback && comments.length + memory.reactions.length === 0) return null;
   const path = getMemoryPath(childId, id);
   const count = comments.length;
-  const commentsLink = renderLink(`${path}#responses-${id}`, t('comments.showAll', { count }));
+  const commentsLink = renderLink(`${path}#feedback-${id}`, t('comments.showAll', { count }));
   const formLink = renderLinkButton(`${path}#body`, t('comments.write'), 'secondary');
-  return html`<div class="responses stack" id="responses-${id}">
+  return html`<div class="feedback stack" id="feedback-${id}">
     ${renderReactions(t, memory)} ${count > SUMMARY_COMMENT_COUNT && commentsLink}
     ${comments.slice(-SUMMARY_COMMENT_COUNT).map((comment) => renderComment(view, comment))}
-    ${canRespond && html`<div class="row">${renderReactionForm(view, memory)} ${formLink}</div>`}
+    ${canGiveFeedback && html`<div class="row">${renderReactionForm(view, memory)} ${formLink}</div>`}
   </div>`;
 }
 
-export function renderResponses(view, memory, draft) {
-  const { id, comments, canRespond } = memory;
-  return html`<div class="responses stack" id="responses-${id}">
-    ${renderReactions(view.t, memory)} ${canRespond && renderReactionForm(view, memory)}
+export function renderFeedback(view, memory, draft) {
+  const { id, comments, canGiveFeedback } = memory;
+  return html`<div class="feedback stack" id="feedback-${id}">
+    ${renderReactions(view.t, memory)} ${canGiveFeedback && renderReactionForm(view, memory)}
     ${comments.map((comment) => renderComment(view, comment))}
-    ${(canRespond || draft.error) && renderCommentForm(view, draft)}
+    ${(canGiveFeedback || draft.error) && renderCommentForm(view, draft)}
   </div>`;
 }
 
@@ -40,11 +40,14 @@ function renderReactions(t, { reactions }) {
 }
 
 function renderReactionForm({ t, path }, { id, childId, reactions }) {
-  const isGiven = reactions.some(({ isAuthor }) => isAuthor);
+  const hasOwnReaction = reactions.some(({ isAuthor }) => isAuthor);
   return renderForm({
-    action: `${getMemoryPath(childId, id)}/heart`,
-    values: { isGiven: String(!isGiven), next: `${path}#responses-${id}` },
-    label: [renderHeartIcon(isGiven), isGiven ? t('reactions.remove') : t('reactions.add')],
+    action: `${getMemoryPath(childId, id)}/reaction`,
+    values: { hasOwnReaction: String(!hasOwnReaction), next: `${path}#feedback-${id}` },
+    label: [
+      renderHeartIcon(hasOwnReaction),
+      hasOwnReaction ? t('reactions.remove') : t('reactions.add'),
+    ],
     buttonClass: 'button secondary',
   });
 }
@@ -70,7 +73,7 @@ function renderComment(view, comment) {
 function renderCommentDeletion({ t, path }, { id, childId, memoryId }) {
   const form = renderForm({
     action: `${getMemoryPath(childId, memoryId)}/delete-comment`,
-    values: { commentId: id, next: `${path}#responses-${memoryId}` },
+    values: { commentId: id, next: `${path}#feedback-${memoryId}` },
     fields: renderNote(t('comments.deleteMessage')),
     label: t('comments.delete'),
     buttonClass: 'button danger',

@@ -5,7 +5,7 @@ import {
   findErrorText,
   getMemoryPagePath,
   postComment,
-  postHeart,
+  postReaction,
   signInOnPage,
 } from '../support/pageClient.js';
 import { startTestServer } from '../support/server.js';
@@ -21,16 +21,16 @@ async function signInContributor() {
   const { owner, contributor, childId } = family;
   await contributor.fetchBody('PATCH', '/account', { displayName: 'Jonas' });
   const browser = await signInOnPage(server, contributor);
-  return { ...family, browser, pullResponses: () => pullAttachments(owner, childId) };
+  return { ...family, browser, pullFeedback: () => pullAttachments(owner, childId) };
 }
 
 describe('a comment', () => {
   test('reaches the apps, with its author and normalized line breaks', async () => {
-    const { browser, memory, contributor, pullResponses } = await signInContributor();
+    const { browser, memory, contributor, pullFeedback } = await signInContributor();
 
     await postComment(browser, memory, ' Så fint!\r\nKram ');
 
-    const [{ authorId, data }] = await pullResponses();
+    const [{ authorId, data }] = await pullFeedback();
     assert.deepEqual([authorId, data.body], [contributor.id, 'Så fint!\nKram']);
   });
 
@@ -43,13 +43,13 @@ describe('a comment', () => {
   });
 
   test('is saved once if its form is sent twice', async () => {
-    const { browser, memory, pullResponses } = await signInContributor();
+    const { browser, memory, pullFeedback } = await signInContributor();
     const formId = randomUUID();
 
     await postComment(browser, memory, 'Lovely', formId);
     const { status } = await postComment(browser, memory, 'Lovely', formId);
 
-    assert.deepEqual([status, (await pullResponses()).length], [200, 1]);
+    assert.deepEqual([status, (await pullFeedback()).length], [200, 1]);
   });
 
   for (const [text, expectedError] of [
@@ -82,14 +82,29 @@ describe('a comment', () => {
   ]) {
     test(`of the ${author} leaves ${expectedCount} after the contributor's deletion`, async () => {
       const family = await signInContributor();
-      const { browser, childId, memory, pullResponses } = family;
+      const { browser, childId, memory, pullFeedback } = family;
       const { id: commentId } = await family[author].applyChange(childId, buildComment(memory));
 
       await browser.postForm(`${getMemoryPagePath(memory)}/delete-comment`, { commentId });
 
-      assert.equal((await pullResponses()).length, expectedCount);
+      assert.equal((await pullFeedback()).length, expectedCount);
     });
   }
+
+  test('that was written offline is listed by createdAt, as in the app', async () => {
+    const { browser, owner, childId, memory } = await signInContributor();
+    const later = buildComment(memory, { body: 'Later', createdAt: '2026-01-02T10:00:00.000Z' });
+    const earlier = buildComment(memory, {
+      body: 'Earlier',
+      createdAt: '2026-01-01T10:00:00.000Z',
+    });
+    await owner.applyChange(childId, later);
+    await owner.applyChange(childId, earlier);
+
+    const { body } = await browser.openPage(getMemoryPagePath(memory));
+
+    assert.match(body, />Earlier<.*>Later</s);
+  });
 
   test('is in the list of memories if it is among the latest three', async () => {
     const { browser, owner, childId, memory } = await signInContributor();
@@ -109,24 +124,24 @@ describe('a comment', () => {
 
 describe('a heart', () => {
   test('counts once for an account', async () => {
-    const { browser, memory, pullResponses } = await signInContributor();
+    const { browser, memory, pullFeedback } = await signInContributor();
 
-    await postHeart(browser, memory);
-    const { body } = await postHeart(browser, memory);
+    await postReaction(browser, memory);
+    const { body } = await postReaction(browser, memory);
 
     assert.match(body, /A heart from Jonas/);
-    assert.equal((await pullResponses()).length, 1);
+    assert.equal((await pullFeedback()).length, 1);
   });
 
   test("is taken back without the other members' hearts", async () => {
-    const { browser, owner, childId, memory, pullResponses } = await signInContributor();
+    const { browser, owner, childId, memory, pullFeedback } = await signInContributor();
     await owner.applyChange(childId, buildReaction(memory));
-    await postHeart(browser, memory);
+    await postReaction(browser, memory);
 
-    await postHeart(browser, memory, false);
+    await postReaction(browser, memory, false);
 
     assert.deepEqual(
-      (await pullResponses()).map(({ authorId }) => authorId),
+      (await pullFeedback()).map(({ authorId }) => authorId),
       [owner.id],
     );
   });
@@ -138,7 +153,7 @@ for (const [name, getPath] of [
 ]) {
   test(`a viewer sees hearts and comments on ${name}, without their controls`, async () => {
     const family = await signInContributor();
-    await postHeart(family.browser, family.memory);
+    await postReaction(family.browser, family.memory);
     await postComment(family.browser, family.memory, 'Lovely');
     const browser = await signInOnPage(server, await addMember(server, family, 'viewer'));
 
