@@ -1,5 +1,6 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { addRemoteChild, createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
+import { downloadExport, unzipWebsite } from '../../test/browser/support/backup.js';
 import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
@@ -63,4 +64,25 @@ test('hearts, comments and news', async ({ page, t, language }) => {
   await pill.click();
   await page.getByText(NEWS_TEXTS[language].comment).waitFor();
   await captureScreen(page, 'news');
+});
+
+test('the demo journal has favorites and comments', async ({ page, t, language }) => {
+  const getButton = (name) => page.getByRole('button', { name }).last();
+  await openPreview(page, { plan: 'premium', demo: true });
+  await page.getByRole('radio', { name: t('timeline.filters.favorites') }).click();
+  await captureScreen(page, 'feedback-favorites');
+  await getButton(t('comments.count', { count: 3 })).click();
+  await captureScreen(page, 'feedback-unshared');
+  await getButton(t('comments.authorTitle', { name: 'Jonas' })).click();
+  await captureScreen(page, 'feedback-menu');
+
+  await openPreview(page, { path: '/export', plan: 'premium' });
+  await page.goto(await unzipWebsite(await downloadExport(page, t, 'html')));
+  const { memories } = buildDemoJournal({ today: getLocalDate(new Date()), language });
+  await page
+    .getByRole('link', { name: memories.at(-1).date.slice(0, 4) })
+    .last()
+    .click();
+  await page.locator('.comment').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'feedback-html');
 });
