@@ -44,6 +44,12 @@ class PositionKeepingList extends Component {
     scrollNode.scrollTop = snapshot.row.offsetTop - snapshot.viewportOffset;
   }
 
+  // The list reports its start again before it has received the scroll event of an adjustment.
+  handleStartReached = () => {
+    const { scrollTop, clientHeight } = this.listRef.current.getScrollableNode();
+    if (scrollTop <= clientHeight * this.props.onStartReachedThreshold) this.props.onStartReached();
+  };
+
   render() {
     const { maintainVisibleContentPosition, ...listProps } = this.props;
     const { insertedRowCount } = this.state;
@@ -54,6 +60,7 @@ class PositionKeepingList extends Component {
         // The first rows are always mounted. That keeps the visible ones when their indexes grow.
         initialNumToRender={insertedRowCount ? insertedRowCount + VISIBLE_ROW_COUNT : undefined}
         {...listProps}
+        onStartReached={this.handleStartReached}
       />
     );
   }

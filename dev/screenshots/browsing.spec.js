@@ -42,7 +42,12 @@ test('the grid of 2,000 photos', async ({ page, t }) => {
 
   await page.mouse.click(160, 380);
   await page.getByRole('button', { name: t('common.close') }).waitFor();
-  await page.mouse.wheel(800, 0);
+  const caption = page.getByRole('dialog').getByRole('button').last();
+  const firstCaptionText = await caption.textContent();
+  await expect(async () => {
+    await page.mouse.wheel(800, 0);
+    expect(await caption.textContent()).not.toBe(firstCaptionText);
+  }).toPass({ intervals: [500], timeout: 10_000 });
   await captureScreen(page, 'browsing-viewer');
   await page.getByRole('button', { name: t('common.close') }).click();
 

@@ -13,11 +13,11 @@ import QueryView from '../common/QueryView.js';
 const LARGE_FONT_SCALE = 1.15;
 const CELL_PADDING = 3;
 
-/** The years and months that have matches of `query`, opened at the year of `initialMonthStart`. */
-export default function MonthPicker({ query, initialMonthStart, onSelect }) {
+/** The years and months that have matches of `query`, opened at the year of `initialDate`. */
+export default function MonthPicker({ query, initialDate, onSelect }) {
   const { t } = useTranslation();
   const monthsQuery = useTimelineMonths(query);
-  const [selectedYear, setSelectedYear] = useState(getYear(initialMonthStart));
+  const [selectedYear, setSelectedYear] = useState(getYear(initialDate));
   const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 
   function renderYears(months) {

@@ -5,15 +5,15 @@ import { clearTargetMemory, jumpToDate } from '../../store/timelineQuery.js';
 import BottomSheet from '../common/BottomSheet.js';
 import MonthPicker from './MonthPicker.js';
 
-/** `ref` has `openSheet(monthStart)`. The months are counted only while the sheet is open. */
+/** `ref` has `openSheet(date)`. The months are counted only while the sheet is open. */
 export default function MonthPickerSheet({ ref, query }) {
   const { t } = useTranslation();
   const sheetRef = useRef(null);
-  const [initialMonthStart, setInitialMonthStart] = useState(null);
+  const [initialDate, setInitialDate] = useState(null);
 
   useImperativeHandle(ref, () => ({
-    openSheet(monthStart) {
-      setInitialMonthStart(monthStart);
+    openSheet(date) {
+      setInitialDate(date);
       sheetRef.current.openSheet();
     },
   }));
@@ -28,10 +28,10 @@ export default function MonthPickerSheet({ ref, query }) {
     <BottomSheet
       ref={sheetRef}
       title={t('browsing.monthPickerTitle')}
-      onClose={() => setInitialMonthStart(null)}
+      onClose={() => setInitialDate(null)}
     >
-      {initialMonthStart && (
-        <MonthPicker query={query} initialMonthStart={initialMonthStart} onSelect={jumpToMonth} />
+      {initialDate && (
+        <MonthPicker query={query} initialDate={initialDate} onSelect={jumpToMonth} />
       )}
     </BottomSheet>
   );

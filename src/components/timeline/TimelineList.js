@@ -1,6 +1,6 @@
 import { useScrollToTop } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useJournal } from '../../hooks/useJournal.js';
 import { useScrollToMemory } from '../../hooks/useScrollToMemory.js';
 import { usePullToRefresh } from '../../hooks/useSync.js';
@@ -17,9 +17,10 @@ import QueryView from '../common/QueryView.js';
 import TimelineViewer from '../media/TimelineViewer.js';
 import EmptyTimeline from './EmptyTimeline.js';
 import MonthPickerSheet from './MonthPickerSheet.js';
+import MonthPill from './MonthPill.js';
 import TimelineListHeader from './TimelineListHeader.js';
 import TimelineRow from './TimelineRow.js';
-import { listTimelineRows } from './timelineRows.js';
+import { getUnlabelledDate, listTimelineRows } from './timelineRows.js';
 
 // Row 0 is a heading, and newer memories of its month are inserted below it.
 const ANCHOR_POSITION = { minIndexForVisible: 1 };
@@ -32,6 +33,7 @@ export default function TimelineList({ child }) {
   const { pagesQuery, loadNewerPage, loadOlderPage } = useTimeline(query, anchor);
   const refreshProps = usePullToRefresh();
   const [openTile, setOpenTile] = useState(null);
+  const [unlabelledDate, setUnlabelledDate] = useState(null);
   const monthPickerRef = useRef(null);
   const listRef = useRef(null);
   useTabPressScroll(listRef);
@@ -52,21 +54,25 @@ export default function TimelineList({ child }) {
     findRowIndex: (memoryId) => rows.findIndex(({ id }) => id === memoryId),
   });
 
+  const trackVisibleRows = useCallback(({ viewableItems }) => {
+    setUnlabelledDate(getUnlabelledDate(viewableItems.map(({ item }) => item)));
+  }, []);
+  const openMonthPicker = useCallback((date) => monthPickerRef.current.openSheet(date), []);
   const renderRow = useCallback(
     ({ item }) => (
       <TimelineRow
         row={item}
         child={child}
         query={query}
-        onPressMonth={(monthStart) => monthPickerRef.current.openSheet(monthStart)}
+        onPressMonth={openMonthPicker}
         onPressTile={setOpenTile}
       />
     ),
-    [child, query],
+    [child, query, openMonthPicker],
   );
 
   return (
-    <>
+    <View style={styles.container}>
       <AppList
         // Android replaces the scroll view when onRefresh is added or removed. A list that stayed
         // mounted would keep rendering the rows of its old offset, and look blank.
@@ -80,6 +86,7 @@ export default function TimelineList({ child }) {
         onStartReachedThreshold={PREFETCH_SCREEN_COUNT}
         onEndReached={loadOlderPage}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
+        onViewableItemsChanged={trackVisibleRows}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={handleDragStart}
         contentContainerStyle={styles.content}
@@ -92,9 +99,12 @@ export default function TimelineList({ child }) {
         {...scrollProps}
         {...refreshProps}
       />
+      {unlabelledDate && rows.length > 0 && (
+        <MonthPill date={unlabelledDate} onPress={openMonthPicker} />
+      )}
       <MonthPickerSheet ref={monthPickerRef} query={query} />
       {openTile && <TimelineViewer child={child} {...openTile} onClose={() => setOpenTile(null)} />}
-    </>
+    </View>
   );
 }
 
@@ -114,4 +124,7 @@ function handleDragStart() {
   clearTargetMemory();
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: FLOATING_BUTTON_INSET } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingBottom: FLOATING_BUTTON_INSET },
+});

@@ -15,6 +15,13 @@ export function listTimelineRows(pages, { isGrid }) {
   ]);
 }
 
+/** Returns a date in the month of `visibleRows`, or null if they include a heading. */
+export function getUnlabelledDate(visibleRows) {
+  if (visibleRows.length === 0 || visibleRows.some(({ kind }) => kind === 'heading')) return null;
+  const [row] = visibleRows;
+  return row.kind === 'tiles' ? row.tiles[0].memory.date : row.date;
+}
+
 // A row's ID is its position, so that a deletion keeps the rows that the list has measured.
 function listTileRows(monthStart, memories) {
   const tiles = memories.flatMap((memory) =>

@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Dimensions } from 'react-native';
-import { listTimelineRows } from '../../../src/components/timeline/timelineRows.js';
+import {
+  getUnlabelledDate,
+  listTimelineRows,
+} from '../../../src/components/timeline/timelineRows.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -34,6 +37,14 @@ test('each month has its own rows of three photos and videos', () => {
 
   const summaries = rows.map((row) => row.monthStart ?? row.tiles.length);
   expect(summaries).toEqual(['2026-06-01', 3, 1, '2026-05-01', 1]);
+});
+
+test.each([
+  [[{ kind: 'tiles', tiles: [{ memory: { date: '2026-05-02' } }] }], '2026-05-02'],
+  [[{ kind: 'photo', date: '2026-05-01' }], '2026-05-01'],
+  [[{ kind: 'photo', date: '2026-05-01' }, { kind: 'heading' }], null],
+])('the month floats over the rows %j only if they have no heading', (rows, expectedDate) => {
+  expect(getUnlabelledDate(rows)).toBe(expectedDate);
 });
 
 describe('on the screen', () => {
