@@ -42,7 +42,7 @@ test('the grid of 2,000 photos', async ({ page, t }) => {
 
   await page.mouse.click(160, 380);
   await page.getByRole('button', { name: t('common.close') }).waitFor();
-  const caption = page.getByRole('dialog').getByRole('button').last();
+  const caption = page.getByRole('dialog').getByRole('button', { name: /\d{4}/ });
   const firstCaptionText = await caption.textContent();
   await expect(async () => {
     await page.mouse.wheel(800, 0);
@@ -65,6 +65,9 @@ test('a deletion after a jump', async ({ page, t }) => {
   await openMonthPicker(page, t);
   await chooseTargetMonth(page, t);
   await captureScreen(page, 'browsing-cards');
+  await expect(
+    page.getByText(t('format.month', { date: TARGET_DATE }), { exact: true }),
+  ).toBeInViewport();
 
   await page.mouse.click(160, 330);
   await page.getByRole('button', { name: t('browsing.moreActions'), exact: true }).waitFor();

@@ -78,15 +78,7 @@ export function useTimeline(query, anchor) {
     structuralSharing: false,
   });
 
-  // A list reports each end only once, and a request during another fetch would just join that one.
-  const [enqueueLoad] = useState(() => pLimit(1));
-  const loadPage = (fetchPage) =>
-    enqueueLoad(async () => {
-      const options = { cancelRefetch: false };
-      await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
-      await fetchPage(options);
-    });
-
+  const loadPage = usePageLoader(queryKey);
   const { hasPreviousPage, hasNextPage, fetchPreviousPage, fetchNextPage } = pagesQuery;
   return {
     pagesQuery,
@@ -101,6 +93,27 @@ export function useTimelineMonths(query) {
     tables: ['memories'],
     queryFn: (context) => listTimelineMonths(context, query),
   });
+}
+
+/**
+ * A list reports an end once per content height. A request during another fetch would only join that
+ * fetch, so it waits for it, and a repeated request for the same end is dropped.
+ */
+function usePageLoader(queryKey) {
+  const queryClient = useQueryClient();
+  const [enqueueTask] = useState(() => pLimit(1));
+  const [pendingFetches] = useState(() => new Set());
+
+  return async function loadPage(fetchPage) {
+    if (pendingFetches.has(fetchPage)) return;
+    pendingFetches.add(fetchPage);
+    const options = { cancelRefetch: false };
+    await enqueueTask(async () => {
+      await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
+      await fetchPage(options);
+    });
+    pendingFetches.delete(fetchPage);
+  };
 }
 
 function getInitialPageParam(anchor) {
