@@ -1,7 +1,7 @@
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { getMediaKey } from './mediaKey.js';
 
-/** Pages horizontally through `items` at the window's width. `height` is in points. Takes `FlatList` props. */
+/** Pages horizontally through `items` at the window's width. `height` is in points. */
 export default function MediaPager({
   items,
   height,
@@ -9,7 +9,6 @@ export default function MediaPager({
   isScrollEnabled = true,
   renderPage,
   onIndexChange,
-  ...listProps
 }) {
   const { width } = useWindowDimensions();
 
@@ -30,7 +29,6 @@ export default function MediaPager({
       renderItem={({ item, index }) => (
         <View style={{ width, height }}>{renderPage(item, index)}</View>
       )}
-      {...listProps}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,9 +13,11 @@ import PageIndicator from './PageIndicator.js';
 import { useVisibleItem } from './useVisibleItem.js';
 import ZoomablePhoto from './ZoomablePhoto.js';
 
+const NEAR_PAGE_COUNT = 5;
+
 /**
  * Only the visible page loads its full-size file, so one video plays at a time. `renderStatus` and
- * `renderCaption` are optional and receive the visible item. Takes the props of `MediaPager`.
+ * `renderCaption` are optional and receive the visible item.
  */
 export default function MediaViewer({
   items,
@@ -23,7 +25,8 @@ export default function MediaViewer({
   renderStatus,
   renderCaption,
   onClose,
-  ...pagerProps
+  onNearStart,
+  onNearEnd,
 }) {
   const { t } = useTranslation();
   const { VideoPlayer } = useJournal();
@@ -37,6 +40,13 @@ export default function MediaViewer({
     marginTop: insets.top + CONTROL_SIZES.minimum + SPACING.xl,
     marginBottom: insets.bottom + captionHeight,
   };
+
+  // A FlatList that opens at its last item does not call onEndReached.
+  const reportNearEdges = useEffectEvent(() => {
+    if (items.length - pageIndex <= NEAR_PAGE_COUNT) onNearEnd?.();
+    if (pageIndex < NEAR_PAGE_COUNT) onNearStart?.();
+  });
+  useEffect(() => reportNearEdges(), [pageIndex, items.length]);
 
   function renderOriginal(item, source) {
     return item.type === 'video' ? (
@@ -92,7 +102,6 @@ export default function MediaViewer({
         isScrollEnabled={!isZoomed}
         renderPage={renderPage}
         onIndexChange={setPageIndex}
-        {...pagerProps}
       />
       {renderCaption && !isZoomed && (
         <View

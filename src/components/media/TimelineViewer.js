@@ -8,8 +8,6 @@ import MediaViewer from './MediaViewer.js';
 import PageIndicator from './PageIndicator.js';
 import ViewerCaption from './ViewerCaption.js';
 
-const PREFETCH_PAGE_COUNT = 5;
-
 /**
  * Opens at `item` of `memory`, and swipes through the photos and videos of the Timeline's current
  * list. A memory that is not in that list is shown alone.
@@ -41,10 +39,8 @@ export default function TimelineViewer({ child, memory, item, onClose }) {
           onPress={() => showMemory(visibleItem.memory)}
         />
       )}
-      onStartReached={timeline.loadNewerPage}
-      onStartReachedThreshold={PREFETCH_PAGE_COUNT}
-      onEndReached={timeline.loadOlderPage}
-      onEndReachedThreshold={PREFETCH_PAGE_COUNT}
+      onNearStart={timeline.loadNewerPage}
+      onNearEnd={timeline.loadOlderPage}
       onClose={onClose}
     />
   );
