@@ -44,8 +44,9 @@ test('the grid of 2,000 photos', async ({ page, t }) => {
   await page.getByRole('button', { name: t('common.close') }).waitFor();
   const caption = page.getByRole('dialog').getByRole('button', { name: /\d{4}/ });
   const firstCaptionText = await caption.textContent();
+  await page.mouse.move(200, 300);
   await expect(async () => {
-    await page.mouse.wheel(800, 0);
+    await page.mouse.wheel(page.viewportSize().width, 0);
     expect(await caption.textContent()).not.toBe(firstCaptionText);
   }).toPass({ intervals: [500], timeout: 10_000 });
   await captureScreen(page, 'browsing-viewer');
