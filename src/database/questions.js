@@ -14,12 +14,11 @@ export function selectAnswers(database, childId, questionKeys) {
   );
 }
 
-/** Returns the `updatedAt` of the first memory in the Timeline, or null without memories. */
-export async function selectNewestMemoryTimestamp(database, childId) {
+/** Returns when one of the child's memories was last saved, or null without memories. */
+export async function selectLastSaveTimestamp(database, childId) {
   const row = await database.getRow(
-    `SELECT updated_at AS updatedAt FROM memories
-     WHERE child_id = ? AND deleted_at IS NULL ORDER BY date DESC, id DESC LIMIT 1`,
+    'SELECT max(updated_at) AS updatedAt FROM memories WHERE child_id = ? AND deleted_at IS NULL',
     [childId],
   );
-  return row?.updatedAt ?? null;
+  return row.updatedAt;
 }

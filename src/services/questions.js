@@ -7,7 +7,7 @@ import {
   INTERVIEW_QUESTION_KEYS,
   isInterviewPeriod,
 } from '@minnebo/domain/questions.js';
-import { selectAnswers, selectNewestMemoryTimestamp } from '../database/questions.js';
+import { selectAnswers, selectLastSaveTimestamp } from '../database/questions.js';
 import ageQuestions from '../i18n/locales/en/ageQuestions.js';
 import { authorizeChild, getChild, isChildActionAllowed } from './access.js';
 import { getSetting, updateSettings } from './settings.js';
@@ -85,7 +85,7 @@ async function isInterviewDue(context, { id: childId, birthDate }, today) {
 
 async function isQuestionDue(context, child, today) {
   if (getAgeInYears(child.birthDate, today) > ADULT_AGE_YEARS) return false;
-  const savedAt = await selectNewestMemoryTimestamp(context.database, child.id);
+  const savedAt = await selectLastSaveTimestamp(context.database, child.id);
   // An empty Timeline has its own prompt.
   if (!savedAt) return false;
   if (countDaysBetween(getLocalDate(savedAt), today) < MIN_INACTIVE_DAY_COUNT) return false;

@@ -43,10 +43,13 @@ describe('the due question', () => {
     expect(await getDueType('2026-07-01')).toBeNull();
   });
 
-  test('is null on the day that old photos were added', async () => {
+  test('is null on the day that an older memory was added', async () => {
+    await addMemory(device, child);
+    device.adapters.clock.setNow('2026-07-01T12:00:00');
+
     await addMemory(device, child, { date: '2025-06-01' });
 
-    expect(await getDueType('2026-06-17')).toBeNull();
+    expect(await getDueType('2026-07-01')).toBeNull();
   });
 
   test('is null when every question of the age is answered', async () => {
