@@ -4,6 +4,7 @@ import { addChild, addMemory } from '../../support/fixtures.js';
 import { listTimelineTitles } from '../../support/timeline.js';
 
 const FIRST_HAIRCUT_ID = '02c79ef0-1a93-4270-a083-859eab5f4322';
+const STANDS_ALONE_ID = '831c1906-bcbe-4dff-af72-e6ffe4531ccd';
 
 let device;
 let child;
@@ -50,6 +51,12 @@ describe('a milestone', () => {
     },
   );
 
+  test('is not found by the Swedish "tand" inside its English name', async () => {
+    await addMemory(device, child, { ...fields, milestoneId: STANDS_ALONE_ID });
+
+    expect(await searchTitles('tand')).toEqual([]);
+  });
+
   test('that is custom is found by its current name', async () => {
     const { id } = await saveCustomMilestone(device.context, { childId: child.id, title: 'Bob' });
     await addMemory(device, child, { ...fields, milestoneId: id });
@@ -59,6 +66,13 @@ describe('a milestone', () => {
     expect(await searchTitles('andre')).toEqual(['Bye, curls']);
     expect(await searchTitles('bob')).toEqual([]);
   });
+});
+
+test('does not find a day inside a longer number', async () => {
+  await addMemory(device, child, { title: 'Moment on July 25, 2023', date: '2023-07-25' });
+  await addMemory(device, child, { title: 'Due on 2 July', date: '2023-01-10' });
+
+  expect(await searchTitles('2 july')).toEqual(['Due on 2 July']);
 });
 
 describe('a period', () => {
