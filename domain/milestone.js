@@ -8,7 +8,7 @@ const SUGGESTION_MARGIN_MONTHS = 2;
 // The last month in which the child is 18.
 const MAX_AGE_MONTHS = ADULT_AGE_YEARS * 12 + 11;
 
-export function isAgeInRange({ typicalAgeMonthsFrom, typicalAgeMonthsTo }, ageInMonths) {
+function isAgeInRange({ typicalAgeMonthsFrom, typicalAgeMonthsTo }, ageInMonths) {
   return ageInMonths >= typicalAgeMonthsFrom && ageInMonths <= typicalAgeMonthsTo;
 }
 
@@ -16,6 +16,21 @@ export function isMilestoneSuggested({ typicalAgeMonthsFrom, typicalAgeMonthsTo 
   return (
     ageInMonths >= typicalAgeMonthsFrom - SUGGESTION_MARGIN_MONTHS &&
     ageInMonths <= typicalAgeMonthsTo + SUGGESTION_MARGIN_MONTHS
+  );
+}
+
+/**
+ * Puts the ranges that contain the age first. Within each part, the family's own milestones come
+ * first, and then the shortest ranges, which are the likeliest to happen in any one month.
+ */
+export function sortSuggestions(milestones, ageInMonths) {
+  const isCurrent = (milestone) => isAgeInRange(milestone, ageInMonths);
+  const countMonths = (milestone) => milestone.typicalAgeMonthsTo - milestone.typicalAgeMonthsFrom;
+  return [...milestones].sort(
+    (first, second) =>
+      isCurrent(second) - isCurrent(first) ||
+      second.custom - first.custom ||
+      countMonths(first) - countMonths(second),
   );
 }
 

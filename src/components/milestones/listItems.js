@@ -1,4 +1,4 @@
-import { isAgeInRange, isMilestoneSuggested } from '@minnebo/domain/milestone.js';
+import { isMilestoneSuggested, sortSuggestions } from '@minnebo/domain/milestone.js';
 import { groupByKey, indexById } from '../../utils/collections.js';
 
 // A standard milestone belongs to the first section that contains the start of its range.
@@ -27,8 +27,7 @@ export function buildListItems({ milestones, memories }, { filter, ageInMonths }
     );
     const unrecordedMilestones = suggestions.filter(({ memory }) => !memory);
     return [
-      ...unrecordedMilestones.filter((milestone) => isAgeInRange(milestone, ageInMonths)),
-      ...unrecordedMilestones.filter((milestone) => !isAgeInRange(milestone, ageInMonths)),
+      ...sortSuggestions(unrecordedMilestones, ageInMonths),
       ...suggestions.filter(({ memory }) => memory),
     ].map(createMilestoneItem);
   }
