@@ -39,6 +39,9 @@ const chapterSchema = z.object({
   ),
 });
 
+// `isOwn` is true if the yearbook's owner wrote the memory.
+const passageSchema = z.object({ memoryId: idSchema, text: titleSchema, isOwn: z.boolean() });
+
 // With yearType `age`, `year` is the year of life, starting at 1.
 const schema = z.object({
   childId: idSchema,
@@ -58,10 +61,8 @@ const schema = z.object({
       excludedIds: z.array(idSchema).max(MAX_EXCLUDED_ID_COUNT),
     }),
   ),
-  // What the texts quote from other authors' memories, which leave this device when they are hidden.
-  quotedPassages: defineOptionalField(
-    z.array(z.object({ memoryId: idSchema, text: titleSchema })).max(MAX_QUOTED_PASSAGE_COUNT),
-  ),
+  // A quoted memory can leave the year, and another author's leaves this device when it is hidden.
+  quotedPassages: defineOptionalField(z.array(passageSchema).max(MAX_QUOTED_PASSAGE_COUNT)),
   chapters: z.array(chapterSchema).length(12),
   updatedAt: defineOptionalField(timestampSchema),
 });
@@ -75,9 +76,9 @@ export default defineRecordType({
       ...privateMemories,
       excludedIds: privateMemories.excludedIds.map(mapId),
     },
-    quotedPassages: quotedPassages?.map(({ memoryId, text }) => ({
-      memoryId: mapId(memoryId),
-      text,
+    quotedPassages: quotedPassages?.map((passage) => ({
+      ...passage,
+      memoryId: mapId(passage.memoryId),
     })),
   }),
   export: {
@@ -113,21 +114,25 @@ export function mergeYearbook({ base, local, remote }) {
   return { ...yearbook, quotedPassages: filterQuotedPassages(yearbook, passages) };
 }
 
-/** Returns the distinct `passages` that the yearbook's texts contain. */
+/** Returns the distinct `passages` that the texts contain. The limit drops the owner's first. */
 export function filterQuotedPassages(yearbook, passages) {
   const entries = findPassages(joinEditedTexts(yearbook), passages).map((passage) => [
     `${passage.memoryId} ${passage.text}`,
     passage,
   ]);
-  return [...new Map(entries).values()].slice(0, MAX_QUOTED_PASSAGE_COUNT);
+  return [...new Map(entries).values()]
+    .sort((first, second) => first.isOwn - second.isOwn)
+    .slice(0, MAX_QUOTED_PASSAGE_COUNT);
 }
 
 function quotesOmittedText(yearbook, { omittedMemories, memoryIds }) {
   const omittedPassages = [
     ...listPassages(omittedMemories),
-    ...(yearbook.quotedPassages ?? []).filter(({ memoryId }) => !memoryIds.has(memoryId)),
+    ...(yearbook.quotedPassages ?? []).filter(
+      ({ memoryId, isOwn }) => !isOwn && !memoryIds.has(memoryId),
+    ),
   ];
-  return filterQuotedPassages(yearbook, omittedPassages).length > 0;
+  return findPassages(joinEditedTexts(yearbook), omittedPassages).length > 0;
 }
 
 function omitUnknownFields(version) {

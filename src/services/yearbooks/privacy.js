@@ -11,7 +11,7 @@ import {
   selectYearbooks,
   selectYearbooksWithoutPassages,
 } from '../../database/yearbooks.js';
-import { listIds } from '../../utils/collections.js';
+import { indexById, listIds } from '../../utils/collections.js';
 import { getChild, getUserId, isAuthoredBy } from '../access.js';
 import { runInTransaction } from '../journal.js';
 import { getTimestamp } from '../time.js';
@@ -23,17 +23,14 @@ export function filterSuggestibleMemories({ privateMemories }, memories) {
   );
 }
 
-/** Returns the passages of the year's hidden memories, and those quoted from one that is gone. */
+/** Returns the passages of the year's hidden memories, and those quoted from any hidden one. */
 export async function listPrivatePassages({ database }, record, child) {
   const quotedPassages = record.quotedPassages ?? [];
   const sourceIds = quotedPassages.map(({ memoryId }) => memoryId);
-  const sources = await selectByIds(database, memoryTable, sourceIds);
-  const visibleIds = listIds(
-    sources.filter(({ isPrivate, deletedAt }) => !isPrivate && !deletedAt),
-  );
+  const sourcesById = indexById(await selectByIds(database, memoryTable, sourceIds));
   return [
     ...listPassages(await selectHiddenMemoryTexts(database, getChildRange(record, child))),
-    ...quotedPassages.filter(({ memoryId }) => !visibleIds.includes(memoryId)),
+    ...quotedPassages.filter((passage) => isPassageHidden(passage, sourcesById)),
   ];
 }
 
@@ -41,7 +38,9 @@ export async function listPrivatePassages({ database }, record, child) {
 export async function listQuotedPassages(context, record, child) {
   const memories = await selectMemoriesInRange(context.database, getChildRange(record, child));
   const userId = await getUserId(context);
-  const passages = listPassages(memories.filter((memory) => !isAuthoredBy(memory, userId)));
+  const passages = memories.flatMap((memory) =>
+    listPassages([memory]).map((passage) => ({ ...passage, isOwn: isAuthoredBy(memory, userId) })),
+  );
   return filterQuotedPassages(record, [...(record.quotedPassages ?? []), ...passages]);
 }
 
@@ -75,6 +74,12 @@ export async function keepYearbookContents(context, childId, memories) {
       { ...record, privateMemories, updatedAt: getTimestamp(context) },
     ]);
   }
+}
+
+/** A missing memory of another author can be private, whereas the owner's own has been purged. */
+function isPassageHidden({ memoryId, isOwn }, sourcesById) {
+  const source = sourcesById.get(memoryId);
+  return source ? source.isPrivate || Boolean(source.deletedAt) : !isOwn;
 }
 
 function getChildRange(record, child) {

@@ -1,4 +1,5 @@
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
+import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import { exportYearbook } from '../../../src/services/yearbooks/exportPdf.js';
 import { inviteMember } from '../../support/family.js';
@@ -60,6 +61,25 @@ describe.each([
       expect(await readChapter(device, id)).toMatchObject({ text, isPrivate: true });
     },
   );
+});
+
+test('marks a text that quotes a private memory whose date has left the year', async () => {
+  const memory = await addMemory(device, child, { ...HOSPITAL_MEMORY, isPrivate: true });
+  await editChapter(device, id, { text: HOSPITAL_MEMORY.body });
+
+  await saveMemory(device.context, { ...memory, date: '2025-12-31' });
+
+  expect((await readChapter(device, id)).isPrivate).toBe(true);
+});
+
+test('stops marking a text when the owner purges the quoted memory', async () => {
+  const memory = await addMemory(device, child, HOSPITAL_MEMORY);
+  await editChapter(device, id, { text: HOSPITAL_MEMORY.body });
+  await deleteMemory(device.context, memory.id);
+
+  await purgeDeletedMemories(device.context, [memory.id]);
+
+  expect((await readChapter(device, id)).isPrivate).toBe(false);
 });
 
 test('marks a short private quote in an edited text', async () => {

@@ -148,7 +148,7 @@ test('backfills the quotedPassages of a yearbook from version 1.0.0', async () =
   await backfillQuotedPassages(phone.context);
 
   expect((await getYearbook(phone.context, id)).record.quotedPassages).toEqual([
-    { memoryId: memory.id, text: 'we fed the ducks today' },
+    { memoryId: memory.id, text: 'we fed the ducks today', isOwn: false },
   ]);
 });
 
