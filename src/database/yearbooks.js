@@ -1,4 +1,3 @@
-import { indexById, listIds } from '../utils/collections.js';
 import { mediaItemTable } from './mediaItems.js';
 import { IS_SHARED, memoryTable } from './memories.js';
 import { defineTable, IN_LIST } from './table.js';
@@ -55,7 +54,7 @@ export async function selectCoverPhoto(database, yearbook, { start, end }) {
        WHERE child_id = ? AND deleted_at IS NULL AND date BETWEEN ? AND ? AND item.type = 'photo'
          AND (${IS_SHARED} OR (? AND memories.id NOT ${IN_LIST}) OR item.id IS ?)
        ORDER BY item.id IS ? DESC, min(item.width, item.height) >= ? DESC,
-         (SELECT count(*) FROM reactions WHERE memory_id = memories.id) DESC,
+         (SELECT count(DISTINCT author_id) FROM reactions WHERE memory_id = memories.id) DESC,
          kind = 'milestone' DESC, date DESC, memories.id, item.item_index
        LIMIT 1
      )`,
@@ -93,15 +92,4 @@ export function selectHiddenMemoryTexts(database, { childId, start, end }) {
      UNION ALL ${select} AND deleted_at IS NOT NULL`,
     [childId, start, end, childId, start, end],
   );
-}
-
-/** Returns `memories`, each with its `heartCount`. */
-export async function addHeartCounts(database, memories) {
-  const rows = await database.getRows(
-    `SELECT memory_id AS id, count(*) AS heartCount FROM reactions
-     WHERE memory_id ${IN_LIST} GROUP BY memory_id`,
-    [JSON.stringify(listIds(memories))],
-  );
-  const rowsById = indexById(rows);
-  return memories.map((memory) => ({ ...memory, heartCount: 0, ...rowsById.get(memory.id) }));
 }

@@ -3,11 +3,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { findPassages } from '@minnebo/domain/quotes.js';
 import { decodeChapter, isYearbookCleared, listChapterRanges } from '@minnebo/domain/yearbook.js';
 import { selectMemoriesInRange } from '../../database/memories.js';
-import {
-  addHeartCounts,
-  selectCoverPhoto,
-  selectMemoriesOfPhotos,
-} from '../../database/yearbooks.js';
+import { selectCoverPhoto, selectMemoriesOfPhotos } from '../../database/yearbooks.js';
 import { indexById } from '../../utils/collections.js';
 import { getTranslator } from '../settings.js';
 import { getToday } from '../time.js';
@@ -29,10 +25,7 @@ export async function getYearbook(context, id) {
   const t = await getTranslator(context);
   const cover = await getCover(context, record, child);
   const { start, end } = cover;
-  const memories = await addHeartCounts(
-    database,
-    await selectMemoriesInRange(database, { childId: child.id, start, end }),
-  );
+  const memories = await selectMemoriesInRange(database, { childId: child.id, start, end });
   const privatePassages = await listPrivatePassages(context, record, child);
   const photos = listPhotos(memories);
   const findPhoto = (item) => photos.find((photo) => photo.id === item?.id) ?? null;
@@ -95,10 +88,7 @@ export async function getChapter(context, { id, month }) {
 /** Returns a Map by ID. A corrected date can have moved a chosen photo out of the year. */
 async function getChosenPhotos({ database }, { childId, chapters }) {
   const photoIds = chapters.flatMap((chapter) => decodeChapter(chapter).photoIds ?? []);
-  const memories = await addHeartCounts(
-    database,
-    await selectMemoriesOfPhotos(database, childId, photoIds),
-  );
+  const memories = await selectMemoriesOfPhotos(database, childId, photoIds);
   return indexById(listPhotos(memories).filter(({ id }) => photoIds.includes(id)));
 }
 

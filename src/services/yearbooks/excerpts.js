@@ -8,9 +8,10 @@ export function hasExcerpt(memory) {
 
 /** Returns the whole text of `memory` as it stands in a chapter. */
 export function formatExcerpt(t, memory) {
-  if (memory.kind === 'quote') return formatQuote(t, stripEnclosingQuotes(memory.body));
+  const { kind, body } = memory;
   const subheading = hasWrittenTitle(memory) && formatCaption(t, memory);
-  return [subheading, memory.body].filter(Boolean).join('\n');
+  const text = kind === 'quote' && body ? formatQuote(t, stripEnclosingQuotes(body)) : body;
+  return [subheading, text].filter(Boolean).join('\n');
 }
 
 export function formatCaption(t, memory) {

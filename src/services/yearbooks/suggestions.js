@@ -59,8 +59,8 @@ function getEmptyMonthText(t, { child: { name, birthDate }, range, today }) {
   return range.end < today ? t(`yearbook.book.emptyMonth.${range.month - 1}`, { name }) : '';
 }
 
-function scoreMemory({ heartCount, kind }) {
-  return heartCount + (kind === 'milestone' ? MILESTONE_SCORE : 0);
+function scoreMemory({ reactionCount, kind }) {
+  return reactionCount + (kind === 'milestone' ? MILESTONE_SCORE : 0);
 }
 
 /** Keeps the first photo of each minute. */

@@ -154,7 +154,7 @@ test('marks a chapter Private when the owner adds a private photo', async () => 
 });
 
 test('warns when the owner adds a private quote', async () => {
-  await addMemory(device, child, { kind: 'quote', body: 'Poo!', isPrivate: true });
+  await addMemory(device, child, { kind: 'quote', title: '', body: 'Poo!', isPrivate: true });
   await openJuneChapter();
 
   await pressButton('Add from the journal');

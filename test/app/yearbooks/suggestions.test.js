@@ -99,7 +99,7 @@ test('prefers a milestone photo for the cover', async () => {
 });
 
 test('writes the milestones and quotes of the month by date', async () => {
-  await addMemory(device, child, { kind: 'quote', date: '2026-06-12', body: '"Lamp!"' });
+  await addMemory(device, child, { kind: 'quote', date: '2026-06-12', title: '', body: '"Lamp!"' });
   await addMemory(device, child, {
     kind: 'milestone',
     date: '2026-06-03',
@@ -110,6 +110,12 @@ test('writes the milestones and quotes of the month by date', async () => {
   expect((await readChapter(device, id)).text).toBe(
     'First steps · June 3\nTo the sofa.\n\n“Lamp!”',
   );
+});
+
+test('keeps the written title of a quote, such as an interview question', async () => {
+  await addMemory(device, child, { kind: 'quote', title: 'What tastes best?', body: 'Tacos' });
+
+  expect((await readChapter(device, id)).text).toBe('What tastes best? · June 17\n“Tacos”');
 });
 
 test('suggests a memory of 5,000 characters whole', async () => {
