@@ -31,10 +31,14 @@ test('yearbooks', async ({ page, t }) => {
   await getButton('yearbook.shop.title').click();
   await captureWhenVisible(getButton('yearbook.shop.exports.shopPages'), 'shop-pages');
   await page.getByRole('radio', { name: t('yearbook.shop.steps.shopCover') }).click();
+  await page.getByLabel(t('yearbook.shop.spineWidth')).fill('10');
+  await page.getByLabel(t('yearbook.shop.height')).fill('222');
+  await page.getByLabel(t('yearbook.shop.width')).fill('448');
+  await page.getByRole('radio', { name: t('yearbook.shop.steps.shopCover') }).click();
+  await captureScreen(page, 'yearbook-shop-cover');
   await page.getByLabel(t('yearbook.shop.width')).fill('222');
-  await page.getByLabel(t('yearbook.shop.spineWidth')).fill('2');
   await getButton('yearbook.shop.exports.shopCover').click();
-  await captureWhenVisible(page.getByRole('alert'), 'shop-cover');
+  await captureWhenVisible(page.getByRole('alert'), 'shop-cover-error');
   await getButton('common.back').click();
 
   await getButton('yearbook.editCover').click();

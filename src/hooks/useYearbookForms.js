@@ -52,7 +52,7 @@ export function useChapterForm(chapter) {
   return {
     ...form,
     text,
-    hasPrivateText: hasPrivateText,
+    hasPrivateText,
     photos:
       values.photoIds?.map((id) => photosById.get(id)).filter(Boolean) ?? chapter.suggestedPhotos,
     setText,

@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChapter, getYearbook } from '../services/yearbooks/content.js';
+import { getPreviewCoverSize, TYPICAL_COVER_SIZE } from '../services/yearbooks/coverSize.js';
 import { exportYearbook, getPaperSize } from '../services/yearbooks/exportPdf.js';
 import { layOutBook } from '../services/yearbooks/layout/bookLayout.js';
+import { layOutShopCover } from '../services/yearbooks/layout/coverLayout.js';
 import { backfillQuotedPassages } from '../services/yearbooks/privacy.js';
 import {
   chooseCoverTitle,
@@ -67,6 +69,17 @@ export function useYearbook(id) {
 export function useBookLayout(yearbook, formatName) {
   const { t } = useTranslation();
   return useMemo(() => layOutBook(t, yearbook, formatName), [t, yearbook, formatName]);
+}
+
+/** Like `useBookLayout`. Without valid `sizeValues`, the cover has a typical size. */
+export function useShopCoverLayout(cover, sizeValues) {
+  const { width, height, spineWidth } = sizeValues
+    ? getPreviewCoverSize(sizeValues)
+    : TYPICAL_COVER_SIZE;
+  return useMemo(
+    () => layOutShopCover(cover, { width, height, spineWidth }),
+    [cover, width, height, spineWidth],
+  );
 }
 
 export function useChooseCoverTitle() {

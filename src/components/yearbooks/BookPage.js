@@ -36,10 +36,13 @@ function PageElement({ element }) {
     );
   }
 
-  const { text, fontSize, weight, align, letterSpacing } = element;
+  const { text, fontSize, weight, align, letterSpacing, isRotated } = element;
   const font = { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight: height, letterSpacing };
   return (
-    <Text allowFontScaling={false} style={[boxStyle, font, { color, textAlign: align }]}>
+    <Text
+      allowFontScaling={false}
+      style={[boxStyle, font, { color, textAlign: align }, isRotated && styles.rotated]}
+    >
       {text}
     </Text>
   );
@@ -52,4 +55,5 @@ const styles = StyleSheet.create({
     boxShadow: '0 1px 4px rgba(0,0,0,0.16)',
   },
   element: { position: 'absolute' },
+  rotated: { transform: [{ rotate: '90deg' }] },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBookLayout, usePaperSize } from '../../hooks/useYearbooks.js';
+import { useBookLayout, usePaperSize, useShopCoverLayout } from '../../hooks/useYearbooks.js';
 import { SPACING } from '../../utils/theme.js';
 import AppList from '../common/AppList.js';
 import AppPressable from '../common/AppPressable.js';
@@ -18,7 +18,9 @@ export default function BookPreview({ yearbook, startsWithShopFormat }) {
   const { t } = useTranslation();
   const [isShopFormat, setIsShopFormat] = useState(startsWithShopFormat);
   const paperSize = usePaperSize() ?? 'a4';
-  const { pageSize, pages } = useBookLayout(yearbook, isShopFormat ? 'shop' : paperSize);
+  const bookLayout = useBookLayout(yearbook, isShopFormat ? 'shop' : paperSize);
+  const shopCoverLayout = useShopCoverLayout(yearbook.cover);
+  const layouts = isShopFormat ? [shopCoverLayout, bookLayout] : [bookLayout];
   const width = Math.min(MAX_PAGE_WIDTH, useWindowDimensions().width - 2 * SPACING.lg);
   const paddingBottom = SPACING.lg + useSafeAreaInsets().bottom;
 
@@ -31,7 +33,7 @@ export default function BookPreview({ yearbook, startsWithShopFormat }) {
     );
   }
 
-  function renderPage({ item: { chapter, pageNumber, elements } }) {
+  function renderPage({ item: { chapter, pageNumber, elements, pageSize } }) {
     const pageLabel = pageNumber ? t('yearbook.page', { pageNumber }) : t('yearbook.cover');
     return (
       <AppPressable
@@ -67,7 +69,7 @@ export default function BookPreview({ yearbook, startsWithShopFormat }) {
   return (
     <Screen title={t('yearbook.preview')}>
       <AppList
-        data={pages}
+        data={layouts.flatMap(listSizedPages)}
         keyExtractor={({ pageNumber = 0 }) => String(pageNumber)}
         initialNumToRender={3}
         renderItem={renderPage}
@@ -76,6 +78,10 @@ export default function BookPreview({ yearbook, startsWithShopFormat }) {
       />
     </Screen>
   );
+}
+
+function listSizedPages({ pages, pageSize }) {
+  return pages.map((page) => ({ ...page, pageSize }));
 }
 
 const styles = StyleSheet.create({

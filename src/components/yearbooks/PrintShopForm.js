@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDirectorySaving } from '../../hooks/useDirectorySaving.js';
-import { useBookLayout, useExportYearbook, usePaperSize } from '../../hooks/useYearbooks.js';
+import {
+  useBookLayout,
+  useExportYearbook,
+  usePaperSize,
+  useShopCoverLayout,
+} from '../../hooks/useYearbooks.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import ChipGroup from '../common/ChipGroup.js';
@@ -14,7 +19,8 @@ import TextField from '../common/TextField.js';
 import BookPage from './BookPage.js';
 
 const EDITIONS = ['shopPages', 'shopCover'];
-const SAMPLE_PAGE_WIDTH = 240;
+const SAMPLE_PAGE_WIDTH = 200;
+const SAMPLE_COVER_WIDTH = 288;
 const UNITS = ['mm', 'in'];
 const EMPTY_LENGTHS = { width: '', height: '', spineWidth: '' };
 
@@ -27,6 +33,7 @@ export default function PrintShopForm({ yearbook }) {
   const { canSaveToDirectory } = useDirectorySaving();
   const [values, setValues] = useState(EMPTY_LENGTHS);
   const coverSize = { unit: usePaperSize() === 'letter' ? 'in' : 'mm', ...values };
+  const coverLayout = useShopCoverLayout(yearbook.cover, coverSize);
 
   function updateValues(changes) {
     mutation.clearError();
@@ -60,6 +67,13 @@ export default function PrintShopForm({ yearbook }) {
 
   const coverStep = (
     <>
+      <View aria-hidden style={styles.sample}>
+        <BookPage
+          elements={coverLayout.pages[0].elements}
+          pageSize={coverLayout.pageSize}
+          width={SAMPLE_COVER_WIDTH}
+        />
+      </View>
       <AppText>{t('yearbook.shop.coverMessage')}</AppText>
       <Field label={t('yearbook.shop.unit')}>
         <ChipGroup

@@ -14,6 +14,9 @@ const HEIGHT_RANGE = [8.5, 11];
 // Shops round their figures.
 const TOLERANCE_POINTS = 1;
 
+/** In points: a soft cover with 0.125 inches of bleed and a spine of 0.125 inches. */
+export const TYPICAL_COVER_SIZE = { width: 1251, height: 630, spineWidth: 9 };
+
 const LENGTH_PATTERN = /^(\d+|\d*[.,]\d+)\s*(?:(mm|cm)|(in|inch|inches|tum|["”″]))?\.?$/;
 
 /**
@@ -28,6 +31,16 @@ export function parseCoverSize(values) {
     height: parseLength(values, 'height', HEIGHT_RANGE),
     spineWidth,
   };
+}
+
+/** Like `parseCoverSize`, but returns TYPICAL_COVER_SIZE while a text is incomplete or invalid. */
+export function getPreviewCoverSize(values) {
+  try {
+    return parseCoverSize(values);
+  } catch (error) {
+    if (error instanceof AppError) return TYPICAL_COVER_SIZE;
+    throw error;
+  }
 }
 
 function parseLength(values, field, inchRange) {

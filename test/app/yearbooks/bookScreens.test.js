@@ -1,11 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import { saveCover } from '../../../src/services/yearbooks/yearbooks.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, pressControl, selectOption, typeText } from '../../support/userActions.js';
-import { addPhotos, editChapter } from '../../support/yearbooks.js';
+import { addHeart, addPhotos, editChapter } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 let device;
@@ -47,9 +47,32 @@ test('opens the chapter of a previewed page', async () => {
   await openRoute('preview');
   await selectOption('Print shop');
 
-  await pressButton('Page 3, January');
+  await pressButton('Page 2, January');
 
   expect(await screen.findByLabelText('Text')).toHaveDisplayValue('Snow every day.');
+});
+
+test('opens the cover form from the previewed print-shop cover', async () => {
+  await renderApp(device, { initialUrl: `/yearbook/preview?id=${id}&format=shop` });
+
+  await pressButton('Cover');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Mira in 2026');
+});
+
+test('updates the previewed suggestions when a heart arrives', async () => {
+  const memories = [];
+  for (const day of [1, 2, 3, 4, 5]) {
+    const fields = { date: `2026-01-0${day}`, title: '', body: `Snow day ${day}` };
+    memories.push(await addMemory(device, child, fields));
+  }
+  await openRoute('preview');
+  await screen.findByText('Snow day 1');
+  expect(screen.queryByText('Snow day 3')).toBeNull();
+
+  await act(() => addHeart(device, memories[2]));
+
+  expect(await screen.findByText('Snow day 3')).toBeOnTheScreen();
 });
 
 test('saves a theme and a dedication', async () => {
@@ -115,11 +138,15 @@ test('replaces the title with the offered one', async () => {
 });
 
 describe('the print shop screen', () => {
-  async function exportCover(width) {
+  async function typeCoverSize(width, spineWidth) {
     await selectOption('2. The cover');
     await typeText('Total width', width);
     await typeText('Total height', '222,25');
-    await typeText('Spine width', '3,4');
+    await typeText('Spine width', spineWidth);
+  }
+
+  async function exportCover(width) {
+    await typeCoverSize(width, '3,4');
     await pressButton('Export the cover');
   }
 
@@ -139,6 +166,16 @@ describe('the print shop screen', () => {
       'Mira in 2026 - cover.pdf',
     ]);
     expect(await files.getFileSize(uris[0])).toBeGreaterThan(0);
+  });
+
+  test.each([
+    ['the front only', '3', 1],
+    ['the front and the spine', '10', 2],
+  ])('previews the title on %s for a spine of %s mm', async (title, spineWidth, expectedCount) => {
+    await typeCoverSize('450', spineWidth);
+
+    const titles = screen.getAllByText('Mira in 2026', { includeHiddenElements: true });
+    expect(titles).toHaveLength(expectedCount);
   });
 
   test('names the range of a width that covers only the front', async () => {
