@@ -9,6 +9,7 @@ const IDLE_RECORDER = { isRecording: false, durationSec: 0, level: 0 };
 export function createFakeAudio(disk) {
   const recorder = createStore(() => IDLE_RECORDER);
   const interruptListeners = new Set();
+  const errorListeners = new Set();
   const playedUris = [];
 
   async function startRecording() {
@@ -32,9 +33,13 @@ export function createFakeAudio(disk) {
     return { durationSec, level, startRecording, stopRecording };
   }
 
-  function usePlayer(uri) {
+  function usePlayer(uri, { onError }) {
     const [isPlaying, setIsPlaying] = useState(false);
     const [positionSec, setPositionSec] = useState(0);
+    useEffect(() => {
+      errorListeners.add(onError);
+      return () => errorListeners.delete(onError);
+    }, [onError]);
     return {
       isPlaying,
       positionSec,
@@ -52,6 +57,9 @@ export function createFakeAudio(disk) {
     usePlayer,
 
     playedUris,
+    failPlayback(message) {
+      for (const listener of [...errorListeners]) listener(message);
+    },
     isRecording: () => recorder.getState().isRecording,
     advanceRecording(elapsedSec) {
       recorder.setState(({ durationSec }) => ({ durationSec: durationSec + elapsedSec }));

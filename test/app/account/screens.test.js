@@ -7,7 +7,7 @@ import { createDevice } from '../../support/device.js';
 import { addMemory, createVideoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { enterLatestCode, submitEmail } from '../../support/signIn.js';
-import { joinFamily, signInWithCode, syncDevice } from '../../support/sync.js';
+import { signInWithCode, syncDevice } from '../../support/sync.js';
 import {
   addOwnerPhone,
   editMemory,
@@ -134,18 +134,6 @@ test('labels the conflict copy of a body that two phones edited', async () => {
   await renderApp(phone);
 
   expect(await screen.findByText('Your other version')).toBeOnTheScreen();
-});
-
-test('a viewer who opens a recording can retry its failed download', async () => {
-  const memory = await addMemory(phone, child, { kind: 'voice' });
-  const viewer = await joinFamily({ server, owner: phone, child, role: 'viewer' });
-  viewer.adapters.network.failRequests('GET /media', { times: 1 });
-  await renderApp(viewer, { initialUrl: `/memory/${memory.id}` });
-  await pressButton(/^Play/);
-
-  await pressButton('Retry');
-
-  expect(await screen.findByRole('button', { name: /^Pause/ })).toBeOnTheScreen();
 });
 
 describe('Settings', () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getOriginalSource } from '../../../src/services/media/originalSource.js';
 import { runSync } from '../../../src/services/sync/index.js';
 import { downloadOriginal } from '../../../src/services/sync/originals.js';
@@ -110,4 +110,17 @@ test('a failed stream says so, and can be tried again', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByTestId('video-player')).toBeOnTheScreen();
+});
+
+test('a recording whose stream fails can be tried again', async () => {
+  const { viewer, memory } = await startSharedScenario('voice');
+  const { audio } = viewer.adapters;
+  await renderApp(viewer, { initialUrl: `/memory/${memory.id}` });
+  await pressButton('Play recording');
+  await screen.findByRole('button', { name: 'Pause recording' });
+
+  act(() => audio.failPlayback('Source error'));
+  await pressButton('Retry');
+
+  await waitFor(() => expect(audio.playedUris).toHaveLength(2));
 });
