@@ -12,12 +12,14 @@ import { listIds } from '../../utils/collections.js';
 import { saveConflictCopies } from '../conflictCopy.js';
 import { createId } from '../ids.js';
 import { updateSettings } from '../settings.js';
+import { discardFormerSyncStates } from '../sync/accountChange.js';
 import { listStepRows } from './plan.js';
 
 /** Stores the rows of `steps` in the context's transaction. */
 export async function storeRows(context, steps, { serverEpoch }) {
   const { database } = context;
   await resetSyncState(context, steps);
+  await discardFormerSyncStates(context);
   for (const [type, table] of Object.entries(RECORD_TABLES)) {
     const typeSteps = steps.filter((step) => step.type === type);
     await saveRecords(database, type, listStepRows(typeSteps, 'add'));

@@ -13,6 +13,7 @@ import { getUserId } from '../access.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../api.js';
 import { refreshMembers, storeMembers } from '../family/members.js';
 import { runInTransaction } from '../journal.js';
+import { finishAccountChange } from './accountChange.js';
 import { getMembershipFields } from './membershipFields.js';
 import { markFullyPulled, markPartlyPulled } from './partialPull.js';
 import { getPartitionParameters, getPartitionPath } from './partitions.js';
@@ -41,6 +42,7 @@ export async function pullPartitions(context, run, status) {
     await pullPartition(context, { ...run, reportProgress }, { partitionId: id, status }, revision);
   }
   await markFullyPulled(context);
+  await finishAccountChange(context);
   await context.database.runTransaction((transaction) =>
     insertPulledChildren(transaction, listIds(children)),
   );

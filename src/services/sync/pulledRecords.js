@@ -6,6 +6,7 @@ import { commonRevisionTable, tombstoneTable } from '../../database/syncState.js
 import { selectById, selectByIds } from '../../database/table.js';
 import { indexById, listIds } from '../../utils/collections.js';
 import { getUserId } from '../access.js';
+import { applyAccountChange } from './accountChange.js';
 import { recordArrivals } from './arrivals.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import { getPartitionScope } from './partitions.js';
@@ -55,7 +56,7 @@ async function matchRecords(context, { partitionId, status }, records) {
   const childrenById = indexById(await selectChildren(context.database));
   const deletedChildIds = listIds(status.children.filter(isDeletedChild));
   const scope = getPartitionScope(partitionId);
-  return localRecords
+  const matches = localRecords
     .map((localRecord, index) => {
       const childId = getChildId(knownRecords[index], localRecord);
       return {
@@ -66,6 +67,7 @@ async function matchRecords(context, { partitionId, status }, records) {
     })
     .filter((match) => isApplicable(match, deletedChildIds) && !isOlderRevision(match))
     .map((match) => ({ ...match, localRecord: omitSyncedEntry(match.localRecord, status) }));
+  return applyAccountChange(context, { partitionId, status }, matches);
 }
 
 function getChildId({ id, data }, { row, base, entry }) {

@@ -25,8 +25,8 @@ export function reconcilePulledRecord(localRecord, record, commonRevision) {
   const base = isDescendant ? remote : localRecord.base?.data;
   const local = keepOmittedFields(extractRecordData(type, row) ?? row, base);
   const { data, conflictCopy } = RECORD_TYPES[type].merge({ base, local, remote });
-  // A record that both sides have lacks a base after a restore of the device or of the server.
-  const copyReason = base ? 'edit' : 'restore';
+  // Only a change of account, or a restore of the device or the server, leaves both without a base.
+  const copyReason = base || localRecord.hasChangedAccount ? 'edit' : 'restore';
   return {
     ...buildUpdate(localRecord, record, data),
     copy: conflictCopy && { ...addDevicePaths(conflictCopy, row), copyReason },

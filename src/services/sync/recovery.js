@@ -7,6 +7,7 @@ import { cursorTable, deleteAllSyncState, PRIVATE_PARTITION_ID } from '../../dat
 import { getUserId, isOwnRecord, LOCAL_AUTHOR_ID } from '../access.js';
 import { countKeylessLetters } from '../letters/keys.js';
 import { updateSettings } from '../settings.js';
+import { recordAccountChange } from './accountChange.js';
 
 // Every function runs in the context's transaction.
 
@@ -24,6 +25,8 @@ export async function enqueueWritableRows(context, child, isSelected = () => tru
 export async function assignJournalToAccount(context, accountId) {
   const { database } = context;
   const previousUserId = await getUserId(context);
+  const hasSynced = previousUserId !== LOCAL_AUTHOR_ID;
+  if (hasSynced) await recordAccountChange(context, previousUserId, accountId);
   await replaceAccountId(database, [previousUserId, LOCAL_AUTHOR_ID], accountId);
   await updateSettings(context, {
     journalAccountId: accountId,
@@ -32,7 +35,7 @@ export async function assignJournalToAccount(context, accountId) {
     lastFullySyncedAt: null,
   });
   // A journal that has never synced has no sync state, and all its rows are queued.
-  if (previousUserId === LOCAL_AUTHOR_ID) return;
+  if (!hasSynced) return;
   await deleteAllSyncState(database);
   for (const child of await selectChildren(database)) await enqueueWritableRows(context, child);
 }

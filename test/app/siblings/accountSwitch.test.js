@@ -53,6 +53,32 @@ test('switching away and back returns to the first journal with what was added',
   await expectConvergence(phone, otherPhone);
 });
 
+test('switching back applies an edit that was made in the other account', async () => {
+  await switchAccount(phone, server, OTHER_EMAIL);
+  await editMemory(phone, (await listRows(phone, 'memory'))[0], { title: 'Edited' });
+
+  await switchAccount(phone, server, OWNER_EMAIL);
+  await syncDevice(otherPhone);
+
+  expect(await listTitles(otherPhone)).toEqual(['Edited', 'Private']);
+  await expectConvergence(phone, otherPhone);
+});
+
+test('switching back keeps both versions of a memory that was edited in both accounts', async () => {
+  await switchAccount(phone, server, OTHER_EMAIL);
+  await editMemory(phone, (await listRows(phone, 'memory'))[0], { title: 'Edited here' });
+  await editMemory(otherPhone, memory, { title: 'Edited there' });
+  await syncDevice(otherPhone);
+
+  await switchAccount(phone, server, OWNER_EMAIL);
+
+  expect(await listRows(phone, 'memory')).toMatchObject([
+    { title: 'Edited there' },
+    { title: 'Private' },
+    { title: 'Edited here', copyReason: 'edit' },
+  ]);
+});
+
 test('a phone that has only had the new account also returns to the first journal', async () => {
   await switchAccount(phone, server, OTHER_EMAIL);
   const newPhone = await createSyncedDevice(server, OTHER_EMAIL);
