@@ -10,7 +10,11 @@ import FooterBar from '../src/components/common/FooterBar.js';
 import ProgressPanel from '../src/components/common/ProgressPanel.js';
 import QueryView from '../src/components/common/QueryView.js';
 import ScrollScreen from '../src/components/common/ScrollScreen.js';
-import { useExport } from '../src/hooks/useBackupExport.js';
+import {
+  useDiscardUnfinishedExport,
+  useExport,
+  useLastSavedPart,
+} from '../src/hooks/useBackupExport.js';
 import { listIds } from '../src/utils/collections.js';
 
 export default function ExportRoute() {
@@ -26,6 +30,8 @@ export default function ExportRoute() {
     nextPartMutation,
     shareMutation,
   } = useExport(options);
+  const lastSavedPart = useLastSavedPart(childId);
+  const discardMutation = useDiscardUnfinishedExport();
   const { childNames = [], incompleteRecords = [] } = previewQuery.data ?? {};
   const isBusy = exportMutation.isPending || downloadMutation.isPending;
 
@@ -38,6 +44,15 @@ export default function ExportRoute() {
         archive={archive}
         onShare={() => shareMutation.mutate(archive)}
         onContinue={() => nextPartMutation.mutate(archive)}
+      />
+    );
+  }
+  if (lastSavedPart) {
+    return (
+      <ExportNextPart
+        savedArchive={lastSavedPart}
+        mutation={nextPartMutation}
+        onRestart={() => discardMutation.mutate()}
       />
     );
   }

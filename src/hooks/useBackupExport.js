@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { previewExport } from '../services/export/contents.js';
 import {
+  discardUnfinishedExport,
   downloadMissingMedia,
   exportJournal,
   exportNextPart,
@@ -12,6 +13,7 @@ import { useCancellableMutation } from './useCancellableMutation.js';
 import { useDirectorySaving } from './useDirectorySaving.js';
 import { useJournal } from './useJournal.js';
 import { useServiceMutation } from './useServiceMutation.js';
+import { useSetting } from './useSettings.js';
 
 /**
  * `options` are those of `previewExport`. `archive` is the last finished file, for which the share
@@ -50,6 +52,16 @@ export function useExport(options) {
     nextPartMutation,
     shareMutation,
   };
+}
+
+/** Returns the last saved part of an unfinished export of `childId`, or of all children without it. */
+export function useLastSavedPart(childId) {
+  const part = useSetting('lastSavedExportPart');
+  return part && part.plan.options.childId === childId ? part : null;
+}
+
+export function useDiscardUnfinishedExport() {
+  return useServiceMutation(discardUnfinishedExport);
 }
 
 export function useSaveExport() {

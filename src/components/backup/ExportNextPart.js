@@ -5,13 +5,14 @@ import MessageView from '../common/MessageView.js';
 import ProgressPanel from '../common/ProgressPanel.js';
 import ScrollScreen from '../common/ScrollScreen.js';
 
-/** The part after `savedArchive`, while `mutation` makes it and after a failure or a cancellation. */
-export default function ExportNextPart({ savedArchive, mutation }) {
+/** The part after `savedArchive`, until `mutation` has made it. `onRestart` is optional. */
+export default function ExportNextPart({ savedArchive, mutation, onRestart }) {
   const { t } = useTranslation();
   const { partNumber, partCount } = savedArchive;
 
   const footer = (
     <FooterBar>
+      {onRestart && <Button variant="secondary" label={t('export.restart')} onPress={onRestart} />}
       {mutation.isPending ? (
         <ProgressPanel label={t('export.running')} mutation={mutation} />
       ) : (

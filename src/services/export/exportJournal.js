@@ -3,7 +3,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { getRecoveryCode } from '../letters/keys.js';
 import { assertFreeSpace } from '../media/files.js';
-import { getTranslator } from '../settings.js';
+import { getTranslator, updateSettings } from '../settings.js';
 import { replaceOriginal } from '../sync/originals.js';
 import { runForegroundTransfer } from '../sync/transferPriority.js';
 import { getTimestamp } from '../time.js';
@@ -34,12 +34,22 @@ export function exportJournal(context, options, task) {
   });
 }
 
-/** Replaces the zip file of `archive`, which the user has saved, with the next part. */
-export function exportNextPart(context, { plan, partNumber }, task) {
+/**
+ * Replaces the zip file of `archive`, which the user has saved, with the next part. Until the last
+ * part is made, the setting `lastSavedExportPart` is an `archive` from which the export can continue.
+ */
+export function exportNextPart(context, { plan, partNumber, partCount }, task) {
   return enqueueOperation(context, async () => {
     await deletePreviousExport(context);
-    return createPart(context, plan, partNumber + 1, task);
+    await updateSettings(context, { lastSavedExportPart: { plan, partNumber, partCount } });
+    const archive = await createPart(context, plan, partNumber + 1, task);
+    if (archive.partNumber === partCount) await discardUnfinishedExport(context);
+    return archive;
   });
+}
+
+export function discardUnfinishedExport(context) {
+  return updateSettings(context, { lastSavedExportPart: null });
 }
 
 export function shareExport({ sharing }, { uri, fileName }) {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLastBackup } from '../../../src/services/export/backupStatus.js';
+import { exportJournal, exportNextPart } from '../../../src/services/export/exportJournal.js';
 import { getSetting } from '../../../src/services/settings.js';
 import { freeUpSpace } from '../../../src/services/storage/eviction.js';
 import { createDeviceWithChild } from '../../support/device.js';
@@ -99,6 +100,21 @@ describe('a video that waits for Wi-Fi', () => {
 
     await waitFor(async () => expect((await findMemory(phone, memory)).syncState).toBe('synced'));
   });
+});
+
+test('an export in parts continues after the last saved part when the app is opened again', async () => {
+  const { device, child } = await createDeviceWithChild();
+  await addLargeVideos(device, child, ['2025-06-02', '2025-06-03', '2025-06-04']);
+  device.disk.setAvailableBytes(AVAILABLE_BYTES_FOR_ONE_VIDEO);
+  const archive = await exportJournal(device.context, { format: 'json', includesPrivate: true });
+  device.disk.setAvailableBytes(2 * AVAILABLE_BYTES_FOR_ONE_VIDEO);
+  await exportNextPart(device.context, archive);
+  await device.restartApp();
+  await renderApp(device, { initialUrl: '/export' });
+
+  await pressButton('Continue the export');
+
+  expect(await screen.findByText('Part 2 of 3 is ready')).toBeOnTheScreen();
 });
 
 test('an export in parts counts as a backup only when the last part is saved', async () => {

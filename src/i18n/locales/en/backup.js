@@ -74,6 +74,7 @@ export default {
     confirmPartSaved: 'I have saved this part',
     confirmAllSaved: 'I have saved all the parts',
     resume: 'Continue the export',
+    restart: 'Start a new export',
     ready: 'Your file is ready',
     readyHint_json:
       'Save it somewhere other than this phone, such as a computer or your cloud storage.',
@@ -94,7 +95,6 @@ export default {
     month: '{{date, monthName, capitalized}}',
     collections: { milestones: 'Milestones', recaps: 'Recaps', letters: 'Letters' },
     writtenOn: 'Written {{date, longDate}}',
-    conflictCopy: 'Other version',
     missingFiles_one: 'One file was not on the phone when this was exported.',
     missingFiles_other: '{{count}} files were not on the phone when this was exported.',
     footer: 'Saved from Minnebo on {{date, longDate}}',

@@ -74,6 +74,7 @@ export default {
     confirmPartSaved: 'Jag har sparat den här delen',
     confirmAllSaved: 'Jag har sparat alla delar',
     resume: 'Fortsätt exportera',
+    restart: 'Börja om',
     ready: 'Filen är klar',
     readyHint_json:
       'Spara den någon annanstans än i telefonen, till exempel på en dator eller i din molnlagring.',
@@ -94,7 +95,6 @@ export default {
     month: '{{date, monthName, capitalized}}',
     collections: { milestones: 'Milstolpar', recaps: 'Återblickar', letters: 'Brev' },
     writtenOn: 'Skrivet {{date, longDate}}',
-    conflictCopy: 'Annan version',
     missingFiles_one: 'En fil fanns inte i telefonen när exporten gjordes.',
     missingFiles_other: '{{count}} filer fanns inte i telefonen när exporten gjordes.',
     footer: 'Sparad från Minnebo den {{date, longDate}}',

@@ -14,7 +14,7 @@ export function renderMemoryCard(t, child, memory) {
   const badges = [
     kind === 'milestone' && `★ ${t('memory.kinds.milestone')}`,
     isPrivate && t('memory.private'),
-    isConflictCopy && t('htmlExport.conflictCopy'),
+    isConflictCopy && t('memory.conflictCopy', { context: memory.copyReason }),
   ];
   const missingCount = memory.media.length - media.length;
 
