@@ -69,12 +69,17 @@ export function validateMediaCount(itemCount) {
   );
 }
 
+/** True for a synced memory whose video waits on its author's phone for an unmetered network. */
+export function lacksRequiredMedia({ kind, media }) {
+  return KINDS_WITH_REQUIRED_MEDIA.includes(kind) && media.length === 0;
+}
+
 /** A date equal to `savedDate` is accepted, because `today` moves back when the user travels west. */
 export function validateMemory(
   { kind, date, title, body, media },
-  { birthDate, today, savedDate },
+  { birthDate, today, savedDate, isMediaOptional },
 ) {
-  if (KINDS_WITH_REQUIRED_MEDIA.includes(kind) && media.length === 0) {
+  if (!isMediaOptional && lacksRequiredMedia({ kind, media })) {
     throw new AppError('media_required', `media is empty for kind ${kind}`, {
       field: 'media',
       reason: kind,

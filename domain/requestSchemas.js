@@ -92,7 +92,14 @@ export const sharedPushSchema = privatePushSchema.extend({
   sharedCloud: z.boolean().optional(),
 });
 
-export const privatePullSchema = z.object({ since: z.coerce.number().int().min(0).default(0) });
+const revisionParameterSchema = z.coerce.number().int().min(0);
+
+export const childDeletionSchema = z.object({
+  revision: revisionParameterSchema.optional(),
+  privateRevision: revisionParameterSchema.optional(),
+});
+
+export const privatePullSchema = z.object({ since: revisionParameterSchema.default(0) });
 export const sharedPullSchema = privatePullSchema.extend({ childId: idSchema });
 
 export const mediaUrlRequestSchema = z.object({

@@ -32,16 +32,20 @@ const table = defineTable({
 export const recapTable = {
   ...table,
 
-  /** Returns the sent recaps that a queued change would leave listing a memory that is not shared. */
-  selectRowsWithHiddenSources: (database) =>
+  /**
+   * Returns the sent recaps that a queued change would leave listing a memory that is not shared. A
+   * restored recap can list memories that only the server has, so its own change counts after a pull.
+   */
+  selectRowsWithHiddenSources: (database, { isAfterPull }) =>
     table.selectRows(
       database,
       `WHERE sent_at IS NOT NULL AND child_id IN (SELECT id FROM children WHERE role = 'owner')
          AND EXISTS (
            SELECT 1 FROM json_each(memory_ids) AS listed
-           WHERE EXISTS (SELECT 1 FROM outbox WHERE outbox.id IN (recaps.id, listed.value))
+           WHERE EXISTS (SELECT 1 FROM outbox WHERE outbox.id IN (iif(?, recaps.id, NULL), listed.value))
              AND NOT EXISTS (SELECT 1 FROM memories WHERE memories.id = listed.value AND ${IS_SHARED})
          )`,
+      [Number(isAfterPull)],
     ),
 
   /** Returns the queued, sent recaps that quote words which have since been removed. */

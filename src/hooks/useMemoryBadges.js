@@ -1,3 +1,4 @@
+import { lacksRequiredMedia } from '@minnebo/domain/memory.js';
 import { useTranslation } from 'react-i18next';
 import { formatAuthor, getPrivateBadge } from '../utils/formatters.js';
 import { getHidingBadge } from '../utils/syncFormatters.js';
@@ -21,6 +22,7 @@ export function useMemoryBadges(memory) {
       color: 'warning',
       label: t('memory.conflictCopy', { context: copyReason }),
     },
+    lacksRequiredMedia(memory) && { icon: 'videocam', label: t('metered.videoOnItsWay') },
     syncState === 'pending' && { color: 'warning', label: t('memory.pending') },
     syncState === 'error' &&
       hidingState !== 'refused' && { color: 'danger', label: t('memory.notSynced') },

@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { validateMemory, validateSiblingDate } from '@minnebo/domain/memory.js';
+import { lacksRequiredMedia, validateMemory, validateSiblingDate } from '@minnebo/domain/memory.js';
 import { assertMemoryWithinPlan } from '@minnebo/domain/plans.js';
 import { isMemoryShared, mergeMemory } from '@minnebo/domain/records/memory.js';
 import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
@@ -105,8 +105,10 @@ export function restoreMemories(context, ids) {
 async function writeMemory(context, memory, baseMemory) {
   const { birthDate } = await authorizeChild(context, memory.childId, 'child.contribute');
   const storedMemory = await selectById(context.database, memoryTable, memory.id);
-  const savedDate = (baseMemory ?? storedMemory)?.date;
-  validateMemory(memory, { birthDate, today: getToday(context), savedDate });
+  const savedMemory = baseMemory ?? storedMemory;
+  const savedDate = savedMemory?.date;
+  const isMediaOptional = Boolean(savedMemory) && lacksRequiredMedia(savedMemory);
+  validateMemory(memory, { birthDate, today: getToday(context), savedDate, isMediaOptional });
   await assertPlanAllowsMemory(context, memory);
   if (storedMemory) return writeEdit(context, { memory, baseMemory, storedMemory });
   if (!baseMemory) return storeMemory(context, { ...memory, authorId: await getUserId(context) });

@@ -17,6 +17,7 @@ const STATUS_BY_CODE = {
   email_in_use: 409,
   offset_mismatch: 409,
   file_conflict: 409,
+  revision_mismatch: 409,
   payload_too_large: 413,
   quota_exceeded: 413,
   unsupported_media_type: 415,

@@ -1,4 +1,8 @@
-import { idParameterSchema, transferRequestSchema } from '@minnebo/domain/requestSchemas.js';
+import {
+  childDeletionSchema,
+  idParameterSchema,
+  transferRequestSchema,
+} from '@minnebo/domain/requestSchemas.js';
 import { deleteOwnedChild, listOwnedChildren, restoreChild } from '../services/children.js';
 import { transferChild } from '../services/transfers.js';
 import { parseInput } from '../utils/parseInput.js';
@@ -8,9 +12,10 @@ export async function registerChildRoutes(server) {
 
   server.get('/children', ({ accountId }) => ({ children: listOwnedChildren(context, accountId) }));
 
-  server.delete('/children/:id', ({ accountId, params }) =>
-    deleteOwnedChild(context, accountId, parseInput(idParameterSchema, params).id),
-  );
+  server.delete('/children/:id', ({ accountId, params, query }) => {
+    const { id: childId } = parseInput(idParameterSchema, params);
+    return deleteOwnedChild(context, accountId, childId, parseInput(childDeletionSchema, query));
+  });
 
   server.post('/children/:id/restore', async ({ accountId, params }, reply) => {
     await restoreChild(context, accountId, parseInput(idParameterSchema, params).id);

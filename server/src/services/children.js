@@ -1,3 +1,4 @@
+import { AppError } from '@minnebo/domain/errors.js';
 import { RETENTION_MS } from '@minnebo/domain/retention.js';
 import { v7 as createUuid } from 'uuid';
 import {
@@ -14,6 +15,7 @@ import {
 } from '../repositories/memberships.js';
 import {
   deletePartition,
+  getPartitionRevision,
   getPrivatePartition,
   getSharedPartition,
   insertPartition,
@@ -54,11 +56,22 @@ export function listOwnedChildren({ database }, accountId) {
     }));
 }
 
-export function deleteOwnedChild(context, accountId, childId) {
+/** Rejects if a partition is not at its optional `revision` or `privateRevision`. */
+export function deleteOwnedChild(context, accountId, childId, { revision, privateRevision }) {
+  const { database } = context;
   return runRecordTransaction(context, (transaction) => {
-    authorizeAction(context.database, accountId, childId, 'child.delete');
+    authorizeAction(database, accountId, childId, 'child.delete');
+    assertRevision(database, getSharedPartition(childId), revision);
+    assertRevision(database, getPrivatePartition(accountId), privateRevision);
     return { revision: deleteChild(transaction, childId) };
   });
+}
+
+function assertRevision(database, partition, expectedRevision) {
+  const revision = getPartitionRevision(database, partition);
+  if (expectedRevision === undefined || revision === expectedRevision) return;
+  const message = `revision ${revision} is not expectedRevision ${expectedRevision}`;
+  throw new AppError('revision_mismatch', message);
 }
 
 /** Removes every member, and keeps the records until `purgeChild`. Returns the deletion's revision. */

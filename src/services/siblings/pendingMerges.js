@@ -15,23 +15,34 @@ export async function deleteMergedChild(context, { sourceId, destinationId }) {
 
 /**
  * Deletes each merged child on the server once both journals have nothing left to send, and shows
- * one again that has changed since the merge. Call it after a pull. Returns true if it deleted any,
- * which the next status then removes from the device.
+ * one again that has changed since the merge. Call it after pulling up to `status`. Returns true if
+ * it sent a deletion, whose result the next status shows.
  */
-export async function completeMerges(context, { signal }) {
+export async function completeMerges(context, run, status) {
   const { database } = context;
-  let hasDeletedChild = false;
+  let hasSentDeletion = false;
   for (const merge of await pendingMergeTable.selectRows(database)) {
     if (await hasSourceChanged(context, merge)) {
       await database.runTransaction((transaction) =>
         pendingMergeTable.deleteRows(transaction, [merge.id]),
       );
     } else if (await isAcknowledged(context, merge)) {
-      await sendApiRequest(context, { method: 'DELETE', path: `/children/${merge.id}`, signal });
-      hasDeletedChild = true;
+      await deleteUnchangedChild(context, run, status, merge.id);
+      hasSentDeletion = true;
     }
   }
-  return hasDeletedChild;
+  return hasSentDeletion;
+}
+
+/** The server keeps a child that can hold a change which this device has not pulled. */
+async function deleteUnchangedChild(context, { signal }, { children, privateRevision }, childId) {
+  const revision = children.find(({ id }) => id === childId)?.revision ?? 0;
+  const request = { method: 'DELETE', path: `/children/${childId}`, signal };
+  try {
+    await sendApiRequest(context, { ...request, query: { revision, privateRevision } });
+  } catch (error) {
+    if (error.code !== 'revision_mismatch') throw error;
+  }
 }
 
 async function hasSourceChanged(context, { id, fingerprint }) {

@@ -7,62 +7,59 @@ import { selectFileSourceIds } from '../../database/unsentMedia.js';
 import { indexById } from '../../utils/collections.js';
 import { getUserId, isRecordWritable } from '../access.js';
 import { runInTransaction } from '../journal.js';
-import { completeMerges } from '../siblings/pendingMerges.js';
 import { listWaitingVideos } from '../storage/meteredNetwork.js';
 import { stageChanges } from './changes.js';
 import { hasTooManyFailures } from './failures.js';
 import { loadLocalRecords } from './localRecords.js';
 import { sendChanges } from './pushRequests.js';
 import { listUploads, needsUpload, takeMissingKeys, uploadFiles } from './uploads.js';
+import { listVideoOnlyChangeIds, omitWaitingVideos } from './waitingVideos.js';
 
 /** Takes the next hidden records out of the shared scope. Returns false if there was none. */
 export function pushHidings(context, run) {
-  return pushEntries(context, run, selectHidingEntries);
+  return pushEntries(context, run, { selectEntries: selectHidingEntries, isAfterPull: false });
 }
 
-/** Returns false if there was nothing to send. The deletion of a merged child comes last. */
-export async function pushNextRecords(context, run) {
-  const hasSentRecords = await pushEntries(
-    context,
-    run,
-    async (database, { skippedIds, limit }) => {
-      const deferredIds = await listDeferredIds({ ...context, database });
-      return selectNextEntries(database, { skippedIds: [...skippedIds, ...deferredIds], limit });
-    },
-  );
-  return hasSentRecords || completeMerges(context, run);
+/** Call it after a pull. Returns false if there was nothing to send. */
+export function pushNextRecords(context, run) {
+  async function selectEntries(database, { skippedIds, limit }) {
+    const deferredIds = await listDeferredIds({ ...context, database });
+    return selectNextEntries(database, { skippedIds: [...skippedIds, ...deferredIds], limit });
+  }
+  return pushEntries(context, run, { selectEntries, isAfterPull: true });
 }
 
 /** These records wait for an unmetered network, or for a copy that takes over one of their files. */
 async function listDeferredIds(context) {
   const videos = await listWaitingVideos(context);
   return [
-    ...videos.map((video) => video.recordId),
+    ...(await listVideoOnlyChangeIds(context, videos)),
     ...(await selectFileSourceIds(context.database)),
   ];
 }
 
 /** Pushes the selected records whose files the server has, and then uploads files for the others. */
-async function pushEntries(context, run, selectEntries) {
+async function pushEntries(context, run, selection) {
   if (hasTooManyFailures(run.pushErrors)) return false;
   const { readyRecords, waitingRecords, sentChanges, childrenById } = await runInTransaction(
     context,
-    (transactionContext) => stageEntries(transactionContext, run, selectEntries),
+    (transactionContext) => stageEntries(transactionContext, run, selection),
   );
   await sendChanges(context, run, sentChanges, childrenById);
   const hasUploads = await uploadFiles(context, run, waitingRecords.flatMap(listUploads));
   return readyRecords.length > 0 || hasUploads;
 }
 
-async function stageEntries(context, run, selectEntries) {
+async function stageEntries(context, run, { selectEntries, isAfterPull }) {
   const { database } = context;
   const childrenById = indexById(await selectChildren(database));
-  await hideDependents(context, childrenById);
+  await hideDependents(context, childrenById, { isAfterPull });
   const entries = await selectEntries(database, {
     skippedIds: [...run.pushErrors.keys(), ...run.uploadErrors.keys()],
     limit: MAX_PUSH_CHANGE_COUNT,
   });
-  const localRecords = await loadLocalRecords(context, entries);
+  const videos = await listWaitingVideos(context);
+  const localRecords = omitWaitingVideos(await loadLocalRecords(context, entries), videos);
   const waitingRecords = localRecords.filter((localRecord) => needsUpload(run, localRecord));
   const readyRecords = takeMissingKeys(
     run,
@@ -76,7 +73,7 @@ async function stageEntries(context, run, selectEntries) {
  * A story describes its memories, so the family must not get it once one of them is private or
  * deleted, or has lost quoted words. The server checks this too, but only for what it has received.
  */
-async function hideDependents(context, childrenById) {
+async function hideDependents(context, childrenById, { isAfterPull }) {
   const { database } = context;
 
   async function hideRows(type, rows, fields) {
@@ -89,7 +86,7 @@ async function hideDependents(context, childrenById) {
   }
 
   for (const [type, table] of Object.entries(RECORD_TABLES)) {
-    await hideRows(type, await table.selectRowsWithHiddenSources?.(database));
+    await hideRows(type, await table.selectRowsWithHiddenSources?.(database, { isAfterPull }));
     await hideRows(type, await table.selectOutdatedRows?.(database), { isOutdated: true });
   }
 }

@@ -7,6 +7,7 @@ import { applyRemoteFirstInvites } from '../family/earlierMemories.js';
 import { runInTransaction } from '../journal.js';
 import { deleteReleasedFiles } from '../media/files.js';
 import { updateSettings } from '../settings.js';
+import { completeMerges } from '../siblings/pendingMerges.js';
 import { listWaitingVideos } from '../storage/meteredNetwork.js';
 import { getTimestamp } from '../time.js';
 import { isInterruption, recordFailure } from './failures.js';
@@ -135,6 +136,7 @@ async function exchangeRecords(context, run) {
   await deleteReleasedFiles(context);
   return (
     (await pushNextRecords(context, run)) ||
+    (await completeMerges(context, run, status)) ||
     (await uploadMissingFiles(context, run, status)) ||
     resumeAfterQuotaErrors(context, run)
   );

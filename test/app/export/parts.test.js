@@ -3,6 +3,8 @@ import { previewExport } from '../../../src/services/export/contents.js';
 import { exportJournal, exportNextPart } from '../../../src/services/export/exportJournal.js';
 import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
+import { sendRecap } from '../../../src/services/recaps/sending.js';
+import { getSetting } from '../../../src/services/settings.js';
 import { freeUpSpace } from '../../../src/services/storage/eviction.js';
 import { listIds } from '../../../src/utils/collections.js';
 import { HTML_OPTIONS, restoreArchive, restoreOnNewPhone } from '../../support/backup.js';
@@ -12,18 +14,24 @@ import { addMemory } from '../../support/fixtures.js';
 import { addLetter } from '../../support/letters.js';
 import { listRecaps } from '../../support/recaps.js';
 import { countMediaFiles, listCachedNames } from '../../support/storage.js';
-import { syncDevice } from '../../support/sync.js';
-import { listRows, readJournal, startOwnerScenario } from '../../support/syncScenario.js';
+import { joinFamily, signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
+import {
+  listRows,
+  OWNER_EMAIL,
+  readJournal,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
 import { addYearbook } from '../../support/yearbooks.js';
 
 const OPTIONS = { format: 'json', includesPrivate: true };
 
+let server;
 let phone;
 let child;
 let memories;
 
 beforeEach(async () => {
-  ({ phone, child } = await startOwnerScenario());
+  ({ server, phone, child } = await startOwnerScenario());
   memories = await addLargeVideos(phone, child, [
     '2025-06-02',
     '2025-06-03',
@@ -112,6 +120,26 @@ test('only the last part counts as a backup', async () => {
   const archives = await exportAllParts();
 
   expect(archives.map((archive) => archive.isBackup)).toEqual([false, false, false, true]);
+});
+
+test('an export is finished once its last part is made', async () => {
+  await exportAllParts();
+
+  expect(await getSetting(phone.context, 'lastSavedExportPart')).toBeNull();
+});
+
+test('a sync between two restored parts leaves a sent recap with the family', async () => {
+  const viewer = await joinFamily({ server, owner: phone, child, role: 'viewer' });
+  const [recap] = await listRecaps(phone, child, 'week');
+  await sendRecap(phone.context, recap.id);
+  await syncDevice(phone);
+  const [firstArchive] = await exportAllParts();
+  const newPhone = await restoreOnNewPhone(firstArchive.uri, { server });
+
+  await signInDevice(newPhone, server, OWNER_EMAIL);
+  await syncDevices(newPhone, viewer);
+
+  expect(await listRows(viewer, 'recap')).toHaveLength(1);
 });
 
 test('a part replaces the previous one on the device', async () => {

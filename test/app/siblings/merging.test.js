@@ -261,6 +261,24 @@ describe('with sync', () => {
     await expectConvergence(phone, otherPhone);
   });
 
+  test.each([false, true])(
+    'keeps a source that gets a memory with isPrivate %s just before its deletion',
+    async (isPrivate) => {
+      const otherPhone = await addOwnerPhone(scenario.server);
+      await addMemory(otherPhone, sibling, { title: 'Late', isPrivate });
+      await mergeSibling(scenario);
+      phone.adapters.network.interceptRequests('DELETE /children', async (_, forwardRequest) => {
+        await syncDevice(otherPhone);
+        return forwardRequest();
+      });
+
+      await syncDevice(phone);
+
+      expect(await listVisibleChildIds(phone)).toEqual([child.id, sibling.id]);
+      expect(await listMemories(phone, sibling)).toMatchObject([{ title: 'Late' }]);
+    },
+  );
+
   test('keeps the author of a member’s memory', async () => {
     const member = await joinChild(scenario, sibling, 'contributor');
     const { authorId } = await addMemory(member, sibling);

@@ -1,3 +1,4 @@
+import { lacksRequiredMedia } from '@minnebo/domain/memory.js';
 import { waitFor } from '@testing-library/react-native';
 import { completeDownloads } from '../../../src/services/missingFiles.js';
 import { updateSettings } from '../../../src/services/settings.js';
@@ -14,6 +15,7 @@ import {
   addOwnerPhone,
   editMemory,
   findMemory,
+  listRows,
   listTitles,
   recordRequests,
   startOwnerScenario,
@@ -35,9 +37,11 @@ async function receiveMemory(kind = 'photo') {
   return memory;
 }
 
+/** Returns the titles of the memories that reach the other phone with their media. */
 async function listUploadedTitles() {
   await syncDevices(phone, otherPhone);
-  return listTitles(otherPhone);
+  const memories = await listRows(otherPhone, 'memory');
+  return memories.filter((memory) => !lacksRequiredMedia(memory)).map((memory) => memory.title);
 }
 
 async function countUploadRequests() {

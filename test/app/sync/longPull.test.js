@@ -9,7 +9,7 @@ import { exportJournal } from '../../../src/services/export/exportJournal.js';
 import { buildMemory } from '../../../src/services/memories.js';
 import { countRecaps } from '../../../src/services/recaps/periods.js';
 import { getSyncEngine } from '../../../src/services/sync/engine.js';
-import { runSync, stopSync } from '../../../src/services/sync/index.js';
+import { pullRecords, runSync, stopSync } from '../../../src/services/sync/index.js';
 import { registerCleanup } from '../../support/cleanup.js';
 import { createDevice } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
@@ -63,6 +63,16 @@ test('has the newest memories of both scopes before the first page', async () =>
   const titles = await listTimelineTitles(newPhone, child);
   expect(titles.slice(0, 3)).toEqual(['Newest', 'Private', 'Older']);
   expect(await cursorTable.selectRows(newPhone.context.database)).toEqual([]);
+});
+
+test('pullRecords, which a sign-in waits for, resolves with the newest memories', async () => {
+  const { newPhone, child } = await startLongScenario();
+  newPhone.adapters.network.holdResponse('GET /sync/pull');
+  registerCleanup(() => stopSync(newPhone.context));
+
+  await pullRecords(newPhone.context);
+
+  expect((await listTimelineTitles(newPhone, child))[0]).toBe('Newest');
 });
 
 test('pulls each page once, also when the child was edited last', async () => {

@@ -42,6 +42,7 @@ export default {
     waitForWifi: 'Wait for Wi-Fi',
     waitForWifiHint: 'To upload videos, and to download originals that you have not opened',
     waiting: 'Waiting for Wi-Fi',
+    videoOnItsWay: 'Video on its way',
     videos_one: '{{count}} video is waiting for Wi-Fi.',
     videos_other: '{{count}} videos are waiting for Wi-Fi.',
     downloads: 'Originals are waiting for Wi-Fi',

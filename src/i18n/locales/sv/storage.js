@@ -42,6 +42,7 @@ export default {
     waitForWifi: 'Vänta på wifi',
     waitForWifiHint: 'Gäller uppladdning av videor och hämtning av original som du inte har öppnat',
     waiting: 'Väntar på wifi',
+    videoOnItsWay: 'Videon är på väg',
     videos_one: '{{count}} video väntar på wifi.',
     videos_other: '{{count}} videor väntar på wifi.',
     downloads: 'Originalen hämtas när du har wifi',
