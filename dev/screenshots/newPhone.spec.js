@@ -43,11 +43,11 @@ test('first pull and streaming', async ({ page, t, language }) => {
   await page.getByRole('searchbox').fill(title);
   await getButton(title).click();
   await captureScreen(page, 'stream-detail');
-  await page.route(/\/media\/.*\?/, (route) => route.abort());
+  await page.route('**/media/urls', (route) => route.abort());
   await getButton(t('media.open_video', { number: 1, total: 1 })).click();
   await getButton(t('common.retry')).waitFor();
   await captureScreen(page, 'stream-failed');
-  await page.unroute(/\/media\/.*\?/);
+  await page.unroute('**/media/urls');
   await getButton(t('common.retry')).click();
   await expect
     .poll(() => page.locator('video').evaluate((video) => video.currentTime))
