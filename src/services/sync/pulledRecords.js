@@ -84,7 +84,8 @@ function isApplicable({ record, localRecord: { base, entry }, child }, deletedCh
 
 /** A restored row that this server already had is no local change, so it gets no conflict copy. */
 function omitSyncedEntry(localRecord, { serverEpoch }) {
-  const isSynced = localRecord.entry?.syncedEpoch === serverEpoch;
+  // A row with a base was pushed from this device, and can still have files to send.
+  const isSynced = !localRecord.base && localRecord.entry?.syncedEpoch === serverEpoch;
   return isSynced ? { ...localRecord, entry: undefined } : localRecord;
 }
 
