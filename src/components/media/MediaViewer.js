@@ -79,7 +79,9 @@ export default function MediaViewer({
           />
         )}
         {isVisible && (
-          <OriginalFile item={item}>{(source) => renderOriginal(item, source)}</OriginalFile>
+          <OriginalFile item={item} errorStyle={styles.error}>
+            {(source) => renderOriginal(item, source)}
+          </OriginalFile>
         )}
       </View>
     );
@@ -119,5 +121,6 @@ const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   thumbnail: { backgroundColor: 'transparent' },
   video: { flex: 1 },
+  error: { margin: SPACING.lg },
   caption: { position: 'absolute', right: 0, left: 0 },
 });

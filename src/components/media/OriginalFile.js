@@ -6,7 +6,7 @@ import LoadingView from '../common/LoadingView.js';
 import Notice from '../common/Notice.js';
 
 /** Renders `children({ uri, headers, onError })` once `item` can be shown at full size. */
-export default function OriginalFile({ item, children }) {
+export default function OriginalFile({ item, errorStyle, children }) {
   const { t } = useTranslation();
   const { source, error, reportPlaybackError, reloadSource } = useOriginalSource(item);
 
@@ -15,7 +15,7 @@ export default function OriginalFile({ item, children }) {
   }
   if (!error) return <LoadingView />;
   return (
-    <Card>
+    <Card style={errorStyle}>
       <Notice
         icon="cloud-offline-outline"
         color="warning"
