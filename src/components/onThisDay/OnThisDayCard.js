@@ -28,5 +28,5 @@ export default function OnThisDayCard({ memories }) {
 }
 
 function findPicture({ media }) {
-  return filterVisualMedia(media).find((item) => item.thumbnailPath);
+  return filterVisualMedia(media).find((item) => item.thumbnailKey);
 }

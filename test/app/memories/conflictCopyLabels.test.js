@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { HTML_OPTIONS, readExportedText } from '../../support/backup.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -19,4 +20,14 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('the HTML export labels a conflict copy by its copyReason', async () => {
+  const { device, child } = await createDeviceWithChild();
+  const memory = await addMemory(device, child, { isPrivate: true });
+  await saveRow(device, 'memory', { ...memory, isConflictCopy: true, copyReason: 'restore' });
+
+  const text = await readExportedText(device, { ...HTML_OPTIONS, includesPrivate: true });
+
+  expect(text).toContain('Kept during a restore');
 });

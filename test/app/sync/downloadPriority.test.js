@@ -7,6 +7,7 @@ import {
 } from '../../../src/services/sync/index.js';
 import { downloadOriginal } from '../../../src/services/sync/originals.js';
 import { pauseBackgroundTransfers } from '../../../src/services/sync/transferPriority.js';
+import { addTextMemories } from '../../support/backup.js';
 import { registerCleanup } from '../../support/cleanup.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -84,5 +85,20 @@ test("the Timeline's cards request their own thumbnails", async () => {
   const storedItem = { thumbnailPath: expect.any(String) };
   await waitFor(async () =>
     expect(await listItems(viewer)).toMatchObject([storedItem, storedItem]),
+  );
+});
+
+test('On This Day requests the thumbnail of a memory that is far down the Timeline', async () => {
+  const { phone, viewer, child } = await startViewerScenario();
+  await addMemory(phone, child, { kind: 'photo', date: '2025-06-17' });
+  await addTextMemories(phone, child, 60);
+  await syncDevice(phone);
+  pauseBackgroundTransfers(viewer.context);
+  registerCleanup(() => stopSync(viewer.context));
+
+  await renderApp(viewer);
+
+  await waitFor(async () =>
+    expect(await listItems(viewer)).toMatchObject([{ thumbnailPath: expect.any(String) }]),
   );
 });
