@@ -1,5 +1,4 @@
 import { cursorTable } from '../../database/syncState.js';
-import { getUserId } from '../access.js';
 import { getSetting, updateSettings } from '../settings.js';
 
 // A change of account deletes every base. The cursors that the journal had when it left an account
