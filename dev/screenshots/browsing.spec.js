@@ -23,6 +23,11 @@ async function chooseTargetMonth(page, t) {
   await expect(getHeading(TARGET_DATE)).toBeInViewport();
 }
 
+function scrollToNextPage(viewer) {
+  const isPager = (element) => getComputedStyle(element).overflowX === 'auto';
+  [...viewer.querySelectorAll('div')].find(isPager).scrollBy(innerWidth, 0);
+}
+
 test('the grid of 2,000 photos', async ({ page, t }) => {
   await openPreview(page, { plan: 'premium', demo: 'large' });
   await page.getByRole('button', { name: t('backup.dismissReminder') }).click();
@@ -44,9 +49,8 @@ test('the grid of 2,000 photos', async ({ page, t }) => {
   await page.getByRole('button', { name: t('common.close') }).waitFor();
   const caption = page.getByRole('dialog').getByRole('button', { name: /\d{4}/ });
   const firstCaptionText = await caption.textContent();
-  await page.mouse.move(200, 300);
   await expect(async () => {
-    await page.mouse.wheel(page.viewportSize().width, 0);
+    await page.getByRole('dialog').evaluate(scrollToNextPage);
     expect(await caption.textContent()).not.toBe(firstCaptionText);
   }).toPass({ intervals: [500], timeout: 10_000 });
   await captureScreen(page, 'browsing-viewer');

@@ -41,7 +41,7 @@ export default function MediaViewer({
     marginBottom: insets.bottom + captionHeight,
   };
 
-  // A FlatList that opens at its last item does not call onEndReached.
+  // A FlatList suppresses onEndReached while its initial scroll is pending.
   const reportNearEdges = useEffectEvent(() => {
     if (items.length - pageIndex <= NEAR_PAGE_COUNT) onNearEnd?.();
     if (pageIndex < NEAR_PAGE_COUNT) onNearStart?.();
