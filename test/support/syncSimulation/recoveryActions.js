@@ -5,6 +5,7 @@ import { discardSyncState, readJournal } from '../syncScenario.js';
 import { listContent, listServerContent } from './contentOracle.js';
 import { findLocalChild, readSharedMemories } from './family.js';
 import { restoreAndSyncFamily } from './familyActions.js';
+import { syncWithoutFault } from './faults.js';
 
 const CLOCK_OFFSETS_MS = [-100 * DAY_MS, 0, 100 * DAY_MS];
 
@@ -32,6 +33,7 @@ export const RECOVERY_ACTIONS = {
     const earlierContent = listSharedContent(family);
 
     await restoreBackup(family);
+    await syncOwners(family);
     await restoreAndSyncFamily(family);
 
     expect(listSharedContent(family).filter((item) => !earlierContent.includes(item))).toEqual([]);
@@ -47,6 +49,13 @@ async function restoreBackup({ server, devices, backup, content, privacy }) {
   await restoreServer(server, backup.directory, Object.values(devices));
   await content.recordServerRestore(backup.content);
   await privacy.recordServerRestore();
+}
+
+/** The app syncs before it invites, so a lost hiding is repeated before its author is an owner again. */
+async function syncOwners({ devices, privacy }) {
+  for (const device of [devices.owner, devices.secondOwner]) {
+    await privacy.checkSync(device, () => syncWithoutFault(device));
+  }
 }
 
 function listSharedContent(family) {
