@@ -82,7 +82,7 @@ export default {
       steps: { shopPages: '1. The pages', shopCover: '2. The cover' },
       exports: { shopPages: 'Export the pages', shopCover: 'Export the cover' },
       pagesMessage:
-        'At the print shop, choose a square book of 8.5 × 8.5\u00a0inches (216 × 216\u00a0mm) with {{count}} pages. The file includes 0.125\u00a0inches (3.2\u00a0mm) of bleed.',
+        'At the print shop, choose a square book of 8.5\u00a0×\u00a08.5\u00a0inches (216\u00a0×\u00a0216\u00a0mm) with {{count}} pages. The file includes 0.125\u00a0inches (3.2\u00a0mm) of bleed.',
       coverMessage:
         'Once the shop has the pages, it shows the size of the cover. Copy its figures, with bleed, for the back, spine and front together.',
       unit: 'Unit',

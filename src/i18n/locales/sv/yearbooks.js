@@ -82,7 +82,7 @@ export default {
       steps: { shopPages: '1. Sidorna', shopCover: '2. Omslaget' },
       exports: { shopPages: 'Exportera sidorna', shopCover: 'Exportera omslaget' },
       pagesMessage:
-        'Välj en kvadratisk bok på 216 × 216\u00a0mm (8,5 × 8,5\u00a0tum) med {{count}} sidor hos tryckeriet. Filen har 3,2\u00a0mm (0,125\u00a0tum) utfall.',
+        'Välj en kvadratisk bok på 216\u00a0×\u00a0216\u00a0mm (8,5\u00a0×\u00a08,5\u00a0tum) med {{count}} sidor hos tryckeriet. Filen har 3,2\u00a0mm (0,125\u00a0tum) utfall.',
       coverMessage:
         'När du har laddat upp sidorna får du omslagets mått av tryckeriet. Fyll i måtten för baksida, rygg och framsida tillsammans, inklusive utfall.',
       unit: 'Enhet',
