@@ -13,12 +13,13 @@ beforeEach(async () => {
   child = await addChild(device, { birthDate: '2024-02-29' });
 });
 
+function getTextContent(node) {
+  return typeof node === 'string' ? node : node.children.map(getTextContent).join('');
+}
+
 /** Returns the texts in alphabetical order. */
 function listVisibleTexts(pattern) {
-  return screen
-    .queryAllByText(pattern)
-    .map((text) => text.props.children)
-    .sort();
+  return screen.queryAllByText(pattern).map(getTextContent).sort();
 }
 
 describe('filter chips', () => {
