@@ -31,6 +31,12 @@ describe.each(['en', 'sv'])('12 consecutive weeks of untitled photos in %s', (la
   test('list no dates', () => {
     expect(stories.join()).not.toMatch(/(ember|uary) \d|\d (nov|dec|jan)/);
   });
+
+  test('name no weekday in the opening', () => {
+    const openings = stories.map((story) => story.split('.')[0]);
+
+    expect(openings.join()).not.toMatch(/Wednesday|onsdag/);
+  });
 });
 
 test.each([
@@ -52,6 +58,15 @@ test.each([
   ['2025-12-27', '2026-12-24', true],
 ])('for birthDate %s, a first Christmas in the week of %s is %s', (birthDate, date, expected) => {
   expect(buildStory(date, { birthDate }).includes('first Christmas')).toBe(expected);
+});
+
+test('the opening of a week of untitled photos can name their only author', () => {
+  const fieldLists = Array(3).fill({ authorId: 'anna' });
+  const stories = Array.from({ length: 6 }, (_, weekIndex) =>
+    buildStory(addDays('2026-04-08', 7 * weekIndex), { fieldLists }),
+  );
+
+  expect(stories.join()).toContain('including photos saved by Anna.');
 });
 
 test('a first year of untitled photos tells the birth, the first holidays and the birthday', () => {

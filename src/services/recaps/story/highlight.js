@@ -1,9 +1,8 @@
 import { getAgeInYears, getBirthday } from '@minnebo/domain/age.js';
 import { addDays, filterByDateRange, splitDate } from '@minnebo/domain/calendarDate.js';
 import { getMonthRange } from '@minnebo/domain/recapPeriod.js';
-import { groupByKey } from '../../../utils/collections.js';
 import { listHolidays } from './calendar.js';
-import { formatContents, formatWeekday, pickVariant } from './facts.js';
+import { formatContents, pickVariant } from './facts.js';
 
 /** Completes "including …" for a period whose memories have no titles. */
 export function describeUntitledHighlight(t, facts) {
@@ -37,27 +36,24 @@ function describeNewMonth(t, { recap, memories }) {
   return t(`recapStory.highlights.${key}`, { count, date: month.start });
 }
 
-function describeOrdinaryDays(t, { recap, memories }) {
-  const kinds = new Set(memories.map(({ kind }) => kind));
-  if (kinds.size > 1) return formatContents(t, memories, 'amounts');
-  const days = [...groupByKey(memories, ({ date }) => date).values()];
-  const [fullestDay] = [...days].sort((first, second) => second.length - first.length);
-  const describeDay = (name, day) =>
-    t(`recapStory.highlights.${name}`, {
-      count: days.length,
-      weekday: formatWeekday(t, day[0].date),
-      contents: formatContents(t, day, 'kinds'),
-    });
-  if (recap.period !== 'week') return describeDay('days', memories);
+function describeOrdinaryDays(t, { recap, memories, authorNames }) {
+  const countDistinctValues = (field) => new Set(memories.map((memory) => memory[field])).size;
+  if (countDistinctValues('kind') > 1) return formatContents(t, memories, 'amounts');
 
   const weekend = filterByDateRange(memories, { start: addDays(recap.end, -1), end: recap.end });
-  const [name, day] = pickVariant(recap, [
-    weekend.length > 0 ? ['weekend', weekend] : ['weekday', fullestDay],
-    ['peek', days[0]],
-    ['days', memories],
-    ['keeper', fullestDay],
-    ['slice', days.at(-1)],
-    fullestDay.length > 2 ? ['series', fullestDay] : ['weekday', days[0]],
+  // Several authors get a sentence of their own.
+  const author = countDistinctValues('authorId') === 1 && authorNames.get(memories[0].authorId);
+  const variant = pickVariant(recap, [
+    recap.period === 'week' && weekend.length > 0 ? 'weekend' : 'revisit',
+    'album',
+    'days',
+    'future',
+    author ? 'author' : 'revisit',
+    'reminder',
   ]);
-  return describeDay(name, day);
+  return t(`recapStory.highlights.${variant}`, {
+    author,
+    count: countDistinctValues('date'),
+    contents: formatContents(t, variant === 'weekend' ? weekend : memories, 'kinds'),
+  });
 }
