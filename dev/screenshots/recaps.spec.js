@@ -69,6 +69,22 @@ test('recaps without family', async ({ page, t }) => {
   await captureScreen(page, 'recap-sentence');
 });
 
+test('a slideshow with a video', async ({ page, t, language }) => {
+  const videoTitle = { en: 'Higher!', sv: 'Högre!' }[language];
+  await openPreview(page, { path: '/recap', plan: 'premium', demo: true });
+  await page.getByText(videoTitle).filter({ visible: true }).first().click();
+  await getButton(page, t('recaps.slideshow.start')).waitFor();
+  await captureScreen(page, 'recap-recent');
+  await getButton(page, t('recaps.slideshow.start')).click();
+  await getButton(page, t('recaps.slideshow.pause')).click();
+  const slideshow = page.getByRole('dialog');
+  while ((await slideshow.getByText(videoTitle, { exact: true }).count()) === 0) {
+    await getButton(page, t('recaps.slideshow.next')).click();
+  }
+  await slideshow.locator('video').waitFor();
+  await captureScreen(page, 'recap-slide-video');
+});
+
 function refuseNextEmail(page) {
   const missedRecipients = [{ displayName: 'Birgitta', email: 'birgitta@example.test' }];
   const json = { error: { code: 'service_unavailable', recipientCount: 1, missedRecipients } };

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useAudioSession } from './audioSession.js';
 import { pauseActivePlayer } from './usePlayer.js';
 
-export default function VideoPlayer({ uri, headers, label, style, onError }) {
+export default function VideoPlayer({ uri, headers, label, isPaused = false, style, onError }) {
   const player = useVideoPlayer({ uri, headers });
   useAudioSession();
   useEventListener(player, 'statusChange', ({ error }) => {
@@ -12,9 +12,13 @@ export default function VideoPlayer({ uri, headers, label, style, onError }) {
   });
 
   useEffect(() => {
-    pauseActivePlayer();
-    player.play();
-  }, [player]);
+    if (isPaused) {
+      player.pause();
+    } else {
+      pauseActivePlayer();
+      player.play();
+    }
+  }, [player, isPaused]);
 
   return (
     <VideoView

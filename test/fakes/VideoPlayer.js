@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-export default function VideoPlayer({ uri, headers, label, style, onError }) {
+export default function VideoPlayer({ uri, headers, label, isPaused = false, style, onError }) {
   return (
     <View
       testID="video-player"
@@ -8,6 +8,7 @@ export default function VideoPlayer({ uri, headers, label, style, onError }) {
       aria-label={label}
       uri={uri}
       headers={headers}
+      isPaused={isPaused}
       onError={onError}
       style={style}
     />

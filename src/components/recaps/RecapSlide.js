@@ -8,7 +8,7 @@ import MediaThumbnail from '../media/MediaThumbnail.js';
 import OriginalFile from '../media/OriginalFile.js';
 
 /** A photo is shown from its thumbnail, so that a slideshow waits for no download. */
-export default function RecapSlide({ slide: { text, isQuote, item }, heading }) {
+export default function RecapSlide({ slide: { text, isQuote, item }, heading, isPaused }) {
   const { t } = useTranslation();
   const { VideoPlayer } = useJournal();
   const caption = (
@@ -31,7 +31,12 @@ export default function RecapSlide({ slide: { text, isQuote, item }, heading }) 
         {item.type === 'video' ? (
           <OriginalFile item={item}>
             {(source) => (
-              <VideoPlayer {...source} label={t('memory.kinds.video')} style={styles.media} />
+              <VideoPlayer
+                {...source}
+                label={t('memory.kinds.video')}
+                isPaused={isPaused}
+                style={styles.media}
+              />
             )}
           </OriginalFile>
         ) : (

@@ -52,6 +52,7 @@ export default function RecapSlideshow({ child, recap, onClose }) {
       <Animated.View key={index} entering={FadeIn} style={[styles.slide, { marginTop }]}>
         <RecapSlide
           slide={slide}
+          isPaused={isPaused}
           heading={
             slide.date ? t('format.date', { date: slide.date }) : formatRecapTitle(t, child, recap)
           }

@@ -6,6 +6,7 @@ jest.mock('expo-video', () => ({
   useVideoPlayer: (source) => ({
     ...source,
     play: jest.fn(),
+    pause: jest.fn(),
     addListener: jest.fn(() => ({ remove() {} })),
   }),
   VideoView: 'VideoView',
@@ -15,6 +16,14 @@ test('plays when it is mounted', () => {
   render(<VideoPlayer uri="file:///a.mov" label="First steps" />);
 
   expect(screen.getByLabelText('First steps').props.player.play).toHaveBeenCalledTimes(1);
+});
+
+test('pauses with isPaused', () => {
+  render(<VideoPlayer uri="file:///a.mov" label="First steps" isPaused />);
+
+  const { player } = screen.getByLabelText('First steps').props;
+  expect(player.pause).toHaveBeenCalledTimes(1);
+  expect(player.play).not.toHaveBeenCalled();
 });
 
 test("shows the video with the system's controls", () => {

@@ -75,6 +75,21 @@ describe('the slideshow', () => {
     expect(await screen.findByText(/^2\D+4$/)).toBeOnTheScreen();
   });
 
+  test('pauses a video together with the slideshow', async () => {
+    const { device, recap } = await createDeviceWithRecap(
+      Array(3).fill({ kind: 'video', date: '2026-06-10' }),
+    );
+    await saveRecapStory(device.context, { id: recap.id, story: 'Sun.' });
+    await renderApp(device, { initialUrl: `/recap/${recap.id}` });
+    await pressButton('Play slideshow');
+    await screen.findByText(/^1\D+4$/);
+    await pressButton('Next');
+
+    await pressButton('Pause');
+
+    expect(await screen.findByTestId('video-player')).toHaveProp('isPaused', true);
+  });
+
   test.each([
     ['advances after 4 seconds', {}, false, 1],
     ['waits while it is paused', {}, true, 0],
