@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModelStoryRefresh, useRecapMemories, useWithdrawRecap } from '../../hooks/useRecaps.js';
 import { showDialog } from '../../store/dialog.js';
@@ -65,18 +65,15 @@ export default function RecapDetail({ child, recap }) {
           <RecapCollage items={recap.collageItems} />
         </Card>
       )}
-      <View style={styles.titleRow}>
-        <View style={styles.title}>
-          <RecapHeading child={child} recap={recap} role="heading" variant="title" />
-        </View>
-        <IconButton
-          icon="play"
-          variant="accent"
-          size="regular"
-          label={t('recaps.slideshow.start')}
-          onPress={() => setIsSlideshowOpen(true)}
-        />
-      </View>
+      <RecapHeading child={child} recap={recap} role="heading" variant="title" />
+      <Button
+        variant="secondary"
+        isCompact
+        icon="play"
+        label={t('recaps.slideshow.start')}
+        style={styles.slideshowButton}
+        onPress={() => setIsSlideshowOpen(true)}
+      />
       <HidingNotice record={recap} />
       {recap.sentDuplicateId && (
         <Notice
@@ -159,8 +156,7 @@ export default function RecapDetail({ child, recap }) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  slideshowButton: { alignSelf: 'flex-start' },
   memoriesHeading: { marginTop: SPACING.md },
   footer: { flexDirection: 'row', alignItems: 'center' },
   sendButton: { flex: 1 },
