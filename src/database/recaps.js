@@ -48,11 +48,20 @@ export const recapTable = {
       [Number(isAfterPull)],
     ),
 
-  /** Returns the queued, sent recaps that quote words which have since been removed. */
+  /**
+   * Returns the sent recaps that quote removed words, if they are queued or this device has sent them.
+   * The server misses an edit that reaches it between this device's pull and push.
+   */
   async selectOutdatedRows(database) {
     const recaps = await table.selectRows(
       database,
-      'WHERE sent_at IS NOT NULL AND EXISTS (SELECT 1 FROM outbox WHERE outbox.id = recaps.id)',
+      `WHERE sent_at IS NOT NULL
+         AND (quotations ->> 'sentAt' = sent_at OR id IN (SELECT id FROM outbox))
+         AND EXISTS (
+           SELECT 1 FROM json_each(quotations, '$.memories') AS quoted
+           JOIN memories ON memories.id = quoted.value ->> 'id'
+           WHERE (title, body) <> (quoted.value ->> 'title', quoted.value ->> 'body')
+         )`,
     );
     if (recaps.length === 0) return [];
     const quotedIds = listIds(recaps.flatMap((recap) => getQuotedMemories(recap) ?? []));

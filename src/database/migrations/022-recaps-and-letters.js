@@ -1,6 +1,6 @@
 export default `
   ALTER TABLE recaps ADD COLUMN is_outdated INTEGER NOT NULL DEFAULT 0;
-  -- JSON { story, memories }: the memories that story quoted when this device wrote it. Not synced.
+  -- JSON { story, sentAt, memories }: what story quoted when this device saved it. Not synced.
   ALTER TABLE recaps ADD COLUMN quotations TEXT;
 
   -- The text model's answer for the recap id, valid while its prompt has prompt_hash. story is NULL

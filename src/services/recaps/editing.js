@@ -87,12 +87,12 @@ export function updateRecap(context, id, getChanges) {
 
 /** Runs in the context's transaction. */
 export async function saveRecap({ database }, recap) {
-  const { story } = recap;
+  const { story, sentAt } = recap;
   const memories = await selectListedTexts(database, recap);
   // A memory that has left the device cannot be compared with the story.
   const quotations =
     memories.length === recap.memoryIds.length
-      ? { story, memories: listQuotedMemories(story, memories) }
+      ? { story, sentAt, memories: listQuotedMemories(story, memories) }
       : recap.quotations;
   await saveRecords(database, 'recap', [{ ...recap, isOutdated: false, quotations }]);
 }

@@ -73,6 +73,21 @@ describe('an unedited recap whose quoted words are removed', () => {
     expect(await listStoriesAfterResend()).toEqual([REWRITTEN_STORY]);
   });
 
+  test('is rewritten if the edit reaches the server between the sender’s pull and push', async () => {
+    const otherPhone = await addOwnerPhone(server);
+    await removeQuotedWords(otherPhone);
+    await sendRecap(phone.context, recap.id);
+    const statusResponse = phone.adapters.network.holdResponse('GET /sync/status');
+    const syncPromise = syncDevices(phone);
+    await statusResponse.waitUntilHeld();
+
+    await syncDevices(otherPhone);
+    statusResponse.releaseResponse();
+    await syncPromise;
+
+    expect(await listStoriesAfterResend()).toEqual([REWRITTEN_STORY]);
+  });
+
   test('is resent by the open app', async () => {
     await sendAndSync();
     await removeQuotedWords();
@@ -144,6 +159,18 @@ describe('an edited recap whose quoted words are removed', () => {
     await expect(sendRecap(phone.context, recap.id)).rejects.toMatchObject({
       code: 'recap_needs_review',
     });
+  });
+
+  test('stays sent after a review on another phone has kept the story', async () => {
+    await syncDevices(phone);
+    const otherPhone = await addOwnerPhone(server);
+
+    await saveRecapStory(otherPhone.context, { id: recap.id, story: 'Then came “A fever”.' });
+    otherPhone.adapters.clock.advanceTime(60_000);
+    await sendRecap(otherPhone.context, recap.id);
+    await syncDevices(otherPhone);
+
+    expect(await listStoriesAfterResend()).toEqual(['Then came “A fever”.']);
   });
 
   test('can be sent after a review', async () => {
