@@ -1,16 +1,40 @@
 import { isRecapAutomatic } from '@minnebo/domain/recap.js';
-import { buildMarker, loadContent } from './content.js';
+import { selectModelStories } from '../../database/modelStories.js';
+import { indexById, listIds } from '../../utils/collections.js';
+import { getTranslator } from '../settings.js';
+import { getTimestamp } from '../time.js';
+import { buildMarker, loadContent, loadStoryFacts } from './content.js';
 import { isRecapWriter, listRecapHeaders } from './periods.js';
+import { findModelStory } from './story/modelStory.js';
 
-/** HTML holds the automatic recaps as the app shows them. After a JSON restore they are derived again. */
+/** HTML holds the automatic recaps as the app shows them. JSON omits what a restore derives again. */
 export async function listExportedRecaps(context, { children: [child], recaps }, format) {
+  const headers = isRecapWriter(child) ? await listRecapHeaders(context, child, {}) : [];
+  const automaticHeaders = headers.filter(isRecapAutomatic);
   if (format === 'json') {
-    return recaps.map((recap) => (isRecapAutomatic(recap) ? buildMarker(recap) : recap));
+    const storedRecaps = recaps.map((recap) =>
+      isRecapAutomatic(recap) ? buildMarker(recap) : recap,
+    );
+    const modelRecaps = await listModelRecaps(context, child, automaticHeaders);
+    return [...indexById([...storedRecaps, ...modelRecaps]).values()];
   }
   const exportedRecaps = recaps.filter((recap) => !isRecapAutomatic(recap));
-  const headers = isRecapWriter(child) ? await listRecapHeaders(context, child, {}) : [];
-  for (const header of headers.filter(isRecapAutomatic)) {
+  for (const header of automaticHeaders) {
     exportedRecaps.push((await loadContent(context, child, header)).recap);
   }
   return exportedRecaps;
+}
+
+/** Returns a recap for each of `headers` that has a model story which is current at `updatedAt`. */
+async function listModelRecaps(context, child, headers) {
+  const t = await getTranslator(context);
+  const storedIds = new Set(listIds(await selectModelStories(context.database, child.id)));
+  const updatedAt = getTimestamp(context);
+  const recaps = [];
+  for (const header of headers.filter(({ id }) => storedIds.has(id))) {
+    const facts = await loadStoryFacts(context, child, header);
+    const story = (await findModelStory(context, t, facts))?.story;
+    if (story) recaps.push({ ...header, story, memoryIds: listIds(facts.memories), updatedAt });
+  }
+  return recaps;
 }

@@ -1,14 +1,20 @@
 import { isRecapAutomatic } from '@minnebo/domain/recap.js';
 import { selectChildren } from '../../database/children.js';
-import { modelStoryTable } from '../../database/modelStories.js';
+import { modelStoryTable, selectImportableRecaps } from '../../database/modelStories.js';
 import { recapTable } from '../../database/recaps.js';
 import { saveRecords } from '../../database/records.js';
 import { selectById } from '../../database/table.js';
+import { runInTransaction } from '../journal.js';
 import { getChildPlan } from '../plans.js';
 import { getTranslator } from '../settings.js';
 import { buildMarker, loadStoryFacts } from './content.js';
 import { findRecapHeader, isRecapWriter, listRecapHeaders } from './periods.js';
-import { findModelStory, generateModelStory, saveModelStory } from './story/modelStory.js';
+import {
+  findModelStory,
+  generateModelStory,
+  getPromptHash,
+  saveModelStory,
+} from './story/modelStory.js';
 
 // Enough for a week, a month and both kinds of year that end together. The model needs seconds per
 // story, so older recaps keep their template stories.
@@ -17,6 +23,7 @@ const MAX_MODEL_STORY_COUNT = 4;
 /** For each owned Premium child, stores the newest recap's marker and the newest model stories. */
 export async function generateDueRecaps(context) {
   for (const child of (await selectChildren(context.database)).filter(isRecapWriter)) {
+    await importModelStories(context, child);
     if ((await getChildPlan(context, child)) !== 'premium') continue;
     const headers = await listRecapHeaders(context, child, { limit: MAX_MODEL_STORY_COUNT });
     if (headers.length > 0) await saveMarker(context, headers[0]);
@@ -29,6 +36,17 @@ export async function refreshModelStory(context, id) {
   if (!(await selectById(context.database, modelStoryTable, id))) return;
   const { child, header } = await findRecapHeader(context, id);
   await updateModelStory(context, child, header);
+}
+
+/** Gives each model story in a recap's row the hash of its prompt, which detects later changes. */
+async function importModelStories(context, child) {
+  const t = await getTranslator(context);
+  await runInTransaction(context, async (transactionContext) => {
+    for (const recap of await selectImportableRecaps(transactionContext.database, child.id)) {
+      const promptHash = getPromptHash(t, await loadStoryFacts(transactionContext, child, recap));
+      await saveModelStory(transactionContext, recap, { story: recap.story, promptHash });
+    }
+  });
 }
 
 function saveMarker({ database }, header) {

@@ -132,10 +132,12 @@ describe('an automatic story', () => {
     expect((await getRecap(device.context, recap.id)).story).toMatch(/^Den här veckan fick Mira 3/);
   });
 
-  test('replaces the story that version 1.0.0 has stored', async () => {
-    const { device, child, recap } = await createDeviceWithRecap();
+  test('replaces the template story that version 1.0.0 has stored', async () => {
+    const { device, child, memories, recap } = await createDeviceWithRecap();
+    const story = 'This week Mira had 3 moments, including glimpses of June 8.';
+    await saveRow(device, 'recap', { ...recap, story, updatedAt: memories[2].updatedAt });
 
-    await saveRow(device, 'recap', { ...recap, story: 'This week Myra had 9 moments.' });
+    await generateDueRecaps(device.context);
 
     expect(await listRecaps(device, child)).toMatchObject([{ id: recap.id, story: recap.story }]);
   });

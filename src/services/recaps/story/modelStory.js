@@ -16,23 +16,22 @@ const MAX_TOKEN_COUNT = 600;
 // A model story is `{ story, promptHash }`. `story` is null if the model gave no usable answer.
 
 export async function generateModelStory(context, t, facts) {
-  const prompt = buildPrompt(t, facts);
   const request = {
     instructions: t('recapStory.instructions'),
-    prompt,
+    prompt: buildPrompt(t, facts),
     maxTokens: MAX_TOKEN_COUNT,
   };
   // The model cannot see photos, so without words it could only invent.
   const story = facts.memories.some(hasWords)
     ? await generateText(context, request, MODEL_LIMITS)
     : null;
-  return { story, promptHash: hashPrompt(prompt) };
+  return { story, promptHash: getPromptHash(t, facts) };
 }
 
 /** Returns the stored model story if the same facts in the same language gave it, or null. */
 export async function findModelStory({ database }, t, facts) {
   const modelStory = await selectById(database, modelStoryTable, facts.recap.id);
-  const isCurrent = modelStory && modelStory.promptHash === hashPrompt(buildPrompt(t, facts));
+  const isCurrent = modelStory && modelStory.promptHash === getPromptHash(t, facts);
   return isCurrent ? modelStory : null;
 }
 
@@ -43,8 +42,8 @@ export function saveModelStory({ database }, { id, childId }, { story, promptHas
 }
 
 /** JSON escapes an unpaired surrogate, which uuid cannot encode. */
-function hashPrompt(prompt) {
-  return createUuidV5(JSON.stringify(prompt), createUuidV5.URL);
+export function getPromptHash(t, facts) {
+  return createUuidV5(JSON.stringify(buildPrompt(t, facts)), createUuidV5.URL);
 }
 
 /** The model's context is small, so it gets a sample of the memories, spread over the period. */
