@@ -39,7 +39,8 @@ test('hearts, comments and news', async ({ page, t, language }) => {
   await signIn(page, t, owner);
   const { memories } = buildDemoJournal({ today: getLocalDate(new Date()), language });
   await getButton(memories.at(-1).title).click();
-  await getButton(t('memory.report')).scrollIntoViewIfNeeded();
+  await getButton(t('comments.authorTitle', { name: 'Oskar' })).waitFor();
+  await getButton(t('comments.write')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'feedback-detail');
   await getButton(t('comments.write')).click();
   await getButton(t('comments.send')).waitFor();

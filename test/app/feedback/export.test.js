@@ -120,6 +120,14 @@ test('an HTML export shows who reacted, and a comment as text', async () => {
   expect(text).toContain('♥ Mormor');
 });
 
+test('an HTML export names the user first among those who reacted', async () => {
+  const { owner, memory } = await startCommentScenario();
+  owner.adapters.clock.advanceTime(1000);
+  await addReaction(owner, memory);
+
+  expect(await readExportedText(owner, HTML_OPTIONS)).toMatch(/♥ \S+ and Mormor/);
+});
+
 test.each(['json', 'html'])(
   'a %s export without private memories omits their comments',
   async (format) => {
