@@ -62,7 +62,7 @@ describe('after the restore', () => {
     await screen.findByText('Second summer');
 
     act(() => updateTimelineQuery({ ageInYears: 0 }));
-    await waitFor(() => expect(screen.queryByText('Second summer')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Second summer')).not.toBeOnTheScreen());
 
     expect(await screen.findByText('First night')).toBeOnTheScreen();
     expect(screen.getByText(/Apr 14, 2025 – Apr 13, 2026/)).toBeOnTheScreen();

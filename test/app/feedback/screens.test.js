@@ -86,7 +86,7 @@ test("the owner deletes a member's comment in Memory Detail after confirming", a
   await screen.findByText('Delete this comment?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
 
-  await waitFor(() => expect(screen.queryByText(COMMENT_BODY)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(COMMENT_BODY)).not.toBeOnTheScreen());
 });
 
 test('a report of a comment sends only that comment', async () => {

@@ -25,7 +25,9 @@ test('the Timeline announces an unlocked letter until it is read', async () => {
   await pressButton('Back');
 
   await screen.findByText('Save your first moment');
-  await waitFor(() => expect(screen.queryByText('A letter to Mira has unlocked')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('A letter to Mira has unlocked')).not.toBeOnTheScreen(),
+  );
 });
 
 test('a locked letter is not unread', async () => {

@@ -34,7 +34,9 @@ test('the banner is removed once the memory has been shown', async () => {
   await pressButton('Show memory');
 
   await waitFor(() =>
-    expect(screen.queryByText('Show memory', { includeHiddenElements: true })).toBeNull(),
+    expect(
+      screen.queryByText('Show memory', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
   );
 });
 

@@ -16,7 +16,7 @@ test('the pill opens the news, and is gone afterwards', async () => {
   await pressButton('Back');
 
   await screen.findByRole('radio', { name: 'All' });
-  await waitFor(() => expect(screen.queryByText('2 new')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('2 new')).not.toBeOnTheScreen());
 });
 
 test('the child switcher marks another child that has news', async () => {

@@ -103,7 +103,7 @@ test('clears the length error when the text is shortened', async () => {
 
   await typeText('Text', 'Short.');
 
-  await waitFor(() => expect(screen.queryByText(/The limit is 15000/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/The limit is 15000/)).not.toBeOnTheScreen());
 });
 
 test.each([
