@@ -17,8 +17,8 @@ import {
   validateVisibility,
 } from './destination.js';
 
-// A `transfer` is `{ memoryIds, childId, visibility }`. Each memory has its own transaction, so a
-// cancel or a plan limit keeps those that are done.
+// A `transfer` is `{ memoryIds, childId, visibility }`. It is one transaction, so a cancel or a
+// plan limit transfers no memory.
 
 const DOWNLOAD_PROGRESS_SHARE = 0.8;
 
@@ -49,31 +49,38 @@ export function moveMemoriesToChild(context, transfer, task) {
  * had before the move stays. One that was edited after the move returns as private.
  */
 export function undoMoves(context, moves, task) {
-  return runSteps(moves, task, ({ source, copy }) =>
-    runInTransaction(context, async (transactionContext) => {
-      const memory = await selectById(transactionContext.database, memoryTable, copy.row.id);
-      if (!memory || memory.deletedAt) return;
-      const isPrivate = source.isPrivate || memory.updatedAt !== copy.row.updatedAt;
-      const transfer = { childId: source.childId, visibility: 'shared', fields: { isPrivate } };
-      await (copy.isNew ? moveMemory : addMemory)(transactionContext, memory.id, transfer);
-    }),
+  return runInTransaction(context, (transactionContext) =>
+    runSteps(moves, task, (move) => undoMove(transactionContext, move)),
   );
+}
+
+async function undoMove(context, { source, copy }) {
+  const memory = await selectById(context.database, memoryTable, copy.row.id);
+  if (!memory || memory.deletedAt) return;
+  const isPrivate = source.isPrivate || memory.updatedAt !== copy.row.updatedAt;
+  await (copy.isNew ? moveMemory : addMemory)(context, memory.id, {
+    childId: source.childId,
+    visibility: 'shared',
+    fields: { isPrivate },
+    isUndo: true,
+  });
 }
 
 async function transferMemories(context, transfer, task, transferMemory) {
   const media = [];
-  for (const memoryId of transfer.memoryIds) {
+  await runSteps(transfer.memoryIds, { signal: task?.signal }, async (memoryId) => {
     const { memory } = await planTransfer(context, memoryId, transfer);
     media.push(...memory.media);
-  }
+  });
   await downloadOriginals(context, media, createSubtask(task, 0, DOWNLOAD_PROGRESS_SHARE));
-  const results = [];
-  await runSteps(transfer.memoryIds, createSubtask(task, DOWNLOAD_PROGRESS_SHARE, 1), (memoryId) =>
-    runInTransaction(context, async (transactionContext) =>
+  const writeTask = createSubtask(task, DOWNLOAD_PROGRESS_SHARE, 1);
+  return runInTransaction(context, async (transactionContext) => {
+    const results = [];
+    await runSteps(transfer.memoryIds, writeTask, async (memoryId) =>
       results.push(await transferMemory(transactionContext, memoryId, transfer)),
-    ),
-  );
-  return results;
+    );
+    return results;
+  });
 }
 
 async function addMemory(context, memoryId, transfer) {
@@ -96,9 +103,9 @@ async function moveMemory(context, memoryId, transfer) {
 
 /**
  * Returns the `memory` and its `copy`, or throws if the user or the child cannot have the copy.
- * `fields` override those of the copy.
+ * `fields` override those of the copy. With `isUndo`, the child had the memory, so no plan limit applies.
  */
-async function planTransfer(context, memoryId, { childId, visibility, fields }) {
+async function planTransfer(context, memoryId, { childId, visibility, fields, isUndo }) {
   const memory = await getMemory(context, memoryId);
   if (!memory.isTransferable || memory.childId === childId) {
     throw new AppError('forbidden', `memoryId ${memoryId} cannot go to childId ${childId}`);
@@ -112,6 +119,6 @@ async function planTransfer(context, memoryId, { childId, visibility, fields }) 
     updatedAt: getTimestamp(context),
   };
   const [copy] = await planCopies(context, 'memory', [row]);
-  if (copy.isNew) await assertPlanAllowsMemory(context, copy.row);
+  if (copy.isNew && !isUndo) await assertPlanAllowsMemory(context, copy.row);
   return { memory, copy };
 }

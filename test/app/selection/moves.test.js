@@ -1,15 +1,21 @@
 import { moveOwnMemories } from '../../../src/services/bulk/moves.js';
 import { undoMoves } from '../../../src/services/siblings/transfers.js';
 import { listIds } from '../../../src/utils/collections.js';
+import { createCancellingTask } from '../../support/backup.js';
 import { addMemory } from '../../support/fixtures.js';
-import { addLinkedMemories, joinChild, startSiblingScenario } from '../../support/siblings.js';
+import {
+  addLinkedMemories,
+  createDeviceWithSiblings,
+  joinChild,
+  startSiblingScenario,
+} from '../../support/siblings.js';
 import { syncDevices } from '../../support/sync.js';
 import { expectNoFurtherChange, listTitles } from '../../support/syncScenario.js';
 import { listTimelineTitles } from '../../support/timeline.js';
 
-function moveToSibling({ phone, sibling }, memories) {
+function moveToSibling({ phone, sibling }, memories, task) {
   const transfer = { memoryIds: listIds(memories), childId: sibling.id, visibility: 'private' };
-  return moveOwnMemories(phone.context, transfer);
+  return moveOwnMemories(phone.context, transfer, task);
 }
 
 test("a move skips another author's memory", async () => {
@@ -61,4 +67,44 @@ test('Undo leaves the sibling the linked memory that they had before', async () 
 
   expect(await listTimelineTitles(phone, child)).toEqual(['Together']);
   expect(await listTimelineTitles(phone, sibling)).toEqual(['Together']);
+});
+
+describe('with four recordings, one more than the free plan allows', () => {
+  let scenario;
+  let phone;
+  let memories;
+
+  beforeEach(async () => {
+    scenario = await createDeviceWithSiblings();
+    phone = scenario.phone;
+    memories = [];
+    for (const date of ['2026-06-01', '2026-06-02', '2026-06-03', '2026-06-04']) {
+      memories.push(await addMemory(phone, scenario.child, { kind: 'voice', date }));
+    }
+  });
+
+  test('a cancel before the last memory moves none', async () => {
+    const move = moveToSibling(scenario, memories, createCancellingTask(0.9));
+
+    await expect(move).rejects.toMatchObject({ code: 'cancelled' });
+    expect(await listTimelineTitles(phone, scenario.child)).toHaveLength(4);
+  });
+
+  test('a plan limit at the last memory moves none', async () => {
+    phone.adapters.billing.setPlan('lapsed');
+
+    const move = moveToSibling(scenario, memories);
+
+    await expect(move).rejects.toMatchObject({ code: 'premium_required' });
+    expect(await listTimelineTitles(phone, scenario.child)).toHaveLength(4);
+  });
+
+  test('the plan does not block Undo', async () => {
+    phone.adapters.billing.setPlan('lapsed');
+    const moves = await moveToSibling(scenario, [memories[0]]);
+
+    await undoMoves(phone.context, moves);
+
+    expect(await listTimelineTitles(phone, scenario.child)).toHaveLength(4);
+  });
 });
