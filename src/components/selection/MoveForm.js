@@ -25,7 +25,11 @@ export default function MoveForm({ siblings, selectedCount, onSubmit }) {
           onChange={(value) => setChoices({ childId: child.id, visibility: value })}
         />
       )}
-      <Notice message={t('selection.move.feedbackLoss')} />
+      <Notice
+        color="warning"
+        icon="alert-circle-outline"
+        message={t('selection.move.feedbackLoss')}
+      />
       <Button
         label={t('selection.move.submit', { count: selectedCount })}
         disabled={child.sharedCloud && visibility === null}

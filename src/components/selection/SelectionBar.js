@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBulkActions } from '../../hooks/useBulkActions.js';
 import { useSelectedIds } from '../../hooks/useSelection.js';
+import { clearSelection } from '../../store/timelineQuery.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import ProgressPanel from '../common/ProgressPanel.js';
 import SelectionActions from './SelectionActions.js';
@@ -11,6 +13,8 @@ export default function SelectionBar({ child, children }) {
   const { t } = useTranslation();
   const selectedIds = useSelectedIds();
   const { changeMemories, moveMemories, runningMutation } = useBulkActions();
+  // A sync can replace the child or the role, after which selectedIds are not editable in this list.
+  useEffect(() => clearSelection, [child.id, child.canAddMemory]);
   if (!selectedIds && !runningMutation) return children;
 
   return (
