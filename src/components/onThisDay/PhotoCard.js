@@ -1,20 +1,24 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { usePalette } from '../../hooks/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 
+// A fixed height would push the list off the screen of a small phone.
+const WINDOW_HEIGHT_FRACTION = 0.26;
+
 /** A `GradientCard` that the photo or video `item` fills. */
 export default function PhotoCard({ item, overline, title, subtitle, onPress }) {
   const palette = usePalette();
+  const minHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
 
   return (
     <AppPressable
       label={[overline, title, subtitle].join(', ')}
       onPress={() => onPress()}
-      style={styles.card}
+      style={[styles.card, { minHeight }]}
     >
       <MediaThumbnail item={item} hasPlayBadge={false} style={StyleSheet.absoluteFill} />
       <LinearGradient
@@ -35,7 +39,6 @@ export default function PhotoCard({ item, overline, title, subtitle, onPress }) 
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 220,
     justifyContent: 'flex-end',
     borderRadius: CORNER_RADII.sheet,
     overflow: 'hidden',
