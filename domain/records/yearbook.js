@@ -152,11 +152,14 @@ function mergeCoverTitle(versions) {
 
 function mergeDedication({ base, local, remote }) {
   if (!local.dedication && !remote.dedication) return {};
-  const describe = ({ dedication }) => ({ text: dedication ?? '', isEdited: Boolean(dedication) });
+  const extractDedication = ({ dedication }) => ({
+    text: dedication ?? '',
+    isEdited: Boolean(dedication),
+  });
   const versions = {
-    base: base && describe(base),
-    local: describe(local),
-    remote: describe(remote),
+    base: base && extractDedication(base),
+    local: extractDedication(local),
+    remote: extractDedication(remote),
   };
   return { dedication: mergeText(versions, 'text', 'isEdited').text };
 }
