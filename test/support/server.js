@@ -4,6 +4,7 @@ import path from 'node:path';
 import { buildServer } from '../../server/src/buildServer.js';
 import { loadConfig } from '../../server/src/config.js';
 import { createSession } from '../../server/src/services/accounts.js';
+import { createBackup } from '../../server/src/services/backups/createBackup.js';
 import { restoreBackup } from '../../server/src/services/backups/restoreBackup.js';
 import { grantPremium } from '../../server/src/services/entitlements.js';
 import { startInbox } from './serverInbox.js';
@@ -53,6 +54,10 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
     });
   }
 
+  function createBackupDirectory() {
+    return mkdtemp(path.join(rootDirectory, 'backup-'));
+  }
+
   // The port is known only after the first listen, and every restart reuses it.
   const url = await startListening();
   config.port = server.server.address().port;
@@ -78,11 +83,17 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
 
     /** Returns the backup's directory. */
     async createBackup() {
-      const directory = await mkdtemp(path.join(rootDirectory, 'backup-'));
+      const directory = await createBackupDirectory();
       await runCommand('create-backup', directory).catch((error) => {
         // The backup is usable, and lacks only the files that a test has damaged.
         if (error.code !== 3) throw error;
       });
+      return directory;
+    },
+    /** Gives the result of createBackup without the startup time of the admin process. */
+    async createBackupInProcess() {
+      const directory = await createBackupDirectory();
+      await createBackup(config, directory);
       return directory;
     },
     restoreBackup: (directory) => runWhileStopped(() => restoreBackup(config, directory)),

@@ -41,7 +41,7 @@ export const RECOVERY_ACTIONS = {
 };
 
 async function backUpServer(family) {
-  const directory = await family.server.createBackup();
+  const directory = await family.server.createBackupInProcess();
   family.backup = { directory, content: listServerContent(family) };
 }
 
