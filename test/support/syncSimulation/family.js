@@ -1,5 +1,6 @@
 import { sendApiRequest } from '../../../src/services/api.js';
 import { listChildren } from '../../../src/services/children.js';
+import { refreshEntitlement } from '../../../src/services/premium.js';
 import { startOwnersScenario } from '../owners.js';
 import { joinFamily } from '../sync.js';
 import { addOwnerPhone, listRows, OTHER_EMAIL } from '../syncScenario.js';
@@ -11,6 +12,7 @@ export async function startFamily() {
   const { server, phone: owner, secondOwner, child } = await startOwnersScenario();
   // Either owner can be the only one, and must then have room for every member.
   await server.grantPremium(OTHER_EMAIL, '2030-01-01');
+  await refreshEntitlement(secondOwner.context);
   const contributor = await joinFamily({ server, owner, child, role: 'contributor' });
   const viewer = await joinFamily({ server, owner, child, role: 'viewer' });
   const secondPhone = await addOwnerPhone(server);
