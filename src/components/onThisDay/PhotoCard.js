@@ -6,13 +6,17 @@ import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 
-// A fixed height would push the list off the screen of a small phone.
-const WINDOW_HEIGHT_FRACTION = 0.26;
+const CARD_HEIGHT = 220;
+// CARD_HEIGHT would push the list off the screen of a small phone.
+const MAX_WINDOW_HEIGHT_FRACTION = 0.32;
 
 /** A `GradientCard` that the photo or video `item` fills. */
 export default function PhotoCard({ item, overline, title, subtitle, onPress }) {
   const palette = usePalette();
-  const minHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const minHeight = Math.min(
+    CARD_HEIGHT,
+    useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION,
+  );
 
   return (
     <AppPressable

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usePalette } from '../../hooks/usePalette.js';
 import { useSiblingOptions } from '../../hooks/useSiblings.js';
 import { BULK_ACTION_ICONS } from '../../utils/bulkFormatters.js';
 import { SPACING } from '../../utils/theme.js';
@@ -14,6 +15,7 @@ import MoveForm from './MoveForm.js';
 
 export default function SelectionActions({ child, selectedCount, onChange, onMove }) {
   const { t } = useTranslation();
+  const palette = usePalette();
   const siblings = useSiblingOptions(child.id);
   const dateSheetRef = useRef(null);
   const moveSheetRef = useRef(null);
@@ -29,7 +31,7 @@ export default function SelectionActions({ child, selectedCount, onChange, onMov
   }
 
   return (
-    <Card style={styles.actions}>
+    <Card style={[styles.actions, { borderColor: palette.outlineSubtle }]}>
       {child.sharedCloud && (
         <>
           <ActionButton action="share" onPress={() => onChange({ action: 'share' })} />
