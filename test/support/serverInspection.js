@@ -25,9 +25,9 @@ export function waitForFileCount(server, uploaderId, fileCount) {
   return waitUntil(() => listMediaFiles(server, uploaderId).length === fileCount);
 }
 
-export function waitForEmptyDeletionQueue(server) {
+export function waitForEmptyDeletionQueue(server, timeoutMs) {
   const sql = 'SELECT 1 FROM shared_released_paths UNION SELECT 1 FROM private_released_paths';
-  return waitUntil(() => !server.getDatabase().getStatement(sql).get());
+  return waitUntil(() => !server.getDatabase().getStatement(sql).get(), timeoutMs);
 }
 
 export function countMediaRows(server, scope) {
@@ -40,8 +40,8 @@ export function createLogCollector() {
   return { entries, logger: { stream: { write: (line) => entries.push(JSON.parse(line)) } } };
 }
 
-export async function waitUntil(checkCondition) {
-  const deadlineMs = Date.now() + POLL_TIMEOUT_MS;
+export async function waitUntil(checkCondition, timeoutMs = POLL_TIMEOUT_MS) {
+  const deadlineMs = Date.now() + timeoutMs;
   while (!(await checkCondition())) {
     if (Date.now() > deadlineMs) throw new Error(`timeout while waiting for ${checkCondition}`);
     await delay(POLL_INTERVAL_MS);

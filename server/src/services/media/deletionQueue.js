@@ -47,15 +47,17 @@ async function deleteBatch(context, queue, entries) {
   const { database, config, log } = context;
   const finishedIds = [];
   await assertMediaMounted(context);
-  for (const { id, path, isUsed } of entries) {
+  // One after the other, each call would wait for a commit that blocks the event loop.
+  const deletions = entries.map(async ({ id, path, isUsed }) => {
     try {
       if (!isUsed) await rm(resolveMediaPath(config, path), { force: true });
       finishedIds.push(id);
     } catch (error) {
       log.error({ err: error }, 'file cannot be deleted');
-      queue.lastFailedId = id;
+      queue.lastFailedId = Math.max(queue.lastFailedId, id);
     }
-  }
+  });
+  await Promise.all(deletions);
   // If the mount has vanished meanwhile, rm has succeeded without deleting anything.
   await assertMediaMounted(context);
   await database.runTransaction(() => {
