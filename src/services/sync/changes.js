@@ -5,6 +5,7 @@ import {
   isAttachmentType,
   RECORD_TYPES,
 } from '@minnebo/domain/records/index.js';
+import { selectChildren } from '../../database/children.js';
 import { outboxTable } from '../../database/outbox.js';
 import { baseTable, sentChangeTable } from '../../database/syncState.js';
 import { selectByIds } from '../../database/table.js';
@@ -22,6 +23,7 @@ import { rejectEntry } from './failures.js';
 export async function stageChanges(context, localRecords) {
   const userId = await getUserId(context);
   const baseEpoch = await getSetting(context, 'serverEpoch');
+  const childrenById = indexById(await selectChildren(context.database));
   const sentChanges = [];
   for (const localRecord of await addressAttachments(context, localRecords)) {
     const { type, id, row, base, entry } = localRecord;
@@ -29,8 +31,9 @@ export async function stageChanges(context, localRecords) {
     if (isHiding(localRecord)) sentChanges.push(buildHiding(context, localRecord, baseEpoch));
     else if (data) sentChanges.push(buildWrite(context, localRecord, data, userId));
     else if (row) await rejectEntry(context, entry, 'invalid_record');
-    else if (base || isLostPurge(localRecord)) sentChanges.push(buildPurge(context, localRecord));
-    else await outboxTable.deleteRows(context.database, [id]);
+    else if (base || isLostPurge(localRecord) || mayBeShared(localRecord, childrenById)) {
+      sentChanges.push(buildPurge(context, localRecord));
+    } else await outboxTable.deleteRows(context.database, [id]);
   }
   await sentChangeTable.upsertRows(context.database, sentChanges);
   return sentChanges;
@@ -61,6 +64,13 @@ async function addressAttachments({ database }, localRecords) {
  */
 function isLostPurge({ type, entry }) {
   return Boolean(entry.formerBase) && !RECORD_TYPES[type].returnsToAuthor;
+}
+
+/** A removed member cannot pull the shared scope, so it can hold a record that has no base. */
+function mayBeShared({ type, entry }, childrenById) {
+  const { visibility, returnsToAuthor } = RECORD_TYPES[type];
+  if (!visibility || returnsToAuthor) return false;
+  return childrenById.get(entry.childId)?.accessStatus === 'removed';
 }
 
 function isHiding({ base, entry }) {

@@ -2,12 +2,14 @@ import { SHARED_MEDIA_DIRECTORY } from '../../../src/services/media/files.js';
 import { shareMediaItem } from '../../../src/services/media/sharing.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
+import { listUnconfirmedHidings } from '../../../src/services/sync/hidings.js';
 import { addMemory } from '../../support/fixtures.js';
 import { countMediaRows } from '../../support/serverInspection.js';
 import { countMediaFiles, listCachedNames } from '../../support/storage.js';
 import { createSyncedDevice, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   changeRole,
+  discardSyncState,
   editMemory,
   expectNoFurtherChange,
   listRows,
@@ -114,4 +116,19 @@ test('a removed member keeps their memory that was private before they shared it
   await syncDevice(member);
 
   expect(await listTitles(member)).toEqual(['Mine']);
+});
+
+test("a removed member's purge of a shared memory from an export is shown as refused", async () => {
+  const { id } = await addMemory(member, child);
+  await syncDevice(member);
+  await removeMember(owner, member);
+  await discardSyncState(member, child);
+  await deleteMemory(member.context, id);
+  await purgeDeletedMemories(member.context, [id]);
+
+  await syncDevice(member);
+
+  expect(await listUnconfirmedHidings(member.context, child.id)).toMatchObject([
+    { id, hidingState: 'refused' },
+  ]);
 });
