@@ -37,6 +37,7 @@ describe('a locked letter', () => {
         unlockDate: '2026-06-18',
         createdAt: expect.any(String),
         hasKey: true,
+        readAt: null,
         status: 'locked',
       },
     ]);
