@@ -34,7 +34,7 @@ describe('the question in the Timeline', () => {
   test('can be swapped', async () => {
     await pressButton('Another question');
 
-    expect(await screen.findByText('How did Mira come to be called Mira?')).toBeOnTheScreen();
+    expect(await screen.findByText('How did you choose the name Mira?')).toBeOnTheScreen();
   });
 
   test('can be turned off, with Undo', async () => {
