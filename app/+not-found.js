@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import ErrorScreen from '../src/components/common/ErrorScreen.js';
+import ErrorScreen from '../src/components/common/screens/ErrorScreen.js';
 
 const ROUTE_ERROR = new AppError('not_found', 'pathname matches no route', { reason: 'route' });
 

@@ -2,11 +2,11 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import DialogHost from '../src/components/common/DialogHost.js';
-import SnackbarHost from '../src/components/common/SnackbarHost.js';
+import DialogHost from '../src/components/common/overlays/DialogHost.js';
+import SnackbarHost from '../src/components/common/overlays/SnackbarHost.js';
 import PremiumSheet from '../src/components/premium/PremiumSheet.js';
 import BackgroundTasks from '../src/components/root/BackgroundTasks.js';
-import { useActiveColorScheme, usePalette } from '../src/hooks/usePalette.js';
+import { useActiveColorScheme, usePalette } from '../src/hooks/common/usePalette.js';
 
 // A screen that a link opens has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };

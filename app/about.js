@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import appConfig from '../app.config.js';
 import AppLogo from '../src/components/common/AppLogo.js';
 import AppText from '../src/components/common/AppText.js';
-import ScrollScreen from '../src/components/common/ScrollScreen.js';
-import TextCard from '../src/components/common/TextCard.js';
+import TextCard from '../src/components/common/cards/TextCard.js';
+import ScrollScreen from '../src/components/common/screens/ScrollScreen.js';
 import SupportSection from '../src/components/settings/SupportSection.js';
 import { SPACING } from '../src/utils/theme.js';
 

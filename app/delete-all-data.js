@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import Notice from '../src/components/common/Notice.js';
-import PermanentDeletionForm from '../src/components/common/PermanentDeletionForm.js';
+import PermanentDeletionForm from '../src/components/common/forms/PermanentDeletionForm.js';
+import Notice from '../src/components/common/status/Notice.js';
 import TransferOffer from '../src/components/family/TransferOffer.js';
-import { useAccount } from '../src/hooks/useAccount.js';
-import { useChildren } from '../src/hooks/useChildren.js';
-import { useDeleteAllData } from '../src/hooks/useDeleteAllData.js';
-import { useEntitlement } from '../src/hooks/usePremium.js';
-import { useSetting } from '../src/hooks/useSettings.js';
+import { useAccount } from '../src/hooks/account/useAccount.js';
+import { useDeleteAllData } from '../src/hooks/account/useDeleteAllData.js';
+import { useChildren } from '../src/hooks/children/useChildren.js';
+import { useEntitlement } from '../src/hooks/premium/usePremium.js';
+import { useSetting } from '../src/hooks/settings/useSettings.js';
 
 export default function DeleteAllDataRoute() {
   const { t } = useTranslation();

@@ -5,16 +5,16 @@ import ExportNextPart from '../src/components/backup/ExportNextPart.js';
 import ExportOptions, { DEFAULT_EXPORT_OPTIONS } from '../src/components/backup/ExportOptions.js';
 import ExportPreview from '../src/components/backup/ExportPreview.js';
 import ExportResult from '../src/components/backup/ExportResult.js';
-import Button from '../src/components/common/Button.js';
-import FooterBar from '../src/components/common/FooterBar.js';
-import ProgressPanel from '../src/components/common/ProgressPanel.js';
-import QueryView from '../src/components/common/QueryView.js';
-import ScrollScreen from '../src/components/common/ScrollScreen.js';
+import Button from '../src/components/common/controls/Button.js';
+import FooterBar from '../src/components/common/screens/FooterBar.js';
+import ScrollScreen from '../src/components/common/screens/ScrollScreen.js';
+import ProgressPanel from '../src/components/common/status/ProgressPanel.js';
+import QueryView from '../src/components/common/status/QueryView.js';
 import {
   useDiscardUnfinishedExport,
   useExport,
   useLastSavedPart,
-} from '../src/hooks/useBackupExport.js';
+} from '../src/hooks/backup/useBackupExport.js';
 import { listIds } from '../src/utils/collections.js';
 
 export default function ExportRoute() {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import ManagedChildScreen from '../src/components/children/ManagedChildScreen.js';
-import InviteFlow from '../src/components/family/InviteFlow.js';
+import InviteFlow from '../src/components/family/invites/InviteFlow.js';
 
 export default function InviteRoute() {
   const { childId } = useLocalSearchParams();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import Screen from '../src/components/common/Screen.js';
-import JoinForm from '../src/components/family/JoinForm.js';
-import { useSetting } from '../src/hooks/useSettings.js';
+import Screen from '../src/components/common/screens/Screen.js';
+import JoinForm from '../src/components/family/invites/JoinForm.js';
+import { useSetting } from '../src/hooks/settings/useSettings.js';
 
 /** A link only fills in the code. Joining always takes a press. */
 export default function JoinRoute() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import MessageView from '../src/components/common/MessageView.js';
-import ScrollScreen from '../src/components/common/ScrollScreen.js';
+import ScrollScreen from '../src/components/common/screens/ScrollScreen.js';
+import MessageView from '../src/components/common/status/MessageView.js';
 import QuestionCard from '../src/components/questions/QuestionCard.js';
-import { useChildren } from '../src/hooks/useChildren.js';
+import { useChildren } from '../src/hooks/children/useChildren.js';
 
 /** Opened by the weekly notification, which names no child. */
 export default function QuestionRoute() {

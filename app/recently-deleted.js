@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import QueryView from '../src/components/common/QueryView.js';
-import Screen from '../src/components/common/Screen.js';
+import Screen from '../src/components/common/screens/Screen.js';
+import QueryView from '../src/components/common/status/QueryView.js';
 import DeletedMemoryList from '../src/components/recentlyDeleted/DeletedMemoryList.js';
 import { useDeletedMemories } from '../src/hooks/useRecentlyDeleted.js';
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../src/components/common/AppText.js';
-import ListSection from '../src/components/common/ListSection.js';
-import QueryView from '../src/components/common/QueryView.js';
-import ScrollScreen from '../src/components/common/ScrollScreen.js';
-import SwitchRow from '../src/components/common/SwitchRow.js';
+import ListSection from '../src/components/common/lists/ListSection.js';
+import SwitchRow from '../src/components/common/lists/SwitchRow.js';
+import ScrollScreen from '../src/components/common/screens/ScrollScreen.js';
+import QueryView from '../src/components/common/status/QueryView.js';
 import NotificationSection from '../src/components/reminders/NotificationSection.js';
-import { useChildren } from '../src/hooks/useChildren.js';
+import { useChildren } from '../src/hooks/children/useChildren.js';
+import { useSetting, useUpdateSettings } from '../src/hooks/settings/useSettings.js';
 import { useReminderStatus } from '../src/hooks/useReminders.js';
-import { useSetting, useUpdateSettings } from '../src/hooks/useSettings.js';
 
 export default function RemindersRoute() {
   const { t } = useTranslation();

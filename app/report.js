@@ -1,9 +1,9 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import QueryScreen from '../src/components/common/QueryScreen.js';
-import ReportForm from '../src/components/report/ReportForm.js';
-import { useMemory } from '../src/hooks/useMemories.js';
+import QueryScreen from '../src/components/common/screens/QueryScreen.js';
+import ReportForm from '../src/components/reports/ReportForm.js';
+import { useMemory } from '../src/hooks/memories/useMemories.js';
 import { getMemoryLabel } from '../src/utils/formatters.js';
 
 export default function ReportRoute() {

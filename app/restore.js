@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import RestorePreview from '../src/components/backup/RestorePreview.js';
 import RestoreResult from '../src/components/backup/RestoreResult.js';
-import Button from '../src/components/common/Button.js';
-import FooterBar from '../src/components/common/FooterBar.js';
-import MessageView from '../src/components/common/MessageView.js';
-import ProgressPanel from '../src/components/common/ProgressPanel.js';
-import ScrollScreen from '../src/components/common/ScrollScreen.js';
-import { useRestore } from '../src/hooks/useBackupRestore.js';
+import Button from '../src/components/common/controls/Button.js';
+import FooterBar from '../src/components/common/screens/FooterBar.js';
+import ScrollScreen from '../src/components/common/screens/ScrollScreen.js';
+import MessageView from '../src/components/common/status/MessageView.js';
+import ProgressPanel from '../src/components/common/status/ProgressPanel.js';
+import { useRestore } from '../src/hooks/backup/useBackupRestore.js';
 
 export default function RestoreRoute() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import ManagedChildScreen from '../src/components/children/ManagedChildScreen.js';
-import SharingSignInScreen from '../src/components/family/SharingSignInScreen.js';
-import SiblingMembersForm from '../src/components/family/SiblingMembersForm.js';
-import { useAccount } from '../src/hooks/useAccount.js';
+import SharingSignInScreen from '../src/components/family/invites/SharingSignInScreen.js';
+import SiblingMembersForm from '../src/components/family/invites/SiblingMembersForm.js';
+import { useAccount } from '../src/hooks/account/useAccount.js';
 
 export default function SiblingMembersRoute() {
   const { childId } = useLocalSearchParams();

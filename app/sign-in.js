@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import CodeForm from '../src/components/account/CodeForm.js';
 import EmailForm from '../src/components/account/EmailForm.js';
-import { useSetting } from '../src/hooks/useSettings.js';
+import { useSetting } from '../src/hooks/settings/useSettings.js';
 
 export default function SignInRoute() {
   const { intent } = useLocalSearchParams();

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import MissingMediaCard from '../src/components/backup/MissingMediaCard.js';
-import FooterBar from '../src/components/common/FooterBar.js';
-import ProgressPanel from '../src/components/common/ProgressPanel.js';
-import QueryView from '../src/components/common/QueryView.js';
-import ScrollScreen from '../src/components/common/ScrollScreen.js';
+import FooterBar from '../src/components/common/screens/FooterBar.js';
+import ScrollScreen from '../src/components/common/screens/ScrollScreen.js';
+import ProgressPanel from '../src/components/common/status/ProgressPanel.js';
+import QueryView from '../src/components/common/status/QueryView.js';
 import AccountUsageSection from '../src/components/storage/AccountUsageSection.js';
 import DeviceUsageSection from '../src/components/storage/DeviceUsageSection.js';
 import EvictionSection from '../src/components/storage/EvictionSection.js';
 import MobileDataSection from '../src/components/storage/MobileDataSection.js';
-import { useAccount } from '../src/hooks/useAccount.js';
-import { useDeviceStorage, useRecordsWithLostFiles } from '../src/hooks/useStorage.js';
+import { useAccount } from '../src/hooks/account/useAccount.js';
+import { useDeviceStorage, useRecordsWithLostFiles } from '../src/hooks/storage/useStorage.js';
 
 export default function StorageRoute() {
   const { t } = useTranslation();

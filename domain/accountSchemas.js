@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { MAX_RECOVERY_CODE_COUNT, RECOVERY_CODE_LENGTH } from './letters/recoveryCode.js';
 import { idSchema } from './records/fields.js';
-import { MAX_RECOVERY_CODE_COUNT, RECOVERY_CODE_LENGTH } from './recoveryCode.js';
 import { codeVerificationSchema, emailSchema } from './requestSchemas.js';
 import { normalizeLine } from './text.js';
 

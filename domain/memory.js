@@ -1,5 +1,5 @@
 import { AppError } from './errors.js';
-import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from './media.js';
+import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from './media/media.js';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from './records/fields.js';
 import { validatePastDate, validateRequiredText, validateTextLength } from './validation.js';
 

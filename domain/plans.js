@@ -1,5 +1,5 @@
 import { AppError } from './errors.js';
-import { filterMediaByType } from './media.js';
+import { filterMediaByType } from './media/media.js';
 
 export const PLAN_LIMITS = {
   free: { children: 1, photos: 1, videoDurationSec: 20, voiceMemories: 3, members: 1 },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { normalizeCode } from './crockfordCode.js';
-import { MAX_MEDIA_ITEM_COUNT } from './media.js';
+import { MAX_MEDIA_ITEM_COUNT } from './media/media.js';
 import { INVITE_ROLES, ROLES } from './permissions.js';
 import { PLAN_LIMITS } from './plans.js';
 import { idSchema, MAX_BODY_LENGTH, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from './records/fields.js';

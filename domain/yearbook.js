@@ -1,7 +1,7 @@
 import { NIL as NIL_UUID } from 'uuid';
 import { ADULT_AGE_YEARS, getAgeInYears } from './age.js';
 import { addDays, addMonths, splitDate } from './calendarDate.js';
-import { deriveRecordId } from './derivedId.js';
+import { deriveRecordId } from './records/derivedId.js';
 
 // A yearbook record stores only the owner's edits. Suggested text and photos are derived from the
 // memories on each read, so the record keeps no copy of a memory that is later private or deleted.

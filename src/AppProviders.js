@@ -8,7 +8,7 @@ import AppLockProvider from './components/appLock/AppLockProvider.js';
 import JournalProvider from './components/root/JournalProvider.js';
 import PreferencesProvider from './components/root/PreferencesProvider.js';
 import RenderErrorBoundary from './components/root/RenderErrorBoundary.js';
-import { createQueryClient } from './hooks/useLocalQuery.js';
+import { createQueryClient } from './hooks/common/useLocalQuery.js';
 import { i18n } from './i18n/index.js';
 
 export default function AppProviders({ adapters, children }) {

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../src/components/common/AppText.js';
 import Icon from '../../src/components/common/Icon.js';
 import SearchWordsProvider from '../../src/components/search/SearchWordsProvider.js';
-import { useSelectedChild } from '../../src/hooks/useChildren.js';
-import { usePalette } from '../../src/hooks/usePalette.js';
+import { useSelectedChild } from '../../src/hooks/children/useChildren.js';
+import { usePalette } from '../../src/hooks/common/usePalette.js';
 import { SPACING } from '../../src/utils/theme.js';
 
 const TAB_BAR_HEIGHT = 60;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChildSwitcher from '../../src/components/children/ChildSwitcher.js';
-import TabScreen from '../../src/components/common/TabScreen.js';
+import TabScreen from '../../src/components/common/screens/TabScreen.js';
 import AccessRemovedView from '../../src/components/family/AccessRemovedView.js';
 import OwnTextsTile from '../../src/components/family/OwnTextsTile.js';
 import LettersTile from '../../src/components/letters/LettersTile.js';
@@ -9,7 +9,7 @@ import LifetimeMapCard from '../../src/components/lifetimeMap/LifetimeMapCard.js
 import MilestonesTile from '../../src/components/milestones/MilestonesTile.js';
 import RecapsTile from '../../src/components/recaps/RecapsTile.js';
 import YearbooksTile from '../../src/components/yearbooks/YearbooksTile.js';
-import { useSelectedChild } from '../../src/hooks/useChildren.js';
+import { useSelectedChild } from '../../src/hooks/children/useChildren.js';
 import { SPACING } from '../../src/utils/theme.js';
 
 export default function CollectionsRoute() {

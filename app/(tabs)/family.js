@@ -1,5 +1,5 @@
 import FamilyOverview from '../../src/components/family/FamilyOverview.js';
-import { useSelectedChild } from '../../src/hooks/useChildren.js';
+import { useSelectedChild } from '../../src/hooks/children/useChildren.js';
 
 export default function FamilyRoute() {
   const child = useSelectedChild();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AccountSection from '../../src/components/account/AccountSection.js';
 import AppLockSection from '../../src/components/appLock/AppLockSection.js';
 import BackupSection from '../../src/components/backup/BackupSection.js';
-import TabScreen from '../../src/components/common/TabScreen.js';
+import TabScreen from '../../src/components/common/screens/TabScreen.js';
 import PremiumCoverageNotice from '../../src/components/premium/PremiumCoverageNotice.js';
 import PremiumStatusCard from '../../src/components/premium/PremiumStatusCard.js';
 import AboutSection from '../../src/components/settings/AboutSection.js';

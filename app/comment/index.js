@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import CommentsScreen from '../../src/components/feedback/CommentsScreen.js';
-import { useMemory } from '../../src/hooks/useMemories.js';
+import { useMemory } from '../../src/hooks/memories/useMemories.js';
 
 export default function CommentsRoute() {
   const { memoryId = '', intent } = useLocalSearchParams();

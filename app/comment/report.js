@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
-import ReportForm from '../../src/components/report/ReportForm.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
+import ReportForm from '../../src/components/reports/ReportForm.js';
 import { useComment } from '../../src/hooks/useFeedback.js';
 
 export default function CommentReportRoute() {

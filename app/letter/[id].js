@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import ChildScreen from '../../src/components/children/ChildScreen.js';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import LetterDetail from '../../src/components/letters/LetterDetail.js';
-import { useLetter } from '../../src/hooks/useLetters.js';
+import { useLetter } from '../../src/hooks/letters/useLetters.js';
 
 export default function LetterRoute() {
   const { id } = useLocalSearchParams();

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import ManagedChildScreen from '../../src/components/children/ManagedChildScreen.js';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import LetterForm from '../../src/components/letters/LetterForm.js';
 import UnreadableDraftScreen from '../../src/components/letters/UnreadableDraftScreen.js';
-import { useInitialLetterDraft } from '../../src/hooks/useLetterDraft.js';
+import { useInitialLetterDraft } from '../../src/hooks/letters/useLetterDraft.js';
 
 export default function LetterFormRoute() {
   const { childId } = useLocalSearchParams();

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../src/components/common/AppText.js';
-import Button from '../../src/components/common/Button.js';
-import FormScreen from '../../src/components/common/FormScreen.js';
-import TextCard from '../../src/components/common/TextCard.js';
-import TextField from '../../src/components/common/TextField.js';
-import { useRecoverLetters } from '../../src/hooks/useLetters.js';
+import TextCard from '../../src/components/common/cards/TextCard.js';
+import Button from '../../src/components/common/controls/Button.js';
+import FormScreen from '../../src/components/common/forms/FormScreen.js';
+import TextField from '../../src/components/common/forms/TextField.js';
+import { useRecoverLetters } from '../../src/hooks/letters/useLetters.js';
 import { showSnackbar } from '../../src/store/snackbar.js';
 import { navigateBack } from '../../src/utils/navigation.js';
 

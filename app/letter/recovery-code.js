@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import Button from '../../src/components/common/Button.js';
-import FooterBar from '../../src/components/common/FooterBar.js';
-import Notice from '../../src/components/common/Notice.js';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
-import ScrollScreen from '../../src/components/common/ScrollScreen.js';
-import TextCard from '../../src/components/common/TextCard.js';
+import TextCard from '../../src/components/common/cards/TextCard.js';
+import Button from '../../src/components/common/controls/Button.js';
+import FooterBar from '../../src/components/common/screens/FooterBar.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
+import ScrollScreen from '../../src/components/common/screens/ScrollScreen.js';
+import Notice from '../../src/components/common/status/Notice.js';
 import RecoveryCodeCard from '../../src/components/letters/RecoveryCodeCard.js';
-import { useConfirmRecoveryCode, useRecoveryState } from '../../src/hooks/useLetters.js';
+import { useConfirmRecoveryCode, useRecoveryState } from '../../src/hooks/letters/useLetters.js';
 
 const REASONS = ['locked', 'replaced'];
 

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import ChildScreen from '../../src/components/children/ChildScreen.js';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
-import MemoryDetail from '../../src/components/memory/MemoryDetail.js';
-import { useMemory } from '../../src/hooks/useMemories.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
+import MemoryDetail from '../../src/components/memories/MemoryDetail.js';
+import { useMemory } from '../../src/hooks/memories/useMemories.js';
 
 export default function MemoryRoute() {
   const { id } = useLocalSearchParams();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import Composer from '../../src/components/composer/Composer.js';
-import { useInitialDraft } from '../../src/hooks/useDraft.js';
+import { useInitialDraft } from '../../src/hooks/composer/useDraft.js';
 
 export default function MemoryFormRoute() {
   const { memoryId, childId, draftId, isBlank, milestoneId, questionKey, title } =

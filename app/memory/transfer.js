@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import ChildScreen from '../../src/components/children/ChildScreen.js';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import TransferForm from '../../src/components/siblings/TransferForm.js';
-import { useTransferSource } from '../../src/hooks/useSiblings.js';
+import { useTransferSource } from '../../src/hooks/siblings/useSiblings.js';
 
 export default function TransferMemoryRoute() {
   const { memoryId } = useLocalSearchParams();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import ManagedChildScreen from '../../src/components/children/ManagedChildScreen.js';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import MilestoneForm from '../../src/components/milestones/MilestoneForm.js';
 import { useCustomMilestone } from '../../src/hooks/useMilestones.js';
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import YearbookDetail from '../../src/components/yearbooks/YearbookDetail.js';
 import { useYearbook } from '../../src/hooks/useYearbooks.js';
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import ChapterForm from '../../src/components/yearbooks/ChapterForm.js';
 import { useInitialChapter } from '../../src/hooks/useYearbooks.js';
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import CoverForm from '../../src/components/yearbooks/CoverForm.js';
 import { useInitialYearbook } from '../../src/hooks/useYearbooks.js';
 

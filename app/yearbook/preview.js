@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import BookPreview from '../../src/components/yearbooks/BookPreview.js';
 import { useYearbook } from '../../src/hooks/useYearbooks.js';
 

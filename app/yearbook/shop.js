@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import QueryScreen from '../../src/components/common/QueryScreen.js';
+import QueryScreen from '../../src/components/common/screens/QueryScreen.js';
 import PrintShopForm from '../../src/components/yearbooks/PrintShopForm.js';
 import { useYearbook } from '../../src/hooks/useYearbooks.js';
 

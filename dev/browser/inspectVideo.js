@@ -1,4 +1,4 @@
-import { mediaProcessor } from '../../src/adapters/mediaProcessor.js';
+import { mediaProcessor } from '../../src/adapters/media/mediaProcessor.js';
 import { readBlob } from './files.js';
 
 export async function inspectVideo(uri, thumbnailOptions) {

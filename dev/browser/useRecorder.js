@@ -1,4 +1,4 @@
-import { useRecorder as useDeviceRecorder } from '../../src/adapters/useRecorder.js';
+import { useRecorder as useDeviceRecorder } from '../../src/adapters/media/useRecorder.js';
 
 /** In a browser, expo-audio records WebM in place of MPEG-4. */
 export function useRecorder({ onInterrupt }) {

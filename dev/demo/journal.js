@@ -1,5 +1,5 @@
 import { addDays, addMonths } from '@minnebo/domain/calendarDate.js';
-import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
+import { STANDARD_MILESTONES } from '@minnebo/domain/milestones/standardMilestones.js';
 import { listDemoFeedback } from './feedback.js';
 import { FIRST_YEAR_ENTRIES } from './firstYear.js';
 import { SECOND_YEAR_ENTRIES } from './secondYear.js';

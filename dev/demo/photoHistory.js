@@ -1,9 +1,9 @@
 import { addDays, countDaysBetween } from '@minnebo/domain/calendarDate.js';
-import { saveRecords } from '../../src/database/records.js';
-import { getChild, getUserId } from '../../src/services/access.js';
+import { saveRecords } from '../../src/database/common/records.js';
+import { getChild, getUserId } from '../../src/services/common/access.js';
+import { getTimestamp, getToday } from '../../src/services/common/time.js';
 import { buildMemory } from '../../src/services/memories.js';
 import { getTranslator } from '../../src/services/settings.js';
-import { getTimestamp, getToday } from '../../src/services/time.js';
 import { getFallbackTitle } from '../../src/utils/formatters.js';
 
 const MEMORY_COUNT = 2000;

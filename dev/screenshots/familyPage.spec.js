@@ -9,7 +9,7 @@ import {
   submitEmail,
 } from '../../test/browser/support/familyPage.js';
 import { test } from '../../test/browser/support/fixtures.js';
-import { buildRecap } from '../../test/support/serverFixtures.js';
+import { buildRecap } from '../../test/support/server/serverFixtures.js';
 import { captureScreen } from './captureScreen.js';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };

@@ -4,7 +4,7 @@ import { downloadExport, unzipWebsite } from '../../test/browser/support/backup.
 import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { buildComment, buildMemory } from '../../test/support/serverFixtures.js';
+import { buildComment, buildMemory } from '../../test/support/server/serverFixtures.js';
 import { buildDemoJournal } from '../demo/journal.js';
 import { createAccountClient } from '../server/devClient.js';
 import { captureScreen } from './captureScreen.js';

@@ -3,7 +3,7 @@ import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js
 import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { buildMemory, buildRecap } from '../../test/support/serverFixtures.js';
+import { buildMemory, buildRecap } from '../../test/support/server/serverFixtures.js';
 import { createAccountClient } from '../server/devClient.js';
 import { captureScreen } from './captureScreen.js';
 

@@ -5,7 +5,7 @@ import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js
 import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { buildMemory } from '../../test/support/serverFixtures.js';
+import { buildMemory } from '../../test/support/server/serverFixtures.js';
 import { buildDemoJournal } from '../demo/journal.js';
 import { createAccountClient } from '../server/devClient.js';
 import { captureScreen } from './captureScreen.js';

@@ -1,4 +1,4 @@
-import { getSuccessBody, sendRequest } from '../../test/support/serverRequests.js';
+import { getSuccessBody, sendRequest } from '../../test/support/server/serverRequests.js';
 
 export async function fetchLatestCode(apiUrl, email) {
   return getSuccessBody(await sendRequest(`${apiUrl}/dev/codes/${encodeURIComponent(email)}`)).code;

@@ -3,7 +3,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { buildServer } from '../../server/src/buildServer.js';
 import { loadConfig } from '../../server/src/config.js';
 import { createFakeReceiptVerifiers } from '../../test/fakes/receiptVerifiers.js';
-import { startInbox } from '../../test/support/serverInbox.js';
+import { startInbox } from '../../test/support/server/serverInbox.js';
 
 const CODE_ROUTES = ['/auth/request', '/family/sign-in', '/delete-account'];
 

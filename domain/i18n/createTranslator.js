@@ -1,9 +1,9 @@
 import { createInstance } from 'i18next';
-import { formatPossessive } from '../possessive.js';
 import { DATE_FORMAT_NAMES, formatDate } from './dateFormats.js';
 import englishBundles from './locales/en.js';
 import dayFirstBundle from './locales/enDayFirst.js';
 import swedishBundles from './locales/sv.js';
+import { formatPossessive } from './possessive.js';
 
 const SHARED_BUNDLES_BY_LANGUAGE = { en: englishBundles, sv: swedishBundles };
 

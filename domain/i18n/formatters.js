@@ -1,6 +1,6 @@
 import { getAgeInMonths, getAgeInYears } from '../age.js';
 import { splitDate } from '../calendarDate.js';
-import { getRecapKind } from '../recap.js';
+import { getRecapKind } from '../recaps/recap.js';
 import { stripEnclosingQuotes } from '../text.js';
 
 const MAX_AGE_SHOWN_IN_MONTHS = 23;

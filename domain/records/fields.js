@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_MEDIA_BYTES, MAX_VOICE_DURATION_SEC } from '../media.js';
+import { MAX_MEDIA_BYTES, MAX_VOICE_DURATION_SEC } from '../media/media.js';
 import { DURATION_TOLERANCE_SEC, PLAN_LIMITS } from '../plans.js';
 
 // The fields that several record types have. The bounds are the Premium limits, whatever the plan.

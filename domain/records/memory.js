@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../calendarDate.js';
-import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from '../media.js';
+import { filterMediaByType, MAX_MEDIA_ITEM_COUNT } from '../media/media.js';
 import { validateMemoryDate } from '../memory.js';
 import { PLAN_LIMITS } from '../plans.js';
 import { defineRecordType, isWritableAsAuthor, isWritableAsOwner } from './defineRecordType.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../calendarDate.js';
 import { listQuotedMemories, quotesRemovedText } from '../quotes.js';
-import { getPeriodKey, getQuotedMemories, getRecapId } from '../recap.js';
+import { getPeriodKey, getQuotedMemories, getRecapId } from '../recaps/recap.js';
 import { defineRecordType } from './defineRecordType.js';
 import { defineOptionalField, idSchema, mergedTextSchema, timestampSchema } from './fields.js';
 import { mergeFields, mergeText, selectChangedSide } from './threeWayMerge.js';

@@ -1,14 +1,14 @@
 import { getDirectories, getStorageQuotaBytes, resolveOperatorPath } from './config.js';
 import { vacuumDatabases, withDatabase } from './repositories/database.js';
 import { iterateReports } from './repositories/reports.js';
+import { changeEmailAsOperator } from './services/account/emailChange.js';
 import { createBackup } from './services/backups/createBackup.js';
 import { deleteReplacedData } from './services/backups/replacedData.js';
 import { restoreBackup } from './services/backups/restoreBackup.js';
-import { changeEmailAsOperator } from './services/emailChange.js';
 import { grantPremium } from './services/entitlements.js';
+import { transferChildByEmail } from './services/family/transfers.js';
 import { verifyAllFiles } from './services/media/verification.js';
-import { closeReport, exportReport, formatReportLine } from './services/reportReview.js';
-import { transferChildByEmail } from './services/transfers.js';
+import { closeReport, exportReport, formatReportLine } from './services/reports/reportReview.js';
 
 // The command has done its work, but its result lacks some media files.
 const INCOMPLETE_EXIT_CODE = 3;

@@ -4,6 +4,7 @@ import { handleClientError, handleError, handleNotFound } from './http/errorHand
 import { buildLogOptions } from './http/logging.js';
 import { addReceiveTimeout } from './http/receiveTimeout.js';
 import { addRequestGuard } from './http/requestGuard.js';
+import { createReceiptVerifiers } from './receipts/index.js';
 import { createReportDeletionTriggers } from './repositories/reports.js';
 import { registerAccountRoutes } from './routes/accounts.js';
 import { registerChildRoutes } from './routes/children.js';
@@ -19,7 +20,6 @@ import { createCleanupJob } from './services/cleanup.js';
 import { createDigestJob } from './services/digests/delivery.js';
 import { createChecksumJob } from './services/media/checksumBackfill.js';
 import { createFileDeletionJob } from './services/media/deletionQueue.js';
-import { createReceiptVerifiers } from './stores/index.js';
 
 // Closes the socket of a phone that lost its network, which releases the upload that it held.
 const SOCKET_INACTIVITY_TIMEOUT_MS = 30_000;

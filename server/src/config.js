@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { loadStoreConfig } from './stores/index.js';
+import { loadStoreConfig } from './receipts/index.js';
 import { parseInput } from './utils/parseInput.js';
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {

@@ -1,6 +1,6 @@
 import { assertDatabaseExists, openDatabase } from './repositories/database.js';
 import { loadSigningSecret, lockDataDirectory } from './repositories/dataDirectory.js';
-import { hasMediaStore } from './repositories/mediaMarker.js';
+import { hasMediaStore } from './repositories/media/mediaMarker.js';
 import { createMailer } from './services/mailer.js';
 import { openMediaStore } from './services/media/mediaStore.js';
 import { createKeyedMutex } from './utils/keyedMutex.js';

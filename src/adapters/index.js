@@ -12,8 +12,12 @@ import { files } from './files.js';
 import { fonts } from './fonts.js';
 import { locale } from './locale.js';
 import { logger } from './logger.js';
-import { mediaPicker } from './mediaPicker.js';
-import { mediaProcessor } from './mediaProcessor.js';
+import { mediaPicker } from './media/mediaPicker.js';
+import { mediaProcessor } from './media/mediaProcessor.js';
+import { usePlayer } from './media/usePlayer.js';
+import { useRecorder } from './media/useRecorder.js';
+import VideoCamera from './media/VideoCamera.js';
+import VideoPlayer from './media/VideoPlayer.js';
 import { createNetwork } from './network.js';
 import { notifications } from './notifications.js';
 import { permissions } from './permissions.js';
@@ -23,10 +27,6 @@ import { sharing } from './sharing.js';
 import { sqlite } from './sqlite.js';
 import { createSupport } from './support.js';
 import { textModel } from './textModel.js';
-import { usePlayer } from './usePlayer.js';
-import { useRecorder } from './useRecorder.js';
-import VideoCamera from './VideoCamera.js';
-import VideoPlayer from './VideoPlayer.js';
 
 /** Returns the device implementation of every contract in docs/adapters.md. Call it once. */
 export function createDeviceAdapters() {

@@ -1,6 +1,6 @@
 import { listIds } from '../utils/collections.js';
-import { RECORD_TABLES } from './records.js';
-import { IN_LIST } from './table.js';
+import { RECORD_TABLES } from './common/records.js';
+import { IN_LIST } from './common/table.js';
 
 /** Returns one of `ids` that a record of any type has, or null. */
 export async function selectUsedRecordId(database, ids) {

@@ -1,4 +1,4 @@
-import { defineTableWithMedia } from './mediaItems.js';
+import { defineTableWithMedia } from './media/mediaItems.js';
 
 // The fields from `role` on describe this account's membership. They come from the server's sync
 // status, and are not part of the synced record. `syncedAccountId` is the account whose status that

@@ -1,4 +1,4 @@
-import { defineTable, selectById } from './table.js';
+import { defineTable, selectById } from './common/table.js';
 
 export const draftTable = defineTable({
   name: 'drafts',

@@ -1,4 +1,4 @@
-import { defineTable } from './table.js';
+import { defineTable } from './common/table.js';
 
 export const letterTable = defineTable({
   name: 'letters',

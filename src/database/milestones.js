@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@minnebo/domain/text.js';
-import { memoryTable } from './memories.js';
-import { defineTable } from './table.js';
+import { defineTable } from './common/table.js';
+import { memoryTable } from './memories/memories.js';
 
 const MILESTONE_MEMORY_CONDITION = "child_id = ? AND deleted_at IS NULL AND kind = 'milestone'";
 

@@ -1,6 +1,6 @@
 import { listIds } from '../utils/collections.js';
-import { IS_SHARED } from './memories.js';
-import { IN_LIST } from './table.js';
+import { IN_LIST } from './common/table.js';
+import { IS_SHARED } from './memories/memories.js';
 
 // By type: selects the record of a row of `news` while the family has it.
 const SHARED_RECORD_QUERIES = {

@@ -1,5 +1,5 @@
-import { memoryTable } from './memories.js';
-import { IN_LIST } from './table.js';
+import { IN_LIST } from './common/table.js';
+import { memoryTable } from './memories/memories.js';
 
 /** Returns null if the child has no undeleted memory. */
 export async function selectEarliestVisibleDate(database, childId) {

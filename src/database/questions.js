@@ -1,5 +1,5 @@
-import { memoryTable } from './memories.js';
-import { IN_LIST } from './table.js';
+import { IN_LIST } from './common/table.js';
+import { memoryTable } from './memories/memories.js';
 
 /** Returns the undeleted memories that answer one of `questionKeys`, newest first. */
 export function selectAnswers(database, childId, questionKeys) {

@@ -1,5 +1,5 @@
-import { memoryTable } from './memories.js';
-import { defineTable } from './table.js';
+import { defineTable } from './common/table.js';
+import { memoryTable } from './memories/memories.js';
 
 export const deletionTimerTable = defineTable({
   name: 'deletion_timers',

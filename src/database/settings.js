@@ -1,4 +1,4 @@
-import { defineTable, selectById } from './table.js';
+import { defineTable, selectById } from './common/table.js';
 
 const settingTable = defineTable({
   name: 'settings',

@@ -1,10 +1,10 @@
 import { ATTACHMENT_TYPES } from '@minnebo/domain/records/index.js';
 import { listIds } from '../utils/collections.js';
 import { selectChildren } from './children.js';
-import { mediaItemTable } from './mediaItems.js';
-import { memoryTable } from './memories.js';
-import { selectRecordsOfChild } from './records.js';
-import { defineTable } from './table.js';
+import { selectRecordsOfChild } from './common/records.js';
+import { defineTable } from './common/table.js';
+import { mediaItemTable } from './media/mediaItems.js';
+import { memoryTable } from './memories/memories.js';
 
 export const pendingMergeTable = defineTable({
   name: 'pending_merges',

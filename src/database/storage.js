@@ -1,7 +1,7 @@
-import { markRecordsChanged } from './records.js';
-import { insertReleasedFiles } from './releasedFiles.js';
-import { IN_LIST } from './table.js';
-import { IS_SYNCED_ITEM } from './unsentMedia.js';
+import { markRecordsChanged } from './common/records.js';
+import { IN_LIST } from './common/table.js';
+import { insertReleasedFiles } from './media/releasedFiles.js';
+import { IS_SYNCED_ITEM } from './sync/unsentMedia.js';
 
 // True if the file of the `original` row must stay. Each row that shares its path can require that.
 const IS_PINNED = `(

@@ -1,7 +1,7 @@
 import { listIds } from '../utils/collections.js';
-import { memoryTable } from './memories.js';
+import { IN_LIST } from './common/table.js';
+import { memoryTable } from './memories/memories.js';
 import { listSearchConditions } from './search.js';
-import { IN_LIST } from './table.js';
 
 const NEWEST_FIRST = 'ORDER BY date DESC, id DESC';
 

@@ -1,6 +1,6 @@
-import { mediaItemTable } from './mediaItems.js';
-import { IS_SHARED, memoryTable } from './memories.js';
-import { defineTable, IN_LIST } from './table.js';
+import { defineTable, IN_LIST } from './common/table.js';
+import { mediaItemTable } from './media/mediaItems.js';
+import { IS_SHARED, memoryTable } from './memories/memories.js';
 
 // A photo with a shorter side prints under 10 cm, which is too small for a cover.
 const MIN_COVER_SIDE_PIXELS = 800;

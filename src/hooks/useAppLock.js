@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 import { setAppLockEnabled, unlockApp } from '../services/appLock.js';
 import { showDialog } from '../store/dialog.js';
 import { runInBackground } from '../utils/errors.js';
-import { useJournal } from './useJournal.js';
-import { NO_ERROR_DIALOG, useServiceMutation } from './useServiceMutation.js';
+import { useJournal } from './common/useJournal.js';
+import { NO_ERROR_DIALOG, useServiceMutation } from './common/useServiceMutation.js';
 
 // The app cannot see the user leave from a picker, so a picker postpones the lock only this long.
 const PICKER_TIMEOUT_MS = 10 * 60_000;

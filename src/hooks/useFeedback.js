@@ -7,10 +7,10 @@ import {
   setReaction,
 } from '../services/feedback.js';
 import { requireConfirmation } from '../store/dialog.js';
-import { useChildren } from './useChildren.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { MEMORY_TABLES } from './useMemories.js';
-import { useServiceMutation } from './useServiceMutation.js';
+import { useChildren } from './children/useChildren.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { useServiceMutation } from './common/useServiceMutation.js';
+import { MEMORY_TABLES } from './memories/useMemories.js';
 
 export function useFeedback(memoryId) {
   return useLocalQuery({

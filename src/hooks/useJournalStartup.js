@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { i18n } from '../i18n/index.js';
-import { openJournal } from '../services/journal.js';
+import { openJournal } from '../services/common/journal.js';
 import { getDeviceLanguage, getLocale } from '../services/settings.js';
 import { logUnexpectedError } from '../utils/errors.js';
-import { invalidateChangedQueries } from './useLocalQuery.js';
+import { invalidateChangedQueries } from './common/useLocalQuery.js';
 
 /** Opens the journal, and from then on refreshes local queries after each commit. */
 export function useJournalStartup(adapters) {

@@ -1,6 +1,6 @@
 import { getLifetimeMap } from '../services/lifetimeMap.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { useToday } from './useToday.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { useToday } from './common/useToday.js';
 
 export function useLifetimeMap(childId) {
   const today = useToday();

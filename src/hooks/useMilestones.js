@@ -5,8 +5,8 @@ import {
   listMilestones,
   saveCustomMilestone,
 } from '../services/milestones.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { useServiceMutation } from './useServiceMutation.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { useServiceMutation } from './common/useServiceMutation.js';
 
 export function useMilestones(childId) {
   return useLocalQuery({

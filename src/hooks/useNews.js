@@ -2,9 +2,9 @@ import { useEffect, useRef } from 'react';
 import { countNews, listNews, markNewsSeen } from '../services/news.js';
 import { listIds } from '../utils/collections.js';
 import { logUnexpectedError } from '../utils/errors.js';
-import { useJournal } from './useJournal.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { MEMORY_TABLES } from './useMemories.js';
+import { useJournal } from './common/useJournal.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { MEMORY_TABLES } from './memories/useMemories.js';
 
 const NEWS_TABLES = ['news', 'memories', 'recaps', 'comments'];
 

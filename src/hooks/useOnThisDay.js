@@ -3,9 +3,9 @@ import {
   getOnThisDayOffer,
   listOnThisDayMemories,
 } from '../services/onThisDay.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { MEMORY_TABLES } from './useMemories.js';
-import { useServiceMutation } from './useServiceMutation.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { useServiceMutation } from './common/useServiceMutation.js';
+import { MEMORY_TABLES } from './memories/useMemories.js';
 
 export function useOnThisDayMemories({ id: childId, plan }, today) {
   return useLocalQuery({

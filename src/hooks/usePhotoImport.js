@@ -12,8 +12,8 @@ import {
   listSelectedEntries,
 } from '../services/photoImport/review.js';
 import { groupByKey, listIds } from '../utils/collections.js';
-import { useCancellableMutation } from './useCancellableMutation.js';
-import { useJournal } from './useJournal.js';
+import { useCancellableMutation } from './common/useCancellableMutation.js';
+import { useJournal } from './common/useJournal.js';
 
 /** `data` is the picked photos. Their files are deleted at the next pick, and with the screen. */
 export function usePickPhotos() {

@@ -5,9 +5,9 @@ import {
   getQuestionKey,
   swapQuestion,
 } from '../services/questions.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { useServiceMutation } from './useServiceMutation.js';
-import { useToday } from './useToday.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { useServiceMutation } from './common/useServiceMutation.js';
+import { useToday } from './common/useToday.js';
 
 /** Returns what `DueQuestionCard` shows: `interview`, `question`, or a falsy value for nothing. */
 export function useDueQuestionType(childId) {

@@ -3,10 +3,10 @@ import {
   purgeDeletedMemories,
   purgeExpiredMemories,
 } from '../services/recentlyDeleted.js';
-import { useForegroundEffect } from './useForegroundEffect.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { NO_ERROR_DIALOG, useServiceMutation } from './useServiceMutation.js';
-import { useToday } from './useToday.js';
+import { useForegroundEffect } from './common/useForegroundEffect.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { NO_ERROR_DIALOG, useServiceMutation } from './common/useServiceMutation.js';
+import { useToday } from './common/useToday.js';
 
 export function useDeletedMemories() {
   const today = useToday();

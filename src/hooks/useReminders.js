@@ -5,13 +5,13 @@ import { getReminderStatus, updateReminderSettings } from '../services/reminders
 import { updateSettings } from '../services/settings.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
 import { runInBackground } from '../utils/errors.js';
+import { useChildrenQuery } from './children/useChildren.js';
+import { useForegroundEffect } from './common/useForegroundEffect.js';
+import { useJournal } from './common/useJournal.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { useServiceMutation } from './common/useServiceMutation.js';
+import { useStartupTask } from './common/useStartupTask.js';
 import { useIsAppLocked } from './useAppLock.js';
-import { useChildrenQuery } from './useChildren.js';
-import { useForegroundEffect } from './useForegroundEffect.js';
-import { useJournal } from './useJournal.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { useServiceMutation } from './useServiceMutation.js';
-import { useStartupTask } from './useStartupTask.js';
 
 /** Loads again on foreground, because the permission can change in the system settings. */
 export function useReminderStatus() {

@@ -1,7 +1,7 @@
 import { getLatestReport, sendQueuedReports, submitReport } from '../services/reports.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { useNetworkTask } from './useNetworkTask.js';
-import { useServiceMutation } from './useServiceMutation.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { useNetworkTask } from './common/useNetworkTask.js';
+import { useServiceMutation } from './common/useServiceMutation.js';
 
 /** Returns the user's last report of the content: undefined while it loads, and null without one. */
 export function useLatestReport(memoryId, commentId) {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { saveChapter, saveCover } from '../services/yearbooks/yearbooks.js';
 import { showDialog } from '../store/dialog.js';
 import { indexById, listIds } from '../utils/collections.js';
-import { useDiscardGuard } from './useDiscardGuard.js';
-import { useServiceMutation } from './useServiceMutation.js';
+import { useDiscardGuard } from './common/useDiscardGuard.js';
+import { useServiceMutation } from './common/useServiceMutation.js';
 
 export function useCoverForm({ record, cover, photos }) {
   const form = useRecordForm(saveCover, record, {

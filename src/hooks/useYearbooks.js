@@ -20,12 +20,12 @@ import {
 import { showDialog } from '../store/dialog.js';
 import { getErrorMessage } from '../utils/errors.js';
 import { navigateBack } from '../utils/navigation.js';
-import { useCancellableMutation } from './useCancellableMutation.js';
-import { useDirectorySaving } from './useDirectorySaving.js';
-import { useErrorPresenter } from './useErrorPresenter.js';
-import { useLocalQuery } from './useLocalQuery.js';
-import { useServiceMutation } from './useServiceMutation.js';
-import { useStartupTask } from './useStartupTask.js';
+import { useDirectorySaving } from './backup/useDirectorySaving.js';
+import { useCancellableMutation } from './common/useCancellableMutation.js';
+import { useErrorPresenter } from './common/useErrorPresenter.js';
+import { useLocalQuery } from './common/useLocalQuery.js';
+import { useServiceMutation } from './common/useServiceMutation.js';
+import { useStartupTask } from './common/useStartupTask.js';
 
 const CONTENT_TABLES = ['yearbooks', 'memories', 'media_items', 'children'];
 

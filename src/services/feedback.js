@@ -3,15 +3,15 @@ import { assertAllowed, isAllowed } from '@minnebo/domain/permissions.js';
 import { MAX_COMMENT_LENGTH } from '@minnebo/domain/records/comment.js';
 import { normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
-import { commentTable } from '../database/comments.js';
-import { reactionTable } from '../database/reactions.js';
-import { purgeRecords, saveRecords } from '../database/records.js';
-import { selectById } from '../database/table.js';
-import { getActiveRole, getChild, getUserId } from './access.js';
-import { createId } from './ids.js';
-import { runInTransaction } from './journal.js';
+import { purgeRecords, saveRecords } from '../database/common/records.js';
+import { selectById } from '../database/common/table.js';
+import { commentTable } from '../database/feedback/comments.js';
+import { reactionTable } from '../database/feedback/reactions.js';
+import { getActiveRole, getChild, getUserId } from './common/access.js';
+import { createId } from './common/ids.js';
+import { runInTransaction } from './common/journal.js';
+import { getTimestamp } from './common/time.js';
 import { getMemory } from './memories.js';
-import { getTimestamp } from './time.js';
 
 // Feedback is a memory's comments and reactions. The app shows a reaction as a heart.
 

@@ -1,11 +1,11 @@
 import { ADULT_AGE_YEARS, getAgeInMonths, includeDatesBeforeBirth } from '@minnebo/domain/age.js';
 import { addDays, addMonths } from '@minnebo/domain/calendarDate.js';
-import { filterVisualMedia } from '@minnebo/domain/media.js';
-import { memoryTable } from '../database/memories.js';
-import { countMemoriesByRange, selectCoverMemoryIds } from '../database/memoryRanges.js';
-import { selectByIds } from '../database/table.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
+import { selectByIds } from '../database/common/table.js';
+import { memoryTable } from '../database/memories/memories.js';
+import { countMemoriesByRange, selectCoverMemoryIds } from '../database/memories/memoryRanges.js';
 import { indexById, splitIntoChunks, sumValues } from '../utils/collections.js';
-import { getChild } from './access.js';
+import { getChild } from './common/access.js';
 
 /**
  * Returns `{ years, memoryCount, milestoneCount }`. A year of life is `{ ageInYears, start, end,

@@ -3,9 +3,9 @@ import { lacksRequiredMedia, validateMemory, validateSiblingDate } from '@minneb
 import { assertMemoryWithinPlan } from '@minnebo/domain/plans.js';
 import { isMemoryShared, mergeMemory } from '@minnebo/domain/records/memory.js';
 import { normalizeLine, normalizeParagraphs } from '@minnebo/domain/text.js';
-import { countVoiceMemories, memoryTable } from '../database/memories.js';
-import { saveRecords } from '../database/records.js';
-import { selectById } from '../database/table.js';
+import { saveRecords } from '../database/common/records.js';
+import { selectById } from '../database/common/table.js';
+import { countVoiceMemories, memoryTable } from '../database/memories/memories.js';
 import { listIds } from '../utils/collections.js';
 import {
   assertMemoryEditable,
@@ -14,13 +14,13 @@ import {
   authorizeChild,
   isAuthoredBy,
   isMemoryEditable,
-} from './access.js';
-import { saveConflictCopies } from './conflictCopy.js';
-import { createId } from './ids.js';
-import { runInTransaction } from './journal.js';
-import { assertChildPlanAllows } from './plans.js';
+} from './common/access.js';
+import { saveConflictCopies } from './common/conflictCopy.js';
+import { createId } from './common/ids.js';
+import { runInTransaction } from './common/journal.js';
+import { getTimestamp, getToday } from './common/time.js';
+import { assertChildPlanAllows } from './premium/plans.js';
 import { applyLinkedEdit, listLinkedMemories } from './siblings/links.js';
-import { getTimestamp, getToday } from './time.js';
 
 /** Returns an unsaved memory. `fields` holds at least `childId` and `kind`. */
 export function buildMemory(context, fields) {

@@ -1,19 +1,19 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { parseCustomMilestone } from '@minnebo/domain/milestone.js';
-import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
+import { parseCustomMilestone } from '@minnebo/domain/milestones/milestone.js';
+import { STANDARD_MILESTONES } from '@minnebo/domain/milestones/standardMilestones.js';
+import { purgeRecords, saveRecords } from '../database/common/records.js';
+import { selectById } from '../database/common/table.js';
 import {
   countMilestoneMemories,
   milestoneTable,
   selectCustomMilestones,
   selectMilestoneMemories,
 } from '../database/milestones.js';
-import { purgeRecords, saveRecords } from '../database/records.js';
-import { selectById } from '../database/table.js';
-import { authorizeChild } from './access.js';
-import { createId } from './ids.js';
-import { runInTransaction } from './journal.js';
-import { assertChildHasFeature } from './plans.js';
-import { getTimestamp } from './time.js';
+import { authorizeChild } from './common/access.js';
+import { createId } from './common/ids.js';
+import { runInTransaction } from './common/journal.js';
+import { getTimestamp } from './common/time.js';
+import { assertChildHasFeature } from './premium/plans.js';
 
 const STANDARD_MILESTONES_BY_AGE = [...STANDARD_MILESTONES].sort(
   (first, second) => first.typicalAgeMonthsFrom - second.typicalAgeMonthsFrom,

@@ -1,9 +1,9 @@
-import { commentTable } from '../database/comments.js';
-import { memoryTable } from '../database/memories.js';
+import { selectByIds } from '../database/common/table.js';
+import { commentTable } from '../database/feedback/comments.js';
+import { memoryTable } from '../database/memories/memories.js';
 import { countUnseenNews, selectNews, updateNewsAsSeen } from '../database/news.js';
-import { selectByIds } from '../database/table.js';
 import { indexById, listIds } from '../utils/collections.js';
-import { runInTransaction } from './journal.js';
+import { runInTransaction } from './common/journal.js';
 import { getRecap } from './recaps/recaps.js';
 
 /** Returns an object from the ID of each child with unseen news to their count. */

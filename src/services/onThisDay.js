@@ -1,7 +1,7 @@
 import { listAnniversaryDates } from '@minnebo/domain/onThisDay.js';
 import { selectEarliestVisibleDate, selectMemoriesOnDates } from '../database/onThisDay.js';
-import { getChild } from './access.js';
-import { assertChildHasFeature } from './plans.js';
+import { getChild } from './common/access.js';
+import { assertChildHasFeature } from './premium/plans.js';
 import { getSetting, updateSettings } from './settings.js';
 
 /** Returns the memories that have an anniversary on `today`, newest first. Needs Premium. */

@@ -9,7 +9,7 @@ import {
 } from '@minnebo/domain/questions.js';
 import { selectAnswers, selectLastSaveTimestamp } from '../database/questions.js';
 import ageQuestions from '../i18n/locales/en/ageQuestions.js';
-import { authorizeChild, getChild, isChildActionAllowed } from './access.js';
+import { authorizeChild, getChild, isChildActionAllowed } from './common/access.js';
 import { getSetting, updateSettings } from './settings.js';
 
 const MIN_INACTIVE_DAY_COUNT = 3;

@@ -4,14 +4,14 @@ import {
   countRemainingTimerDays,
   isDeletionTimerExpired,
 } from '@minnebo/domain/retention.js';
-import { memoryTable } from '../database/memories.js';
+import { purgeRecords } from '../database/common/records.js';
+import { selectByIds } from '../database/common/table.js';
+import { memoryTable } from '../database/memories/memories.js';
 import { deletionTimerTable, selectDeletedMemories } from '../database/recentlyDeleted.js';
-import { purgeRecords } from '../database/records.js';
-import { selectByIds } from '../database/table.js';
 import { indexById } from '../utils/collections.js';
+import { getTimestamp } from './common/time.js';
 import { deleteReleasedFiles } from './media/files.js';
 import { getSetting } from './settings.js';
-import { getTimestamp } from './time.js';
 
 // A deleted memory syncs only to the account that deleted it. Every deleted row on this device is
 // therefore the user's own to list and purge, whatever their role is now.

@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { MAX_BODY_LENGTH } from '@minnebo/domain/records/fields.js';
 import { MAX_REPORT_THUMBNAIL_LENGTH, REPORT_REASONS } from '@minnebo/domain/requestSchemas.js';
 import { normalizeParagraphs } from '@minnebo/domain/text.js';
@@ -12,11 +12,11 @@ import {
 } from '../database/reports.js';
 import { awaitWithTimeout } from '../utils/cancellation.js';
 import { logUnexpectedError } from '../utils/errors.js';
-import { assertServerConfigured, sendApiRequest, TRANSFER_TIMEOUT_MS } from './api.js';
+import { assertServerConfigured, sendApiRequest, TRANSFER_TIMEOUT_MS } from './common/api.js';
+import { createId } from './common/ids.js';
+import { getTimestamp } from './common/time.js';
 import { getComment } from './feedback.js';
-import { createId } from './ids.js';
 import { getMemory } from './memories.js';
-import { getTimestamp } from './time.js';
 
 // After this the form closes, and the request continues.
 const SUBMISSION_TIMEOUT_MS = 5000;

@@ -1,5 +1,5 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
-import { getMonthRange } from '@minnebo/domain/recapPeriod.js';
+import { getMonthRange } from '@minnebo/domain/recaps/recapPeriod.js';
 import {
   countTimelineMemoriesByMonth,
   selectNewerDate,

@@ -1,5 +1,5 @@
 import { formatDate } from '@minnebo/domain/i18n/dateFormats.js';
-import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
+import { STANDARD_MILESTONES } from '@minnebo/domain/milestones/standardMilestones.js';
 import { normalizeSearchText } from '@minnebo/domain/text.js';
 import { i18n, LANGUAGES } from '../i18n/index.js';
 import { listIds } from './collections.js';

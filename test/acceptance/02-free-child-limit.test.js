@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listChildren } from '../../src/services/children.js';
+import { listChildren } from '../../src/services/children/children.js';
 import { createDevice } from '../support/device.js';
 import { addChild } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { listSavedMemories, openComposerOnNewDevice, submitComposer } from '../support/composer.js';
+import {
+  listSavedMemories,
+  openComposerOnNewDevice,
+  submitComposer,
+} from '../support/features/composer.js';
 import { pressButton } from '../support/userActions.js';
 
 test('a recording on the free plan stops at 20 seconds and is saved', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openComposer } from '../support/composer.js';
 import { createDevice } from '../support/device.js';
+import { openComposer } from '../support/features/composer.js';
 import { addChild, addMemory } from '../support/fixtures.js';
 import { pressButton } from '../support/userActions.js';
 

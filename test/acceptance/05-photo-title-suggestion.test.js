@@ -4,7 +4,7 @@ import {
   openComposerOnNewDevice,
   pickFromLibrary,
   submitComposer,
-} from '../support/composer.js';
+} from '../support/features/composer.js';
 import { createPhotoAsset } from '../support/fixtures.js';
 import { typeText } from '../support/userActions.js';
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { openComposer, submitComposer } from '../support/composer.js';
-import { startSharedScenario } from '../support/family.js';
+import { openComposer, submitComposer } from '../support/features/composer.js';
+import { startSharedScenario } from '../support/features/family.js';
+import { pullToRefresh } from '../support/features/timeline.js';
 import { addMemory } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { syncDevice } from '../support/sync.js';
 import { listTitles } from '../support/syncScenario.js';
-import { pullToRefresh } from '../support/timeline.js';
 import { pressControl, typeText } from '../support/userActions.js';
 
 test('a private memory never reaches the device of a viewer, even after a refresh', async () => {

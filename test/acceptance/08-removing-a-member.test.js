@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { startSharedScenario } from '../support/family.js';
+import { startSharedScenario } from '../support/features/family.js';
 import { addMemory } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { syncDevices } from '../support/sync.js';

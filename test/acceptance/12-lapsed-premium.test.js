@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pickFromLibrary } from '../support/composer.js';
 import { createDevice } from '../support/device.js';
+import { pickFromLibrary } from '../support/features/composer.js';
 import { addChild, addMemory, createPhotoAsset } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressButton, selectOption } from '../support/userActions.js';

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteMemory } from '../../src/services/memories.js';
+import { addLetter } from '../support/features/letters.js';
+import { createDeviceWithRecap } from '../support/features/recaps.js';
+import { addYearbook } from '../support/features/yearbooks.js';
 import { addMemory, createAudioAsset, createPhotoAsset } from '../support/fixtures.js';
-import { addLetter } from '../support/letters.js';
-import { createDeviceWithRecap } from '../support/recaps.js';
 import { renderApp } from '../support/renderApp.js';
 import { listRoutePaths } from '../support/routes.js';
-import { addYearbook } from '../support/yearbooks.js';
 
 /** Opens the route on a journal with one record of every type, and waits until it has loaded. */
 async function openRoute(routePath) {

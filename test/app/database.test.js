@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { openDatabase } from '../../src/database/connection.js';
-import { runInTransaction } from '../../src/services/journal.js';
+import { openDatabase } from '../../src/database/common/connection.js';
+import { runInTransaction } from '../../src/services/common/journal.js';
 import { getSetting, updateSettings } from '../../src/services/settings.js';
 import { createDevice } from '../support/device.js';
 import { renderApp } from '../support/renderApp.js';

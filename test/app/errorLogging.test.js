@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openComposerOnNewDevice, pickFromLibrary } from '../support/composer.js';
 import { createDevice } from '../support/device.js';
+import { openComposerOnNewDevice, pickFromLibrary } from '../support/features/composer.js';
 import { createPhotoAsset } from '../support/fixtures.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressButton } from '../support/userActions.js';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { i18n } from '../../src/i18n/index.js';
-import { getToday } from '../../src/services/time.js';
+import { getToday } from '../../src/services/common/time.js';
 import { createFakeClock } from '../fakes/clock.js';
 import { setAppState } from '../support/appState.js';
-import { createDeviceWithLetter } from '../support/letters.js';
+import { createDeviceWithLetter } from '../support/features/letters.js';
 import { renderApp } from '../support/renderApp.js';
 import { setPhoneTimeZone } from '../support/timeZone.js';
 

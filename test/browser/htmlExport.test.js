@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { buildDemoJournal } from '../../dev/demo/journal.js';
-import { saveChild } from '../../src/services/children.js';
-import { exportJournal } from '../../src/services/export/exportJournal.js';
-import { openJournal } from '../../src/services/journal.js';
+import { exportJournal } from '../../src/services/backup/export/exportJournal.js';
+import { saveChild } from '../../src/services/children/children.js';
+import { openJournal } from '../../src/services/common/journal.js';
 import { lockLetter } from '../../src/services/letters/letters.js';
 import { importAsset } from '../../src/services/media/importing.js';
 import { buildMemory, saveMemory } from '../../src/services/memories.js';

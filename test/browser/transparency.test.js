@@ -1,5 +1,5 @@
 import jpeg from 'jpeg-js';
-import { buildPng } from '../fakes/rasterImages.js';
+import { buildPng } from '../fakes/media/rasterImages.js';
 import { expect, test } from './support/fixtures.js';
 import { openPreview, pickFiles } from './support/preview.js';
 

@@ -1,6 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
-import { addLargePhotos, addPhotos, editChapter, editCover } from '../support/yearbooks.js';
+import {
+  addLargePhotos,
+  addPhotos,
+  editChapter,
+  editCover,
+} from '../support/features/yearbooks.js';
 import { expect, test } from './support/fixtures.js';
 import { openPreview, receiveSharedFile } from './support/preview.js';
 import {

@@ -1,7 +1,7 @@
 import { PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { getDocumentProxy } from 'unpdf';
-import { buildJpeg } from '../fakes/mediaFiles.js';
-import { addPhotos, editChapter, editCover } from '../support/yearbooks.js';
+import { buildJpeg } from '../fakes/media/mediaFiles.js';
+import { addPhotos, editChapter, editCover } from '../support/features/yearbooks.js';
 import { expect, test } from './support/fixtures.js';
 import {
   createPrintScenario,

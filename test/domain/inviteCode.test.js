@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { parseInviteCode } from '@minnebo/domain/inviteCode.js';
+import { parseInviteCode } from '@minnebo/domain/family/inviteCode.js';
 
 const LINK = 'https://minnebo.example.test/invites/ABCD2345';
 const wrapLink = (link) =>

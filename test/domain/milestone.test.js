@@ -6,9 +6,9 @@ import {
   isAgeRangeVisible,
   isMilestoneSuggested,
   parseCustomMilestone,
-} from '@minnebo/domain/milestone.js';
+} from '@minnebo/domain/milestones/milestone.js';
+import { STANDARD_MILESTONES } from '@minnebo/domain/milestones/standardMilestones.js';
 import { idSchema } from '@minnebo/domain/records/fields.js';
-import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
 
 function findMilestone(standardKey) {
   return STANDARD_MILESTONES.find((milestone) => milestone.standardKey === standardKey);

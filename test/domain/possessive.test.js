@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatPossessive } from '@minnebo/domain/possessive.js';
+import { formatPossessive } from '@minnebo/domain/i18n/possessive.js';
 
 for (const [name, language, expected] of [
   ['Mira', 'en', 'Mira’s'],

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { encodeCode, formatCode } from '@minnebo/domain/crockfordCode.js';
-import { parseRecoveryCode } from '@minnebo/domain/recoveryCode.js';
+import { parseRecoveryCode } from '@minnebo/domain/letters/recoveryCode.js';
 
 const CODE = '01V1ABCDEFGHJKMNPQRSTWXY';
 

@@ -1,8 +1,8 @@
 import AnchoredList from '../../src/adapters/AnchoredList.js';
-import { createFakeAudio } from './audio.js';
 import DatePicker from './DatePicker.js';
-import { createFakeVideoCamera } from './videoCamera.js';
-import VideoPlayer from './VideoPlayer.js';
+import { createFakeAudio } from './media/audio.js';
+import { createFakeVideoCamera } from './media/videoCamera.js';
+import VideoPlayer from './media/VideoPlayer.js';
 
 /** Returns the component and hook adapters, which `createFakeAdapters` leaves out. */
 export function createFakeReactAdapters(disk) {

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
 import { createFakeClock } from '../fakes/clock.js';
-import { startTestServer } from '../support/server.js';
-import { createOwner, signInClient } from '../support/serverClient.js';
-import { buildChange, buildMemory, SERVER_NOW } from '../support/serverFixtures.js';
-import { containsText } from '../support/serverInspection.js';
-import { runAdminCommand } from '../support/serverProcess.js';
+import { startTestServer } from '../support/server/server.js';
+import { createOwner, signInClient } from '../support/server/serverClient.js';
+import { buildChange, buildMemory, SERVER_NOW } from '../support/server/serverFixtures.js';
+import { containsText } from '../support/server/serverInspection.js';
+import { runAdminCommand } from '../support/server/serverProcess.js';
 
 const server = await startTestServer({ getNow: createFakeClock(SERVER_NOW).getNow });
 after(server.stopServer);

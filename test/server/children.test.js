@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { startTestServer } from '../support/server/server.js';
 import {
   addMember,
   createOwner,
@@ -9,7 +9,7 @@ import {
   getOutcome,
   PHOTO_CONTENT,
   signInClient,
-} from '../support/serverClient.js';
+} from '../support/server/serverClient.js';
 import {
   buildChange,
   buildChild,
@@ -17,7 +17,7 @@ import {
   buildPhotoItem,
   SERVER_NOW,
   TIMESTAMP,
-} from '../support/serverFixtures.js';
+} from '../support/server/serverFixtures.js';
 
 const server = await startTestServer({ getNow: () => new Date(SERVER_NOW) });
 after(server.stopServer);

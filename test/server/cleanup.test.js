@@ -3,15 +3,25 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY_MS } from '../../server/src/utils/time.js';
 import { createFakeClock } from '../fakes/clock.js';
-import { startTestServer } from '../support/server.js';
-import { addMember, createOwner, PHOTO_CONTENT, signInClient } from '../support/serverClient.js';
-import { buildChange, buildLetter, buildMemory, SERVER_NOW } from '../support/serverFixtures.js';
+import { startTestServer } from '../support/server/server.js';
+import {
+  addMember,
+  createOwner,
+  PHOTO_CONTENT,
+  signInClient,
+} from '../support/server/serverClient.js';
+import {
+  buildChange,
+  buildLetter,
+  buildMemory,
+  SERVER_NOW,
+} from '../support/server/serverFixtures.js';
 import {
   createLogCollector,
   listMediaFiles,
   waitForEmptyDeletionQueue,
   waitUntil,
-} from '../support/serverInspection.js';
+} from '../support/server/serverInspection.js';
 
 const clock = createFakeClock(SERVER_NOW);
 const { entries: logEntries, logger } = createLogCollector();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { test } from 'node:test';
-import { startServerForTest } from '../support/server.js';
+import { startServerForTest } from '../support/server/server.js';
 import {
   createClient,
   createEmail,
@@ -10,9 +10,9 @@ import {
   getOutcome,
   PHOTO_CONTENT,
   signInClient,
-} from '../support/serverClient.js';
-import { buildChange, buildMemory } from '../support/serverFixtures.js';
-import { countMediaRows, waitForFileCount } from '../support/serverInspection.js';
+} from '../support/server/serverClient.js';
+import { buildChange, buildMemory } from '../support/server/serverFixtures.js';
+import { countMediaRows, waitForFileCount } from '../support/server/serverInspection.js';
 
 const DISK_FULL_BODY = { error: { code: 'internal_error', message: 'server storage is full' } };
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
-import { createOwner, getOutcome } from '../support/serverClient.js';
-import { buildMemory, buildReport } from '../support/serverFixtures.js';
-import { sendRequest } from '../support/serverRequests.js';
+import { startTestServer } from '../support/server/server.js';
+import { createOwner, getOutcome } from '../support/server/serverClient.js';
+import { buildMemory, buildReport } from '../support/server/serverFixtures.js';
+import { sendRequest } from '../support/server/serverRequests.js';
 
 const server = await startTestServer();
 const { owner, childId } = await createOwner(server);

@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
-import { createClient, createEmail, createOwner, signInClient } from '../support/serverClient.js';
-import { buildMemory } from '../support/serverFixtures.js';
-import { createLogCollector } from '../support/serverInspection.js';
-import { sendRequest } from '../support/serverRequests.js';
+import { startTestServer } from '../support/server/server.js';
+import {
+  createClient,
+  createEmail,
+  createOwner,
+  signInClient,
+} from '../support/server/serverClient.js';
+import { buildMemory } from '../support/server/serverFixtures.js';
+import { createLogCollector } from '../support/server/serverInspection.js';
+import { sendRequest } from '../support/server/serverRequests.js';
 
 const { entries: logEntries, logger } = createLogCollector();
 const server = await startTestServer({ logger });

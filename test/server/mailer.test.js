@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startServerForTest } from '../support/server.js';
-import { createClient, createEmail, getOutcome } from '../support/serverClient.js';
-import { waitUntil } from '../support/serverInspection.js';
+import { startServerForTest } from '../support/server/server.js';
+import { createClient, createEmail, getOutcome } from '../support/server/serverClient.js';
+import { waitUntil } from '../support/server/serverInspection.js';
 
 function requestCode(server) {
   return createClient(server.url).callApi('POST', '/auth/request', { email: createEmail() });

@@ -7,17 +7,17 @@ import path from 'node:path';
 import { after, describe, test } from 'node:test';
 import Database from 'better-sqlite3';
 import { withDatabase } from '../../server/src/repositories/database.js';
-import { createClient, createEmail, PHOTO_CONTENT } from '../support/serverClient.js';
-import { buildChange } from '../support/serverFixtures.js';
-import { startInbox } from '../support/serverInbox.js';
+import { createClient, createEmail, PHOTO_CONTENT } from '../support/server/serverClient.js';
+import { buildChange } from '../support/server/serverFixtures.js';
+import { startInbox } from '../support/server/serverInbox.js';
 import {
   listMediaFiles,
   startUpload,
   waitForEmptyDeletionQueue,
   waitUntil,
-} from '../support/serverInspection.js';
-import { startServerProcess } from '../support/serverProcess.js';
-import { getSuccessBody, signInByEmail } from '../support/serverRequests.js';
+} from '../support/server/serverInspection.js';
+import { startServerProcess } from '../support/server/serverProcess.js';
+import { getSuccessBody, signInByEmail } from '../support/server/serverRequests.js';
 import { removePhoto } from './support/storedFiles.js';
 
 const inbox = await startInbox();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { after, describe, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { startTestServer } from '../support/server/server.js';
 import {
   addMember,
   createFamily,
@@ -10,14 +10,14 @@ import {
   getChangeOutcome,
   getOutcome,
   signInClient,
-} from '../support/serverClient.js';
+} from '../support/server/serverClient.js';
 import {
   buildChange,
   buildMemory,
   buildPhotoItem,
   buildRecaps,
   TIMESTAMP,
-} from '../support/serverFixtures.js';
+} from '../support/server/serverFixtures.js';
 
 const QUOTA_BYTES = 5_000_000;
 

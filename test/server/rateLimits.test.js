@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startServerForTest } from '../support/server.js';
-import { createClient, createEmail, getOutcome, signInClient } from '../support/serverClient.js';
-import { buildReport } from '../support/serverFixtures.js';
-import { sendRequest } from '../support/serverRequests.js';
+import { startServerForTest } from '../support/server/server.js';
+import {
+  createClient,
+  createEmail,
+  getOutcome,
+  signInClient,
+} from '../support/server/serverClient.js';
+import { buildReport } from '../support/server/serverFixtures.js';
+import { sendRequest } from '../support/server/serverRequests.js';
 
 function requestHealth(server, forwardedAddress) {
   return sendRequest(`${server.url}/health`, { headers: { 'X-Forwarded-For': forwardedAddress } });

@@ -1,15 +1,20 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
-import { addMember, createFamily, getChangeOutcome, getOutcome } from '../support/serverClient.js';
+import { startTestServer } from '../support/server/server.js';
+import {
+  addMember,
+  createFamily,
+  getChangeOutcome,
+  getOutcome,
+} from '../support/server/serverClient.js';
 import {
   buildChange,
   buildMemory,
   buildPhotoItem,
   buildRecap,
   TIMESTAMP,
-} from '../support/serverFixtures.js';
+} from '../support/server/serverFixtures.js';
 
 const server = await startTestServer();
 after(server.stopServer);

@@ -6,9 +6,9 @@ import net from 'node:net';
 import { json } from 'node:stream/consumers';
 import { describe, test } from 'node:test';
 import { MINUTE_MS } from '../../server/src/utils/time.js';
-import { startServerForTest, startTestServer } from '../support/server.js';
-import { createClient, getOutcome, signInClient } from '../support/serverClient.js';
-import { waitUntil } from '../support/serverInspection.js';
+import { startServerForTest, startTestServer } from '../support/server/server.js';
+import { createClient, getOutcome, signInClient } from '../support/server/serverClient.js';
+import { waitUntil } from '../support/server/serverInspection.js';
 
 const CHUNK_BYTES = 4 * 1024 ** 2;
 const SIGN_IN = { method: 'POST', path: '/auth/request', contentType: 'application/json' };

@@ -1,4 +1,4 @@
-import { openJournal } from '../../src/services/journal.js';
+import { openJournal } from '../../src/services/common/journal.js';
 import { createFakeAdapters } from '../fakes/index.js';
 import { createFakeReactAdapters } from '../fakes/reactAdapters.js';
 import { registerCleanup } from './cleanup.js';

@@ -1,10 +1,10 @@
-import { saveChild } from '../../src/services/children.js';
+import { saveChild } from '../../src/services/children/children.js';
 import { endReservations, listMediaPaths } from '../../src/services/media/files.js';
 import { importAsset } from '../../src/services/media/importing.js';
 import { buildMemory, saveMemory } from '../../src/services/memories.js';
-import { createAudioAsset, createPhotoAsset, createVideoAsset } from '../fakes/assets.js';
+import { createAudioAsset, createPhotoAsset, createVideoAsset } from '../fakes/media/assets.js';
 
-export * from '../fakes/assets.js';
+export * from '../fakes/media/assets.js';
 
 const ASSET_FACTORIES_BY_KIND = {
   photo: createPhotoAsset,

@@ -1,5 +1,5 @@
-import { requestSignInCode, verifySignInCode } from '../../src/services/account.js';
-import { sendApiRequest } from '../../src/services/api.js';
+import { requestSignInCode, verifySignInCode } from '../../src/services/account/account.js';
+import { sendApiRequest } from '../../src/services/common/api.js';
 import { downloadMissingFiles, enableSync, runSync } from '../../src/services/sync/index.js';
 import { createDevice } from './device.js';
 

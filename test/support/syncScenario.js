@@ -1,11 +1,11 @@
 import { extractRecordData } from '@minnebo/domain/records/index.js';
-import { memoryTable } from '../../src/database/memories.js';
-import { purgeRecords, RECORD_TABLES, saveRecords } from '../../src/database/records.js';
-import { deleteChildSyncRows, rewindCursors } from '../../src/database/syncState.js';
-import { selectById } from '../../src/database/table.js';
-import { getChild, getUserId } from '../../src/services/access.js';
-import { sendApiRequest } from '../../src/services/api.js';
-import { runInTransaction } from '../../src/services/journal.js';
+import { purgeRecords, RECORD_TABLES, saveRecords } from '../../src/database/common/records.js';
+import { selectById } from '../../src/database/common/table.js';
+import { memoryTable } from '../../src/database/memories/memories.js';
+import { deleteChildSyncRows, rewindCursors } from '../../src/database/sync/syncState.js';
+import { getChild, getUserId } from '../../src/services/common/access.js';
+import { sendApiRequest } from '../../src/services/common/api.js';
+import { runInTransaction } from '../../src/services/common/journal.js';
 import {
   deleteReleasedFiles,
   endReservations,
@@ -14,7 +14,7 @@ import {
 import { importAsset } from '../../src/services/media/importing.js';
 import { saveMemory } from '../../src/services/memories.js';
 import { enableSync } from '../../src/services/sync/index.js';
-import { enqueueWritableRows } from '../../src/services/sync/recovery.js';
+import { enqueueWritableRows } from '../../src/services/sync/recovery/recovery.js';
 import { startApiServer } from './apiServer.js';
 import { addChild, createPhotoAsset } from './fixtures.js';
 import { createSyncedDevice, signInWithCode, syncDevice, syncDevices } from './sync.js';

@@ -2,7 +2,7 @@ import { posix } from 'node:path';
 import send from '@fastify/send';
 import { AppError } from '@minnebo/domain/errors.js';
 import { findFileStats } from '../repositories/durableFiles.js';
-import { resolveMediaPath } from '../repositories/mediaFiles.js';
+import { resolveMediaPath } from '../repositories/media/mediaFiles.js';
 import { setFileDamaged } from '../services/media/verification.js';
 
 const SEND_OPTIONS = { cacheControl: false, contentType: false, highWaterMark: 1024 ** 2 };

@@ -2,7 +2,7 @@ import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { selectLocale } from '@minnebo/domain/i18n/dateFormats.js';
 import { LANGUAGES } from '@minnebo/domain/i18n/languages.js';
 import { i18n } from '../i18n/index.js';
-import { DEFAULT_LANGUAGE } from '../services/accounts.js';
+import { DEFAULT_LANGUAGE } from '../services/account/accounts.js';
 import { findSignedInAccount } from '../services/familyPage/accounts.js';
 
 export const SESSION_COOKIE = 'minnebo_session';

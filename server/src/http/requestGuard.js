@@ -1,6 +1,6 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { AppError } from '@minnebo/domain/errors.js';
-import { authenticateToken } from '../services/tokens.js';
+import { authenticateToken } from '../services/account/tokens.js';
 import { MINUTE_MS } from '../utils/time.js';
 import { createConcurrencyLimit } from './concurrencyLimit.js';
 import { SESSION_COOKIE } from './pageSession.js';

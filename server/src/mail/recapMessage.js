@@ -1,5 +1,5 @@
-import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
-import { formatPossessive } from '@minnebo/domain/possessive.js';
+import { formatPossessive } from '@minnebo/domain/i18n/possessive.js';
+import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media/media.js';
 import { renderButton, renderDocument, renderGallery, renderParagraph } from './layout.js';
 
 export const MAX_THUMBNAIL_COUNT = 6;

@@ -5,7 +5,11 @@ import {
   formatRecapTitle,
   getMemoryLabel,
 } from '@minnebo/domain/i18n/formatters.js';
-import { filterMediaByType, filterVisualMedia, getFileExtension } from '@minnebo/domain/media.js';
+import {
+  filterMediaByType,
+  filterVisualMedia,
+  getFileExtension,
+} from '@minnebo/domain/media/media.js';
 import { renderHeading, renderNote, renderText } from './layout.js';
 import { getMediaPath, getMemoryPath } from './paths.js';
 

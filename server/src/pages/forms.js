@@ -1,4 +1,4 @@
-import { DIGEST_FREQUENCIES } from '@minnebo/domain/digest.js';
+import { DIGEST_FREQUENCIES } from '@minnebo/domain/family/digest.js';
 import { html } from '@minnebo/domain/html.js';
 
 // An `error` is `{ field, message }`. Without `field`, it is shown above the form's fields.

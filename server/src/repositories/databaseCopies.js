@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { DATABASE_FILES, listDatabasePaths } from './database.js';
-import { flushPath } from './mediaFiles.js';
+import { flushPath } from './media/mediaFiles.js';
 
 // Both functions copy the two files as of one commit, so a moving memory is in exactly one.
 

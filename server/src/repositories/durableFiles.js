@@ -1,6 +1,6 @@
 import { rename, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { flushPath } from './mediaFiles.js';
+import { flushPath } from './media/mediaFiles.js';
 
 /** A rejection handler that turns ENOENT into undefined. */
 export function ignoreMissingFile(error) {

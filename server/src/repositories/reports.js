@@ -1,4 +1,4 @@
-import { SCOPES } from './partitions.js';
+import { SCOPES } from './sync/partitions.js';
 
 /** Returns `{ reportCount, oldestReceivedAt }`. A null `accountId` selects anonymous reports. */
 export function summarizeReportsOfAccount(database, accountId) {

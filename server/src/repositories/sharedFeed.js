@@ -1,4 +1,4 @@
-import { parseRecord, RECORD_COLUMNS } from './records.js';
+import { parseRecord, RECORD_COLUMNS } from './sync/records.js';
 
 // What the family page and the digests read. No query here touches the private scope.
 

@@ -14,12 +14,12 @@ import {
   getProfile,
   isAccountDeleted,
   updateProfile,
-} from '../services/accounts.js';
-import { requestEmailChange, verifyEmailChange } from '../services/emailChange.js';
+} from '../services/account/accounts.js';
+import { requestEmailChange, verifyEmailChange } from '../services/account/emailChange.js';
+import { addRecoveryCodes } from '../services/account/recoveryCodes.js';
+import { requestCode, verifyCode } from '../services/account/signIn.js';
+import { listDevices, revokeToken } from '../services/account/tokens.js';
 import { verifyEntitlement } from '../services/entitlements.js';
-import { addRecoveryCodes } from '../services/recoveryCodes.js';
-import { requestCode, verifyCode } from '../services/signIn.js';
-import { listDevices, revokeToken } from '../services/tokens.js';
 import { canonicalEmailSchema } from '../utils/emailAddresses.js';
 import { parseInput } from '../utils/parseInput.js';
 

@@ -4,7 +4,7 @@ import {
   transferRequestSchema,
 } from '@minnebo/domain/requestSchemas.js';
 import { deleteOwnedChild, listOwnedChildren, restoreChild } from '../services/children.js';
-import { transferChild } from '../services/transfers.js';
+import { transferChild } from '../services/family/transfers.js';
 import { parseInput } from '../utils/parseInput.js';
 
 export async function registerChildRoutes(server) {

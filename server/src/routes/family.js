@@ -1,4 +1,4 @@
-import { digestUpdateSchema } from '@minnebo/domain/digest.js';
+import { digestUpdateSchema } from '@minnebo/domain/family/digest.js';
 import {
   childReferenceSchema,
   idParameterSchema,
@@ -10,15 +10,15 @@ import {
   reportSchema,
 } from '@minnebo/domain/requestSchemas.js';
 import { getDigestFrequency, setDigestFrequency } from '../services/digests/subscriptions.js';
-import { createInvite, joinChild } from '../services/invites.js';
+import { createInvite, joinChild } from '../services/family/invites.js';
 import {
   addSiblingMembers,
   changeMemberRole,
   listMembers,
   removeMember,
-} from '../services/members.js';
+} from '../services/family/members.js';
 import { emailRecap } from '../services/recapEmails.js';
-import { submitReport } from '../services/reports.js';
+import { submitReport } from '../services/reports/reports.js';
 import { parseInput } from '../utils/parseInput.js';
 
 const REPORT_OPTIONS = {

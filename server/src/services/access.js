@@ -1,14 +1,14 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { assertAllowed, getRoleAction, isAllowed } from '@minnebo/domain/permissions.js';
 import { findChild, listChildrenOfAccount } from '../repositories/children.js';
-import { listReferencingRecords } from '../repositories/mediaReferences.js';
-import { findMediaRow } from '../repositories/mediaRows.js';
+import { listReferencingRecords } from '../repositories/media/mediaReferences.js';
+import { findMediaRow } from '../repositories/media/mediaRows.js';
 import { findMembership, findRoleAndStatus } from '../repositories/memberships.js';
 import {
   getPrivatePartition,
   getSharedPartition,
   hasPartition,
-} from '../repositories/partitions.js';
+} from '../repositories/sync/partitions.js';
 
 // Every access decision of the server. A granted access is
 // `{ accountId, partition, role, isPrimary }`.

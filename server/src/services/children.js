@@ -13,19 +13,19 @@ import {
   revokeMembershipsOfChild,
   saveActiveMembership,
 } from '../repositories/memberships.js';
+import { deleteReportsOfChild } from '../repositories/reports.js';
 import {
   deletePartition,
   getPartitionRevision,
   getPrivatePartition,
   getSharedPartition,
   insertPartition,
-} from '../repositories/partitions.js';
+} from '../repositories/sync/partitions.js';
 import {
   countMemoriesOfChild,
   deletePrivateRecordsOfChild,
   findRecord,
-} from '../repositories/records.js';
-import { deleteReportsOfChild } from '../repositories/reports.js';
+} from '../repositories/sync/records.js';
 import { formatTimestamp } from '../utils/time.js';
 import { authorizeAction, authorizeChildRestore } from './access.js';
 import { updateMediaReferences } from './media/references.js';

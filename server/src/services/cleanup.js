@@ -1,13 +1,13 @@
+import { deleteSignInStatesBefore } from '../repositories/account/signInStates.js';
+import { deleteExpiredTokens } from '../repositories/account/tokens.js';
 import { deleteExpiredAttempts } from '../repositories/attempts.js';
-import { deleteUnreferencedMediaRows } from '../repositories/mediaRows.js';
+import { deleteUnreferencedMediaRows } from '../repositories/media/mediaRows.js';
 import { deleteInvitesExpiredBefore } from '../repositories/memberships.js';
-import { SCOPES } from '../repositories/partitions.js';
 import { deleteReportsBefore } from '../repositories/reports.js';
-import { deleteSignInStatesBefore } from '../repositories/signInStates.js';
-import { deleteExpiredTokens } from '../repositories/tokens.js';
+import { SCOPES } from '../repositories/sync/partitions.js';
 import { createPeriodicJob } from '../utils/periodicJob.js';
 import { DAY_MS, HOUR_MS } from '../utils/time.js';
-import { REPORT_RETENTION_MS } from './reports.js';
+import { REPORT_RETENTION_MS } from './reports/reports.js';
 import { deleteExpiredChanges, purgeExpiredRecords } from './sync/expiry.js';
 
 const CLEANUP_INTERVAL_MS = 6 * HOUR_MS;

@@ -2,7 +2,7 @@ import { calendarDateSchema } from '@minnebo/domain/calendarDate.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { emailSchema } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';
-import { findAccountByEmail } from '../repositories/accounts.js';
+import { findAccountByEmail } from '../repositories/account/accounts.js';
 import { listOwners } from '../repositories/memberships.js';
 import {
   findActivePurchase,

@@ -6,7 +6,7 @@ import {
   getUsage,
   getUsedBytes,
   setExcessBytes,
-} from '../repositories/partitions.js';
+} from '../repositories/sync/partitions.js';
 import { getAccess, listReadablePartitions } from './access.js';
 
 // What edits can add to a full quota, so that a full journal stays editable but cannot grow for ever.

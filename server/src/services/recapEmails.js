@@ -1,14 +1,14 @@
 import { existsSync } from 'node:fs';
 import { AppError } from '@minnebo/domain/errors.js';
-import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
+import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media/media.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { buildRecapMessage, MAX_THUMBNAIL_COUNT } from '../mail/recapMessage.js';
 import { getRecapsPath } from '../pages/paths.js';
-import { resolveMediaPath } from '../repositories/mediaFiles.js';
-import { findReadableMediaRow } from '../repositories/mediaRows.js';
+import { resolveMediaPath } from '../repositories/media/mediaFiles.js';
+import { findReadableMediaRow } from '../repositories/media/mediaRows.js';
 import { listMemberships } from '../repositories/memberships.js';
 import { hasRecapDelivery, insertRecapDelivery } from '../repositories/recapDeliveries.js';
-import { findRecord } from '../repositories/records.js';
+import { findRecord } from '../repositories/sync/records.js';
 import { authorizeAction } from './access.js';
 
 // thumbnailKey can name any upload, and a mail server rejects an oversized message.

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateDisplayName } from '../../hooks/useAccount.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useSignOut } from '../../hooks/useSignOut.js';
+import { useUpdateDisplayName } from '../../hooks/account/useAccount.js';
+import { useSignOut } from '../../hooks/account/useSignOut.js';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
 import Avatar from '../common/Avatar.js';
-import Button from '../common/Button.js';
-import FormScreen from '../common/FormScreen.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import RowContent from '../common/RowContent.js';
+import Button from '../common/controls/Button.js';
+import FormScreen from '../common/forms/FormScreen.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
 import DisplayNameField from './DisplayNameField.js';
 import DownloadProgress from './DownloadProgress.js';
 

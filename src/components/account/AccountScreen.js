@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount.js';
-import MessageView from '../common/MessageView.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
 
 /** Renders the screen of `children(account)`, or offers to sign in. */
 export default function AccountScreen({ title, children }) {

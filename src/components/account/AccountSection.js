@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount.js';
-import { useSetting } from '../../hooks/useSettings.js';
-import { useEnableSync, useStopSync } from '../../hooks/useSync.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import SwitchRow from '../common/SwitchRow.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
+import { useSetting } from '../../hooks/settings/useSettings.js';
+import { useEnableSync, useStopSync } from '../../hooks/sync/useSync.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
 import DownloadProgress from './DownloadProgress.js';
 import SyncStatusRow from './SyncStatusRow.js';
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from '../../utils/theme.js';
-import TextField from '../common/TextField.js';
+import TextField from '../common/forms/TextField.js';
 
 /** The input for an emailed code. Takes the props of `TextField`. */
 export default function CodeField(props) {

@@ -2,11 +2,11 @@ import { SIGN_IN_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCodeVerification, useRequestSignInCode } from '../../hooks/useSignIn.js';
+import { useCodeVerification, useRequestSignInCode } from '../../hooks/account/useSignIn.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import Button from '../common/Button.js';
-import FormIntroduction from '../common/FormIntroduction.js';
-import FormScreen from '../common/FormScreen.js';
+import Button from '../common/controls/Button.js';
+import FormIntroduction from '../common/forms/FormIntroduction.js';
+import FormScreen from '../common/forms/FormScreen.js';
 import CodeField from './CodeField.js';
 
 export default function CodeForm({ email, shouldEnableSync, onChangeEmail }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useDevices, useSignOutDevice } from '../../hooks/useDevices.js';
+import { useDevices, useSignOutDevice } from '../../hooks/account/useDevices.js';
+import TextCard from '../common/cards/TextCard.js';
 import Icon from '../common/Icon.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import QueryView from '../common/QueryView.js';
-import RowContent from '../common/RowContent.js';
-import ScrollScreen from '../common/ScrollScreen.js';
-import TextCard from '../common/TextCard.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import QueryView from '../common/status/QueryView.js';
 
 export default function DeviceList() {
   const { t } = useTranslation();

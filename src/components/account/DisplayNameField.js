@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import TextField from '../common/TextField.js';
+import TextField from '../common/forms/TextField.js';
 
 /** Takes the props of `TextField`. */
 export default function DisplayNameField(props) {

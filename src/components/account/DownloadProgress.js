@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import ProgressPanel from '../common/ProgressPanel.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 
 /** Shows the download of a `useMutationAfterDownload`. */
 export default function DownloadProgress({ mutation }) {

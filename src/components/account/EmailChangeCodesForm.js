@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRequestEmailChange, useVerifyEmailChange } from '../../hooks/useAccount.js';
+import { useRequestEmailChange, useVerifyEmailChange } from '../../hooks/account/useAccount.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { navigateBack } from '../../utils/navigation.js';
-import Button from '../common/Button.js';
-import FormIntroduction from '../common/FormIntroduction.js';
-import FormScreen from '../common/FormScreen.js';
+import Button from '../common/controls/Button.js';
+import FormIntroduction from '../common/forms/FormIntroduction.js';
+import FormScreen from '../common/forms/FormScreen.js';
 import CodeField from './CodeField.js';
 
 const EMPTY_CODES = { currentCode: '', newCode: '' };

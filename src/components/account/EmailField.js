@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../utils/errors.js';
-import TextField from '../common/TextField.js';
+import TextField from '../common/forms/TextField.js';
 
 /** Shows any error of `mutation` until the next edit. Takes the props of `TextField`. */
 export default function EmailField({ mutation, onChangeText, ...props }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useRequestSignInCode } from '../../hooks/useSignIn.js';
-import Button from '../common/Button.js';
-import FormIntroduction from '../common/FormIntroduction.js';
-import FormScreen from '../common/FormScreen.js';
+import { useRequestSignInCode } from '../../hooks/account/useSignIn.js';
+import Button from '../common/controls/Button.js';
+import FormIntroduction from '../common/forms/FormIntroduction.js';
+import FormScreen from '../common/forms/FormScreen.js';
 import EmailField from './EmailField.js';
 
 export default function EmailForm({ email, isSessionExpired, onChangeEmail, onCodeSent }) {

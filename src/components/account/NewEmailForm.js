@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useRequestEmailChange } from '../../hooks/useAccount.js';
-import { NO_ERROR_DIALOG } from '../../hooks/useServiceMutation.js';
-import Button from '../common/Button.js';
-import FormIntroduction from '../common/FormIntroduction.js';
-import FormScreen from '../common/FormScreen.js';
+import { useRequestEmailChange } from '../../hooks/account/useAccount.js';
+import { NO_ERROR_DIALOG } from '../../hooks/common/useServiceMutation.js';
+import Button from '../common/controls/Button.js';
+import FormIntroduction from '../common/forms/FormIntroduction.js';
+import FormScreen from '../common/forms/FormScreen.js';
 import EmailField from './EmailField.js';
 
 export default function NewEmailForm({ currentEmail, email, onChangeEmail, onCodesSent }) {

@@ -1,6 +1,6 @@
 import AppText from '../common/AppText.js';
-import Card from '../common/Card.js';
-import ProgressBar from '../common/ProgressBar.js';
+import Card from '../common/cards/Card.js';
+import ProgressBar from '../common/status/ProgressBar.js';
 
 export default function SyncProgressCard({ label, progress }) {
   return (

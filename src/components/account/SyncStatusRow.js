@@ -1,11 +1,14 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { useTranslation } from 'react-i18next';
-import { useHasWaitingDownloads, useWaitingVideoCount } from '../../hooks/useMeteredNetwork.js';
-import { useRetrySync, useSyncStatus } from '../../hooks/useSync.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useToday } from '../../hooks/common/useToday.js';
+import {
+  useHasWaitingDownloads,
+  useWaitingVideoCount,
+} from '../../hooks/storage/useMeteredNetwork.js';
+import { useRetrySync, useSyncStatus } from '../../hooks/sync/useSync.js';
 import { describeSyncProgress } from '../../utils/syncFormatters.js';
 import Icon from '../common/Icon.js';
-import ListRow from '../common/ListRow.js';
+import ListRow from '../common/lists/ListRow.js';
 
 /** What sync is doing, and when it last finished. A press syncs now. */
 export default function SyncStatusRow() {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useSetting } from '../../hooks/settings/useSettings.js';
 import { IsAppLockedContext, useIsAppInactive, useLockState } from '../../hooks/useAppLock.js';
-import { useSetting } from '../../hooks/useSettings.js';
 import LockWindow from './LockWindow.js';
 import UnlockView from './UnlockView.js';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useSetting } from '../../hooks/settings/useSettings.js';
 import { useSetAppLockEnabled } from '../../hooks/useAppLock.js';
-import { useSetting } from '../../hooks/useSettings.js';
-import ListSection from '../common/ListSection.js';
-import SwitchRow from '../common/SwitchRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
 
 export default function AppLockSection() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
-import DialogWindow from '../common/DialogWindow.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import DialogWindow from '../common/overlays/DialogWindow.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
 
 /** An opaque page above every screen, sheet and viewer. Android's back button leaves the app. */
 export default function LockWindow({ children }) {

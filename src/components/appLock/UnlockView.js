@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { useForegroundEffect } from '../../hooks/common/useForegroundEffect.js';
 import { useUnlockApp } from '../../hooks/useAppLock.js';
-import { useForegroundEffect } from '../../hooks/useForegroundEffect.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import MessageView from '../common/MessageView.js';
+import MessageView from '../common/status/MessageView.js';
 
 export default function UnlockView({ onUnlock }) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useBackupReminder, useDismissBackupReminder } from '../../hooks/useBackupStatus.js';
-import { useEnableSync } from '../../hooks/useSync.js';
+import { useBackupReminder, useDismissBackupReminder } from '../../hooks/backup/useBackupStatus.js';
+import { useEnableSync } from '../../hooks/sync/useSync.js';
 import { SPACING } from '../../utils/theme.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
-import IconButton from '../common/IconButton.js';
-import RowContent from '../common/RowContent.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
+import IconButton from '../common/controls/IconButton.js';
+import RowContent from '../common/lists/RowContent.js';
 
 export default function BackupReminder() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useLastBackup } from '../../hooks/useBackupStatus.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import RowContent from '../common/RowContent.js';
+import { useLastBackup } from '../../hooks/backup/useBackupStatus.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
 import RecoveryCodeRow from '../letters/RecoveryCodeRow.js';
 
 export default function BackupSection() {

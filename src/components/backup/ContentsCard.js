@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import ListSection from '../common/ListSection.js';
-import RowContent from '../common/RowContent.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
 
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../common/Button.js';
-import FooterBar from '../common/FooterBar.js';
-import MessageView from '../common/MessageView.js';
-import ProgressPanel from '../common/ProgressPanel.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import Button from '../common/controls/Button.js';
+import FooterBar from '../common/screens/FooterBar.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 
 /** The part after `savedArchive`, until `mutation` has made it. `onRestart` is optional. */
 export default function ExportNextPart({ savedArchive, mutation, onRestart }) {

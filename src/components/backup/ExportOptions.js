@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import ListSection from '../common/ListSection.js';
-import RadioRow from '../common/RadioRow.js';
-import SwitchRow from '../common/SwitchRow.js';
+import RadioRow from '../common/forms/RadioRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
 
 // JSON is the backup, and HTML is for giving away.
 export const DEFAULT_EXPORT_OPTIONS = {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
 import { formatSize } from '../../utils/formatSize.js';
-import Notice from '../common/Notice.js';
-import RowContent from '../common/RowContent.js';
+import RowContent from '../common/lists/RowContent.js';
+import Notice from '../common/status/Notice.js';
 import ContentsCard from './ContentsCard.js';
 import MissingMediaCard from './MissingMediaCard.js';
 

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSaveExport } from '../../hooks/useBackupExport.js';
-import { useConfirmBackupSaved } from '../../hooks/useBackupStatus.js';
-import { useDirectorySaving } from '../../hooks/useDirectorySaving.js';
+import { useSaveExport } from '../../hooks/backup/useBackupExport.js';
+import { useConfirmBackupSaved } from '../../hooks/backup/useBackupStatus.js';
+import { useDirectorySaving } from '../../hooks/backup/useDirectorySaving.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
-import Button from '../common/Button.js';
-import FooterBar from '../common/FooterBar.js';
-import MessageView from '../common/MessageView.js';
-import Notice from '../common/Notice.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import Button from '../common/controls/Button.js';
+import FooterBar from '../common/screens/FooterBar.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
+import Notice from '../common/status/Notice.js';
 import RecoveryCodeCard from '../letters/RecoveryCodeCard.js';
 
 export default function ExportResult({ archive, onShare, onContinue }) {

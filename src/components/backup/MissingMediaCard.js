@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getMemoryLabel } from '../../utils/formatters.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
-import Notice from '../common/Notice.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
+import Notice from '../common/status/Notice.js';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_INCREMENT = 50;

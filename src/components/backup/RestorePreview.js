@@ -1,9 +1,9 @@
 import { COLLECTION_KEYS } from '@minnebo/domain/backupFormat.js';
 import { useTranslation } from 'react-i18next';
 import { formatList } from '../../utils/formatters.js';
-import ListSection from '../common/ListSection.js';
-import Notice from '../common/Notice.js';
-import RowContent from '../common/RowContent.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
+import Notice from '../common/status/Notice.js';
 import ContentsCard from './ContentsCard.js';
 import MissingMediaCard from './MissingMediaCard.js';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useRecoveryState } from '../../hooks/useLetters.js';
+import { useRecoveryState } from '../../hooks/letters/useLetters.js';
 import { resetToTimeline } from '../../utils/navigation.js';
-import Button from '../common/Button.js';
-import FooterBar from '../common/FooterBar.js';
-import MessageView from '../common/MessageView.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import Button from '../common/controls/Button.js';
+import FooterBar from '../common/screens/FooterBar.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
 import MissingKeyNotice from '../letters/MissingKeyNotice.js';
 import MergeOffer from '../siblings/MergeOffer.js';
 

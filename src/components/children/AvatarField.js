@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
 import Avatar from '../common/Avatar.js';
+import AppPressable from '../common/controls/AppPressable.js';
+import IconButton from '../common/controls/IconButton.js';
 import Icon from '../common/Icon.js';
-import IconButton from '../common/IconButton.js';
 
 const AVATAR_SIZE = 64;
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useMergeableChildren } from '../../hooks/useChildMerge.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import { useMergeableChildren } from '../../hooks/siblings/useChildMerge.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
 
 export default function ChildActions({ child }) {
   const { t } = useTranslation();

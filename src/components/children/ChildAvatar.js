@@ -1,4 +1,4 @@
-import { useThumbnailUri } from '../../hooks/useMediaFiles.js';
+import { useThumbnailUri } from '../../hooks/media/useMediaFiles.js';
 import Avatar from '../common/Avatar.js';
 
 export default function ChildAvatar({ child, size }) {

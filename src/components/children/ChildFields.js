@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday.js';
-import DateField from '../common/DateField.js';
-import ProgressPanel from '../common/ProgressPanel.js';
-import TextField from '../common/TextField.js';
+import { useToday } from '../../hooks/common/useToday.js';
+import DateField from '../common/forms/DateField.js';
+import TextField from '../common/forms/TextField.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 import AvatarField from './AvatarField.js';
 
 /** `form` comes from `useChildForm`. */

@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useChildForm } from '../../hooks/useChildForm.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import Button from '../common/Button.js';
-import FormScreen from '../common/FormScreen.js';
+import { useChildForm } from '../../hooks/children/useChildForm.js';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
+import Button from '../common/controls/Button.js';
+import FormScreen from '../common/forms/FormScreen.js';
 import ChildActions from './ChildActions.js';
 import ChildFields from './ChildFields.js';
 

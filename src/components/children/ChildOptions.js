@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday.js';
+import { useToday } from '../../hooks/common/useToday.js';
 import { formatDetailedAge } from '../../utils/formatDetailedAge.js';
-import ListSection from '../common/ListSection.js';
-import RadioRow from '../common/RadioRow.js';
+import RadioRow from '../common/forms/RadioRow.js';
+import ListSection from '../common/lists/ListSection.js';
 import NewsMark from '../news/NewsMark.js';
 import ChildAvatar from './ChildAvatar.js';
 

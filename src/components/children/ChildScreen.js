@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { useChildren } from '../../hooks/useChildren.js';
-import ErrorScreen from '../common/ErrorScreen.js';
+import { useChildren } from '../../hooks/children/useChildren.js';
+import ErrorScreen from '../common/screens/ErrorScreen.js';
 
 /**
  * Renders `children(child)` for `childId`, or for the selected child without it. Sync can delete a

@@ -1,9 +1,9 @@
 import { RETENTION_DAY_COUNT } from '@minnebo/domain/retention.js';
 import { useTranslation } from 'react-i18next';
-import { useDeleteChild } from '../../hooks/useChildDeletion.js';
+import { useDeleteChild } from '../../hooks/children/useChildDeletion.js';
 import { formatMemoryNames } from '../../utils/syncFormatters.js';
-import Notice from '../common/Notice.js';
-import PermanentDeletionForm from '../common/PermanentDeletionForm.js';
+import PermanentDeletionForm from '../common/forms/PermanentDeletionForm.js';
+import Notice from '../common/status/Notice.js';
 import TransferOffer from '../family/TransferOffer.js';
 
 /** `preview` is the data of `useChildDeletionPreview`. */

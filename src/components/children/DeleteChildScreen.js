@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useChildDeletionPreview } from '../../hooks/useChildDeletion.js';
+import { useChildDeletionPreview } from '../../hooks/children/useChildDeletion.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import LoadingView from '../common/LoadingView.js';
-import MessageView from '../common/MessageView.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import LoadingView from '../common/status/LoadingView.js';
+import MessageView from '../common/status/MessageView.js';
 import DeleteChildForm from './DeleteChildForm.js';
 import { getRecoveryAction } from './getRecoveryAction.js';
 

@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import ErrorScreen from '../common/ErrorScreen.js';
+import ErrorScreen from '../common/screens/ErrorScreen.js';
 import ChildScreen from './ChildScreen.js';
 
 /** `ChildScreen` for a screen that only an owner can use. The services check the role again. */

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useSelectChild } from '../../hooks/useChildren.js';
-import MessageView from '../common/MessageView.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import { useSelectChild } from '../../hooks/children/useChildren.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
 
 /** Replaces the deletion form for an owner who is not, or is no longer, the primary one. */
 export default function PrimaryOwnerOnlyScreen({ child }) {

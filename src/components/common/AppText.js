@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../utils/theme.js';
 
 // Large system text grows until it reaches this size, so that a long word still fits on one line.

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useChildren } from '../../hooks/useChildren.js';
+import { useChildren } from '../../hooks/children/useChildren.js';
 import { formatChildNames } from '../../utils/formatters.js';
 import ChildOptions from '../children/ChildOptions.js';
-import BottomSheet from '../common/BottomSheet.js';
-import Button from '../common/Button.js';
+import Button from '../common/controls/Button.js';
+import BottomSheet from '../common/overlays/BottomSheet.js';
 import SiblingSwitches from '../siblings/SiblingSwitches.js';
 import SummaryCell from './SummaryCell.js';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useComposerExit } from '../../hooks/useComposerExit.js';
-import { useDraftEditor } from '../../hooks/useDraft.js';
-import { useDraftMedia } from '../../hooks/useDraftMedia.js';
+import { useComposerExit } from '../../hooks/composer/useComposerExit.js';
+import { useDraftEditor } from '../../hooks/composer/useDraft.js';
+import { useDraftMedia } from '../../hooks/composer/useDraftMedia.js';
 import ChildScreen from '../children/ChildScreen.js';
 import AppText from '../common/AppText.js';
-import FormScreen from '../common/FormScreen.js';
-import IconButton from '../common/IconButton.js';
+import IconButton from '../common/controls/IconButton.js';
+import FormScreen from '../common/forms/FormScreen.js';
 import ComposerFooter from './ComposerFooter.js';
 import KindSelector from './KindSelector.js';
 import MediaField from './MediaField.js';

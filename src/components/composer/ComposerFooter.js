@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import Button from '../common/Button.js';
-import IconButton from '../common/IconButton.js';
+import Button from '../common/controls/Button.js';
+import IconButton from '../common/controls/IconButton.js';
 import { listMediaSources } from './mediaSources.js';
 import SummaryBar from './SummaryBar.js';
 

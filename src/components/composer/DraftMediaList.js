@@ -1,11 +1,11 @@
-import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showDialog } from '../../store/dialog.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
-import IconButton from '../common/IconButton.js';
+import AppPressable from '../common/controls/AppPressable.js';
+import IconButton from '../common/controls/IconButton.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 import MediaViewer from '../media/MediaViewer.js';
 import VoicePlayer from '../media/VoicePlayer.js';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import IconBadge from '../common/IconBadge.js';
 
 /** The dashed area of a memory without media. It opens `source`, one of `listMediaSources`. */

@@ -1,13 +1,13 @@
 import { filterMediaForKind } from '@minnebo/domain/memory.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
+import { useFeatureGate } from '../../hooks/premium/useFeatureGate.js';
 import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { CORNER_RADII } from '../../utils/theme.js';
-import Chip from '../common/Chip.js';
-import { KIND_ICONS } from '../memory/kindIcons.js';
+import Chip from '../common/controls/Chip.js';
+import { KIND_ICONS } from '../memories/kindIcons.js';
 
 const SELECTABLE_KINDS = ['photo', 'video', 'voice', 'text', 'quote', 'occasion'];
 

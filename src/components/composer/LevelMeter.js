@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 
 const BAR_WEIGHTS = [0.2, 0.35, 0.6, 0.45, 0.8, 0.65, 1, 0.65, 0.8, 0.45, 0.6, 0.35, 0.2];

@@ -1,8 +1,8 @@
 import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { useTranslation } from 'react-i18next';
-import Field from '../common/Field.js';
-import Notice from '../common/Notice.js';
-import ProgressPanel from '../common/ProgressPanel.js';
+import Field from '../common/forms/Field.js';
+import Notice from '../common/status/Notice.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 import VideoLocationNotice from '../media/VideoLocationNotice.js';
 import DraftMediaList from './DraftMediaList.js';
 import EmptyMediaArea from './EmptyMediaArea.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useTitleSuggestion } from '../../hooks/useTitleSuggestion.js';
-import TextField from '../common/TextField.js';
+import { useTitleSuggestion } from '../../hooks/composer/useTitleSuggestion.js';
+import TextField from '../common/forms/TextField.js';
 
 export default function MemoryFields({ child, editor }) {
   const { t } = useTranslation();

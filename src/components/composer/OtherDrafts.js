@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOtherDrafts } from '../../hooks/useDraft.js';
+import { useOtherDrafts } from '../../hooks/composer/useDraft.js';
 import { replaceComposer } from '../../utils/navigation.js';
 import { shortenText } from '../../utils/shortenText.js';
-import BottomSheet from '../common/BottomSheet.js';
-import Button from '../common/Button.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import { KIND_ICONS } from '../memory/kindIcons.js';
+import Button from '../common/controls/Button.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import BottomSheet from '../common/overlays/BottomSheet.js';
+import { KIND_ICONS } from '../memories/kindIcons.js';
 
 const MAX_EXCERPT_LENGTH = 60;
 

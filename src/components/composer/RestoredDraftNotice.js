@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { replaceComposer } from '../../utils/navigation.js';
-import Notice from '../common/Notice.js';
+import Notice from '../common/status/Notice.js';
 
 export default function RestoredDraftNotice({ editor: { draft, deferDraft } }) {
   const { t } = useTranslation();

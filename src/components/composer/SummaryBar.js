@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useDraftSiblings } from '../../hooks/useDraft.js';
-import { useUnconfirmedHidings } from '../../hooks/useHidings.js';
-import { usePalette } from '../../hooks/usePalette.js';
-import { useToday } from '../../hooks/useToday.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
+import { useToday } from '../../hooks/common/useToday.js';
+import { useDraftSiblings } from '../../hooks/composer/useDraft.js';
+import { useUnconfirmedHidings } from '../../hooks/family/useHidings.js';
 import { CORNER_RADII } from '../../utils/theme.js';
-import AppDatePicker from '../common/AppDatePicker.js';
+import AppDatePicker from '../common/forms/AppDatePicker.js';
 import ChildControl from './ChildControl.js';
 import DateWarning from './DateWarning.js';
 import FooterWarning from './FooterWarning.js';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
 
 const COLORS = {

@@ -1,16 +1,16 @@
-import { MAX_VOICE_DURATION_SEC } from '@minnebo/domain/media.js';
+import { MAX_VOICE_DURATION_SEC } from '@minnebo/domain/media/media.js';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useErrorPresenter } from '../../hooks/useErrorPresenter.js';
-import { useJournal } from '../../hooks/useJournal.js';
-import { useServiceMutation } from '../../hooks/useServiceMutation.js';
+import { useErrorPresenter } from '../../hooks/common/useErrorPresenter.js';
+import { useJournal } from '../../hooks/common/useJournal.js';
+import { useServiceMutation } from '../../hooks/common/useServiceMutation.js';
 import { formatDuration } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
-import StatusPill from '../common/StatusPill.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
+import StatusPill from '../common/status/StatusPill.js';
 import LevelMeter from './LevelMeter.js';
 
 /** Records when mounted. Calls `onFinish` with the asset, or with null after a failure. */

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLetters } from '../../hooks/useLetters.js';
-import { useDeleteRemovedChild, useOwnMemoryCounts } from '../../hooks/useMembers.js';
-import { useOwnTexts } from '../../hooks/useOwnTexts.js';
+import { useDeleteRemovedChild, useOwnMemoryCounts } from '../../hooks/family/useMembers.js';
+import { useOwnTexts } from '../../hooks/family/useOwnTexts.js';
+import { useLetters } from '../../hooks/letters/useLetters.js';
 import { showDialog } from '../../store/dialog.js';
 import { SPACING } from '../../utils/theme.js';
-import Button from '../common/Button.js';
-import MessageView from '../common/MessageView.js';
-import QueryView from '../common/QueryView.js';
+import Button from '../common/controls/Button.js';
+import MessageView from '../common/status/MessageView.js';
+import QueryView from '../common/status/QueryView.js';
 import { useSharingNotice } from '../timeline/useSharingNotice.js';
 
 export default function AccessRemovedView({ child }) {

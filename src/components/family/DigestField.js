@@ -1,6 +1,6 @@
-import { DIGEST_FREQUENCIES } from '@minnebo/domain/digest.js';
+import { DIGEST_FREQUENCIES } from '@minnebo/domain/family/digest.js';
 import { useTranslation } from 'react-i18next';
-import RadioField from '../common/RadioField.js';
+import RadioField from '../common/forms/RadioField.js';
 
 export default function DigestField(props) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
-import { DIGEST_FREQUENCIES } from '@minnebo/domain/digest.js';
+import { DIGEST_FREQUENCIES } from '@minnebo/domain/family/digest.js';
 import { useTranslation } from 'react-i18next';
-import { useDigestFrequency, useSaveDigestFrequency } from '../../hooks/useDigest.js';
-import SelectRow from '../common/SelectRow.js';
+import { useDigestFrequency, useSaveDigestFrequency } from '../../hooks/family/useDigest.js';
+import SelectRow from '../common/lists/SelectRow.js';
 
 export default function DigestRow({ childId }) {
   const { t } = useTranslation();

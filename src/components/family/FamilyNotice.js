@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount.js';
-import { useIsSyncDisabled } from '../../hooks/useSync.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
+import { useIsSyncDisabled } from '../../hooks/sync/useSync.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import Notice from '../common/Notice.js';
+import Notice from '../common/status/Notice.js';
 import SyncDisabledNotice from './SyncDisabledNotice.js';
 
 /** Says why a shared journal or its member list is not current. `refresh` is `useFamilyRefresh`. */

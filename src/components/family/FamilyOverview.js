@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
-import { useFamilyRefresh, useLeaveFamily } from '../../hooks/useMembers.js';
-import { useServiceMutation } from '../../hooks/useServiceMutation.js';
+import { useServiceMutation } from '../../hooks/common/useServiceMutation.js';
+import { useFamilyRefresh, useLeaveFamily } from '../../hooks/family/useMembers.js';
 import { showDialog } from '../../store/dialog.js';
 import ChildSwitcher from '../children/ChildSwitcher.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import TabScreen from '../common/TabScreen.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import TabScreen from '../common/screens/TabScreen.js';
 import AccessRemovedView from './AccessRemovedView.js';
 import DigestRow from './DigestRow.js';
 import FamilyNotice from './FamilyNotice.js';

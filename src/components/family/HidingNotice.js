@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useHidingState } from '../../hooks/useHidings.js';
-import Notice from '../common/Notice.js';
+import { useHidingState } from '../../hooks/family/useHidings.js';
+import Notice from '../common/status/Notice.js';
 
 /** Says why the family can still see a memory or a recap that is hidden on this device. */
 export default function HidingNotice({ record }) {

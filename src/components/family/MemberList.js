@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useStartInvite } from '../../hooks/useInvites.js';
-import { useFamily, useTransferChild } from '../../hooks/useMembers.js';
+import { useStartInvite } from '../../hooks/family/useInvites.js';
+import { useFamily, useTransferChild } from '../../hooks/family/useMembers.js';
 import DownloadProgress from '../account/DownloadProgress.js';
-import GradientCard from '../common/GradientCard.js';
-import ListSection from '../common/ListSection.js';
-import LoadingView from '../common/LoadingView.js';
-import QueryView from '../common/QueryView.js';
-import TextCard from '../common/TextCard.js';
-import InviteRow from './InviteRow.js';
+import GradientCard from '../common/cards/GradientCard.js';
+import TextCard from '../common/cards/TextCard.js';
+import ListSection from '../common/lists/ListSection.js';
+import LoadingView from '../common/status/LoadingView.js';
+import QueryView from '../common/status/QueryView.js';
+import InviteRow from './invites/InviteRow.js';
 import MemberRow from './MemberRow.js';
 
 export default function MemberList({ child, isFetching }) {

@@ -4,9 +4,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildOwnerDialog, formatMemberName } from '../../utils/memberFormatters.js';
 import Avatar from '../common/Avatar.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import RowContent from '../common/RowContent.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
 import MemberSheet from './MemberSheet.js';
 
 /** The user's own row opens their account, where they can change their name. */

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useChangeMemberRole, useRemoveMember } from '../../hooks/useMembers.js';
-import { NO_ERROR_DIALOG } from '../../hooks/useServiceMutation.js';
+import { NO_ERROR_DIALOG } from '../../hooks/common/useServiceMutation.js';
+import { useChangeMemberRole, useRemoveMember } from '../../hooks/family/useMembers.js';
 import { showDialog } from '../../store/dialog.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import BottomSheet from '../common/BottomSheet.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import BottomSheet from '../common/overlays/BottomSheet.js';
 import RoleField from './RoleField.js';
 
 /**

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOwnMemories } from '../../hooks/useMembers.js';
-import CardList from '../common/CardList.js';
-import MessageView from '../common/MessageView.js';
-import Notice from '../common/Notice.js';
-import QueryView from '../common/QueryView.js';
-import Screen from '../common/Screen.js';
-import MemoryCard from '../memory/MemoryCard.js';
+import { useOwnMemories } from '../../hooks/family/useMembers.js';
+import CardList from '../common/lists/CardList.js';
+import Screen from '../common/screens/Screen.js';
+import MessageView from '../common/status/MessageView.js';
+import Notice from '../common/status/Notice.js';
+import QueryView from '../common/status/QueryView.js';
+import MemoryCard from '../memories/MemoryCard.js';
 
 /** What the user wrote in a journal whose Timeline they can no longer open. */
 export default function OwnMemoriesScreen({ child }) {

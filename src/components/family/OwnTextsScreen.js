@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOwnTexts } from '../../hooks/useOwnTexts.js';
+import { useOwnTexts } from '../../hooks/family/useOwnTexts.js';
 import AppText from '../common/AppText.js';
-import Card from '../common/Card.js';
-import CardList from '../common/CardList.js';
-import Notice from '../common/Notice.js';
-import QueryView from '../common/QueryView.js';
-import Screen from '../common/Screen.js';
+import Card from '../common/cards/Card.js';
+import CardList from '../common/lists/CardList.js';
+import Screen from '../common/screens/Screen.js';
+import Notice from '../common/status/Notice.js';
+import QueryView from '../common/status/QueryView.js';
 
 /** What a former owner wrote in yearbooks and recaps, which only an owner can open. */
 export default function OwnTextsScreen({ child }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useOwnTexts } from '../../hooks/useOwnTexts.js';
-import CollectionTile from '../common/CollectionTile.js';
+import { useOwnTexts } from '../../hooks/family/useOwnTexts.js';
+import CollectionTile from '../common/cards/CollectionTile.js';
 
 export default function OwnTextsTile({ child }) {
   const { t } = useTranslation();

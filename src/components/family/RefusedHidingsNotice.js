@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useDiscardRefusedHidings } from '../../hooks/useHidings.js';
+import { useDiscardRefusedHidings } from '../../hooks/family/useHidings.js';
 import { formatMemoryNames } from '../../utils/syncFormatters.js';
-import Notice from '../common/Notice.js';
+import Notice from '../common/status/Notice.js';
 
 export default function RefusedHidingsNotice({ child, hidings }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { INVITE_ROLES } from '@minnebo/domain/permissions.js';
 import { useTranslation } from 'react-i18next';
-import RadioField from '../common/RadioField.js';
+import RadioField from '../common/forms/RadioField.js';
 
 const ROLE_ICONS = { owner: 'key-outline', contributor: 'create-outline', viewer: 'eye-outline' };
 

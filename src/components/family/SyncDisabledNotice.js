@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount.js';
-import { useEnableSync } from '../../hooks/useSync.js';
-import Notice from '../common/Notice.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
+import { useEnableSync } from '../../hooks/sync/useSync.js';
+import Notice from '../common/status/Notice.js';
 
 /** Offers to turn sync on for a shared journal. `message` replaces the general explanation. */
 export default function SyncDisabledNotice({ message }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useFamily, useFamilyRefresh, useTransferChild } from '../../hooks/useMembers.js';
+import { useFamily, useFamilyRefresh, useTransferChild } from '../../hooks/family/useMembers.js';
 import { formatMemberName } from '../../utils/memberFormatters.js';
 import DownloadProgress from '../account/DownloadProgress.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
 
 /** Offers the primary owner, before a deletion, to hand `child` over to another owner. */
 export default function TransferOffer({ child }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
 import { useAddComment } from '../../hooks/useFeedback.js';
 import { CONTROL_SIZES, SPACING } from '../../utils/theme.js';
-import FooterBar from '../common/FooterBar.js';
-import IconButton from '../common/IconButton.js';
-import TextField from '../common/TextField.js';
+import IconButton from '../common/controls/IconButton.js';
+import TextField from '../common/forms/TextField.js';
+import FooterBar from '../common/screens/FooterBar.js';
 
 export default function CommentForm({ memoryId, autoFocus }) {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDeleteComment } from '../../hooks/useFeedback.js';
 import { formatAuthorName } from '../../utils/feedbackFormatters.js';
 import { SPACING } from '../../utils/theme.js';
-import BottomSheet from '../common/BottomSheet.js';
-import IconButton from '../common/IconButton.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import IconButton from '../common/controls/IconButton.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import BottomSheet from '../common/overlays/BottomSheet.js';
 
 export default function CommentMenu({ comment }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { formatAuthorName } from '../../utils/feedbackFormatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Avatar from '../common/Avatar.js';
-import StatusPill from '../common/StatusPill.js';
+import StatusPill from '../common/status/StatusPill.js';
 
 const AVATAR_SIZE = 36;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_SIZES, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
 
 /** An icon and a count that `countLabel` describes. With `action`, `{ label, onPress }`, it is a button. */

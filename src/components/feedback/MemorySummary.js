@@ -1,4 +1,4 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMemoryLabel } from '../../utils/formatters.js';
@@ -6,7 +6,7 @@ import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import IconBadge from '../common/IconBadge.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
-import { KIND_ICONS } from '../memory/kindIcons.js';
+import { KIND_ICONS } from '../memories/kindIcons.js';
 
 const THUMBNAIL_SIZE = 56;
 

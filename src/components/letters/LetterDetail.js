@@ -1,16 +1,20 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDeleteLetter, useMarkLetterRead, useShareText } from '../../hooks/useLetters.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useToday } from '../../hooks/common/useToday.js';
+import {
+  useDeleteLetter,
+  useMarkLetterRead,
+  useShareText,
+} from '../../hooks/letters/useLetters.js';
 import { showDialog } from '../../store/dialog.js';
 import { formatAge } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import EditDeleteBar from '../common/EditDeleteBar.js';
-import IconButton from '../common/IconButton.js';
-import Notice from '../common/Notice.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import EditDeleteBar from '../common/controls/EditDeleteBar.js';
+import IconButton from '../common/controls/IconButton.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import Notice from '../common/status/Notice.js';
 import Envelope from './Envelope.js';
 import { formatTimeRemaining } from './formatTimeRemaining.js';
 import LetterSheet from './LetterSheet.js';

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useLetterEditor } from '../../hooks/useLetterDraft.js';
+import { useLetterEditor } from '../../hooks/letters/useLetterDraft.js';
 import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { navigateBack } from '../../utils/navigation.js';
-import Button from '../common/Button.js';
-import FormScreen from '../common/FormScreen.js';
-import IconButton from '../common/IconButton.js';
-import Notice from '../common/Notice.js';
-import TextField from '../common/TextField.js';
+import Button from '../common/controls/Button.js';
+import IconButton from '../common/controls/IconButton.js';
+import FormScreen from '../common/forms/FormScreen.js';
+import TextField from '../common/forms/TextField.js';
+import Notice from '../common/status/Notice.js';
 import { confirmDraftDiscard } from './confirmDraftDiscard.js';
 import UnlockDateField from './UnlockDateField.js';
 

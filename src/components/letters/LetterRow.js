@@ -1,8 +1,8 @@
-import { isLetterUnread } from '@minnebo/domain/letter.js';
+import { isLetterUnread } from '@minnebo/domain/letters/letter.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import Card from '../common/Card.js';
-import ListRow from '../common/ListRow.js';
+import Card from '../common/cards/Card.js';
+import ListRow from '../common/lists/ListRow.js';
 import { formatTimeRemaining } from './formatTimeRemaining.js';
 
 export default function LetterRow({ letter, childName, today }) {

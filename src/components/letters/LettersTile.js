@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useLetters, useUnreadLetters } from '../../hooks/useLetters.js';
-import CollectionTile from '../common/CollectionTile.js';
+import { useLetters, useUnreadLetters } from '../../hooks/letters/useLetters.js';
+import CollectionTile from '../common/cards/CollectionTile.js';
 
 export default function LettersTile({ child }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import Notice from '../common/Notice.js';
+import Notice from '../common/status/Notice.js';
 
 export default function MissingKeyNotice({ message }) {
   const { t } = useTranslation();

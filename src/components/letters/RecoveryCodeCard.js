@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRecoveryState, useShareText } from '../../hooks/useLetters.js';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
+import { useRecoveryState, useShareText } from '../../hooks/letters/useLetters.js';
 import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
 import MissingKeyNotice from './MissingKeyNotice.js';
 
 /** The code, and a warning about letters that it does not open. Renders nothing without letters. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useRecoveryState } from '../../hooks/useLetters.js';
-import ListRow from '../common/ListRow.js';
+import { useRecoveryState } from '../../hooks/letters/useLetters.js';
+import ListRow from '../common/lists/ListRow.js';
 
 /** The row in Settings. Renders nothing while the journal has no letters. */
 export default function RecoveryCodeRow() {

@@ -2,11 +2,11 @@ import { ADULT_AGE_YEARS, getAgeInYears, getBirthday } from '@minnebo/domain/age
 import { addDays } from '@minnebo/domain/calendarDate.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../hooks/useToday.js';
+import { useToday } from '../../hooks/common/useToday.js';
 import { formatAge } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
-import ChipGroup from '../common/ChipGroup.js';
-import DateField from '../common/DateField.js';
+import ChipGroup from '../common/controls/ChipGroup.js';
+import DateField from '../common/forms/DateField.js';
 
 export default function UnlockDateField({ child: { name, birthDate }, value, error, onChange }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import GradientCard from '../common/GradientCard.js';
+import GradientCard from '../common/cards/GradientCard.js';
 import { formatWritingAge } from './formatWritingAge.js';
 
 /** Announces the child's unread `letters` on the Timeline, without showing their text. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useDiscardLetterDraft } from '../../hooks/useLetterDraft.js';
-import Button from '../common/Button.js';
-import MessageView from '../common/MessageView.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import { useDiscardLetterDraft } from '../../hooks/letters/useLetterDraft.js';
+import Button from '../common/controls/Button.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
 import { confirmDraftDiscard } from './confirmDraftDiscard.js';
 
 /** Calls `onReload` for a retry, and after the draft is discarded. */

@@ -7,7 +7,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { resetTimelineQuery, updateTimelineQuery } from '../../store/timelineQuery.js';
-import FooterBar from '../common/FooterBar.js';
+import FooterBar from '../common/screens/FooterBar.js';
 import CompactYear from './CompactYear.js';
 import ExpandedYear from './ExpandedYear.js';
 import { createArc, listScrollOffsets, MAP_WIDTH } from './geometry.js';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { useLifetimeMap } from '../../hooks/useLifetimeMap.js';
-import { usePalette } from '../../hooks/usePalette.js';
 import { CORNER_RADII } from '../../utils/theme.js';
-import GradientCard from '../common/GradientCard.js';
+import GradientCard from '../common/cards/GradientCard.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 
 const MAX_COVER_COUNT = 3;

@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLifetimeMap } from '../../hooks/useLifetimeMap.js';
-import QueryView from '../common/QueryView.js';
-import Screen from '../common/Screen.js';
+import Screen from '../common/screens/Screen.js';
+import QueryView from '../common/status/QueryView.js';
 import LifetimeMap from './LifetimeMap.js';
 
 // From iOS 26, a swipe to the right anywhere on the screen goes back, which competes with the slider.

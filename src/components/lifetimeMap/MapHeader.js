@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { openComposer } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import StatusPill from '../common/StatusPill.js';
+import Button from '../common/controls/Button.js';
+import StatusPill from '../common/status/StatusPill.js';
 
 /** The totals double as the legend: each pill has the symbol that the track uses. */
 export default function MapHeader({ child, map }) {

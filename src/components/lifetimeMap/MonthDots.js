@@ -1,5 +1,5 @@
 import { Circle, G, Path } from 'react-native-svg';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { calculateDotCount, DOT_RINGS, getArcPoint, getMonthPosition } from './geometry.js';
 
 const STAR_PATH = 'M0-5.4 1.5-2 5.1-1.7 2.4.8 3.2 4.4 0 2.5-3.2 4.4-2.4.8-5.1-1.7-1.5-2Z';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { ARC_END, buildTrackPath, DOT_MARGIN, getTodayPosition, MAP_WIDTH } from './geometry.js';
 
 const TRACK_WIDTH = 4;

@@ -1,8 +1,8 @@
 import { ADULT_AGE_YEARS, getBirthday } from '@minnebo/domain/age.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
-import { useToday } from '../../hooks/useToday.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
+import { useToday } from '../../hooks/common/useToday.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import IconBadge from '../common/IconBadge.js';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { getTint } from '../../utils/theme.js';
 import Icon from '../common/Icon.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';

@@ -12,7 +12,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { CONTROL_SIZES, CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 

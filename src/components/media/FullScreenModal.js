@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { SPACING } from '../../utils/theme.js';
-import IconButton from '../common/IconButton.js';
+import IconButton from '../common/controls/IconButton.js';
 
 /** A black page for media, with a Close button and `status` floating at the top. */
 export default function FullScreenModal({ status, onClose, children }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import AppText from '../common/AppText.js';
 import { getFrameAspectRatio } from './aspectRatio.js';
 import MediaThumbnail from './MediaThumbnail.js';

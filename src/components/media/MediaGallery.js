@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CONTROL_SIZES, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import { getFrameAspectRatio } from './aspectRatio.js';
 import MediaPager from './MediaPager.js';
 import MediaThumbnail from './MediaThumbnail.js';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { useThumbnailUri } from '../../hooks/useMediaFiles.js';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
+import { useThumbnailUri } from '../../hooks/media/useMediaFiles.js';
 import { formatDuration } from '../../utils/formatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useJournal } from '../../hooks/useJournal.js';
+import { useJournal } from '../../hooks/common/useJournal.js';
 import { CONTROL_SIZES, SPACING } from '../../utils/theme.js';
 import { getAspectRatio } from './aspectRatio.js';
 import FullScreenModal from './FullScreenModal.js';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useOriginalSource } from '../../hooks/useMediaFiles.js';
+import { useOriginalSource } from '../../hooks/media/useMediaFiles.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import Card from '../common/Card.js';
-import LoadingView from '../common/LoadingView.js';
-import Notice from '../common/Notice.js';
+import Card from '../common/cards/Card.js';
+import LoadingView from '../common/status/LoadingView.js';
+import Notice from '../common/status/Notice.js';
 
 /** Renders `children({ uri, headers, onError })` once `item` can be shown at full size. */
 export default function OriginalFile({ item, errorStyle, children }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
-import IconButton from '../common/IconButton.js';
+import IconButton from '../common/controls/IconButton.js';
 import SeekBar from './SeekBar.js';
 
 export default function PlaybackControls({

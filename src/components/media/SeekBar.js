@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { formatDuration } from '../../utils/formatters.js';
 import { CONTROL_SIZES, CORNER_RADII, getTint } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useShareMediaItem } from '../../hooks/useMediaFiles.js';
+import { useShareMediaItem } from '../../hooks/media/useMediaFiles.js';
 import { showSnackbar } from '../../store/snackbar.js';
-import IconButton from '../common/IconButton.js';
+import IconButton from '../common/controls/IconButton.js';
 
 /** While the original downloads, the button cancels the download. */
 export default function ShareMediaButton({ memory, item, variant = 'overlay' }) {

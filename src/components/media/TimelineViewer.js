@@ -1,7 +1,7 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { useMemo, useState } from 'react';
-import { useTimeline } from '../../hooks/useTimeline.js';
-import { useTimelineQuery } from '../../hooks/useTimelineQuery.js';
+import { useTimeline } from '../../hooks/timeline/useTimeline.js';
+import { useTimelineQuery } from '../../hooks/timeline/useTimelineQuery.js';
 import { openMemory } from '../../utils/navigation.js';
 import { getMediaKey } from './mediaKey.js';
 import MediaViewer from './MediaViewer.js';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import {
   useMarkVideoWarningsRead,
   useMemoryWithUnreadWarning,
-} from '../../hooks/useVideoCleaning.js';
+} from '../../hooks/media/useVideoCleaning.js';
 import { openMemory } from '../../utils/navigation.js';
-import Notice from '../common/Notice.js';
+import Notice from '../common/status/Notice.js';
 
 /** Names one memory at a time whose video could not be cleaned, until the user has opened it. */
 export default function VideoLocationBanner({ childId }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useHasVideoWarning } from '../../hooks/useVideoCleaning.js';
-import Notice from '../common/Notice.js';
+import { useHasVideoWarning } from '../../hooks/media/useVideoCleaning.js';
+import Notice from '../common/status/Notice.js';
 
 export default function VideoLocationNotice({ memory }) {
   const { t } = useTranslation();

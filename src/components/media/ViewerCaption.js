@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { getMemoryLabel } from '../../utils/formatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
-import { listMemoryFacts } from '../memory/listMemoryFacts.js';
+import { listMemoryFacts } from '../memories/listMemoryFacts.js';
 
 export default function ViewerCaption({ memory, birthDate, onPress }) {
   const { t } = useTranslation();

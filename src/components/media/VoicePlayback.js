@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useErrorPresenter } from '../../hooks/useErrorPresenter.js';
-import { useJournal } from '../../hooks/useJournal.js';
+import { useErrorPresenter } from '../../hooks/common/useErrorPresenter.js';
+import { useJournal } from '../../hooks/common/useJournal.js';
 import PlaybackControls from './PlaybackControls.js';
 
 /** Plays `uri` from `startPositionSec` when mounted. */

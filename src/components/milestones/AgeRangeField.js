@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import ChipGroup from '../common/ChipGroup.js';
-import Field from '../common/Field.js';
-import TextField from '../common/TextField.js';
+import ChipGroup from '../common/controls/ChipGroup.js';
+import Field from '../common/forms/Field.js';
+import TextField from '../common/forms/TextField.js';
 
 const AGE_UNITS = ['years', 'months'];
 const AGE_FIELDS = ['ageFrom', 'ageTo'];

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import IconButton from '../common/IconButton.js';
+import IconButton from '../common/controls/IconButton.js';
 
 /** Renders only for the owner of a custom `milestone`. */
 export default function EditMilestoneButton({ child, milestone }) {

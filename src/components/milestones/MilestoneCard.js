@@ -1,11 +1,11 @@
-import { formatAgeRange, isAgeRangeVisible } from '@minnebo/domain/milestone.js';
+import { formatAgeRange, isAgeRangeVisible } from '@minnebo/domain/milestones/milestone.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openComposer } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
 import IconBadge from '../common/IconBadge.js';
 import { describeMilestone } from './describeMilestone.js';
 import EditMilestoneButton from './EditMilestoneButton.js';

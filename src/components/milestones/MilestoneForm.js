@@ -1,16 +1,16 @@
-import { formatAgeRange } from '@minnebo/domain/milestone.js';
+import { formatAgeRange } from '@minnebo/domain/milestones/milestone.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
 import { useDeleteCustomMilestone, useSaveCustomMilestone } from '../../hooks/useMilestones.js';
 import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
-import Button from '../common/Button.js';
-import FormScreen from '../common/FormScreen.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import TextField from '../common/TextField.js';
+import Button from '../common/controls/Button.js';
+import FormScreen from '../common/forms/FormScreen.js';
+import TextField from '../common/forms/TextField.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
 import AgeRangeField from './AgeRangeField.js';
 
 const EMPTY_VALUES = { title: '', infoText: '', ageUnit: 'years', ageFrom: '', ageTo: '' };

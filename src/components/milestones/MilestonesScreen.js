@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/premium/useFeatureGate.js';
 import { useMilestones } from '../../hooks/useMilestones.js';
 import { SPACING } from '../../utils/theme.js';
-import ChipGroup from '../common/ChipGroup.js';
-import IconButton from '../common/IconButton.js';
-import QueryView from '../common/QueryView.js';
-import Screen from '../common/Screen.js';
+import ChipGroup from '../common/controls/ChipGroup.js';
+import IconButton from '../common/controls/IconButton.js';
+import Screen from '../common/screens/Screen.js';
+import QueryView from '../common/status/QueryView.js';
 import MilestoneList from './MilestoneList.js';
 
 const FILTERS = ['suggested', 'recorded', 'all'];

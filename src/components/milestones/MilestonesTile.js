@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRecordedMilestoneCount } from '../../hooks/useMilestones.js';
-import CollectionTile from '../common/CollectionTile.js';
+import CollectionTile from '../common/cards/CollectionTile.js';
 
 export default function MilestonesTile({ child }) {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatAge, getMemoryLabel } from '../../utils/formatters.js';
 import { openMemory } from '../../utils/navigation.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
 import IconBadge from '../common/IconBadge.js';
-import RowContent from '../common/RowContent.js';
+import RowContent from '../common/lists/RowContent.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 import { describeMilestone } from './describeMilestone.js';
 import EditMilestoneButton from './EditMilestoneButton.js';

@@ -1,4 +1,4 @@
-import { isMilestoneSuggested, sortSuggestions } from '@minnebo/domain/milestone.js';
+import { isMilestoneSuggested, sortSuggestions } from '@minnebo/domain/milestones/milestone.js';
 import { groupByKey, indexById } from '../../utils/collections.js';
 
 // A standard milestone belongs to the first section that contains the start of its range.

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { formatAuthorName } from '../../utils/feedbackFormatters.js';
 import { getMemoryLabel } from '../../utils/formatters.js';
 import { openComments } from '../../utils/navigation.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import CommentRow from '../feedback/CommentRow.js';
 import MemorySummary from '../feedback/MemorySummary.js';
 

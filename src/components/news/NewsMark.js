@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { CORNER_RADII } from '../../utils/theme.js';
 
 /** Puts a dot on the corner of `children`. It is decorative, so the control's text says the same. */

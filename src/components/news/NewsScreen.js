@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNews } from '../../hooks/useNews.js';
-import CardList from '../common/CardList.js';
-import MessageView from '../common/MessageView.js';
-import QueryView from '../common/QueryView.js';
-import Screen from '../common/Screen.js';
-import MemoryCard from '../memory/MemoryCard.js';
+import CardList from '../common/lists/CardList.js';
+import Screen from '../common/screens/Screen.js';
+import MessageView from '../common/status/MessageView.js';
+import QueryView from '../common/status/QueryView.js';
+import MemoryCard from '../memories/MemoryCard.js';
 import RecapCard from '../recaps/RecapCard.js';
 import CommentCard from './CommentCard.js';
 

@@ -1,9 +1,9 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday.js';
+import { useToday } from '../../hooks/common/useToday.js';
 import { getMemoryLabel } from '../../utils/formatters.js';
-import GradientCard from '../common/GradientCard.js';
+import GradientCard from '../common/cards/GradientCard.js';
 import { formatElapsedTime } from './formatElapsedTime.js';
 import PhotoCard from './PhotoCard.js';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../hooks/common/useToday.js';
 import { useDismissOnThisDayOffer } from '../../hooks/useOnThisDay.js';
-import { useToday } from '../../hooks/useToday.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
 import { SPACING } from '../../utils/theme.js';
-import GradientCard from '../common/GradientCard.js';
-import IconButton from '../common/IconButton.js';
+import GradientCard from '../common/cards/GradientCard.js';
+import IconButton from '../common/controls/IconButton.js';
 import { formatElapsedTime } from './formatElapsedTime.js';
 
 /** Introduces On This Day to a free owner. Once opened or closed, it never appears again. */

@@ -2,15 +2,15 @@ import { getAgeInMonths } from '@minnebo/domain/age.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToday } from '../../hooks/common/useToday.js';
 import { useOnThisDayMemories } from '../../hooks/useOnThisDay.js';
-import { useToday } from '../../hooks/useToday.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
 import { groupByKey } from '../../utils/collections.js';
-import MessageView from '../common/MessageView.js';
-import QueryView from '../common/QueryView.js';
-import Screen from '../common/Screen.js';
-import ScrollScreen from '../common/ScrollScreen.js';
-import MemoryList from '../memory/MemoryList.js';
+import Screen from '../common/screens/Screen.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
+import QueryView from '../common/status/QueryView.js';
+import MemoryList from '../memories/MemoryList.js';
 import { formatElapsedTime } from './formatElapsedTime.js';
 
 export default function OnThisDayScreen({ child }) {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useCanHaveDeletedChildren } from '../../hooks/useChildDeletion.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import { useCanHaveDeletedChildren } from '../../hooks/children/useChildDeletion.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
 
 export default function ExistingJournalOptions() {
   const { t } = useTranslation();

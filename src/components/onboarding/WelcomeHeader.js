@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage, useUpdateSettings } from '../../hooks/useSettings.js';
+import { useLanguage, useUpdateSettings } from '../../hooks/settings/useSettings.js';
 import { LANGUAGE_OPTIONS } from '../../i18n/index.js';
 import { SPACING } from '../../utils/theme.js';
 import AppLogo from '../common/AppLogo.js';
 import AppText from '../common/AppText.js';
-import ChipGroup from '../common/ChipGroup.js';
+import ChipGroup from '../common/controls/ChipGroup.js';
 
 export default function WelcomeHeader() {
   const { t } = useTranslation();

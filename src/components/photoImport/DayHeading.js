@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatAge } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
+import Button from '../common/controls/Button.js';
 import { formatPhotoCount } from './formatPhotoCount.js';
 
 export default function DayHeading({ child, day, onChangeGrouping }) {

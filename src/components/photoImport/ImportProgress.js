@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import FooterBar from '../common/FooterBar.js';
-import MessageView from '../common/MessageView.js';
-import ProgressPanel from '../common/ProgressPanel.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import FooterBar from '../common/screens/FooterBar.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 import { formatPhotoCount } from './formatPhotoCount.js';
 
 export default function ImportProgress({ importMutation }) {

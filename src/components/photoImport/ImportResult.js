@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { resetTimelineQuery } from '../../store/timelineQuery.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import Button from '../common/Button.js';
-import FooterBar from '../common/FooterBar.js';
-import ListSection from '../common/ListSection.js';
-import MessageView from '../common/MessageView.js';
-import RowContent from '../common/RowContent.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import Button from '../common/controls/Button.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
+import FooterBar from '../common/screens/FooterBar.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
 import { formatPhotoCount } from './formatPhotoCount.js';
 import LongVideoNotice from './LongVideoNotice.js';
 

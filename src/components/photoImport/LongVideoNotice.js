@@ -2,7 +2,7 @@ import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { useTranslation } from 'react-i18next';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
 import { formatDuration } from '../../utils/formatters.js';
-import Notice from '../common/Notice.js';
+import Notice from '../common/status/Notice.js';
 
 /** Names the picked videos that are longer than the plan of `child` allows. */
 export default function LongVideoNotice({ child, review }) {

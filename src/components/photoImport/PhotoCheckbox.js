@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
 import SelectionMark from '../selection/SelectionMark.js';
 import { MATCH_ICONS } from './MatchLegend.js';

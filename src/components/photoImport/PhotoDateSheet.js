@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday.js';
-import BottomSheet from '../common/BottomSheet.js';
-import Button from '../common/Button.js';
-import DateField from '../common/DateField.js';
+import { useToday } from '../../hooks/common/useToday.js';
+import Button from '../common/controls/Button.js';
+import DateField from '../common/forms/DateField.js';
+import BottomSheet from '../common/overlays/BottomSheet.js';
 
 /** Asks for one date for all of `photos`. It opens when it mounts. */
 export default function PhotoDateSheet({ photos, birthDate, onSubmit, onClose }) {

@@ -1,14 +1,14 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { useTranslation } from 'react-i18next';
 import { usePickPhotos } from '../../hooks/usePhotoImport.js';
-import Button from '../common/Button.js';
-import ErrorScreen from '../common/ErrorScreen.js';
-import FooterBar from '../common/FooterBar.js';
-import ListSection from '../common/ListSection.js';
-import MessageView from '../common/MessageView.js';
-import ProgressPanel from '../common/ProgressPanel.js';
-import RowContent from '../common/RowContent.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import Button from '../common/controls/Button.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
+import ErrorScreen from '../common/screens/ErrorScreen.js';
+import FooterBar from '../common/screens/FooterBar.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 import PickedPhotos from './PickedPhotos.js';
 
 /** Explains the import and opens the picker. Once there are photos, `PickedPhotos` takes over. */

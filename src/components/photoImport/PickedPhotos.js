@@ -1,4 +1,4 @@
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
 import { usePhotoReview } from '../../hooks/usePhotoImport.js';
 import ImportProgress from './ImportProgress.js';
 import ImportResult from './ImportResult.js';

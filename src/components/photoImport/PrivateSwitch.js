@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import ListSection from '../common/ListSection.js';
-import SwitchRow from '../common/SwitchRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
 
 export default function PrivateSwitch({ value, onChange }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/premium/useFeatureGate.js';
 import { SPACING } from '../../utils/theme.js';
-import ListSection from '../common/ListSection.js';
-import Notice from '../common/Notice.js';
-import SwitchRow from '../common/SwitchRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
+import Notice from '../common/status/Notice.js';
 import SiblingSwitches from '../siblings/SiblingSwitches.js';
 import { formatPhotoCount } from './formatPhotoCount.js';
 import LongVideoNotice from './LongVideoNotice.js';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import Card from '../common/Card.js';
-import ListRow from '../common/ListRow.js';
+import Card from '../common/cards/Card.js';
+import ListRow from '../common/lists/ListRow.js';
 import PickedThumbnail from './PickedThumbnail.js';
 
 export default function UndatedPhotoCard({ child, photo, onChooseDate }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../common/Button.js';
+import Button from '../common/controls/Button.js';
 
 /** Calls `onOpen(pathname)` with the route of the pressed link. */
 export default function PolicyLinks({ onOpen }) {

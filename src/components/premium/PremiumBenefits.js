@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
 import Icon from '../common/Icon.js';
 
 const BENEFIT_ICONS = {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { usePremiumCoverage } from '../../hooks/usePremium.js';
+import { usePremiumCoverage } from '../../hooks/premium/usePremium.js';
 import { formatMemberName } from '../../utils/memberFormatters.js';
-import Notice from '../common/Notice.js';
+import Notice from '../common/status/Notice.js';
 
 /** Says whose Premium covers each child that has another owner, and what a purchase would add. */
 export default function PremiumCoverageNotice() {

@@ -1,16 +1,16 @@
 import { PLAN_LIMITS } from '@minnebo/domain/plans.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSignInStep } from '../../hooks/account/useSignInStep.js';
+import { useRouteStep } from '../../hooks/common/useRouteStep.js';
 import { useIsAppLocked } from '../../hooks/useAppLock.js';
-import { useRouteStep } from '../../hooks/useRouteStep.js';
-import { useSignInStep } from '../../hooks/useSignInStep.js';
 import {
   clearPremiumSheetRequest,
   openPremiumSheet,
   usePremiumSheetStore,
 } from '../../store/premiumSheet.js';
-import BottomSheet from '../common/BottomSheet.js';
-import Notice from '../common/Notice.js';
+import BottomSheet from '../common/overlays/BottomSheet.js';
+import Notice from '../common/status/Notice.js';
 import PolicyLinks from './PolicyLinks.js';
 import PremiumBenefits from './PremiumBenefits.js';
 import PremiumCoverageNotice from './PremiumCoverageNotice.js';

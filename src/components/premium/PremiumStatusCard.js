@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useEntitlement } from '../../hooks/usePremium.js';
+import { useEntitlement } from '../../hooks/premium/usePremium.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
-import GradientCard from '../common/GradientCard.js';
-import QueryView from '../common/QueryView.js';
+import GradientCard from '../common/cards/GradientCard.js';
+import QueryView from '../common/status/QueryView.js';
 
 export default function PremiumStatusCard() {
   const { t } = useTranslation();

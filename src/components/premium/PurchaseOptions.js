@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount.js';
-import { useErrorPresenter } from '../../hooks/useErrorPresenter.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
+import { useErrorPresenter } from '../../hooks/common/useErrorPresenter.js';
 import {
   useEntitlement,
   useProducts,
   usePurchasePremium,
   useRestorePremium,
-} from '../../hooks/usePremium.js';
+} from '../../hooks/premium/usePremium.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Notice from '../common/Notice.js';
-import QueryView from '../common/QueryView.js';
+import Button from '../common/controls/Button.js';
+import Notice from '../common/status/Notice.js';
+import QueryView from '../common/status/QueryView.js';
 
 /** While signed out, each action calls `onSignIn` instead. */
 export default function PurchaseOptions({ closeSheet, onSignIn }) {

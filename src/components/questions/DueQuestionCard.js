@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useUpdateSettings } from '../../hooks/settings/useSettings.js';
 import { useDueQuestionType } from '../../hooks/useQuestions.js';
-import { useUpdateSettings } from '../../hooks/useSettings.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import InterviewCard from './InterviewCard.js';
 import QuestionCard from './QuestionCard.js';

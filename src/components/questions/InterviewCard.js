@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useDismissInterview, useInterview } from '../../hooks/useQuestions.js';
 import { showSnackbar } from '../../store/snackbar.js';
-import Button from '../common/Button.js';
+import Button from '../common/controls/Button.js';
 import PromptCard from './PromptCard.js';
 
 export default function InterviewCard({ child }) {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { formatQuote } from '../../utils/formatters.js';
 import { openMemory } from '../../utils/navigation.js';
 import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import AppPressable from '../common/controls/AppPressable.js';
+import Button from '../common/controls/Button.js';
 import { openAnswerComposer } from './openAnswerComposer.js';
 
 export default function InterviewQuestion({ childId, questionKey, answer, previousAnswer }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useInterview } from '../../hooks/useQuestions.js';
-import FormIntroduction from '../common/FormIntroduction.js';
-import QueryScreen from '../common/QueryScreen.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import FormIntroduction from '../common/forms/FormIntroduction.js';
+import QueryScreen from '../common/screens/QueryScreen.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
 import InterviewQuestion from './InterviewQuestion.js';
 
 export default function InterviewScreen({ child }) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Card from '../common/Card.js';
-import IconButton from '../common/IconButton.js';
+import Card from '../common/cards/Card.js';
+import IconButton from '../common/controls/IconButton.js';
 
 /** `children` are its buttons, and `dismissAction` is an optional `{ label, onPress }`. */
 export default function PromptCard({ overline, title, dismissAction, children }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useQuestionKey, useSwapQuestion } from '../../hooks/useQuestions.js';
-import Button from '../common/Button.js';
+import Button from '../common/controls/Button.js';
 import { openAnswerComposer } from './openAnswerComposer.js';
 import PromptCard from './PromptCard.js';
 

@@ -8,9 +8,9 @@ import {
   listRecapBadges,
 } from '../../utils/recapFormatters.js';
 import { SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import RecapCollage from './RecapCollage.js';
 import RecapHeading from './RecapHeading.js';
 

@@ -3,22 +3,26 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useModelStoryRefresh, useRecapMemories, useWithdrawRecap } from '../../hooks/useRecaps.js';
+import {
+  useModelStoryRefresh,
+  useRecapMemories,
+  useWithdrawRecap,
+} from '../../hooks/recaps/useRecaps.js';
 import { showDialog } from '../../store/dialog.js';
 import { formatOwnerName } from '../../utils/memberFormatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import BottomSheet from '../common/BottomSheet.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
-import CardList from '../common/CardList.js';
-import FooterBar from '../common/FooterBar.js';
-import IconButton from '../common/IconButton.js';
-import Notice from '../common/Notice.js';
-import QueryView from '../common/QueryView.js';
-import Screen from '../common/Screen.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
+import IconButton from '../common/controls/IconButton.js';
+import CardList from '../common/lists/CardList.js';
+import BottomSheet from '../common/overlays/BottomSheet.js';
+import FooterBar from '../common/screens/FooterBar.js';
+import Screen from '../common/screens/Screen.js';
+import Notice from '../common/status/Notice.js';
+import QueryView from '../common/status/QueryView.js';
 import HidingNotice from '../family/HidingNotice.js';
-import MemoryCard from '../memory/MemoryCard.js';
+import MemoryCard from '../memories/MemoryCard.js';
 import RecapCollage from './RecapCollage.js';
 import RecapHeading from './RecapHeading.js';
 import RecapNotice from './RecapNotice.js';

@@ -7,7 +7,7 @@ import {
 } from '../../utils/recapFormatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import BadgeRow from '../common/BadgeRow.js';
+import BadgeRow from '../common/status/BadgeRow.js';
 
 /** The period, title and sending state of a recap. `titleProps` go to the title's `AppText`. */
 export default function RecapHeading({ child, recap, ...titleProps }) {

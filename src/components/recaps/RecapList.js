@@ -1,17 +1,17 @@
-import { MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
+import { MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recaps/recap.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRecapCount, useRecaps } from '../../hooks/useRecaps.js';
-import { usePullToRefresh } from '../../hooks/useSync.js';
+import { useRecapCount, useRecaps } from '../../hooks/recaps/useRecaps.js';
+import { usePullToRefresh } from '../../hooks/sync/useSync.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
 import { openComposer } from '../../utils/navigation.js';
-import CardList from '../common/CardList.js';
-import ChipGroup from '../common/ChipGroup.js';
-import MessageView from '../common/MessageView.js';
-import Notice from '../common/Notice.js';
-import QueryView from '../common/QueryView.js';
-import Screen from '../common/Screen.js';
+import ChipGroup from '../common/controls/ChipGroup.js';
+import CardList from '../common/lists/CardList.js';
+import Screen from '../common/screens/Screen.js';
+import MessageView from '../common/status/MessageView.js';
+import Notice from '../common/status/Notice.js';
+import QueryView from '../common/status/QueryView.js';
 import RecapCard from './RecapCard.js';
 
 const FILTERS = ['all', 'week', 'month', 'year'];

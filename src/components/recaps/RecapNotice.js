@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useRegenerateRecap, useSaveRecapStory } from '../../hooks/useRecaps.js';
-import Notice from '../common/Notice.js';
+import { useRegenerateRecap, useSaveRecapStory } from '../../hooks/recaps/useRecaps.js';
+import Notice from '../common/status/Notice.js';
 
 /** Tells the owner what the recap lacks, or that it no longer matches its period's memories. */
 export default function RecapNotice({ recap, onUpdate }) {

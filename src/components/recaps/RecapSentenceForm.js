@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useSaveRecapSentence } from '../../hooks/useRecaps.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
-import FormScreen from '../common/FormScreen.js';
-import TextField from '../common/TextField.js';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
+import { useSaveRecapSentence } from '../../hooks/recaps/useRecaps.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
+import FormScreen from '../common/forms/FormScreen.js';
+import TextField from '../common/forms/TextField.js';
 import RecapCollage from './RecapCollage.js';
 import RecapHeading from './RecapHeading.js';
 

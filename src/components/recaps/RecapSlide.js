@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useJournal } from '../../hooks/useJournal.js';
+import { useJournal } from '../../hooks/common/useJournal.js';
 import { formatQuote } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
 import {
   useAcceptRecapSuggestion,
   useSaveRecapStory,
   useSuggestRecapStory,
-} from '../../hooks/useRecaps.js';
+} from '../../hooks/recaps/useRecaps.js';
 import { showDialog } from '../../store/dialog.js';
-import Button from '../common/Button.js';
-import FormScreen from '../common/FormScreen.js';
-import Notice from '../common/Notice.js';
-import TextField from '../common/TextField.js';
+import Button from '../common/controls/Button.js';
+import FormScreen from '../common/forms/FormScreen.js';
+import TextField from '../common/forms/TextField.js';
+import Notice from '../common/status/Notice.js';
 import RecapHeading from './RecapHeading.js';
 
 /** With `isReview`, saving also takes the private and deleted memories out of the recap. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useRecapCount } from '../../hooks/useRecaps.js';
-import CollectionTile from '../common/CollectionTile.js';
+import { useRecapCount } from '../../hooks/recaps/useRecaps.js';
+import CollectionTile from '../common/cards/CollectionTile.js';
 
 export default function RecapsTile({ child }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRegenerateRecap } from '../../hooks/useRecaps.js';
-import { NO_ERROR_DIALOG } from '../../hooks/useServiceMutation.js';
+import { NO_ERROR_DIALOG } from '../../hooks/common/useServiceMutation.js';
+import { useRegenerateRecap } from '../../hooks/recaps/useRecaps.js';
 import { showSnackbar } from '../../store/snackbar.js';
-import Button from '../common/Button.js';
-import TextCard from '../common/TextCard.js';
+import TextCard from '../common/cards/TextCard.js';
+import Button from '../common/controls/Button.js';
 import SheetError from './SheetError.js';
 
 /** A sheet's content for a recap that lists a private or deleted memory. */

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEmailRecap, useSendRecap } from '../../hooks/useRecaps.js';
-import { NO_ERROR_DIALOG } from '../../hooks/useServiceMutation.js';
+import { NO_ERROR_DIALOG } from '../../hooks/common/useServiceMutation.js';
+import { useEmailRecap, useSendRecap } from '../../hooks/recaps/useRecaps.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { formatEmailFailure } from '../../utils/recapFormatters.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
-import RowContent from '../common/RowContent.js';
-import SwitchRow from '../common/SwitchRow.js';
-import TextCard from '../common/TextCard.js';
+import Card from '../common/cards/Card.js';
+import TextCard from '../common/cards/TextCard.js';
+import Button from '../common/controls/Button.js';
+import RowContent from '../common/lists/RowContent.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
 import SheetError from './SheetError.js';
 
 /** The send sheet's content. For a recap that is already sent, it offers only the email. */

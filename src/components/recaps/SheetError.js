@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { getErrorMessage } from '../../utils/errors.js';
-import Notice from '../common/Notice.js';
+import Notice from '../common/status/Notice.js';
 
 export default function SheetError({ error, introduction }) {
   const { t } = useTranslation();

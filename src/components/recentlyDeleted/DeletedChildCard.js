@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRestoreChild } from '../../hooks/useChildDeletion.js';
+import { useRestoreChild } from '../../hooks/children/useChildDeletion.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
 import IconBadge from '../common/IconBadge.js';
 
 /** `child` is an entry of `listDeletedChildren`. */

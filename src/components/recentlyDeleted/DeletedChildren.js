@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../utils/errors.js';
 import { getRecoveryAction } from '../children/getRecoveryAction.js';
-import Notice from '../common/Notice.js';
+import Notice from '../common/status/Notice.js';
 import DeletedChildCard from './DeletedChildCard.js';
 
 /** `query` is `useDeletedChildren`. Its failure does not hide the deleted memories, which are local. */

@@ -1,18 +1,18 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useChildren } from '../../hooks/useChildren.js';
-import { useHidingState } from '../../hooks/useHidings.js';
+import { useChildren } from '../../hooks/children/useChildren.js';
+import { useHidingState } from '../../hooks/family/useHidings.js';
 import { getMemoryLabel, getPrivateBadge } from '../../utils/formatters.js';
 import { getHidingBadge } from '../../utils/syncFormatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import BadgeRow from '../common/BadgeRow.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
 import IconBadge from '../common/IconBadge.js';
+import BadgeRow from '../common/status/BadgeRow.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
-import { KIND_ICONS } from '../memory/kindIcons.js';
+import { KIND_ICONS } from '../memories/kindIcons.js';
 
 const PICTURE_SIZE = 72;
 const WARNING_DAY_COUNT = 3;

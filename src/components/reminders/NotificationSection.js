@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useUpdateReminderSettings } from '../../hooks/useReminders.js';
-import ListSection from '../common/ListSection.js';
-import Notice from '../common/Notice.js';
-import SwitchRow from '../common/SwitchRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
+import Notice from '../common/status/Notice.js';
 import WeeklyTimeRows from './WeeklyTimeRows.js';
 
 export default function NotificationSection({ settings, isBlocked, isOwner }) {

@@ -1,7 +1,7 @@
 import { addDays, parseLocalDateTime } from '@minnebo/domain/calendarDate.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import SelectRow from '../common/SelectRow.js';
+import SelectRow from '../common/lists/SelectRow.js';
 
 const REFERENCE_MONDAY = '2024-01-01';
 const FIRST_HOUR = 6;

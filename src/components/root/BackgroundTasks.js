@@ -1,15 +1,15 @@
-import { useSessionMaintenance } from '../../hooks/useAccount.js';
-import { useRestoreCleanup } from '../../hooks/useBackupRestore.js';
-import { useOrphanedDraftCleanup } from '../../hooks/useDraft.js';
-import { usePickerRecovery } from '../../hooks/useDraftMedia.js';
-import { useLetterKeyCleanup } from '../../hooks/useLetters.js';
-import { useMediaMaintenance } from '../../hooks/useMediaFiles.js';
-import { useEntitlementRefresh } from '../../hooks/usePremium.js';
-import { useRecapMaintenance } from '../../hooks/useRecaps.js';
+import { useSessionMaintenance } from '../../hooks/account/useAccount.js';
+import { useRestoreCleanup } from '../../hooks/backup/useBackupRestore.js';
+import { useOrphanedDraftCleanup } from '../../hooks/composer/useDraft.js';
+import { usePickerRecovery } from '../../hooks/composer/useDraftMedia.js';
+import { useLetterKeyCleanup } from '../../hooks/letters/useLetters.js';
+import { useMediaMaintenance } from '../../hooks/media/useMediaFiles.js';
+import { useEntitlementRefresh } from '../../hooks/premium/usePremium.js';
+import { useRecapMaintenance } from '../../hooks/recaps/useRecaps.js';
+import { useAutomaticSync } from '../../hooks/sync/useSync.js';
 import { useExpiredMemoryPurge } from '../../hooks/useRecentlyDeleted.js';
 import { useNotificationTaps, useReminderSchedule } from '../../hooks/useReminders.js';
 import { useReportDelivery } from '../../hooks/useReports.js';
-import { useAutomaticSync } from '../../hooks/useSync.js';
 import { useYearbookBackfill } from '../../hooks/useYearbooks.js';
 
 /** Runs the work that belongs to no screen. A component of its own, so the routes do not re-render. */

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../utils/errors.js';
 import AppText from '../common/AppText.js';
-import MessageView from '../common/MessageView.js';
-import Screen from '../common/Screen.js';
+import Screen from '../common/screens/Screen.js';
+import MessageView from '../common/status/MessageView.js';
 
 /** Replaces the whole app. It needs neither the database nor the router. */
 export default function FailureScreen({ titleKey, error, onRetry }) {

@@ -3,7 +3,7 @@ import { WorkSans_400Regular } from '@expo-google-fonts/work-sans/400Regular';
 import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
 import { WorkSans_700Bold } from '@expo-google-fonts/work-sans/700Bold';
 import { useFonts } from 'expo-font';
-import { JournalContext } from '../../hooks/useJournal.js';
+import { JournalContext } from '../../hooks/common/useJournal.js';
 import { useJournalStartup } from '../../hooks/useJournalStartup.js';
 import FailureScreen from './FailureScreen.js';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useChildrenQuery } from '../../hooks/useChildren.js';
-import { ColorSchemeContext } from '../../hooks/usePalette.js';
-import { useLocale, useSetting } from '../../hooks/useSettings.js';
+import { useChildrenQuery } from '../../hooks/children/useChildren.js';
+import { ColorSchemeContext } from '../../hooks/common/usePalette.js';
+import { useLocale, useSetting } from '../../hooks/settings/useSettings.js';
 import { i18n } from '../../i18n/index.js';
 import FailureScreen from './FailureScreen.js';
 

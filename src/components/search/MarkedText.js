@@ -1,6 +1,6 @@
 import { foldCharacters } from '@minnebo/domain/text.js';
 import { StyleSheet, Text } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { useSearchWords } from '../../hooks/useSearchWords.js';
 import { buildPassage } from '../../utils/searchPassage.js';
 import { FONT_FAMILIES, getTint } from '../../utils/theme.js';

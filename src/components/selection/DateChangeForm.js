@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday.js';
-import Button from '../common/Button.js';
-import DateField from '../common/DateField.js';
+import { useToday } from '../../hooks/common/useToday.js';
+import Button from '../common/controls/Button.js';
+import DateField from '../common/forms/DateField.js';
 
 export default function DateChangeForm({ child, selectedCount, onSubmit }) {
   const { t } = useTranslation();

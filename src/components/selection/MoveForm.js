@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChildOptions from '../children/ChildOptions.js';
-import Button from '../common/Button.js';
-import Notice from '../common/Notice.js';
+import Button from '../common/controls/Button.js';
+import Notice from '../common/status/Notice.js';
 import VisibilityField from '../siblings/VisibilityField.js';
 
 export default function MoveForm({ siblings, selectedCount, onSubmit }) {

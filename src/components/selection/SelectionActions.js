@@ -1,15 +1,15 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
-import { useSiblingOptions } from '../../hooks/useSiblings.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
+import { useSiblingOptions } from '../../hooks/siblings/useSiblings.js';
 import { BULK_ACTION_ICONS } from '../../utils/bulkFormatters.js';
 import { SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
-import BottomSheet from '../common/BottomSheet.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
+import BottomSheet from '../common/overlays/BottomSheet.js';
 import DateChangeForm from './DateChangeForm.js';
 import MoveForm from './MoveForm.js';
 

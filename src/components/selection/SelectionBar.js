@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useBulkActions } from '../../hooks/useBulkActions.js';
-import { useSelectedIds } from '../../hooks/useSelection.js';
+import { useBulkActions } from '../../hooks/selection/useBulkActions.js';
+import { useSelectedIds } from '../../hooks/selection/useSelection.js';
 import { clearSelection } from '../../store/timelineQuery.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import ProgressPanel from '../common/ProgressPanel.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 import SelectionActions from './SelectionActions.js';
 
 /** Replaces `children`, the floating button, during a selection and while an action or its Undo runs. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useBackButton } from '../../hooks/useBackButton.js';
+import { useBackButton } from '../../hooks/common/useBackButton.js';
 import { clearSelection } from '../../store/timelineQuery.js';
 import AppText from '../common/AppText.js';
-import IconButton from '../common/IconButton.js';
+import IconButton from '../common/controls/IconButton.js';
 
 export default function SelectionTitle({ selectedCount }) {
   const { t } = useTranslation();

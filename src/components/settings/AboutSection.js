@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
 
 export default function AboutSection() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useChildren, useStartAddChild } from '../../hooks/useChildren.js';
+import { useChildren, useStartAddChild } from '../../hooks/children/useChildren.js';
 import ChildAvatar from '../children/ChildAvatar.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
 
 export default function ChildrenSection() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useSelectedChild } from '../../hooks/useChildren.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import { useSelectedChild } from '../../hooks/children/useChildren.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
 
 export default function JournalSection() {
   const { t } = useTranslation();

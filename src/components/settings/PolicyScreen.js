@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import ScrollScreen from '../common/ScrollScreen.js';
-import TextCard from '../common/TextCard.js';
+import TextCard from '../common/cards/TextCard.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
 import SupportSection from './SupportSection.js';
 
 /** Shows `children`, then the texts at `<keyPrefix>.<section>` for each section in `sectionIcons`. */

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useSetting, useUpdateSettings } from '../../hooks/useSettings.js';
+import { useSetting, useUpdateSettings } from '../../hooks/settings/useSettings.js';
 import { LANGUAGE_OPTIONS } from '../../i18n/index.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import SelectRow from '../common/SelectRow.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import SelectRow from '../common/lists/SelectRow.js';
 
 export default function PreferencesSection() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useSupport } from '../../hooks/useSupport.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import { useSupport } from '../../hooks/settings/useSupport.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
 
 export default function SupportSection() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useMemoryCount } from '../../hooks/useChildMerge.js';
+import { useMemoryCount } from '../../hooks/siblings/useChildMerge.js';
 import ChildAvatar from '../children/ChildAvatar.js';
-import RadioRow from '../common/RadioRow.js';
-import RowContent from '../common/RowContent.js';
+import RadioRow from '../common/forms/RadioRow.js';
+import RowContent from '../common/lists/RowContent.js';
 
 /** Tells apart two journals with one name. With `onPress`, it is an option of a single choice. */
 export default function JournalRow({ child, isSelected, onPress }) {

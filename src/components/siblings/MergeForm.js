@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useMergeForm } from '../../hooks/useChildMerge.js';
+import { useMergeForm } from '../../hooks/siblings/useChildMerge.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Field from '../common/Field.js';
-import FormScreen from '../common/FormScreen.js';
-import ListSection from '../common/ListSection.js';
-import Notice from '../common/Notice.js';
-import ProgressPanel from '../common/ProgressPanel.js';
+import Button from '../common/controls/Button.js';
+import Field from '../common/forms/Field.js';
+import FormScreen from '../common/forms/FormScreen.js';
+import ListSection from '../common/lists/ListSection.js';
+import Notice from '../common/status/Notice.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 import JournalRow from './JournalRow.js';
 import VisibilityField from './VisibilityField.js';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useDuplicatedChild } from '../../hooks/useChildMerge.js';
-import Notice from '../common/Notice.js';
+import { useDuplicatedChild } from '../../hooks/siblings/useChildMerge.js';
+import Notice from '../common/status/Notice.js';
 
 /** Appears when a sign-in or a restore has brought a second journal with one name and birth date. */
 export default function MergeOffer() {

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useLinkedChildren } from '../../hooks/useLinkedMemories.js';
-import { useSiblingOptions } from '../../hooks/useSiblings.js';
+import { useLinkedChildren } from '../../hooks/siblings/useLinkedMemories.js';
+import { useSiblingOptions } from '../../hooks/siblings/useSiblings.js';
 import { formatChildNames } from '../../utils/formatters.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
 
 /** Offers the author to add or move `memory` to another child, and names those that have it. */
 export default function SiblingRow({ memory }) {

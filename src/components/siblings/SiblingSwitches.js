@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useSiblingOptions } from '../../hooks/useSiblings.js';
+import { useSiblingOptions } from '../../hooks/siblings/useSiblings.js';
 import ChildAvatar from '../children/ChildAvatar.js';
-import ListSection from '../common/ListSection.js';
-import SwitchRow from '../common/SwitchRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
 
 /** Chooses the `siblings` that get a memory of `child` too. `getSubtitle(sibling)` is optional. */
 export default function SiblingSwitches({ child, siblings, getSubtitle, onChange }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSiblingOptions, useTransferMemories } from '../../hooks/useSiblings.js';
+import { useSiblingOptions, useTransferMemories } from '../../hooks/siblings/useSiblings.js';
 import ChildOptions from '../children/ChildOptions.js';
-import Button from '../common/Button.js';
-import Field from '../common/Field.js';
-import FormScreen from '../common/FormScreen.js';
-import ProgressPanel from '../common/ProgressPanel.js';
-import RadioField from '../common/RadioField.js';
+import Button from '../common/controls/Button.js';
+import Field from '../common/forms/Field.js';
+import FormScreen from '../common/forms/FormScreen.js';
+import RadioField from '../common/forms/RadioField.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 import VisibilityField from './VisibilityField.js';
 
 const ACTION_ICONS = { add: 'link-outline', move: 'arrow-forward' };

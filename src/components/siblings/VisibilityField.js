@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import RadioField from '../common/RadioField.js';
+import RadioField from '../common/forms/RadioField.js';
 
 const ICONS = { shared: 'people-outline', private: 'lock-closed-outline' };
 

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccountUsage } from '../../hooks/useStorage.js';
+import { useAccountUsage } from '../../hooks/storage/useStorage.js';
 import { getErrorMessage } from '../../utils/errors.js';
 import { formatSize } from '../../utils/formatSize.js';
 import { SPACING } from '../../utils/theme.js';
 import Icon from '../common/Icon.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import ProgressBar from '../common/ProgressBar.js';
-import RowContent from '../common/RowContent.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
+import ProgressBar from '../common/status/ProgressBar.js';
 
 export default function AccountUsageSection({ serverOnlyBytes, disabled, onDownload }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
-import { MAX_CACHE_BYTES, MIN_FREE_BYTES } from '@minnebo/domain/storageLimits.js';
+import { MAX_CACHE_BYTES, MIN_FREE_BYTES } from '@minnebo/domain/media/storageLimits.js';
 import { useTranslation } from 'react-i18next';
 import { formatSize } from '../../utils/formatSize.js';
 import AppText from '../common/AppText.js';
-import ListSection from '../common/ListSection.js';
-import RowContent from '../common/RowContent.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
 
 export default function DeviceUsageSection({ usage }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useSetting } from '../../hooks/useSettings.js';
+import { useSetting } from '../../hooks/settings/useSettings.js';
 import { formatSize } from '../../utils/formatSize.js';
-import ListRow from '../common/ListRow.js';
-import ListSection from '../common/ListSection.js';
-import RowContent from '../common/RowContent.js';
-import SwitchRow from '../common/SwitchRow.js';
+import ListRow from '../common/lists/ListRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import RowContent from '../common/lists/RowContent.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
 
 export default function EvictionSection({ evictableBytes, disabled, onKeepChange, onFreeUp }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAcknowledgeLostFiles } from '../../hooks/useStorage.js';
-import Notice from '../common/Notice.js';
+import { useAcknowledgeLostFiles } from '../../hooks/storage/useStorage.js';
+import Notice from '../common/status/Notice.js';
 
 export default function LostFilesNotice({ fileCount }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useSetting, useUpdateSettings } from '../../hooks/useSettings.js';
-import ListSection from '../common/ListSection.js';
-import SwitchRow from '../common/SwitchRow.js';
+import { useSetting, useUpdateSettings } from '../../hooks/settings/useSettings.js';
+import ListSection from '../common/lists/ListSection.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
 
 export default function MobileDataSection() {
   const { t } = useTranslation();

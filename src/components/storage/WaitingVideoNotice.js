@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useApproveVideoUploads, useWaitingVideoCount } from '../../hooks/useMeteredNetwork.js';
-import Notice from '../common/Notice.js';
+import {
+  useApproveVideoUploads,
+  useWaitingVideoCount,
+} from '../../hooks/storage/useMeteredNetwork.js';
+import Notice from '../common/status/Notice.js';
 
 /** Offers to upload the videos that wait for Wi-Fi: those of `recordId`, or all without it. */
 export default function WaitingVideoNotice({ recordId, style }) {

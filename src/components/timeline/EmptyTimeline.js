@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { resetTimelineQuery, updateTimelineQuery } from '../../store/timelineQuery.js';
 import { openComposer } from '../../utils/navigation.js';
-import Button from '../common/Button.js';
-import MessageView from '../common/MessageView.js';
+import Button from '../common/controls/Button.js';
+import MessageView from '../common/status/MessageView.js';
 
 export default function EmptyTimeline({ child, query }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMonthSelection } from '../../hooks/useSelection.js';
+import { useMonthSelection } from '../../hooks/selection/useSelection.js';
 import { SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
 
 /** A tap opens the month picker. A long press or the check mark selects the month's matches of `query`. */

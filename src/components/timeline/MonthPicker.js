@@ -2,13 +2,13 @@ import { addMonths } from '@minnebo/domain/calendarDate.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
-import { useTimelineMonths } from '../../hooks/useTimeline.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
+import { useTimelineMonths } from '../../hooks/timeline/useTimeline.js';
 import { groupByKey, sumValues } from '../../utils/collections.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
-import QueryView from '../common/QueryView.js';
+import AppPressable from '../common/controls/AppPressable.js';
+import QueryView from '../common/status/QueryView.js';
 
 const LARGE_FONT_SCALE = 1.15;
 const CELL_PADDING = 3;

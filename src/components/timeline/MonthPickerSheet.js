@@ -1,8 +1,8 @@
-import { getMonthRange } from '@minnebo/domain/recapPeriod.js';
+import { getMonthRange } from '@minnebo/domain/recaps/recapPeriod.js';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clearTargetMemory, jumpToDate } from '../../store/timelineQuery.js';
-import BottomSheet from '../common/BottomSheet.js';
+import BottomSheet from '../common/overlays/BottomSheet.js';
 import MonthPicker from './MonthPicker.js';
 
 /** `ref` has `openSheet(date)`. The months are counted only while the sheet is open. */

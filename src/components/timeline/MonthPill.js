@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import Button from '../common/Button.js';
+import Button from '../common/controls/Button.js';
 
 /** Floats over the list in place of a month heading that has scrolled away. */
 export default function MonthPill({ date, onPress }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useBackButton } from '../../hooks/useBackButton.js';
+import { useBackButton } from '../../hooks/common/useBackButton.js';
 import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { SPACING } from '../../utils/theme.js';
-import Button from '../common/Button.js';
+import Button from '../common/controls/Button.js';
 import SearchBox from './SearchBox.js';
 
 export default function SearchBar() {

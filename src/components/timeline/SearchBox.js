@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useActiveColorScheme, usePalette } from '../../hooks/usePalette.js';
+import { useActiveColorScheme, usePalette } from '../../hooks/common/usePalette.js';
 import { CONTROL_SIZES, CORNER_RADII, SPACING, TEXT_VARIANTS } from '../../utils/theme.js';
+import IconButton from '../common/controls/IconButton.js';
 import Icon from '../common/Icon.js';
-import IconButton from '../common/IconButton.js';
 
 export default function SearchBox({ value, onChange }) {
   const { t } = useTranslation();

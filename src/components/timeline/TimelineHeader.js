@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelectedIds } from '../../hooks/useSelection.js';
+import { useSelectedIds } from '../../hooks/selection/useSelection.js';
 import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { SPACING } from '../../utils/theme.js';
 import ChildSwitcher from '../children/ChildSwitcher.js';
-import IconButton from '../common/IconButton.js';
+import IconButton from '../common/controls/IconButton.js';
 import NewsPill from '../news/NewsPill.js';
 import SelectionTitle from '../selection/SelectionTitle.js';
 import SearchBar from './SearchBar.js';

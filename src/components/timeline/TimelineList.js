@@ -1,19 +1,19 @@
 import { useScrollToTop } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useJournal } from '../../hooks/useJournal.js';
-import { useScrollToMemory } from '../../hooks/useScrollToMemory.js';
-import { usePullToRefresh } from '../../hooks/useSync.js';
-import { useTimeline } from '../../hooks/useTimeline.js';
-import { useTimelineQuery } from '../../hooks/useTimelineQuery.js';
+import { useJournal } from '../../hooks/common/useJournal.js';
+import { usePullToRefresh } from '../../hooks/sync/useSync.js';
+import { useScrollToMemory } from '../../hooks/timeline/useScrollToMemory.js';
+import { useTimeline } from '../../hooks/timeline/useTimeline.js';
+import { useTimelineQuery } from '../../hooks/timeline/useTimelineQuery.js';
 import {
   clearTargetMemory,
   jumpToNewest,
   useTimelineQueryStore,
 } from '../../store/timelineQuery.js';
 import { FLOATING_BUTTON_INSET } from '../../utils/theme.js';
-import AppList from '../common/AppList.js';
-import QueryView from '../common/QueryView.js';
+import AppList from '../common/lists/AppList.js';
+import QueryView from '../common/status/QueryView.js';
 import TimelineViewer from '../media/TimelineViewer.js';
 import EmptyTimeline from './EmptyTimeline.js';
 import MonthPickerSheet from './MonthPickerSheet.js';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { SPACING } from '../../utils/theme.js';
-import ChipGroup from '../common/ChipGroup.js';
+import ChipGroup from '../common/controls/ChipGroup.js';
 import TopCard from './TopCard.js';
 
 const FILTERS = ['all', 'photos', 'quotes', 'voice', 'milestones', 'favorites'];

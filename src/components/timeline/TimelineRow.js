@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
 import { getMediaKey } from '../media/mediaKey.js';
-import MemoryCard from '../memory/MemoryCard.js';
+import MemoryCard from '../memories/MemoryCard.js';
 import GridTile from './GridTile.js';
 import MonthHeading from './MonthHeading.js';
 

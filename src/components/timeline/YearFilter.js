@@ -1,12 +1,12 @@
 import { getBirthday } from '@minnebo/domain/age.js';
-import { getAgeYearRange } from '@minnebo/domain/recapPeriod.js';
+import { getAgeYearRange } from '@minnebo/domain/recaps/recapPeriod.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePalette } from '../../hooks/usePalette.js';
+import { usePalette } from '../../hooks/common/usePalette.js';
 import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
 
 /** Names the year of life that the Timeline is limited to. A tap removes the limit. */

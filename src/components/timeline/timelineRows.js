@@ -1,4 +1,4 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { groupByKey, splitIntoChunks } from '../../utils/collections.js';
 
 export const GRID_COLUMN_COUNT = 3;

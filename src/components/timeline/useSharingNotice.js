@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useUnconfirmedHidings } from '../../hooks/useHidings.js';
-import { useIsSyncDisabled } from '../../hooks/useSync.js';
-import Notice from '../common/Notice.js';
+import { useUnconfirmedHidings } from '../../hooks/family/useHidings.js';
+import { useIsSyncDisabled } from '../../hooks/sync/useSync.js';
+import Notice from '../common/status/Notice.js';
 import RefusedHidingsNotice from '../family/RefusedHidingsNotice.js';
 import SyncDisabledNotice from '../family/SyncDisabledNotice.js';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSetCaptions, useSetPrivateMemories } from '../../hooks/useYearbooks.js';
-import SwitchRow from '../common/SwitchRow.js';
+import SwitchRow from '../common/lists/SwitchRow.js';
 
 export default function BookOptions({ yearbook }) {
   const { t } = useTranslation();

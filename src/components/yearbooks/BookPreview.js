@@ -5,11 +5,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBookLayout, usePaperSize, useShopCoverLayout } from '../../hooks/useYearbooks.js';
 import { SPACING } from '../../utils/theme.js';
-import AppList from '../common/AppList.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
-import ChipGroup from '../common/ChipGroup.js';
-import Screen from '../common/Screen.js';
+import AppPressable from '../common/controls/AppPressable.js';
+import ChipGroup from '../common/controls/ChipGroup.js';
+import AppList from '../common/lists/AppList.js';
+import Screen from '../common/screens/Screen.js';
 import BookPage from './BookPage.js';
 
 const MAX_PAGE_WIDTH = 600;

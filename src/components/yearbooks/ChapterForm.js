@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useChapterForm } from '../../hooks/useYearbookForms.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import FormScreen from '../common/FormScreen.js';
+import Button from '../common/controls/Button.js';
+import FormScreen from '../common/forms/FormScreen.js';
 import ChapterPhotosField from './ChapterPhotosField.js';
 import ChapterTextField from './ChapterTextField.js';
 

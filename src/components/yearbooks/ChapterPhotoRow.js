@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import IconButton from '../common/IconButton.js';
-import StatusPill from '../common/StatusPill.js';
+import IconButton from '../common/controls/IconButton.js';
+import StatusPill from '../common/status/StatusPill.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 import PrivatePill from './PrivatePill.js';
 

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listIds } from '../../utils/collections.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Field from '../common/Field.js';
-import ListSection from '../common/ListSection.js';
-import Notice from '../common/Notice.js';
+import Button from '../common/controls/Button.js';
+import Field from '../common/forms/Field.js';
+import ListSection from '../common/lists/ListSection.js';
+import Notice from '../common/status/Notice.js';
 import ChapterPhotoRow from './ChapterPhotoRow.js';
 import PhotoPicker from './PhotoPicker.js';
 

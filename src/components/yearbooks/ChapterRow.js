@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
+import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
 import IconBadge from '../common/IconBadge.js';
-import StatusPill from '../common/StatusPill.js';
+import StatusPill from '../common/status/StatusPill.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 import PrivatePill from './PrivatePill.js';
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import Button from '../common/Button.js';
-import Notice from '../common/Notice.js';
-import TextField from '../common/TextField.js';
+import Button from '../common/controls/Button.js';
+import TextField from '../common/forms/TextField.js';
+import Notice from '../common/status/Notice.js';
 import ExcerptPicker from './ExcerptPicker.js';
 
 export default function ChapterTextField({ form, excerpts }) {

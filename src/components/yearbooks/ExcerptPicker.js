@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
-import Card from '../common/Card.js';
-import StatusPill from '../common/StatusPill.js';
+import Card from '../common/cards/Card.js';
+import AppPressable from '../common/controls/AppPressable.js';
+import StatusPill from '../common/status/StatusPill.js';
 import PickerModal from './PickerModal.js';
 import PrivatePill from './PrivatePill.js';
 

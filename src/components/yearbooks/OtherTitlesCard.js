@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useChooseCoverTitle } from '../../hooks/useYearbooks.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import Card from '../common/Card.js';
+import Card from '../common/cards/Card.js';
+import Button from '../common/controls/Button.js';
 
 export default function OtherTitlesCard({ yearbook: { record, cover } }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { PAPER_SIZES } from '@minnebo/domain/yearbook.js';
 import { useTranslation } from 'react-i18next';
-import { useUpdateSettings } from '../../hooks/useSettings.js';
+import { useUpdateSettings } from '../../hooks/settings/useSettings.js';
 import { usePaperSize } from '../../hooks/useYearbooks.js';
-import SelectRow from '../common/SelectRow.js';
+import SelectRow from '../common/lists/SelectRow.js';
 
 export default function PaperSizeRow() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import AppList from '../common/AppList.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import FooterBar from '../common/FooterBar.js';
-import Screen from '../common/Screen.js';
+import Button from '../common/controls/Button.js';
+import AppList from '../common/lists/AppList.js';
+import FooterBar from '../common/screens/FooterBar.js';
+import Screen from '../common/screens/Screen.js';
 
 /** A full-screen list with a Done button. Takes the props of `FlatList`, for items with an `id`. */
 export default function PickerModal({ title, subtitle, onClose, ...listProps }) {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDirectorySaving } from '../../hooks/useDirectorySaving.js';
+import { useDirectorySaving } from '../../hooks/backup/useDirectorySaving.js';
 import {
   useBookLayout,
   useExportYearbook,
@@ -10,12 +10,12 @@ import {
   useShopCoverLayout,
 } from '../../hooks/useYearbooks.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import ChipGroup from '../common/ChipGroup.js';
-import Field from '../common/Field.js';
-import FormScreen from '../common/FormScreen.js';
-import ProgressPanel from '../common/ProgressPanel.js';
-import TextField from '../common/TextField.js';
+import Button from '../common/controls/Button.js';
+import ChipGroup from '../common/controls/ChipGroup.js';
+import Field from '../common/forms/Field.js';
+import FormScreen from '../common/forms/FormScreen.js';
+import TextField from '../common/forms/TextField.js';
+import ProgressPanel from '../common/status/ProgressPanel.js';
 import BookPage from './BookPage.js';
 
 const EDITIONS = ['shopPages', 'shopCover'];

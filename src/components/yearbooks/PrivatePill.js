@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getPrivateBadge } from '../../utils/formatters.js';
-import StatusPill from '../common/StatusPill.js';
+import StatusPill from '../common/status/StatusPill.js';
 
 export default function PrivatePill() {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_SIZES, CORNER_RADII, SPACING } from '../../utils/theme.js';
 import { THEMES } from '../../utils/yearbookThemes.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
-import Field from '../common/Field.js';
+import AppPressable from '../common/controls/AppPressable.js';
+import Field from '../common/forms/Field.js';
 import Icon from '../common/Icon.js';
 
 export default function ThemeField({ value, onChange }) {

@@ -1,15 +1,15 @@
 import { suggestYearOption, YEAR_TYPES } from '@minnebo/domain/yearbook.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChildren } from '../../hooks/useChildren.js';
+import { useChildren } from '../../hooks/children/useChildren.js';
 import { useCreateYearbook, useYearOptions } from '../../hooks/useYearbooks.js';
-import Button from '../common/Button.js';
-import ChipGroup from '../common/ChipGroup.js';
-import Field from '../common/Field.js';
-import FormScreen from '../common/FormScreen.js';
-import ListSection from '../common/ListSection.js';
-import QueryView from '../common/QueryView.js';
-import RadioRow from '../common/RadioRow.js';
+import Button from '../common/controls/Button.js';
+import ChipGroup from '../common/controls/ChipGroup.js';
+import Field from '../common/forms/Field.js';
+import FormScreen from '../common/forms/FormScreen.js';
+import RadioRow from '../common/forms/RadioRow.js';
+import ListSection from '../common/lists/ListSection.js';
+import QueryView from '../common/status/QueryView.js';
 
 /** Takes the child and year of a new yearbook. `child` is the initial choice. */
 export default function YearbookForm({ child }) {

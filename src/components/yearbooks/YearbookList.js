@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/premium/useFeatureGate.js';
 import { useYearbookCovers } from '../../hooks/useYearbooks.js';
 import { formatYearRange } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
-import AppPressable from '../common/AppPressable.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
-import FooterBar from '../common/FooterBar.js';
-import MessageView from '../common/MessageView.js';
-import QueryView from '../common/QueryView.js';
-import ScrollScreen from '../common/ScrollScreen.js';
+import AppPressable from '../common/controls/AppPressable.js';
+import Button from '../common/controls/Button.js';
+import FooterBar from '../common/screens/FooterBar.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
+import MessageView from '../common/status/MessageView.js';
+import QueryView from '../common/status/QueryView.js';
 import BookCover from './BookCover.js';
 
 const MAX_COVER_WIDTH = 200;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useYearbookCount } from '../../hooks/useYearbooks.js';
-import CollectionTile from '../common/CollectionTile.js';
+import CollectionTile from '../common/cards/CollectionTile.js';
 
 export default function YearbooksTile({ child }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { runAtomically } from '../atomic.js';
+import { runAtomically } from '../common/atomic.js';
 import journal from './001-journal.js';
 import collections from './002-collections.js';
 import letters from './003-letters.js';

@@ -1,4 +1,4 @@
-import { sendApiRequest } from '../api.js';
+import { sendApiRequest } from '../common/api.js';
 
 // The choice is kept only on the server, because an unsubscribe link changes it there.
 

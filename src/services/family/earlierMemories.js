@@ -1,17 +1,17 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { childTable, selectChildren } from '../../database/children.js';
+import { saveRecords } from '../../database/common/records.js';
+import { selectByIds } from '../../database/common/table.js';
 import {
   selectNonPrivateMemories,
   selectUnsyncedNonPrivateMemories,
-} from '../../database/family.js';
-import { memoryTable } from '../../database/memories.js';
-import { saveRecords } from '../../database/records.js';
-import { selectByIds } from '../../database/table.js';
+} from '../../database/family/family.js';
+import { memoryTable } from '../../database/memories/memories.js';
 import { indexById, listIds } from '../../utils/collections.js';
-import { getChild, authorizeChild } from '../access.js';
-import { runInTransaction } from '../journal.js';
+import { getChild, authorizeChild } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
+import { getTimestamp } from '../common/time.js';
 import { getSetting, updateSettings } from '../settings.js';
-import { getTimestamp } from '../time.js';
 import { keepYearbookContents } from '../yearbooks/privacy.js';
 
 // The visibility of the memories that were saved before a child's first invite, and therefore

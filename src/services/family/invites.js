@@ -1,17 +1,17 @@
 import { formatCode } from '@minnebo/domain/crockfordCode.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { assertWithinLimit } from '@minnebo/domain/plans.js';
-import { memberTable } from '../../database/members.js';
-import { hasUnconfirmedHidings, selectNextEntries } from '../../database/outbox.js';
-import { baseTable } from '../../database/syncState.js';
-import { selectById } from '../../database/table.js';
-import { selectUnsentVideos } from '../../database/unsentMedia.js';
+import { selectById } from '../../database/common/table.js';
+import { memberTable } from '../../database/family/members.js';
+import { hasUnconfirmedHidings, selectNextEntries } from '../../database/sync/outbox.js';
+import { baseTable } from '../../database/sync/syncState.js';
+import { selectUnsentVideos } from '../../database/sync/unsentMedia.js';
 import { awaitWithSignal, throwIfAborted } from '../../utils/cancellation.js';
-import { authorizeChild } from '../access.js';
-import { updateDisplayName } from '../account.js';
-import { sendApiRequest } from '../api.js';
-import { runInTransaction } from '../journal.js';
-import { assertChildPlanAllows } from '../plans.js';
+import { updateDisplayName } from '../account/account.js';
+import { authorizeChild } from '../common/access.js';
+import { sendApiRequest } from '../common/api.js';
+import { runInTransaction } from '../common/journal.js';
+import { assertChildPlanAllows } from '../premium/plans.js';
 import { getTranslator } from '../settings.js';
 import { enableSync, runSync } from '../sync/index.js';
 import {

@@ -1,13 +1,13 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { childTable, updateChild } from '../../database/children.js';
-import { MEMBER_FIELDS, memberTable, selectMembers } from '../../database/members.js';
-import { selectById } from '../../database/table.js';
+import { selectById } from '../../database/common/table.js';
+import { MEMBER_FIELDS, memberTable, selectMembers } from '../../database/family/members.js';
 import { indexById, listIds } from '../../utils/collections.js';
-import { authorizeChild, getChild, getUserId } from '../access.js';
-import { sendApiRequest } from '../api.js';
-import { runInTransaction } from '../journal.js';
-import { getTimestamp } from '../time.js';
+import { authorizeChild, getChild, getUserId } from '../common/access.js';
+import { sendApiRequest } from '../common/api.js';
+import { runInTransaction } from '../common/journal.js';
+import { getTimestamp } from '../common/time.js';
 
 /** Returns the stored `{ members, invites }`, without removed members and expired invites. */
 export async function getFamily(context, childId) {

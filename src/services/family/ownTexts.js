@@ -1,8 +1,8 @@
 import { decodeChapter, listChapterRanges } from '@minnebo/domain/yearbook.js';
-import { selectEditedRecaps } from '../../database/family.js';
+import { selectEditedRecaps } from '../../database/family/family.js';
 import { selectYearbooks } from '../../database/yearbooks.js';
 import { formatRecapTitle } from '../../utils/recapFormatters.js';
-import { getChild, getUserId, isOwnRecord } from '../access.js';
+import { getChild, getUserId, isOwnRecord } from '../common/access.js';
 import { getTranslator } from '../settings.js';
 import { getChapterHeading, listTitles } from '../yearbooks/headings.js';
 

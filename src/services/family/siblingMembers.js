@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { selectChildren } from '../../database/children.js';
-import { isChildActionAllowed } from '../access.js';
+import { isChildActionAllowed } from '../common/access.js';
 import { shareChild } from './invites.js';
 import { getFamily, refreshMembers } from './members.js';
 

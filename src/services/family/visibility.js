@@ -1,7 +1,7 @@
 import { selectChildren } from '../../database/children.js';
-import { selectUnconfirmedHidings } from '../../database/outbox.js';
-import { baseTable } from '../../database/syncState.js';
-import { selectByIds } from '../../database/table.js';
+import { selectByIds } from '../../database/common/table.js';
+import { selectUnconfirmedHidings } from '../../database/sync/outbox.js';
+import { baseTable } from '../../database/sync/syncState.js';
 import { indexById, listIds } from '../../utils/collections.js';
 
 /**

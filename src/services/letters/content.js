@@ -1,6 +1,6 @@
-import { isLetterLocked } from '@minnebo/domain/letter.js';
-import { createId } from '../ids.js';
-import { getToday } from '../time.js';
+import { isLetterLocked } from '@minnebo/domain/letters/letter.js';
+import { createId } from '../common/ids.js';
+import { getToday } from '../common/time.js';
 import { getLetterKey, storeLetterKey } from './keys.js';
 
 /** Returns the `id`, `wrappedKey` and `ciphertext` of a new letter or draft with its own key. */

@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { letterDraftTable, selectLetterDrafts } from '../../database/letters.js';
-import { authorizeChild } from '../access.js';
+import { authorizeChild } from '../common/access.js';
 import { createEncryptedRow, decryptContent, replaceContent } from './content.js';
 import { deleteReleasedLetterKeys, getLetterKey } from './keys.js';
 

@@ -1,6 +1,8 @@
 import { formatCode } from '@minnebo/domain/crockfordCode.js';
 import { AppError } from '@minnebo/domain/errors.js';
-import { parseRecoveryCode } from '@minnebo/domain/recoveryCode.js';
+import { parseRecoveryCode } from '@minnebo/domain/letters/recoveryCode.js';
+import { saveRecords } from '../../database/common/records.js';
+import { selectByIds } from '../../database/common/table.js';
 import {
   letterDraftTable,
   letterTable,
@@ -9,8 +11,6 @@ import {
   updateDraftWrappedKey,
   updateLetterWrappedKeys,
 } from '../../database/letters.js';
-import { saveRecords } from '../../database/records.js';
-import { selectByIds } from '../../database/table.js';
 import { listIds } from '../../utils/collections.js';
 import {
   addRecoveryCodes,

@@ -1,5 +1,5 @@
 import { encodeCode } from '@minnebo/domain/crockfordCode.js';
-import { mergeRecoveryCodes, RECOVERY_CODE_LENGTH } from '@minnebo/domain/recoveryCode.js';
+import { mergeRecoveryCodes, RECOVERY_CODE_LENGTH } from '@minnebo/domain/letters/recoveryCode.js';
 import pLimit from 'p-limit';
 
 // Names of entries in the secure store. The current code is the one that the app shows.

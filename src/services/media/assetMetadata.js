@@ -2,10 +2,10 @@ import {
   getCaptureMinuteKey,
   parseCaptureDate,
   parseCaptureTime,
-} from '@minnebo/domain/captureDate.js';
-import { readCreationTime } from '@minnebo/domain/video/creationTime.js';
-import { readSampleExcerpt } from '@minnebo/domain/video/sampleExcerpt.js';
-import { openVideoFile } from '@minnebo/domain/video/storedVideo.js';
+} from '@minnebo/domain/media/captureDate.js';
+import { readCreationTime } from '@minnebo/domain/media/video/creationTime.js';
+import { readSampleExcerpt } from '@minnebo/domain/media/video/sampleExcerpt.js';
+import { openVideoFile } from '@minnebo/domain/media/video/storedVideo.js';
 
 /** Returns the wall-clock `{ captureDate, captureTime }` of a picked asset. Each can be null. */
 export async function readCapture({ files, clock }, { type, uri, exif, fileName }) {

@@ -1,12 +1,12 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { getFileExtension } from '@minnebo/domain/media.js';
+import { getFileExtension } from '@minnebo/domain/media/media.js';
 import {
   deleteReleasedFileRows,
   insertReleasedFiles,
   selectReleasedFiles,
-} from '../../database/releasedFiles.js';
+} from '../../database/media/releasedFiles.js';
 import { logUnexpectedError } from '../../utils/errors.js';
-import { createId } from '../ids.js';
+import { createId } from '../common/ids.js';
 
 export const MEDIA_DIRECTORY = 'media';
 /** In the cache directory. It holds the copy that the share sheet was last opened with. */

@@ -3,18 +3,18 @@ import {
   getThumbnailDimension,
   PHOTO_SIZE_LIMITS,
   THUMBNAIL_DIMENSION,
-} from '@minnebo/domain/imageSize.js';
+} from '@minnebo/domain/media/imageSize.js';
 import {
   JPEG_CONTENT_TYPE,
   MAX_MEDIA_BYTES,
   MAX_VOICE_DURATION_SEC,
-} from '@minnebo/domain/media.js';
+} from '@minnebo/domain/media/media.js';
+import { cleanVideo } from '@minnebo/domain/media/video/cleanVideo.js';
+import { UNSUPPORTED_VIDEO_CODE } from '@minnebo/domain/media/video/errors.js';
+import { openVideoFile } from '@minnebo/domain/media/video/storedVideo.js';
 import { assertVideoDuration } from '@minnebo/domain/plans.js';
-import { cleanVideo } from '@minnebo/domain/video/cleanVideo.js';
-import { UNSUPPORTED_VIDEO_CODE } from '@minnebo/domain/video/errors.js';
-import { openVideoFile } from '@minnebo/domain/video/storedVideo.js';
 import { getErrorCode } from '../../utils/errors.js';
-import { createId } from '../ids.js';
+import { createId } from '../common/ids.js';
 import { calculateAssetHashes } from './assetMetadata.js';
 import {
   assertFreeSpace,

@@ -1,4 +1,4 @@
-import { selectDamagedPaths } from '../../database/storedFiles.js';
+import { selectDamagedPaths } from '../../database/media/storedFiles.js';
 import { trimOriginalCache } from '../storage/eviction.js';
 import { requestDownloads } from '../sync/index.js';
 import { verifyNextFiles } from './verification.js';

@@ -1,6 +1,6 @@
-import { getToken } from '../session.js';
+import { getToken } from '../account/session.js';
 import { openOriginal } from '../storage/eviction.js';
-import { fetchOriginalUrl, hasLocalOriginal } from '../sync/originals.js';
+import { fetchOriginalUrl, hasLocalOriginal } from '../sync/files/originals.js';
 
 /** A video or recording plays while it loads, and a photo is shown when it is complete. */
 export function canStream(item) {

@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { getFileExtension } from '@minnebo/domain/media.js';
+import { getFileExtension } from '@minnebo/domain/media/media.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getMemory } from '../memories.js';
 import { openOriginal } from '../storage/eviction.js';

@@ -1,5 +1,5 @@
 import UPNG from 'upng-js';
-import { createId } from '../ids.js';
+import { createId } from '../common/ids.js';
 
 // JPEG has no alpha channel, Android's encoder fills it with black, and no adapter can draw a
 // background. The pixels of a transparent image are therefore blended in JavaScript.

@@ -1,4 +1,4 @@
-import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media.js';
+import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media/media.js';
 import {
   deleteDamagedFile,
   deleteUnusedDamagedFiles,
@@ -7,7 +7,7 @@ import {
   selectStoredFiles,
   selectUnhashedFiles,
   updateFileChecksum,
-} from '../../database/storedFiles.js';
+} from '../../database/media/storedFiles.js';
 import { splitBySize } from '../../utils/collections.js';
 import { logUnexpectedError } from '../../utils/errors.js';
 import { yieldToEventLoop } from '../../utils/progress.js';

@@ -1,7 +1,7 @@
-import { isVideoContentType } from '@minnebo/domain/media.js';
-import { cleanStoredVideo } from '@minnebo/domain/video/storedVideo.js';
+import { isVideoContentType } from '@minnebo/domain/media/media.js';
+import { cleanStoredVideo } from '@minnebo/domain/media/video/storedVideo.js';
 import pLimit from 'p-limit';
-import { selectVideoPaths } from '../../database/videos.js';
+import { selectVideoPaths } from '../../database/media/videos.js';
 import { yieldToEventLoop } from '../../utils/progress.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { assertFreeSpace } from './files.js';

@@ -1,6 +1,6 @@
-import { selectMemoriesByMediaPaths } from '../../database/videos.js';
-import { isMemoryEditable } from '../access.js';
-import { runInTransaction } from '../journal.js';
+import { selectMemoriesByMediaPaths } from '../../database/media/videos.js';
+import { isMemoryEditable } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
 import { getSetting, updateSettings } from '../settings.js';
 
 // The setting `videoWarnings` maps the path of each stored video that could not be cleaned to

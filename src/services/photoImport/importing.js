@@ -1,17 +1,17 @@
-import { deriveIdForChild, deriveLinkId } from '@minnebo/domain/copiedIds.js';
 import { AppError } from '@minnebo/domain/errors.js';
+import { deriveIdForChild, deriveLinkId } from '@minnebo/domain/records/copiedIds.js';
 import { MAX_TITLE_LENGTH } from '@minnebo/domain/records/fields.js';
 import { countCodePoints, normalizeLine } from '@minnebo/domain/text.js';
 import pLimit from 'p-limit';
 import { selectChildIdsWithFile } from '../../database/photoImport.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { getFallbackTitle } from '../../utils/formatters.js';
-import { authorizeChild, getChild } from '../access.js';
-import { runInTransaction } from '../journal.js';
+import { authorizeChild, getChild } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
 import { listMediaPaths, releaseMediaPaths } from '../media/files.js';
 import { importAsset, isAssetError } from '../media/importing.js';
 import { buildMemory, saveMemory } from '../memories.js';
-import { assertChildHasFeature } from '../plans.js';
+import { assertChildHasFeature } from '../premium/plans.js';
 import { getTranslator } from '../settings.js';
 import { deletePhotoFiles } from './picking.js';
 

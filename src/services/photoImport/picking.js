@@ -1,13 +1,13 @@
-import { isUsableCaptureDate } from '@minnebo/domain/captureDate.js';
+import { isUsableCaptureDate } from '@minnebo/domain/media/captureDate.js';
 import { selectChildIdsWithFile, selectMatchingItems } from '../../database/photoImport.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
-import { authorizeChild } from '../access.js';
-import { createId } from '../ids.js';
+import { authorizeChild } from '../common/access.js';
+import { createId } from '../common/ids.js';
+import { getToday } from '../common/time.js';
 import { calculateAssetHashes, readCapture } from '../media/assetMetadata.js';
 import { deleteAssetFiles } from '../media/files.js';
 import { convertReadError, isAssetError } from '../media/importing.js';
 import { pickLibraryAssets, runCancellablePick } from '../media/picking.js';
-import { getToday } from '../time.js';
 import { getInitialStatus } from './review.js';
 
 const REVIEW_THUMBNAIL_ENCODING = { maxDimension: 400, quality: 0.7 };

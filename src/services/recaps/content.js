@@ -1,12 +1,12 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { isRecapAutomatic, MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
+import { isRecapAutomatic, MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recaps/recap.js';
+import { selectById } from '../../database/common/table.js';
 import {
   selectAuthorNames,
   selectListedFacts,
   selectPeriodFacts,
-} from '../../database/recapMemories.js';
-import { recapTable } from '../../database/recaps.js';
-import { selectById } from '../../database/table.js';
+} from '../../database/recaps/recapMemories.js';
+import { recapTable } from '../../database/recaps/recaps.js';
 import { listIds } from '../../utils/collections.js';
 import { getTranslator } from '../settings.js';
 import { findRecapHeader } from './periods.js';

@@ -1,8 +1,8 @@
-import { isRecapAutomatic } from '@minnebo/domain/recap.js';
-import { selectModelStories } from '../../database/modelStories.js';
+import { isRecapAutomatic } from '@minnebo/domain/recaps/recap.js';
+import { selectModelStories } from '../../database/recaps/modelStories.js';
 import { indexById, listIds } from '../../utils/collections.js';
+import { getTimestamp } from '../common/time.js';
 import { getTranslator } from '../settings.js';
-import { getTimestamp } from '../time.js';
 import { buildMarker, loadContent, loadStoryFacts } from './content.js';
 import { isRecapWriter, listRecapHeaders } from './periods.js';
 import { findModelStory } from './story/modelStory.js';

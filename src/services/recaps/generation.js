@@ -1,11 +1,11 @@
-import { isRecapAutomatic } from '@minnebo/domain/recap.js';
+import { isRecapAutomatic } from '@minnebo/domain/recaps/recap.js';
 import { selectChildren } from '../../database/children.js';
-import { modelStoryTable, selectImportableRecaps } from '../../database/modelStories.js';
-import { recapTable } from '../../database/recaps.js';
-import { saveRecords } from '../../database/records.js';
-import { selectById } from '../../database/table.js';
-import { runInTransaction } from '../journal.js';
-import { getChildPlan } from '../plans.js';
+import { saveRecords } from '../../database/common/records.js';
+import { selectById } from '../../database/common/table.js';
+import { modelStoryTable, selectImportableRecaps } from '../../database/recaps/modelStories.js';
+import { recapTable } from '../../database/recaps/recaps.js';
+import { runInTransaction } from '../common/journal.js';
+import { getChildPlan } from '../premium/plans.js';
 import { getTranslator } from '../settings.js';
 import { buildMarker, loadStoryFacts } from './content.js';
 import { findRecapHeader, isRecapWriter, listRecapHeaders } from './periods.js';

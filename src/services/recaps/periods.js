@@ -5,24 +5,24 @@ import {
   isRecapAutomatic,
   listEndedPeriods,
   MIN_RECAP_MEMORY_COUNT,
-} from '@minnebo/domain/recap.js';
+} from '@minnebo/domain/recaps/recap.js';
 import { selectChildren } from '../../database/children.js';
+import { selectById } from '../../database/common/table.js';
 import {
   filterPeriodsByMemoryCount,
   recapTable,
   selectRecapHeaders,
-} from '../../database/recaps.js';
-import { selectById } from '../../database/table.js';
+} from '../../database/recaps/recaps.js';
 import {
   getActiveRole,
   getChild,
   getDerivationAccountId,
   getUserId,
   isChildActionAllowed,
-} from '../access.js';
-import { getChildPlan } from '../plans.js';
-import { assertFullyPulled, isPartlyPulled } from '../sync/partialPull.js';
-import { getToday } from '../time.js';
+} from '../common/access.js';
+import { getToday } from '../common/time.js';
+import { getChildPlan } from '../premium/plans.js';
+import { assertFullyPulled, isPartlyPulled } from '../sync/pull/partialPull.js';
 
 // Decides which recaps exist. A header is a recap without its `story` and `memoryIds`.
 

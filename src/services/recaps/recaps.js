@@ -1,13 +1,16 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
-import { isRecapAutomatic, MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
+import { isRecapAutomatic, MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recaps/recap.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
-import { hasFamilyMembers } from '../../database/family.js';
-import { memoryTable } from '../../database/memories.js';
-import { countUnlistedMemories, selectRecapMemoryPage } from '../../database/recapMemories.js';
-import { recapStateTable, selectSentDuplicateId } from '../../database/recaps.js';
-import { selectById, selectByIds } from '../../database/table.js';
+import { selectById, selectByIds } from '../../database/common/table.js';
+import { hasFamilyMembers } from '../../database/family/family.js';
+import { memoryTable } from '../../database/memories/memories.js';
+import {
+  countUnlistedMemories,
+  selectRecapMemoryPage,
+} from '../../database/recaps/recapMemories.js';
+import { recapStateTable, selectSentDuplicateId } from '../../database/recaps/recaps.js';
 import { indexById, listIds } from '../../utils/collections.js';
-import { getChild, getUserId, isRecordWritable } from '../access.js';
+import { getChild, getUserId, isRecordWritable } from '../common/access.js';
 import { loadContent, loadRecap } from './content.js';
 import { listRecapHeaders } from './periods.js';
 import { findMostLovedMemory, hasVisualMedia, hasWords } from './story/facts.js';

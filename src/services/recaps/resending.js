@@ -1,12 +1,15 @@
-import { MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recap.js';
-import { selectListedFacts } from '../../database/recapMemories.js';
-import { selectOutdatedAutomaticRecaps, selectSentDuplicateId } from '../../database/recaps.js';
+import { MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recaps/recap.js';
+import { selectListedFacts } from '../../database/recaps/recapMemories.js';
+import {
+  selectOutdatedAutomaticRecaps,
+  selectSentDuplicateId,
+} from '../../database/recaps/recaps.js';
 import { listIds } from '../../utils/collections.js';
-import { getChild } from '../access.js';
-import { runInTransaction } from '../journal.js';
+import { getChild } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
+import { getTimestamp } from '../common/time.js';
 import { getSetting, getTranslator } from '../settings.js';
 import { runSync } from '../sync/index.js';
-import { getTimestamp } from '../time.js';
 import { loadStoryFacts } from './content.js';
 import { saveRecap } from './editing.js';
 import { buildTemplateStory } from './story/templateStory.js';

@@ -1,9 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { selectSentDuplicateId } from '../../database/recaps.js';
-import { sendApiRequest } from '../api.js';
+import { selectSentDuplicateId } from '../../database/recaps/recaps.js';
+import { sendApiRequest } from '../common/api.js';
+import { getTimestamp } from '../common/time.js';
 import { getSetting } from '../settings.js';
 import { runSync } from '../sync/index.js';
-import { getTimestamp } from '../time.js';
 import { updateRecap } from './editing.js';
 import { getRecap } from './recaps.js';
 

@@ -1,6 +1,6 @@
-import { filterVisualMedia } from '@minnebo/domain/media.js';
+import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
-import { selectRecapMemoryPage } from '../../database/recapMemories.js';
+import { selectRecapMemoryPage } from '../../database/recaps/recapMemories.js';
 import { listIds } from '../../utils/collections.js';
 import { loadRecap } from './content.js';
 

@@ -3,9 +3,9 @@ import pLimit from 'p-limit';
 import { selectChildren } from '../../database/children.js';
 import { selectUnlockDates } from '../../database/reminders.js';
 import { listIds } from '../../utils/collections.js';
-import { isChildActionAllowed } from '../access.js';
+import { isChildActionAllowed } from '../common/access.js';
+import { getToday } from '../common/time.js';
 import { getLanguage, updateSettings } from '../settings.js';
-import { getToday } from '../time.js';
 import { buildNotification } from './content.js';
 import { getReminderSettings, hasEnabledType, updateChannels } from './settings.js';
 

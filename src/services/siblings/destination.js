@@ -1,15 +1,15 @@
-import { deriveIdForChild } from '@minnebo/domain/copiedIds.js';
 import { AppError } from '@minnebo/domain/errors.js';
+import { deriveIdForChild } from '@minnebo/domain/records/copiedIds.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { purgeRecords, RECORD_TABLES, saveRecords } from '../../database/common/records.js';
+import { selectByIds } from '../../database/common/table.js';
 import { draftTable } from '../../database/drafts.js';
-import { updateDestinationIds } from '../../database/outbox.js';
-import { purgeRecords, RECORD_TABLES, saveRecords } from '../../database/records.js';
 import { selectLinkedMemories, selectTrackedIds } from '../../database/siblings.js';
-import { selectByIds } from '../../database/table.js';
+import { updateDestinationIds } from '../../database/sync/outbox.js';
 import { indexById, listIds } from '../../utils/collections.js';
 import { runSteps } from '../../utils/progress.js';
-import { moveMemoryDrafts } from '../recordCopies.js';
-import { downloadOriginal } from '../sync/originals.js';
+import { moveMemoryDrafts } from '../common/recordCopies.js';
+import { downloadOriginal } from '../sync/files/originals.js';
 import { copySecrets } from '../sync/secrets.js';
 
 // What adding, moving and merging have in common. `visibility` is the user's answer to whether the

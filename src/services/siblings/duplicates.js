@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@minnebo/domain/text.js';
-import { isChildActionAllowed } from '../access.js';
+import { isChildActionAllowed } from '../common/access.js';
 
 /** Returns the other `children` that the user may merge with `child`. */
 export function listMergeableChildren(children, child) {

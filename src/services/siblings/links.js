@@ -1,6 +1,6 @@
 import { hasSameContent, mergeMemory } from '@minnebo/domain/records/memory.js';
 import { selectLinkedMemories } from '../../database/siblings.js';
-import { getChild, isMemoryEditable } from '../access.js';
+import { getChild, isMemoryEditable } from '../common/access.js';
 
 // A memory for several children is one ordinary memory per child, with a common `linkId`.
 

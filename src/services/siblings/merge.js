@@ -1,31 +1,31 @@
-import { deriveIdForChild } from '@minnebo/domain/copiedIds.js';
 import { AppError } from '@minnebo/domain/errors.js';
+import { STANDARD_MILESTONES } from '@minnebo/domain/milestones/standardMilestones.js';
+import { deriveIdForChild } from '@minnebo/domain/records/copiedIds.js';
 import {
   ATTACHMENT_TYPES,
   extractRecordData,
   RECORD_TYPES,
 } from '@minnebo/domain/records/index.js';
-import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
+import { RECORD_TABLES, saveRecords } from '../../database/common/records.js';
+import { selectById, selectByIds } from '../../database/common/table.js';
 import {
   countChildMemories,
   memoryTable,
   selectEarliestMemoryDate,
-} from '../../database/memories.js';
-import { RECORD_TABLES, saveRecords } from '../../database/records.js';
+} from '../../database/memories/memories.js';
 import {
   pendingMergeTable,
   selectItemsWithoutOriginal,
   selectMemoryIds,
   selectStandaloneRecords,
 } from '../../database/siblings.js';
-import { selectById, selectByIds } from '../../database/table.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { listIds, splitIntoChunks } from '../../utils/collections.js';
 import { createSubtask, runSteps, yieldToEventLoop } from '../../utils/progress.js';
-import { authorizeChild, getDerivationAccountId, getUserId } from '../access.js';
-import { runInTransaction } from '../journal.js';
+import { authorizeChild, getDerivationAccountId, getUserId } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
+import { mapRow, moveDrafts } from '../common/recordCopies.js';
 import { deleteReleasedFiles } from '../media/files.js';
-import { mapRow, moveDrafts } from '../recordCopies.js';
 import { updateSettings } from '../settings.js';
 import {
   assignMemoryToChild,

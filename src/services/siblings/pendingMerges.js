@@ -1,8 +1,8 @@
-import { hasOutboxEntries } from '../../database/outbox.js';
 import { pendingMergeTable, selectStandaloneRecords } from '../../database/siblings.js';
-import { isKnownToServer } from '../../database/syncState.js';
-import { getChild, isChildActionAllowed } from '../access.js';
-import { sendApiRequest } from '../api.js';
+import { hasOutboxEntries } from '../../database/sync/outbox.js';
+import { isKnownToServer } from '../../database/sync/syncState.js';
+import { getChild, isChildActionAllowed } from '../common/access.js';
+import { sendApiRequest } from '../common/api.js';
 import { deleteChildRows } from '../sync/removal.js';
 
 /** Runs in the context's transaction. A synced child is only hidden, until `completeMerges`. */

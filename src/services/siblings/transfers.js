@@ -1,14 +1,14 @@
-import { deriveLinkId } from '@minnebo/domain/copiedIds.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { validateSiblingDate } from '@minnebo/domain/memory.js';
-import { memoryTable } from '../../database/memories.js';
-import { saveRecords } from '../../database/records.js';
-import { selectById } from '../../database/table.js';
+import { deriveLinkId } from '@minnebo/domain/records/copiedIds.js';
+import { saveRecords } from '../../database/common/records.js';
+import { selectById } from '../../database/common/table.js';
+import { memoryTable } from '../../database/memories/memories.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
-import { authorizeChild } from '../access.js';
-import { runInTransaction } from '../journal.js';
+import { authorizeChild } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
+import { getTimestamp } from '../common/time.js';
 import { assertPlanAllowsMemory, getMemory, saveMemory } from '../memories.js';
-import { getTimestamp } from '../time.js';
 import {
   assignMemoryToChild,
   downloadOriginals,

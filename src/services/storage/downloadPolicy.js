@@ -1,4 +1,4 @@
-import { MIN_FREE_BYTES } from '@minnebo/domain/storageLimits.js';
+import { MIN_FREE_BYTES } from '@minnebo/domain/media/storageLimits.js';
 import { selectEvictedKeys } from '../../database/storage.js';
 import { getSetting } from '../settings.js';
 import { isWaitingForUnmeteredNetwork } from './meteredNetwork.js';

@@ -1,5 +1,5 @@
+import { MAX_CACHE_BYTES } from '@minnebo/domain/media/storageLimits.js';
 import { MAX_MEDIA_URL_COUNT } from '@minnebo/domain/requestSchemas.js';
-import { MAX_CACHE_BYTES } from '@minnebo/domain/storageLimits.js';
 import {
   clearOriginalPaths,
   deleteEvictedKeys,
@@ -9,12 +9,12 @@ import {
 import { groupByKey, splitBySize, sumValues } from '../../utils/collections.js';
 import { logUnexpectedError } from '../../utils/errors.js';
 import { runSteps } from '../../utils/progress.js';
-import { getUserId } from '../access.js';
-import { runInTransaction } from '../journal.js';
+import { getUserId } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
 import { deleteReleasedFiles } from '../media/files.js';
 import { getSetting, updateSettings } from '../settings.js';
-import { prepareDownloads } from '../sync/downloadBatch.js';
-import { downloadOriginal } from '../sync/originals.js';
+import { prepareDownloads } from '../sync/files/downloadBatch.js';
+import { downloadOriginal } from '../sync/files/originals.js';
 
 // To evict an original is to delete the device's copy. Its record, thumbnail and remote key stay.
 

@@ -1,6 +1,6 @@
-import { RECORD_TABLES } from '../../database/records.js';
-import { selectByIds } from '../../database/table.js';
-import { listMissingOriginals } from '../missingFiles.js';
+import { RECORD_TABLES } from '../../database/common/records.js';
+import { selectByIds } from '../../database/common/table.js';
+import { listMissingOriginals } from '../media/missingFiles.js';
 import { getSetting, updateSettings } from '../settings.js';
 
 // An original is lost if neither this device nor the server has it, as after restoring a server

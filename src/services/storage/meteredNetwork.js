@@ -1,5 +1,5 @@
-import { selectUnsentVideos } from '../../database/unsentMedia.js';
-import { runInTransaction } from '../journal.js';
+import { selectUnsentVideos } from '../../database/sync/unsentMedia.js';
+import { runInTransaction } from '../common/journal.js';
 import { getSetting, updateSettings } from '../settings.js';
 
 /** True while video uploads and background downloads of originals must wait. */

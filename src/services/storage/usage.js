@@ -1,9 +1,9 @@
 import { selectThumbnailPaths, sumOriginalBytes } from '../../database/storage.js';
 import { sumValues } from '../../utils/collections.js';
 import { runSteps } from '../../utils/progress.js';
-import { getUserId } from '../access.js';
-import { sendApiRequest } from '../api.js';
-import { canDownloadOriginals, listServerOnlyOriginals } from '../missingFiles.js';
+import { getUserId } from '../common/access.js';
+import { sendApiRequest } from '../common/api.js';
+import { canDownloadOriginals, listServerOnlyOriginals } from '../media/missingFiles.js';
 import { omitEvictedOriginals } from './downloadPolicy.js';
 import { sumEvictableBytes } from './eviction.js';
 import { isWaitingForUnmeteredNetwork } from './meteredNetwork.js';

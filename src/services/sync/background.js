@@ -1,5 +1,5 @@
 import { logUnexpectedError } from '../../utils/errors.js';
-import { openJournal } from '../journal.js';
+import { openJournal } from '../common/journal.js';
 import { countNews } from '../news.js';
 import { announceNews } from '../reminders/news.js';
 import { updateReminderSchedule } from '../reminders/schedule.js';

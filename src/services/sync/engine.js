@@ -1,11 +1,11 @@
-import { selectUnconfirmedHidings } from '../../database/outbox.js';
-import { getAccount } from '../session.js';
+import { selectUnconfirmedHidings } from '../../database/sync/outbox.js';
+import { getAccount } from '../account/session.js';
 import { getSetting } from '../settings.js';
 import { filterBackgroundDownloads } from '../storage/downloadPolicy.js';
 import { trimOriginalCache } from '../storage/eviction.js';
-import { downloadAllFiles, downloadVisibleThumbnails } from './downloads.js';
 import { isInterruption } from './failures.js';
-import { deleteObsoletePartialFiles } from './fileDownload.js';
+import { downloadAllFiles, downloadVisibleThumbnails } from './files/downloads.js';
+import { deleteObsoletePartialFiles } from './files/fileDownload.js';
 import { syncHidings, syncRecords } from './run.js';
 import { createSerialTask } from './serialTask.js';
 

@@ -1,4 +1,4 @@
-import { incrementFailureCounts, outboxTable } from '../../database/outbox.js';
+import { incrementFailureCounts, outboxTable } from '../../database/sync/outbox.js';
 
 export const MAX_FAILURE_COUNT = 5;
 

@@ -1,6 +1,6 @@
-import { selectUnconfirmedHidings } from '../../database/outbox.js';
-import { getChild, getUserId, isRecordWritable } from '../access.js';
-import { runInTransaction } from '../journal.js';
+import { selectUnconfirmedHidings } from '../../database/sync/outbox.js';
+import { getChild, getUserId, isRecordWritable } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import { revertToBase } from './reconcile.js';
 import { deleteOtherAuthorsRecords } from './removal.js';

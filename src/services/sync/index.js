@@ -1,11 +1,11 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { clearOutboxErrors, selectOutboxSummary } from '../../database/outbox.js';
+import { clearOutboxErrors, selectOutboxSummary } from '../../database/sync/outbox.js';
 import { runInBackground } from '../../utils/errors.js';
-import { runInTransaction } from '../journal.js';
-import { getAccount } from '../session.js';
+import { getAccount } from '../account/session.js';
+import { runInTransaction } from '../common/journal.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { getSyncEngine } from './engine.js';
-import { assignJournalToAccount } from './recovery.js';
+import { assignJournalToAccount } from './recovery/recovery.js';
 
 /** Turns sync on. A journal that has synced with another account needs the user's confirmation. */
 export function enableSync(context, { isAccountChangeConfirmed = false } = {}) {

@@ -1,11 +1,15 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
-import { enqueueChanges, enqueuePurges, outboxTable } from '../../database/outbox.js';
-import { deleteUnsyncedAttachments, RECORD_TABLES, saveRecords } from '../../database/records.js';
-import { baseTable, sentChangeTable } from '../../database/syncState.js';
-import { selectByIds } from '../../database/table.js';
+import {
+  deleteUnsyncedAttachments,
+  RECORD_TABLES,
+  saveRecords,
+} from '../../database/common/records.js';
+import { selectByIds } from '../../database/common/table.js';
+import { enqueueChanges, enqueuePurges, outboxTable } from '../../database/sync/outbox.js';
+import { baseTable, sentChangeTable } from '../../database/sync/syncState.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
-import { saveConflictCopies } from '../conflictCopy.js';
-import { createId } from '../ids.js';
+import { saveConflictCopies } from '../common/conflictCopy.js';
+import { createId } from '../common/ids.js';
 
 /**
  * Returns `{ type, id, row, base, entry }` for each `{ type, id }`, in order. `base` is the

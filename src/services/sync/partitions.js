@@ -1,4 +1,4 @@
-import { PRIVATE_PARTITION_ID } from '../../database/syncState.js';
+import { PRIVATE_PARTITION_ID } from '../../database/sync/syncState.js';
 
 // A partition is a child's shared scope, or the account's private scope.
 

@@ -1,5 +1,5 @@
 import { logUnexpectedError } from '../../utils/errors.js';
-import { sendApiRequest } from '../api.js';
+import { sendApiRequest } from '../common/api.js';
 import { canSync, getSyncEngine, isBackingOff } from './engine.js';
 import { runSync } from './index.js';
 

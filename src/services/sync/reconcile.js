@@ -4,8 +4,8 @@ import {
   isAttachmentType,
   RECORD_TYPES,
 } from '@minnebo/domain/records/index.js';
-import { UNKNOWN_REVISION } from '../../database/syncState.js';
-import { isAuthoredBy } from '../access.js';
+import { UNKNOWN_REVISION } from '../../database/sync/syncState.js';
+import { isAuthoredBy } from '../common/access.js';
 
 // Decides what becomes of a local record. Each function returns an update for `storeLocalRecords`.
 

@@ -1,5 +1,5 @@
-import { serializeRecoveryCodes } from '@minnebo/domain/recoveryCode.js';
-import { sendApiRequest } from '../api.js';
+import { serializeRecoveryCodes } from '@minnebo/domain/letters/recoveryCode.js';
+import { sendApiRequest } from '../common/api.js';
 import { addRecoveryCodes, listRecoveryCodes } from '../letters/recoveryCodes.js';
 
 /**

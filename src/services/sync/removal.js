@@ -7,18 +7,18 @@ import {
   RECORD_TYPES,
 } from '@minnebo/domain/records/index.js';
 import { childTable, updateChild } from '../../database/children.js';
+import { selectRecordsOfChild } from '../../database/common/records.js';
 import { draftTable } from '../../database/drafts.js';
-import { memberTable, selectMembers } from '../../database/members.js';
+import { memberTable, selectMembers } from '../../database/family/members.js';
 import { deletePulledChild } from '../../database/news.js';
-import { selectRecordsOfChild } from '../../database/records.js';
-import { cursorTable, deleteChildSyncRows, tombstoneTable } from '../../database/syncState.js';
+import { cursorTable, deleteChildSyncRows, tombstoneTable } from '../../database/sync/syncState.js';
 import { groupByKey, listIds } from '../../utils/collections.js';
-import { getUserId, isOwnRecord } from '../access.js';
+import { getUserId, isOwnRecord } from '../common/access.js';
+import { getTimestamp, getToday } from '../common/time.js';
 import { getTranslator } from '../settings.js';
-import { getTimestamp, getToday } from '../time.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
-import { assignNewIds } from './newIds.js';
-import { saveRefusedAttachments } from './refusedAttachments.js';
+import { saveRefusedAttachments } from './push/refusedAttachments.js';
+import { assignNewIds } from './recovery/newIds.js';
 
 // Every function runs in the context's transaction. `remoteChild` is an entry of the sync status.
 

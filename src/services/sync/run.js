@@ -1,23 +1,23 @@
-import { QUEUED_HIDINGS, selectOutboxSummary, sumUploadBytes } from '../../database/outbox.js';
+import { QUEUED_HIDINGS, selectOutboxSummary, sumUploadBytes } from '../../database/sync/outbox.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
 import { sumValues } from '../../utils/collections.js';
 import { getErrorCode } from '../../utils/errors.js';
-import { sendApiRequest } from '../api.js';
+import { sendApiRequest } from '../common/api.js';
+import { runInTransaction } from '../common/journal.js';
+import { getTimestamp } from '../common/time.js';
 import { applyRemoteFirstInvites } from '../family/earlierMemories.js';
-import { runInTransaction } from '../journal.js';
 import { deleteReleasedFiles } from '../media/files.js';
 import { updateSettings } from '../settings.js';
 import { completeMerges } from '../siblings/pendingMerges.js';
 import { listWaitingVideos } from '../storage/meteredNetwork.js';
-import { getTimestamp } from '../time.js';
 import { isInterruption, recordFailure } from './failures.js';
-import { uploadMissingFiles } from './fileRepair.js';
-import { pullPartitions } from './pull.js';
-import { pushHidings, pushNextRecords } from './push.js';
-import { resolveSentChanges } from './pushRequests.js';
-import { resumeAfterQuotaErrors } from './quota.js';
+import { uploadMissingFiles } from './files/fileRepair.js';
+import { pullPartitions } from './pull/pull.js';
+import { pushHidings, pushNextRecords } from './push/push.js';
+import { resolveSentChanges } from './push/pushRequests.js';
+import { resumeAfterQuotaErrors } from './push/quota.js';
+import { repeatChildRequests } from './recovery/restoredChildren.js';
 import { exchangeRecoveryCodes } from './recoveryCodeExchange.js';
-import { repeatChildRequests } from './restoredChildren.js';
 import { applyStatus } from './status.js';
 
 // A smaller upload ends so soon that its progress would only make the Timeline jump.

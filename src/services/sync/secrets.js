@@ -1,6 +1,6 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
-import { RECORD_TABLES } from '../../database/records.js';
-import { selectById } from '../../database/table.js';
+import { RECORD_TABLES } from '../../database/common/records.js';
+import { selectById } from '../../database/common/table.js';
 import { getLetterKey, storeLetterKey } from '../letters/keys.js';
 
 // A type's `secretField` goes between the secure store and the requests, so that no table holds it.

@@ -1,19 +1,19 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { selectChildren, updateChild } from '../../database/children.js';
-import { clearOutboxErrors } from '../../database/outbox.js';
-import { rewindCursors } from '../../database/syncState.js';
+import { clearOutboxErrors } from '../../database/sync/outbox.js';
+import { rewindCursors } from '../../database/sync/syncState.js';
 import { indexById } from '../../utils/collections.js';
-import { getUserId } from '../access.js';
+import { getUserId } from '../common/access.js';
 import { canRetryRefusedHiding } from './hidings.js';
 import { getMembershipFields } from './membershipFields.js';
-import { assignNewIds, findCopyId } from './newIds.js';
+import { assignNewIds, findCopyId } from './recovery/newIds.js';
+import { applyServerRestore } from './recovery/serverRestore.js';
 import {
   applyRemoval,
   deleteOtherAuthorsRecords,
   isDeletedChild,
   storeChildTombstone,
 } from './removal.js';
-import { applyServerRestore } from './serverRestore.js';
 
 /** Applies a response of `GET /sync/status`, in the context's transaction. */
 export async function applyStatus(context, status) {

@@ -1,4 +1,4 @@
-import { QUEUED_HIDINGS, QUEUED_RECORDS } from '../../database/outbox.js';
+import { QUEUED_HIDINGS, QUEUED_RECORDS } from '../../database/sync/outbox.js';
 import { getSyncEngine, isBackingOff } from './engine.js';
 import { calculateRetryDelay } from './failures.js';
 import { requestDownloads, requestSync, requestVisibleThumbnails } from './index.js';

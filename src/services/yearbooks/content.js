@@ -2,11 +2,11 @@ import { filterByDateRange, isDateInRange } from '@minnebo/domain/calendarDate.j
 import { AppError } from '@minnebo/domain/errors.js';
 import { findPassages } from '@minnebo/domain/quotes.js';
 import { decodeChapter, isYearbookCleared, listChapterRanges } from '@minnebo/domain/yearbook.js';
-import { selectMemoriesInRange } from '../../database/memories.js';
+import { selectMemoriesInRange } from '../../database/memories/memories.js';
 import { selectCoverPhoto, selectMemoriesOfPhotos } from '../../database/yearbooks.js';
 import { indexById } from '../../utils/collections.js';
+import { getToday } from '../common/time.js';
 import { getTranslator } from '../settings.js';
-import { getToday } from '../time.js';
 import { formatExcerpt, hasExcerpt } from './excerpts.js';
 import { getChapterHeading } from './headings.js';
 import { filterSuggestibleMemories, listPrivatePassages } from './privacy.js';

@@ -3,18 +3,18 @@ import { listPassages } from '@minnebo/domain/quotes.js';
 import { filterQuotedPassages } from '@minnebo/domain/records/yearbook.js';
 import { getYearbookRange, isYearbookCleared } from '@minnebo/domain/yearbook.js';
 import { childTable } from '../../database/children.js';
-import { memoryTable, selectMemoriesInRange } from '../../database/memories.js';
-import { saveRecords } from '../../database/records.js';
-import { selectById, selectByIds } from '../../database/table.js';
+import { saveRecords } from '../../database/common/records.js';
+import { selectById, selectByIds } from '../../database/common/table.js';
+import { memoryTable, selectMemoriesInRange } from '../../database/memories/memories.js';
 import {
   selectHiddenMemoryTexts,
   selectYearbooks,
   selectYearbooksWithoutPassages,
 } from '../../database/yearbooks.js';
 import { indexById, listIds } from '../../utils/collections.js';
-import { getChild, getUserId, isAuthoredBy } from '../access.js';
-import { runInTransaction } from '../journal.js';
-import { getTimestamp } from '../time.js';
+import { getChild, getUserId, isAuthoredBy } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
+import { getTimestamp } from '../common/time.js';
 
 export function filterSuggestibleMemories({ privateMemories }, memories) {
   const excludedIds = new Set(privateMemories?.excludedIds);

@@ -1,5 +1,5 @@
 import { addMonths, isDateInRange } from '@minnebo/domain/calendarDate.js';
-import { filterMediaByType } from '@minnebo/domain/media.js';
+import { filterMediaByType } from '@minnebo/domain/media/media.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { countCodePoints } from '@minnebo/domain/text.js';
 import { MAX_CHAPTER_TEXT_LENGTH } from '@minnebo/domain/yearbook.js';

@@ -15,16 +15,16 @@ import {
   MAX_DEDICATION_LENGTH,
   YEAR_TYPES,
 } from '@minnebo/domain/yearbook.js';
-import { countMemoriesByRange } from '../../database/memoryRanges.js';
-import { saveRecords } from '../../database/records.js';
-import { selectById } from '../../database/table.js';
+import { saveRecords } from '../../database/common/records.js';
+import { selectById } from '../../database/common/table.js';
+import { countMemoriesByRange } from '../../database/memories/memoryRanges.js';
 import { selectCoverPhoto, selectYearbooks, yearbookTable } from '../../database/yearbooks.js';
 import { getThemeName } from '../../utils/yearbookThemes.js';
-import { authorizeChild, getDerivationAccountId } from '../access.js';
-import { runInTransaction } from '../journal.js';
-import { assertChildHasFeature } from '../plans.js';
+import { authorizeChild, getDerivationAccountId } from '../common/access.js';
+import { runInTransaction } from '../common/journal.js';
+import { getTimestamp, getToday } from '../common/time.js';
+import { assertChildHasFeature } from '../premium/plans.js';
 import { getTranslator } from '../settings.js';
-import { getTimestamp, getToday } from '../time.js';
 import { formatDateRange, listTitles, suggestCoverTitle } from './headings.js';
 import { listQuotedPassages } from './privacy.js';
 

@@ -1,7 +1,11 @@
 import { i18n } from '../../../src/i18n/index.js';
-import { requestSignInCode, signOut, verifySignInCode } from '../../../src/services/account.js';
-import { sendApiRequest } from '../../../src/services/api.js';
-import { discardStaleToken, getAccount, getToken } from '../../../src/services/session.js';
+import {
+  requestSignInCode,
+  signOut,
+  verifySignInCode,
+} from '../../../src/services/account/account.js';
+import { discardStaleToken, getAccount, getToken } from '../../../src/services/account/session.js';
+import { sendApiRequest } from '../../../src/services/common/api.js';
 import { getSetting, updateSettings } from '../../../src/services/settings.js';
 import { getOutboxSummary } from '../../../src/services/sync/index.js';
 import { getErrorMessage } from '../../../src/utils/errors.js';

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { getChild } from '../../../src/services/access.js';
-import { deleteAllData } from '../../../src/services/deleteAllData.js';
-import { getLastBackup } from '../../../src/services/export/backupStatus.js';
+import { deleteAllData } from '../../../src/services/account/deleteAllData.js';
+import { getLastBackup } from '../../../src/services/backup/backupStatus.js';
+import { getChild } from '../../../src/services/common/access.js';
 import { getFamily, refreshMembers } from '../../../src/services/family/members.js';
 import { enableSync } from '../../../src/services/sync/index.js';
-import { HTML_OPTIONS, readExportedText } from '../../support/backup.js';
-import { MEMBER_EMAIL, startContributionScenario } from '../../support/family.js';
+import { HTML_OPTIONS, readExportedText } from '../../support/features/backup.js';
+import { MEMBER_EMAIL, startContributionScenario } from '../../support/features/family.js';
 import { renderApp } from '../../support/renderApp.js';
 import { completeSignIn } from '../../support/signIn.js';
 import {

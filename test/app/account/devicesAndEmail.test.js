@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { sendApiRequest } from '../../../src/services/api.js';
-import { getAccount } from '../../../src/services/session.js';
+import { getAccount } from '../../../src/services/account/session.js';
+import { sendApiRequest } from '../../../src/services/common/api.js';
 import { createDevice } from '../../support/device.js';
 import { renderApp } from '../../support/renderApp.js';
 import { signInWithCode } from '../../support/sync.js';

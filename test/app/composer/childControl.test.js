@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { listDrafts, openDraft, saveDraft } from '../../../src/services/drafts.js';
+import { listDrafts, openDraft, saveDraft } from '../../../src/services/composer/drafts.js';
+import { createDevice } from '../../support/device.js';
 import {
   listSavedMemories,
   openComposer,
   pickFromLibrary,
   submitComposer,
-} from '../../support/composer.js';
-import { createDevice } from '../../support/device.js';
+} from '../../support/features/composer.js';
+import { setMembership } from '../../support/features/membership.js';
 import { addChild, addMemory, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
-import { setMembership } from '../../support/membership.js';
 import { renderApp } from '../../support/renderApp.js';
 import {
   chooseDate,

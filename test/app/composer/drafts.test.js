@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { deleteCustomMilestone } from '../../../src/services/milestones.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import {
   listSavedMemories,
   openComposer,
   openComposerOnNewDevice,
   pickFromLibrary,
   submitComposer,
-} from '../../support/composer.js';
-import { createDeviceWithChild } from '../../support/device.js';
+} from '../../support/features/composer.js';
+import { addCustomMilestone } from '../../support/features/milestones.js';
 import { createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
-import { addCustomMilestone } from '../../support/milestones.js';
 import { renderApp } from '../../support/renderApp.js';
 import { listStoredFiles } from '../../support/storage.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';

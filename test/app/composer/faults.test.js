@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { screen, waitFor } from '@testing-library/react-native';
-import { readTruncatedVideo } from '../../fakes/sampleVideos.js';
-import { openComposerOnNewDevice, pickFromLibrary } from '../../support/composer.js';
+import { readTruncatedVideo } from '../../fakes/media/sampleVideos.js';
+import { openComposerOnNewDevice, pickFromLibrary } from '../../support/features/composer.js';
 import { createUnreadableAsset, createVideoAsset } from '../../support/fixtures.js';
 import { pressButton, typeText } from '../../support/userActions.js';
 

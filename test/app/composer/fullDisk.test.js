@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openComposerOnNewDevice } from '../../support/composer.js';
+import { openComposerOnNewDevice } from '../../support/features/composer.js';
 import { pressButton, typeText } from '../../support/userActions.js';
 
 async function leaveAnyway() {

@@ -4,7 +4,7 @@ import {
   openComposerOnNewDevice,
   pickFromLibrary,
   submitComposer,
-} from '../../support/composer.js';
+} from '../../support/features/composer.js';
 import { createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { createDeviceWithChild } from '../../support/device.js';
 import {
   listSavedMemories,
   openComposer,
   openComposerOnNewDevice,
   pickFromLibrary,
   submitComposer,
-} from '../../support/composer.js';
-import { createDeviceWithChild } from '../../support/device.js';
+} from '../../support/features/composer.js';
+import { setMembership } from '../../support/features/membership.js';
 import { addMemory, createVideoAsset } from '../../support/fixtures.js';
-import { setMembership } from '../../support/membership.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressControl, typeText } from '../../support/userActions.js';
 

@@ -1,16 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { commitDraft, openDraft, saveDraft } from '../../../src/services/drafts.js';
+import { commitDraft, openDraft, saveDraft } from '../../../src/services/composer/drafts.js';
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
+import { createDevice } from '../../support/device.js';
 import {
   listSavedMemories,
   openComposer,
   recordVideo,
   submitComposer,
-} from '../../support/composer.js';
-import { createDevice } from '../../support/device.js';
+} from '../../support/features/composer.js';
+import { setMembership } from '../../support/features/membership.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
-import { setMembership } from '../../support/membership.js';
 import { renderApp } from '../../support/renderApp.js';
 import { listStoredFiles } from '../../support/storage.js';
 import { typeText } from '../../support/userActions.js';

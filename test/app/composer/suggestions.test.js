@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { createDeviceWithChild } from '../../support/device.js';
 import {
   listSavedMemories,
   openComposerOnNewDevice,
   pickFromLibrary,
   submitComposer,
-} from '../../support/composer.js';
-import { createDeviceWithChild } from '../../support/device.js';
+} from '../../support/features/composer.js';
 import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { chooseDate, pressButton, typeText } from '../../support/userActions.js';

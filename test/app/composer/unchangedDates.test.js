@@ -1,4 +1,4 @@
-import { saveChild } from '../../../src/services/children.js';
+import { saveChild } from '../../../src/services/children/children.js';
 import { saveMemory } from '../../../src/services/memories.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory } from '../../support/fixtures.js';

@@ -3,7 +3,7 @@ import {
   listSavedMemories,
   openComposerOnNewDevice,
   submitComposer,
-} from '../../support/composer.js';
+} from '../../support/features/composer.js';
 import { pressButton } from '../../support/userActions.js';
 
 async function startVoiceRecording() {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { MEMBER_EMAIL, startContributionScenario } from '../../support/family.js';
+import { MEMBER_EMAIL, startContributionScenario } from '../../support/features/family.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { createSyncedDevice, syncDevice } from '../../support/sync.js';

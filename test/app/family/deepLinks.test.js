@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
 import { sendRecap } from '../../../src/services/recaps/sending.js';
-import { startSharedScenario } from '../../support/family.js';
-import { addMemories, listRecaps } from '../../support/recaps.js';
+import { startSharedScenario } from '../../support/features/family.js';
+import { addMemories, listRecaps } from '../../support/features/recaps.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';
 import { OWNER_EMAIL } from '../../support/syncScenario.js';

@@ -5,7 +5,7 @@ import {
   MEMBER_EMAIL,
   startInviteScenario,
   startSharedScenario,
-} from '../../support/family.js';
+} from '../../support/features/family.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';
 

@@ -17,7 +17,7 @@ import {
   startContributionScenario,
   startFamilyScenario,
   startSharedScenario,
-} from '../../support/family.js';
+} from '../../support/features/family.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { completeSignIn } from '../../support/signIn.js';

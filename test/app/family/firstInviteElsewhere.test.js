@@ -1,7 +1,7 @@
-import { getChild } from '../../../src/services/access.js';
+import { getChild } from '../../../src/services/common/access.js';
 import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
-import { exportArchive, restoreOnNewPhone } from '../../support/backup.js';
-import { inviteMember, joinOnNewDevice } from '../../support/family.js';
+import { exportArchive, restoreOnNewPhone } from '../../support/features/backup.js';
+import { inviteMember, joinOnNewDevice } from '../../support/features/family.js';
 import { addMemory } from '../../support/fixtures.js';
 import { createSyncedDevice, signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import { listTitles, OWNER_EMAIL, startOwnerScenario } from '../../support/syncScenario.js';

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { signOut } from '../../../src/services/account.js';
+import { signOut } from '../../../src/services/account/account.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import { stopSync } from '../../../src/services/sync/index.js';
-import { addRecap, exportArchive, restoreOnNewPhone } from '../../support/backup.js';
+import { addRecap, exportArchive, restoreOnNewPhone } from '../../support/features/backup.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { completeSignIn } from '../../support/signIn.js';

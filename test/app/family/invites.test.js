@@ -1,12 +1,16 @@
-import { getChild } from '../../../src/services/access.js';
+import { getChild } from '../../../src/services/common/access.js';
 import { assertCanInvite } from '../../../src/services/family/invites.js';
 import { getFamily, refreshMembers, removeMember } from '../../../src/services/family/members.js';
 import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
 import { getSetting } from '../../../src/services/settings.js';
 import { enableSync } from '../../../src/services/sync/index.js';
-import { inviteMember, joinOnNewDevice, startFamilyScenario } from '../../support/family.js';
+import {
+  inviteMember,
+  joinOnNewDevice,
+  startFamilyScenario,
+} from '../../support/features/family.js';
 import { addMemory } from '../../support/fixtures.js';
-import { countMediaRows, containsText } from '../../support/serverInspection.js';
+import { countMediaRows, containsText } from '../../support/server/serverInspection.js';
 import { createSyncedDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import { findMemory, listTitles, OWNER_EMAIL } from '../../support/syncScenario.js';
 

@@ -8,10 +8,10 @@ import {
   joinOnNewDevice,
   MEMBER_EMAIL,
   startInviteScenario,
-} from '../../support/family.js';
+} from '../../support/features/family.js';
 import { addChild } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { containsText } from '../../support/serverInspection.js';
+import { containsText } from '../../support/server/serverInspection.js';
 import { completeSignIn } from '../../support/signIn.js';
 import { signInDevice, signInWithCode } from '../../support/sync.js';
 import { pressButton, typeText } from '../../support/userActions.js';

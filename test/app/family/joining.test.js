@@ -1,7 +1,7 @@
-import { parseInviteCode } from '@minnebo/domain/inviteCode.js';
-import { saveRecords } from '../../../src/database/records.js';
-import { LOCAL_AUTHOR_ID } from '../../../src/services/access.js';
-import { listChildren } from '../../../src/services/children.js';
+import { parseInviteCode } from '@minnebo/domain/family/inviteCode.js';
+import { saveRecords } from '../../../src/database/common/records.js';
+import { listChildren } from '../../../src/services/children/children.js';
+import { LOCAL_AUTHOR_ID } from '../../../src/services/common/access.js';
 import { shareInvite } from '../../../src/services/family/invites.js';
 import { buildMemory } from '../../../src/services/memories.js';
 import { getSetting } from '../../../src/services/settings.js';
@@ -14,7 +14,7 @@ import {
   startFamilyScenario,
   startInviteScenario,
   startSharedScenario,
-} from '../../support/family.js';
+} from '../../support/features/family.js';
 import { addChild } from '../../support/fixtures.js';
 import { listTitles } from '../../support/syncScenario.js';
 

@@ -1,7 +1,8 @@
-import { updateDisplayName } from '../../../src/services/account.js';
-import { sendApiRequest } from '../../../src/services/api.js';
-import { listChildren } from '../../../src/services/children.js';
-import { deleteAllData } from '../../../src/services/deleteAllData.js';
+import { updateDisplayName } from '../../../src/services/account/account.js';
+import { deleteAllData } from '../../../src/services/account/deleteAllData.js';
+import { listChildren } from '../../../src/services/children/children.js';
+import { sendApiRequest } from '../../../src/services/common/api.js';
+import { createId } from '../../../src/services/common/ids.js';
 import {
   changeMemberRole,
   getFamily,
@@ -13,18 +14,17 @@ import {
   leaveFamily,
   refreshFamily,
 } from '../../../src/services/family/membership.js';
-import { createId } from '../../../src/services/ids.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { stopSync } from '../../../src/services/sync/index.js';
 import { startApiServer } from '../../support/apiServer.js';
-import { exportArchive, restoreOnNewPhone } from '../../support/backup.js';
+import { exportArchive, restoreOnNewPhone } from '../../support/features/backup.js';
 import {
   getLastSignedUrl,
   inviteMember,
   joinWithCode,
   startContributionScenario,
   startSharedScenario,
-} from '../../support/family.js';
+} from '../../support/features/family.js';
 import { addMemory } from '../../support/fixtures.js';
 import { countMediaFiles } from '../../support/storage.js';
 import { signInDevice, syncDevice, syncDevices } from '../../support/sync.js';

@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { updateDisplayName } from '../../../src/services/account.js';
+import { updateDisplayName } from '../../../src/services/account/account.js';
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
 import { sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
 import { runSync } from '../../../src/services/sync/index.js';
-import { addRecap } from '../../support/backup.js';
-import { MEMBER_EMAIL, startSharedScenario } from '../../support/family.js';
+import { addRecap } from '../../support/features/backup.js';
+import { MEMBER_EMAIL, startSharedScenario } from '../../support/features/family.js';
+import { addLetter, UNLOCK_TIME } from '../../support/features/letters.js';
+import { hasOriginal } from '../../support/features/originals.js';
+import { startOwnersScenario } from '../../support/features/owners.js';
+import { addMemories, listRecaps } from '../../support/features/recaps.js';
+import { addYearbook, editChapter } from '../../support/features/yearbooks.js';
 import { addMemory } from '../../support/fixtures.js';
-import { addLetter, UNLOCK_TIME } from '../../support/letters.js';
-import { hasOriginal } from '../../support/originals.js';
-import { startOwnersScenario } from '../../support/owners.js';
-import { addMemories, listRecaps } from '../../support/recaps.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';
 import { changeRole, removeMember } from '../../support/syncScenario.js';
 import { pressButton, selectOption } from '../../support/userActions.js';
-import { addYearbook, editChapter } from '../../support/yearbooks.js';
 
 async function startNamedOwners() {
   const scenario = await startOwnersScenario();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { startApiServer } from '../../support/apiServer.js';
-import { openComposerOnNewDevice, submitComposer } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
+import { openComposerOnNewDevice, submitComposer } from '../../support/features/composer.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, typeText } from '../../support/userActions.js';
 

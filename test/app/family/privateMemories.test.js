@@ -1,10 +1,10 @@
 import { getLifetimeMap } from '../../../src/services/lifetimeMap.js';
 import { listOnThisDayMemories } from '../../../src/services/onThisDay.js';
-import { downloadOriginal } from '../../../src/services/sync/originals.js';
+import { downloadOriginal } from '../../../src/services/sync/files/originals.js';
 import { getTimelinePage } from '../../../src/services/timeline.js';
-import { getLastSignedUrl, startSharedScenario } from '../../support/family.js';
+import { getLastSignedUrl, startSharedScenario } from '../../support/features/family.js';
 import { addMemory } from '../../support/fixtures.js';
-import { countMediaRows, containsText } from '../../support/serverInspection.js';
+import { countMediaRows, containsText } from '../../support/server/serverInspection.js';
 import { countMediaFiles } from '../../support/storage.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';
 import { editMemory, findMemory, listTitles, OWNER_EMAIL } from '../../support/syncScenario.js';

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { updateDisplayName } from '../../../src/services/account.js';
+import { updateDisplayName } from '../../../src/services/account/account.js';
+import { getAccount } from '../../../src/services/account/session.js';
 import { getFamily, refreshMembers } from '../../../src/services/family/members.js';
 import { acceptInvite } from '../../../src/services/family/membership.js';
-import { getAccount } from '../../../src/services/session.js';
 import {
   createSignedInDevice,
   joinOnNewDevice,
   joinWithCode,
   startFamilyScenario,
   startInviteScenario,
-} from '../../support/family.js';
+} from '../../support/features/family.js';
 import { renderApp } from '../../support/renderApp.js';
 import { listTitles, OTHER_EMAIL } from '../../support/syncScenario.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';

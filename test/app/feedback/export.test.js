@@ -1,6 +1,7 @@
+import { runInTransaction } from '../../../src/services/common/journal.js';
 import { deleteComment } from '../../../src/services/feedback.js';
-import { runInTransaction } from '../../../src/services/journal.js';
-import { assignNewIds } from '../../../src/services/sync/newIds.js';
+import { assignNewIds } from '../../../src/services/sync/recovery/newIds.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import {
   exportArchive,
   HTML_OPTIONS,
@@ -8,8 +9,7 @@ import {
   readExportedText,
   restoreArchive,
   restoreOnNewPhone,
-} from '../../support/backup.js';
-import { createDeviceWithChild } from '../../support/device.js';
+} from '../../support/features/backup.js';
 import {
   addReaction,
   COMMENT_BODY,
@@ -19,7 +19,7 @@ import {
   purgeMemory,
   startCommentScenario,
   writeComment,
-} from '../../support/feedback.js';
+} from '../../support/features/feedback.js';
 import { addMemory } from '../../support/fixtures.js';
 import { signInDevice, syncDevices } from '../../support/sync.js';
 import {

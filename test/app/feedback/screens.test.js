@@ -1,15 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { iterateReports } from '../../../server/src/repositories/reports.js';
-import { exportArchive } from '../../support/backup.js';
 import { createDeviceWithChild } from '../../support/device.js';
-import { startFamilyScenario } from '../../support/family.js';
+import { exportArchive } from '../../support/features/backup.js';
+import { startFamilyScenario } from '../../support/features/family.js';
 import {
   addReaction,
   COMMENT_BODY,
   startCommentScenario,
   startFeedbackScenario,
   writeComment,
-} from '../../support/feedback.js';
+} from '../../support/features/feedback.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';

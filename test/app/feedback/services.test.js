@@ -10,7 +10,7 @@ import {
   startCommentScenario,
   startFeedbackScenario,
   writeComment,
-} from '../../support/feedback.js';
+} from '../../support/features/feedback.js';
 import { addMemory } from '../../support/fixtures.js';
 import { dumpDatabase } from '../../support/storage.js';
 import { syncDevices } from '../../support/sync.js';

@@ -9,7 +9,7 @@ import {
   COMMENT_BODY,
   expectNothingQueued,
   writeComment,
-} from '../../support/feedback.js';
+} from '../../support/features/feedback.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
 import { addOwnerPhone, listRows, startOwnerScenario } from '../../support/syncScenario.js';

@@ -3,8 +3,12 @@ import {
   getRecoveryCode,
   recoverLetterKeys,
 } from '../../../src/services/letters/keys.js';
-import { exportArchive, readExportedText, restoreOnNewPhone } from '../../support/backup.js';
-import { addLetter, createDeviceWithLetter } from '../../support/letters.js';
+import {
+  exportArchive,
+  readExportedText,
+  restoreOnNewPhone,
+} from '../../support/features/backup.js';
+import { addLetter, createDeviceWithLetter } from '../../support/features/letters.js';
 import { dumpDatabase } from '../../support/storage.js';
 import { joinFamily, signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import {

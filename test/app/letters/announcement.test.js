@@ -1,7 +1,7 @@
-import { isLetterUnread } from '@minnebo/domain/letter.js';
+import { isLetterUnread } from '@minnebo/domain/letters/letter.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getLetter, markLetterRead } from '../../../src/services/letters/letters.js';
-import { addLetter, createDeviceWithLetter, UNLOCK_TIME } from '../../support/letters.js';
+import { addLetter, createDeviceWithLetter, UNLOCK_TIME } from '../../support/features/letters.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';
 import {

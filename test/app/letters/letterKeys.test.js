@@ -1,5 +1,5 @@
 import { letterTable } from '../../../src/database/letters.js';
-import { deleteChild } from '../../../src/services/childDeletion.js';
+import { deleteChild } from '../../../src/services/children/childDeletion.js';
 import { openLetterDraft, saveLetterDraft } from '../../../src/services/letters/drafts.js';
 import {
   countKeylessLetters,
@@ -10,13 +10,13 @@ import {
 } from '../../../src/services/letters/keys.js';
 import { deleteLetter, getLetter } from '../../../src/services/letters/letters.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
-import { addChild } from '../../support/fixtures.js';
 import {
   addLetter,
   clearSecureStore,
   createDeviceWithLetter,
   UNLOCK_TIME,
-} from '../../support/letters.js';
+} from '../../support/features/letters.js';
+import { addChild } from '../../support/fixtures.js';
 
 const WRONG_CODE = '0000-1111-2222-3333-4444-5555';
 

@@ -8,9 +8,9 @@ import {
 import { getLetter, listLetters } from '../../../src/services/letters/letters.js';
 import { getTimelinePage } from '../../../src/services/timeline.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
+import { addLetter, createDeviceWithLetter, UNLOCK_TIME } from '../../support/features/letters.js';
+import { setMembership } from '../../support/features/membership.js';
 import { addChild } from '../../support/fixtures.js';
-import { addLetter, createDeviceWithLetter, UNLOCK_TIME } from '../../support/letters.js';
-import { setMembership } from '../../support/membership.js';
 import { readDatabaseFiles } from '../../support/storage.js';
 
 const DRAFT = {

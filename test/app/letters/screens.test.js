@@ -4,13 +4,13 @@ import { openLetterDraft, saveLetterDraft } from '../../../src/services/letters/
 import { confirmRecoveryCode } from '../../../src/services/letters/keys.js';
 import { listLetters } from '../../../src/services/letters/letters.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
-import { addChild } from '../../support/fixtures.js';
 import {
   addLetter,
   clearSecureStore,
   createDeviceWithLetter,
   UNLOCK_TIME,
-} from '../../support/letters.js';
+} from '../../support/features/letters.js';
+import { addChild } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';
 

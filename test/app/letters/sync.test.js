@@ -7,7 +7,7 @@ import {
   clearSecureStore,
   createDeviceWithLetter,
   UNLOCK_TIME,
-} from '../../support/letters.js';
+} from '../../support/features/letters.js';
 import { renderApp } from '../../support/renderApp.js';
 import { dumpDatabase } from '../../support/storage.js';
 import {

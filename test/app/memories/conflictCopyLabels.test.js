@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { HTML_OPTIONS, readExportedText } from '../../support/backup.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { HTML_OPTIONS, readExportedText } from '../../support/features/backup.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { saveRow } from '../../support/syncScenario.js';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { listSavedMemories, submitComposer } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
+import { listSavedMemories, submitComposer } from '../../support/features/composer.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, typeText } from '../../support/userActions.js';

@@ -1,6 +1,6 @@
 import { deleteMemory, restoreMemory, saveMemory } from '../../../src/services/memories.js';
-import { listSavedMemories } from '../../support/composer.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { listSavedMemories } from '../../support/features/composer.js';
 import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
 
 let device;

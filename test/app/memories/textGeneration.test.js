@@ -1,4 +1,4 @@
-import { generateText } from '../../../src/services/textGeneration.js';
+import { generateText } from '../../../src/services/common/textGeneration.js';
 import { createFakeLogger } from '../../fakes/logger.js';
 import { createFakeTextModel } from '../../fakes/textModel.js';
 

@@ -1,6 +1,6 @@
 import { listMilestones } from '../../../src/services/milestones.js';
+import { addCustomMilestone } from '../../support/features/milestones.js';
 import { addMemory } from '../../support/fixtures.js';
-import { addCustomMilestone } from '../../support/milestones.js';
 import { joinFamily } from '../../support/sync.js';
 import { startOwnerScenario } from '../../support/syncScenario.js';
 

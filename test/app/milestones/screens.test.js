@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { addMemory } from '../../support/fixtures.js';
 import {
   addCustomMilestone,
   createMilestoneScenario,
   FIRST_STEPS_ID,
-} from '../../support/milestones.js';
+} from '../../support/features/milestones.js';
+import { scrollToText } from '../../support/features/timeline.js';
+import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { scrollToText } from '../../support/timeline.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';
 
 function openMilestones(device) {

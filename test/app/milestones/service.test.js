@@ -5,12 +5,12 @@ import {
   listMilestones,
   saveCustomMilestone,
 } from '../../../src/services/milestones.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
 import {
   addCustomMilestone,
   createMilestoneScenario,
   FIRST_STEPS_ID,
-} from '../../support/milestones.js';
+} from '../../support/features/milestones.js';
+import { addChild, addMemory } from '../../support/fixtures.js';
 
 function recordFirstSteps(device, child, fields) {
   return addMemory(device, child, { kind: 'milestone', milestoneId: FIRST_STEPS_ID, ...fields });

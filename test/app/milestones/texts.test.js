@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
+import { STANDARD_MILESTONES } from '@minnebo/domain/milestones/standardMilestones.js';
 import { MILESTONE_ICONS } from '../../../src/components/milestones/milestoneIcons.js';
 import englishTexts from '../../../src/i18n/locales/en/milestones.js';
 import swedishTexts from '../../../src/i18n/locales/sv/milestones.js';

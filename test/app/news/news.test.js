@@ -1,15 +1,19 @@
-import { runInTransaction } from '../../../src/services/journal.js';
+import { runInTransaction } from '../../../src/services/common/journal.js';
 import { countNews, listNews, markNewsSeen } from '../../../src/services/news.js';
 import { listIds } from '../../../src/utils/collections.js';
-import { addRecap, addTextMemories } from '../../support/backup.js';
+import { addRecap, addTextMemories } from '../../support/features/backup.js';
 import {
   inviteMember,
   joinOnNewDevice,
   joinWithCode,
   MEMBER_EMAIL,
   startInviteScenario,
-} from '../../support/family.js';
-import { addReaction, startFeedbackScenario, writeComment } from '../../support/feedback.js';
+} from '../../support/features/family.js';
+import {
+  addReaction,
+  startFeedbackScenario,
+  writeComment,
+} from '../../support/features/feedback.js';
 import { addMemory } from '../../support/fixtures.js';
 import { createSyncedDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import { editMemory, removeMember } from '../../support/syncScenario.js';

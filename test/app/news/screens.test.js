@@ -1,5 +1,9 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { COMMENT_BODY, startFeedbackScenario, writeComment } from '../../support/feedback.js';
+import {
+  COMMENT_BODY,
+  startFeedbackScenario,
+  writeComment,
+} from '../../support/features/feedback.js';
 import { addChild } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';

@@ -2,10 +2,10 @@ import { waitFor } from '@testing-library/react-native';
 import { deleteReleasedFiles } from '../../../src/services/media/files.js';
 import { importAsset } from '../../../src/services/media/importing.js';
 import { importPhotos } from '../../../src/services/photoImport/importing.js';
-import { listSavedMemories } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
+import { listSavedMemories } from '../../support/features/composer.js';
+import { createDatedAssets, pickAssets } from '../../support/features/photoImport.js';
 import { addChild, createPhotoAsset } from '../../support/fixtures.js';
-import { createDatedAssets, pickAssets } from '../../support/photoImport.js';
 import { renderApp } from '../../support/renderApp.js';
 import { listStoredFiles } from '../../support/storage.js';
 

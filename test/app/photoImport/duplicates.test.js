@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { startApiServer } from '../../support/apiServer.js';
-import { exportArchive, readExportedText, restoreOnNewPhone } from '../../support/backup.js';
-import { listSavedMemories } from '../../support/composer.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import {
+  exportArchive,
+  readExportedText,
+  restoreOnNewPhone,
+} from '../../support/features/backup.js';
+import { listSavedMemories } from '../../support/features/composer.js';
+import { choosePhotos, finishImport, pickAssets } from '../../support/features/photoImport.js';
 import { addChild, addMemory, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
-import { choosePhotos, finishImport, pickAssets } from '../../support/photoImport.js';
 import { createSyncedDevice, syncDevices } from '../../support/sync.js';
 import { pressControl } from '../../support/userActions.js';
 

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { listSavedMemories } from '../../support/composer.js';
 import { createDeviceWithChild } from '../../support/device.js';
-import { choosePhotos, createDatedAssets, finishImport } from '../../support/photoImport.js';
+import { listSavedMemories } from '../../support/features/composer.js';
+import {
+  choosePhotos,
+  createDatedAssets,
+  finishImport,
+} from '../../support/features/photoImport.js';
 import { pressControl, typeText } from '../../support/userActions.js';
 
 const TITLE_LABEL = 'Title for September 3, 2025';

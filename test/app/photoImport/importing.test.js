@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { getErrorCode } from '../../../src/utils/errors.js';
-import { listSavedMemories } from '../../support/composer.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { listSavedMemories } from '../../support/features/composer.js';
+import { createDatedAssets, importAssets } from '../../support/features/photoImport.js';
 import { createUnreadableAsset } from '../../support/fixtures.js';
-import { createDatedAssets, importAssets } from '../../support/photoImport.js';
 import { listStoredFiles } from '../../support/storage.js';
 
 let device;

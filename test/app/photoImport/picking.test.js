@@ -1,8 +1,8 @@
 import { deleteMemory } from '../../../src/services/memories.js';
 import { listReviewDays } from '../../../src/services/photoImport/review.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { createDatedAssets, pickAssets } from '../../support/features/photoImport.js';
 import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
-import { createDatedAssets, pickAssets } from '../../support/photoImport.js';
 
 let device;
 let child;

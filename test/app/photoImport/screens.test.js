@@ -1,15 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDeferred } from '../../fakes/deferred.js';
 import { startApiServer } from '../../support/apiServer.js';
-import { listSavedMemories } from '../../support/composer.js';
 import { createDevice } from '../../support/device.js';
+import { listSavedMemories } from '../../support/features/composer.js';
+import {
+  choosePhotos,
+  createDatedAssets,
+  finishImport,
+} from '../../support/features/photoImport.js';
 import {
   addChild,
   addMemory,
   createPhotoAsset,
   createUnreadableAsset,
 } from '../../support/fixtures.js';
-import { choosePhotos, createDatedAssets, finishImport } from '../../support/photoImport.js';
 import { renderApp } from '../../support/renderApp.js';
 import { createSyncedDevice, joinFamily, syncDevices } from '../../support/sync.js';
 import { chooseDate, pressButton, pressControl, typeText } from '../../support/userActions.js';

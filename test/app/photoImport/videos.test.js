@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import { readTruncatedVideo } from '../../fakes/sampleVideos.js';
+import { readTruncatedVideo } from '../../fakes/media/sampleVideos.js';
 import { startApiServer } from '../../support/apiServer.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import {
   listSavedMemories,
   openComposer,
   pickFromLibrary,
   submitComposer,
-} from '../../support/composer.js';
-import { createDeviceWithChild } from '../../support/device.js';
-import { addChild, createUnreadableAsset, createVideoAsset } from '../../support/fixtures.js';
+} from '../../support/features/composer.js';
 import {
   choosePhotos,
   createDatedAssets,
   finishImport,
   importAssets,
   pickAssets,
-} from '../../support/photoImport.js';
+} from '../../support/features/photoImport.js';
+import { addChild, createUnreadableAsset, createVideoAsset } from '../../support/fixtures.js';
 import { createSyncedDevice } from '../../support/sync.js';
 import { setPhoneTimeZone } from '../../support/timeZone.js';
 import { pressButton } from '../../support/userActions.js';

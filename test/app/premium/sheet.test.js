@@ -1,10 +1,10 @@
 import { PRODUCT_IDS } from '@minnebo/domain/plans.js';
 import { screen } from '@testing-library/react-native';
 import { billing as releaseBilling } from '../../../src/adapters/billing.js';
-import { purchasePremium, refreshEntitlement } from '../../../src/services/premium.js';
+import { purchasePremium, refreshEntitlement } from '../../../src/services/premium/premium.js';
 import { startApiServer } from '../../support/apiServer.js';
-import { openComposerOnNewDevice } from '../../support/composer.js';
-import { startFamilyScenario } from '../../support/family.js';
+import { openComposerOnNewDevice } from '../../support/features/composer.js';
+import { startFamilyScenario } from '../../support/features/family.js';
 import { renderApp } from '../../support/renderApp.js';
 import { completeSignIn } from '../../support/signIn.js';
 import { OWNER_EMAIL } from '../../support/syncScenario.js';

@@ -1,14 +1,14 @@
 import { PRODUCT_IDS } from '@minnebo/domain/plans.js';
-import { signOut } from '../../../src/services/account.js';
-import { getEntitlement } from '../../../src/services/plans.js';
+import { signOut } from '../../../src/services/account/account.js';
+import { getEntitlement } from '../../../src/services/premium/plans.js';
 import {
   purchasePremium,
   refreshEntitlement,
   restorePremium,
-} from '../../../src/services/premium.js';
+} from '../../../src/services/premium/premium.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { createDevice } from '../../support/device.js';
-import { startFamilyScenario } from '../../support/family.js';
+import { startFamilyScenario } from '../../support/features/family.js';
 import { signInWithCode } from '../../support/sync.js';
 import { OWNER_EMAIL, recordRequests } from '../../support/syncScenario.js';
 

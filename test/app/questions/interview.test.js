@@ -1,5 +1,5 @@
 import { INTERVIEW_QUESTION_KEYS } from '@minnebo/domain/questions.js';
-import { listChildren } from '../../../src/services/children.js';
+import { listChildren } from '../../../src/services/children/children.js';
 import { deleteMemory, getMemory, saveMemory } from '../../../src/services/memories.js';
 import {
   dismissInterview,
@@ -7,8 +7,8 @@ import {
   getInterview,
 } from '../../../src/services/questions.js';
 import { updateSettings } from '../../../src/services/settings.js';
-import { exportArchive, restoreOnNewPhone } from '../../support/backup.js';
 import { createDevice } from '../../support/device.js';
+import { exportArchive, restoreOnNewPhone } from '../../support/features/backup.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { syncDevice } from '../../support/sync.js';
 import { addOwnerPhone, startOwnerScenario } from '../../support/syncScenario.js';

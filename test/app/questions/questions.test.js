@@ -1,11 +1,11 @@
-import { commitDraft, openDraft, saveDraft } from '../../../src/services/drafts.js';
+import { commitDraft, openDraft, saveDraft } from '../../../src/services/composer/drafts.js';
 import {
   getDueQuestionType,
   getQuestionKey,
   swapQuestion,
 } from '../../../src/services/questions.js';
 import { createDeviceWithChild } from '../../support/device.js';
-import { startContributionScenario } from '../../support/family.js';
+import { startContributionScenario } from '../../support/features/family.js';
 import { addMemory } from '../../support/fixtures.js';
 
 let device;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { act, renderHook, screen } from '@testing-library/react-native';
-import { useSlideshow } from '../../../src/hooks/useSlideshow.js';
+import { useSlideshow } from '../../../src/hooks/recaps/useSlideshow.js';
 import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { getRecap } from '../../../src/services/recaps/recaps.js';
 import { listRecapSlides } from '../../../src/services/recaps/slides.js';
-import { createDeviceWithRecap, editMemoryLater } from '../../support/recaps.js';
+import { createDeviceWithRecap, editMemoryLater } from '../../support/features/recaps.js';
 import { renderApp } from '../../support/renderApp.js';
 import { saveRow } from '../../support/syncScenario.js';
 import { pressButton, typeText } from '../../support/userActions.js';

@@ -1,20 +1,20 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
-import { saveChild } from '../../../src/services/children.js';
+import { saveChild } from '../../../src/services/children/children.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
 import { getRecap, getRecapPage } from '../../../src/services/recaps/recaps.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
-import { addMemory } from '../../support/fixtures.js';
-import { setMembership } from '../../support/membership.js';
+import { setMembership } from '../../support/features/membership.js';
 import {
   addMemories,
   addWeekRecap,
   createDeviceWithRecap,
   editMemoryLater,
   listRecaps,
-} from '../../support/recaps.js';
+} from '../../support/features/recaps.js';
+import { addMemory } from '../../support/fixtures.js';
 import { listRows, saveRow } from '../../support/syncScenario.js';
 
 const TWO_MEMORIES = [{ date: '2026-06-08' }, { date: '2026-06-14' }];

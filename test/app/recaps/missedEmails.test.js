@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { updateDisplayName } from '../../../src/services/account.js';
+import { updateDisplayName } from '../../../src/services/account/account.js';
 import { sendRecap } from '../../../src/services/recaps/sending.js';
-import { startRecapScenario } from '../../support/recaps.js';
+import { startRecapScenario } from '../../support/features/recaps.js';
 import { renderApp } from '../../support/renderApp.js';
 import { joinFamily } from '../../support/sync.js';
 import { OWNER_EMAIL } from '../../support/syncScenario.js';

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { memoryTable } from '../../../src/database/memories.js';
-import { previewExport } from '../../../src/services/export/contents.js';
+import { memoryTable } from '../../../src/database/memories/memories.js';
+import { previewExport } from '../../../src/services/backup/export/contents.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import {
   acceptRecapSuggestion,
@@ -11,9 +11,13 @@ import {
 import { getRecap, getRecapMemoryPage } from '../../../src/services/recaps/recaps.js';
 import { sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
 import { updateSettings } from '../../../src/services/settings.js';
+import { setMembership } from '../../support/features/membership.js';
+import {
+  createDeviceWithRecap,
+  editMemoryLater,
+  listRecaps,
+} from '../../support/features/recaps.js';
 import { addMemory } from '../../support/fixtures.js';
-import { setMembership } from '../../support/membership.js';
-import { createDeviceWithRecap, editMemoryLater, listRecaps } from '../../support/recaps.js';
 
 const PHOTO = { kind: 'photo', date: '2026-06-10' };
 

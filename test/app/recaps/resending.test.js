@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { resendOutdatedRecaps } from '../../../src/services/recaps/resending.js';
 import { sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
-import { listRecaps, startRecapScenario } from '../../support/recaps.js';
+import { listRecaps, startRecapScenario } from '../../support/features/recaps.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';
 import { addOwnerPhone, editMemory, expectNoFurtherChange } from '../../support/syncScenario.js';

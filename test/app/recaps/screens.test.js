@@ -4,13 +4,13 @@ import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { sendRecap } from '../../../src/services/recaps/sending.js';
 import { setAppState } from '../../support/appState.js';
 import { createDevice } from '../../support/device.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
 import {
   addMemories,
   createDeviceWithRecap,
   editMemoryLater,
   startRecapScenario,
-} from '../../support/recaps.js';
+} from '../../support/features/recaps.js';
+import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';
 import { pressButton, pressControl, selectOption, typeText } from '../../support/userActions.js';

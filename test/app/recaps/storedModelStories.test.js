@@ -1,10 +1,14 @@
-import { saveChild } from '../../../src/services/children.js';
+import { saveChild } from '../../../src/services/children/children.js';
+import { getTimestamp } from '../../../src/services/common/time.js';
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
-import { getTimestamp } from '../../../src/services/time.js';
-import { exportArchive, readExportedText, restoreArchive } from '../../support/backup.js';
 import { createDevice } from '../../support/device.js';
+import { exportArchive, readExportedText, restoreArchive } from '../../support/features/backup.js';
+import {
+  createDeviceWithRecap,
+  editMemoryLater,
+  listRecaps,
+} from '../../support/features/recaps.js';
 import { addMemory } from '../../support/fixtures.js';
-import { createDeviceWithRecap, editMemoryLater, listRecaps } from '../../support/recaps.js';
 import { saveRow } from '../../support/syncScenario.js';
 
 const MODEL_STORY = 'What a week it was.';

@@ -1,19 +1,19 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
 import { waitFor } from '@testing-library/react-native';
 import { i18n } from '../../../src/i18n/index.js';
-import { saveChild } from '../../../src/services/children.js';
+import { saveChild } from '../../../src/services/children/children.js';
 import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { generateDueRecaps, refreshModelStory } from '../../../src/services/recaps/generation.js';
 import { generateModelStory } from '../../../src/services/recaps/story/modelStory.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { createDevice } from '../../support/device.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
 import {
   addMemories,
   addWeekRecap,
   createDeviceWithRecap,
   listRecaps,
-} from '../../support/recaps.js';
+} from '../../support/features/recaps.js';
+import { addChild, addMemory } from '../../support/fixtures.js';
 
 const TEMPLATE_OPENING = /^This week Mira had 3 moments, including/;
 const VARIED_WEEK = [

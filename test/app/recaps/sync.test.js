@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { sendApiRequest } from '../../../src/services/api.js';
+import { sendApiRequest } from '../../../src/services/common/api.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { regenerateRecap, saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
 import { getRecap } from '../../../src/services/recaps/recaps.js';
 import { emailRecap, sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
 import { updateSettings } from '../../../src/services/settings.js';
-import { markPartlyPulled } from '../../../src/services/sync/partialPull.js';
+import { markPartlyPulled } from '../../../src/services/sync/pull/partialPull.js';
 import { createDevice } from '../../support/device.js';
-import { addMemory } from '../../support/fixtures.js';
 import {
   addMemories,
   editMemoryLater,
   listRecaps,
   startRecapScenario,
-} from '../../support/recaps.js';
+} from '../../support/features/recaps.js';
+import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import {

@@ -1,5 +1,5 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
-import { getWeekRange } from '@minnebo/domain/recapPeriod.js';
+import { getWeekRange } from '@minnebo/domain/recaps/recapPeriod.js';
 import { i18n } from '../../../src/i18n/index.js';
 import { buildTemplateStory } from '../../../src/services/recaps/story/templateStory.js';
 

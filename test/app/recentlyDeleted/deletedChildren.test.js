@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { signOut } from '../../../src/services/account.js';
-import { deleteChild } from '../../../src/services/childDeletion.js';
+import { signOut } from '../../../src/services/account/account.js';
+import { deleteChild } from '../../../src/services/children/childDeletion.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { stopSync } from '../../../src/services/sync/index.js';
 import { createDevice } from '../../support/device.js';

@@ -7,12 +7,12 @@ import {
 } from '../../../src/services/recentlyDeleted.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { listTimelineTitles } from '../../support/features/timeline.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { listStoredFiles } from '../../support/storage.js';
 import { createSyncedDevice, joinFamily, syncDevices } from '../../support/sync.js';
 import { DAY_MS } from '../../support/time.js';
-import { listTimelineTitles } from '../../support/timeline.js';
 import { pressButton } from '../../support/userActions.js';
 
 const EMPTY_TITLE = 'Nothing has been deleted lately';

@@ -1,9 +1,9 @@
+import { getAccount } from '../../../src/services/account/session.js';
 import { getFamily } from '../../../src/services/family/members.js';
 import { openLetterDraft } from '../../../src/services/letters/drafts.js';
 import { getRecoveryCode, isRecoveryCodeConfirmed } from '../../../src/services/letters/keys.js';
-import { getEntitlement } from '../../../src/services/plans.js';
+import { getEntitlement } from '../../../src/services/premium/plans.js';
 import { getLatestReport } from '../../../src/services/reports.js';
-import { getAccount } from '../../../src/services/session.js';
 import { getLanguage } from '../../../src/services/settings.js';
 import { EXPECTED, sortById } from '../../support/releasedFixtures.js';
 import {

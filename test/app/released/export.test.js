@@ -1,8 +1,8 @@
-import { getUserId } from '../../../src/services/access.js';
+import { getUserId } from '../../../src/services/common/access.js';
 import { recoverLetterKeys } from '../../../src/services/letters/keys.js';
 import { getMemory } from '../../../src/services/memories.js';
-import { restoreArchive } from '../../support/backup.js';
 import { createDevice } from '../../support/device.js';
+import { restoreArchive } from '../../support/features/backup.js';
 import { EXPECTED, readFixture, RELEASED_NOW } from '../../support/releasedFixtures.js';
 import { LETTERS, OWNER_CONTENT_BEFORE_SYNC } from './expectedContent.js';
 import { readOwnerContent, readUnlockedLetters } from './readers.js';

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { listChildren } from '../../../src/services/children.js';
-import { openDraft } from '../../../src/services/drafts.js';
+import { listChildren } from '../../../src/services/children/children.js';
+import { openDraft } from '../../../src/services/composer/drafts.js';
 import { listLetters } from '../../../src/services/letters/letters.js';
 import { listMilestones } from '../../../src/services/milestones.js';
 import { getRecapMemoryPage, getRecapPage } from '../../../src/services/recaps/recaps.js';
 import { listDeletedMemories } from '../../../src/services/recentlyDeleted.js';
-import { downloadOriginal } from '../../../src/services/sync/originals.js';
+import { downloadOriginal } from '../../../src/services/sync/files/originals.js';
 import { getTimelinePage } from '../../../src/services/timeline.js';
 import { listYearbookRecords } from '../../../src/services/yearbooks/yearbooks.js';
 import { listIds } from '../../../src/utils/collections.js';

@@ -1,5 +1,5 @@
 import { countKeylessLetters, recoverLetterKeys } from '../../../src/services/letters/keys.js';
-import { exportArchive, restoreOnNewPhone } from '../../support/backup.js';
+import { exportArchive, restoreOnNewPhone } from '../../support/features/backup.js';
 import { EXPECTED } from '../../support/releasedFixtures.js';
 import { createSyncedDevice, syncDevice } from '../../support/sync.js';
 import { listRows } from '../../support/syncScenario.js';

@@ -1,7 +1,7 @@
-import { listChildren } from '../../../src/services/children.js';
+import { listChildren } from '../../../src/services/children/children.js';
 import { createDevice } from '../../support/device.js';
+import { listTimelineTitles } from '../../support/features/timeline.js';
 import { copyFixture } from '../../support/releasedFixtures.js';
-import { listTimelineTitles } from '../../support/timeline.js';
 
 /** Runs `sql` on the released database, and then searches it with the current app. */
 async function searchAfterUpgrade(sql, searchText) {

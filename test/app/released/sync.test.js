@@ -1,8 +1,8 @@
 import { getLatestReport, sendQueuedReports } from '../../../src/services/reports.js';
 import { listYearbookRecords } from '../../../src/services/yearbooks/yearbooks.js';
+import { addYearbook } from '../../support/features/yearbooks.js';
 import { EXPECTED, RELEASED_NOW } from '../../support/releasedFixtures.js';
 import { createSyncedDevice, syncDevice, syncDevices } from '../../support/sync.js';
-import { addYearbook } from '../../support/yearbooks.js';
 import { LETTERS, MEMBER_CONTENT_AFTER_SYNC, OWNER_CONTENT_AFTER_SYNC } from './expectedContent.js';
 import {
   readDraftMemory,

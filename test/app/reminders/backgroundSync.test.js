@@ -3,9 +3,9 @@ import {
   defineBackgroundSync,
   updateBackgroundSchedule,
 } from '../../../src/services/sync/background.js';
-import { startFeedbackScenario } from '../../support/feedback.js';
+import { startFeedbackScenario } from '../../support/features/feedback.js';
+import { addLetter } from '../../support/features/letters.js';
 import { addMemory } from '../../support/fixtures.js';
-import { addLetter } from '../../support/letters.js';
 import { syncDevice } from '../../support/sync.js';
 import { addOwnerPhone, startOwnerScenario } from '../../support/syncScenario.js';
 

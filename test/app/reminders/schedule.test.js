@@ -1,10 +1,10 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
-import { deleteAllData } from '../../../src/services/deleteAllData.js';
+import { deleteAllData } from '../../../src/services/account/deleteAllData.js';
 import { deleteLetter } from '../../../src/services/letters/letters.js';
 import { updateReminderSchedule } from '../../../src/services/reminders/schedule.js';
 import { updateReminderSettings } from '../../../src/services/reminders/settings.js';
 import { createDeviceWithChild } from '../../support/device.js';
-import { addLetter } from '../../support/letters.js';
+import { addLetter } from '../../support/features/letters.js';
 
 let device;
 let child;

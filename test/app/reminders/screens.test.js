@@ -4,8 +4,8 @@ import { updateReminderSettings } from '../../../src/services/reminders/settings
 import { updateSettings } from '../../../src/services/settings.js';
 import { setAppState } from '../../support/appState.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { addLetter, UNLOCK_TIME } from '../../support/features/letters.js';
 import { addChild } from '../../support/fixtures.js';
-import { addLetter, UNLOCK_TIME } from '../../support/letters.js';
 import { renderApp } from '../../support/renderApp.js';
 import { setPhoneTimeZone } from '../../support/timeZone.js';
 import { pressButton, pressControl, selectOption } from '../../support/userActions.js';

@@ -3,7 +3,7 @@ import { iterateReports } from '../../../server/src/repositories/reports.js';
 import { getLatestReport, sendQueuedReports, submitReport } from '../../../src/services/reports.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { createDevice } from '../../support/device.js';
-import { MEMBER_EMAIL, startSharedScenario } from '../../support/family.js';
+import { MEMBER_EMAIL, startSharedScenario } from '../../support/features/family.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevices } from '../../support/sync.js';

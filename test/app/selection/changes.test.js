@@ -2,14 +2,14 @@ import {
   applyBulkChange,
   previewBulkChange,
   undoBulkChange,
-} from '../../../src/services/bulk/changes.js';
+} from '../../../src/services/selection/changes.js';
 import { listIds } from '../../../src/utils/collections.js';
-import { startContributionScenario } from '../../support/family.js';
+import { startContributionScenario } from '../../support/features/family.js';
+import { addLinkedMemories, createDeviceWithSiblings } from '../../support/features/siblings.js';
+import { addDailyMemories } from '../../support/features/timeline.js';
 import { addMemory } from '../../support/fixtures.js';
-import { addLinkedMemories, createDeviceWithSiblings } from '../../support/siblings.js';
 import { syncDevices } from '../../support/sync.js';
 import { editMemory, findMemory, listTitles, saveRow } from '../../support/syncScenario.js';
-import { addDailyMemories } from '../../support/timeline.js';
 
 function changeMemories({ context }, memories, change, task) {
   return applyBulkChange(context, { ...change, memoryIds: listIds(memories) }, task);

@@ -1,17 +1,17 @@
-import { moveOwnMemories } from '../../../src/services/bulk/moves.js';
+import { moveOwnMemories } from '../../../src/services/selection/moves.js';
 import { undoMoves } from '../../../src/services/siblings/transfers.js';
 import { listIds } from '../../../src/utils/collections.js';
-import { createCancellingTask } from '../../support/backup.js';
-import { addMemory } from '../../support/fixtures.js';
+import { createCancellingTask } from '../../support/features/backup.js';
 import {
   addLinkedMemories,
   createDeviceWithSiblings,
   joinChild,
   startSiblingScenario,
-} from '../../support/siblings.js';
+} from '../../support/features/siblings.js';
+import { listTimelineTitles } from '../../support/features/timeline.js';
+import { addMemory } from '../../support/fixtures.js';
 import { syncDevices } from '../../support/sync.js';
 import { expectNoFurtherChange, listTitles } from '../../support/syncScenario.js';
-import { listTimelineTitles } from '../../support/timeline.js';
 
 function moveToSibling({ phone, sibling }, memories, task) {
   const transfer = { memoryIds: listIds(memories), childId: sibling.id, visibility: 'private' };

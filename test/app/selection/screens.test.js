@@ -1,11 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { startContributionScenario, startSharedScenario } from '../../support/family.js';
+import { startContributionScenario, startSharedScenario } from '../../support/features/family.js';
+import { createDeviceWithSiblings } from '../../support/features/siblings.js';
+import {
+  addDailyMemories,
+  listTimelineTitles,
+  selectMemories,
+} from '../../support/features/timeline.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { createDeviceWithSiblings } from '../../support/siblings.js';
 import { syncDevices } from '../../support/sync.js';
 import { changeRole, listTitles } from '../../support/syncScenario.js';
-import { addDailyMemories, listTimelineTitles, selectMemories } from '../../support/timeline.js';
 import { chooseDate, pressButton, pressControl, selectOption } from '../../support/userActions.js';
 
 test('selecting a month includes the memories that are not loaded', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listChildren } from '../../../src/services/children.js';
+import { listChildren } from '../../../src/services/children/children.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';

@@ -1,7 +1,7 @@
-import { deleteChild } from '../../../src/services/childDeletion.js';
+import { deleteChild } from '../../../src/services/children/childDeletion.js';
+import { addLetter } from '../../support/features/letters.js';
+import { joinChild, listVisibleChildIds } from '../../support/features/siblings.js';
 import { addMemory } from '../../support/fixtures.js';
-import { addLetter } from '../../support/letters.js';
-import { joinChild, listVisibleChildIds } from '../../support/siblings.js';
 import { createSyncedDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   addOwnerPhone,

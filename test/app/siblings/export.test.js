@@ -1,16 +1,16 @@
-import { deleteChild } from '../../../src/services/childDeletion.js';
+import { deleteChild } from '../../../src/services/children/childDeletion.js';
 import {
   exportArchive,
   HTML_OPTIONS,
   readExportedFiles,
   restoreArchive,
   restoreOnNewPhone,
-} from '../../support/backup.js';
+} from '../../support/features/backup.js';
 import {
   addLinkedMemories,
   createDeviceWithSiblings,
   listMemories,
-} from '../../support/siblings.js';
+} from '../../support/features/siblings.js';
 import { countMediaFiles } from '../../support/storage.js';
 
 let phone;

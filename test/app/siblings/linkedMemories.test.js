@@ -3,14 +3,14 @@ import {
   addMemoriesToChild,
   saveLinkedMemories,
 } from '../../../src/services/siblings/transfers.js';
-import { addMemory } from '../../support/fixtures.js';
 import {
   addLinkedMemories,
   createDeviceWithSiblings,
   joinChild,
   listMemories,
   startSiblingScenario,
-} from '../../support/siblings.js';
+} from '../../support/features/siblings.js';
+import { addMemory } from '../../support/fixtures.js';
 import { countMediaFiles, dumpDatabase } from '../../support/storage.js';
 import { addMember, syncDevice, syncDevices } from '../../support/sync.js';
 import {

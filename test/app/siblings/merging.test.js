@@ -1,7 +1,7 @@
-import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
-import { listChildren, saveChild } from '../../../src/services/children.js';
-import { openDraft, saveDraft } from '../../../src/services/drafts.js';
-import { createId } from '../../../src/services/ids.js';
+import { STANDARD_MILESTONES } from '@minnebo/domain/milestones/standardMilestones.js';
+import { listChildren, saveChild } from '../../../src/services/children/children.js';
+import { createId } from '../../../src/services/common/ids.js';
+import { openDraft, saveDraft } from '../../../src/services/composer/drafts.js';
 import { deleteReleasedLetterKeys } from '../../../src/services/letters/keys.js';
 import { listLetters } from '../../../src/services/letters/letters.js';
 import { deleteMemory } from '../../../src/services/memories.js';
@@ -13,11 +13,10 @@ import {
 } from '../../../src/services/siblings/duplicates.js';
 import { cancelSyncRuns, runSync } from '../../../src/services/sync/index.js';
 import { listIds } from '../../../src/utils/collections.js';
-import { addTextMemories, createCancellingTask } from '../../support/backup.js';
 import { createDevice } from '../../support/device.js';
-import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
-import { addLetter, UNLOCK_TIME } from '../../support/letters.js';
-import { addMemories, listRecaps } from '../../support/recaps.js';
+import { addTextMemories, createCancellingTask } from '../../support/features/backup.js';
+import { addLetter, UNLOCK_TIME } from '../../support/features/letters.js';
+import { addMemories, listRecaps } from '../../support/features/recaps.js';
 import {
   createDeviceWithSiblings,
   joinChild,
@@ -25,7 +24,9 @@ import {
   listVisibleChildIds,
   mergeSibling,
   startSiblingScenario,
-} from '../../support/siblings.js';
+} from '../../support/features/siblings.js';
+import { addPhotos, addYearbook, editChapter } from '../../support/features/yearbooks.js';
+import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
 import { countMediaFiles, dumpDatabase } from '../../support/storage.js';
 import { signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import {
@@ -37,7 +38,6 @@ import {
   OWNER_EMAIL,
   saveRow,
 } from '../../support/syncScenario.js';
-import { addPhotos, addYearbook, editChapter } from '../../support/yearbooks.js';
 
 // The source, `sibling`, is a second journal for Mira.
 const DUPLICATE_FIELDS = { name: 'Mira', birthDate: '2025-03-14' };

@@ -1,14 +1,14 @@
-import { openDraft, saveDraft } from '../../../src/services/drafts.js';
+import { openDraft, saveDraft } from '../../../src/services/composer/drafts.js';
 import { moveMemoriesToChild } from '../../../src/services/siblings/transfers.js';
 import { stopSync } from '../../../src/services/sync/index.js';
-import { addMemory } from '../../support/fixtures.js';
 import {
   addLinkedMemories,
   joinChild,
   listMemories,
   moveMemory,
   startSiblingScenario,
-} from '../../support/siblings.js';
+} from '../../support/features/siblings.js';
+import { addMemory } from '../../support/fixtures.js';
 import { countMediaFiles, deleteOriginal } from '../../support/storage.js';
 import { addMember, createSyncedDevice, syncDevice, syncDevices } from '../../support/sync.js';
 import {

@@ -1,16 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildJpeg } from '../../fakes/mediaFiles.js';
-import { exportArchive, restoreArchive } from '../../support/backup.js';
-import { openComposer, submitComposer } from '../../support/composer.js';
+import { buildJpeg } from '../../fakes/media/mediaFiles.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
-import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
-import { choosePhotos, finishImport } from '../../support/photoImport.js';
-import { renderApp } from '../../support/renderApp.js';
+import { exportArchive, restoreArchive } from '../../support/features/backup.js';
+import { openComposer, submitComposer } from '../../support/features/composer.js';
+import { choosePhotos, finishImport } from '../../support/features/photoImport.js';
 import {
   addLinkedMemories,
   createDeviceWithSiblings,
   listMemories,
-} from '../../support/siblings.js';
+} from '../../support/features/siblings.js';
+import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
+import { renderApp } from '../../support/renderApp.js';
 import { signInDevice, syncDevice } from '../../support/sync.js';
 import {
   editMemory,

@@ -1,7 +1,7 @@
 import { upsertDraft } from '../../../src/database/drafts.js';
-import { saveConflictCopies } from '../../../src/services/conflictCopy.js';
-import { runInTransaction } from '../../../src/services/journal.js';
-import { completeDownloads } from '../../../src/services/missingFiles.js';
+import { saveConflictCopies } from '../../../src/services/common/conflictCopy.js';
+import { runInTransaction } from '../../../src/services/common/journal.js';
+import { completeDownloads } from '../../../src/services/media/missingFiles.js';
 import {
   freeUpSpace,
   openOriginal,
@@ -9,8 +9,8 @@ import {
 } from '../../../src/services/storage/eviction.js';
 import { fetchAccountUsage, getDeviceUsage } from '../../../src/services/storage/usage.js';
 import { stopSync } from '../../../src/services/sync/index.js';
+import { findFirstItem, hasOriginal } from '../../support/features/originals.js';
 import { addMemory } from '../../support/fixtures.js';
-import { findFirstItem, hasOriginal } from '../../support/originals.js';
 import { countMediaFiles, getFileHash } from '../../support/storage.js';
 import { joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
 import {

@@ -1,8 +1,8 @@
 import { freeUpSpace } from '../../../src/services/storage/eviction.js';
 import { listRecordsWithLostFiles } from '../../../src/services/storage/lostFiles.js';
-import { exportArchive, restoreArchive } from '../../support/backup.js';
+import { exportArchive, restoreArchive } from '../../support/features/backup.js';
+import { hasOriginal } from '../../support/features/originals.js';
 import { addMemory } from '../../support/fixtures.js';
-import { hasOriginal } from '../../support/originals.js';
 import { restoreServer } from '../../support/serverRestore.js';
 import { listStoredFiles } from '../../support/storage.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';

@@ -1,12 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getLastBackup } from '../../../src/services/export/backupStatus.js';
-import { exportJournal, exportNextPart } from '../../../src/services/export/exportJournal.js';
+import { getLastBackup } from '../../../src/services/backup/backupStatus.js';
+import {
+  exportJournal,
+  exportNextPart,
+} from '../../../src/services/backup/export/exportJournal.js';
 import { getSetting } from '../../../src/services/settings.js';
 import { freeUpSpace } from '../../../src/services/storage/eviction.js';
 import { createDeviceWithChild } from '../../support/device.js';
-import { addLargeVideos, AVAILABLE_BYTES_FOR_ONE_VIDEO } from '../../support/exportParts.js';
+import {
+  addLargeVideos,
+  AVAILABLE_BYTES_FOR_ONE_VIDEO,
+} from '../../support/features/exportParts.js';
+import { hasOriginal } from '../../support/features/originals.js';
 import { addMemory } from '../../support/fixtures.js';
-import { hasOriginal } from '../../support/originals.js';
 import { renderApp } from '../../support/renderApp.js';
 import { restoreServer } from '../../support/serverRestore.js';
 import { syncDevice } from '../../support/sync.js';

@@ -1,13 +1,13 @@
 import { lacksRequiredMedia } from '@minnebo/domain/memory.js';
 import { waitFor } from '@testing-library/react-native';
-import { completeDownloads } from '../../../src/services/missingFiles.js';
+import { completeDownloads } from '../../../src/services/media/missingFiles.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { openOriginal } from '../../../src/services/storage/eviction.js';
 import { approveVideoUploads } from '../../../src/services/storage/meteredNetwork.js';
 import { cancelSyncRuns, requestThumbnail } from '../../../src/services/sync/index.js';
-import { inviteMember, startFamilyScenario } from '../../support/family.js';
+import { inviteMember, startFamilyScenario } from '../../support/features/family.js';
+import { findFirstItem, hasOriginal } from '../../support/features/originals.js';
 import { addMemory, createVideoAsset } from '../../support/fixtures.js';
-import { findFirstItem, hasOriginal } from '../../support/originals.js';
 import { restoreServer } from '../../support/serverRestore.js';
 import { countMediaFiles } from '../../support/storage.js';
 import { joinFamily, syncDevice, syncDevices } from '../../support/sync.js';

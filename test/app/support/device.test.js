@@ -1,4 +1,4 @@
-import { listChildren } from '../../../src/services/children.js';
+import { listChildren } from '../../../src/services/children/children.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { createDevice } from '../../support/device.js';
 import { addChild, addMemory, createUnreadableAsset } from '../../support/fixtures.js';

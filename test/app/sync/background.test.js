@@ -3,8 +3,8 @@ import {
   updateBackgroundSchedule,
 } from '../../../src/services/sync/background.js';
 import { runSync, stopSync } from '../../../src/services/sync/index.js';
+import { hasOriginal } from '../../support/features/originals.js';
 import { addMemory } from '../../support/fixtures.js';
-import { hasOriginal } from '../../support/originals.js';
 import { syncDevice } from '../../support/sync.js';
 import {
   addOwnerPhone,

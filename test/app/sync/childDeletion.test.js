@@ -1,10 +1,10 @@
+import { deleteAllData } from '../../../src/services/account/deleteAllData.js';
 import {
   deleteChild,
   listDeletedChildren,
   previewChildDeletion,
   restoreDeletedChild,
-} from '../../../src/services/childDeletion.js';
-import { deleteAllData } from '../../../src/services/deleteAllData.js';
+} from '../../../src/services/children/childDeletion.js';
 import { enableSync, stopSync } from '../../../src/services/sync/index.js';
 import { addMemory } from '../../support/fixtures.js';
 import { restoreServer } from '../../support/serverRestore.js';

@@ -1,7 +1,7 @@
-import { getRecapId } from '@minnebo/domain/recap.js';
+import { getRecapId } from '@minnebo/domain/recaps/recap.js';
 import { getYearbookId } from '@minnebo/domain/yearbook.js';
+import { addCustomMilestone } from '../../support/features/milestones.js';
 import { addMemory } from '../../support/fixtures.js';
-import { addCustomMilestone } from '../../support/milestones.js';
 import { joinFamily, syncDevices } from '../../support/sync.js';
 import {
   addOwnerPhone,

@@ -1,4 +1,4 @@
-import { commitDraft, openDraft } from '../../../src/services/drafts.js';
+import { commitDraft, openDraft } from '../../../src/services/composer/drafts.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { addMemory } from '../../support/fixtures.js';
 import { countMediaFiles } from '../../support/storage.js';

@@ -6,7 +6,7 @@ import {
 } from '../../../src/services/recentlyDeleted.js';
 import { enableSync, stopSync } from '../../../src/services/sync/index.js';
 import { addMemory } from '../../support/fixtures.js';
-import { waitUntil } from '../../support/serverInspection.js';
+import { waitUntil } from '../../support/server/serverInspection.js';
 import { countMediaFiles } from '../../support/storage.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';
 import {

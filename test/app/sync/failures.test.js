@@ -1,4 +1,4 @@
-import { getAccount } from '../../../src/services/session.js';
+import { getAccount } from '../../../src/services/account/session.js';
 import {
   getOutboxSummary,
   requestSync,

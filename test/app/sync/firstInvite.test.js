@@ -1,5 +1,5 @@
 import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
-import { inviteMember, joinOnNewDevice } from '../../support/family.js';
+import { inviteMember, joinOnNewDevice } from '../../support/features/family.js';
 import { addMemory } from '../../support/fixtures.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';
 import {

@@ -4,7 +4,7 @@ import { deleteMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import { listUnconfirmedHidings } from '../../../src/services/sync/hidings.js';
 import { addMemory } from '../../support/fixtures.js';
-import { countMediaRows } from '../../support/serverInspection.js';
+import { countMediaRows } from '../../support/server/serverInspection.js';
 import { countMediaFiles, listCachedNames } from '../../support/storage.js';
 import { createSyncedDevice, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
 import {

@@ -1,4 +1,4 @@
-import { signOut } from '../../../src/services/account.js';
+import { signOut } from '../../../src/services/account/account.js';
 import { leaveFamily } from '../../../src/services/family/membership.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { discardRefusedHidings } from '../../../src/services/sync/hidings.js';

@@ -1,17 +1,18 @@
 import { addDays } from '@minnebo/domain/calendarDate.js';
 import { screen } from '@testing-library/react-native';
-import { saveRecords } from '../../../src/database/records.js';
-import { cursorTable, rewindCursors } from '../../../src/database/syncState.js';
-import { previewChildDeletion } from '../../../src/services/childDeletion.js';
-import { saveChild } from '../../../src/services/children.js';
-import { getLastBackup } from '../../../src/services/export/backupStatus.js';
-import { exportJournal } from '../../../src/services/export/exportJournal.js';
+import { saveRecords } from '../../../src/database/common/records.js';
+import { cursorTable, rewindCursors } from '../../../src/database/sync/syncState.js';
+import { getLastBackup } from '../../../src/services/backup/backupStatus.js';
+import { exportJournal } from '../../../src/services/backup/export/exportJournal.js';
+import { previewChildDeletion } from '../../../src/services/children/childDeletion.js';
+import { saveChild } from '../../../src/services/children/children.js';
 import { buildMemory } from '../../../src/services/memories.js';
 import { countRecaps } from '../../../src/services/recaps/periods.js';
 import { getSyncEngine } from '../../../src/services/sync/engine.js';
 import { pullRecords, runSync, stopSync } from '../../../src/services/sync/index.js';
 import { registerCleanup } from '../../support/cleanup.js';
 import { createDevice } from '../../support/device.js';
+import { listTimelineTitles } from '../../support/features/timeline.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { signInDevice, syncDevice, syncDevices } from '../../support/sync.js';
@@ -24,7 +25,6 @@ import {
   recordRequests,
   startOwnerScenario,
 } from '../../support/syncScenario.js';
-import { listTimelineTitles } from '../../support/timeline.js';
 
 const BACKUP_OPTIONS = { format: 'json', includesPrivate: true };
 

@@ -1,8 +1,8 @@
 import { selectDraft } from '../../../src/database/drafts.js';
-import { updateDisplayName } from '../../../src/services/account.js';
-import { openDraft, saveDraft } from '../../../src/services/drafts.js';
+import { updateDisplayName } from '../../../src/services/account/account.js';
+import { openDraft, saveDraft } from '../../../src/services/composer/drafts.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { downloadOriginal } from '../../../src/services/sync/originals.js';
+import { downloadOriginal } from '../../../src/services/sync/files/originals.js';
 import { addMemory } from '../../support/fixtures.js';
 import { countMediaFiles, dumpDatabase, getFileHash } from '../../support/storage.js';
 import { addMember, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';

@@ -1,16 +1,16 @@
 import { getYearbookId } from '@minnebo/domain/yearbook.js';
-import { isMemoryEditable } from '../../../src/services/access.js';
-import { deleteChild } from '../../../src/services/childDeletion.js';
-import { assertCanAddChild, listChildren } from '../../../src/services/children.js';
-import { deleteAllData } from '../../../src/services/deleteAllData.js';
+import { deleteAllData } from '../../../src/services/account/deleteAllData.js';
+import { deleteChild } from '../../../src/services/children/childDeletion.js';
+import { assertCanAddChild, listChildren } from '../../../src/services/children/children.js';
+import { isMemoryEditable } from '../../../src/services/common/access.js';
 import { assertCanInvite } from '../../../src/services/family/invites.js';
 import { leaveFamily } from '../../../src/services/family/membership.js';
 import { listLetters } from '../../../src/services/letters/letters.js';
 import { createYearbook } from '../../../src/services/yearbooks/yearbooks.js';
-import { exportArchive, restoreArchive, restoreOnNewPhone } from '../../support/backup.js';
+import { exportArchive, restoreArchive, restoreOnNewPhone } from '../../support/features/backup.js';
+import { addLetter, UNLOCK_TIME } from '../../support/features/letters.js';
+import { startOwnersScenario, transferToMember } from '../../support/features/owners.js';
 import { addMemory } from '../../support/fixtures.js';
-import { addLetter, UNLOCK_TIME } from '../../support/letters.js';
-import { startOwnersScenario, transferToMember } from '../../support/owners.js';
 import { restoreServer } from '../../support/serverRestore.js';
 import {
   addMember,

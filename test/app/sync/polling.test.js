@@ -3,6 +3,7 @@ import { getSyncEngine } from '../../../src/services/sync/engine.js';
 import { runSync, stopSync } from '../../../src/services/sync/index.js';
 import { syncIfChanged } from '../../../src/services/sync/polling.js';
 import { setAppState } from '../../support/appState.js';
+import { startViewerScenario } from '../../support/features/viewerScenario.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevice } from '../../support/sync.js';
@@ -12,7 +13,6 @@ import {
   removeMember,
   startOwnerScenario,
 } from '../../support/syncScenario.js';
-import { startViewerScenario } from '../../support/viewerScenario.js';
 
 /** Cancels the timers of 15 seconds that `action` leaves pending, and returns their callbacks. */
 function takePollTimers(action) {

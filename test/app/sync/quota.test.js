@@ -1,7 +1,7 @@
-import { getLastBackup } from '../../../src/services/export/backupStatus.js';
+import { getLastBackup } from '../../../src/services/backup/backupStatus.js';
+import { getTimestamp } from '../../../src/services/common/time.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { getOutboxSummary } from '../../../src/services/sync/index.js';
-import { getTimestamp } from '../../../src/services/time.js';
 import { addMemory, createVideoAsset } from '../../support/fixtures.js';
 import { joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
 import {

@@ -1,8 +1,8 @@
 import { deleteMemory } from '../../../src/services/memories.js';
 import { discardRefusedHidings } from '../../../src/services/sync/hidings.js';
-import { readExportedText } from '../../support/backup.js';
+import { readExportedText } from '../../support/features/backup.js';
+import { startOwnersScenario } from '../../support/features/owners.js';
 import { addMemory } from '../../support/fixtures.js';
-import { startOwnersScenario } from '../../support/owners.js';
 import { joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   changeRole,

@@ -1,10 +1,10 @@
-import { signOut } from '../../../src/services/account.js';
+import { signOut } from '../../../src/services/account/account.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import { enableSync, stopSync } from '../../../src/services/sync/index.js';
+import { startRecapScenario } from '../../support/features/recaps.js';
 import { addMemory } from '../../support/fixtures.js';
-import { startRecapScenario } from '../../support/recaps.js';
 import { signInWithCode, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   addOwnerPhone,

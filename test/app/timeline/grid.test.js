@@ -6,9 +6,9 @@ import {
   listTimelineRows,
 } from '../../../src/components/timeline/timelineRows.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { getListScrollView, scrollUntil } from '../../support/features/timeline.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { getListScrollView, scrollUntil } from '../../support/timeline.js';
 import { pressButton, selectOption } from '../../support/userActions.js';
 
 /** Swipes the viewer to `pageIndex`, and returns the caption that matches `name`. */

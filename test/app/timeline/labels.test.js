@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listMemoryFacts } from '../../../src/components/memory/listMemoryFacts.js';
+import { listMemoryFacts } from '../../../src/components/memories/listMemoryFacts.js';
 import { i18n } from '../../../src/i18n/index.js';
 import { formatDetailedAge } from '../../../src/utils/formatDetailedAge.js';
 import { createDevice } from '../../support/device.js';

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { applyBulkChange } from '../../../src/services/bulk/changes.js';
+import { applyBulkChange } from '../../../src/services/selection/changes.js';
 import {
   getCursorAbove,
   getNewerTimelinePage,
@@ -8,9 +8,13 @@ import {
 import { jumpToDate } from '../../../src/store/timelineQuery.js';
 import { listIds } from '../../../src/utils/collections.js';
 import { createDevice } from '../../support/device.js';
+import {
+  addDailyMemories,
+  listLoadedTitles,
+  scrollUntil,
+} from '../../support/features/timeline.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { addDailyMemories, listLoadedTitles, scrollUntil } from '../../support/timeline.js';
 import { pressButton, selectOption } from '../../support/userActions.js';
 
 let device;

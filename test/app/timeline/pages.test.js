@@ -2,8 +2,8 @@ import { deleteMemory } from '../../../src/services/memories.js';
 import { getTimelinePage, patchTimelinePages } from '../../../src/services/timeline.js';
 import { listIds } from '../../../src/utils/collections.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { listTimelineTitles } from '../../support/features/timeline.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
-import { listTimelineTitles } from '../../support/timeline.js';
 
 describe('getTimelinePage', () => {
   let device;

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { openComposer, submitComposer } from '../../support/composer.js';
 import { createDeviceWithChild } from '../../support/device.js';
-import { addDailyMemories, listLoadedTitles, scrollUntil } from '../../support/timeline.js';
+import { openComposer, submitComposer } from '../../support/features/composer.js';
+import {
+  addDailyMemories,
+  listLoadedTitles,
+  scrollUntil,
+} from '../../support/features/timeline.js';
 import { chooseDate, typeText } from '../../support/userActions.js';
 
 describe('after saving a memory that is older than the loaded pages', () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createDevice } from '../../support/device.js';
+import { addDailyMemories, scrollToText } from '../../support/features/timeline.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { addDailyMemories, scrollToText } from '../../support/timeline.js';
 import { pressButton } from '../../support/userActions.js';
 
 function failPageQueries({ context: { database } }) {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDevice } from '../../support/device.js';
+import { getListScrollView, listTimelineTitles } from '../../support/features/timeline.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { getListScrollView, listTimelineTitles } from '../../support/timeline.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';
 
 let device;

@@ -1,4 +1,4 @@
-import { STANDARD_MILESTONES } from '@minnebo/domain/standardMilestones.js';
+import { STANDARD_MILESTONES } from '@minnebo/domain/milestones/standardMilestones.js';
 import { screen } from '@testing-library/react-native';
 import { buildPassage } from '../../../src/utils/searchPassage.js';
 import { listSearchWords } from '../../../src/utils/searchTerms.js';

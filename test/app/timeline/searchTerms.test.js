@@ -1,7 +1,7 @@
 import { saveCustomMilestone } from '../../../src/services/milestones.js';
 import { createDevice } from '../../support/device.js';
+import { listTimelineTitles } from '../../support/features/timeline.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
-import { listTimelineTitles } from '../../support/timeline.js';
 
 const FIRST_HAIRCUT_ID = '02c79ef0-1a93-4270-a083-859eab5f4322';
 const STANDS_ALONE_ID = '831c1906-bcbe-4dff-af72-e6ffe4531ccd';

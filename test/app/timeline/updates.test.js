@@ -1,16 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import * as badgeHooks from '../../../src/hooks/useMemoryBadges.js';
-import { updateDisplayName } from '../../../src/services/account.js';
+import * as badgeHooks from '../../../src/hooks/memories/useMemoryBadges.js';
+import { updateDisplayName } from '../../../src/services/account/account.js';
 import { refreshMembers } from '../../../src/services/family/members.js';
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import * as timelineService from '../../../src/services/timeline.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { registerCleanup } from '../../support/cleanup.js';
 import { createDevice } from '../../support/device.js';
+import { addDailyMemories, scrollToText } from '../../support/features/timeline.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { createSyncedDevice, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
-import { addDailyMemories, scrollToText } from '../../support/timeline.js';
 
 // An insertion moves the last card out of the list's window, which then mounts it again.
 const LAST_TITLE = 'Memory 35';

@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import { saveCover } from '../../../src/services/yearbooks/yearbooks.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { addHeart, addPhotos, editChapter } from '../../support/features/yearbooks.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, pressControl, selectOption, typeText } from '../../support/userActions.js';
-import { addHeart, addPhotos, editChapter } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 let device;

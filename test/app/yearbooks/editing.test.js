@@ -1,4 +1,4 @@
-import { saveChild } from '../../../src/services/children.js';
+import { saveChild } from '../../../src/services/children/children.js';
 import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import {
@@ -13,7 +13,7 @@ import {
   editChapter,
   editCover,
   readChapter,
-} from '../../support/yearbooks.js';
+} from '../../support/features/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 let device;

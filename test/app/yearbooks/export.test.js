@@ -1,6 +1,11 @@
 import { exportYearbook, YEARBOOK_DIRECTORY } from '../../../src/services/yearbooks/exportPdf.js';
+import {
+  addPhotos,
+  addYearbook,
+  editCover,
+  exportPrintJob,
+} from '../../support/features/yearbooks.js';
 import { listCachedNames } from '../../support/storage.js';
-import { addPhotos, addYearbook, editCover, exportPrintJob } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 let device;

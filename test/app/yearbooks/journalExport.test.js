@@ -1,6 +1,6 @@
-import { previewExport } from '../../../src/services/export/contents.js';
+import { previewExport } from '../../../src/services/backup/export/contents.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { addPhotos, editChapter } from '../../support/yearbooks.js';
+import { addPhotos, editChapter } from '../../support/features/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 test.each([

@@ -2,8 +2,8 @@ import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import { exportYearbook, YEARBOOK_DIRECTORY } from '../../../src/services/yearbooks/exportPdf.js';
 import { encodeImages } from '../../../src/services/yearbooks/printImages.js';
 import { createDeferred } from '../../fakes/deferred.js';
+import { addLargePhotos } from '../../support/features/yearbooks.js';
 import { listCachedNames } from '../../support/storage.js';
-import { addLargePhotos } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 let device;

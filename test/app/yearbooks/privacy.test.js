@@ -2,9 +2,7 @@ import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import { exportYearbook } from '../../../src/services/yearbooks/exportPdf.js';
-import { inviteMember } from '../../support/family.js';
-import { addMemory } from '../../support/fixtures.js';
-import { startOwnerScenario } from '../../support/syncScenario.js';
+import { inviteMember } from '../../support/features/family.js';
 import {
   addPhotos,
   addYearbook,
@@ -12,7 +10,9 @@ import {
   editCover,
   exportPrintJob,
   readChapter,
-} from '../../support/yearbooks.js';
+} from '../../support/features/yearbooks.js';
+import { addMemory } from '../../support/fixtures.js';
+import { startOwnerScenario } from '../../support/syncScenario.js';
 import { createYearbookScenario } from './scenario.js';
 
 const HOSPITAL_MEMORY = { title: 'Hospital', body: 'The fever lasted all night. We were scared.' };

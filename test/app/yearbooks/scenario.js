@@ -1,5 +1,5 @@
 import { createDeviceWithChild } from '../../support/device.js';
-import { addYearbook } from '../../support/yearbooks.js';
+import { addYearbook } from '../../support/features/yearbooks.js';
 
 /** Returns a Premium `device` with a `child`, and the `id` of her yearbook for 2026. */
 export async function createYearbookScenario(deviceOptions) {

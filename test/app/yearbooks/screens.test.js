@@ -1,11 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteYearbook } from '../../../src/services/yearbooks/yearbooks.js';
 import { listIds } from '../../../src/utils/collections.js';
+import {
+  addPhotos,
+  addPhotoSeries,
+  editChapter,
+  readChapter,
+} from '../../support/features/yearbooks.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { deleteOriginal } from '../../support/storage.js';
 import { pressButton, pressControl, selectOption, typeText } from '../../support/userActions.js';
-import { addPhotos, addPhotoSeries, editChapter, readChapter } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 let device;

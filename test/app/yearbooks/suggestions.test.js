@@ -1,8 +1,8 @@
 import { updateSettings } from '../../../src/services/settings.js';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import { listIds } from '../../../src/utils/collections.js';
+import { addHeart, addPhotos, addYearbook, readChapter } from '../../support/features/yearbooks.js';
 import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
-import { addHeart, addPhotos, addYearbook, readChapter } from '../../support/yearbooks.js';
 import { createYearbookScenario } from './scenario.js';
 
 let device;

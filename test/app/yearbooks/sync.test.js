@@ -7,12 +7,6 @@ import {
   listCovers,
   setCaptions,
 } from '../../../src/services/yearbooks/yearbooks.js';
-import { joinFamily, syncDevices } from '../../support/sync.js';
-import {
-  addOwnerPhone,
-  expectConvergence,
-  startOwnerScenario,
-} from '../../support/syncScenario.js';
 import {
   addPhotos,
   addPhotoSeries,
@@ -21,7 +15,13 @@ import {
   editCover,
   exportPrintJob,
   readChapter,
-} from '../../support/yearbooks.js';
+} from '../../support/features/yearbooks.js';
+import { joinFamily, syncDevices } from '../../support/sync.js';
+import {
+  addOwnerPhone,
+  expectConvergence,
+  startOwnerScenario,
+} from '../../support/syncScenario.js';
 
 let server;
 let phone;

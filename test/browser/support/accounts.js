@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createAccountClient, fetchLatestCode } from '../../../dev/server/devClient.js';
 import { seedDemoFamily } from '../../../dev/server/seedDemoFamily.js';
-import { buildChild } from '../../support/serverFixtures.js';
+import { buildChild } from '../../support/server/serverFixtures.js';
 import { API_URL } from './environment.js';
 
 /** Returns an unused address. Tests share one server, which sends an address 10 codes an hour. */

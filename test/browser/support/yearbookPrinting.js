@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import { openJournal } from '../../../src/services/journal.js';
+import { openJournal } from '../../../src/services/common/journal.js';
 import { exportYearbook } from '../../../src/services/yearbooks/exportPdf.js';
 import { mergePdfFiles } from '../../../src/utils/pdfMerging.js';
 import { assertPrintJobSize } from '../../../src/utils/printJob.js';
 import { createFakeAdapters } from '../../fakes/index.js';
-import { buildJpeg } from '../../fakes/mediaFiles.js';
+import { buildJpeg } from '../../fakes/media/mediaFiles.js';
+import { addPhotos, addYearbook } from '../../support/features/yearbooks.js';
 import { addChild } from '../../support/fixtures.js';
-import { addPhotos, addYearbook } from '../../support/yearbooks.js';
 
 /** Returns a `device` with a `child`, and the `id` of her empty yearbook for last year. */
 export async function createPrintScenario(region) {

@@ -1,10 +1,10 @@
-import { createFamily } from '../../support/serverClient.js';
+import { createFamily } from '../../support/server/serverClient.js';
 import {
   buildChange,
   buildComment,
   buildMemory,
   buildReaction,
-} from '../../support/serverFixtures.js';
+} from '../../support/server/serverFixtures.js';
 
 /** Adds the owner's shared `memory` to `createFamily`. */
 export async function createFamilyWithMemory(server) {

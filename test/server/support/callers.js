@@ -1,4 +1,4 @@
-import { addMember, createClient, signInClient } from '../../support/serverClient.js';
+import { addMember, createClient, signInClient } from '../../support/server/serverClient.js';
 
 export const CALLERS = [
   'owner',

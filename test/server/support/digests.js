@@ -1,8 +1,8 @@
 import { sendDueDigests } from '../../../server/src/services/digests/delivery.js';
 import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server.js';
-import { addMember, createOwner } from '../../support/serverClient.js';
-import { buildMemory, SERVER_NOW } from '../../support/serverFixtures.js';
+import { startTestServer } from '../../support/server/server.js';
+import { addMember, createOwner } from '../../support/server/serverClient.js';
+import { buildMemory, SERVER_NOW } from '../../support/server/serverFixtures.js';
 import { DAY_MS } from '../../support/time.js';
 
 export function setFrequency(member, childId, frequency) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createFakeCrypto } from '../../fakes/crypto.js';
 import { addMediaHashes, sortById } from '../../support/releasedFixtures.js';
-import { getSuccessBody, sendRequest } from '../../support/serverRequests.js';
+import { getSuccessBody, sendRequest } from '../../support/server/serverRequests.js';
 
 /**
  * Pulls a partition's records in the form of expected.json: flat, with file hashes and decrypted

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { createBackup } from '../../../server/src/services/backups/createBackup.js';
-import { startServerForTest } from '../../support/server.js';
-import { createOwner, signInClient } from '../../support/serverClient.js';
-import { buildChange } from '../../support/serverFixtures.js';
+import { startServerForTest } from '../../support/server/server.js';
+import { createOwner, signInClient } from '../../support/server/serverClient.js';
+import { buildChange } from '../../support/server/serverFixtures.js';
 
 /** Returns a new photo memory with its file's `mediaPath` and absolute `livePath`. */
 export async function createStoredPhoto({ server, owner, childId }) {

@@ -29,7 +29,7 @@ export default class AppEnvironment extends ReactNativeEnvironment {
 
 async function importServerModules() {
   return {
-    ...(await import('../server.js')),
+    ...(await import('../server/server.js')),
     ...(await import('../../fakes/receiptVerifiers.js')),
   };
 }

@@ -1,4 +1,4 @@
-import { getChild, getUserId, isOwnRecord } from '../../../src/services/access.js';
+import { getChild, getUserId, isOwnRecord } from '../../../src/services/common/access.js';
 import { listRows } from '../syncScenario.js';
 import { readServerMemories } from './family.js';
 

@@ -1,6 +1,6 @@
 import { isMemoryShared } from '@minnebo/domain/records/memory.js';
-import { outboxTable } from '../../../src/database/outbox.js';
-import { sendApiRequest } from '../../../src/services/api.js';
+import { outboxTable } from '../../../src/database/sync/outbox.js';
+import { sendApiRequest } from '../../../src/services/common/api.js';
 import { getOutboxSummary, retrySync } from '../../../src/services/sync/index.js';
 import { indexById } from '../../../src/utils/collections.js';
 import { readJournal, recordRequests } from '../syncScenario.js';

@@ -1,7 +1,7 @@
-import { sendApiRequest } from '../../../src/services/api.js';
-import { listChildren } from '../../../src/services/children.js';
-import { refreshEntitlement } from '../../../src/services/premium.js';
-import { startOwnersScenario } from '../owners.js';
+import { listChildren } from '../../../src/services/children/children.js';
+import { sendApiRequest } from '../../../src/services/common/api.js';
+import { refreshEntitlement } from '../../../src/services/premium/premium.js';
+import { startOwnersScenario } from '../features/owners.js';
 import { joinFamily } from '../sync.js';
 import { addOwnerPhone, listRows, OTHER_EMAIL } from '../syncScenario.js';
 

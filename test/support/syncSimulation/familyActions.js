@@ -1,6 +1,6 @@
-import { getUserId } from '../../../src/services/access.js';
-import { sendApiRequest } from '../../../src/services/api.js';
-import { deleteChild } from '../../../src/services/childDeletion.js';
+import { deleteChild } from '../../../src/services/children/childDeletion.js';
+import { getUserId } from '../../../src/services/common/access.js';
+import { sendApiRequest } from '../../../src/services/common/api.js';
 import { syncAllDevices } from './convergence.js';
 import { fetchMembership, findLocalChild, listFamilyMemories } from './family.js';
 

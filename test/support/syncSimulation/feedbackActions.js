@@ -1,5 +1,5 @@
 import { deleteComment, getFeedback, setReaction } from '../../../src/services/feedback.js';
-import { writeComment } from '../feedback.js';
+import { writeComment } from '../features/feedback.js';
 import { findLocalChild, listFamilyMemories } from './family.js';
 
 /** What a user can do offline. Each takes `(family, device, index)`, where `index` picks a memory. */

@@ -1,5 +1,5 @@
 import { isMemoryShared } from '@minnebo/domain/records/memory.js';
-import { isMemoryEditable } from '../../../src/services/access.js';
+import { isMemoryEditable } from '../../../src/services/common/access.js';
 import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import { addMemory, createPhotoAsset } from '../fixtures.js';

@@ -1,5 +1,5 @@
 import { isMemoryShared } from '@minnebo/domain/records/memory.js';
-import { getUserId } from '../../../src/services/access.js';
+import { getUserId } from '../../../src/services/common/access.js';
 import {
   discardRefusedHidings,
   listUnconfirmedHidings,

@@ -8,7 +8,10 @@ import {
   renderDeletionResultPage,
 } from '../../pages/deletionPages.js';
 import { addQuery, DELETION_CODE_PATH } from '../../pages/paths.js';
-import { deleteAccountWithCode, requestDeletionCode } from '../../services/accountDeletion.js';
+import {
+  deleteAccountWithCode,
+  requestDeletionCode,
+} from '../../services/account/accountDeletion.js';
 import { parseInput } from '../../utils/parseInput.js';
 import {
   CODE_OPTIONS,

@@ -1,5 +1,5 @@
 import { calendarDateSchema } from '@minnebo/domain/calendarDate.js';
-import { digestUpdateSchema } from '@minnebo/domain/digest.js';
+import { digestUpdateSchema } from '@minnebo/domain/family/digest.js';
 import { idSchema } from '@minnebo/domain/records/fields.js';
 import { childReferenceSchema } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';

@@ -13,7 +13,7 @@ import {
   renderPrivacyPage,
   renderUnsubscribePage,
 } from '../../pages/publicPages.js';
-import { updateProfile } from '../../services/accounts.js';
+import { updateProfile } from '../../services/account/accounts.js';
 import { cancelSubscription, isSubscribed } from '../../services/digests/subscriptions.js';
 import { parseInput } from '../../utils/parseInput.js';
 import { nextPathSchema, PUBLIC_OPTIONS } from './inputs.js';

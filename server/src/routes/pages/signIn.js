@@ -1,4 +1,4 @@
-import { digestUpdateSchema, SUGGESTED_DIGEST_FREQUENCY } from '@minnebo/domain/digest.js';
+import { digestUpdateSchema, SUGGESTED_DIGEST_FREQUENCY } from '@minnebo/domain/family/digest.js';
 import { z } from 'zod';
 import { handleForm } from '../../http/pageErrors.js';
 import {
@@ -11,13 +11,13 @@ import {
 } from '../../http/pageSession.js';
 import { addQuery, getJournalPath, SIGN_IN_CODE_PATH, SIGN_IN_PATH } from '../../pages/paths.js';
 import { renderCodePage, renderEmailPage, renderJoinPage } from '../../pages/signInPages.js';
+import { verifyCode } from '../../services/account/signIn.js';
+import { revokeToken } from '../../services/account/tokens.js';
 import {
   findJoinedChildId,
   joinInBrowser,
   requestBrowserCode,
 } from '../../services/familyPage/accounts.js';
-import { verifyCode } from '../../services/signIn.js';
-import { revokeToken } from '../../services/tokens.js';
 import { parseInput } from '../../utils/parseInput.js';
 import {
   CODE_OPTIONS,

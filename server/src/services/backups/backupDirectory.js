@@ -1,14 +1,14 @@
 import { mkdir, readdir, readFile, realpath } from 'node:fs/promises';
 import path from 'node:path';
-import { findAccount, listAccountIdsInFile } from '../../repositories/accounts.js';
+import { findAccount, listAccountIdsInFile } from '../../repositories/account/accounts.js';
 import { ignoreMissingFile, writeFileAtomically } from '../../repositories/durableFiles.js';
-import { MEDIA_DIRECTORY_NAME } from '../../repositories/mediaFiles.js';
+import { MEDIA_DIRECTORY_NAME } from '../../repositories/media/mediaFiles.js';
 import {
   getMediaStore,
   MARKER_NAME,
   readMarker,
   writeMarker,
-} from '../../repositories/mediaMarker.js';
+} from '../../repositories/media/mediaMarker.js';
 
 // A backup directory holds:
 //   backup.json      The manifest. Replacing it commits a backup.

@@ -8,9 +8,9 @@ import {
   flushMediaDirectories,
   processFiles,
   walkMediaFiles,
-} from '../../repositories/mediaCopies.js';
-import { flushPath, resolveMediaPath } from '../../repositories/mediaFiles.js';
-import { isPathUsed, iterateStoredFiles } from '../../repositories/mediaInventory.js';
+} from '../../repositories/media/mediaCopies.js';
+import { flushPath, resolveMediaPath } from '../../repositories/media/mediaFiles.js';
+import { isPathUsed, iterateStoredFiles } from '../../repositories/media/mediaInventory.js';
 import { assertMediaMounted, openMediaStore } from '../media/mediaStore.js';
 import { readFileStatus, saveDamageStatus } from '../media/verification.js';
 import {

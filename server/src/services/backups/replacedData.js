@@ -1,7 +1,7 @@
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { withDatabase } from '../../repositories/database.js';
-import { insertReleasedPath } from '../../repositories/releasedPaths.js';
+import { insertReleasedPath } from '../../repositories/media/releasedPaths.js';
 import { assertMediaMounted, listUnreferencedPaths } from '../media/mediaStore.js';
 
 const REPLACED_NAME_PATTERN = /^replaced-[\dTZ-]+$/;

@@ -9,15 +9,15 @@ import {
 } from '../../repositories/database.js';
 import { lockBackups, lockDataDirectory } from '../../repositories/dataDirectory.js';
 import { ignoreMissingFile, writeFileAtomically } from '../../repositories/durableFiles.js';
-import { copyFileAtomically } from '../../repositories/mediaCopies.js';
-import { flushPath } from '../../repositories/mediaFiles.js';
+import { copyFileAtomically } from '../../repositories/media/mediaCopies.js';
+import { flushPath } from '../../repositories/media/mediaFiles.js';
 import {
   createMediaDirectory,
   getMediaStore,
   readMarker,
   setMarkedMediaStore,
   writeMarker,
-} from '../../repositories/mediaMarker.js';
+} from '../../repositories/media/mediaMarker.js';
 import { assertSeparateFromLiveData, readManifest } from './backupDirectory.js';
 import { createReplacedName, writeUnreferencedList } from './replacedData.js';
 import { revokeRestoredAccess } from './restoredAccess.js';

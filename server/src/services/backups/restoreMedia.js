@@ -1,13 +1,13 @@
 import { mkdir, rename, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
-import { calculateChecksum, getFileSize } from '../../repositories/mediaContent.js';
+import { calculateChecksum, getFileSize } from '../../repositories/media/mediaContent.js';
 import {
   copyFileAtomically,
   flushMediaDirectories,
   processFiles,
-} from '../../repositories/mediaCopies.js';
-import { resolveMediaPath } from '../../repositories/mediaFiles.js';
-import { iterateStoredFiles } from '../../repositories/mediaInventory.js';
+} from '../../repositories/media/mediaCopies.js';
+import { resolveMediaPath } from '../../repositories/media/mediaFiles.js';
+import { iterateStoredFiles } from '../../repositories/media/mediaInventory.js';
 import { readFileStatus, saveDamageStatus } from '../media/verification.js';
 import { resolveBackupMediaPath } from './backupDirectory.js';
 

@@ -1,11 +1,11 @@
+import { deleteAllSignInStates } from '../../repositories/account/signInStates.js';
+import { deleteAllTokens } from '../../repositories/account/tokens.js';
 import { disableAllDigests } from '../../repositories/digests.js';
-import { deleteIncompleteMediaRows } from '../../repositories/mediaRows.js';
+import { deleteIncompleteMediaRows } from '../../repositories/media/mediaRows.js';
+import { deleteAllReleasedPaths } from '../../repositories/media/releasedPaths.js';
 import { deleteAllInvites, revokeNonPrimaryMemberships } from '../../repositories/memberships.js';
-import { SCOPES } from '../../repositories/partitions.js';
-import { deleteAllReleasedPaths } from '../../repositories/releasedPaths.js';
 import { renewServerEpoch, restartRetention } from '../../repositories/serverState.js';
-import { deleteAllSignInStates } from '../../repositories/signInStates.js';
-import { deleteAllTokens } from '../../repositories/tokens.js';
+import { SCOPES } from '../../repositories/sync/partitions.js';
 
 /** A backup predates later sign-outs, removals and privacy changes, so it grants no access. */
 export function revokeRestoredAccess(database) {

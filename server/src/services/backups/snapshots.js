@@ -13,7 +13,7 @@ import {
   ignoreMissingFile,
   writeFileAtomically,
 } from '../../repositories/durableFiles.js';
-import { writeChunks } from '../../repositories/mediaFiles.js';
+import { writeChunks } from '../../repositories/media/mediaFiles.js';
 import { createPeriodicJob } from '../../utils/periodicJob.js';
 
 // A stepwise copy restarts whenever another connection commits, so the server has to make it.

@@ -1,9 +1,9 @@
 import { buildDigestMessage } from '../../mail/digestMessage.js';
 import { getJournalPath, getUnsubscribePath } from '../../pages/paths.js';
 import { findDueDigest, updateDigestSchedule } from '../../repositories/digests.js';
-import { getPartitionRevision, getSharedPartition } from '../../repositories/partitions.js';
-import { findRecord } from '../../repositories/records.js';
 import { countNewRecords } from '../../repositories/sharedFeed.js';
+import { getPartitionRevision, getSharedPartition } from '../../repositories/sync/partitions.js';
+import { findRecord } from '../../repositories/sync/records.js';
 import { createPeriodicJob } from '../../utils/periodicJob.js';
 import { DAY_MS, MINUTE_MS } from '../../utils/time.js';
 import { DIGEST_INTERVALS_MS } from './subscriptions.js';

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { AppError } from '@minnebo/domain/errors.js';
 import { findDigest, findDigestByToken, saveDigest } from '../../repositories/digests.js';
-import { getPartitionRevision } from '../../repositories/partitions.js';
+import { getPartitionRevision } from '../../repositories/sync/partitions.js';
 import { DAY_MS } from '../../utils/time.js';
 import { authorizeAction } from '../access.js';
 

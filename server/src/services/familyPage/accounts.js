@@ -2,12 +2,12 @@ import { normalizeCode } from '@minnebo/domain/crockfordCode.js';
 import { MAX_NAME_LENGTH } from '@minnebo/domain/records/fields.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
-import { findAccount, findAccountByEmail } from '../../repositories/accounts.js';
+import { findAccount, findAccountByEmail } from '../../repositories/account/accounts.js';
 import { findMembershipByCode } from '../../repositories/memberships.js';
-import { updateProfile } from '../accounts.js';
+import { updateProfile } from '../account/accounts.js';
+import { requestCode } from '../account/signIn.js';
 import { setDigestFrequency } from '../digests/subscriptions.js';
-import { joinChild } from '../invites.js';
-import { requestCode } from '../signIn.js';
+import { joinChild } from '../family/invites.js';
 
 /** Returns undefined for a null `accountId`. */
 export function findSignedInAccount({ database }, accountId) {

@@ -1,13 +1,13 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
-import { findAccount } from '../../repositories/accounts.js';
+import { findAccount } from '../../repositories/account/accounts.js';
 import { listChildrenOfAccount } from '../../repositories/children.js';
-import { findReadableMediaRow } from '../../repositories/mediaRows.js';
+import { findReadableMediaRow } from '../../repositories/media/mediaRows.js';
 import { findRoleAndStatus } from '../../repositories/memberships.js';
-import { getSharedPartition } from '../../repositories/partitions.js';
-import { findRecord, listAttachments } from '../../repositories/records.js';
 import { listFeedRecords } from '../../repositories/sharedFeed.js';
+import { getSharedPartition } from '../../repositories/sync/partitions.js';
+import { findRecord, listAttachments } from '../../repositories/sync/records.js';
 import { authorizeAction } from '../access.js';
 
 // What the family page shows. Every function reads only the child's shared partition.

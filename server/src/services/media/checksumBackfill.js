@@ -1,10 +1,10 @@
-import { calculateChecksum, getFileSize } from '../../repositories/mediaContent.js';
-import { resolveMediaPath } from '../../repositories/mediaFiles.js';
+import { calculateChecksum, getFileSize } from '../../repositories/media/mediaContent.js';
+import { resolveMediaPath } from '../../repositories/media/mediaFiles.js';
 import {
   findMediaRow,
   iterateUnhashedMediaKeys,
   setMediaChecksum,
-} from '../../repositories/mediaRows.js';
+} from '../../repositories/media/mediaRows.js';
 import { createPeriodicJob } from '../../utils/periodicJob.js';
 import { HOUR_MS } from '../../utils/time.js';
 import { setFileDamaged } from './verification.js';

@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
 import { isBackupRunning } from '../../repositories/dataDirectory.js';
-import { resolveMediaPath } from '../../repositories/mediaFiles.js';
-import { SCOPES } from '../../repositories/partitions.js';
-import { deleteReleasedPath, listReleasedPaths } from '../../repositories/releasedPaths.js';
+import { resolveMediaPath } from '../../repositories/media/mediaFiles.js';
+import { deleteReleasedPath, listReleasedPaths } from '../../repositories/media/releasedPaths.js';
+import { SCOPES } from '../../repositories/sync/partitions.js';
 import { createPeriodicJob } from '../../utils/periodicJob.js';
 import { MINUTE_MS } from '../../utils/time.js';
 import { assertMediaMounted } from './mediaStore.js';

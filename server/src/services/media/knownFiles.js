@@ -1,6 +1,6 @@
-import { getChecksumsByKey } from '@minnebo/domain/media.js';
-import { listReferencingData } from '../../repositories/mediaReferences.js';
-import { findMediaRow, isStoredFile } from '../../repositories/mediaRows.js';
+import { getChecksumsByKey } from '@minnebo/domain/media/media.js';
+import { listReferencingData } from '../../repositories/media/mediaReferences.js';
+import { findMediaRow, isStoredFile } from '../../repositories/media/mediaRows.js';
 
 /**
  * Returns the `{ checksum, totalBytes }` that `remoteKey` stands for in the partition, from its

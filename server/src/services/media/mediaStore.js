@@ -1,7 +1,7 @@
 import { findFileStats } from '../../repositories/durableFiles.js';
-import { walkMediaFiles } from '../../repositories/mediaCopies.js';
-import { resolveMediaPath } from '../../repositories/mediaFiles.js';
-import { isPathUsed, listRandomStoredFiles } from '../../repositories/mediaInventory.js';
+import { walkMediaFiles } from '../../repositories/media/mediaCopies.js';
+import { resolveMediaPath } from '../../repositories/media/mediaFiles.js';
+import { isPathUsed, listRandomStoredFiles } from '../../repositories/media/mediaInventory.js';
 import {
   createMediaDirectory,
   getMediaStore,
@@ -9,7 +9,7 @@ import {
   readMarker,
   setMarkedMediaStore,
   writeMarker,
-} from '../../repositories/mediaMarker.js';
+} from '../../repositories/media/mediaMarker.js';
 
 const SAMPLE_FILE_COUNT = 1000;
 

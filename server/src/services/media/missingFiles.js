@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { listMissingReferences } from '../../repositories/mediaReferences.js';
+import { listMissingReferences } from '../../repositories/media/mediaReferences.js';
 
 /** Returns `{ type, recordId, remoteKey }` for each readable reference that has no file. */
 export function listMissingFiles({ database }, accountId) {

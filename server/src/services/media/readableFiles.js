@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { findReadableMediaRow } from '../../repositories/mediaRows.js';
+import { findReadableMediaRow } from '../../repositories/media/mediaRows.js';
 import { authorizeAction } from '../access.js';
 import { backfillChecksum } from './checksumBackfill.js';
 

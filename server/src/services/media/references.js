@@ -1,17 +1,17 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { getChecksumsByKey, listRemoteKeys } from '@minnebo/domain/media.js';
+import { getChecksumsByKey, listRemoteKeys } from '@minnebo/domain/media/media.js';
 import {
   deleteMediaReference,
   insertMediaReference,
   setMediaMissing,
-} from '../../repositories/mediaReferences.js';
+} from '../../repositories/media/mediaReferences.js';
 import {
   deleteMediaRow,
   findMediaRow,
   findReadableMediaRow,
   isStoredFile,
   saveMediaRow,
-} from '../../repositories/mediaRows.js';
+} from '../../repositories/media/mediaRows.js';
 import { listReadablePartitions } from '../access.js';
 import { areDifferentFiles, getKnownFile } from './knownFiles.js';
 

@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { findReadableMediaRow } from '../../repositories/mediaRows.js';
-import { hasToken } from '../../repositories/tokens.js';
+import { hasToken } from '../../repositories/account/tokens.js';
+import { findReadableMediaRow } from '../../repositories/media/mediaRows.js';
 import { createSignature, isValidSignature } from '../../utils/signatures.js';
 import { MINUTE_MS } from '../../utils/time.js';
 import { authorizeAction } from '../access.js';

@@ -1,8 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { calculateChecksum } from '../../repositories/mediaContent.js';
-import { resolveMediaPath } from '../../repositories/mediaFiles.js';
-import { setMediaMissing } from '../../repositories/mediaReferences.js';
-import { deleteMediaRow, findMediaRow, saveMediaRow } from '../../repositories/mediaRows.js';
+import { calculateChecksum } from '../../repositories/media/mediaContent.js';
+import { resolveMediaPath } from '../../repositories/media/mediaFiles.js';
+import { setMediaMissing } from '../../repositories/media/mediaReferences.js';
+import { deleteMediaRow, findMediaRow, saveMediaRow } from '../../repositories/media/mediaRows.js';
 import { areDifferentFiles, getKnownFile } from './knownFiles.js';
 import { cleanMediaFile } from './videoCleaning.js';
 

@@ -1,16 +1,20 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { MAX_MEDIA_BYTES } from '@minnebo/domain/media.js';
+import { MAX_MEDIA_BYTES } from '@minnebo/domain/media/media.js';
 import { findFileStats } from '../../repositories/durableFiles.js';
-import { createChecksumHash } from '../../repositories/mediaContent.js';
-import { createMediaPath, resolveMediaPath, writeChunks } from '../../repositories/mediaFiles.js';
+import { createChecksumHash } from '../../repositories/media/mediaContent.js';
+import {
+  createMediaPath,
+  resolveMediaPath,
+  writeChunks,
+} from '../../repositories/media/mediaFiles.js';
 import {
   deleteMediaRow,
   findMediaRow,
   isStoredFile,
   saveMediaRow,
   updateMediaProgress,
-} from '../../repositories/mediaRows.js';
-import { insertReleasedPath } from '../../repositories/releasedPaths.js';
+} from '../../repositories/media/mediaRows.js';
+import { insertReleasedPath } from '../../repositories/media/releasedPaths.js';
 import { authorizeUpload } from '../access.js';
 import { getRemainingQuota } from '../quota.js';
 import { assertDiskReserve, enforceDiskReserve } from './diskReserve.js';

@@ -1,15 +1,19 @@
-import { isVideoContentType } from '@minnebo/domain/media.js';
-import { openVideoFile, readVideoStatus } from '@minnebo/domain/video/storedVideo.js';
-import { calculateChecksum, getFileSize, readBytes } from '../../repositories/mediaContent.js';
-import { resolveMediaPath } from '../../repositories/mediaFiles.js';
-import { setMediaMissing } from '../../repositories/mediaReferences.js';
+import { isVideoContentType } from '@minnebo/domain/media/media.js';
+import { openVideoFile, readVideoStatus } from '@minnebo/domain/media/video/storedVideo.js';
+import {
+  calculateChecksum,
+  getFileSize,
+  readBytes,
+} from '../../repositories/media/mediaContent.js';
+import { resolveMediaPath } from '../../repositories/media/mediaFiles.js';
+import { setMediaMissing } from '../../repositories/media/mediaReferences.js';
 import {
   findMediaRow,
   findReadableMediaRow,
   isStoredFile,
   iterateStoredMediaKeys,
   setMediaDamaged,
-} from '../../repositories/mediaRows.js';
+} from '../../repositories/media/mediaRows.js';
 import { authorizeAction } from '../access.js';
 import { assertMediaMounted, listUnreferencedPaths } from './mediaStore.js';
 

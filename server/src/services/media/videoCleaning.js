@@ -1,20 +1,20 @@
 import { createReadStream } from 'node:fs';
-import { isVideoContentType } from '@minnebo/domain/media.js';
-import { cleanStoredVideo } from '@minnebo/domain/video/storedVideo.js';
-import { getFileSize, readBytes, writeBytes } from '../../repositories/mediaContent.js';
+import { isVideoContentType } from '@minnebo/domain/media/media.js';
+import { cleanStoredVideo } from '@minnebo/domain/media/video/storedVideo.js';
+import { getFileSize, readBytes, writeBytes } from '../../repositories/media/mediaContent.js';
 import {
   createMediaPath,
   flushPath,
   resolveMediaPath,
   writeChunks,
-} from '../../repositories/mediaFiles.js';
+} from '../../repositories/media/mediaFiles.js';
 import {
   deleteMediaRow,
   findMediaRow,
   replaceMediaPath,
   saveMediaRow,
-} from '../../repositories/mediaRows.js';
-import { insertReleasedPath } from '../../repositories/releasedPaths.js';
+} from '../../repositories/media/mediaRows.js';
+import { insertReleasedPath } from '../../repositories/media/releasedPaths.js';
 
 /**
  * Returns the path of the row's file without a video's location. A file never changes, which an

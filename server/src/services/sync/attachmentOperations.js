@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { getParentId, RECORD_TYPES } from '@minnebo/domain/records/index.js';
-import { findLiveRecord, findRecord, listAttachments } from '../../repositories/records.js';
+import { findLiveRecord, findRecord, listAttachments } from '../../repositories/sync/records.js';
 import { authorizeAttachment, authorizeAttachmentAddition } from '../access.js';
 import { getRemainingQuota } from '../quota.js';
 import { reserveStorage, validateTimestamps } from './bounds.js';

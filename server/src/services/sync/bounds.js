@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { listRemoteKeys } from '@minnebo/domain/media.js';
+import { listRemoteKeys } from '@minnebo/domain/media/media.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import {
   keepOmittedFields,
@@ -8,8 +8,8 @@ import {
 } from '@minnebo/domain/records/fields.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { listChildrenOfAccount } from '../../repositories/children.js';
-import { findMediaRow } from '../../repositories/mediaRows.js';
-import { RECORD_ROW_BYTES } from '../../repositories/records.js';
+import { findMediaRow } from '../../repositories/media/mediaRows.js';
+import { RECORD_ROW_BYTES } from '../../repositories/sync/records.js';
 import { listReadablePartitions } from '../access.js';
 
 // Deleted and purged children count too, because each keeps a row and an entry in the status.

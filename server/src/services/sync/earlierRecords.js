@@ -1,10 +1,10 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
-import { getPrivatePartition, getSharedPartition } from '../../repositories/partitions.js';
+import { getPrivatePartition, getSharedPartition } from '../../repositories/sync/partitions.js';
 import {
   findRecord,
   listDeletedRecordsOfChild,
   listRecordIds,
-} from '../../repositories/records.js';
+} from '../../repositories/sync/records.js';
 import { hideForOwner, writeRecord } from './recordWrites.js';
 
 /** Applies "Keep them private" to everything that the server has at the child's first invite. */

@@ -1,11 +1,11 @@
 import { RETENTION_MS } from '@minnebo/domain/retention.js';
+import { listChildrenDeletedBefore } from '../../repositories/children.js';
 import {
   deleteAppliedChangesBefore,
   listAccountsWithChangesBefore,
-} from '../../repositories/appliedChanges.js';
-import { listChildrenDeletedBefore } from '../../repositories/children.js';
-import { getPrivatePartition, SCOPES } from '../../repositories/partitions.js';
-import { listRecordsDeletedBefore } from '../../repositories/records.js';
+} from '../../repositories/sync/appliedChanges.js';
+import { getPrivatePartition, SCOPES } from '../../repositories/sync/partitions.js';
+import { listRecordsDeletedBefore } from '../../repositories/sync/records.js';
 import { DAY_MS } from '../../utils/time.js';
 import { purgeChild } from '../children.js';
 import { runRecordTransaction } from './recordTransaction.js';

@@ -1,6 +1,6 @@
-import { findRecord, listNewestMemories } from '../../repositories/records.js';
+import { findRecord, listNewestMemories } from '../../repositories/sync/records.js';
 import { authorizeAction } from '../access.js';
-import { listMembers } from '../members.js';
+import { listMembers } from '../family/members.js';
 
 // A page of the Timeline, so that the page is complete however it is divided between the scopes.
 const MEMORY_COUNT_PER_SCOPE = 30;

@@ -1,10 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { listRemoteKeys } from '@minnebo/domain/media.js';
+import { listRemoteKeys } from '@minnebo/domain/media/media.js';
 import { assertAllowed } from '@minnebo/domain/permissions.js';
 import { keepOmittedFields } from '@minnebo/domain/records/fields.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
-import { findRecord, listPartitionsOfRecord } from '../../repositories/records.js';
 import { getRestoredRevision, getServerEpoch } from '../../repositories/serverState.js';
+import { findRecord, listPartitionsOfRecord } from '../../repositories/sync/records.js';
 import {
   authorizeMoveSource,
   authorizeRecordAddition,

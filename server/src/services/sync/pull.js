@@ -1,5 +1,5 @@
-import { getPartitionRevision } from '../../repositories/partitions.js';
-import { findRecord, listRecordSizes, readRecordsJson } from '../../repositories/records.js';
+import { getPartitionRevision } from '../../repositories/sync/partitions.js';
+import { findRecord, listRecordSizes, readRecordsJson } from '../../repositories/sync/records.js';
 import { authorizeAction } from '../access.js';
 
 const MAX_PAGE_RECORD_COUNT = 500;

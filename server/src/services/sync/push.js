@@ -1,7 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { isAttachmentType } from '@minnebo/domain/records/index.js';
-import { findAppliedRevision, insertAppliedChange } from '../../repositories/appliedChanges.js';
-import { hasPartition, SCOPES } from '../../repositories/partitions.js';
+import {
+  findAppliedRevision,
+  insertAppliedChange,
+} from '../../repositories/sync/appliedChanges.js';
+import { hasPartition, SCOPES } from '../../repositories/sync/partitions.js';
 import { authorizeAction, authorizeChildCreation, getAccess } from '../access.js';
 import { createPushQuota } from '../quota.js';
 import { ATTACHMENT_OPERATIONS } from './attachmentOperations.js';

@@ -2,7 +2,7 @@ import {
   getPartitionRevision,
   SCOPES,
   updatePartitionCounters,
-} from '../../repositories/partitions.js';
+} from '../../repositories/sync/partitions.js';
 
 /** Runs `task(transaction)` atomically. `transaction` is the context plus `partitionCounters`. */
 export function runRecordTransaction(context, task) {

@@ -1,8 +1,8 @@
-import { listRemoteKeys } from '@minnebo/domain/media.js';
+import { listRemoteKeys } from '@minnebo/domain/media/media.js';
 import { getParentId, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { findChild } from '../../repositories/children.js';
 import { findRoleAndStatus } from '../../repositories/memberships.js';
-import { getPrivatePartition, SCOPES } from '../../repositories/partitions.js';
+import { getPrivatePartition, SCOPES } from '../../repositories/sync/partitions.js';
 import {
   findRecord,
   listAttachments,
@@ -10,12 +10,12 @@ import {
   saveRecord,
   setRecordDeletedAt,
   setUniqueKey,
-} from '../../repositories/records.js';
+} from '../../repositories/sync/records.js';
 import {
   deleteRecordSources,
   insertRecordSources,
   listDependentIds,
-} from '../../repositories/recordSources.js';
+} from '../../repositories/sync/recordSources.js';
 import { copyMedia, updateMediaReferences } from '../media/references.js';
 
 const QUOTED_FIELDS = Object.values(RECORD_TYPES).flatMap(

@@ -1,9 +1,9 @@
 import { combineOwnerPlans } from '@minnebo/domain/plans.js';
 import { listChildrenOfAccount } from '../../repositories/children.js';
 import { getAccountSyncState, listRestorePoints } from '../../repositories/serverState.js';
+import { getRecoveryCodesHash } from '../account/recoveryCodes.js';
 import { listOwnerPlans } from '../entitlements.js';
 import { getMissingFilesVersion } from '../media/missingFiles.js';
-import { getRecoveryCodesHash } from '../recoveryCodes.js';
 
 export function getSyncStatus(context, accountId) {
   const { database } = context;

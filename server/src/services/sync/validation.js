@@ -13,7 +13,7 @@ import {
   findDuplicateId,
   findRecord,
   listPartitionsOfRecord,
-} from '../../repositories/records.js';
+} from '../../repositories/sync/records.js';
 import { parseInput } from '../../utils/parseInput.js';
 import { formatTimestamp, HOUR_MS } from '../../utils/time.js';
 

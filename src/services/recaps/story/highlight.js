@@ -1,6 +1,6 @@
 import { getAgeInYears, getBirthday } from '@minnebo/domain/age.js';
 import { addDays, filterByDateRange, splitDate } from '@minnebo/domain/calendarDate.js';
-import { getMonthRange } from '@minnebo/domain/recapPeriod.js';
+import { getMonthRange } from '@minnebo/domain/recaps/recapPeriod.js';
 import { listHolidays } from './calendar.js';
 import { formatContents, pickVariant } from './facts.js';
 

@@ -1,9 +1,9 @@
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { v5 as createUuidV5 } from 'uuid';
-import { modelStoryTable } from '../../../database/modelStories.js';
-import { selectById } from '../../../database/table.js';
+import { selectById } from '../../../database/common/table.js';
+import { modelStoryTable } from '../../../database/recaps/modelStories.js';
 import { formatAge } from '../../../utils/formatters.js';
-import { generateText } from '../../textGeneration.js';
+import { generateText } from '../../common/textGeneration.js';
 import { getExcerpt, groupMemories, hasWords, MAX_MILESTONE_COUNT } from './facts.js';
 
 const MAX_QUOTE_COUNT = 3;

@@ -1,0 +1,77 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../../hooks/common/usePalette.js';
+import { CORNER_RADII, SPACING } from '../../../utils/theme.js';
+import AppText from '../AppText.js';
+import AppPressable from '../controls/AppPressable.js';
+import Icon from '../Icon.js';
+
+/** The one prominent card of a screen. `accessory` replaces the icon, for example with a photo. */
+export default function GradientCard({ icon, accessory, overline, title, subtitle, onPress }) {
+  const palette = usePalette();
+  const ringColor = { borderColor: palette.onStrongFaint };
+
+  return (
+    <AppPressable
+      label={[overline, title, subtitle].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+    >
+      <LinearGradient
+        colors={[palette.gradientStart, palette.gradientEnd]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.card}
+      >
+        <View style={[styles.ring, styles.outerRing, ringColor]} />
+        <View style={[styles.ring, styles.innerRing, ringColor]} />
+        <View style={styles.text}>
+          <View style={styles.overline}>
+            <View style={[styles.dot, { backgroundColor: palette.highlight }]} />
+            <AppText variant="overline" color="onStrongMuted" style={styles.overlineText}>
+              {overline}
+            </AppText>
+          </View>
+          <AppText variant="title" color="onStrong">
+            {title}
+          </AppText>
+          {subtitle && (
+            <AppText variant="small" color="onStrongMuted" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {accessory ?? (
+          <View style={[styles.icon, { backgroundColor: palette.onStrongFaint }]}>
+            <Icon name={icon} size={26} color="onStrong" />
+          </View>
+        )}
+      </LinearGradient>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 150,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xl,
+    borderRadius: CORNER_RADII.sheet,
+    overflow: 'hidden',
+  },
+  ring: { position: 'absolute', borderWidth: 1, borderRadius: CORNER_RADII.pill },
+  outerRing: { width: 240, height: 240, top: -100, right: -70 },
+  innerRing: { width: 160, height: 160, top: -60, right: -30 },
+  text: { flex: 1, gap: SPACING.xs },
+  overline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  overlineText: { flexShrink: 1 },
+  dot: { width: 6, height: 6, borderRadius: CORNER_RADII.pill },
+  icon: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER_RADII.pill,
+  },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../utils/theme.js';
+import AppText from '../AppText.js';
+import IconBadge from '../IconBadge.js';
+import Card from './Card.js';
+
+/** One titled paragraph of an information page. */
+export default function TextCard({ icon, color, title, text }) {
+  return (
+    <Card isPadded>
+      <View style={styles.header}>
+        <IconBadge icon={icon} color={color} size={36} isSquare />
+        <AppText role="heading" weight="semiBold" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      <AppText color="textMuted">{text}</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+});

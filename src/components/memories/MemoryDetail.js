@@ -1,0 +1,112 @@
+import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media/media.js';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMemoryBadges } from '../../hooks/memories/useMemoryBadges.js';
+import { formatDetailedAge } from '../../utils/formatDetailedAge.js';
+import { navigateBack } from '../../utils/navigation.js';
+import { SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import Card from '../common/cards/Card.js';
+import FactTile from '../common/cards/FactTile.js';
+import IconButton from '../common/controls/IconButton.js';
+import Screen from '../common/screens/Screen.js';
+import BadgeRow from '../common/status/BadgeRow.js';
+import Notice from '../common/status/Notice.js';
+import HidingNotice from '../family/HidingNotice.js';
+import FeedbackSection from '../feedback/FeedbackSection.js';
+import MediaGallery from '../media/MediaGallery.js';
+import ShareMediaButton from '../media/ShareMediaButton.js';
+import VideoLocationNotice from '../media/VideoLocationNotice.js';
+import VoicePlayer from '../media/VoicePlayer.js';
+import SiblingRow from '../siblings/SiblingRow.js';
+import MemoryActions from './MemoryActions.js';
+import MemoryMenu from './MemoryMenu.js';
+import QuoteBlock from './QuoteBlock.js';
+
+export default function MemoryDetail({ child, memory }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const badges = useMemoryBadges(memory);
+  const { kind, title, body, date, media } = memory;
+  const visualMedia = filterVisualMedia(media);
+  const hasGallery = visualMedia.length > 0;
+
+  return (
+    <Screen
+      title={hasGallery ? undefined : t(`memory.kinds.${kind}`)}
+      headerAction={<MemoryMenu memory={memory} variant="plain" />}
+    >
+      <ScrollView contentContainerStyle={!memory.isDeletable && { paddingBottom: insets.bottom }}>
+        {hasGallery && <MediaGallery child={child} memory={memory} items={visualMedia} />}
+        <View style={styles.content}>
+          {kind === 'quote' && (
+            <Card>
+              <QuoteBlock selectable text={body} />
+            </Card>
+          )}
+          {title !== '' && (
+            <AppText selectable role="heading" variant="title">
+              {title}
+            </AppText>
+          )}
+          <BadgeRow badges={badges} />
+          <HidingNotice record={memory} />
+          {memory.isConflictCopy && (
+            <Notice
+              color="warning"
+              message={t('memory.conflictCopyExplanation', { context: memory.copyReason })}
+            />
+          )}
+          <VideoLocationNotice memory={memory} />
+          <View style={styles.facts}>
+            <FactTile label={t('memory.date')} value={t('format.shortDate', { date })} />
+            <FactTile label={t('memory.age')} value={formatDetailedAge(t, child.birthDate, date)} />
+          </View>
+          {filterMediaByType(media, 'audio').map((item) => (
+            <View key={item.id} style={styles.recording}>
+              <View style={styles.player}>
+                <VoicePlayer item={item} />
+              </View>
+              <ShareMediaButton memory={memory} item={item} variant="surface" />
+            </View>
+          ))}
+          {body !== '' && kind !== 'quote' && (
+            <Card isPadded>
+              <AppText selectable>{body}</AppText>
+            </Card>
+          )}
+          <FeedbackSection memory={memory} />
+          <SiblingRow memory={memory} />
+        </View>
+      </ScrollView>
+      {hasGallery && (
+        <View style={[styles.floatingButtons, { top: insets.top + SPACING.md }]}>
+          <IconButton
+            icon="chevron-back"
+            variant="overlay"
+            label={t('common.back')}
+            onPress={navigateBack}
+          />
+          <MemoryMenu memory={memory} variant="overlay" />
+        </View>
+      )}
+      {memory.isDeletable && <MemoryActions memory={memory} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  recording: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  player: { flex: 1 },
+  floatingButtons: {
+    position: 'absolute',
+    right: SPACING.lg,
+    left: SPACING.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,3 @@
+import { defineAttachmentTable } from '../common/attachments.js';
+
+export const reactionTable = defineAttachmentTable({ name: 'reactions' });

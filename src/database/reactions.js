@@ -1,3 +1,0 @@
-import { defineAttachmentTable } from './attachments.js';
-
-export const reactionTable = defineAttachmentTable({ name: 'reactions' });

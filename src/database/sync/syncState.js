@@ -1,0 +1,70 @@
+import { listIds } from '../../utils/collections.js';
+import { defineTable, selectById } from '../common/table.js';
+import { outboxTable } from './outbox.js';
+
+export const PRIVATE_PARTITION_ID = 'private';
+
+/** The revision of a base that the server has changed in a way that the next pull shows. */
+export const UNKNOWN_REVISION = 0;
+
+export const baseTable = defineTable({
+  name: 'sync_bases',
+  fields: ['id', 'childId', 'scope', 'revision', 'authorId', 'data'],
+  jsonFields: ['data'],
+});
+
+export const sentChangeTable = defineTable({
+  name: 'sent_changes',
+  fields: ['id', 'childId', 'scope', 'version', 'change'],
+  jsonFields: ['change'],
+});
+
+export const tombstoneTable = defineTable({
+  name: 'tombstones',
+  fields: ['id', 'type', 'childId', 'scope', 'revision', 'isPurge'],
+  booleanFields: ['isPurge'],
+});
+
+export const cursorTable = defineTable({ name: 'sync_cursors', fields: ['id', 'revision'] });
+
+export const commonRevisionTable = defineTable({
+  name: 'common_revisions',
+  fields: ['id', 'revision'],
+});
+
+export async function selectCursor(database, partitionId) {
+  return (await selectById(database, cursorTable, partitionId))?.revision ?? 0;
+}
+
+export function selectSentChanges(database) {
+  return sentChangeTable.selectRows(database, 'ORDER BY rowid');
+}
+
+/** The next run pulls both partitions that can hold the child's records from the start. */
+export function rewindCursors(transaction, childId) {
+  return cursorTable.deleteRows(transaction, [childId, PRIVATE_PARTITION_ID]);
+}
+
+/** For a child whose rows are gone. Its outbox entries would otherwise read as purges. */
+export async function deleteChildSyncRows(transaction, childId) {
+  for (const { name } of [baseTable, sentChangeTable, tombstoneTable]) {
+    await transaction.runStatement(`DELETE FROM ${name} WHERE child_id = ?`, [childId]);
+  }
+  await cursorTable.deleteRows(transaction, [childId]);
+  const entries = await outboxTable.selectRows(transaction, 'WHERE child_id = ?', [childId]);
+  await outboxTable.deleteRows(transaction, listIds(entries));
+}
+
+/** Deletes everything that this device knows about an account's records on the server. */
+export async function deleteAllSyncState(transaction) {
+  const tables = [baseTable, sentChangeTable, tombstoneTable, cursorTable, commonRevisionTable];
+  for (const { name } of [...tables, outboxTable]) {
+    await transaction.runStatement(`DELETE FROM ${name}`);
+  }
+}
+
+/** True if the server has the record, or can have got it from a change without a result. */
+export async function isKnownToServer(database, id) {
+  const sql = 'SELECT 1 FROM sync_bases WHERE id = ? UNION SELECT 1 FROM sent_changes WHERE id = ?';
+  return (await database.getRow(sql, [id, id])) !== null;
+}

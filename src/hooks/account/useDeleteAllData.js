@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { deleteAllData } from '../../services/account/deleteAllData.js';
+import { getDeviceLanguage } from '../../services/settings.js';
+import { showDialog } from '../../store/dialog.js';
+import { showSnackbar } from '../../store/snackbar.js';
+import { resetTimelineQuery } from '../../store/timelineQuery.js';
+import { useConfirmedMutation } from '../common/useConfirmedMutation.js';
+import { useJournal } from '../common/useJournal.js';
+
+/** Deletes everything, and returns to onboarding. */
+export function useDeleteAllData() {
+  const { t, i18n } = useTranslation();
+  const context = useJournal();
+
+  return useConfirmedMutation(deleteAllData, {
+    getDialogOptions: ({ reason, email }) => ({
+      icon: 'cloud-outline',
+      title: t('deleteAllData.remainingTitle'),
+      message: t(`deleteAllData.remainingMessages.${reason}`, { email }),
+      confirmLabel: t('deleteAllData.remainingConfirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    }),
+    onSuccess(result) {
+      resetTimelineQuery();
+      router.dismissTo('/');
+      // The chosen language was deleted too.
+      showResult(i18n.getFixedT(getDeviceLanguage(context)), result);
+    },
+  });
+}
+
+function showResult(t, { isAccountDeleted, isCacheCleared }) {
+  if (isCacheCleared) {
+    showSnackbar(
+      t(isAccountDeleted ? 'deleteAllData.accountDeleted' : 'deleteAllData.deviceDeleted'),
+    );
+  } else {
+    showDialog({
+      icon: 'alert-circle-outline',
+      message: t('deleteAllData.cacheRemains'),
+      confirmLabel: t('common.ok'),
+    });
+  }
+}

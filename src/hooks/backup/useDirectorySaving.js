@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { showSnackbar } from '../../store/snackbar.js';
+import { useJournal } from '../common/useJournal.js';
+
+/** `showSavedFileName` takes the result of `documentPicker.saveToDirectory`. */
+export function useDirectorySaving() {
+  const { t } = useTranslation();
+  const { canSaveToDirectory } = useJournal().documentPicker;
+
+  function showSavedFileName(fileName) {
+    if (fileName) showSnackbar(t('export.savedAs', { fileName }));
+  }
+
+  return { canSaveToDirectory, showSavedFileName };
+}

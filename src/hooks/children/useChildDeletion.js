@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import {
+  deleteChild,
+  listDeletedChildren,
+  listNewestUnsentMemories,
+  previewChildDeletion,
+  restoreDeletedChild,
+} from '../../services/children/childDeletion.js';
+import { getSetting } from '../../services/settings.js';
+import { requireConfirmation } from '../../store/dialog.js';
+import { showSnackbar } from '../../store/snackbar.js';
+import { resetTimelineQuery } from '../../store/timelineQuery.js';
+import { resetToTimeline } from '../../utils/navigation.js';
+import { useAccount } from '../account/useAccount.js';
+import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
+import { useSetting } from '../settings/useSettings.js';
+
+export function useChildDeletionPreview(childId) {
+  const account = useAccount();
+  return useLocalQuery({
+    queryKey: ['childDeletionPreview', childId, account?.id],
+    tables: [],
+    enabled: account !== undefined,
+    queryFn: async (context) => ({
+      ...(await previewChildDeletion(context, childId)),
+      unsentMemories: await listNewestUnsentMemories(context, childId),
+    }),
+  });
+}
+
+export function useDeleteChild() {
+  return useServiceMutation(deleteChild, { onSuccess: () => router.dismissTo('/') });
+}
+
+/** False for a device that has never had an account, whose deleted children no server keeps. */
+export function useCanHaveDeletedChildren() {
+  const account = useAccount();
+  const journalAccountId = useSetting('journalAccountId');
+  return account !== undefined && Boolean(account || journalAccountId);
+}
+
+/** Fetches the list again when a child is deleted or restored, here or on another device. */
+export function useDeletedChildren() {
+  const account = useAccount();
+  return useLocalQuery({
+    queryKey: ['deletedChildren', account?.id],
+    tables: ['children'],
+    enabled: useCanHaveDeletedChildren(),
+    queryFn: listDeletedChildren,
+  });
+}
+
+/** Restores the child and opens its Timeline. Asks first if that turns sync on. */
+export function useRestoreChild() {
+  const { t } = useTranslation();
+
+  async function confirmAndRestore(context, { id, name }) {
+    if (!(await getSetting(context, 'isSyncEnabled'))) {
+      await requireConfirmation({
+        icon: 'cloud-outline',
+        title: t('deletedChildren.restoreTitle', { name }),
+        message: t('deletedChildren.restoreMessage'),
+        confirmLabel: t('deletedChildren.restoreConfirm'),
+        cancelLabel: t('common.cancel'),
+      });
+    }
+    await restoreDeletedChild(context, id);
+  }
+
+  return useServiceMutation(confirmAndRestore, {
+    onSuccess(result, { name }) {
+      resetTimelineQuery();
+      resetToTimeline();
+      showSnackbar(t('deletedChildren.restored', { name }));
+    },
+  });
+}

@@ -1,0 +1,44 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showDialog } from '../../store/dialog.js';
+import { openPremiumSheet } from '../../store/premiumSheet.js';
+import { getErrorMessage } from '../../utils/errors.js';
+import { useJournal } from './useJournal.js';
+
+const PERMISSION_ICONS = { microphone: 'mic-outline', notifications: 'notifications-outline' };
+
+/** Returns `presentError(error)`, which tells the user what failed and offers the next step. */
+export function useErrorPresenter() {
+  const { t } = useTranslation();
+  const { permissions } = useJournal();
+
+  return useCallback(
+    (error) => {
+      if (error.code === 'cancelled') return;
+      if (error.code === 'premium_required') openPremiumSheet(error.details.reason);
+      else if (error.code === 'permission_denied') offerSystemSettings(t, permissions, error);
+      else showErrorDialog(t, error);
+    },
+    [permissions, t],
+  );
+}
+
+function showErrorDialog(t, error) {
+  showDialog({
+    icon: 'alert-circle-outline',
+    message: getErrorMessage(t, error),
+    confirmLabel: t('common.ok'),
+  });
+}
+
+async function offerSystemSettings(t, permissions, error) {
+  const { reason } = error.details;
+  const isConfirmed = await showDialog({
+    icon: PERMISSION_ICONS[reason] ?? 'camera-outline',
+    title: t('common.permissionTitle', { context: reason }),
+    message: getErrorMessage(t, error),
+    confirmLabel: t('common.openSettings'),
+    cancelLabel: t('common.notNow'),
+  });
+  if (isConfirmed) await permissions.openSystemSettings();
+}

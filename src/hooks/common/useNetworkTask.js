@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent } from 'react';
+import { runInBackground } from '../../utils/errors.js';
+import { useForegroundEffect } from './useForegroundEffect.js';
+import { useJournal } from './useJournal.js';
+
+/**
+ * Runs `service(context)` in the foreground, when the network returns and when the account changes.
+ * A failure needs no message, because the next of these events repeats the call.
+ */
+export function useNetworkTask(service) {
+  const context = useJournal();
+  const runTask = () => runInBackground(context, service);
+  const handleTrigger = useEffectEvent(runTask);
+
+  useForegroundEffect(runTask);
+  useEffect(
+    () =>
+      context.network.addOnlineListener((isOnline) => {
+        if (isOnline) handleTrigger();
+      }),
+    [context],
+  );
+  useEffect(
+    () =>
+      context.database.addChangeListener((changes) => {
+        if (changes.get('settings')?.has('account')) handleTrigger();
+      }),
+    [context],
+  );
+}

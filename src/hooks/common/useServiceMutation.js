@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../utils/errors.js';
+import { useErrorPresenter } from './useErrorPresenter.js';
+import { useJournal } from './useJournal.js';
+
+/** Mutation options for a failure that the caller shows itself, or that needs no message. */
+export const NO_ERROR_DIALOG = { onError: undefined };
+
+/**
+ * A react-query mutation around `service(context, variables)`. `mutate` ignores a call while one is
+ * running, so a double tap acts once. Unless `options` has `onError`, a failure is presented to
+ * the user, except an invalid field, which the form shows through `getFieldError(field)`.
+ */
+export function useServiceMutation(service, options) {
+  const { t } = useTranslation();
+  const context = useJournal();
+  const presentError = useErrorPresenter();
+  const isRunningRef = useRef(false);
+
+  const mutation = useMutation({
+    async mutationFn(variables) {
+      try {
+        return await service(context, variables);
+      } finally {
+        isRunningRef.current = false;
+      }
+    },
+    onError(error) {
+      if (!error.details?.field) presentError(error);
+    },
+    ...options,
+  });
+
+  return {
+    ...mutation,
+    // Stays true after a success, so that a second tap on a closing form cannot save twice.
+    isSubmitted: mutation.isPending || mutation.isSuccess,
+    mutate(variables, callbacks) {
+      if (isRunningRef.current) return;
+      isRunningRef.current = true;
+      mutation.mutate(variables, callbacks);
+    },
+    clearError() {
+      if (mutation.isError) mutation.reset();
+    },
+    getFieldError: (field) =>
+      mutation.error?.details?.field === field ? getErrorMessage(t, mutation.error) : null,
+  };
+}

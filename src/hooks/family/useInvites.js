@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createId } from '../../services/common/ids.js';
+import { assertCanInvite, createInvite, shareInvite } from '../../services/family/invites.js';
+import { acceptInvite, savePendingInviteCode } from '../../services/family/membership.js';
+import { resetTimelineQuery } from '../../store/timelineQuery.js';
+import { resetToTimeline } from '../../utils/navigation.js';
+import { addDisconnectionWarnings } from '../../utils/syncFormatters.js';
+import { useCancellableMutation } from '../common/useCancellableMutation.js';
+import { useConfirmedMutation } from '../common/useConfirmedMutation.js';
+import { useJournal } from '../common/useJournal.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
+
+/** Opens the invite form, or the Premium sheet at the plan's limit. */
+export function useStartInvite() {
+  return useServiceMutation(assertCanInvite, {
+    onSuccess: (result, childId) => router.navigate({ pathname: '/invite', params: { childId } }),
+  });
+}
+
+/** Every press sends the same `id`, so a retry after a lost response gets the same invite. */
+export function useCreateInvite() {
+  const journal = useJournal();
+  const [id] = useState(() => createId(journal));
+  return useCancellableMutation((context, fields, task) =>
+    createInvite(context, { ...fields, id }, task),
+  );
+}
+
+export function useShareInvite() {
+  return useServiceMutation(shareInvite);
+}
+
+/** Keeps the typed code, and opens the sign-in screen. */
+export function useSignInToJoin() {
+  return useServiceMutation(savePendingInviteCode, {
+    onSuccess: () => router.navigate('/sign-in'),
+  });
+}
+
+/** Joins the family, and opens the child's Timeline. */
+export function useAcceptInvite() {
+  const { t } = useTranslation();
+  return useConfirmedMutation(acceptInvite, {
+    getDialogOptions: ({ reason, email, disconnection }) => ({
+      icon: 'cloud-upload-outline',
+      title: t('join.uploadTitle'),
+      message: addDisconnectionWarnings(
+        t,
+        t(`join.uploadMessages.${reason}`, { email }),
+        disconnection,
+      ),
+      confirmLabel: t('join.uploadConfirm'),
+      cancelLabel: t('common.notNow'),
+    }),
+    onSuccess() {
+      resetTimelineQuery();
+      resetToTimeline();
+    },
+  });
+}

@@ -1,0 +1,130 @@
+import { useIsFocused } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import {
+  changeMemberRole,
+  getFamily,
+  removeMember,
+  transferChild,
+} from '../../services/family/members.js';
+import {
+  countOwnMemories,
+  deleteRemovedChild,
+  leaveFamily,
+  listOwnMemories,
+  refreshFamily,
+} from '../../services/family/membership.js';
+import { requestSync } from '../../services/sync/index.js';
+import { requireConfirmation } from '../../store/dialog.js';
+import { showSnackbar } from '../../store/snackbar.js';
+import { buildOwnerDialog, formatMemberName } from '../../utils/memberFormatters.js';
+import { useAccount } from '../account/useAccount.js';
+import { useMutationAfterDownload } from '../account/useMutationAfterDownload.js';
+import { useConfirmedMutation } from '../common/useConfirmedMutation.js';
+import { useForegroundEffect } from '../common/useForegroundEffect.js';
+import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
+import { MEMORY_TABLES } from '../memories/useMemories.js';
+import { useSetting } from '../settings/useSettings.js';
+
+export function useFamily(childId) {
+  return useLocalQuery({
+    queryKey: ['family', childId],
+    tables: ['members'],
+    queryFn: (context) => getFamily(context, childId),
+  });
+}
+
+/**
+ * Fetches the member list when its screen gets the focus or returns to the foreground. `refreshList`
+ * is undefined while there is nothing to fetch, or no account that may fetch it.
+ */
+export function useFamilyRefresh(child) {
+  const isFocused = useIsFocused();
+  const account = useAccount();
+  const journalAccountId = useSetting('journalAccountId');
+  const canRefresh =
+    child.sharedCloud &&
+    child.accessStatus === 'active' &&
+    Boolean(account) &&
+    account.id === journalAccountId;
+
+  const { error, isFetching, refetch } = useLocalQuery({
+    queryKey: ['familyRefresh', child.id],
+    tables: [],
+    enabled: canRefresh && isFocused,
+    staleTime: 0,
+    async queryFn(context) {
+      // The user's own permissions come from sync, and must match the role that the list shows.
+      requestSync(context);
+      await refreshFamily(context, child.id);
+      return null;
+    },
+  });
+  useForegroundEffect(() => canRefresh && isFocused && refetch({ cancelRefetch: false }));
+
+  return canRefresh ? { error, isFetching, refreshList: refetch } : {};
+}
+
+export function useChangeMemberRole(options) {
+  return useMembershipMutation(changeMemberRole, options);
+}
+
+export function useRemoveMember() {
+  return useMembershipMutation(removeMember);
+}
+
+/**
+ * Offers to download the missing files, which the new primary owner can withhold, and then asks. The
+ * mutation's variable is that member.
+ */
+export function useTransferChild({ name }) {
+  const { t } = useTranslation();
+  return useMutationAfterDownload(async (context, member) => {
+    const values = { name, memberName: formatMemberName(t, member), email: member.email };
+    await requireConfirmation(buildOwnerDialog(t, 'transfer', values));
+    await transferChild(context, member);
+    showSnackbar(t('owners.transfer.done', values));
+  });
+}
+
+export function useLeaveFamily() {
+  const { t } = useTranslation();
+  return useConfirmedMutation(leaveFamily, {
+    getDialogOptions: () => ({
+      icon: 'cloud-offline-outline',
+      title: t('family.leaveUnsyncedTitle'),
+      message: t('family.leaveUnsyncedMessage'),
+      confirmLabel: t('family.leaveUnsyncedConfirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    }),
+  });
+}
+
+export function useOwnMemoryCounts(childId) {
+  return useLocalQuery({
+    queryKey: ['ownMemoryCounts', childId],
+    tables: ['memories'],
+    queryFn: (context) => countOwnMemories(context, childId),
+  });
+}
+
+export function useOwnMemories(childId) {
+  return useLocalQuery({
+    queryKey: ['ownMemories', childId],
+    tables: MEMORY_TABLES,
+    queryFn: (context) => listOwnMemories(context, childId),
+  });
+}
+
+export function useDeleteRemovedChild() {
+  return useServiceMutation(deleteRemovedChild);
+}
+
+/** Syncs afterwards, because the child's owners and its plan come from the sync status. */
+function useMembershipMutation(service, options) {
+  return useServiceMutation(async (context, variables) => {
+    await service(context, variables);
+    requestSync(context);
+  }, options);
+}

@@ -1,0 +1,95 @@
+import { isLetterUnread } from '@minnebo/domain/letters/letter.js';
+import { useEffect } from 'react';
+import { hasLetterText, openLetterDraft } from '../../services/letters/drafts.js';
+import {
+  confirmRecoveryCode,
+  countKeylessLetters,
+  deleteReleasedLetterKeys,
+  getRecoveryCode,
+  recoverLetterKeys,
+} from '../../services/letters/keys.js';
+import {
+  deleteLetter,
+  getLetter,
+  listLetters,
+  markLetterRead,
+} from '../../services/letters/letters.js';
+import { runInBackground } from '../../utils/errors.js';
+import { navigateBack } from '../../utils/navigation.js';
+import { useJournal } from '../common/useJournal.js';
+import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
+import { useToday } from '../common/useToday.js';
+
+// Today's date is part of these two keys, so a letter unlocks at midnight on an open screen.
+
+export function useLetters(childId) {
+  return useLocalQuery({
+    queryKey: ['letters', childId, useToday()],
+    tables: ['letters'],
+    queryFn: (context) => listLetters(context, childId),
+  });
+}
+
+export function useLetter(id) {
+  return useLocalQuery({
+    queryKey: ['letter', id, useToday()],
+    tables: ['letters', 'children'],
+    queryFn: (context) => getLetter(context, id),
+  });
+}
+
+export function useUnreadLetters(childId) {
+  return useLetters(childId).data?.filter(isLetterUnread) ?? [];
+}
+
+export function useMarkLetterRead(id) {
+  const context = useJournal();
+  useEffect(() => runInBackground(context, () => markLetterRead(context, id)), [context, id]);
+}
+
+export function useHasLetterDraft(childId) {
+  const { data, error } = useLocalQuery({
+    queryKey: ['hasLetterDraft', childId],
+    tables: ['letters', 'letter_drafts'],
+    queryFn: async (context) => hasLetterText(await openLetterDraft(context, childId)),
+  });
+  return data || error?.code === 'draft_unreadable';
+}
+
+export function useDeleteLetter() {
+  return useServiceMutation(deleteLetter, { onSuccess: navigateBack });
+}
+
+/** The data is `{ code, keylessLetterCount }`. */
+export function useRecoveryState() {
+  return useLocalQuery({
+    queryKey: ['letterRecovery'],
+    tables: ['letters', 'children'],
+    queryFn: async (context) => ({
+      code: await getRecoveryCode(context),
+      keylessLetterCount: await countKeylessLetters(context),
+    }),
+  });
+}
+
+export function useConfirmRecoveryCode() {
+  return useServiceMutation(confirmRecoveryCode, { onSuccess: navigateBack });
+}
+
+export function useShareText() {
+  return useServiceMutation(({ sharing }, text) => sharing.shareText(text));
+}
+
+export function useRecoverLetters() {
+  return useServiceMutation(recoverLetterKeys);
+}
+
+/** Deletes the keys of letters that went with their child or by sync. A failure waits for the next run. */
+export function useLetterKeyCleanup() {
+  useLocalQuery({
+    queryKey: ['letterKeyCleanup'],
+    tables: ['letters', 'children'],
+    queryFn: (context) => deleteReleasedLetterKeys(context).then(() => null),
+  });
+}

@@ -1,0 +1,171 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  acceptRecapSuggestion,
+  regenerateRecap,
+  saveRecapStory,
+  suggestRecapStory,
+} from '../../services/recaps/editing.js';
+import { generateDueRecaps, refreshModelStory } from '../../services/recaps/generation.js';
+import { countRecaps } from '../../services/recaps/periods.js';
+import { getRecap, getRecapMemoryPage, getRecapPage } from '../../services/recaps/recaps.js';
+import { resendOutdatedRecaps } from '../../services/recaps/resending.js';
+import { emailRecap, sendRecap, withdrawRecap } from '../../services/recaps/sending.js';
+import { saveRecapSentence } from '../../services/recaps/sentence.js';
+import { listRecapSlides } from '../../services/recaps/slides.js';
+import { PARTIAL_PULL_SETTING } from '../../services/sync/pull/partialPull.js';
+import { logUnexpectedError, runInBackground } from '../../utils/errors.js';
+import { useJournal } from '../common/useJournal.js';
+import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
+import { useToday } from '../common/useToday.js';
+import { MEMORY_TABLES } from '../memories/useMemories.js';
+
+const PERIOD_TABLES = ['recaps', 'memories', 'children', 'settings'];
+const RECAP_TABLES = [
+  ...PERIOD_TABLES,
+  ...MEMORY_TABLES,
+  'media_items',
+  'reactions',
+  'model_stories',
+];
+// An import or a pull commits many times, and a task should follow only the last commit.
+const TASK_DELAY_MS = 2000;
+const GENERATION_TRIGGERS = {
+  tables: ['memories', 'children'],
+  settings: ['entitlement', 'language', PARTIAL_PULL_SETTING],
+};
+const RESEND_TRIGGERS = { tables: [], settings: ['lastSyncedAt'] };
+
+export function useRecapMaintenance() {
+  useTriggeredTask(generateDueRecaps, GENERATION_TRIGGERS);
+  useTriggeredTask(resendOutdatedRecaps, RESEND_TRIGGERS);
+}
+
+/** Runs `service` on mount, on each new day and after a change of `triggers`, one run at a time. */
+function useTriggeredTask(service, triggers) {
+  const context = useJournal();
+  const today = useToday();
+
+  useEffect(() => {
+    let timerId;
+    let runPromise = Promise.resolve();
+    function queueRun() {
+      runPromise = runPromise
+        .then(() => service(context))
+        .catch((error) => logUnexpectedError(context, error));
+    }
+    const removeListener = context.database.addChangeListener((changes) => {
+      const isTriggered =
+        triggers.tables.some((table) => changes.has(table)) ||
+        triggers.settings.some((key) => changes.get('settings')?.has(key));
+      if (!isTriggered) return;
+      clearTimeout(timerId);
+      timerId = setTimeout(queueRun, TASK_DELAY_MS);
+    });
+    queueRun();
+    return () => {
+      clearTimeout(timerId);
+      removeListener();
+    };
+  }, [context, service, triggers, today]);
+}
+
+/** A changed source makes the recap fall back to its template `story`, which starts the refresh. */
+export function useModelStoryRefresh({ id, story }) {
+  const context = useJournal();
+  useEffect(() => {
+    runInBackground(context, () => refreshModelStory(context, id));
+  }, [context, id, story]);
+}
+
+export function useRecapCount(childId) {
+  return useLocalQuery({
+    queryKey: ['recapCount', childId, useToday()],
+    tables: PERIOD_TABLES,
+    queryFn: (context) => countRecaps(context, childId),
+  }).data;
+}
+
+/** `query` is `{ childId, period }`. */
+export function useRecaps(query) {
+  const { i18n } = useTranslation();
+  return usePagedItems(['recaps', query, useToday(), i18n.language], (context, offset) =>
+    getRecapPage(context, query, offset),
+  );
+}
+
+export function useRecap(id) {
+  const { i18n } = useTranslation();
+  return useLocalQuery({
+    queryKey: ['recap', id, i18n.language],
+    tables: RECAP_TABLES,
+    queryFn: (context) => getRecap(context, id),
+  });
+}
+
+export function useRecapSlides(id) {
+  return useLocalQuery({
+    queryKey: ['recapSlides', id],
+    tables: RECAP_TABLES,
+    queryFn: (context) => listRecapSlides(context, id),
+  });
+}
+
+export function useRecapMemories(id) {
+  return usePagedItems(['recapMemories', id], (context, offset) =>
+    getRecapMemoryPage(context, id, offset),
+  );
+}
+
+export function useSaveRecapStory() {
+  return useServiceMutation(saveRecapStory);
+}
+
+export function useAcceptRecapSuggestion() {
+  return useServiceMutation(acceptRecapSuggestion);
+}
+
+export function useSaveRecapSentence() {
+  return useServiceMutation(saveRecapSentence);
+}
+
+export function useSuggestRecapStory() {
+  return useServiceMutation(suggestRecapStory);
+}
+
+export function useRegenerateRecap(options) {
+  return useServiceMutation(regenerateRecap, options);
+}
+
+export function useSendRecap(options) {
+  return useServiceMutation(sendRecap, options);
+}
+
+export function useEmailRecap(options) {
+  return useServiceMutation(emailRecap, options);
+}
+
+export function useWithdrawRecap() {
+  return useServiceMutation(withdrawRecap);
+}
+
+/** The data is the items of all loaded pages. `loadNextPage` suits a list's `onEndReached`. */
+function usePagedItems(queryKey, getPage) {
+  const context = useJournal();
+  const query = useInfiniteQuery({
+    queryKey,
+    meta: { tables: RECAP_TABLES },
+    queryFn: ({ pageParam }) => getPage(context, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    select: listPageItems,
+  });
+  const loadNextPage = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
+  return { ...query, loadNextPage };
+}
+
+function listPageItems({ pages }) {
+  return pages.flatMap((page) => page.items);
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { showDialog } from '../../store/dialog.js';
+import { useJournal } from '../common/useJournal.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
+
+/** Returns `{ emailAddress, composeEmail }`. `emailAddress` is null if the build has none. */
+export function useSupport() {
+  const { t } = useTranslation();
+  const { emailAddress } = useJournal().support;
+  const mutation = useServiceMutation(({ support }) => support.composeEmail(), {
+    onError() {
+      showDialog({
+        icon: 'mail-outline',
+        message: t('support.noMailApp', { emailAddress }),
+        confirmLabel: t('common.ok'),
+      });
+    },
+  });
+
+  return { emailAddress, composeEmail: mutation.mutate };
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { getChild } from '../../services/common/access.js';
+import { listLinkedChildren } from '../../services/siblings/links.js';
+import { requireConfirmation } from '../../store/dialog.js';
+import { formatChildNames } from '../../utils/formatters.js';
+import { useJournal } from '../common/useJournal.js';
+import { useLocalQuery } from '../common/useLocalQuery.js';
+
+/** Returns the other children that an edit of `memory` changes, each with its `isMemoryShared`. */
+export function useLinkedChildren(memory) {
+  const { data: children = [] } = useLocalQuery({
+    queryKey: ['linkedChildren', memory.id, memory.linkId],
+    tables: ['memories', 'children'],
+    enabled: Boolean(memory.linkId),
+    queryFn: (context) => listLinkedChildren(context, memory),
+  });
+  return children;
+}
+
+/** Returns `confirmLinkedDeletion(memory)`, which rejects with code `cancelled` if the user declines. */
+export function useLinkedDeletionConfirmation() {
+  const { t } = useTranslation();
+  const context = useJournal();
+
+  return async function confirmLinkedDeletion(memory) {
+    const linkedChildren = await listLinkedChildren(context, memory);
+    if (linkedChildren.length === 0) return;
+    const children = [await getChild(context, memory.childId), ...linkedChildren];
+    await requireConfirmation({
+      icon: 'trash-outline',
+      title: t('siblings.deleteTitle', { names: formatChildNames(t, children) }),
+      message: t('siblings.deleteMessage'),
+      confirmLabel: t('siblings.deleteConfirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+  };
+}

@@ -1,0 +1,34 @@
+import { useSyncExternalStore } from 'react';
+import { approveVideoUploads, listWaitingVideos } from '../../services/storage/meteredNetwork.js';
+import { hasWaitingDownloads } from '../../services/storage/usage.js';
+import { useJournal } from '../common/useJournal.js';
+import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
+
+/** Counts the videos that wait for an unmetered network: those of `recordId`, or all without it. */
+export function useWaitingVideoCount(recordId) {
+  const { data: videoCount = 0 } = useLocalQuery({
+    queryKey: ['waitingVideos', useIsMetered()],
+    tables: ['outbox', 'settings'],
+    queryFn: listWaitingVideos,
+    select: (videos) => videos.filter((video) => !recordId || video.recordId === recordId).length,
+  });
+  return videoCount;
+}
+
+export function useHasWaitingDownloads() {
+  return useLocalQuery({
+    queryKey: ['hasWaitingDownloads', useIsMetered()],
+    tables: ['memories', 'settings'],
+    queryFn: hasWaitingDownloads,
+  }).data;
+}
+
+export function useApproveVideoUploads() {
+  return useServiceMutation(approveVideoUploads);
+}
+
+function useIsMetered() {
+  const { network } = useJournal();
+  return useSyncExternalStore(network.addMeteredListener, network.isMetered);
+}

@@ -1,0 +1,96 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { completeDownloads } from '../../services/media/missingFiles.js';
+import { freeUpSpace, setKeepsOriginals } from '../../services/storage/eviction.js';
+import {
+  acknowledgeLostFiles,
+  countUnacknowledgedLostFiles,
+  listRecordsWithLostFiles,
+} from '../../services/storage/lostFiles.js';
+import { fetchAccountUsage, getDeviceUsage } from '../../services/storage/usage.js';
+import { requireConfirmation } from '../../store/dialog.js';
+import { showSnackbar } from '../../store/snackbar.js';
+import { formatSize } from '../../utils/formatSize.js';
+import { useCancellableMutation } from '../common/useCancellableMutation.js';
+import { useJournal } from '../common/useJournal.js';
+import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
+
+const LOST_FILE_TABLES = ['settings', 'memories', 'children'];
+
+/** Returns the device's usage, and the mutations that change it. */
+export function useDeviceStorage() {
+  const { t } = useTranslation();
+  const context = useJournal();
+  // It reads the size of every thumbnail, which is too slow to repeat after each commit.
+  const usageQuery = useQuery({
+    queryKey: ['deviceUsage'],
+    queryFn: ({ signal }) => getDeviceUsage(context, { signal }),
+  });
+  const onSettled = () => usageQuery.refetch();
+  const evictionMutation = useCancellableMutation(
+    (_, variables, task) => freeUpSpace(context, task),
+    {
+      onSettled,
+    },
+  );
+  const downloadMutation = useCancellableMutation(
+    (_, variables, task) => completeDownloads(context, task),
+    { onSettled },
+  );
+  const freeUpMutation = useServiceMutation(async () => {
+    await confirmEviction(t);
+    evictionMutation.mutate(null, { onSuccess: (freedBytes) => showFreedBytes(t, freedBytes) });
+  });
+  const keepMutation = useServiceMutation(async (_, keepsOriginals) => {
+    if (!keepsOriginals) await confirmEviction(t);
+    await setKeepsOriginals(context, keepsOriginals);
+    if (!keepsOriginals) evictionMutation.mutate();
+  });
+  return { usageQuery, evictionMutation, downloadMutation, freeUpMutation, keepMutation };
+}
+
+export function useAccountUsage() {
+  const context = useJournal();
+  return useQuery({
+    queryKey: ['accountUsage'],
+    queryFn: ({ signal }) => fetchAccountUsage(context, signal),
+  });
+}
+
+export function useRecordsWithLostFiles() {
+  const { data: records = [] } = useLocalQuery({
+    queryKey: ['recordsWithLostFiles'],
+    tables: LOST_FILE_TABLES,
+    queryFn: listRecordsWithLostFiles,
+  });
+  return records;
+}
+
+export function useUnacknowledgedLostFileCount() {
+  const { data: fileCount = 0 } = useLocalQuery({
+    queryKey: ['unacknowledgedLostFileCount'],
+    tables: LOST_FILE_TABLES,
+    queryFn: countUnacknowledgedLostFiles,
+  });
+  return fileCount;
+}
+
+export function useAcknowledgeLostFiles() {
+  return useServiceMutation(acknowledgeLostFiles);
+}
+
+function showFreedBytes(t, freedBytes) {
+  const size = formatSize(t, freedBytes);
+  showSnackbar(t(freedBytes > 0 ? 'storage.freed' : 'storage.nothingFreed', { size }));
+}
+
+function confirmEviction(t) {
+  return requireConfirmation({
+    icon: 'cloud-done-outline',
+    title: t('storage.removeTitle'),
+    message: t('storage.removeMessage'),
+    confirmLabel: t('storage.remove'),
+    cancelLabel: t('common.cancel'),
+  });
+}

@@ -1,0 +1,151 @@
+import { router } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { previewDisconnection } from '../../services/account/disconnection.js';
+import { updateBackgroundSchedule } from '../../services/sync/background.js';
+import { getSyncEngine } from '../../services/sync/engine.js';
+import {
+  enableSync,
+  getOutboxSummary,
+  requestSync,
+  retrySync,
+  runSync,
+  stopSync,
+} from '../../services/sync/index.js';
+import { startPolling } from '../../services/sync/polling.js';
+import { startAutomaticSync } from '../../services/sync/triggers.js';
+import { showDialog } from '../../store/dialog.js';
+import { showSnackbar } from '../../store/snackbar.js';
+import { awaitWithTimeout } from '../../utils/cancellation.js';
+import { getErrorMessage, runInBackground } from '../../utils/errors.js';
+import { addDisconnectionWarnings } from '../../utils/syncFormatters.js';
+import { useAccount } from '../account/useAccount.js';
+import { useMutationAfterDownload } from '../account/useMutationAfterDownload.js';
+import { useForegroundEffect } from '../common/useForegroundEffect.js';
+import { useJournal } from '../common/useJournal.js';
+import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
+import { useSetting } from '../settings/useSettings.js';
+
+// A run that uploads a video continues after the list's spinner has stopped.
+const REFRESH_TIMEOUT_MS = 10_000;
+
+export function useAutomaticSync() {
+  const context = useJournal();
+  useEffect(() => startAutomaticSync(context), [context]);
+  const isEnabled = useSetting('isSyncEnabled');
+  useEffect(() => runInBackground(context, updateBackgroundSchedule), [context, isEnabled]);
+  useForegroundEffect(() => requestSync(context));
+  useForegroundPolling(context);
+}
+
+/** Returns the `refreshing` and `onRefresh` props of a list. */
+export function usePullToRefresh() {
+  const isEnabled = useSetting('isSyncEnabled');
+  const refreshMutation = useManualSync(runSync);
+  if (!isEnabled) return {};
+  return { refreshing: refreshMutation.isPending, onRefresh: () => refreshMutation.mutate() };
+}
+
+export function useRetrySync() {
+  return useManualSync(retrySync);
+}
+
+/** Returns the press handler that turns sync on, or that opens the sign-in screen to do so. */
+export function useEnableSync() {
+  const account = useAccount();
+  const mutation = useServiceMutation(useSyncActivation());
+  return () => (account ? mutation.mutate() : router.navigate('/sign-in?intent=sync'));
+}
+
+/** False while the setting loads, so that a warning does not flash at startup. */
+export function useIsSyncDisabled() {
+  const isEnabled = useSetting('isSyncEnabled');
+  return isEnabled !== undefined && !isEnabled;
+}
+
+export function useStopSync() {
+  return useMutationAfterDownload(stopSync);
+}
+
+/** `pullProgress` and `uploadProgress` are 0 to 1 during a long transfer, and otherwise null. */
+export function useSyncStatus() {
+  const engine = getSyncEngine(useJournal());
+  const { records, downloads } = useSyncExternalStore(
+    engine.addActivityListener,
+    engine.getActivity,
+  );
+  const { data: outbox = { pendingCount: 0, failedCount: 0, errorCode: null } } = useLocalQuery({
+    queryKey: ['outboxSummary'],
+    tables: ['outbox', 'children'],
+    queryFn: getOutboxSummary,
+  });
+
+  return {
+    ...outbox,
+    isEnabled: Boolean(useSetting('isSyncEnabled')),
+    lastSyncedAt: useSetting('lastSyncedAt'),
+    isSyncing: records.isRunning,
+    pullProgress: records.pullProgress,
+    uploadProgress: records.progress,
+    runError: records.error,
+    isDownloading: downloads.isRunning,
+    downloadError: downloads.error,
+  };
+}
+
+/**
+ * Returns `confirmAndEnableSync()`, which resolves to true if sync is on afterwards. It asks first if
+ * the journal has synced with another account.
+ */
+export function useSyncActivation() {
+  const { t } = useTranslation();
+  const context = useJournal();
+
+  async function confirmAccountChange({ email }) {
+    const question = t('sync.otherAccountMessage', { email });
+    const isConfirmed = await showDialog({
+      icon: 'swap-horizontal-outline',
+      title: t('sync.otherAccountTitle'),
+      message: addDisconnectionWarnings(t, question, await previewDisconnection(context)),
+      confirmLabel: t('sync.otherAccountConfirm'),
+      cancelLabel: t('common.notNow'),
+    });
+    if (isConfirmed) await enableSync(context, { isAccountChangeConfirmed: true });
+    return isConfirmed;
+  }
+
+  return async function confirmAndEnableSync() {
+    try {
+      await enableSync(context);
+      return true;
+    } catch (error) {
+      if (error.code !== 'account_change_unconfirmed') throw error;
+      return confirmAccountChange(error.details);
+    }
+  };
+}
+
+function useForegroundPolling(context) {
+  useEffect(() => {
+    let stopPolling = startPolling(context);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      stopPolling();
+      if (appState === 'active') stopPolling = startPolling(context);
+    });
+    return () => {
+      subscription.remove();
+      stopPolling();
+    };
+  }, [context]);
+}
+
+function useManualSync(service) {
+  const { t } = useTranslation();
+  return useServiceMutation((context) => awaitWithTimeout(service(context), REFRESH_TIMEOUT_MS), {
+    onError(error) {
+      if (!['timeout', 'cancelled'].includes(error.code)) showSnackbar(getErrorMessage(t, error));
+    },
+  });
+}

@@ -1,0 +1,13 @@
+import { listSharedChildHidings } from '../family/visibility.js';
+import { summarizeMissingFiles } from '../media/missingFiles.js';
+
+/**
+ * Returns `{ hidingCount, missingFiles }`: what the device can no longer send or download once it
+ * has left the journal's account.
+ */
+export async function previewDisconnection(context) {
+  return {
+    hidingCount: (await listSharedChildHidings(context)).length,
+    missingFiles: await summarizeMissingFiles(context),
+  };
+}

@@ -1,0 +1,67 @@
+import { selectByIds } from '../../database/common/table.js';
+import { selectMissingOriginals } from '../../database/media/missingFiles.js';
+import { memoryTable } from '../../database/memories/memories.js';
+import { awaitWithSignal } from '../../utils/cancellation.js';
+import { runInBackground } from '../../utils/errors.js';
+import { MAX_NAMED_MEMORY_COUNT } from '../../utils/syncFormatters.js';
+import { getAccount } from '../account/session.js';
+import { getUserId } from '../common/access.js';
+import { getSetting } from '../settings.js';
+import { setKeepsOriginals } from '../storage/eviction.js';
+import { downloadAllFiles } from '../sync/files/downloads.js';
+import { downloadMissingFiles } from '../sync/index.js';
+import { assertFreeSpace } from './files.js';
+
+// The originals of the user's own records that only the server has.
+
+/** Returns `{ fileCount, memoryCount, sampleMemories, canDownload }`. */
+export async function summarizeMissingFiles(context) {
+  const files = await listServerOnlyOriginals(context);
+  const memoryFiles = files.filter(({ recordId, childId }) => recordId !== childId);
+  const memoryIds = [...new Set(memoryFiles.map((file) => file.recordId))];
+  const sampleIds = memoryIds.slice(0, MAX_NAMED_MEMORY_COUNT);
+  return {
+    fileCount: files.length,
+    memoryCount: memoryIds.length,
+    sampleMemories: await selectByIds(context.database, memoryTable, sampleIds),
+    canDownload: await canDownloadOriginals(context),
+  };
+}
+
+export async function canDownloadOriginals(context) {
+  return (await getAccount(context))?.id === (await getUserId(context));
+}
+
+/** Downloads the missing files on any network and with sync on or off, and keeps them afterwards. */
+export async function completeDownloads(context, { signal, onProgress }) {
+  const totalBytes = await sumMissingBytes(context);
+  await assertFreeSpace(context, totalBytes);
+  await setKeepsOriginals(context, true);
+  const reportProgress = async () =>
+    onProgress(Math.max(0, 1 - (await sumMissingBytes(context)) / totalBytes));
+  const removeListener = context.database.addChangeListener(() =>
+    runInBackground(context, reportProgress),
+  );
+  try {
+    // The engine's task goes first, or both would fetch the files that it may download.
+    await awaitWithSignal(downloadMissingFiles(context), signal);
+    await downloadAllFiles(context, signal);
+  } finally {
+    removeListener();
+  }
+}
+
+async function sumMissingBytes(context) {
+  return (await listServerOnlyOriginals(context)).reduce((sum, file) => sum + file.bytes, 0);
+}
+
+/** Leaves out the originals that the server has reported missing too. */
+export async function listServerOnlyOriginals(context) {
+  const serverMissingKeys = new Set(await getSetting(context, 'serverMissingKeys'));
+  const files = await listMissingOriginals(context);
+  return files.filter(({ remoteKey }) => !serverMissingKeys.has(remoteKey));
+}
+
+export async function listMissingOriginals(context) {
+  return selectMissingOriginals(context.database, await getUserId(context));
+}

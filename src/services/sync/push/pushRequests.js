@@ -1,0 +1,91 @@
+import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@minnebo/domain/requestSchemas.js';
+import { PRIVATE_PARTITION_ID, selectSentChanges } from '../../../database/sync/syncState.js';
+import { groupByKey, splitBySize, splitIntoChunks } from '../../../utils/collections.js';
+import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../../common/api.js';
+import { runInTransaction } from '../../common/journal.js';
+import { hasTooManyFailures, isRejection } from '../failures.js';
+import { getPartitionId, getPartitionParameters, getPartitionPath } from '../partitions.js';
+import { addSecret } from '../secrets.js';
+import { applyResults } from './results.js';
+
+// A UTF-16 code unit takes up to 3 bytes in UTF-8. The fourth leaves room for the request's envelope.
+const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 4;
+
+/** `childrenById` holds the children as they were when the changes were staged. */
+export async function sendChanges(context, run, sentChanges, childrenById) {
+  for (const [partitionId, group] of groupByKey(sentChanges, getPartitionId)) {
+    const target = { partitionId, sharedCloud: childrenById.get(partitionId)?.sharedCloud };
+    for (const batch of splitBySize(group, MAX_BATCH_LENGTH, getChangeLength)) {
+      await sendBatch(context, run, target, batch);
+    }
+  }
+}
+
+/**
+ * Gets the result of each change whose response never came. One that was not applied is cancelled
+ * instead of repeated, because the user can have hidden its record since.
+ */
+export async function resolveSentChanges(context, run) {
+  const sentChanges = await selectSentChanges(context.database);
+  for (const batch of splitIntoChunks(sentChanges, MAX_PUSH_CHANGE_COUNT)) {
+    const changes = batch.map(({ change }) => ({ changeId: change.changeId, operation: 'cancel' }));
+    const results = await fetchResults(
+      context,
+      run,
+      { partitionId: PRIVATE_PARTITION_ID },
+      changes,
+    );
+    await storeResults(context, batch, results);
+  }
+}
+
+async function sendBatch(context, run, target, batch) {
+  const changes = await Promise.all(batch.map(({ change }) => addSecret(context, change)));
+  try {
+    await storeResults(context, batch, await fetchResults(context, run, target, changes));
+  } catch (error) {
+    if (error.code === 'internal_error') return isolateFailure(context, run, target, batch, error);
+    if (!isRejection(error)) throw error;
+    await storeResults(
+      context,
+      batch,
+      changes.map(() => ({ status: 'rejected', error })),
+    );
+  }
+}
+
+/** One change that the server fails on fails its whole request, so each half is sent alone. */
+async function isolateFailure(context, run, target, batch, error) {
+  if (batch.length === 1) {
+    run.pushErrors.set(batch[0].id, error);
+    return;
+  }
+  for (const half of splitIntoChunks(batch, Math.ceil(batch.length / 2))) {
+    if (!hasTooManyFailures(run.pushErrors)) await sendBatch(context, run, target, half);
+  }
+}
+
+async function fetchResults(context, { signal }, { partitionId, sharedCloud }, changes) {
+  const { results } = await sendApiRequest(context, {
+    method: 'POST',
+    path: getPartitionPath(partitionId, 'push'),
+    body: { ...getPartitionParameters(partitionId), sharedCloud, changes },
+    timeoutMs: TRANSFER_TIMEOUT_MS,
+    signal,
+  });
+  return results;
+}
+
+function storeResults(context, batch, results) {
+  const answeredChanges = batch.map((sentChange, index) => ({
+    ...sentChange,
+    result: results[index],
+  }));
+  return runInTransaction(context, (transactionContext) =>
+    applyResults(transactionContext, answeredChanges),
+  );
+}
+
+function getChangeLength({ change }) {
+  return JSON.stringify(change).length;
+}

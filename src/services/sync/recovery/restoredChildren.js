@@ -1,0 +1,36 @@
+import { selectById } from '../../../database/common/table.js';
+import { selectCursor, tombstoneTable } from '../../../database/sync/syncState.js';
+import { getUserId } from '../../common/access.js';
+import { sendApiRequest } from '../../common/api.js';
+import { isDeletedChild } from '../removal.js';
+import { detectRestore } from './serverRestore.js';
+
+/**
+ * Repeats each deletion or restore of a child that a server restore has lost, unless the child has
+ * changed since. Returns true if it sent one, which outdates `status`.
+ */
+export async function repeatChildRequests(context, { signal }, status) {
+  const getCommonRevision = await detectRestore(context, status);
+  if (!getCommonRevision) return false;
+  for (const remoteChild of status.children) {
+    if (remoteChild.revision !== getCommonRevision(remoteChild.id)) continue;
+    const request = await findLostRequest(context, remoteChild);
+    if (!request) continue;
+    await sendApiRequest(context, { ...request, signal });
+    return true;
+  }
+  return false;
+}
+
+async function findLostRequest(context, remoteChild) {
+  const { database } = context;
+  const { id, revision, ownerId } = remoteChild;
+  if (isDeletedChild(remoteChild)) {
+    const isPulledLater = (await selectCursor(database, id)) > revision;
+    return isPulledLater ? { method: 'POST', path: `/children/${id}/restore` } : null;
+  }
+  // The restore can also have undone the transfer that let the user delete the child.
+  if (ownerId !== (await getUserId(context))) return null;
+  const isDeletedLater = (await selectById(database, tombstoneTable, id))?.revision > revision;
+  return isDeletedLater ? { method: 'DELETE', path: `/children/${id}` } : null;
+}

@@ -1,0 +1,150 @@
+import { isAllowed } from '@minnebo/domain/permissions.js';
+import { childTable, selectChildren, updateChild } from '../../../database/children.js';
+import { selectByIds } from '../../../database/common/table.js';
+import { enqueuePurges, outboxTable } from '../../../database/sync/outbox.js';
+import {
+  baseTable,
+  commonRevisionTable,
+  cursorTable,
+  PRIVATE_PARTITION_ID,
+  tombstoneTable,
+  UNKNOWN_REVISION,
+} from '../../../database/sync/syncState.js';
+import { groupByKey, indexById, listIds } from '../../../utils/collections.js';
+import { getUserId } from '../../common/access.js';
+import { getSetting, updateSettings } from '../../settings.js';
+import { getPartitionId } from '../partitions.js';
+import { isDeletedChild } from '../removal.js';
+import { enqueueWritableRows } from './recovery.js';
+
+// Restoring a backup starts a new epoch, and loses every revision after the backup. A partition's
+// common revision is the last one that this device and the restored server share. What the device
+// knows up to it still holds, and what it knows beyond it is repeated.
+
+/** Queues what a restore has lost, in the context's transaction. */
+export async function applyServerRestore(context, status) {
+  const getCommonRevision = await detectRestore(context, status);
+  if (getCommonRevision) {
+    const isLost = (version) =>
+      version.revision === UNKNOWN_REVISION ||
+      version.revision > getCommonRevision(getPartitionId(version));
+    await updatePrimaryOwners(context, status);
+    await enqueueLostVersions(context, isLost);
+    await enqueueLostPurges(context, isLost);
+    await rewindPartitions(context, status, getCommonRevision);
+    await markMembershipsRemoved(context);
+  }
+  const { serverEpoch, restorePoints } = status;
+  if ((await getSetting(context, 'serverEpoch')) !== serverEpoch) {
+    await updateSettings(context, { serverEpoch, restorePoints });
+  }
+}
+
+/** Returns `getCommonRevision(partitionId)`, or null if the server has not been restored. */
+export async function detectRestore(context, status) {
+  const serverEpoch = await getSetting(context, 'serverEpoch');
+  if (serverEpoch === null || serverEpoch === status.serverEpoch) {
+    return (await hasCursorAheadOfServer(context, status)) ? () => 0 : null;
+  }
+  const restorePoints = (await getSetting(context, 'restorePoints')) ?? [];
+  return (partitionId) => {
+    const localRevisions = mapEpochEnds({ serverEpoch, restorePoints }, partitionId);
+    const sharedRevisions = [...mapEpochEnds(status, partitionId)].map(([epoch, revision]) =>
+      Math.min(revision, localRevisions.get(epoch) ?? 0),
+    );
+    return Math.max(...sharedRevisions);
+  };
+}
+
+/** Returns a Map from each epoch of a history to the partition's last revision in it. */
+function mapEpochEnds({ serverEpoch, restorePoints }, partitionId) {
+  const points = restorePoints.filter(
+    ({ childId }) => (childId ?? PRIVATE_PARTITION_ID) === partitionId,
+  );
+  return new Map([
+    ...points.map(({ epoch, revision }) => [epoch, revision]),
+    [serverEpoch, Infinity],
+  ]);
+}
+
+/** Detects a data directory that was copied back without the restore command. */
+async function hasCursorAheadOfServer({ database }, { children, privateRevision }) {
+  const partitionsById = indexById([
+    ...children,
+    { id: PRIVATE_PARTITION_ID, revision: privateRevision },
+  ]);
+  return (await cursorTable.selectRows(database)).some(({ id, revision }) => {
+    const partition = partitionsById.get(id);
+    return partition?.status !== 'removed' && revision > (partition?.revision ?? 0);
+  });
+}
+
+/** A restore can undo a transfer, and it is the server's primary owner who repeats the journal. */
+async function updatePrimaryOwners(context, status) {
+  const { database } = context;
+  const userId = await getUserId(context);
+  const remoteChildrenById = indexById(status.children);
+  for (const child of await selectChildren(database)) {
+    const remoteChild = remoteChildrenById.get(child.id);
+    if (!remoteChild || child.syncedAccountId !== userId) continue;
+    const isPrimary = remoteChild.ownerId === userId || isDeletedChild(remoteChild);
+    await updateChild(database, child, { isPrimary, ...(isPrimary && { role: 'owner' }) });
+  }
+}
+
+async function enqueueLostVersions(context, isLost) {
+  const { database } = context;
+  const bases = (await baseTable.selectRows(database)).filter(isLost);
+  const basesById = indexById(bases);
+  await baseTable.deleteRows(database, listIds(bases));
+  for (const child of await selectChildren(database)) {
+    await enqueueWritableRows(context, child, (row) => basesById.has(row.id));
+  }
+  await storeFormerBases(database, bases, ({ scope, revision }) => ({
+    scope,
+    isRevisionUnknown: revision === UNKNOWN_REVISION,
+  }));
+}
+
+async function enqueueLostPurges({ database }, isLost) {
+  // A queued record with a tombstone has been restored from an export.
+  const clauses =
+    'WHERE id != child_id AND id NOT IN (SELECT id FROM outbox UNION SELECT id FROM sync_bases)';
+  const tombstones = (await tombstoneTable.selectRows(database, clauses)).filter(isLost);
+  await tombstoneTable.deleteRows(database, listIds(tombstones));
+  for (const [type, group] of groupByKey(tombstones, (tombstone) => tombstone.type)) {
+    await enqueuePurges(database, type, group);
+  }
+  await storeFormerBases(database, tombstones, ({ isPurge }) => ({ isHiddenElsewhere: !isPurge }));
+}
+
+async function storeFormerBases(database, versions, buildFormerBase) {
+  const versionsById = indexById(versions);
+  const entries = await selectByIds(database, outboxTable, listIds(versions));
+  await outboxTable.upsertRows(
+    database,
+    entries.map((entry) => ({ ...entry, formerBase: buildFormerBase(versionsById.get(entry.id)) })),
+  );
+}
+
+async function rewindPartitions({ database }, status, getCommonRevision) {
+  await cursorTable.deleteRows(database, listIds(await cursorTable.selectRows(database)));
+  // A partition that has not been pulled since an earlier restore keeps the lower revision.
+  const earlierById = indexById(await commonRevisionTable.selectRows(database));
+  const children = [...status.children, ...(await selectChildren(database))];
+  const commonRevisions = [PRIVATE_PARTITION_ID, ...new Set(listIds(children))].map((id) => ({
+    id,
+    revision: Math.min(getCommonRevision(id), earlierById.get(id)?.revision ?? Infinity),
+  }));
+  await commonRevisionTable.upsertRows(database, commonRevisions);
+}
+
+/** A restore removes every member, so one who is already active again must be handled as rejoined. */
+async function markMembershipsRemoved({ database }) {
+  const children = await selectChildren(database);
+  const joinedChildren = children.filter((child) => !isAllowed('child.own', child));
+  await childTable.upsertRows(
+    database,
+    joinedChildren.map((child) => ({ ...child, accessStatus: 'removed' })),
+  );
+}

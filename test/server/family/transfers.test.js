@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { after, describe, test } from 'node:test';
+import { startTestServer } from '../../support/server/server.js';
+import {
+  addMember,
+  createOwner,
+  getOutcome,
+  signInClient,
+} from '../../support/server/serverClient.js';
+import { buildMemory } from '../../support/server/serverFixtures.js';
+import { runAdminCommand } from '../../support/server/serverProcess.js';
+
+const QUOTA_BYTES = 100_000;
+
+const server = await startTestServer({ env: { STORAGE_QUOTA_BYTES: String(QUOTA_BYTES) } });
+after(server.stopServer);
+
+async function createFamilyWith(role) {
+  const family = await createOwner(server);
+  const member = await addMember(server, family, role);
+  const transferToMember = () => family.owner.transferChild(family.childId, member.membershipId);
+  return { ...family, member, transferToMember };
+}
+
+async function fetchOwnership(client) {
+  const [{ role, ownerId }] = (await client.fetchStatus()).children;
+  return { role, ownerId };
+}
+
+async function fetchRemainingBytes(client) {
+  return (await client.fetchBody('GET', '/sync/quota')).partitions[0].remainingBytes;
+}
+
+describe('POST /children/:id/transfer', () => {
+  test('changes ownerId, and keeps the former primary owner as an owner', async () => {
+    const { owner, member, transferToMember } = await createFamilyWith('owner');
+
+    await transferToMember();
+
+    assert.deepEqual(await fetchOwnership(owner), { role: 'owner', ownerId: member.id });
+  });
+
+  test("keeps the author of the child's record", async () => {
+    const { owner, childId, transferToMember } = await createFamilyWith('owner');
+
+    await transferToMember();
+
+    assert.equal((await owner.pullRecord(childId, childId)).authorId, owner.id);
+  });
+
+  test('can be repeated', async () => {
+    const { transferToMember } = await createFamilyWith('owner');
+    await transferToMember();
+
+    assert.equal(getOutcome(await transferToMember()), '204');
+  });
+
+  test("moves the child to the new primary owner's quota", async () => {
+    const { owner, member, transferToMember } = await createFamilyWith('owner');
+    const remainingBytes = await fetchRemainingBytes(owner);
+
+    await transferToMember();
+
+    assert.equal(await fetchRemainingBytes(owner), QUOTA_BYTES);
+    assert.equal(await fetchRemainingBytes(member), remainingBytes);
+  });
+
+  test('fails if that quota has no room', async () => {
+    const { owner, member, childId, transferToMember } = await createFamilyWith('owner');
+    await owner.uploadPhoto(childId, 'a'.repeat(60_000));
+    await member.uploadPhoto(null, 'b'.repeat(60_000));
+
+    assert.equal(getOutcome(await transferToMember()), '413 quota_exceeded');
+  });
+
+  test('fails for a contributor', async () => {
+    const { transferToMember } = await createFamilyWith('contributor');
+
+    assert.equal(getOutcome(await transferToMember()), '403 forbidden');
+  });
+
+  test('fails for an owner of another child', async () => {
+    const { owner, member } = await createFamilyWith('owner');
+
+    const response = await owner.transferChild(await owner.createChild(), member.membershipId);
+
+    assert.equal(getOutcome(response), '404 not_found');
+  });
+
+  test("lets the journal outlive the former primary owner's account", async () => {
+    const { owner, member, childId, transferToMember } = await createFamilyWith('owner');
+    const memory = await owner.applyChange(childId, buildMemory(childId));
+    await transferToMember();
+
+    await owner.fetchBody('DELETE', '/account/data');
+
+    assert.deepEqual((await member.pullRecord(childId, memory.id)).data, memory.data);
+  });
+});
+
+describe('transfer-child', () => {
+  function runTransfer(...commandArguments) {
+    return runAdminCommand(server.dataDirectory, ['transfer-child', ...commandArguments]);
+  }
+
+  test('makes a viewer the primary owner of the child with a typed name', async () => {
+    const { owner, member } = await createFamilyWith('viewer');
+
+    await runTransfer(owner.email.toUpperCase(), ' mira', member.email);
+
+    assert.deepEqual(await fetchOwnership(member), { role: 'owner', ownerId: member.id });
+  });
+
+  test('gives the child with an ID to an account that is no member', async () => {
+    const { owner, childId } = await createOwner(server);
+    const client = await signInClient(server);
+
+    await runTransfer(owner.email, childId, client.email);
+
+    assert.deepEqual(await fetchOwnership(client), { role: 'owner', ownerId: client.id });
+  });
+
+  test('lists the IDs if the name is ambiguous', async () => {
+    const { owner, member, childId } = await createFamilyWith('viewer');
+    await owner.createChild();
+
+    await assert.rejects(runTransfer(owner.email, 'Mira', member.email), {
+      stderr: new RegExp(`matches 2 of .*"Mira" ${childId}`),
+    });
+  });
+});
