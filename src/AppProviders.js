@@ -5,9 +5,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import AppLockProvider from './components/appLock/AppLockProvider.js';
-import JournalProvider from './components/root/JournalProvider.js';
 import PreferencesProvider from './components/root/PreferencesProvider.js';
 import RenderErrorBoundary from './components/root/RenderErrorBoundary.js';
+import ServiceContextProvider from './components/root/ServiceContextProvider.js';
 import { createQueryClient } from './hooks/common/useLocalQuery.js';
 import { i18n } from './i18n/index.js';
 
@@ -21,11 +21,11 @@ export default function AppProviders({ adapters, children }) {
           <I18nextProvider i18n={i18n}>
             <QueryClientProvider client={queryClient}>
               <RenderErrorBoundary>
-                <JournalProvider adapters={adapters}>
+                <ServiceContextProvider adapters={adapters}>
                   <PreferencesProvider>
                     <AppLockProvider>{children}</AppLockProvider>
                   </PreferencesProvider>
-                </JournalProvider>
+                </ServiceContextProvider>
               </RenderErrorBoundary>
             </QueryClientProvider>
           </I18nextProvider>

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { setAppLockEnabled, unlockApp } from '../services/appLock.js';
 import { showDialog } from '../store/dialog.js';
 import { runInBackground } from '../utils/errors.js';
-import { useJournal } from './common/useJournal.js';
+import { useServiceContext } from './common/useServiceContext.js';
 import { NO_ERROR_DIALOG, useServiceMutation } from './common/useServiceMutation.js';
 
 // The app cannot see the user leave from a picker, so a picker postpones the lock only this long.
@@ -40,7 +40,7 @@ export function useUnlockApp(onUnlock) {
 
 /** While `isEnabled`, the app starts locked and locks when it goes to the background. */
 export function useLockState(isEnabled) {
-  const context = useJournal();
+  const context = useServiceContext();
   const [isLocked, setIsLocked] = useState(isEnabled);
 
   useEffect(() => {

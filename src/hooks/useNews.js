@@ -2,8 +2,8 @@ import { useEffect, useRef } from 'react';
 import { countNews, listNews, markNewsSeen } from '../services/news.js';
 import { listIds } from '../utils/collections.js';
 import { logUnexpectedError } from '../utils/errors.js';
-import { useJournal } from './common/useJournal.js';
 import { useLocalQuery } from './common/useLocalQuery.js';
+import { useServiceContext } from './common/useServiceContext.js';
 import { MEMORY_TABLES } from './memories/useMemories.js';
 
 const NEWS_TABLES = ['news', 'memories', 'recaps', 'comments'];
@@ -17,7 +17,7 @@ export function useNewsCounts() {
 
 /** Marks each listed item as seen, and keeps listing it until the caller unmounts. */
 export function useNews(childId) {
-  const context = useJournal();
+  const context = useServiceContext();
   const seenIdsRef = useRef([]);
   const newsQuery = useLocalQuery({
     queryKey: ['news', childId],

@@ -13,11 +13,11 @@ import {
 } from '../services/photoImport/review.js';
 import { groupByKey, listIds } from '../utils/collections.js';
 import { useCancellableMutation } from './common/useCancellableMutation.js';
-import { useJournal } from './common/useJournal.js';
+import { useServiceContext } from './common/useServiceContext.js';
 
 /** `data` is the picked photos. Their files are deleted at the next pick, and with the screen. */
 export function usePickPhotos() {
-  const context = useJournal();
+  const context = useServiceContext();
   const mutation = useCancellableMutation(pickPhotos);
   const { data: photos } = mutation;
 

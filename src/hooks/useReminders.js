@@ -7,8 +7,8 @@ import { resetTimelineQuery } from '../store/timelineQuery.js';
 import { runInBackground } from '../utils/errors.js';
 import { useChildrenQuery } from './children/useChildren.js';
 import { useForegroundEffect } from './common/useForegroundEffect.js';
-import { useJournal } from './common/useJournal.js';
 import { useLocalQuery } from './common/useLocalQuery.js';
+import { useServiceContext } from './common/useServiceContext.js';
 import { useServiceMutation } from './common/useServiceMutation.js';
 import { useStartupTask } from './common/useStartupTask.js';
 import { useIsAppLocked } from './useAppLock.js';
@@ -29,7 +29,7 @@ export function useUpdateReminderSettings() {
 }
 
 export function useReminderSchedule() {
-  const context = useJournal();
+  const context = useServiceContext();
   useStartupTask(rebuildReminderSchedule);
   useForegroundEffect(() => runInBackground(context, updateReminderSchedule));
   useEffect(
@@ -43,7 +43,7 @@ export function useReminderSchedule() {
 
 /** A tap waits for the app lock, because its screen can mark news as seen or decrypt a letter. */
 export function useNotificationTaps() {
-  const context = useJournal();
+  const context = useServiceContext();
   const isAppLocked = useIsAppLocked();
   const childrenQuery = useChildrenQuery();
 

@@ -1,10 +1,12 @@
 import { ADULT_AGE_YEARS, getAgeInMonths, includeDatesBeforeBirth } from '@minnebo/domain/age.js';
 import { addDays, addMonths } from '@minnebo/domain/calendarDate.js';
 import { filterVisualMedia } from '@minnebo/domain/media/media.js';
+import { chunk } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { selectByIds } from '../database/common/table.js';
 import { memoryTable } from '../database/memories/memories.js';
 import { countMemoriesByRange, selectCoverMemoryIds } from '../database/memories/memoryRanges.js';
-import { indexById, splitIntoChunks, sumValues } from '../utils/collections.js';
+import { indexById } from '../utils/collections.js';
 import { getChild } from './common/access.js';
 
 /**
@@ -22,12 +24,12 @@ export async function getLifetimeMap(context, { childId, today }) {
   const yearCount = Math.max(ADULT_AGE_YEARS, currentAgeInYears + 1);
 
   const monthRanges = listMonthRanges(birthDate, yearCount * 12);
-  const yearRanges = splitIntoChunks(monthRanges, 12).map((ranges) => ({
+  const yearRanges = chunk(monthRanges, 12).map((ranges) => ({
     start: ranges[0].start,
     end: ranges[11].end,
   }));
   const getQueryRange = (range) => includeDatesBeforeBirth(range, birthDate);
-  const monthsByYear = splitIntoChunks(
+  const monthsByYear = chunk(
     await countMemoriesByRange(database, childId, monthRanges.map(getQueryRange)),
     12,
   );
@@ -65,8 +67,8 @@ function getYearStatus(ageInYears, currentAgeInYears) {
 
 function sumCounts(periods) {
   return {
-    memoryCount: sumValues(periods.map((period) => period.memoryCount)),
-    milestoneCount: sumValues(periods.map((period) => period.milestoneCount)),
+    memoryCount: sumBy(periods, (period) => period.memoryCount),
+    milestoneCount: sumBy(periods, (period) => period.milestoneCount),
   };
 }
 

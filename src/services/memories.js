@@ -90,11 +90,11 @@ export function deleteMemory(context, id) {
 }
 
 /** Restores the memory for its own child only. The plan never blocks a restore. */
-export function restoreMemory(context, id) {
-  return restoreMemories(context, [id]);
+export function undeleteMemory(context, id) {
+  return undeleteMemories(context, [id]);
 }
 
-export function restoreMemories(context, ids) {
+export function undeleteMemories(context, ids) {
   return runInTransaction(context, async (transactionContext) => {
     for (const id of ids) {
       await setDeletedAt(transactionContext, await getStoredMemory(transactionContext, id), null);

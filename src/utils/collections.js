@@ -1,11 +1,3 @@
-export function splitIntoChunks(items, chunkSize) {
-  const chunks = [];
-  for (let index = 0; index < items.length; index += chunkSize) {
-    chunks.push(items.slice(index, index + chunkSize));
-  }
-  return chunks;
-}
-
 /** The sizes in a batch add up to at most `maxSize`, unless it holds a single larger item. */
 export function splitBySize(items, maxSize, getSize) {
   const batches = [];
@@ -22,7 +14,10 @@ export function splitBySize(items, maxSize, getSize) {
   return batches;
 }
 
-/** Returns a Map from key to items, in the order of `items`. */
+/**
+ * Returns a Map from key to items, in the order of `items`. es-toolkit's `groupBy` returns an
+ * object, which converts keys to strings and reorders integer keys, and Hermes lacks `Map.groupBy`.
+ */
 export function groupByKey(items, getKey) {
   const groups = new Map();
   for (const item of items) {
@@ -39,8 +34,4 @@ export function indexById(items) {
 
 export function listIds(items) {
   return items.map((item) => item.id);
-}
-
-export function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
 }

@@ -197,13 +197,13 @@ describe('GET /children', () => {
   });
 });
 
-describe('POST /children/:id/restore', () => {
+describe('POST /children/:id/undelete', () => {
   test('gives the owner the records and files back', async () => {
     const { owner, childId } = await createOwner(server);
     const memory = await owner.createPhotoMemory(childId);
     await owner.fetchBody('DELETE', `/children/${childId}`);
 
-    await owner.fetchBody('POST', `/children/${childId}/restore`);
+    await owner.fetchBody('POST', `/children/${childId}/undelete`);
 
     assert.deepEqual((await owner.pullRecord(childId, memory.id)).data, memory.data);
     assert.equal(await owner.downloadText(childId, memory.remoteKey), PHOTO_CONTENT);
@@ -215,7 +215,7 @@ describe('POST /children/:id/restore', () => {
     const viewer = await addMember(server, { owner, childId }, 'viewer');
     await owner.fetchBody('DELETE', `/children/${childId}`);
 
-    await owner.fetchBody('POST', `/children/${childId}/restore`);
+    await owner.fetchBody('POST', `/children/${childId}/undelete`);
 
     assert.equal((await viewer.fetchStatus()).children[0].status, 'removed');
   });

@@ -143,7 +143,7 @@ test('a retry after a year does not delete a restored child again', async () => 
   const { owner, childId } = await createOwner(server);
   const deletion = buildChange('delete', await owner.pullRecord(childId, childId));
   await owner.applyChange(childId, deletion);
-  await owner.callApi('POST', `/children/${childId}/restore`);
+  await owner.callApi('POST', `/children/${childId}/undelete`);
   clock.advanceTime(365 * DAY_MS);
   await runStartupCleanup();
   const newSession = await signInClient(server, owner.email);

@@ -3,7 +3,7 @@ import {
   idParameterSchema,
   transferRequestSchema,
 } from '@minnebo/domain/requestSchemas.js';
-import { deleteOwnedChild, listOwnedChildren, restoreChild } from '../services/children.js';
+import { deleteOwnedChild, listOwnedChildren, undeleteChild } from '../services/children.js';
 import { transferChild } from '../services/family/transfers.js';
 import { parseInput } from '../utils/parseInput.js';
 
@@ -17,8 +17,8 @@ export async function registerChildRoutes(server) {
     return deleteOwnedChild(context, accountId, childId, parseInput(childDeletionSchema, query));
   });
 
-  server.post('/children/:id/restore', async ({ accountId, params }, reply) => {
-    await restoreChild(context, accountId, parseInput(idParameterSchema, params).id);
+  server.post('/children/:id/undelete', async ({ accountId, params }, reply) => {
+    await undeleteChild(context, accountId, parseInput(idParameterSchema, params).id);
     return reply.code(204).send();
   });
 

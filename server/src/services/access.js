@@ -61,7 +61,7 @@ export function authorizeChildCreation(database, accountId, childId) {
 }
 
 /** A deleted child has no active member, so its `ownerId` decides. */
-export function authorizeChildRestore(database, accountId, childId) {
+export function authorizeChildUndeletion(database, accountId, childId) {
   if (findChild(database, childId)?.ownerId === accountId) return;
   throw new AppError('not_found', `child ${childId} was not found`);
 }

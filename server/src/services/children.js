@@ -27,7 +27,7 @@ import {
   findRecord,
 } from '../repositories/sync/records.js';
 import { formatTimestamp } from '../utils/time.js';
-import { authorizeAction, authorizeChildRestore } from './access.js';
+import { authorizeAction, authorizeChildUndeletion } from './access.js';
 import { updateMediaReferences } from './media/references.js';
 import { runRecordTransaction } from './sync/recordTransaction.js';
 import { writeRecord } from './sync/recordWrites.js';
@@ -83,10 +83,10 @@ export function deleteChild({ database, getNowMs, partitionCounters }, childId) 
 }
 
 /** Only the primary owner gets the child back. Restoring an undeleted child changes nothing else. */
-export function restoreChild(context, accountId, childId) {
+export function undeleteChild(context, accountId, childId) {
   const { database } = context;
   return runRecordTransaction(context, (transaction) => {
-    authorizeChildRestore(database, accountId, childId);
+    authorizeChildUndeletion(database, accountId, childId);
     setChildDeletedAt(database, childId, null);
     activateMembership(database, accountId, childId);
     // The record's new revision makes a late retry of the deletion conflict.

@@ -17,7 +17,7 @@ export default function AvatarField({ uri, onPick, onRemove }) {
 
   return (
     <View style={styles.row}>
-      <AppPressable label={label} onPress={onPick} style={[styles.row, styles.growing]}>
+      <AppPressable label={label} onPress={onPick} style={[styles.row, styles.fill]}>
         {uri ? (
           <Avatar name="" uri={uri} size={AVATAR_SIZE} />
         ) : (
@@ -30,7 +30,7 @@ export default function AvatarField({ uri, onPick, onRemove }) {
             <Icon name="camera-outline" size={24} color="accent" />
           </View>
         )}
-        <View style={styles.growing}>
+        <View style={styles.fill}>
           <AppText weight="semiBold" color="accent">
             {label}
           </AppText>
@@ -48,7 +48,7 @@ export default function AvatarField({ uri, onPick, onRemove }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  growing: { flex: 1 },
+  fill: { flex: 1 },
   placeholder: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,

@@ -45,9 +45,9 @@ export default function ChildSwitcher({ child }) {
         style={styles.button}
       >
         <ChildAvatar child={child} size={48} />
-        <View style={styles.shrinking}>
+        <View style={styles.flexShrink}>
           <View style={styles.nameRow}>
-            <AppText variant="heading" weight="bold" numberOfLines={1} style={styles.shrinking}>
+            <AppText variant="heading" weight="bold" numberOfLines={1} style={styles.flexShrink}>
               {child.name}
             </AppText>
             <NewsMark hasNews={hasOtherNews}>
@@ -75,5 +75,5 @@ export default function ChildSwitcher({ child }) {
 const styles = StyleSheet.create({
   button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  shrinking: { flexShrink: 1 },
+  flexShrink: { flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ import KindSelector from './KindSelector.js';
 import MediaField from './MediaField.js';
 import MemoryFields from './MemoryFields.js';
 import OtherDrafts from './OtherDrafts.js';
-import RestoredDraftNotice from './RestoredDraftNotice.js';
+import ResumedDraftNotice from './ResumedDraftNotice.js';
 
 export default function Composer({ initialDraft }) {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export default function Composer({ initialDraft }) {
             />
           }
         >
-          {draft.isRestored && <RestoredDraftNotice editor={editor} />}
+          {draft.isResumed && <ResumedDraftNotice editor={editor} />}
           {draft.isNew && <OtherDrafts draft={draft} />}
           {draft.isNew && draft.memory.questionKey && (
             <AppText role="heading" variant="heading">

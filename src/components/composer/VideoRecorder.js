@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorPresenter } from '../../hooks/common/useErrorPresenter.js';
-import { useJournal } from '../../hooks/common/useJournal.js';
 import { usePalette } from '../../hooks/common/usePalette.js';
+import { useServiceContext } from '../../hooks/common/useServiceContext.js';
 import { useServiceMutation } from '../../hooks/common/useServiceMutation.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppPressable from '../common/controls/AppPressable.js';
@@ -16,7 +16,7 @@ import RecordingTimer from './RecordingTimer.js';
 /** Calls `onFinish` with the asset, or with null if nothing was recorded. */
 export default function VideoRecorder({ maxDurationSec, onFinish }) {
   const { t } = useTranslation();
-  const { VideoCamera, logger } = useJournal();
+  const { VideoCamera, logger } = useServiceContext();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const presentError = useErrorPresenter();

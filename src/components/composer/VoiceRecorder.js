@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorPresenter } from '../../hooks/common/useErrorPresenter.js';
-import { useJournal } from '../../hooks/common/useJournal.js';
+import { useServiceContext } from '../../hooks/common/useServiceContext.js';
 import { useServiceMutation } from '../../hooks/common/useServiceMutation.js';
 import { formatDuration } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
@@ -17,7 +17,7 @@ import LevelMeter from './LevelMeter.js';
 export default function VoiceRecorder({ onFinish }) {
   const { t } = useTranslation();
   const presentError = useErrorPresenter();
-  const { useRecorder } = useJournal().audio;
+  const { useRecorder } = useServiceContext().audio;
   const { durationSec, level, startRecording, stopRecording } = useRecorder({
     onInterrupt: onFinish,
   });

@@ -66,7 +66,7 @@ export default function LetterForm({ child, initialDraft }) {
         />
       }
     >
-      {editor.isRestored && <Notice icon="time-outline" message={t('letters.draftRestored')} />}
+      {editor.isResumed && <Notice icon="time-outline" message={t('letters.draftResumed')} />}
       <TextField
         label={t('letters.titleLabel')}
         placeholder={t('letters.titlePlaceholder')}

@@ -94,7 +94,7 @@ export default function YearSlider({ years, yearOffsets, scrollRef, scrollOffset
               {ageInYears}
             </AppText>
           </View>
-          <View style={[styles.track, styles.remainder, { backgroundColor: palette.outline }]} />
+          <View style={[styles.track, styles.fill, { backgroundColor: palette.outline }]} />
         </View>
       </GestureDetector>
     </View>
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   slider: { gap: SPACING.md, paddingLeft: SPACING.xs },
   touchArea: { flex: 1, height: CONTROL_SIZES.minimum },
   track: { height: TRACK_HEIGHT, borderRadius: CORNER_RADII.pill },
-  remainder: { flex: 1 },
+  fill: { flex: 1 },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useJournal } from '../../hooks/common/useJournal.js';
+import { useServiceContext } from '../../hooks/common/useServiceContext.js';
 import { CONTROL_SIZES, SPACING } from '../../utils/theme.js';
 import { getAspectRatio } from './aspectRatio.js';
 import FullScreenModal from './FullScreenModal.js';
@@ -29,7 +29,7 @@ export default function MediaViewer({
   onNearEnd,
 }) {
   const { t } = useTranslation();
-  const { VideoPlayer } = useJournal();
+  const { VideoPlayer } = useServiceContext();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { pageIndex, pagerKey, setPageIndex } = useVisibleItem(items, initialIndex);

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useErrorPresenter } from '../../hooks/common/useErrorPresenter.js';
-import { useJournal } from '../../hooks/common/useJournal.js';
+import { useServiceContext } from '../../hooks/common/useServiceContext.js';
 import PlaybackControls from './PlaybackControls.js';
 
 /** Plays `uri` from `startPositionSec` when mounted. */
 export default function VoicePlayback({ uri, headers, durationSec, startPositionSec, onError }) {
-  const { usePlayer } = useJournal().audio;
+  const { usePlayer } = useServiceContext().audio;
   const { isPlaying, positionSec, startPlayback, pausePlayback, seekPlayback } = usePlayer(uri, {
     headers,
     onError,

@@ -31,7 +31,7 @@ function EntryCard({ entry, typedTitle, onChangeTitle, onChangeStatus, onChooseD
           onChangeStatus={(status) => onChangeStatus(photo, status)}
         />
       ))}
-      <View style={photos.length > 1 ? styles.fullRow : styles.restOfRow}>
+      <View style={photos.length > 1 ? styles.fullRow : styles.fill}>
         {photos.some((photo) => photo.status === 'selected') ? (
           <TextField
             aria-label={t('photoImport.titleLabel', { date })}
@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   fullRow: { width: '100%' },
-  restOfRow: { flex: 1 },
+  fill: { flex: 1 },
   title: { minHeight: THUMBNAIL_SIZE, paddingHorizontal: SPACING.md },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useJournal } from '../../hooks/common/useJournal.js';
+import { useServiceContext } from '../../hooks/common/useServiceContext.js';
 import { formatQuote } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
@@ -10,7 +10,7 @@ import OriginalFile from '../media/OriginalFile.js';
 /** A photo is shown from its thumbnail, so that a slideshow waits for no download. */
 export default function RecapSlide({ slide: { text, isQuote, item }, heading, isPaused }) {
   const { t } = useTranslation();
-  const { VideoPlayer } = useJournal();
+  const { VideoPlayer } = useServiceContext();
   const caption = (
     <View style={styles.caption}>
       <AppText variant="overline" color="highlight" align="center">

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRestoreChild } from '../../hooks/children/useChildDeletion.js';
+import { useUndeleteChild } from '../../hooks/children/useChildDeletion.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/cards/Card.js';
@@ -10,7 +10,7 @@ import IconBadge from '../common/IconBadge.js';
 /** `child` is an entry of `listDeletedChildren`. */
 export default function DeletedChildCard({ child }) {
   const { t } = useTranslation();
-  const restoreMutation = useRestoreChild();
+  const undeleteMutation = useUndeleteChild();
   const { name, memoryCount, purgeAt } = child;
   const title = t('deletedChildren.title', { name });
 
@@ -34,9 +34,9 @@ export default function DeletedChildCard({ child }) {
         icon="arrow-undo-outline"
         label={t('recentlyDeleted.restore')}
         accessibleLabel={`${t('recentlyDeleted.restore')}: ${title}`}
-        isLoading={restoreMutation.isPending}
+        isLoading={undeleteMutation.isPending}
         style={styles.button}
-        onPress={() => restoreMutation.mutate(child)}
+        onPress={() => undeleteMutation.mutate(child)}
       />
     </Card>
   );

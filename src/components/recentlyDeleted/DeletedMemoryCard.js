@@ -17,7 +17,7 @@ import { KIND_ICONS } from '../memories/kindIcons.js';
 const PICTURE_SIZE = 72;
 const WARNING_DAY_COUNT = 3;
 
-export default function DeletedMemoryCard({ memory, onRestore, onPurge }) {
+export default function DeletedMemoryCard({ memory, onUndelete, onPurge }) {
   const { t } = useTranslation();
   const children = useChildren();
   const hidingState = useHidingState(memory);
@@ -64,7 +64,7 @@ export default function DeletedMemoryCard({ memory, onRestore, onPurge }) {
           icon="arrow-undo-outline"
           label={t('recentlyDeleted.restore')}
           accessibleLabel={`${t('recentlyDeleted.restore')}: ${label}`}
-          onPress={onRestore}
+          onPress={onUndelete}
         />
       </View>
     </Card>

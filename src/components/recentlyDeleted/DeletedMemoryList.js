@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeletedChildren } from '../../hooks/children/useChildDeletion.js';
 import { useChildren } from '../../hooks/children/useChildren.js';
-import { useRestoreMemory } from '../../hooks/memories/useMemories.js';
+import { useUndeleteMemory } from '../../hooks/memories/useMemories.js';
 import { usePurgeMemories } from '../../hooks/useRecentlyDeleted.js';
 import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
@@ -22,13 +22,13 @@ export default function DeletedMemoryList({ memories }) {
   const { t } = useTranslation();
   const hasSharedChild = useChildren().some((child) => child.sharedCloud);
   const childrenQuery = useDeletedChildren();
-  const restoreMutation = useRestoreMemory();
+  const undeleteMutation = useUndeleteMemory();
   const purgeMutation = usePurgeMemories();
   const explanation = t('recentlyDeleted.explanation', { dayCount: RETENTION_DAY_COUNT });
   const isHiddenFromFamily = hasSharedChild && !memories.some((memory) => memory.hidingState);
 
-  function restoreMemory({ id, date }) {
-    restoreMutation.mutate(id, {
+  function undeleteMemory({ id, date }) {
+    undeleteMutation.mutate(id, {
       onSuccess: () => showSnackbar(t('recentlyDeleted.restored', { date })),
     });
   }
@@ -61,7 +61,7 @@ export default function DeletedMemoryList({ memories }) {
         renderItem={({ item }) => (
           <DeletedMemoryCard
             memory={item}
-            onRestore={() => restoreMemory(item)}
+            onUndelete={() => undeleteMemory(item)}
             onPurge={() => confirmPurge([item.id])}
           />
         )}

@@ -1,10 +1,11 @@
 import { addMonths } from '@minnebo/domain/calendarDate.js';
+import { sumBy } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { useTimelineMonths } from '../../hooks/timeline/useTimeline.js';
-import { groupByKey, sumValues } from '../../utils/collections.js';
+import { groupByKey } from '../../utils/collections.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import AppPressable from '../common/controls/AppPressable.js';
@@ -28,7 +29,7 @@ export default function MonthPicker({ query, initialDate, onSelect }) {
         role="radio"
         aria-checked={year === selectedYear}
         title={year}
-        memoryCount={sumValues(yearMonths.map((month) => month.memoryCount))}
+        memoryCount={sumBy(yearMonths, (month) => month.memoryCount)}
         columnCount={Math.min(monthsByYear.size, hasLargeText ? 3 : 5)}
         isHighlighted={year === selectedYear}
         onPress={() => setSelectedYear(year)}

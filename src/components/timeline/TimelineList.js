@@ -1,7 +1,7 @@
 import { useScrollToTop } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useJournal } from '../../hooks/common/useJournal.js';
+import { useServiceContext } from '../../hooks/common/useServiceContext.js';
 import { usePullToRefresh } from '../../hooks/sync/useSync.js';
 import { useScrollToMemory } from '../../hooks/timeline/useScrollToMemory.js';
 import { useTimeline } from '../../hooks/timeline/useTimeline.js';
@@ -27,7 +27,7 @@ const ANCHOR_POSITION = { minIndexForVisible: 1 };
 const PREFETCH_SCREEN_COUNT = 2;
 
 export default function TimelineList({ child }) {
-  const { AnchoredList } = useJournal();
+  const { AnchoredList } = useServiceContext();
   const query = useTimelineQuery(child);
   const anchor = useTimelineQueryStore((state) => state.anchor);
   const { pagesQuery, loadNewerPage, loadOlderPage } = useTimeline(query, anchor);

@@ -1,5 +1,6 @@
 import { filterVisualMedia } from '@minnebo/domain/media/media.js';
-import { groupByKey, splitIntoChunks } from '../../utils/collections.js';
+import { chunk } from 'es-toolkit/array';
+import { groupByKey } from '../../utils/collections.js';
 
 export const GRID_COLUMN_COUNT = 3;
 
@@ -27,7 +28,7 @@ function listTileRows(monthStart, memories) {
   const tiles = memories.flatMap((memory) =>
     filterVisualMedia(memory.media).map((item) => ({ memory, item })),
   );
-  return splitIntoChunks(tiles, GRID_COLUMN_COUNT).map((rowTiles, rowIndex) => ({
+  return chunk(tiles, GRID_COLUMN_COUNT).map((rowTiles, rowIndex) => ({
     id: `${monthStart}/${rowIndex}`,
     kind: 'tiles',
     tiles: rowTiles,

@@ -1,4 +1,5 @@
-import { listIds, splitIntoChunks } from '../../utils/collections.js';
+import { chunk } from 'es-toolkit/array';
+import { listIds } from '../../utils/collections.js';
 
 // Keeps a statement below SQLite's limit of 32,766 parameters.
 const MAX_ROWS_PER_STATEMENT = 500;
@@ -49,11 +50,11 @@ export function defineTable({
   }
 
   async function upsertRows(transaction, rows) {
-    for (const chunk of splitIntoChunks(rows, MAX_ROWS_PER_STATEMENT)) {
+    for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
       await transaction.runStatement(
-        `INSERT INTO ${name} (${columns}) VALUES ${chunk.map(() => rowPlaceholders)}
+        `INSERT INTO ${name} (${columns}) VALUES ${batch.map(() => rowPlaceholders)}
          ON CONFLICT DO UPDATE SET ${assignments}`,
-        chunk.flatMap(encodeRow),
+        batch.flatMap(encodeRow),
       );
     }
     transaction.markChanged(name, listIds(rows));

@@ -8,8 +8,8 @@ import {
 import { requestEmailChange, verifyEmailChange } from '../../services/account/emailChange.js';
 import { discardStaleToken } from '../../services/account/session.js';
 import { runInBackground } from '../../utils/errors.js';
-import { useJournal } from '../common/useJournal.js';
 import { useNetworkTask } from '../common/useNetworkTask.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 import { useStartupTask } from '../common/useStartupTask.js';
 import { useLanguage, useSetting } from '../settings/useSettings.js';
@@ -33,7 +33,7 @@ export function useVerifyEmailChange() {
 
 /** Opens the sign-in screen when the session expires, and keeps the account current. */
 export function useSessionMaintenance() {
-  const context = useJournal();
+  const context = useServiceContext();
   const language = useLanguage();
   const expiredSessionEmail = useSetting('expiredSessionEmail');
   const previousEmailRef = useRef(expiredSessionEmail);

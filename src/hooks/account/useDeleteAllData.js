@@ -6,12 +6,12 @@ import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { resetTimelineQuery } from '../../store/timelineQuery.js';
 import { useConfirmedMutation } from '../common/useConfirmedMutation.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 
 /** Deletes everything, and returns to onboarding. */
 export function useDeleteAllData() {
   const { t, i18n } = useTranslation();
-  const context = useJournal();
+  const context = useServiceContext();
 
   return useConfirmedMutation(deleteAllData, {
     getDialogOptions: ({ reason, email }) => ({

@@ -10,7 +10,7 @@ import {
   shareExport,
 } from '../../services/backup/export/exportJournal.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 import { useSetting } from '../settings/useSettings.js';
 import { useDirectorySaving } from './useDirectorySaving.js';
@@ -20,7 +20,7 @@ import { useDirectorySaving } from './useDirectorySaving.js';
  * sheet opens.
  */
 export function useExport(options) {
-  const context = useJournal();
+  const context = useServiceContext();
   const [archive, setArchive] = useState(null);
   // The preview checks every file, which is too slow to repeat after each commit of a running sync.
   const previewQuery = useQuery({

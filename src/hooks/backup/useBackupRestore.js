@@ -7,7 +7,7 @@ import {
 import { resetTimelineQuery } from '../../store/timelineQuery.js';
 import { runInBackground } from '../../utils/errors.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useStartupTask } from '../common/useStartupTask.js';
 
 /** Deletes what a restore left behind when the process ended during it. */
@@ -17,7 +17,7 @@ export function useRestoreCleanup() {
 
 /** `openMutation.data` is the opened backup. Leaving the screen discards its extracted files. */
 export function useRestore() {
-  const context = useJournal();
+  const context = useServiceContext();
   const openMutation = useCancellableMutation((serviceContext, variables, task) =>
     openBackup(serviceContext, task),
   );

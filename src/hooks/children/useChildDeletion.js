@@ -5,7 +5,7 @@ import {
   listDeletedChildren,
   listNewestUnsentMemories,
   previewChildDeletion,
-  restoreDeletedChild,
+  undeleteChild,
 } from '../../services/children/childDeletion.js';
 import { getSetting } from '../../services/settings.js';
 import { requireConfirmation } from '../../store/dialog.js';
@@ -53,7 +53,7 @@ export function useDeletedChildren() {
 }
 
 /** Restores the child and opens its Timeline. Asks first if that turns sync on. */
-export function useRestoreChild() {
+export function useUndeleteChild() {
   const { t } = useTranslation();
 
   async function confirmAndRestore(context, { id, name }) {
@@ -66,7 +66,7 @@ export function useRestoreChild() {
         cancelLabel: t('common.cancel'),
       });
     }
-    await restoreDeletedChild(context, id);
+    await undeleteChild(context, id);
   }
 
   return useServiceMutation(confirmAndRestore, {

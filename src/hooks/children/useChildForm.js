@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { deleteAssetFiles } from '../../services/media/files.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useMediaUri } from '../media/useMediaFiles.js';
 import { usePickAvatar, useSaveChild } from './useChildren.js';
 
 /** The state of the form that edits `child`, or that creates a child if it is undefined. */
 export function useChildForm(child) {
-  const context = useJournal();
+  const context = useServiceContext();
   const [changes, setChanges] = useState({});
   const saveMutation = useSaveChild();
   const pickMutation = usePickAvatar();

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { showDialog } from '../../store/dialog.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import { useJournal } from './useJournal.js';
+import { useServiceContext } from './useServiceContext.js';
 
 const PERMISSION_ICONS = { microphone: 'mic-outline', notifications: 'notifications-outline' };
 
 /** Returns `presentError(error)`, which tells the user what failed and offers the next step. */
 export function useErrorPresenter() {
   const { t } = useTranslation();
-  const { permissions } = useJournal();
+  const { permissions } = useServiceContext();
 
   return useCallback(
     (error) => {

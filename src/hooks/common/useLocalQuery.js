@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient, useQuery } from '@tanstack/react-query';
 import { logUnexpectedError } from '../../utils/errors.js';
-import { useJournal } from './useJournal.js';
+import { useServiceContext } from './useServiceContext.js';
 
 export function createQueryClient(adapters) {
   const onError = (error) => logUnexpectedError(adapters, error);
@@ -16,7 +16,7 @@ export function createQueryClient(adapters) {
 
 /** Runs `queryFn(context)`, and again after each commit that changes one of `tables`. */
 export function useLocalQuery({ tables, queryFn, ...options }) {
-  const context = useJournal();
+  const context = useServiceContext();
   return useQuery({ ...options, meta: { tables }, queryFn: () => queryFn(context) });
 }
 

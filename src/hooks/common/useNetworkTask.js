@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { runInBackground } from '../../utils/errors.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
-import { useJournal } from './useJournal.js';
+import { useServiceContext } from './useServiceContext.js';
 
 /**
  * Runs `service(context)` in the foreground, when the network returns and when the account changes.
  * A failure needs no message, because the next of these events repeats the call.
  */
 export function useNetworkTask(service) {
-  const context = useJournal();
+  const context = useServiceContext();
   const runTask = () => runInBackground(context, service);
   const handleTrigger = useEffectEvent(runTask);
 

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../utils/errors.js';
 import { useErrorPresenter } from './useErrorPresenter.js';
-import { useJournal } from './useJournal.js';
+import { useServiceContext } from './useServiceContext.js';
 
 /** Mutation options for a failure that the caller shows itself, or that needs no message. */
 export const NO_ERROR_DIALOG = { onError: undefined };
@@ -15,7 +15,7 @@ export const NO_ERROR_DIALOG = { onError: undefined };
  */
 export function useServiceMutation(service, options) {
   const { t } = useTranslation();
-  const context = useJournal();
+  const context = useServiceContext();
   const presentError = useErrorPresenter();
   const isRunningRef = useRef(false);
 

@@ -1,11 +1,11 @@
 import { addDays, getLocalDate, parseLocalDateTime } from '@minnebo/domain/calendarDate.js';
 import { useEffect, useMemo, useState } from 'react';
 import { useForegroundEffect } from './useForegroundEffect.js';
-import { useJournal } from './useJournal.js';
+import { useServiceContext } from './useServiceContext.js';
 
 /** Returns the device's local date. It is read again at midnight and on foreground. */
 export function useToday() {
-  const { clock } = useJournal();
+  const { clock } = useServiceContext();
   const [now, setNow] = useState(() => clock.getNow());
   const today = useMemo(() => getLocalDate(now), [now]);
 

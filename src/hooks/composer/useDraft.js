@@ -20,8 +20,8 @@ import {
 import { showSnackbar } from '../../store/snackbar.js';
 import { getErrorMessage, logUnexpectedError } from '../../utils/errors.js';
 import { useChildren } from '../children/useChildren.js';
-import { useJournal } from '../common/useJournal.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 import { useStartupTask } from '../common/useStartupTask.js';
 import { useAuthorLossConfirmation } from '../memories/useAuthorLossConfirmation.js';
@@ -56,7 +56,7 @@ export function useDraftSiblings(draft) {
 /** Holds the draft being edited, and stores it after every change. */
 export function useDraftEditor(initialDraft) {
   const { t } = useTranslation();
-  const context = useJournal();
+  const context = useServiceContext();
   const confirmAuthorLoss = useAuthorLossConfirmation('hide');
   const [draft, setDraft] = useState(initialDraft);
   // Imports and title suggestions finish later, and must change the newest draft.

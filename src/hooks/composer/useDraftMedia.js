@@ -13,14 +13,14 @@ import { assertPlanAllowsMemory } from '../../services/memories.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { openComposer } from '../../utils/navigation.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 const RETRYABLE_ERROR_CODES = ['disk_full', 'timeout'];
 
 /** Adds picked and recorded media to the draft of `editor`. */
 export function useDraftMedia({ getDraft, updateDraft }) {
-  const journalContext = useJournal();
+  const journalContext = useServiceContext();
   // `video` or `audio` while that recorder is open.
   const [recorderType, setRecorderType] = useState(null);
   // A recording exists nowhere else, so an asset is kept while a retry can store it.

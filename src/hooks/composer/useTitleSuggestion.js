@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { generateTitle } from '../../services/composer/titleSuggestion.js';
 import { getFallbackTitle } from '../../utils/formatters.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 
 /**
  * Suggests a title when the draft gains a photo or changes its date or child: the fallback at once,
@@ -11,7 +11,7 @@ import { useJournal } from '../common/useJournal.js';
  */
 export function useTitleSuggestion({ draft, getDraft, updateDraft, updateMemory }) {
   const { t } = useTranslation();
-  const context = useJournal();
+  const context = useServiceContext();
   const suggestionKey = getSuggestionKey(draft.memory);
 
   const refreshSuggestion = useEffectEvent(async () => {

@@ -9,7 +9,7 @@ import { resetToTimeline } from '../../utils/navigation.js';
 import { addDisconnectionWarnings } from '../../utils/syncFormatters.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
 import { useConfirmedMutation } from '../common/useConfirmedMutation.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 /** Opens the invite form, or the Premium sheet at the plan's limit. */
@@ -21,7 +21,7 @@ export function useStartInvite() {
 
 /** Every press sends the same `id`, so a retry after a lost response gets the same invite. */
 export function useCreateInvite() {
-  const journal = useJournal();
+  const journal = useServiceContext();
   const [id] = useState(() => createId(journal));
   return useCancellableMutation((context, fields, task) =>
     createInvite(context, { ...fields, id }, task),

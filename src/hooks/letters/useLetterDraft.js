@@ -10,8 +10,8 @@ import {
 import { lockLetter, validateLetterDraft } from '../../services/letters/letters.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { getErrorMessage, logUnexpectedError } from '../../utils/errors.js';
-import { useJournal } from '../common/useJournal.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 /** Loads the draft once. The query cache drops it when the form closes. */
@@ -29,7 +29,7 @@ export function useDiscardLetterDraft() {
 
 /** Holds the letter being written, and stores it encrypted after every change. */
 export function useLetterEditor(initialDraft) {
-  const context = useJournal();
+  const context = useServiceContext();
   const { t } = useTranslation();
   const [draft, setDraft] = useState(initialDraft);
   // Keeps the writes in order, so that a late save cannot bring back a locked letter's draft.
@@ -77,7 +77,7 @@ export function useLetterEditor(initialDraft) {
   return {
     draft,
     hasText: hasLetterText(draft),
-    isRestored: hasLetterText(initialDraft),
+    isResumed: hasLetterText(initialDraft),
     getFieldError: (field) =>
       validateMutation.getFieldError(field) ?? lockMutation.getFieldError(field),
     updateDraft,

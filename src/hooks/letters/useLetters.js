@@ -16,8 +16,8 @@ import {
 } from '../../services/letters/letters.js';
 import { runInBackground } from '../../utils/errors.js';
 import { navigateBack } from '../../utils/navigation.js';
-import { useJournal } from '../common/useJournal.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 import { useToday } from '../common/useToday.js';
 
@@ -44,7 +44,7 @@ export function useUnreadLetters(childId) {
 }
 
 export function useMarkLetterRead(id) {
-  const context = useJournal();
+  const context = useServiceContext();
   useEffect(() => runInBackground(context, () => markLetterRead(context, id)), [context, id]);
 }
 

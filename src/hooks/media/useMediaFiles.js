@@ -7,7 +7,7 @@ import { shareMediaItem } from '../../services/media/sharing.js';
 import { pauseBackgroundTransfers } from '../../services/sync/files/transferPriority.js';
 import { requestThumbnail } from '../../services/sync/index.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useStartupTask } from '../common/useStartupTask.js';
 
 export function useMediaMaintenance() {
@@ -16,13 +16,13 @@ export function useMediaMaintenance() {
 
 /** Returns the URI of a relative media path, or null for a null path. */
 export function useMediaUri(relativePath) {
-  const { files } = useJournal();
+  const { files } = useServiceContext();
   return relativePath ? files.getDocumentUri(relativePath) : null;
 }
 
 /** Returns null while the thumbnail is missing, and then downloads it before any other file. */
 export function useThumbnailUri({ recordId, thumbnailKey, thumbnailPath } = {}) {
-  const context = useJournal();
+  const context = useServiceContext();
   useEffect(() => {
     if (thumbnailKey && !thumbnailPath) {
       return requestThumbnail(context, { recordId, thumbnailKey });
@@ -33,7 +33,7 @@ export function useThumbnailUri({ recordId, thumbnailKey, thumbnailPath } = {}) 
 
 /** `source` is that of `getOriginalSource` for an item that the user opened, or null. */
 export function useOriginalSource(item) {
-  const context = useJournal();
+  const context = useServiceContext();
   const localUri = useMediaUri(item.localPath);
   const [playbackError, setPlaybackError] = useState(null);
   const sourceQuery = useQuery({

@@ -2,7 +2,7 @@ import { isMemoryShared } from '@minnebo/domain/records/memory.js';
 import { useTranslation } from 'react-i18next';
 import { getChild, getUserId, isAuthoredBy } from '../../services/common/access.js';
 import { requireConfirmation } from '../../store/dialog.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 
 const ICONS = { delete: 'trash-outline', hide: 'lock-closed-outline' };
 
@@ -12,7 +12,7 @@ const ICONS = { delete: 'trash-outline', hide: 'lock-closed-outline' };
  */
 export function useAuthorLossConfirmation(action) {
   const { t } = useTranslation();
-  const context = useJournal();
+  const context = useServiceContext();
 
   return async function confirmAuthorLoss(memory) {
     if (!isMemoryShared(memory) || isAuthoredBy(memory, await getUserId(context))) return;

@@ -3,8 +3,8 @@ import { listSharedChildHidings } from '../../services/family/visibility.js';
 import {
   deleteMemory,
   getMemory,
-  restoreMemories,
-  restoreMemory,
+  undeleteMemories,
+  undeleteMemory,
 } from '../../services/memories.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { navigateBack } from '../../utils/navigation.js';
@@ -24,14 +24,14 @@ export function useMemory(id) {
   });
 }
 
-export function useRestoreMemory() {
-  return useServiceMutation(restoreMemory);
+export function useUndeleteMemory() {
+  return useServiceMutation(undeleteMemory);
 }
 
 /** Deletes the memory, leaves its screen and offers Undo. */
 export function useDeleteMemory() {
   const { t } = useTranslation();
-  const restoreMutation = useServiceMutation(restoreMemories);
+  const undeleteMutation = useServiceMutation(undeleteMemories);
   const confirmAuthorLoss = useAuthorLossConfirmation('delete');
   const confirmLinkedDeletion = useLinkedDeletionConfirmation();
 
@@ -48,7 +48,7 @@ export function useDeleteMemory() {
       navigateBack();
       showSnackbar(t(isStillShared ? 'hiding.deleted' : 'memory.deleted'), {
         label: t('common.undo'),
-        onPress: () => restoreMutation.mutate(deletedIds),
+        onPress: () => undeleteMutation.mutate(deletedIds),
       });
     },
   });

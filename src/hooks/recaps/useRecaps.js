@@ -16,8 +16,8 @@ import { saveRecapSentence } from '../../services/recaps/sentence.js';
 import { listRecapSlides } from '../../services/recaps/slides.js';
 import { PARTIAL_PULL_SETTING } from '../../services/sync/pull/partialPull.js';
 import { logUnexpectedError, runInBackground } from '../../utils/errors.js';
-import { useJournal } from '../common/useJournal.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 import { useToday } from '../common/useToday.js';
 import { MEMORY_TABLES } from '../memories/useMemories.js';
@@ -45,7 +45,7 @@ export function useRecapMaintenance() {
 
 /** Runs `service` on mount, on each new day and after a change of `triggers`, one run at a time. */
 function useTriggeredTask(service, triggers) {
-  const context = useJournal();
+  const context = useServiceContext();
   const today = useToday();
 
   useEffect(() => {
@@ -74,7 +74,7 @@ function useTriggeredTask(service, triggers) {
 
 /** A changed source makes the recap fall back to its template `story`, which starts the refresh. */
 export function useModelStoryRefresh({ id, story }) {
-  const context = useJournal();
+  const context = useServiceContext();
   useEffect(() => {
     runInBackground(context, () => refreshModelStory(context, id));
   }, [context, id, story]);
@@ -153,7 +153,7 @@ export function useWithdrawRecap() {
 
 /** The data is the items of all loaded pages. `loadNextPage` suits a list's `onEndReached`. */
 function usePagedItems(queryKey, getPage) {
-  const context = useJournal();
+  const context = useServiceContext();
   const query = useInfiniteQuery({
     queryKey,
     meta: { tables: RECAP_TABLES },

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { showDialog } from '../../store/dialog.js';
-import { useJournal } from '../common/useJournal.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 /** Returns `{ emailAddress, composeEmail }`. `emailAddress` is null if the build has none. */
 export function useSupport() {
   const { t } = useTranslation();
-  const { emailAddress } = useJournal().support;
+  const { emailAddress } = useServiceContext().support;
   const mutation = useServiceMutation(({ support }) => support.composeEmail(), {
     onError() {
       showDialog({

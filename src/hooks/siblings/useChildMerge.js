@@ -12,8 +12,8 @@ import { resetTimelineQuery } from '../../store/timelineQuery.js';
 import { resetToTimeline } from '../../utils/navigation.js';
 import { useChildren } from '../children/useChildren.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
-import { useJournal } from '../common/useJournal.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 
 /** Returns a child that has a second journal, or undefined. */
 export function useDuplicatedChild() {
@@ -36,7 +36,7 @@ export function useMemoryCount(childId) {
 /** Holds the choices for merging `child` with `otherChild`, which starts as its duplicate if any. */
 export function useMergeForm(child) {
   const { t } = useTranslation();
-  const context = useJournal();
+  const context = useServiceContext();
   const options = useMergeableChildren(child);
   const [otherId, setOtherId] = useState(findDuplicateChild(options, child)?.id);
   const [visibility, setVisibility] = useState(null);

@@ -3,8 +3,8 @@ import { getChild } from '../../services/common/access.js';
 import { listLinkedChildren } from '../../services/siblings/links.js';
 import { requireConfirmation } from '../../store/dialog.js';
 import { formatChildNames } from '../../utils/formatters.js';
-import { useJournal } from '../common/useJournal.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 
 /** Returns the other children that an edit of `memory` changes, each with its `isMemoryShared`. */
 export function useLinkedChildren(memory) {
@@ -20,7 +20,7 @@ export function useLinkedChildren(memory) {
 /** Returns `confirmLinkedDeletion(memory)`, which rejects with code `cancelled` if the user declines. */
 export function useLinkedDeletionConfirmation() {
   const { t } = useTranslation();
-  const context = useJournal();
+  const context = useServiceContext();
 
   return async function confirmLinkedDeletion(memory) {
     const linkedChildren = await listLinkedChildren(context, memory);

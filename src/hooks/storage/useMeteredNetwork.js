@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { approveVideoUploads, listWaitingVideos } from '../../services/storage/meteredNetwork.js';
 import { hasWaitingDownloads } from '../../services/storage/usage.js';
-import { useJournal } from '../common/useJournal.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 /** Counts the videos that wait for an unmetered network: those of `recordId`, or all without it. */
@@ -29,6 +29,6 @@ export function useApproveVideoUploads() {
 }
 
 function useIsMetered() {
-  const { network } = useJournal();
+  const { network } = useServiceContext();
   return useSyncExternalStore(network.addMeteredListener, network.isMetered);
 }

@@ -12,8 +12,8 @@ import { requireConfirmation } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { formatSize } from '../../utils/formatSize.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
-import { useJournal } from '../common/useJournal.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 const LOST_FILE_TABLES = ['settings', 'memories', 'children'];
@@ -21,7 +21,7 @@ const LOST_FILE_TABLES = ['settings', 'memories', 'children'];
 /** Returns the device's usage, and the mutations that change it. */
 export function useDeviceStorage() {
   const { t } = useTranslation();
-  const context = useJournal();
+  const context = useServiceContext();
   // It reads the size of every thumbnail, which is too slow to repeat after each commit.
   const usageQuery = useQuery({
     queryKey: ['deviceUsage'],
@@ -51,7 +51,7 @@ export function useDeviceStorage() {
 }
 
 export function useAccountUsage() {
-  const context = useJournal();
+  const context = useServiceContext();
   return useQuery({
     queryKey: ['accountUsage'],
     queryFn: ({ signal }) => fetchAccountUsage(context, signal),

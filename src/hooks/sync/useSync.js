@@ -23,8 +23,8 @@ import { addDisconnectionWarnings } from '../../utils/syncFormatters.js';
 import { useAccount } from '../account/useAccount.js';
 import { useMutationAfterDownload } from '../account/useMutationAfterDownload.js';
 import { useForegroundEffect } from '../common/useForegroundEffect.js';
-import { useJournal } from '../common/useJournal.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 import { useSetting } from '../settings/useSettings.js';
 
@@ -32,7 +32,7 @@ import { useSetting } from '../settings/useSettings.js';
 const REFRESH_TIMEOUT_MS = 10_000;
 
 export function useAutomaticSync() {
-  const context = useJournal();
+  const context = useServiceContext();
   useEffect(() => startAutomaticSync(context), [context]);
   const isEnabled = useSetting('isSyncEnabled');
   useEffect(() => runInBackground(context, updateBackgroundSchedule), [context, isEnabled]);
@@ -71,7 +71,7 @@ export function useStopSync() {
 
 /** `pullProgress` and `uploadProgress` are 0 to 1 during a long transfer, and otherwise null. */
 export function useSyncStatus() {
-  const engine = getSyncEngine(useJournal());
+  const engine = getSyncEngine(useServiceContext());
   const { records, downloads } = useSyncExternalStore(
     engine.addActivityListener,
     engine.getActivity,
@@ -101,7 +101,7 @@ export function useSyncStatus() {
  */
 export function useSyncActivation() {
   const { t } = useTranslation();
-  const context = useJournal();
+  const context = useServiceContext();
 
   async function confirmAccountChange({ email }) {
     const question = t('sync.otherAccountMessage', { email });

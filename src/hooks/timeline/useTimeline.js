@@ -11,8 +11,8 @@ import {
   patchTimelinePages,
 } from '../../services/timeline.js';
 import { listIds } from '../../utils/collections.js';
-import { useJournal } from '../common/useJournal.js';
 import { refreshQueries, useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 
 // Above this, as in a first sync, reading the loaded pages again is cheaper than patching them. It is
 // less than a page, because a patch that removed a whole page would show the empty state.
@@ -23,7 +23,7 @@ const MAX_PATCHED_MEMORY_COUNT = 20;
  * memory's `{ date, id }`. A commit patches only the memories that it changed.
  */
 export function useTimeline(query, anchor) {
-  const context = useJournal();
+  const context = useServiceContext();
   const queryClient = useQueryClient();
   const queryKey = ['timeline', query, anchor];
 

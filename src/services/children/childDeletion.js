@@ -55,8 +55,8 @@ export async function listDeletedChildren(context) {
 }
 
 /** Turns sync on, and resolves when the child's Timeline can be shown again. */
-export async function restoreDeletedChild(context, id) {
-  await sendOwnerRequest(context, { method: 'POST', path: `/children/${id}/restore` });
+export async function undeleteChild(context, id) {
+  await sendOwnerRequest(context, { method: 'POST', path: `/children/${id}/undelete` });
   await enableSync(context);
   await updateSettings(context, { selectedChildId: id });
   await pullRecords(context);

@@ -63,7 +63,7 @@ export function setDraftDate(draft, date) {
 /** Makes `today` the day on which a new memory was begun. */
 export function restartDraft(draft, today) {
   const initialMemory = { ...draft.initialMemory, date: today };
-  return proposeDate({ ...draft, initialMemory, isRestored: false });
+  return proposeDate({ ...draft, initialMemory, isResumed: false });
 }
 
 /** The kind follows `media`, and returns to `chosenKind` when that can hold it again. */
@@ -148,7 +148,7 @@ async function openNewDraft(context, target) {
     (draft) => hasDraftChanges(draft) && matchesTarget(draft, target),
   );
   if (storedDraft) {
-    const draft = { ...storedDraft, isRestored: true, isDeferred: false };
+    const draft = { ...storedDraft, isResumed: true, isDeferred: false };
     const siblings = listDraftSiblings(draft, await selectChildren(context.database));
     return isAnyShared(child, siblings) && !draft.isChildShared ? markPrivate(draft) : draft;
   }
@@ -177,7 +177,7 @@ async function openEditDraft(context, memoryId) {
   await assertMemoryEditable(context, memory);
   const storedDraft = await selectDraft(context.database, memoryId);
   if (!storedDraft || !hasDraftChanges(storedDraft)) return buildDraft(memory, { isNew: false });
-  return rebaseDraft({ ...storedDraft, isRestored: true }, memory);
+  return rebaseDraft({ ...storedDraft, isResumed: true }, memory);
 }
 
 function buildDraft(memory, { isNew }) {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { selectByIds } from '../../database/common/table.js';
 import { selectMissingOriginals } from '../../database/media/missingFiles.js';
 import { memoryTable } from '../../database/memories/memories.js';
@@ -52,7 +53,7 @@ export async function completeDownloads(context, { signal, onProgress }) {
 }
 
 async function sumMissingBytes(context) {
-  return (await listServerOnlyOriginals(context)).reduce((sum, file) => sum + file.bytes, 0);
+  return sumBy(await listServerOnlyOriginals(context), (file) => file.bytes);
 }
 
 /** Leaves out the originals that the server has reported missing too. */

@@ -1,5 +1,6 @@
 import { DURATION_TOLERANCE_SEC, PLAN_LIMITS } from '@minnebo/domain/plans.js';
-import { groupByKey, splitIntoChunks } from '../../utils/collections.js';
+import { chunk } from 'es-toolkit/array';
+import { groupByKey } from '../../utils/collections.js';
 
 const PENDING_STATUSES = ['selected', 'skipped', 'undated'];
 
@@ -52,7 +53,7 @@ export function listReviewDays(photos, groupedDates) {
   return [...photosByDate].map(([date, dayPhotos]) => {
     const isGrouped = groupedDates.has(date);
     const entrySize = isGrouped ? getOccasionSize(dayPhotos.length) : 1;
-    const entries = splitIntoChunks(dayPhotos, entrySize).map((entryPhotos) => ({
+    const entries = chunk(dayPhotos, entrySize).map((entryPhotos) => ({
       id: entryPhotos[0].id,
       date,
       photos: entryPhotos,

@@ -1,7 +1,8 @@
+import { chunk } from 'es-toolkit/array';
 import { selectChildren } from '../../database/children.js';
 import { selectByIds } from '../../database/common/table.js';
 import { memoryTable } from '../../database/memories/memories.js';
-import { indexById, splitIntoChunks } from '../../utils/collections.js';
+import { indexById } from '../../utils/collections.js';
 import { runSteps } from '../../utils/progress.js';
 import { getUserId, isRecordWritable } from '../common/access.js';
 
@@ -9,7 +10,7 @@ const BATCH_SIZE = 100;
 
 /** Awaits `processBatch(memories)` for the stored memories among `memoryIds`, a batch at a time. */
 export function runMemoryBatches({ database }, memoryIds, task, processBatch) {
-  return runSteps(splitIntoChunks(memoryIds, BATCH_SIZE), task, async (ids) =>
+  return runSteps(chunk(memoryIds, BATCH_SIZE), task, async (ids) =>
     processBatch(await selectByIds(database, memoryTable, ids)),
   );
 }

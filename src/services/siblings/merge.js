@@ -6,6 +6,7 @@ import {
   extractRecordData,
   RECORD_TYPES,
 } from '@minnebo/domain/records/index.js';
+import { chunk } from 'es-toolkit/array';
 import { RECORD_TABLES, saveRecords } from '../../database/common/records.js';
 import { selectById, selectByIds } from '../../database/common/table.js';
 import {
@@ -20,7 +21,7 @@ import {
   selectStandaloneRecords,
 } from '../../database/siblings.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
-import { listIds, splitIntoChunks } from '../../utils/collections.js';
+import { listIds } from '../../utils/collections.js';
 import { createSubtask, runSteps, yieldToEventLoop } from '../../utils/progress.js';
 import { authorizeChild, getDerivationAccountId, getUserId } from '../common/access.js';
 import { runInTransaction } from '../common/journal.js';
@@ -57,7 +58,7 @@ export async function mergeChildren(context, merge, task) {
   await downloadOriginals(context, items, createSubtask(task, 0, downloadShare));
 
   const memoryIds = await selectMemoryIds(database, merge.sourceId);
-  const batches = splitIntoChunks(memoryIds, Math.ceil(memoryIds.length / BATCH_COUNT));
+  const batches = chunk(memoryIds, Math.ceil(memoryIds.length / BATCH_COUNT) || 1);
   await runSteps(batches, createSubtask(task, downloadShare, 1), async (ids) => {
     await runInTransaction(context, (transactionContext) =>
       moveMemories(transactionContext, merge, ids),

@@ -1,12 +1,13 @@
 import { MAX_CACHE_BYTES } from '@minnebo/domain/media/storageLimits.js';
 import { MAX_MEDIA_URL_COUNT } from '@minnebo/domain/requestSchemas.js';
+import { sumBy } from 'es-toolkit/math';
 import {
   clearOriginalPaths,
   deleteEvictedKeys,
   markOriginalOpened,
   selectEvictableOriginals,
 } from '../../database/storage.js';
-import { groupByKey, splitBySize, sumValues } from '../../utils/collections.js';
+import { groupByKey, splitBySize } from '../../utils/collections.js';
 import { logUnexpectedError } from '../../utils/errors.js';
 import { runSteps } from '../../utils/progress.js';
 import { getUserId } from '../common/access.js';
@@ -102,5 +103,5 @@ function getUseId({ recordId, remoteKey }) {
 }
 
 function sumFileBytes(files) {
-  return sumValues(files.map((file) => file.bytes));
+  return sumBy(files, (file) => file.bytes);
 }

@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
 import { selectThumbnailPaths, sumOriginalBytes } from '../../database/storage.js';
-import { sumValues } from '../../utils/collections.js';
 import { runSteps } from '../../utils/progress.js';
 import { getUserId } from '../common/access.js';
 import { sendApiRequest } from '../common/api.js';
@@ -17,7 +17,7 @@ export async function getDeviceUsage(context, task) {
     ...(await sumOriginalBytes(context.database, await getUserId(context))),
     thumbnailBytes: await sumThumbnailBytes(context, task),
     evictableBytes: await sumEvictableBytes(context),
-    serverOnlyBytes: sumValues(serverOnlyOriginals.map((file) => file.bytes)),
+    serverOnlyBytes: sumBy(serverOnlyOriginals, (file) => file.bytes),
     availableBytes: await context.files.getAvailableBytes(),
   };
 }

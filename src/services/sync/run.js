@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math';
 import { QUEUED_HIDINGS, selectOutboxSummary, sumUploadBytes } from '../../database/sync/outbox.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
-import { sumValues } from '../../utils/collections.js';
 import { getErrorCode } from '../../utils/errors.js';
 import { sendApiRequest } from '../common/api.js';
 import { runInTransaction } from '../common/journal.js';
@@ -29,7 +29,7 @@ const MIN_PROGRESS_BYTES = 8 * 1024 ** 2;
  * each from 0 to 1, and `{ hasPulledNewest }` when a long pull has stored the newest memories.
  */
 export async function syncRecords(context, { signal, onPull, onStateChange }) {
-  const waitingBytes = sumValues((await listWaitingVideos(context)).map((video) => video.bytes));
+  const waitingBytes = sumBy(await listWaitingVideos(context), (video) => video.bytes);
   const uploadBytes = (await sumUploadBytes(context.database)) - waitingBytes;
   let sentBytes = 0;
   const run = {

@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit/math';
 import { throwIfAborted } from '../../utils/cancellation.js';
-import { splitBySize, sumValues } from '../../utils/collections.js';
+import { splitBySize } from '../../utils/collections.js';
 import { countHtmlBytes, MAX_PRINT_JOB_BYTES } from '../../utils/printJob.js';
 import { createSubtask, runSteps } from '../../utils/progress.js';
 import { assertFreeSpace } from '../media/files.js';
@@ -49,7 +50,7 @@ function splitIntoParts(t, source) {
   const getImageBytes = (frame) => 4 * Math.ceil(imageFiles.get(frame).bytes / 3);
   const getPageBytes = (page) =>
     countHtmlBytes(String(renderPage(page, new Map()))) +
-    sumValues(listPhotoElements(page).map(getImageBytes));
+    sumBy(listPhotoElements(page), getImageBytes);
   const emptyDocumentBytes = countHtmlBytes(renderDocument(t, source, []));
   return splitBySize(pages, MAX_PRINT_JOB_BYTES - emptyDocumentBytes, getPageBytes);
 }

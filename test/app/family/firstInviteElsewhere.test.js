@@ -1,5 +1,5 @@
 import { getChild } from '../../../src/services/common/access.js';
-import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
+import { deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import { exportArchive, restoreOnNewPhone } from '../../support/features/backup.js';
 import { inviteMember, joinOnNewDevice } from '../../support/features/family.js';
 import { addMemory } from '../../support/fixtures.js';
@@ -56,7 +56,7 @@ test('an unsynced memory in Recently deleted is restored as private', async () =
   const member = await inviteFromPhone(scenario, 'private');
   await syncDevice(tablet);
 
-  await restoreMemory(tablet.context, memory.id);
+  await undeleteMemory(tablet.context, memory.id);
   await syncDevices(tablet, member);
 
   expect(await listTitles(member)).toEqual([]);
@@ -67,7 +67,7 @@ test('an unsynced restore does not share a memory that is kept private', async (
   const { tablet, memory } = scenario;
   await deleteMemory(tablet.context, memory.id);
   await syncDevice(tablet);
-  await restoreMemory(tablet.context, memory.id);
+  await undeleteMemory(tablet.context, memory.id);
   const member = await inviteFromPhone(scenario, 'private');
 
   await syncDevices(tablet, member);

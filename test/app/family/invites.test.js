@@ -1,7 +1,7 @@
 import { getChild } from '../../../src/services/common/access.js';
 import { assertCanInvite } from '../../../src/services/family/invites.js';
 import { getFamily, refreshMembers, removeMember } from '../../../src/services/family/members.js';
-import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
+import { deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import { getSetting } from '../../../src/services/settings.js';
 import { enableSync } from '../../../src/services/sync/index.js';
 import {
@@ -83,7 +83,7 @@ describe('the first invite', () => {
     const invite = await inviteMember({ owner, child }, { earlierVisibility: 'private' });
     const member = await joinOnNewDevice(server, invite);
 
-    await restoreMemory(owner.context, memory.id);
+    await undeleteMemory(owner.context, memory.id);
     await syncDevices(owner, member);
 
     expect(await listTitles(member)).toEqual([]);

@@ -1,4 +1,4 @@
-import { deleteMemory, restoreMemory, saveMemory } from '../../../src/services/memories.js';
+import { deleteMemory, undeleteMemory, saveMemory } from '../../../src/services/memories.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import { listSavedMemories } from '../../support/features/composer.js';
 import { addMemory, createPhotoAsset } from '../../support/fixtures.js';
@@ -57,7 +57,7 @@ test('restores a voice memory above the free limit', async () => {
   await deleteMemory(device.context, memories[0].id);
   device.adapters.billing.setPlan('lapsed');
 
-  await restoreMemory(device.context, memories[0].id);
+  await undeleteMemory(device.context, memories[0].id);
 
   expect(await listSavedMemories(device, child)).toHaveLength(4);
 });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
+import { deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import {
   listDeletedMemories,
   purgeDeletedMemories,
@@ -114,7 +114,7 @@ describe('on one device', () => {
     await renderApp(device);
 
     await waitFor(async () => expect(await listStoredFiles(device)).toEqual([]));
-    await expect(restoreMemory(device.context, memory.id)).rejects.toMatchObject({
+    await expect(undeleteMemory(device.context, memory.id)).rejects.toMatchObject({
       code: 'not_found',
     });
   });
@@ -128,7 +128,7 @@ describe('on one device', () => {
   });
 
   test('a purge skips a memory that was restored in the meantime', async () => {
-    await restoreMemory(device.context, memory.id);
+    await undeleteMemory(device.context, memory.id);
 
     await purgeDeletedMemories(device.context, [memory.id]);
 

@@ -1,4 +1,4 @@
-import { buildMemory, deleteMemory, restoreMemory } from '../../../src/services/memories.js';
+import { buildMemory, deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import {
   addMemoriesToChild,
   saveLinkedMemories,
@@ -151,7 +151,7 @@ describe('on one phone', () => {
     const [memory, linkedMemory] = await addLinkedMemories(scenario);
     await deleteMemory(phone.context, memory.id);
 
-    await restoreMemory(phone.context, memory.id);
+    await undeleteMemory(phone.context, memory.id);
 
     expect((await findMemory(phone, memory)).deletedAt).toBeNull();
     expect((await findMemory(phone, linkedMemory)).deletedAt).not.toBeNull();

@@ -3,7 +3,7 @@ import {
   deleteChild,
   listDeletedChildren,
   previewChildDeletion,
-  restoreDeletedChild,
+  undeleteChild,
 } from '../../../src/services/children/childDeletion.js';
 import { enableSync, stopSync } from '../../../src/services/sync/index.js';
 import { addMemory } from '../../support/fixtures.js';
@@ -41,7 +41,7 @@ function deleteOnTablet() {
 }
 
 async function restoreOnPhone() {
-  await restoreDeletedChild(phone.context, child.id);
+  await undeleteChild(phone.context, child.id);
   await syncDevice(phone);
 }
 

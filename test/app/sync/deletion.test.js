@@ -1,5 +1,5 @@
 import { DAY_MS } from '@minnebo/domain/calendarDate.js';
-import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
+import { deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import {
   purgeDeletedMemories,
   purgeExpiredMemories,
@@ -67,7 +67,7 @@ test.each(SYNC_ORDERS)('keeps new words when the deletion syncs %s', async (orde
 test.each(SYNC_ORDERS)('keeps a restore when the purge syncs %s', async (order, syncPhones) => {
   await deleteMemory(phone.context, memory.id);
   await syncDevices(phone, otherPhone);
-  await restoreMemory(otherPhone.context, memory.id);
+  await undeleteMemory(otherPhone.context, memory.id);
   await purgeDeletedMemories(phone.context, [memory.id]);
 
   await syncPhones();
@@ -136,7 +136,7 @@ describe('with sync off', () => {
 
   test('a second deletion starts a new timer', async () => {
     await openAppDaily(20);
-    await restoreMemory(phone.context, memory.id);
+    await undeleteMemory(phone.context, memory.id);
     await deleteMemory(phone.context, memory.id);
 
     await openAppDaily(20);

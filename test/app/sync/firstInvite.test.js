@@ -1,4 +1,4 @@
-import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
+import { deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import { inviteMember, joinOnNewDevice } from '../../support/features/family.js';
 import { addMemory } from '../../support/fixtures.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';
@@ -77,7 +77,7 @@ describe.each([
     runBeforeRequest(phone, 'POST /invites', () => syncDevice(otherPhone));
     await createFirstInvite();
 
-    await restoreMemory(otherPhone.context, id);
+    await undeleteMemory(otherPhone.context, id);
 
     await expectChoiceApplied();
   });

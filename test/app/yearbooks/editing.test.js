@@ -1,5 +1,5 @@
 import { saveChild } from '../../../src/services/children/children.js';
-import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
+import { deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import { getYearbook } from '../../../src/services/yearbooks/content.js';
 import {
   deleteYearbook,
@@ -71,7 +71,7 @@ describe('editing', () => {
     await editChapter(device, id, { photoIds: [memory.photoIds[1]] });
     await deleteMemory(device.context, memory.id);
 
-    await restoreMemory(device.context, memory.id);
+    await undeleteMemory(device.context, memory.id);
 
     expect(listIds((await readChapter(device, id)).photos)).toEqual([memory.photoIds[1]]);
   });

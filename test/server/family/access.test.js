@@ -109,11 +109,11 @@ const ROUTES = [
     (caller, { childId }) => caller.callApi('DELETE', `/children/${childId}`),
   ],
   [
-    'POST /children/:id/restore',
+    'POST /children/:id/undelete',
     [NO_CONTENT, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, NO_TOKEN],
     async (caller, { owner, childId }) => {
       await owner.fetchBody('DELETE', `/children/${childId}`);
-      return caller.callApi('POST', `/children/${childId}/restore`);
+      return caller.callApi('POST', `/children/${childId}/undelete`);
     },
   ],
   [

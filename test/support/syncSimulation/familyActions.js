@@ -39,7 +39,7 @@ export async function restoreFamily(family) {
   const { child, devices } = family;
   const { primaryOwner, otherOwner } = await getOwners(family);
   if ((await fetchMembership(family, primaryOwner)).status === 'removed') {
-    await sendOwnerRequest(family, { method: 'POST', path: `/children/${child.id}/restore` });
+    await sendOwnerRequest(family, { method: 'POST', path: `/children/${child.id}/undelete` });
   }
   const { contributor, viewer } = devices;
   for (const [role, member] of Object.entries({ owner: otherOwner, contributor, viewer })) {

@@ -1,6 +1,6 @@
 import { isMemoryShared } from '@minnebo/domain/records/memory.js';
 import { isMemoryEditable } from '../../../src/services/common/access.js';
-import { deleteMemory, restoreMemory } from '../../../src/services/memories.js';
+import { deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import { addMemory, createPhotoAsset } from '../fixtures.js';
 import { addPhoto, editMemory, findMemory } from '../syncScenario.js';
@@ -49,8 +49,8 @@ export const MEMORY_ACTIONS = {
     await deleteMemory(device.context, memory.id);
     family.content.recordDeletion(memory);
   }),
-  restoreMemory: createVisibilityAction(isDeleted, (family, device, memory) =>
-    restoreMemory(device.context, memory.id),
+  undeleteMemory: createVisibilityAction(isDeleted, (family, device, memory) =>
+    undeleteMemory(device.context, memory.id),
   ),
   purgeMemory: createMemoryAction(isDeleted, async (family, device, memory) => {
     await purgeDeletedMemories(device.context, [memory.id]);

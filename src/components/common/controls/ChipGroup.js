@@ -11,7 +11,7 @@ export default function ChipGroup({ label, options, value, isScrollable = false,
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.row, !isScrollable && styles.wrapping]}
+      style={[styles.row, !isScrollable && styles.flexWrap]}
     >
       {options.map((option) => (
         <Chip
@@ -41,7 +41,7 @@ export default function ChipGroup({ label, options, value, isScrollable = false,
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  wrapping: { flexWrap: 'wrap' },
+  flexWrap: { flexWrap: 'wrap' },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   scrollContent: { paddingHorizontal: SPACING.lg },
 });

@@ -8,16 +8,16 @@ export default function CardList({ items, renderCard, header, footer, bottomInse
     <AppList
       data={items}
       renderItem={({ item }) => <View style={styles.row}>{renderCard(item)}</View>}
-      contentContainerStyle={[styles.growing, { paddingBottom: bottomInset }]}
+      contentContainerStyle={[styles.fullHeight, { paddingBottom: bottomInset }]}
       ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
       ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.growing}
+      ListFooterComponentStyle={styles.fullHeight}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  growing: { flexGrow: 1 },
+  fullHeight: { flexGrow: 1 },
   row: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -40,7 +40,7 @@ export default function SnackbarHost() {
 
   return (
     <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <View role="status" style={[styles.snackbar, colors, !action && styles.passive]}>
+      <View role="status" style={[styles.snackbar, colors, !action && styles.noPointerEvents]}>
         <AppText variant="small" color="background" style={styles.message}>
           {message}
         </AppText>
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER_RADII.card,
   },
-  passive: { pointerEvents: 'none' },
+  noPointerEvents: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
   action: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -12,7 +12,7 @@ export default {
       'Tell {{name}} what life is like today. The letter stays locked until the day you choose.',
     openHeading: 'Unlocked',
     lockedHeading: 'Waiting for their day',
-    draftRestored: 'This is your unfinished letter.',
+    draftResumed: 'This is your unfinished letter.',
     draftWaiting: 'You have a letter that is not finished.',
     draftUnreadable: 'Your unfinished letter cannot be opened',
     startOver: 'Start a new letter',

@@ -94,10 +94,10 @@ export default {
     otherDrafts_other: '{{count}} other drafts',
     draftsTitle: 'Drafts',
     draftKept: 'Kept as a draft',
-    draftRestored: 'This is your unsaved draft from {{date, longDate}}.',
-    privateDraftRestored:
+    draftResumed: 'This is your unsaved draft from {{date, longDate}}.',
+    privateDraftResumed:
       'This is your unsaved draft from {{date, longDate}}. The journal was not shared then, so it is marked Private.',
-    editRestored: 'These are your unsaved changes from last time.',
+    editResumed: 'These are your unsaved changes from last time.',
     discardTitle: 'Discard this draft?',
     discardMessage: 'The text and media that you have not saved will be deleted.',
     discardDraft: 'Discard draft',

@@ -12,7 +12,7 @@ export default {
       'Berätta för {{name}} hur livet ser ut i dag. Brevet är låst fram till den dag du väljer.',
     openHeading: 'Upplåsta',
     lockedHeading: 'Väntar på sin dag',
-    draftRestored: 'Det här är ditt påbörjade brev.',
+    draftResumed: 'Det här är ditt påbörjade brev.',
     draftWaiting: 'Du har ett påbörjat brev.',
     draftUnreadable: 'Ditt påbörjade brev går inte att öppna',
     startOver: 'Börja på ett nytt brev',

@@ -95,10 +95,10 @@ export default {
     otherDrafts_other: '{{count}} andra utkast',
     draftsTitle: 'Utkast',
     draftKept: 'Sparat som utkast',
-    draftRestored: 'Det här är ditt utkast från den {{date, longDate}}.',
-    privateDraftRestored:
+    draftResumed: 'Det här är ditt utkast från den {{date, longDate}}.',
+    privateDraftResumed:
       'Det här är ditt utkast från den {{date, longDate}}. Dagboken var inte delad då, så det är markerat som privat.',
-    editRestored: 'Det här är dina osparade ändringar från förra gången.',
+    editResumed: 'Det här är dina osparade ändringar från förra gången.',
     discardTitle: 'Vill du slänga utkastet?',
     discardMessage: 'Text och filer som du inte har sparat raderas.',
     discardDraft: 'Släng utkastet',

@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { sumBy } from 'es-toolkit/math';
 import { throwIfAborted } from '../../../utils/cancellation.js';
-import { sumValues } from '../../../utils/collections.js';
 import { createSubtask, runSteps, trackFileWrite } from '../../../utils/progress.js';
 import { writeWebsite } from './html/website.js';
 import { writeManifest } from './manifest.js';
@@ -57,7 +57,7 @@ async function stageFiles(context, { format, exportedAt, records, fileCopies }, 
         : files.copyFile(sourceUri, targetUri);
     },
   );
-  return documentBytes + sumValues(uniqueCopies.map((copy) => copy.bytes));
+  return documentBytes + sumBy(uniqueCopies, (copy) => copy.bytes);
 }
 
 async function getDirectorySize(files, directoryUri) {

@@ -2,8 +2,8 @@ import { listMediaItems, listMediaRecords } from '@minnebo/domain/backupFormat.j
 import { splitDate } from '@minnebo/domain/calendarDate.js';
 import { filterMediaByType, getFileExtension } from '@minnebo/domain/media/media.js';
 import { isYearbookCleared } from '@minnebo/domain/yearbook.js';
+import { sum, sumBy } from 'es-toolkit/math';
 import { selectDamagedPaths } from '../../../database/media/storedFiles.js';
-import { sumValues } from '../../../utils/collections.js';
 import { createSubtask, runSteps } from '../../../utils/progress.js';
 import { getOriginalFile, getThumbnailFile, verifyStoredFile } from '../../media/verification.js';
 import { planParts } from './parts.js';
@@ -70,7 +70,7 @@ function estimateSizes(records, fileCopies) {
   for (const { recordId, bytes } of fileCopies) {
     bytesByRecordId.set(recordId, (bytesByRecordId.get(recordId) ?? 0) + bytes);
   }
-  return { bytesByRecordId, estimatedBytes: sumValues([...bytesByRecordId.values()]) };
+  return { bytesByRecordId, estimatedBytes: sum([...bytesByRecordId.values()]) };
 }
 
 /** Returns what the export screen shows before the export starts. */
@@ -82,7 +82,7 @@ export async function previewExport(context, options, task) {
     omittedRecapTitles: contents.records.omittedRecapTitles,
     omittedYearbookTitles: contents.records.omittedYearbookTitles ?? [],
     estimatedBytes: contents.estimatedBytes,
-    downloadBytes: sumValues(downloads.map((copy) => copy.bytes)),
+    downloadBytes: sumBy(downloads, (copy) => copy.bytes),
     parts: await planParts(context, contents),
     isPartlyPulled: contents.records.isPartlyPulled,
   };

@@ -1,5 +1,6 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
-import { groupByKey, listIds, splitBySize, sumValues } from '../../../utils/collections.js';
+import { sumBy } from 'es-toolkit/math';
+import { groupByKey, listIds, splitBySize } from '../../../utils/collections.js';
 import { getUsableBytes } from '../../media/files.js';
 
 // The staged files and the zip file exist at the same time.
@@ -17,7 +18,7 @@ export async function planParts(context, { records, estimatedBytes, bytesByRecor
   if (SPACE_FACTOR * estimatedBytes <= usableBytes || records.memories.length === 0) {
     return [{ memoryIds: listIds(records.memories), estimatedBytes }];
   }
-  const sumBytes = (memories) => sumValues(memories.map(({ id }) => bytesByRecordId.get(id)));
+  const sumBytes = (memories) => sumBy(memories, ({ id }) => bytesByRecordId.get(id));
   const commonBytes = estimatedBytes - sumBytes(records.memories);
   const maxMemoryBytes = usableBytes / PART_SPACE_FACTOR - commonBytes;
   return splitBySize(groupEqualMemories(records.memories), maxMemoryBytes, sumBytes)

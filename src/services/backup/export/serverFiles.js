@@ -1,8 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_MEDIA_URL_COUNT } from '@minnebo/domain/requestSchemas.js';
+import { chunk } from 'es-toolkit/array';
 import { selectOriginalFile } from '../../../database/media/missingFiles.js';
 import { throwIfAborted } from '../../../utils/cancellation.js';
-import { splitIntoChunks } from '../../../utils/collections.js';
 import { logUnexpectedError } from '../../../utils/errors.js';
 import { releaseMediaPaths, reserveMediaPaths } from '../../media/files.js';
 import { getOriginalFile, getThumbnailFile } from '../../media/verification.js';
@@ -17,7 +17,7 @@ export async function findServerFiles(context, items, signal) {
   const missingFiles = await listMissingFiles(context, items);
   try {
     const files = [];
-    for (const batch of splitIntoChunks(missingFiles, MAX_MEDIA_URL_COUNT)) {
+    for (const batch of chunk(missingFiles, MAX_MEDIA_URL_COUNT)) {
       files.push(...(await prepareDownloads(context, batch, signal)));
     }
     return { serverFiles: new Map(files.map((file) => [file.remoteKey, file])), serverError: null };

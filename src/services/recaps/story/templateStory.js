@@ -1,7 +1,8 @@
 import { stripFullStop } from '@minnebo/domain/quotes.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
+import { sumBy } from 'es-toolkit/math';
 import { i18n, LANGUAGES } from '../../../i18n/index.js';
-import { groupByKey, sumValues } from '../../../utils/collections.js';
+import { groupByKey } from '../../../utils/collections.js';
 import { formatList, formatQuote } from '../../../utils/formatters.js';
 import { describeAge, describeBirth, describeFirstHolidays } from './calendar.js';
 import {
@@ -126,7 +127,7 @@ function describeAuthors(t, { recap, memories, authorNames }) {
 }
 
 function describeHearts(t, { recap, memories }) {
-  const totalCount = sumValues(memories.map((memory) => memory.heartCount));
+  const totalCount = sumBy(memories, (memory) => memory.heartCount);
   if (totalCount === 0) return null;
   const memory = findMostLovedMemory(memories);
   const hearts = t('recapStory.hearts', { count: memory?.heartCount ?? totalCount });

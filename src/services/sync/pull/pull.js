@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import { childTable } from '../../../database/children.js';
 import { selectById } from '../../../database/common/table.js';
 import { selectMembers } from '../../../database/family/members.js';
@@ -8,7 +9,7 @@ import {
   PRIVATE_PARTITION_ID,
   selectCursor,
 } from '../../../database/sync/syncState.js';
-import { listIds, sumValues } from '../../../utils/collections.js';
+import { listIds } from '../../../utils/collections.js';
 import { getUserId } from '../../common/access.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../../common/api.js';
 import { runInTransaction } from '../../common/journal.js';
@@ -52,7 +53,7 @@ async function countPendingRevisions({ database }, partitions) {
   const counts = partitions.map(async ({ id, revision }) =>
     Math.max(0, revision - (await selectCursor(database, id))),
   );
-  return sumValues(await Promise.all(counts));
+  return sum(await Promise.all(counts));
 }
 
 async function startLongPull(context, run, status, { children, privatePartition }) {

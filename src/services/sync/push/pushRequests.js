@@ -1,6 +1,7 @@
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@minnebo/domain/requestSchemas.js';
+import { chunk } from 'es-toolkit/array';
 import { PRIVATE_PARTITION_ID, selectSentChanges } from '../../../database/sync/syncState.js';
-import { groupByKey, splitBySize, splitIntoChunks } from '../../../utils/collections.js';
+import { groupByKey, splitBySize } from '../../../utils/collections.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../../common/api.js';
 import { runInTransaction } from '../../common/journal.js';
 import { hasTooManyFailures, isRejection } from '../failures.js';
@@ -27,7 +28,7 @@ export async function sendChanges(context, run, sentChanges, childrenById) {
  */
 export async function resolveSentChanges(context, run) {
   const sentChanges = await selectSentChanges(context.database);
-  for (const batch of splitIntoChunks(sentChanges, MAX_PUSH_CHANGE_COUNT)) {
+  for (const batch of chunk(sentChanges, MAX_PUSH_CHANGE_COUNT)) {
     const changes = batch.map(({ change }) => ({ changeId: change.changeId, operation: 'cancel' }));
     const results = await fetchResults(
       context,
@@ -60,7 +61,7 @@ async function isolateFailure(context, run, target, batch, error) {
     run.pushErrors.set(batch[0].id, error);
     return;
   }
-  for (const half of splitIntoChunks(batch, Math.ceil(batch.length / 2))) {
+  for (const half of chunk(batch, Math.ceil(batch.length / 2))) {
     if (!hasTooManyFailures(run.pushErrors)) await sendBatch(context, run, target, half);
   }
 }

@@ -27,7 +27,7 @@ async function findLostRequest(context, remoteChild) {
   const { id, revision, ownerId } = remoteChild;
   if (isDeletedChild(remoteChild)) {
     const isPulledLater = (await selectCursor(database, id)) > revision;
-    return isPulledLater ? { method: 'POST', path: `/children/${id}/restore` } : null;
+    return isPulledLater ? { method: 'POST', path: `/children/${id}/undelete` } : null;
   }
   // The restore can also have undone the transfer that let the user delete the child.
   if (ownerId !== (await getUserId(context))) return null;

@@ -1,6 +1,6 @@
 import { SUBHEADING_SEPARATOR } from '@minnebo/domain/quotes.js';
 import { normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
-import { sumValues } from '../../../utils/collections.js';
+import { sumBy } from 'es-toolkit/math';
 import { PRINT_COLORS } from '../../../utils/yearbookThemes.js';
 import { createTextLines } from './elements.js';
 import { wrapText, wrapTextEvenly } from './textLayout.js';
@@ -33,7 +33,7 @@ export function listLines(text, align) {
 }
 
 export function sumLineHeights(lines) {
-  return sumValues(lines.map((line) => line.marginTop + TEXT_STYLES[line.style].lineHeight));
+  return sumBy(lines, (line) => line.marginTop + TEXT_STYLES[line.style].lineHeight);
 }
 
 /** Returns the lines of each page of `maxHeight`. */

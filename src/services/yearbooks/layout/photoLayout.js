@@ -1,4 +1,4 @@
-import { sumValues } from '../../../utils/collections.js';
+import { sum, sumBy } from 'es-toolkit/math';
 
 export const POINTS_PER_INCH = 72;
 export const MIN_DPI = 200;
@@ -43,7 +43,7 @@ export function getBounds(frames) {
 }
 
 export function sumAreas(frames) {
-  return sumValues(frames.map(({ width, height }) => width * height));
+  return sumBy(frames, ({ width, height }) => width * height);
 }
 
 /** Returns every way to cut `items` into consecutive groups. */
@@ -57,13 +57,13 @@ function listPartitions(items) {
 /** All rows have the same width: that of `box`, or less if they would otherwise be too tall. */
 function layOutRows(rows, box, gap) {
   const getGapWidth = (row) => (row.length - 1) * gap.width;
-  const getRatio = (row) => sumValues(row.map(({ width, height }) => width / height));
+  const getRatio = (row) => sumBy(row, ({ width, height }) => width / height);
   // Solves sum((rowWidth - gapWidth) / ratio) + gaps between rows = box.height for rowWidth.
   const widthAtFullHeight =
     (box.height -
       (rows.length - 1) * gap.height +
-      sumValues(rows.map((row) => getGapWidth(row) / getRatio(row)))) /
-    sumValues(rows.map((row) => 1 / getRatio(row)));
+      sumBy(rows, (row) => getGapWidth(row) / getRatio(row))) /
+    sumBy(rows, (row) => 1 / getRatio(row));
   const rowWidth = Math.min(box.width, widthAtFullHeight);
 
   const frames = [];
@@ -73,7 +73,7 @@ function layOutRows(rows, box, gap) {
       limitHeight(frame, (rowWidth - getGapWidth(row)) / getRatio(row)),
     );
     const rowHeight = Math.max(...sizedRow.map(({ height }) => height));
-    const usedWidth = sumValues(sizedRow.map(({ width }) => width)) + getGapWidth(row);
+    const usedWidth = sumBy(sizedRow, ({ width }) => width) + getGapWidth(row);
     let left = box.left + (box.width - usedWidth) / 2;
     for (const frame of sizedRow) {
       frames.push({ ...frame, left, top: top + (rowHeight - frame.height) / 2 });
@@ -98,5 +98,5 @@ function transposeFrame({ photo, left, top, width, height }) {
 function scoreLayout(frames) {
   const logAreas = frames.map((frame) => Math.log(frame.width * frame.height));
   const coverage = sumAreas(frames) / sumAreas([getBounds(frames)]);
-  return Math.round(Math.exp(sumValues(logAreas) / frames.length) * coverage);
+  return Math.round(Math.exp(sum(logAreas) / frames.length) * coverage);
 }

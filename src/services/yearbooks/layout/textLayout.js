@@ -1,5 +1,5 @@
 import { splitGraphemes } from '@minnebo/domain/text.js';
-import { sumValues } from '../../../utils/collections.js';
+import { sumBy } from 'es-toolkit/math';
 
 // Work Sans advance widths in em: the wider of Regular and SemiBold, rounded up to 0.05.
 const CHARACTERS_BY_WIDTH = [
@@ -66,7 +66,7 @@ export function wrapTextEvenly(text, { fontSize, maxWidth }) {
 }
 
 export function measureText(text, fontSize) {
-  return fontSize * sumValues(splitGraphemes(text).map(getGraphemeWidth));
+  return fontSize * sumBy(splitGraphemes(text), getGraphemeWidth);
 }
 
 function getGraphemeWidth(grapheme) {

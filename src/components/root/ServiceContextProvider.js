@@ -3,7 +3,7 @@ import { WorkSans_400Regular } from '@expo-google-fonts/work-sans/400Regular';
 import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
 import { WorkSans_700Bold } from '@expo-google-fonts/work-sans/700Bold';
 import { useFonts } from 'expo-font';
-import { JournalContext } from '../../hooks/common/useJournal.js';
+import { ServiceContext } from '../../hooks/common/useServiceContext.js';
 import { useJournalStartup } from '../../hooks/useJournalStartup.js';
 import FailureScreen from './FailureScreen.js';
 
@@ -15,7 +15,7 @@ const FONT_SOURCES = {
 };
 
 /** Renders `children` once the fonts are loaded and the database is open. */
-export default function JournalProvider({ adapters, children }) {
+export default function ServiceContextProvider({ adapters, children }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const { context, error, retryStartup } = useJournalStartup(adapters);
 
@@ -23,5 +23,5 @@ export default function JournalProvider({ adapters, children }) {
   if (error) {
     return <FailureScreen titleKey="common.startupFailed" error={error} onRetry={retryStartup} />;
   }
-  return context ? <JournalContext value={context}>{children}</JournalContext> : null;
+  return context ? <ServiceContext value={context}>{children}</ServiceContext> : null;
 }

@@ -1,18 +1,18 @@
-import { saveRecords } from '../../../../src/database/common/records.js';
-import { saveChild } from '../../../../src/services/children/children.js';
-import { buildMemory, deleteMemory } from '../../../../src/services/memories.js';
+import { saveRecords } from '../../../src/database/common/records.js';
+import { saveChild } from '../../../src/services/children/children.js';
+import { buildMemory, deleteMemory } from '../../../src/services/memories.js';
 import {
   getOutboxSummary,
   pullRecords,
   runSync,
   stopSync,
-} from '../../../../src/services/sync/index.js';
-import { startApiServer } from '../../../support/apiServer.js';
-import { registerCleanup } from '../../../support/cleanup.js';
-import { createDevice } from '../../../support/device.js';
-import { addChild, addMemory, createPhotoAsset } from '../../../support/fixtures.js';
-import { deleteOriginal, getFileHash } from '../../../support/storage.js';
-import { signInDevice, syncDevice } from '../../../support/sync.js';
+} from '../../../src/services/sync/index.js';
+import { startApiServer } from '../../support/apiServer.js';
+import { registerCleanup } from '../../support/cleanup.js';
+import { createDevice } from '../../support/device.js';
+import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
+import { deleteOriginal, getFileHash } from '../../support/storage.js';
+import { signInDevice, syncDevice } from '../../support/sync.js';
 import {
   addOwnerPhone,
   expectConvergence,
@@ -23,7 +23,7 @@ import {
   purgeRow,
   recordRequests,
   startOwnerScenario,
-} from '../../../support/syncScenario.js';
+} from '../../support/syncScenario.js';
 
 async function recordChangedIds({ context }, tableNames, action) {
   const ids = new Set();

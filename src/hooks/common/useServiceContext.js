@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 
-export const JournalContext = createContext(null);
+export const ServiceContext = createContext(null);
 
 /** Returns the services' `context`: the adapters and the open database. */
-export function useJournal() {
-  return useContext(JournalContext);
+export function useServiceContext() {
+  return useContext(ServiceContext);
 }

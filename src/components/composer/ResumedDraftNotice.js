@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { replaceComposer } from '../../utils/navigation.js';
 import Notice from '../common/status/Notice.js';
 
-export default function RestoredDraftNotice({ editor: { draft, deferDraft } }) {
+export default function ResumedDraftNotice({ editor: { draft, deferDraft } }) {
   const { t } = useTranslation();
   const canStartNew = draft.isNew && draft.memory.kind !== 'milestone';
 
@@ -21,6 +21,6 @@ export default function RestoredDraftNotice({ editor: { draft, deferDraft } }) {
 }
 
 function getMessageKey({ isNew, predatesSharing, memory }) {
-  if (predatesSharing && memory.isPrivate) return 'composer.privateDraftRestored';
-  return isNew ? 'composer.draftRestored' : 'composer.editRestored';
+  if (predatesSharing && memory.isPrivate) return 'composer.privateDraftResumed';
+  return isNew ? 'composer.draftResumed' : 'composer.editResumed';
 }
