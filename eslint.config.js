@@ -18,6 +18,7 @@ const zones = [
   { target: ['app', 'src/components'], from: ['src/services', 'src/database'] },
   { target: 'src/hooks', from: 'src/database' },
   { target: ['src/utils', 'src/i18n', 'src/store'], from: APP_LAYERS },
+  { target: 'src/services/sync', from: ['src/services/account', 'src/services/family'] },
   { target: 'server/src/routes', from: 'server/src/repositories' },
   {
     target: [...APP_LAYERS, 'src/utils', 'src/i18n', 'src/store', 'src/AppRoot.js'],

@@ -1,4 +1,4 @@
-import { getAccount, startSession } from '../../src/services/account/session.js';
+import { getAccount, startSession } from '../../src/services/common/session.js';
 
 /** Restores the backup, which revokes every token, and gives each of `devices` a new session. */
 export async function restoreServer(server, backupDirectory, devices) {

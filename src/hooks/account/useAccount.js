@@ -6,7 +6,7 @@ import {
   updateDisplayName,
 } from '../../services/account/account.js';
 import { requestEmailChange, verifyEmailChange } from '../../services/account/emailChange.js';
-import { discardStaleToken } from '../../services/account/session.js';
+import { discardStaleToken } from '../../services/common/session.js';
 import { runInBackground } from '../../utils/errors.js';
 import { useNetworkTask } from '../common/useNetworkTask.js';
 import { useServiceContext } from '../common/useServiceContext.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { completeDownloads, summarizeMissingFiles } from '../../services/media/missingFiles.js';
+import { completeDownloads, summarizeMissingFiles } from '../../services/storage/missingFiles.js';
 import { showDialog } from '../../store/dialog.js';
 import { formatMissingFiles } from '../../utils/syncFormatters.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';

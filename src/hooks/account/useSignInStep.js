@@ -1,4 +1,4 @@
-import { getAccount } from '../../services/account/session.js';
+import { getAccount } from '../../services/common/session.js';
 import { useRouteStep } from '../common/useRouteStep.js';
 import { useServiceContext } from '../common/useServiceContext.js';
 

@@ -1,5 +1,4 @@
-import { listSharedChildHidings } from '../../services/family/visibility.js';
-import { discardRefusedHidings } from '../../services/sync/hidings.js';
+import { listSharedChildHidings, discardRefusedHidings } from '../../services/sync/hidings.js';
 import { useChildren } from '../children/useChildren.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';

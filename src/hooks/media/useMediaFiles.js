@@ -1,9 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { maintainMediaFiles } from '../../services/media/maintenance.js';
-import { canStream, getOriginalSource } from '../../services/media/originalSource.js';
-import { shareMediaItem } from '../../services/media/sharing.js';
+import { maintainMediaFiles } from '../../services/storage/maintenance.js';
+import { shareMediaItem } from '../../services/storage/originalSharing.js';
+import { canStream, getOriginalSource } from '../../services/storage/originalSource.js';
 import { pauseBackgroundTransfers } from '../../services/sync/files/transferPriority.js';
 import { requestThumbnail } from '../../services/sync/index.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { listSharedChildHidings } from '../../services/family/visibility.js';
 import {
   deleteMemory,
   getMemory,
   undeleteMemories,
   undeleteMemory,
 } from '../../services/memories.js';
+import { listSharedChildHidings } from '../../services/sync/hidings.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { completeDownloads } from '../../services/media/missingFiles.js';
 import { freeUpSpace, setKeepsOriginals } from '../../services/storage/eviction.js';
 import {
   acknowledgeLostFiles,
   countUnacknowledgedLostFiles,
   listRecordsWithLostFiles,
 } from '../../services/storage/lostFiles.js';
+import { completeDownloads } from '../../services/storage/missingFiles.js';
 import { fetchAccountUsage, getDeviceUsage } from '../../services/storage/usage.js';
 import { requireConfirmation } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';

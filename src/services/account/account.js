@@ -6,11 +6,11 @@ import { validateRequiredText, validateTextLength } from '@minnebo/domain/valida
 import { logUnexpectedError } from '../../utils/errors.js';
 import { sendApiRequest } from '../common/api.js';
 import { runInTransaction } from '../common/journal.js';
+import { endSession, getAccount, startSession } from '../common/session.js';
 import { getLanguage, getSetting, updateSettings } from '../settings.js';
 import { pauseSync, resumeSync } from '../sync/index.js';
 import { releasePreviousAccount } from '../sync/recovery/previousAccount.js';
 import { requestMissingLetterKeys } from '../sync/recovery/recovery.js';
-import { endSession, getAccount, startSession } from './session.js';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 

@@ -4,14 +4,14 @@ import { selectChildren } from '../../database/children.js';
 import { deleteAllRows } from '../../database/common/deleteAllRows.js';
 import { logUnexpectedError } from '../../utils/errors.js';
 import { sendApiRequest } from '../common/api.js';
-import { assertPrivacyChangesSent } from '../family/membership.js';
+import { endSession, getAccount } from '../common/session.js';
 import { deleteAllLetterKeys } from '../letters/keys.js';
 import { MEDIA_DIRECTORY } from '../media/files.js';
 import { VIDEO_CLEANING_DIRECTORY } from '../media/videoCleaning.js';
 import { deleteReminders } from '../reminders/schedule.js';
 import { getSetting, getTranslator, updateSettings } from '../settings.js';
+import { assertPrivacyChangesSent } from '../sync/hidings.js';
 import { stopSync } from '../sync/index.js';
-import { endSession, getAccount } from './session.js';
 
 // Cache entries that stay: the bundled fonts, whose paths expo-asset reuses until the process ends,
 // and those of iOS, which can deny the app the permission to delete them.

@@ -1,5 +1,5 @@
-import { listSharedChildHidings } from '../family/visibility.js';
-import { summarizeMissingFiles } from '../media/missingFiles.js';
+import { summarizeMissingFiles } from '../storage/missingFiles.js';
+import { listSharedChildHidings } from '../sync/hidings.js';
 
 /**
  * Returns `{ hidingCount, missingFiles }`: what the device can no longer send or download once it

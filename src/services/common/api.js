@@ -1,6 +1,6 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { awaitWithSignal, createTimeoutSignal, throwIfAborted } from '../../utils/cancellation.js';
-import { expireSession, getToken } from '../account/session.js';
+import { expireSession, getToken } from './session.js';
 
 /** For a body of up to 4 MiB, which takes this long at 14 kB/s. */
 export const TRANSFER_TIMEOUT_MS = 300_000;

@@ -13,12 +13,9 @@ import { sendApiRequest } from '../common/api.js';
 import { runInTransaction } from '../common/journal.js';
 import { assertChildPlanAllows } from '../premium/plans.js';
 import { getTranslator } from '../settings.js';
+import { markChildShared } from '../sync/firstInvite.js';
 import { enableSync, runSync } from '../sync/index.js';
-import {
-  applyEarlierVisibility,
-  markChildShared,
-  validateEarlierVisibility,
-} from './earlierMemories.js';
+import { applyEarlierVisibility, validateEarlierVisibility } from './earlierMemories.js';
 import { getFamily } from './members.js';
 
 /** Checks the stored member list, in which pending invites count. The server checks again. */

@@ -5,21 +5,22 @@ import { isAttachmentType } from '@minnebo/domain/records/index.js';
 import { childTable, selectChildren } from '../../database/children.js';
 import { selectById } from '../../database/common/table.js';
 import { countMemoriesByAuthor, selectMemoriesByAuthor } from '../../database/family/family.js';
-import { hasUnconfirmedHidings } from '../../database/sync/outbox.js';
 import { awaitWithTimeout } from '../../utils/cancellation.js';
 import { parseDisplayName, updateDisplayName } from '../account/account.js';
 import { previewDisconnection } from '../account/disconnection.js';
-import { getAccount } from '../account/session.js';
-import { getChild, getUserId, isChildActionAllowed } from '../common/access.js';
+import { getChild, getUserId } from '../common/access.js';
 import { sendApiRequest } from '../common/api.js';
 import { runInTransaction } from '../common/journal.js';
+import { getAccount } from '../common/session.js';
 import { deleteReleasedFiles } from '../media/files.js';
 import { getSetting, updateSettings } from '../settings.js';
+import { assertPrivacyChangesSent } from '../sync/hidings.js';
 import { enableSync, pullRecords, runSync } from '../sync/index.js';
 import { storeLocalRecords } from '../sync/localRecords.js';
+import { refreshMembers } from '../sync/pull/members.js';
 import { endMembership, loadRecordsOfChild } from '../sync/removal.js';
 import { saveDigestFrequency } from './digest.js';
-import { getFamily, refreshMembers } from './members.js';
+import { getFamily } from './members.js';
 
 // The user's own membership of another owner's child.
 
@@ -73,19 +74,6 @@ export async function leaveFamily(context, { childId, isConfirmed = false }) {
   await endAccess(context, childId);
   const [, ...ownRecords] = await loadRecordsOfChild(context, childId);
   if (ownRecords.length === 0) await deleteRemovedChild(context, childId);
-}
-
-/**
- * Rejects with `confirmation_required` if the owner still has a memory that the member has deleted or
- * made private. Once the membership has ended, that change can no longer be sent.
- */
-export async function assertPrivacyChangesSent(context, child) {
-  const { id } = child;
-  if (!isChildActionAllowed(child, 'child.leave')) return;
-  if (!(await hasUnconfirmedHidings(context.database, id))) return;
-  throw new AppError('confirmation_required', `childId ${id} has unsent privacy changes`, {
-    reason: 'unsentPrivacyChanges',
-  });
 }
 
 /** Returns `{ memoryCount, deletedMemoryCount }`. */

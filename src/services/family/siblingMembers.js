@@ -1,8 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { selectChildren } from '../../database/children.js';
 import { isChildActionAllowed } from '../common/access.js';
+import { refreshMembers } from '../sync/pull/members.js';
 import { shareChild } from './invites.js';
-import { getFamily, refreshMembers } from './members.js';
+import { getFamily } from './members.js';
 
 /** Returns the stored members of the user's other children that `childId` lacks, each person once. */
 export async function listSiblingMembers(context, childId) {

@@ -1,8 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { assertPremiumFeature, combineOwnerPlans } from '@minnebo/domain/plans.js';
-import { getAccount } from '../account/session.js';
 import { getUserId } from '../common/access.js';
+import { getAccount } from '../common/session.js';
 import { getTimestamp } from '../common/time.js';
 import { getSetting } from '../settings.js';
 

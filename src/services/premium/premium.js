@@ -1,9 +1,9 @@
 import { DAY_MS } from '@minnebo/domain/calendarDate.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import pLimit from 'p-limit';
-import { getAccount } from '../account/session.js';
 import { sendApiRequest } from '../common/api.js';
 import { runInTransaction } from '../common/journal.js';
+import { getAccount } from '../common/session.js';
 import { getTimestamp } from '../common/time.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { hasExpired } from './plans.js';

@@ -6,8 +6,8 @@ import { getTitleForDate } from '../../utils/fallbackTitle.js';
 import { isAuthoredBy } from '../common/access.js';
 import { runInTransaction } from '../common/journal.js';
 import { getTimestamp, getToday } from '../common/time.js';
-import { listSharedChildHidings } from '../family/visibility.js';
 import { applyLinkedEdit, listLinkedMemories } from '../siblings/links.js';
+import { listSharedChildHidings } from '../sync/hidings.js';
 import { loadAccess, runMemoryBatches } from './batches.js';
 
 // A `change` is `{ action, memoryIds }`, with a `date` for the action `changeDate`.

@@ -28,6 +28,7 @@ import { runInTransaction } from '../common/journal.js';
 import { mapRow, moveDrafts } from '../common/recordCopies.js';
 import { deleteReleasedFiles } from '../media/files.js';
 import { updateSettings } from '../settings.js';
+import { deleteMergedChild } from '../sync/pendingMerges.js';
 import {
   assignMemoryToChild,
   downloadOriginals,
@@ -36,7 +37,6 @@ import {
   planCopies,
   validateVisibility,
 } from './destination.js';
-import { deleteMergedChild } from './pendingMerges.js';
 
 // A `merge` is `{ sourceId, destinationId, visibility }`.
 

@@ -1,7 +1,7 @@
 import { RECORD_TABLES } from '../../database/common/records.js';
 import { selectByIds } from '../../database/common/table.js';
-import { listMissingOriginals } from '../media/missingFiles.js';
 import { getSetting, updateSettings } from '../settings.js';
+import { listMissingOriginals } from './missingFiles.js';
 
 // An original is lost if neither this device nor the server has it, as after restoring a server
 // backup that is older than an eviction. Its reference stays, so that another device or an export

@@ -3,10 +3,10 @@ import { selectThumbnailPaths, sumOriginalBytes } from '../../database/storage.j
 import { runSteps } from '../../utils/progress.js';
 import { getUserId } from '../common/access.js';
 import { sendApiRequest } from '../common/api.js';
-import { canDownloadOriginals, listServerOnlyOriginals } from '../media/missingFiles.js';
 import { omitEvictedOriginals } from './downloadPolicy.js';
 import { sumEvictableBytes } from './eviction.js';
 import { isWaitingForUnmeteredNetwork } from './meteredNetwork.js';
+import { canDownloadOriginals, listServerOnlyOriginals } from './missingFiles.js';
 
 /** Returns the sizes that the Storage screen shows for the device. */
 export async function getDeviceUsage(context, task) {

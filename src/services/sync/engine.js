@@ -1,5 +1,5 @@
 import { selectUnconfirmedHidings } from '../../database/sync/outbox.js';
-import { getAccount } from '../account/session.js';
+import { getAccount } from '../common/session.js';
 import { getSetting } from '../settings.js';
 import { filterBackgroundDownloads } from '../storage/downloadPolicy.js';
 import { trimOriginalCache } from '../storage/eviction.js';

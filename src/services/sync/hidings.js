@@ -1,5 +1,10 @@
-import { selectUnconfirmedHidings } from '../../database/sync/outbox.js';
-import { getChild, getUserId, isRecordWritable } from '../common/access.js';
+import { AppError } from '@minnebo/domain/errors.js';
+import { selectChildren } from '../../database/children.js';
+import { selectByIds } from '../../database/common/table.js';
+import { hasUnconfirmedHidings, selectUnconfirmedHidings } from '../../database/sync/outbox.js';
+import { baseTable } from '../../database/sync/syncState.js';
+import { indexById, listIds } from '../../utils/collections.js';
+import { getChild, getUserId, isChildActionAllowed, isRecordWritable } from '../common/access.js';
 import { runInTransaction } from '../common/journal.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
 import { revertToBase } from './reconcile.js';
@@ -8,6 +13,32 @@ import { deleteOtherAuthorsRecords } from './removal.js';
 /** Returns `{ id, type, hidingState }` for each of the child's records that the family can still see. */
 export async function listUnconfirmedHidings({ database }, childId) {
   return (await selectUnconfirmedHidings(database)).filter((hiding) => hiding.childId === childId);
+}
+
+/**
+ * Returns `{ id, type, childId, hidingState, sharedData }` for each record of a shared child that is
+ * hidden only on this device. `sharedData` is the family's version, which outlives a purge.
+ */
+export async function listSharedChildHidings({ database }) {
+  const childrenById = indexById(await selectChildren(database));
+  const hidings = (await selectUnconfirmedHidings(database)).filter(
+    ({ childId }) => childrenById.get(childId)?.sharedCloud,
+  );
+  const basesById = indexById(await selectByIds(database, baseTable, listIds(hidings)));
+  return hidings.map((hiding) => ({ ...hiding, sharedData: basesById.get(hiding.id)?.data }));
+}
+
+/**
+ * Rejects with `confirmation_required` if the owner still has a memory that the member has deleted or
+ * made private. Once the membership has ended, that change can no longer be sent.
+ */
+export async function assertPrivacyChangesSent(context, child) {
+  const { id } = child;
+  if (!isChildActionAllowed(child, 'child.leave')) return;
+  if (!(await hasUnconfirmedHidings(context.database, id))) return;
+  throw new AppError('confirmation_required', `childId ${id} has unsent privacy changes`, {
+    reason: 'unsentPrivacyChanges',
+  });
 }
 
 /** Shows the records as shared again that the user may no longer hide. */

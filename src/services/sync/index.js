@@ -1,8 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { clearOutboxErrors, selectOutboxSummary } from '../../database/sync/outbox.js';
 import { runInBackground } from '../../utils/errors.js';
-import { getAccount } from '../account/session.js';
 import { runInTransaction } from '../common/journal.js';
+import { getAccount } from '../common/session.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { getSyncEngine } from './engine.js';
 import { assignJournalToAccount } from './recovery/recovery.js';

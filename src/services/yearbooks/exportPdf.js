@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { truncateText } from '@minnebo/domain/text.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
-import { enqueueOperation } from '../backup/operationQueue.js';
+import { enqueueOperation } from '../common/operationQueue.js';
 import { getSetting, getTranslator } from '../settings.js';
 import { getYearbook } from './content.js';
 import { parseCoverSize } from './coverSize.js';

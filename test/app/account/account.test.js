@@ -4,8 +4,8 @@ import {
   signOut,
   verifySignInCode,
 } from '../../../src/services/account/account.js';
-import { discardStaleToken, getAccount, getToken } from '../../../src/services/account/session.js';
 import { sendApiRequest } from '../../../src/services/common/api.js';
+import { discardStaleToken, getAccount, getToken } from '../../../src/services/common/session.js';
 import { getSetting, updateSettings } from '../../../src/services/settings.js';
 import { getOutboxSummary } from '../../../src/services/sync/index.js';
 import { getErrorMessage } from '../../../src/utils/errors.js';

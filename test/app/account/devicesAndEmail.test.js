@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getAccount } from '../../../src/services/account/session.js';
 import { sendApiRequest } from '../../../src/services/common/api.js';
+import { getAccount } from '../../../src/services/common/session.js';
 import { createDevice } from '../../support/device.js';
 import { renderApp } from '../../support/renderApp.js';
 import { signInWithCode } from '../../support/sync.js';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getAccount } from '../../../src/services/account/session.js';
 import { sendApiRequest } from '../../../src/services/common/api.js';
+import { getAccount } from '../../../src/services/common/session.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { runSync } from '../../../src/services/sync/index.js';
 import { createDevice } from '../../support/device.js';

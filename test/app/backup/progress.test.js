@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { enqueueOperation } from '../../../src/services/backup/operationQueue.js';
+import { enqueueOperation } from '../../../src/services/common/operationQueue.js';
 import { createDeferred } from '../../fakes/deferred.js';
 import { registerCleanup } from '../../support/cleanup.js';
 import { createDeviceWithChild } from '../../support/device.js';

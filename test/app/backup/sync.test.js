@@ -1,8 +1,8 @@
 import { updateDisplayName } from '../../../src/services/account/account.js';
 import { deleteChild } from '../../../src/services/children/childDeletion.js';
-import { refreshMembers } from '../../../src/services/family/members.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { getSyncEngine } from '../../../src/services/sync/engine.js';
+import { refreshMembers } from '../../../src/services/sync/pull/members.js';
 import { createDevice } from '../../support/device.js';
 import {
   exportArchive,

@@ -1,13 +1,9 @@
 import { formatCode } from '@minnebo/domain/crockfordCode.js';
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  changeMemberRole,
-  getFamily,
-  refreshMembers,
-  removeMember,
-} from '../../../src/services/family/members.js';
+import { changeMemberRole, getFamily, removeMember } from '../../../src/services/family/members.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { stopSync } from '../../../src/services/sync/index.js';
+import { refreshMembers } from '../../../src/services/sync/pull/members.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { setAppState } from '../../support/appState.js';
 import { createDevice } from '../../support/device.js';

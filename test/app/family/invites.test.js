@@ -1,9 +1,10 @@
 import { getChild } from '../../../src/services/common/access.js';
 import { assertCanInvite } from '../../../src/services/family/invites.js';
-import { getFamily, refreshMembers, removeMember } from '../../../src/services/family/members.js';
+import { getFamily, removeMember } from '../../../src/services/family/members.js';
 import { deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import { getSetting } from '../../../src/services/settings.js';
 import { enableSync } from '../../../src/services/sync/index.js';
+import { refreshMembers } from '../../../src/services/sync/pull/members.js';
 import {
   inviteMember,
   joinOnNewDevice,

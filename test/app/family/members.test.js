@@ -3,12 +3,7 @@ import { deleteAllData } from '../../../src/services/account/deleteAllData.js';
 import { listChildren } from '../../../src/services/children/children.js';
 import { sendApiRequest } from '../../../src/services/common/api.js';
 import { createId } from '../../../src/services/common/ids.js';
-import {
-  changeMemberRole,
-  getFamily,
-  refreshMembers,
-  removeMember,
-} from '../../../src/services/family/members.js';
+import { changeMemberRole, getFamily, removeMember } from '../../../src/services/family/members.js';
 import {
   deleteRemovedChild,
   leaveFamily,
@@ -16,6 +11,7 @@ import {
 } from '../../../src/services/family/membership.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { stopSync } from '../../../src/services/sync/index.js';
+import { refreshMembers } from '../../../src/services/sync/pull/members.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { exportArchive, restoreOnNewPhone } from '../../support/features/backup.js';
 import {

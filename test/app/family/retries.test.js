@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { updateDisplayName } from '../../../src/services/account/account.js';
-import { getAccount } from '../../../src/services/account/session.js';
-import { getFamily, refreshMembers } from '../../../src/services/family/members.js';
+import { getAccount } from '../../../src/services/common/session.js';
+import { getFamily } from '../../../src/services/family/members.js';
 import { acceptInvite } from '../../../src/services/family/membership.js';
+import { refreshMembers } from '../../../src/services/sync/pull/members.js';
 import {
   createSignedInDevice,
   joinOnNewDevice,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getOriginalSource } from '../../../src/services/media/originalSource.js';
+import { getOriginalSource } from '../../../src/services/storage/originalSource.js';
 import { downloadOriginal } from '../../../src/services/sync/files/originals.js';
 import { runBackgroundTransfer } from '../../../src/services/sync/files/transferPriority.js';
 import { runSync } from '../../../src/services/sync/index.js';

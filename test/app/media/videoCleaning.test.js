@@ -1,11 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { deleteAllData } from '../../../src/services/account/deleteAllData.js';
-import { shareMediaItem } from '../../../src/services/media/sharing.js';
 import {
   cleanAllVideos,
   VIDEO_CLEANING_DIRECTORY,
 } from '../../../src/services/media/videoCleaning.js';
 import { hasVideoWarning } from '../../../src/services/media/videoWarnings.js';
+import { shareMediaItem } from '../../../src/services/storage/originalSharing.js';
 import { LOCATION, readSampleVideo, readTruncatedVideo } from '../../fakes/media/sampleVideos.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import {

@@ -1,4 +1,4 @@
-import { getAccount } from '../../../src/services/account/session.js';
+import { getAccount } from '../../../src/services/common/session.js';
 import { getFamily } from '../../../src/services/family/members.js';
 import { openLetterDraft } from '../../../src/services/letters/drafts.js';
 import { getRecoveryCode, isRecoveryCodeConfirmed } from '../../../src/services/letters/keys.js';

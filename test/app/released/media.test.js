@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { waitFor } from '@testing-library/react-native';
 import { selectUnhashedFiles } from '../../../src/database/media/storedFiles.js';
 import { outboxTable } from '../../../src/database/sync/outbox.js';
-import { maintainMediaFiles } from '../../../src/services/media/maintenance.js';
+import { maintainMediaFiles } from '../../../src/services/storage/maintenance.js';
 import { createDevice } from '../../support/device.js';
 import { restoreArchive } from '../../support/features/backup.js';
 import { hasStoredLocation } from '../../support/features/storedVideos.js';

@@ -1,12 +1,12 @@
 import { upsertDraft } from '../../../src/database/drafts.js';
 import { saveConflictCopies } from '../../../src/services/common/conflictCopy.js';
 import { runInTransaction } from '../../../src/services/common/journal.js';
-import { completeDownloads } from '../../../src/services/media/missingFiles.js';
 import {
   freeUpSpace,
   openOriginal,
   setKeepsOriginals,
 } from '../../../src/services/storage/eviction.js';
+import { completeDownloads } from '../../../src/services/storage/missingFiles.js';
 import { fetchAccountUsage, getDeviceUsage } from '../../../src/services/storage/usage.js';
 import { stopSync } from '../../../src/services/sync/index.js';
 import { findFirstItem, hasOriginal } from '../../support/features/originals.js';

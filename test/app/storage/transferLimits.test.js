@@ -1,9 +1,9 @@
 import { lacksRequiredMedia } from '@minnebo/domain/memory.js';
 import { waitFor } from '@testing-library/react-native';
-import { completeDownloads } from '../../../src/services/media/missingFiles.js';
 import { updateSettings } from '../../../src/services/settings.js';
 import { openOriginal } from '../../../src/services/storage/eviction.js';
 import { approveVideoUploads } from '../../../src/services/storage/meteredNetwork.js';
+import { completeDownloads } from '../../../src/services/storage/missingFiles.js';
 import { cancelSyncRuns, requestThumbnail } from '../../../src/services/sync/index.js';
 import { inviteMember, startFamilyScenario } from '../../support/features/family.js';
 import { findFirstItem, hasOriginal } from '../../support/features/originals.js';

@@ -1,4 +1,4 @@
-import { getAccount } from '../../../src/services/account/session.js';
+import { getAccount } from '../../../src/services/common/session.js';
 import {
   getOutboxSummary,
   requestSync,

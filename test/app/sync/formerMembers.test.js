@@ -1,7 +1,7 @@
 import { SHARED_MEDIA_DIRECTORY } from '../../../src/services/media/files.js';
-import { shareMediaItem } from '../../../src/services/media/sharing.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
+import { shareMediaItem } from '../../../src/services/storage/originalSharing.js';
 import { listUnconfirmedHidings } from '../../../src/services/sync/hidings.js';
 import { addMemory } from '../../support/fixtures.js';
 import { countMediaRows } from '../../support/server/serverInspection.js';

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as badgeHooks from '../../../src/hooks/memories/useMemoryBadges.js';
 import { updateDisplayName } from '../../../src/services/account/account.js';
-import { refreshMembers } from '../../../src/services/family/members.js';
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
+import { refreshMembers } from '../../../src/services/sync/pull/members.js';
 import * as timelineService from '../../../src/services/timeline.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { registerCleanup } from '../../support/cleanup.js';

@@ -1,13 +1,13 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { createSubtask, runSteps } from '../../../utils/progress.js';
+import { enqueueOperation } from '../../common/operationQueue.js';
 import { getTimestamp } from '../../common/time.js';
 import { getRecoveryCode } from '../../letters/keys.js';
 import { assertFreeSpace } from '../../media/files.js';
 import { getTranslator, updateSettings } from '../../settings.js';
 import { replaceOriginal } from '../../sync/files/originals.js';
 import { runForegroundTransfer } from '../../sync/files/transferPriority.js';
-import { enqueueOperation } from '../operationQueue.js';
 import { EXPORT_DIRECTORY, writeArchive } from './archive.js';
 import { collectContents, previewExport, summarizeRecords } from './contents.js';
 import { SPACE_FACTOR } from './parts.js';

@@ -13,10 +13,10 @@ import { listIds } from '../../../utils/collections.js';
 import { getUserId } from '../../common/access.js';
 import { sendApiRequest, TRANSFER_TIMEOUT_MS } from '../../common/api.js';
 import { runInTransaction } from '../../common/journal.js';
-import { refreshMembers, storeMembers } from '../../family/members.js';
 import { getMembershipFields } from '../membershipFields.js';
 import { getPartitionParameters, getPartitionPath } from '../partitions.js';
 import { finishAccountChange } from '../recovery/accountChange.js';
+import { refreshMembers, storeMembers } from './members.js';
 import { markFullyPulled, markPartlyPulled } from './partialPull.js';
 import { applyPulledRecords, storeUnknownRecords } from './pulledRecords.js';
 

@@ -1,10 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { getFileExtension } from '@minnebo/domain/media/media.js';
 import { throwIfAborted } from '../../utils/cancellation.js';
+import { assertFreeSpace, getSharedCopyUri, SHARED_MEDIA_DIRECTORY } from '../media/files.js';
+import { cleanMediaFile } from '../media/videoCleaning.js';
 import { getMemory } from '../memories.js';
-import { openOriginal } from '../storage/eviction.js';
-import { assertFreeSpace, getSharedCopyUri, SHARED_MEDIA_DIRECTORY } from './files.js';
-import { cleanMediaFile } from './videoCleaning.js';
+import { openOriginal } from './eviction.js';
 
 /** Opens the share sheet with the original of one item. The file's name holds only the date. */
 export async function shareMediaItem(context, { memoryId, itemId }, task) {

@@ -1,8 +1,8 @@
 import { selectDamagedPaths } from '../../database/media/storedFiles.js';
-import { trimOriginalCache } from '../storage/eviction.js';
+import { verifyNextFiles } from '../media/verification.js';
+import { cleanAllVideos } from '../media/videoCleaning.js';
 import { requestDownloads } from '../sync/index.js';
-import { verifyNextFiles } from './verification.js';
-import { cleanAllVideos } from './videoCleaning.js';
+import { trimOriginalCache } from './eviction.js';
 
 /** Runs in the background at each start. */
 export async function maintainMediaFiles(context) {

@@ -3,7 +3,7 @@ import { hasOutboxEntries } from '../../database/sync/outbox.js';
 import { isKnownToServer } from '../../database/sync/syncState.js';
 import { getChild, isChildActionAllowed } from '../common/access.js';
 import { sendApiRequest } from '../common/api.js';
-import { deleteChildRows } from '../sync/removal.js';
+import { deleteChildRows } from './removal.js';
 
 /** Runs in the context's transaction. A synced child is only hidden, until `completeMerges`. */
 export async function deleteMergedChild(context, { sourceId, destinationId }) {

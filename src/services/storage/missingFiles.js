@@ -5,13 +5,13 @@ import { memoryTable } from '../../database/memories/memories.js';
 import { awaitWithSignal } from '../../utils/cancellation.js';
 import { runInBackground } from '../../utils/errors.js';
 import { MAX_NAMED_MEMORY_COUNT } from '../../utils/syncFormatters.js';
-import { getAccount } from '../account/session.js';
 import { getUserId } from '../common/access.js';
+import { getAccount } from '../common/session.js';
+import { assertFreeSpace } from '../media/files.js';
 import { getSetting } from '../settings.js';
-import { setKeepsOriginals } from '../storage/eviction.js';
 import { downloadAllFiles } from '../sync/files/downloads.js';
 import { downloadMissingFiles } from '../sync/index.js';
-import { assertFreeSpace } from './files.js';
+import { setKeepsOriginals } from './eviction.js';
 
 // The originals of the user's own records that only the server has.
 

@@ -1,6 +1,6 @@
-import { getToken } from '../account/session.js';
-import { openOriginal } from '../storage/eviction.js';
+import { getToken } from '../common/session.js';
 import { fetchOriginalUrl, hasLocalOriginal } from '../sync/files/originals.js';
+import { openOriginal } from './eviction.js';
 
 /** A video or recording plays while it loads, and a photo is shown when it is complete. */
 export function canStream(item) {
