@@ -1,4 +1,5 @@
 import { defineTable, selectById } from './common/table.js';
+import { assertKeyDeclared, getDefaultValue } from './settingKeys.js';
 
 const settingTable = defineTable({
   name: 'settings',
@@ -6,13 +7,14 @@ const settingTable = defineTable({
   jsonFields: ['value'],
 });
 
-/** Returns null for a key that was never written. */
 export async function selectSetting(database, key) {
+  assertKeyDeclared(key);
   const row = await selectById(database, settingTable, key);
-  return row?.value ?? null;
+  return row?.value ?? getDefaultValue(key);
 }
 
 export function upsertSettings(transaction, valuesByKey) {
+  Object.keys(valuesByKey).forEach(assertKeyDeclared);
   const rows = Object.entries(valuesByKey).map(([id, value]) => ({ id, value }));
   return settingTable.upsertRows(transaction, rows);
 }

@@ -109,6 +109,6 @@ async function listUnansweredKeys({ database }, child, today) {
   );
 }
 
-async function getSwapCount(context, childId) {
-  return (await getSetting(context, `questionSwapCount:${childId}`)) ?? 0;
+function getSwapCount(context, childId) {
+  return getSetting(context, `questionSwapCount:${childId}`);
 }

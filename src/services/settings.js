@@ -2,7 +2,7 @@ import { selectLocale } from '@minnebo/domain/i18n/dateFormats.js';
 import { selectSetting, upsertSettings } from '../database/settings.js';
 import { i18n, LANGUAGES } from '../i18n/index.js';
 
-/** Returns null for a key that was never written. */
+/** database/settingKeys.js declares each `key`, and the default that replaces a null value. */
 export function getSetting({ database }, key) {
   return selectSetting(database, key);
 }

@@ -14,7 +14,6 @@ import { resendOutdatedRecaps } from '../../services/recaps/resending.js';
 import { emailRecap, sendRecap, withdrawRecap } from '../../services/recaps/sending.js';
 import { saveRecapSentence } from '../../services/recaps/sentence.js';
 import { listRecapSlides } from '../../services/recaps/slides.js';
-import { PARTIAL_PULL_SETTING } from '../../services/sync/pull/partialPull.js';
 import { logUnexpectedError, runInBackground } from '../../utils/errors.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceContext } from '../common/useServiceContext.js';
@@ -34,7 +33,7 @@ const RECAP_TABLES = [
 const TASK_DELAY_MS = 2000;
 const GENERATION_TRIGGERS = {
   tables: ['memories', 'children'],
-  settings: ['entitlement', 'language', PARTIAL_PULL_SETTING],
+  settings: ['entitlement', 'language', 'partlyPulledChildIds'],
 };
 const RESEND_TRIGGERS = { tables: [], settings: ['lastSyncedAt'] };
 

@@ -2,7 +2,7 @@ import { getLanguage, getLocale, getSetting, updateSettings } from '../../servic
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
-/** Returns the value: undefined while it loads, and null if it was never written. */
+/** Returns undefined while the value loads. */
 export function useSetting(key) {
   return useLocalQuery({
     queryKey: ['setting', key],

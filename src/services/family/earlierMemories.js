@@ -27,7 +27,7 @@ export async function applyEarlierVisibility(context, childId, earlierVisibility
   await validateEarlierVisibility(context, childId, earlierVisibility);
   const { database } = context;
   const settingKey = getMarkedIdsKey(childId);
-  const markedIds = (await getSetting(context, settingKey)) ?? [];
+  const markedIds = await getSetting(context, settingKey);
 
   if (earlierVisibility === 'private') {
     const memories = await selectNonPrivateMemories(database, childId);

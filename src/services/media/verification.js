@@ -74,7 +74,7 @@ export async function verifyNextFiles(context) {
 async function listNextFiles(context) {
   const selectFiles = (afterPath) =>
     selectStoredFiles(context.database, { afterPath, limit: MAX_FILES_PER_START });
-  const laterFiles = await selectFiles((await getSetting(context, 'lastVerifiedPath')) ?? '');
+  const laterFiles = await selectFiles(await getSetting(context, 'lastVerifiedPath'));
   const files = laterFiles.length > 0 ? laterFiles : await selectFiles('');
   const [firstPart = []] = splitBySize(files, MAX_BYTES_PER_START, (file) => file.bytes ?? 0);
   return firstPart;

@@ -29,7 +29,7 @@ export async function cleanMediaFile(context, { path, contentType }) {
  */
 export async function cleanAllVideos(context) {
   const { database, files } = context;
-  const afterPath = (await getSetting(context, 'lastCleanedVideoPath')) ?? '';
+  const afterPath = await getSetting(context, 'lastCleanedVideoPath');
   let lastError = null;
   for (const path of await selectVideoPaths(database, afterPath)) {
     try {

@@ -3,9 +3,6 @@ import { isMemoryEditable } from '../common/access.js';
 import { runInTransaction } from '../common/journal.js';
 import { getSetting, updateSettings } from '../settings.js';
 
-// The setting `videoWarnings` maps the path of each stored video that could not be cleaned to
-// `{ isRead }`.
-
 export function addVideoWarning(context, path) {
   return updateWarnings(context, (warnings) => {
     warnings[path] ??= { isRead: false };
@@ -19,12 +16,12 @@ export function markVideoWarningsRead(context, memory) {
 }
 
 export async function hasVideoWarning(context, memory) {
-  return listMemoryWarnings(await getWarnings(context), memory).length > 0;
+  return listMemoryWarnings(await getSetting(context, 'videoWarnings'), memory).length > 0;
 }
 
 /** Returns the child's newest memory with an unread warning that the user can act on, or null. */
 export async function findMemoryWithUnreadWarning(context, childId) {
-  const warnings = await getWarnings(context);
+  const warnings = await getSetting(context, 'videoWarnings');
   const paths = Object.keys(warnings).filter((path) => !warnings[path].isRead);
   if (paths.length === 0) return null;
   for (const memory of await selectMemoriesByMediaPaths(context.database, childId, paths)) {
@@ -37,13 +34,9 @@ function listMemoryWarnings(warnings, { media }) {
   return media.map((item) => warnings[item.localPath]).filter(Boolean);
 }
 
-async function getWarnings(context) {
-  return (await getSetting(context, 'videoWarnings')) ?? {};
-}
-
 function updateWarnings(context, mutateWarnings) {
   return runInTransaction(context, async (transactionContext) => {
-    const videoWarnings = await getWarnings(transactionContext);
+    const videoWarnings = { ...(await getSetting(transactionContext, 'videoWarnings')) };
     mutateWarnings(videoWarnings);
     await updateSettings(transactionContext, { videoWarnings });
   });

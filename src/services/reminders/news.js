@@ -1,11 +1,12 @@
 import { countNews } from '../news.js';
+import { getSetting } from '../settings.js';
 import { buildNotification } from './content.js';
-import { getReminderSettings, updateChannels } from './settings.js';
+import { updateChannels } from './settings.js';
 
 /** Notifies if a child has more unseen news than in `previousCounts`, a result of `countNews`. */
 export async function announceNews(context, previousCounts) {
   const { notifications } = context;
-  const settings = await getReminderSettings(context);
+  const settings = await getSetting(context, 'reminders');
   if (!settings.news || !(await notifications.hasPermission())) return;
 
   const counts = await countNews(context);

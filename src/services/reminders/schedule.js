@@ -5,9 +5,9 @@ import { selectUnlockDates } from '../../database/reminders.js';
 import { listIds } from '../../utils/collections.js';
 import { isChildActionAllowed } from '../common/access.js';
 import { getToday } from '../common/time.js';
-import { getLanguage, updateSettings } from '../settings.js';
+import { getLanguage, getSetting, updateSettings } from '../settings.js';
 import { buildNotification } from './content.js';
-import { getReminderSettings, hasEnabledType, updateChannels } from './settings.js';
+import { hasEnabledType, updateChannels } from './settings.js';
 
 // iOS keeps 64 pending notifications, and the weekly question takes one.
 const MAX_LETTER_NOTIFICATION_COUNT = 63;
@@ -61,7 +61,7 @@ async function cancelNotifications({ notifications }, ids) {
 
 /** An ID names everything that its notification depends on, so a change gives a new ID. */
 async function listExpectedNotifications(context) {
-  const settings = await getReminderSettings(context);
+  const settings = await getSetting(context, 'reminders');
   if (!hasEnabledType(settings) || !(await context.notifications.hasPermission())) return [];
 
   const language = await getLanguage(context);

@@ -4,16 +4,9 @@ import { getSetting, getTranslator, updateSettings } from '../settings.js';
 /** Each type is also the ID of its Android channel. */
 export const REMINDER_TYPES = ['question', 'letter', 'news'];
 
-const DEFAULT_SETTINGS = { question: false, letter: false, news: false, weekdayIndex: 6, hour: 20 };
-
-/** Returns whether each type is on, and the `weekdayIndex` and `hour` of the weekly question. */
-export async function getReminderSettings(context) {
-  return { ...DEFAULT_SETTINGS, ...(await getSetting(context, 'reminders')) };
-}
-
 /** Returns `{ settings, isBlocked }`. `isBlocked` is true if a type is on without the permission. */
 export async function getReminderStatus(context) {
-  const settings = await getReminderSettings(context);
+  const settings = await getSetting(context, 'reminders');
   const isBlocked = hasEnabledType(settings) && !(await context.notifications.hasPermission());
   return { settings, isBlocked };
 }
@@ -21,7 +14,7 @@ export async function getReminderStatus(context) {
 /** Asks for permission only if `changes` turns a type on, and saves nothing if that is denied. */
 export async function updateReminderSettings(context, changes) {
   if (hasEnabledType(changes)) await requirePermission(context);
-  const reminders = { ...(await getReminderSettings(context)), ...changes };
+  const reminders = { ...(await getSetting(context, 'reminders')), ...changes };
   await updateSettings(context, { reminders });
 }
 

@@ -54,7 +54,7 @@ export async function openOriginal(context, item, signal) {
  * opened, and the unopened ones are evicted.
  */
 export async function trimOriginalCache(context, signal) {
-  const includesOwned = Boolean(await getSetting(context, 'evictsOriginals'));
+  const includesOwned = await getSetting(context, 'evictsOriginals');
   const files = await listEvictableFiles(context, { includesOwned });
   const cacheableFiles = files.filter((file) => file.wasOpened || !file.isOwned);
   const [newestFiles] = splitBySize(cacheableFiles, MAX_CACHE_BYTES, (file) => file.bytes);
@@ -67,7 +67,7 @@ export async function trimOriginalCache(context, signal) {
 async function listEvictableFiles(context, { includesOwned = true, paths } = {}) {
   const rows = await selectEvictableOriginals(context.database, {
     userId: await getUserId(context),
-    includesOwned: includesOwned && Boolean(await getSetting(context, 'isSyncEnabled')),
+    includesOwned: includesOwned && (await getSetting(context, 'isSyncEnabled')),
     paths,
   });
   return [...groupByKey(rows, (row) => row.path).values()].map((uses) => ({ ...uses[0], uses }));

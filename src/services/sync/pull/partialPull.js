@@ -4,7 +4,6 @@ import { getSetting, updateSettings } from '../../settings.js';
 
 // A partly pulled child can lack any of its records. The mark is stored, because the app can be
 // terminated during the pull.
-export const PARTIAL_PULL_SETTING = 'partlyPulledChildIds';
 
 export async function isPartlyPulled(context, childId) {
   return (await listMarkedIds(context)).includes(childId);
@@ -22,14 +21,14 @@ export async function assertFullyPulled(context, childId) {
 
 export async function markPartlyPulled(context, childIds) {
   const markedIds = new Set([...(await listMarkedIds(context)), ...childIds]);
-  await updateSettings(context, { [PARTIAL_PULL_SETTING]: [...markedIds] });
+  await updateSettings(context, { partlyPulledChildIds: [...markedIds] });
 }
 
 export async function markFullyPulled(context) {
   if ((await listMarkedIds(context)).length === 0) return;
-  await updateSettings(context, { [PARTIAL_PULL_SETTING]: [] });
+  await updateSettings(context, { partlyPulledChildIds: [] });
 }
 
-async function listMarkedIds(context) {
-  return (await getSetting(context, PARTIAL_PULL_SETTING)) ?? [];
+function listMarkedIds(context) {
+  return getSetting(context, 'partlyPulledChildIds');
 }

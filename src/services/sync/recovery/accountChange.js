@@ -6,8 +6,8 @@ import { getSetting, updateSettings } from '../../settings.js';
 
 /** Call it before the sync state of `previousAccountId` is deleted. */
 export async function recordAccountChange(context, previousAccountId, accountId) {
-  const { [accountId]: formerState, ...formerSyncStates } =
-    (await getSetting(context, 'formerSyncStates')) ?? {};
+  const storedStates = await getSetting(context, 'formerSyncStates');
+  const { [accountId]: formerState, ...formerSyncStates } = storedStates;
   formerSyncStates[previousAccountId] = {
     serverEpoch: await getSetting(context, 'serverEpoch'),
     cursors: await cursorTable.selectRows(context.database),

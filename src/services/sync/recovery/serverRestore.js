@@ -46,7 +46,7 @@ export async function detectRestore(context, status) {
   if (serverEpoch === null || serverEpoch === status.serverEpoch) {
     return (await hasCursorAheadOfServer(context, status)) ? () => 0 : null;
   }
-  const restorePoints = (await getSetting(context, 'restorePoints')) ?? [];
+  const restorePoints = await getSetting(context, 'restorePoints');
   return (partitionId) => {
     const localRevisions = mapEpochEnds({ serverEpoch, restorePoints }, partitionId);
     const sharedRevisions = [...mapEpochEnds(status, partitionId)].map(([epoch, revision]) =>
