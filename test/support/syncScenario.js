@@ -14,7 +14,7 @@ import {
 import { importAsset } from '../../src/services/media/importing.js';
 import { saveMemory } from '../../src/services/memories.js';
 import { enableSync } from '../../src/services/sync/index.js';
-import { enqueueWritableRows } from '../../src/services/sync/recovery/recovery.js';
+import { enqueueWritableRows } from '../../src/services/sync/localRecords.js';
 import { startApiServer } from './apiServer.js';
 import { addChild, createPhotoAsset } from './fixtures.js';
 import { createSyncedDevice, signInWithCode, syncDevice, syncDevices } from './sync.js';

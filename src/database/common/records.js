@@ -8,7 +8,7 @@ import { memoryTable } from '../memories/memories.js';
 import { milestoneTable } from '../milestones.js';
 import { recapTable } from '../recaps/recaps.js';
 import { enqueueChanges, enqueuePurges, outboxTable } from '../sync/outbox.js';
-import { baseTable, sentChangeTable } from '../sync/syncState.js';
+import { baseVersionTable, sentChangeTable } from '../sync/syncState.js';
 import { yearbookTable } from '../yearbooks.js';
 import { IN_LIST, selectByIds } from './table.js';
 
@@ -64,7 +64,9 @@ export async function deleteUnsyncedAttachments(transaction, parentIds) {
   const rowsByType = [];
   for (const type of ATTACHMENT_TYPES) {
     const rows = await RECORD_TABLES[type].selectRowsOfParents(transaction, parentIds);
-    const syncedIds = new Set(listIds(await selectByIds(transaction, baseTable, listIds(rows))));
+    const syncedIds = new Set(
+      listIds(await selectByIds(transaction, baseVersionTable, listIds(rows))),
+    );
     const unsyncedRows = rows.filter(({ id }) => !syncedIds.has(id));
     for (const table of [RECORD_TABLES[type], outboxTable, sentChangeTable]) {
       await table.deleteRows(transaction, listIds(unsyncedRows));

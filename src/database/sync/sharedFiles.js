@@ -1,6 +1,6 @@
 import { IN_LIST } from '../common/table.js';
 import { mediaItemTable } from '../media/mediaItems.js';
-import { baseTable } from './syncState.js';
+import { baseVersionTable } from './syncState.js';
 
 // Linked memories and conflict copies have the same remote keys and paths.
 
@@ -10,7 +10,7 @@ export function selectItemsByRemoteKey(database, remoteKey) {
 
 /** Returns the bases of the readable records that have one of `localPaths`. */
 export function selectBasesByLocalPaths(database, localPaths) {
-  return baseTable.selectRows(
+  return baseVersionTable.selectRows(
     database,
     `WHERE id IN (SELECT record_id FROM media_items WHERE local_path ${IN_LIST})
        AND (scope = 'private' OR +child_id IN (SELECT id FROM children WHERE access_status = 'active'))`,
@@ -20,7 +20,7 @@ export function selectBasesByLocalPaths(database, localPaths) {
 
 /** Returns the bases of the records that were moved to `destinationIds`. */
 export function selectMovedBases(database, destinationIds) {
-  return baseTable.selectRows(
+  return baseVersionTable.selectRows(
     database,
     `WHERE id IN (SELECT id FROM outbox WHERE destination_id ${IN_LIST})`,
     [JSON.stringify(destinationIds)],

@@ -7,7 +7,7 @@ export const PRIVATE_PARTITION_ID = 'private';
 /** The revision of a base that the server has changed in a way that the next pull shows. */
 export const UNKNOWN_REVISION = 0;
 
-export const baseTable = defineTable({
+export const baseVersionTable = defineTable({
   name: 'sync_bases',
   fields: ['id', 'childId', 'scope', 'revision', 'authorId', 'data'],
   jsonFields: ['data'],
@@ -47,7 +47,7 @@ export function rewindCursors(transaction, childId) {
 
 /** For a child whose rows are gone. Its outbox entries would otherwise read as purges. */
 export async function deleteChildSyncRows(transaction, childId) {
-  for (const { name } of [baseTable, sentChangeTable, tombstoneTable]) {
+  for (const { name } of [baseVersionTable, sentChangeTable, tombstoneTable]) {
     await transaction.runStatement(`DELETE FROM ${name} WHERE child_id = ?`, [childId]);
   }
   await cursorTable.deleteRows(transaction, [childId]);
@@ -57,7 +57,13 @@ export async function deleteChildSyncRows(transaction, childId) {
 
 /** Deletes everything that this device knows about an account's records on the server. */
 export async function deleteAllSyncState(transaction) {
-  const tables = [baseTable, sentChangeTable, tombstoneTable, cursorTable, commonRevisionTable];
+  const tables = [
+    baseVersionTable,
+    sentChangeTable,
+    tombstoneTable,
+    cursorTable,
+    commonRevisionTable,
+  ];
   for (const { name } of [...tables, outboxTable]) {
     await transaction.runStatement(`DELETE FROM ${name}`);
   }

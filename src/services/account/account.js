@@ -9,8 +9,8 @@ import { runInTransaction } from '../common/journal.js';
 import { endSession, getAccount, startSession } from '../common/session.js';
 import { getLanguage, getSetting, updateSettings } from '../settings.js';
 import { pauseSync, resumeSync } from '../sync/index.js';
-import { releasePreviousAccount } from '../sync/recovery/previousAccount.js';
-import { requestMissingLetterKeys } from '../sync/recovery/recovery.js';
+import { releasePreviousAccount } from '../sync/recovery/journalAccount.js';
+import { requestMissingLetterKeys } from '../sync/secrets.js';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 

@@ -4,7 +4,7 @@ import { assertWithinLimit } from '@minnebo/domain/plans.js';
 import { selectById } from '../../database/common/table.js';
 import { memberTable } from '../../database/family/members.js';
 import { hasUnconfirmedHidings, selectNextEntries } from '../../database/sync/outbox.js';
-import { baseTable } from '../../database/sync/syncState.js';
+import { baseVersionTable } from '../../database/sync/syncState.js';
 import { selectUnsentVideos } from '../../database/sync/unsentMedia.js';
 import { awaitWithSignal, throwIfAborted } from '../../utils/cancellation.js';
 import { updateDisplayName } from '../account/account.js';
@@ -99,7 +99,7 @@ async function isVideoUploadNext({ database }, childId) {
   const [entry] = await selectNextEntries(database, { skippedIds: [], limit: 1 });
   return (
     (await selectUnsentVideos(database)).some((video) => video.recordId === entry?.id) &&
-    (await selectById(database, baseTable, childId)) !== null &&
+    (await selectById(database, baseVersionTable, childId)) !== null &&
     !(await hasUnconfirmedHidings(database, childId))
   );
 }

@@ -16,9 +16,9 @@ import { deleteReleasedFiles } from '../media/files.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { assertPrivacyChangesSent } from '../sync/hidings.js';
 import { enableSync, pullRecords, runSync } from '../sync/index.js';
-import { storeLocalRecords } from '../sync/localRecords.js';
+import { storeLocalRecords, loadRecordsOfChild } from '../sync/localRecords.js';
 import { refreshMembers } from '../sync/pull/members.js';
-import { endMembership, loadRecordsOfChild } from '../sync/removal.js';
+import { endMembership } from '../sync/removal.js';
 import { saveDigestFrequency } from './digest.js';
 import { getFamily } from './members.js';
 

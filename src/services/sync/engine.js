@@ -6,8 +6,8 @@ import { trimOriginalCache } from '../storage/eviction.js';
 import { isInterruption } from './failures.js';
 import { downloadAllFiles, downloadVisibleThumbnails } from './files/downloads.js';
 import { deleteObsoletePartialFiles } from './files/fileDownload.js';
-import { syncHidings, syncRecords } from './run.js';
 import { createSerialTask } from './serialTask.js';
+import { syncHidings, syncRecords } from './syncRun.js';
 
 const INITIAL_TASK_STATE = {
   isRunning: false,

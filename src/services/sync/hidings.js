@@ -2,7 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { selectChildren } from '../../database/children.js';
 import { selectByIds } from '../../database/common/table.js';
 import { hasUnconfirmedHidings, selectUnconfirmedHidings } from '../../database/sync/outbox.js';
-import { baseTable } from '../../database/sync/syncState.js';
+import { baseVersionTable } from '../../database/sync/syncState.js';
 import { indexById, listIds } from '../../utils/collections.js';
 import { getChild, getUserId, isChildActionAllowed, isRecordWritable } from '../common/access.js';
 import { runInTransaction } from '../common/journal.js';
@@ -24,7 +24,7 @@ export async function listSharedChildHidings({ database }) {
   const hidings = (await selectUnconfirmedHidings(database)).filter(
     ({ childId }) => childrenById.get(childId)?.sharedCloud,
   );
-  const basesById = indexById(await selectByIds(database, baseTable, listIds(hidings)));
+  const basesById = indexById(await selectByIds(database, baseVersionTable, listIds(hidings)));
   return hidings.map((hiding) => ({ ...hiding, sharedData: basesById.get(hiding.id)?.data }));
 }
 

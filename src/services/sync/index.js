@@ -5,7 +5,7 @@ import { runInTransaction } from '../common/journal.js';
 import { getAccount } from '../common/session.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { getSyncEngine } from './engine.js';
-import { assignJournalToAccount } from './recovery/recovery.js';
+import { assignJournalToAccount } from './recovery/journalAccount.js';
 
 /** Turns sync on. A journal that has synced with another account needs the user's confirmation. */
 export function enableSync(context, { isAccountChangeConfirmed = false } = {}) {

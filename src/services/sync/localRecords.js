@@ -1,13 +1,16 @@
+import { isAllowed } from '@minnebo/domain/permissions.js';
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import {
   deleteUnsyncedAttachments,
   RECORD_TABLES,
   saveRecords,
+  selectRecordsOfChild,
 } from '../../database/common/records.js';
 import { selectByIds } from '../../database/common/table.js';
 import { enqueueChanges, enqueuePurges, outboxTable } from '../../database/sync/outbox.js';
-import { baseTable, sentChangeTable } from '../../database/sync/syncState.js';
+import { baseVersionTable, sentChangeTable } from '../../database/sync/syncState.js';
 import { groupByKey, indexById, listIds } from '../../utils/collections.js';
+import { getUserId, isOwnRecord } from '../common/access.js';
 import { saveConflictCopies } from '../common/conflictCopy.js';
 import { createId } from '../common/ids.js';
 
@@ -17,7 +20,7 @@ import { createId } from '../common/ids.js';
  */
 export async function loadLocalRecords({ database }, references) {
   const ids = listIds(references);
-  const basesById = indexById(await selectByIds(database, baseTable, ids));
+  const basesById = indexById(await selectByIds(database, baseVersionTable, ids));
   const entriesById = indexById(await selectByIds(database, outboxTable, ids));
   const rows = [];
   for (const [type, group] of groupByKey(references, getType)) {
@@ -33,6 +36,23 @@ export async function loadLocalRecords({ database }, references) {
   }));
 }
 
+/** Returns the local record of the child, followed by those of everything that belongs to it. */
+export async function loadRecordsOfChild(context, childId) {
+  const rowsByType = await selectRecordsOfChild(context.database, childId);
+  const references = rowsByType.flatMap(([type, rows]) => rows.map(({ id }) => ({ type, id })));
+  return loadLocalRecords(context, references);
+}
+
+/** Queues those of the child's rows that `isSelected` accepts and that are the user's to upload. */
+export async function enqueueWritableRows(context, child, isSelected = () => true) {
+  const { database } = context;
+  const userId = await getUserId(context);
+  for (const [type, rows] of await selectRecordsOfChild(database, child.id)) {
+    const isUploaded = (row) => isAllowed('child.own', child) || isOwnRecord(type, row, userId);
+    await enqueueChanges(database, type, rows.filter(isSelected).filter(isUploaded));
+  }
+}
+
 /**
  * Writes each update, `{ type, id, row, base, isPending, copy }`, in the context's transaction. An
  * absent `row` or `base` is deleted, and `copy` becomes a conflict copy if the type has them.
@@ -43,7 +63,7 @@ export async function storeLocalRecords(context, updates) {
   // `updates` can also hold the tombstones of these attachments.
   const attachmentsByType = await deleteUnsyncedAttachments(database, replacedIds);
   const copyIds = new Map();
-  await replaceRows(database, baseTable, updates, 'base');
+  await replaceRows(database, baseVersionTable, updates, 'base');
   const settledIds = listIds(updates.filter((update) => !update.isPending));
   await outboxTable.deleteRows(database, settledIds);
   // The result of a sent change cannot be applied without its entry and base.

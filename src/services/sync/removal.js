@@ -7,7 +7,6 @@ import {
   RECORD_TYPES,
 } from '@minnebo/domain/records/index.js';
 import { childTable, updateChild } from '../../database/children.js';
-import { selectRecordsOfChild } from '../../database/common/records.js';
 import { draftTable } from '../../database/drafts.js';
 import { memberTable, selectMembers } from '../../database/family/members.js';
 import { deletePulledChild } from '../../database/news.js';
@@ -16,7 +15,7 @@ import { groupByKey, listIds } from '../../utils/collections.js';
 import { getUserId, isOwnRecord } from '../common/access.js';
 import { getTimestamp, getToday } from '../common/time.js';
 import { getTranslator } from '../settings.js';
-import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
+import { loadLocalRecords, loadRecordsOfChild, storeLocalRecords } from './localRecords.js';
 import { saveRefusedAttachments } from './push/refusedAttachments.js';
 import { assignNewIds } from './recovery/newIds.js';
 
@@ -107,13 +106,6 @@ export async function storeFormerChildren(context, status, rows) {
     };
     await childTable.upsertRows(context.database, [child]);
   }
-}
-
-/** Returns the local record of the child, followed by those of everything that belongs to it. */
-export async function loadRecordsOfChild(context, childId) {
-  const rowsByType = await selectRecordsOfChild(context.database, childId);
-  const references = rowsByType.flatMap(([type, rows]) => rows.map(({ id }) => ({ type, id })));
-  return loadLocalRecords(context, references);
 }
 
 export function hasUnsentContent({ type, row, base, entry }) {

@@ -1,7 +1,8 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { RECORD_TABLES } from '../../database/common/records.js';
 import { selectById } from '../../database/common/table.js';
-import { getLetterKey, storeLetterKey } from '../letters/keys.js';
+import { cursorTable, PRIVATE_PARTITION_ID } from '../../database/sync/syncState.js';
+import { countKeylessLetters, getLetterKey, storeLetterKey } from '../letters/keys.js';
 
 // A type's `secretField` goes between the secure store and the requests, so that no table holds it.
 
@@ -36,4 +37,10 @@ export async function copySecrets(context, type, rows, mapId) {
     const secret = await getLetterKey(context, row);
     if (secret) await storeLetterKey(context, mapId(row.id), secret);
   }
+}
+
+/** A phone transfer copies the cursors but not the secure store, so the keys are pulled again. */
+export async function requestMissingLetterKeys(context) {
+  if ((await countKeylessLetters(context)) === 0) return;
+  await cursorTable.deleteRows(context.database, [PRIVATE_PARTITION_ID]);
 }

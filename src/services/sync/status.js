@@ -7,7 +7,7 @@ import { getUserId } from '../common/access.js';
 import { canRetryRefusedHiding } from './hidings.js';
 import { getMembershipFields } from './membershipFields.js';
 import { assignNewIds, findCopyId } from './recovery/newIds.js';
-import { applyServerRestore } from './recovery/serverRestore.js';
+import { applyServerRollback } from './recovery/serverRollback.js';
 import {
   applyRemoval,
   deleteOtherAuthorsRecords,
@@ -19,7 +19,7 @@ import {
 export async function applyStatus(context, status) {
   const remoteChildrenById = indexById(status.children);
   // This comes first, so that a removal does not count a lost version as one that the server has.
-  await applyServerRestore(context, status);
+  await applyServerRollback(context, status);
   for (const child of await selectChildren(context.database)) {
     const remoteChild = remoteChildrenById.get(child.id);
     if (remoteChild?.status === 'active') await applyMembership(context, child, remoteChild);

@@ -114,7 +114,7 @@ describe('a restored journal that signs in to the same account', () => {
     expect(await listTitles(newPhone)).toContain('Edited');
   });
 
-  test('keeps a synced edit that a server restore has undone', async () => {
+  test('keeps a synced edit that a server rollback has undone', async () => {
     const backupDirectory = await server.createBackup();
     await editMemory(phone, memory, { title: 'Edited' });
     await syncDevice(phone);

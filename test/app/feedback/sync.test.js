@@ -12,7 +12,7 @@ import {
   writeComment,
 } from '../../support/features/feedback.js';
 import { addMemory } from '../../support/fixtures.js';
-import { restoreServer } from '../../support/serverRestore.js';
+import { rollBackServer } from '../../support/serverRollback.js';
 import { dumpDatabase } from '../../support/storage.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';
 import {
@@ -180,25 +180,25 @@ test('a comment that is pulled before its memory is shown once the memory has ar
   ]);
 });
 
-test("the owner's phone gives a restored server a member's comment again", async () => {
+test("the owner's phone gives a rolled-back server a member's comment again", async () => {
   const { server, owner, member, memory } = await startFeedbackScenario();
   const backupDirectory = await server.createBackup();
   const { authorId } = await writeComment(member, memory);
   await syncDevices(member, owner);
 
-  await restoreServer(server, backupDirectory, [owner]);
+  await rollBackServer(server, backupDirectory, [owner]);
   await syncDevice(owner);
 
   expect(await listRows(await addOwnerPhone(server), 'comment')).toMatchObject([{ authorId }]);
 });
 
-test('a deleted comment stays deleted after a server restore', async () => {
+test('a deleted comment stays deleted after a server rollback', async () => {
   const { server, owner, comment } = await startCommentScenario();
   const backupDirectory = await server.createBackup();
   await deleteComment(owner.context, comment.id);
   await syncDevice(owner);
 
-  await restoreServer(server, backupDirectory, [owner]);
+  await rollBackServer(server, backupDirectory, [owner]);
   await syncDevice(owner);
 
   expect(await listCommentBodies(await addOwnerPhone(server))).toEqual([]);

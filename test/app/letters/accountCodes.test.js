@@ -81,7 +81,7 @@ test('a code that was not entered still opens an export of the restored journal'
   await expectExportToOpen(restoredPhone, savedCode);
 });
 
-test('a restored server gets the code again', async () => {
+test('a rolled-back server gets the code again', async () => {
   const backupDirectory = await server.createBackup();
   await syncDevice(phone);
   await server.restoreBackup(backupDirectory);

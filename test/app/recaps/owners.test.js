@@ -5,7 +5,7 @@ import { getOutboxSummary } from '../../../src/services/sync/index.js';
 import { listIds } from '../../../src/utils/collections.js';
 import { startOwnersScenario } from '../../support/features/owners.js';
 import { addMemories, listRecaps } from '../../support/features/recaps.js';
-import { restoreServer } from '../../support/serverRestore.js';
+import { rollBackServer } from '../../support/serverRollback.js';
 import { addMember, syncDevices } from '../../support/sync.js';
 import { changeRole, editMemory, expectNoFurtherChange } from '../../support/syncScenario.js';
 
@@ -93,11 +93,11 @@ test('a recap that is sent during a demotion stays private without a sync error'
   expect(listIds(await listRecaps(phone, child))).toEqual([firstRecap.id]);
 });
 
-test('a recap whose sending a server restore has lost stays with its sender', async () => {
+test('a recap whose sending a server rollback has lost stays with its sender', async () => {
   const backupDirectory = await server.createBackup();
   await sendSecondRecap();
 
-  await restoreServer(server, backupDirectory, [phone, secondOwner]);
+  await rollBackServer(server, backupDirectory, [phone, secondOwner]);
   await addMember({ owner: phone, member: secondOwner, child, role: 'owner' });
 
   expect(await getOutboxSummary(phone.context)).toMatchObject({ pendingCount: 0 });

@@ -3,7 +3,7 @@ import { listRecordsWithLostFiles } from '../../../src/services/storage/lostFile
 import { exportArchive, restoreArchive } from '../../support/features/backup.js';
 import { hasOriginal } from '../../support/features/originals.js';
 import { addMemory } from '../../support/fixtures.js';
-import { restoreServer } from '../../support/serverRestore.js';
+import { rollBackServer } from '../../support/serverRollback.js';
 import { listStoredFiles } from '../../support/storage.js';
 import { syncDevice, syncDevices } from '../../support/sync.js';
 import {
@@ -31,12 +31,12 @@ beforeEach(async () => {
   await syncDevice(phone);
 });
 
-test('after freeing up space and a server restore, names what is missing and removes nothing', async () => {
+test('after freeing up space and a server rollback, names what is missing and removes nothing', async () => {
   await freeUpSpace(phone.context);
   const journal = await readJournal(phone);
   const storedFiles = await listStoredFiles(phone);
 
-  await restoreServer(server, backupDirectory, [phone]);
+  await rollBackServer(server, backupDirectory, [phone]);
   await syncDevice(phone);
 
   expect(await listRecordsWithLostFiles(phone.context)).toMatchObject([
@@ -48,7 +48,7 @@ test('after freeing up space and a server restore, names what is missing and rem
 });
 
 test('freeing up space keeps an original that a restore has lost since the last sync', async () => {
-  await restoreServer(server, backupDirectory, [phone]);
+  await rollBackServer(server, backupDirectory, [phone]);
 
   await freeUpSpace(phone.context);
 
@@ -58,7 +58,7 @@ test('freeing up space keeps an original that a restore has lost since the last 
 test('an original is no longer lost once another phone has uploaded it', async () => {
   const otherPhone = await addOwnerPhone(server);
   await freeUpSpace(phone.context);
-  await restoreServer(server, backupDirectory, [phone, otherPhone]);
+  await rollBackServer(server, backupDirectory, [phone, otherPhone]);
 
   await syncDevices(phone, otherPhone, phone);
 
@@ -68,7 +68,7 @@ test('an original is no longer lost once another phone has uploaded it', async (
 test('an export gives a lost original back to the server', async () => {
   const archiveUri = await exportArchive(phone);
   await freeUpSpace(phone.context);
-  await restoreServer(server, backupDirectory, [phone]);
+  await rollBackServer(server, backupDirectory, [phone]);
   await syncDevice(phone);
 
   await restoreArchive(phone, archiveUri);

@@ -14,7 +14,7 @@ import {
 import { hasOriginal } from '../../support/features/originals.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
-import { restoreServer } from '../../support/serverRestore.js';
+import { rollBackServer } from '../../support/serverRollback.js';
 import { syncDevice } from '../../support/sync.js';
 import { findMemory, startOwnerScenario } from '../../support/syncScenario.js';
 import { pressButton, pressControl } from '../../support/userActions.js';
@@ -66,9 +66,9 @@ describe('with a synced photo', () => {
     expect(await hasOriginal(phone, memory)).toBe(true);
   });
 
-  test('the Timeline leads to the originals that a server restore has lost', async () => {
+  test('the Timeline leads to the originals that a server rollback has lost', async () => {
     await freeUpSpace(phone.context);
-    await restoreServer(server, backupDirectory, [phone]);
+    await rollBackServer(server, backupDirectory, [phone]);
     await renderApp(phone);
     await screen.findByText('1 original is missing both on this phone and on the server.');
 

@@ -7,7 +7,7 @@ import {
 } from '../../../src/services/children/childDeletion.js';
 import { enableSync, stopSync } from '../../../src/services/sync/index.js';
 import { addMemory } from '../../support/fixtures.js';
-import { restoreServer } from '../../support/serverRestore.js';
+import { rollBackServer } from '../../support/serverRollback.js';
 import { countMediaFiles } from '../../support/storage.js';
 import { joinFamily, signInWithCode, syncDevice, syncDevices } from '../../support/sync.js';
 import {
@@ -133,7 +133,7 @@ describe('a restored child', () => {
   });
 });
 
-describe('after a server restore', () => {
+describe('after a server rollback', () => {
   test.each([
     ['the deleting device', () => tablet],
     ['a device that saw the deletion', () => syncDevice(phone).then(() => phone)],
@@ -143,7 +143,7 @@ describe('after a server restore', () => {
     await deleteOnTablet();
     const device = await getDevice();
 
-    await restoreServer(server, backupDirectory, [device]);
+    await rollBackServer(server, backupDirectory, [device]);
     await syncDevice(device);
 
     expect(await listRows(await addOwnerPhone(server), 'child')).toEqual([]);
@@ -153,7 +153,7 @@ describe('after a server restore', () => {
   test('a child that has changed since is not deleted again', async () => {
     const backupDirectory = await server.createBackup();
     await deleteOnTablet();
-    await restoreServer(server, backupDirectory, [phone, tablet]);
+    await rollBackServer(server, backupDirectory, [phone, tablet]);
     await addMemory(phone, child, { title: 'Later' });
 
     await syncDevices(phone, tablet);
@@ -166,7 +166,7 @@ describe('after a server restore', () => {
     const backupDirectory = await server.createBackup();
     await restoreOnPhone();
 
-    await restoreServer(server, backupDirectory, [phone, tablet]);
+    await rollBackServer(server, backupDirectory, [phone, tablet]);
     await syncDevices(phone, tablet);
 
     expect(await listTitles(tablet)).toEqual(['Shared', 'Private']);

@@ -11,7 +11,7 @@ import { exportArchive, restoreArchive, restoreOnNewPhone } from '../../support/
 import { addLetter, UNLOCK_TIME } from '../../support/features/letters.js';
 import { startOwnersScenario, transferToMember } from '../../support/features/owners.js';
 import { addMemory } from '../../support/fixtures.js';
-import { restoreServer } from '../../support/serverRestore.js';
+import { rollBackServer } from '../../support/serverRollback.js';
 import {
   addMember,
   createSyncedDevice,
@@ -185,14 +185,14 @@ test("an edit that meets its author's promotion becomes a conflict copy", async 
   await expectNoFurtherChange(phone);
 });
 
-test("a second owner keeps an unsent edit of a contributor's memory through a server restore", async () => {
+test("a second owner keeps an unsent edit of a contributor's memory through a server rollback", async () => {
   const backupDirectory = await server.createBackup();
   const contributor = await joinFamily({ server, owner: phone, child, role: 'contributor' });
   const contribution = await addMemory(contributor, child);
   await syncDevices(contributor, secondOwner);
   await editMemory(secondOwner, contribution, { title: 'Edited' });
 
-  await restoreServer(server, backupDirectory, [secondOwner]);
+  await rollBackServer(server, backupDirectory, [secondOwner]);
   await syncDevice(secondOwner);
 
   expect(await listTitles(secondOwner)).toEqual(['Edited']);
@@ -219,13 +219,13 @@ describe('a transfer', () => {
     expect(ids[1]).not.toBe(ids[0]);
   });
 
-  test('is undone by a server restore, after which the first owner repeats the journal', async () => {
+  test('is undone by a server rollback, after which the first owner repeats the journal', async () => {
     const backupDirectory = await server.createBackup();
     await transferToMember(phone, secondOwner, child);
     await addMemory(secondOwner, child, { title: 'By Jonas' });
     await syncDevices(secondOwner, phone);
 
-    await restoreServer(server, backupDirectory, [phone, secondOwner]);
+    await rollBackServer(server, backupDirectory, [phone, secondOwner]);
     await syncDevices(secondOwner, phone);
 
     expect(await listRows(phone, 'memory')).toMatchObject([
@@ -243,7 +243,7 @@ describe('a transfer', () => {
     await transferToMember(phone, { context: newOwner.context, membershipId: id }, child);
     await syncDevices(newOwner, phone);
 
-    await restoreServer(server, backupDirectory, [phone, newOwner]);
+    await rollBackServer(server, backupDirectory, [phone, newOwner]);
     await syncDevices(newOwner, phone);
 
     const [copiedChild] = await listRows(newOwner, 'child');

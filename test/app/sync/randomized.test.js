@@ -5,8 +5,8 @@ import { DEVICE_NAMES, startFamily } from '../../support/syncSimulation/family.j
 import {
   FAMILY_ACTIONS,
   OWNER_ACTIONS,
-  restoreAndSyncFamily,
-  restoreFamily,
+  resetAndSyncFamily,
+  resetFamily,
 } from '../../support/syncSimulation/familyActions.js';
 import { FAULTY_SYNCS, syncWithoutFault } from '../../support/syncSimulation/faults.js';
 import { FEEDBACK_ACTIONS } from '../../support/syncSimulation/feedbackActions.js';
@@ -24,7 +24,7 @@ const ACTIONS = {
   ...FAMILY_ACTIONS,
   ...OWNER_ACTIONS,
   ...RECOVERY_ACTIONS,
-  restoreFamily,
+  resetFamily,
 };
 const SYNCS = { ...FAULTY_SYNCS, syncWithoutFault };
 const WRITER_NAMES = DEVICE_NAMES.filter((deviceName) => deviceName !== 'viewer');
@@ -46,7 +46,7 @@ const stepsArbitrary = fc.array(
     { weight: 6, arbitrary: createStepArbitrary(RECOVERY_ACTIONS, WRITER_NAMES, 2) },
     { weight: 3, arbitrary: createStepArbitrary(FAMILY_ACTIONS, WRITER_NAMES, 2) },
     { weight: 7, arbitrary: createStepArbitrary(OWNER_ACTIONS, ['owner'], 1) },
-    { weight: 5, arbitrary: createStepArbitrary({ restoreFamily }, ['owner'], 0) },
+    { weight: 5, arbitrary: createStepArbitrary({ resetFamily }, ['owner'], 0) },
   ),
   { minLength: 80, maxLength: 120 },
 );
@@ -83,7 +83,7 @@ test.each(stepLists.map((steps) => ({ steps })))(
     const family = await startSimulation();
 
     for (const step of steps) await performStep(family, step);
-    await restoreAndSyncFamily(family);
+    await resetAndSyncFamily(family);
     await family.privacy.acknowledgeRefusals();
     await syncAllDevices(family);
 

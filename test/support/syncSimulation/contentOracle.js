@@ -55,7 +55,7 @@ export function createContentOracle(family) {
     },
 
     /** A restore loses what neither the backup nor a device that may repeat it holds. */
-    async recordServerRestore(backupContent) {
+    async recordServerRollback(backupContent) {
       recordRemoval((await listAbsentContent()).filter((item) => !backupContent.includes(item)));
     },
 

@@ -35,7 +35,7 @@ export const OWNER_ACTIONS = {
 };
 
 /** Restores the child if it is deleted, and gives each member their first role again. */
-export async function restoreFamily(family) {
+export async function resetFamily(family) {
   const { child, devices } = family;
   const { primaryOwner, otherOwner } = await getOwners(family);
   if ((await fetchMembership(family, primaryOwner)).status === 'removed') {
@@ -51,10 +51,10 @@ export async function restoreFamily(family) {
   if (primaryOwner !== devices.owner) await transferChild(family);
 }
 
-/** Loops because a sync can repeat a deletion of the child that a server restore has lost. */
-export async function restoreAndSyncFamily(family) {
+/** Loops because a sync can repeat a deletion of the child that a server rollback has lost. */
+export async function resetAndSyncFamily(family) {
   do {
-    await restoreFamily(family);
+    await resetFamily(family);
     await syncAllDevices(family);
   } while (!(await findLocalChild(family, family.devices.owner)));
 }

@@ -64,7 +64,7 @@ export function createPrivacyOracle(family) {
     recordExportRestore: recordLostBases,
 
     /** A device repeats what it shows as shared, and cannot know of a hiding that it has not pulled. */
-    async recordServerRestore() {
+    async recordServerRollback() {
       for (const [device, state] of states) {
         const memories = await listFamilyMemories(family, device);
         state.shareableIds = listIds(memories.filter(isMemoryShared));
@@ -88,7 +88,7 @@ export function createPrivacyOracle(family) {
       if (hasPulled && localChild?.canAddMemory) {
         await expectOnlyProtectedIds(family, device, stillSharedIds);
       }
-      // A device keeps nothing of a deleted child, so it cannot repeat these after a server restore.
+      // A device keeps nothing of a deleted child, so it cannot repeat these after a server rollback.
       if (!localChild) state.hiddenIds.clear();
     },
 

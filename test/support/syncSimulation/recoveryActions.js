@@ -1,10 +1,10 @@
 import { DAY_MS } from '@minnebo/domain/calendarDate.js';
 import { purgeExpiredMemories } from '../../../src/services/recentlyDeleted.js';
-import { restoreServer } from '../serverRestore.js';
+import { rollBackServer } from '../serverRollback.js';
 import { discardSyncState, readJournal } from '../syncScenario.js';
 import { listContent, listServerContent } from './contentOracle.js';
 import { findLocalChild, readSharedMemories } from './family.js';
-import { restoreAndSyncFamily } from './familyActions.js';
+import { resetAndSyncFamily } from './familyActions.js';
 import { syncWithoutFault } from './faults.js';
 
 const CLOCK_OFFSETS_MS = [-100 * DAY_MS, 0, 100 * DAY_MS];
@@ -28,13 +28,13 @@ export const RECOVERY_ACTIONS = {
   backUpServer,
   restoreBackup,
   /** When every device has the latest versions, a restore shows the family nothing that was removed. */
-  async restoreBackupWhenSynced(family) {
-    await restoreAndSyncFamily(family);
+  async rollBackWhenSynced(family) {
+    await resetAndSyncFamily(family);
     const earlierContent = listSharedContent(family);
 
     await restoreBackup(family);
     await syncOwners(family);
-    await restoreAndSyncFamily(family);
+    await resetAndSyncFamily(family);
 
     expect(listSharedContent(family).filter((item) => !earlierContent.includes(item))).toEqual([]);
   },
@@ -46,9 +46,9 @@ async function backUpServer(family) {
 }
 
 async function restoreBackup({ server, devices, backup, content, privacy }) {
-  await restoreServer(server, backup.directory, Object.values(devices));
-  await content.recordServerRestore(backup.content);
-  await privacy.recordServerRestore();
+  await rollBackServer(server, backup.directory, Object.values(devices));
+  await content.recordServerRollback(backup.content);
+  await privacy.recordServerRollback();
 }
 
 /** The app syncs before it invites, so a lost hiding is repeated before its author is an owner again. */

@@ -3,7 +3,7 @@ import { markPossiblyShared, updateSyncedEpochs } from '../../../database/backup
 import { RECORD_TABLES, saveRecords } from '../../../database/common/records.js';
 import { memberTable } from '../../../database/family/members.js';
 import {
-  baseTable,
+  baseVersionTable,
   deleteChildSyncRows,
   rewindCursors,
   sentChangeTable,
@@ -48,7 +48,7 @@ async function resetSyncState({ database }, steps) {
   for (const { row } of additions.filter((step) => step.type === 'child')) {
     await deleteChildSyncRows(database, row.id);
   }
-  await baseTable.deleteRows(database, listIds(addedRows));
+  await baseVersionTable.deleteRows(database, listIds(addedRows));
   await sentChangeTable.deleteRows(database, listIds(addedRows));
   for (const childId of new Set(addedRows.map((row) => row.childId ?? row.id))) {
     await rewindCursors(database, childId);

@@ -85,8 +85,10 @@ async function pullPartition(context, run, source, revision) {
   const { partitionId } = source;
   let since = await selectCursor(context.database, partitionId);
   // A restored partition is pulled even if it is empty, because the last page ends its recovery.
-  const isRestored = Boolean(await selectById(context.database, commonRevisionTable, partitionId));
-  let hasMore = since < revision || isRestored;
+  const isRolledBack = Boolean(
+    await selectById(context.database, commonRevisionTable, partitionId),
+  );
+  let hasMore = since < revision || isRolledBack;
   while (hasMore) {
     const page = await fetchPage(context, run, partitionId, since);
     if (page.child) await storeNewChild(context, source, page.child);

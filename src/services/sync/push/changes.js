@@ -8,7 +8,7 @@ import {
 import { selectChildren } from '../../../database/children.js';
 import { selectByIds } from '../../../database/common/table.js';
 import { outboxTable } from '../../../database/sync/outbox.js';
-import { baseTable, sentChangeTable } from '../../../database/sync/syncState.js';
+import { baseVersionTable, sentChangeTable } from '../../../database/sync/syncState.js';
 import { indexById } from '../../../utils/collections.js';
 import { getUserId, isAuthoredBy } from '../../common/access.js';
 import { createId } from '../../common/ids.js';
@@ -47,7 +47,7 @@ export function hasPreliminaryChange(localRecord) {
 /** Gives each attachment's entry the scope in which the device last saw it, or else its parent. */
 async function addressAttachments({ database }, localRecords) {
   const parentIds = localRecords.map(({ type, row }) => getParentId(type, row)).filter(Boolean);
-  const parentBasesById = indexById(await selectByIds(database, baseTable, parentIds));
+  const parentBasesById = indexById(await selectByIds(database, baseVersionTable, parentIds));
   return localRecords.map((localRecord) => {
     const { type, row, base, entry } = localRecord;
     if (!isAttachmentType(type)) return localRecord;

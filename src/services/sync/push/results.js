@@ -1,7 +1,7 @@
 import { selectByIds } from '../../../database/common/table.js';
 import { outboxTable } from '../../../database/sync/outbox.js';
 import {
-  baseTable,
+  baseVersionTable,
   cursorTable,
   rewindCursors,
   selectCursor,
@@ -78,13 +78,13 @@ function getOutcome({ change, result }) {
 
 /** The server has hidden its own version, which can be newer than the base, so a pull follows. */
 async function confirmHidings({ database }, hidings) {
-  const basesById = indexById(await selectByIds(database, baseTable, listIds(hidings)));
+  const basesById = indexById(await selectByIds(database, baseVersionTable, listIds(hidings)));
   const bases = hidings.map(({ id, change, result }) => {
     const base = basesById.get(id);
     const data = result.status === 'applied' ? { ...base.data, ...change.data } : base.data;
     return { ...base, scope: 'private', revision: UNKNOWN_REVISION, data };
   });
-  await baseTable.upsertRows(database, bases);
+  await baseVersionTable.upsertRows(database, bases);
 }
 
 /** The next round pulls, merges and uploads again. Merging a newer record queues the entry afresh. */
@@ -103,12 +103,12 @@ async function updateBases({ database }, appliedChanges) {
     scope,
     revision: result.revision,
   }));
-  await baseTable.upsertRows(
+  await baseVersionTable.upsertRows(
     database,
     bases.filter((base) => base.data),
   );
   const tombstones = bases.filter((base) => !base.data).map((base) => ({ ...base, isPurge: true }));
-  await baseTable.deleteRows(database, listIds(tombstones));
+  await baseVersionTable.deleteRows(database, listIds(tombstones));
   await tombstoneTable.upsertRows(database, tombstones);
 }
 

@@ -1,6 +1,6 @@
 import { createDevice } from '../../../support/device.js';
 import { addMemory, createPhotoAsset } from '../../../support/fixtures.js';
-import { restoreServer } from '../../../support/serverRestore.js';
+import { rollBackServer } from '../../../support/serverRollback.js';
 import {
   createSyncedDevice,
   signInDevice,
@@ -56,8 +56,8 @@ describe('a phone with 12 of 20 originals', () => {
     expect(await countPhotos(newPhone)).toEqual({ itemCount: 20, fileCount: 12 });
   });
 
-  test('keeps all 20 references when it repeats the memory after a server restore', async () => {
-    await restoreServer(server, backupDirectory, [partialPhone]);
+  test('keeps all 20 references when it repeats the memory after a server rollback', async () => {
+    await rollBackServer(server, backupDirectory, [partialPhone]);
 
     await syncDevice(partialPhone);
 
@@ -67,8 +67,8 @@ describe('a phone with 12 of 20 originals', () => {
     });
   });
 
-  test('gets the other 8 from a second phone after a server restore', async () => {
-    await restoreServer(server, backupDirectory, [partialPhone, completePhone]);
+  test('gets the other 8 from a second phone after a server rollback', async () => {
+    await rollBackServer(server, backupDirectory, [partialPhone, completePhone]);
 
     await syncDevices(partialPhone, completePhone, partialPhone);
 

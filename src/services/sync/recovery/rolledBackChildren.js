@@ -3,14 +3,14 @@ import { selectCursor, tombstoneTable } from '../../../database/sync/syncState.j
 import { getUserId } from '../../common/access.js';
 import { sendApiRequest } from '../../common/api.js';
 import { isDeletedChild } from '../removal.js';
-import { detectRestore } from './serverRestore.js';
+import { detectRollback } from './serverRollback.js';
 
 /**
  * Repeats each deletion or restore of a child that a server restore has lost, unless the child has
  * changed since. Returns true if it sent one, which outdates `status`.
  */
 export async function repeatChildRequests(context, { signal }, status) {
-  const getCommonRevision = await detectRestore(context, status);
+  const getCommonRevision = await detectRollback(context, status);
   if (!getCommonRevision) return false;
   for (const remoteChild of status.children) {
     if (remoteChild.revision !== getCommonRevision(remoteChild.id)) continue;

@@ -4,7 +4,7 @@ import { purgeDeletedMemories } from '../../../../src/services/recentlyDeleted.j
 import { enableSync, stopSync } from '../../../../src/services/sync/index.js';
 import { startRecapScenario } from '../../../support/features/recaps.js';
 import { addMemory, createPhotoAsset } from '../../../support/fixtures.js';
-import { restoreServer } from '../../../support/serverRestore.js';
+import { rollBackServer } from '../../../support/serverRollback.js';
 import { addMember, syncDevice, syncDevices } from '../../../support/sync.js';
 import {
   addOwnerPhone,
@@ -42,7 +42,7 @@ beforeEach(async () => {
 });
 
 function restoreBackup() {
-  return restoreServer(server, backupDirectory, [phone, otherPhone, viewer]);
+  return rollBackServer(server, backupDirectory, [phone, otherPhone, viewer]);
 }
 
 function inviteViewerAgain() {

@@ -35,7 +35,7 @@ async function backUpServer() {
 }
 
 /** The owner's `phones` then sign in again and sync, in this order. */
-async function restoreServer(...phones) {
+async function rollBackServer(...phones) {
   await server.restoreBackup(backupDirectory);
   for (const device of phones) {
     await expect(runSync(device.context)).rejects.toMatchObject({ code: 'unauthenticated' });
@@ -45,11 +45,11 @@ async function restoreServer(...phones) {
 }
 
 /** Syncs a change that is made after the backup, and then restores that backup. */
-async function restoreServerAfter(makeChange) {
+async function rollBackServerAfter(makeChange) {
   await backUpServer();
   await makeChange();
   await syncDevice(phone);
-  await restoreServer(phone);
+  await rollBackServer(phone);
 }
 
 async function expectRows(type, expectedRows) {
@@ -64,20 +64,20 @@ async function expectSharedTitles(expectedTitles) {
 }
 
 test('uploads a memory that the backup lacks, with its files', async () => {
-  await restoreServerAfter(() => addMemory(phone, child, { kind: 'photo', title: 'Later' }));
+  await rollBackServerAfter(() => addMemory(phone, child, { kind: 'photo', title: 'Later' }));
 
   await expectRows('memory', [{ title: 'Shared' }, { title: 'Later' }]);
   expect(await countMediaFiles(await addOwnerPhone(server))).toBe(4);
 });
 
 test('keeps a later title', async () => {
-  await restoreServerAfter(() => editMemory(phone, memory, { title: 'Edited' }));
+  await rollBackServerAfter(() => editMemory(phone, memory, { title: 'Edited' }));
 
   await expectRows('memory', [{ title: 'Edited', isConflictCopy: false }]);
 });
 
 test('keeps a later date', async () => {
-  await restoreServerAfter(() => editMemory(phone, memory, { date: '2026-06-01' }));
+  await rollBackServerAfter(() => editMemory(phone, memory, { date: '2026-06-01' }));
 
   await expectRows('memory', [{ date: '2026-06-01' }]);
 });
@@ -85,7 +85,7 @@ test('keeps a later date', async () => {
 test('keeps a later avatar', async () => {
   const avatarAsset = createPhotoAsset(phone);
 
-  await restoreServerAfter(() => saveChild(phone.context, { ...child, avatarAsset }));
+  await rollBackServerAfter(() => saveChild(phone.context, { ...child, avatarAsset }));
 
   await expectRows('child', [{ media: [{ type: 'photo' }] }]);
 });
@@ -93,7 +93,7 @@ test('keeps a later avatar', async () => {
 test('keeps a later edit of a custom milestone', async () => {
   const milestone = await addCustomMilestone(phone, child, { title: 'Boat' });
 
-  await restoreServerAfter(() => saveRow(phone, 'milestone', { ...milestone, title: 'Ferry' }));
+  await rollBackServerAfter(() => saveRow(phone, 'milestone', { ...milestone, title: 'Ferry' }));
 
   await expectRows('milestone', [{ title: 'Ferry' }]);
 });
@@ -102,7 +102,7 @@ test('keeps a name that was unsent at the restore', async () => {
   await backUpServer();
   await saveChild(phone.context, { ...child, name: 'Mira Lo' });
 
-  await restoreServer(phone);
+  await rollBackServer(phone);
 
   await expectRows('child', [{ name: 'Mira Lo' }]);
 });
@@ -112,19 +112,19 @@ test('keeps the name of the backup when a phone has an older one', async () => {
   await saveChild(phone.context, { ...child, name: 'Mira Lo' });
   await backUpServer();
 
-  await restoreServer(stalePhone);
+  await rollBackServer(stalePhone);
 
   expect(await listRows(stalePhone, 'child')).toMatchObject([{ name: 'Mira Lo' }]);
 });
 
 test('purges a memory again that was purged after the backup', async () => {
-  await restoreServerAfter(() => purgeRow(phone, 'memory', memory));
+  await rollBackServerAfter(() => purgeRow(phone, 'memory', memory));
 
   await expectRows('memory', []);
 });
 
 test('repeats the purge of another phone', async () => {
-  await restoreServerAfter(async () => {
+  await rollBackServerAfter(async () => {
     const otherPhone = await addOwnerPhone(server);
     await purgeRow(otherPhone, 'memory', memory);
     await syncDevice(otherPhone);
@@ -141,7 +141,7 @@ test('hides a purged memory that a stale phone has uploaded', async () => {
   await purgeRow(phone, 'memory', laterMemory);
   await syncDevice(phone);
 
-  await restoreServer(stalePhone, phone);
+  await rollBackServer(stalePhone, phone);
 
   await expectRows('memory', [{ title: 'Shared' }, { title: 'Later', isPrivate: true }]);
 });
@@ -150,7 +150,7 @@ test.each([
   ['became private', () => editMemory(phone, memory, { isPrivate: true })],
   ['was deleted', () => deleteMemory(phone.context, memory.id)],
 ])('does not share a memory that %s after the backup', async (description, hideMemory) => {
-  await restoreServerAfter(hideMemory);
+  await rollBackServerAfter(hideMemory);
 
   await expectSharedTitles([]);
 });
@@ -163,16 +163,16 @@ test('does not share a memory that its contributor made private after the backup
   await editMemory(contributor, contribution, { isPrivate: true });
   await syncDevices(contributor, phone);
 
-  await restoreServer(phone);
+  await rollBackServer(phone);
 
   await expectSharedTitles(['Shared']);
 });
 
 test('keeps a later private version whole when an earlier backup had no private record', async () => {
-  await restoreServerAfter(() => {});
+  await rollBackServerAfter(() => {});
   const privateMemory = await addMemory(phone, child, { title: 'Private', isPrivate: true });
 
-  await restoreServerAfter(() => editMemory(phone, privateMemory, { title: 'Edited' }));
+  await rollBackServerAfter(() => editMemory(phone, privateMemory, { title: 'Edited' }));
 
   await expectRows('memory', [{ title: 'Shared' }, { title: 'Edited' }]);
 });

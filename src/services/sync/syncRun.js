@@ -16,7 +16,7 @@ import { pullPartitions } from './pull/pull.js';
 import { pushHidings, pushNextRecords } from './push/push.js';
 import { resolveSentChanges } from './push/pushRequests.js';
 import { resumeAfterQuotaErrors } from './push/quota.js';
-import { repeatChildRequests } from './recovery/restoredChildren.js';
+import { repeatChildRequests } from './recovery/rolledBackChildren.js';
 import { exchangeRecoveryCodes } from './recoveryCodeExchange.js';
 import { applyStatus } from './status.js';
 

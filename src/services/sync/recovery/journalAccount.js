@@ -1,14 +1,39 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { childTable, selectChildren } from '../../../database/children.js';
 import { memberTable } from '../../../database/family/members.js';
+import { replaceAccountId } from '../../../database/sync/accountIds.js';
 import { outboxTable } from '../../../database/sync/outbox.js';
+import { deleteAllSyncState } from '../../../database/sync/syncState.js';
 import { listIds } from '../../../utils/collections.js';
+import { getUserId, LOCAL_AUTHOR_ID } from '../../common/access.js';
 import { getSetting, updateSettings } from '../../settings.js';
-import { assignJournalToAccount } from './recovery.js';
+import { enqueueWritableRows } from '../localRecords.js';
+import { recordAccountChange } from './accountChange.js';
+
+// Every function runs in the context's transaction.
+
+/** Makes `accountId` the account that this journal syncs with. */
+export async function assignJournalToAccount(context, accountId) {
+  const { database } = context;
+  const previousUserId = await getUserId(context);
+  const hasSynced = previousUserId !== LOCAL_AUTHOR_ID;
+  if (hasSynced) await recordAccountChange(context, previousUserId, accountId);
+  await replaceAccountId(database, [previousUserId, LOCAL_AUTHOR_ID], accountId);
+  await updateSettings(context, {
+    journalAccountId: accountId,
+    serverEpoch: null,
+    lastSyncedAt: null,
+    lastFullySyncedAt: null,
+  });
+  // A journal that has never synced has no sync state, and all its rows are queued.
+  if (!hasSynced) return;
+  await deleteAllSyncState(database);
+  for (const child of await selectChildren(database)) await enqueueWritableRows(context, child);
+}
 
 /**
  * Assigns the journal to `accountId`, with sync off, if it is empty or its account is deleted. Any
- * other journal changes account only after a confirmation. Runs in the context's transaction.
+ * other journal changes account only after a confirmation.
  */
 export async function releasePreviousAccount(context, { accountId, isPreviousAccountDeleted }) {
   const previousAccountId = await getSetting(context, 'journalAccountId');

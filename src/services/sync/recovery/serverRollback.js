@@ -3,7 +3,7 @@ import { childTable, selectChildren, updateChild } from '../../../database/child
 import { selectByIds } from '../../../database/common/table.js';
 import { enqueuePurges, outboxTable } from '../../../database/sync/outbox.js';
 import {
-  baseTable,
+  baseVersionTable,
   commonRevisionTable,
   cursorTable,
   PRIVATE_PARTITION_ID,
@@ -13,17 +13,17 @@ import {
 import { groupByKey, indexById, listIds } from '../../../utils/collections.js';
 import { getUserId } from '../../common/access.js';
 import { getSetting, updateSettings } from '../../settings.js';
+import { enqueueWritableRows } from '../localRecords.js';
 import { getPartitionId } from '../partitions.js';
 import { isDeletedChild } from '../removal.js';
-import { enqueueWritableRows } from './recovery.js';
 
 // Restoring a backup starts a new epoch, and loses every revision after the backup. A partition's
 // common revision is the last one that this device and the restored server share. What the device
 // knows up to it still holds, and what it knows beyond it is repeated.
 
 /** Queues what a restore has lost, in the context's transaction. */
-export async function applyServerRestore(context, status) {
-  const getCommonRevision = await detectRestore(context, status);
+export async function applyServerRollback(context, status) {
+  const getCommonRevision = await detectRollback(context, status);
   if (getCommonRevision) {
     const isLost = (version) =>
       version.revision === UNKNOWN_REVISION ||
@@ -41,7 +41,7 @@ export async function applyServerRestore(context, status) {
 }
 
 /** Returns `getCommonRevision(partitionId)`, or null if the server has not been restored. */
-export async function detectRestore(context, status) {
+export async function detectRollback(context, status) {
   const serverEpoch = await getSetting(context, 'serverEpoch');
   if (serverEpoch === null || serverEpoch === status.serverEpoch) {
     return (await hasCursorAheadOfServer(context, status)) ? () => 0 : null;
@@ -94,9 +94,9 @@ async function updatePrimaryOwners(context, status) {
 
 async function enqueueLostVersions(context, isLost) {
   const { database } = context;
-  const bases = (await baseTable.selectRows(database)).filter(isLost);
+  const bases = (await baseVersionTable.selectRows(database)).filter(isLost);
   const basesById = indexById(bases);
-  await baseTable.deleteRows(database, listIds(bases));
+  await baseVersionTable.deleteRows(database, listIds(bases));
   for (const child of await selectChildren(database)) {
     await enqueueWritableRows(context, child, (row) => basesById.has(row.id));
   }
