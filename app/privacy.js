@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import PolicyScreen from '../src/components/settings/PolicyScreen.js';
 
-// docs/privacy.md lists the code that makes each statement true.
+// docs/privacy.md lists the data that these sections must cover.
 const SECTION_ICONS = {
   device: 'phone-portrait-outline',
   backups: 'archive-outline',

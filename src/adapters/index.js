@@ -28,7 +28,7 @@ import { sqlite } from './sqlite.js';
 import { createSupport } from './support.js';
 import { textModel } from './textModel.js';
 
-/** Returns the device implementation of every contract in docs/adapters.md. Call it once. */
+/** Returns the device implementation of every adapter. Call it once. */
 export function createDeviceAdapters() {
   return {
     appLock,
