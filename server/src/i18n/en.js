@@ -23,15 +23,15 @@ export default {
       'Open the link in your invite to join a journal. If you joined with another email address, sign out and use that one.',
     empty: {
       memories: 'Nothing is shared yet. New memories will appear here.',
-      recaps: 'No recap has been sent yet. When one is, it appears here.',
+      recaps: 'No recaps yet. The ones you are sent will appear here.',
       new: 'Nothing is new right now.',
     },
-    newTitle: 'New since your previous email',
+    newTitle: 'New since your last email',
     showAll: 'Show all memories',
     showOlder: 'Show older',
     openPhoto: 'Show in full size',
     saveVideo: 'Save the video',
-    missingFile: 'This photo, video or recording is not on the server yet.',
+    missingFile: 'This photo, video or recording has not arrived yet.',
     hearts_one: 'A heart from {{names, list}}',
     hearts_other: 'Hearts from {{names, list}}',
     commentHint: 'Everyone in the journal can read it.',
@@ -51,13 +51,14 @@ export default {
       recap_other: '{{count}} new recaps',
     },
     open: 'See what is new',
-    footer: 'You chose this email in Minnebo. It is sent only when something is new.',
+    footer: 'You chose this email in Minnebo. We only write when something is new.',
   },
   unsubscribe: {
     submit: 'Stop these emails',
     title: 'Stop these emails?',
-    message: 'You will get no more emails about what is new in this journal. You stay a member.',
-    doneTitle: 'The emails are stopped',
+    message:
+      'You will get no more emails about what is new in this journal. You can still open it as usual.',
+    doneTitle: 'No more of these emails',
     doneMessage:
       'You can turn them on again under Family in the app, or under Email in the journal here.',
   },
@@ -80,6 +81,6 @@ export default {
   },
   errorPage: {
     title: 'That did not work',
-    otherOrigin: 'The form was not sent from Minnebo’s own page. Open the page and try again.',
+    otherOrigin: 'This did not come from Minnebo’s own page. Open the page and try again.',
   },
 };

@@ -23,7 +23,7 @@ export default {
       'Öppna länken i din inbjudan för att gå med i en dagbok. Gick du med under en annan e-postadress? Logga ut och använd den.',
     empty: {
       memories: 'Inget har delats än. Nya minnen dyker upp här.',
-      recaps: 'Ingen återblick har skickats än. När det kommer en syns den här.',
+      recaps: 'Inga återblickar än. De du får dyker upp här.',
       new: 'Det finns inget nytt just nu.',
     },
     newTitle: 'Nytt sedan förra mejlet',
@@ -31,7 +31,7 @@ export default {
     showOlder: 'Visa äldre',
     openPhoto: 'Visa i full storlek',
     saveVideo: 'Spara videon',
-    missingFile: 'Fotot, videon eller inspelningen finns inte på servern än.',
+    missingFile: 'Fotot, videon eller inspelningen har inte kommit fram än.',
     hearts_one: 'Ett hjärta från {{names, list}}',
     hearts_other: 'Hjärtan från {{names, list}}',
     commentHint: 'Alla i dagboken kan läsa den.',
@@ -51,12 +51,13 @@ export default {
       recap_other: '{{count}} nya återblickar',
     },
     open: 'Se vad som är nytt',
-    footer: 'Du har valt det här mejlet i Minnebo. Det skickas bara när något är nytt.',
+    footer: 'Du har valt det här mejlet i Minnebo. Vi mejlar bara när något är nytt.',
   },
   unsubscribe: {
     submit: 'Stäng av mejlen',
     title: 'Stänga av mejlen?',
-    message: 'Du får inga fler mejl om det som är nytt i dagboken. Du är fortfarande medlem.',
+    message:
+      'Du får inga fler mejl om det som är nytt i dagboken. Du kan fortfarande öppna den som vanligt.',
     doneTitle: 'Mejlen är avstängda',
     doneMessage: 'Du kan slå på dem igen under Familj i appen, eller under Mejl här i dagboken.',
   },
@@ -64,7 +65,7 @@ export default {
     title: 'Radera konto',
     message: 'Ange e-postadressen till ditt Minnebo-konto, så skickar vi en kod.',
     warning:
-      'Kontot raderas med sina hjärtan, sina kommentarer och de dagböcker det äger, och medlemmarna förlorar åtkomsten. Ska en annan ägare behålla en dagbok lämnar du först över den i appen.\n\nMinnen du har delat i någon annans dagbok finns kvar där. Dina telefoner behåller sin egen kopia.',
+      'Kontot raderas med sina hjärtan, sina kommentarer och de dagböcker det äger, och medlemmarna kan inte längre se dem. Ska en annan ägare behålla en dagbok lämnar du först över den i appen.\n\nMinnen du har delat i någon annans dagbok finns kvar där. Dina telefoner behåller sin egen kopia.',
     subscription:
       'Om du betalar för Premium behöver du avsluta prenumerationen i appbutiken där du köpte den. Den upphör inte när kontot raderas.',
     doneTitle: 'Ditt konto är raderat',
@@ -79,6 +80,6 @@ export default {
   },
   errorPage: {
     title: 'Det gick inte',
-    otherOrigin: 'Formuläret skickades inte från Minnebos egen sida. Öppna sidan och försök igen.',
+    otherOrigin: 'Det här kom inte från Minnebos egen sida. Öppna sidan och försök igen.',
   },
 };

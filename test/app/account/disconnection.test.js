@@ -33,7 +33,7 @@ async function startAccountSwitch() {
 }
 
 describe('with an unconfirmed hiding', () => {
-  const WARNING = /^The family can still see 1 item .* signed in to the journal’s account/;
+  const WARNING = /^The family can still see 1 thing .* signed in to the journal’s account/;
 
   beforeEach(async () => {
     const memory = await addMemory(phone, child);

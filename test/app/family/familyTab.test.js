@@ -65,7 +65,7 @@ describe('the owner', () => {
     await selectOption('Share them');
     await typeText('Your name', 'Elin');
     await pressButton('Sync and create invite');
-    await screen.findByText('Syncing the journal first');
+    await screen.findByText('Getting the journal ready');
 
     await selectOption('Keep them private');
 
@@ -96,7 +96,7 @@ describe('the owner', () => {
     await screen.findByText('Cancel this invite?');
     await pressButton('Cancel invite');
 
-    await waitFor(() => expect(screen.queryByText('Pending invites')).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByText('Waiting to join')).not.toBeOnTheScreen());
   });
 
   test('sees a new member on returning to the foreground', async () => {

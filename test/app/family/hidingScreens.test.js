@@ -103,7 +103,7 @@ describe('a shared memory that is hidden offline', () => {
 
     await renderApp(phone);
 
-    expect(await screen.findByText(/^The family can still see 1 item/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^The family can still see 1 thing/)).toBeOnTheScreen();
   });
 });
 
@@ -132,7 +132,7 @@ describe('a sent recap, offline', () => {
 
     await renderApp(phone, { initialUrl: recapUrl });
 
-    expect(await screen.findByText(/The recap is hidden once that change/)).toBeOnTheScreen();
+    expect(await screen.findByText(/sees the recap until that change/)).toBeOnTheScreen();
   });
 });
 

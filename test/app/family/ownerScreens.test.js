@@ -111,7 +111,7 @@ test('a recap of a period that the other owner has sent leads to theirs', async 
 
   await pressButton('Show it');
 
-  expect(await screen.findByText(/^Jonas has sent this recap/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Jonas sent this recap/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /family/ })).toBeNull();
 });
 
@@ -160,6 +160,6 @@ test('a demoted owner is told that the family still sees a recap that they hid',
 
   await renderApp(secondOwner);
 
-  expect(await screen.findByText(/^The family still sees 1 item/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^The family still sees 1 thing/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
 });

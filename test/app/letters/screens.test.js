@@ -123,7 +123,7 @@ describe('the form', () => {
 
     await renderApp(device, { initialUrl: `/letter/form?childId=${childId}` });
 
-    expect(await screen.findByText('This is your unfinished letter.')).toBeOnTheScreen();
+    expect(await screen.findByText('Here is the letter you started.')).toBeOnTheScreen();
   });
 
   test('logs the error of a draft that cannot be stored', async () => {
@@ -220,7 +220,7 @@ describe('after a phone transfer', () => {
 
     await submitCode(device, '/letter', '0000-1111-2222-3333-4444-5555');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/^This code opens none/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^This code does not fit/);
   });
 
   test('a phone with a newer code shows that code', async () => {

@@ -31,6 +31,6 @@ test('a sharing warning replaces On This Day', async () => {
 
   await deleteMemory(phone.context, memory.id);
 
-  await screen.findByText(/^The family can still see 1 item/);
+  await screen.findByText(/^The family can still see 1 thing/);
   expect(screen.queryByRole('button', ON_THIS_DAY_CARD)).toBeNull();
 });

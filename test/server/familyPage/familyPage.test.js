@@ -99,7 +99,7 @@ describe('the memories', () => {
 
     const { body } = await openPage(path);
 
-    assert.match(body, /is not on the server yet/);
+    assert.match(body, /has not arrived yet/);
     assert.ok(!body.includes(remoteKey));
   });
 });

@@ -1,7 +1,7 @@
 export default {
   digest: {
     title: 'Email about what is new',
-    hint: 'Sent only when something is new. It holds no photos or text from the journal.',
+    hint: 'We only write when something is new, and never with photos or text from the journal.',
     frequencies: { daily: 'Every day', weekly: 'Every week', none: 'No email' },
   },
 };

@@ -16,6 +16,6 @@ export default {
     invalid_invite_unknown: 'No invite has this code. Check it and try again.',
     invalid_invite_used: 'This invite has already been used or was cancelled. Ask for a new one.',
     invalid_invite_expired: 'This invite has expired. Ask for a new one.',
-    invalid_invite_alreadyMember: 'You are already a member of this journal.',
+    invalid_invite_alreadyMember: 'You have already joined this journal.',
   },
 };

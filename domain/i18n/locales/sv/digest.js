@@ -1,7 +1,7 @@
 export default {
   digest: {
     title: 'Mejl om det som är nytt',
-    hint: 'Skickas bara när något är nytt, och innehåller varken foton eller text ur dagboken.',
+    hint: 'Vi mejlar bara när något är nytt, och aldrig med foton eller text ur dagboken.',
     frequencies: { daily: 'Varje dag', weekly: 'Varje vecka', none: 'Inga mejl' },
   },
 };

@@ -15,7 +15,7 @@ export default {
   errors: {
     invalid_invite_unknown:
       'Det finns ingen inbjudan med den koden. Kontrollera den och försök igen.',
-    invalid_invite_used: 'Inbjudan har redan använts eller återkallats. Be om en ny.',
+    invalid_invite_used: 'Inbjudan har redan använts eller tagits tillbaka. Be om en ny.',
     invalid_invite_expired: 'Inbjudan har gått ut. Be om en ny.',
     invalid_invite_alreadyMember: 'Du är redan med i den här dagboken.',
   },

@@ -6,14 +6,14 @@ export default {
     inviteHint: 'Let those closest to {{name}} follow along.',
     emptyTitle: 'Nobody is invited yet',
     emptyMessage:
-      'You choose who is invited and what they may do. Memories marked Private are never shared.',
+      'You choose who can look and who can add memories. Anything you mark Private stays with you.',
     members: 'Members',
-    pendingInvites: 'Pending invites',
+    pendingInvites: 'Waiting to join',
     you: '{{memberName}} (you)',
-    role: 'Role',
+    role: 'What can they do?',
     roles: { owner: 'Owner', contributor: 'Contributor', viewer: 'Viewer' },
     roleHints: {
-      owner: 'Manages the journal together with you',
+      owner: 'Looks after the journal with you',
       contributor: 'Sees shared memories, adds their own, gives hearts and comments',
       viewer: 'Sees shared memories and recaps, but cannot give hearts or comment',
     },
@@ -28,16 +28,16 @@ export default {
     leaveMessage:
       'The family’s memories are removed from this phone, and you need a new invite to come back. Any memories you have shared stay in the journal.',
     leaveConfirm: 'Leave',
-    leaveUnsyncedTitle: 'A change is not synced yet',
+    leaveUnsyncedTitle: 'The family has not got your change',
     leaveUnsyncedMessage:
       'The family still has a memory that you deleted or made private. Sync first, or it stays in their journal.',
     leaveUnsyncedConfirm: 'Leave anyway',
     signedOut:
-      'You are signed out. The family gets none of your changes, not even when you make a memory private.',
+      'While you are signed out, nothing reaches the family, not even that you made a memory private.',
     signInAndSync: 'Sign in and sync',
     syncDisabled: 'Sync is off, so you and the family do not get each other’s new memories.',
     enableSync: 'Turn on sync',
-    outdated: 'The list may be out of date. {{reason}}',
+    outdated: 'This list may not be up to date. {{reason}}',
   },
   owners: {
     primary: 'Primary owner',
@@ -51,7 +51,7 @@ export default {
     demotion: {
       title: 'Remove {{memberName}} as an owner?',
       message:
-        '{{memberName}} stays a member and keeps their own memories and letters, but no longer manages {{name, possessive}} journal. Any Premium they have stops covering it.',
+        '{{memberName}} stays in the family and keeps their own memories and letters, but no longer looks after {{name, possessive}} journal. Any Premium they have stops covering it.',
       confirm: 'Change role',
     },
     transfer: {
@@ -67,29 +67,29 @@ export default {
     notPrimaryMessage:
       'Only the primary owner can delete {{name, possessive}} journal. You can leave it on the Family tab.',
     openFamily: 'Go to Family',
-    lettersOnly: 'Letters to {{name}} are written by the journal’s owners.',
+    lettersOnly: 'Only the journal’s owners can write letters to {{name}}.',
     recapSender:
-      '{{memberName}} has sent this recap, and is the one who can change it. The family gets one recap of each period.',
+      '{{memberName}} sent this recap, so only they can change it. The family gets just one for these days.',
     openSentRecap: 'Show it',
   },
   siblingMembers: {
     title: 'Add from a sibling',
-    hint: 'No new codes are needed',
+    hint: 'They need no new invite',
     label: 'Who gets {{name, possessive}} journal?',
     empty: 'There is nobody to add',
-    ownerHint: 'An owner joins as a contributor, and can then be made an owner here too.',
+    ownerHint: 'An owner starts as a contributor. You can then make them an owner here too.',
     submit: 'Add to journal',
     syncAndSubmit: 'Sync and add',
-    added_one: '{{count}} member added',
-    added_other: '{{count}} members added',
+    added_one: '{{count}} person added',
+    added_other: '{{count}} people added',
   },
   invite: {
     title: 'Invite family',
     signInTitle: 'Sign in to invite',
     signInMessage:
-      'You need an account to share {{name, possessive}} journal. Nothing is shared until you create an invite.',
+      'All it takes is your email. Only those you invite will see {{name, possessive}} journal.',
     syncNotice:
-      'Inviting turns on sync, which saves your whole journal to {{email}}. The family sees only what you share.',
+      'To invite, we turn on sync and save your whole journal to {{email}}. The family sees only what you share.',
     earlierMemories: 'Memories you have already saved',
     earlierOptions: { shared: 'Share them', private: 'Keep them private' },
     earlierHints: {
@@ -100,16 +100,16 @@ export default {
     namePlaceholder: 'Such as Mum or Elin',
     submit: 'Create invite',
     syncAndSubmit: 'Sync and create invite',
-    preparing: 'Syncing the journal first',
+    preparing: 'Getting the journal ready',
     readyTitle: 'Your invite is ready',
-    readyMessage: 'Send it to one person. Whoever uses the link or the code first gets access.',
+    readyMessage: 'Send it to one person. Whoever uses the link or the code first gets in.',
     code: 'Invite code',
     validity: 'Works once, until {{expiresAt, dayAndMonth}}',
     share: 'Share invite',
     message:
       'You are invited to {{name, possessive}} journal in Minnebo.\n\n{{inviteUrl}}\n\nOpen the link on your phone, or enter the code {{code}} in the app. It works once, until {{expiresAt, longDate}}.',
     summary: '{{roleName}} · until {{expiresAt, dayAndMonth}}',
-    pendingTitle: 'Pending invite',
+    pendingTitle: 'Unused invite',
     cancel: 'Cancel invite',
     cancelTitle: 'Cancel this invite?',
     cancelMessage: 'Its link and code stop working. Anyone who has just used it loses access.',
@@ -132,16 +132,16 @@ export default {
     title: 'My memories',
     open: 'Show my memories',
     explanation:
-      'You can delete your private memories. Those you shared can only be hidden by the journal’s owner.',
+      'You can delete your private memories. To hide one that you shared, ask the journal’s owner.',
     emptyTitle: 'You have no memories left here',
   },
   accessRemoved: {
     message_zero:
-      'You no longer have access to {{name, possessive}} journal. To come back, ask the owner for a new invite.',
+      'You can no longer open {{name, possessive}} journal. To come back, ask the owner for a new invite.',
     message_one:
-      'You no longer have access to {{name, possessive}} journal. The memory you added is still on this phone.',
+      'You can no longer open {{name, possessive}} journal. The memory you added is still on this phone.',
     message_other:
-      'You no longer have access to {{name, possessive}} journal. The {{count}} memories you added are still on this phone.',
+      'You can no longer open {{name, possessive}} journal. The {{count}} memories you added are still on this phone.',
     export: 'Export my memories',
     exportAll: 'Export what I wrote',
     letters: 'Show my letters',
@@ -177,19 +177,19 @@ export default {
     notePlaceholder: 'Optional',
     submit: 'Send report',
     sent: 'Report sent',
-    queued: 'Report saved. It is sent when the server can be reached.',
+    queued: 'Report saved. We send it as soon as we can connect.',
     alreadySent: 'You reported this memory on {{sentAt, longDate}}.',
-    alreadyQueued: 'Your earlier report of this memory is waiting to be sent.',
+    alreadyQueued: 'You have already reported this memory. That report is waiting to be sent.',
   },
   errors: {
     already_shared:
-      'Another owner has already sent a recap of this period, so this one stays with you.',
+      'Another owner has already sent a recap of these days, so this one stays with you.',
     quota_exceeded_transfer:
-      'Their account does not have enough storage for this journal, so it was not handed over.',
+      'There is no room for this journal in their account, so it is still yours.',
     members_required: 'Choose at least one person.',
     earlierVisibility_required: 'Choose whether the family may see your earlier memories.',
     privacy_not_synced:
-      'No invite was created, because a memory that you made private or deleted is not synced yet. Choose Retry on the Timeline, then invite again.',
+      'The invite has to wait: a memory that you made private or deleted is not synced yet. Tap Retry on the Timeline, then invite again.',
     invite_code_length: 'An invite code has {{length}} letters and digits.',
     reason_required: 'Choose a reason.',
   },

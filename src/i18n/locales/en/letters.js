@@ -12,8 +12,8 @@ export default {
       'Tell {{name}} what life is like today. The letter stays locked until the day you choose.',
     openHeading: 'Unlocked',
     lockedHeading: 'Waiting for their day',
-    draftResumed: 'This is your unfinished letter.',
-    draftWaiting: 'You have a letter that is not finished.',
+    draftResumed: 'Here is the letter you started.',
+    draftWaiting: 'The letter you started is waiting for you.',
     draftUnreadable: 'Your unfinished letter cannot be opened',
     startOver: 'Start a new letter',
     continueDraft: 'Keep writing',
@@ -27,13 +27,13 @@ export default {
       month: 'In {{count}} months',
       year: 'In {{count}} years',
     },
-    lockedMessage: '{{name}} will be {{age}} old. Until then, the letter is not shown to anyone.',
+    lockedMessage: '{{name}} will be {{age}} old. Until then, nobody can read it.',
     keyless: 'Needs the recovery code',
     keylessMessage:
       'The key to this letter is not on this phone. Your recovery code brings it back.',
     damaged: 'This letter cannot be read',
     damagedMessage:
-      'The stored text of this letter is damaged. A backup or another of your phones may hold an intact copy.',
+      'This copy of the letter is damaged. You may find a good one in a backup or on another of your phones.',
     detailTitle: 'Letter',
     writtenAtAge: 'Written when {{name}} was {{age}} old',
     writtenToNewborn: 'Written when {{name}} was a newborn',
@@ -56,7 +56,7 @@ export default {
     lock: 'Lock letter',
     lockTitle: 'Lock until {{date, longDate}}?',
     lockMessage:
-      'Not even you can read the letter before then, and neither the text nor the date can be changed.',
+      'Not even you can read the letter before then, and you cannot change the words or the date.',
     lockConfirm: 'Lock it',
     lockedUntil: 'Locked until {{date, longDate}}',
     discardMessage: 'What you have written will be deleted.',
@@ -70,24 +70,24 @@ export default {
     rowHint: 'Opens your letters on a new phone',
     rowMissing: 'Enter it to keep your letters readable',
     explanation:
-      'This code opens your letters on a new phone or from a backup. Keep it somewhere other than this phone. It is not included in an export.',
+      'This code opens your letters on a new phone or from a backup. Keep it somewhere other than this phone. You will not find it in an export.',
     share: 'Save a copy',
     sharedText: 'Recovery code for my letters in Minnebo: {{code}}',
     confirm: 'I have saved the code',
     reasons: {
-      locked: 'Your letter is locked. Save this code, so that it can be opened when the day comes.',
+      locked: 'Your letter is locked. Save this code, so that you can open it when the day comes.',
       replaced:
         'From now on, this phone’s code opens those letters too. Older backups still need the old code.',
     },
     whenTitle: 'When will I need it?',
     whenText:
-      'Each letter has a key that does not follow when you change phones or restore a backup. With sync on, signing in brings the keys back. Otherwise only this code does. It never opens a letter early.',
+      'Each letter has a key, which stays behind when you change phones or restore a backup. With sync on, signing in brings the keys back. Otherwise only this code does. It never opens a letter early.',
     missing_one: 'One letter needs the recovery code from the phone it came from.',
     missing_other: '{{count}} letters need the recovery code from the phone they came from.',
     enter: 'Enter code',
     enterTitle: 'Enter recovery code',
     enterIntroduction:
-      'Your letters are here, but their keys stayed on the old phone. Enter the code that you were shown when you locked your first letter or made the backup.',
+      'Your letters are here, but their keys stayed on the old phone. Enter the code you got when you locked your first letter or made the backup.',
     enterHint: 'Capitals, spaces and hyphens do not matter.',
     submit: 'Use code',
     accepted_one: 'One letter has its key back',
@@ -104,6 +104,6 @@ export default {
     recovery_code_length:
       'A recovery code has {{expectedLength}} characters. You have entered {{length}}.',
     recovery_code_rejected:
-      'This code opens none of the letters that need one. Check it and try again. Nothing has been changed.',
+      'This code does not fit your letters. Check it and try again. The letters are just as they were.',
   },
 };

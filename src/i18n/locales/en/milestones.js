@@ -4,7 +4,7 @@ export default {
   standardMilestones,
   milestones: {
     title: 'Milestones',
-    recordedCount_zero: 'None recorded',
+    recordedCount_zero: 'None yet',
     recordedCount_one: '{{count}} recorded',
     recordedCount_other: '{{count}} recorded',
     filterLabel: 'Milestones to show',
@@ -13,7 +13,7 @@ export default {
       suggested:
         'Every child has a pace and an order of their own. These are moments to enjoy with {{name}}, whenever they come.',
       recorded: '{{name, possessive}} milestones, with the newest first.',
-      all: 'From birth to 18. A milestone can be recorded at any time, with the date it happened.',
+      all: 'From birth to 18. Record a milestone whenever you like, with the day it happened.',
     },
     sections: {
       custom: 'Your own',
@@ -29,7 +29,7 @@ export default {
     },
     emptyMessages: {
       suggested: 'Every milestone from birth to 18 is still here.',
-      recorded: 'A recorded milestone also appears in the Timeline and on the Lifetime Map.',
+      recorded: 'The ones you record also show up in the Timeline and on the Lifetime Map.',
     },
     showAll: 'Show all milestones',
     ageRange: 'Around {{range}}',
@@ -48,7 +48,7 @@ export default {
     infoLabel: 'Note (optional)',
     infoPlaceholder: 'What would you like to remember when it happens?',
     ageLabel: 'Age (optional)',
-    ageHint: 'Decides when the milestone is suggested. Leave it empty for any age.',
+    ageHint: 'We suggest the milestone around this age. Leave it empty for any age.',
     units: { months: 'Months', years: 'Years' },
     ageFrom: 'From',
     ageTo: 'To',
@@ -61,7 +61,7 @@ export default {
   errors: {
     not_found_milestone: 'This milestone has been deleted.',
     age_invalid_format: 'Enter a number, such as 3.',
-    age_invalid_maximum: 'The highest age is 18 years.',
+    age_invalid_maximum: 'Choose an age up to 18 years.',
     age_invalid_order: 'Enter the higher age here.',
   },
 };

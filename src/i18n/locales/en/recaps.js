@@ -8,7 +8,7 @@ export default {
     filterLabel: 'Period',
     filters: { all: 'All', week: 'Weeks', month: 'Months', year: 'Years' },
     empty: {
-      all: 'When a week, month or year ends with at least {{minimum}} memories, its story appears here. Private memories are left out.',
+      all: 'Save {{minimum}} memories or more in a week, month or year, and its story turns up here when it ends. Private memories are left out.',
       week: 'A week with at least {{minimum}} memories gets its recap on Monday.',
       month: 'A month with at least {{minimum}} memories gets its recap on the 1st.',
       year: 'A year with at least {{minimum}} memories gets its recap on the birthday and on New Year’s Day.',
@@ -27,7 +27,7 @@ export default {
     allHidden:
       'Every memory in this recap is now private or deleted, so it cannot be sent. Your story stays here. Share a memory from these days to send it.',
     outdated:
-      'Words that your story quotes have been removed from a memory, so it is kept from the family. Read it through before you send it again.',
+      'Your story quotes words that are gone from a memory, so it is kept from the family. Read it through before you send it again.',
     outdatedHint: 'Take out the words that the family should no longer read, and save.',
     review: 'Read through',
     sentenceRequest: 'This week has no words yet. One sentence from you makes it a story.',
@@ -46,11 +46,11 @@ export default {
     },
     update: 'Update',
     updateTitle: 'Update recap',
-    added_one: 'One memory from this period is not in the recap.',
-    added_other: '{{count}} memories from this period are not in the recap.',
+    added_one: 'One memory from these days is not in the recap.',
+    added_other: '{{count}} memories from these days are not in the recap.',
     editStory: 'Edit story',
     story: 'Story',
-    storyHint: 'A story that you have edited stays as you wrote it.',
+    storyHint: 'Your words stay just as you write them.',
     storyHintSent: 'The family will see your changes.',
     suggest: 'Suggest a story',
     replaceTitle: 'Replace your text with a suggestion?',
@@ -76,7 +76,7 @@ export default {
     emailSwitch: 'Also by email',
     emailTitle: 'By email',
     emailContents:
-      'The email holds the child’s name, the dates, the story and up to six photos. It cannot be taken back.',
+      'The email shows your child’s name, the dates, the story and up to six photos. It cannot be taken back.',
     send: 'Send',
     sendEmail: 'Send email',
     emailed_zero: 'Nobody new to email it to',

@@ -5,11 +5,12 @@ export default {
     notShared: 'Inte delad',
     inviteHint: 'Låt {{name, possessive}} närmaste följa med.',
     emptyTitle: 'Ingen är inbjuden än',
-    emptyMessage: 'Du väljer vilka som bjuds in och vad de får göra. Privata minnen delas aldrig.',
+    emptyMessage:
+      'Du väljer vem som får titta och vem som får lägga till minnen. Det du gör privat stannar hos dig.',
     members: 'Medlemmar',
-    pendingInvites: 'Väntande inbjudningar',
+    pendingInvites: 'Har inte gått med än',
     you: '{{memberName}} (du)',
-    role: 'Roll',
+    role: 'Vad får personen göra?',
     roles: { owner: 'Ägare', contributor: 'Medskribent', viewer: 'Läsare' },
     roleHints: {
       owner: 'Sköter dagboken tillsammans med dig',
@@ -19,7 +20,7 @@ export default {
     remove: 'Ta bort åtkomst',
     removeTitle: 'Ta bort {{memberName}}?',
     removeMessage:
-      '{{memberName}} förlorar genast åtkomsten till {{name, possessive}} dagbok. Minnen som personen har delat finns kvar hos dig.',
+      '{{memberName}} kan från och med nu inte se {{name, possessive}} dagbok. Minnen som personen har delat finns kvar hos dig.',
     join: 'Gå med via kod',
     joinHint: 'Om någon har bjudit in dig',
     leave: 'Lämna {{name, possessive}} dagbok',
@@ -27,16 +28,16 @@ export default {
     leaveMessage:
       'Familjens minnen tas bort från telefonen, och du behöver en ny inbjudan för att komma tillbaka. Minnen som du har delat finns kvar i dagboken.',
     leaveConfirm: 'Lämna',
-    leaveUnsyncedTitle: 'En ändring är inte synkad än',
+    leaveUnsyncedTitle: 'Familjen har inte fått din ändring',
     leaveUnsyncedMessage:
       'Familjen har fortfarande ett minne som du har raderat eller gjort privat. Synka först, annars blir det kvar i deras dagbok.',
     leaveUnsyncedConfirm: 'Lämna ändå',
     signedOut:
-      'Du är utloggad. Familjen får inga av dina ändringar, inte ens när du gör ett minne privat.',
+      'Så länge du är utloggad når inget fram till familjen, inte ens att du har gjort ett minne privat.',
     signInAndSync: 'Logga in och synka',
     syncDisabled: 'Synken är avstängd, så du och familjen får inte varandras nya minnen.',
     enableSync: 'Slå på synk',
-    outdated: 'Listan kan vara inaktuell. {{reason}}',
+    outdated: 'Listan kanske inte stämmer längre. {{reason}}',
   },
   owners: {
     primary: 'Huvudägare',
@@ -44,19 +45,19 @@ export default {
     promotion: {
       title: 'Göra {{memberName}} till ägare?',
       message:
-        'Kontrollera att det är rätt person:\n{{email}}\n\nEn ägare sköter {{name, possessive}} dagbok och kan exportera allt som är delat, men ser inget privat.',
+        'Kontrollera att det är rätt person:\n{{email}}\n\nEn ägare kan ändra {{name, possessive}} profil, bjuda in och ta bort medlemmar och exportera allt som är delat. Dina privata minnen och brev är fortfarande bara dina.',
       confirm: 'Gör till ägare',
     },
     demotion: {
       title: 'Ta bort {{memberName}} som ägare?',
       message:
-        '{{memberName}} är kvar som medlem och behåller sina egna minnen och brev, men sköter inte längre {{name, possessive}} dagbok. Har personen Premium slutar det gälla för dagboken.',
+        '{{memberName}} är kvar i familjen och behåller sina egna minnen och brev, men sköter inte längre {{name, possessive}} dagbok. Har personen Premium slutar det gälla för dagboken.',
       confirm: 'Ändra roll',
     },
     transfer: {
       title: 'Lämna över till {{memberName}}?',
       message:
-        'Då kan bara {{email}} ta bort ägare och radera eller lämna över {{name, possessive}} dagbok.\n\nDu är kvar som ägare. Inget privat följer med.',
+        '{{email}} blir huvudägare och den enda som kan ta bort ägare, även dig, och radera eller lämna tillbaka {{name, possessive}} dagbok.\n\nDu är kvar som ägare. Dina privata minnen och brev följer inte med.',
       confirm: 'Lämna över',
       done: '{{memberName}} är nu huvudägare',
     },
@@ -66,29 +67,29 @@ export default {
     notPrimaryMessage:
       'Bara huvudägaren kan radera {{name, possessive}} dagbok. Du kan lämna den på fliken Familj.',
     openFamily: 'Gå till Familj',
-    lettersOnly: 'Det är dagbokens ägare som skriver brev till {{name}}.',
+    lettersOnly: 'Bara dagbokens ägare kan skriva brev till {{name}}.',
     recapSender:
-      '{{memberName}} har skickat den här återblicken och är den som kan ändra den. Familjen får en återblick per period.',
+      '{{memberName}} har skickat den här återblicken och är den enda som kan ändra den. Familjen får bara en för de här dagarna.',
     openSentRecap: 'Visa den',
   },
   siblingMembers: {
     title: 'Lägg till från ett syskon',
-    hint: 'Inga nya koder behövs',
+    hint: 'De behöver ingen ny inbjudan',
     label: 'Vilka ska få se {{name, possessive}} dagbok?',
     empty: 'Det finns ingen att lägga till',
-    ownerHint: 'En ägare läggs till som medskribent och kan sedan göras till ägare även här.',
+    ownerHint: 'En ägare börjar som medskribent. Sedan kan du göra personen till ägare även här.',
     submit: 'Lägg till i dagboken',
     syncAndSubmit: 'Synka och lägg till',
-    added_one: '{{count}} medlem har lagts till',
-    added_other: '{{count}} medlemmar har lagts till',
+    added_one: '{{count}} person har lagts till',
+    added_other: '{{count}} personer har lagts till',
   },
   invite: {
     title: 'Bjud in familjen',
     signInTitle: 'Logga in för att bjuda in',
     signInMessage:
-      'Du behöver ett konto för att dela {{name, possessive}} dagbok. Inget delas förrän du skapar en inbjudan.',
+      'Allt som behövs är din e-postadress. Bara de du bjuder in får se {{name, possessive}} dagbok.',
     syncNotice:
-      'När du bjuder in slås synk på, och hela din dagbok sparas på kontot {{email}}. Familjen ser bara det du delar.',
+      'När du bjuder in slår vi på synk och sparar hela din dagbok på kontot {{email}}. Familjen ser bara det du delar.',
     earlierMemories: 'Minnen du redan har sparat',
     earlierOptions: { shared: 'Dela dem', private: 'Håll dem privata' },
     earlierHints: {
@@ -99,21 +100,21 @@ export default {
     namePlaceholder: 'Till exempel Mamma',
     submit: 'Skapa inbjudan',
     syncAndSubmit: 'Synka och skapa inbjudan',
-    preparing: 'Synkar dagboken först',
+    preparing: 'Gör i ordning dagboken',
     readyTitle: 'Din inbjudan är klar',
     readyMessage:
-      'Skicka den till en person. Den som först använder länken eller koden får åtkomst.',
+      'Skicka den till en person. Den som först använder länken eller koden kommer med.',
     code: 'Inbjudningskod',
     validity: 'Gäller en gång, till {{expiresAt, dayAndMonth}}',
     share: 'Dela inbjudan',
     message:
       'Du är inbjuden till {{name, possessive}} dagbok i Minnebo.\n\n{{inviteUrl}}\n\nÖppna länken i telefonen eller ange koden {{code}} i appen. Den kan användas en gång, senast den {{expiresAt, longDate}}.',
     summary: '{{roleName}} · till {{expiresAt, dayAndMonth}}',
-    pendingTitle: 'Väntande inbjudan',
-    cancel: 'Återkalla inbjudan',
-    cancelTitle: 'Återkalla inbjudan?',
+    pendingTitle: 'Oanvänd inbjudan',
+    cancel: 'Ta tillbaka inbjudan',
+    cancelTitle: 'Ta tillbaka inbjudan?',
     cancelMessage:
-      'Länken och koden slutar fungera. Har någon just använt den försvinner åtkomsten.',
+      'Länken och koden slutar fungera. Har någon just använt dem kan personen inte längre se dagboken.',
     keep: 'Behåll inbjudan',
   },
   join: {
@@ -133,16 +134,16 @@ export default {
     title: 'Mina minnen',
     open: 'Visa mina minnen',
     explanation:
-      'Du kan radera dina privata minnen. De som du har delat kan bara dagbokens ägare dölja.',
+      'Du kan radera dina privata minnen. Vill du dölja ett som du har delat får du be dagbokens ägare.',
     emptyTitle: 'Du har inga minnen kvar här',
   },
   accessRemoved: {
     message_zero:
-      'Du har inte längre åtkomst till {{name, possessive}} dagbok. Be ägaren om en ny inbjudan om du vill komma tillbaka.',
+      'Du kan inte längre öppna {{name, possessive}} dagbok. Be ägaren om en ny inbjudan om du vill komma tillbaka.',
     message_one:
-      'Du har inte längre åtkomst till {{name, possessive}} dagbok. Minnet du lade till finns kvar i telefonen.',
+      'Du kan inte längre öppna {{name, possessive}} dagbok. Minnet du lade till finns kvar i telefonen.',
     message_other:
-      'Du har inte längre åtkomst till {{name, possessive}} dagbok. De {{count}} minnen du lade till finns kvar i telefonen.',
+      'Du kan inte längre öppna {{name, possessive}} dagbok. De {{count}} minnen du lade till finns kvar i telefonen.',
     export: 'Exportera mina minnen',
     exportAll: 'Exportera det jag har skrivit',
     letters: 'Visa mina brev',
@@ -178,19 +179,19 @@ export default {
     notePlaceholder: 'Valfritt',
     submit: 'Skicka anmälan',
     sent: 'Anmälan har skickats',
-    queued: 'Anmälan är sparad och skickas när servern går att nå.',
+    queued: 'Anmälan är sparad. Vi skickar den så fort vi får kontakt.',
     alreadySent: 'Du anmälde minnet den {{sentAt, longDate}}.',
-    alreadyQueued: 'Din tidigare anmälan av minnet väntar på att skickas.',
+    alreadyQueued: 'Du har redan anmält minnet. Den anmälan väntar på att skickas.',
   },
   errors: {
     already_shared:
-      'En annan ägare har redan skickat en återblick för perioden, så den här stannar hos dig.',
+      'En annan ägare har redan skickat en återblick för samma dagar, så den här stannar hos dig.',
     quota_exceeded_transfer:
-      'Dagboken får inte plats på mottagarens konto, så den har inte lämnats över.',
+      'Dagboken får inte plats på personens konto, så den är fortfarande din.',
     members_required: 'Välj minst en person.',
     earlierVisibility_required: 'Välj om familjen ska få se dina tidigare minnen.',
     privacy_not_synced:
-      'Ingen inbjudan skapades, eftersom ett minne som du har gjort privat eller raderat inte är synkat än. Välj Försök igen på tidslinjen och bjud sedan in på nytt.',
+      'Inbjudan får vänta: ett minne som du har gjort privat eller raderat är inte synkat än. Tryck på Försök igen på tidslinjen och bjud sedan in på nytt.',
     invite_code_length: 'En inbjudningskod har {{length}} bokstäver och siffror.',
     reason_required: 'Välj en anledning.',
   },

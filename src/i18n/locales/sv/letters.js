@@ -12,8 +12,8 @@ export default {
       'Berätta för {{name}} hur livet ser ut i dag. Brevet är låst fram till den dag du väljer.',
     openHeading: 'Upplåsta',
     lockedHeading: 'Väntar på sin dag',
-    draftResumed: 'Det här är ditt påbörjade brev.',
-    draftWaiting: 'Du har ett påbörjat brev.',
+    draftResumed: 'Här är brevet du började på.',
+    draftWaiting: 'Brevet du började på väntar på dig.',
     draftUnreadable: 'Ditt påbörjade brev går inte att öppna',
     startOver: 'Börja på ett nytt brev',
     continueDraft: 'Skriv vidare',
@@ -27,13 +27,13 @@ export default {
       month: 'Om {{count}} månader',
       year: 'Om {{count}} år',
     },
-    lockedMessage: 'Då är {{name}} {{age}}. Fram till dess visas brevet inte för någon.',
-    keyless: 'Kräver återställningskoden',
+    lockedMessage: 'Då är {{name}} {{age}}. Fram till dess kan ingen läsa brevet.',
+    keyless: 'Behöver din kod',
     keylessMessage:
       'Nyckeln till brevet finns inte på den här telefonen. Med återställningskoden får du tillbaka den.',
     damaged: 'Brevet går inte att läsa',
     damagedMessage:
-      'Den sparade texten är skadad. Brevet kan finnas oskadat i en säkerhetskopia eller på en annan av dina telefoner.',
+      'Den här kopian av brevet är skadad. Det kan finnas en hel i en säkerhetskopia eller på en annan av dina telefoner.',
     detailTitle: 'Brev',
     writtenAtAge: 'Skrivet när {{name}} var {{age}}',
     writtenToNewborn: 'Skrivet när {{name}} var nyfödd',
@@ -70,25 +70,25 @@ export default {
     rowHint: 'Öppnar dina brev på en ny telefon',
     rowMissing: 'Ange den så att dina brev går att läsa',
     explanation:
-      'Koden öppnar dina brev på en ny telefon eller från en säkerhetskopia. Förvara den någon annanstans än i den här telefonen. Den följer inte med i en export.',
+      'Koden öppnar dina brev på en ny telefon eller från en säkerhetskopia. Spara den någon annanstans än i den här telefonen. Den följer inte med i en export.',
     share: 'Spara en kopia',
     sharedText: 'Återställningskod för mina brev i Minnebo: {{code}}',
     confirm: 'Jag har sparat koden',
     reasons: {
-      locked: 'Brevet är låst. Spara koden, så att brevet går att öppna när dagen kommer.',
+      locked: 'Brevet är låst. Spara koden, så att du kan öppna det när dagen kommer.',
       replaced:
-        'Från och med nu öppnar den här telefonens kod även de breven. Äldre säkerhetskopior kräver fortfarande den gamla koden.',
+        'Från och med nu öppnar den här telefonens kod även de breven. Äldre säkerhetskopior behöver fortfarande den gamla koden.',
     },
     whenTitle: 'När behöver jag den?',
     whenText:
       'Varje brev har en nyckel som inte följer med när du byter telefon eller återställer en säkerhetskopia. Med synk på får du tillbaka nycklarna när du loggar in. Annars behövs koden. Den öppnar aldrig ett brev i förtid.',
-    missing_one: 'Ett brev kräver återställningskoden från telefonen det kom ifrån.',
-    missing_other: '{{count}} brev kräver återställningskoden från telefonen de kom ifrån.',
+    missing_one: 'Ett brev behöver återställningskoden från telefonen det kom ifrån.',
+    missing_other: '{{count}} brev behöver återställningskoden från telefonen de kom ifrån.',
     enter: 'Ange kod',
     enterTitle: 'Ange koden',
     enterIntroduction:
-      'Dina brev finns här, men nycklarna blev kvar på den gamla telefonen. Ange koden som visades när du låste ditt första brev eller gjorde säkerhetskopian.',
-    enterHint: 'Versaler, mellanslag och bindestreck spelar ingen roll.',
+      'Dina brev finns här, men nycklarna blev kvar på den gamla telefonen. Skriv in koden du fick när du låste ditt första brev eller gjorde säkerhetskopian.',
+    enterHint: 'Stora bokstäver, mellanslag och bindestreck spelar ingen roll.',
     submit: 'Använd koden',
     accepted_one: 'Ett brev har fått tillbaka sin nyckel',
     accepted_other: '{{count}} brev har fått tillbaka sina nycklar',
@@ -104,6 +104,6 @@ export default {
     recovery_code_length:
       'En återställningskod har {{expectedLength}} tecken. Du har skrivit {{length}}.',
     recovery_code_rejected:
-      'Koden öppnar inget av breven som saknar nyckel. Kontrollera den och försök igen. Ingenting har ändrats.',
+      'Koden passar inte till dina brev. Kontrollera den och försök igen. Breven ligger kvar som förut.',
   },
 };

@@ -4,7 +4,7 @@ export default {
   standardMilestones,
   milestones: {
     title: 'Milstolpar',
-    recordedCount_zero: 'Inga sparade',
+    recordedCount_zero: 'Inga än',
     recordedCount_one: '{{count}} sparad',
     recordedCount_other: '{{count}} sparade',
     filterLabel: 'Milstolpar att visa',
@@ -13,7 +13,7 @@ export default {
       suggested:
         'Alla barn har sin egen takt och ordning. Här är stunder att glädjas åt med {{name}}, när de än kommer.',
       recorded: '{{name, possessive}} milstolpar, med den nyaste först.',
-      all: 'Från födseln till 18 år. En milstolpe går att spara när som helst, med datumet då det hände.',
+      all: 'Från födseln till 18 år. Spara en milstolpe när du vill, med dagen då det hände.',
     },
     sections: {
       custom: 'Era egna',
@@ -29,7 +29,7 @@ export default {
     },
     emptyMessages: {
       suggested: 'Alla milstolpar från födseln till 18 år finns kvar.',
-      recorded: 'En sparad milstolpe syns också i tidslinjen och på livskartan.',
+      recorded: 'De du sparar syns också i tidslinjen och på livskartan.',
     },
     showAll: 'Visa alla milstolpar',
     ageRange: 'Omkring {{range}}',
@@ -48,7 +48,8 @@ export default {
     infoLabel: 'Anteckning (valfritt)',
     infoPlaceholder: 'Vad vill du minnas när det händer?',
     ageLabel: 'Ålder (valfritt)',
-    ageHint: 'Avgör när milstolpen föreslås. Lämna tomt för alla åldrar.',
+    ageHint:
+      'Vi föreslår milstolpen runt den här åldern. Lämna tomt om åldern inte spelar någon roll.',
     units: { months: 'Månader', years: 'År' },
     ageFrom: 'Från',
     ageTo: 'Till',
@@ -61,7 +62,7 @@ export default {
   errors: {
     not_found_milestone: 'Den här milstolpen har raderats.',
     age_invalid_format: 'Skriv ett tal, till exempel 3.',
-    age_invalid_maximum: 'Högsta ålder är 18 år.',
+    age_invalid_maximum: 'Välj en ålder upp till 18 år.',
     age_invalid_order: 'Skriv den högre åldern här.',
   },
 };
