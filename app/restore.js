@@ -6,11 +6,11 @@ import FooterBar from '../src/components/common/screens/FooterBar.js';
 import ScrollScreen from '../src/components/common/screens/ScrollScreen.js';
 import MessageView from '../src/components/common/status/MessageView.js';
 import ProgressPanel from '../src/components/common/status/ProgressPanel.js';
-import { useRestore } from '../src/hooks/backup/useBackupRestore.js';
+import { useBackupRestore } from '../src/hooks/backup/useBackupRestore.js';
 
 export default function RestoreRoute() {
   const { t } = useTranslation();
-  const { openMutation, restoreMutation } = useRestore();
+  const { openMutation, restoreMutation } = useBackupRestore();
   const backup = openMutation.data;
   if (restoreMutation.isSuccess) return <RestoreResult />;
 

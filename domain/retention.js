@@ -1,6 +1,6 @@
 import { DAY_MS } from './calendarDate.js';
 
-/** How long a deleted memory or child can be restored. */
+/** How long a deleted memory or child can be undeleted. */
 export const RETENTION_DAY_COUNT = 30;
 export const RETENTION_MS = RETENTION_DAY_COUNT * DAY_MS;
 

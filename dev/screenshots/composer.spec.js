@@ -14,7 +14,7 @@ test('summary bar and drafts', async ({ page, t, language }) => {
   await getButton(t('common.back')).click();
   await getButton(t('timeline.addMemory')).click();
   await page.getByRole('status').waitFor({ state: 'hidden' });
-  await captureScreen(page, 'composer-restored');
+  await captureScreen(page, 'composer-resumed');
   await getButton(t('composer.startNew')).click();
   await getButton(t('composer.otherDrafts', { count: 1 })).waitFor();
   await page.getByRole('radio', { name: t('memory.kinds.occasion') }).click();

@@ -89,7 +89,7 @@ export function deleteMemory(context, id) {
   });
 }
 
-/** Restores the memory for its own child only. The plan never blocks a restore. */
+/** Leaves the linked memories deleted. No plan limit applies. */
 export function undeleteMemory(context, id) {
   return undeleteMemories(context, [id]);
 }
@@ -148,7 +148,7 @@ async function storeMemory(context, memory) {
   return row;
 }
 
-/** The private scope needs no role, but a restore into the shared scope does. */
+/** Needs a role only for a shared `memory`. One that the user may not edit is undeleted as private. */
 async function setDeletedAt(context, memory, deletedAt) {
   if (isMemoryShared(memory)) await assertMemoryEditable(context, memory);
   const isPrivate = memory.isPrivate || !(await isMemoryEditable(context, memory));

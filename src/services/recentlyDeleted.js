@@ -23,7 +23,7 @@ export async function listDeletedMemories(context) {
   return memories.map((memory, index) => ({ ...memory, remainingDayCount: dayCounts[index] }));
 }
 
-/** Deletes permanently. Skips a memory that another device restored after the user chose `ids`. */
+/** Deletes permanently. Skips a memory that another device undeleted after the user chose `ids`. */
 export function purgeDeletedMemories(context, ids) {
   return purgeMemories(context, async (transaction) => {
     const memories = await selectByIds(transaction, memoryTable, ids);

@@ -4,7 +4,7 @@ import { getHidingBadge } from './syncFormatters.js';
 export { formatRecapTitle } from '@minnebo/domain/i18n/formatters.js';
 
 /** Returns for example "Week · 5 memories". */
-export function formatRecapFacts(t, { period, memoryCount }) {
+export function formatPeriodAndCount(t, { period, memoryCount }) {
   return `${t(`recaps.periods.${period}`)} · ${t('format.memories', { count: memoryCount })}`;
 }
 

@@ -5,7 +5,7 @@ import { assertAllowed, isAllowed } from '@minnebo/domain/permissions.js';
 // A user who is not a member has no role.
 const ROLES = ['owner', 'contributor', 'viewer', null];
 
-for (const [action, facts, expectedRoles] of [
+for (const [action, attributes, expectedRoles] of [
   ['child.read', {}, ['owner', 'contributor', 'viewer']],
   ['child.contribute', {}, ['owner', 'contributor']],
   ['child.export', {}, ['owner']],
@@ -32,8 +32,8 @@ for (const [action, facts, expectedRoles] of [
   ['comment.delete', { isAuthor: true }, ['owner', 'contributor']],
   ['comment.delete', { isAuthor: false, isAuthorOwner: true }, ['owner']],
 ]) {
-  test(`allows ${action} to [${expectedRoles}] with ${JSON.stringify(facts)}`, () => {
-    const roles = ROLES.filter((role) => isAllowed(action, { role, ...facts }));
+  test(`allows ${action} to [${expectedRoles}] with ${JSON.stringify(attributes)}`, () => {
+    const roles = ROLES.filter((role) => isAllowed(action, { role, ...attributes }));
 
     assert.deepEqual(roles, expectedRoles);
   });

@@ -16,7 +16,7 @@ import { getMediaPath, getMemoryPath } from './paths.js';
 export function renderMemoryCard(t, child, memory, feedback) {
   const { id, kind, date, title, body, authorName } = memory;
   const media = memory.media.filter(({ remoteKey }) => remoteKey);
-  const facts = [
+  const subtitleParts = [
     t('format.date', { date }),
     formatAge(t, child.birthDate, date),
     authorName && t('memory.author', { name: authorName }),
@@ -31,7 +31,7 @@ export function renderMemoryCard(t, child, memory, feedback) {
       ${kind === 'quote' && renderQuote(t, body)}
       <div class="heading">
         ${kind === 'milestone' && renderBadge(t('memory.kinds.milestone'))}
-        ${title && renderHeading(title)} ${renderNote(facts.filter(Boolean).join(' · '))}
+        ${title && renderHeading(title)} ${renderNote(subtitleParts.filter(Boolean).join(' · '))}
       </div>
       ${kind !== 'quote' && renderText(body)}
       ${filterMediaByType(media, 'audio').map((item) => renderAudio(child, item, label))}

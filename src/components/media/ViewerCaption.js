@@ -6,17 +6,17 @@ import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
-import { listMemoryFacts } from '../memories/listMemoryFacts.js';
+import { listSubtitleParts } from '../memories/listSubtitleParts.js';
 
 export default function ViewerCaption({ memory, birthDate, onPress }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const label = getMemoryLabel(t, memory);
-  const facts = listMemoryFacts(t, memory, birthDate);
+  const subtitleParts = listSubtitleParts(t, memory, birthDate);
 
   return (
     <AppPressable
-      label={t('browsing.openMemory', { label, details: facts.join(', ') })}
+      label={t('browsing.openMemory', { label, details: subtitleParts.join(', ') })}
       onPress={onPress}
       style={[styles.caption, { backgroundColor: palette.scrim }]}
     >
@@ -25,7 +25,7 @@ export default function ViewerCaption({ memory, birthDate, onPress }) {
           {label}
         </AppText>
         <AppText variant="small" color="onStrong">
-          {facts.join(' · ')}
+          {subtitleParts.join(' · ')}
         </AppText>
       </View>
       <Icon name="chevron-forward" color="onStrong" />

@@ -18,7 +18,7 @@ import MarkedText from '../search/MarkedText.js';
 import MilestoneMatch from '../search/MilestoneMatch.js';
 import SelectionMark from '../selection/SelectionMark.js';
 import WaitingVideoNotice from '../storage/WaitingVideoNotice.js';
-import { listMemoryFacts } from './listMemoryFacts.js';
+import { listSubtitleParts } from './listSubtitleParts.js';
 import QuoteBlock from './QuoteBlock.js';
 
 function MemoryCard({ memory, birthDate, isSelectable = false }) {
@@ -28,10 +28,12 @@ function MemoryCard({ memory, birthDate, isSelectable = false }) {
   const { kind, title, body, media } = memory;
   const visualMedia = filterVisualMedia(media);
   const [recording] = filterMediaByType(media, 'audio');
-  const facts = listMemoryFacts(t, memory, birthDate);
-  const label = [getMemoryLabel(t, memory), ...facts, ...badges.map((badge) => badge.label)].join(
-    ', ',
-  );
+  const subtitleParts = listSubtitleParts(t, memory, birthDate);
+  const label = [
+    getMemoryLabel(t, memory),
+    ...subtitleParts,
+    ...badges.map((badge) => badge.label),
+  ].join(', ');
 
   return (
     <Card>
@@ -51,7 +53,7 @@ function MemoryCard({ memory, birthDate, isSelectable = false }) {
           )}
           <MilestoneMatch memory={memory} />
           <AppText variant="small" color="textMuted">
-            {facts.join(' · ')}
+            {subtitleParts.join(' · ')}
           </AppText>
           <BadgeRow badges={badges} />
         </View>

@@ -8,7 +8,7 @@ import { navigateBack } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/cards/Card.js';
-import FactTile from '../common/cards/FactTile.js';
+import ValueTile from '../common/cards/ValueTile.js';
 import IconButton from '../common/controls/IconButton.js';
 import Screen from '../common/screens/Screen.js';
 import BadgeRow from '../common/status/BadgeRow.js';
@@ -59,9 +59,12 @@ export default function MemoryDetail({ child, memory }) {
             />
           )}
           <VideoLocationNotice memory={memory} />
-          <View style={styles.facts}>
-            <FactTile label={t('memory.date')} value={t('format.shortDate', { date })} />
-            <FactTile label={t('memory.age')} value={formatDetailedAge(t, child.birthDate, date)} />
+          <View style={styles.tiles}>
+            <ValueTile label={t('memory.date')} value={t('format.shortDate', { date })} />
+            <ValueTile
+              label={t('memory.age')}
+              value={formatDetailedAge(t, child.birthDate, date)}
+            />
           </View>
           {filterMediaByType(media, 'audio').map((item) => (
             <View key={item.id} style={styles.recording}>
@@ -98,7 +101,7 @@ export default function MemoryDetail({ child, memory }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   recording: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   player: { flex: 1 },
   floatingButtons: {

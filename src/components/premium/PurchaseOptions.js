@@ -5,7 +5,7 @@ import {
   useEntitlement,
   useProducts,
   usePurchasePremium,
-  useRestorePremium,
+  useRestorePurchases,
 } from '../../hooks/premium/usePremium.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import AppText from '../common/AppText.js';
@@ -29,7 +29,7 @@ export default function PurchaseOptions({ closeSheet, onSignIn }) {
     onError: (error) => closeSheet().then(() => presentError(error)),
   };
   const purchaseMutation = usePurchasePremium(mutationOptions);
-  const restoreMutation = useRestorePremium(mutationOptions);
+  const restoreMutation = useRestorePurchases(mutationOptions);
   const isBusy = account === undefined || purchaseMutation.isPending || restoreMutation.isPending;
 
   if (entitlement?.plan === 'premium') {

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  formatRecapFacts,
+  formatPeriodAndCount,
   formatRecapTitle,
   listRecapBadges,
 } from '../../utils/recapFormatters.js';
@@ -18,7 +18,7 @@ function RecapCard({ child, recap }) {
   const { t } = useTranslation();
   const labels = [
     formatRecapTitle(t, child, recap),
-    formatRecapFacts(t, recap),
+    formatPeriodAndCount(t, recap),
     ...listRecapBadges(t, child, recap).map((badge) => badge.label),
   ];
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  formatRecapFacts,
+  formatPeriodAndCount,
   formatRecapTitle,
   listRecapBadges,
 } from '../../utils/recapFormatters.js';
@@ -16,7 +16,7 @@ export default function RecapHeading({ child, recap, ...titleProps }) {
   return (
     <View style={styles.heading}>
       <AppText variant="overline" color="accent">
-        {formatRecapFacts(t, recap)}
+        {formatPeriodAndCount(t, recap)}
       </AppText>
       <AppText {...titleProps}>{formatRecapTitle(t, child, recap)}</AppText>
       <BadgeRow badges={listRecapBadges(t, child, recap)} />

@@ -73,7 +73,7 @@ export function selectMemoriesInRange(database, { childId, start, end }) {
 
 /**
  * Returns `{ date, isDeleted }`, or null without memories. Includes Recently deleted, because those
- * memories can be restored.
+ * memories can be undeleted.
  */
 export async function selectEarliestMemory(database, childId) {
   const row = await database.getRow(

@@ -4,7 +4,7 @@ import { IS_SHARED, memoryTable } from '../memories/memories.js';
 const IS_IN_PERIOD = `child_id = ? AND ${IS_SHARED} AND date BETWEEN ? AND ?`;
 
 // A year can hold over 1,000 memories, so a story reads only these parts of each.
-const memoryFactTable = defineTable({
+const memorySummaryTable = defineTable({
   name: 'memories',
   fields: ['id', 'kind', 'date', 'authorId'],
   jsonFields: ['mediaTypes'],
@@ -17,16 +17,16 @@ const memoryFactTable = defineTable({
   },
 });
 
-/** Returns the facts of the period's memories that are neither private nor deleted, oldest first. */
-export function selectPeriodFacts(database, { childId, start, end }) {
+/** Returns a summary of each shared memory from `start` through `end`, oldest first. */
+export function selectPeriodSummaries(database, { childId, start, end }) {
   const clauses = `WHERE ${IS_IN_PERIOD} ORDER BY date, id`;
-  return memoryFactTable.selectRows(database, clauses, [childId, start, end]);
+  return memorySummaryTable.selectRows(database, clauses, [childId, start, end]);
 }
 
-/** Like `selectPeriodFacts`, for the memories that a recap lists. */
-export function selectListedFacts(database, { memoryIds }) {
+/** Like `selectPeriodSummaries`, for the memories that a recap lists. */
+export function selectListedSummaries(database, { memoryIds }) {
   const clauses = `WHERE id ${IN_LIST} AND ${IS_SHARED} ORDER BY date, id`;
-  return memoryFactTable.selectRows(database, clauses, [JSON.stringify(memoryIds)]);
+  return memorySummaryTable.selectRows(database, clauses, [JSON.stringify(memoryIds)]);
 }
 
 export function selectListedTexts(database, { memoryIds }) {

@@ -16,7 +16,7 @@ export function useRestoreCleanup() {
 }
 
 /** `openMutation.data` is the opened backup. Leaving the screen discards its extracted files. */
-export function useRestore() {
+export function useBackupRestore() {
   const context = useServiceContext();
   const openMutation = useCancellableMutation((serviceContext, variables, task) =>
     openBackup(serviceContext, task),

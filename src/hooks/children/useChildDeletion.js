@@ -41,7 +41,7 @@ export function useCanHaveDeletedChildren() {
   return account !== undefined && Boolean(account || journalAccountId);
 }
 
-/** Fetches the list again when a child is deleted or restored, here or on another device. */
+/** Fetches the list again when a child is deleted or undeleted, here or on another device. */
 export function useDeletedChildren() {
   const account = useAccount();
   return useLocalQuery({
@@ -52,11 +52,11 @@ export function useDeletedChildren() {
   });
 }
 
-/** Restores the child and opens its Timeline. Asks first if that turns sync on. */
+/** Undeletes the child and opens its Timeline. Asks first if that turns sync on. */
 export function useUndeleteChild() {
   const { t } = useTranslation();
 
-  async function confirmAndRestore(context, { id, name }) {
+  async function confirmAndUndelete(context, { id, name }) {
     if (!(await getSetting(context, 'isSyncEnabled'))) {
       await requireConfirmation({
         icon: 'cloud-outline',
@@ -69,7 +69,7 @@ export function useUndeleteChild() {
     await undeleteChild(context, id);
   }
 
-  return useServiceMutation(confirmAndRestore, {
+  return useServiceMutation(confirmAndUndelete, {
     onSuccess(result, { name }) {
       resetTimelineQuery();
       resetToTimeline();

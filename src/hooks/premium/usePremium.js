@@ -3,7 +3,7 @@ import {
   listProducts,
   purchasePremium,
   refreshEntitlement,
-  restorePremium,
+  restorePurchases,
 } from '../../services/premium/premium.js';
 import { describePremiumCoverage } from '../../services/premium/premiumCoverage.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
@@ -34,8 +34,8 @@ export function usePurchasePremium(options) {
   return useServiceMutation(purchasePremium, options);
 }
 
-export function useRestorePremium(options) {
-  return useServiceMutation(restorePremium, options);
+export function useRestorePurchases(options) {
+  return useServiceMutation(restorePurchases, options);
 }
 
 export function useEntitlementRefresh() {

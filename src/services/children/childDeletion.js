@@ -17,7 +17,7 @@ const ALREADY_DELETED_CODES = ['not_found', 'access_removed'];
 
 /**
  * Returns `{ isSynced, memoryCount, unsentMemoryCount }`. The server counts a synced child's
- * memories, because this device can lack some. Unsent memories cannot be restored.
+ * memories, because this device can lack some. Unsent memories cannot be undeleted.
  */
 export async function previewChildDeletion(context, id) {
   await authorizeChild(context, id, 'child.delete');
@@ -49,7 +49,7 @@ export async function deleteChild(context, { id, confirmationText }) {
   await deleteReleasedFiles(context);
 }
 
-/** Returns `{ id, name, memoryCount, purgeAt }` for each child that the account can restore. */
+/** Returns `{ id, name, memoryCount, purgeAt }` for each child that the account can undelete. */
 export async function listDeletedChildren(context) {
   return (await fetchOwnedChildren(context)).filter((child) => child.purgeAt);
 }

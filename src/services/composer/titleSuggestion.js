@@ -9,16 +9,16 @@ const MODEL_TIMEOUT_MS = 5000;
 const MAX_TOKEN_COUNT = 24;
 const MAX_PROMPT_BODY_LENGTH = 500;
 
-/** Returns the model's title, or null. The model cannot see the photo, so it gets only known facts. */
+/** Returns the model's title, or null. The model cannot see the photo, so its prompt is only text. */
 export async function generateTitle(context, { childId, date, body }) {
   const t = await getTranslator(context);
   const { name, birthDate } = await getChild(context, childId);
-  const facts = t('titlePrompt.facts', { name, age: formatAge(t, birthDate, date), date });
+  const heading = t('titlePrompt.facts', { name, age: formatAge(t, birthDate, date), date });
   const title = await generateText(
     context,
     {
       instructions: t('titlePrompt.instructions'),
-      prompt: `${facts}\n${truncateText(body, MAX_PROMPT_BODY_LENGTH)}`.trim(),
+      prompt: `${heading}\n${truncateText(body, MAX_PROMPT_BODY_LENGTH)}`.trim(),
       maxTokens: MAX_TOKEN_COUNT,
     },
     { maxLength: MAX_TITLE_LENGTH, timeoutMs: MODEL_TIMEOUT_MS },

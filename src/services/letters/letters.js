@@ -76,10 +76,10 @@ async function getLetterRow(context, id) {
 async function describeLetter(context, letter) {
   const { id, childId, unlockDate, createdAt, readAt } = letter;
   const hasKey = (await getLetterKey(context, letter)) !== null;
-  const facts = { id, childId, unlockDate, createdAt, readAt, hasKey };
-  if (isLetterLocked(letter, getToday(context))) return { ...facts, status: 'locked' };
-  if (!hasKey) return { ...facts, status: 'keyless' };
+  const metadata = { id, childId, unlockDate, createdAt, readAt, hasKey };
+  if (isLetterLocked(letter, getToday(context))) return { ...metadata, status: 'locked' };
+  if (!hasKey) return { ...metadata, status: 'keyless' };
   // One ciphertext that fails authentication must not hide the other letters.
   const content = await readLetterContent(context, letter).catch(() => null);
-  return { ...content, ...facts, status: content ? 'open' : 'damaged' };
+  return { ...content, ...metadata, status: content ? 'open' : 'damaged' };
 }

@@ -35,7 +35,7 @@ export async function purchasePremium(context, productId) {
 }
 
 /** Returns the verified entitlement, which includes an operator's grant. Needs an account. */
-export async function restorePremium(context) {
+export async function restorePurchases(context) {
   return verifyEntitlement(context, await context.billing.restore().catch(throwStoreError));
 }
 

@@ -3,8 +3,8 @@ import { isRecapAutomatic, MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recaps
 import { selectById } from '../../database/common/table.js';
 import {
   selectAuthorNames,
-  selectListedFacts,
-  selectPeriodFacts,
+  selectListedSummaries,
+  selectPeriodSummaries,
 } from '../../database/recaps/recapMemories.js';
 import { recapTable } from '../../database/recaps/recaps.js';
 import { listIds } from '../../utils/collections.js';
@@ -13,7 +13,7 @@ import { findRecapHeader } from './periods.js';
 import { findModelStory } from './story/modelStory.js';
 import { buildTemplateStory } from './story/templateStory.js';
 
-/** Returns `{ child, recap, memories }`, where `memories` are the facts of its shared memories. */
+/** Returns `{ child, recap, memories }`, where `memories` are summaries of its shared memories. */
 export async function loadRecap(context, id) {
   const { child, header } = await findRecapHeader(context, id);
   const content = await loadContent(context, child, header);
@@ -32,22 +32,22 @@ export async function loadContent(context, child, header) {
   if (!isRecapAutomatic(header)) {
     // A sync can have removed the row since the header was read.
     const recap = (await selectById(database, recapTable, header.id)) ?? buildMarker(header);
-    return { child, recap, memories: await selectListedFacts(database, recap) };
+    return { child, recap, memories: await selectListedSummaries(database, recap) };
   }
   const t = await getTranslator(context);
-  const facts = await loadStoryFacts(context, child, header);
-  const { memories } = facts;
+  const inputs = await loadStoryInputs(context, child, header);
+  const { memories } = inputs;
   if (memories.length === 0) return { child, recap: buildMarker(header), memories };
-  const story = (await findModelStory(context, t, facts))?.story ?? buildTemplateStory(t, facts);
+  const story = (await findModelStory(context, t, inputs))?.story ?? buildTemplateStory(t, inputs);
   return { child, recap: { ...header, story, memoryIds: listIds(memories) }, memories };
 }
 
-/** Returns what a new story about the recap's period is made from. */
-export async function loadStoryFacts({ database }, child, recap) {
+/** Returns the inputs of a new story about the period of `recap`. */
+export async function loadStoryInputs({ database }, child, recap) {
   return {
     child,
     recap,
-    memories: await selectPeriodFacts(database, recap),
+    memories: await selectPeriodSummaries(database, recap),
     authorNames: await selectAuthorNames(database, child.id),
   };
 }

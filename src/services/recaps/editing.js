@@ -6,14 +6,14 @@ import { mergeStory } from '@minnebo/domain/records/recap.js';
 import { countCodePoints, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
 import { saveRecords } from '../../database/common/records.js';
-import { selectListedFacts, selectListedTexts } from '../../database/recaps/recapMemories.js';
+import { selectListedSummaries, selectListedTexts } from '../../database/recaps/recapMemories.js';
 import { listIds } from '../../utils/collections.js';
 import { getUserId, isRecordWritable } from '../common/access.js';
 import { runInTransaction } from '../common/journal.js';
 import { getTimestamp } from '../common/time.js';
 import { getTranslator } from '../settings.js';
 import { assertFullyPulled } from '../sync/pull/partialPull.js';
-import { loadRecap, loadStoryFacts } from './content.js';
+import { loadRecap, loadStoryInputs } from './content.js';
 import { generateModelStory, saveModelStory } from './story/modelStory.js';
 import { buildTemplateStory, replaceMemoryCount } from './story/templateStory.js';
 
@@ -43,11 +43,11 @@ export function saveRecapStory(context, { id, story, baseStory, memoryIds, shoul
 export async function suggestRecapStory(context, id) {
   const { child, recap } = await loadWritableRecap(context, id);
   const t = await getTranslator(context);
-  const facts = await loadCurrentFacts(context, child, recap);
-  const modelStory = await generateModelStory(context, t, facts);
+  const inputs = await loadCurrentInputs(context, child, recap);
+  const modelStory = await generateModelStory(context, t, inputs);
   return {
-    ...(modelStory.story ? modelStory : { story: buildTemplateStory(t, facts), promptHash: null }),
-    memoryIds: listIds(facts.memories),
+    ...(modelStory.story ? modelStory : { story: buildTemplateStory(t, inputs), promptHash: null }),
+    memoryIds: listIds(inputs.memories),
   };
 }
 
@@ -104,10 +104,10 @@ async function loadWritableRecap(context, id) {
   throw new AppError('forbidden', `recapId ${id} is not editable by the user`);
 }
 
-async function loadCurrentFacts(context, child, recap) {
+async function loadCurrentInputs(context, child, recap) {
   await assertFullyPulled(context, child.id);
-  const facts = await loadStoryFacts(context, child, recap);
-  if (facts.memories.length > 0) return facts;
+  const inputs = await loadStoryInputs(context, child, recap);
+  if (inputs.memories.length > 0) return inputs;
   throw new AppError('recap_empty', `recapId ${recap.id} has no shared memory`);
 }
 
@@ -119,8 +119,8 @@ function mergeEdit(recap, edit, baseStory) {
 /** A memory that has moved out of the period stays listed, because the story can still quote it. */
 async function relistMemories(context, child, recap, content) {
   await assertFullyPulled(context, child.id);
-  const { memories } = await loadStoryFacts(context, child, recap);
-  const listedMemories = await selectListedFacts(context.database, content);
+  const { memories } = await loadStoryInputs(context, child, recap);
+  const listedMemories = await selectListedSummaries(context.database, content);
   const memoryIds = [...new Set(listIds([...memories, ...listedMemories]))];
   const story = replaceMemoryCount(content.story, content.memoryIds.length, memoryIds.length);
   return { story, memoryIds };

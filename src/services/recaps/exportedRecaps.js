@@ -3,7 +3,7 @@ import { selectModelStories } from '../../database/recaps/modelStories.js';
 import { indexById, listIds } from '../../utils/collections.js';
 import { getTimestamp } from '../common/time.js';
 import { getTranslator } from '../settings.js';
-import { buildMarker, loadContent, loadStoryFacts } from './content.js';
+import { buildMarker, loadContent, loadStoryInputs } from './content.js';
 import { isRecapWriter, listRecapHeaders } from './periods.js';
 import { findModelStory } from './story/modelStory.js';
 
@@ -32,9 +32,9 @@ async function listModelRecaps(context, child, headers) {
   const updatedAt = getTimestamp(context);
   const recaps = [];
   for (const header of headers.filter(({ id }) => storedIds.has(id))) {
-    const facts = await loadStoryFacts(context, child, header);
-    const story = (await findModelStory(context, t, facts))?.story;
-    if (story) recaps.push({ ...header, story, memoryIds: listIds(facts.memories), updatedAt });
+    const inputs = await loadStoryInputs(context, child, header);
+    const story = (await findModelStory(context, t, inputs))?.story;
+    if (story) recaps.push({ ...header, story, memoryIds: listIds(inputs.memories), updatedAt });
   }
   return recaps;
 }

@@ -7,7 +7,7 @@ import { recapTable } from '../../database/recaps/recaps.js';
 import { runInTransaction } from '../common/journal.js';
 import { getChildPlan } from '../premium/plans.js';
 import { getTranslator } from '../settings.js';
-import { buildMarker, loadStoryFacts } from './content.js';
+import { buildMarker, loadStoryInputs } from './content.js';
 import { findRecapHeader, isRecapWriter, listRecapHeaders } from './periods.js';
 import {
   findModelStory,
@@ -43,7 +43,7 @@ async function importModelStories(context, child) {
   const t = await getTranslator(context);
   await runInTransaction(context, async (transactionContext) => {
     for (const recap of await selectImportableRecaps(transactionContext.database, child.id)) {
-      const promptHash = getPromptHash(t, await loadStoryFacts(transactionContext, child, recap));
+      const promptHash = getPromptHash(t, await loadStoryInputs(transactionContext, child, recap));
       await saveModelStory(transactionContext, recap, { story: recap.story, promptHash });
     }
   });
@@ -59,7 +59,7 @@ function saveMarker({ database }, header) {
 async function updateModelStory(context, child, header) {
   if (!isRecapAutomatic(header) || !(await context.textModel.isAvailable())) return;
   const t = await getTranslator(context);
-  const facts = await loadStoryFacts(context, child, header);
-  if (await findModelStory(context, t, facts)) return;
-  await saveModelStory(context, header, await generateModelStory(context, t, facts));
+  const inputs = await loadStoryInputs(context, child, header);
+  if (await findModelStory(context, t, inputs)) return;
+  await saveModelStory(context, header, await generateModelStory(context, t, inputs));
 }

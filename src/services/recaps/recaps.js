@@ -13,7 +13,7 @@ import { indexById, listIds } from '../../utils/collections.js';
 import { getChild, getUserId, isRecordWritable } from '../common/access.js';
 import { loadContent, loadRecap } from './content.js';
 import { listRecapHeaders } from './periods.js';
-import { findMostLovedMemory, hasVisualMedia, hasWords } from './story/facts.js';
+import { findMostLovedMemory, hasVisualMedia, hasWords } from './story/inputs.js';
 
 // Each recap of a page reads all the memories of its period.
 const RECAP_PAGE_SIZE = 8;
@@ -28,7 +28,7 @@ export async function getRecapPage(context, { childId, period }, offset = 0) {
   const range = { offset, limit: RECAP_PAGE_SIZE };
   const items = [];
   for (const header of await listRecapHeaders(context, child, { period, ...range })) {
-    items.push(await buildSummary(context, await loadContent(context, child, header)));
+    items.push(await describeRecap(context, await loadContent(context, child, header)));
   }
   return buildPage(items, range);
 }
@@ -43,7 +43,7 @@ export async function getRecap(context, id) {
   const addedMemoryCount = await countUnlistedMemories(database, recap);
   const periodMemoryCount = await countUnlistedMemories(database, { ...recap, memoryIds: [] });
   return {
-    ...(await buildSummary(context, { recap, memories })),
+    ...(await describeRecap(context, { recap, memories })),
     canEdit: isRecordWritable(child, { type: 'recap', row: recap }, await getUserId(context)),
     canRegenerate: periodMemoryCount >= MIN_RECAP_MEMORY_COUNT,
     hasSharedMemories: memories.length + addedMemoryCount > 0,
@@ -65,7 +65,7 @@ function buildPage(items, { offset, limit }) {
   return { items, nextOffset: items.length === limit ? offset + limit : null };
 }
 
-async function buildSummary({ database }, { recap, memories }) {
+async function describeRecap({ database }, { recap, memories }) {
   return {
     ...recap,
     isQueued: false,
@@ -76,9 +76,12 @@ async function buildSummary({ database }, { recap, memories }) {
 }
 
 /** The most loved memory first. The rest are spread over the period, from different memories. */
-async function listCollageItems(database, facts) {
-  const pickedFacts = [findMostLovedMemory(facts), ...sampleEvenly(facts, COLLAGE_ITEM_COUNT)];
-  const ids = [...new Set(listIds(pickedFacts.filter(Boolean)))];
+async function listCollageItems(database, summaries) {
+  const pickedSummaries = [
+    findMostLovedMemory(summaries),
+    ...sampleEvenly(summaries, COLLAGE_ITEM_COUNT),
+  ];
+  const ids = [...new Set(listIds(pickedSummaries.filter(Boolean)))];
   const memoriesById = indexById(await selectByIds(database, memoryTable, ids));
   const mediaLists = ids.map((id) => filterVisualMedia(memoriesById.get(id)?.media ?? []));
   return [

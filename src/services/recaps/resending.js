@@ -1,5 +1,5 @@
 import { MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recaps/recap.js';
-import { selectListedFacts } from '../../database/recaps/recapMemories.js';
+import { selectListedSummaries } from '../../database/recaps/recapMemories.js';
 import {
   selectOutdatedAutomaticRecaps,
   selectSentDuplicateId,
@@ -10,7 +10,7 @@ import { runInTransaction } from '../common/journal.js';
 import { getTimestamp } from '../common/time.js';
 import { getSetting, getTranslator } from '../settings.js';
 import { runSync } from '../sync/index.js';
-import { loadStoryFacts } from './content.js';
+import { loadStoryInputs } from './content.js';
 import { saveRecap } from './editing.js';
 import { buildTemplateStory } from './story/templateStory.js';
 
@@ -30,18 +30,18 @@ export async function resendOutdatedRecaps(context) {
 /** Uses the template, because the owner does not read the story first. */
 async function resendRecap(context, recap) {
   const { database } = context;
-  const facts = await loadStoryFacts(context, await getChild(context, recap.childId), recap);
+  const inputs = await loadStoryInputs(context, await getChild(context, recap.childId), recap);
   const isSendable =
-    facts.memories.length >= MIN_RECAP_MEMORY_COUNT &&
-    (await selectListedFacts(database, recap)).length === recap.memoryIds.length &&
+    inputs.memories.length >= MIN_RECAP_MEMORY_COUNT &&
+    (await selectListedSummaries(database, recap)).length === recap.memoryIds.length &&
     !(await selectSentDuplicateId(database, recap));
   // Saving clears isOutdated, so a recap that is not sendable now is not sent later either.
   if (!isSendable) return saveRecap(context, recap);
   const timestamp = getTimestamp(context);
   return saveRecap(context, {
     ...recap,
-    story: buildTemplateStory(await getTranslator(context), facts),
-    memoryIds: listIds(facts.memories),
+    story: buildTemplateStory(await getTranslator(context), inputs),
+    memoryIds: listIds(inputs.memories),
     sentAt: timestamp,
     updatedAt: timestamp,
   });

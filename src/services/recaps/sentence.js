@@ -1,7 +1,7 @@
 import { normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
 import { buildMemory, saveMemory } from '../memories.js';
-import { MAX_EXCERPT_LENGTH } from './story/facts.js';
+import { MAX_EXCERPT_LENGTH } from './story/inputs.js';
 
 /** Stores the owner's sentence as a text memory, so the recap stays automatic and quotes it whole. */
 export async function saveRecapSentence(context, { recap, sentence }) {

@@ -11,10 +11,10 @@ const MAX_MEMORY_COUNT = 60;
  * shared memories. A slide is `{ text, isQuote, date, item }`, of which a paragraph has only `text`.
  */
 export async function listRecapSlides(context, id) {
-  const { recap, memories: facts } = await loadRecap(context, id);
+  const { recap, memories: summaries } = await loadRecap(context, id);
   const memories = await selectRecapMemoryPage(
     context.database,
-    { memoryIds: listIds(sampleEvenly(facts, MAX_MEMORY_COUNT)) },
+    { memoryIds: listIds(sampleEvenly(summaries, MAX_MEMORY_COUNT)) },
     { offset: 0, limit: MAX_MEMORY_COUNT },
   );
   const storySlides = recap.story.split(/\n{2,}/).map((text) => ({ text }));

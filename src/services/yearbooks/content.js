@@ -98,7 +98,7 @@ function buildChapter(t, range, sources) {
   const monthMemories = filterByDateRange(memories, range);
   const isAvailable = ({ id }) => !chosenPhotosById.has(id) || edits.photoIds?.includes(id);
   const suggestedPhotos = suggestPhotos(listPhotos(monthMemories).filter(isAvailable));
-  // The ID of a deleted photo stays in the record, so restoring its memory brings it back.
+  // The ID of a deleted photo stays in the record, so it reappears if its memory is undeleted.
   const photos =
     edits.photoIds?.map((id) => chosenPhotosById.get(id)).filter(Boolean) ?? suggestedPhotos;
   const suggestedText = suggestText(t, { child, range, memories: monthMemories, today });

@@ -16,7 +16,7 @@ test('deriveKey returns the SHA-256 of the secret as base64', async () => {
   expect(await crypto.deriveKey('abc')).toBe('ungWv48Bz+pBQUDeXa4iI7ADYaOWF3qctBD/YfIAFa0=');
 });
 
-test('decryptText restores text with accents and emoji', async () => {
+test('decryptText returns text with accents and emoji', async () => {
   const key = await crypto.generateKey();
   const ciphertext = await crypto.encryptText('Kära Åsa 👶', key);
 
@@ -24,7 +24,7 @@ test('decryptText restores text with accents and emoji', async () => {
 });
 
 test.each(['', '{"body":"Kära Åsa 👶"}', 'ends with NUL\0'])(
-  'decryptText restores %j exactly on Android 7 to 9',
+  'decryptText returns %j exactly on Android 7 to 9',
   async (text) => {
     jest.replaceProperty(aesSystem, 'isOutputPadded', true);
     const key = await crypto.generateKey();

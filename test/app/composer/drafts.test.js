@@ -23,7 +23,7 @@ async function createDraftWithPhoto() {
   return { device, child };
 }
 
-test('restores the text and media of a draft after process termination', async () => {
+test('resumes a draft with its text and media after process termination', async () => {
   const { device } = await createDraftWithPhoto();
 
   await device.restartApp();

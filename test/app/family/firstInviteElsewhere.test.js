@@ -48,7 +48,7 @@ test('a memory whose push did not reach the server stays private', async () => {
   expect(await listTitles(member)).toEqual([]);
 });
 
-test('an unsynced memory in Recently deleted is restored as private', async () => {
+test('an unsynced memory in Recently deleted is undeleted as private', async () => {
   const scenario = await startTabletScenario();
   const { tablet, child } = scenario;
   const memory = await addMemory(tablet, child, { title: 'Unsynced' });
@@ -62,7 +62,7 @@ test('an unsynced memory in Recently deleted is restored as private', async () =
   expect(await listTitles(member)).toEqual([]);
 });
 
-test('an unsynced restore does not share a memory that is kept private', async () => {
+test('an unsynced undeletion does not share a memory that is kept private', async () => {
   const scenario = await startTabletScenario();
   const { tablet, memory } = scenario;
   await deleteMemory(tablet.context, memory.id);

@@ -77,7 +77,7 @@ describe('the first invite', () => {
     expect(await listTitles(await joinOnNewDevice(server, invite))).toEqual([]);
   });
 
-  test('keeps private an earlier memory that is restored from Recently deleted', async () => {
+  test('keeps private an earlier memory that is undeleted', async () => {
     const { server, owner, child } = await startFamilyScenario();
     const memory = await addMemory(owner, child);
     await deleteMemory(owner.context, memory.id);

@@ -38,14 +38,14 @@ async function addPhoneWithOwnCode() {
 }
 
 /** Restores an export of `device` on a phone without an account, and enters `code` there. */
-async function restoreWithCode(device, code) {
+async function restoreBackupWithCode(device, code) {
   const newPhone = await restoreOnNewPhone(await exportArchive(device));
   await recoverLetterKeys(newPhone.context, code);
   return newPhone;
 }
 
 async function expectExportToOpen(device, code) {
-  expect(await countKeylessLetters((await restoreWithCode(device, code)).context)).toBe(0);
+  expect(await countKeylessLetters((await restoreBackupWithCode(device, code)).context)).toBe(0);
 }
 
 test('a new phone shows the saved code', async () => {
@@ -76,7 +76,7 @@ test("each of two phones' codes opens the other's export", async () => {
 test('a code that was not entered still opens an export of the restored journal', async () => {
   const { code } = await addPhoneWithOwnCode();
 
-  const restoredPhone = await restoreWithCode(phone, code);
+  const restoredPhone = await restoreBackupWithCode(phone, code);
 
   await expectExportToOpen(restoredPhone, savedCode);
 });

@@ -23,7 +23,7 @@ const WRONG_CODE = '0000-1111-2222-3333-4444-5555';
 const listEntryNames = (device) => [...device.adapters.secureStore.values.keys()];
 const selectLetterRows = (device) => letterTable.selectRows(device.context.database);
 
-function restoreLetterRows(device, rows) {
+function insertLetterRows(device, rows) {
   return device.context.database.runTransaction((transaction) =>
     letterTable.upsertRows(transaction, rows),
   );
@@ -141,7 +141,7 @@ describe('letters under two codes', () => {
   test('getRecoveryCode wraps a restored row under the code that it returns', async () => {
     const { device, oldRows, oldCode } = await createDeviceWithTwoCodes();
     await recoverLetterKeys(device.context, oldCode);
-    await restoreLetterRows(device, oldRows);
+    await insertLetterRows(device, oldRows);
 
     const code = await getRecoveryCode(device.context);
 
@@ -164,7 +164,7 @@ describe('key deletion', () => {
     const rows = await selectLetterRows(device);
     await deleteLetter(device.context, letter.id);
 
-    await restoreLetterRows(device, rows);
+    await insertLetterRows(device, rows);
 
     expect(await countKeylessLetters(device.context)).toBe(0);
   });

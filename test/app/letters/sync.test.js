@@ -83,7 +83,7 @@ test('a letter keeps its key when another account gives it a new ID', async () =
   expect(await readBodyOnUnlockDate(newPhone, letter)).toBe(BODY);
 });
 
-test('a key that the recovery code restores reaches the other phones', async () => {
+test('a key that the recovery code unwraps reaches the other phones', async () => {
   const server = await startApiServer();
   const { device, letter, code } = await createDeviceWithLetter({}, { server });
   clearSecureStore(device);

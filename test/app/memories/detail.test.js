@@ -67,7 +67,7 @@ test('removes a deleted memory from the Timeline', async () => {
   expect(await screen.findByText('Save your first moment')).toBeOnTheScreen();
 });
 
-test('restores a deleted memory on Undo', async () => {
+test('undeletes a memory on Undo', async () => {
   await openMemoryDetail();
   await pressButton('Delete');
   await screen.findByText('Save your first moment');

@@ -49,7 +49,7 @@ test('keeps a multi-photo memory editable after a lapse', async () => {
   ]);
 });
 
-test('restores a voice memory above the free limit', async () => {
+test('undeletes a voice memory above the free limit', async () => {
   const memories = [];
   for (let index = 0; index < 4; index += 1) {
     memories.push(await addMemory(device, child, { kind: 'voice' }));

@@ -4,7 +4,7 @@ import { createFakeTextModel } from '../../fakes/textModel.js';
 
 function requestText(textModel) {
   const context = { textModel, logger: createFakeLogger() };
-  return generateText(context, { prompt: 'Facts' }, { maxLength: 30, timeoutMs: 50 });
+  return generateText(context, { prompt: 'Child: Mira.' }, { maxLength: 30, timeoutMs: 50 });
 }
 
 test('removes the quotation marks and spaces around an answer', async () => {

@@ -4,7 +4,7 @@ import { getEntitlement } from '../../../src/services/premium/plans.js';
 import {
   purchasePremium,
   refreshEntitlement,
-  restorePremium,
+  restorePurchases,
 } from '../../../src/services/premium/premium.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { createDevice } from '../../support/device.js';
@@ -95,7 +95,9 @@ describe('a purchase', () => {
     const { server, owner } = await startSubscriberScenario();
     await signInWithCode(owner, server, 'jonas@example.test');
 
-    await expect(restorePremium(owner.context)).rejects.toMatchObject({ code: 'invalid_receipt' });
+    await expect(restorePurchases(owner.context)).rejects.toMatchObject({
+      code: 'invalid_receipt',
+    });
   });
 
   test('gives no Premium to another account on the same device', async () => {

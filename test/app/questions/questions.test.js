@@ -103,7 +103,7 @@ describe('the draft of an answer', () => {
     return draft;
   }
 
-  test('is restored for its question', async () => {
+  test('is resumed for its question', async () => {
     await writeDraft({ questionKey: 'one.food' }, 'Peas');
 
     const draft = await openDraft(device.context, { childId: child.id, questionKey: 'one.food' });

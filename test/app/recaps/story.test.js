@@ -152,7 +152,7 @@ describe('the text model', () => {
     });
   });
 
-  test('is not asked twice about the same facts', async () => {
+  test('is not asked twice about the same inputs', async () => {
     const { device, textModel } = await createDeviceWithModel();
     await addWeekRecap(device);
 
@@ -161,7 +161,7 @@ describe('the text model', () => {
     expect(textModel.requests).toHaveLength(1);
   });
 
-  test('receives only facts from shared memories', async () => {
+  test('receives only shared memories', async () => {
     const { device, textModel } = await createDeviceWithModel();
 
     await addWeekRecap(device, [
@@ -220,11 +220,11 @@ describe('the text model', () => {
   });
 
   test('times out after 20 seconds', async () => {
-    const { device, ...facts } = await createDeviceWithRecap();
+    const { device, ...inputs } = await createDeviceWithRecap();
     device.adapters.textModel.holdAnswer();
     jest.useFakeTimers();
 
-    const storyPromise = generateModelStory(device.context, i18n.getFixedT('en'), facts);
+    const storyPromise = generateModelStory(device.context, i18n.getFixedT('en'), inputs);
     jest.advanceTimersByTime(20_000);
     jest.useRealTimers();
 

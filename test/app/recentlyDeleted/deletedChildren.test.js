@@ -11,7 +11,7 @@ import { syncDevice } from '../../support/sync.js';
 import { OWNER_EMAIL, startOwnerScenario } from '../../support/syncScenario.js';
 import { pressButton, typeText } from '../../support/userActions.js';
 
-const RESTORE_BUTTON = /^Restore: Mira.s journal/;
+const UNDELETE_BUTTON = /^Restore: Mira.s journal/;
 
 let server;
 let phone;
@@ -33,7 +33,7 @@ function deleteSyncedChild() {
 }
 
 describe('deleting a synced child', () => {
-  test('counts the memories and describes the restore', async () => {
+  test('counts the memories and says how long they can be undeleted', async () => {
     await openDeletion();
 
     expect(await screen.findByText('Can be restored for 30 days')).toBeOnTheScreen();
@@ -72,14 +72,14 @@ describe('deleting a synced child', () => {
   });
 });
 
-describe('restoring a child', () => {
+describe('undeleting a child', () => {
   test('is reached from onboarding after the only child was deleted', async () => {
     await openDeletion();
     await typeText('Type “Mira” to confirm', 'Mira');
     await pressButton('Delete journal');
 
     await pressButton('Recently deleted');
-    await pressButton(RESTORE_BUTTON);
+    await pressButton(UNDELETE_BUTTON);
 
     expect(await screen.findByText('First snow')).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('restoring a child', () => {
     await pressButton('I already have a journal');
     await completeSignIn(server, OWNER_EMAIL);
 
-    await pressButton(RESTORE_BUTTON);
+    await pressButton(UNDELETE_BUTTON);
 
     expect(await screen.findByText('First snow')).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('restoring a child', () => {
     await deleteSyncedChild();
     await renderApp(phone, { initialUrl: '/recently-deleted' });
 
-    await pressButton(RESTORE_BUTTON);
+    await pressButton(UNDELETE_BUTTON);
     await pressButton('Sync and restore');
 
     expect(await screen.findByText('First snow')).toBeOnTheScreen();

@@ -127,7 +127,7 @@ describe('on one device', () => {
     expect(await listDeletedMemories(device.context)).toMatchObject([{ remainingDayCount: 1 }]);
   });
 
-  test('a purge skips a memory that was restored in the meantime', async () => {
+  test('a purge skips a memory that was undeleted in the meantime', async () => {
     await undeleteMemory(device.context, memory.id);
 
     await purgeDeletedMemories(device.context, [memory.id]);

@@ -60,7 +60,7 @@ describe('with two of three memories selected', () => {
     expect(titles).toEqual(['Memory 1', 'Memory 3']);
   });
 
-  test('the move sheet says that Undo does not restore comments and hearts', async () => {
+  test('the move sheet says that Undo does not recover comments and hearts', async () => {
     await pressButton('Move to another child');
 
     const warning = 'Comments and hearts are deleted, and Undo does not bring them back.';

@@ -147,7 +147,7 @@ describe('on one phone', () => {
     expect((await findMemory(phone, linkedMemory)).deletedAt).not.toBeNull();
   });
 
-  test('restores only the memory of one child', async () => {
+  test('undeletes only the memory of one child', async () => {
     const [memory, linkedMemory] = await addLinkedMemories(scenario);
     await deleteMemory(phone.context, memory.id);
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listMemoryFacts } from '../../../src/components/memories/listMemoryFacts.js';
+import { listSubtitleParts } from '../../../src/components/memories/listSubtitleParts.js';
 import { i18n } from '../../../src/i18n/index.js';
 import { formatDetailedAge } from '../../../src/utils/formatDetailedAge.js';
 import { createDevice } from '../../support/device.js';
@@ -14,10 +14,10 @@ test.each([
   ['Moment on 10 June 2026', ['14 months']],
   ['Moment on June 9, 2026', ['Jun 10, 2026', '14 months']],
   ['A sunny day', ['Jun 10, 2026', '14 months']],
-])('a card with the suggested title "%s" has its date once', (title, expectedFacts) => {
+])('a card with the suggested title "%s" has its date once', (title, expectedParts) => {
   const memory = { title, titleSuggested: true, date: '2026-06-10' };
 
-  expect(listMemoryFacts(t, memory, '2025-03-14')).toEqual(expectedFacts);
+  expect(listSubtitleParts(t, memory, '2025-03-14')).toEqual(expectedParts);
 });
 
 test.each([

@@ -66,7 +66,7 @@ describe('editing', () => {
     expect(await readChapter(device, id)).toMatchObject({ text: '', photos: [] });
   });
 
-  test('brings a chosen photo back when its memory is restored', async () => {
+  test('brings a chosen photo back when its memory is undeleted', async () => {
     const memory = await addPhotos(device, child, { photoOptions: [{}, {}] });
     await editChapter(device, id, { photoIds: [memory.photoIds[1]] });
     await deleteMemory(device.context, memory.id);
@@ -130,7 +130,7 @@ describe('a form that is open while the record changes', () => {
     expect((await readChapter(device, id)).text).toBe('From another phone\n\nTyped here');
   });
 
-  test('restores a deleted yearbook with the typed text', async () => {
+  test('undeletes a yearbook with the typed text', async () => {
     await deleteYearbook(device.context, id);
 
     await saveChapter(device.context, formValues);
@@ -138,7 +138,7 @@ describe('a form that is open while the record changes', () => {
     expect((await readChapter(device, id)).text).toBe('Typed here');
   });
 
-  test('keeps a restored yearbook when its only edit is reset', async () => {
+  test('keeps an undeleted yearbook when its only edit is reset', async () => {
     await deleteYearbook(device.context, id);
     await saveChapter(device.context, formValues);
 

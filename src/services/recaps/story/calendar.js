@@ -8,7 +8,7 @@ import {
   splitDate,
 } from '@minnebo/domain/calendarDate.js';
 import { formatAge, formatList } from '../../../utils/formatters.js';
-import { pickVariant } from './facts.js';
+import { pickVariant } from './inputs.js';
 
 // The sentences that follow from the birth date and the calendar alone.
 
@@ -49,8 +49,8 @@ export function describeFirstHolidays(t, { child: { name, birthDate }, recap }) 
 }
 
 /** Returns the most notable thing about the child's age in the period, or null. */
-export function describeAge(t, facts) {
-  const { child, recap } = facts;
+export function describeAge(t, inputs) {
+  const { child, recap } = inputs;
   const { name, birthDate } = child;
   const dayCount = countDaysBetween(birthDate, recap.end);
   if (dayCount < 7) return null;
@@ -67,7 +67,7 @@ export function describeAge(t, facts) {
   if (years > 0 && getBirthday(birthDate, years) >= recap.start) {
     return t('recapStory.birthday', { name, count: years });
   }
-  if (findMonthlyBirthday(facts)) {
+  if (findMonthlyBirthday(inputs)) {
     const variant = ['turned', 'already'][getAgeInMonths(birthDate, recap.end) % 2];
     return t(`recapStory.monthlyBirthday.${variant}`, { name, age });
   }
@@ -79,7 +79,7 @@ export function describeAge(t, facts) {
   if (daysToBirthday <= MAX_COUNTDOWN_DAY_COUNT) {
     return t('recapStory.countdown', { name, count: daysToBirthday });
   }
-  return describeOrdinaryAge(t, facts, dayCount);
+  return describeOrdinaryAge(t, inputs, dayCount);
 }
 
 function describeOrdinaryAge(t, { child: { name, birthDate }, recap }, dayCount) {

@@ -2,12 +2,12 @@ import { getAgeInYears, getBirthday } from '@minnebo/domain/age.js';
 import { addDays, filterByDateRange, splitDate } from '@minnebo/domain/calendarDate.js';
 import { getMonthRange } from '@minnebo/domain/recaps/recapPeriod.js';
 import { listHolidays } from './calendar.js';
-import { formatContents, pickVariant } from './facts.js';
+import { formatContents, pickVariant } from './inputs.js';
 
 /** Completes "including …" for a period whose memories have no titles. */
-export function describeUntitledHighlight(t, facts) {
+export function describeUntitledHighlight(t, inputs) {
   return (
-    describeSpecialDays(t, facts) ?? describeNewMonth(t, facts) ?? describeOrdinaryDays(t, facts)
+    describeSpecialDays(t, inputs) ?? describeNewMonth(t, inputs) ?? describeOrdinaryDays(t, inputs)
   );
 }
 

@@ -4,7 +4,7 @@ import { selectById } from '../../../database/common/table.js';
 import { modelStoryTable } from '../../../database/recaps/modelStories.js';
 import { formatAge } from '../../../utils/formatters.js';
 import { generateText } from '../../common/textGeneration.js';
-import { getExcerpt, groupMemories, hasWords, MAX_MILESTONE_COUNT } from './facts.js';
+import { getExcerpt, groupMemories, hasWords, MAX_MILESTONE_COUNT } from './inputs.js';
 
 const MAX_QUOTE_COUNT = 3;
 const MAX_MOMENT_COUNT = 10;
@@ -15,23 +15,23 @@ const MAX_TOKEN_COUNT = 600;
 
 // A model story is `{ story, promptHash }`. `story` is null if the model gave no usable answer.
 
-export async function generateModelStory(context, t, facts) {
+export async function generateModelStory(context, t, inputs) {
   const request = {
     instructions: t('recapStory.instructions'),
-    prompt: buildPrompt(t, facts),
+    prompt: buildPrompt(t, inputs),
     maxTokens: MAX_TOKEN_COUNT,
   };
   // The model cannot see photos, so without words it could only invent.
-  const story = facts.memories.some(hasWords)
+  const story = inputs.memories.some(hasWords)
     ? await generateText(context, request, MODEL_LIMITS)
     : null;
-  return { story, promptHash: getPromptHash(t, facts) };
+  return { story, promptHash: getPromptHash(t, inputs) };
 }
 
-/** Returns the stored model story if the same facts in the same language gave it, or null. */
-export async function findModelStory({ database }, t, facts) {
-  const modelStory = await selectById(database, modelStoryTable, facts.recap.id);
-  const isCurrent = modelStory && modelStory.promptHash === getPromptHash(t, facts);
+/** Returns the stored model story if its `promptHash` matches `inputs` and the language, or null. */
+export async function findModelStory({ database }, t, inputs) {
+  const modelStory = await selectById(database, modelStoryTable, inputs.recap.id);
+  const isCurrent = modelStory && modelStory.promptHash === getPromptHash(t, inputs);
   return isCurrent ? modelStory : null;
 }
 
@@ -42,8 +42,8 @@ export function saveModelStory({ database }, { id, childId }, { story, promptHas
 }
 
 /** JSON escapes an unpaired surrogate, which uuid cannot encode. */
-export function getPromptHash(t, facts) {
-  return createUuidV5(JSON.stringify(buildPrompt(t, facts)), createUuidV5.URL);
+export function getPromptHash(t, inputs) {
+  return createUuidV5(JSON.stringify(buildPrompt(t, inputs)), createUuidV5.URL);
 }
 
 /** The model's context is small, so it gets a sample of the memories, spread over the period. */

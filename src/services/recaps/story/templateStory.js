@@ -5,6 +5,7 @@ import { i18n, LANGUAGES } from '../../../i18n/index.js';
 import { groupByKey } from '../../../utils/collections.js';
 import { formatList, formatQuote } from '../../../utils/formatters.js';
 import { describeAge, describeBirth, describeFirstHolidays } from './calendar.js';
+import { describeUntitledHighlight } from './highlight.js';
 import {
   findMostLovedMemory,
   formatContents,
@@ -16,8 +17,7 @@ import {
   MAX_EXCERPT_LENGTH,
   MAX_MILESTONE_COUNT,
   pickVariant,
-} from './facts.js';
-import { describeUntitledHighlight } from './highlight.js';
+} from './inputs.js';
 
 const MAX_TITLE_COUNTS = { week: 3, month: 3, year: 4 };
 const MAX_NOTE_COUNTS = { week: 2, month: 2, year: 3 };
@@ -25,8 +25,8 @@ const MAX_AUTHOR_COUNT = 3;
 const CLOSING_VARIANTS = ['pictures', 'look', 'rest', 'keep', 'enjoy', 'see', 'share'];
 
 /** A memory's words always stand in quotation marks, which is how `quotesMemory` finds short ones. */
-export function buildTemplateStory(t, facts) {
-  const { child, recap, memories } = facts;
+export function buildTemplateStory(t, inputs) {
+  const { child, recap, memories } = inputs;
   const { moments, milestones, quotes } = groupMemories(memories);
   const titleList = formatTitles(t, moments, MAX_TITLE_COUNTS[recap.period]);
   const milestoneSummary = summarizeMilestones(t, milestones);
@@ -37,20 +37,20 @@ export function buildTemplateStory(t, facts) {
     list:
       titleList ??
       (milestoneSummary && t('recapStory.milestoneList', milestoneSummary)) ??
-      describeUntitledHighlight(t, facts),
+      describeUntitledHighlight(t, inputs),
   });
   const paragraphs = [
     [
       opening,
-      describeBirth(t, facts),
-      describeFirstHolidays(t, facts),
+      describeBirth(t, inputs),
+      describeFirstHolidays(t, inputs),
       // Without titles, the opening has named the milestones.
       titleList && milestoneSummary && describeMilestones(t, milestoneSummary),
     ],
-    ...describeNotes(t, facts).map((note) => [note]),
-    [describeQuote(t, facts, quotes)],
-    [describeAuthors(t, facts), describeHearts(t, facts)],
-    [describeAge(t, facts), describePictures(t, facts)],
+    ...describeNotes(t, inputs).map((note) => [note]),
+    [describeQuote(t, inputs, quotes)],
+    [describeAuthors(t, inputs), describeHearts(t, inputs)],
+    [describeAge(t, inputs), describePictures(t, inputs)],
   ];
   return paragraphs
     .map((paragraph) => paragraph.filter(Boolean).join(' '))

@@ -4,7 +4,7 @@ import AppText from '../AppText.js';
 import Card from './Card.js';
 
 /** Shares a wrapping row with other tiles. */
-export default function FactTile({ label, value }) {
+export default function ValueTile({ label, value }) {
   return (
     <Card accessible style={styles.tile}>
       <AppText variant="overline" color="textMuted">

@@ -4,7 +4,7 @@ import { groupByKey } from '../../../utils/collections.js';
 import { formatList } from '../../../utils/formatters.js';
 import { shortenText } from '../../../utils/shortenText.js';
 
-// The facts of a story are `{ child, recap, memories, authorNames }`, from `loadStoryFacts`.
+// The inputs of a story are `{ child, recap, memories, authorNames }`, from `loadStoryInputs`.
 
 export const MAX_EXCERPT_LENGTH = 280;
 export const MAX_MILESTONE_COUNT = 6;
