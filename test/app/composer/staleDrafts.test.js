@@ -44,7 +44,7 @@ describe('the draft of a new memory', () => {
 
     await openComposer(device);
 
-    expect(screen.getByText('This is your unsaved draft from June 17, 2026.')).toBeOnTheScreen();
+    expect(screen.getByText(/^You started this on June 17, 2026\./)).toBeOnTheScreen();
   });
 
   test('takes the date of today once its content is erased', async () => {

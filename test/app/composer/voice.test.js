@@ -56,6 +56,6 @@ test('keeps recording when Back is pressed', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('Finish the recording or import first.')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Finish what you are recording/)).toBeOnTheScreen();
   expect(audio.isRecording()).toBe(true);
 });

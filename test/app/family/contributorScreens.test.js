@@ -82,7 +82,7 @@ describe('a demoted contributor', () => {
 
     await pressButton(/^Too late.*Could not be shared/);
 
-    expect(await screen.findByText(/^You could no longer add or change/)).toBeOnTheScreen();
+    expect(await screen.findByText(/you could no longer add or change/)).toBeOnTheScreen();
   });
 });
 

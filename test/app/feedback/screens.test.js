@@ -36,7 +36,7 @@ test('taking a heart back removes the card from Favourites', async () => {
 
   await pressButton('Take back your heart, 1 heart');
 
-  expect(await screen.findByText('Memories that you give a heart appear here')).toBeOnTheScreen();
+  expect(await screen.findByText('Give a memory a heart to find it here')).toBeOnTheScreen();
 });
 
 test('a sent comment is shown as text, and empties the field', async () => {

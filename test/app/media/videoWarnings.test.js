@@ -25,7 +25,7 @@ test('the banner opens the memory, which explains the warning', async () => {
 
   await pressButton('Show memory');
 
-  expect(await screen.findByText(/could not check a video in this memory/)).toBeOnTheScreen();
+  expect(await screen.findByText(/could not check a video here/)).toBeOnTheScreen();
 });
 
 test('the banner is removed once the memory has been shown', async () => {
@@ -46,5 +46,5 @@ test('the Composer warns about the video of a draft', async () => {
 
   await renderApp(device, { initialUrl: `/memory/form?childId=${child.id}` });
 
-  expect(await screen.findByText(/could not check a video in this memory/)).toBeOnTheScreen();
+  expect(await screen.findByText(/could not check a video here/)).toBeOnTheScreen();
 });

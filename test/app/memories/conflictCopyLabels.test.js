@@ -8,9 +8,9 @@ import { saveRow } from '../../support/syncScenario.js';
 test.each([
   [null, 'Your other version', /^This memory was changed somewhere else/],
   ['edit', 'Your other version', /^This memory was changed somewhere else/],
-  ['removal', 'Your kept version', /^This memory was deleted or hidden/],
-  ['refusal', 'Could not be shared', /^You could no longer add or change/],
-  ['restore', 'Kept during a restore', /^The backup and this phone had different/],
+  ['removal', 'Kept for you', /^This memory was deleted or hidden/],
+  ['refusal', 'Could not be shared', /you could no longer add or change/],
+  ['restore', 'One of two versions', /^Your backup and this phone had different/],
 ])('labels a conflict copy with copyReason %s', async (copyReason, expectedLabel, expectedText) => {
   const { device, child } = await createDeviceWithChild();
   const memory = await addMemory(device, child, { isPrivate: true });
@@ -29,5 +29,5 @@ test('the HTML export labels a conflict copy by its copyReason', async () => {
 
   const text = await readExportedText(device, { ...HTML_OPTIONS, includesPrivate: true });
 
-  expect(text).toContain('Kept during a restore');
+  expect(text).toContain('One of two versions');
 });

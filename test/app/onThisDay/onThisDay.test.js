@@ -84,7 +84,7 @@ describe('with Premium', () => {
 
     await renderApp(device, { initialUrl: '/on-this-day' });
 
-    expect(await screen.findByText('Nothing from this date yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing from this day yet')).toBeOnTheScreen();
   });
 
   test('earlier months are omitted once the journal has an earlier year', async () => {

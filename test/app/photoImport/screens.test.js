@@ -96,8 +96,8 @@ describe('on the free plan', () => {
     expect(screen.getAllByText(/^\d/).map((text) => text.props.children)).toEqual([
       '2 photos imported',
       '1 duplicate skipped',
-      '1 photo skipped by you',
-      '1 photo without a date skipped',
+      '1 photo you left out',
+      '1 photo had no date',
       '1 photo could not be read',
       '2025-04-01.jpg',
     ]);
@@ -153,7 +153,7 @@ describe('on the free plan', () => {
   test("discarding the review deletes the picker's copies", async () => {
     const assets = createDatedAssets(device, 1);
     await choosePhotos(device, assets);
-    await screen.findByText('Review photos');
+    await screen.findByText('Look them over');
 
     await pressButton('Back');
     await pressButton('Discard');

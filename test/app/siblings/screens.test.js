@@ -175,7 +175,7 @@ describe('with a sibling', () => {
 
     await pressButton('Merge journals');
 
-    await screen.findByText('The journals are merged');
+    await screen.findByText('The two journals are now one');
     expect(await listRows(phone, 'child')).toHaveLength(1);
   });
 });

@@ -34,5 +34,5 @@ export async function choosePhotos(device, assets) {
 
 export async function finishImport() {
   await pressButton(/^Import \d/);
-  await screen.findByText('The memories are in the Timeline');
+  await screen.findByText('Your memories are in the Timeline');
 }

@@ -23,7 +23,7 @@ export default {
   memory: {
     conflictCopy_comment: 'Comment not sent',
     conflictCopyExplanation_comment:
-      'You could no longer comment in this journal when this was sent, so your words are kept here. Only you can see them.',
+      'By the time this was sent, you could no longer comment in this journal. Your words are kept here, and only you can see them.',
   },
   backup: {
     counts: {

@@ -1,10 +1,10 @@
 export default {
   news: {
-    title: 'What is new',
+    title: 'What’s new',
     count_one: '{{count}} new',
     count_other: '{{count}} new',
     otherChild: 'There is something new in another journal',
-    emptyTitle: 'You have seen everything',
+    emptyTitle: 'You’re all caught up',
     emptyMessage: 'New memories, comments and recaps from the family appear here.',
   },
 };

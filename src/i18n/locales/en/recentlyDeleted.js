@@ -17,7 +17,7 @@ export default {
   },
   deletedChildren: {
     title: '{{name, possessive}} journal',
-    deadline: 'Kept until {{purgeAt, longDate}}. Members need a new invite.',
+    deadline: 'You can get it back until {{purgeAt, longDate}}. The family will need new invites.',
     unavailable: 'Could not check for deleted journals. {{reason}}',
     restoreTitle: 'Restore {{name, possessive}} journal?',
     restoreMessage:

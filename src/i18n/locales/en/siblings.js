@@ -2,7 +2,7 @@ export default {
   siblings: {
     alsoSaveFor: 'Also save for',
     alsoSavedFor: 'Also saved for {{names}}',
-    importHint: 'Gets what is dated {{date, longDate}} or later',
+    importHint: 'Only those from {{date, longDate}} on',
     editChanges: 'Your changes also apply to {{names}}.',
     editIsShared: '{{names, possessive}} family sees them.',
     deleteTitle: 'Delete it for {{names}}?',
@@ -14,7 +14,7 @@ export default {
     actionLabel: 'What do you want to do?',
     add: {
       title: 'Keep it for both',
-      hint: 'It stays in {{name, possessive}} journal, and edits apply to both',
+      hint: 'It stays in {{name, possessive}} journal, and your changes show in both',
       submit: 'Add memory',
       progress: 'Adding…',
       done: 'Added to {{name, possessive}} journal',
@@ -46,14 +46,14 @@ export default {
       'Two journals of one child become one. Every memory, letter, milestone and edited text is kept.',
     otherJournal: 'Merge with',
     startedOn: 'Started {{date, longDate}}',
-    result: 'The merged journal is for {{name}}, born {{date, longDate}}. This cannot be undone.',
+    result: 'You get one journal for {{name}}, born {{date, longDate}}. This cannot be undone.',
     membersLoseAccess:
-      'The members of the journal started {{date, longDate}} need a new invite, unless they are in both.',
+      'Anyone who is only in the journal started {{date, longDate}} needs a new invite.',
     visibilityHint: 'Private memories stay private.',
     submit: 'Merge journals',
     progress: 'Merging…',
-    interrupted: 'The merge was stopped, and nothing is lost. Merge again to move the rest.',
-    done: 'The journals are merged',
+    interrupted: 'You stopped partway, and nothing is lost. Merge again to move the rest.',
+    done: 'The two journals are now one',
   },
   errors: {
     visibility_required: 'Choose whether the family may see this.',

@@ -17,7 +17,7 @@ export default {
     searchAll: 'Search all memories',
     noMatchTitle: 'No memories found',
     noMatchMessage: 'Try another word, or just a part of it.',
-    noMatchFiltered: 'Nothing matches with the filters you have chosen.',
+    noMatchFiltered: 'Nothing here matches, but you are only searching part of the journal.',
     yearRange: '{{start, shortDate}} – {{end, shortDate}}',
     clearYear: '{{yearName}}. Show all years',
     emptyTitle: 'Save your first moment',
@@ -31,7 +31,7 @@ export default {
       quotes: 'No quotes here yet',
       voice: 'No recordings here yet',
       milestones: 'No milestones here yet',
-      favorites: 'Memories that you give a heart appear here',
+      favorites: 'Give a memory a heart to find it here',
     },
   },
   browsing: {
@@ -57,7 +57,7 @@ export default {
     progress: 'Updating memories…',
     authorLoss_one: 'Someone else added one of these memories and loses it too.',
     authorLoss_other: 'Others added {{count}} of these memories and lose them too.',
-    linked: 'This also applies to what is saved for {{names}} as well.',
+    linked: 'The same happens to those that are also saved for {{names}}.',
     stillShared_one: 'The family sees it until the change has been sent.',
     stillShared_other: 'The family sees them until the change has been sent.',
     share: {
@@ -135,7 +135,7 @@ export default {
     dismissOffer: 'Do not show this again',
     explanation:
       'Memories come back on the date they happened: every month at first, then every year.',
-    emptyTitle: 'Nothing from this date yet',
+    emptyTitle: 'Nothing from this day yet',
     lockedTitle: 'Look back with Premium',
     seePremium: 'See Premium',
   },

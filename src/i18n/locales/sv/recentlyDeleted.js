@@ -16,7 +16,8 @@ export default {
   },
   deletedChildren: {
     title: '{{name, possessive}} dagbok',
-    deadline: 'Sparas till den {{purgeAt, longDate}}. Medlemmar behöver en ny inbjudan.',
+    deadline:
+      'Du kan få tillbaka den fram till den {{purgeAt, longDate}}. Familjen behöver bjudas in igen.',
     unavailable: 'Det gick inte att söka efter raderade dagböcker. {{reason}}',
     restoreTitle: 'Vill du återställa {{name, possessive}} dagbok?',
     restoreMessage:

@@ -2,10 +2,10 @@ export default {
   siblings: {
     alsoSaveFor: 'Spara även för',
     alsoSavedFor: 'Även sparat för {{names}}',
-    importHint: 'Får det som är från {{date, longDate}} eller senare',
+    importHint: 'Bara det från och med {{date, longDate}}',
     editChanges: 'Dina ändringar gäller även {{names}}.',
     editIsShared: '{{names, possessive}} familj ser dem.',
-    deleteTitle: 'Radera det för {{names}}?',
+    deleteTitle: 'Vill du radera det för {{names}}?',
     deleteMessage: 'Du kan återställa det för ett barn i taget från Senast raderade.',
     deleteConfirm: 'Radera för alla',
     transferRow: 'Lägg till eller flytta till ett annat barn',
@@ -14,7 +14,7 @@ export default {
     actionLabel: 'Vad vill du göra?',
     add: {
       title: 'Spara för båda',
-      hint: 'Det ligger kvar i {{name, possessive}} dagbok, och ändringar gäller båda',
+      hint: 'Det ligger kvar i {{name, possessive}} dagbok, och det du ändrar syns i båda',
       submit: 'Lägg till minnet',
       progress: 'Lägger till…',
       done: 'Tillagt i {{name, possessive}} dagbok',
@@ -45,16 +45,15 @@ export default {
     introduction:
       'Två dagböcker om samma barn blir en. Alla minnen, brev, milstolpar och redigerade texter följer med.',
     otherJournal: 'Slå ihop med',
-    startedOn: 'Påbörjad {{date, longDate}}',
-    result:
-      'Den ihopslagna dagboken gäller {{name}}, född {{date, longDate}}. Det går inte att ångra.',
+    startedOn: 'Startad {{date, longDate}}',
+    result: 'Du får en enda dagbok för {{name}}, född {{date, longDate}}. Det går inte att ångra.',
     membersLoseAccess:
       'De som bara är med i dagboken från {{date, longDate}} behöver en ny inbjudan.',
     visibilityHint: 'Privata minnen förblir privata.',
     submit: 'Slå ihop dagböckerna',
     progress: 'Slår ihop…',
     interrupted: 'Du avbröt, och inget har gått förlorat. Slå ihop igen för att flytta resten.',
-    done: 'Dagböckerna är ihopslagna',
+    done: 'Nu har de två dagböckerna blivit en',
   },
   errors: {
     visibility_required: 'Välj om familjen ska få se det här.',
