@@ -1,10 +1,5 @@
-import {
-  childDeletionSchema,
-  idParameterSchema,
-  transferRequestSchema,
-} from '@minnebo/domain/requestSchemas.js';
+import { childDeletionSchema, idParameterSchema } from '@minnebo/domain/requestSchemas.js';
 import { deleteOwnedChild, listOwnedChildren, undeleteChild } from '../services/children.js';
-import { transferChild } from '../services/family/transfers.js';
 import { parseInput } from '../utils/parseInput.js';
 
 export async function registerChildRoutes(server) {
@@ -19,13 +14,6 @@ export async function registerChildRoutes(server) {
 
   server.post('/children/:id/undelete', async ({ accountId, params }, reply) => {
     await undeleteChild(context, accountId, parseInput(idParameterSchema, params).id);
-    return reply.code(204).send();
-  });
-
-  server.post('/children/:id/transfer', async ({ accountId, params, body }, reply) => {
-    const { id: childId } = parseInput(idParameterSchema, params);
-    const { membershipId } = parseInput(transferRequestSchema, body);
-    await transferChild(context, accountId, { childId, membershipId });
     return reply.code(204).send();
   });
 }

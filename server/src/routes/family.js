@@ -1,15 +1,12 @@
-import { digestUpdateSchema } from '@minnebo/domain/family/digest.js';
 import {
   childReferenceSchema,
   idParameterSchema,
   inviteRequestSchema,
   joinRequestSchema,
-  MAX_REPORT_THUMBNAIL_LENGTH,
   memberAdditionSchema,
   memberUpdateSchema,
-  reportSchema,
+  transferRequestSchema,
 } from '@minnebo/domain/requestSchemas.js';
-import { getDigestFrequency, setDigestFrequency } from '../services/digests/subscriptions.js';
 import { createInvite, joinChild } from '../services/family/invites.js';
 import {
   addSiblingMembers,
@@ -17,14 +14,8 @@ import {
   listMembers,
   removeMember,
 } from '../services/family/members.js';
-import { emailRecap } from '../services/recapEmails.js';
-import { submitReport } from '../services/reports/reports.js';
+import { transferChild } from '../services/family/transfers.js';
 import { parseInput } from '../utils/parseInput.js';
-
-const REPORT_OPTIONS = {
-  bodyLimit: 2 * MAX_REPORT_THUMBNAIL_LENGTH,
-  config: { isPublic: true, hasStrictLimit: true },
-};
 
 export async function registerFamilyRoutes(server) {
   const { context } = server;
@@ -57,25 +48,10 @@ export async function registerFamilyRoutes(server) {
     return reply.code(204).send();
   });
 
-  server.get('/children/:id/digest', ({ accountId, params }) => ({
-    frequency: getDigestFrequency(context, accountId, parseInput(idParameterSchema, params).id),
-  }));
-
-  server.put('/children/:id/digest', async ({ accountId, params, body }, reply) => {
+  server.post('/children/:id/transfer', async ({ accountId, params, body }, reply) => {
     const { id: childId } = parseInput(idParameterSchema, params);
-    const { frequency } = parseInput(digestUpdateSchema, body);
-    await setDigestFrequency(context, accountId, { childId, frequency });
-    return reply.code(204).send();
-  });
-
-  server.post('/recaps/:id/email', ({ accountId, params, body }) => {
-    const { id } = parseInput(idParameterSchema, params);
-    const { childId } = parseInput(childReferenceSchema, body);
-    return emailRecap(context, accountId, { childId, recapId: id });
-  });
-
-  server.post('/reports', REPORT_OPTIONS, async ({ accountId, body }, reply) => {
-    await submitReport(context, accountId, parseInput(reportSchema, body));
+    const { membershipId } = parseInput(transferRequestSchema, body);
+    await transferChild(context, accountId, { childId, membershipId });
     return reply.code(204).send();
   });
 }

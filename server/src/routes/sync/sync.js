@@ -4,10 +4,10 @@ import {
   sharedPushSchema,
 } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';
-import { getAccountUsage, listRemainingQuotas } from '../services/quota.js';
-import { pushChanges } from '../services/sync/push.js';
-import { getSyncStatus } from '../services/sync/status.js';
-import { parseInput } from '../utils/parseInput.js';
+import { getAccountUsage, listRemainingQuotas } from '../../services/quota.js';
+import { pushChanges } from '../../services/sync/push.js';
+import { getSyncStatus } from '../../services/sync/status.js';
+import { parseInput } from '../../utils/parseInput.js';
 
 const SCOPE_ROUTES = [
   { prefix: '/sync', pushSchema: z.compile(sharedPushSchema) },

@@ -1,8 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { checksumSchema, contentTypeSchema, idSchema } from '@minnebo/domain/records/fields.js';
 import { z } from 'zod';
-import { uploadMedia } from '../services/media/uploads.js';
-import { parseInput } from '../utils/parseInput.js';
+import { uploadMedia } from '../../services/media/uploads.js';
+import { parseInput } from '../../utils/parseInput.js';
 
 const CONTENT_RANGE_PATTERN = /^bytes (\d+)-(\d+)\/(\d+)$/;
 const targetSchema = z.object({

@@ -8,18 +8,11 @@ import {
   sendPage,
   setPageCookie,
 } from '../../http/pageSession.js';
-import {
-  renderInvitePage,
-  renderPrivacyPage,
-  renderUnsubscribePage,
-} from '../../pages/publicPages.js';
+import { renderInvitePage, renderPrivacyPage } from '../../pages/publicPages.js';
 import { updateProfile } from '../../services/account/accounts.js';
-import { cancelSubscription, isSubscribed } from '../../services/digests/subscriptions.js';
 import { parseInput } from '../../utils/parseInput.js';
 import { nextPathSchema, PUBLIC_OPTIONS } from './inputs.js';
 
-// A mail provider posts from its own servers, and the token in the URL is the authorization.
-const UNSUBSCRIBE_OPTIONS = { config: { isPublic: true, allowsAnyOrigin: true } };
 const languageFormSchema = z.object({ language: z.enum(LANGUAGES), next: nextPathSchema });
 
 export async function registerPublicPages(server) {
@@ -44,24 +37,5 @@ export async function registerPublicPages(server) {
     if (accountId) await updateProfile(context, accountId, { language });
     setPageCookie(reply, LANGUAGE_COOKIE, language);
     return redirectToPage(reply, next);
-  });
-}
-
-export async function registerUnsubscribePage(server) {
-  const { context } = server;
-
-  // RFC 8058 allows this encoding too. The body holds nothing that is needed.
-  server.addContentTypeParser('multipart/form-data', { parseAs: 'buffer' }, async () => null);
-
-  // A mail scanner follows every link, so GET only asks.
-  server.get('/unsubscribe/:token', PUBLIC_OPTIONS, (request, reply) => {
-    const state = { isSubscribed: isSubscribed(context, request.params.token) };
-    return sendPage(reply, renderUnsubscribePage(createView(request), state));
-  });
-
-  // RFC 8058 forbids a redirect here.
-  server.post('/unsubscribe/:token', UNSUBSCRIBE_OPTIONS, async (request, reply) => {
-    await cancelSubscription(context, request.params.token);
-    return sendPage(reply, renderUnsubscribePage(createView(request), { isSubscribed: false }));
   });
 }

@@ -1,9 +1,9 @@
 import { mediaUrlRequestSchema, mediaVerificationSchema } from '@minnebo/domain/requestSchemas.js';
-import { sendMediaFile } from '../http/mediaResponse.js';
-import { listMissingFiles } from '../services/media/missingFiles.js';
-import { createSignedUrls, resolveSignedUrl } from '../services/media/signedUrls.js';
-import { verifyReportedFile } from '../services/media/verification.js';
-import { parseInput } from '../utils/parseInput.js';
+import { sendMediaFile } from '../../http/mediaResponse.js';
+import { listMissingFiles } from '../../services/media/missingFiles.js';
+import { createSignedUrls, resolveSignedUrl } from '../../services/media/signedUrls.js';
+import { verifyReportedFile } from '../../services/media/verification.js';
+import { parseInput } from '../../utils/parseInput.js';
 
 export async function registerMediaRoutes(server) {
   const { context } = server;

@@ -1,4 +1,3 @@
-import { digestUpdateSchema, SUGGESTED_DIGEST_FREQUENCY } from '@minnebo/domain/family/digest.js';
 import { z } from 'zod';
 import { handleForm } from '../../http/pageErrors.js';
 import {
@@ -9,15 +8,11 @@ import {
   SESSION_COOKIE,
   setPageCookie,
 } from '../../http/pageSession.js';
-import { addQuery, getJournalPath, SIGN_IN_CODE_PATH, SIGN_IN_PATH } from '../../pages/paths.js';
-import { renderCodePage, renderEmailPage, renderJoinPage } from '../../pages/signInPages.js';
+import { addQuery, SIGN_IN_CODE_PATH, SIGN_IN_PATH } from '../../pages/paths.js';
+import { renderCodePage, renderEmailPage } from '../../pages/signInPages.js';
 import { verifyCode } from '../../services/account/signIn.js';
 import { revokeToken } from '../../services/account/tokens.js';
-import {
-  findJoinedChildId,
-  joinInBrowser,
-  requestBrowserCode,
-} from '../../services/familyPage/accounts.js';
+import { requestBrowserCode } from '../../services/familyPage/accounts.js';
 import { parseInput } from '../../utils/parseInput.js';
 import {
   CODE_OPTIONS,
@@ -32,7 +27,6 @@ import {
 
 const emailQuerySchema = z.object({ next: nextPathSchema });
 const codeFormSchema = z.object({ code: typedFieldSchema });
-const joinFormSchema = digestUpdateSchema.extend({ displayName: typedFieldSchema });
 
 export async function registerSignInPages(server) {
   const { context } = server;
@@ -82,25 +76,5 @@ export async function registerSignInPages(server) {
     await revokeToken(context, { accountId, deviceId });
     clearPageCookie(reply, SESSION_COOKIE);
     return redirectToPage(reply, SIGN_IN_PATH);
-  });
-
-  server.get('/family/join/:inviteCode', (request, reply) => {
-    // For many members, the invite is the only link to the journal that they keep.
-    const childId = findJoinedChildId(context, request.accountId, request.params.inviteCode);
-    if (childId) return redirectToPage(reply, getJournalPath(childId));
-    const view = createView(request);
-    const form = { displayName: view.account.displayName, frequency: SUGGESTED_DIGEST_FREQUENCY };
-    return sendPage(reply, renderJoinPage(view, form));
-  });
-
-  server.post('/family/join/:inviteCode', ({ accountId, params, body }, reply) => {
-    const form = parseInput(joinFormSchema, body);
-    return handleForm(reply, {
-      async submitForm() {
-        const childId = await joinInBrowser(context, accountId, { ...form, ...params });
-        return redirectToPage(reply, getJournalPath(childId));
-      },
-      renderForm: (view, error) => renderJoinPage(view, { ...form, error }),
-    });
   });
 }

@@ -7,10 +7,12 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { handlePageError } from '../../http/pageErrors.js';
 import { ASSETS } from '../../pages/assets.js';
 import { registerDeletionPages } from './accountDeletion.js';
+import { registerJoinPage } from './join.js';
 import { registerJournalPages } from './journal.js';
 import { registerMemoryPages } from './memory.js';
-import { registerPublicPages, registerUnsubscribePage } from './public.js';
+import { registerPublicPages } from './public.js';
 import { registerSignInPages } from './signIn.js';
+import { registerUnsubscribePage } from './unsubscribe.js';
 
 const SAME_ORIGIN = ["'self'"];
 const HELMET_OPTIONS = {
@@ -49,6 +51,7 @@ export async function registerPageRoutes(server) {
   server.register(registerUnsubscribePage);
   server.register(registerDeletionPages);
   server.register(registerSignInPages);
+  server.register(registerJoinPage);
   server.register(registerJournalPages);
   server.register(registerMemoryPages);
 }

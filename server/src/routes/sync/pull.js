@@ -5,9 +5,9 @@ import {
   privatePullSchema,
   sharedPullSchema,
 } from '@minnebo/domain/requestSchemas.js';
-import { getNewestMemories } from '../services/sync/newestMemories.js';
-import { pullPageJson } from '../services/sync/pull.js';
-import { parseInput } from '../utils/parseInput.js';
+import { getNewestMemories } from '../../services/sync/newestMemories.js';
+import { pullPageJson } from '../../services/sync/pull.js';
+import { parseInput } from '../../utils/parseInput.js';
 
 const SCHEMAS_BY_PATH = { '/sync/pull': sharedPullSchema, '/sync/private/pull': privatePullSchema };
 

@@ -6,7 +6,6 @@ import {
 import {
   accountUpdateSchema,
   codeRequestSchema,
-  entitlementRequestSchema,
   idParameterSchema,
 } from '@minnebo/domain/requestSchemas.js';
 import {
@@ -19,7 +18,6 @@ import { requestEmailChange, verifyEmailChange } from '../services/account/email
 import { addRecoveryCodes } from '../services/account/recoveryCodes.js';
 import { requestCode, verifyCode } from '../services/account/signIn.js';
 import { listDevices, revokeToken } from '../services/account/tokens.js';
-import { verifyEntitlement } from '../services/entitlements.js';
 import { canonicalEmailSchema } from '../utils/emailAddresses.js';
 import { parseInput } from '../utils/parseInput.js';
 
@@ -86,8 +84,4 @@ export async function registerAccountRoutes(server) {
     await deleteAccountData(context, accountId);
     return reply.code(204).send();
   });
-
-  server.post('/entitlement/verify', ({ accountId, body }) =>
-    verifyEntitlement(context, accountId, parseInput(entitlementRequestSchema, body)),
-  );
 }
