@@ -13,6 +13,12 @@ export const FONT_FAMILIES = {
   bold: 'WorkSans_700Bold',
 };
 
+/**
+ * The sizes at which large system text stops growing. At `content`, a long word still fits on one
+ * line. `barTitle` and `control` are smaller, because bars and footers do not scroll away.
+ */
+export const MAX_FONT_SIZES = { content: 36, barTitle: 26, control: 24 };
+
 export const TEXT_VARIANTS = {
   overline: {
     fontSize: 12,

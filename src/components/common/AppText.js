@@ -1,15 +1,13 @@
 import { Text } from 'react-native';
 import { usePalette } from '../../hooks/common/usePalette.js';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '../../utils/theme.js';
+import { FONT_FAMILIES, MAX_FONT_SIZES, TEXT_VARIANTS } from '../../utils/theme.js';
 
-// Large system text grows until it reaches this size, so that a long word still fits on one line.
-const MAX_SCALED_FONT_SIZE = 40;
-
-/** `variant`, `weight` and `color` name tokens of the theme. */
+/** `variant`, `weight`, `color` and `maxSize` name tokens of the theme. */
 export default function AppText({
   variant = 'body',
   weight,
   color = 'text',
+  maxSize = 'content',
   align,
   style,
   ...props
@@ -19,7 +17,7 @@ export default function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / variantStyle.fontSize}
+      maxFontSizeMultiplier={MAX_FONT_SIZES[maxSize] / variantStyle.fontSize}
       style={[
         variantStyle,
         { color: palette[color], textAlign: align },

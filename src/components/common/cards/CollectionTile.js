@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
 import AppPressable from '../controls/AppPressable.js';
@@ -18,12 +19,13 @@ export default function CollectionTile({
   href,
 }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const label = [title, countText, badge, needsPremium && t('common.premium')]
     .filter(Boolean)
     .join(', ');
 
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, hasLargeText && styles.fullWidth]}>
       <AppPressable label={label} onPress={() => router.navigate(href)} style={styles.content}>
         <IconBadge icon={icon} isSquare />
         <View>
@@ -41,5 +43,6 @@ export default function CollectionTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '45%' },
+  fullWidth: { flexBasis: '100%' },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
 });

@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../../hooks/common/usePalette.js';
 import { CORNER_RADII, SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
@@ -9,6 +10,7 @@ import Icon from '../Icon.js';
 /** The one prominent card of a screen. `accessory` replaces the icon, for example with a photo. */
 export default function GradientCard({ icon, accessory, overline, title, subtitle, onPress }) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const ringColor = { borderColor: palette.onStrongFaint };
 
   return (
@@ -35,12 +37,13 @@ export default function GradientCard({ icon, accessory, overline, title, subtitl
             {title}
           </AppText>
           {subtitle && (
-            <AppText variant="small" color="onStrongMuted" numberOfLines={3}>
+            <AppText variant="small" color="onStrongMuted" numberOfLines={hasLargeText ? 6 : 3}>
               {subtitle}
             </AppText>
           )}
         </View>
-        {accessory ?? (
+        {accessory}
+        {!accessory && !hasLargeText && (
           <View style={[styles.icon, { backgroundColor: palette.onStrongFaint }]}>
             <Icon name={icon} size={26} color="onStrong" />
           </View>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
 import IconBadge from '../IconBadge.js';
@@ -6,15 +7,19 @@ import Card from './Card.js';
 
 /** One titled paragraph of an information page. */
 export default function TextCard({ icon, color, title, text }) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card isPadded>
       <View style={styles.header}>
-        <IconBadge icon={icon} color={color} size={36} isSquare />
+        {!hasLargeText && <IconBadge icon={icon} color={color} size={36} isSquare />}
         <AppText role="heading" weight="semiBold" style={styles.title}>
           {title}
         </AppText>
       </View>
-      <AppText color="textMuted">{text}</AppText>
+      <AppText variant={hasLargeText ? 'small' : 'body'} color="textMuted">
+        {text}
+      </AppText>
     </Card>
   );
 }

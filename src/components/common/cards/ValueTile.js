@@ -1,12 +1,15 @@
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { CORNER_RADII, SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
 import Card from './Card.js';
 
 /** Shares a wrapping row with other tiles. */
 export default function ValueTile({ label, value }) {
+  const hasLargeText = useHasLargeText();
+
   return (
-    <Card accessible style={styles.tile}>
+    <Card accessible style={[styles.tile, hasLargeText && styles.fullWidth]}>
       <AppText variant="overline" color="textMuted">
         {label}
       </AppText>
@@ -23,4 +26,5 @@ const styles = StyleSheet.create({
     padding: 14,
     borderRadius: CORNER_RADII.tile,
   },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -49,6 +49,7 @@ export default function Button({
         variant={isCompact ? 'small' : 'body'}
         weight="semiBold"
         color={content}
+        maxSize="control"
         align="center"
         style={styles.label}
       >

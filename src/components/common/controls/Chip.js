@@ -24,7 +24,12 @@ export default function Chip({ label, icon, isSelected, isSegment = false, onPre
       style={[shapeStyle, colors]}
     >
       {icon && <Icon name={icon} size={isSegment ? 18 : 16} color={contentColor} />}
-      <AppText variant={isSegment ? 'caption' : 'small'} weight="semiBold" color={contentColor}>
+      <AppText
+        variant={isSegment ? 'caption' : 'small'}
+        weight="semiBold"
+        color={contentColor}
+        maxSize="control"
+      >
         {label}
       </AppText>
     </AppPressable>

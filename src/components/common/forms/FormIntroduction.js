@@ -1,16 +1,21 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
 import IconBadge from '../IconBadge.js';
 
 export default function FormIntroduction({ icon, title, message }) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.header}>
-      <IconBadge icon={icon} size={56} />
+      {!hasLargeText && <IconBadge icon={icon} size={56} />}
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textMuted">{message}</AppText>
+      <AppText variant={hasLargeText ? 'small' : 'body'} color="textMuted">
+        {message}
+      </AppText>
     </View>
   );
 }

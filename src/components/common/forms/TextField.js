@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useActiveColorScheme, usePalette } from '../../../hooks/common/usePalette.js';
-import { SPACING, TEXT_VARIANTS } from '../../../utils/theme.js';
+import { MAX_FONT_SIZES, SPACING, TEXT_VARIANTS } from '../../../utils/theme.js';
 import Field from './Field.js';
 import { getInputStyle } from './inputStyle.js';
 
@@ -16,6 +16,7 @@ export default function TextField({ label, hint, error, multiline = false, style
       <TextInput
         aria-label={label}
         multiline={multiline}
+        maxFontSizeMultiplier={MAX_FONT_SIZES.content / TEXT_VARIANTS.body.fontSize}
         keyboardAppearance={colorScheme}
         placeholderTextColor={palette.textMuted}
         cursorColor={palette.accent}

@@ -52,7 +52,7 @@ export default function BottomSheet({ ref, title, onClose, children }) {
       containerStyle={{ ...styles.sheet, backgroundColor: palette.background }}
     >
       <View style={styles.header}>
-        <AppText role="heading" variant="heading" style={styles.title}>
+        <AppText role="heading" variant="heading" maxSize="barTitle" style={styles.title}>
           {title}
         </AppText>
         <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />

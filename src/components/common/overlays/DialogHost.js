@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../../hooks/common/usePalette.js';
 import { useIsAppLocked } from '../../../hooks/useAppLock.js';
 import { closeDialog, useDialogStore } from '../../../store/dialog.js';
@@ -12,6 +13,7 @@ import DialogWindow from './DialogWindow.js';
 /** Renders the dialog of `showDialog`. */
 export default function DialogHost() {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const dialog = useDialogStore((state) => state.dialog);
   const isAppLocked = useIsAppLocked();
   if (!dialog || isAppLocked) return null;
@@ -25,13 +27,20 @@ export default function DialogHost() {
         alwaysBounceVertical={false}
       >
         <Card role="alertdialog" aria-label={title ?? message} style={styles.dialog}>
-          <IconBadge icon={icon} color={isDestructive ? 'danger' : 'accent'} size={56} />
+          {!hasLargeText && (
+            <IconBadge icon={icon} color={isDestructive ? 'danger' : 'accent'} size={56} />
+          )}
           {title && (
-            <AppText role="heading" variant="heading" align="center">
+            <AppText role="heading" variant="heading" align="center" style={styles.text}>
               {title}
             </AppText>
           )}
-          <AppText color={title ? 'textMuted' : 'text'} align="center">
+          <AppText
+            variant={hasLargeText ? 'small' : 'body'}
+            color={title ? 'textMuted' : 'text'}
+            align="center"
+            style={styles.text}
+          >
             {message}
           </AppText>
           <View style={styles.buttons}>
@@ -55,16 +64,17 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: 64,
   },
   dialog: {
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 344,
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.xl,
     borderRadius: CORNER_RADII.sheet,
   },
+  text: { alignSelf: 'stretch' },
   buttons: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.sm },
 });

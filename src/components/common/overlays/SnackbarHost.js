@@ -41,12 +41,12 @@ export default function SnackbarHost() {
   return (
     <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <View role="status" style={[styles.snackbar, colors, !action && styles.noPointerEvents]}>
-        <AppText variant="small" color="background" style={styles.message}>
+        <AppText variant="small" color="background" maxSize="control" style={styles.message}>
           {message}
         </AppText>
         {action && (
           <AppPressable label={action.label} onPress={runAction} style={styles.action}>
-            <AppText variant="small" weight="bold" color="accentInverse">
+            <AppText variant="small" weight="bold" color="accentInverse" maxSize="control">
               {action.label}
             </AppText>
           </AppPressable>

@@ -19,7 +19,13 @@ export default function NavigationBar({ title, action }) {
       />
       <View style={styles.title}>
         {title !== '' && (
-          <AppText role="heading" variant="heading" align="center" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="heading"
+            maxSize="barTitle"
+            align="center"
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         )}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
 import Button from '../controls/Button.js';
@@ -6,15 +7,17 @@ import IconBadge from '../IconBadge.js';
 
 /** An empty or error state. `action` holds the props of its `Button`, and `children` follow it. */
 export default function MessageView({ icon, color, title, message, action, children }) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.container}>
-      <IconBadge icon={icon} color={color} size={72} />
+      <IconBadge icon={icon} color={color} size={hasLargeText ? 48 : 72} />
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}
         </AppText>
         {message && (
-          <AppText color="textMuted" align="center">
+          <AppText variant={hasLargeText ? 'small' : 'body'} color="textMuted" align="center">
             {message}
           </AppText>
         )}
@@ -34,5 +37,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
-  text: { maxWidth: 340, gap: SPACING.sm },
+  text: { width: '100%', maxWidth: 340, gap: SPACING.sm },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../../hooks/common/usePalette.js';
 import { CORNER_RADII, getTint, SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
@@ -13,11 +14,12 @@ export default function Notice({
   action,
 }) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={[styles.notice, { backgroundColor: getTint(palette[color]) }]}>
-      <View style={styles.content}>
-        <Icon name={icon} color={color} />
+      <View style={[styles.content, hasLargeText && styles.fullWidth]}>
+        {!hasLargeText && <Icon name={icon} color={color} />}
         <AppText variant="small" style={styles.message}>
           {message}
         </AppText>
@@ -39,5 +41,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADII.tile,
   },
   content: { flexGrow: 1, flexShrink: 1, flexBasis: 190, flexDirection: 'row', gap: SPACING.md },
+  fullWidth: { flexBasis: '100%' },
   message: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../../hooks/common/usePalette.js';
 import { SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
@@ -12,6 +13,7 @@ import ProgressBar from './ProgressBar.js';
 export default function ProgressPanel({ label, mutation }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   // A locked screen suspends the app, which would pause work that takes minutes.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   // A native step, such as zipping or printing, runs to its end after a cancellation.
@@ -20,8 +22,8 @@ export default function ProgressPanel({ label, mutation }) {
   return (
     <Card style={styles.panel}>
       <View style={styles.row}>
-        <ActivityIndicator aria-hidden color={palette.accent} />
-        <AppText variant="small" weight="semiBold" style={styles.label}>
+        {!hasLargeText && <ActivityIndicator aria-hidden color={palette.accent} />}
+        <AppText variant="small" weight="semiBold" maxSize="control" style={styles.label}>
           {status}
         </AppText>
         <Button
