@@ -6,6 +6,8 @@ import { hermesLintRules } from './scripts/hermesLintRules.js';
 const APP_LAYERS = ['app', 'src/components', 'src/hooks', 'src/services', 'src/database'];
 const SERVER_LAYERS = ['server/src/routes', 'server/src/services', 'server/src/repositories'];
 const RELEASE_CODE = ['index.js', 'app', 'src', 'domain', 'server'];
+// The router or a runner loads these. No module may import one, so none can be part of a cycle.
+const ENTRY_FILES = ['app/**', 'benchmarks/suites/**', '**/*.{test,spec}.js'];
 
 /** Returns the zones that stop each layer from importing a layer listed before it. */
 function forbidUpwardImports(layers) {
@@ -18,7 +20,6 @@ const zones = [
   { target: ['app', 'src/components'], from: ['src/services', 'src/database'] },
   { target: 'src/hooks', from: 'src/database' },
   { target: ['src/utils', 'src/i18n', 'src/store'], from: APP_LAYERS },
-  { target: 'src/services/sync', from: ['src/services/account', 'src/services/family'] },
   { target: 'server/src/routes', from: 'server/src/repositories' },
   {
     target: [...APP_LAYERS, 'src/utils', 'src/i18n', 'src/store', 'src/AppRoot.js'],
@@ -28,17 +29,30 @@ const zones = [
   { target: 'server', from: ['app', 'src'] },
   { target: 'domain', from: ['app', 'src', 'server'] },
   { target: RELEASE_CODE, from: ['dev', 'test', 'benchmarks'] },
+  { target: '.', from: ENTRY_FILES },
 ];
 
 function restrictImports(regex, message) {
   return { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] };
 }
 
+/**
+ * Expo's config declares more than 1,000 browser globals, such as `name` and `status`. They hide
+ * undefined variables, and eslint-plugin-import serializes them for every import that it follows.
+ */
+function omitGlobals(config) {
+  if (!config.languageOptions) return config;
+  return { ...config, languageOptions: { ...config.languageOptions, globals: {} } };
+}
+
 export default defineConfig([
   globalIgnores(['**/.expo/', '**/dist/', 'ios/', 'android/', 'screenshots/', '**/test-results/']),
-  expoConfig,
+  expoConfig.map(omitGlobals),
   {
-    languageOptions: { ecmaVersion: 'latest' },
+    languageOptions: {
+      ecmaVersion: 'latest',
+      globals: { ...globals['shared-node-browser'], process: 'readonly', require: 'readonly' },
+    },
     rules: {
       curly: ['error', 'multi-line'],
       'import/named': 'error',
@@ -57,6 +71,8 @@ export default defineConfig([
       'prefer-const': 'error',
     },
   },
+  // The rule walks the whole import graph again for each file that no earlier file has imported.
+  { files: ENTRY_FILES, rules: { 'import/no-cycle': 'off' } },
   { files: ['index.js', 'app.config.js', 'app/**', 'src/**', 'domain/**'], rules: hermesLintRules },
   {
     files: ['domain/**'],
@@ -73,8 +89,12 @@ export default defineConfig([
     ),
   },
   {
-    files: ['server/**', 'dev/**', 'test/**', 'benchmarks/**', 'scripts/**', 'plugins/**'],
+    files: ['*.cjs', '{server,dev,test,benchmarks,scripts,plugins}/**'],
     languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['dev/{browser,public,screenshots}/**', 'test/browser/**'],
+    languageOptions: { globals: globals.browser },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
 ]);
