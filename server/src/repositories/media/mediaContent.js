@@ -1,25 +1,9 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { findFileStats } from '../durableFiles.js';
-
-const READ_BUFFER_BYTES = 1024 ** 2;
 
 /** Returns null for a missing file. */
 export async function getFileSize(filePath) {
   return (await findFileStats(filePath))?.size ?? null;
-}
-
-export function createChecksumHash() {
-  return createHash('md5');
-}
-
-export async function calculateChecksum(filePath) {
-  const hash = createChecksumHash();
-  for await (const chunk of createReadStream(filePath, { highWaterMark: READ_BUFFER_BYTES })) {
-    hash.update(chunk);
-  }
-  return hash.digest('hex');
 }
 
 export function readBytes(filePath, offset, length) {

@@ -1,6 +1,7 @@
 import { mkdir, rename, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
-import { calculateChecksum, getFileSize } from '../../repositories/media/mediaContent.js';
+import { calculateChecksum } from '../../repositories/media/checksums.js';
+import { getFileSize } from '../../repositories/media/mediaContent.js';
 import {
   copyFileAtomically,
   flushMediaDirectories,

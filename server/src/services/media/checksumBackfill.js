@@ -1,4 +1,5 @@
-import { calculateChecksum, getFileSize } from '../../repositories/media/mediaContent.js';
+import { calculateChecksum } from '../../repositories/media/checksums.js';
+import { getFileSize } from '../../repositories/media/mediaContent.js';
 import { resolveMediaPath } from '../../repositories/media/mediaFiles.js';
 import {
   findMediaRow,

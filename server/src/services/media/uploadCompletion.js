@@ -1,5 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { calculateChecksum } from '../../repositories/media/mediaContent.js';
+import { calculateChecksum } from '../../repositories/media/checksums.js';
 import { resolveMediaPath } from '../../repositories/media/mediaFiles.js';
 import { setMediaMissing } from '../../repositories/media/mediaReferences.js';
 import { deleteMediaRow, findMediaRow, saveMediaRow } from '../../repositories/media/mediaRows.js';
@@ -15,22 +15,12 @@ export function assertNoFileConflict(database, { partition, remoteKey }, file) {
   throw new AppError('file_conflict', `remoteKey ${remoteKey} belongs to another file`);
 }
 
-export async function* hashChunks(chunks, hash) {
-  for await (const chunk of chunks) {
-    hash?.update(chunk);
-    yield chunk;
-  }
-}
-
-/**
- * Cleans the fully received file of `row`, and returns its verified checksum. `hash` covers the whole
- * file if one request sent it, and is otherwise null.
- */
-export async function verifyReceivedFile(context, upload, row, hash) {
+/** Cleans the fully received file of `row`, and returns its verified checksum. */
+export async function verifyReceivedFile(context, upload, row, receivedChecksum) {
   const path = await cleanMediaFile(context, upload.partition, row);
   const checksum =
-    hash && path === row.path
-      ? hash.digest('hex')
+    path === row.path
+      ? receivedChecksum
       : await calculateChecksum(resolveMediaPath(context.config, path));
   if (upload.checksum && upload.checksum !== checksum) {
     const message = `checksum ${upload.checksum} is not the received file's ${checksum}`;

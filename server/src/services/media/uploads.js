@@ -1,7 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { MAX_MEDIA_BYTES } from '@minnebo/domain/media/media.js';
 import { findFileStats } from '../../repositories/durableFiles.js';
-import { createChecksumHash } from '../../repositories/media/mediaContent.js';
+import { calculateChecksum } from '../../repositories/media/checksums.js';
 import {
   createMediaPath,
   resolveMediaPath,
@@ -21,7 +21,6 @@ import { assertDiskReserve, enforceDiskReserve } from './diskReserve.js';
 import { assertMediaMounted } from './mediaStore.js';
 import {
   assertNoFileConflict,
-  hashChunks,
   publishUpload,
   verifyReceivedFile,
   WRONG_CONTENT_CODES,
@@ -100,14 +99,20 @@ function startFile(context, upload) {
 async function appendChunks(context, upload, row, chunks) {
   const { database, config, getNowMs } = context;
   const filePath = resolveMediaPath(config, row.path);
-  const isWholeFile = !upload.range || upload.range.byteCount === upload.declaredBytes;
-  const hash = isWholeFile ? createChecksumHash() : null;
-  const hashedChunks = hashChunks(enforceDiskReserve(config, chunks), hash);
-  const receivedBytes =
-    row.receivedBytes + (await writeChunks(filePath, row.receivedBytes, hashedChunks));
-  const totalBytes = upload.declaredBytes ?? receivedBytes;
-  const isComplete = receivedBytes === totalBytes;
-  const checksum = isComplete ? await verifyReceivedFile(context, upload, row, hash) : null;
+  const { range, declaredBytes } = upload;
+  const isComplete = !range || range.startOffset + range.byteCount === declaredBytes;
+  const pendingWrite = writeChunks(filePath, row.receivedBytes, enforceDiskReserve(config, chunks));
+  // A resumed write can overwrite the bytes of an interrupted one, so it must end before the hashing.
+  if (row.receivedBytes > 0) await pendingWrite;
+  const [byteCount, receivedChecksum] = await Promise.all([
+    pendingWrite,
+    isComplete && calculateChecksum(filePath, pendingWrite),
+  ]);
+  const receivedBytes = row.receivedBytes + byteCount;
+  const totalBytes = declaredBytes ?? receivedBytes;
+  const checksum = isComplete
+    ? await verifyReceivedFile(context, upload, row, receivedChecksum)
+    : null;
 
   return changeRow(context, upload, totalBytes, (currentRow) => {
     if (!currentRow) throw createOffsetError(row.receivedBytes, 0);

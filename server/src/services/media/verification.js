@@ -1,10 +1,7 @@
 import { isVideoContentType } from '@minnebo/domain/media/media.js';
 import { openVideoFile, readVideoStatus } from '@minnebo/domain/media/video/storedVideo.js';
-import {
-  calculateChecksum,
-  getFileSize,
-  readBytes,
-} from '../../repositories/media/mediaContent.js';
+import { calculateChecksum } from '../../repositories/media/checksums.js';
+import { getFileSize, readBytes } from '../../repositories/media/mediaContent.js';
 import { resolveMediaPath } from '../../repositories/media/mediaFiles.js';
 import { setMediaMissing } from '../../repositories/media/mediaReferences.js';
 import {
