@@ -43,14 +43,6 @@ export function listMemberships(database, childId, nowMs) {
   return database.getStatement(sql).all(childId, nowMs);
 }
 
-export function listOwners(database, childId) {
-  const sql = `
-    SELECT account_id AS userId, display_name AS displayName
-    FROM memberships JOIN accounts ON accounts.id = account_id
-    WHERE child_id = ? AND role = 'owner' AND status = 'active' ORDER BY memberships.id`;
-  return database.getStatement(sql).all(childId);
-}
-
 /** Creates the account's membership of the child, or reuses its earlier one. */
 export function saveActiveMembership(database, membership) {
   const sql = `

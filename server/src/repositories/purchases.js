@@ -13,6 +13,16 @@ export function findActivePurchase(database, accountId, nowMs) {
   return database.getStatement(sql).get(accountId, nowMs);
 }
 
+export function listOwnersWithPurchaseStatus(database, childId, nowMs) {
+  const sql = `
+    SELECT accounts.id AS userId, display_name AS displayName, EXISTS (
+      SELECT 1 FROM purchases WHERE purchases.account_id = accounts.id AND expires_at > ?
+    ) AS hasActivePurchase
+    FROM memberships JOIN accounts ON accounts.id = account_id
+    WHERE child_id = ? AND role = 'owner' AND status = 'active' ORDER BY memberships.id`;
+  return database.getStatement(sql).all(nowMs, childId);
+}
+
 export function listReceipts(database, accountId) {
   const sql = 'SELECT store, receipt FROM purchases WHERE account_id = ? AND receipt IS NOT NULL';
   return database.getStatement(sql).all(accountId);

@@ -3,12 +3,13 @@ export function getAccountSyncState(database, accountId) {
   const sql = `
     SELECT epoch AS serverEpoch,
       (SELECT revision FROM private_partitions WHERE id = ?) AS privateRevision,
+      EXISTS (SELECT 1 FROM recovery_codes WHERE account_id = ?) AS hasRecoveryCodes,
       EXISTS (SELECT 1 FROM restore_points) AS hasRestorePoints,
       EXISTS (SELECT 1 FROM private_media_references INDEXED BY private_missing_media WHERE is_missing)
         OR EXISTS (SELECT 1 FROM shared_media_references INDEXED BY shared_missing_media WHERE is_missing)
         AS hasMissingFiles
     FROM server_state`;
-  return database.getStatement(sql).get(accountId);
+  return database.getStatement(sql).get(accountId, accountId);
 }
 
 export function getServerEpoch(database) {

@@ -3,12 +3,12 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { emailSchema } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';
 import { findAccountByEmail } from '../repositories/account/accounts.js';
-import { listOwners } from '../repositories/memberships.js';
 import {
   findActivePurchase,
   findPurchase,
   hasLaterRefund,
   isPurchaseReplaced,
+  listOwnersWithPurchaseStatus,
   listReceipts,
   markPurchaseReplaced,
   savePurchase,
@@ -30,11 +30,14 @@ export function getEntitlement({ database, getNowMs }, accountId) {
 }
 
 /** Returns `{ userId, displayName, plan }` for each of the child's owners. */
-export function listOwnerPlans(context, childId) {
-  return listOwners(context.database, childId).map((owner) => ({
-    ...owner,
-    plan: getEntitlement(context, owner.userId).plan,
-  }));
+export function listOwnerPlans({ database, getNowMs }, childId) {
+  return listOwnersWithPurchaseStatus(database, childId, getNowMs()).map(
+    ({ userId, displayName, hasActivePurchase }) => ({
+      userId,
+      displayName,
+      plan: hasActivePurchase ? 'premium' : 'free',
+    }),
+  );
 }
 
 /** Verifies `receipt` or, without one, the account's stored receipts. */

@@ -6,6 +6,8 @@ import {
 import { insertRecoveryCode, listRecoveryCodes } from '../../repositories/account/recoveryCodes.js';
 import { authorizePrivateScope } from '../access.js';
 
+export const EMPTY_RECOVERY_CODES_HASH = hashRecoveryCodes([]);
+
 /** Returns all the account's codes. A code is deleted only with its account. */
 export function addRecoveryCodes({ database }, accountId, addedCodes) {
   return database.runTransaction(() => {
@@ -17,5 +19,9 @@ export function addRecoveryCodes({ database }, accountId, addedCodes) {
 }
 
 export function getRecoveryCodesHash(database, accountId) {
-  return hash('sha256', serializeRecoveryCodes(listRecoveryCodes(database, accountId)), 'base64');
+  return hashRecoveryCodes(listRecoveryCodes(database, accountId));
+}
+
+function hashRecoveryCodes(codes) {
+  return hash('sha256', serializeRecoveryCodes(codes), 'base64');
 }

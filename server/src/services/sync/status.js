@@ -1,7 +1,7 @@
 import { combineOwnerPlans } from '@minnebo/domain/plans.js';
 import { listChildrenOfAccount } from '../../repositories/children.js';
 import { getAccountSyncState, listRestorePoints } from '../../repositories/serverState.js';
-import { getRecoveryCodesHash } from '../account/recoveryCodes.js';
+import { EMPTY_RECOVERY_CODES_HASH, getRecoveryCodesHash } from '../account/recoveryCodes.js';
 import { listOwnerPlans } from '../entitlements.js';
 import { getMissingFilesVersion } from '../media/missingFiles.js';
 
@@ -16,7 +16,9 @@ export function getSyncStatus(context, accountId) {
       missingFilesVersion: state.hasMissingFiles
         ? getMissingFilesVersion(context, accountId)
         : null,
-      recoveryCodesHash: getRecoveryCodesHash(database, accountId),
+      recoveryCodesHash: state.hasRecoveryCodes
+        ? getRecoveryCodesHash(database, accountId)
+        : EMPTY_RECOVERY_CODES_HASH,
       children: listChildrenOfAccount(database, accountId).map((child) =>
         child.status === 'active' ? formatActiveChild(context, child) : formatRemovedChild(child),
       ),
