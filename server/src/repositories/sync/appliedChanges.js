@@ -8,15 +8,20 @@ export function findAppliedRevision(database, scope, accountId, changeId) {
   return database.getScopedStatement(scope, sql).pluck().get(accountId, changeId);
 }
 
-export function insertAppliedChange(database, scope, { accountId, changeId, revision, appliedAt }) {
-  const sequence = getLastSequence(database, scope, accountId) + 1;
-  const sql = `
-    INSERT INTO {scope}_applied_changes (account_id, change_id, revision, sequence, applied_at)
-    VALUES (?, ?, ?, ?, ?)`;
-  database.getScopedStatement(scope, sql).run(accountId, changeId, revision, sequence, appliedAt);
-  if (sequence > MAX_APPLIED_CHANGE_COUNT) {
-    deleteOldestChanges(database, scope, accountId, sequence - MAX_APPLIED_CHANGE_COUNT);
-  }
+/** The returned function counts `sequence` in memory, so it is valid for one push only. */
+export function createAppliedChangeWriter(database, accountId, appliedAt) {
+  const lastSequences = {};
+  return function insertAppliedChange(scope, changeId, revision) {
+    const sequence = (lastSequences[scope] ?? getLastSequence(database, scope, accountId)) + 1;
+    lastSequences[scope] = sequence;
+    const sql = `
+      INSERT INTO {scope}_applied_changes (account_id, change_id, revision, sequence, applied_at)
+      VALUES (?, ?, ?, ?, ?)`;
+    database.getScopedStatement(scope, sql).run(accountId, changeId, revision, sequence, appliedAt);
+    if (sequence > MAX_APPLIED_CHANGE_COUNT) {
+      deleteOldestChanges(database, scope, accountId, sequence - MAX_APPLIED_CHANGE_COUNT);
+    }
+  };
 }
 
 export function listAccountsWithChangesBefore(database, scope, cutoffMs) {

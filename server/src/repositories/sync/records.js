@@ -25,6 +25,8 @@ const CHILD_CONDITIONS = {
   private: "partition_id = :accountId AND data ->> 'childId' = :childId AND deleted_at IS NULL",
 };
 
+const jsonByData = new WeakMap();
+
 /** A tombstone has `data: null`. */
 export function findRecord(database, partition, id) {
   const row = database.getScopedStatement(partition.scope, SELECT_RECORD).get(id, partition.id);
@@ -73,15 +75,15 @@ export function saveRecord(database, partition, { type, id, revision, authorId, 
   // An upsert would include the update triggers, for which SQLite copies each page that it changes.
   const insertSql = `
     INSERT INTO {scope}_records (id, partition_id, revision, type, author_id, parent_id, data)
-    VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING`;
+    VALUES (?, ?, ?, ?, ?, ?, CAST(? AS TEXT)) ON CONFLICT DO NOTHING`;
   const updateSql = `
-    UPDATE {scope}_records SET revision = ?, parent_id = ?, data = ?
+    UPDATE {scope}_records SET revision = ?, parent_id = ?, data = CAST(? AS TEXT)
     WHERE id = ? AND partition_id = ?`;
-  const dataJson = data && JSON.stringify(data);
+  const dataJson = data && serializeData(data);
   const { changes } = database
     .getScopedStatement(partition.scope, insertSql)
     .run(id, partition.id, revision, type, authorId, parentId, dataJson);
-  if (changes > 0) return RECORD_ROW_BYTES + Buffer.byteLength(dataJson ?? '');
+  if (changes > 0) return RECORD_ROW_BYTES + (dataJson?.length ?? 0);
   database
     .getScopedStatement(partition.scope, updateSql)
     .run(revision, parentId, dataJson, id, partition.id);
@@ -122,12 +124,12 @@ export function readRecordsJson(database, { partition, accountId, since }, limit
     .get({ partitionId: partition.id, accountId, since, limit });
 }
 
-/** Lists undeleted memories in the Timeline's order, from the index `{scope}_memories_by_date`. */
+/** Lists undeleted memories in the Timeline's order, from the index `{scope}_memories_by_year`. */
 export function listNewestMemories(database, scope, { accountId, childId, limit }) {
   const sql = `
     SELECT ${RECORD_COLUMNS} FROM {scope}_records
     WHERE ${CHILD_CONDITIONS[scope]} AND type = 'memory' AND data IS NOT NULL
-    ORDER BY data ->> 'date' DESC, id DESC LIMIT :limit`;
+    ORDER BY substr(data ->> 'date', 1, 4) DESC, data ->> 'date' DESC, id DESC LIMIT :limit`;
   const rows = database.getScopedStatement(scope, sql).all({ accountId, childId, limit });
   return rows.map(parseRecord);
 }
@@ -175,6 +177,12 @@ export function deletePrivateRecordsOfChild(database, accountId, childId) {
     DELETE FROM private_records WHERE partition_id = ? AND data ->> 'childId' = ?
     RETURNING ${RECORD_COLUMNS}`;
   return database.getStatement(sql).all(accountId, childId).map(parseRecord);
+}
+
+/** Returns a Buffer of JSON. It is cached, because the quota check and the write both need it. */
+export function serializeData(data) {
+  if (!jsonByData.has(data)) jsonByData.set(data, Buffer.from(JSON.stringify(data)));
+  return jsonByData.get(data);
 }
 
 export function parseRecord(row) {

@@ -20,6 +20,7 @@ import { areDifferentFiles, getKnownFile } from './knownFiles.js';
 
 /** Lists the remote keys that `data` references and `otherData` does not. */
 export function listAddedKeys(data, otherData) {
+  if (!data?.media?.length) return [];
   const otherKeys = listRemoteKeys(otherData);
   return listRemoteKeys(data).filter((remoteKey) => !otherKeys.includes(remoteKey));
 }

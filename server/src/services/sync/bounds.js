@@ -9,7 +9,7 @@ import {
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { listChildrenOfAccount } from '../../repositories/children.js';
 import { findMediaRow } from '../../repositories/media/mediaRows.js';
-import { RECORD_ROW_BYTES } from '../../repositories/sync/records.js';
+import { RECORD_ROW_BYTES, serializeData } from '../../repositories/sync/records.js';
 import { listReadablePartitions } from '../access.js';
 
 // Deleted and purged children count too, because each keeps a row and an entry in the status.
@@ -59,7 +59,7 @@ function getGrowthBytes({ type, data }, previousData) {
 }
 
 function getDataBytes(data) {
-  return data ? Buffer.byteLength(JSON.stringify(data)) : 0;
+  return data ? serializeData(data).length : 0;
 }
 
 /** Sums the files that the partition lacks, and would get from another one without an upload. */

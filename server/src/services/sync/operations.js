@@ -129,7 +129,8 @@ function prepareStorage(transaction, target, change, previousData) {
 /** Returns the record that a put or delete replaces. A new one has revision 0 and no `data`. */
 function getWritableRecord({ database }, target, change) {
   const { type, id } = change;
-  const storedRecord = findRecord(database, target.partition, id);
+  const isUsedId = listPartitionsOfRecord(database, id).length > 0;
+  const storedRecord = isUsedId ? findRecord(database, target.partition, id) : undefined;
   const record = storedRecord ?? {
     type,
     id,
@@ -140,7 +141,7 @@ function getWritableRecord({ database }, target, change) {
   else authorizeRecordAddition(target, record);
   validateRecordType(record, change);
   assertBaseRevision(record, change);
-  if (!storedRecord) assertUnusedId(database, target, id);
+  if (isUsedId && !storedRecord) assertUnusedId(database, target, id);
   return record;
 }
 

@@ -1,8 +1,8 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { isAttachmentType } from '@minnebo/domain/records/index.js';
 import {
+  createAppliedChangeWriter,
   findAppliedRevision,
-  insertAppliedChange,
 } from '../../repositories/sync/appliedChanges.js';
 import { hasPartition, SCOPES } from '../../repositories/sync/partitions.js';
 import { authorizeAction, authorizeChildCreation, getAccess } from '../access.js';
@@ -49,6 +49,7 @@ function loadTarget(transaction, { accountId, partition, role, isPrimary }, shar
     isActive: getAccess(database, accountId, partition).role !== null,
     sharedLimits: loadSharedLimits(transaction, partition, sharedCloud),
     quota: createPushQuota(transaction, { accountId, partition }),
+    insertAppliedChange: createAppliedChangeWriter(database, accountId, transaction.getNowMs()),
   };
 }
 
@@ -78,19 +79,17 @@ function applyChange(transaction, target, input) {
   assertPartitionWritable(target, change);
   const operations = isAttachmentType(change.type) ? ATTACHMENT_OPERATIONS : OPERATIONS;
   const revision = operations[change.operation](transaction, target, change);
-  const appliedAt = transaction.getNowMs();
-  insertAppliedChange(database, partition.scope, { accountId, changeId, revision, appliedAt });
+  target.insertAppliedChange(partition.scope, changeId, revision);
   return revision;
 }
 
 /** Returns the revision that the change got in either scope. If it got none, it never will. */
-function cancelChange({ database, getNowMs }, { accountId }, { changeId }) {
+function cancelChange({ database }, { accountId, insertAppliedChange }, { changeId }) {
   const appliedRevision = SCOPES.map((scope) =>
     findAppliedRevision(database, scope, accountId, changeId),
   ).find((revision) => revision !== undefined);
   if (appliedRevision !== undefined) return appliedRevision;
-  const change = { accountId, changeId, revision: CANCELLED_REVISION, appliedAt: getNowMs() };
-  for (const scope of SCOPES) insertAppliedChange(database, scope, change);
+  for (const scope of SCOPES) insertAppliedChange(scope, changeId, CANCELLED_REVISION);
   return CANCELLED_REVISION;
 }
 

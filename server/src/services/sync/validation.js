@@ -64,12 +64,13 @@ export function validateSharedData(
 ) {
   if (!sharedLimits) return;
   const definition = RECORD_TYPES[change.type];
+  const { birthDate, today, hasMissedInvite } = sharedLimits;
   // The caller saved this without a private toggle, so the owner's choice at the invite covers it.
-  if (sharedLimits.hasMissedInvite && definition.visibility) {
+  if (hasMissedInvite && definition.visibility) {
     throw new AppError('conflict', `child ${partition.id} is shared, and sharedCloud is false`);
   }
   try {
-    definition.validateSharedData(change.data, { ...sharedLimits, previousData });
+    definition.validateSharedData(change.data, { previousData, birthDate, today });
   } catch (error) {
     throw new AppError('invalid_record', error.message);
   }
