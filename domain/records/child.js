@@ -47,7 +47,7 @@ function mergeChild(versions) {
   return { ...mergeFields(versions), media: mergeSelection(versions, 'media', getAvatarId) };
 }
 
-/** An avatar that has only gained its checksums is not a new one. */
+/** Compares by `id`, because adding checksums to an avatar is no change of avatar. */
 function getAvatarId(child) {
   return child.media[0]?.id;
 }

@@ -12,7 +12,7 @@ export function deriveIdForChild(id, childId) {
   return mapRandomBytes(id, (_, index) => hash[index]);
 }
 
-/** Returns the ID of a record in another account. Any route back restores the first account's ID. */
+/** Returns a record's ID in `accountId`. The XOR masks cancel on a return to an earlier account. */
 export function deriveIdForAccount(id, previousAccountId, accountId) {
   const previousMask = parse(createUuidV5(previousAccountId, NIL_UUID));
   const mask = parse(createUuidV5(accountId, NIL_UUID));

@@ -37,7 +37,7 @@ const DEFAULT_RULES = {
   getUniqueKey: (_data) => null,
   /** Throws unless the shared scope can hold `data`. Takes `{ previousData, birthDate, today }`. */
   validateSharedData: (_data, _limits) => {},
-  /** Lists the memories that the record describes. The family loses it together with any of them. */
+  /** Lists the memories that the record describes. Hiding any of them hides the record. */
   listSourceIds: (_data) => [],
   /**
    * For a type that quotes its sources: `{ sourceFields, isOutdated(data, previousSource, source) }`.
@@ -67,8 +67,8 @@ const DEFAULT_EXPORT_RULES = {
 
 /**
  * Returns the definition of a record type. `rules` needs `schema`, which parses the synced `data`
- * and drops every other key. `rules.export` needs the manifest's `key`, the `schema` of an entry,
- * and `listContentValues(record)`, which identifies a record whose ID has been replaced.
+ * and drops every other key. `rules.export` needs the manifest's `key`, an exported record's
+ * `schema`, and `listContentValues(record)`, which identifies a record whose ID has changed.
  */
 export function defineRecordType(rules) {
   const parentRules = rules.parent && buildParentRules(rules.parent);

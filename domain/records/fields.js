@@ -39,9 +39,9 @@ export const mediaItemSchema = z
     durationSec: z.number().min(0).nullable(),
     // Identifies the picked file, which lets an import skip one that the journal already has.
     sourceHash: z.string().max(64).nullish(),
-    // Identifies its capture second and file name. They are hashed because members can read this.
+    // The hash of the capture time in seconds and the file name, which members must not read.
     captureHash: defineOptionalField(z.string().max(64)),
-    // Equal for the shots of one minute. It repeats every four hours, so it gives no time of day.
+    // Equal for photos of one minute. It repeats every four hours, so it reveals no time of day.
     captureMinuteKey: defineOptionalField(z.int().min(0)),
     checksum: defineOptionalField(checksumSchema),
     thumbnailChecksum: defineOptionalField(checksumSchema),
@@ -68,8 +68,8 @@ export const exportedMediaSchema = z.array(
 );
 
 /**
- * Declares a field that an app can be without. Parsing omits a null, so the empty column that an
- * upgrade adds never erases the server's value. Every field added to a released type needs this.
+ * Declares a field that an older app version lacks. Parsing omits a null, so the empty column that
+ * an upgrade adds never erases the server's value. Every field added to a released type needs it.
  */
 export function defineOptionalField(schema) {
   return schema.nullish().overwrite((value) => value ?? undefined);

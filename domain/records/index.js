@@ -47,7 +47,7 @@ export function extractRecordData(type, row) {
   return data && truncateOverlongTimestamps(data);
 }
 
-/** Version 1.0.0 accepted any number of decimals, which a restored server would refuse. */
+/** Version 1.0.0 accepted any number of decimals, which the server refuses in a repeated push. */
 function truncateOverlongTimestamps(data) {
   const entries = listOverlongTimestampFields(data).map((field) => [
     field,

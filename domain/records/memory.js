@@ -74,7 +74,7 @@ export default defineRecordType({
       media.map((item) => [item.bytes, item.sourceHash]),
     ],
     isIncluded: (memory, { memoryIds }) => memoryIds.has(memory.id),
-    // A backup never deletes a memory, and never shows one to the family.
+    // Restoring a backup never deletes a memory, and never shares a private one.
     mergeNewerVersion: ({ stored, restored }) => ({
       record: {
         ...restored,
@@ -162,8 +162,8 @@ function splitExcessMedia(items) {
   const media = [];
   const excessMedia = [];
   for (const item of items) {
-    const hasRoom = media.length < MAX_MEDIA_ITEM_COUNT && isWithinPhotoLimit([...media, item]);
-    (hasRoom ? media : excessMedia).push(item);
+    const isKept = media.length < MAX_MEDIA_ITEM_COUNT && isWithinPhotoLimit([...media, item]);
+    (isKept ? media : excessMedia).push(item);
   }
   return { media, excessMedia };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRecordType, isWritableAsAuthor } from './defineRecordType.js';
 import { exportedAuthorFields, idSchema, timestampSchema } from './fields.js';
 
-// A heart. Its ID is random, because a purged ID could not be used for the next heart.
+// Shown as a heart. The ID is random, because a purged ID cannot be reused for the next reaction.
 const schema = z.object({ childId: idSchema, memoryId: idSchema, createdAt: timestampSchema });
 
 export default defineRecordType({

@@ -22,7 +22,7 @@ const schema = z.object({
   isStoryEdited: z.boolean().optional(),
   memoryIds: idListSchema,
   sentAt: timestampSchema.nullable(),
-  // True while it is withdrawn only because words that it quotes were removed from a memory.
+  // True while the recap is hidden only because text that it quotes was removed from a memory.
   isOutdated: defineOptionalField(z.boolean()),
   updatedAt: defineOptionalField(timestampSchema),
 });
@@ -63,7 +63,7 @@ export default defineRecordType({
 
 export function mergeStory(versions) {
   const { text, isEdited, sources } = mergeText(versions, 'story', 'isStoryEdited');
-  // memoryIds follows the story, because it withdraws a story that quotes a now private memory.
+  // `memoryIds` must cover every kept story, so that hiding a quoted memory hides the recap.
   const memoryIds =
     versions.local.story === versions.remote.story
       ? selectChangedSide(versions, (recap) => recap.memoryIds.join()).memoryIds
@@ -73,7 +73,7 @@ export function mergeStory(versions) {
 
 function mergeRecap(versions) {
   const { base, local, remote } = versions;
-  // A marker is written without the user, so it hides nothing that another device has sent.
+  // A marker is an automatic recap without a story. It must not hide one that another device sent.
   if (isMarker(local)) return remote;
   if (isMarker(remote)) return local;
   const recap = {
@@ -102,7 +102,7 @@ function isHidden({ sentAt, isOutdated }) {
   return !sentAt && !isOutdated;
 }
 
-/** A listed memory whose text this device no longer has counts as quoted, unless that is known. */
+/** Without `quotations`, a memory in `memoryIds` that this device lacks counts as quoted. */
 function mayQuoteOmittedText(recap, { memoryIds, omittedMemories }) {
   const omittedIds = new Set(recap.memoryIds.filter((id) => !memoryIds.has(id)));
   if (omittedIds.size === 0) return false;

@@ -25,7 +25,7 @@ export function mergeFields(versions) {
   );
 }
 
-/** When both sides changed a choice of photos, a choice wins over an empty one. */
+/** Merges the photo selection in `field`. If both sides changed it, a non-empty one wins. */
 export function mergeSelection(versions, field, getValue = createFieldSerializer(field)) {
   return selectSelectionSide(versions, field, getValue)[field];
 }

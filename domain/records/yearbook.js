@@ -61,7 +61,7 @@ const schema = z.object({
       excludedIds: z.array(idSchema).max(MAX_EXCLUDED_ID_COUNT),
     }),
   ),
-  // A quoted memory can leave the year, and another author's leaves this device when it is hidden.
+  // Stored because a quoted memory can move to another year, or be hidden by its author.
   quotedPassages: defineOptionalField(z.array(passageSchema).max(MAX_QUOTED_PASSAGE_COUNT)),
   chapters: z.array(chapterSchema).length(12),
   updatedAt: defineOptionalField(timestampSchema),
@@ -114,7 +114,7 @@ export function mergeYearbook({ base, local, remote }) {
   return { ...yearbook, quotedPassages: filterQuotedPassages(yearbook, passages) };
 }
 
-/** Returns the distinct `passages` that the texts contain. The limit drops the owner's first. */
+/** Returns the distinct `passages` in the edited texts. The limit drops those with `isOwn` first. */
 export function filterQuotedPassages(yearbook, passages) {
   const entries = findPassages(joinEditedTexts(yearbook), passages).map((passage) => [
     `${passage.memoryId} ${passage.text}`,

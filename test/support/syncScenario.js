@@ -12,7 +12,8 @@ import {
   listMediaPaths,
 } from '../../src/services/media/files.js';
 import { importAsset } from '../../src/services/media/importing.js';
-import { saveMemory } from '../../src/services/memories.js';
+import { deleteMemory, saveMemory } from '../../src/services/memories.js';
+import { purgeDeletedMemories } from '../../src/services/recentlyDeleted.js';
 import { enableSync } from '../../src/services/sync/index.js';
 import { enqueueWritableRows } from '../../src/services/sync/localRecords.js';
 import { startApiServer } from './apiServer.js';
@@ -43,7 +44,7 @@ export async function switchAccount(device, server, email) {
   await syncDevice(device);
 }
 
-/** Leaves the child's rows queued and without bases, as restoring an export on a new phone does. */
+/** Leaves the child's rows queued and without base versions, as in a restored export. */
 export function discardSyncState(device, child) {
   return runInTransaction(device.context, async (context) => {
     await deleteChildSyncRows(context.database, child.id);
@@ -74,6 +75,11 @@ export async function saveRow({ context }, type, fields) {
 export async function purgeRow({ context }, type, row) {
   await context.database.runTransaction((transaction) => purgeRecords(transaction, type, [row]));
   await deleteReleasedFiles(context);
+}
+
+export async function deleteAndPurgeMemory({ context }, { id }) {
+  await deleteMemory(context, id);
+  await purgeDeletedMemories(context, [id]);
 }
 
 export async function editMemory(device, memory, fields) {

@@ -4,12 +4,11 @@ import { recapTable } from '../recaps/recaps.js';
 // A hidden memory is in the user's private scope, whoever wrote it.
 const IS_OWN_MEMORY = `child_id = ? AND (author_id = ? OR NOT (${IS_SHARED}))`;
 
-/** Includes Recently deleted, because restoring such a memory would share it. */
+/** Includes Recently deleted, because undeleting such a memory would share it. */
 export function selectNonPrivateMemories(database, childId) {
   return memoryTable.selectRows(database, 'WHERE child_id = ? AND NOT is_private', [childId]);
 }
 
-/** Those of `selectNonPrivateMemories` of which the server has no known version. */
 export function selectUnsyncedNonPrivateMemories(database, childId) {
   const clauses = 'WHERE child_id = ? AND NOT is_private AND id NOT IN (SELECT id FROM sync_bases)';
   return memoryTable.selectRows(database, clauses, [childId]);

@@ -7,8 +7,9 @@ import {
 } from '@minnebo/domain/records/index.js';
 import { listIds } from '../../utils/collections.js';
 import { defineTable, IN_LIST } from '../common/table.js';
+import { IS_SYNCED_ITEM } from './unsentMedia.js';
 
-/** The key in a commit's changes that lists newly queued records, without acknowledged ones. */
+/** The key under which a commit's `changes` list the IDs of newly queued records. */
 export const QUEUED_RECORDS = 'queuedRecords';
 /** Like QUEUED_RECORDS, for those that must leave the shared scope. */
 export const QUEUED_HIDINGS = 'queuedHidings';
@@ -49,7 +50,7 @@ const IS_HIDING = `outbox.scope = 'private' AND EXISTS (
   SELECT 1 FROM sync_bases WHERE sync_bases.id = outbox.id AND sync_bases.scope = 'shared'
 )`;
 
-// A change without a result can have shared the record too.
+// A sent change whose response was lost can have shared the record too.
 const HIDING_STATE = `CASE
   WHEN error_code = 'still_shared' THEN 'refused'
   WHEN ${IS_HIDING} OR outbox.scope = 'private' AND EXISTS (
@@ -92,9 +93,9 @@ export async function hasUnconfirmedHidings(database, childId) {
   return (await selectUnconfirmedHidings(database)).some((hiding) => hiding.childId === childId);
 }
 
-/** Queues `rows` for the next push. `version` tells an acknowledgement that the row changed again. */
+/** Queues `rows`. Increments `version`, so the result of an earlier push keeps the outbox entry. */
 export function enqueueChanges(transaction, type, rows) {
-  return upsertEntries(transaction, type, rows, (row) => ({
+  return upsertOutboxEntries(transaction, type, rows, (row) => ({
     scope: getRecordScope(type, row),
     parentId: getParentId(type, row),
   }));
@@ -106,7 +107,7 @@ export function enqueueChanges(transaction, type, rows) {
  */
 export function enqueuePurges(transaction, type, rows) {
   const fields = isAttachmentType(type) ? { scope: 'shared', typeIndex: 0 } : { scope: 'private' };
-  return upsertEntries(transaction, type, rows, () => fields);
+  return upsertOutboxEntries(transaction, type, rows, () => fields);
 }
 
 /** `destinationIds` maps the ID of each purged source to that of the record that it was moved to. */
@@ -114,7 +115,7 @@ export function updateDestinationIds(transaction, destinationIds) {
   return setDestinationIds(transaction, 'id', destinationIds);
 }
 
-/** Makes each source wait for the record that `newIds` maps its destination to. */
+/** Replaces each `destinationId` that is a key of `newIds` with its value. */
 export function replaceDestinationIds(transaction, newIds) {
   return setDestinationIds(transaction, 'destination_id', newIds);
 }
@@ -128,10 +129,9 @@ export function selectHidingEntries(database, { skippedIds, limit }) {
 }
 
 /**
- * Returns the entries to push next, smallest upload first. The records of an active child wait until
- * the server has the child, and a type follows those that it refers to. The source of a move is
- * purged after its destination has been acknowledged, and an attachment waits until the server has its
- * parent in the right scope.
+ * Returns the outbox entries to push next, by `upload_bytes` and then in the order of RECORD_TYPES.
+ * An entry waits until the server has its active child, its `destination_id` if the record was
+ * moved, and its `parent_id` in the parent's queued scope if it is an attachment.
  */
 export function selectNextEntries(database, { skippedIds, limit }) {
   return outboxTable.selectRows(
@@ -168,14 +168,14 @@ export async function hasOutboxEntries(database, childId) {
 
 /** Counts a failure for `ids`, or for every entry if null. `errorCode` is set from `maxCount` on. */
 export async function incrementFailureCounts(transaction, ids, { errorCode, maxCount }) {
-  const entries = await transaction.getRows(
+  const outboxEntries = await transaction.getRows(
     `UPDATE outbox
      SET failure_count = failure_count + 1, error_code = iif(failure_count + 1 >= ?, ?, NULL)
      WHERE NOT is_rejected AND ${IS_SENDABLE} AND (? OR id ${IN_LIST})
      RETURNING id, error_code AS errorCode`,
     [maxCount, errorCode, Number(ids === null), JSON.stringify(ids ?? [])],
   );
-  transaction.markChanged('outbox', listIds(entries.filter((entry) => entry.errorCode)));
+  transaction.markChanged('outbox', listIds(outboxEntries.filter((entry) => entry.errorCode)));
 }
 
 /** Clears the errors of one child's entries, or of all if `childId` is null. */
@@ -200,17 +200,17 @@ function setDestinationIds(transaction, column, idMap) {
 }
 
 async function clearErrors(transaction, condition, parameters) {
-  const entries = await transaction.getRows(
+  const outboxEntries = await transaction.getRows(
     `UPDATE outbox SET failure_count = 0, error_code = NULL, is_rejected = 0
      WHERE error_code IS NOT NULL AND ${condition} RETURNING id`,
     parameters,
   );
-  transaction.markChanged('outbox', listIds(entries));
+  transaction.markChanged('outbox', listIds(outboxEntries));
 }
 
-async function upsertEntries(transaction, type, rows, getFields) {
+async function upsertOutboxEntries(transaction, type, rows, getFields) {
   const typeIndex = Object.keys(RECORD_TYPES).indexOf(type);
-  const entries = rows.map((row) => ({
+  const outboxEntries = rows.map((row) => ({
     id: row.id,
     childId: getRecordChildId(row.id, row),
     typeIndex,
@@ -220,10 +220,7 @@ async function upsertEntries(transaction, type, rows, getFields) {
     `INSERT INTO outbox (id, type, type_index, child_id, parent_id, scope, upload_bytes)
      SELECT value ->> 'id', ?, value ->> 'typeIndex', value ->> 'childId', value ->> 'parentId',
        value ->> 'scope', (
-       SELECT total(bytes) FROM media_items
-       WHERE record_id = value ->> 'id' AND NOT EXISTS (
-         SELECT 1 FROM sync_bases WHERE sync_bases.id = record_id AND instr(data, remote_key)
-       )
+       SELECT total(bytes) FROM media_items WHERE record_id = value ->> 'id' AND NOT ${IS_SYNCED_ITEM}
      )
      FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE
@@ -231,7 +228,7 @@ async function upsertEntries(transaction, type, rows, getFields) {
          child_id = excluded.child_id, parent_id = excluded.parent_id, scope = excluded.scope,
          upload_bytes = excluded.upload_bytes, synced_epoch = NULL
      RETURNING id, ${IS_HIDING} AS isHiding`,
-    [type, JSON.stringify(entries)],
+    [type, JSON.stringify(outboxEntries)],
   );
   transaction.markChanged('outbox', listIds(rows));
   transaction.markChanged(QUEUED_RECORDS, listIds(rows));

@@ -8,8 +8,8 @@ export function selectItemsByRemoteKey(database, remoteKey) {
   return mediaItemTable.selectRows(database, 'WHERE remote_key = ?', [remoteKey]);
 }
 
-/** Returns the bases of the readable records that have one of `localPaths`. */
-export function selectBasesByLocalPaths(database, localPaths) {
+/** Returns the base versions of the readable records that have one of `localPaths`. */
+export function selectBaseVersionsByLocalPaths(database, localPaths) {
   return baseVersionTable.selectRows(
     database,
     `WHERE id IN (SELECT record_id FROM media_items WHERE local_path ${IN_LIST})
@@ -18,8 +18,8 @@ export function selectBasesByLocalPaths(database, localPaths) {
   );
 }
 
-/** Returns the bases of the records that were moved to `destinationIds`. */
-export function selectMovedBases(database, destinationIds) {
+/** Returns the base versions of the records that were moved to `destinationIds`. */
+export function selectMovedBaseVersions(database, destinationIds) {
   return baseVersionTable.selectRows(
     database,
     `WHERE id IN (SELECT id FROM outbox WHERE destination_id ${IN_LIST})`,

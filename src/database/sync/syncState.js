@@ -4,7 +4,7 @@ import { outboxTable } from './outbox.js';
 
 export const PRIVATE_PARTITION_ID = 'private';
 
-/** The revision of a base that the server has changed in a way that the next pull shows. */
+/** The `revision` of a base version that the server has changed, until the next pull replaces it. */
 export const UNKNOWN_REVISION = 0;
 
 export const baseVersionTable = defineTable({
@@ -36,6 +36,11 @@ export async function selectCursor(database, partitionId) {
   return (await selectById(database, cursorTable, partitionId))?.revision ?? 0;
 }
 
+/** Returns undefined unless the partition has yet to be pulled after a server rollback. */
+export async function selectCommonRevision(database, partitionId) {
+  return (await selectById(database, commonRevisionTable, partitionId))?.revision;
+}
+
 export function selectSentChanges(database) {
   return sentChangeTable.selectRows(database, 'ORDER BY rowid');
 }
@@ -45,17 +50,16 @@ export function rewindCursors(transaction, childId) {
   return cursorTable.deleteRows(transaction, [childId, PRIVATE_PARTITION_ID]);
 }
 
-/** For a child whose rows are gone. Its outbox entries would otherwise read as purges. */
+/** Call it after deleting the child's rows, or their outbox entries would be sent as purges. */
 export async function deleteChildSyncRows(transaction, childId) {
   for (const { name } of [baseVersionTable, sentChangeTable, tombstoneTable]) {
     await transaction.runStatement(`DELETE FROM ${name} WHERE child_id = ?`, [childId]);
   }
   await cursorTable.deleteRows(transaction, [childId]);
-  const entries = await outboxTable.selectRows(transaction, 'WHERE child_id = ?', [childId]);
-  await outboxTable.deleteRows(transaction, listIds(entries));
+  const outboxEntries = await outboxTable.selectRows(transaction, 'WHERE child_id = ?', [childId]);
+  await outboxTable.deleteRows(transaction, listIds(outboxEntries));
 }
 
-/** Deletes everything that this device knows about an account's records on the server. */
 export async function deleteAllSyncState(transaction) {
   const tables = [
     baseVersionTable,
@@ -69,7 +73,7 @@ export async function deleteAllSyncState(transaction) {
   }
 }
 
-/** True if the server has the record, or can have got it from a change without a result. */
+/** True if the server has the record, or can have it from a sent change whose response was lost. */
 export async function isKnownToServer(database, id) {
   const sql = 'SELECT 1 FROM sync_bases WHERE id = ? UNION SELECT 1 FROM sent_changes WHERE id = ?';
   return (await database.getRow(sql, [id, id])) !== null;

@@ -15,8 +15,8 @@ export function selectUnsentVideos(database) {
 }
 
 /**
- * Returns the queued records that drop a file which another queued record adds and the device lacks.
- * The server deletes a file with its last reference, so these must be pushed after the other.
+ * Returns the IDs of queued records that remove a file which the device lacks and another queued
+ * record adds. They are pushed last, because the server deletes a file with its last reference.
  */
 export async function selectFileSourceIds(database) {
   const rows = await database.getRows(

@@ -18,7 +18,7 @@ import { enableSync, runSync } from '../sync/index.js';
 import { applyEarlierVisibility, validateEarlierVisibility } from './earlierMemories.js';
 import { getFamily } from './members.js';
 
-/** Checks the stored member list, in which pending invites count. The server checks again. */
+/** Applies the plan's limit to the stored members and pending invites. The server checks again. */
 export async function assertCanInvite(context, childId) {
   const child = await authorizeChild(context, childId, 'member.manage');
   const { members, invites } = await getFamily(context, childId);
@@ -30,7 +30,7 @@ export async function assertCanInvite(context, childId) {
 }
 
 /**
- * Turns sync on, waits until the server has the journal up to its first video, and returns the invite.
+ * Turns sync on, waits until only video uploads remain, and returns the invite.
  * `earlierVisibility` is `shared` or `private`, and is required for a child's first invite.
  */
 export async function createInvite(context, fields, task) {
@@ -65,7 +65,7 @@ export async function shareChild(context, request, { signal } = {}) {
   await runInTransaction(context, (transactionContext) =>
     markChildShared(transactionContext, childId, earlierVisibility),
   );
-  // The server has hidden what other devices pushed. The invite stands even if this pull fails.
+  // Pulls other devices' memories that the server made private. A failure leaves the invite valid.
   if (earlierVisibility === 'private') {
     await Promise.allSettled([waitForSync(context, childId, signal)]);
   }
@@ -80,7 +80,7 @@ export async function shareInvite(context, { childId, inviteCode, inviteUrl, exp
   await context.sharing.shareText(t('invite.message', { name, inviteUrl, code, expiresAt }));
 }
 
-/** Resolves when a run ends or reaches a video. Aborting `signal` ends the wait, but not the run. */
+/** Resolves when the sync run ends or a video upload is next. `signal` aborts only the wait. */
 async function waitForSync(context, childId, signal) {
   throwIfAborted(signal);
   let removeListener;
@@ -96,9 +96,9 @@ async function waitForSync(context, childId, signal) {
 
 /** False while the child or one of its hidings is unsent. */
 async function isVideoUploadNext({ database }, childId) {
-  const [entry] = await selectNextEntries(database, { skippedIds: [], limit: 1 });
+  const [outboxEntry] = await selectNextEntries(database, { skippedIds: [], limit: 1 });
   return (
-    (await selectUnsentVideos(database)).some((video) => video.recordId === entry?.id) &&
+    (await selectUnsentVideos(database)).some((video) => video.recordId === outboxEntry?.id) &&
     (await selectById(database, baseVersionTable, childId)) !== null &&
     !(await hasUnconfirmedHidings(database, childId))
   );

@@ -9,14 +9,14 @@ import { getTimestamp } from '../common/time.js';
 
 /** Returns the stored `{ members, invites }`, without removed members and expired invites. */
 export async function getFamily(context, childId) {
-  const rows = await selectMembers(context.database, childId);
+  const members = await selectMembers(context.database, childId);
   const userId = await getUserId(context);
-  const timestamp = getTimestamp(context);
+  const now = getTimestamp(context);
   return {
-    members: rows
-      .filter((row) => row.status === 'active')
-      .map((row) => ({ ...row, isCurrentUser: row.userId === userId })),
-    invites: rows.filter((row) => row.status === 'invited' && row.expiresAt > timestamp),
+    members: members
+      .filter(({ status }) => status === 'active')
+      .map((member) => ({ ...member, isCurrentUser: member.userId === userId })),
+    invites: members.filter(({ status, expiresAt }) => status === 'invited' && expiresAt > now),
   };
 }
 
@@ -37,7 +37,7 @@ export async function transferChild(context, { id: membershipId, childId, userId
   });
 }
 
-/** Removes a member or cancels an invite. The row stays, because it names the member's memories. */
+/** Removes a member or cancels an invite. The stored member stays, as an author name. */
 export async function removeMember(context, member) {
   await authorizeChild(context, member.childId, 'member.manage');
   await sendApiRequest(context, { method: 'DELETE', path: `/members/${member.id}` });

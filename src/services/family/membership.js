@@ -94,9 +94,9 @@ export async function deleteRemovedChild(context, childId) {
     }
     // The server purges an attachment with its parent.
     const updates = (await loadRecordsOfChild(transactionContext, childId)).map(
-      ({ type, id, base }) =>
-        base?.scope === 'private' && !isAttachmentType(type)
-          ? { type, id, base, isPending: true }
+      ({ type, id, baseVersion }) =>
+        baseVersion?.scope === 'private' && !isAttachmentType(type)
+          ? { type, id, baseVersion, isPending: true }
           : { type, id },
     );
     await storeLocalRecords(transactionContext, updates);
@@ -127,7 +127,7 @@ async function requestJoin(context, code) {
   }
 }
 
-/** Once the child is stored, a slow or failing run no longer delays or fails the join. */
+/** Waits at most FIRST_SYNC_TIMEOUT_MS and ignores a failure, provided that the child is stored. */
 async function pullJoinedChild(context, childId) {
   const pull = pullRecords(context);
   await Promise.allSettled([awaitWithTimeout(pull, FIRST_SYNC_TIMEOUT_MS)]);

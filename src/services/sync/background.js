@@ -6,7 +6,7 @@ import { updateReminderSchedule } from '../reminders/schedule.js';
 import { getSetting } from '../settings.js';
 import { downloadMissingFiles, runSync } from './index.js';
 
-/** An entry point calls it while it loads, because the system can start the app without a screen. */
+/** Call it at module scope, because the system can start the app without rendering a screen. */
 export function defineBackgroundSync(adapters) {
   adapters.backgroundTask.defineTask(async () => {
     try {
@@ -22,7 +22,6 @@ export function defineBackgroundSync(adapters) {
   });
 }
 
-/** Lets the system start the app only while sync is on. */
 export async function updateBackgroundSchedule(context) {
   if (await getSetting(context, 'isSyncEnabled')) await context.backgroundTask.scheduleTask();
   else await context.backgroundTask.unscheduleTask();

@@ -22,9 +22,9 @@ const INITIAL_TASK_STATE = {
 const enginesByDatabase = new WeakMap();
 
 /**
- * Returns the journal's tasks. `records` pulls and pushes, and `downloads` fetches files, which
- * can take hours and must not delay a new memory. `getActivity()` holds the state of both.
- * `thumbnails` fetches those of `visibleItems`, the media items that are on screen without one.
+ * Returns the journal's serial tasks. `records` pulls and pushes. `downloads` fetches files, which
+ * can take hours and must not delay a push. `getActivity()` returns the state of these two.
+ * `thumbnails` fetches the missing thumbnails of `visibleItems`, the media items on screen.
  */
 export function getSyncEngine(context) {
   const { database } = context;
@@ -99,7 +99,7 @@ function createEngine(context) {
   };
 }
 
-/** A journal never syncs with another account than the one that it was assigned to. */
+/** A journal syncs only with its `journalAccountId`. */
 async function isOtherAccountSignedIn(context) {
   const account = await getAccount(context);
   return account !== null && account.id !== (await getSetting(context, 'journalAccountId'));

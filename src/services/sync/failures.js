@@ -2,12 +2,12 @@ import { incrementFailureCounts, outboxTable } from '../../database/sync/outbox.
 
 export const MAX_FAILURE_COUNT = 5;
 
-// So many failed records have a common cause, such as a full server, so the run tries no more.
+// This many failed records suggest a common cause, such as a full disk, so the sync run stops.
 const MAX_FAILED_RECORD_COUNT = 5;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-// These end a run without counting as a failure. The next run has another trigger than a timer.
+// These end a sync run without increasing `failureCount` or starting the retry timer.
 const INTERRUPTION_CODES = ['offline', 'unauthenticated', 'cancelled', 'server_not_configured'];
 
 // The server refused the request itself, so repeating it would give the same answer.
@@ -34,7 +34,7 @@ export function hasTooManyFailures(errorsByRecordId) {
   return errorsByRecordId.size >= MAX_FAILED_RECORD_COUNT;
 }
 
-/** Doubles with each failure. `jitter` is 0 to 1, and selects from the upper half of that delay. */
+/** Doubles with `failureCount`. `jitter`, from 0 to 1, selects 50% to 100% of that delay. */
 export function calculateRetryDelay(failureCount, jitter) {
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return (delayMs * (1 + jitter)) / 2;
@@ -47,6 +47,6 @@ export function recordFailure({ database }, recordIds, errorCode) {
   );
 }
 
-export function rejectEntry({ database }, entry, errorCode) {
-  return outboxTable.upsertRows(database, [{ ...entry, errorCode, isRejected: true }]);
+export function rejectOutboxEntry({ database }, outboxEntry, errorCode) {
+  return outboxTable.upsertRows(database, [{ ...outboxEntry, errorCode, isRejected: true }]);
 }

@@ -1,4 +1,4 @@
-import { childTable, selectChildren } from '../../database/children.js';
+import { selectChildren, updateChild } from '../../database/children.js';
 import { saveRecords } from '../../database/common/records.js';
 import { selectUnsyncedNonPrivateMemories } from '../../database/family/family.js';
 import { indexById } from '../../utils/collections.js';
@@ -29,7 +29,7 @@ export async function markChildShared(context, childId, earlierVisibility) {
     const memories = await selectUnsyncedNonPrivateMemories(context.database, childId);
     await saveVisibility(context, memories, { isPrivate: true });
   }
-  await childTable.upsertRows(context.database, [{ ...child, sharedCloud: true }]);
+  await updateChild(context.database, child, { sharedCloud: true });
   await updateSettings(context, { [getMarkedIdsKey(childId)]: null });
 }
 
@@ -39,6 +39,6 @@ export function getMarkedIdsKey(childId) {
 
 export function saveVisibility(context, memories, { isPrivate }) {
   const updatedAt = getTimestamp(context);
-  const rows = memories.map((memory) => ({ ...memory, isPrivate, updatedAt }));
-  return saveRecords(context.database, 'memory', rows);
+  const localRows = memories.map((memory) => ({ ...memory, isPrivate, updatedAt }));
+  return saveRecords(context.database, 'memory', localRows);
 }

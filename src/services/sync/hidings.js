@@ -7,7 +7,7 @@ import { indexById, listIds } from '../../utils/collections.js';
 import { getChild, getUserId, isChildActionAllowed, isRecordWritable } from '../common/access.js';
 import { runInTransaction } from '../common/journal.js';
 import { loadLocalRecords, storeLocalRecords } from './localRecords.js';
-import { revertToBase } from './reconcile.js';
+import { revertChange } from './reconcile.js';
 import { deleteOtherAuthorsRecords } from './removal.js';
 
 /** Returns `{ id, type, hidingState }` for each of the child's records that the family can still see. */
@@ -24,8 +24,11 @@ export async function listSharedChildHidings({ database }) {
   const hidings = (await selectUnconfirmedHidings(database)).filter(
     ({ childId }) => childrenById.get(childId)?.sharedCloud,
   );
-  const basesById = indexById(await selectByIds(database, baseVersionTable, listIds(hidings)));
-  return hidings.map((hiding) => ({ ...hiding, sharedData: basesById.get(hiding.id)?.data }));
+  const versionsById = indexById(await selectByIds(database, baseVersionTable, listIds(hidings)));
+  return hidings.map((hiding) => ({
+    ...hiding,
+    sharedData: versionsById.get(hiding.id)?.data,
+  }));
 }
 
 /**
@@ -41,11 +44,11 @@ export async function assertPrivacyChangesSent(context, child) {
   });
 }
 
-/** Shows the records as shared again that the user may no longer hide. */
+/** Reverts each hiding that the server refused, so its record is shown as shared again. */
 export function discardRefusedHidings(context, childId) {
   return runInTransaction(context, async (transactionContext) => {
     const localRecords = await loadRefusedHidings(transactionContext, childId);
-    await storeLocalRecords(transactionContext, localRecords.map(revertToBase));
+    await storeLocalRecords(transactionContext, localRecords.map(revertChange));
     const { accessStatus } = await getChild(transactionContext, childId);
     if (accessStatus === 'removed') await deleteOtherAuthorsRecords(transactionContext, childId);
   });
@@ -54,18 +57,16 @@ export function discardRefusedHidings(context, childId) {
 /** True if the membership fields of `child` allow a hiding that the server has refused. */
 export async function canRetryRefusedHiding(context, child) {
   const userId = await getUserId(context);
-  return (await loadRefusedHidings(context, child.id)).some(({ type, base }) => {
-    // Only a removed member's change is refused without a base.
-    if (!base) return true;
-    const row = { ...base.data, authorId: base.authorId };
-    return isRecordWritable(child, { type, row }, userId);
+  return (await loadRefusedHidings(context, child.id)).some(({ type, baseVersion }) => {
+    // Without `baseVersion`, the cause was a removal, and `child` is now active again.
+    if (!baseVersion) return true;
+    const sharedRow = { ...baseVersion.data, authorId: baseVersion.authorId };
+    return isRecordWritable(child, { type, row: sharedRow }, userId);
   });
 }
 
 async function loadRefusedHidings(context, childId) {
   const hidings = await listUnconfirmedHidings(context, childId);
-  return loadLocalRecords(
-    context,
-    hidings.filter(({ hidingState }) => hidingState === 'refused'),
-  );
+  const refusedHidings = hidings.filter(({ hidingState }) => hidingState === 'refused');
+  return loadLocalRecords(context, refusedHidings);
 }

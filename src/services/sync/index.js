@@ -7,7 +7,7 @@ import { getSetting, updateSettings } from '../settings.js';
 import { getSyncEngine } from './engine.js';
 import { assignJournalToAccount } from './recovery/journalAccount.js';
 
-/** Turns sync on. A journal that has synced with another account needs the user's confirmation. */
+/** A journal that has synced with another account needs `isAccountChangeConfirmed`. */
 export function enableSync(context, { isAccountChangeConfirmed = false } = {}) {
   return runInTransaction(context, async (transactionContext) => {
     const account = await getAccount(transactionContext);

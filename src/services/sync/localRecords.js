@@ -15,65 +15,68 @@ import { saveConflictCopies } from '../common/conflictCopy.js';
 import { createId } from '../common/ids.js';
 
 /**
- * Returns `{ type, id, row, base, entry }` for each `{ type, id }`, in order. `base` is the
- * server's last known version, and `entry` the outbox entry. Each is undefined if it does not exist.
+ * Returns a local record for each `{ type, id }`, in order. Each of these can be undefined:
+ * - `localRow`: the record as the user sees it on this device
+ * - `baseVersion`: the server's version at the last pull or push, which a merge compares against
+ * - `outboxEntry`: present while a change is unsent. Without `localRow`, that change is a purge.
  */
 export async function loadLocalRecords({ database }, references) {
   const ids = listIds(references);
-  const basesById = indexById(await selectByIds(database, baseVersionTable, ids));
-  const entriesById = indexById(await selectByIds(database, outboxTable, ids));
-  const rows = [];
+  const baseVersionsById = indexById(await selectByIds(database, baseVersionTable, ids));
+  const outboxEntriesById = indexById(await selectByIds(database, outboxTable, ids));
+  const localRows = [];
   for (const [type, group] of groupByKey(references, getType)) {
-    rows.push(...(await selectByIds(database, RECORD_TABLES[type], listIds(group))));
+    localRows.push(...(await selectByIds(database, RECORD_TABLES[type], listIds(group))));
   }
-  const rowsById = indexById(rows);
+  const localRowsById = indexById(localRows);
   return references.map(({ type, id }) => ({
     type,
     id,
-    row: rowsById.get(id),
-    base: basesById.get(id),
-    entry: entriesById.get(id),
+    localRow: localRowsById.get(id),
+    baseVersion: baseVersionsById.get(id),
+    outboxEntry: outboxEntriesById.get(id),
   }));
 }
 
 /** Returns the local record of the child, followed by those of everything that belongs to it. */
 export async function loadRecordsOfChild(context, childId) {
   const rowsByType = await selectRecordsOfChild(context.database, childId);
-  const references = rowsByType.flatMap(([type, rows]) => rows.map(({ id }) => ({ type, id })));
+  const references = rowsByType.flatMap(([type, group]) => group.map(({ id }) => ({ type, id })));
   return loadLocalRecords(context, references);
 }
 
-/** Queues those of the child's rows that `isSelected` accepts and that are the user's to upload. */
+/** Queues the rows that `isSelected` accepts: the user's own, or all for the primary owner. */
 export async function enqueueWritableRows(context, child, isSelected = () => true) {
   const { database } = context;
   const userId = await getUserId(context);
-  for (const [type, rows] of await selectRecordsOfChild(database, child.id)) {
-    const isUploaded = (row) => isAllowed('child.own', child) || isOwnRecord(type, row, userId);
-    await enqueueChanges(database, type, rows.filter(isSelected).filter(isUploaded));
+  for (const [type, localRows] of await selectRecordsOfChild(database, child.id)) {
+    const isUploaded = (localRow) =>
+      isAllowed('child.own', child) || isOwnRecord(type, localRow, userId);
+    await enqueueChanges(database, type, localRows.filter(isSelected).filter(isUploaded));
   }
 }
 
 /**
- * Writes each update, `{ type, id, row, base, isPending, copy }`, in the context's transaction. An
- * absent `row` or `base` is deleted, and `copy` becomes a conflict copy if the type has them.
+ * Stores each `{ type, id, localRow, baseVersion, isPending, copy }` in the context's transaction.
+ * An absent value is deleted, `isPending` queues the record, and `copy` becomes a conflict copy.
  */
 export async function storeLocalRecords(context, updates) {
   const { database } = context;
   const replacedIds = listIds(updates.filter(({ copy }) => copy?.copyReason === 'removal'));
-  // `updates` can also hold the tombstones of these attachments.
+  // Precedes the writes below, because a tombstone in `updates` can delete the same attachments.
   const attachmentsByType = await deleteUnsyncedAttachments(database, replacedIds);
   const copyIds = new Map();
-  await replaceRows(database, baseVersionTable, updates, 'base');
+  await replaceRows(database, baseVersionTable, updates, 'baseVersion');
   const settledIds = listIds(updates.filter((update) => !update.isPending));
   await outboxTable.deleteRows(database, settledIds);
-  // The result of a sent change cannot be applied without its entry and base.
+  // `applyResults` needs the outbox entry of each sent change.
   await sentChangeTable.deleteRows(database, settledIds);
   for (const [type, group] of groupByKey(updates, getType)) {
-    await replaceRows(database, RECORD_TABLES[type], group, 'row');
+    await replaceRows(database, RECORD_TABLES[type], group, 'localRow');
     const pendingUpdates = group.filter((update) => update.isPending);
-    const pendingPurges = pendingUpdates.filter((update) => !update.row);
-    await enqueueChanges(database, type, listValues(pendingUpdates, 'row'));
-    await enqueuePurges(database, type, listValues(pendingPurges, 'base'));
+    const pendingPurges = pendingUpdates.filter((update) => !update.localRow);
+    await enqueueChanges(database, type, listValues(pendingUpdates, 'localRow'));
+    await enqueuePurges(database, type, listValues(pendingPurges, 'baseVersion'));
     if (RECORD_TYPES[type].buildCopy) {
       const originals = listValues(group, 'copy');
       const copies = await saveConflictCopies(context, type, originals);
@@ -83,12 +86,16 @@ export async function storeLocalRecords(context, updates) {
   await attachToCopies(context, attachmentsByType, copyIds);
 }
 
-/** The copy of a purged record keeps its restored and unsent attachments. Their IDs can be purged too. */
+/** Moves attachments to the conflict copy, under new IDs because the old ones can be purged. */
 async function attachToCopies(context, attachmentsByType, copyIds) {
-  for (const [type, rows] of attachmentsByType) {
-    const { field } = RECORD_TYPES[type].parent;
-    const copyRow = (row) => ({ ...row, id: createId(context), [field]: copyIds.get(row[field]) });
-    await saveRecords(context.database, type, rows.map(copyRow));
+  for (const [type, attachments] of attachmentsByType) {
+    const { mapReferences } = RECORD_TYPES[type];
+    const copies = attachments.map((attachment) => ({
+      ...attachment,
+      ...mapReferences(attachment, (parentId) => copyIds.get(parentId)),
+      id: createId(context),
+    }));
+    await saveRecords(context.database, type, copies);
   }
 }
 

@@ -1,4 +1,4 @@
-/** Returns the fields of a child's row for an active entry of the sync status of `userId`. */
+/** Returns the fields of a child's row for an active one of `status.children`. */
 export function getMembershipFields({ role, ownerId, owners, ownerPlan, sharedCloud }, userId) {
   return {
     accessStatus: 'active',

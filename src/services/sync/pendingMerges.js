@@ -18,7 +18,7 @@ export async function deleteMergedChild(context, { sourceId, destinationId }) {
  * one again that has changed since the merge. Call it after pulling up to `status`. Returns true if
  * it sent a deletion, whose result the next status shows.
  */
-export async function completeMerges(context, run, status) {
+export async function completeMerges(context, syncRun, status) {
   const { database } = context;
   let hasSentDeletion = false;
   for (const merge of await pendingMergeTable.selectRows(database)) {
@@ -27,14 +27,14 @@ export async function completeMerges(context, run, status) {
         pendingMergeTable.deleteRows(transaction, [merge.id]),
       );
     } else if (await isAcknowledged(context, merge)) {
-      await deleteUnchangedChild(context, run, status, merge.id);
+      await deleteUnchangedChild(context, syncRun, status, merge.id);
       hasSentDeletion = true;
     }
   }
   return hasSentDeletion;
 }
 
-/** The server keeps a child that can hold a change which this device has not pulled. */
+/** The server answers `revision_mismatch` if it has a change that this device has not pulled. */
 async function deleteUnchangedChild(context, { signal }, { children, privateRevision }, childId) {
   const revision = children.find(({ id }) => id === childId)?.revision ?? 0;
   const request = { method: 'DELETE', path: `/children/${childId}`, signal };
@@ -58,10 +58,10 @@ async function isAcknowledged({ database }, { id, destinationId }) {
 
 /** Covers what the merge leaves in the source: the child's own record, recaps and yearbooks. */
 async function calculateFingerprint({ database }, childId) {
-  const rows = (await selectStandaloneRecords(database, childId)).flatMap(
+  const localRows = (await selectStandaloneRecords(database, childId)).flatMap(
     ([, typeRows]) => typeRows,
   );
-  return rows
+  return localRows
     .map(({ id, updatedAt }) => `${id} ${updatedAt}`)
     .sort()
     .join();

@@ -5,7 +5,7 @@ import { runSync } from './index.js';
 
 const POLL_INTERVAL_MS = 15_000;
 
-/** Checks for changes at an interval. Returns the function that stops it. */
+/** Calls `syncIfChanged` every POLL_INTERVAL_MS until the returned function is called. */
 export function startPolling(context) {
   const controller = new AbortController();
   let timerId = setTimeout(pollServer, POLL_INTERVAL_MS);
@@ -22,10 +22,7 @@ export function startPolling(context) {
   };
 }
 
-/**
- * Runs a sync if the server's status is not the one that was last pulled. The check is not a run, so
- * it writes nothing, reports no activity and counts no failure.
- */
+/** Syncs if the status differs from the last pulled one. A failed check is no sync failure. */
 export async function syncIfChanged(context, signal) {
   const engine = getSyncEngine(context);
   const { records } = engine.getActivity();

@@ -7,107 +7,109 @@ import {
 import { UNKNOWN_REVISION } from '../../database/sync/syncState.js';
 import { isAuthoredBy } from '../common/access.js';
 
-// Decides what becomes of a local record. Each function returns an update for `storeLocalRecords`.
+// A function named `reconcile…` or `revert…` returns an update for `storeLocalRecords`.
 
 /**
- * `record` is the pulled version, in the form of a base. `commonRevision` is 0 except after a server
- * restore, when a record up to that revision is one that the restore has brought back.
+ * Merges the pulled `record` with any queued change. `commonRevision` is 0 except after a server
+ * rollback, when a `record` up to that revision is unchanged since the server's backup.
  */
 export function reconcilePulledRecord(localRecord, record, commonRevision) {
-  const { type, row, entry } = localRecord;
-  if (!entry) return { ...localRecord, row: buildRow(localRecord, record), base: record };
+  const { type, localRow, outboxEntry } = localRecord;
+  if (!outboxEntry)
+    {return { ...localRecord, localRow: buildRow(localRecord, record), baseVersion: record };}
   const isRolledBack = hasLaterFormerBase(localRecord) && record.revision <= commonRevision;
-  if (!row) return reconcileQueuedPurge(localRecord, record, isRolledBack);
+  if (!localRow) return reconcileQueuedPurge(localRecord, record, isRolledBack);
 
   const remote = record.data;
-  // The local version descends from a rolled-back one, so with that as its base it wins whole.
-  const isDescendant = isRolledBack && entry.formerBase.scope === record.scope;
-  const base = isDescendant ? remote : localRecord.base?.data;
-  const local = keepOmittedFields(extractRecordData(type, row) ?? row, base);
+  // `localRow` is a later version of the rolled-back record, so every local field must win.
+  const isDescendant = isRolledBack && outboxEntry.formerBase.scope === record.scope;
+  const base = isDescendant ? remote : localRecord.baseVersion?.data;
+  const local = keepOmittedFields(extractRecordData(type, localRow) ?? localRow, base);
   const { data, conflictCopy } = RECORD_TYPES[type].merge({ base, local, remote });
-  // Only a change of account, or a restore of the device or the server, leaves both without a base.
+  // `base` is absent only after an account change, a restored export or a server rollback.
   const copyReason = base || localRecord.hasChangedAccount ? 'edit' : 'restore';
   return {
     ...buildUpdate(localRecord, record, data),
-    copy: conflictCopy && { ...addDevicePaths(conflictCopy, row), copyReason },
+    copy: conflictCopy && { ...addDevicePaths(conflictCopy, localRow), copyReason },
   };
 }
 
 /** Deletes the record, and keeps any queued change to an undeleted one as a conflict copy. */
-export function reconcileTombstone({ type, id, row, base, entry }, userId) {
-  // An attachment can have left with its parent, and would return with it unless the purge is sent.
-  if (isAttachmentType(type) && entry && !row && base?.scope === 'shared') {
-    return { type, id, base: { ...base, revision: UNKNOWN_REVISION }, isPending: true };
+export function reconcileTombstone(localRecord, userId) {
+  const { type, id, localRow, baseVersion, outboxEntry } = localRecord;
+  // An attachment also gets a tombstone when its parent is hidden, so its purge must still be sent.
+  if (isAttachmentType(type) && outboxEntry && !localRow && baseVersion?.scope === 'shared') {
+    const unknownVersion = { ...baseVersion, revision: UNKNOWN_REVISION };
+    return { type, id, baseVersion: unknownVersion, isPending: true };
   }
   const isChanged =
-    entry && row && !row.deletedAt && hasOwnChange({ type, row, base, entry }, userId);
-  return { type, id, row: null, base: null, copy: isChanged && { ...row, copyReason: 'removal' } };
+    outboxEntry && localRow && !localRow.deletedAt && hasOwnChange(localRecord, userId);
+  return { type, id, copy: isChanged && { ...localRow, copyReason: 'removal' } };
 }
 
-/** Returns null if the change cannot be dropped without losing content. */
+/** Handles a refused push. Returns null if dropping the change would lose content. */
 export function reconcileForbiddenChange(localRecord, userId) {
-  const { type, id, row, base, entry } = localRecord;
+  const { type, id, localRow, baseVersion, outboxEntry } = localRecord;
   const { buildCopy, visibility } = RECORD_TYPES[type];
   if (isAttachmentType(type)) {
-    return base?.revision === UNKNOWN_REVISION ? { type, id } : revertToBase(localRecord);
+    return baseVersion?.revision === UNKNOWN_REVISION ? { type, id } : revertChange(localRecord);
   }
-  if (base?.scope === 'shared') return revertToBase(localRecord);
-  if (row && !buildCopy) return reconcileWithoutCopy(localRecord, userId);
-  // The private scope forbids only an ID that is in use elsewhere.
-  if (entry.scope === 'private') {
-    return {
-      ...reconcileTombstone(localRecord, userId),
-      copy: row && { ...row, copyReason: 'removal' },
-    };
+  if (baseVersion?.scope === 'shared') return revertChange(localRecord);
+  if (localRow && !buildCopy) return reconcileWithoutCopy(localRecord, userId);
+  // A private push is refused only if its ID is in use, so the content moves to a new ID.
+  if (outboxEntry.scope === 'private') {
+    return { type, id, copy: localRow && { ...localRow, copyReason: 'removal' } };
   }
-  if (!base) return revertToBase(localRecord);
+  if (!baseVersion) return revertChange(localRecord);
   const refusalFields = { ...visibility.hiddenFields, isConflictCopy: true, copyReason: 'refusal' };
-  return { ...localRecord, row: { ...row, ...refusalFields }, isPending: true };
+  return { ...localRecord, localRow: { ...localRow, ...refusalFields }, isPending: true };
 }
 
-/** A record that the shared scope refuses stays private, unless its author is the one who holds it. */
+/** Makes a refused record private, or drops it if hiding would return it to another author. */
 function reconcileWithoutCopy(localRecord, userId) {
-  const { type, row, base, entry } = localRecord;
+  const { type, localRow, baseVersion, outboxEntry } = localRecord;
   const { visibility, returnsToAuthor } = RECORD_TYPES[type];
-  if (returnsToAuthor && !base && !isAuthoredBy(row, userId)) return revertToBase(localRecord);
-  if (!visibility || entry.scope === 'private') return null;
-  return { ...localRecord, row: { ...row, ...visibility.hiddenFields }, isPending: true };
+  const returnsToOtherAuthor = returnsToAuthor && !isAuthoredBy(localRow, userId);
+  if (returnsToOtherAuthor && !baseVersion) return revertChange(localRecord);
+  if (!visibility || outboxEntry.scope === 'private') return null;
+  return { ...localRecord, localRow: { ...localRow, ...visibility.hiddenFields }, isPending: true };
 }
 
 /** Drops the queued change, and keeps its content as a conflict copy. */
-export function revertToBase(localRecord) {
-  const { type, id, row, base } = localRecord;
-  const hasContent = row && RECORD_TYPES[type].hasUnsentContent(row, base?.data);
+export function revertChange(localRecord) {
+  const { type, id, localRow, baseVersion } = localRecord;
+  const hasContent = localRow && RECORD_TYPES[type].hasUnsentContent(localRow, baseVersion?.data);
   return {
     type,
     id,
-    row: base && buildRow(localRecord, base),
-    base,
-    copy: hasContent && { ...row, copyReason: 'refusal' },
+    localRow: baseVersion && buildRow(localRecord, baseVersion),
+    baseVersion,
+    copy: hasContent && { ...localRow, copyReason: 'refusal' },
   };
 }
 
-/** A refused hiding gives the user no copy of another author's record. */
-function hasOwnChange({ type, row, base, entry }, userId) {
-  if (entry.errorCode === 'still_shared' && !isAuthoredBy(row, userId)) {
-    return RECORD_TYPES[type].hasUnsentContent(row, base?.data);
+/** False for a refused hiding of another author's record, which must not become a conflict copy. */
+function hasOwnChange({ type, localRow, baseVersion, outboxEntry }, userId) {
+  if (outboxEntry.errorCode === 'still_shared' && !isAuthoredBy(localRow, userId)) {
+    return RECORD_TYPES[type].hasUnsentContent(localRow, baseVersion?.data);
   }
-  return !isSameEdit(type, row, base?.data);
+  return !isSameEdit(type, localRow, baseVersion?.data);
 }
 
-/** After a hiding that it has not pulled, the device can have missed an edit that the backup has. */
-function hasLaterFormerBase({ base, entry: { formerBase } }) {
-  return !base && formerBase && !formerBase.isRevisionUnknown;
+/** True if a rollback has lost the base version, and the device had pulled every edit before it. */
+function hasLaterFormerBase({ baseVersion, outboxEntry: { formerBase } }) {
+  return !baseVersion && formerBase && !formerBase.isRevisionUnknown;
 }
 
-/** A purge covers only what its user had seen. Any other version is kept, hidden. */
+/** Keeps the purge queued unless `record` has an edit that the user has not seen, which is hidden. */
 function reconcileQueuedPurge(localRecord, record, isRolledBack) {
-  const { type, base, entry } = localRecord;
+  const { type, baseVersion, outboxEntry } = localRecord;
   const isCovered = isRolledBack
-    ? !entry.formerBase.isHiddenElsewhere
-    : isSameEdit(type, record.data, base?.data);
-  // An attachment cannot be kept hidden.
-  if (isCovered || isAttachmentType(type)) return { ...localRecord, base: record, isPending: true };
+    ? !outboxEntry.formerBase.isHiddenElsewhere
+    : isSameEdit(type, record.data, baseVersion?.data);
+  // An attachment has no `visibility`, so it is purged in any case.
+  if (isCovered || isAttachmentType(type))
+    {return { ...localRecord, baseVersion: record, isPending: true };}
   const data = { ...record.data, ...RECORD_TYPES[type].visibility?.hiddenFields };
   return buildUpdate(localRecord, record, data);
 }
@@ -117,31 +119,29 @@ function buildUpdate(localRecord, record, data) {
   return {
     type,
     id,
-    row: buildRow(localRecord, { ...record, data }),
-    base: record,
+    localRow: buildRow(localRecord, { ...record, data }),
+    baseVersion: record,
     isPending: serializeData(type, data) !== serializeData(type, record.data),
   };
 }
 
 /** Keeps the row's device-only fields, such as a child's role and a letter's wrapped key. */
-function buildRow({ id, row }, { authorId, data }) {
-  return { ...row, ...data, id, authorId };
+function buildRow({ id, localRow }, { authorId, data }) {
+  return { ...localRow, ...data, id, authorId };
 }
 
-function addDevicePaths(data, row) {
-  return {
-    ...data,
-    media: row.media.filter((item) => data.media.some(({ id }) => id === item.id)),
-  };
+function addDevicePaths(data, localRow) {
+  const media = localRow.media.filter((item) => data.media.some(({ id }) => id === item.id));
+  return { ...data, media };
 }
 
-/** Compares everything but the time of the edit. */
+/** Ignores `updatedAt`. */
 function isSameEdit(type, data, baseData) {
   if (!baseData) return false;
   const { updatedAt } = baseData;
   return serializeData(type, { ...data, updatedAt }) === serializeData(type, baseData);
 }
 
-function serializeData(type, data) {
+export function serializeData(type, data) {
   return JSON.stringify(extractRecordData(type, data) ?? data);
 }

@@ -3,8 +3,8 @@ import { sendApiRequest } from '../common/api.js';
 import { addRecoveryCodes, listRecoveryCodes } from '../letters/recoveryCodes.js';
 
 /**
- * Gives the device and the account each other's recovery codes. It precedes the pull, in which a
- * letter would make a new phone create another code.
+ * Merges the recovery codes of the device and the account. Call it before the pull, because storing
+ * a pulled letter's key on a phone without a code creates a new code.
  */
 export async function exchangeRecoveryCodes(context, { signal }, { recoveryCodesHash }) {
   const codes = await listRecoveryCodes(context);

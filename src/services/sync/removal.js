@@ -19,7 +19,7 @@ import { loadLocalRecords, loadRecordsOfChild, storeLocalRecords } from './local
 import { saveRefusedAttachments } from './push/refusedAttachments.js';
 import { assignNewIds } from './recovery/newIds.js';
 
-// Every function runs in the context's transaction. `remoteChild` is an entry of the sync status.
+// Every function runs in the context's transaction. `remoteChild` is one of `status.children`.
 
 const FORMER_CHILD_FIELDS = {
   media: [],
@@ -29,22 +29,23 @@ const FORMER_CHILD_FIELDS = {
   owners: null,
 };
 
-/** The server demotes any other owner that it removes, so this is the user's own deleted child. */
+/** True if the user deleted the child. Any other removed owner no longer has the role `owner`. */
 export function isDeletedChild({ status, role }) {
   return status === 'removed' && role === 'owner';
 }
 
-/** A journal that has never synced with this account is the user's own, whatever its ID was. */
+/** Applies the status `removed`. An owned child that never synced is kept, under new IDs. */
 export async function applyRemoval(context, child, remoteChild) {
-  const [{ base, entry }] = await loadLocalRecords(context, [{ type: 'child', id: child.id }]);
-  const hasSynced = Boolean(base || entry?.formerBase);
+  const reference = { type: 'child', id: child.id };
+  const [{ baseVersion, outboxEntry }] = await loadLocalRecords(context, [reference]);
+  const hasSynced = Boolean(baseVersion || outboxEntry?.formerBase);
   const isOwnJournal = isDeletedChild(remoteChild) || (isAllowed('child.own', child) && !hasSynced);
   return isOwnJournal
     ? keepUnsentRecords(context, child.id, hasSynced)
     : endMembership(context, child);
 }
 
-/** Keeps the user's own records, and the child's name and birth date, which they are shown with. */
+/** Keeps only the user's own records and the child's row, with `accessStatus: 'removed'`. */
 export async function endMembership(context, child) {
   const { database } = context;
   await deleteOtherAuthorsRecords(context, child.id);
@@ -60,13 +61,13 @@ export async function endMembership(context, child) {
 export async function deleteOtherAuthorsRecords(context, childId) {
   const userId = await getUserId(context);
   const [, ...localRecords] = await loadRecordsOfChild(context, childId);
-  const privateIds = new Set(
-    listIds(localRecords.filter(({ type, row }) => getRecordScope(type, row) === 'private')),
-  );
-  function isKept({ type, row, base }) {
-    const isOwn = isOwnRecord(type, row, userId);
+  const isPrivate = ({ type, localRow }) => getRecordScope(type, localRow) === 'private';
+  const privateIds = new Set(listIds(localRecords.filter(isPrivate)));
+  function isKept({ type, localRow, baseVersion }) {
+    const isOwn = isOwnRecord(type, localRow, userId);
     if (!isAttachmentType(type)) return isOwn;
-    return privateIds.has(getParentId(type, row)) && (isOwn || base?.scope === 'private');
+    const hasPrivateParent = privateIds.has(getParentId(type, localRow));
+    return hasPrivateParent && (isOwn || baseVersion?.scope === 'private');
   }
   const deletedRecords = localRecords.filter((record) => !isKept(record));
   await saveRefusedAttachments(context, deletedRecords);
@@ -80,7 +81,7 @@ export async function deleteChildRows({ database }, childId) {
   await deleteChildSyncRows(database, childId);
 }
 
-/** `revision` is null once the server has purged the child, which is later than any backup of it. */
+/** A purged child has `revision` null, which is stored as later than any backup's revision. */
 export function storeChildTombstone({ database }, { id, revision }) {
   const tombstone = { id, type: 'child', childId: id, scope: 'shared', isPurge: true };
   return tombstoneTable.upsertRows(database, [
@@ -88,11 +89,11 @@ export function storeChildTombstone({ database }, { id, revision }) {
   ]);
 }
 
-/** Stores a removed child for each of a former member's private `rows` on a new phone. */
-export async function storeFormerChildren(context, status, rows) {
-  for (const [id, group] of groupByKey(rows, (row) => row.childId)) {
+/** Creates the child rows that a former member's private `localRows` reference on a new phone. */
+export async function storeFormerChildren(context, status, localRows) {
+  for (const [id, group] of groupByKey(localRows, (localRow) => localRow.childId)) {
     const t = await getTranslator(context);
-    const [earliestDate = getToday(context)] = group.map((row) => row.date).sort();
+    const [earliestDate = getToday(context)] = group.map((localRow) => localRow.date).sort();
     const child = {
       id,
       // The server has no profile of a child that its owner has deleted.
@@ -108,23 +109,23 @@ export async function storeFormerChildren(context, status, rows) {
   }
 }
 
-export function hasUnsentContent({ type, row, base, entry }) {
-  return Boolean(entry) && RECORD_TYPES[type].hasUnsentContent(row, base?.data);
+function hasUnsentContent({ type, localRow, baseVersion, outboxEntry }) {
+  return Boolean(outboxEntry) && RECORD_TYPES[type].hasUnsentContent(localRow, baseVersion?.data);
 }
 
-/** The deletion did not cover what the server lacked, so that stays, with the child, under new IDs. */
+/** Deletes the child, but keeps it under new IDs with any records that the server never had. */
 async function keepUnsentRecords(context, childId, hasSynced) {
   const [, ...localRecords] = await loadRecordsOfChild(context, childId);
   if (hasSynced && !localRecords.some(hasUnsentContent)) return deleteChildRows(context, childId);
 
-  const keptRecords = localRecords.filter((record) => !record.base || hasUnsentContent(record));
+  const keptRecords = localRecords.filter(
+    (record) => !record.baseVersion || hasUnsentContent(record),
+  );
   const keptIds = new Set(
-    keptRecords.flatMap(({ type, row }) => [row.id, ...listRequiredIds(type, row)]),
+    keptRecords.flatMap(({ type, localRow }) => [localRow.id, ...listRequiredIds(type, localRow)]),
   );
-  await deleteRecords(
-    context,
-    localRecords.filter(({ id }) => !keptIds.has(id)),
-  );
+  const syncedRecords = localRecords.filter(({ id }) => !keptIds.has(id));
+  await deleteRecords(context, syncedRecords);
   return assignNewIds(context, childId);
 }
 
@@ -132,13 +133,13 @@ async function deleteRecords(context, records) {
   const updates = records.map((record) => ({
     type: record.type,
     id: record.id,
-    copy: isUnsentEdit(record) && { ...record.row, copyReason: 'refusal' },
+    copy: isUnsentEdit(record) && { ...record.localRow, copyReason: 'refusal' },
   }));
   await storeLocalRecords(context, updates);
   await draftTable.deleteRows(context.database, listIds(records));
 }
 
-/** A row from an export is queued too, but is no edit if the server had it. */
+/** `syncedEpoch` marks a row that was restored from an export and not edited since. */
 function isUnsentEdit(record) {
-  return hasUnsentContent(record) && !record.entry.syncedEpoch;
+  return hasUnsentContent(record) && !record.outboxEntry.syncedEpoch;
 }

@@ -4,13 +4,13 @@ import { selectById } from '../../database/common/table.js';
 import { cursorTable, PRIVATE_PARTITION_ID } from '../../database/sync/syncState.js';
 import { countKeylessLetters, getLetterKey, storeLetterKey } from '../letters/keys.js';
 
-// A type's `secretField` goes between the secure store and the requests, so that no table holds it.
+// The value of a type's `secretField` is kept in the secure store, and never in a table.
 
 export async function addSecret(context, change) {
   const { secretField } = RECORD_TYPES[change.type];
   if (!secretField || !change.data) return change;
-  const row = await selectById(context.database, RECORD_TABLES[change.type], change.id);
-  const secret = await getLetterKey(context, row ?? change);
+  const localRow = await selectById(context.database, RECORD_TABLES[change.type], change.id);
+  const secret = await getLetterKey(context, localRow ?? change);
   return { ...change, data: { ...change.data, [secretField]: secret } };
 }
 
@@ -22,24 +22,24 @@ export function omitSecret(record) {
 /** Stores the pulled `record`'s secret, or queues `update` if only this device has the secret. */
 export async function storeSecret(context, record, update) {
   const { secretField } = RECORD_TYPES[record.type];
-  if (!secretField || !update.row) return update;
+  if (!secretField || !update.localRow) return update;
   if (record.data[secretField]) {
     const wrappedKey = await storeLetterKey(context, record.id, record.data[secretField]);
-    return { ...update, row: { ...update.row, wrappedKey } };
+    return { ...update, localRow: { ...update.localRow, wrappedKey } };
   }
-  const hasSecret = (await getLetterKey(context, update.row)) !== null;
+  const hasSecret = (await getLetterKey(context, update.localRow)) !== null;
   return { ...update, isPending: update.isPending || hasSecret };
 }
 
-export async function copySecrets(context, type, rows, mapId) {
+export async function copySecrets(context, type, localRows, mapId) {
   if (!RECORD_TYPES[type].secretField) return;
-  for (const row of rows) {
-    const secret = await getLetterKey(context, row);
-    if (secret) await storeLetterKey(context, mapId(row.id), secret);
+  for (const localRow of localRows) {
+    const secret = await getLetterKey(context, localRow);
+    if (secret) await storeLetterKey(context, mapId(localRow.id), secret);
   }
 }
 
-/** A phone transfer copies the cursors but not the secure store, so the keys are pulled again. */
+/** Rewinds the private cursor if a letter lacks its key: a system backup omits the secure store. */
 export async function requestMissingLetterKeys(context) {
   if ((await countKeylessLetters(context)) === 0) return;
   await cursorTable.deleteRows(context.database, [PRIVATE_PARTITION_ID]);

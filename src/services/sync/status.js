@@ -18,7 +18,7 @@ import {
 /** Applies a response of `GET /sync/status`, in the context's transaction. */
 export async function applyStatus(context, status) {
   const remoteChildrenById = indexById(status.children);
-  // This comes first, so that a removal does not count a lost version as one that the server has.
+  // Precedes `applyRemoval`, which deletes records whose base version says the server has them.
   await applyServerRollback(context, status);
   for (const child of await selectChildren(context.database)) {
     const remoteChild = remoteChildrenById.get(child.id);
@@ -28,7 +28,7 @@ export async function applyStatus(context, status) {
     else if (!isAllowed('child.own', child)) {
       await updateChild(context.database, child, { accessStatus: 'removed' });
     } else if (remoteChildrenById.has(await findCopyId(context, child))) {
-      // The account already has this journal. With its IDs, the pull merges the two.
+      // The account has a copy of this child. With the copy's IDs, the pull merges the two.
       await assignNewIds(context, child.id);
     }
   }
@@ -46,7 +46,7 @@ async function applyMembership(context, child, remoteChild) {
   }
   const hasRejoined = child.accessStatus === 'removed';
   if (hasRejoined) {
-    // A restored server has no tombstone for a record that it never had.
+    // A rolled-back server sends no tombstone for a record that was created after its backup.
     await deleteOtherAuthorsRecords(context, child.id);
     await rewindCursors(database, child.id);
   }
@@ -59,7 +59,7 @@ async function applyMembership(context, child, remoteChild) {
   await updateChild(database, child, { ...membershipFields, sharedCloud });
 }
 
-/** True if the rows came from another owner's phone or export, with that owner's private records. */
+/** True if `child` was synced by another owner's account, whose private records it can hold. */
 function isOtherOwnersJournal(child, remoteChild, userId) {
   if (child.syncedAccountId === userId || !isAllowed('child.export', child)) return false;
   return (
@@ -68,7 +68,7 @@ function isOtherOwnersJournal(child, remoteChild, userId) {
   );
 }
 
-/** A role can be lost and regained between two statuses, and a record's author can be demoted. */
+/** An equal `role` can have been lost and regained since the last status, or `owners` changed. */
 async function havePermissionsChanged(context, child, membershipFields) {
   if (child.role !== membershipFields.role) return true;
   return canRetryRefusedHiding(context, { ...child, ...membershipFields });

@@ -20,7 +20,7 @@ import { repeatChildRequests } from './recovery/rolledBackChildren.js';
 import { exchangeRecoveryCodes } from './recoveryCodeExchange.js';
 import { applyStatus } from './status.js';
 
-// A smaller upload ends so soon that its progress would only make the Timeline jump.
+// A smaller upload shows no progress, because the banner would only shift the Timeline briefly.
 const MIN_PROGRESS_BYTES = 8 * 1024 ** 2;
 
 /**
@@ -32,8 +32,8 @@ export async function syncRecords(context, { signal, onPull, onStateChange }) {
   const waitingBytes = sumBy(await listWaitingVideos(context), (video) => video.bytes);
   const uploadBytes = (await sumUploadBytes(context.database)) - waitingBytes;
   let sentBytes = 0;
-  const run = {
-    ...createRun(signal),
+  const syncRun = {
+    ...createSyncRun(signal),
     onPull,
     onNewestPull: () => onStateChange({ hasPulledNewest: true }),
     onPullProgress: (pullProgress) => onStateChange({ pullProgress }),
@@ -45,24 +45,24 @@ export async function syncRecords(context, { signal, onPull, onStateChange }) {
   };
   try {
     let hasSentChanges = true;
-    while (hasSentChanges) hasSentChanges = await runRound(context, run);
+    while (hasSentChanges) hasSentChanges = await runSyncRound(context, syncRun);
   } catch (error) {
     await recordError(context, null, error);
     throw error;
   }
-  await reportRecordErrors(context, run);
+  await reportRecordErrors(context, syncRun);
   await storeSyncTime(context);
 }
 
-/** The whole run while sync is off. */
+/** Replaces `syncRecords` while sync is off. */
 export async function syncHidings(context, signal) {
-  const run = createRun(signal);
-  await sendHidings(context, run);
-  await reportRecordErrors(context, run);
+  const syncRun = createSyncRun(signal);
+  await sendHidings(context, syncRun);
+  await reportRecordErrors(context, syncRun);
 }
 
-/** `pushErrors` and `uploadErrors` map a record's ID to the error that ends its part in the run. */
-function createRun(signal) {
+/** `pushErrors` and `uploadErrors` map record IDs to errors. Later rounds skip these records. */
+function createSyncRun(signal) {
   return { signal, uploads: new Map(), pushErrors: new Map(), uploadErrors: new Map() };
 }
 
@@ -73,7 +73,7 @@ async function reportRecordErrors(context, { pushErrors, uploadErrors }) {
   if (firstError) throw Object.assign(firstError, { isRecordError: true });
 }
 
-/** The journal counts as backed up only if the server has refused nothing. */
+/** `lastFullySyncedAt` is shown as the last backup, so it needs an empty outbox. */
 async function storeSyncTime(context) {
   const timestamp = getTimestamp(context);
   const { pendingCount } = await selectOutboxSummary(context.database);
@@ -91,53 +91,54 @@ async function recordError(context, recordIds, error) {
  * Returns true if another round must follow. A new hiding aborts the transfers, which can take
  * minutes, and the next round sends it first.
  */
-async function runRound(context, run) {
+async function runSyncRound(context, syncRun) {
   const controller = new AbortController();
+  const { signal } = controller;
   const abortTransfers = () => controller.abort();
-  run.signal.addEventListener('abort', abortTransfers);
+  syncRun.signal.addEventListener('abort', abortTransfers);
   const removeChangeListener = context.database.addChangeListener((changes) => {
     for (const id of changes.get(QUEUED_HIDINGS) ?? []) {
-      // A hiding needs neither the upload nor the content that has failed.
-      run.uploadErrors.delete(id);
-      run.pushErrors.delete(id);
+      // A hiding carries no files or content, so the record's earlier error must not skip it.
+      syncRun.uploadErrors.delete(id);
+      syncRun.pushErrors.delete(id);
       abortTransfers();
     }
   });
   try {
-    throwIfAborted(run.signal);
-    await sendHidings(context, run);
-    const hasSentChanges = await exchangeRecords(context, { ...run, signal: controller.signal });
-    return hasSentChanges || controller.signal.aborted;
+    throwIfAborted(syncRun.signal);
+    await sendHidings(context, syncRun);
+    const hasSentChanges = await exchangeRecords(context, { ...syncRun, signal });
+    return hasSentChanges || signal.aborted;
   } catch (error) {
-    if (error.code !== 'cancelled' || run.signal.aborted) throw error;
+    if (error.code !== 'cancelled' || syncRun.signal.aborted) throw error;
     return true;
   } finally {
     removeChangeListener();
-    run.signal.removeEventListener('abort', abortTransfers);
+    syncRun.signal.removeEventListener('abort', abortTransfers);
   }
 }
 
-/** Leaves no sent change without a result, which a pull would merge as another device's. */
-async function sendHidings(context, run) {
+/** Also resolves every sent change, which a pull would otherwise merge as another device's edit. */
+async function sendHidings(context, syncRun) {
   do {
-    await resolveSentChanges(context, run);
-  } while (await pushHidings(context, run));
+    await resolveSentChanges(context, syncRun);
+  } while (await pushHidings(context, syncRun));
 }
 
-/** Returns true if it sent anything. The next round then pulls what that caused or conflicted with. */
-async function exchangeRecords(context, run) {
-  const status = await sendApiRequest(context, { path: '/sync/status', signal: run.signal });
-  await exchangeRecoveryCodes(context, run, status);
-  if (await repeatChildRequests(context, run, status)) return true;
+/** Returns true if it sent anything, so that another round pulls the results and conflicts. */
+async function exchangeRecords(context, syncRun) {
+  const status = await sendApiRequest(context, { path: '/sync/status', signal: syncRun.signal });
+  await exchangeRecoveryCodes(context, syncRun, status);
+  if (await repeatChildRequests(context, syncRun, status)) return true;
   await runInTransaction(context, (transactionContext) => applyStatus(transactionContext, status));
-  await pullPartitions(context, run, status);
+  await pullPartitions(context, syncRun, status);
   await applyRemoteFirstInvites(context, status);
-  run.onPull(status);
+  syncRun.onPull(status);
   await deleteReleasedFiles(context);
   return (
-    (await pushNextRecords(context, run)) ||
-    (await completeMerges(context, run, status)) ||
-    (await uploadMissingFiles(context, run, status)) ||
-    resumeAfterQuotaErrors(context, run)
+    (await pushNextRecords(context, syncRun)) ||
+    (await completeMerges(context, syncRun, status)) ||
+    (await uploadMissingFiles(context, syncRun, status)) ||
+    resumeAfterQuotaErrors(context, syncRun)
   );
 }

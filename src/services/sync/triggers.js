@@ -20,13 +20,13 @@ export function startAutomaticSync(context) {
   let retryTimerId;
 
   function handleCommit(changes) {
-    // A write during the backoff waits for the timer, or an import would use up the retries at once.
+    // A write waits for the retry timer, or a photo import would reach MAX_FAILURE_COUNT at once.
     const isDue = changes.has(QUEUED_RECORDS) && !isBackingOff(engine.getActivity().records);
     const isUrgent =
       changes.has(QUEUED_HIDINGS) ||
       TRIGGER_SETTINGS.some((key) => changes.get('settings')?.has(key));
     if (isUrgent || isDue) requestSync(context);
-    // The files of a pulled page do not wait for the run's uploads.
+    // A moved cursor means a pulled page, whose files must not wait for the sync run's uploads.
     if (changes.has('sync_cursors')) requestDownloads(context);
   }
 

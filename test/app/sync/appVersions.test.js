@@ -6,6 +6,7 @@ import {
   expectNoFurtherChange,
   findMemory,
   listTitles,
+  saveRow,
   startOwnerScenario,
 } from '../../support/syncScenario.js';
 
@@ -52,5 +53,16 @@ test('an app skips the records of a type that it lacks', async () => {
   await syncDevices(newPhone, oldPhone);
 
   expect(await listTitles(oldPhone)).toEqual([]);
+  await expectNoFurtherChange(oldPhone, newPhone);
+});
+
+test('an overlong timestamp from version 1.0.0 is pushed with three decimals', async () => {
+  const memory = await addMemory(oldPhone, child);
+  const updatedAt = `2026-01-02T10:00:00.123${'4'.repeat(100)}Z`;
+  await saveRow(oldPhone, 'memory', { ...memory, updatedAt });
+
+  await syncDevices(oldPhone, newPhone);
+
+  expect((await findMemory(newPhone, memory)).updatedAt).toBe('2026-01-02T10:00:00.123Z');
   await expectNoFurtherChange(oldPhone, newPhone);
 });

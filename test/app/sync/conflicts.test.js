@@ -6,11 +6,11 @@ import { syncDevice, syncDevices } from '../../support/sync.js';
 import {
   addOwnerPhone,
   addPhoto,
+  deleteAndPurgeMemory,
   editMemory,
   exchangeChanges,
   expectConvergence,
   listRows,
-  purgeRow,
   startOwnerScenario,
 } from '../../support/syncScenario.js';
 import { DAY_MS } from '../../support/time.js';
@@ -35,11 +35,6 @@ beforeEach(async () => {
 async function expectMemories(expectedMemories) {
   expect(await listRows(phone, 'memory')).toMatchObject(expectedMemories);
   await expectConvergence(phone, otherPhone);
-}
-
-async function deleteAndPurge(device) {
-  await deleteMemory(device.context, memory.id);
-  await purgeRow(device, 'memory', memory);
 }
 
 test.each([
@@ -72,12 +67,12 @@ test('merges an edit that reaches the server between the pull and the push', asy
   await editMemory(phone, memory, { title: 'New title' });
   await editMemory(otherPhone, memory, { body: 'New body' });
   const heldStatus = phone.adapters.network.holdResponse('GET /sync/status');
-  const run = syncDevice(phone);
+  const syncRun = syncDevice(phone);
   await heldStatus.waitUntilHeld();
 
   await syncDevice(otherPhone);
   heldStatus.releaseResponse();
-  await run;
+  await syncRun;
   await syncDevice(otherPhone);
 
   await expectMemories([{ title: 'New title', body: 'New body' }]);
@@ -86,12 +81,12 @@ test('merges an edit that reaches the server between the pull and the push', asy
 test('keeps an edit that is made during a push', async () => {
   await editMemory(phone, memory, { title: 'Before the push' });
   const heldPush = phone.adapters.network.holdResponse('POST /sync/push');
-  const run = syncDevice(phone);
+  const syncRun = syncDevice(phone);
   await heldPush.waitUntilHeld();
 
   await editMemory(phone, memory, { body: 'During the push' });
   heldPush.releaseResponse();
-  await run;
+  await syncRun;
   await syncDevice(otherPhone);
 
   await expectMemories([{ title: 'Before the push', body: 'During the push' }]);
@@ -137,7 +132,7 @@ test('keeps a memory private and undeleted when one phone hides it and the other
 });
 
 test('deletes a purged memory and its files on an old phone', async () => {
-  await deleteAndPurge(phone);
+  await deleteAndPurgeMemory(phone, memory);
 
   await exchangeChanges(phone, otherPhone);
 
@@ -146,7 +141,7 @@ test('deletes a purged memory and its files on an old phone', async () => {
 });
 
 test('keeps the edit of a purged memory as a private copy', async () => {
-  await deleteAndPurge(phone);
+  await deleteAndPurgeMemory(phone, memory);
   await editMemory(otherPhone, memory, { body: 'Late edit' });
 
   await exchangeChanges(phone, otherPhone);
@@ -156,7 +151,7 @@ test('keeps the edit of a purged memory as a private copy', async () => {
 
 test('cancels a pending purge of a memory with a newer edit, and keeps it as private', async () => {
   await editMemory(phone, memory, { body: 'Newer edit' });
-  await deleteAndPurge(otherPhone);
+  await deleteAndPurgeMemory(otherPhone, memory);
 
   await exchangeChanges(phone, otherPhone);
 

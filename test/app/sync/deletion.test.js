@@ -55,7 +55,7 @@ async function expectKeptAsPrivate(expectedFields) {
   await expectConvergence(phone, otherPhone);
 }
 
-test.each(SYNC_ORDERS)('keeps new words when the deletion syncs %s', async (order, syncPhones) => {
+test.each(SYNC_ORDERS)('keeps an edit when the deletion syncs %s', async (order, syncPhones) => {
   await deleteMemory(phone.context, memory.id);
   await editMemory(otherPhone, memory, { body: 'New words' });
 
@@ -64,7 +64,7 @@ test.each(SYNC_ORDERS)('keeps new words when the deletion syncs %s', async (orde
   await expectKeptAsPrivate({ body: 'New words' });
 });
 
-test.each(SYNC_ORDERS)('keeps a restore when the purge syncs %s', async (order, syncPhones) => {
+test.each(SYNC_ORDERS)('keeps an undeletion if a purge syncs %s', async (order, syncPhones) => {
   await deleteMemory(phone.context, memory.id);
   await syncDevices(phone, otherPhone);
   await undeleteMemory(otherPhone.context, memory.id);

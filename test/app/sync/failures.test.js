@@ -118,21 +118,19 @@ test('resumes a 120 MB upload that was cut at 70%', async () => {
 
   expect(offsets).toEqual([0, 84, 88, 92, 96, 100, 104, 108, 112, 116, 120]);
   const [item] = (await findMemory(otherPhone, video)).media;
-  expect(await getFileHash(otherPhone, item.localPath)).toBe(
-    await getFileHash(phone, video.media[0].localPath),
-  );
+  expect(await getFileHash(otherPhone, item.localPath)).toBe(video.media[0].checksum);
 });
 
 test('pushes a memory that is saved during an upload before that upload ends', async () => {
   await addVideo(30 * MIB);
   network.failRequests((request) => getChunkOffset(request) === 28 * MIB, { times: 1 });
   const heldChunk = network.holdResponse('PUT /media');
-  const run = failSync(1, 'server_unreachable');
+  const syncRun = failSync(1, 'server_unreachable');
   await heldChunk.waitUntilHeld();
 
   await addMemory(phone, child, { kind: 'photo', title: 'Photo' });
   heldChunk.releaseResponse();
-  await run;
+  await syncRun;
   await syncDevice(otherPhone);
 
   expect(await listTitles(otherPhone)).toEqual(['Photo']);

@@ -1,6 +1,5 @@
 import { SHARED_MEDIA_DIRECTORY } from '../../../src/services/media/files.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import { shareMediaItem } from '../../../src/services/storage/originalSharing.js';
 import { listUnconfirmedHidings } from '../../../src/services/sync/hidings.js';
 import { addMemory } from '../../support/fixtures.js';
@@ -9,6 +8,7 @@ import { countMediaFiles, listCachedNames } from '../../support/storage.js';
 import { createSyncedDevice, joinFamily, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   changeRole,
+  deleteAndPurgeMemory,
   discardSyncState,
   editMemory,
   expectNoFurtherChange,
@@ -59,8 +59,7 @@ describe.each([
   });
 
   test('purges the private memory on the server too', async () => {
-    await deleteMemory(newPhone.context, privateMemory.id);
-    await purgeDeletedMemories(newPhone.context, [privateMemory.id]);
+    await deleteAndPurgeMemory(newPhone, privateMemory);
 
     await syncDevices(newPhone, member);
 
@@ -123,8 +122,7 @@ test("a removed member's purge of a shared memory from an export is shown as ref
   await syncDevice(member);
   await removeMember(owner, member);
   await discardSyncState(member, child);
-  await deleteMemory(member.context, id);
-  await purgeDeletedMemories(member.context, [id]);
+  await deleteAndPurgeMemory(member, { id });
 
   await syncDevice(member);
 

@@ -75,7 +75,7 @@ test('pullRecords, which a sign-in waits for, resolves with the newest memories'
   expect((await listTimelineTitles(newPhone, child))[0]).toBe('Newest');
 });
 
-test('pulls each page once, also when the child was edited last', async () => {
+test('pulls each page once, also when the child record is on the last page', async () => {
   const { phone, newPhone, child } = await startLongScenario();
   await saveChild(phone.context, { ...child, name: 'Mira Lo' });
   await syncDevice(phone);
@@ -180,7 +180,7 @@ describe('a partly pulled journal', () => {
     });
   });
 
-  test('is named as such on the export screen', async () => {
+  test('has a warning on the export screen', async () => {
     const { newPhone } = await startPartialScenario();
     newPhone.adapters.network.setOnline(false);
 

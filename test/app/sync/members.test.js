@@ -39,9 +39,7 @@ test('a family device downloads an original only when it is opened', async () =>
 
   const localPath = await downloadOriginal(contributor.context, item);
 
-  expect(await getFileHash(contributor, localPath)).toBe(
-    await getFileHash(owner, ownerMemory.media[0].localPath),
-  );
+  expect(await getFileHash(contributor, localPath)).toBe(ownerMemory.media[0].checksum);
 });
 
 test('an original cannot be downloaded once its memory is private', async () => {

@@ -172,7 +172,7 @@ test('a demoted owner gets no copy, and exports only what they wrote', async () 
   expect(await listRows(newPhone, 'letter')).toHaveLength(1);
 });
 
-test("an edit that meets its author's promotion becomes a conflict copy", async () => {
+test("an unsent edit becomes a conflict copy once the memory's author is an owner", async () => {
   await changeRole(phone, secondOwner, 'contributor');
   const contribution = await addMemory(secondOwner, child, { title: 'By Jonas' });
   await syncDevices(secondOwner, phone);
@@ -219,7 +219,7 @@ describe('a transfer', () => {
     expect(ids[1]).not.toBe(ids[0]);
   });
 
-  test('is undone by a server rollback, after which the first owner repeats the journal', async () => {
+  test('is undone by a server rollback, after which the first owner uploads the journal', async () => {
     const backupDirectory = await server.createBackup();
     await transferToMember(phone, secondOwner, child);
     await addMemory(secondOwner, child, { title: 'By Jonas' });
@@ -236,7 +236,7 @@ describe('a transfer', () => {
     await expectNoFurtherChange(phone, secondOwner);
   });
 
-  test('leaves the new primary owner a copy when a restored backup lacks their membership', async () => {
+  test('leaves the new primary owner a copy when a rollback loses their membership', async () => {
     const newOwner = await createSyncedDevice(server, 'mira@example.test');
     const backupDirectory = await server.createBackup();
     const { id } = await addMember({ owner: phone, member: newOwner, child, role: 'owner' });

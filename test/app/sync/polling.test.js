@@ -7,12 +7,15 @@ import { startViewerScenario } from '../../support/features/viewerScenario.js';
 import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { syncDevice } from '../../support/sync.js';
-import {
-  listRows,
-  recordRequests,
-  removeMember,
-  startOwnerScenario,
-} from '../../support/syncScenario.js';
+import { listRows, recordRequests, removeMember } from '../../support/syncScenario.js';
+
+let phone;
+let viewer;
+let child;
+
+beforeEach(async () => {
+  ({ phone, viewer, child } = await startViewerScenario());
+});
 
 /** Cancels the timers of 15 seconds that `action` leaves pending, and returns their callbacks. */
 function takePollTimers(action) {
@@ -33,7 +36,6 @@ function takePollTimers(action) {
 }
 
 test('an open app shows a new memory after 15 seconds', async () => {
-  const { phone, viewer, child } = await startViewerScenario();
   await renderApp(viewer);
   const [firePollTimer] = takePollTimers(() => setAppState('active'));
   await syncDevice(viewer);
@@ -45,8 +47,7 @@ test('an open app shows a new memory after 15 seconds', async () => {
   expect(await screen.findByText('First snow')).toBeOnTheScreen();
 });
 
-test('an app in the background does not check', async () => {
-  const { viewer } = await startViewerScenario();
+test('an app in the background does not poll', async () => {
   await renderApp(viewer);
 
   const timers = takePollTimers(() => ['active', 'background'].forEach(setAppState));
@@ -54,8 +55,7 @@ test('an app in the background does not check', async () => {
   expect(timers).toEqual([]);
 });
 
-test('a check applies a removal', async () => {
-  const { phone, viewer } = await startViewerScenario();
+test('a poll applies a removal', async () => {
   await removeMember(phone, viewer);
 
   await syncIfChanged(viewer.context);
@@ -63,8 +63,7 @@ test('a check applies a removal', async () => {
   expect(await listRows(viewer, 'child')).toMatchObject([{ accessStatus: 'removed' }]);
 });
 
-test('a check without a change makes one request, no transaction and no activity', async () => {
-  const { phone, child } = await startOwnerScenario();
+test('a poll without a change makes one request, no transaction and no activity', async () => {
   await addMemory(phone, child);
   await syncDevice(phone);
   const onActivity = jest.fn();
@@ -78,8 +77,7 @@ test('a check without a change makes one request, no transaction and no activity
   expect(onActivity).not.toHaveBeenCalled();
 });
 
-test('a failed check counts as no failure of sync', async () => {
-  const { phone } = await startOwnerScenario();
+test('a failed poll sets no sync error', async () => {
   phone.adapters.network.failRequests('');
 
   await expect(syncIfChanged(phone.context)).rejects.toMatchObject({ code: 'server_unreachable' });
@@ -87,15 +85,13 @@ test('a failed check counts as no failure of sync', async () => {
   expect(getSyncEngine(phone.context).getActivity().records.error).toBeNull();
 });
 
-test('does not check while sync is off', async () => {
-  const { phone } = await startOwnerScenario();
+test('does not poll while sync is off', async () => {
   await stopSync(phone.context);
 
   expect(await recordRequests(phone, () => syncIfChanged(phone.context))).toEqual([]);
 });
 
-test('does not check during the backoff after a failed run', async () => {
-  const { phone } = await startOwnerScenario();
+test('does not poll during the backoff after a failed run', async () => {
   phone.adapters.network.failRequests('');
   await expect(runSync(phone.context)).rejects.toMatchObject({ code: 'server_unreachable' });
 

@@ -1,13 +1,13 @@
 import { signOut } from '../../../src/services/account/account.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { sendRecap, withdrawRecap } from '../../../src/services/recaps/sending.js';
-import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
 import { enableSync, stopSync } from '../../../src/services/sync/index.js';
 import { startRecapScenario } from '../../support/features/recaps.js';
 import { addMemory } from '../../support/fixtures.js';
 import { signInWithCode, syncDevice, syncDevices } from '../../support/sync.js';
 import {
   addOwnerPhone,
+  deleteAndPurgeMemory,
   editMemory,
   findMemory,
   listRows,
@@ -38,15 +38,10 @@ function recordSyncRequests() {
   return recordRequests(phone, () => syncDevice(phone));
 }
 
-async function purgeMemory({ id }) {
-  await deleteMemory(phone.context, id);
-  await purgeDeletedMemories(phone.context, [id]);
-}
-
 test.each([
   ['becomes private', () => editMemory(phone, sharedMemory, { isPrivate: true })],
   ['is deleted', () => deleteMemory(phone.context, sharedMemory.id)],
-  ['is purged', () => purgeMemory(sharedMemory)],
+  ['is purged', () => deleteAndPurgeMemory(phone, sharedMemory)],
 ])('the viewer loses a memory that %s', async (description, hideMemory) => {
   await hideMemory();
 
@@ -96,7 +91,7 @@ test('a hiding carries only the ID and the visibility', async () => {
 });
 
 test('the server keeps a purged memory as deleted until sync is on', async () => {
-  await purgeMemory(sharedMemory);
+  await deleteAndPurgeMemory(phone, sharedMemory);
   await syncDevice(phone);
   const otherPhone = await addOwnerPhone(server);
   expect((await findMemory(otherPhone, sharedMemory)).deletedAt).not.toBeNull();
@@ -113,7 +108,7 @@ test.each([
   ['an edit', () => editMemory(phone, sharedMemory, { title: 'Edited' })],
   ['sharing a memory', () => editMemory(phone, privateMemory, { isPrivate: false })],
   ['deleting a private memory', () => deleteMemory(phone.context, privateMemory.id)],
-  ['purging a private memory', () => purgeMemory(privateMemory)],
+  ['purging a private memory', () => deleteAndPurgeMemory(phone, privateMemory)],
 ])('nothing is sent for %s', async (description, makeChange) => {
   await makeChange();
 

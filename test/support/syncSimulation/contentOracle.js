@@ -47,14 +47,16 @@ export function createContentOracle(family) {
       recordRemoval(listContent(memory));
     },
 
-    /** `memories` are those of the deleting device. What the server lacks cannot be restored. */
+    /**
+     * `memories` are the deleting device's. Undeleting the child returns only what the server had.
+     */
     recordChildDeletion(memories) {
       wasChildDeleted = true;
       const serverContent = listServerContent(family);
       recordRemoval(memories.flatMap(listContent).filter((item) => !serverContent.includes(item)));
     },
 
-    /** A restore loses what neither the backup nor a device that may repeat it holds. */
+    /** A rollback loses the content that is neither in `backupContent` nor on its owner's devices. */
     async recordServerRollback(backupContent) {
       recordRemoval((await listAbsentContent()).filter((item) => !backupContent.includes(item)));
     },

@@ -57,6 +57,6 @@ async function expectIdleSync(device) {
 }
 
 async function hasQuotaError({ context }) {
-  const entries = await outboxTable.selectRows(context.database);
-  return entries.some(({ errorCode }) => errorCode === 'quota_exceeded');
+  const outboxEntries = await outboxTable.selectRows(context.database);
+  return outboxEntries.some(({ errorCode }) => errorCode === 'quota_exceeded');
 }

@@ -34,7 +34,7 @@ export const OWNER_ACTIONS = {
   transferChild,
 };
 
-/** Restores the child if it is deleted, and gives each member their first role again. */
+/** Undeletes the child, and gives each member their initial role again. */
 export async function resetFamily(family) {
   const { child, devices } = family;
   const { primaryOwner, otherOwner } = await getOwners(family);

@@ -18,7 +18,7 @@ import {
  * - `shareableIds`: the memories that its next syncs may bring into the shared scope
  * - `competingIds`: those that a user has shared elsewhere since the device last pulled them
  * - `hiddenIds`: those that its user has hidden, and that nobody has shared since
- * - `hasBases`: false from a restore of the server or of an export until the device has pulled
+ * - `hasBaseVersions`: false from a server rollback or a restored export until the next pull
  */
 export function createPrivacyOracle(family) {
   const states = new Map(Object.values(family.devices).map((device) => [device, createState()]));
@@ -32,17 +32,17 @@ export function createPrivacyOracle(family) {
     // Without a membership, the device has pulled only its private scope.
     if ((await findLocalChild(family, device))?.accessStatus !== 'active') return;
     state.competingIds = listOtherStates(state).flatMap((other) => other.shareableIds);
-    state.hasBases = true;
+    state.hasBaseVersions = true;
   }
 
   /** A device can repeat a hiding only if it still has the memory, or its purge. */
-  async function recordLostBases(device) {
+  async function recordLostBaseVersions(device) {
     const state = states.get(device);
     const sql =
       'SELECT id FROM memories UNION SELECT id FROM outbox UNION SELECT id FROM tombstones';
     const ids = listIds(await device.context.database.getRows(sql));
     state.hiddenIds = new Set(ids.filter((id) => state.hiddenIds.has(id)));
-    state.hasBases = false;
+    state.hasBaseVersions = false;
   }
 
   return {
@@ -61,14 +61,14 @@ export function createPrivacyOracle(family) {
       }
     },
 
-    recordExportRestore: recordLostBases,
+    recordExportRestore: recordLostBaseVersions,
 
     /** A device repeats what it shows as shared, and cannot know of a hiding that it has not pulled. */
     async recordServerRollback() {
       for (const [device, state] of states) {
         const memories = await listFamilyMemories(family, device);
         state.shareableIds = listIds(memories.filter(isMemoryShared));
-        await recordLostBases(device);
+        await recordLostBaseVersions(device);
       }
     },
 
@@ -83,7 +83,8 @@ export function createPrivacyOracle(family) {
       expect(sharedIds.filter((id) => !permittedIds.includes(id))).toEqual([]);
       if (hasPulled) await recordPull(device);
       const stillSharedIds = sharedIds.filter((id) => state.hiddenIds.has(id));
-      if (state.hasBases) await expectHidingStates(family, device, stillSharedIds, hasSentHidings);
+      if (state.hasBaseVersions)
+        {await expectHidingStates(family, device, stillSharedIds, hasSentHidings);}
       const localChild = await findLocalChild(family, device);
       if (hasPulled && localChild?.canAddMemory) {
         await expectOnlyProtectedIds(family, device, stillSharedIds);
@@ -92,7 +93,7 @@ export function createPrivacyOracle(family) {
       if (!localChild) state.hiddenIds.clear();
     },
 
-    /** With every role restored, only the hiding of another owner's memory is still refused. */
+    /** After `resetFamily`, only the hiding of another owner's memory is still refused. */
     async acknowledgeRefusals() {
       for (const [device, { hiddenIds }] of states) {
         const hidings = await listUnconfirmedHidings(device.context, family.child.id);
@@ -107,7 +108,7 @@ export function createPrivacyOracle(family) {
 }
 
 function createState() {
-  return { shareableIds: [], competingIds: [], hiddenIds: new Set(), hasBases: true };
+  return { shareableIds: [], competingIds: [], hiddenIds: new Set(), hasBaseVersions: true };
 }
 
 function isUnsentAndShared(memory) {

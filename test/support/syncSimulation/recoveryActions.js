@@ -9,7 +9,7 @@ import { syncWithoutFault } from './faults.js';
 
 const CLOCK_OFFSETS_MS = [-100 * DAY_MS, 0, 100 * DAY_MS];
 
-/** Wrong clocks and restored data. */
+/** Wrong clocks, restored exports and server rollbacks. */
 export const RECOVERY_ACTIONS = {
   async shiftClock({ server }, device, index) {
     const journal = await readJournal(device);
@@ -26,13 +26,13 @@ export const RECOVERY_ACTIONS = {
     await family.privacy.recordExportRestore(device);
   },
   backUpServer,
-  restoreBackup,
-  /** When every device has the latest versions, a restore shows the family nothing that was removed. */
+  rollBackToBackup,
+  /** With every device synced, a rollback must share no content that had been removed. */
   async rollBackWhenSynced(family) {
     await resetAndSyncFamily(family);
     const earlierContent = listSharedContent(family);
 
-    await restoreBackup(family);
+    await rollBackToBackup(family);
     await syncOwners(family);
     await resetAndSyncFamily(family);
 
@@ -45,7 +45,7 @@ async function backUpServer(family) {
   family.backup = { directory, content: listServerContent(family) };
 }
 
-async function restoreBackup({ server, devices, backup, content, privacy }) {
+async function rollBackToBackup({ server, devices, backup, content, privacy }) {
   await rollBackServer(server, backup.directory, Object.values(devices));
   await content.recordServerRollback(backup.content);
   await privacy.recordServerRollback();

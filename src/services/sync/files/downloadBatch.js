@@ -37,8 +37,8 @@ function isSameFile({ checksum, bytes }, serverFile) {
   return checksum ? checksum === serverFile.checksum : !bytes || bytes === serverFile.bytes;
 }
 
-/** Returns the completed `downloads`, whose paths share one commit. A failure sets `run.lastError`. */
-export async function storeDownloads(context, run, downloads) {
+/** Returns the completed `downloads`, stored in one commit. A failure sets `lastError`. */
+export async function storeDownloads(context, downloadRun, downloads) {
   const { database } = context;
   const downloadsByPath = groupByKey(downloads, (download) => download.path);
   const paths = [...downloadsByPath.keys()];
@@ -47,10 +47,10 @@ export async function storeDownloads(context, run, downloads) {
     await reserveMediaPaths(context, paths);
     await pLimit(CONCURRENT_TRANSFER_COUNT).map(downloadsByPath.values(), async (group) => {
       try {
-        if (!group[0].isStored) await fetchVerifiedFile(context, group[0], run.signal);
+        if (!group[0].isStored) await fetchVerifiedFile(context, group[0], downloadRun.signal);
         completedDownloads.push(...group);
       } catch (error) {
-        run.lastError = error;
+        downloadRun.lastError = error;
       }
     });
     await database.runTransaction((transaction) =>

@@ -15,9 +15,9 @@ import { runBackgroundTransfer, runForegroundTransfer } from './transferPriority
 // expire, and it holds at most 64 files, so that thumbnails appear steadily.
 const MAX_BATCH_BYTES = 32 * 1024 ** 2;
 const MIN_COUNTED_BYTES = MAX_BATCH_BYTES / 64;
-// After this many, the newest are selected again, because a pull can have brought newer ones.
+// The query is repeated after this many downloads, because a pull can have added newer memories.
 const THUMBNAILS_PER_QUERY = 512;
-// About a screen of cards. They appear together, and the next batch follows any scrolling.
+// About one screen of cards, so that the next batch reflects the current scroll position.
 const VISIBLE_THUMBNAILS_PER_BATCH = 8;
 
 /**
@@ -32,7 +32,7 @@ export function downloadAllFiles(context, signal, filterFiles = (files) => files
 
 /** Tries the thumbnail of each of `items` once. That Set can change during the call. */
 export function downloadVisibleThumbnails(context, items, signal) {
-  const run = { signal, lastError: null };
+  const downloadRun = { signal, lastError: null };
   const triedItems = new Set();
   const listNextItems = () =>
     [...items].filter((item) => !triedItems.has(item)).slice(0, VISIBLE_THUMBNAILS_PER_BATCH);
@@ -40,37 +40,37 @@ export function downloadVisibleThumbnails(context, items, signal) {
     for (let batch = listNextItems(); batch.length > 0; batch = listNextItems()) {
       for (const item of batch) triedItems.add(item);
       const thumbnails = await selectMissingThumbnailsOfItems(context.database, batch);
-      await downloadBatch(context, run, thumbnails);
+      await downloadBatch(context, downloadRun, thumbnails);
     }
   });
 }
 
 async function downloadRemainingFiles(context, signal, filterFiles) {
   const { database } = context;
-  const run = { signal, filterFiles, skippedThumbnailKeys: [], lastError: null };
-  await downloadThumbnails(context, run);
+  const downloadRun = { signal, filterFiles, skippedThumbnailKeys: [], lastError: null };
+  await downloadThumbnails(context, downloadRun);
   throwIfAborted(signal);
   const originals = await selectMissingOriginals(database, await getUserId(context));
   const damagedFiles = await selectDamagedFiles(database);
   for (const batch of splitIntoBatches(await filterFiles([...damagedFiles, ...originals]))) {
     // The network, the free space or a setting can have changed since the run started.
-    await downloadBatch(context, run, await filterFiles(batch));
+    await downloadBatch(context, downloadRun, await filterFiles(batch));
     // The originals can take hours, which the thumbnail of a new memory must not wait for.
-    await downloadThumbnails(context, run);
+    await downloadThumbnails(context, downloadRun);
   }
-  if (run.lastError) throw run.lastError;
+  if (downloadRun.lastError) throw downloadRun.lastError;
 }
 
-async function downloadThumbnails(context, run) {
+async function downloadThumbnails(context, downloadRun) {
   let thumbnails;
   do {
     const missingThumbnails = await selectMissingThumbnails(context.database, {
-      skippedKeys: run.skippedThumbnailKeys,
+      skippedKeys: downloadRun.skippedThumbnailKeys,
       limit: THUMBNAILS_PER_QUERY,
     });
-    thumbnails = await run.filterFiles(missingThumbnails);
+    thumbnails = await downloadRun.filterFiles(missingThumbnails);
     for (const batch of splitIntoBatches(thumbnails)) {
-      run.skippedThumbnailKeys.push(...(await downloadBatch(context, run, batch)));
+      downloadRun.skippedThumbnailKeys.push(...(await downloadBatch(context, downloadRun, batch)));
     }
   } while (thumbnails.length > 0);
 }
@@ -80,11 +80,12 @@ function splitIntoBatches(files) {
 }
 
 /** Returns the remote keys of the files that it skipped. */
-async function downloadBatch(context, run, batch) {
-  const downloads = await prepareDownloads(context, batch, run.signal);
-  const completedDownloads = await storeDownloads(context, run, downloads);
-  // The remaining files are no smaller, so they would not fit either.
-  if (run.lastError && getErrorCode(run.lastError) === 'disk_full') throw run.lastError;
+async function downloadBatch(context, downloadRun, batch) {
+  const downloads = await prepareDownloads(context, batch, downloadRun.signal);
+  const completedDownloads = await storeDownloads(context, downloadRun, downloads);
+  // After `disk_full`, every further download would fail too.
+  if (downloadRun.lastError && getErrorCode(downloadRun.lastError) === 'disk_full')
+    {throw downloadRun.lastError;}
   const isCompleted = ({ recordId, remoteKey }) =>
     completedDownloads.some((file) => file.recordId === recordId && file.remoteKey === remoteKey);
   return batch.filter((file) => !isCompleted(file)).map((file) => file.remoteKey);

@@ -9,7 +9,7 @@ import { getPartitionId, getPartitionParameters } from '../partitions.js';
 const MAX_ATTEMPT_COUNT = 2;
 // A larger file is fetched in ranges of this size, which is the most that an interruption loses.
 const RANGE_BYTES = 4 * 1024 ** 2;
-// In the cache directory. It holds the received ranges of a file as `<recordId>.<remoteKey>`.
+// The cache subdirectory for the received ranges of each file, named `<recordId>.<remoteKey>`.
 const PARTIAL_FILE_DIRECTORY = 'partial-downloads';
 
 /** Writes `download.url` to `download.path`, and rejects unless it has the `bytes` and `checksum`. */
@@ -24,13 +24,13 @@ export async function fetchVerifiedFile(context, download, signal) {
   // If the server's own copy is damaged, it stops offering it and asks the other devices for one.
   const body = { ...getPartitionParameters(getPartitionId(download)), remoteKey };
   await sendApiRequest(context, { method: 'POST', path: '/media/verify', body, signal });
-  throw createConnectionError(context, new Error(`download of ${remoteKey} has other bytes`));
+  throw createConnectionError(context, new Error(`remoteKey ${remoteKey} has a wrong checksum`));
 }
 
 /** Deletes the received ranges of each file that the user can no longer read. */
 export async function deleteObsoletePartialFiles({ database, files }) {
-  const entries = await files.listDirectory(files.getCacheUri(PARTIAL_FILE_DIRECTORY));
-  for (const { name, uri } of entries) {
+  const partialFiles = await files.listDirectory(files.getCacheUri(PARTIAL_FILE_DIRECTORY));
+  for (const { name, uri } of partialFiles) {
     const [recordId, remoteKey] = name.split('.');
     if (!(await selectOriginalFile(database, { recordId, remoteKey }))) await files.deleteFile(uri);
   }
@@ -42,8 +42,8 @@ async function fetchWholeFile(context, { url, bytes }, targetUri, signal) {
 }
 
 /**
- * Continues the partial file, and moves it to `targetUri` when it is complete. Each range arrives at
- * `targetUri` first, and one of an unexpected length stays there for the caller's check.
+ * Appends the remaining ranges to the partial file, and then moves it to `targetUri`. Each range is
+ * downloaded to `targetUri`, where one of an unexpected length fails the caller's checksum test.
  */
 async function fetchRanges(context, { recordId, remoteKey, url, bytes }, targetUri, signal) {
   const { files } = context;

@@ -7,19 +7,19 @@ import { getSetting, updateSettings } from '../../settings.js';
 import { isWaitingForUnmeteredNetwork } from '../../storage/meteredNetwork.js';
 import { loadLocalRecords } from '../localRecords.js';
 import { getPartitionId } from '../partitions.js';
-import { listFiles, uploadFiles } from './uploads.js';
+import { listRecordFiles, uploadFiles } from './uploads.js';
 
-// Equals no version of the server's, so the next run reads the list again, also if it is now empty.
+// Differs from every `missingFilesVersion` and from null, so an interrupted repair is repeated.
 const UNFINISHED_VERSION = 'unfinished';
 
 /**
  * Uploads the files that the server's records reference and that only devices have. Returns false if
  * there was no file to try.
  */
-export async function uploadMissingFiles(context, run, { missingFilesVersion }) {
+export async function uploadMissingFiles(context, syncRun, { missingFilesVersion }) {
   if (missingFilesVersion === (await getSetting(context, 'missingFilesVersion'))) return false;
   const { files } = missingFilesVersion
-    ? await sendApiRequest(context, { path: '/media/missing', signal: run.signal })
+    ? await sendApiRequest(context, { path: '/media/missing', signal: syncRun.signal })
     : { files: [] };
   await updateSettings(context, {
     missingFilesVersion: UNFINISHED_VERSION,
@@ -29,8 +29,8 @@ export async function uploadMissingFiles(context, run, { missingFilesVersion }) 
   const allowedUploads = (await isWaitingForUnmeteredNetwork(context))
     ? uploads.filter(({ contentType }) => !contentType.startsWith('video/'))
     : uploads;
-  if (await uploadFiles(context, run, allowedUploads)) return true;
-  const isComplete = run.uploadErrors.size === 0 && allowedUploads.length === uploads.length;
+  if (await uploadFiles(context, syncRun, allowedUploads)) return true;
+  const isComplete = syncRun.uploadErrors.size === 0 && allowedUploads.length === uploads.length;
   if (isComplete) await updateSettings(context, { missingFilesVersion });
   return false;
 }
@@ -40,16 +40,16 @@ async function listRepairUploads(context, files) {
   const references = knownFiles.map(({ type, recordId }) => ({ type, id: recordId }));
   const childrenById = indexById(await selectChildren(context.database));
   const userId = await getUserId(context);
-  const isWritable = ({ type, row, base }) =>
-    base.scope === 'private' ||
-    isRecordWritable(childrenById.get(base.childId), { type, row }, userId);
+  const isWritable = ({ type, localRow, baseVersion }) =>
+    baseVersion.scope === 'private' ||
+    isRecordWritable(childrenById.get(baseVersion.childId), { type, row: localRow }, userId);
 
   // Only the record's own file is sent. Matching by remoteKey alone would let a member's record
   // request a file that has since become private.
   return (await loadLocalRecords(context, references)).flatMap((localRecord, index) => {
-    const { row, base } = localRecord;
-    if (!row || !base || !isWritable(localRecord)) return [];
-    const { remoteKey } = knownFiles[index];
-    return listFiles(row, getPartitionId(base)).filter((file) => file.remoteKey === remoteKey);
+    const { localRow, baseVersion } = localRecord;
+    if (!localRow || !baseVersion || !isWritable(localRecord)) return [];
+    const uploads = listRecordFiles(localRow, getPartitionId(baseVersion));
+    return uploads.filter(({ remoteKey }) => remoteKey === knownFiles[index].remoteKey);
   });
 }

@@ -5,8 +5,6 @@ import { awaitWithSignal } from '../../../utils/cancellation.js';
 import { prepareDownloads, storeDownloads } from './downloadBatch.js';
 import { runForegroundTransfer } from './transferPriority.js';
 
-// The originals that the user waits for.
-
 const queuesByDatabase = new WeakMap();
 
 export async function hasLocalOriginal({ files }, { localPath }) {
@@ -41,9 +39,9 @@ function enqueueDownload({ database }, download) {
 async function storeOriginal(context, item, signal) {
   const file = await getSyncedOriginal(context, item);
   if (file.path && file.path !== item.localPath) return file.path;
-  const run = { signal, lastError: null };
-  await storeDownloads(context, run, [await prepareDownload(context, file, signal)]);
-  if (run.lastError) throw run.lastError;
+  const downloadRun = { signal, lastError: null };
+  await storeDownloads(context, downloadRun, [await prepareDownload(context, file, signal)]);
+  if (downloadRun.lastError) throw downloadRun.lastError;
   return (await getSyncedOriginal(context, item)).path;
 }
 

@@ -1,30 +1,33 @@
 import { getChecksumsByKey } from '@minnebo/domain/media/media.js';
 import {
-  selectBasesByLocalPaths,
-  selectMovedBases,
+  selectBaseVersionsByLocalPaths,
+  selectMovedBaseVersions,
   selectSharedFiles,
 } from '../../../database/sync/sharedFiles.js';
 import { groupByKey } from '../../../utils/collections.js';
 
 // A file that several records have is uploaded, downloaded and stored once.
 
-/** Returns the uploads of files that the server has, and gives to a record that lists them as missing. */
-export async function listAdoptableUploads({ database }, uploads) {
-  const candidates = uploads.filter(({ entry, checksum }) => entry && checksum);
+/** Returns the `uploads` whose file the server has for another record, and so need not be sent. */
+export async function listReusableUploads({ database }, uploads) {
+  const candidates = uploads.filter(({ outboxEntry, checksum }) => outboxEntry && checksum);
   if (candidates.length === 0) return [];
   const paths = candidates.map((upload) => upload.path);
   const recordIds = candidates.map((upload) => upload.recordId);
-  const bases = [
-    ...(await selectBasesByLocalPaths(database, paths)),
-    ...(await selectMovedBases(database, recordIds)),
+  const baseVersions = [
+    ...(await selectBaseVersionsByLocalPaths(database, paths)),
+    ...(await selectMovedBaseVersions(database, recordIds)),
   ];
-  const checksumsByKey = Object.assign({}, ...bases.map(({ data }) => getChecksumsByKey(data)));
+  const checksumMaps = baseVersions.map(({ data }) => getChecksumsByKey(data));
+  const checksumsByKey = Object.assign({}, ...checksumMaps);
   return candidates.filter(({ remoteKey, checksum }) => checksumsByKey[remoteKey] === checksum);
 }
 
-/** Keeps the first queued record's upload of each file. The others adopt it after that record's push. */
+/** Keeps one upload per file among queued records. The others reuse the file after its push. */
 export function omitRepeatedUploads(uploads) {
-  const uploadsByFile = groupByKey(uploads, ({ id, entry, remoteKey }) => (entry ? remoteKey : id));
+  const uploadsByFile = groupByKey(uploads, ({ id, outboxEntry, remoteKey }) =>
+    outboxEntry ? remoteKey : id,
+  );
   return [...uploadsByFile.values()].map(([firstUpload]) => firstUpload);
 }
 

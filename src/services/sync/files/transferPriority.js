@@ -18,7 +18,7 @@ export async function runForegroundTransfer(context, transfer) {
   }
 }
 
-/** For a transfer that native code makes. Returns the function that ends the pause. */
+/** Pauses them for a native transfer, such as a stream, until the returned function is called. */
 export function pauseBackgroundTransfers(context) {
   let endPause;
   const pause = new Promise((resolve) => {

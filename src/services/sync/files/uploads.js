@@ -13,122 +13,122 @@ import { hasTooManyFailures, isRejection } from '../failures.js';
 import { getPartitionId, getPartitionParameters } from '../partitions.js';
 import { hasPreliminaryChange } from '../push/changes.js';
 import { applyRejection } from '../push/results.js';
-import { listAdoptableUploads, omitRepeatedUploads } from './sharedFiles.js';
+import { listReusableUploads, omitRepeatedUploads } from './sharedFiles.js';
 
 const CHUNK_BYTES = 4 * 1024 ** 2;
-// After this much, the run pulls and pushes again, so a large video delays only its own memory.
-// It also bounds the bytes that are in memory at once.
+// After this many chunks, the sync run pulls and pushes again, so a large video delays only its own
+// memory. It also bounds the bytes that are in RAM at once.
 const CHUNKS_PER_ROUND = 4;
 
-// `run.uploads` maps an upload's `id` to the server's last `{ receivedBytes, isComplete }` with the
-// verified `checksum`, or to `{ isMissing }` if the device cannot supply the file.
+// `syncRun.uploads` maps an upload's `id` to the server's last `{ receivedBytes, isComplete }` with
+// the verified `checksum`, or to `{ isMissing }` if the device does not send the file.
 
-/** Returns an upload for each original and thumbnail of `row`. */
-export function listFiles(row, partitionId) {
-  return (row.media ?? [])
+/** Returns an upload for each original and thumbnail of `localRow`. */
+export function listRecordFiles(localRow, partitionId) {
+  return (localRow.media ?? [])
     .flatMap((item) => [getOriginalFile(item), getThumbnailFile(item)])
     .filter(({ remoteKey }) => remoteKey)
     .map((file) => ({
       ...file,
-      id: `${partitionId}/${row.id}/${file.remoteKey}`,
-      recordId: row.id,
+      id: `${partitionId}/${localRow.id}/${file.remoteKey}`,
+      recordId: localRow.id,
       partitionId,
     }));
 }
 
-/** Returns the files that a queued record's base does not reference, addressed to its target scope. */
+/** Returns the uploads of the files that `localRow` references and `baseVersion` does not. */
 export function listUploads(localRecord) {
-  const { row, base, entry } = localRecord;
-  if (!row || hasPreliminaryChange(localRecord)) return [];
-  const baseKeys = listRemoteKeys(base?.data);
-  return listFiles(row, getPartitionId(entry))
+  const { localRow, baseVersion, outboxEntry } = localRecord;
+  if (!localRow || hasPreliminaryChange(localRecord)) return [];
+  const baseKeys = listRemoteKeys(baseVersion?.data);
+  return listRecordFiles(localRow, getPartitionId(outboxEntry))
     .filter(({ remoteKey }) => !baseKeys.includes(remoteKey))
-    .map((file) => ({ ...file, entry }));
+    .map((file) => ({ ...file, outboxEntry }));
 }
 
-export function needsUpload(run, localRecord) {
-  return listUploads(localRecord).some((upload) => !isFinished(run, upload));
+export function needsUpload(syncRun, localRecord) {
+  return listUploads(localRecord).some((upload) => !isFinished(syncRun, upload));
 }
 
 /**
- * Returns `localRecords` with their `missingKeys`, and forgets their uploads. Once a record has
- * referenced a file, the server can delete it, so it is never assumed again.
+ * Returns `localRecords` with their `missingKeys`, and removes their files from `syncRun.uploads`.
+ * The server deletes a file with its last reference, so a later push must upload it again.
  */
-export function takeMissingKeys(run, localRecords) {
+export function takeMissingKeys(syncRun, localRecords) {
   return localRecords.map((localRecord) => {
     const uploads = listUploads(localRecord);
-    const missingUploads = uploads.filter(({ id }) => run.uploads.get(id).isMissing);
-    for (const { id } of uploads) run.uploads.delete(id);
+    const missingUploads = uploads.filter(({ id }) => syncRun.uploads.get(id).isMissing);
+    for (const { id } of uploads) syncRun.uploads.delete(id);
     return { ...localRecord, missingKeys: missingUploads.map(({ remoteKey }) => remoteKey) };
   });
 }
 
 /** Uploads in order until the round's bytes are used. Returns false if there was no file to try. */
-export async function uploadFiles(context, run, uploads) {
+export async function uploadFiles(context, syncRun, uploads) {
   const round = { remainingBytes: CHUNKS_PER_ROUND * CHUNK_BYTES };
   const pendingUploads = omitRepeatedUploads(uploads).filter((upload) =>
-    canSendChunk(run, round, upload),
+    canSendChunk(syncRun, round, upload),
   );
-  for (const upload of await listAdoptableUploads(context, pendingUploads)) {
-    markMissing(run, upload);
+  for (const upload of await listReusableUploads(context, pendingUploads)) {
+    markMissing(syncRun, upload);
   }
   await pLimit(CONCURRENT_TRANSFER_COUNT).map(pendingUploads, async (upload) => {
     try {
-      if (canSendChunk(run, round, upload)) await uploadFile(context, run, round, upload);
+      if (canSendChunk(syncRun, round, upload)) await uploadFile(context, syncRun, round, upload);
     } catch (error) {
-      if (!run.signal.aborted) run.uploadErrors.set(upload.recordId, error);
+      if (!syncRun.signal.aborted) syncRun.uploadErrors.set(upload.recordId, error);
     }
   });
-  throwIfAborted(run.signal);
+  throwIfAborted(syncRun.signal);
   return pendingUploads.length > 0;
 }
 
-function isFinished(run, upload) {
-  const progress = run.uploads.get(upload.id);
+function isFinished(syncRun, upload) {
+  const progress = syncRun.uploads.get(upload.id);
   return progress?.isComplete || progress?.isMissing;
 }
 
-function canSendChunk(run, round, upload) {
-  const { uploadErrors } = run;
+function canSendChunk(syncRun, round, upload) {
+  const { uploadErrors } = syncRun;
   const hasFailed = uploadErrors.has(upload.recordId) || hasTooManyFailures(uploadErrors);
-  return round.remainingBytes > 0 && !hasFailed && !isFinished(run, upload);
+  return round.remainingBytes > 0 && !hasFailed && !isFinished(syncRun, upload);
 }
 
-async function uploadFile(context, run, round, upload) {
+async function uploadFile(context, syncRun, round, upload) {
   const { files } = context;
   const checksum =
-    run.uploads.get(upload.id)?.checksum ?? (await verifyStoredFile(context, upload));
+    syncRun.uploads.get(upload.id)?.checksum ?? (await verifyStoredFile(context, upload));
   const uri = checksum && files.getDocumentUri(upload.path);
   const totalBytes = uri && (await files.getFileSize(uri));
-  if (!totalBytes) return markMissing(run, upload);
+  if (!totalBytes) return markMissing(syncRun, upload);
 
   try {
-    await sendChunks(context, run, round, { ...upload, uri, totalBytes, checksum });
+    await sendChunks(context, syncRun, round, { ...upload, uri, totalBytes, checksum });
   } catch (error) {
-    if (error.code === 'file_conflict') return markMissing(run, upload);
+    if (error.code === 'file_conflict') return markMissing(syncRun, upload);
     // The file was intact when it was read, so the transfer failed, and the next run repeats it.
     if (error.code === 'checksum_mismatch') throw createConnectionError(context, error);
-    if (!isRejection(error) || !upload.entry) throw error;
+    if (!isRejection(error) || !upload.outboxEntry) throw error;
     await runInTransaction(context, (transactionContext) =>
-      applyRejection(transactionContext, upload.entry, error.code),
+      applyRejection(transactionContext, upload.outboxEntry, error.code),
     );
   }
 }
 
-/** The record is pushed with its reference, so that a device that has the file can supply it. */
-function markMissing(run, upload) {
-  run.uploads.set(upload.id, { isMissing: true });
+/** The record is then pushed with the file in `missingKeys`, for another device to upload. */
+function markMissing(syncRun, upload) {
+  syncRun.uploads.set(upload.id, { isMissing: true });
 }
 
-async function sendChunks(context, run, round, upload) {
-  while (canSendChunk(run, round, upload)) {
-    const offset = run.uploads.get(upload.id)?.receivedBytes ?? 0;
+async function sendChunks(context, syncRun, round, upload) {
+  while (canSendChunk(syncRun, round, upload)) {
+    const offset = syncRun.uploads.get(upload.id)?.receivedBytes ?? 0;
     const byteCount = Math.min(CHUNK_BYTES, upload.totalBytes - offset);
     round.remainingBytes -= byteCount;
     const bytes = await context.files.readBytes(upload.uri, offset, byteCount);
-    const progress = await sendChunk(context, run, upload, { bytes, offset });
-    run.uploads.set(upload.id, { ...progress, checksum: upload.checksum });
-    run.onBytesSent(progress.receivedBytes - offset);
+    const progress = await sendChunk(context, syncRun, upload, { bytes, offset });
+    syncRun.uploads.set(upload.id, { ...progress, checksum: upload.checksum });
+    syncRun.onBytesSent(progress.receivedBytes - offset);
   }
 }
 

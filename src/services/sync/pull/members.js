@@ -11,33 +11,35 @@ export async function refreshMembers(context, childId, signal) {
   await storeMembers(context, childId, members);
 }
 
-/** Stores the server's member list. Only differences are written, since a write reloads memories. */
-export async function storeMembers(context, childId, members) {
-  const rows = members.map((member) => ({ ...member, childId }));
+/** Writes only the members that differ, because each write invalidates the memory queries. */
+export async function storeMembers(context, childId, remoteMembers) {
+  const members = remoteMembers.map((member) => ({ ...member, childId }));
   await context.database.runTransaction(async (transaction) => {
     // Access can have ended while the response was in transit.
     const child = await selectById(transaction, childTable, childId);
     if (child?.accessStatus !== 'active') return;
 
-    const storedRows = await selectMembers(transaction, childId);
-    const storedRowsById = indexById(storedRows);
-    const rowsById = indexById(rows);
-    const userIds = rows.map((row) => row.userId);
-    const obsoleteRows = storedRows.filter(
-      (row) =>
-        !rowsById.has(row.id) && (!isRestoredAuthor(child, row) || userIds.includes(row.userId)),
+    const storedMembers = await selectMembers(transaction, childId);
+    const storedById = indexById(storedMembers);
+    const membersById = indexById(members);
+    const userIds = members.map((member) => member.userId);
+    const obsoleteMembers = storedMembers.filter(
+      (member) =>
+        !membersById.has(member.id) &&
+        (!isRestoredAuthor(child, member) || userIds.includes(member.userId)),
     );
-    const changedRows = rows.filter((row) => !isSameMember(row, storedRowsById.get(row.id)));
-    await memberTable.deleteRows(transaction, listIds(obsoleteRows));
-    await memberTable.upsertRows(transaction, changedRows);
+    const changedMembers = members.filter((member) => hasChanged(member, storedById));
+    await memberTable.deleteRows(transaction, listIds(obsoleteMembers));
+    await memberTable.upsertRows(transaction, changedMembers);
   });
 }
 
-/** The server gives an owner every member's email, so a member without one came from a backup. */
+/** An owner gets every member's `email`, so a member without one was restored from an export. */
 function isRestoredAuthor(child, { userId, email }) {
   return isAllowed('member.manage', child) && userId !== null && email === null;
 }
 
-function isSameMember(row, storedRow) {
-  return MEMBER_FIELDS.every((field) => (row[field] ?? null) === storedRow?.[field]);
+function hasChanged(member, storedById) {
+  const storedMember = storedById.get(member.id);
+  return MEMBER_FIELDS.some((field) => (member[field] ?? null) !== storedMember?.[field]);
 }

@@ -2,8 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { selectChildren } from '../../../database/children.js';
 import { getSetting, updateSettings } from '../../settings.js';
 
-// A partly pulled child can lack any of its records. The mark is stored, because the app can be
-// terminated during the pull.
+// A child in the setting `partlyPulledChildIds` can lack any of its records until a pull completes.
 
 export async function isPartlyPulled(context, childId) {
   return (await listMarkedIds(context)).includes(childId);

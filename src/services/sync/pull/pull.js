@@ -7,6 +7,7 @@ import {
   commonRevisionTable,
   cursorTable,
   PRIVATE_PARTITION_ID,
+  selectCommonRevision,
   selectCursor,
 } from '../../../database/sync/syncState.js';
 import { listIds } from '../../../utils/collections.js';
@@ -23,8 +24,8 @@ import { applyPulledRecords, storeUnknownRecords } from './pulledRecords.js';
 // Up to this many revisions arrive in one page per partition, too soon for progress to be useful.
 const MAX_SHORT_PULL_REVISION_COUNT = 500;
 
-/** Pulls each partition that is ahead of its cursor. No sent change may be without a result. */
-export async function pullPartitions(context, run, status) {
+/** Pulls each partition whose revision exceeds its cursor. Call `resolveSentChanges` first. */
+export async function pullPartitions(context, syncRun, status) {
   const children = status.children.filter((child) => child.status === 'active');
   const privatePartition = { id: PRIVATE_PARTITION_ID, revision: status.privateRevision };
   const partitions = [...children, privatePartition];
@@ -34,13 +35,14 @@ export async function pullPartitions(context, run, status) {
   async function reportProgress() {
     if (!isLongPull) return;
     const pendingCount = await countPendingRevisions(context, partitions);
-    run.onPullProgress(Math.max(0, 1 - pendingCount / totalCount));
+    syncRun.onPullProgress(Math.max(0, 1 - pendingCount / totalCount));
   }
 
   await reportProgress();
-  if (isLongPull) await startLongPull(context, run, status, { children, privatePartition });
+  if (isLongPull) await startLongPull(context, syncRun, status, { children, privatePartition });
   for (const { id, revision } of partitions) {
-    await pullPartition(context, { ...run, reportProgress }, { partitionId: id, status }, revision);
+    const source = { partitionId: id, status };
+    await pullPartition(context, { ...syncRun, reportProgress }, source, revision);
   }
   await markFullyPulled(context);
   await finishAccountChange(context);
@@ -56,18 +58,18 @@ async function countPendingRevisions({ database }, partitions) {
   return sum(await Promise.all(counts));
 }
 
-async function startLongPull(context, run, status, { children, privatePartition }) {
+async function startLongPull(context, syncRun, status, { children, privatePartition }) {
   const pendingChildren = [];
   for (const child of children) {
     const pendingCount = await countPendingRevisions(context, [child, privatePartition]);
     if (pendingCount > 0) pendingChildren.push(child);
   }
   await markPartlyPulled(context, listIds(pendingChildren));
-  for (const { id } of pendingChildren) await pullNewestMemories(context, run, status, id);
-  run.onNewestPull();
+  for (const { id } of pendingChildren) await pullNewestMemories(context, syncRun, status, id);
+  syncRun.onNewestPull();
 }
 
-/** Stores the top of the child's Timeline ahead of the pull, and moves no cursor. */
+/** Moves no cursor, so `pullPartition` gets the same records again. */
 async function pullNewestMemories(context, { signal }, status, childId) {
   const request = { path: '/sync/newest', query: { childId }, signal };
   const { child, members, sharedRecords, privateRecords } = await sendApiRequest(context, request);
@@ -81,22 +83,20 @@ async function pullNewestMemories(context, { signal }, status, childId) {
   });
 }
 
-async function pullPartition(context, run, source, revision) {
+async function pullPartition(context, syncRun, source, revision) {
   const { partitionId } = source;
   let since = await selectCursor(context.database, partitionId);
-  // A restored partition is pulled even if it is empty, because the last page ends its recovery.
-  const isRolledBack = Boolean(
-    await selectById(context.database, commonRevisionTable, partitionId),
-  );
+  // A rolled-back partition is pulled even if empty, so `commitPage` deletes its common revision.
+  const isRolledBack = (await selectCommonRevision(context.database, partitionId)) !== undefined;
   let hasMore = since < revision || isRolledBack;
   while (hasMore) {
-    const page = await fetchPage(context, run, partitionId, since);
+    const page = await fetchPage(context, syncRun, partitionId, since);
     if (page.child) await storeNewChild(context, source, page.child);
-    if (partitionId !== PRIVATE_PARTITION_ID) await refreshAuthors(context, run, partitionId, page);
+    await refreshAuthors(context, syncRun, partitionId, page);
     await runInTransaction(context, (transactionContext) =>
       commitPage(transactionContext, source, since, page),
     );
-    await run.reportProgress();
+    await syncRun.reportProgress();
     since = await selectCursor(context.database, partitionId);
     hasMore = page.hasMore || since !== page.cursor;
   }
@@ -124,16 +124,17 @@ function storeNewChild(context, source, record) {
     await childTable.upsertRows(database, [child]);
     await applyPulledRecords(transactionContext, source, [record]);
     await markPartlyPulled(transactionContext, [id]);
-    // The child's private records were skipped if it was deleted.
+    // `isApplicable` skipped the child's private records while the child was deleted.
     await cursorTable.deleteRows(database, [PRIVATE_PARTITION_ID]);
   });
 }
 
-async function refreshAuthors(context, { signal }, childId, { records }) {
-  const members = await selectMembers(context.database, childId);
+async function refreshAuthors(context, { signal }, partitionId, { records }) {
+  if (partitionId === PRIVATE_PARTITION_ID) return;
+  const members = await selectMembers(context.database, partitionId);
   const knownIds = [await getUserId(context), ...members.map((member) => member.userId)];
   if (records.some(({ authorId }) => !knownIds.includes(authorId))) {
-    await refreshMembers(context, childId, signal);
+    await refreshMembers(context, partitionId, signal);
   }
 }
 

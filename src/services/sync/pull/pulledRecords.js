@@ -1,9 +1,9 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { getRecordChildId, isAttachmentType, RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { selectChildren } from '../../../database/children.js';
-import { selectById, selectByIds } from '../../../database/common/table.js';
+import { selectByIds } from '../../../database/common/table.js';
 import { outboxTable } from '../../../database/sync/outbox.js';
-import { commonRevisionTable, tombstoneTable } from '../../../database/sync/syncState.js';
+import { selectCommonRevision, tombstoneTable } from '../../../database/sync/syncState.js';
 import { indexById, listIds } from '../../../utils/collections.js';
 import { getUserId } from '../../common/access.js';
 import { loadLocalRecords, storeLocalRecords } from '../localRecords.js';
@@ -12,36 +12,40 @@ import { reconcilePulledRecord, reconcileTombstone } from '../reconcile.js';
 import { applyAccountChange } from '../recovery/accountChange.js';
 import { isDeletedChild, storeFormerChildren } from '../removal.js';
 import { omitSecret, storeSecret } from '../secrets.js';
-import { recordArrivals } from './arrivals.js';
+import { storeNews } from './news.js';
 
 /** Merges pulled records into the journal, in the context's transaction. */
 export async function applyPulledRecords(context, { partitionId, status }, records) {
   const { database } = context;
   const matches = await matchRecords(context, { partitionId, status }, records);
-  const commonRevision = (await selectById(database, commonRevisionTable, partitionId))?.revision;
+  const commonRevision = await selectCommonRevision(database, partitionId);
   const userId = await getUserId(context);
   const updates = [];
   for (const match of matches) {
     updates.push(await createUpdate(context, match, { commonRevision, userId }));
   }
 
-  const orphanedRows = updates.filter((_, index) => !matches[index].child).map(({ row }) => row);
+  const orphanedRows = updates
+    .filter((_, index) => !matches[index].child)
+    .map(({ localRow }) => localRow);
   await storeFormerChildren(context, status, orphanedRows.filter(Boolean));
   await storeLocalRecords(context, updates);
   await storeTombstones(context, matches);
-  await recordArrivals(context, matches);
-  // Queueing resets an entry's failure count, which would make a persistent conflict loop forever.
+  await storeNews(context, matches);
+  // `storeLocalRecords` resets `failureCount`, so a persistent conflict would be retried forever.
   const unchangedEntries = matches
     .filter(isKnownRevision)
-    .map(({ localRecord }) => localRecord.entry);
+    .map(({ localRecord }) => localRecord.outboxEntry);
   await outboxTable.upsertRows(database, unchangedEntries.filter(Boolean));
 }
 
-/** Like `applyPulledRecords`, but skips each record that the device knows anything of. */
+/** Like `applyPulledRecords`, but skips each record that has a local record or a tombstone. */
 export async function storeUnknownRecords(context, source, records) {
   const localRecords = await loadLocalRecords(context, records);
   const knownIds = listIds([
-    ...localRecords.filter(({ row, base, entry }) => row || base || entry),
+    ...localRecords.filter(
+      ({ localRow, baseVersion, outboxEntry }) => localRow || baseVersion || outboxEntry,
+    ),
     ...(await selectByIds(context.database, tombstoneTable, listIds(records))),
   ]);
   const unknownRecords = records.filter(({ id }) => !knownIds.includes(id));
@@ -66,37 +70,38 @@ async function matchRecords(context, { partitionId, status }, records) {
       };
     })
     .filter((match) => isApplicable(match, deletedChildIds) && !isOlderRevision(match))
-    .map((match) => ({ ...match, localRecord: omitSyncedEntry(match.localRecord, status) }));
+    .map((match) => ({ ...match, localRecord: omitSyncedChange(match.localRecord, status) }));
   return applyAccountChange(context, { partitionId, status }, matches);
 }
 
-function getChildId({ id, data }, { row, base, entry }) {
-  const source = data ?? row ?? base ?? entry;
+function getChildId({ id, data }, { localRow, baseVersion, outboxEntry }) {
+  const source = data ?? localRow ?? baseVersion ?? outboxEntry;
   return source && getRecordChildId(id, source);
 }
 
-function isApplicable({ record, localRecord: { base, entry }, child }, deletedChildIds) {
-  // Restoring a deleted child pulls its private records again.
+function isApplicable({ record, localRecord, child }, deletedChildIds) {
+  const { baseVersion, outboxEntry } = localRecord;
+  // Undeleting a child pulls its skipped private records again.
   if (record.data) return !deletedChildIds.includes(record.childId);
-  // A removed member also gets the tombstones that moves to the shared scope left behind.
-  return child?.accessStatus === 'active' || (base ?? entry)?.scope === 'private';
+  // Sharing a record leaves a private tombstone, which must not delete a removed member's copy.
+  return child?.accessStatus === 'active' || (baseVersion ?? outboxEntry)?.scope === 'private';
 }
 
-/** A restored row that this server already had is no local change, so it gets no conflict copy. */
-function omitSyncedEntry(localRecord, { serverEpoch }) {
-  // A row with a base was pushed from this device, and can still have files to send.
-  const isSynced = !localRecord.base && localRecord.entry?.syncedEpoch === serverEpoch;
-  return isSynced ? { ...localRecord, entry: undefined } : localRecord;
+/** Ignores the outbox entry of an unedited row from an export that this `serverEpoch` had synced. */
+function omitSyncedChange(localRecord, { serverEpoch }) {
+  // With `baseVersion`, this device has pushed the record, and can still have files to send.
+  const isSynced = !localRecord.baseVersion && localRecord.outboxEntry?.syncedEpoch === serverEpoch;
+  return isSynced ? { ...localRecord, outboxEntry: undefined } : localRecord;
 }
 
-/** A conflict shows that the server does not have the base, so its revision then proves nothing. */
-function isOlderRevision({ record, localRecord: { base, entry } }) {
-  if (entry?.errorCode === 'conflict') return false;
-  return base?.scope === record.scope && base.revision > record.revision;
+/** After a `conflict`, the server lacks `baseVersion`, so a lower revision can be the newer one. */
+function isOlderRevision({ record, localRecord: { baseVersion, outboxEntry } }) {
+  if (outboxEntry?.errorCode === 'conflict') return false;
+  return baseVersion?.scope === record.scope && baseVersion.revision > record.revision;
 }
 
-function isKnownRevision({ record, localRecord: { base } }) {
-  return base?.scope === record.scope && base.revision === record.revision;
+function isKnownRevision({ record, localRecord: { baseVersion } }) {
+  return baseVersion?.scope === record.scope && baseVersion.revision === record.revision;
 }
 
 function createUpdate(context, { record, localRecord }, { commonRevision = 0, userId }) {
@@ -106,9 +111,8 @@ function createUpdate(context, { record, localRecord }, { commonRevision = 0, us
 }
 
 /**
- * A restored server lacks the tombstones that are newer than its backup, so an owner's devices keep
- * them. Another author's record can have moved to that author's private scope, which is no purge,
- * and any attachment can have moved with its parent.
+ * Stores the primary owner's tombstones for repeating after a server rollback. One of another
+ * author's record or of an attachment can also mean a move to a private scope, and is no purge.
  */
 async function storeTombstones(context, matches) {
   const { database } = context;
@@ -117,9 +121,6 @@ async function storeTombstones(context, matches) {
     .filter(({ record, child }) => !record.data && child && isAllowed('child.own', child))
     .filter(({ record }) => !isAttachmentType(record.type))
     .map(({ record }) => ({ ...record, isPurge: record.authorId === userId }));
-  await tombstoneTable.deleteRows(
-    database,
-    matches.map(({ record }) => record.id),
-  );
+  await tombstoneTable.deleteRows(database, listIds(matches.map(({ record }) => record)));
   await tombstoneTable.upsertRows(database, tombstones);
 }

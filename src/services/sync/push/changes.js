@@ -14,11 +14,11 @@ import { getUserId, isAuthoredBy } from '../../common/access.js';
 import { createId } from '../../common/ids.js';
 import { getTimestamp } from '../../common/time.js';
 import { getSetting } from '../../settings.js';
-import { rejectEntry } from '../failures.js';
+import { rejectOutboxEntry } from '../failures.js';
 
 /**
- * Returns the change for each queued record, and stores it first, so that its result can be asked
- * for if the response is lost. A record's `missingKeys` are the files that the device lacks.
+ * Builds and stores a sent change for each local record, so that `resolveSentChanges` can get its
+ * result after a lost response. A record's `missingKeys` are the files that the device lacks.
  */
 export async function stageChanges(context, localRecords) {
   const userId = await getUserId(context);
@@ -26,13 +26,13 @@ export async function stageChanges(context, localRecords) {
   const childrenById = indexById(await selectChildren(context.database));
   const sentChanges = [];
   for (const localRecord of await addressAttachments(context, localRecords)) {
-    const { type, id, row, base, entry } = localRecord;
-    const data = row && extractRecordData(type, row);
+    const { type, id, localRow, baseVersion, outboxEntry } = localRecord;
+    const data = localRow && extractRecordData(type, localRow);
     if (isHiding(localRecord)) sentChanges.push(buildHiding(context, localRecord, baseEpoch));
     else if (data) sentChanges.push(buildWrite(context, localRecord, data, userId));
-    else if (row) await rejectEntry(context, entry, 'invalid_record');
-    else if (base || isLostPurge(localRecord) || mayBeShared(localRecord, childrenById)) {
-      sentChanges.push(buildPurge(context, localRecord));
+    else if (localRow) await rejectOutboxEntry(context, outboxEntry, 'invalid_record');
+    else if (baseVersion || isLostPurge(localRecord) || mayBeShared(localRecord, childrenById)) {
+      sentChanges.push(buildSentChange(context, localRecord, { operation: 'delete' }));
     } else await outboxTable.deleteRows(context.database, [id]);
   }
   await sentChangeTable.upsertRows(context.database, sentChanges);
@@ -44,89 +44,84 @@ export function hasPreliminaryChange(localRecord) {
   return isHiding(localRecord) || hasDeferredFiles(localRecord);
 }
 
-/** Gives each attachment's entry the scope in which the device last saw it, or else its parent. */
+/** Sets an attachment's `outboxEntry.scope` to that of its base version, or else of its parent's. */
 async function addressAttachments({ database }, localRecords) {
-  const parentIds = localRecords.map(({ type, row }) => getParentId(type, row)).filter(Boolean);
-  const parentBasesById = indexById(await selectByIds(database, baseVersionTable, parentIds));
+  const parentIds = localRecords
+    .map(({ type, localRow }) => getParentId(type, localRow))
+    .filter(Boolean);
+  const parentsById = indexById(await selectByIds(database, baseVersionTable, parentIds));
   return localRecords.map((localRecord) => {
-    const { type, row, base, entry } = localRecord;
+    const { type, localRow, baseVersion, outboxEntry } = localRecord;
     if (!isAttachmentType(type)) return localRecord;
-    const knownBase = base ?? parentBasesById.get(getParentId(type, row));
-    // Without a base, a row has lost its parent, and a purge is repeated for a restored server.
-    const scope = knownBase?.scope ?? (row ? 'shared' : 'private');
-    return { ...localRecord, entry: { ...entry, scope } };
+    const knownVersion = baseVersion ?? parentsById.get(getParentId(type, localRow));
+    // Without either, the parent of `localRow` is gone, or a purge is repeated after a rollback.
+    const scope = knownVersion?.scope ?? (localRow ? 'shared' : 'private');
+    return { ...localRecord, outboxEntry: { ...outboxEntry, scope } };
   });
 }
 
 /**
- * After a restore, the tombstone stops a device that missed the purge from uploading the record. It
- * would also stop the author to whom a record has returned.
+ * True for a purge that a rollback has lost. Its tombstone stops stale devices from uploading the
+ * record again, so it is not sent for a type with `returnsToAuthor`, whose author must upload it.
  */
-function isLostPurge({ type, entry }) {
-  return Boolean(entry.formerBase) && !RECORD_TYPES[type].returnsToAuthor;
+function isLostPurge({ type, outboxEntry }) {
+  return Boolean(outboxEntry.formerBase) && !RECORD_TYPES[type].returnsToAuthor;
 }
 
-/** A removed member cannot pull the shared scope, so it can hold a record that has no base. */
-function mayBeShared({ type, entry }, childrenById) {
+/** A removed member cannot pull the shared scope, so a shared record can lack its base version. */
+function mayBeShared({ type, outboxEntry }, childrenById) {
   const { visibility, returnsToAuthor } = RECORD_TYPES[type];
   if (!visibility || returnsToAuthor) return false;
-  return childrenById.get(entry.childId)?.accessStatus === 'removed';
+  return childrenById.get(outboxEntry.childId)?.accessStatus === 'removed';
 }
 
-function isHiding({ base, entry }) {
-  return base?.scope === 'shared' && entry.scope === 'private';
+function isHiding({ baseVersion, outboxEntry }) {
+  return baseVersion?.scope === 'shared' && outboxEntry.scope === 'private';
 }
 
 /**
  * True if the record's new files follow in a second change. The server accepts uploads only for a
  * child that it has, and a refused upload must not delay a deletion.
  */
-function hasDeferredFiles({ id, row, base, entry }) {
-  const isChildCreation = id === entry.childId && !base;
-  const isDeletion = Boolean(row?.deletedAt && base && !base.data.deletedAt);
+function hasDeferredFiles({ id, localRow, baseVersion, outboxEntry }) {
+  const isChildCreation = id === outboxEntry.childId && !baseVersion;
+  const isDeletion = Boolean(localRow?.deletedAt && baseVersion && !baseVersion.data.deletedAt);
   if (!isChildCreation && !isDeletion) return false;
-  const baseKeys = listRemoteKeys(base?.data);
-  return listRemoteKeys(row).some((remoteKey) => !baseKeys.includes(remoteKey));
+  const baseKeys = listRemoteKeys(baseVersion?.data);
+  return listRemoteKeys(localRow).some((remoteKey) => !baseKeys.includes(remoteKey));
 }
 
-/** A hiding precedes the status, so `baseEpoch` lets the server tell a base that a restore has lost. */
+/** `baseEpoch` lets the server detect a `baseRevision` that was lost in an unnoticed rollback. */
 function buildHiding(context, localRecord, baseEpoch) {
-  const { type, row, base, entry } = localRecord;
+  const { type, localRow, baseVersion, outboxEntry } = localRecord;
   const { schema, hiddenFields } = RECORD_TYPES[type].visibility;
-  // A deleted source would expire on the server, even if the destination of its move never arrives.
-  const deletedAt = entry.destinationId ? null : getTimestamp(context);
-  const purgedRow = { ...base.data, ...hiddenFields, deletedAt };
-  const data = schema.parse(row ?? purgedRow);
-  return keepEntry(buildSentChange(context, localRecord, { operation: 'hide', baseEpoch, data }));
+  // With `deletedAt`, the server would purge a moved record even if its destination is never sent.
+  const deletedAt = outboxEntry.destinationId ? null : getTimestamp(context);
+  const purgedRow = { ...baseVersion.data, ...hiddenFields, deletedAt };
+  const data = schema.parse(localRow ?? purgedRow);
+  return keepQueued(buildSentChange(context, localRecord, { operation: 'hide', baseEpoch, data }));
 }
 
 function buildWrite(context, localRecord, data, userId) {
-  const { row, base, entry, missingKeys } = localRecord;
+  const { localRow, baseVersion, outboxEntry, missingKeys } = localRecord;
   const isPreliminary = hasDeferredFiles(localRecord);
   const sentChange = buildSentChange(context, localRecord, {
-    operation: base && base.scope !== entry.scope ? 'move' : 'put',
-    authorId: row.authorId && !isAuthoredBy(row, userId) ? row.authorId : userId,
-    data: isPreliminary ? { ...data, media: base?.data.media ?? [] } : data,
+    operation: baseVersion && baseVersion.scope !== outboxEntry.scope ? 'move' : 'put',
+    authorId: localRow.authorId && !isAuthoredBy(localRow, userId) ? localRow.authorId : userId,
+    data: isPreliminary ? { ...data, media: baseVersion?.data.media ?? [] } : data,
     ...(missingKeys.length > 0 && { missingKeys }),
   });
-  return isPreliminary ? keepEntry(sentChange) : sentChange;
+  return isPreliminary ? keepQueued(sentChange) : sentChange;
 }
 
-function buildPurge(context, localRecord) {
-  return buildSentChange(context, localRecord, { operation: 'delete' });
+function buildSentChange(context, { type, id, baseVersion, outboxEntry }, fields) {
+  const { childId, scope, version } = outboxEntry;
+  const baseRevision = baseVersion?.revision ?? 0;
+  const change = { changeId: createId(context), type, id, baseRevision, ...fields };
+  return { id, childId, scope, version, change };
 }
 
-function buildSentChange(context, { type, id, base, entry }, fields) {
-  return {
-    id,
-    childId: entry.childId,
-    scope: entry.scope,
-    version: entry.version,
-    change: { changeId: createId(context), type, id, baseRevision: base?.revision ?? 0, ...fields },
-  };
-}
-
-/** Without a version, the acknowledgement leaves the outbox entry in place. */
-function keepEntry(sentChange) {
+/** With `version: null`, `applyResults` keeps the outbox entry, so another change follows. */
+function keepQueued(sentChange) {
   return { ...sentChange, version: null };
 }

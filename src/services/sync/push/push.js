@@ -1,5 +1,6 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
 import { MAX_PUSH_CHANGE_COUNT } from '@minnebo/domain/requestSchemas.js';
+import { partition } from 'es-toolkit/array';
 import { selectChildren } from '../../../database/children.js';
 import { RECORD_TABLES, saveRecords } from '../../../database/common/records.js';
 import { selectHidingEntries, selectNextEntries } from '../../../database/sync/outbox.js';
@@ -16,20 +17,23 @@ import { stageChanges } from './changes.js';
 import { sendChanges } from './pushRequests.js';
 
 /** Takes the next hidden records out of the shared scope. Returns false if there was none. */
-export function pushHidings(context, run) {
-  return pushEntries(context, run, { selectEntries: selectHidingEntries, isAfterPull: false });
+export function pushHidings(context, syncRun) {
+  return pushRecords(context, syncRun, {
+    selectEntries: selectHidingEntries,
+    isAfterPull: false,
+  });
 }
 
 /** Call it after a pull. Returns false if there was nothing to send. */
-export function pushNextRecords(context, run) {
+export function pushNextRecords(context, syncRun) {
   async function selectEntries(database, { skippedIds, limit }) {
     const deferredIds = await listDeferredIds({ ...context, database });
     return selectNextEntries(database, { skippedIds: [...skippedIds, ...deferredIds], limit });
   }
-  return pushEntries(context, run, { selectEntries, isAfterPull: true });
+  return pushRecords(context, syncRun, { selectEntries, isAfterPull: true });
 }
 
-/** These records wait for an unmetered network, or for a copy that takes over one of their files. */
+/** Lists the records that wait for an unmetered network, or for a record that reuses their file. */
 async function listDeferredIds(context) {
   const videos = await listWaitingVideos(context);
   return [
@@ -39,47 +43,46 @@ async function listDeferredIds(context) {
 }
 
 /** Pushes the selected records whose files the server has, and then uploads files for the others. */
-async function pushEntries(context, run, selection) {
-  if (hasTooManyFailures(run.pushErrors)) return false;
+async function pushRecords(context, syncRun, selection) {
+  if (hasTooManyFailures(syncRun.pushErrors)) return false;
   const { readyRecords, waitingRecords, sentChanges, childrenById } = await runInTransaction(
     context,
-    (transactionContext) => stageEntries(transactionContext, run, selection),
+    (transactionContext) => stageRecords(transactionContext, syncRun, selection),
   );
-  await sendChanges(context, run, sentChanges, childrenById);
-  const hasUploads = await uploadFiles(context, run, waitingRecords.flatMap(listUploads));
+  await sendChanges(context, syncRun, sentChanges, childrenById);
+  const hasUploads = await uploadFiles(context, syncRun, waitingRecords.flatMap(listUploads));
   return readyRecords.length > 0 || hasUploads;
 }
 
-async function stageEntries(context, run, { selectEntries, isAfterPull }) {
+async function stageRecords(context, syncRun, { selectEntries, isAfterPull }) {
   const { database } = context;
   const childrenById = indexById(await selectChildren(database));
   await hideDependents(context, childrenById, { isAfterPull });
-  const entries = await selectEntries(database, {
-    skippedIds: [...run.pushErrors.keys(), ...run.uploadErrors.keys()],
+  const outboxEntries = await selectEntries(database, {
+    skippedIds: [...syncRun.pushErrors.keys(), ...syncRun.uploadErrors.keys()],
     limit: MAX_PUSH_CHANGE_COUNT,
   });
   const videos = await listWaitingVideos(context);
-  const localRecords = omitWaitingVideos(await loadLocalRecords(context, entries), videos);
-  const waitingRecords = localRecords.filter((localRecord) => needsUpload(run, localRecord));
-  const readyRecords = takeMissingKeys(
-    run,
-    localRecords.filter((localRecord) => !waitingRecords.includes(localRecord)),
+  const localRecords = omitWaitingVideos(await loadLocalRecords(context, outboxEntries), videos);
+  const [waitingRecords, uploadedRecords] = partition(localRecords, (localRecord) =>
+    needsUpload(syncRun, localRecord),
   );
+  const readyRecords = takeMissingKeys(syncRun, uploadedRecords);
   const sentChanges = await stageChanges(context, readyRecords);
   return { readyRecords, waitingRecords, sentChanges, childrenById };
 }
 
 /**
- * A story describes its memories, so the family must not get it once one of them is private or
- * deleted, or has lost quoted words. The server checks this too, but only for what it has received.
+ * Hides each shared record whose source memory is hidden or has lost quoted text, such as a recap.
+ * The server does the same, but only for the changes that it has received.
  */
 async function hideDependents(context, childrenById, { isAfterPull }) {
   const { database } = context;
 
-  async function hideRows(type, rows, fields) {
-    if (!rows?.length) return;
+  async function hideRows(type, localRows, fields) {
+    if (!localRows?.length) return;
     const userId = await getUserId(context);
-    const hiddenRows = rows
+    const hiddenRows = localRows
       .filter((row) => isRecordWritable(childrenById.get(row.childId), { type, row }, userId))
       .map((row) => ({ ...row, ...RECORD_TYPES[type].visibility.hiddenFields, ...fields }));
     await saveRecords(database, type, hiddenRows);

@@ -13,11 +13,11 @@ import { applyResults } from './results.js';
 const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 4;
 
 /** `childrenById` holds the children as they were when the changes were staged. */
-export async function sendChanges(context, run, sentChanges, childrenById) {
+export async function sendChanges(context, syncRun, sentChanges, childrenById) {
   for (const [partitionId, group] of groupByKey(sentChanges, getPartitionId)) {
     const target = { partitionId, sharedCloud: childrenById.get(partitionId)?.sharedCloud };
     for (const batch of splitBySize(group, MAX_BATCH_LENGTH, getChangeLength)) {
-      await sendBatch(context, run, target, batch);
+      await sendBatch(context, syncRun, target, batch);
     }
   }
 }
@@ -26,43 +26,36 @@ export async function sendChanges(context, run, sentChanges, childrenById) {
  * Gets the result of each change whose response never came. One that was not applied is cancelled
  * instead of repeated, because the user can have hidden its record since.
  */
-export async function resolveSentChanges(context, run) {
+export async function resolveSentChanges(context, syncRun) {
   const sentChanges = await selectSentChanges(context.database);
+  const target = { partitionId: PRIVATE_PARTITION_ID };
   for (const batch of chunk(sentChanges, MAX_PUSH_CHANGE_COUNT)) {
     const changes = batch.map(({ change }) => ({ changeId: change.changeId, operation: 'cancel' }));
-    const results = await fetchResults(
-      context,
-      run,
-      { partitionId: PRIVATE_PARTITION_ID },
-      changes,
-    );
-    await storeResults(context, batch, results);
+    await storeResults(context, batch, await fetchResults(context, syncRun, target, changes));
   }
 }
 
-async function sendBatch(context, run, target, batch) {
+async function sendBatch(context, syncRun, target, batch) {
   const changes = await Promise.all(batch.map(({ change }) => addSecret(context, change)));
   try {
-    await storeResults(context, batch, await fetchResults(context, run, target, changes));
+    await storeResults(context, batch, await fetchResults(context, syncRun, target, changes));
   } catch (error) {
-    if (error.code === 'internal_error') return isolateFailure(context, run, target, batch, error);
+    if (error.code === 'internal_error')
+      {return isolateFailure(context, syncRun, target, batch, error);}
     if (!isRejection(error)) throw error;
-    await storeResults(
-      context,
-      batch,
-      changes.map(() => ({ status: 'rejected', error })),
-    );
+    const rejections = changes.map(() => ({ status: 'rejected', error }));
+    await storeResults(context, batch, rejections);
   }
 }
 
-/** One change that the server fails on fails its whole request, so each half is sent alone. */
-async function isolateFailure(context, run, target, batch, error) {
+/** One failing change makes its whole request return 500, so `batch` is bisected to find it. */
+async function isolateFailure(context, syncRun, target, batch, error) {
   if (batch.length === 1) {
-    run.pushErrors.set(batch[0].id, error);
+    syncRun.pushErrors.set(batch[0].id, error);
     return;
   }
   for (const half of chunk(batch, Math.ceil(batch.length / 2))) {
-    if (!hasTooManyFailures(run.pushErrors)) await sendBatch(context, run, target, half);
+    if (!hasTooManyFailures(syncRun.pushErrors)) await sendBatch(context, syncRun, target, half);
   }
 }
 

@@ -6,13 +6,13 @@ import { buildMemory } from '../../memories.js';
 export function saveRefusedAttachments(context, localRecords) {
   const memories = localRecords
     .filter(isUnsentOwnRecord)
-    .map(({ type, row }) => RECORD_TYPES[type].getFallbackMemoryFields(row))
+    .map(({ type, localRow }) => RECORD_TYPES[type].getFallbackMemoryFields(localRow))
     .filter(Boolean)
     .map((fields) => buildMemory(context, fields));
   return saveConflictCopies(context, 'memory', memories);
 }
 
-/** An entry with `formerBase` or `syncedEpoch` repeats a record that the server has had. */
-function isUnsentOwnRecord({ row, base, entry }) {
-  return row?.isOwn && entry && !base && !entry.formerBase && !entry.syncedEpoch;
+function isUnsentOwnRecord({ localRow, baseVersion, outboxEntry }) {
+  const wasSynced = baseVersion || outboxEntry?.formerBase || outboxEntry?.syncedEpoch;
+  return localRow?.isOwn && outboxEntry && !wasSynced;
 }

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { selectByIds } from '../../../database/common/table.js';
 import { outboxTable } from '../../../database/sync/outbox.js';
 import {
@@ -11,7 +12,7 @@ import {
 } from '../../../database/sync/syncState.js';
 import { groupByKey, indexById, listIds } from '../../../utils/collections.js';
 import { getUserId } from '../../common/access.js';
-import { MAX_FAILURE_COUNT, recordFailure, rejectEntry } from '../failures.js';
+import { MAX_FAILURE_COUNT, recordFailure, rejectOutboxEntry } from '../failures.js';
 import { loadLocalRecords, storeLocalRecords } from '../localRecords.js';
 import { getPartitionId } from '../partitions.js';
 import { reconcileForbiddenChange } from '../reconcile.js';
@@ -25,18 +26,18 @@ const REFUSAL_CODES = ['forbidden', 'already_shared'];
 /** Applies the `result` of each of `sentChanges`. A cancelled change stays queued. */
 export async function applyResults(context, sentChanges) {
   const { database } = context;
-  // A restore or a child's deletion can have discarded a change while it was in transit.
+  // Restoring an export or deleting the child can have discarded a change that was in transit.
   const storedById = indexById(await selectByIds(database, sentChangeTable, listIds(sentChanges)));
   const currentChanges = sentChanges.filter(({ id }) => storedById.has(id));
   await sentChangeTable.deleteRows(database, listIds(currentChanges));
-  // A record's hidingState depends on its sent change and its base.
+  // Reloads `hidingState`, which depends on the sent change and the base version.
   database.markChanged('outbox', listIds(currentChanges));
 
   const changesByOutcome = groupByKey(currentChanges, getOutcome);
   const listChanges = (outcome) => changesByOutcome.get(outcome) ?? [];
   await confirmHidings(context, listChanges('hidden'));
-  await updateBases(context, listChanges('applied'));
-  await deleteUnchangedEntries(context, listChanges('applied'));
+  await updateBaseVersions(context, listChanges('applied'));
+  await dequeueUnchangedRecords(context, listChanges('applied'));
   await advanceCursors(context, listChanges('applied'));
   for (const { change, result } of listChanges('conflict')) {
     await applyConflict(context, change, result.error?.code ?? 'conflict');
@@ -46,15 +47,12 @@ export async function applyResults(context, sentChanges) {
   }
 }
 
-/**
- * `version` is that of the outbox entry when its change or upload was sent, or null for a change
- * that another one follows.
- */
+/** `version` is `outboxEntry.version` at the time of sending, or null if another change follows. */
 export async function applyRejection(context, { type, id, version }, errorCode) {
   const [localRecord] = await loadLocalRecords(context, [{ type, id }]);
-  const { entry } = localRecord;
-  // The newer version of an edited record gets its own answer.
-  if (!entry || (version !== null && version !== entry.version)) return;
+  const { outboxEntry } = localRecord;
+  // A record that was edited after sending is pushed again, and gets its own result.
+  if (!outboxEntry || (version !== null && version !== outboxEntry.version)) return;
   const update =
     REFUSAL_CODES.includes(errorCode) &&
     reconcileForbiddenChange(localRecord, await getUserId(context));
@@ -62,9 +60,9 @@ export async function applyRejection(context, { type, id, version }, errorCode) 
     await saveRefusedAttachments(context, [localRecord]);
     await storeLocalRecords(context, [update]);
   } else if (errorCode === 'child_id_conflict') {
-    await assignNewIds(context, entry.childId);
+    await assignNewIds(context, outboxEntry.childId);
   } else {
-    await rejectEntry(context, entry, errorCode);
+    await rejectOutboxEntry(context, outboxEntry, errorCode);
   }
 }
 
@@ -76,51 +74,51 @@ function getOutcome({ change, result }) {
   return isHidden ? 'hidden' : result.status;
 }
 
-/** The server has hidden its own version, which can be newer than the base, so a pull follows. */
+/** The server's hidden version can be newer than the base version, so its revision is unknown. */
 async function confirmHidings({ database }, hidings) {
-  const basesById = indexById(await selectByIds(database, baseVersionTable, listIds(hidings)));
-  const bases = hidings.map(({ id, change, result }) => {
-    const base = basesById.get(id);
-    const data = result.status === 'applied' ? { ...base.data, ...change.data } : base.data;
-    return { ...base, scope: 'private', revision: UNKNOWN_REVISION, data };
+  const versionsById = indexById(await selectByIds(database, baseVersionTable, listIds(hidings)));
+  const baseVersions = hidings.map(({ id, change, result }) => {
+    const baseVersion = versionsById.get(id);
+    const data =
+      result.status === 'applied' ? { ...baseVersion.data, ...change.data } : baseVersion.data;
+    return { ...baseVersion, scope: 'private', revision: UNKNOWN_REVISION, data };
   });
-  await baseVersionTable.upsertRows(database, bases);
+  await baseVersionTable.upsertRows(database, baseVersions);
 }
 
-/** The next round pulls, merges and uploads again. Merging a newer record queues the entry afresh. */
+/** Counts a failure. The next round pulls and merges the record, which resets `failureCount`. */
 async function applyConflict(context, change, errorCode) {
-  const [{ entry }] = await loadLocalRecords(context, [change]);
-  if (entry.failureCount >= MAX_FAILURE_COUNT) return rejectEntry(context, entry, errorCode);
-  // The previous pull did not bring the conflicting record, so its revision is below a cursor.
-  if (entry.failureCount > 0) await rewindCursors(context.database, entry.childId);
-  return recordFailure(context, [entry.id], errorCode);
+  const [{ outboxEntry }] = await loadLocalRecords(context, [change]);
+  const { id, childId, failureCount } = outboxEntry;
+  if (failureCount >= MAX_FAILURE_COUNT) return rejectOutboxEntry(context, outboxEntry, errorCode);
+  // A repeated conflict means that the cursor is past the record's revision, so pull from 0.
+  if (failureCount > 0) await rewindCursors(context.database, childId);
+  return recordFailure(context, [id], errorCode);
 }
 
-async function updateBases({ database }, appliedChanges) {
-  const bases = appliedChanges.map(({ childId, scope, change, result }) => ({
+async function updateBaseVersions({ database }, appliedChanges) {
+  const versions = appliedChanges.map(({ childId, scope, change, result }) => ({
     ...change,
     childId,
     scope,
     revision: result.revision,
+    isPurge: !change.data,
   }));
-  await baseVersionTable.upsertRows(
-    database,
-    bases.filter((base) => base.data),
-  );
-  const tombstones = bases.filter((base) => !base.data).map((base) => ({ ...base, isPurge: true }));
+  const [tombstones, baseVersions] = partition(versions, (version) => version.isPurge);
+  await baseVersionTable.upsertRows(database, baseVersions);
   await baseVersionTable.deleteRows(database, listIds(tombstones));
   await tombstoneTable.upsertRows(database, tombstones);
 }
 
-async function deleteUnchangedEntries({ database }, appliedChanges) {
-  const entriesById = indexById(await selectByIds(database, outboxTable, listIds(appliedChanges)));
+async function dequeueUnchangedRecords({ database }, appliedChanges) {
+  const outboxById = indexById(await selectByIds(database, outboxTable, listIds(appliedChanges)));
   const finalChanges = appliedChanges.filter(
-    ({ id, version }) => entriesById.get(id)?.version === version,
+    ({ id, version }) => outboxById.get(id)?.version === version,
   );
   await outboxTable.deleteRows(database, listIds(finalChanges));
 }
 
-/** Passes this device's own writes when no other write lies between, so they are not pulled back. */
+/** Moves each cursor past this device's consecutive revisions, so they are not pulled back. */
 async function advanceCursors({ database }, appliedChanges) {
   for (const [partitionId, group] of groupByKey(appliedChanges, getPartitionId)) {
     let revision = await selectCursor(database, partitionId);

@@ -1,8 +1,8 @@
 import { cursorTable } from '../../../database/sync/syncState.js';
 import { getSetting, updateSettings } from '../../settings.js';
 
-// A change of account deletes every base. The cursors that the journal had when it left an account
-// show, on its return, which of that account's versions its rows descend from.
+// An account change deletes every base version. `formerSyncStates` keeps each previous account's
+// cursors, which tell after a change back which of its revisions this journal had already pulled.
 
 /** Call it before the sync state of `previousAccountId` is deleted. */
 export async function recordAccountChange(context, previousAccountId, accountId) {
@@ -21,14 +21,14 @@ export async function finishAccountChange(context) {
   await updateSettings(context, { accountChange: null });
 }
 
-/** For a journal that has got rows which can be older than the versions that it has pulled. */
+/** Call it after restoring an export, whose rows can be older than the stored cursors imply. */
 export function discardFormerSyncStates(context) {
   return updateSettings(context, { formerSyncStates: null, accountChange: null });
 }
 
 /**
- * In the first pull after a change of account, makes a record that this journal has pulled before the
- * base of its row, so the row's edits apply. A row in another scope gets none, so hidden still wins.
+ * In the first pull after an account change, uses a `record` up to the former cursor as the base
+ * version, so local edits win. A record in another scope is not used, so a hiding still wins.
  */
 export async function applyAccountChange(context, { partitionId, status }, matches) {
   const accountChange = await getSetting(context, 'accountChange');
@@ -37,12 +37,11 @@ export async function applyAccountChange(context, { partitionId, status }, match
   const formerRevision = cursors.find(({ id }) => id === partitionId)?.revision ?? 0;
   return matches.map((match) => {
     const { record, localRecord } = match;
-    const { row, base, entry } = localRecord;
-    const isAncestor = row && record.revision <= formerRevision && entry?.scope === record.scope;
-    const formerBase = isAncestor ? record : undefined;
-    return {
-      ...match,
-      localRecord: { ...localRecord, base: base ?? formerBase, hasChangedAccount: true },
-    };
+    const { localRow, baseVersion, outboxEntry } = localRecord;
+    const isAncestor =
+      localRow && record.revision <= formerRevision && outboxEntry?.scope === record.scope;
+    const fields = { hasChangedAccount: true };
+    if (isAncestor && !baseVersion) fields.baseVersion = record;
+    return { ...match, localRecord: { ...localRecord, ...fields } };
   });
 }

@@ -58,7 +58,7 @@ async function endMemberships({ database }, previousAccountId) {
   );
   await childTable.upsertRows(database, children);
 
-  // Like an author from a backup, a removed member without an email keeps naming their memories.
+  // A removed member without `email` stays as the author name of their memories.
   const members = await memberTable.selectRows(database);
   const authors = members
     .filter(({ userId }) => userId && userId !== previousAccountId)

@@ -23,13 +23,10 @@ export async function assignNewIds(context, childId) {
 
   const creatorFields = await getCreatorFields(context);
   await saveRecords(database, 'child', [{ ...child, ...creatorFields, id: mapId(childId) }]);
-  for (const [type, rows] of rowsByType) {
-    await copySecrets(context, type, rows, mapId);
-    await saveRecords(
-      database,
-      type,
-      rows.map((row) => mapRow(type, row, mapId)),
-    );
+  for (const [type, localRows] of rowsByType) {
+    await copySecrets(context, type, localRows, mapId);
+    const copies = localRows.map((localRow) => mapRow(type, localRow, mapId));
+    await saveRecords(database, type, copies);
   }
   await moveDrafts(database, childId, mapId);
   await replaceDestinationIds(database, newIds);
@@ -59,9 +56,10 @@ async function createIdMap(context, child, rowsByType) {
     : () => createId(context);
   const childId = getNewId(child.id);
   const newIds = new Map([[child.id, childId]]);
-  for (const [type, rows] of rowsByType) {
-    for (const row of rows) {
-      newIds.set(row.id, RECORD_TYPES[type].deriveId({ ...row, childId }) ?? getNewId(row.id));
+  for (const [type, localRows] of rowsByType) {
+    for (const localRow of localRows) {
+      const derivedId = RECORD_TYPES[type].deriveId({ ...localRow, childId });
+      newIds.set(localRow.id, derivedId ?? getNewId(localRow.id));
     }
   }
   return newIds;

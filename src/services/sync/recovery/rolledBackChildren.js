@@ -6,8 +6,8 @@ import { isDeletedChild } from '../removal.js';
 import { detectRollback } from './serverRollback.js';
 
 /**
- * Repeats each deletion or restore of a child that a server restore has lost, unless the child has
- * changed since. Returns true if it sent one, which outdates `status`.
+ * Repeats a deletion or undeletion of a child that a server rollback has lost, unless the child has
+ * changed since. Returns true if it sent a request, after which `status` is outdated.
  */
 export async function repeatChildRequests(context, { signal }, status) {
   const getCommonRevision = await detectRollback(context, status);
@@ -29,7 +29,7 @@ async function findLostRequest(context, remoteChild) {
     const isPulledLater = (await selectCursor(database, id)) > revision;
     return isPulledLater ? { method: 'POST', path: `/children/${id}/undelete` } : null;
   }
-  // The restore can also have undone the transfer that let the user delete the child.
+  // The rollback can also have undone the transfer that made the user the primary owner.
   if (ownerId !== (await getUserId(context))) return null;
   const isDeletedLater = (await selectById(database, tombstoneTable, id))?.revision > revision;
   return isDeletedLater ? { method: 'DELETE', path: `/children/${id}` } : null;

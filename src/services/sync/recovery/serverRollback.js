@@ -1,5 +1,5 @@
 import { isAllowed } from '@minnebo/domain/permissions.js';
-import { childTable, selectChildren, updateChild } from '../../../database/children.js';
+import { selectChildren, updateChild } from '../../../database/children.js';
 import { selectByIds } from '../../../database/common/table.js';
 import { enqueuePurges, outboxTable } from '../../../database/sync/outbox.js';
 import {
@@ -17,11 +17,11 @@ import { enqueueWritableRows } from '../localRecords.js';
 import { getPartitionId } from '../partitions.js';
 import { isDeletedChild } from '../removal.js';
 
-// Restoring a backup starts a new epoch, and loses every revision after the backup. A partition's
-// common revision is the last one that this device and the restored server share. What the device
-// knows up to it still holds, and what it knows beyond it is repeated.
+// When the operator restores a backup, the server rolls back: it starts a new `serverEpoch` and
+// loses every later revision. A partition's common revision is the last one that this device and
+// the server still share. The device pushes each later version and purge again.
 
-/** Queues what a restore has lost, in the context's transaction. */
+/** Queues what a rollback has lost, in the context's transaction. */
 export async function applyServerRollback(context, status) {
   const getCommonRevision = await detectRollback(context, status);
   if (getCommonRevision) {
@@ -40,7 +40,7 @@ export async function applyServerRollback(context, status) {
   }
 }
 
-/** Returns `getCommonRevision(partitionId)`, or null if the server has not been restored. */
+/** Returns `getCommonRevision(partitionId)`, or null if the server has not rolled back. */
 export async function detectRollback(context, status) {
   const serverEpoch = await getSetting(context, 'serverEpoch');
   if (serverEpoch === null || serverEpoch === status.serverEpoch) {
@@ -56,7 +56,7 @@ export async function detectRollback(context, status) {
   };
 }
 
-/** Returns a Map from each epoch of a history to the partition's last revision in it. */
+/** Maps each epoch in `restorePoints` to the partition's last revision in that epoch. */
 function mapEpochEnds({ serverEpoch, restorePoints }, partitionId) {
   const points = restorePoints.filter(
     ({ childId }) => (childId ?? PRIVATE_PARTITION_ID) === partitionId,
@@ -79,7 +79,7 @@ async function hasCursorAheadOfServer({ database }, { children, privateRevision 
   });
 }
 
-/** A restore can undo a transfer, and it is the server's primary owner who repeats the journal. */
+/** A rollback can undo a transfer, and only the server's primary owner may upload every record. */
 async function updatePrimaryOwners(context, status) {
   const { database } = context;
   const userId = await getUserId(context);
@@ -94,20 +94,20 @@ async function updatePrimaryOwners(context, status) {
 
 async function enqueueLostVersions(context, isLost) {
   const { database } = context;
-  const bases = (await baseVersionTable.selectRows(database)).filter(isLost);
-  const basesById = indexById(bases);
-  await baseVersionTable.deleteRows(database, listIds(bases));
+  const baseVersions = (await baseVersionTable.selectRows(database)).filter(isLost);
+  const baseVersionsById = indexById(baseVersions);
+  await baseVersionTable.deleteRows(database, listIds(baseVersions));
   for (const child of await selectChildren(database)) {
-    await enqueueWritableRows(context, child, (row) => basesById.has(row.id));
+    await enqueueWritableRows(context, child, (localRow) => baseVersionsById.has(localRow.id));
   }
-  await storeFormerBases(database, bases, ({ scope, revision }) => ({
+  await storeFormerBases(database, baseVersions, ({ scope, revision }) => ({
     scope,
     isRevisionUnknown: revision === UNKNOWN_REVISION,
   }));
 }
 
 async function enqueueLostPurges({ database }, isLost) {
-  // A queued record with a tombstone has been restored from an export.
+  // Skips children, and records that an export has restored since their tombstone.
   const clauses =
     'WHERE id != child_id AND id NOT IN (SELECT id FROM outbox UNION SELECT id FROM sync_bases)';
   const tombstones = (await tombstoneTable.selectRows(database, clauses)).filter(isLost);
@@ -120,16 +120,16 @@ async function enqueueLostPurges({ database }, isLost) {
 
 async function storeFormerBases(database, versions, buildFormerBase) {
   const versionsById = indexById(versions);
-  const entries = await selectByIds(database, outboxTable, listIds(versions));
-  await outboxTable.upsertRows(
-    database,
-    entries.map((entry) => ({ ...entry, formerBase: buildFormerBase(versionsById.get(entry.id)) })),
-  );
+  const outboxEntries = await selectByIds(database, outboxTable, listIds(versions));
+  for (const outboxEntry of outboxEntries) {
+    outboxEntry.formerBase = buildFormerBase(versionsById.get(outboxEntry.id));
+  }
+  await outboxTable.upsertRows(database, outboxEntries);
 }
 
 async function rewindPartitions({ database }, status, getCommonRevision) {
   await cursorTable.deleteRows(database, listIds(await cursorTable.selectRows(database)));
-  // A partition that has not been pulled since an earlier restore keeps the lower revision.
+  // A partition that has not been pulled since an earlier rollback keeps the lower revision.
   const earlierById = indexById(await commonRevisionTable.selectRows(database));
   const children = [...status.children, ...(await selectChildren(database))];
   const commonRevisions = [PRIVATE_PARTITION_ID, ...new Set(listIds(children))].map((id) => ({
@@ -139,12 +139,10 @@ async function rewindPartitions({ database }, status, getCommonRevision) {
   await commonRevisionTable.upsertRows(database, commonRevisions);
 }
 
-/** A restore removes every member, so one who is already active again must be handled as rejoined. */
+/** A rollback removes every member, so `applyMembership` must treat an active one as rejoined. */
 async function markMembershipsRemoved({ database }) {
-  const children = await selectChildren(database);
-  const joinedChildren = children.filter((child) => !isAllowed('child.own', child));
-  await childTable.upsertRows(
-    database,
-    joinedChildren.map((child) => ({ ...child, accessStatus: 'removed' })),
-  );
+  for (const child of await selectChildren(database)) {
+    if (isAllowed('child.own', child)) continue;
+    await updateChild(database, child, { accessStatus: 'removed' });
+  }
 }

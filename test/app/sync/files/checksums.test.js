@@ -94,7 +94,7 @@ describe('a download that returns 200', () => {
   test('with an altered thumbnail every time stores no thumbnail', async () => {
     alterDownloads(item.thumbnailKey, flipBit);
 
-    await expect(syncWithOneDownloadRun(tablet)).rejects.toThrow('other bytes');
+    await expect(syncWithOneDownloadRun(tablet)).rejects.toThrow('wrong checksum');
 
     expect((await findItem(tablet)).thumbnailPath).toBeNull();
     expect(await countMediaFiles(tablet)).toBe(1);

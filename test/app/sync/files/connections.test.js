@@ -47,9 +47,7 @@ test('downloads an opened photo while every background download is stalled', asy
 
   const localPath = await downloadOriginal(otherPhone.context, item);
 
-  expect(await getFileHash(otherPhone, localPath)).toBe(
-    await getFileHash(phone, memory.media[0].localPath),
-  );
+  expect(await getFileHash(otherPhone, localPath)).toBe(memory.media[0].checksum);
 });
 
 test('cancels a request whose body never ends', async () => {

@@ -144,7 +144,7 @@ describe('a deleted child', () => {
     await expectConvergence(phone, otherPhone);
   });
 
-  test('is uploaded under new IDs by a phone that has restored it', async () => {
+  test('is uploaded under new IDs by a phone that has restored its export', async () => {
     const otherPhone = await addOwnerPhone(server);
     await deleteChildOnDevice(otherPhone);
     await discardSyncState(phone, child);
@@ -155,7 +155,7 @@ describe('a deleted child', () => {
   });
 });
 
-test('a reset child that equals the copy on the server is not pushed again', async () => {
+test('a restored export that equals the records on the server is not pushed', async () => {
   await discardSyncState(phone, child);
 
   const requests = await recordRequests(phone, () => syncDevice(phone));
@@ -164,7 +164,7 @@ test('a reset child that equals the copy on the server is not pushed again', asy
   await expectNoFurtherChange(phone);
 });
 
-test('a child that is reset while a page is in transit is pulled from the start', async () => {
+test('restoring an export while a page is in transit restarts the pull', async () => {
   const otherPhone = await addOwnerPhone(server);
   await addMemory(otherPhone, child, { title: 'Later' });
   await syncDevice(otherPhone);

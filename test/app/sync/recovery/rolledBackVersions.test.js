@@ -1,6 +1,5 @@
 import { deleteMemory } from '../../../../src/services/memories.js';
 import { sendRecap, withdrawRecap } from '../../../../src/services/recaps/sending.js';
-import { purgeDeletedMemories } from '../../../../src/services/recentlyDeleted.js';
 import { enableSync, stopSync } from '../../../../src/services/sync/index.js';
 import { startRecapScenario } from '../../../support/features/recaps.js';
 import { addMemory, createPhotoAsset } from '../../../support/fixtures.js';
@@ -8,6 +7,7 @@ import { rollBackServer } from '../../../support/serverRollback.js';
 import { addMember, syncDevice, syncDevices } from '../../../support/sync.js';
 import {
   addOwnerPhone,
+  deleteAndPurgeMemory,
   editMemory,
   exchangeChanges,
   expectConvergence,
@@ -41,7 +41,7 @@ beforeEach(async () => {
   backupDirectory = await server.createBackup();
 });
 
-function restoreBackup() {
+function rollBackToBackup() {
   return rollBackServer(server, backupDirectory, [phone, otherPhone, viewer]);
 }
 
@@ -63,7 +63,7 @@ describe('a viewer who is invited again', () => {
   test('does not get a removed sentence', async () => {
     await syncEdit(phone, { body: 'One.' });
 
-    await restoreBackup();
+    await rollBackToBackup();
     await inviteViewerAgain();
 
     expect(await listVersions(viewer)).toMatchObject([{ body: 'One.' }]);
@@ -73,7 +73,7 @@ describe('a viewer who is invited again', () => {
     const [keptItem] = memory.media;
     await syncEdit(phone, { media: [keptItem] });
 
-    await restoreBackup();
+    await rollBackToBackup();
     await inviteViewerAgain();
 
     expect(await listVersions(viewer)).toMatchObject([{ media: [{ id: keptItem.id }] }]);
@@ -83,7 +83,7 @@ describe('a viewer who is invited again', () => {
     await withdrawRecap(phone.context, recap.id);
     await syncDevice(phone);
 
-    await restoreBackup();
+    await rollBackToBackup();
     await inviteViewerAgain();
 
     expect(await listRows(viewer, 'recap')).toEqual([]);
@@ -95,16 +95,16 @@ describe('a viewer who is invited again', () => {
     await editMemory(phone, laterMemory, { isPrivate: true });
     await syncDevice(phone);
 
-    await restoreBackup();
+    await rollBackToBackup();
     await inviteViewerAgain();
 
     expect(await listTitles(viewer)).not.toContain('Later');
   });
 
-  test('repeats no version', async () => {
+  test('pushes no lost version of the owner', async () => {
     await syncEdit(otherPhone, { body: 'One.' });
     await syncDevice(viewer);
-    await restoreBackup();
+    await rollBackToBackup();
 
     const requests = await recordRequests(viewer, inviteViewerAgain);
 
@@ -112,23 +112,23 @@ describe('a viewer who is invited again', () => {
   });
 });
 
-test('the later version becomes a conflict copy of a record edited since the restore', async () => {
-  await syncEdit(phone, { body: 'Before the restore' });
-  await restoreBackup();
-  await editMemory(otherPhone, memory, { body: 'After the restore' });
+test('the later version becomes a conflict copy of a record edited since the rollback', async () => {
+  await syncEdit(phone, { body: 'Before the rollback' });
+  await rollBackToBackup();
+  await editMemory(otherPhone, memory, { body: 'After the rollback' });
 
   await exchangeChanges(otherPhone, phone);
 
   expect(await listVersions(phone)).toMatchObject([
-    { body: 'After the restore', isPrivate: false },
-    { body: 'Before the restore', isPrivate: true, isConflictCopy: true, copyReason: 'restore' },
+    { body: 'After the rollback', isPrivate: false },
+    { body: 'Before the rollback', isPrivate: true, isConflictCopy: true, copyReason: 'restore' },
   ]);
   await expectConvergence(phone, otherPhone);
 });
 
-test('a hiding wins over a record edited since the restore', async () => {
+test('a hiding wins over a record edited since the rollback', async () => {
   await syncEdit(phone, { isPrivate: true });
-  await restoreBackup();
+  await rollBackToBackup();
   await editMemory(otherPhone, memory, { date: '2026-06-16' });
 
   await exchangeChanges(otherPhone, phone);
@@ -136,23 +136,23 @@ test('a hiding wins over a record edited since the restore', async () => {
   expect(await listVersions(otherPhone)).toMatchObject([{ date: '2026-06-16', isPrivate: true }]);
 });
 
-describe('a deletion that is sent before the device learns of the restore', () => {
+describe('a deletion that is sent before the device learns of the rollback', () => {
   test('only hides an edit that has the same revision as its lost base', async () => {
-    await syncEdit(phone, { body: 'Before the restore' });
-    await restoreBackup();
-    await syncEdit(otherPhone, { body: 'After the restore' });
+    await syncEdit(phone, { body: 'Before the rollback' });
+    await rollBackToBackup();
+    await syncEdit(otherPhone, { body: 'After the rollback' });
     await deleteMemory(phone.context, memory.id);
     await stopSync(phone.context);
 
     await syncDevices(phone, otherPhone);
 
     expect(await listVersions(otherPhone)).toMatchObject([
-      { body: 'After the restore', isPrivate: true, deletedAt: null },
+      { body: 'After the rollback', isPrivate: true, deletedAt: null },
     ]);
   });
 
   test('deletes a version that the backup holds', async () => {
-    await restoreBackup();
+    await rollBackToBackup();
     await deleteMemory(phone.context, memory.id);
 
     await syncDevices(phone, otherPhone);
@@ -166,7 +166,7 @@ test('a memory that the backup holds as private is not shared again', async () =
   backupDirectory = await server.createBackup();
   await syncEdit(phone, { isPrivate: false, body: 'One.' });
 
-  await restoreBackup();
+  await rollBackToBackup();
   await syncDevice(phone);
 
   expect(await listVersions(phone)).toMatchObject([
@@ -175,29 +175,29 @@ test('a memory that the backup holds as private is not shared again', async () =
   ]);
 });
 
-describe('when one backup is restored twice', () => {
+describe('after two rollbacks to one backup', () => {
   beforeEach(async () => {
     await syncEdit(phone, { body: 'One.' });
-    await restoreBackup();
+    await rollBackToBackup();
   });
 
   test.each([
     ['has synced', syncDevice],
     ['has not synced', () => {}],
-  ])('the version of a phone that %s in between wins whole', async (description, syncBetween) => {
+  ])('keeps the edit of a phone that %s in between', async (description, syncBetween) => {
     await syncBetween(phone);
 
-    await restoreBackup();
+    await rollBackToBackup();
     await syncDevices(phone, otherPhone);
 
     expect(await listVersions(otherPhone)).toMatchObject([{ body: 'One.' }]);
     await expectConvergence(phone, otherPhone);
   });
 
-  test('an edit from between the restores wins whole', async () => {
+  test('keeps an edit from between the rollbacks, without a conflict copy', async () => {
     await syncEdit(phone, { body: 'Three.' });
 
-    await restoreBackup();
+    await rollBackToBackup();
     await syncDevices(phone, otherPhone);
 
     expect(await listVersions(otherPhone)).toMatchObject([{ body: 'Three.' }]);
@@ -206,13 +206,7 @@ describe('when one backup is restored twice', () => {
 
 test.each([
   ['hiding', () => editMemory(phone, memory, { isPrivate: true })],
-  [
-    'purge',
-    async () => {
-      await deleteMemory(phone.context, memory.id);
-      await purgeDeletedMemories(phone.context, [memory.id]);
-    },
-  ],
+  ['purge', () => deleteAndPurgeMemory(phone, memory)],
 ])("a stale phone's %s does not replace an edit in the backup", async (description, hideMemory) => {
   await stopSync(phone.context);
   await syncEdit(otherPhone, { body: 'New words' });
@@ -220,7 +214,7 @@ test.each([
   await syncDevice(phone);
   backupDirectory = await server.createBackup();
 
-  await restoreBackup();
+  await rollBackToBackup();
   await enableSync(phone.context);
   await syncDevice(phone);
 

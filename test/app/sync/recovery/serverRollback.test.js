@@ -35,7 +35,7 @@ async function backUpServer() {
 }
 
 /** The owner's `phones` then sign in again and sync, in this order. */
-async function rollBackServer(...phones) {
+async function rollBackAndSignIn(...phones) {
   await server.restoreBackup(backupDirectory);
   for (const device of phones) {
     await expect(runSync(device.context)).rejects.toMatchObject({ code: 'unauthenticated' });
@@ -44,12 +44,12 @@ async function rollBackServer(...phones) {
   }
 }
 
-/** Syncs a change that is made after the backup, and then restores that backup. */
+/** Syncs a change that is made after the backup, and then rolls the server back. */
 async function rollBackServerAfter(makeChange) {
   await backUpServer();
   await makeChange();
   await syncDevice(phone);
-  await rollBackServer(phone);
+  await rollBackAndSignIn(phone);
 }
 
 async function expectRows(type, expectedRows) {
@@ -98,11 +98,11 @@ test('keeps a later edit of a custom milestone', async () => {
   await expectRows('milestone', [{ title: 'Ferry' }]);
 });
 
-test('keeps a name that was unsent at the restore', async () => {
+test('keeps a name that was unsent at the rollback', async () => {
   await backUpServer();
   await saveChild(phone.context, { ...child, name: 'Mira Lo' });
 
-  await rollBackServer(phone);
+  await rollBackAndSignIn(phone);
 
   await expectRows('child', [{ name: 'Mira Lo' }]);
 });
@@ -112,7 +112,7 @@ test('keeps the name of the backup when a phone has an older one', async () => {
   await saveChild(phone.context, { ...child, name: 'Mira Lo' });
   await backUpServer();
 
-  await rollBackServer(stalePhone);
+  await rollBackAndSignIn(stalePhone);
 
   expect(await listRows(stalePhone, 'child')).toMatchObject([{ name: 'Mira Lo' }]);
 });
@@ -141,7 +141,7 @@ test('hides a purged memory that a stale phone has uploaded', async () => {
   await purgeRow(phone, 'memory', laterMemory);
   await syncDevice(phone);
 
-  await rollBackServer(stalePhone, phone);
+  await rollBackAndSignIn(stalePhone, phone);
 
   await expectRows('memory', [{ title: 'Shared' }, { title: 'Later', isPrivate: true }]);
 });
@@ -163,7 +163,7 @@ test('does not share a memory that its contributor made private after the backup
   await editMemory(contributor, contribution, { isPrivate: true });
   await syncDevices(contributor, phone);
 
-  await rollBackServer(phone);
+  await rollBackAndSignIn(phone);
 
   await expectSharedTitles(['Shared']);
 });

@@ -2,10 +2,10 @@ import { insertNews, NEWS_TYPES } from '../../../database/news.js';
 import { getUserId } from '../../common/access.js';
 
 /**
- * Stores as news each of another author's shared records that the device did not know, in the
- * context's transaction. A known record that leaves the shared scope is stored as seen.
+ * Stores other authors' new shared records as news, in the context's transaction. A tombstone of a
+ * known record is stored with `isSeen`, so that sharing the record again is no news.
  */
-export async function recordArrivals(context, matches) {
+export async function storeNews(context, matches) {
   const userId = await getUserId(context);
   const items = matches
     .filter(({ record, localRecord }) =>
@@ -26,6 +26,6 @@ export async function recordArrivals(context, matches) {
   await insertNews(context.database, items);
 }
 
-function isKnown({ row, entry }) {
-  return Boolean(row || entry);
+function isKnown({ localRow, outboxEntry }) {
+  return Boolean(localRow || outboxEntry);
 }
