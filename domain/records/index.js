@@ -20,14 +20,12 @@ export const RECORD_TYPES = {
   reaction,
 };
 
-/** The types whose records are attached to a parent record. */
 export const ATTACHMENT_TYPES = Object.keys(RECORD_TYPES).filter(isAttachmentType);
 
 export function isAttachmentType(type) {
   return RECORD_TYPES[type].parent !== null;
 }
 
-/** Returns null unless `data` is that of an attachment. */
 export function getParentId(type, data) {
   return isAttachmentType(type) && data ? data[RECORD_TYPES[type].parent.field] : null;
 }

@@ -9,20 +9,17 @@ export async function signInWithCode({ context }, server, email) {
   return verifySignInCode(context, { email, code: await server.getLatestCode(email) });
 }
 
-/** Signs in, turns sync on, and returns the account. */
 export async function signInDevice(device, server, email) {
   const account = await signInWithCode(device, server, email);
   await enableSync(device.context);
   return account;
 }
 
-/** Syncs the records and downloads the files. */
 export async function syncDevice({ context }) {
   await runSync(context);
   await downloadMissingFiles(context);
 }
 
-/** Syncs one device after the other. */
 export async function syncDevices(...devices) {
   for (const device of devices) await syncDevice(device);
 }

@@ -37,7 +37,6 @@ export function addOwnerPhone(server) {
   return createSyncedDevice(server, OWNER_EMAIL, { plan: 'premium' });
 }
 
-/** Signs in as another account, confirms that the journal goes to it, and syncs. */
 export async function switchAccount(device, server, email) {
   await signInWithCode(device, server, email);
   await enableSync(device.context, { isAccountChangeConfirmed: true });

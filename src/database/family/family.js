@@ -14,7 +14,6 @@ export function selectUnsyncedNonPrivateMemories(database, childId) {
   return memoryTable.selectRows(database, clauses, [childId]);
 }
 
-/** Returns the author's undeleted memories, newest first. */
 export function selectMemoriesByAuthor(database, childId, authorId) {
   return memoryTable.selectRows(
     database,
@@ -23,7 +22,6 @@ export function selectMemoriesByAuthor(database, childId, authorId) {
   );
 }
 
-/** Returns `{ memoryCount, deletedMemoryCount }`. */
 export function countMemoriesByAuthor(database, childId, authorId) {
   return database.getRow(
     `SELECT count(*) - count(deleted_at) AS memoryCount, count(deleted_at) AS deletedMemoryCount

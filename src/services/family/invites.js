@@ -72,7 +72,6 @@ export async function shareChild(context, request, { signal } = {}) {
   return response;
 }
 
-/** Opens the share sheet with the invite's link and code. */
 export async function shareInvite(context, { childId, inviteCode, inviteUrl, expiresAt }) {
   const { name } = await authorizeChild(context, childId, 'member.manage');
   const t = await getTranslator(context);

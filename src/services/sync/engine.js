@@ -37,7 +37,6 @@ export function isBackingOff({ failureCount, error }) {
   return failureCount > 0 && !error.isRecordError;
 }
 
-/** True if sync is on and the journal's account is signed in. */
 export async function canSync(context) {
   const isSignedIn = (await getAccount(context)) !== null;
   return isSignedIn && !(await isOtherAccountSignedIn(context)) && isSyncEnabled(context);

@@ -76,7 +76,6 @@ export function requestSync(context) {
   runInBackground(context, runSync);
 }
 
-/** Like `requestSync`, for the downloads alone. */
 export function requestDownloads(context) {
   runInBackground(context, downloadMissingFiles);
 }

@@ -15,8 +15,9 @@ import { isAuthoredBy } from '../common/access.js';
  */
 export function reconcilePulledRecord(localRecord, record, commonRevision) {
   const { type, localRow, outboxEntry } = localRecord;
-  if (!outboxEntry)
-    {return { ...localRecord, localRow: buildRow(localRecord, record), baseVersion: record };}
+  if (!outboxEntry) {
+    return { ...localRecord, localRow: buildRow(localRecord, record), baseVersion: record };
+  }
   const isRolledBack = hasLaterFormerBase(localRecord) && record.revision <= commonRevision;
   if (!localRow) return reconcileQueuedPurge(localRecord, record, isRolledBack);
 
@@ -108,8 +109,9 @@ function reconcileQueuedPurge(localRecord, record, isRolledBack) {
     ? !outboxEntry.formerBase.isHiddenElsewhere
     : isSameEdit(type, record.data, baseVersion?.data);
   // An attachment has no `visibility`, so it is purged in any case.
-  if (isCovered || isAttachmentType(type))
-    {return { ...localRecord, baseVersion: record, isPending: true };}
+  if (isCovered || isAttachmentType(type)) {
+    return { ...localRecord, baseVersion: record, isPending: true };
+  }
   const data = { ...record.data, ...RECORD_TYPES[type].visibility?.hiddenFields };
   return buildUpdate(localRecord, record, data);
 }
@@ -135,7 +137,6 @@ function addDevicePaths(data, localRow) {
   return { ...data, media };
 }
 
-/** Ignores `updatedAt`. */
 function isSameEdit(type, data, baseData) {
   if (!baseData) return false;
   const { updatedAt } = baseData;

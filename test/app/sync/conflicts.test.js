@@ -1,3 +1,4 @@
+import { rewindCursors } from '../../../src/database/sync/syncState.js';
 import { commitDraft, openDraft } from '../../../src/services/composer/drafts.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { addMemory } from '../../support/fixtures.js';
@@ -76,6 +77,27 @@ test('merges an edit that reaches the server between the pull and the push', asy
   await syncDevice(otherPhone);
 
   await expectMemories([{ title: 'New title', body: 'New body' }]);
+});
+
+test('an older revision does not replace a newer one', async () => {
+  let firstResponse;
+  phone.adapters.network.interceptRequests('GET /sync/pull', async (_request, forwardRequest) => {
+    firstResponse ??= await forwardRequest();
+    return firstResponse.clone();
+  });
+  async function pullFromStart() {
+    await phone.context.database.runTransaction((transaction) =>
+      rewindCursors(transaction, memory.childId),
+    );
+    await syncDevice(phone);
+  }
+  await pullFromStart();
+  await editMemory(phone, memory, { title: 'Newer' });
+  await syncDevice(phone);
+
+  await pullFromStart();
+
+  expect(await listRows(phone, 'memory')).toMatchObject([{ title: 'Newer' }]);
 });
 
 test('keeps an edit that is made during a push', async () => {

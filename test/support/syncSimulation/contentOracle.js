@@ -47,9 +47,7 @@ export function createContentOracle(family) {
       recordRemoval(listContent(memory));
     },
 
-    /**
-     * `memories` are the deleting device's. Undeleting the child returns only what the server had.
-     */
+    /** `memories` are the deleting device's. Undeleting returns only what the server had. */
     recordChildDeletion(memories) {
       wasChildDeleted = true;
       const serverContent = listServerContent(family);

@@ -58,11 +58,11 @@ export const MEMORY_ACTIONS = {
   }),
 };
 
-function createMemoryAction(isCandidate, performAction) {
+export function createMemoryAction(isCandidate, performAction) {
   return async (family, device, index) => {
     const memories = [];
     for (const memory of await listFamilyMemories(family, device)) {
-      if (await isCandidate(device, memory)) memories.push(memory);
+      if (await isCandidate(device, memory, family)) memories.push(memory);
     }
     if (memories.length > 0) await performAction(family, device, memories[index % memories.length]);
   };

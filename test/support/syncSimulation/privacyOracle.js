@@ -83,8 +83,9 @@ export function createPrivacyOracle(family) {
       expect(sharedIds.filter((id) => !permittedIds.includes(id))).toEqual([]);
       if (hasPulled) await recordPull(device);
       const stillSharedIds = sharedIds.filter((id) => state.hiddenIds.has(id));
-      if (state.hasBaseVersions)
-        {await expectHidingStates(family, device, stillSharedIds, hasSentHidings);}
+      if (state.hasBaseVersions) {
+        await expectHidingStates(family, device, stillSharedIds, hasSentHidings);
+      }
       const localChild = await findLocalChild(family, device);
       if (hasPulled && localChild?.canAddMemory) {
         await expectOnlyProtectedIds(family, device, stillSharedIds);

@@ -84,8 +84,9 @@ async function downloadBatch(context, downloadRun, batch) {
   const downloads = await prepareDownloads(context, batch, downloadRun.signal);
   const completedDownloads = await storeDownloads(context, downloadRun, downloads);
   // After `disk_full`, every further download would fail too.
-  if (downloadRun.lastError && getErrorCode(downloadRun.lastError) === 'disk_full')
-    {throw downloadRun.lastError;}
+  if (downloadRun.lastError && getErrorCode(downloadRun.lastError) === 'disk_full') {
+    throw downloadRun.lastError;
+  }
   const isCompleted = ({ recordId, remoteKey }) =>
     completedDownloads.some((file) => file.recordId === recordId && file.remoteKey === remoteKey);
   return batch.filter((file) => !isCompleted(file)).map((file) => file.remoteKey);

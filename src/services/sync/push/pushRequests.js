@@ -40,8 +40,9 @@ async function sendBatch(context, syncRun, target, batch) {
   try {
     await storeResults(context, batch, await fetchResults(context, syncRun, target, changes));
   } catch (error) {
-    if (error.code === 'internal_error')
-      {return isolateFailure(context, syncRun, target, batch, error);}
+    if (error.code === 'internal_error') {
+      return isolateFailure(context, syncRun, target, batch, error);
+    }
     if (!isRejection(error)) throw error;
     const rejections = changes.map(() => ({ status: 'rejected', error }));
     await storeResults(context, batch, rejections);

@@ -70,16 +70,10 @@ test('uploads a memory that the backup lacks, with its files', async () => {
   expect(await countMediaFiles(await addOwnerPhone(server))).toBe(4);
 });
 
-test('keeps a later title', async () => {
-  await rollBackServerAfter(() => editMemory(phone, memory, { title: 'Edited' }));
+test.each([{ title: 'Edited' }, { date: '2026-06-01' }])('keeps a later %j', async (fields) => {
+  await rollBackServerAfter(() => editMemory(phone, memory, fields));
 
-  await expectRows('memory', [{ title: 'Edited', isConflictCopy: false }]);
-});
-
-test('keeps a later date', async () => {
-  await rollBackServerAfter(() => editMemory(phone, memory, { date: '2026-06-01' }));
-
-  await expectRows('memory', [{ date: '2026-06-01' }]);
+  await expectRows('memory', [{ ...fields, isConflictCopy: false }]);
 });
 
 test('keeps a later avatar', async () => {
