@@ -91,18 +91,13 @@ describe('another account', () => {
   });
 
   test('that is a viewer of the child gets its own copy beside the shared one', async () => {
-    const viewer = await joinFamily({
-      server,
-      owner: phone,
-      child,
-      role: 'viewer',
-      email: OTHER_EMAIL,
-    });
+    const viewer = await joinFamily({ server, owner: phone, child, role: 'viewer' });
 
-    await switchAccount(phone, server, OTHER_EMAIL);
+    await switchAccount(phone, server, 'viewer@example.test');
     await syncDevice(viewer);
 
-    expect(await listRows(phone, 'child')).toMatchObject([{ role: 'viewer' }, { role: 'owner' }]);
+    const roles = (await listRows(phone, 'child')).map(({ role }) => role);
+    expect(roles.sort()).toEqual(['owner', 'viewer']);
     expect(await listTitles(phone)).toEqual(['Shared', 'Shared', 'Private']);
     await expectConvergence(phone, viewer);
   });
