@@ -2,7 +2,6 @@ import { ATTACHMENT_TYPES } from '@minnebo/domain/records/index.js';
 import { listIds } from '../../../src/utils/collections.js';
 import { listRows } from '../syncScenario.js';
 
-/** The rules of comments and reactions. */
 export function createFeedbackOracle({ server, devices }) {
   const deletedIds = new Set();
 
