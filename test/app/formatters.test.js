@@ -1,4 +1,5 @@
 import { i18n } from '../../src/i18n/index.js';
+import { formatQuotaUsage } from '../../src/utils/formatSize.js';
 import { formatAge, formatDuration } from '../../src/utils/formatters.js';
 
 test.each([
@@ -17,6 +18,12 @@ test.each([
   [600, '10:00'],
 ])('formats %d seconds as %s', (durationSec, expectedText) => {
   expect(formatDuration(durationSec)).toBe(expectedText);
+});
+
+test.each([100e9, 100 * 1024 ** 3])('formats quotaBytes %d as 100 GB', (quotaBytes) => {
+  const text = formatQuotaUsage(i18n.getFixedT('en'), { usedBytes: quotaBytes / 2, quotaBytes });
+
+  expect(text).toBe('50\u00a0GB of 100\u00a0GB used');
 });
 
 test('keeps translation syntax in a name as text', () => {

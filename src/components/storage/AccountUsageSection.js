@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountUsage } from '../../hooks/storage/useStorage.js';
 import { getErrorMessage } from '../../utils/errors.js';
-import { formatSize } from '../../utils/formatSize.js';
+import { formatQuotaUsage, formatSize } from '../../utils/formatSize.js';
 import { SPACING } from '../../utils/theme.js';
 import Icon from '../common/Icon.js';
 import ListRow from '../common/lists/ListRow.js';
@@ -46,16 +46,12 @@ function QuotaRow() {
   }
   if (!usage) return <RowContent icon="cloud-outline" title={t('storage.accountLoading')} />;
 
-  const { usedBytes, quotaBytes } = usage;
-  const label = t('storage.accountUsage', {
-    used: formatSize(t, usedBytes),
-    quota: formatSize(t, quotaBytes),
-  });
+  const label = formatQuotaUsage(t, usage);
   return (
     <>
       <RowContent icon="cloud-outline" title={label} />
       <View style={styles.bar}>
-        <ProgressBar label={label} progress={usedBytes / quotaBytes} />
+        <ProgressBar label={label} progress={usage.usedBytes / usage.quotaBytes} />
       </View>
     </>
   );

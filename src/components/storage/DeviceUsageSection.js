@@ -47,7 +47,9 @@ function SizeRow({ bytes, ...content }) {
   const { t } = useTranslation();
   return (
     <RowContent {...content}>
-      <AppText color="textMuted">{formatSize(t, bytes)}</AppText>
+      <AppText color="textMuted" maxSize="control">
+        {formatSize(t, bytes)}
+      </AppText>
     </RowContent>
   );
 }

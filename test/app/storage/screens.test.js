@@ -38,7 +38,7 @@ describe('with a synced photo', () => {
 
     await pressButton('Storage');
 
-    expect(await screen.findByText('1 MB of 107.4 GB used')).toBeOnTheScreen();
+    expect(await screen.findByText('1 MB of 100 GB used')).toBeOnTheScreen();
   });
 
   test.each([
@@ -70,7 +70,7 @@ describe('with a synced photo', () => {
     await freeUpSpace(phone.context);
     await rollBackServer(server, backupDirectory, [phone]);
     await renderApp(phone);
-    await screen.findByText('1 original is missing both on this phone and on the server.');
+    await screen.findByText('1 original is missing both on this phone and online.');
 
     await pressButton('Show');
 
