@@ -1,7 +1,7 @@
 import { createEmail, requestSignInCode, signIn } from '../../test/browser/support/accounts.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureScreen, captureText } from './captureScreen.js';
 
 function answerWithError(page, urlPattern, status, code) {
   const response = {
@@ -19,49 +19,44 @@ test('account', async ({ page, t }) => {
   const syncSwitch = page.getByRole('switch', { name: t('sync.title') });
   const codeField = page.getByRole('textbox', { name: t('signIn.code'), exact: true });
 
-  async function captureText(key, name) {
-    await page.getByText(t(key)).last().waitFor();
-    await captureScreen(page, name);
-  }
-
   await openPreview(page, { path: '/settings', demo: true });
-  await captureText('sync.disabledHint', 'sync-off');
+  await captureText(page, t('sync.disabledHint'), 'sync-off');
   await syncSwitch.click();
   await page.getByRole('textbox', { name: t('signIn.email') }).fill(email);
   await captureScreen(page, 'sign-in-email');
 
   const code = await requestSignInCode(getButton('signIn.sendCode'), email);
   await codeField.fill('12345678');
-  await captureText('errors.invalid_code', 'sign-in-code');
+  await captureText(page, t('errors.invalid_code'), 'sign-in-code');
 
   await answerWithError(page, '**/media/*?childId=*', 413, 'quota_exceeded');
   await codeField.fill(code);
   await openTab('tabs.timeline');
-  await captureText('sync.reasons.quota_exceeded', 'sync-banner');
+  await captureText(page, t('sync.reasons.quota_exceeded'), 'sync-banner');
 
   await page.unrouteAll();
   await getButton('common.retry').click();
   await openTab('tabs.settings');
-  await captureText('sync.upToDate', 'sync-on');
+  await captureText(page, t('sync.upToDate'), 'sync-on');
 
   await page.getByRole('button', { name: email }).click();
-  await captureText('account.displayNameHint', 'account');
+  await captureText(page, t('account.displayNameHint'), 'account');
   await getButton('account.signOut').click();
-  await captureText('account.signOutTitle', 'account-sign-out');
+  await captureText(page, t('account.signOutTitle'), 'account-sign-out');
   await getButton('account.signOut').click();
-  await captureText('account.signedOutTitle', 'account-signed-out');
+  await captureText(page, t('account.signedOutTitle'), 'account-signed-out');
 
   await getButton('signIn.title').click();
   await signIn(page, t, createEmail('jonas'));
   await page.getByText(t('account.displayNameHint')).waitFor();
   await getButton('common.back').click();
   await syncSwitch.click();
-  await captureText('sync.otherAccountTitle', 'sync-other-account');
+  await captureText(page, t('sync.otherAccountTitle'), 'sync-other-account');
 
   await answerWithError(page, '**/sync/status', 401, 'unauthenticated');
   await getButton('sync.otherAccountConfirm').click();
-  await captureText('signIn.expiredMessage', 'sign-in-expired');
+  await captureText(page, t('signIn.expiredMessage'), 'sign-in-expired');
   await getButton('common.back').click();
   await openTab('tabs.timeline');
-  await captureText('sync.signedOut', 'sync-paused');
+  await captureText(page, t('sync.signedOut'), 'sync-paused');
 });

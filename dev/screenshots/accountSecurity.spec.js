@@ -3,15 +3,10 @@ import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { fetchLatestCode } from '../server/devClient.js';
-import { captureScreen } from './captureScreen.js';
+import { captureScreen, captureText } from './captureScreen.js';
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).last().click();
-}
-
-async function captureText(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, name);
 }
 
 async function openAccount(page, t, email) {

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { downloadExport, unzipWebsite } from '../../test/browser/support/backup.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview, pickFiles, receiveSharedFile } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureScreen, captureText } from './captureScreen.js';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 
@@ -12,11 +12,9 @@ function getButton(page, name) {
 
 test('export and restore', async ({ browser, page, t }) => {
   await openPreview(page, { plan: 'premium', demo: true });
-  await page.getByText(t('backup.reminderTitle')).waitFor();
-  await captureScreen(page, 'backup-reminder');
+  await captureText(page, t('backup.reminderTitle'), 'backup-reminder');
   await page.getByRole('tab', { name: t('tabs.settings') }).click();
-  await page.getByText(t('backup.noBackup')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'backup-settings');
+  await captureText(page, t('backup.noBackup'), 'backup-settings');
   await page.getByRole('button', { name: t('export.title') }).click();
   await page.getByText(t('export.sizeHint')).waitFor();
   await captureScreen(page, 'export');
@@ -40,11 +38,9 @@ test('export and restore', async ({ browser, page, t }) => {
   await getButton(newPage, t('restore.submit')).waitFor();
   await captureScreen(newPage, 'restore-preview');
   await getButton(newPage, t('restore.submit')).click();
-  await newPage.getByText(t('restore.done')).waitFor();
-  await captureScreen(newPage, 'restore-done');
+  await captureText(newPage, t('restore.done'), 'restore-done');
   await openPreview(newPage, { path: '/export' });
-  await newPage.getByText(t('export.sizeHint')).scrollIntoViewIfNeeded();
-  await captureScreen(newPage, 'export-missing-media');
+  await captureText(newPage, t('export.sizeHint'), 'export-missing-media');
   await newPage.close();
 });
 

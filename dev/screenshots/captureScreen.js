@@ -20,6 +20,12 @@ export async function captureScreen(page, name) {
   }
 }
 
+/** `captureScreen`, once `text` is on the page and scrolled into view. */
+export async function captureText(page, text, name) {
+  await page.getByText(text).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
 function areVisibleImagesLoaded() {
   return [...document.images].every((image) => {
     const { top, bottom, left, right } = image.getBoundingClientRect();

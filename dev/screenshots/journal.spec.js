@@ -1,6 +1,6 @@
 import { expect, test } from '../../test/browser/support/fixtures.js';
 import { getDemoMediaPath, openPreview, pickFiles } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureScreen, captureText } from './captureScreen.js';
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
@@ -10,8 +10,7 @@ test('onboarding and children', async ({ page, t }) => {
   await openPreview(page);
   await captureScreen(page, 'onboarding');
   await getButton(page, t('onboarding.start')).click();
-  await page.getByText(t('errors.name_required')).waitFor();
-  await captureScreen(page, 'onboarding-error');
+  await captureText(page, t('errors.name_required'), 'onboarding-error');
 
   await pickFiles(getButton(page, t('child.addPhoto')), getDemoMediaPath('avatar.jpg'));
   await page.getByLabel(t('child.name')).fill('Elias');
@@ -48,13 +47,11 @@ test('composer and memory detail', async ({ page, t }) => {
   await captureScreen(page, 'composer-empty');
   await selectKind('quote');
   await getButton(page, t('common.save')).click();
-  await page.getByText(t('errors.body_required')).waitFor();
-  await captureScreen(page, 'composer-quote-error');
+  await captureText(page, t('errors.body_required'), 'composer-quote-error');
 
   await selectKind('photo');
   await pickFiles(getButton(page, t('composer.chooseFromLibrary')), getDemoMediaPath('snow.jpg'));
-  await page.getByText(t('composer.suggestedTitleHint')).waitFor();
-  await captureScreen(page, 'composer-photo');
+  await captureText(page, t('composer.suggestedTitleHint'), 'composer-photo');
   await selectKind('text');
   await captureScreen(page, 'composer-change-kind');
   await getButton(page, t('common.cancel')).click();
@@ -93,6 +90,5 @@ test('composer and memory detail', async ({ page, t }) => {
   await getButton(page, t('common.edit')).waitFor();
   await captureScreen(page, 'memory-quote');
   await openPreview(page, { path: '/memory/unknown' });
-  await page.getByText(t('errors.not_found_memory')).waitFor();
-  await captureScreen(page, 'memory-not-found');
+  await captureText(page, t('errors.not_found_memory'), 'memory-not-found');
 });

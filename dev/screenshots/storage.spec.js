@@ -1,7 +1,7 @@
 import { createEmail, signIn } from '../../test/browser/support/accounts.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview, receiveSharedFile } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureScreen, captureText } from './captureScreen.js';
 
 /** The preview takes its free space from the browser's quota. */
 function setAvailableBytes(page, byteCount) {
@@ -14,11 +14,6 @@ test('storage', async ({ page, t }) => {
   const getButton = (key) => page.getByRole('button', { name: t(key) }).last();
   const openTab = (key) => page.getByRole('tab', { name: t(key) }).click();
 
-  async function captureText(text, name) {
-    await page.getByText(text).last().scrollIntoViewIfNeeded();
-    await captureScreen(page, name);
-  }
-
   // In a browser, NetInfo reports saveData as isConnectionExpensive.
   await page.addInitScript(() =>
     Object.defineProperty(navigator.connection, 'saveData', { value: true }),
@@ -27,7 +22,7 @@ test('storage', async ({ page, t }) => {
   await setAvailableBytes(page, 1.6e9);
   await page.getByRole('switch', { name: t('sync.title') }).click();
   await signIn(page, t, createEmail('elin'));
-  await captureText(t('metered.waiting'), 'metered-settings');
+  await captureText(page, t('metered.waiting'), 'metered-settings');
   await openTab('tabs.timeline');
   await getButton('metered.uploadNow').waitFor();
   await captureScreen(page, 'metered-banner');
@@ -36,17 +31,17 @@ test('storage', async ({ page, t }) => {
 
   await openTab('tabs.settings');
   await getButton('storage.title').click();
-  await captureText(t('storage.originalsHint'), 'storage');
+  await captureText(page, t('storage.originalsHint'), 'storage');
   await getButton('storage.freeUp').click();
-  await captureText(t('storage.removeTitle'), 'storage-confirmation');
+  await captureText(page, t('storage.removeTitle'), 'storage-confirmation');
   await getButton('storage.remove').click();
   await getButton('storage.download').waitFor();
-  await captureText(t('metered.waitForWifiHint'), 'storage-freed');
+  await captureText(page, t('metered.waitForWifiHint'), 'storage-freed');
 
   await getButton('common.back').click();
   await setAvailableBytes(page, 21.9e6);
   await getButton('export.title').click();
-  await captureText(t('export.downloadHint'), 'export-parts');
+  await captureText(page, t('export.downloadHint'), 'export-parts');
   await receiveSharedFile(getButton('export.submit'));
-  await captureText(t('export.nextPartHint'), 'export-part-ready');
+  await captureText(page, t('export.nextPartHint'), 'export-part-ready');
 });

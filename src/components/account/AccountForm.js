@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateDisplayName } from '../../hooks/account/useAccount.js';
@@ -62,13 +61,13 @@ export default function AccountForm({ account }) {
           icon="phone-portrait-outline"
           title={t('devices.title')}
           subtitle={t('devices.rowHint')}
-          onPress={() => router.navigate('/devices')}
+          href="/devices"
         />
         <ListRow
           icon="mail-outline"
           title={t('emailChange.title')}
           subtitle={t('emailChange.rowHint')}
-          onPress={() => router.navigate('/change-email')}
+          href="/change-email"
         />
         <ListRow
           icon="log-out-outline"

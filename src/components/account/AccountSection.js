@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/account/useAccount.js';
 import { useSetting } from '../../hooks/settings/useSettings.js';
@@ -36,7 +35,7 @@ export default function AccountSection() {
         icon="person-outline"
         title={t(account ? 'account.title' : 'signIn.title')}
         subtitle={account?.email ?? t(isEnabled ? 'sync.paused' : 'account.signInHint')}
-        onPress={() => router.navigate(account ? '/account' : '/sign-in')}
+        href={account ? '/account' : '/sign-in'}
       />
     </ListSection>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLastBackup } from '../../hooks/backup/useBackupStatus.js';
 import ListRow from '../common/lists/ListRow.js';
@@ -35,13 +34,13 @@ export default function BackupSection() {
         icon="share-outline"
         title={t('export.title')}
         subtitle={t('backup.exportHint')}
-        onPress={() => router.navigate('/export')}
+        href="/export"
       />
       <ListRow
         icon="archive-outline"
         title={t('restore.title')}
         subtitle={t('backup.restoreHint')}
-        onPress={() => router.navigate('/restore')}
+        href="/restore"
       />
       <RecoveryCodeRow />
     </ListSection>

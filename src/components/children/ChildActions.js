@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMergeableChildren } from '../../hooks/siblings/useChildMerge.js';
 import ListRow from '../common/lists/ListRow.js';
@@ -15,7 +14,7 @@ export default function ChildActions({ child }) {
         <ListRow
           icon="git-merge-outline"
           title={t('merge.row')}
-          onPress={() => router.navigate(`/child/merge?childId=${child.id}`)}
+          href={`/child/merge?childId=${child.id}`}
         />
       )}
       {child.canDelete && (
@@ -23,7 +22,7 @@ export default function ChildActions({ child }) {
           icon="trash-outline"
           color="danger"
           title={t('child.deleteJournal', { name: child.name })}
-          onPress={() => router.navigate(`/child/delete?childId=${child.id}`)}
+          href={`/child/delete?childId=${child.id}`}
         />
       )}
     </ListSection>

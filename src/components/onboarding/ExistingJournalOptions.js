@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCanHaveDeletedChildren } from '../../hooks/children/useChildDeletion.js';
 import ListRow from '../common/lists/ListRow.js';
@@ -10,26 +9,14 @@ export default function ExistingJournalOptions() {
 
   return (
     <ListSection>
-      <ListRow
-        icon="people-outline"
-        title={t('onboarding.join')}
-        onPress={() => router.navigate('/join')}
-      />
-      <ListRow
-        icon="cloud-outline"
-        title={t('onboarding.signIn')}
-        onPress={() => router.navigate('/sign-in?intent=sync')}
-      />
-      <ListRow
-        icon="archive-outline"
-        title={t('onboarding.restore')}
-        onPress={() => router.navigate('/restore')}
-      />
+      <ListRow icon="people-outline" title={t('onboarding.join')} href="/join" />
+      <ListRow icon="cloud-outline" title={t('onboarding.signIn')} href="/sign-in?intent=sync" />
+      <ListRow icon="archive-outline" title={t('onboarding.restore')} href="/restore" />
       {canHaveDeletedChildren && (
         <ListRow
           icon="trash-bin-outline"
           title={t('settings.recentlyDeleted')}
-          onPress={() => router.navigate('/recently-deleted')}
+          href="/recently-deleted"
         />
       )}
     </ListSection>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../common/lists/ListRow.js';
 import ListSection from '../common/lists/ListSection.js';
@@ -8,21 +7,9 @@ export default function AboutSection() {
 
   return (
     <ListSection title={t('about.appName')}>
-      <ListRow
-        icon="shield-checkmark-outline"
-        title={t('settings.privacy')}
-        onPress={() => router.navigate('/privacy')}
-      />
-      <ListRow
-        icon="document-text-outline"
-        title={t('settings.terms')}
-        onPress={() => router.navigate('/terms')}
-      />
-      <ListRow
-        icon="information-circle-outline"
-        title={t('about.title')}
-        onPress={() => router.navigate('/about')}
-      />
+      <ListRow icon="shield-checkmark-outline" title={t('settings.privacy')} href="/privacy" />
+      <ListRow icon="document-text-outline" title={t('settings.terms')} href="/terms" />
+      <ListRow icon="information-circle-outline" title={t('about.title')} href="/about" />
     </ListSection>
   );
 }

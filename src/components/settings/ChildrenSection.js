@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useChildren, useStartAddChild } from '../../hooks/children/useChildren.js';
 import ChildAvatar from '../children/ChildAvatar.js';
@@ -18,7 +17,7 @@ export default function ChildrenSection() {
           leading={<ChildAvatar child={child} />}
           title={child.name}
           subtitle={t('child.bornOn', { date: child.birthDate })}
-          onPress={() => router.navigate(`/child/form?childId=${child.id}`)}
+          href={`/child/form?childId=${child.id}`}
         />
       ))}
       <ListRow icon="add" title={t('child.add')} onPress={addMutation.mutate} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSelectedChild } from '../../hooks/children/useChildren.js';
 import ListRow from '../common/lists/ListRow.js';
@@ -11,27 +10,19 @@ export default function JournalSection() {
   return (
     <ListSection title={t('settings.journal')}>
       {child?.canAddMemory && (
-        <ListRow
-          icon="images-outline"
-          title={t('timeline.importPhotos')}
-          onPress={() => router.navigate('/photo-import')}
-        />
+        <ListRow icon="images-outline" title={t('timeline.importPhotos')} href="/photo-import" />
       )}
-      <ListRow
-        icon="pie-chart-outline"
-        title={t('storage.title')}
-        onPress={() => router.navigate('/storage')}
-      />
+      <ListRow icon="pie-chart-outline" title={t('storage.title')} href="/storage" />
       <ListRow
         icon="trash-bin-outline"
         title={t('settings.recentlyDeleted')}
-        onPress={() => router.navigate('/recently-deleted')}
+        href="/recently-deleted"
       />
       <ListRow
         icon="trash-outline"
         color="danger"
         title={t('settings.deleteAllData')}
-        onPress={() => router.navigate('/delete-all-data')}
+        href="/delete-all-data"
       />
     </ListSection>
   );

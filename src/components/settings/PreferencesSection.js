@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSetting, useUpdateSettings } from '../../hooks/settings/useSettings.js';
 import { LANGUAGE_OPTIONS } from '../../i18n/index.js';
@@ -33,11 +32,7 @@ export default function PreferencesSection() {
         value={selectedColorScheme}
         onChange={(colorScheme) => settingsMutation.mutate({ colorScheme })}
       />
-      <ListRow
-        icon="notifications-outline"
-        title={t('reminders.title')}
-        onPress={() => router.navigate('/reminders')}
-      />
+      <ListRow icon="notifications-outline" title={t('reminders.title')} href="/reminders" />
     </ListSection>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import TextCard from '../cards/TextCard.js';
@@ -51,7 +50,7 @@ export default function PermanentDeletionForm({
           icon="download-outline"
           title={t('deletion.exportFirst')}
           subtitle={t('deletion.exportHint')}
-          onPress={() => router.navigate('/export')}
+          href="/export"
         />
       </ListSection>
       <TextField
