@@ -3,7 +3,7 @@ import { useToday } from '../../hooks/common/useToday.js';
 import DateField from '../common/forms/DateField.js';
 import TextField from '../common/forms/TextField.js';
 import ProgressPanel from '../common/status/ProgressPanel.js';
-import AvatarField from './AvatarField.js';
+import JournalPreview from './JournalPreview.js';
 
 /** `form` comes from `useChildForm`. */
 export default function ChildFields({ form }) {
@@ -12,14 +12,9 @@ export default function ChildFields({ form }) {
 
   return (
     <>
-      {form.pickMutation.isPending ? (
+      <JournalPreview form={form} />
+      {form.pickMutation.isPending && (
         <ProgressPanel label={t('child.fetchingPhoto')} mutation={form.pickMutation} />
-      ) : (
-        <AvatarField
-          uri={form.avatarUri}
-          onPick={form.pickAvatar}
-          onRemove={() => form.updateValues({ avatarAsset: null })}
-        />
       )}
       <TextField
         label={t('child.name')}

@@ -15,7 +15,7 @@ export default function WelcomeHeader() {
   return (
     <View style={styles.header}>
       <View style={styles.topRow}>
-        <AppLogo size={52} />
+        <AppLogo size={44} />
         <ChipGroup
           label={t('settings.language')}
           options={LANGUAGE_OPTIONS}
@@ -26,7 +26,9 @@ export default function WelcomeHeader() {
       <AppText role="heading" variant="title">
         {t('onboarding.title')}
       </AppText>
-      <AppText color="textMuted">{t('onboarding.subtitle')}</AppText>
+      <AppText variant="small" color="textMuted">
+        {t('onboarding.subtitle')}
+      </AppText>
     </View>
   );
 }
@@ -39,6 +41,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.md,
-    marginBottom: SPACING.lg,
+    marginBottom: SPACING.sm,
   },
 });

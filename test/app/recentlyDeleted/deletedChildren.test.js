@@ -37,7 +37,7 @@ describe('deleting a synced child', () => {
     await openDeletion();
 
     expect(await screen.findByText('Can be restored for 30 days')).toBeOnTheScreen();
-    expect(screen.getByText(/journal has 1 memory\..*without its members/)).toBeOnTheScreen();
+    expect(screen.getByText(/journal has 1 memory\..*invite everyone again/)).toBeOnTheScreen();
   });
 
   test('names the unsent memories', async () => {
@@ -58,7 +58,7 @@ describe('deleting a synced child', () => {
 
     await openDeletion();
 
-    expect(await screen.findByText(/from your account too. You are offline/)).toBeOnTheScreen();
+    expect(await screen.findByText(/deleted there too. You are offline/)).toBeOnTheScreen();
   });
 
   test('continues after a sign-in', async () => {

@@ -23,6 +23,17 @@ test('asks for a name in onboarding', async () => {
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
 });
 
+test('previews the typed name and birth date in onboarding', async () => {
+  await renderApp(await createDevice());
+
+  await typeText('Child’s name', 'Mira');
+  await chooseDate('Birth date', '2025-03-14');
+
+  expect(screen.getByText('Mira')).toBeOnTheScreen();
+  expect(screen.getByText('15 months')).toBeOnTheScreen();
+  expect(screen.getByText('Turns 18 in 2043')).toBeOnTheScreen();
+});
+
 test('adds and selects a second child with Premium', async () => {
   const device = await createDevice({ plan: 'premium' });
   await addChild(device);

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../../hooks/common/usePalette.js';
@@ -6,26 +5,19 @@ import { CORNER_RADII, SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
 import AppPressable from '../controls/AppPressable.js';
 import Icon from '../Icon.js';
+import GradientPanel from './GradientPanel.js';
 
 /** The one prominent card of a screen. `accessory` replaces the icon, for example with a photo. */
 export default function GradientCard({ icon, accessory, overline, title, subtitle, onPress }) {
   const palette = usePalette();
   const hasLargeText = useHasLargeText();
-  const ringColor = { borderColor: palette.onStrongFaint };
 
   return (
     <AppPressable
       label={[overline, title, subtitle].filter(Boolean).join(', ')}
       onPress={() => onPress()}
     >
-      <LinearGradient
-        colors={[palette.gradientStart, palette.gradientEnd]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.card}
-      >
-        <View style={[styles.ring, styles.outerRing, ringColor]} />
-        <View style={[styles.ring, styles.innerRing, ringColor]} />
+      <GradientPanel style={styles.card}>
         <View style={styles.text}>
           <View style={styles.overline}>
             <View style={[styles.dot, { backgroundColor: palette.highlight }]} />
@@ -48,7 +40,7 @@ export default function GradientCard({ icon, accessory, overline, title, subtitl
             <Icon name={icon} size={26} color="onStrong" />
           </View>
         )}
-      </LinearGradient>
+      </GradientPanel>
     </AppPressable>
   );
 }
@@ -60,12 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.xl,
-    borderRadius: CORNER_RADII.sheet,
-    overflow: 'hidden',
   },
-  ring: { position: 'absolute', borderWidth: 1, borderRadius: CORNER_RADII.pill },
-  outerRing: { width: 240, height: 240, top: -100, right: -70 },
-  innerRing: { width: 160, height: 160, top: -60, right: -30 },
   text: { flex: 1, gap: SPACING.xs },
   overline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   overlineText: { flexShrink: 1 },

@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.xs,

@@ -2,7 +2,7 @@ export default {
   onboarding: {
     title: 'Welcome to Minnebo',
     subtitle:
-      'A private journal of your child’s life. It stays on this phone until you choose to share it.',
+      'Photos, funny words and first steps, kept on this phone until you sync or share them.',
     start: 'Start the journal',
     join: 'I have an invite',
     signIn: 'I already have a journal',
@@ -14,14 +14,15 @@ export default {
     editTitle: 'Edit child',
     switchLabel: '{{name}}, switch child',
     name: 'Child’s name',
-    namePlaceholder: 'First name or nickname',
+    namePlaceholder: 'First name',
     birthDate: 'Birth date',
     bornOn: 'Born {{date, longDate}}',
     addPhoto: 'Add a photo',
     fetchingPhoto: 'Fetching the photo…',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
-    photoIsOptional: 'Optional',
+    unnamed: 'Your child',
+    track: { birth: 'Day one', adulthood: 'Age 18', adulthoodYear: 'Turns 18 in {{year}}' },
     deleteJournal: 'Delete {{name, possessive}} journal',
   },
   childDeletion: {
@@ -32,7 +33,7 @@ export default {
       'It is deleted from this phone with every photo, video, recording, recap, yearbook and letter.',
     syncedTitle: 'Can be restored for {{dayCount}} days',
     synced:
-      'It is deleted from all your phones with every photo, video, recording, recap, yearbook and letter, and its members lose access at once.\n\nYou can restore it from Recently deleted, but without its members. After {{dayCount}} days it is gone for good.',
+      'It is deleted from all your phones with every photo, video, recording, recap, yearbook and letter, and the family loses access at once.\n\nYou can restore it from Recently deleted, but you will have to invite everyone again. After {{dayCount}} days it is gone for good.',
     unsent_one:
       '{{count}} memory has not been synced and cannot be restored: {{names}}. Sync or export first to keep it.',
     unsent_other:
@@ -42,6 +43,6 @@ export default {
     submit: 'Delete journal',
     unavailableTitle: 'Cannot delete it right now',
     unavailableMessage:
-      'This journal is synced, so it must be deleted from your account too. {{reason}}',
+      'This journal is also in your account, and has to be deleted there too. {{reason}}',
   },
 };

@@ -2,7 +2,7 @@ export default {
   onboarding: {
     title: 'Välkommen till Minnebo',
     subtitle:
-      'En privat dagbok om ditt barns liv. Den stannar i telefonen tills du väljer att dela den.',
+      'Foton, roliga ord och första steg. Allt stannar i telefonen tills du synkar eller delar.',
     start: 'Starta dagboken',
     join: 'Jag har en inbjudan',
     signIn: 'Jag har redan en dagbok',
@@ -11,17 +11,18 @@ export default {
   child: {
     sectionTitle: 'Barn',
     add: 'Lägg till barn',
-    editTitle: 'Redigera barn',
+    editTitle: 'Om barnet',
     switchLabel: '{{name}}, byt barn',
     name: 'Barnets namn',
-    namePlaceholder: 'Förnamn eller smeknamn',
+    namePlaceholder: 'Förnamn',
     birthDate: 'Födelsedatum',
     bornOn: 'Född {{date, longDate}}',
     addPhoto: 'Lägg till ett foto',
     fetchingPhoto: 'Hämtar fotot…',
     changePhoto: 'Byt foto',
     removePhoto: 'Ta bort foto',
-    photoIsOptional: 'Valfritt',
+    unnamed: 'Ditt barn',
+    track: { birth: 'Dag ett', adulthood: '18 år', adulthoodYear: 'Fyller 18 år {{year}}' },
     deleteJournal: 'Radera {{name, possessive}} dagbok',
   },
   childDeletion: {
@@ -32,7 +33,7 @@ export default {
       'Den raderas från telefonen med alla foton, videor, inspelningar, återblickar, årsböcker och brev.',
     syncedTitle: 'Går att återställa i {{dayCount}} dagar',
     synced:
-      'Den raderas från alla dina telefoner med alla foton, videor, inspelningar, återblickar, årsböcker och brev, och medlemmarna förlorar åtkomsten direkt.\n\nDu kan återställa den från Senast raderade, men utan medlemmarna. Efter {{dayCount}} dagar är den borta för gott.',
+      'Den raderas från alla dina telefoner med alla foton, videor, inspelningar, återblickar, årsböcker och brev, och familjen förlorar tillgången till den direkt.\n\nDu kan återställa den från Senast raderade, men får då bjuda in alla på nytt. Efter {{dayCount}} dagar är den borta för gott.',
     unsent_one:
       '{{count}} minne har inte synkats och går inte att återställa: {{names}}. Synka eller exportera först om du vill behålla det.',
     unsent_other:
@@ -42,6 +43,6 @@ export default {
     submit: 'Radera dagboken',
     unavailableTitle: 'Går inte att radera just nu',
     unavailableMessage:
-      'Dagboken är synkad och måste därför raderas från ditt konto också. {{reason}}',
+      'Dagboken finns också på ditt konto och behöver raderas även där. {{reason}}',
   },
 };
