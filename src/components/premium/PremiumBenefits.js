@@ -23,6 +23,7 @@ export default function PremiumBenefits() {
 
   return (
     <Card isPadded>
+      <AppText weight="semiBold">{t('premium.benefits.title')}</AppText>
       {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
         <View key={benefit} style={styles.row}>
           <Icon name={icon} color="accent" />

@@ -61,6 +61,12 @@ export default function PurchaseOptions({ closeSheet, onSignIn }) {
               onPress={account ? () => purchaseMutation.mutate(id) : onSignIn}
             />
           ))}
+          {products.length > 0 && (
+            <AppText variant="caption" color="textMuted" align="center">
+              {account === null && `${t('premium.signInHint')} `}
+              {t('premium.terms')}
+            </AppText>
+          )}
           {restoreMutation.data?.plan === 'free' && (
             <Notice color="warning" message={t('premium.nothingToRestore')} />
           )}
@@ -71,12 +77,6 @@ export default function PurchaseOptions({ closeSheet, onSignIn }) {
             disabled={isBusy}
             onPress={account ? restoreMutation.mutate : onSignIn}
           />
-          {products.length > 0 && (
-            <AppText variant="caption" color="textMuted" align="center">
-              {account === null && `${t('premium.signInHint')} `}
-              {t('premium.terms')}
-            </AppText>
-          )}
         </>
       )}
     </QueryView>

@@ -31,6 +31,7 @@ export default function BookCover({ title, photo, theme, width }) {
         weight="semiBold"
         color="onStrong"
         align="center"
+        allowFontScaling={false}
       >
         {title}
       </AppText>

@@ -6,6 +6,7 @@ import {
   restorePurchases,
 } from '../../services/premium/premium.js';
 import { describePremiumCoverage } from '../../services/premium/premiumCoverage.js';
+import { listPreviewPhotos } from '../../services/premium/previewPhotos.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useNetworkTask } from '../common/useNetworkTask.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
@@ -23,6 +24,14 @@ export function usePremiumCoverage() {
     queryKey: ['premiumCoverage'],
     tables: ['children', 'settings'],
     queryFn: describePremiumCoverage,
+  });
+}
+
+export function usePreviewPhotos(childId) {
+  return useLocalQuery({
+    queryKey: ['previewPhotos', childId],
+    tables: ['memories'],
+    queryFn: (context) => listPreviewPhotos(context, childId),
   });
 }
 

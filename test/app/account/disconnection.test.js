@@ -101,7 +101,7 @@ describe('with an original that is not downloaded', () => {
 
     await pressButton('Download first');
 
-    expect(await screen.findByText(/^The server cannot be reached/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^We cannot connect right now/)).toBeOnTheScreen();
   });
 
   test('signing out without the download names the memory', async () => {

@@ -72,7 +72,7 @@ describe('sign-in', () => {
 
     await submitEmail(OWNER_EMAIL);
 
-    expect(await screen.findByText(/^The email could not be sent/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^We could not send the email/)).toBeOnTheScreen();
   });
 });
 
@@ -102,7 +102,9 @@ describe('Timeline', () => {
     for (let runIndex = 0; runIndex < 5; runIndex += 1) {
       await expect(runSync(phone.context)).rejects.toMatchObject({ code: 'internal_error' });
     }
-    await screen.findByText('1 change is saved only on this phone. The server has a problem.');
+    await screen.findByText(
+      '1 change is saved only on this phone. Something went wrong on our side.',
+    );
 
     phone.adapters.network.clearInterceptors();
     await pressButton('Retry');

@@ -214,6 +214,6 @@ describe('names the cause and changes nothing for', () => {
     const { id } = await addMemory(newPhone, await addChild(newPhone, { name: 'Elias' }));
     const uri = await editManifest(({ memories }) => Object.assign(memories[0], { id }));
 
-    await expectRejection(uri, 'belongs to something else');
+    await expectRejection(uri, 'the same ID as something else');
   });
 });

@@ -115,7 +115,7 @@ test('applies the plan of the chosen child', async () => {
 
   await pickFromLibrary(device, [createVideoAsset(device, { durationSec: 25 })]);
 
-  expect(await screen.findByText(/plan allows videos of up to 20 seconds/)).toBeOnTheScreen();
+  expect(await screen.findByText(/has room for videos of up to 20 seconds/)).toBeOnTheScreen();
 });
 
 test('does not offer a child that the user can only view', async () => {

@@ -66,7 +66,9 @@ describe('a contributor who picks a video of 33 seconds', () => {
     await pickLongVideo({ plan: 'premium', ownerPlan: 'free' });
 
     expect(
-      await screen.findByText('The owner’s plan allows videos of up to 20 seconds.'),
+      await screen.findByText(
+        'Without Premium, this journal has room for videos of up to 20 seconds.',
+      ),
     ).toBeOnTheScreen();
     expect(screen.queryByRole('heading', { name: 'Minnebo Premium' })).toBeNull();
   });

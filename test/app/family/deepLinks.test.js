@@ -43,7 +43,5 @@ test.each([
 
   await renderApp(member, { initialUrl });
 
-  expect(
-    await screen.findByText('Your role in this journal does not allow that.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('You cannot do that in this journal.')).toBeOnTheScreen();
 });

@@ -81,9 +81,7 @@ describe('the owner', () => {
 
     await pressButton(/Invite family/);
 
-    expect(
-      await screen.findByText('The free plan lets you invite one family member.'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/room for one family member/)).toBeOnTheScreen();
   });
 
   test('cancels a pending invite', async () => {

@@ -93,7 +93,7 @@ test('Settings says whose Premium covers the child, and what a purchase would ad
 
   expect(
     await screen.findByText(
-      'Mira’s journal has Premium through Elin. A purchase would only add Premium to journals that you start yourself.',
+      'Mira’s journal has Premium through Elin. If you subscribe, it only adds Premium to journals that you start yourself.',
     ),
   ).toBeOnTheScreen();
 });

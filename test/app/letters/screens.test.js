@@ -42,7 +42,7 @@ describe('the form', () => {
 
     await pressButton('Write a letter');
 
-    expect(await screen.findByText('Letters are part of Premium.')).toBeOnTheScreen();
+    expect(await screen.findByText('Write now, open later')).toBeOnTheScreen();
   });
 
   test('asks for an unlock date', async () => {
@@ -144,7 +144,7 @@ describe('the form', () => {
 
     await pressButton('Lock letter');
 
-    expect(await screen.findByText('Letters are part of Premium.')).toBeOnTheScreen();
+    expect(await screen.findByText('Write now, open later')).toBeOnTheScreen();
     expect((await openLetterDraft(device.context, child.id)).body).toBe(BODY);
   });
 

@@ -87,7 +87,7 @@ describe('custom milestones', () => {
   test('opens the Premium sheet on the free plan', async () => {
     await startCustomMilestone({ plan: 'free' });
 
-    expect(await screen.findByText('Your own milestones are part of Premium.')).toBeOnTheScreen();
+    expect(await screen.findByText('Your very own milestones')).toBeOnTheScreen();
   });
 
   test('shows a saved milestone that is for a later age', async () => {

@@ -124,7 +124,7 @@ describe('on the free plan', () => {
 
     await pressButton('See Premium');
 
-    expect(await screen.findByText('On This Day is part of Premium.')).toBeOnTheScreen();
+    expect(await screen.findByText('Remember this day?')).toBeOnTheScreen();
   });
 
   test('the offer opens the Premium sheet', async () => {
@@ -132,7 +132,7 @@ describe('on the free plan', () => {
 
     await pressButton(/^On This Day, 1 year ago/);
 
-    expect(await screen.findByText('On This Day is part of Premium.')).toBeOnTheScreen();
+    expect(await screen.findByText('Remember this day?')).toBeOnTheScreen();
   });
 
   test('there is no offer on a day without memories', async () => {

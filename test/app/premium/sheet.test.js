@@ -2,9 +2,12 @@ import { PRODUCT_IDS } from '@minnebo/domain/plans.js';
 import { screen } from '@testing-library/react-native';
 import { billing as releaseBilling } from '../../../src/adapters/billing.js';
 import { purchasePremium, refreshEntitlement } from '../../../src/services/premium/premium.js';
+import { listPreviewPhotos } from '../../../src/services/premium/previewPhotos.js';
 import { startApiServer } from '../../support/apiServer.js';
+import { createDevice } from '../../support/device.js';
 import { openComposerOnNewDevice } from '../../support/features/composer.js';
 import { startFamilyScenario } from '../../support/features/family.js';
+import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { completeSignIn } from '../../support/signIn.js';
 import { OWNER_EMAIL } from '../../support/syncScenario.js';
@@ -49,6 +52,15 @@ test.each([
   expect(await screen.findByText(/^Occasions gather photos/)).toBeOnTheScreen();
 });
 
+test('leaves private photos out of the preview', async () => {
+  const device = await createDevice();
+  const child = await addChild(device);
+  const { media } = await addMemory(device, child, { kind: 'photo' });
+  await addMemory(device, child, { kind: 'photo', isPrivate: true });
+
+  expect(await listPreviewPhotos(device.context, child.id)).toMatchObject([{ id: media[0].id }]);
+});
+
 test('does not sync for an account that was made for Premium', async () => {
   const device = await purchaseFromComposer();
 
@@ -73,7 +85,7 @@ test('says when there is nothing to restore', async () => {
 
   await pressButton('Restore purchase');
 
-  expect(await screen.findByText('No active subscription was found.')).toBeOnTheScreen();
+  expect(await screen.findByText('We found no subscription to restore.')).toBeOnTheScreen();
 });
 
 test('says when the store declines a purchase', async () => {
@@ -108,7 +120,7 @@ describe('with the billing adapter of the release', () => {
   test('says that purchases are unavailable, and offers no product', async () => {
     await openReleaseSheet();
 
-    expect(await screen.findByText(/^Purchases are not available/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^You cannot buy Premium/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Monthly|Annual/ })).toBeNull();
   });
 

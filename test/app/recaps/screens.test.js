@@ -75,7 +75,7 @@ describe('the list', () => {
 
     await pressButton('See Premium');
 
-    expect(await screen.findByText('Recaps are part of Premium.')).toBeOnTheScreen();
+    expect(await screen.findByText('Every week has a story')).toBeOnTheScreen();
   });
 
   test('keeps its recaps readable after a lapse', async () => {

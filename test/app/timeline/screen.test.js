@@ -62,7 +62,7 @@ test('shows an error, and not the empty prompt, when the page fails to load', as
 
   await renderApp(device);
 
-  expect(await screen.findByText('This could not be loaded')).toBeOnTheScreen();
+  expect(await screen.findByText('We could not load this')).toBeOnTheScreen();
   expect(screen.queryByText('Save your first moment')).toBeNull();
 });
 
@@ -71,7 +71,7 @@ test('loads the page on Retry', async () => {
   await addMemory(device, await addChild(device), { title: 'First snow' });
   const getRowsSpy = failPageQueries(device);
   await renderApp(device);
-  await screen.findByText('This could not be loaded');
+  await screen.findByText('We could not load this');
   getRowsSpy.mockRestore();
 
   await pressButton('Retry');

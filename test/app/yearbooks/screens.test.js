@@ -51,7 +51,7 @@ test('opens the Premium sheet instead of the form on the free plan', async () =>
 
   await pressButton('Create yearbook');
 
-  expect(await screen.findByText('Yearbooks are part of Premium.')).toBeOnTheScreen();
+  expect(await screen.findByText('A year to hold in your hands')).toBeOnTheScreen();
 });
 
 test('creates a yearbook for the chosen child and year', async () => {

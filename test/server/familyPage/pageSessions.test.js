@@ -122,7 +122,7 @@ describe('signing in', () => {
 
     const page = await createPageClient(server).postForm(SIGN_IN_PATH, { email });
 
-    assert.match(findErrorText(page), /^The email could not be sent/);
+    assert.match(findErrorText(page), /^We could not send the email/);
   });
 
   test('returns only to a page of the server', async () => {

@@ -46,7 +46,7 @@ export default {
     deviceWarning:
       'Alla dagböcker med minnen, foton, videor, inspelningar, återblickar, årsböcker och brev raderas från Minnebo i den här telefonen.',
     accountWarning:
-      'Allt i Minnebo raderas från den här telefonen. Kontot {{email}} och dess dagböcker raderas också, och medlemmarna förlorar åtkomsten. Minnen du har delat i någon annans dagbok finns kvar där. Dina andra telefoner behåller sin egen kopia.',
+      'Allt i Minnebo raderas från den här telefonen. Kontot {{email}} och dess dagböcker raderas också, och familjen kommer inte åt dem längre. Minnen du har delat i någon annans dagbok finns kvar där. Dina andra telefoner behåller sin egen kopia.',
     signInFirst:
       'Du är utloggad. Logga in först om du även vill radera kontot och det som har synkats.',
     subscription:
@@ -61,8 +61,8 @@ export default {
         'Någon annans dagbok har fortfarande ett minne som du har raderat eller gjort privat. Synka först, annars blir det kvar där.',
     },
     remainingConfirm: 'Radera ändå',
-    accountDeleted: 'Ditt konto och appens data har raderats',
-    deviceDeleted: 'Appens data i telefonen har raderats',
+    accountDeleted: 'Ditt konto och allt i appen har raderats',
+    deviceDeleted: 'Allt i appen har raderats från telefonen',
     cacheRemains:
       'Dagboken har raderats, men några tillfälliga filer gick inte att radera. De kan innehålla foton eller en export. Avinstallera Minnebo för att ta bort dem.',
   },

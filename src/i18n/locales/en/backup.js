@@ -50,14 +50,14 @@ export default {
     lettersOmitted: 'All letters are left out',
     contents: 'In this export',
     size: 'About {{size}}',
-    sizeHint: 'Needs twice that much free space while it is made',
+    sizeHint: 'Your phone needs twice that much room to make it',
     partsHint: 'Too large to fit at once, so you save it in parts, one after the other',
     downloadSize: '{{size}} is downloaded first',
     downloadHint: 'From your account. It does not stay on this phone.',
     empty:
       'There is nothing to export. An export holds your own children, and the memories that you wrote for others.',
     missingMedia:
-      'These have files that are missing or damaged on this phone. Their text is still exported.',
+      'Some photos, videos or recordings in these are missing or damaged on this phone. Their text still comes along.',
     download: 'Download files',
     downloading: 'Downloading…',
     submit: 'Export',
@@ -69,7 +69,7 @@ export default {
     partFileName_html: 'Minnebo-journal-{{date}}-part-{{partNumber}}-of-{{partCount}}.zip',
     part: 'Part {{partNumber}} of {{partCount}}',
     partReady: 'Part {{partNumber}} of {{partCount}} is ready',
-    unfinishedHint: 'The export is complete when you have saved every part.',
+    unfinishedHint: 'You are done when you have saved every part.',
     nextPartHint: 'The next part replaces this one on the phone, so save it before you continue.',
     confirmPartSaved: 'I have saved this part',
     confirmAllSaved: 'I have saved all the parts',
@@ -128,7 +128,7 @@ export default {
       addedAsDeleted: 'Deleted before the backup was made',
       madePrivate: 'You choose what the family sees again',
       updated:
-        'The backup is newer. Text and media that a memory would lose are kept as a private copy.',
+        'The backup is newer. Words, pictures and sound that a memory would lose are kept as a private copy.',
       repaired: 'The files are missing on this phone',
       kept: 'This phone’s version is kept',
       stillDeleted: 'See Recently deleted in Settings',
@@ -143,7 +143,7 @@ export default {
       'After the restore, {{count}} memories are dated before {{name, possessive}} birth date, {{birthDate, longDate}}. They count toward the first year, and you can correct the dates.',
     noChanges: 'This backup has nothing to add to this phone.',
     missingMedia:
-      'These have files that are missing or damaged in the backup. Everything else is restored.',
+      'Some photos, videos or recordings in these are missing or damaged in the backup. Everything else comes back.',
     submit: 'Restore',
     running: 'Restoring. Keep Minnebo open.',
     done: 'Your journal is restored',
@@ -178,6 +178,6 @@ export default {
     backup_rejected_invalidField:
       'memories.json in this backup has a missing or invalid value at {{location}}. Correct it, or choose the original backup.',
     backup_rejected_idConflict:
-      'This backup uses an ID that belongs to something else in your journal. Choose the original backup.',
+      'Something in this backup has the same ID as something else in your journal. Choose the original backup.',
   },
 };

@@ -17,7 +17,7 @@ export default {
     premium: 'Premium',
     chooseDate: 'Choose a date',
     useDate: 'Use {{date, longDate}}',
-    loadFailed: 'This could not be loaded',
+    loadFailed: 'We could not load this',
     unavailable: 'Not available',
     goToTimeline: 'Go to the Timeline',
     crashTitle: 'Something went wrong',

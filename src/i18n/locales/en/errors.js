@@ -43,18 +43,19 @@ export default {
       'Minnebo needs the camera to take photos and videos. You can allow it in your phone’s settings, or write the memory instead.',
     permission_denied_microphone:
       'Minnebo needs the microphone to record sound. You can allow it in your phone’s settings, or write the memory instead.',
-    limit_exceeded_children: 'A journal can hold up to {{maximum}} children.',
+    limit_exceeded_children: 'You can keep journals for up to {{maximum}} children.',
     limit_exceeded_photos: 'A memory can hold up to {{maximum}} photos.',
     limit_exceeded_mediaItems: 'A memory can hold up to {{maximum}} photos, videos and recordings.',
     limit_exceeded_videoDurationSec:
       'This video is longer than {{maximum}} seconds. Trim it in your photo app and try again.',
     limit_exceeded_voiceMemories: 'A child can have up to {{maximum}} voice memories.',
     limit_exceeded_members: 'A child’s journal can be shared with up to {{maximum}} people.',
-    owner_premium_required: 'This needs Premium, which the journal’s owner does not have.',
-    owner_premium_required_photos: 'The owner’s plan allows one photo per memory.',
+    owner_premium_required: 'This needs Premium, which only the journal’s owner can get.',
+    owner_premium_required_photos:
+      'Without Premium, this journal has room for one photo per memory.',
     owner_premium_required_videoDurationSec:
-      'The owner’s plan allows videos of up to {{maximum}} seconds.',
+      'Without Premium, this journal has room for videos of up to {{maximum}} seconds.',
     owner_premium_required_voiceMemories:
-      'The owner’s plan allows {{maximum}} voice memories per child.',
+      'Without Premium, this journal has room for {{maximum}} voice memories per child.',
   },
 };

@@ -2,8 +2,7 @@ export default {
   errors: {
     unexpected: 'Något gick fel. Det du har sparat finns kvar. Försök igen.',
     timeout: 'Det tog för lång tid. Försök igen.',
-    disk_full:
-      'Det finns inte tillräckligt med utrymme på telefonen. Frigör utrymme och försök igen.',
+    disk_full: 'Det får inte plats i telefonen. Frigör lite utrymme och försök igen.',
     database_too_new:
       'Dagboken har sparats med en nyare version av Minnebo. Uppdatera appen för att öppna den. Inget har ändrats.',
     not_found: 'Det här finns inte längre i dagboken.',
@@ -44,7 +43,7 @@ export default {
       'Minnebo behöver kameran för att ta foton och filma. Du kan tillåta det i telefonens inställningar, eller skriva ner minnet i stället.',
     permission_denied_microphone:
       'Minnebo behöver mikrofonen för att spela in ljud. Du kan tillåta det i telefonens inställningar, eller skriva ner minnet i stället.',
-    limit_exceeded_children: 'En dagbok rymmer upp till {{maximum}} barn.',
+    limit_exceeded_children: 'Du kan föra dagbok för upp till {{maximum}} barn.',
     limit_exceeded_photos: 'Ett minne rymmer upp till {{maximum}} foton.',
     limit_exceeded_mediaItems:
       'Ett minne rymmer upp till {{maximum}} foton, videor och inspelningar.',
@@ -52,11 +51,11 @@ export default {
       'Videon är längre än {{maximum}} sekunder. Korta den i din bildapp och försök igen.',
     limit_exceeded_voiceMemories: 'Ett barn kan ha upp till {{maximum}} röstminnen.',
     limit_exceeded_members: 'Ett barns dagbok kan delas med upp till {{maximum}} personer.',
-    owner_premium_required: 'Det här kräver Premium, vilket dagbokens ägare inte har.',
-    owner_premium_required_photos: 'Ägarens abonnemang tillåter ett foto per minne.',
+    owner_premium_required: 'Till det här behövs Premium, som bara dagbokens ägare kan skaffa.',
+    owner_premium_required_photos: 'Utan Premium har dagboken plats för ett foto per minne.',
     owner_premium_required_videoDurationSec:
-      'Ägarens abonnemang tillåter videor på upp till {{maximum}} sekunder.',
+      'Utan Premium har dagboken plats för videor på upp till {{maximum}} sekunder.',
     owner_premium_required_voiceMemories:
-      'Ägarens abonnemang tillåter {{maximum}} röstminnen per barn.',
+      'Utan Premium har dagboken plats för {{maximum}} röstminnen per barn.',
   },
 };

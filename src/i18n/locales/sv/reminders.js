@@ -28,7 +28,7 @@ export default {
     },
     news: {
       name: 'Nytt från familjen',
-      hint: 'När någon har lagt till något. Kräver synk.',
+      hint: 'När någon har lagt till något. Synk måste vara på.',
       title: 'Nytt från familjen',
       body: 'Det finns något nytt att titta på i Minnebo.',
     },

@@ -1,6 +1,6 @@
 export default {
   settings: {
-    preferences: 'Språk och utseende',
+    preferences: 'Anpassa',
     language: 'Språk',
     theme: 'Tema',
     followSystem: 'Samma som telefonen',
