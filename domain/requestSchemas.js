@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { normalizeCode } from './crockfordCode.js';
+import { LANGUAGES } from './i18n/languages.js';
 import { MAX_MEDIA_ITEM_COUNT } from './media/media.js';
 import { INVITE_ROLES, ROLES } from './permissions.js';
 import { PLAN_LIMITS } from './plans.js';
@@ -38,7 +39,7 @@ export const emailSchema = typedTextSchema
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
   .pipe(z.email({ pattern: EMAIL_PATTERN }));
-const languageSchema = z.enum(['en', 'sv']);
+const languageSchema = z.enum(LANGUAGES);
 const typedCodeSchema = z.string().max(64, { abort: true });
 const earlierVisibilitySchema = z.enum(['shared', 'private']).nullish();
 

@@ -32,6 +32,10 @@ async function verifyMedia(database) {
   if (counts.missing + counts.damaged > 0) process.exitCode = 1;
 }
 
+function printReports(database) {
+  for (const report of iterateReports(database)) console.log(formatReportLine(database, report));
+}
+
 function warnAboutPaths(label, mediaPaths) {
   for (const mediaPath of mediaPaths) console.warn(`${label}: ${mediaPath}`);
 }
@@ -72,13 +76,7 @@ const COMMANDS = [
   {
     name: 'list-reports',
     parameters: [],
-    async runCommand() {
-      await withDatabase(dataDirectory, (database) => {
-        for (const report of iterateReports(database)) {
-          console.log(formatReportLine(database, report));
-        }
-      });
-    },
+    runCommand: () => withDatabase(dataDirectory, printReports),
   },
   {
     name: 'show-report',

@@ -48,7 +48,7 @@ export function resolveOperatorPath(env, typedPath) {
 }
 
 /** Prefers an existing database under npm's working directory to starting an empty one elsewhere. */
-export function getDataDirectory(env) {
+function getDataDirectory(env) {
   const directory = path.resolve(env.DATA_DIRECTORY || './data');
   if (!env.DATA_DIRECTORY || existsSync(path.join(directory, 'shared.db'))) return directory;
   return resolveOperatorPath(env, env.DATA_DIRECTORY);

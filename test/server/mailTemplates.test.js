@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { simpleParser } from 'mailparser';
 import nodemailer from 'nodemailer';
+import { buildCodeMessage } from '../../server/src/mail/codeMessage.js';
 import { buildRecapMessage } from '../../server/src/mail/recapMessage.js';
-import { buildSignInMessage } from '../../server/src/mail/signInMessage.js';
 import { writeTemporaryFile } from './support/temporaryFile.js';
 
 const MARKUP = '<b>Åsa & "Bo"</b>';
@@ -35,14 +35,14 @@ describe('sign-in message', () => {
     ['sv', 'Din inloggningskod till Minnebo'],
   ]) {
     test(`has a subject in language ${language}`, () => {
-      const { subject } = buildSignInMessage({ language, code: '00421337' });
+      const { subject } = buildCodeMessage('signIn', { language, code: '00421337' });
 
       assert.equal(subject, expectedSubject);
     });
   }
 
   test('shows the code in the text and HTML parts', () => {
-    const { text, html } = buildSignInMessage({ language: 'en', code: '00421337' });
+    const { text, html } = buildCodeMessage('signIn', { language: 'en', code: '00421337' });
 
     assert.match(text, /code: 00421337\n/);
     assert.match(html, />00421337</);

@@ -39,6 +39,39 @@ export default {
     saveFrequency: 'Save my choice',
     frequencySaved: 'Your choice is saved.',
   },
+  codeMessage: {
+    validity: 'The code lasts 10 minutes and works once. Do not share it with anyone.',
+    signIn: {
+      subject: 'Your Minnebo sign-in code',
+      title: 'Your sign-in code',
+      subtitle: 'Enter it in Minnebo to sign in.',
+      footer: 'If you did not ask for a code, you can ignore this email.',
+    },
+    emailChange: {
+      subject: 'Confirm your new address in Minnebo',
+      title: 'Your code',
+      subtitle: 'Enter it in the app to change your account’s address to {{newEmail}}.',
+      footer:
+        'Nothing changes without the code. If you use Minnebo and did not ask for it, look under Settings, Account, Devices and sign out any that you do not recognise.',
+    },
+    accountDeletion: {
+      subject: 'Your code for deleting your Minnebo account',
+      title: 'Your code',
+      subtitle: 'Enter it on the page to delete your account for good.',
+      footer: 'If you did not ask for it, ignore this email. Nothing is deleted without the code.',
+    },
+  },
+  recapMessage: {
+    titles: {
+      week: '{{name, possessive}} week',
+      month: '{{name, possessive}} month',
+      year: '{{name, possessive}} year',
+    },
+    photo: 'Photo {{number}}',
+    open: 'See it in the journal',
+    footer:
+      'You got this email because you follow this journal in Minnebo. You can leave it under Family in the app.',
+  },
   digestMessage: {
     title: 'New in {{name, possessive}} journal',
     subtitles: { daily: 'Your daily update', weekly: 'Your weekly update' },
@@ -72,12 +105,6 @@ export default {
     doneTitle: 'Your account is deleted',
     noAccountTitle: 'There is no account to delete',
     noAccountMessage: 'No Minnebo account has the address {{email}}.',
-    email: {
-      subject: 'Your code for deleting your Minnebo account',
-      title: 'Your code',
-      subtitle: 'Enter it on the page to delete your account for good.',
-      footer: 'If you did not ask for it, ignore this email. Nothing is deleted without the code.',
-    },
   },
   errorPage: {
     title: 'That did not work',

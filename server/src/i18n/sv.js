@@ -39,6 +39,39 @@ export default {
     saveFrequency: 'Spara mitt val',
     frequencySaved: 'Ditt val är sparat.',
   },
+  codeMessage: {
+    validity: 'Koden gäller i 10 minuter och kan bara användas en gång. Dela den inte med någon.',
+    signIn: {
+      subject: 'Din inloggningskod till Minnebo',
+      title: 'Här är din kod',
+      subtitle: 'Skriv in den i Minnebo för att logga in.',
+      footer: 'Om du inte har bett om en kod kan du bortse från det här mejlet.',
+    },
+    emailChange: {
+      subject: 'Bekräfta din nya adress i Minnebo',
+      title: 'Här är din kod',
+      subtitle: 'Skriv in den i appen för att byta kontots adress till {{newEmail}}.',
+      footer:
+        'Inget ändras utan koden. Om du använder Minnebo och inte har bett om den kan du gå till Inställningar, Konto, Enheter och logga ut dem du inte känner igen.',
+    },
+    accountDeletion: {
+      subject: 'Din kod för att radera ditt Minnebo-konto',
+      title: 'Här är din kod',
+      subtitle: 'Skriv in den på sidan för att radera ditt konto för gott.',
+      footer: 'Har du inte bett om den kan du bortse från mejlet. Inget raderas utan koden.',
+    },
+  },
+  recapMessage: {
+    titles: {
+      week: '{{name, possessive}} vecka',
+      month: '{{name, possessive}} månad',
+      year: '{{name, possessive}} år',
+    },
+    photo: 'Foto {{number}}',
+    open: 'Se den i dagboken',
+    footer:
+      'Du får det här mejlet eftersom du följer dagboken i Minnebo. Du kan lämna den under Familj i appen.',
+  },
   digestMessage: {
     title: 'Nytt i {{name, possessive}} dagbok',
     subtitles: { daily: 'Dagens nytt', weekly: 'Veckans nytt' },
@@ -71,12 +104,6 @@ export default {
     doneTitle: 'Ditt konto är raderat',
     noAccountTitle: 'Det finns inget konto att radera',
     noAccountMessage: 'Inget Minnebo-konto har adressen {{email}}.',
-    email: {
-      subject: 'Din kod för att radera ditt Minnebo-konto',
-      title: 'Här är din kod',
-      subtitle: 'Skriv in den på sidan för att radera ditt konto för gott.',
-      footer: 'Har du inte bett om den kan du bortse från mejlet. Inget raderas utan koden.',
-    },
   },
   errorPage: {
     title: 'Det gick inte',

@@ -22,11 +22,11 @@ export function renderMemoryCard(t, child, memory, feedback) {
     authorName && t('memory.author', { name: authorName }),
   ];
   const label = getMemoryLabel(t, memory);
-  const pictures = filterVisualMedia(media).map((item) =>
+  const galleryItems = filterVisualMedia(media).map((item) =>
     item.type === 'photo' ? renderPhoto(t, child, item, label) : renderVideo(child, item, label),
   );
   return html`<article class="card" id="${id}">
-    <div class="gallery">${pictures}</div>
+    <div class="gallery">${galleryItems}</div>
     <div class="padded stack">
       ${kind === 'quote' && renderQuote(t, body)}
       <div class="heading">

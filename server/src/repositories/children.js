@@ -1,3 +1,6 @@
+import { getSharedPartition } from './sync/partitions.js';
+import { findRecord } from './sync/records.js';
+
 /** `ownerId` is null for a purged child, and `deletedAt` is set while its owner can restore it. */
 export function findChild(database, id) {
   const sql = `
@@ -5,6 +8,11 @@ export function findChild(database, id) {
       deleted_at AS deletedAt
     FROM children WHERE id = ?`;
   return database.getStatement(sql).get(id);
+}
+
+/** Returns undefined for a purged child. */
+export function findChildName(database, id) {
+  return findRecord(database, getSharedPartition(id), id)?.data?.name;
 }
 
 export function insertChild(database, id, ownerId) {

@@ -2,6 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { RETENTION_MS } from '@minnebo/domain/retention.js';
 import { v7 as createUuid } from 'uuid';
 import {
+  findChildName,
   insertChild,
   listChildrenOfAccount,
   markChildPurged,
@@ -50,7 +51,7 @@ export function listOwnedChildren({ database }, accountId) {
     .filter((child) => child.ownerId === accountId)
     .map(({ id, deletedAt }) => ({
       id,
-      name: findRecord(database, getSharedPartition(id), id).data.name,
+      name: findChildName(database, id),
       memoryCount: countMemoriesOfChild(database, accountId, id),
       purgeAt: deletedAt && formatTimestamp(deletedAt + RETENTION_MS),
     }));

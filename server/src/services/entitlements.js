@@ -2,7 +2,7 @@ import { calendarDateSchema } from '@minnebo/domain/calendarDate.js';
 import { AppError } from '@minnebo/domain/errors.js';
 import { emailSchema } from '@minnebo/domain/requestSchemas.js';
 import { z } from 'zod';
-import { findAccountByEmail } from '../repositories/account/accounts.js';
+import { getAccountByEmail } from '../repositories/account/accounts.js';
 import {
   findActivePurchase,
   findPurchase,
@@ -19,7 +19,7 @@ import { formatTimestamp } from '../utils/time.js';
 
 const grantSchema = z.object({ email: emailSchema, date: calendarDateSchema });
 
-export function getEntitlement({ database, getNowMs }, accountId) {
+function getEntitlement({ database, getNowMs }, accountId) {
   const purchase = findActivePurchase(database, accountId, getNowMs());
   if (!purchase) return { plan: 'free', period: null, expiresAt: null };
   return {
@@ -50,9 +50,7 @@ export async function verifyEntitlement(context, accountId, { store, receipt }) 
 /** Replaces the account's grant with one that lasts through the UTC `date`. */
 export function grantPremium(database, grant) {
   const { email, date } = parseInput(grantSchema, grant);
-  // After a read, a transaction would fail on the running server's write lock instead of waiting.
-  const account = findAccountByEmail(database, email);
-  if (!account) throw new AppError('not_found', `no account has email ${email}`);
+  const account = getAccountByEmail(database, email);
   return database.runTransaction(() => {
     savePurchase(database, {
       store: 'operator',

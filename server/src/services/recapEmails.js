@@ -4,6 +4,7 @@ import { JPEG_CONTENT_TYPE } from '@minnebo/domain/media/media.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { buildRecapMessage, MAX_THUMBNAIL_COUNT } from '../mail/recapMessage.js';
 import { getRecapsPath } from '../pages/paths.js';
+import { findChildName } from '../repositories/children.js';
 import { resolveMediaPath } from '../repositories/media/mediaFiles.js';
 import { findReadableMediaRow } from '../repositories/media/mediaRows.js';
 import { listMemberships } from '../repositories/memberships.js';
@@ -29,7 +30,7 @@ async function sendPendingMessages(context, accountId, { childId, recapId }) {
   }
 
   const content = {
-    childName: findRecord(database, partition, childId).data.name,
+    childName: findChildName(database, childId),
     recap: recap.data,
     pageUrl: `${config.publicUrl}/${getRecapsPath(childId)}#${recapId}`,
     thumbnailPaths: listThumbnailPaths(context, partition, recap.data.memoryIds),

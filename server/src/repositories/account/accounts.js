@@ -1,3 +1,4 @@
+import { AppError } from '@minnebo/domain/errors.js';
 import Database from 'better-sqlite3';
 import { getEmailForms } from '../../utils/emailAddresses.js';
 
@@ -11,6 +12,16 @@ export function findAccount(database, id) {
 export function findAccountByEmail(database, email) {
   const sql = `${SELECT_ACCOUNTS} WHERE email IN (:unicodeEmail, :asciiEmail)`;
   return database.getStatement(sql).get(getEmailForms(email));
+}
+
+/**
+ * For operator commands. Call it before `runTransaction`: SQLite fails a transaction that reads first
+ * and then needs the running server's write lock, instead of waiting for that lock.
+ */
+export function getAccountByEmail(database, email) {
+  const account = findAccountByEmail(database, email);
+  if (account) return account;
+  throw new AppError('not_found', `no account has email ${email}`);
 }
 
 /** Reads a copy of shared.db without migrating it. */

@@ -33,12 +33,6 @@ export function parseEmailField(typedEmail) {
 export function parseCodeField(typedCode) {
   const code = typedCode.replace(/\D/g, '');
   if (code.length === SIGN_IN_CODE_LENGTH) return code;
-  throw new AppError(
-    'code_incomplete',
-    `code length ${code.length} is not ${SIGN_IN_CODE_LENGTH}`,
-    {
-      field: 'code',
-      length: SIGN_IN_CODE_LENGTH,
-    },
-  );
+  const message = `code length ${code.length} is not ${SIGN_IN_CODE_LENGTH}`;
+  throw new AppError('code_incomplete', message, { field: 'code', length: SIGN_IN_CODE_LENGTH });
 }

@@ -1,9 +1,10 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { z } from 'zod';
-import { buildEmailChangeMessage } from '../../mail/emailChangeMessage.js';
+import { buildCodeMessage } from '../../mail/codeMessage.js';
 import {
   findAccount,
   findAccountByEmail,
+  getAccountByEmail,
   updateAccountEmail,
 } from '../../repositories/account/accounts.js';
 import { deleteSignInState } from '../../repositories/account/signInStates.js';
@@ -29,7 +30,7 @@ export async function requestEmailChange(context, accountId, newEmail) {
   }
   const { email: currentEmail, language } = findAccount(database, accountId);
   const purpose = getPurpose(accountId, newEmail);
-  const buildMessage = (code) => buildEmailChangeMessage({ language, code, newEmail });
+  const buildMessage = (code) => buildCodeMessage('emailChange', { language, code, newEmail });
   await Promise.all(
     [currentEmail, newEmail].map((email) =>
       sendEmailCode(context, { email, purpose, buildMessage }),
@@ -63,9 +64,7 @@ export async function verifyEmailChange(context, accountId, { email, currentCode
 
 export function changeEmailAsOperator(database, change) {
   const { email, newEmail } = parseInput(operatorChangeSchema, change);
-  // After a read, a transaction would fail on the running server's write lock instead of waiting.
-  const account = findAccountByEmail(database, email);
-  if (!account) throw new AppError('not_found', `no account has email ${email}`);
+  const account = getAccountByEmail(database, email);
   assertEmailUnused(database, newEmail);
   return database.runTransaction(() => replaceEmail(database, account, newEmail));
 }

@@ -1,7 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { AppError } from '@minnebo/domain/errors.js';
 import { SIGN_IN_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
-import { findSignInState, saveSignInState } from '../../repositories/account/signInStates.js';
+import {
+  deleteSignInState,
+  findSignInState,
+  saveSignInState,
+} from '../../repositories/account/signInStates.js';
 import { deleteAttempt } from '../../repositories/attempts.js';
 import { createSignature, isValidSignature } from '../../utils/signatures.js';
 import { MINUTE_MS } from '../../utils/time.js';
@@ -48,9 +52,22 @@ export async function sendEmailCode(context, { email, purpose, language = null, 
   );
 }
 
+/** Consumes a valid `code`, and returns the result of `task(state)` from the same transaction. */
+export async function redeemEmailCode(context, { email, purpose, code }, task) {
+  const { result, error } = await context.database.runTransaction(() => {
+    const error = checkEmailCode(context, { email, purpose, code });
+    if (error) return { error };
+    const state = getState(context, email);
+    deleteSignInState(context.database, email);
+    return { result: task(state) };
+  });
+  if (error) throw error;
+  return result;
+}
+
 /**
- * Returns the error for a wrong `code`, or null. Runs in the caller's transaction, in which throwing
- * that error would roll back the failure count. Deleting the sign-in state uses up a right code.
+ * Returns the error for a wrong `code`, or null, and leaves a valid one usable. It runs in the
+ * caller's transaction, in which throwing that error would roll back `failureCount`.
  */
 export function checkEmailCode(context, { email, purpose, code }) {
   const state = getState(context, email);

@@ -1,9 +1,9 @@
 import { buildDigestMessage } from '../../mail/digestMessage.js';
 import { getJournalPath, getUnsubscribePath } from '../../pages/paths.js';
+import { findChildName } from '../../repositories/children.js';
 import { findDueDigest, updateDigestSchedule } from '../../repositories/digests.js';
 import { countNewRecords } from '../../repositories/sharedFeed.js';
 import { getPartitionRevision, getSharedPartition } from '../../repositories/sync/partitions.js';
-import { findRecord } from '../../repositories/sync/records.js';
 import { createPeriodicJob } from '../../utils/periodicJob.js';
 import { DAY_MS, MINUTE_MS } from '../../utils/time.js';
 import { DIGEST_INTERVALS_MS } from './subscriptions.js';
@@ -65,7 +65,7 @@ function buildMessage({ database, config }, digest, counts) {
     language,
     frequency,
     counts,
-    childName: findRecord(database, getSharedPartition(childId), childId).data.name,
+    childName: findChildName(database, childId),
     pageUrl: `${config.publicUrl}/${getJournalPath(childId)}?since=${sentRevision}`,
     unsubscribeUrl: `${config.publicUrl}/${getUnsubscribePath(unsubscribeToken)}`,
   });

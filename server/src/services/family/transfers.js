@@ -1,9 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { assertAllowed } from '@minnebo/domain/permissions.js';
 import { emailSchema } from '@minnebo/domain/requestSchemas.js';
-import { normalizeLine, normalizeSearchText } from '@minnebo/domain/text.js';
+import { normalizeSearchText } from '@minnebo/domain/text.js';
 import { v7 as createUuid } from 'uuid';
-import { findAccountByEmail } from '../../repositories/account/accounts.js';
+import { getAccountByEmail } from '../../repositories/account/accounts.js';
 import { findChild, markChildShared, setChildOwner } from '../../repositories/children.js';
 import { findMembership, saveActiveMembership } from '../../repositories/memberships.js';
 import {
@@ -32,7 +32,7 @@ export function transferChild(context, accountId, { childId, membershipId }) {
     if (membership.role !== 'owner') {
       throw new AppError('forbidden', `membership ${membershipId} has role ${membership.role}`);
     }
-    assertRoomForChild(context, membership.accountId, childId);
+    assertCapacityForChild(context, membership.accountId, childId);
     setChildOwner(database, childId, membership.accountId);
   });
 }
@@ -43,12 +43,11 @@ export function transferChild(context, accountId, { childId, membershipId }) {
  */
 export async function transferChildByEmail(context, { email, child: nameOrId, newEmail }) {
   const { database, getNowMs } = context;
-  // After a read, a transaction would fail on the running server's write lock instead of waiting.
   const child = getOwnedChild(context, getAccountId(database, email), nameOrId);
   const accountId = getAccountId(database, newEmail);
   const { isShared, ownerId } = findChild(database, child.id);
   if (accountId === ownerId) return child;
-  assertRoomForChild(context, accountId, child.id);
+  assertCapacityForChild(context, accountId, child.id);
   await database.runTransaction(() => {
     const membership = { childId: child.id, accountId, role: 'owner' };
     saveActiveMembership(database, { ...membership, id: createUuid(), createdAt: getNowMs() });
@@ -58,7 +57,7 @@ export async function transferChildByEmail(context, { email, child: nameOrId, ne
   return child;
 }
 
-function assertRoomForChild({ database, config }, accountId, childId) {
+function assertCapacityForChild({ database, config }, accountId, childId) {
   assertBelowChildLimit(database, accountId);
   const childBytes = getPartitionBytes(database, getSharedPartition(childId));
   if (getUsedBytes(database, accountId) + childBytes <= config.storageQuotaBytes) return;
@@ -67,15 +66,12 @@ function assertRoomForChild({ database, config }, accountId, childId) {
 }
 
 function getAccountId(database, typedEmail) {
-  const email = parseInput(emailSchema, typedEmail);
-  const account = findAccountByEmail(database, email);
-  if (!account) throw new AppError('not_found', `no account has email ${email}`);
-  return account.id;
+  return getAccountByEmail(database, parseInput(emailSchema, typedEmail)).id;
 }
 
 function getOwnedChild(context, accountId, nameOrId) {
   const children = listOwnedChildren(context, accountId).filter(({ purgeAt }) => !purgeAt);
-  const searchText = normalizeSearchText(normalizeLine(nameOrId));
+  const searchText = normalizeSearchText(nameOrId);
   const matches = children.filter(({ id, name }) =>
     [id, name].map(normalizeSearchText).includes(searchText),
   );

@@ -2,11 +2,10 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { isAllowed } from '@minnebo/domain/permissions.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { findAccount } from '../../repositories/account/accounts.js';
-import { listChildrenOfAccount } from '../../repositories/children.js';
+import { findChildName, listChildrenOfAccount } from '../../repositories/children.js';
 import { findReadableMediaRow } from '../../repositories/media/mediaRows.js';
 import { findRoleAndStatus } from '../../repositories/memberships.js';
 import { listFeedRecords } from '../../repositories/sharedFeed.js';
-import { getSharedPartition } from '../../repositories/sync/partitions.js';
 import { findRecord, listAttachments } from '../../repositories/sync/records.js';
 import { authorizeAction } from '../access.js';
 
@@ -34,7 +33,7 @@ export function getJournal({ database }, accountId, childId) {
     const { data } = findRecord(database, access.partition, childId);
     const children = listChildrenOfAccount(database, accountId)
       .filter(({ status }) => status === 'active')
-      .map(({ id }) => ({ id, name: findRecord(database, getSharedPartition(id), id).data.name }));
+      .map(({ id }) => ({ id, name: findChildName(database, id) }));
     return { child: { ...data, id: childId, media: loadMedia(database, access, data) }, children };
   });
 }

@@ -1,9 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { AppError } from '@minnebo/domain/errors.js';
 import { findAccount } from '../../repositories/account/accounts.js';
-import { findChild } from '../../repositories/children.js';
+import { findChild, findChildName } from '../../repositories/children.js';
 import { deleteReport, findReport, findReportedMemory } from '../../repositories/reports.js';
-import { getSharedPartition } from '../../repositories/sync/partitions.js';
 import { findRecord, listPartitionsOfRecord } from '../../repositories/sync/records.js';
 import { formatTimestamp } from '../../utils/time.js';
 
@@ -58,7 +57,7 @@ function listMemoryFields(database, memoryId) {
   const memory = findReportedMemory(database, memoryId);
   if (!memory) return ['memory: not synced'];
   const { childId, authorId } = memory;
-  const childName = findRecord(database, getSharedPartition(childId), childId)?.data?.name;
+  const childName = findChildName(database, childId);
   return [
     `child: ${childName ? quoteText(childName) : 'deleted'}`,
     `owner: ${formatAccount(database, findChild(database, childId)?.ownerId)}`,
