@@ -7,12 +7,12 @@ import { ATTACHMENT_TYPES, getParentId, getRecordChildId, RECORD_TYPES } from '.
 
 export const MANIFEST_FILE_NAME = 'memories.json';
 const FORMAT_NAME = 'minnebo-backup';
-// An earlier app refuses an export with a collection that it would drop.
+// Each new record type raises `formatVersion`, so an older app rejects the export instead of
+// dropping that type.
 const FORMAT_VERSION = Math.max(
   ...Object.values(RECORD_TYPES).map((definition) => definition.export.firstFormatVersion),
 );
 
-/** The manifest's key for each record type. */
 export const COLLECTION_KEYS = Object.fromEntries(
   Object.entries(RECORD_TYPES).map(([type, definition]) => [type, definition.export.key]),
 );
@@ -23,7 +23,7 @@ const offsetTimestampSchema = z.iso.datetime({ offset: true });
 const RECORDS_PER_CHUNK = 500;
 
 const collectionSchema = z.array(z.unknown());
-const outlineSchema = z.object({
+const topLevelSchema = z.object({
   format: z.literal(FORMAT_NAME),
   formatVersion: z.int().min(1).max(FORMAT_VERSION),
   exportedAt: z.iso.datetime(),
@@ -95,7 +95,7 @@ export function listMediaItems(collections) {
 }
 
 async function validateManifest(value, yieldControl) {
-  const manifest = validateObject(outlineSchema, value, []);
+  const manifest = validateObject(topLevelSchema, value, []);
   for (const [key, schema] of Object.entries(RECORD_SCHEMAS_BY_KEY)) {
     const records = [];
     for (const [index, record] of manifest[key].entries()) {

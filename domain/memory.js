@@ -36,13 +36,15 @@ export function filterMediaForKind(media, kind) {
   return acceptedMedia;
 }
 
-/** Returns the types that the library offers. `selectKindForMedia` makes the kind fit the pick. */
+/**
+ * Returns the types for the picker. `selectKindForMedia` then adapts `kind` to the picked items.
+ */
 export function listLibraryMediaTypes(memory) {
   if (LIBRARY_KINDS.includes(memory.kind)) return ['photo', 'video'];
   return listAddableMediaTypes(memory).filter((type) => type !== 'audio');
 }
 
-/** A photo or video memory becomes the kind that holds all of `media`. Any other kind stays. */
+/** Replaces a `chosenKind` of photo or video with the first kind that accepts all of `media`. */
 export function selectKindForMedia(chosenKind, media) {
   if (!LIBRARY_KINDS.includes(chosenKind)) return chosenKind;
   const canHoldMedia = (kind) => filterMediaForKind(media, kind).length === media.length;
@@ -54,7 +56,9 @@ export function validateMemoryDate(date, { birthDate, today }) {
   if (date < birthDate) throw createBeforeBirthError({ date, birthDate });
 }
 
-/** For a memory that goes to another child than the one on the screen, so the error names that child. */
+/**
+ * Validates `date` for a child other than the selected one, so the error has that child's `name`.
+ */
 export function validateSiblingDate(date, { name, birthDate }) {
   if (date >= birthDate) return;
   throw createBeforeBirthError({ date, birthDate, name, reason: 'sibling' });

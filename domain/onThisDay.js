@@ -1,7 +1,7 @@
 import { getAgeInMonths } from './age.js';
 import { addDays, addMonths } from './calendarDate.js';
 
-// The last day of a month also stands for the days that the month lacks: up to three, in February.
+// `addMonths` clamps up to three later days to a month's last day, such as 29 to 31 to 28 February.
 const DAY_OFFSETS = [0, 1, 2, 3];
 
 /**

@@ -13,13 +13,14 @@ export const ROLES = ['owner', ...INVITE_ROLES];
 
 const RULES_BY_ACTION = {
   'child.read': allowRoles(...ROLES),
-  // Adding memories, which pushes and uploads need.
+  // Required for every push and upload.
   'child.contribute': allowRoles('owner', 'contributor'),
   // Exporting what other members wrote.
   'child.export': allowRoles('owner'),
-  // Giving the child Premium with one's own plan.
+  // The actor's Premium plan applies to the child.
   'child.subscribe': allowRoles('owner'),
-  // Having the child in one's quota and child limit, and uploading whatever the server lacks of it.
+  // The child counts toward the actor's quota and child limit, and the actor uploads its missing
+  // data.
   'child.own': isPrimaryOwner,
   'child.delete': isPrimaryOwner,
   'child.transfer': isPrimaryOwner,

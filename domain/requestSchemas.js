@@ -82,7 +82,7 @@ export const changeSchema = z.object({
     .optional(),
 });
 
-// Only changeId is checked here, so that an invalid change is rejected without its neighbours.
+// Only changeId is checked here, so that an invalid change does not reject the whole push.
 export const privatePushSchema = z.object({
   changes: z
     .array(z.looseObject({ changeId: z.string().min(1).max(128) }))

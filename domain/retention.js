@@ -11,7 +11,7 @@ export function getExpiryCutoff(now) {
 
 /** Rounds up, so a memory has 1 day left until it expires. */
 export function countRemainingDays(deletedAt, now) {
-  // `deletedAt` and `now` can both come from a wrong clock, which does not decide the purge.
+  // A wrong device clock can put `deletedAt` after `now`.
   return subtractFromRetention(Math.max(0, now.getTime() - Date.parse(deletedAt)));
 }
 
@@ -32,12 +32,12 @@ export function isDeletionTimerExpired(timer) {
   return getCountedMs(timer) >= RETENTION_MS;
 }
 
-/** `countRemainingDays` for a memory whose purge `timer` decides. */
+/** `countRemainingDays` for a memory that is purged when its `timer` expires. */
 export function countRemainingTimerDays(timer) {
   return subtractFromRetention(getCountedMs(timer));
 }
 
-/** The longest interval does not count, because it can be a jump of the clock. */
+/** Excludes `longestIntervalMs`, which can be a forward change of the device clock. */
 function getCountedMs({ elapsedMs, longestIntervalMs }) {
   return elapsedMs - longestIntervalMs;
 }

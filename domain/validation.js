@@ -22,7 +22,6 @@ export function validateCalendarDate(field, date) {
   throw new AppError('date_invalid', `${field} ${date} is not a YYYY-MM-DD date`, { field });
 }
 
-/** Accepts `today` and every earlier date. */
 export function validatePastDate(field, date, today) {
   validateCalendarDate(field, date);
   if (date <= today) return;

@@ -13,7 +13,7 @@ export const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 6
 export const MAX_CHAPTER_PHOTO_COUNT = 20;
 /** Version 1.0.0 cannot sync a longer `photoIds`, so the rest are in `additionalPhotoIds`. */
 export const MAX_PHOTO_IDS_LENGTH = 6;
-/** Holds two whole memories of the greatest length, and more. */
+/** More than two memories of MAX_TITLE_LENGTH and MAX_BODY_LENGTH. */
 export const MAX_CHAPTER_TEXT_LENGTH = 15_000;
 export const MAX_DEDICATION_LENGTH = 500;
 
@@ -29,7 +29,9 @@ export function listYears({ yearType, birthDate, today }) {
   return listIntegers(birthYear, Math.min(splitDate(today).year, birthYear + ADULT_AGE_YEARS));
 }
 
-/** Returns the newest finished year that has memories and no book, or the closest to that. */
+/**
+ * Prefers a year with memories and no yearbook, then a finished one. `options` are newest first.
+ */
 export function suggestYearOption(options) {
   const candidates = options.filter(({ memoryCount, yearbookId }) => memoryCount && !yearbookId);
   return candidates.find(({ isFinished }) => isFinished) ?? candidates[0] ?? options[0];
@@ -82,7 +84,7 @@ export function createClearedYearbook({ id, childId, yearType, year }) {
   };
 }
 
-/** False again when sync merges in an edit that another device made during the deletion. */
+/** Becomes false when sync merges another device's concurrent edit into a cleared yearbook. */
 export function isYearbookCleared({ coverTitle, coverPhotoId, dedication, chapters }) {
   const hasEditedChapter = chapters.some(
     ({ isTextEdited, photoIds }) => isTextEdited || photoIds.length > 0,
@@ -90,7 +92,7 @@ export function isYearbookCleared({ coverTitle, coverPhotoId, dedication, chapte
   return coverTitle === '' && coverPhotoId === null && !dedication && !hasEditedChapter;
 }
 
-/** Returns the title that is shown, and then those that other devices wrote at the same time. */
+/** A merge keeps concurrent titles as the lines of `coverTitle`. The first one is displayed. */
 export function listCoverTitles({ coverTitle }) {
   return coverTitle.split('\n').filter(Boolean);
 }
@@ -119,7 +121,7 @@ export function joinEditedTexts({ coverTitle, isCoverTitleEdited, dedication, ch
     .join('\n');
 }
 
-// Version 1.0.0 leaves `additionalPhotoIds` behind when it resets or empties a selection.
+// Version 1.0.0 does not clear `additionalPhotoIds` when it resets or empties a selection.
 function decodePhotoIds({ photoIds, additionalPhotoIds = [] }) {
   if (photoIds.length === 0) return null;
   return photoIds.includes(NIL_UUID) ? [] : [...new Set([...photoIds, ...additionalPhotoIds])];

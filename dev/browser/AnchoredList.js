@@ -8,9 +8,9 @@ const VISIBLE_ROW_COUNT = 30;
  * again when it moves. This one does both.
  */
 export default function AnchoredList({ ref, ...props }) {
-  const keeperRef = useRef(null);
-  useImperativeHandle(ref, () => keeperRef.current.listRef.current);
-  return <PositionKeepingList ref={keeperRef} {...props} />;
+  const componentRef = useRef(null);
+  useImperativeHandle(ref, () => componentRef.current.listRef.current);
+  return <PositionKeepingList ref={componentRef} {...props} />;
 }
 
 // Only a class can read the DOM just before a commit.
@@ -44,7 +44,7 @@ class PositionKeepingList extends Component {
     scrollNode.scrollTop = snapshot.row.offsetTop - snapshot.viewportOffset;
   }
 
-  // The list reports its start again before it has received the scroll event of an adjustment.
+  // FlatList repeats `onStartReached` before it receives the scroll event of a `scrollTop` change.
   handleStartReached = () => {
     const { scrollTop, clientHeight } = this.listRef.current.getScrollableNode();
     if (scrollTop <= clientHeight * this.props.onStartReachedThreshold) this.props.onStartReached();
@@ -57,7 +57,7 @@ class PositionKeepingList extends Component {
       <FlatList
         ref={this.listRef}
         CellRendererComponent={MeasuredRow}
-        // The first rows are always mounted. That keeps the visible ones when their indexes grow.
+        // FlatList never unmounts these rows, so the visible ones stay after an insertion above.
         initialNumToRender={insertedRowCount ? insertedRowCount + VISIBLE_ROW_COUNT : undefined}
         {...listProps}
         onStartReached={this.handleStartReached}

@@ -1,7 +1,7 @@
 import { assertPrintJobSize } from '../../src/utils/printJob.js';
 import { files, writeBlob } from './files.js';
 
-// A page cannot write a PDF, so each file holds HTML, which the browser's Print command takes.
+// A page cannot write a PDF, so each file holds HTML, which the browser can print.
 
 const CONTENT_TYPE = 'text/html';
 

@@ -13,7 +13,7 @@ export function formatAge(t, birthDate, date) {
     : t('format.years', { count: Math.floor(monthCount / 12) });
 }
 
-/** Returns the text that stands for a memory in a list or an accessibility label. */
+/** Returns the label of a memory in a list or for a screen reader. */
 export function getMemoryLabel(t, { kind, title, body }) {
   return title || body.split('\n')[0] || t(`memory.kinds.${kind}`);
 }

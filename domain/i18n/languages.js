@@ -1,4 +1,4 @@
-/** Each language is named in itself, so that it can be found from any other. */
+/** Each `label` is in its own language, so a user can find it whatever the current language is. */
 export const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
   { value: 'sv', label: 'Svenska' },

@@ -21,7 +21,7 @@ export function validateLetter({ title, body, unlockDate }, today) {
   });
 }
 
-/** Takes a described letter. */
+/** `status` is not a record field: the letters service derives it. */
 export function isLetterUnread({ status, readAt }) {
   return status === 'open' && !readAt;
 }

@@ -3,7 +3,7 @@ import { AppError } from '../errors.js';
 
 // 24 characters of Crockford base32 hold 120 bits, so the derived key needs no stretching.
 export const RECOVERY_CODE_LENGTH = 24;
-// Keeps the list below the 2,048 bytes that a secure store can refuse to exceed.
+// Keeps the serialized codes below 2,048 bytes, above which a secure store can reject a value.
 export const MAX_RECOVERY_CODE_COUNT = 64;
 
 const FORMATTED_CODE_PATTERN = /\b(?:\w{4}[\u2010-\u2015-]\s*){5,}\w{4}\b/;
@@ -23,7 +23,7 @@ export function mergeRecoveryCodes(storedCodes, addedCodes) {
   return [...new Set([...storedCodes, ...addedCodes])].slice(0, MAX_RECOVERY_CODE_COUNT);
 }
 
-/** Returns the text whose SHA-256 is the status's `recoveryCodesHash`. */
+/** Returns the text whose SHA-256 is `recoveryCodesHash` in GET /sync/status. */
 export function serializeRecoveryCodes(codes) {
   return JSON.stringify([...codes].sort());
 }

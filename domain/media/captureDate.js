@@ -17,7 +17,7 @@ const SEPARATE_DATE = ['-', '_', '\\.']
   .join('|');
 const FINAL_YEAR = `(?!${SEPARATE_DATE})${YEAR}`;
 
-// `listDates` receives a match and returns each reading of it, as a date or null.
+// `listDates` receives a match and returns each interpretation of it, as a date or null.
 const DATE_FORMATS = [
   {
     // PXL_20251219_013000123. Pixel phones name their files in UTC.
@@ -61,7 +61,7 @@ const DATE_FORMATS = [
     listDates: ([, name, day, year]) => [buildDate(year, getMonthNumber(name), day)],
   },
 ];
-// Digits inside a UUID or a hash can spell a date by chance.
+// Digits inside a UUID or a hash can match a date pattern by chance.
 const RANDOM_ID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|[\da-f]{24,}/g;
 const TIME_PATTERN = /[ T](\d{2}:\d{2}:\d{2})/;
 const MINUTE_KEY_COUNT = 240;
@@ -106,7 +106,7 @@ export function getCaptureMinuteKey(captureTime) {
   return (hours * 60 + minutes) % MINUTE_KEY_COUNT;
 }
 
-/** A camera with a wrong clock gives a date that no memory can have. `captureDate` can be null. */
+/** False for null, and for a date outside `birthDate` to `today`, as a wrong camera clock gives. */
 export function isUsableCaptureDate(captureDate, { birthDate, today }) {
   return captureDate !== null && isDateInRange(captureDate, { start: birthDate, end: today });
 }
@@ -118,8 +118,8 @@ function findEmbeddedTimestamp({ exif, creationTime }) {
 }
 
 /**
- * The leftmost date counts, because the time after it can spell another: `2025-12-18-1930` also
- * contains `12-18-1930`. Returns null if day-first and month-first order give different dates.
+ * Returns the leftmost date, because the time after it can match another pattern: `2025-12-18-1930`
+ * also contains `12-18-1930`. Returns null if day-first and month-first order give different dates.
  */
 function parseFirstDate(text) {
   const [firstMatch] = DATE_FORMATS.flatMap((format) => findMatches(text, format)).sort(

@@ -1,7 +1,7 @@
 /** A limit on the long side alone would make a long screenshot or a panorama unreadable. */
 export const PHOTO_SIZE_LIMITS = { maxPixelCount: 4096 ** 2, maxDimension: 16_384 };
 
-/** Sharp on a full-width card at three pixels per point. */
+/** The pixel width of a full-width card, at three pixels per point. */
 export const THUMBNAIL_DIMENSION = 1280;
 const MIN_THUMBNAIL_SHORT_SIDE = 720;
 const MAX_THUMBNAIL_DIMENSION = 8192;

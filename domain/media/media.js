@@ -27,7 +27,6 @@ export function filterMediaByType(media, type) {
   return media.filter((item) => item.type === type);
 }
 
-/** Returns the photos and videos. */
 export function filterVisualMedia(media) {
   return media.filter((item) => item.type !== 'audio');
 }

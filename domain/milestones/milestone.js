@@ -20,8 +20,8 @@ export function isMilestoneSuggested({ typicalAgeMonthsFrom, typicalAgeMonthsTo 
 }
 
 /**
- * Puts the ranges that contain the age first. Within each part, the family's own milestones come
- * first, and then the shortest ranges, which are the likeliest to happen in any one month.
+ * Sorts the ranges that contain `ageInMonths` first, then `custom` milestones, then the shortest
+ * ranges, which are the likeliest to happen in a given month.
  */
 export function sortSuggestions(milestones, ageInMonths) {
   const isCurrent = (milestone) => isAgeInRange(milestone, ageInMonths);

@@ -39,12 +39,12 @@ export function getRecapKind({ period, start }, birthDate) {
   return getCalendarYearRange(start).start === start ? 'calendarYear' : 'otherYear';
 }
 
-/** A recap follows its period's memories until the owner edits or sends it. */
+/** An automatic recap is regenerated when its period's memories change. */
 export function isRecapAutomatic({ isStoryEdited, sentAt }) {
   return !isStoryEdited && !sentAt;
 }
 
-/** Returns the quoted memories as they were then, or null if another device wrote the story. */
+/** Returns the memory versions that `story` quotes, or null if another device wrote `story`. */
 export function getQuotedMemories({ story, quotations }) {
   return quotations?.story === story ? quotations.memories : null;
 }

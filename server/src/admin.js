@@ -10,7 +10,7 @@ import { transferChildByEmail } from './services/family/transfers.js';
 import { verifyAllFiles } from './services/media/verification.js';
 import { closeReport, exportReport, formatReportLine } from './services/reports/reportReview.js';
 
-// The command has done its work, but its result lacks some media files.
+// The backup or restore completed, but lacks some media files.
 const INCOMPLETE_EXIT_CODE = 3;
 
 const config = getDirectories(process.env);
@@ -81,9 +81,9 @@ const COMMANDS = [
   {
     name: 'show-report',
     parameters: ['<id>', '<picture.jpg>'],
-    async runCommand(id, picturePath) {
+    async runCommand(id, imagePath) {
       await withDatabase(dataDirectory, async (database) => {
-        console.log(await exportReport(database, id, resolvePath(picturePath)));
+        console.log(await exportReport(database, id, resolvePath(imagePath)));
       });
     },
   },

@@ -47,7 +47,7 @@ export function resolveOperatorPath(env, typedPath) {
   return path.resolve(env.INIT_CWD ?? '.', typedPath);
 }
 
-/** Prefers an existing database under npm's working directory to starting an empty one elsewhere. */
+/** A relative DATA_DIRECTORY resolves from npm's working directory if shared.db exists there. */
 function getDataDirectory(env) {
   const directory = path.resolve(env.DATA_DIRECTORY || './data');
   if (!env.DATA_DIRECTORY || existsSync(path.join(directory, 'shared.db'))) return directory;

@@ -25,7 +25,7 @@ async function authenticateUser({ promptMessage, cancelLabel }) {
 }
 
 function setAppSwitcherProtection(isEnabled) {
-  // Android hides the picture only together with blocking screenshots.
+  // Android hides the app switcher snapshot only together with blocking screenshots.
   if (Platform.OS === 'android') {
     return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
   }

@@ -2,7 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import * as TaskManager from 'expo-task-manager';
 
 const TASK_NAME = 'sync';
-// The shortest interval that Android accepts. Both systems choose a later time as they see fit.
+// The shortest interval that Android accepts. Both systems can delay the task further.
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 export const backgroundTask = {

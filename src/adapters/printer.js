@@ -3,7 +3,7 @@ import { awaitWithTimeout } from '../utils/cancellation.js';
 import { assertPrintJobSize } from '../utils/printJob.js';
 import { files } from './files.js';
 
-// A WebView that runs out of memory never answers.
+// `printToFileAsync` never settles if its WebView runs out of memory.
 const PRINT_TIMEOUT_MS = 120_000;
 
 async function printToPdf(html, { width, height }) {

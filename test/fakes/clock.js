@@ -1,4 +1,4 @@
-/** Stands still at `now`. Without one, it follows the system clock until `setNow` is called. */
+/** Fixed at `now`. Without `now`, it follows the system clock until `setNow` is called. */
 export function createFakeClock(now) {
   let fixedNow = now;
   const getNow = () => new Date(fixedNow ?? Date.now());

@@ -198,7 +198,7 @@ describe('GET /children', () => {
 });
 
 describe('POST /children/:id/undelete', () => {
-  test('gives the owner the records and files back', async () => {
+  test('makes the records and files readable for the owner', async () => {
     const { owner, childId } = await createOwner(server);
     const memory = await owner.createPhotoMemory(childId);
     await owner.fetchBody('DELETE', `/children/${childId}`);

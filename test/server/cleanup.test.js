@@ -139,7 +139,7 @@ for (const [ageMs, expectedStatus] of [
   });
 }
 
-test('a retry after a year does not delete a restored child again', async () => {
+test('a retry after a year does not delete an undeleted child again', async () => {
   const { owner, childId } = await createOwner(server);
   const deletion = buildChange('delete', await owner.pullRecord(childId, childId));
   await owner.applyChange(childId, deletion);

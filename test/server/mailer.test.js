@@ -28,7 +28,7 @@ test('closes the pooled connections with the server', async (testContext) => {
   await waitUntil(() => server.inbox.countOpenConnections() === 0);
 });
 
-test('gives up a message at its delivery timeout', async (testContext) => {
+test('aborts a message at its delivery timeout', async (testContext) => {
   const server = await startServerForTest(testContext);
   testContext.mock.method(AbortSignal, 'timeout', () => AbortSignal.abort());
 

@@ -44,7 +44,7 @@ async function createLargeMemory(client, childId, byteCount) {
   return client.applyChange(childId, buildMemory(childId, { media: [buildPhotoItem(remoteKey)] }));
 }
 
-async function pushForOutcome(client, childId, change) {
+async function fetchPushOutcome(client, childId, change) {
   return getChangeOutcome(await client.pushChange(childId, change));
 }
 
@@ -136,7 +136,7 @@ describe('records', () => {
     await fillQuota(contributor, 4000);
     const copy = buildMemory(childId, { isPrivate: true, media });
 
-    const outcome = await pushForOutcome(contributor, null, {
+    const outcome = await fetchPushOutcome(contributor, null, {
       ...copy,
       missingKeys: [media[0].remoteKey],
     });
@@ -149,7 +149,7 @@ describe('records', () => {
     const memory = await contributor.createPhotoMemory(childId, { isPrivate: true });
     await fillQuota(owner);
 
-    const outcome = await pushForOutcome(
+    const outcome = await fetchPushOutcome(
       contributor,
       childId,
       buildChange('move', memory, { isPrivate: false }),
@@ -190,7 +190,7 @@ describe('a full quota', () => {
       const memory = await contributor.createPhotoMemory(childId, { isPrivate });
       await fillQuota(contributor);
 
-      const outcome = await pushForOutcome(
+      const outcome = await fetchPushOutcome(
         contributor,
         null,
         buildChange(operation, memory, fields),
@@ -220,21 +220,21 @@ describe('after edits have added 4 MiB to a full quota', () => {
     const { owner, memory } = await createExhaustedAccount();
     const change = buildChange('put', memory, { body: 'She tasted it twice.' });
 
-    assert.equal(await pushForOutcome(owner, null, change), 'rejected quota_exceeded');
+    assert.equal(await fetchPushOutcome(owner, null, change), 'rejected quota_exceeded');
   });
 
   test('refuses a tombstone for a record that the server never had', async () => {
     const { owner } = await createExhaustedAccount();
     const change = buildChange('delete', { type: 'memory', id: randomUUID(), revision: 0 });
 
-    assert.equal(await pushForOutcome(owner, null, change), 'rejected quota_exceeded');
+    assert.equal(await fetchPushOutcome(owner, null, change), 'rejected quota_exceeded');
   });
 
   test('allows a move to Recently deleted', async () => {
     const { owner, memory } = await createExhaustedAccount();
     const change = buildChange('put', memory, { deletedAt: TIMESTAMP });
 
-    assert.equal(await pushForOutcome(owner, null, change), 'applied');
+    assert.equal(await fetchPushOutcome(owner, null, change), 'applied');
   });
 });
 

@@ -34,7 +34,6 @@ export async function listAllRows({ context: { database } }) {
   return rowLists.flat();
 }
 
-/** Returns the rows of every table as one text. */
 export async function dumpDatabase(device) {
   return JSON.stringify(await listAllRows(device));
 }

@@ -32,7 +32,7 @@ export async function readCreationTime(file, now) {
   if (!moov) return null;
   for (const readTime of [readKeyedTime, readUserDataTime, readHeaderTime]) {
     const time = await ignoreFormatError(() => readTime(moov));
-    if (time && isPlausible(time, now)) {
+    if (time && isPlausibleTime(time, now)) {
       return time.wallClockTime ?? getLocalDateTime(time.timestampMs);
     }
   }
@@ -50,7 +50,7 @@ async function ignoreFormatError(readValue) {
 }
 
 /** A wall clock in another time zone can be up to a day ahead of `now`. */
-function isPlausible({ timestampMs }, now) {
+function isPlausibleTime({ timestampMs }, now) {
   return timestampMs >= MIN_TIMESTAMP_MS && timestampMs <= now.getTime() + DAY_MS;
 }
 

@@ -40,7 +40,7 @@ export async function readMovie(file) {
     ...tracks.flatMap(listTrackChunks),
     ...listBoxes(root, 'moof').flatMap((moof) => listFragmentChunks(moof, tracksById)),
   ].filter(({ start, end }) => end > start);
-  // The pictures of such a file are in a form that cleaning would erase.
+  // Such a file stores its frames outside the sample tables, where cleaning would erase them.
   if (!chunks.some(({ trackId }) => tracksById.get(trackId).handler === VIDEO_HANDLER)) {
     throw createFormatError('file has no video samples');
   }

@@ -4,8 +4,8 @@ import { readMovie } from './movie.js';
 const EXCERPT_BYTES = 1024;
 
 /**
- * Returns bytes that tell the video `file` from others, and that cleaning keeps. They come from the
- * largest chunk, because a small one can be silence or a black frame.
+ * Returns bytes that identify the video `file` and that cleaning keeps. They come from the largest
+ * chunk, because a small one can be silence or a black frame.
  */
 export async function readSampleExcerpt(file) {
   const { chunks } = await readMovie(file);

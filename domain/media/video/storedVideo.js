@@ -30,7 +30,8 @@ export async function cleanStoredVideo(files, { path, temporaryPath }) {
   } else if ((await files.getFileSize(temporaryPath)) === null) {
     return 'missing';
   }
-  // On a phone, moveFile deletes `path` first. If it fails after that, the next call ends up here.
+  // On a phone, moveFile deletes `path` first. If it fails after that, the next call retries the
+  // move.
   await files.moveFile(temporaryPath, path);
   return 'cleaned';
 }

@@ -64,7 +64,6 @@ export function renderGallery(images) {
     </table>`;
 }
 
-/** Returns the markup as a string. */
 export function renderDocument({ language, title, subtitle, content, footer }) {
   const document = html`<!doctype html>
     <html lang="${language}">

@@ -60,7 +60,7 @@ function renderQuote(t, text) {
   return html`<blockquote class="text">${formatQuote(t, text)}</blockquote>`;
 }
 
-/** The width and height reserve the space, so a form returns to its memory before photos load. */
+/** `width` and `height` prevent layout shifts, which would scroll away from the URL's fragment. */
 function renderPhoto(t, child, { remoteKey, thumbnailKey, width, height }, label) {
   const path = getMediaPath(child.id, thumbnailKey ?? remoteKey);
   return html`<a href="${getMediaPath(child.id, remoteKey)}" title="${t('familyPage.openPhoto')}">

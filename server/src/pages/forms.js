@@ -3,7 +3,6 @@ import { html } from '@minnebo/domain/html.js';
 
 // An `error` is `{ field, message }`. Without `field`, it is shown above the form's fields.
 
-/** `values` are sent as hidden fields. */
 export function renderForm({ action, values = {}, error, fields, label, buttonClass = 'button' }) {
   const hiddenFields = Object.entries(values).map(
     ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,

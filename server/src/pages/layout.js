@@ -6,7 +6,6 @@ import { DELETION_PATH, FAMILY_PATH } from './paths.js';
 
 // A template's first parameter is the result of `createView`, or its `t`.
 
-/** Returns the markup as a string. */
 export function renderPage(view, { title, subtitle, avatarPath, isWide = false, content }) {
   const document = html`<!doctype html>
     <html lang="${view.language}">
@@ -37,7 +36,7 @@ export function renderPage(view, { title, subtitle, avatarPath, isWide = false, 
   return String(document);
 }
 
-/** A page with one message and, unless `hasJournalLink` is false, the way to the journal. */
+/** A page with one message and, unless `hasJournalLink` is false, a link to the journal. */
 export function renderMessagePage(view, { title, message, hasJournalLink = true }) {
   const link = hasJournalLink && renderLinkButton(FAMILY_PATH, view.t('familyPage.open'));
   return renderPage(view, { title, content: renderCard([renderText(message), link]) });

@@ -1,11 +1,9 @@
-/** Returns the expiry times of the unexpired attempts, earliest first. */
 export function listAttemptExpiries(database, subjectHash, nowMs) {
   const sql = `
     SELECT expires_at FROM attempts WHERE subject_hash = ? AND expires_at > ? ORDER BY expires_at`;
   return database.getStatement(sql).pluck().all(subjectHash, nowMs);
 }
 
-/** Returns the attempt's ID. */
 export function insertAttempt(database, subjectHash, expiresAt) {
   const sql = 'INSERT INTO attempts (subject_hash, expires_at) VALUES (?, ?)';
   return database.getStatement(sql).run(subjectHash, expiresAt).lastInsertRowid;

@@ -1,7 +1,7 @@
 import { getSharedPartition } from './sync/partitions.js';
 import { findRecord } from './sync/records.js';
 
-/** `ownerId` is null for a purged child, and `deletedAt` is set while its owner can restore it. */
+/** `ownerId` is null for a purged child, and `deletedAt` is set while its owner can undelete it. */
 export function findChild(database, id) {
   const sql = `
     SELECT owner_id AS ownerId, is_shared AS isShared, earlier_visibility AS earlierVisibility,

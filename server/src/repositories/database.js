@@ -82,7 +82,7 @@ function assertNoPendingRestore(dataDirectory) {
 
 function configureConnection(connection) {
   for (const { schema } of DATABASE_FILES) {
-    // Under WAL, a transaction across two files is not atomic, and a crash could tear a move.
+    // Under WAL, a transaction across two files is not atomic, and a crash could half-apply a move.
     connection.pragma(`${schema}.journal_mode = TRUNCATE`);
     connection.pragma(`${schema}.synchronous = FULL`);
     // Without this, the text of a memory that became private stays in the free pages of shared.db.

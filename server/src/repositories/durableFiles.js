@@ -11,7 +11,6 @@ export function findFileStats(filePath) {
   return stat(filePath).catch(ignoreMissingFile);
 }
 
-/** Returns `{ freeBytes, freeInodeCount }`. */
 export async function getFreeSpace(directory) {
   const stats = await statfs(directory);
   // A file system without an inode limit, such as Btrfs, reports 0 of 0.

@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 
 // These are SQLite's file locks, which the operating system releases when their process is killed.
 
-// Outlasts another process's call of isFileLocked.
+// Longer than another process's `isFileLocked` holds its read lock.
 const ACQUIRE_TIMEOUT_MS = 500;
 
 /** Holds the lock until `close()` is called on the result. */

@@ -8,8 +8,8 @@ const SELECT_MEMBERSHIPS = `
     email, display_name AS displayName, language, ${IS_PRIMARY} AS isPrimary
   FROM memberships LEFT JOIN accounts ON accounts.id = account_id`;
 
-// Keeps the child's name and birth date as the member last saw them. Only the primary owner stays an
-// owner, so the role of a removed membership tells a device whether the child is its own.
+// `child_profile` keeps the child's name and birthDate as of the removal. A second owner becomes a
+// contributor, so a removed membership with role `owner` identifies the primary owner.
 const REVOKE_MEMBERSHIPS = `
   UPDATE memberships SET status = 'removed',
   role = iif(role = 'owner' AND NOT ${IS_PRIMARY}, 'contributor', role),
@@ -26,7 +26,6 @@ export function findMembershipByCode(database, inviteCode) {
   return database.getStatement(`${SELECT_MEMBERSHIPS} WHERE invite_code = ?`).get(inviteCode);
 }
 
-/** Returns `{ role, status, isPrimary }`. */
 export function findRoleAndStatus(database, accountId, childId) {
   const sql = `
     SELECT role, status, ${IS_PRIMARY} AS isPrimary

@@ -5,7 +5,6 @@ export function findPurchase(database, store, purchaseId) {
   return database.getStatement(sql).get(store, purchaseId);
 }
 
-/** Returns the unexpired purchase that lasts longest. */
 export function findActivePurchase(database, accountId, nowMs) {
   const sql = `
     SELECT period, expires_at AS expiresAt FROM purchases
@@ -48,7 +47,7 @@ export function markPurchaseReplaced(database, store, purchaseId) {
   database.getStatement(insertSql).run(store, purchaseId);
 }
 
-/** Is true if a refund of the same billing period was signed at or after `purchase.signedAt`. */
+/** True if a refund of the same billing period was signed at or after `purchase.signedAt`. */
 export function hasLaterRefund(database, purchase) {
   const sql = `
     SELECT 1 FROM refunds

@@ -1,4 +1,4 @@
-/** One query, so that an idle status runs none for the lists that are almost always empty. */
+/** `hasRestorePoints` and `hasMissingFiles` let GET /sync/status skip two usually empty queries. */
 export function getAccountSyncState(database, accountId) {
   const sql = `
     SELECT epoch AS serverEpoch,
@@ -18,7 +18,7 @@ export function getServerEpoch(database) {
 
 /** Records where the current epoch ends in each partition, and starts a new one. */
 export function renewServerEpoch(database) {
-  // A purged child has no partition, and no device has a later revision of it.
+  // A purged child has no partition. MAX_SAFE_INTEGER means that none of its revisions was lost.
   const sql = `
     INSERT INTO restore_points (partition_id, epoch, revision)
     SELECT id, epoch, revision FROM private_partitions, server_state
@@ -30,7 +30,7 @@ export function renewServerEpoch(database) {
   database.getStatement('UPDATE server_state SET epoch = lower(hex(randomblob(16)))').run();
 }
 
-/** Returns `{ childId, epoch, revision }` for the account's partitions. The private one has no child. */
+/** `childId` is null for the account's private partition. */
 export function listRestorePoints(database, accountId) {
   const sql = `
     SELECT NULL AS childId, epoch, revision FROM restore_points WHERE partition_id = :accountId
@@ -46,7 +46,7 @@ export function getRestoredRevision(database, partitionId, epoch) {
   return database.getStatement(sql).pluck().get(partitionId, epoch) ?? 0;
 }
 
-/** Gives every deleted memory and child its whole retention time again. */
+/** Restarts the retention period of every deleted memory and child. */
 export function restartRetention(database) {
   for (const table of ['private_records', 'children']) {
     const sql = `UPDATE ${table} SET deleted_at = unixepoch() * 1000 WHERE deleted_at IS NOT NULL`;

@@ -11,13 +11,13 @@ import {
 } from '../repositories/sync/partitions.js';
 
 // Every access decision of the server. A granted access is
-// `{ accountId, partition, role, isPrimary }`.
-// A write is authorized inside its transaction, so a concurrent removal cannot be overtaken.
+// `{ accountId, partition, role, isPrimary }`. A write is authorized inside its transaction, so it
+// cannot commit after a concurrent removal.
 
 const FULL_ACCESS = { role: 'owner', isPrimary: true };
 const NO_ACCESS = { role: null, isPrimary: false };
 
-/** Fails if the account was deleted after its token was checked. */
+/** Throws if the account was deleted after its token was checked. */
 export function authorizePrivateScope(database, accountId) {
   const partition = getPrivatePartition(accountId);
   if (!hasPartition(database, partition)) {
@@ -49,7 +49,7 @@ export function authorizeUpload(database, accountId, { childId, remoteKey }) {
   return access;
 }
 
-/** Authorizes a push that starts by creating the child. An unused `childId` goes to the caller. */
+/** Authorizes a push that starts by creating the child. The caller owns an unused `childId`. */
 export function authorizeChildCreation(database, accountId, childId) {
   const child = findChild(database, childId);
   if (!child) return { accountId, partition: getSharedPartition(childId), ...FULL_ACCESS };
@@ -117,8 +117,8 @@ export function authorizeAttachmentAddition(database, accountId, childId, record
 }
 
 /**
- * A current or former member who may not hide a record learns that the family still has it. The
- * primary owner can hide in a deleted child, whose restore would otherwise share the record again.
+ * Throws `still_shared` to a current or former member who may not hide `record`. The primary owner
+ * can hide records of a deleted child, which undeleting the child would otherwise share again.
  */
 export function authorizeRecordHiding(database, accountId, partition, record) {
   const access =
@@ -133,7 +133,7 @@ export function authorizeRecordHiding(database, accountId, partition, record) {
   assertAllowed(`${type}.write`, actor);
 }
 
-/** Only the primary owner names another author, which uploading a journal after a restore needs. */
+/** Only the primary owner can set `authorId`, to upload members' records that the server lacks. */
 export function resolveAuthorId(access, requestedAuthorId) {
   return requestedAuthorId && isAllowed('child.own', access) ? requestedAuthorId : access.accountId;
 }

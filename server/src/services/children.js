@@ -83,7 +83,7 @@ export function deleteChild({ database, getNowMs, partitionCounters }, childId) 
   return partitionCounters.incrementRevision(getSharedPartition(childId));
 }
 
-/** Only the primary owner gets the child back. Restoring an undeleted child changes nothing else. */
+/** Reactivates only the primary owner's membership. A repeated call succeeds. */
 export function undeleteChild(context, accountId, childId) {
   const { database } = context;
   return runRecordTransaction(context, (transaction) => {

@@ -14,7 +14,6 @@ const CLEANUP_INTERVAL_MS = 6 * HOUR_MS;
 const UPLOAD_RETENTION_MS = 7 * DAY_MS;
 const UNUSED_CODE_RETENTION_MS = 30 * DAY_MS;
 
-/** Deletes what has expired, in the background: at startup and periodically. */
 export function createCleanupJob(context) {
   return createPeriodicJob({
     name: 'cleanup',

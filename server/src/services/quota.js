@@ -9,7 +9,7 @@ import {
 } from '../repositories/sync/partitions.js';
 import { getAccess, listReadablePartitions } from './access.js';
 
-// What edits can add to a full quota, so that a full journal stays editable but cannot grow for ever.
+// Edits can exceed a full quota by this total, so a full journal stays editable but bounded.
 const MAX_EXCESS_BYTES = 4 * 1024 ** 2;
 // Tiny files would use up the file system's inodes within the quota. A thumbnail is about 150 kB.
 const QUOTA_BYTES_PER_FILE = 64 * 1024;
@@ -19,7 +19,8 @@ const MIN_FILE_LIMIT = 1000;
 export function getRemainingQuota({ database, config }, access) {
   const { accountId } = access;
   const ownerId = getOwnerId(database, access);
-  // Hiding takes a record to its author's quota unchecked, which a member could otherwise repeat.
+  // Hiding moves a record to its author's private scope without a quota check. A member could
+  // otherwise store unlimited data by sharing records and then hiding them.
   const isMemberAboveQuota =
     accountId !== ownerId &&
     getUsedBytes(database, accountId) > config.storageQuotaBytes + MAX_EXCESS_BYTES;
@@ -33,7 +34,7 @@ export function getAccountUsage({ database, config }, accountId) {
   return { usedBytes: getUsedBytes(database, accountId), quotaBytes: config.storageQuotaBytes };
 }
 
-/** Lists each partition that the account can add to. The private one has no child. */
+/** Lists each partition that the account can add to. `childId` is null for the private one. */
 export function listRemainingQuotas(context, accountId) {
   const { database } = context;
   return listReadablePartitions(database, accountId)
@@ -74,7 +75,7 @@ export function createPushQuota(transaction, access) {
   return { reserveBytes };
 }
 
-/** A child that the push is about to create goes to the caller. */
+/** The caller owns a child that the push is about to create. */
 function getOwnerId(database, { accountId, partition }) {
   if (partition.scope === 'private') return partition.id;
   return findChild(database, partition.id)?.ownerId ?? accountId;

@@ -15,7 +15,7 @@ import { authorizeAction } from './access.js';
 // thumbnailKey can name any upload, and a mail server rejects an oversized message.
 const MAX_THUMBNAIL_BYTES = 2 * 1024 ** 2;
 
-/** Emails the members who lack this revision. The mutex keeps a concurrent retry from repeating. */
+/** Emails each member once per revision of the recap. The mutex serializes a concurrent retry. */
 export function emailRecap(context, accountId, target) {
   const key = `recap ${target.recapId}`;
   return context.mutex.runExclusive(key, () => sendPendingMessages(context, accountId, target));

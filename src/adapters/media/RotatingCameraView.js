@@ -17,7 +17,7 @@ const ORIENTATION_MODES = { portrait: 1, fullSensor: 10, locked: 14 };
 export default function RotatingCameraView({ ref, onCameraReady, onMountError, ...props }) {
   const cameraRef = useRef(null);
   const bindingRef = useRef(null);
-  // A promise from the call of recordAsync on, which resolves when the camera can record.
+  // Null until `recordAsync` is called, then a promise that resolves when the camera can record.
   const preparationRef = useRef(null);
   const [bindingCount, setBindingCount] = useState(0);
 
@@ -29,7 +29,7 @@ export default function RotatingCameraView({ ref, onCameraReady, onMountError, .
 
   async function prepareCamera(mode) {
     await setOrientationMode(mode);
-    // A half turn changes no dimension, so the listener does not report it.
+    // A rotation by 180 degrees changes no dimension, so the listener does not report it.
     bindCamera(await getOrientationAsync());
     await bindingRef.current.ready;
   }

@@ -19,9 +19,9 @@ export default function VideoCamera({ ref, facing, style, onReady, onError }) {
   }));
 
   // responsiveOrientationWhenOrientationLocked has no effect on Android.
-  const Viewfinder = Platform.OS === 'android' ? RotatingCameraView : CameraView;
+  const PlatformCameraView = Platform.OS === 'android' ? RotatingCameraView : CameraView;
   return (
-    <Viewfinder
+    <PlatformCameraView
       ref={cameraRef}
       mode="video"
       facing={facing}

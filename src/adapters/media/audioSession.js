@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 // app's music resumes only after its deactivation. Deactivation stops all of them, so each one is
 // an owner of the session while it runs.
 
-// Lets the last owner's audio stop first, and keeps the music off between two consecutive owners.
+// Lets the last owner's playback stop, and avoids a deactivation between consecutive owners.
 const DEACTIVATION_DELAY_MS = 500;
 
 const owners = new Set();

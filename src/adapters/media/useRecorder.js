@@ -47,7 +47,8 @@ export function useRecorder({ onInterrupt }) {
   });
 
   // The library pauses for a phone call or in the background without an event, and later resumes
-  // unasked. The file is unplayable until the recorder stops, so both cases end the recording.
+  // automatically. The file is unplayable until the recorder stops, so both cases end the
+  // recording.
   useEffect(() => {
     if (!state.isRecording) return;
     const timer = setInterval(() => {

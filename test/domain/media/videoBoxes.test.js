@@ -10,7 +10,7 @@ import {
 import { LOCATION } from '../../fakes/media/sampleVideos.js';
 import { buildFreeBox, cleanBytes, FRAME_CHUNKS, VIDEO_TRACK } from './videoFiles.js';
 
-function buildMovieWith(containerType, box) {
+function buildMovieWithBox(containerType, box) {
   const extraBoxes = { root: [], moov: [], [containerType]: box };
   const track = buildTrack({ chunks: FRAME_CHUNKS, extraBoxes });
   return encodeFields(buildMovie('FRAME', track, extraBoxes.moov), extraBoxes.root);
@@ -33,9 +33,9 @@ for (const [containerType, type] of [
   test(`replaces ${type} in ${containerType} with a zero-filled free box`, async () => {
     const box = buildBox(type, LOCATION);
 
-    const bytes = await cleanBytes(buildMovieWith(containerType, box));
+    const bytes = await cleanBytes(buildMovieWithBox(containerType, box));
 
-    assert.deepEqual(bytes, buildMovieWith(containerType, buildFreeBox(box)));
+    assert.deepEqual(bytes, buildMovieWithBox(containerType, buildFreeBox(box)));
   });
 }
 
@@ -49,7 +49,7 @@ for (const [description, containerType, box] of [
   ['composition offsets', 'stbl', buildBox('ctts', 0, 1, 1, 20)],
 ]) {
   test(`keeps ${description}`, async () => {
-    const movie = buildMovieWith(containerType, box);
+    const movie = buildMovieWithBox(containerType, box);
 
     assert.deepEqual(await cleanBytes(movie), movie);
   });
@@ -58,9 +58,9 @@ for (const [description, containerType, box] of [
 test('erases a reference to a timecode track', async () => {
   const tref = buildBox('tref', buildBox('tmcd', 2));
 
-  const bytes = await cleanBytes(buildMovieWith('trak', tref));
+  const bytes = await cleanBytes(buildMovieWithBox('trak', tref));
 
-  assert.deepEqual(bytes, buildMovieWith('trak', buildFreeBox(tref)));
+  assert.deepEqual(bytes, buildMovieWithBox('trak', buildFreeBox(tref)));
 });
 
 for (const [containerType, type, version, times] of [
@@ -71,9 +71,9 @@ for (const [containerType, type, version, times] of [
   test(`zeroes the times of a version ${version} ${type} box`, async () => {
     const buildHeader = (fields) => buildBox(type, version << 24, fields, 600);
 
-    const bytes = await cleanBytes(buildMovieWith(containerType, buildHeader(times)));
+    const bytes = await cleanBytes(buildMovieWithBox(containerType, buildHeader(times)));
 
-    assert.deepEqual(bytes, buildMovieWith(containerType, buildHeader(times.map(() => 0))));
+    assert.deepEqual(bytes, buildMovieWithBox(containerType, buildHeader(times.map(() => 0))));
   });
 }
 
@@ -89,9 +89,9 @@ for (const [containerType, trailer, expected] of [
   ['moov', '+12.', Buffer.alloc(4)],
 ]) {
   test(`zeroes a ${trailer.length}-byte trailer in ${containerType}`, async () => {
-    const bytes = await cleanBytes(buildMovieWith(containerType, trailer));
+    const bytes = await cleanBytes(buildMovieWithBox(containerType, trailer));
 
-    assert.deepEqual(bytes, buildMovieWith(containerType, expected));
+    assert.deepEqual(bytes, buildMovieWithBox(containerType, expected));
   });
 }
 

@@ -59,7 +59,7 @@ for (const field of ['currentCode', 'newCode']) {
   });
 }
 
-test('a mistyped code does not use up the other', async () => {
+test('a mistyped code does not consume the other', async () => {
   const { client, fields } = await requestChange();
 
   await verifyChange(client, { ...fields, newCode: 'wrong' });

@@ -76,7 +76,7 @@ test('restores over a corrupt database', async (testContext) => {
   assert.equal(await downloadAfterRestore(journal, photo), PHOTO_CONTENT);
 });
 
-test('keeps the replaced databases and later media, and says where', async (testContext) => {
+test('keeps the replaced databases and later media, and prints their paths', async (testContext) => {
   const journal = await startServerWithBackup(testContext);
   const { server, backupDirectory } = journal;
   const laterPhoto = await createStoredPhoto(journal);

@@ -48,7 +48,7 @@ describe('the message', () => {
     assert.deepEqual(attachments, []);
   });
 
-  test('has a link that signs nobody in', async () => {
+  test('has a link that creates no session', async () => {
     const { pagePath } = await receiveDigest();
 
     const page = await createPageClient(server).openPage(pagePath);

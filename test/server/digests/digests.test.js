@@ -66,7 +66,7 @@ describe('the schedule', () => {
     assert.deepEqual(await advanceDays(1, member), []);
   });
 
-  test('an email that fell due while the server was stopped is sent at its start', async () => {
+  test('an email that became due while the server was stopped is sent at its start', async () => {
     const { member, addMemory } = await createSubscriber();
     await addMemory();
 
@@ -143,7 +143,7 @@ describe('what is new', () => {
     ]);
   });
 
-  test('a memory from before the choice is not', async () => {
+  test('a memory from before the subscription is not', async () => {
     const { childId, member, addMemory } = await createSubscriber('none');
     await addMemory();
     await setFrequency(member, childId, 'daily');

@@ -177,7 +177,7 @@ test("an owner shares a memory again that they hid before its author's promotion
 });
 
 describe('a sent recap', () => {
-  test('keeps a second recap of its period from the family', async () => {
+  test('prevents sharing a second recap of its period', async () => {
     const { owner, secondOwner, childId } = await createOwners();
     await owner.applyChange(childId, buildRecap(childId));
     const recap = await secondOwner.applyChange(null, buildRecap(childId, { sentAt: null }));

@@ -7,7 +7,7 @@ import { buildMemory } from '../../support/server/serverFixtures.js';
 const server = await startTestServer();
 after(server.stopServer);
 
-/** `member` has `role` in `childId`, and is no member of `siblingId`. */
+/** `member` has `role` in `childId`, and is not a member of `siblingId`. */
 async function createSiblings(role) {
   const family = await createOwner(server);
   const member = await addMember(server, family, role);

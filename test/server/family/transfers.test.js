@@ -15,7 +15,7 @@ const QUOTA_BYTES = 100_000;
 const server = await startTestServer({ env: { STORAGE_QUOTA_BYTES: String(QUOTA_BYTES) } });
 after(server.stopServer);
 
-async function createFamilyWith(role) {
+async function createFamilyWithMember(role) {
   const family = await createOwner(server);
   const member = await addMember(server, family, role);
   const transferToMember = () => family.owner.transferChild(family.childId, member.membershipId);
@@ -33,7 +33,7 @@ async function fetchRemainingBytes(client) {
 
 describe('POST /children/:id/transfer', () => {
   test('changes ownerId, and keeps the former primary owner as an owner', async () => {
-    const { owner, member, transferToMember } = await createFamilyWith('owner');
+    const { owner, member, transferToMember } = await createFamilyWithMember('owner');
 
     await transferToMember();
 
@@ -41,7 +41,7 @@ describe('POST /children/:id/transfer', () => {
   });
 
   test("keeps the author of the child's record", async () => {
-    const { owner, childId, transferToMember } = await createFamilyWith('owner');
+    const { owner, childId, transferToMember } = await createFamilyWithMember('owner');
 
     await transferToMember();
 
@@ -49,14 +49,14 @@ describe('POST /children/:id/transfer', () => {
   });
 
   test('can be repeated', async () => {
-    const { transferToMember } = await createFamilyWith('owner');
+    const { transferToMember } = await createFamilyWithMember('owner');
     await transferToMember();
 
     assert.equal(getOutcome(await transferToMember()), '204');
   });
 
   test("moves the child to the new primary owner's quota", async () => {
-    const { owner, member, transferToMember } = await createFamilyWith('owner');
+    const { owner, member, transferToMember } = await createFamilyWithMember('owner');
     const remainingBytes = await fetchRemainingBytes(owner);
 
     await transferToMember();
@@ -65,8 +65,8 @@ describe('POST /children/:id/transfer', () => {
     assert.equal(await fetchRemainingBytes(member), remainingBytes);
   });
 
-  test('fails if that quota has no room', async () => {
-    const { owner, member, childId, transferToMember } = await createFamilyWith('owner');
+  test('fails if the child exceeds that quota', async () => {
+    const { owner, member, childId, transferToMember } = await createFamilyWithMember('owner');
     await owner.uploadPhoto(childId, 'a'.repeat(60_000));
     await member.uploadPhoto(null, 'b'.repeat(60_000));
 
@@ -74,13 +74,13 @@ describe('POST /children/:id/transfer', () => {
   });
 
   test('fails for a contributor', async () => {
-    const { transferToMember } = await createFamilyWith('contributor');
+    const { transferToMember } = await createFamilyWithMember('contributor');
 
     assert.equal(getOutcome(await transferToMember()), '403 forbidden');
   });
 
   test('fails for an owner of another child', async () => {
-    const { owner, member } = await createFamilyWith('owner');
+    const { owner, member } = await createFamilyWithMember('owner');
 
     const response = await owner.transferChild(await owner.createChild(), member.membershipId);
 
@@ -88,7 +88,7 @@ describe('POST /children/:id/transfer', () => {
   });
 
   test("lets the journal outlive the former primary owner's account", async () => {
-    const { owner, member, childId, transferToMember } = await createFamilyWith('owner');
+    const { owner, member, childId, transferToMember } = await createFamilyWithMember('owner');
     const memory = await owner.applyChange(childId, buildMemory(childId));
     await transferToMember();
 
@@ -104,14 +104,14 @@ describe('transfer-child', () => {
   }
 
   test('makes a viewer the primary owner of the child with a typed name', async () => {
-    const { owner, member } = await createFamilyWith('viewer');
+    const { owner, member } = await createFamilyWithMember('viewer');
 
     await runTransfer(owner.email.toUpperCase(), ' mira', member.email);
 
     assert.deepEqual(await fetchOwnership(member), { role: 'owner', ownerId: member.id });
   });
 
-  test('gives the child with an ID to an account that is no member', async () => {
+  test('gives the child with an ID to an account that is not a member', async () => {
     const { owner, childId } = await createOwner(server);
     const client = await signInClient(server);
 
@@ -121,7 +121,7 @@ describe('transfer-child', () => {
   });
 
   test('lists the IDs if the name is ambiguous', async () => {
-    const { owner, member, childId } = await createFamilyWith('viewer');
+    const { owner, member, childId } = await createFamilyWithMember('viewer');
     await owner.createChild();
 
     await assert.rejects(runTransfer(owner.email, 'Mira', member.email), {

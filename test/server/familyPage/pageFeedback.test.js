@@ -122,7 +122,7 @@ describe('a comment', () => {
   });
 });
 
-describe('a heart', () => {
+describe('a reaction', () => {
   test('counts once for an account', async () => {
     const { browser, memory, pullFeedback } = await signInContributor();
 
@@ -133,7 +133,7 @@ describe('a heart', () => {
     assert.equal((await pullFeedback()).length, 1);
   });
 
-  test("is taken back without the other members' hearts", async () => {
+  test("is deleted without the other members' reactions", async () => {
     const { browser, owner, childId, memory, pullFeedback } = await signInContributor();
     await owner.applyChange(childId, buildReaction(memory));
     await postReaction(browser, memory);
@@ -151,7 +151,7 @@ for (const [name, getPath] of [
   ['the list', () => '/family'],
   ["the memory's page", getMemoryPagePath],
 ]) {
-  test(`a viewer sees hearts and comments on ${name}, without their controls`, async () => {
+  test(`a viewer sees reactions and comments on ${name}, without their controls`, async () => {
     const family = await signInContributor();
     await postReaction(family.browser, family.memory);
     await postComment(family.browser, family.memory, 'Lovely');

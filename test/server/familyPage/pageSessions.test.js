@@ -36,7 +36,7 @@ async function openJoinForm() {
 }
 
 describe('joining in the browser', () => {
-  test('makes an ordinary member', async () => {
+  test('creates an active membership', async () => {
     const { owner, childId, email, submitForm } = await openJoinForm();
 
     await submitForm();
@@ -46,7 +46,7 @@ describe('joining in the browser', () => {
     assert.equal((await server.signIn(email)).account.id, userId);
   });
 
-  test('saves the email choice', async () => {
+  test('saves the digest frequency', async () => {
     const { childId, email, submitForm } = await openJoinForm();
 
     await submitForm({ frequency: 'daily' });
@@ -116,7 +116,7 @@ describe('signing in', () => {
     assert.match(body, /A new code is on its way/);
   });
 
-  test('says so when the code could not be sent', async () => {
+  test('shows an error when the code could not be sent', async () => {
     const email = createEmail();
     server.inbox.rejectedRecipients.add(email);
 

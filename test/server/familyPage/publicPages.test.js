@@ -146,7 +146,7 @@ describe('/delete-account', () => {
     assert.match(findErrorText(page), /^Code not accepted/);
   });
 
-  test('says so if the address has no account', async () => {
+  test('reports that the address has no account', async () => {
     const submitForm = await requestDeletion(createEmail());
 
     assert.match((await submitForm()).body, /There is no account to delete/);

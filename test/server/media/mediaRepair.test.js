@@ -50,7 +50,7 @@ describe('verify-media', () => {
     });
   }
 
-  test('serves a file again that the operator has put back', async () => {
+  test('serves a file again that the operator has restored', async () => {
     FILE_DAMAGES.deleted(filePath);
     await reportFile();
     writeFileSync(filePath, PHOTO_CONTENT);

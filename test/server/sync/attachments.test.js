@@ -101,7 +101,7 @@ test('a late comment is stored beside its hidden memory, and never in the shared
   assert.equal(containsText(server, 'shared.db', body), false);
 });
 
-test("a late comment's author cannot tell a hidden memory from a purged one", async () => {
+test("a late comment's author cannot distinguish a hidden memory from a purged one", async () => {
   async function observeLateComment({ isPurged }) {
     const { owner, contributor, childId, memory } = await createFamilyWithMemory(server);
     const hiddenMemory = await hideMemory(owner, memory);

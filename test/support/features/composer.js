@@ -12,7 +12,6 @@ export async function openComposer(device, kindLabel = 'Photo') {
   await selectOption(kindLabel);
 }
 
-/** `openComposer` on a new device with one child. */
 export async function openComposerOnNewDevice(kindLabel, deviceOptions) {
   const device = await createDevice(deviceOptions);
   const child = await addChild(device);
@@ -41,7 +40,6 @@ export async function recordVideo(device) {
   await pressButton('Stop recording');
 }
 
-/** Presses Save, and waits for the confirmation. */
 export async function submitComposer() {
   await pressButton('Save');
   await screen.findByText(/^Saved under|^Changes saved/);

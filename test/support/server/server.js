@@ -81,7 +81,6 @@ export async function startTestServer({ env = {}, receiptVerifiers, getNow, logg
     },
     grantPremium: async (email, date) => grantPremium(server.context.database, { email, date }),
 
-    /** Returns the backup's directory. */
     async createBackup() {
       const directory = await createBackupDirectory();
       await runCommand('create-backup', directory).catch((error) => {

@@ -5,7 +5,6 @@ import { getWeekRange } from '@minnebo/domain/recaps/recapPeriod.js';
 export const TIMESTAMP = '2026-01-02T10:00:00.000Z';
 export const SERVER_NOW = '2026-06-15T09:00:00.000Z';
 
-/** Returns the change that creates a record. */
 function buildCreation(type, data, id = randomUUID()) {
   return { changeId: randomUUID(), operation: 'put', type, id, baseRevision: 0, data };
 }

@@ -33,7 +33,6 @@ export async function startServerProcess(env) {
     text(child.stderr).then((stderr) => reject(new Error(stderr)));
   });
 
-  /** Returns the exit code. */
   async function stopProcess(signal) {
     child.kill(signal);
     const [exitCode] = await exitEvent;

@@ -1,4 +1,3 @@
-/** Oldest first. */
 export function listRecoveryCodes(database, accountId) {
   const sql = 'SELECT code FROM recovery_codes WHERE account_id = ? ORDER BY id';
   return database.getStatement(sql).pluck().all(accountId);

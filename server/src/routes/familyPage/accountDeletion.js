@@ -25,7 +25,9 @@ import {
 
 const codeFormSchema = z.object({ code: typedFieldSchema, confirmationText: typedFieldSchema });
 
-/** A session grants nothing here, because a browser can be left signed in. */
+/**
+ * Deletion requires an emailed code even with a session, because a browser can be left signed in.
+ */
 export async function registerDeletionPages(server) {
   const { context } = server;
 

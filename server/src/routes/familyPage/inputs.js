@@ -7,9 +7,9 @@ import { canonicalEmailSchema } from '../../utils/emailAddresses.js';
 export const PUBLIC_OPTIONS = { config: { isPublic: true } };
 export const CODE_OPTIONS = { config: { isPublic: true, hasStrictLimit: true } };
 
-/** A field as it was typed. Its service validates it, so that the form can show it again. */
+/** Accepts any text: the service validates it, and the form is rendered again with the error. */
 export const typedFieldSchema = z.string().default('');
-/** The page to return to. Starting with a letter, it cannot name another host. */
+/** The redirect target after a form. It starts with a letter, so it cannot be `//host`. */
 export const nextPathSchema = z
   .string()
   .regex(/^[a-z][!-~]*$/)
@@ -29,7 +29,7 @@ export function parseEmailField(typedEmail) {
   throw new AppError('email_invalid', 'email is not a valid address', { field: 'email' });
 }
 
-/** An incomplete code is refused here, so that it does not count toward the lock. */
+/** Rejects an incomplete code before the service would increment `failureCount`. */
 export function parseCodeField(typedCode) {
   const code = typedCode.replace(/\D/g, '');
   if (code.length === SIGN_IN_CODE_LENGTH) return code;

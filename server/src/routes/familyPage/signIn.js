@@ -37,7 +37,7 @@ export async function registerSignInPages(server) {
     return sendPage(reply, renderEmailPage(createView(request), {}));
   });
 
-  // The code has a page of its own, so that reloading it after a visit to the inbox sends no new one.
+  // Redirects to the code page, so that a reload does not repeat the POST and replace the code.
   server.post('/family/sign-in', CODE_OPTIONS, (request, reply) => {
     const { next } = parseInput(emailQuerySchema, request.query);
     const form = parseInput(emailFormSchema, request.body);

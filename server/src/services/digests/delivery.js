@@ -71,7 +71,7 @@ function buildMessage({ database, config }, digest, counts) {
   });
 }
 
-/** Keeps the time of day at which the member chose, because their time zone is unknown. */
+/** Keeps the time of day of `dueAt`, because the member's time zone is unknown. */
 function calculateNextDueTime({ getNowMs }, { dueAt }, intervalMs) {
   return dueAt + (Math.floor((getNowMs() - dueAt) / intervalMs) + 1) * intervalMs;
 }

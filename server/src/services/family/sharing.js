@@ -8,7 +8,7 @@ import { hideEarlierRecords } from '../sync/earlierRecords.js';
 
 /**
  * Checks the member limit before `addedCount` members or invites are stored. `earlierVisibility`
- * counts only the first time that the child is shared.
+ * applies only the first time that the child is shared.
  */
 export function prepareForMembers(transaction, { childId, addedCount, earlierVisibility = null }) {
   const { database } = transaction;

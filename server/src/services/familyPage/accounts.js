@@ -28,8 +28,8 @@ export function findJoinedChildId({ database }, accountId, inviteCode) {
 }
 
 /** Returns the child's ID. An invalid name leaves the invite unused. */
-export async function joinInBrowser(context, accountId, { inviteCode, frequency, ...typed }) {
-  const displayName = normalizeLine(typed.displayName);
+export async function joinInBrowser(context, accountId, { inviteCode, frequency, ...form }) {
+  const displayName = normalizeLine(form.displayName);
   validateRequiredText('displayName', displayName);
   validateTextLength('displayName', displayName, MAX_NAME_LENGTH);
   const { childId } = await joinChild(context, accountId, normalizeCode(inviteCode));

@@ -12,8 +12,8 @@ import { authorizeAction } from '../access.js';
 // What the family page shows. Every function reads only the child's shared partition.
 
 const PAGE_SIZE = 20;
-const RECAP_PICTURE_COUNT = 6;
-// Bounds the search for pictures, because a year's recap can list thousands of memories.
+const RECAP_THUMBNAIL_COUNT = 6;
+// Bounds the search for thumbnails, because a year's recap can list thousands of memories.
 const RECAP_CANDIDATE_COUNT = 30;
 
 /** Returns the first child that the account can read, or undefined if it has never had one. */
@@ -38,7 +38,7 @@ export function getJournal({ database }, accountId, childId) {
   });
 }
 
-/** With `since`, the page holds only what is new, and the first one also has the new recaps. */
+/** With `since`, returns only new or newly commented memories, and new recaps on the first page. */
 export function getMemoryPage({ database }, accountId, query) {
   return readAsMember(database, accountId, query.childId, (access) => {
     const { records, nextCursor } = readPage(database, 'memory', { ...query, accountId });
@@ -99,7 +99,7 @@ function loadMemory(database, access, { id, authorId, data }) {
       canDelete: isAllowed(`${record.type}.delete`, { role, isAuthor }),
     };
   });
-  // The app's order. By revision, a comment that was written offline would be out of date order.
+  // Sorted by `createdAt` as in the app, because a comment written offline gets a later revision.
   attachments.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
   return {
     ...data,
@@ -112,7 +112,6 @@ function loadMemory(database, access, { id, authorId, data }) {
   };
 }
 
-/** `memories` are a few of those that have a thumbnail. */
 function loadRecap(database, access, { id, data }) {
   const memories = sampleEvenly(data.memoryIds, RECAP_CANDIDATE_COUNT)
     .map((memoryId) => findSharedMemory(database, access, memoryId))
@@ -122,7 +121,7 @@ function loadRecap(database, access, { id, data }) {
       return { ...memory.data, id: memory.id, thumbnailKey: item?.thumbnailKey };
     })
     .filter(({ thumbnailKey }) => thumbnailKey);
-  return { ...data, id, memories: sampleEvenly(memories, RECAP_PICTURE_COUNT) };
+  return { ...data, id, memories: sampleEvenly(memories, RECAP_THUMBNAIL_COUNT) };
 }
 
 /** A key whose file the server lacks becomes null. */
@@ -135,7 +134,7 @@ function loadMedia(database, { partition }, { media }) {
   }));
 }
 
-/** The primary owner can name any account as an author, so only a member's name is revealed. */
+/** The primary owner can set any `authorId`, so only a member's name is revealed. */
 function findAuthorName(database, { partition }, authorId) {
   if (!findRoleAndStatus(database, authorId, partition.id)) return null;
   return findAccount(database, authorId).displayName;

@@ -14,12 +14,12 @@ export function formatReportLine(database, report) {
   return fields.join('  ');
 }
 
-/** Writes the report's picture, if it has one, to the new file `picturePath`. Returns its text. */
-export async function exportReport(database, id, picturePath) {
+/** Writes the report's thumbnail, if any, to the new file `imagePath`. Returns its text. */
+export async function exportReport(database, id, imagePath) {
   const report = getReport(database, id);
   const { body, thumbnailBase64 } = report.content;
   if (thumbnailBase64) {
-    await writeFile(picturePath, thumbnailBase64, { encoding: 'base64', flag: 'wx', mode: 0o600 });
+    await writeFile(imagePath, thumbnailBase64, { encoding: 'base64', flag: 'wx', mode: 0o600 });
   }
   return [
     `received: ${formatTimestamp(report.receivedAt)}`,
@@ -27,7 +27,7 @@ export async function exportReport(database, id, picturePath) {
     `memory ID: ${report.memoryId}`,
     ...listSummaryFields(database, report),
     `body: ${quoteText(body)}`,
-    `picture: ${thumbnailBase64 ? picturePath : 'none'}`,
+    `picture: ${thumbnailBase64 ? imagePath : 'none'}`,
   ].join('\n');
 }
 
