@@ -1,25 +1,19 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
-import { after, describe, test } from 'node:test';
-import { createFakeClock } from '../fakes/clock.js';
-import { startTestServer } from '../support/server/server.js';
+import { describe, test } from 'node:test';
 import { createOwner, signInClient } from '../support/server/serverClient.js';
-import { buildChange, buildMemory, SERVER_NOW } from '../support/server/serverFixtures.js';
+import { buildChange, SERVER_NOW } from '../support/server/serverFixtures.js';
 import { containsText } from '../support/server/serverInspection.js';
 import { runAdminCommand } from '../support/server/serverProcess.js';
+import { startServerForFile } from './support/server.js';
 
-const server = await startTestServer({ getNow: createFakeClock(SERVER_NOW).getNow });
-after(server.stopServer);
-
-function runCommand(...commandArguments) {
-  return runAdminCommand(server.dataDirectory, commandArguments);
-}
+const server = await startServerForFile({ now: SERVER_NOW });
 
 describe('grant-premium', () => {
   test('grants Premium through the UTC date', async () => {
     const client = await signInClient(server);
 
-    await runCommand('grant-premium', client.email.toUpperCase(), '2026-06-15');
+    await server.runCommand('grant-premium', client.email.toUpperCase(), '2026-06-15');
 
     assert.deepEqual(await client.fetchBody('POST', '/entitlement/verify', {}), {
       plan: 'premium',
@@ -31,13 +25,13 @@ describe('grant-premium', () => {
   test('a past date ends the grant', async () => {
     const { owner } = await createOwner(server, { isPremium: true });
 
-    await runCommand('grant-premium', owner.email, '2026-06-14');
+    await server.runCommand('grant-premium', owner.email, '2026-06-14');
 
     assert.equal((await owner.fetchBody('POST', '/entitlement/verify', {})).plan, 'free');
   });
 
   test('fails for an unknown email', async () => {
-    await assert.rejects(runCommand('grant-premium', 'nobody@example.test', '2030-01-01'), {
+    await assert.rejects(server.runCommand('grant-premium', 'nobody@example.test', '2030-01-01'), {
       code: 1,
       stderr: 'grant-premium failed: no account has email nobody@example.test\n',
     });
@@ -46,26 +40,28 @@ describe('grant-premium', () => {
   test('fails for a nonexistent date', async () => {
     const { email } = await signInClient(server);
 
-    await assert.rejects(runCommand('grant-premium', email, '2030-02-31'), { stderr: /date: / });
+    await assert.rejects(server.runCommand('grant-premium', email, '2030-02-31'), {
+      stderr: /date: /,
+    });
   });
 });
 
 test('vacuum-databases erases text that is left in unused space', async () => {
   const { owner, childId } = await createOwner(server);
-  const memory = await owner.applyChange(childId, buildMemory(childId, { title: 'Stale title' }));
+  const memory = await owner.createMemory(childId, { title: 'Stale title' });
   // With secure_delete, only a rare rearrangement of a page leaves text behind.
   server.getDatabase().connection.pragma('secure_delete = OFF');
   await owner.applyChange(childId, buildChange('delete', memory));
   assert.equal(containsText(server, 'shared.db', 'Stale title'), true);
 
-  await runCommand('vacuum-databases');
+  await server.runCommand('vacuum-databases');
 
   assert.equal(containsText(server, 'shared.db', 'Stale title'), false);
 });
 
 for (const commandArguments of [[], ['unknown-command'], ['create-backup']]) {
   test(`prints the usage for arguments ${JSON.stringify(commandArguments)}`, async () => {
-    await assert.rejects(runCommand(...commandArguments), { code: 2, stderr: /^Usage: / });
+    await assert.rejects(server.runCommand(...commandArguments), { code: 2, stderr: /^Usage: / });
   });
 }
 

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createOwner,
@@ -18,9 +17,9 @@ import {
   SERVER_NOW,
   TIMESTAMP,
 } from '../support/server/serverFixtures.js';
+import { startServerForFile } from './support/server.js';
 
-const server = await startTestServer({ getNow: () => new Date(SERVER_NOW) });
-after(server.stopServer);
+const server = await startServerForFile({ now: SERVER_NOW });
 
 function buildChildDeletion(childId) {
   return buildChange('delete', { type: 'child', id: childId, revision: 1 });
@@ -150,7 +149,7 @@ describe('deleting a child', () => {
   test("keeps a contributor's private memories", async () => {
     const { owner, childId } = await createOwner(server);
     const contributor = await addMember(server, { owner, childId }, 'contributor');
-    const memory = await contributor.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    const memory = await contributor.createMemory(childId, { isPrivate: true });
 
     await owner.applyChange(childId, buildChildDeletion(childId));
 
@@ -172,9 +171,9 @@ describe('GET /children', () => {
   test('counts the undeleted memories that the owner can read', async () => {
     const { owner, childId } = await createOwner(server);
     const contributor = await addMember(server, { owner, childId }, 'contributor');
-    await contributor.applyChange(childId, buildMemory(childId));
-    await contributor.applyChange(null, buildMemory(childId, { isPrivate: true }));
-    await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    await contributor.createMemory(childId);
+    await contributor.createMemory(childId, { isPrivate: true });
+    await owner.createMemory(childId, { isPrivate: true });
     await owner.applyChange(null, buildMemory(childId, { deletedAt: TIMESTAMP }));
 
     assert.deepEqual(await listChildren(owner), [

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { DAY_MS } from '../../server/src/utils/time.js';
-import { createFakeClock } from '../fakes/clock.js';
-import { startTestServer } from '../support/server/server.js';
 import {
   addMember,
   createOwner,
@@ -22,11 +20,10 @@ import {
   waitForEmptyDeletionQueue,
   waitUntil,
 } from '../support/server/serverInspection.js';
+import { startServerForFile } from './support/server.js';
 
-const clock = createFakeClock(SERVER_NOW);
 const { entries: logEntries, logger } = createLogCollector();
-const server = await startTestServer({ getNow: clock.getNow, logger });
-after(server.stopServer);
+const server = await startServerForFile({ now: SERVER_NOW, logger });
 
 async function runStartupCleanup() {
   await server.runWhileStopped(() => logEntries.splice(0));
@@ -43,7 +40,7 @@ for (const [ageMs, expectedFileCount] of [
     await owner.uploadPhoto(childId);
     await owner.putMedia(childId, randomUUID(), { range: '0-9/20' });
 
-    clock.advanceTime(ageMs);
+    server.clock.advanceTime(ageMs);
     await runStartupCleanup();
 
     assert.equal(listMediaFiles(server, owner.id).length, expectedFileCount);
@@ -55,7 +52,7 @@ test('keeps referenced files in both scopes', async () => {
   const sharedMemory = await owner.createPhotoMemory(childId);
   const privateMemory = await owner.createPhotoMemory(childId, { isPrivate: true });
 
-  clock.advanceTime(300 * DAY_MS);
+  server.clock.advanceTime(300 * DAY_MS);
   await runStartupCleanup();
 
   assert.equal(await owner.downloadText(childId, sharedMemory.remoteKey), PHOTO_CONTENT);
@@ -65,7 +62,7 @@ test('keeps referenced files in both scopes', async () => {
 test('keeps a member whose accepted invite has expired', async () => {
   const viewer = await addMember(server, await createOwner(server), 'viewer');
 
-  clock.advanceTime(300 * DAY_MS);
+  server.clock.advanceTime(300 * DAY_MS);
   await runStartupCleanup();
 
   assert.equal((await viewer.fetchStatus()).children[0].status, 'active');
@@ -81,7 +78,7 @@ for (const [ageMs, expectedFileCount] of [
     await owner.createPhotoMemory(childId, { isPrivate: true });
     await owner.fetchBody('DELETE', `/children/${childId}`);
 
-    clock.advanceTime(ageMs);
+    server.clock.advanceTime(ageMs);
     await runStartupCleanup();
 
     assert.equal(listMediaFiles(server, owner.id).length, expectedFileCount);
@@ -94,7 +91,7 @@ test("purges the owner's private records of a deleted child only", async () => {
   const siblingLetter = await owner.applyChange(null, buildLetter(await owner.createChild()));
   await owner.fetchBody('DELETE', `/children/${childId}`);
 
-  clock.advanceTime(30 * DAY_MS);
+  server.clock.advanceTime(30 * DAY_MS);
   await runStartupCleanup();
 
   assert.deepEqual(
@@ -112,7 +109,7 @@ for (const [deletedAt, ageMs, isPurgeExpected] of [
     const memory = await owner.createPhotoMemory(childId);
     await owner.applyChange(null, buildChange('hide', memory, { deletedAt }));
 
-    clock.advanceTime(ageMs);
+    server.clock.advanceTime(ageMs);
     await runStartupCleanup();
 
     assert.equal((await owner.pullRecord(null, memory.id)).data === null, isPurgeExpected);
@@ -128,7 +125,7 @@ for (const [ageMs, expectedStatus] of [
     const change = buildMemory(childId);
     const memory = await owner.applyChange(childId, change);
     await owner.applyChange(childId, buildChange('put', memory, { title: 'Edited' }));
-    clock.advanceTime(ageMs);
+    server.clock.advanceTime(ageMs);
     await runStartupCleanup();
     const newSession = await signInClient(server, owner.email);
 
@@ -144,7 +141,7 @@ test('a retry after a year does not delete an undeleted child again', async () =
   const deletion = buildChange('delete', await owner.pullRecord(childId, childId));
   await owner.applyChange(childId, deletion);
   await owner.callApi('POST', `/children/${childId}/undelete`);
-  clock.advanceTime(365 * DAY_MS);
+  server.clock.advanceTime(365 * DAY_MS);
   await runStartupCleanup();
   const newSession = await signInClient(server, owner.email);
 

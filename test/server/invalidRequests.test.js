@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
-import { startTestServer } from '../support/server/server.js';
+import { test } from 'node:test';
 import { createOwner, getOutcome } from '../support/server/serverClient.js';
 import { buildMemory, buildReport } from '../support/server/serverFixtures.js';
 import { sendRequest } from '../support/server/serverRequests.js';
+import { startServerForFile } from './support/server.js';
 
-const server = await startTestServer();
+const server = await startServerForFile();
 const { owner, childId } = await createOwner(server);
-after(server.stopServer);
 
 function pushRawBody(body, contentType = 'application/json') {
   const headers = { 'Content-Type': contentType };

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
-import { startTestServer } from '../support/server/server.js';
+import { test } from 'node:test';
 import {
   createClient,
   createEmail,
@@ -11,10 +10,10 @@ import {
 import { buildMemory } from '../support/server/serverFixtures.js';
 import { createLogCollector } from '../support/server/serverInspection.js';
 import { sendRequest } from '../support/server/serverRequests.js';
+import { startServerForFile } from './support/server.js';
 
 const { entries: logEntries, logger } = createLogCollector();
-const server = await startTestServer({ logger });
-after(server.stopServer);
+const server = await startServerForFile({ logger });
 
 /** Returns the values that appear in the log, once the earlier requests have been logged. */
 async function filterLoggedValues(values) {

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createFamily,
@@ -18,30 +17,25 @@ import {
   buildRecaps,
   TIMESTAMP,
 } from '../support/server/serverFixtures.js';
+import { startServerForFile } from './support/server.js';
 
 const QUOTA_BYTES = 5_000_000;
 
-const server = await startTestServer({ env: { STORAGE_QUOTA_BYTES: String(QUOTA_BYTES) } });
-after(server.stopServer);
+const server = await startServerForFile({ env: { STORAGE_QUOTA_BYTES: String(QUOTA_BYTES) } });
 
 async function uploadBytes(client, childId, byteCount) {
   return getOutcome(await client.putMedia(childId, randomUUID(), { body: 'a'.repeat(byteCount) }));
 }
 
-async function fetchRemainingBytes(client) {
-  const { partitions } = await client.fetchBody('GET', '/sync/quota');
-  return partitions[0].remainingBytes;
-}
-
 /** Starts an upload whose declared total leaves `remainingBytes` of the client's quota. */
 async function fillQuota(client, remainingBytes = 0) {
-  const totalBytes = (await fetchRemainingBytes(client)) - remainingBytes;
+  const totalBytes = (await client.fetchRemainingBytes()) - remainingBytes;
   await client.putMedia(null, randomUUID(), { body: 'a', range: `0-0/${totalBytes}` });
 }
 
 async function createLargeMemory(client, childId, byteCount) {
   const remoteKey = await client.uploadPhoto(childId, 'a'.repeat(byteCount));
-  return client.applyChange(childId, buildMemory(childId, { media: [buildPhotoItem(remoteKey)] }));
+  return client.createMemory(childId, { media: [buildPhotoItem(remoteKey)] });
 }
 
 async function fetchPushOutcome(client, childId, change) {
@@ -65,7 +59,7 @@ describe('uploads', () => {
     await contributor.uploadPhoto(childId, 'a'.repeat(20));
 
     assert.equal(await uploadBytes(owner, null, 1), '413 quota_exceeded');
-    assert.equal(await fetchRemainingBytes(contributor), QUOTA_BYTES);
+    assert.equal(await contributor.fetchRemainingBytes(), QUOTA_BYTES);
   });
 
   test('counts the declared total of a partial upload', async () => {
@@ -127,7 +121,7 @@ describe('records', () => {
 
     await client.applyChange(null, buildChange('delete', memory));
 
-    assert.equal(await fetchRemainingBytes(client), QUOTA_BYTES - 256);
+    assert.equal(await client.fetchRemainingBytes(), QUOTA_BYTES - 256);
   });
 
   test('counts a file that missingKeys takes from another partition', async () => {
@@ -204,7 +198,7 @@ describe('a full quota', () => {
 describe('after edits have added 4 MiB to a full quota', () => {
   async function createExhaustedAccount() {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    const memory = await owner.createMemory(childId, { isPrivate: true });
     const recaps = buildRecaps(childId, 128, { story: '' });
     const { results } = (await owner.pushChanges(childId, recaps)).body;
     await fillQuota(owner);

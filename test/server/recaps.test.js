@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createFamily,
@@ -10,14 +9,13 @@ import {
 } from '../support/server/serverClient.js';
 import {
   buildChange,
-  buildMemory,
   buildPhotoItem,
   buildRecap,
   TIMESTAMP,
 } from '../support/server/serverFixtures.js';
+import { startServerForFile } from './support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 async function createOccasion(owner, childId, thumbnails) {
   const media = [];
@@ -25,7 +23,7 @@ async function createOccasion(owner, childId, thumbnails) {
     const thumbnailKey = await owner.uploadPhoto(childId, thumbnail);
     media.push(buildPhotoItem(await owner.uploadPhoto(childId), thumbnailKey));
   }
-  return (await owner.applyChange(childId, buildMemory(childId, { kind: 'occasion', media }))).id;
+  return (await owner.createMemory(childId, { kind: 'occasion', media })).id;
 }
 
 function emailRecap(owner, { id, data }) {
@@ -38,15 +36,14 @@ function listMessages({ email }) {
 
 describe('a sent recap', () => {
   const MEMORY_REMOVALS = {
-    'becomes private': (client, memory) =>
-      client.applyChange(null, buildChange('move', memory, { isPrivate: true })),
+    'becomes private': (client, memory) => client.moveToPrivate(memory),
     'is deleted': (client, memory) =>
       client.applyChange(memory.data.childId, buildChange('delete', memory)),
   };
   for (const [event, removeMemory] of Object.entries(MEMORY_REMOVALS)) {
     test(`returns to the owner's private scope when its memory ${event}`, async () => {
       const { owner, contributor, childId } = await createFamily(server);
-      const memory = await contributor.applyChange(childId, buildMemory(childId));
+      const memory = await contributor.createMemory(childId);
       const recap = await owner.applyChange(
         childId,
         buildRecap(childId, { memoryIds: [memory.id] }),
@@ -65,10 +62,7 @@ describe('a sent recap', () => {
 
   async function editQuotedMemory(changes) {
     const { owner, contributor, childId } = await createFamily(server);
-    const memory = await contributor.applyChange(
-      childId,
-      buildMemory(childId, { title: 'A fever' }),
-    );
+    const memory = await contributor.createMemory(childId, { title: 'A fever' });
     const fields = { story: 'Then came “A fever”.', memoryIds: [memory.id] };
     const recap = await owner.applyChange(childId, buildRecap(childId, fields));
     await contributor.applyChange(childId, buildChange('put', memory, changes));
@@ -105,7 +99,7 @@ describe('a sent recap', () => {
 
   test('stays shared when a memory that it does not list is deleted', async () => {
     const { owner, contributor, childId } = await createFamily(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     const recap = await owner.applyChange(
       childId,
       buildRecap(childId, { memoryIds: [randomUUID()] }),
@@ -118,7 +112,7 @@ describe('a sent recap', () => {
 
   test('cannot list a private memory', async () => {
     const { owner, childId } = await createFamily(server);
-    const memory = await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    const memory = await owner.createMemory(childId, { isPrivate: true });
     const recap = await owner.applyChange(
       null,
       buildRecap(childId, { memoryIds: [memory.id], sentAt: null }),

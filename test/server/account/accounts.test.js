@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createOwner,
@@ -8,15 +7,15 @@ import {
   PHOTO_CONTENT,
   signInClient,
 } from '../../support/server/serverClient.js';
-import { buildMemory, buildReport } from '../../support/server/serverFixtures.js';
+import { buildReport } from '../../support/server/serverFixtures.js';
 import {
   containsText,
   listMediaFiles,
   waitForEmptyDeletionQueue,
 } from '../../support/server/serverInspection.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 describe('PATCH /account', () => {
   test('normalizes displayName', async () => {
@@ -69,8 +68,8 @@ describe('DELETE /account/data', () => {
   test('erases the email, records and reports from both database files', async () => {
     const { owner, childId } = await createOwner(server, { isPremium: true });
     const text = 'Text of a deleted account';
-    await owner.applyChange(childId, buildMemory(childId, { body: text }));
-    await owner.applyChange(null, buildMemory(childId, { body: text, isPrivate: true }));
+    await owner.createMemory(childId, { body: text });
+    await owner.createMemory(childId, { body: text, isPrivate: true });
     await owner.fetchBody('POST', '/reports', buildReport({ note: text }));
 
     await owner.fetchBody('DELETE', '/account/data');

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { canonicalEmailSchema } from '../../../server/src/utils/emailAddresses.js';
-import { startTestServer } from '../../support/server/server.js';
 import { createClient, getOutcome, signInClient } from '../../support/server/serverClient.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
+const server = await startServerForFile();
 const anonymousClient = createClient(server.url);
-after(server.stopServer);
 
 async function requestCode(email) {
   return getOutcome(await anonymousClient.callApi('POST', '/auth/request', { email }));

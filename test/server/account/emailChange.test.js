@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import { createEmail, getOutcome, signInClient } from '../../support/server/serverClient.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 /** Returns a new account's `client`, and the `fields` that confirm its change to `email`. */
 async function requestChange(email = createEmail()) {

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import { getOutcome, signInClient } from '../../support/server/serverClient.js';
 import { containsText } from '../../support/server/serverInspection.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 const buildCode = (suffix) => String(suffix).padStart(24, 'A');
 

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '../../../server/src/utils/time.js';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server/server.js';
 import {
   createClient,
   createEmail,
@@ -12,11 +10,10 @@ import {
 import { SERVER_NOW } from '../../support/server/serverFixtures.js';
 import { containsText } from '../../support/server/serverInspection.js';
 import { getSuccessBody } from '../../support/server/serverRequests.js';
+import { startServerForFile } from '../support/server.js';
 
-const clock = createFakeClock(SERVER_NOW);
-const server = await startTestServer({ getNow: clock.getNow });
+const server = await startServerForFile({ now: SERVER_NOW });
 const anonymousClient = createClient(server.url);
-after(server.stopServer);
 
 function requestCode(email, language) {
   return anonymousClient.callApi('POST', '/auth/request', { email, language });
@@ -124,7 +121,7 @@ for (const [ageMs, expectedOutcome] of [
   test(`a code that is ${ageMs} ms old gets ${expectedOutcome}`, async () => {
     const { email, code } = await fetchCode();
 
-    clock.advanceTime(ageMs);
+    server.clock.advanceTime(ageMs);
 
     assert.equal(getOutcome(await verifyCode(email, code)), expectedOutcome);
   });
@@ -179,7 +176,7 @@ test("the lock's expiry resets the failure count", async () => {
   const email = createEmail();
   await submitWrongCodes(email, 5);
 
-  clock.advanceTime(15 * MINUTE_MS);
+  server.clock.advanceTime(15 * MINUTE_MS);
   await submitWrongCodes(email, 4);
 
   assert.equal(getOutcome(await requestCode(email)), '204');
@@ -208,7 +205,7 @@ test('sends codes again after an hour', async () => {
   const email = createEmail();
   await requestCodes(email, 10);
 
-  clock.advanceTime(HOUR_MS);
+  server.clock.advanceTime(HOUR_MS);
 
   assert.equal(getOutcome(await requestCode(email)), '204');
 });

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createOwner,
@@ -13,9 +12,9 @@ import {
 } from '../../support/server/serverClient.js';
 import { buildChange, buildMemory } from '../../support/server/serverFixtures.js';
 import { runAdminCommand } from '../../support/server/serverProcess.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 async function backUpAndRestore() {
   await server.restoreBackup(await server.createBackup());
@@ -126,7 +125,7 @@ describe('restore-backup', () => {
       const { owner, childId } = await createOwner(server);
 
       await server.runWhileStopped(() =>
-        assert.rejects(runAdminCommand(server.dataDirectory, ['restore-backup', backupDirectory])),
+        assert.rejects(server.runCommand('restore-backup', backupDirectory)),
       );
 
       assert.equal((await owner.pullRecord(childId, childId)).data.name, 'Mira');

@@ -2,15 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startServerForTest } from '../../support/server/server.js';
 import { createOwner, signInClient } from '../../support/server/serverClient.js';
-import { buildMemory } from '../../support/server/serverFixtures.js';
 
 /** Backs up an owner at shared revision 2 and private revision 1, beside an unrelated owner. */
 async function startBackupScenario(testContext) {
   const server = await startServerForTest(testContext);
   await createOwner(server);
   const { owner, childId } = await createOwner(server);
-  await owner.applyChange(childId, buildMemory(childId));
-  await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+  await owner.createMemory(childId);
+  await owner.createMemory(childId, { isPrivate: true });
   const { serverEpoch: epoch } = await owner.fetchStatus();
   return { server, owner, childId, epoch, backupDirectory: await server.createBackup() };
 }
@@ -23,7 +22,7 @@ async function restoreAndFetchStatus({ server, owner }, backupDirectory) {
 test("restorePoints has the backup's revision of each of the caller's partitions", async (testContext) => {
   const scenario = await startBackupScenario(testContext);
   const { owner, childId, epoch, backupDirectory } = scenario;
-  await owner.applyChange(childId, buildMemory(childId));
+  await owner.createMemory(childId);
 
   const { restorePoints } = await restoreAndFetchStatus(scenario, backupDirectory);
 

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { createPageClient, listCardTitles, signInOnPage } from '../../support/server/pageClient.js';
 import { buildComment, buildRecap } from '../../support/server/serverFixtures.js';
 import { sendRequest } from '../../support/server/serverRequests.js';
 import { setFrequency, startDigestServer } from '../support/digests.js';
 
 const { server, createSubscriber, listMessages, advanceDays } = await startDigestServer();
-after(server.stopServer);
 
 /** Returns the family, and the first digest with the paths of its two links. */
 async function receiveDigest() {

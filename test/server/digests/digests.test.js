@@ -1,24 +1,18 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createOwner,
   getOutcome,
   signInClient,
 } from '../../support/server/serverClient.js';
-import {
-  buildChange,
-  buildComment,
-  buildMemory,
-  buildRecap,
-} from '../../support/server/serverFixtures.js';
+import { buildChange, buildComment, buildRecap } from '../../support/server/serverFixtures.js';
 import { waitUntil } from '../../support/server/serverInspection.js';
 import { DAY_MS } from '../../support/time.js';
 import { hideMemory, shareMemory } from '../support/attachments.js';
 import { setFrequency, startDigestServer } from '../support/digests.js';
 
-const { server, clock, createSubscriber, listMessages, advanceDays } = await startDigestServer();
-after(server.stopServer);
+const { server, createSubscriber, listMessages, advanceDays } = await startDigestServer();
 
 function listCounts(messages) {
   return messages.flatMap(({ text }) => text.match(/^\d+ new \w+$/gm));
@@ -53,7 +47,7 @@ describe('the schedule', () => {
     const { owner, childId } = await createOwner(server);
     const viewer = await addMember(server, { owner, childId }, 'viewer');
     await setFrequency(viewer, childId, 'daily');
-    await owner.applyChange(childId, buildMemory(childId));
+    await owner.createMemory(childId);
 
     assert.deepEqual(listCounts(await advanceDays(1, viewer)), ['1 new memory']);
   });
@@ -70,7 +64,7 @@ describe('the schedule', () => {
     const { member, addMemory } = await createSubscriber();
     await addMemory();
 
-    await server.runWhileStopped(() => clock.advanceTime(DAY_MS));
+    await server.runWhileStopped(() => server.clock.advanceTime(DAY_MS));
 
     await waitUntil(() => listMessages(member).length > 0);
     assert.deepEqual(listCounts(listMessages(member)), ['1 new memory']);
@@ -109,7 +103,7 @@ describe('the schedule', () => {
   test('a restored backup does not undo an unsubscription', async () => {
     const { owner, childId, member } = await createSubscriber();
     await setFrequency(owner, childId, 'daily');
-    await member.applyChange(childId, buildMemory(childId));
+    await member.createMemory(childId);
     const backupDirectory = await server.createBackup();
     await setFrequency(owner, childId, 'none');
 
@@ -153,7 +147,7 @@ describe('what is new', () => {
 
   test("the member's own memory is not", async () => {
     const { childId, member } = await createSubscriber();
-    await member.applyChange(childId, buildMemory(childId));
+    await member.createMemory(childId);
 
     assert.deepEqual(await advanceDays(1, member), []);
   });
@@ -194,7 +188,7 @@ describe('what is new', () => {
 
   test('a memory that was kept private at the first invite is new when it is shared', async () => {
     const { owner, childId } = await createOwner(server);
-    const { id } = await owner.applyChange(childId, buildMemory(childId));
+    const { id } = await owner.createMemory(childId);
     const invite = { childId, role: 'viewer', earlierVisibility: 'private' };
     const viewer = await signInClient(server);
     await viewer.joinChild((await owner.fetchBody('POST', '/invites', invite)).inviteCode);

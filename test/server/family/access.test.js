@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createEmail,
@@ -11,9 +10,9 @@ import {
 import { buildMemory, buildRecap, buildReport } from '../../support/server/serverFixtures.js';
 import { sendRequest } from '../../support/server/serverRequests.js';
 import { CALLERS, createCaller } from '../support/callers.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 const OK = '200';
 const NO_CONTENT = '204';

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import { createOwner, getChangeOutcome } from '../../support/server/serverClient.js';
 import { buildMemory, buildRecap, TIMESTAMP } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 function createInvite(owner, childId, earlierVisibility) {
   return owner.fetchBody('POST', '/invites', { childId, role: 'viewer', earlierVisibility });
@@ -22,7 +21,7 @@ for (const [earlierVisibility, expectedTypes] of [
 ]) {
   test(`earlierVisibility ${earlierVisibility} leaves [${expectedTypes}] shared`, async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     await owner.applyChange(childId, buildRecap(childId, { memoryIds: [memory.id] }));
 
     await createInvite(owner, childId, earlierVisibility);
@@ -43,7 +42,7 @@ test('earlierVisibility private covers Recently deleted', async () => {
 
 test('a later invite does not change earlierVisibility', async () => {
   const { owner, childId } = await createOwner(server, { isPremium: true });
-  await owner.applyChange(childId, buildMemory(childId));
+  await owner.createMemory(childId);
   await createInvite(owner, childId, 'shared');
 
   await createInvite(owner, childId, 'private');

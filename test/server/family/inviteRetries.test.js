@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import { createOwner, signInClient } from '../../support/server/serverClient.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 function createInvite({ owner, childId }, id, role = 'contributor') {
   return owner.fetchBody('POST', '/invites', { id, childId, role });

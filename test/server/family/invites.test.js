@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '../../../server/src/utils/time.js';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server/server.js';
 import {
   addMember,
   createOwner,
@@ -11,10 +9,9 @@ import {
 } from '../../support/server/serverClient.js';
 import { SERVER_NOW } from '../../support/server/serverFixtures.js';
 import { sendRequest } from '../../support/server/serverRequests.js';
+import { startServerForFile } from '../support/server.js';
 
-const clock = createFakeClock(SERVER_NOW);
-const server = await startTestServer({ getNow: clock.getNow });
-after(server.stopServer);
+const server = await startServerForFile({ now: SERVER_NOW });
 
 async function inviteRelative(role) {
   const { owner, childId } = await createOwner(server);
@@ -43,7 +40,7 @@ describe('creating an invite', () => {
   test('returns an expiry in 7 days', async () => {
     const { invite } = await inviteRelative();
 
-    assert.equal(Date.parse(invite.expiresAt) - clock.getNow(), 7 * DAY_MS);
+    assert.equal(Date.parse(invite.expiresAt) - server.clock.getNow(), 7 * DAY_MS);
   });
 
   test('sets sharedCloud, also after the invite is cancelled', async () => {
@@ -94,7 +91,7 @@ describe('the member limit', () => {
   test('ignores an expired invite', async () => {
     const { owner, childId } = await inviteRelative();
 
-    clock.advanceTime(7 * DAY_MS);
+    server.clock.advanceTime(7 * DAY_MS);
 
     assert.deepEqual(await sendInvites(owner, childId, 1), ['200']);
   });
@@ -147,7 +144,7 @@ describe('joining', () => {
 
   test('rejects an expired code', async () => {
     const { invite, relative } = await inviteRelative();
-    clock.advanceTime(7 * DAY_MS);
+    server.clock.advanceTime(7 * DAY_MS);
 
     const response = await relative.joinChild(invite.inviteCode);
 
@@ -205,7 +202,7 @@ describe('joining', () => {
     test(`a join ${elapsedMs} ms after ${failureCount} failures gets ${expectedOutcome}`, async () => {
       const { invite, relative } = await inviteRelative();
       await Promise.all(Array.from({ length: failureCount }, () => relative.joinChild('WRONG')));
-      clock.advanceTime(elapsedMs);
+      server.clock.advanceTime(elapsedMs);
 
       const response = await relative.joinChild(invite.inviteCode);
 

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import {
   addMember,
   createFamily,
@@ -9,9 +8,9 @@ import {
   PHOTO_CONTENT,
 } from '../../support/server/serverClient.js';
 import { buildMemory } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 async function createNamedMember() {
   const { contributor: member, ...family } = await createFamily(server);

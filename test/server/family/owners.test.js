@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createOwner,
@@ -15,9 +14,9 @@ import {
   buildRecap,
   TIMESTAMP,
 } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 async function createOwners(options) {
   const family = await createOwner(server, options);
@@ -96,7 +95,7 @@ describe('a second owner', () => {
 
   test("cannot hide the primary owner's memory", async () => {
     const { owner, secondOwner, childId } = await createOwners();
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
 
     const result = await secondOwner.pushChange(
       null,
@@ -161,11 +160,8 @@ test("an owner shares a memory again that they hid before its author's promotion
   const family = await createOwner(server);
   const { owner, childId } = family;
   const author = await addMember(server, family, 'contributor');
-  const memory = await author.applyChange(childId, buildMemory(childId));
-  const hiddenMemory = await owner.applyChange(
-    null,
-    buildChange('move', memory, { isPrivate: true }),
-  );
+  const memory = await author.createMemory(childId);
+  const hiddenMemory = await owner.moveToPrivate(memory);
   await owner.fetchBody('PATCH', `/members/${author.membershipId}`, { role: 'owner' });
 
   const result = await owner.pushChange(
@@ -202,7 +198,7 @@ describe('a sent recap', () => {
 
   test('returns to its sender when another owner hides one of its memories', async () => {
     const { owner, secondOwner, childId } = await createOwners();
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     const recap = await secondOwner.applyChange(
       childId,
       buildRecap(childId, { memoryIds: [memory.id] }),

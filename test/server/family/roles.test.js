@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import { addMember, createFamily, getChangeOutcome } from '../../support/server/serverClient.js';
 import {
   buildChange,
@@ -9,9 +8,9 @@ import {
   buildRecap,
   TIMESTAMP,
 } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 const MEMORY_ACTIONS = {
   edits: (client, memory) => client.pushChange(memory.data.childId, buildChange('put', memory)),
@@ -35,7 +34,7 @@ for (const [action, pushAction] of Object.entries(MEMORY_ACTIONS)) {
       const family = await createFamily(server);
       const { childId } = family;
       const clients = { ...family, secondOwner: await addMember(server, family, 'owner') };
-      const memory = await clients[authorRole].applyChange(childId, buildMemory(childId));
+      const memory = await clients[authorRole].createMemory(childId);
 
       const result = await pushAction(clients[callerRole], memory);
 
@@ -81,7 +80,7 @@ for (const [status, method, body] of [
 ]) {
   test(`a ${status} contributor cannot move their memory out of the shared scope`, async () => {
     const { owner, contributor, childId } = await createFamily(server);
-    const memory = await contributor.applyChange(childId, buildMemory(childId));
+    const memory = await contributor.createMemory(childId);
     await owner.fetchBody(method, `/members/${contributor.membershipId}`, body);
 
     const result = await MEMORY_ACTIONS.moves(contributor, memory);
@@ -115,7 +114,7 @@ test('ignores the authorId that a contributor supplies', async () => {
 
 test('an edit keeps the authorId', async () => {
   const { owner, contributor, childId } = await createFamily(server);
-  const memory = await contributor.applyChange(childId, buildMemory(childId));
+  const memory = await contributor.createMemory(childId);
 
   await owner.applyChange(childId, { ...buildChange('put', memory), authorId: owner.id });
 
@@ -124,7 +123,7 @@ test('an edit keeps the authorId', async () => {
 
 test('a move keeps the authorId', async () => {
   const { owner, contributor, childId } = await createFamily(server);
-  const memory = await contributor.applyChange(childId, buildMemory(childId));
+  const memory = await contributor.createMemory(childId);
 
   await MEMORY_ACTIONS.moves(owner, memory);
 
@@ -134,7 +133,7 @@ test('a move keeps the authorId', async () => {
 test("the owner cannot pull a contributor's private memory", async () => {
   const { owner, contributor, childId } = await createFamily(server);
 
-  await contributor.applyChange(null, buildMemory(childId, { isPrivate: true }));
+  await contributor.createMemory(childId, { isPrivate: true });
 
   assert.deepEqual(await owner.pullRecords(null), []);
   assert.deepEqual(await owner.pullRecords(childId, 1), []);

@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import { addMember, createOwner, getOutcome } from '../../support/server/serverClient.js';
-import { buildMemory } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 /** `member` has `role` in `childId`, and is not a member of `siblingId`. */
 async function createSiblings(role) {
@@ -51,7 +49,7 @@ test('fails above the member limit', async () => {
 
 test('hides the earlier memories if earlierVisibility is private', async () => {
   const { owner, member, siblingId, addToSibling } = await createSiblings('viewer');
-  const memory = await owner.applyChange(siblingId, buildMemory(siblingId));
+  const memory = await owner.createMemory(siblingId);
 
   await addToSibling({ earlierVisibility: 'private' });
 

@@ -1,19 +1,16 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createOwner,
   getOutcome,
   signInClient,
 } from '../../support/server/serverClient.js';
-import { buildMemory } from '../../support/server/serverFixtures.js';
-import { runAdminCommand } from '../../support/server/serverProcess.js';
+import { startServerForFile } from '../support/server.js';
 
 const QUOTA_BYTES = 100_000;
 
-const server = await startTestServer({ env: { STORAGE_QUOTA_BYTES: String(QUOTA_BYTES) } });
-after(server.stopServer);
+const server = await startServerForFile({ env: { STORAGE_QUOTA_BYTES: String(QUOTA_BYTES) } });
 
 async function createFamilyWithMember(role) {
   const family = await createOwner(server);
@@ -25,10 +22,6 @@ async function createFamilyWithMember(role) {
 async function fetchOwnership(client) {
   const [{ role, ownerId }] = (await client.fetchStatus()).children;
   return { role, ownerId };
-}
-
-async function fetchRemainingBytes(client) {
-  return (await client.fetchBody('GET', '/sync/quota')).partitions[0].remainingBytes;
 }
 
 describe('POST /children/:id/transfer', () => {
@@ -57,12 +50,12 @@ describe('POST /children/:id/transfer', () => {
 
   test("moves the child to the new primary owner's quota", async () => {
     const { owner, member, transferToMember } = await createFamilyWithMember('owner');
-    const remainingBytes = await fetchRemainingBytes(owner);
+    const remainingBytes = await owner.fetchRemainingBytes();
 
     await transferToMember();
 
-    assert.equal(await fetchRemainingBytes(owner), QUOTA_BYTES);
-    assert.equal(await fetchRemainingBytes(member), remainingBytes);
+    assert.equal(await owner.fetchRemainingBytes(), QUOTA_BYTES);
+    assert.equal(await member.fetchRemainingBytes(), remainingBytes);
   });
 
   test('fails if the child exceeds that quota', async () => {
@@ -89,7 +82,7 @@ describe('POST /children/:id/transfer', () => {
 
   test("lets the journal outlive the former primary owner's account", async () => {
     const { owner, member, childId, transferToMember } = await createFamilyWithMember('owner');
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     await transferToMember();
 
     await owner.fetchBody('DELETE', '/account/data');
@@ -100,7 +93,7 @@ describe('POST /children/:id/transfer', () => {
 
 describe('transfer-child', () => {
   function runTransfer(...commandArguments) {
-    return runAdminCommand(server.dataDirectory, ['transfer-child', ...commandArguments]);
+    return server.runCommand('transfer-child', ...commandArguments);
   }
 
   test('makes a viewer the primary owner of the child with a typed name', async () => {

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import {
   findLinkPath,
   getMemoryPagePath,
   listCardTitles,
   signInOnPage,
 } from '../../support/server/pageClient.js';
-import { startTestServer } from '../../support/server/server.js';
 import { createFamily } from '../../support/server/serverClient.js';
 import {
   buildChild,
@@ -16,9 +15,9 @@ import {
   buildRecap,
 } from '../../support/server/serverFixtures.js';
 import { hideMemory } from '../support/attachments.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 async function signInMember(role) {
   const family = await createFamily(server);
@@ -30,7 +29,7 @@ describe('the memories', () => {
   test('are listed newest first at /family', async () => {
     const { owner, childId, openPage } = await signInMember('contributor');
     for (const date of ['2025-06-01', '2026-01-01', '2025-04-01']) {
-      await owner.applyChange(childId, buildMemory(childId, { date, title: date }));
+      await owner.createMemory(childId, { date, title: date });
     }
 
     assert.deepEqual(listCardTitles(await openPage('/family')), [
@@ -58,7 +57,7 @@ describe('the memories', () => {
   test('have their date, age and author in Swedish for a Swedish account', async () => {
     const { owner, childId, openPage, path } = await signInMember('owner');
     await owner.fetchBody('PATCH', '/account', { displayName: 'Elin', language: 'sv' });
-    await owner.applyChange(childId, buildMemory(childId));
+    await owner.createMemory(childId);
 
     assert.match((await openPage(path)).body, /2 januari 2026 · 9 månader · Av Elin/);
   });
@@ -69,7 +68,7 @@ describe('the memories', () => {
   ]) {
     test(`have the date ${expectedDate} in a browser with locale ${locale}`, async () => {
       const { owner, childId, openPage, path } = await signInMember('owner');
-      await owner.applyChange(childId, buildMemory(childId));
+      await owner.createMemory(childId);
 
       const { body } = await openPage(path, { headers: { 'Accept-Language': locale } });
 
@@ -83,7 +82,7 @@ describe('the memories', () => {
     await owner.fetchBody('PATCH', '/account', { displayName: text });
     await owner.applyChange(childId, { ...buildChild(childId, { name: text }), baseRevision: 1 });
     await owner.createPhotoMemory(childId, { title: text, body: text });
-    await owner.applyChange(childId, buildMemory(childId, { kind: 'quote', body: text }));
+    await owner.createMemory(childId, { kind: 'quote', body: text });
 
     const { body } = await openPage(path);
 

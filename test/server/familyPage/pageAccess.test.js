@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import {
   createPageClient,
   getMemoryPagePath,
@@ -7,13 +7,12 @@ import {
   postReaction,
   signInOnPage,
 } from '../../support/server/pageClient.js';
-import { startTestServer } from '../../support/server/server.js';
 import { createOwner } from '../../support/server/serverClient.js';
 import { buildComment } from '../../support/server/serverFixtures.js';
 import { CALLERS, createCaller } from '../support/callers.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 const SIGN_IN = 'sign-in page';
 

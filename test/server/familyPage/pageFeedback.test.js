@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import {
   findErrorText,
   getMemoryPagePath,
@@ -8,13 +8,12 @@ import {
   postReaction,
   signInOnPage,
 } from '../../support/server/pageClient.js';
-import { startTestServer } from '../../support/server/server.js';
 import { addMember } from '../../support/server/serverClient.js';
 import { buildComment, buildReaction } from '../../support/server/serverFixtures.js';
 import { createFamilyWithMemory, hideMemory, pullAttachments } from '../support/attachments.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 async function signInContributor() {
   const family = await createFamilyWithMemory(server);

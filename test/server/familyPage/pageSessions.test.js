@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import {
   createPageClient,
   findErrorText,
   findLinkPath,
   signInOnPage,
 } from '../../support/server/pageClient.js';
-import { startServerForTest, startTestServer } from '../../support/server/server.js';
+import { startServerForTest } from '../../support/server/server.js';
 import {
   createEmail,
   createOwner,
@@ -14,9 +14,9 @@ import {
   signInClient,
 } from '../../support/server/serverClient.js';
 import { sendRequest } from '../../support/server/serverRequests.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 const SIGN_IN_PATH = '/family/sign-in?next=family';
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { i18n } from '../../../src/i18n/index.js';
 import {
   createPageClient,
@@ -7,11 +7,11 @@ import {
   findLinkPath,
   signInOnPage,
 } from '../../support/server/pageClient.js';
-import { startServerForTest, startTestServer } from '../../support/server/server.js';
+import { startServerForTest } from '../../support/server/server.js';
 import { createEmail, getOutcome, signInClient } from '../../support/server/serverClient.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 test('an unknown path below /family gets an error page that links to the journal', async () => {
   const page = await createPageClient(server).openPage('/family/sign-in/unknown');

@@ -2,11 +2,9 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { lockBackups } from '../../../server/src/repositories/dataDirectory.js';
 import { MINUTE_MS } from '../../../server/src/utils/time.js';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server/server.js';
 import { createOwner } from '../../support/server/serverClient.js';
 import { SERVER_NOW } from '../../support/server/serverFixtures.js';
 import {
@@ -14,12 +12,11 @@ import {
   waitForEmptyDeletionQueue,
   waitUntil,
 } from '../../support/server/serverInspection.js';
+import { startServerForFile } from '../support/server.js';
 import { createStoredPhoto, unmountMedia } from '../support/storedFiles.js';
 
-const clock = createFakeClock(SERVER_NOW);
 const { entries: logEntries, logger } = createLogCollector();
-const server = await startTestServer({ getNow: clock.getNow, logger });
-after(server.stopServer);
+const server = await startServerForFile({ now: SERVER_NOW, logger });
 
 async function createAccountWithPhoto() {
   const { owner, childId } = await createOwner(server);
@@ -103,7 +100,7 @@ test('retries an undeletable path after 10 minutes', async () => {
   fs.rmdirSync(livePath);
   fs.writeFileSync(livePath, 'photo');
 
-  clock.advanceTime(10 * MINUTE_MS);
+  server.clock.advanceTime(10 * MINUTE_MS);
   await waitForEmptyDeletionQueue(server);
 
   assert.equal(fs.existsSync(livePath), false);

@@ -3,8 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import fsPromises from 'node:fs/promises';
 import { syncBuiltinESMExports } from 'node:module';
-import { after, beforeEach, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { beforeEach, test } from 'node:test';
 import {
   createEmail,
   createOwner,
@@ -18,9 +17,9 @@ import {
   waitForFileCount,
 } from '../../support/server/serverInspection.js';
 import { sendRequest } from '../../support/server/serverRequests.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 beforeEach(() => {
   server.config.diskReserveBytes = 0;
 });

@@ -6,7 +6,7 @@ import { afterEach, beforeEach, describe, test } from 'node:test';
 import { FILE_DAMAGES } from '../../support/fileDamage.js';
 import { startTestServer } from '../../support/server/server.js';
 import { createFamily, getOutcome, PHOTO_CONTENT } from '../../support/server/serverClient.js';
-import { buildMemory, buildPhotoItem, buildRecap } from '../../support/server/serverFixtures.js';
+import { buildPhotoItem, buildRecap } from '../../support/server/serverFixtures.js';
 import {
   getServerFilePath,
   waitForEmptyDeletionQueue,
@@ -90,7 +90,7 @@ test('a download that finds its file gone marks it', async () => {
 
 test('a recap is emailed without a thumbnail that is gone', async () => {
   const media = [buildPhotoItem(await owner.uploadPhoto(childId), remoteKey)];
-  const { id } = await owner.applyChange(childId, buildMemory(childId, { media }));
+  const { id } = await owner.createMemory(childId, { media });
   const recap = await owner.applyChange(childId, buildRecap(childId, { memoryIds: [id] }));
   FILE_DAMAGES.deleted(filePath);
 

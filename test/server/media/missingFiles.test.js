@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   createFamily,
   createOwner,
@@ -10,9 +9,9 @@ import {
   PHOTO_CONTENT,
 } from '../../support/server/serverClient.js';
 import { buildChange, buildMemory, buildPhotoItem } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 /** Returns the stored memory, with the `remoteKey` that the client has not uploaded. */
 async function pushWithoutFile(client, childId, { remoteKey = randomUUID(), ...fields } = {}) {

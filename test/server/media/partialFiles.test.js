@@ -10,7 +10,7 @@ import {
 } from '../../support/releasedFixtures.js';
 import { startServerForTest, startTestServer } from '../../support/server/server.js';
 import { createOwner, getOutcome, signInClient } from '../../support/server/serverClient.js';
-import { buildMemory, buildPhotoItem } from '../../support/server/serverFixtures.js';
+import { buildPhotoItem } from '../../support/server/serverFixtures.js';
 import { listMediaFiles } from '../../support/server/serverInspection.js';
 
 for (const [description, damageFile] of Object.entries({
@@ -33,7 +33,7 @@ for (const [description, damageFile] of Object.entries({
 
     assert.equal(body.error.receivedBytes, 0);
     const media = [buildPhotoItem(remoteKey)];
-    await owner.applyChange(childId, buildMemory(childId, { kind: 'photo', media }));
+    await owner.createMemory(childId, { kind: 'photo', media });
     assert.equal(await owner.downloadText(childId, remoteKey), 'abcdefghij');
   });
 

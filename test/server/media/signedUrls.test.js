@@ -1,23 +1,20 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { MINUTE_MS } from '../../../server/src/utils/time.js';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server/server.js';
 import {
   addMember,
   createOwner,
   getOutcome,
   PHOTO_CONTENT,
 } from '../../support/server/serverClient.js';
-import { buildChange, SERVER_NOW } from '../../support/server/serverFixtures.js';
+import { SERVER_NOW } from '../../support/server/serverFixtures.js';
 import { listMediaFiles } from '../../support/server/serverInspection.js';
 import { sendRequest } from '../../support/server/serverRequests.js';
+import { startServerForFile } from '../support/server.js';
 
-const clock = createFakeClock(SERVER_NOW);
-const server = await startTestServer({ getNow: clock.getNow });
-after(server.stopServer);
+const server = await startServerForFile({ now: SERVER_NOW });
 
 async function createViewerUrl() {
   const { owner, childId } = await createOwner(server);
@@ -112,7 +109,7 @@ for (const [ageMs, expectedOutcome] of [
   test(`a URL that is ${ageMs} ms old gets ${expectedOutcome}`, async () => {
     const { url } = await createViewerUrl();
 
-    clock.advanceTime(ageMs);
+    server.clock.advanceTime(ageMs);
 
     assert.equal(getOutcome(await sendRequest(url)), expectedOutcome);
   });
@@ -129,14 +126,14 @@ test('removing the member revokes the URL', async () => {
 test('making the memory private revokes the URL', async () => {
   const { owner, memory, url } = await createViewerUrl();
 
-  await owner.applyChange(null, buildChange('move', memory, { isPrivate: true }));
+  await owner.moveToPrivate(memory);
 
   assert.equal(getOutcome(await sendRequest(url)), '404 not_found');
 });
 
 async function createExpiredUrl() {
   const scenario = await createViewerUrl();
-  clock.advanceTime(60 * MINUTE_MS);
+  server.clock.advanceTime(60 * MINUTE_MS);
   const requestRange = async ({ token }) =>
     getOutcome(await sendRequest(scenario.url, { token, headers: { Range: 'bytes=2-4' } }));
   return { ...scenario, requestRange };
@@ -161,12 +158,7 @@ for (const [event, expectedOutcome, revokeAccess] of [
     '403 access_removed',
     ({ owner, viewer }) => owner.fetchBody('DELETE', `/members/${viewer.membershipId}`),
   ],
-  [
-    'a hiding',
-    '404 not_found',
-    ({ owner, memory }) =>
-      owner.applyChange(null, buildChange('move', memory, { isPrivate: true })),
-  ],
+  ['a hiding', '404 not_found', ({ owner, memory }) => owner.moveToPrivate(memory)],
 ]) {
   test(`${event} ends the session's use of an expired URL`, async () => {
     const scenario = await createExpiredUrl();

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createOwner,
@@ -19,9 +18,9 @@ import {
   waitForEmptyDeletionQueue,
   waitForFileCount,
 } from '../../support/server/serverInspection.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 async function referenceUpload(client, childId, remoteKey) {
   return client.pushChange(childId, buildMemory(childId, { media: [buildPhotoItem(remoteKey)] }));
@@ -36,7 +35,7 @@ async function createPartialUpload() {
 }
 
 async function readStoredFile(client, childId, remoteKey) {
-  await client.applyChange(childId, buildMemory(childId, { media: [buildPhotoItem(remoteKey)] }));
+  await client.createMemory(childId, { media: [buildPhotoItem(remoteKey)] });
   const response = await fetch(await client.fetchMediaUrl(childId, remoteKey));
   return Buffer.from(await response.arrayBuffer());
 }

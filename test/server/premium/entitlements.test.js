@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { AppError } from '@minnebo/domain/errors.js';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server/server.js';
 import { createOwner, getOutcome, signInClient } from '../../support/server/serverClient.js';
 import { SERVER_NOW } from '../../support/server/serverFixtures.js';
 import { getSuccessBody } from '../../support/server/serverRequests.js';
+import { startServerForFile } from '../support/server.js';
 
 const FREE = { plan: 'free', period: null, expiresAt: null };
 const MONTHLY = { plan: 'premium', period: 'monthly', expiresAt: '2026-07-15T09:00:00.000Z' };
@@ -19,11 +18,10 @@ async function verifyReceipt(receipt) {
   return result;
 }
 
-const server = await startTestServer({
-  getNow: createFakeClock(SERVER_NOW).getNow,
+const server = await startServerForFile({
+  now: SERVER_NOW,
   receiptVerifiers: { google: { verifyReceipt } },
 });
-after(server.stopServer);
 
 function setPurchase(receipt, fields) {
   const { period, expiresAt } = MONTHLY;

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { createAppleVerifier } from '../../../server/src/receipts/appleVerifier.js';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server/server.js';
 import { signInClient } from '../../support/server/serverClient.js';
 import { createCertificateChain, signTransaction } from '../support/appleStore.js';
+import { startServerForFile } from '../support/server.js';
 
 const PURCHASE = { signedDate: Date.parse('2025-03-01T10:00:00Z') };
 const REFUND = {
@@ -19,11 +18,10 @@ const apple = createAppleVerifier({
   rootCertificate: chain.root.certificate.rawData,
   environments: ['Production'],
 });
-const server = await startTestServer({
-  getNow: createFakeClock('2025-03-10T10:00:00Z').getNow,
+const server = await startServerForFile({
+  now: '2025-03-10T10:00:00Z',
   receiptVerifiers: { apple },
 });
-after(server.stopServer);
 
 /** Returns the account's plan. */
 async function submitTransaction({ client, originalTransactionId }, fields) {

@@ -12,8 +12,7 @@ import {
 } from '../../support/releasedFixtures.js';
 import { startTestServer } from '../../support/server/server.js';
 import { createClient } from '../../support/server/serverClient.js';
-import { buildMemory, buildPhotoItem } from '../../support/server/serverFixtures.js';
-import { runAdminCommand } from '../../support/server/serverProcess.js';
+import { buildPhotoItem } from '../../support/server/serverFixtures.js';
 import { getSuccessBody, sendRequest } from '../../support/server/serverRequests.js';
 import {
   assertFieldsMatch,
@@ -81,7 +80,7 @@ function defineContentTests() {
   test('lists the report', async () => {
     const { id, reason, note } = EXPECTED.reports.sent;
 
-    const { stdout } = await runAdminCommand(server.dataDirectory, ['list-reports']);
+    const { stdout } = await server.runCommand('list-reports');
 
     for (const text of [id, reason, note, accounts.member.email, syncedMemories.photo.title]) {
       assert.ok(stdout.includes(text), `stdout lacks "${text}": ${stdout}`);
@@ -130,7 +129,7 @@ describe('the data directory of release 1.0.0', () => {
       body: photo.subarray(receivedBytes),
       range: `${receivedBytes}-${photo.length - 1}/${photo.length}`,
     });
-    await member.applyChange(child.id, buildMemory(child.id, { kind: 'photo', media }));
+    await member.createMemory(child.id, { kind: 'photo', media });
 
     const download = await sendRequest(await owner.fetchMediaUrl(child.id, remoteKey));
     assert.deepEqual(download.body, photo);

@@ -2,18 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { after, describe, test } from 'node:test';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import { addMember, createClient, createFamily } from '../../support/server/serverClient.js';
-import { buildMemory, buildReport, SERVER_NOW } from '../../support/server/serverFixtures.js';
+import { buildReport, SERVER_NOW } from '../../support/server/serverFixtures.js';
 import { runAdminCommand } from '../../support/server/serverProcess.js';
+import { startServerForFile } from '../support/server.js';
 
 const PICTURE_CONTENT = { title: 'Åsa', body: 'A\nB', thumbnailBase64: 'SlBFRw==' };
 
-const server = await startTestServer({ getNow: createFakeClock(SERVER_NOW).getNow });
+const server = await startServerForFile({ now: SERVER_NOW });
 const operatorDirectory = path.dirname(server.dataDirectory);
-after(server.stopServer);
 
 function runCommand(...commandArguments) {
   return runAdminCommand(server.dataDirectory, commandArguments, { INIT_CWD: operatorDirectory });
@@ -34,7 +32,7 @@ describe('list-reports', () => {
   test('prints one line with the reporter, child, owner and author', async () => {
     const { owner, contributor, childId } = await createFamily(server);
     const viewer = await addMember(server, { owner, childId }, 'viewer');
-    const memory = await contributor.applyChange(childId, buildMemory(childId));
+    const memory = await contributor.createMemory(childId);
 
     const report = await submitReport({ memoryId: memory.id, content: PICTURE_CONTENT }, viewer);
 
@@ -47,7 +45,7 @@ describe('list-reports', () => {
 
   test('names the child of a private memory', async () => {
     const { owner, childId } = await createFamily(server);
-    const memory = await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    const memory = await owner.createMemory(childId, { isPrivate: true });
 
     const [line] = await listLinesOfReport(await submitReport({ memoryId: memory.id }));
 

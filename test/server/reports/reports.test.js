@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { DAY_MS } from '../../../server/src/utils/time.js';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startServerForTest, startTestServer } from '../../support/server/server.js';
+import { startServerForTest } from '../../support/server/server.js';
 import {
   createClient,
   createFamily,
@@ -17,11 +16,11 @@ import {
   SERVER_NOW,
 } from '../../support/server/serverFixtures.js';
 import { containsText } from '../../support/server/serverInspection.js';
+import { createFamilyWithMemory } from '../support/attachments.js';
+import { startServerForFile } from '../support/server.js';
 
-const clock = createFakeClock(SERVER_NOW);
-const server = await startTestServer({ getNow: clock.getNow });
+const server = await startServerForFile({ now: SERVER_NOW });
 const anonymousClient = createClient(server.url);
-after(server.stopServer);
 
 /** Returns a text that only this report holds. */
 async function reportMemory(client, { id, data }) {
@@ -32,12 +31,6 @@ async function reportMemory(client, { id, data }) {
 
 function isTextStored(text) {
   return containsText(server, 'private.db', text);
-}
-
-async function createFamilyWithMemory() {
-  const family = await createFamily(server);
-  const { owner, childId } = family;
-  return { ...family, memory: await owner.applyChange(childId, buildMemory(childId)) };
 }
 
 describe('retention', () => {
@@ -55,7 +48,7 @@ describe('retention', () => {
 
   for (const [subject, deleteSubject] of Object.entries(DELETIONS)) {
     test(`deletes a member's report with ${subject}`, async () => {
-      const family = await createFamilyWithMemory();
+      const family = await createFamilyWithMemory(server);
       const text = await reportMemory(family.contributor, family.memory);
 
       await deleteSubject(family);
@@ -64,7 +57,7 @@ describe('retention', () => {
     });
 
     test(`discards a report that arrives after the deletion of ${subject}`, async () => {
-      const family = await createFamilyWithMemory();
+      const family = await createFamilyWithMemory(server);
       await deleteSubject(family);
 
       const text = await reportMemory(family.contributor, family.memory);
@@ -85,10 +78,10 @@ describe('retention', () => {
   });
 
   test('keeps the report of a memory that becomes private', async () => {
-    const { owner, contributor, memory } = await createFamilyWithMemory();
+    const { owner, contributor, memory } = await createFamilyWithMemory(server);
     const text = await reportMemory(contributor, memory);
 
-    await owner.applyChange(null, buildChange('move', memory, { isPrivate: true }));
+    await owner.moveToPrivate(memory);
 
     assert.equal(isTextStored(text), true);
   });
@@ -100,7 +93,7 @@ describe('retention', () => {
     test(`${isExpectedStored ? 'keeps' : 'deletes'} a report after ${ageMs} ms`, async () => {
       const text = await reportMemory(anonymousClient, buildMemory(randomUUID()));
 
-      clock.advanceTime(ageMs);
+      server.clock.advanceTime(ageMs);
       await server.restartServer();
 
       assert.equal(isTextStored(text), isExpectedStored);

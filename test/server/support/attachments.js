@@ -1,16 +1,10 @@
 import { createFamily } from '../../support/server/serverClient.js';
-import {
-  buildChange,
-  buildComment,
-  buildMemory,
-  buildReaction,
-} from '../../support/server/serverFixtures.js';
+import { buildChange, buildComment, buildReaction } from '../../support/server/serverFixtures.js';
 
 /** Adds the owner's shared `memory` to `createFamily`. */
 export async function createFamilyWithMemory(server) {
   const family = await createFamily(server);
-  const { owner, childId } = family;
-  return { ...family, memory: await owner.applyChange(childId, buildMemory(childId)) };
+  return { ...family, memory: await family.owner.createMemory(family.childId) };
 }
 
 /** Adds the contributor's `comment` and reaction, whose `ids` are in that order. */

@@ -1,9 +1,8 @@
 import { sendDueDigests } from '../../../server/src/services/digests/delivery.js';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server/server.js';
 import { addMember, createOwner } from '../../support/server/serverClient.js';
-import { buildMemory, SERVER_NOW } from '../../support/server/serverFixtures.js';
+import { SERVER_NOW } from '../../support/server/serverFixtures.js';
 import { DAY_MS } from '../../support/time.js';
+import { startServerForFile } from './server.js';
 
 export function setFrequency(member, childId, frequency) {
   return member.fetchBody('PUT', `/children/${childId}/digest`, { frequency });
@@ -11,15 +10,14 @@ export function setFrequency(member, childId, frequency) {
 
 /** Starts a server with a fake clock, and returns it with the actions of a digest test. */
 export async function startDigestServer() {
-  const clock = createFakeClock(SERVER_NOW);
-  const server = await startTestServer({ getNow: clock.getNow });
+  const server = await startServerForFile({ now: SERVER_NOW });
 
   /** Returns a family whose `member` has chosen `frequency`. */
   async function createSubscriber(frequency = 'daily') {
     const { owner, childId } = await createOwner(server, { isPremium: true });
     const member = await addMember(server, { owner, childId }, 'contributor');
     await setFrequency(member, childId, frequency);
-    const addMemory = (fields) => owner.applyChange(childId, buildMemory(childId, fields));
+    const addMemory = (fields) => owner.createMemory(childId, fields);
     return { owner, childId, member, addMemory };
   }
 
@@ -30,10 +28,10 @@ export async function startDigestServer() {
   /** Returns the messages that `member` gets when `dayCount` days have passed. */
   async function advanceDays(dayCount, member) {
     const earlierCount = listMessages(member).length;
-    clock.advanceTime(dayCount * DAY_MS);
+    server.clock.advanceTime(dayCount * DAY_MS);
     await sendDueDigests(server.getContext());
     return listMessages(member).slice(earlierCount);
   }
 
-  return { server, clock, createSubscriber, listMessages, advanceDays };
+  return { server, createSubscriber, listMessages, advanceDays };
 }

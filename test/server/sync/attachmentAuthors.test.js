@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { iterateReports } from '../../../server/src/repositories/reports.js';
 import { formatReportLine } from '../../../server/src/services/reports/reportReview.js';
-import { startTestServer } from '../../support/server/server.js';
 import { buildChange, buildReport } from '../../support/server/serverFixtures.js';
 import {
   createFamilyWithAttachments,
   hideMemory,
   pullAttachmentIds,
 } from '../support/attachments.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 /** Returns a function that reads the stored report. */
 async function reportComment({ owner, memory, comment }) {

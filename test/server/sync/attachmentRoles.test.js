@@ -1,17 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import { addMember, getChangeOutcome, getOutcome } from '../../support/server/serverClient.js';
-import {
-  buildChange,
-  buildComment,
-  buildMemory,
-  buildReaction,
-} from '../../support/server/serverFixtures.js';
+import { buildChange, buildComment, buildReaction } from '../../support/server/serverFixtures.js';
 import { createFamilyWithMemory, hideMemory } from '../support/attachments.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 const BUILDERS = { comment: buildComment, reaction: buildReaction };
 
@@ -68,7 +62,7 @@ for (const [type, buildAttachment] of Object.entries(BUILDERS)) {
 for (const operation of ['put', 'delete']) {
   test(`hiding a memory grants its author no ${operation} of another's comment`, async () => {
     const { owner, contributor, childId } = await createFamilyWithMemory(server);
-    const memory = await contributor.applyChange(childId, buildMemory(childId));
+    const memory = await contributor.createMemory(childId);
     const { id } = await owner.applyChange(childId, buildComment(memory));
     await hideMemory(contributor, memory);
     const comment = await contributor.pullRecord(null, id);
@@ -81,7 +75,7 @@ for (const operation of ['put', 'delete']) {
 
 test("a contributor cannot write in the owner's name on a private memory", async () => {
   const { owner, contributor, childId } = await createFamilyWithMemory(server);
-  const memory = await contributor.applyChange(null, buildMemory(childId, { isPrivate: true }));
+  const memory = await contributor.createMemory(childId, { isPrivate: true });
 
   const result = await contributor.pushChange(null, {
     ...buildComment(memory),

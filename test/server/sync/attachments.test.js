@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import { getChangeOutcome } from '../../support/server/serverClient.js';
 import {
   buildChange,
@@ -19,9 +18,9 @@ import {
   pullAttachments,
   shareMemory,
 } from '../support/attachments.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 for (const [description, body, expectedOutcome] of [
   ['1,000 emoji', '😀'.repeat(1000), 'applied'],
@@ -83,7 +82,7 @@ test('attachments do not follow a memory to another child', async () => {
 
 test('an edit cannot attach a comment to another memory', async () => {
   const { owner, contributor, childId, comment } = await createFamilyWithAttachments(server);
-  const { id: memoryId } = await owner.applyChange(childId, buildMemory(childId));
+  const { id: memoryId } = await owner.createMemory(childId);
 
   const result = await contributor.pushChange(childId, buildChange('put', comment, { memoryId }));
 

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import { createFamily, createOwner } from '../../support/server/serverClient.js';
 import { buildMemory } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 function cancelChange(client, { changeId }) {
   return client.pushChange(null, { changeId, operation: 'cancel' });

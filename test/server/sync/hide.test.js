@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   createFamily,
   createOwner,
@@ -8,15 +7,10 @@ import {
   PHOTO_CONTENT,
   signInClient,
 } from '../../support/server/serverClient.js';
-import {
-  buildChange,
-  buildMemory,
-  buildRecap,
-  TIMESTAMP,
-} from '../../support/server/serverFixtures.js';
+import { buildChange, buildRecap, TIMESTAMP } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 const PRIVATE = { isPrivate: true, deletedAt: null };
 const DELETED = { isPrivate: false, deletedAt: TIMESTAMP };
@@ -33,7 +27,7 @@ describe('hide', () => {
   for (const visibility of [PRIVATE, DELETED]) {
     test(`moves the stored version with ${JSON.stringify(visibility)}`, async () => {
       const { owner, contributor, childId } = await createFamily(server);
-      const memory = await owner.applyChange(childId, buildMemory(childId));
+      const memory = await owner.createMemory(childId);
 
       await pushHiding(owner, memory, visibility);
 
@@ -55,7 +49,7 @@ describe('hide', () => {
 
   test('only hides when a deletion has a stale base', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     await owner.applyChange(childId, buildChange('put', memory, { body: 'New words' }));
 
     await pushHiding(owner, memory, DELETED);
@@ -66,7 +60,7 @@ describe('hide', () => {
 
   test("moves a recap that lists a contributor's memory to the owner's private scope", async () => {
     const { owner, contributor, childId } = await createFamily(server);
-    const memory = await contributor.applyChange(childId, buildMemory(childId));
+    const memory = await contributor.createMemory(childId);
     const recap = await owner.applyChange(childId, buildRecap(childId, { memoryIds: [memory.id] }));
 
     await pushHiding(contributor, memory);
@@ -77,7 +71,7 @@ describe('hide', () => {
 
   test('conflicts for a record that has left the shared scope', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     await pushHiding(owner, memory);
 
     assert.equal(await pushHiding(owner, memory, DELETED), 'conflict');
@@ -85,7 +79,7 @@ describe('hide', () => {
 
   test('rejects a visibility of the shared scope', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
 
     const outcome = await pushHiding(owner, memory, { isPrivate: false, deletedAt: null });
 
@@ -102,14 +96,14 @@ describe('hide', () => {
 
   test("tells a contributor that the owner's memory is still shared", async () => {
     const { owner, contributor, childId } = await createFamily(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
 
     assert.equal(await pushHiding(contributor, memory), 'rejected still_shared');
   });
 
   test('is forbidden to a non-member', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
 
     assert.equal(await pushHiding(await signInClient(server), memory), 'rejected forbidden');
   });
@@ -120,7 +114,7 @@ describe('hide', () => {
   ]) {
     test(`by the ${callerRole} of a deleted child is ${expectedOutcome}`, async () => {
       const { childId, ...clients } = await createFamily(server);
-      const memory = await clients.contributor.applyChange(childId, buildMemory(childId));
+      const memory = await clients.contributor.createMemory(childId);
       await clients.owner.fetchBody('DELETE', `/children/${childId}`);
 
       assert.equal(await pushHiding(clients[callerRole], memory), expectedOutcome);
@@ -146,7 +140,7 @@ describe('still_shared', () => {
   ]) {
     test(`answers a ${status} author's ${operation} of a shared memory`, async () => {
       const { owner, contributor, childId } = await createFamily(server);
-      const memory = await contributor.applyChange(childId, buildMemory(childId));
+      const memory = await contributor.createMemory(childId);
       const [method, body] = MEMBER_REQUESTS[status];
       await owner.fetchBody(method, `/members/${contributor.membershipId}`, body);
 

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { after, describe, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { describe, test } from 'node:test';
 import {
   addMember,
   createOwner,
@@ -23,9 +22,9 @@ import {
   startUpload,
   waitForEmptyDeletionQueue,
 } from '../../support/server/serverInspection.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 function moveToPrivate(client, memory, fields) {
   return client.applyChange(null, buildChange('move', memory, { isPrivate: true, ...fields }));
@@ -38,7 +37,7 @@ function moveToShared(client, memory) {
 describe('records', () => {
   test('the target scope stores the data of the move', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
 
     await moveToPrivate(owner, memory, { title: 'Edited' });
 
@@ -48,7 +47,7 @@ describe('records', () => {
   test('the family pulls a tombstone for a memory that became private', async () => {
     const { owner, childId } = await createOwner(server);
     const viewer = await addMember(server, { owner, childId }, 'viewer');
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
 
     await moveToPrivate(owner, memory);
 
@@ -57,7 +56,7 @@ describe('records', () => {
 
   test('a shared pull skips the tombstone of a record in the private scope', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
 
     await moveToPrivate(owner, memory);
 
@@ -66,7 +65,7 @@ describe('records', () => {
 
   test('a private pull skips the tombstone of a record in the shared scope', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    const memory = await owner.createMemory(childId, { isPrivate: true });
 
     await moveToShared(owner, memory);
 
@@ -75,7 +74,7 @@ describe('records', () => {
 
   test('both scopes return a tombstone after the moved record is purged', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     const deletedMemory = await owner.applyChange(
       null,
       buildChange('move', memory, { deletedAt: TIMESTAMP }),
@@ -89,7 +88,7 @@ describe('records', () => {
 
   test('a stale source revision conflicts', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     await owner.applyChange(childId, buildChange('put', memory, { title: 'Edited' }));
 
     const result = await owner.pushChange(null, buildChange('move', memory, { isPrivate: true }));
@@ -99,7 +98,7 @@ describe('records', () => {
 
   test('moving a record that has already moved conflicts', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     await moveToPrivate(owner, memory);
 
     const result = await owner.pushChange(null, buildChange('move', memory, { isPrivate: true }));
@@ -109,7 +108,7 @@ describe('records', () => {
 
   test('a repeated changeId does not share a memory again', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    const memory = await owner.createMemory(childId, { isPrivate: true });
     const sharingChange = buildChange('move', memory, { isPrivate: false });
     await moveToPrivate(owner, await owner.applyChange(childId, sharingChange));
 
@@ -226,7 +225,7 @@ describe('shared storage', () => {
   test('holds no version of the text of a memory that became private', async () => {
     const { owner, childId } = await createOwner(server);
     const body = 'Formerly shared. '.repeat(280);
-    const memory = await owner.applyChange(childId, buildMemory(childId, { body }));
+    const memory = await owner.createMemory(childId, { body });
     const editedMemory = await owner.applyChange(
       childId,
       buildChange('put', memory, { body: 'Formerly shared.' }),

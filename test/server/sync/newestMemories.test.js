@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { listNewestMemories } from '../../../server/src/repositories/sync/records.js';
-import { startTestServer } from '../../support/server/server.js';
 import { addMember, createOwner } from '../../support/server/serverClient.js';
 import { buildChange, buildMemory, TIMESTAMP } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 function fetchNewest(client, childId) {
   return client.fetchBody('GET', `/sync/newest?childId=${childId}`);
@@ -19,7 +18,7 @@ function listDates(records) {
 test('orders the memories by date, not by revision', async () => {
   const { owner, childId } = await createOwner(server);
   const dates = ['2026-02-01', '2026-03-01', '2026-01-01'];
-  for (const date of dates) await owner.applyChange(childId, buildMemory(childId, { date }));
+  for (const date of dates) await owner.createMemory(childId, { date });
 
   const { sharedRecords } = await fetchNewest(owner, childId);
 
@@ -47,7 +46,7 @@ test('returns the child and its members', async () => {
 test('returns a private memory only to its account', async () => {
   const { owner, childId } = await createOwner(server);
   const viewer = await addMember(server, { owner, childId }, 'viewer');
-  await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+  await owner.createMemory(childId, { isPrivate: true });
 
   const { sharedRecords, privateRecords } = await fetchNewest(viewer, childId);
 
@@ -57,7 +56,7 @@ test('returns a private memory only to its account', async () => {
 
 test("omits deleted memories, tombstones and another child's memories", async () => {
   const { owner, childId } = await createOwner(server, { isPremium: true });
-  const memory = await owner.applyChange(childId, buildMemory(childId));
+  const memory = await owner.createMemory(childId);
   await owner.applyChange(null, buildChange('move', memory, { deletedAt: TIMESTAMP }));
   await owner.applyChange(null, buildMemory(await owner.createChild(), { isPrivate: true }));
 

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../../support/server/server.js';
+import { test } from 'node:test';
 import { addMember, createOwner } from '../../support/server/serverClient.js';
 import {
   buildChange,
@@ -9,9 +8,9 @@ import {
   buildRecaps,
 } from '../../support/server/serverFixtures.js';
 import { getSuccessBody, sendRequest } from '../../support/server/serverRequests.js';
+import { startServerForFile } from '../support/server.js';
 
-const server = await startTestServer();
-after(server.stopServer);
+const server = await startServerForFile();
 
 async function createMemories(owner, childId, memoryCount) {
   for (let offset = 0; offset < memoryCount; offset += 200) {
@@ -24,7 +23,7 @@ async function createMemories(owner, childId, memoryCount) {
 test('returns a record with its text unchanged', async () => {
   const { owner, childId } = await createOwner(server);
   const body = '<b>Åsa & "Bo"</b> \\ \'); -- \n\u0000\ud83d 👶';
-  const { id, data } = await owner.applyChange(childId, buildMemory(childId, { body }));
+  const { id, data } = await owner.createMemory(childId, { body });
 
   const page = await owner.pullPage(childId, 1);
 
@@ -37,8 +36,8 @@ test('returns a record with its text unchanged', async () => {
 
 test('returns each record once, ordered by its latest revision', async () => {
   const { owner, childId } = await createOwner(server);
-  const firstMemory = await owner.applyChange(childId, buildMemory(childId));
-  const secondMemory = await owner.applyChange(childId, buildMemory(childId));
+  const firstMemory = await owner.createMemory(childId);
+  const secondMemory = await owner.createMemory(childId);
   await owner.applyChange(childId, buildChange('put', firstMemory, { title: 'Edited' }));
 
   const records = await owner.pullRecords(childId);
@@ -88,7 +87,7 @@ test('ends a page of very large records at about 8 MiB', async () => {
 test('a member who joins after 1,200 memories gets all the shared ones', async () => {
   const { owner, childId } = await createOwner(server);
   await createMemories(owner, childId, 1200);
-  await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+  await owner.createMemory(childId, { isPrivate: true });
   const viewer = await addMember(server, { owner, childId }, 'viewer');
 
   const records = await viewer.pullRecords(childId);

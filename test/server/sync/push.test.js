@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { HOUR_MS } from '../../../server/src/utils/time.js';
-import { createFakeClock } from '../../fakes/clock.js';
-import { startTestServer } from '../../support/server/server.js';
 import { createOwner, getChangeOutcome } from '../../support/server/serverClient.js';
 import {
   buildChange,
@@ -15,10 +13,9 @@ import {
   SERVER_NOW,
   TIMESTAMP,
 } from '../../support/server/serverFixtures.js';
+import { startServerForFile } from '../support/server.js';
 
-const clock = createFakeClock(SERVER_NOW);
-const server = await startTestServer({ getNow: clock.getNow });
-after(server.stopServer);
+const server = await startServerForFile({ now: SERVER_NOW });
 
 describe('revisions', () => {
   test('each change gets the next revision, in order', async () => {
@@ -48,7 +45,7 @@ describe('revisions', () => {
   for (const operation of ['put', 'delete']) {
     test(`a ${operation} with a stale baseRevision conflicts`, async () => {
       const { owner, childId } = await createOwner(server);
-      const memory = await owner.applyChange(childId, buildMemory(childId));
+      const memory = await owner.createMemory(childId);
       await owner.applyChange(childId, buildChange('put', memory, { title: 'Edited' }));
       const staleChange = buildChange(operation, memory);
 
@@ -60,7 +57,7 @@ describe('revisions', () => {
 
   test('only one of several concurrent edits applies', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId));
+    const memory = await owner.createMemory(childId);
     const edits = ['A', 'B', 'C'].map((title) => buildChange('put', memory, { title }));
 
     const results = await Promise.all(edits.map((edit) => owner.pushChange(childId, edit)));
@@ -71,7 +68,7 @@ describe('revisions', () => {
   for (const baseRevision of [0, 2, 3]) {
     test(`a put with baseRevision ${baseRevision} does not replace tombstone 3`, async () => {
       const { owner, childId } = await createOwner(server);
-      const memory = await owner.applyChange(childId, buildMemory(childId));
+      const memory = await owner.createMemory(childId);
       await owner.applyChange(childId, buildChange('delete', memory));
 
       const result = await owner.pushChange(childId, {
@@ -87,7 +84,7 @@ describe('revisions', () => {
 describe('record IDs', () => {
   test("creating a shared record that the caller's private scope holds conflicts", async () => {
     const { owner, childId } = await createOwner(server);
-    const { id } = await owner.applyChange(null, buildMemory(childId, { isPrivate: true }));
+    const { id } = await owner.createMemory(childId, { isPrivate: true });
 
     const result = await owner.pushChange(childId, { ...buildMemory(childId), id });
 
@@ -105,7 +102,7 @@ describe('record IDs', () => {
 
   test('creating a record that only another partition holds is forbidden', async () => {
     const other = await createOwner(server);
-    const { id } = await other.owner.applyChange(other.childId, buildMemory(other.childId));
+    const { id } = await other.owner.createMemory(other.childId);
     const { owner, childId } = await createOwner(server);
 
     const result = await owner.pushChange(childId, { ...buildMemory(childId), id });
@@ -202,7 +199,7 @@ describe('validation', () => {
   test('drops fields that the schema does not list', async () => {
     const { owner, childId } = await createOwner(server);
 
-    const { id } = await owner.applyChange(childId, buildMemory(childId, { localPath: 'a.jpg' }));
+    const { id } = await owner.createMemory(childId, { localPath: 'a.jpg' });
 
     assert.deepEqual((await owner.pullRecord(childId, id)).data, buildMemory(childId).data);
   });
@@ -224,9 +221,9 @@ describe('validation', () => {
     const { owner, childId } = await createOwner(server);
     const change = buildMemory(childId, { date: '2026-06-16' });
 
-    clock.advanceTime(HOUR_MS - 1);
+    server.clock.advanceTime(HOUR_MS - 1);
     const resultBefore = await owner.pushChange(childId, change);
-    clock.advanceTime(1);
+    server.clock.advanceTime(1);
     const resultAfter = await owner.pushChange(childId, change);
 
     assert.equal(getChangeOutcome(resultBefore), 'rejected invalid_record');
@@ -247,7 +244,7 @@ describe('validation', () => {
 
   test('does not recheck an unchanged date', async () => {
     const { owner, childId } = await createOwner(server);
-    const memory = await owner.applyChange(childId, buildMemory(childId, { date: '2025-03-14' }));
+    const memory = await owner.createMemory(childId, { date: '2025-03-14' });
     await owner.applyChange(childId, {
       ...buildChild(childId, { birthDate: '2025-04-01' }),
       baseRevision: 1,

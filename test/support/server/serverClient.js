@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildChild, buildMemory, buildPhotoItem } from './serverFixtures.js';
+import { buildChange, buildChild, buildMemory, buildPhotoItem } from './serverFixtures.js';
 import { getSuccessBody, sendRequest } from './serverRequests.js';
 
 export const PHOTO_CONTENT = '0123456789';
@@ -64,6 +64,14 @@ export function createClient(url, { token, account } = {}) {
     return childId;
   }
 
+  function createMemory(childId, fields = {}) {
+    return applyChange(fields.isPrivate ? null : childId, buildMemory(childId, fields));
+  }
+
+  function moveToPrivate(memory) {
+    return applyChange(null, buildChange('move', memory, { isPrivate: true }));
+  }
+
   /** `range` is the value of Content-Range after "bytes ". */
   function putMedia(
     childId,
@@ -94,14 +102,9 @@ export function createClient(url, { token, account } = {}) {
 
   /** Returns the stored memory, with its photo's `remoteKey`. */
   async function createPhotoMemory(childId, fields = {}) {
-    const partitionId = fields.isPrivate ? null : childId;
-    const remoteKey = await uploadPhoto(partitionId);
-    const change = buildMemory(childId, {
-      kind: 'photo',
-      media: [buildPhotoItem(remoteKey)],
-      ...fields,
-    });
-    return { ...(await applyChange(partitionId, change)), remoteKey };
+    const remoteKey = await uploadPhoto(fields.isPrivate ? null : childId);
+    const media = [buildPhotoItem(remoteKey)];
+    return { ...(await createMemory(childId, { kind: 'photo', media, ...fields })), remoteKey };
   }
 
   async function fetchMediaUrl(childId, remoteKey) {
@@ -111,6 +114,10 @@ export function createClient(url, { token, account } = {}) {
 
   async function downloadText(childId, remoteKey) {
     return getSuccessBody(await sendRequest(await fetchMediaUrl(childId, remoteKey))).toString();
+  }
+
+  async function fetchRemainingBytes() {
+    return (await fetchBody('GET', '/sync/quota')).partitions[0].remainingBytes;
   }
 
   return {
@@ -125,11 +132,14 @@ export function createClient(url, { token, account } = {}) {
     pullRecords,
     pullRecord,
     createChild,
+    createMemory,
+    moveToPrivate,
     putMedia,
     uploadPhoto,
     createPhotoMemory,
     fetchMediaUrl,
     downloadText,
+    fetchRemainingBytes,
     fetchStatus: () => fetchBody('GET', '/sync/status'),
     createInvite: (childId, role = 'viewer') => fetchBody('POST', '/invites', { childId, role }),
     joinChild: (code) => callApi('POST', '/invites/join', { code }),
