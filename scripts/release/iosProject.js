@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { LANGUAGES } from '@minnebo/domain/i18n/languages.js';
 
 const EXPECTED_PERMISSION_KEYS = [
   'NSCameraUsageDescription',
@@ -45,7 +46,7 @@ export function checkIosProject(iosDirectory) {
     'Minnebo.entitlements has aps-environment, which local notifications do not need',
   );
 
-  for (const language of ['en', 'sv']) {
+  for (const language of LANGUAGES) {
     const strings = readText(`Supporting/${language}.lproj/InfoPlist.strings`);
     assert.deepEqual(listPermissionKeys(strings), EXPECTED_PERMISSION_KEYS);
   }

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createDeferred } from './deferred.js';
+import { addListener } from './listeners.js';
 
 // The default of OkHttp's Dispatcher. A device contacts one host.
 const MAX_REQUESTS_PER_HOST = 5;
@@ -9,7 +10,7 @@ const MAX_REQUESTS_PER_HOST = 5;
  * predicate of the request. The empty string selects all. `times` is how many it applies to.
  */
 export function createFakeNetwork({ apiUrl, isOnline: isInitiallyOnline }) {
-  const listeners = new Set();
+  const onlineListeners = new Set();
   const meteredListeners = new Set();
   const requests = [];
   let interceptors = [];
@@ -41,26 +42,16 @@ export function createFakeNetwork({ apiUrl, isOnline: isInitiallyOnline }) {
     apiUrl,
     sendRequest: createHttpClient(executeRequest),
     isOnline: () => isOnline,
-    addOnlineListener(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    addOnlineListener: (listener) => addListener(onlineListeners, listener),
     isMetered: () => isMetered,
-    addMeteredListener(listener) {
-      meteredListeners.add(listener);
-      return () => {
-        meteredListeners.delete(listener);
-      };
-    },
+    addMeteredListener: (listener) => addListener(meteredListeners, listener),
 
     // expo-file-system has its own OkHttp client, so downloads have their own queue.
     sendDownloadRequest: createHttpClient(executeRequest),
     requests,
     setOnline(value) {
       isOnline = value;
-      for (const listener of listeners) listener(value);
+      for (const listener of onlineListeners) listener(value);
     },
     setMetered(value) {
       isMetered = value;

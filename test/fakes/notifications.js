@@ -1,3 +1,5 @@
+import { addListener } from './listeners.js';
+
 const MAX_PENDING_COUNT = 64;
 
 /** Throws wherever iOS or Android would silently drop a notification. */
@@ -46,10 +48,7 @@ export function createFakeNotifications(clock) {
       lastTapData = null;
       return data;
     },
-    addTapListener(listener) {
-      tapListeners.add(listener);
-      return () => tapListeners.delete(listener);
-    },
+    addTapListener: (listener) => addListener(tapListeners, listener),
 
     permission: 'undetermined',
     promptAnswer: 'granted',

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand/react';
 import { createStore } from 'zustand/vanilla';
+import { addListener } from '../listeners.js';
 import { createAudioAsset } from './assets.js';
 
 const IDLE_RECORDER = { isRecording: false, durationSec: 0, level: 0 };
@@ -25,10 +26,7 @@ export function createFakeAudio(disk) {
 
   function useRecorder({ onInterrupt }) {
     const { durationSec, level } = useStore(recorder);
-    useEffect(() => {
-      interruptListeners.add(onInterrupt);
-      return () => interruptListeners.delete(onInterrupt);
-    }, [onInterrupt]);
+    useEffect(() => addListener(interruptListeners, onInterrupt), [onInterrupt]);
     useEffect(() => () => recorder.setState(IDLE_RECORDER), []);
     return { durationSec, level, startRecording, stopRecording };
   }
@@ -36,10 +34,7 @@ export function createFakeAudio(disk) {
   function usePlayer(uri, { onError }) {
     const [isPlaying, setIsPlaying] = useState(false);
     const [positionSec, setPositionSec] = useState(0);
-    useEffect(() => {
-      errorListeners.add(onError);
-      return () => errorListeners.delete(onError);
-    }, [onError]);
+    useEffect(() => addListener(errorListeners, onError), [onError]);
     return {
       isPlaying,
       positionSec,
