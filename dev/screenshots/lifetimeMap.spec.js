@@ -1,3 +1,4 @@
+import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
@@ -28,6 +29,7 @@ test('the Lifetime Map of a newborn', async ({ page, t }) => {
   await openPreview(page);
   await page.getByLabel(t('child.name')).fill('Elias');
   await page.getByRole('button', { name: t('child.birthDate') }).click();
+  await page.getByText(t('common.useDate', { date: getLocalDate(new Date()) })).click();
   await page.getByRole('button', { name: t('onboarding.start') }).click();
   await page.getByRole('tab', { name: t('tabs.collections') }).click();
   await openLifetimeMap(page, t);

@@ -108,6 +108,6 @@ test('sending a recap', async ({ page, t, language }) => {
   await page.getByText(t('errors.recap_email_missed')).waitFor();
   await captureScreen(page, 'recap-email-missed');
   await getButton(page, t('recaps.send')).click();
-  await page.getByText(t('recaps.emailed', { count: 2 })).waitFor();
+  await page.getByText(t('recaps.emailed', { count: 3 })).waitFor();
   await captureScreen(page, 'recap-sent');
 });
