@@ -4,6 +4,7 @@ import { captureScreen } from './captureScreen.js';
 
 test('Timeline, search, On This Day and a year of life', async ({ page, t }) => {
   await openPreview(page, { plan: 'premium', demo: true });
+  await page.getByRole('button', { name: t('backup.dismissReminder') }).click();
   const onThisDayCard = page.getByRole('button', { name: t('onThisDay.title') });
   await onThisDayCard.waitFor();
   await captureScreen(page, 'timeline');
@@ -27,7 +28,7 @@ test('Timeline, search, On This Day and a year of life', async ({ page, t }) => 
   const yearName = t('lifetimeMap.age', { count: 0 });
   await page.getByRole('button', { name: `${yearName},` }).click();
   await page
-    .getByText(` · ${t('format.months', { count: 11 })}`)
+    .getByRole('button', { name: `, ${t('format.months', { count: 11 })}` })
     .first()
     .waitFor();
   await captureScreen(page, 'timeline-year');
@@ -35,6 +36,7 @@ test('Timeline, search, On This Day and a year of life', async ({ page, t }) => 
 
 test('On This Day on the free plan', async ({ page, t }) => {
   await openPreview(page, { demo: true });
+  await page.getByRole('button', { name: t('backup.dismissReminder') }).click();
   await page.getByRole('button', { name: t('onThisDay.dismissOffer') }).waitFor();
   await captureScreen(page, 'on-this-day-offer');
 

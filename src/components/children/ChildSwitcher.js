@@ -47,14 +47,20 @@ export default function ChildSwitcher({ child }) {
         <ChildAvatar child={child} size={48} />
         <View style={styles.flexShrink}>
           <View style={styles.nameRow}>
-            <AppText variant="heading" weight="bold" numberOfLines={1} style={styles.flexShrink}>
+            <AppText
+              variant="heading"
+              weight="bold"
+              maxSize="barTitle"
+              numberOfLines={1}
+              style={styles.flexShrink}
+            >
               {child.name}
             </AppText>
             <NewsMark hasNews={hasOtherNews}>
               <Icon name="chevron-down" size={16} color="textMuted" />
             </NewsMark>
           </View>
-          <AppText variant="small" color="textMuted">
+          <AppText variant="small" color="textMuted" maxSize="compact">
             {formatDetailedAge(t, child.birthDate, today)}
           </AppText>
         </View>

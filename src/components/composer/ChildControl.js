@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useChildren } from '../../hooks/children/useChildren.js';
 import { formatChildNames } from '../../utils/formatters.js';
 import ChildOptions from '../children/ChildOptions.js';
@@ -9,13 +9,9 @@ import BottomSheet from '../common/overlays/BottomSheet.js';
 import SiblingSwitches from '../siblings/SiblingSwitches.js';
 import SummaryCell from './SummaryCell.js';
 
-// With a fixed basis, a long name is truncated instead of pushing the other cells to a second row.
-const CELL_FLEX_BASIS = 64;
-
 /** Names the memory's `child` and `siblings`, and opens a sheet in which the user chooses them. */
 export default function ChildControl({ child, siblings, editor, isLocked }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const sheetRef = useRef(null);
   const options = useChildren().filter(({ canAddMemory }) => canAddMemory);
   const canChange = !isLocked && options.some(({ id }) => id !== child.id);
@@ -32,7 +28,7 @@ export default function ChildControl({ child, siblings, editor, isLocked }) {
         caption={t('composer.child')}
         value={siblings.length > 0 ? `${child.name} +${siblings.length}` : child.name}
         label={`${t('composer.child')}, ${formatChildNames(t, [child, ...siblings])}`}
-        style={{ flexBasis: CELL_FLEX_BASIS * fontScale }}
+        style={styles.cell}
         onPress={canChange ? () => sheetRef.current.openSheet() : undefined}
       />
       <BottomSheet ref={sheetRef} title={t('composer.chooseChild')}>
@@ -47,3 +43,6 @@ export default function ChildControl({ child, siblings, editor, isLocked }) {
     </>
   );
 }
+
+// With a fixed flexBasis, a long name is truncated and the other cells stay on the first row.
+const styles = StyleSheet.create({ cell: { flexBasis: 64 } });

@@ -43,5 +43,5 @@ export default function ComposerFooter({ child, editor, draftMedia, onSave }) {
 const styles = StyleSheet.create({
   footer: { gap: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  saveButton: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  saveButton: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import FooterWarning from './FooterWarning.js';
+import FooterWarning from '../common/status/FooterWarning.js';
 
 /** Explains a date that cannot be saved, or a capture date that was not used. */
 export default function DateWarning({ child: { name, birthDate }, siblings, editor }) {
@@ -12,9 +12,9 @@ export default function DateWarning({ child: { name, birthDate }, siblings, edit
       : editor.saveMutation.getFieldError('date');
 
   if (error) return <FooterWarning color="danger" message={error} />;
-  const unbornSibling = isNew && siblings.find((sibling) => memory.date < sibling.birthDate);
-  if (unbornSibling) {
-    const message = t('errors.date_before_birth_sibling', { replace: unbornSibling });
+  const siblingBornLater = isNew && siblings.find((sibling) => memory.date < sibling.birthDate);
+  if (siblingBornLater) {
+    const message = t('errors.date_before_birth_sibling', { replace: siblingBornLater });
     return <FooterWarning color="danger" message={message} />;
   }
   if (!rejectedCaptureDate) return null;

@@ -16,7 +16,7 @@ export default function DraftMediaList({ media, onRemove }) {
   const visualMedia = filterVisualMedia(media);
   const isSingle = visualMedia.length === 1;
 
-  // What the app recorded exists nowhere else.
+  // A file that the app captured is not in the photo library, so the draft has the only copy.
   async function confirmRemoval({ id, type }) {
     const isConfirmed = await showDialog({
       icon: 'trash-outline',
@@ -45,7 +45,7 @@ export default function DraftMediaList({ media, onRemove }) {
       {visualMedia.length > 0 && (
         <View style={styles.grid}>
           {visualMedia.map((item, index) => (
-            <View key={item.id} style={[styles.tile, isSingle && styles.onlyTile]}>
+            <View key={item.id} style={[styles.tile, isSingle && styles.singleTile]}>
               <AppPressable
                 label={t('media.open', {
                   context: item.type,
@@ -56,7 +56,7 @@ export default function DraftMediaList({ media, onRemove }) {
               >
                 <MediaThumbnail
                   item={item}
-                  style={[styles.thumbnail, isSingle && styles.onlyThumbnail]}
+                  style={[styles.thumbnail, isSingle && styles.singleThumbnail]}
                 />
               </AppPressable>
               {renderRemoveButton(item, { variant: 'overlay', style: styles.removeButton })}
@@ -65,12 +65,9 @@ export default function DraftMediaList({ media, onRemove }) {
         </View>
       )}
       {filterMediaByType(media, 'audio').map((item) => (
-        <View key={item.id} style={styles.recording}>
-          <View style={styles.player}>
-            <VoicePlayer item={item} />
-          </View>
+        <VoicePlayer key={item.id} item={item}>
           {renderRemoveButton(item)}
-        </View>
+        </VoicePlayer>
       ))}
       {viewerIndex !== null && (
         <MediaViewer
@@ -86,11 +83,9 @@ export default function DraftMediaList({ media, onRemove }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   tile: { width: '50%', padding: SPACING.xs },
-  onlyTile: { width: '100%' },
+  singleTile: { width: '100%' },
   thumbnail: { aspectRatio: 4 / 3, borderRadius: CORNER_RADII.tile },
   // Leaves room for the title and the story on the first screen.
-  onlyThumbnail: { aspectRatio: 16 / 9 },
+  singleThumbnail: { aspectRatio: 16 / 9 },
   removeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
-  recording: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  player: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { filterMediaForKind } from '@minnebo/domain/memory.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { useFeatureGate } from '../../hooks/premium/useFeatureGate.js';
 import { showDialog } from '../../store/dialog.js';
@@ -13,6 +14,7 @@ const SELECTABLE_KINDS = ['photo', 'video', 'voice', 'text', 'quote', 'occasion'
 
 export default function KindSelector({ child, editor, isLocked }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const palette = usePalette();
   const requireFeature = useFeatureGate(child);
   const { memory, initialMemory } = editor.draft;
@@ -53,6 +55,7 @@ export default function KindSelector({ child, editor, isLocked }) {
           icon={KIND_ICONS[kind]}
           label={t(`memory.kinds.${kind}`)}
           isSelected={kind === memory.kind}
+          style={hasLargeText && styles.threeColumns}
           onPress={() => selectKind(kind)}
         />
       ))}
@@ -62,4 +65,5 @@ export default function KindSelector({ child, editor, isLocked }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: CORNER_RADII.input },
+  threeColumns: { minWidth: '30%' },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { formatChildNames } from '../../utils/formatters.js';
-import FooterWarning from './FooterWarning.js';
+import FooterWarning from '../common/status/FooterWarning.js';
 
-/** Names the `linkedChildren` that saving `draft` changes, and says if a family sees a private edit. */
+/** Names the `linkedChildren` that saving `draft` changes, and warns if a private memory is shared there. */
 export default function LinkedEditWarning({ draft: { memory, initialMemory }, linkedChildren }) {
   const { t } = useTranslation();
   if (linkedChildren.length === 0) return null;

@@ -17,7 +17,7 @@ export default function MediaField({ child, editor, draftMedia }) {
   const [mainSource] = listMediaSources(memory, draftMedia);
   if (!mainSource && memory.media.length === 0) return null;
 
-  // The footer starts a recording or a pick at any scroll position, so `isExpanded` reveals it.
+  // The footer can start a recording or a pick while this is off screen. `isExpanded` scrolls to it.
   function renderInput() {
     if (recorderType === 'audio') {
       return (

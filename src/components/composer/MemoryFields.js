@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { useTitleSuggestion } from '../../hooks/composer/useTitleSuggestion.js';
 import TextField from '../common/forms/TextField.js';
 
 export default function MemoryFields({ child, editor }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const setTypedTitle = useTitleSuggestion(editor);
   const { memory } = editor.draft;
   const { getFieldError } = editor.saveMutation;
@@ -24,6 +26,8 @@ export default function MemoryFields({ child, editor }) {
     <>
       {isBodyFirst && bodyField}
       <TextField
+        multiline={hasLargeText}
+        submitBehavior="blurAndSubmit"
         label={t('composer.title')}
         placeholder={t('composer.titlePlaceholder')}
         hint={memory.titleSuggested ? t('composer.suggestedTitleHint') : null}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
@@ -23,22 +24,26 @@ export default function SummaryCell({
   ...pressableProps
 }) {
   const palette = usePalette();
-  const restingColors = onPress ? COLORS.pressable : COLORS.readOnly;
-  const colors = isHighlighted ? COLORS.highlighted : restingColors;
+  const hasLargeText = useHasLargeText();
+  const defaultColors = onPress ? COLORS.pressable : COLORS.readOnly;
+  const colors = isHighlighted ? COLORS.highlighted : defaultColors;
   const cellStyle = [styles.cell, { backgroundColor: palette[colors.background] }, style];
 
   const content = (
     <>
       <View style={styles.captionRow}>
-        <Icon name={icon} size={12} color={colors.caption} />
-        <AppText variant="caption" color={colors.caption}>
-          {caption}
-        </AppText>
+        <Icon name={icon} size={hasLargeText ? 16 : 12} color={colors.caption} />
+        {!hasLargeText && (
+          <AppText variant="caption" color={colors.caption} maxSize="compact">
+            {caption}
+          </AppText>
+        )}
       </View>
       <AppText
         variant="small"
         weight="semiBold"
         color={colors.value}
+        maxSize="compact"
         align="center"
         numberOfLines={1}
       >

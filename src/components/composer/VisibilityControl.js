@@ -25,7 +25,7 @@ export default function VisibilityControl({ hasFamily, editor, isStillShared }) 
       role="switch"
       icon={isPrivate ? 'lock-closed' : 'people-outline'}
       caption={t(isPrivate ? 'memory.private' : 'composer.visibleTo')}
-      value={t(isPrivate ? 'composer.onlyYou_private' : 'composer.family')}
+      value={t(isPrivate ? 'composer.onlyYou' : 'composer.family')}
       label={t('memory.private')}
       accessibilityHint={t(isPrivate ? privateHintKey : 'composer.privateOff')}
       aria-checked={isPrivate}

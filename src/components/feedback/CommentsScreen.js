@@ -10,10 +10,10 @@ import Screen from '../common/screens/Screen.js';
 import MessageView from '../common/status/MessageView.js';
 import Notice from '../common/status/Notice.js';
 import QueryView from '../common/status/QueryView.js';
+import MemorySummary from '../memories/MemorySummary.js';
 import CommentForm from './CommentForm.js';
 import CommentMenu from './CommentMenu.js';
 import CommentRow from './CommentRow.js';
-import MemorySummary from './MemorySummary.js';
 
 export default function CommentsScreen({ memory, isWriting }) {
   const { t } = useTranslation();

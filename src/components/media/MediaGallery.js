@@ -16,7 +16,7 @@ export default function MediaGallery({ child, memory, items }) {
   const { width } = useWindowDimensions();
   const [scrolledIndex, setScrolledIndex] = useState(0);
   const [openItem, setOpenItem] = useState(null);
-  // An edit can remove the item that is showing.
+  // An edit can remove the item at scrolledIndex.
   const pageIndex = items[scrolledIndex] ? scrolledIndex : 0;
 
   function renderPage(item, index) {

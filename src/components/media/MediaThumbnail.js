@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { useThumbnailUri } from '../../hooks/media/useMediaFiles.js';
 import { formatDuration } from '../../utils/formatters.js';
-import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
+import MediaBadge from './MediaBadge.js';
 
-/** The thumbnail of a photo or video, sized by `style`. An icon stands in until it is downloaded. */
+/** The thumbnail of a photo or video, sized by `style`. It is an icon until the file is downloaded. */
 export default function MediaThumbnail({
   item,
   contentFit = 'cover',
@@ -35,12 +34,7 @@ export default function MediaThumbnail({
         <Icon name="cloud-download-outline" size={24} color="textMuted" />
       )}
       {item.type === 'video' && hasPlayBadge && (
-        <View style={[styles.playBadge, { backgroundColor: palette.scrim }]}>
-          <Icon name="play" color="onStrong" />
-          <AppText variant="small" weight="semiBold" color="onStrong">
-            {formatDuration(item.durationSec)}
-          </AppText>
-        </View>
+        <MediaBadge icon="play" text={formatDuration(item.durationSec)} />
       )}
     </View>
   );
@@ -48,12 +42,4 @@ export default function MediaThumbnail({
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  playBadge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: CORNER_RADII.pill,
-  },
 });

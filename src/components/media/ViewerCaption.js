@@ -21,10 +21,10 @@ export default function ViewerCaption({ memory, birthDate, onPress }) {
       style={[styles.caption, { backgroundColor: palette.scrim }]}
     >
       <View style={styles.text}>
-        <AppText weight="semiBold" color="onStrong" numberOfLines={1}>
+        <AppText weight="semiBold" color="onStrong" maxSize="control" numberOfLines={1}>
           {label}
         </AppText>
-        <AppText variant="small" color="onStrong">
+        <AppText variant="small" color="onStrong" maxSize="compact">
           {subtitleParts.join(' · ')}
         </AppText>
       </View>

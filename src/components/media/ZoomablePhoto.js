@@ -30,7 +30,7 @@ export default function ZoomablePhoto({ uri, label, aspectRatio, isZoomed, onZoo
     };
   }
 
-  /** Returns the zoom at `scale` that leaves the screen point `x`, `y` on the same detail. */
+  /** Returns the zoom at `scale` that keeps the same pixel of the photo at the screen point `x`, `y`. */
   function calculateZoom(scale, x, y) {
     'worklet';
     const current = zoom.get();
@@ -72,8 +72,8 @@ export default function ZoomablePhoto({ uri, label, aspectRatio, isZoomed, onZoo
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, panGesture, doubleTapGesture)}>
-      <View collapsable={false} style={styles.fill}>
-        <Animated.View style={[styles.fill, zoomStyle]}>
+      <View collapsable={false} style={styles.fullSize}>
+        <Animated.View style={[styles.fullSize, zoomStyle]}>
           <Image
             accessible
             alt={label}
@@ -81,7 +81,7 @@ export default function ZoomablePhoto({ uri, label, aspectRatio, isZoomed, onZoo
             cachePolicy="none"
             contentFit="contain"
             allowDownscaling={false}
-            style={styles.fill}
+            style={styles.fullSize}
           />
         </Animated.View>
       </View>
@@ -96,4 +96,4 @@ function clampOffset(offset, photoLength, screenLength) {
   return clamp(offset, -maxOffset, maxOffset);
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fullSize: { flex: 1 } });

@@ -3,7 +3,7 @@ import { getMediaKey } from './mediaKey.js';
 
 /**
  * Tracks a pager's visible item while `items` changes. When the item's index changes, so does
- * `pagerKey`, which mounts the pager again at `pageIndex`. A removed item gives way to its neighbour.
+ * `pagerKey`, which remounts the pager at `pageIndex`. If the item is removed, `pageIndex` is kept.
  */
 export function useVisibleItem(items, initialIndex) {
   function getPosition(index, pagerKey) {

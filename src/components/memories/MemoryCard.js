@@ -2,6 +2,7 @@ import { filterMediaByType, filterVisualMedia } from '@minnebo/domain/media/medi
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { useMemoryBadges } from '../../hooks/memories/useMemoryBadges.js';
 import { useMemorySelection } from '../../hooks/selection/useSelection.js';
 import { getMemoryLabel } from '../../utils/formatters.js';
@@ -23,6 +24,7 @@ import QuoteBlock from './QuoteBlock.js';
 
 function MemoryCard({ memory, birthDate, isSelectable = false }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const badges = useMemoryBadges(memory);
   const { isSelecting, isSelected, pressableProps } = useMemorySelection(memory.id, isSelectable);
   const { kind, title, body, media } = memory;
@@ -53,7 +55,7 @@ function MemoryCard({ memory, birthDate, isSelectable = false }) {
           )}
           <MilestoneMatch memory={memory} />
           <AppText variant="small" color="textMuted">
-            {subtitleParts.join(' · ')}
+            {subtitleParts.join(hasLargeText ? '\n' : ' · ')}
           </AppText>
           <BadgeRow badges={badges} />
         </View>

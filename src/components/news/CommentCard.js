@@ -8,7 +8,7 @@ import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import Card from '../common/cards/Card.js';
 import AppPressable from '../common/controls/AppPressable.js';
 import CommentRow from '../feedback/CommentRow.js';
-import MemorySummary from '../feedback/MemorySummary.js';
+import MemorySummary from '../memories/MemorySummary.js';
 
 export default function CommentCard({ comment }) {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ export default function NewsPill({ childId }) {
       style={[styles.pill, { backgroundColor: palette.accent }]}
     >
       <Icon name="sparkles" size={16} color="onAccent" />
-      <AppText weight="semiBold" color="onAccent">
+      <AppText weight="semiBold" color="onAccent" maxSize="control">
         {t('news.count', { count })}
       </AppText>
       <Icon name="chevron-forward" size={16} color="onAccent" />

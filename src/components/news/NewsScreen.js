@@ -13,6 +13,13 @@ export default function NewsScreen({ child }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const newsQuery = useNews(child.id);
+  const emptyState = (
+    <MessageView
+      icon="sparkles-outline"
+      title={t('news.emptyTitle')}
+      message={t('news.emptyMessage')}
+    />
+  );
 
   function renderCard({ type, record }) {
     if (type === 'comment') return <CommentCard comment={record} />;
@@ -23,17 +30,14 @@ export default function NewsScreen({ child }) {
   return (
     <Screen title={t('news.title')}>
       <QueryView query={newsQuery}>
-        {(items) =>
-          items.length > 0 ? (
-            <CardList items={items} renderCard={renderCard} bottomInset={insets.bottom} />
-          ) : (
-            <MessageView
-              icon="sparkles-outline"
-              title={t('news.emptyTitle')}
-              message={t('news.emptyMessage')}
-            />
-          )
-        }
+        {(items) => (
+          <CardList
+            items={items}
+            renderCard={renderCard}
+            footer={items.length === 0 ? emptyState : null}
+            bottomInset={insets.bottom}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -7,12 +7,12 @@ import GradientCard from '../common/cards/GradientCard.js';
 import { formatElapsedTime } from './formatElapsedTime.js';
 import PhotoCard from './PhotoCard.js';
 
-/** Features the newest of `memories` that has a picture. */
+/** Shows the newest of `memories` that has a thumbnail. */
 export default function OnThisDayCard({ memories }) {
   const { t } = useTranslation();
   const today = useToday();
-  const memory = memories.find(findPicture) ?? memories[0];
-  const picture = findPicture(memory);
+  const memory = memories.find(findThumbnailItem) ?? memories[0];
+  const item = findThumbnailItem(memory);
   const cardProps = {
     overline: t('onThisDay.title'),
     title: formatElapsedTime(t, memory.date, today),
@@ -23,10 +23,10 @@ export default function OnThisDayCard({ memories }) {
     onPress: () => router.navigate('/on-this-day'),
   };
 
-  if (picture) return <PhotoCard item={picture} {...cardProps} />;
+  if (item) return <PhotoCard item={item} {...cardProps} />;
   return <GradientCard icon="time-outline" {...cardProps} />;
 }
 
-function findPicture({ media }) {
+function findThumbnailItem({ media }) {
   return filterVisualMedia(media).find((item) => item.thumbnailKey);
 }

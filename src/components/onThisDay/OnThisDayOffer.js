@@ -22,7 +22,7 @@ export default function OnThisDayOffer({ offer }) {
   return (
     <View>
       <GradientCard
-        accessory={<View style={styles.buttonSpace} />}
+        accessory={<View style={styles.spacer} />}
         overline={t('onThisDay.title')}
         title={formatElapsedTime(t, offer.date, today)}
         subtitle={t('onThisDay.offer', { count: offer.memoryCount })}
@@ -40,6 +40,6 @@ export default function OnThisDayOffer({ offer }) {
 }
 
 const styles = StyleSheet.create({
-  buttonSpace: { width: SPACING.xl },
+  spacer: { width: SPACING.xl },
   dismissButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
 });

@@ -1,16 +1,19 @@
-import { getAgeInMonths } from '@minnebo/domain/age.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToday } from '../../hooks/common/useToday.js';
 import { useOnThisDayMemories } from '../../hooks/useOnThisDay.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
 import { groupByKey } from '../../utils/collections.js';
+import { SPACING } from '../../utils/theme.js';
+import AppText from '../common/AppText.js';
+import CardList from '../common/lists/CardList.js';
 import Screen from '../common/screens/Screen.js';
 import ScrollScreen from '../common/screens/ScrollScreen.js';
 import MessageView from '../common/status/MessageView.js';
 import QueryView from '../common/status/QueryView.js';
-import MemoryList from '../memories/MemoryList.js';
+import MemoryCard from '../memories/MemoryCard.js';
 import { formatElapsedTime } from './formatElapsedTime.js';
 
 export default function OnThisDayScreen({ child }) {
@@ -26,14 +29,23 @@ export default function OnThisDayScreen({ child }) {
       </ScrollScreen>
     );
   }
+  function renderRow(row) {
+    if (row.kind !== 'heading') return <MemoryCard memory={row} birthDate={child.birthDate} />;
+    return (
+      <AppText role="heading" variant="heading" style={styles.heading}>
+        {row.title}
+      </AppText>
+    );
+  }
+
   return (
     <Screen title={t('onThisDay.title')}>
       <QueryView query={memoriesQuery}>
         {(memories) => (
-          <MemoryList
-            sections={listSections(t, memories, today)}
-            birthDate={child.birthDate}
-            contentContainerStyle={{ paddingBottom: insets.bottom }}
+          <CardList
+            items={listRows(t, memories, today)}
+            renderCard={renderRow}
+            bottomInset={insets.bottom}
           />
         )}
       </QueryView>
@@ -59,10 +71,14 @@ function getMessageProps(t, { plan, canManage }) {
   };
 }
 
-function listSections(t, memories, today) {
-  const memoriesByMonthCount = groupByKey(memories, ({ date }) => getAgeInMonths(date, today));
-  return [...memoriesByMonthCount.values()].map((sectionMemories) => ({
-    title: formatElapsedTime(t, sectionMemories[0].date, today),
-    memories: sectionMemories,
-  }));
+function listRows(t, memories, today) {
+  const memoriesByTitle = groupByKey(memories, ({ date }) => formatElapsedTime(t, date, today));
+  return [...memoriesByTitle].flatMap(([title, sectionMemories]) => [
+    { id: title, kind: 'heading', title },
+    ...sectionMemories,
+  ]);
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.lg, paddingHorizontal: SPACING.xs },
+});

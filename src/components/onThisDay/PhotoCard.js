@@ -10,7 +10,7 @@ const CARD_HEIGHT = 220;
 // CARD_HEIGHT would push the list off the screen of a small phone.
 const MAX_WINDOW_HEIGHT_FRACTION = 0.32;
 
-/** A `GradientCard` that the photo or video `item` fills. */
+/** Takes the props of `GradientCard`, and has the thumbnail of `item` as its background. */
 export default function PhotoCard({ item, overline, title, subtitle, onPress }) {
   const palette = usePalette();
   const minHeight = Math.min(

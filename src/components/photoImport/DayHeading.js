@@ -37,9 +37,11 @@ export default function DayHeading({ child, day, onChangeGrouping }) {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingTop: SPACING.lg,
     paddingLeft: SPACING.xs,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

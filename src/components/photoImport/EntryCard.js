@@ -3,6 +3,7 @@ import { countCodePoints, normalizeLine } from '@minnebo/domain/text.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { getFallbackTitle } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
@@ -13,9 +14,10 @@ import MatchLegend from './MatchLegend.js';
 import PhotoCheckbox from './PhotoCheckbox.js';
 import { THUMBNAIL_SIZE } from './PickedThumbnail.js';
 
-/** The photos and the title of one future memory. `typedTitle` is undefined until the user types. */
+/** The photos and the title of one memory to import. `typedTitle` is undefined until the user types. */
 function EntryCard({ entry, typedTitle, onChangeTitle, onChangeStatus, onChooseDate }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { date, photos } = entry;
   const fallbackTitle = getFallbackTitle(t, date);
   const title = typedTitle ?? fallbackTitle;
@@ -31,7 +33,7 @@ function EntryCard({ entry, typedTitle, onChangeTitle, onChangeStatus, onChooseD
           onChangeStatus={(status) => onChangeStatus(photo, status)}
         />
       ))}
-      <View style={photos.length > 1 ? styles.fullRow : styles.fill}>
+      <View style={photos.length > 1 || hasLargeText ? styles.fullWidth : styles.inlineField}>
         {photos.some((photo) => photo.status === 'selected') ? (
           <TextField
             aria-label={t('photoImport.titleLabel', { date })}
@@ -60,7 +62,7 @@ function EntryCard({ entry, typedTitle, onChangeTitle, onChangeStatus, onChooseD
           variant="text"
           icon="calendar-outline"
           label={t('photoImport.changeDate')}
-          style={styles.fullRow}
+          style={styles.fullWidth}
           onPress={() => onChooseDate(manuallyDatedPhotos)}
         />
       )}
@@ -79,7 +81,7 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     padding: SPACING.md,
   },
-  fullRow: { width: '100%' },
-  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
+  inlineField: { flex: 1 },
   title: { minHeight: THUMBNAIL_SIZE, paddingHorizontal: SPACING.md },
 });

@@ -78,14 +78,14 @@ function getHeadline(t, stopError, importedCount) {
 
 function listResultRows({ listPhotos }) {
   const likelyDuplicates = listPhotos('skipped').filter((photo) => photo.match === 'likely');
-  const untickedPhotos = listPhotos('skipped').filter((photo) => photo.match !== 'likely');
+  const deselectedPhotos = listPhotos('skipped').filter((photo) => photo.match !== 'likely');
   const duplicates = [...listPhotos('duplicate'), ...likelyDuplicates];
   const unreadableNames = listPhotos('unreadable').map(({ asset }) => asset.fileName);
   return [
     { name: 'imported', photos: listPhotos('imported'), icon: 'images-outline', color: 'success' },
     { name: 'remaining', photos: listPhotos('selected'), icon: 'hourglass-outline' },
     { name: 'duplicate', photos: duplicates, icon: 'copy-outline' },
-    { name: 'skipped', photos: untickedPhotos, icon: 'remove-circle-outline' },
+    { name: 'skipped', photos: deselectedPhotos, icon: 'remove-circle-outline' },
     { name: 'undated', photos: listPhotos('undated'), icon: 'calendar-outline' },
     {
       name: 'unreadable',

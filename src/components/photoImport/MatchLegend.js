@@ -11,7 +11,7 @@ export const MATCH_ICONS = {
   deleted: 'trash-bin-outline',
 };
 
-/** Explains the icons that mark those of `photos` that the journal already has. */
+/** One line for each `match` value in `photos`, which explains the icon on those thumbnails. */
 export default function MatchLegend({ photos }) {
   const { t } = useTranslation();
   const matchedPhotos = photos.filter((photo) => photo.match);

@@ -11,7 +11,7 @@ import MessageView from '../common/status/MessageView.js';
 import ProgressPanel from '../common/status/ProgressPanel.js';
 import PickedPhotos from './PickedPhotos.js';
 
-/** Explains the import and opens the picker. Once there are photos, `PickedPhotos` takes over. */
+/** Explains the import and opens the picker. After a pick, it renders `PickedPhotos`. */
 export default function PhotoImport({ child }) {
   const { t } = useTranslation();
   const pickMutation = usePickPhotos();

@@ -4,7 +4,7 @@ import ImportProgress from './ImportProgress.js';
 import ImportResult from './ImportResult.js';
 import ImportReview from './ImportReview.js';
 
-/** Takes one pick of `photos` through the review, the import and its result. */
+/** Renders the review, the progress or the result of importing `photos`. */
 export default function PickedPhotos({ child, photos, onPickMore }) {
   const review = usePhotoReview(child, photos);
   const { days, importMutation, listPhotos } = review;

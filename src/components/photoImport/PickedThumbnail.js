@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { formatDuration } from '../../utils/formatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppText from '../common/AppText.js';
-import Icon from '../common/Icon.js';
+import MediaBadge from '../media/MediaBadge.js';
 
 export const THUMBNAIL_SIZE = 76;
 
@@ -21,12 +20,7 @@ export default function PickedThumbnail({ asset, style }) {
         style={StyleSheet.absoluteFill}
       />
       {asset.type === 'video' && (
-        <View style={[styles.duration, { backgroundColor: palette.scrim }]}>
-          <Icon name="play" size={12} color="onStrong" />
-          <AppText variant="small" weight="semiBold" color="onStrong" maxFontSizeMultiplier={1.3}>
-            {formatDuration(asset.durationSec)}
-          </AppText>
-        </View>
+        <MediaBadge isCompact icon="play" text={formatDuration(asset.durationSec)} />
       )}
     </View>
   );
@@ -36,15 +30,10 @@ const styles = StyleSheet.create({
   frame: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
+    alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingBottom: SPACING.xs,
     borderRadius: CORNER_RADII.input,
     overflow: 'hidden',
-  },
-  duration: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.xs / 2,
   },
 });

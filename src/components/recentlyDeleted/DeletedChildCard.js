@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useUndeleteChild } from '../../hooks/children/useChildDeletion.js';
 import { SPACING } from '../../utils/theme.js';
-import AppText from '../common/AppText.js';
 import Card from '../common/cards/Card.js';
 import Button from '../common/controls/Button.js';
-import IconBadge from '../common/IconBadge.js';
+import RowContent from '../common/lists/RowContent.js';
 
 /** `child` is an entry of `listDeletedChildren`. */
 export default function DeletedChildCard({ child }) {
@@ -13,21 +12,14 @@ export default function DeletedChildCard({ child }) {
   const undeleteMutation = useUndeleteChild();
   const { name, memoryCount, purgeAt } = child;
   const title = t('deletedChildren.title', { name });
+  const subtitleLines = [
+    t('format.memories', { count: memoryCount }),
+    t('deletedChildren.deadline', { purgeAt }),
+  ];
 
   return (
-    <Card isPadded>
-      <View style={styles.summary}>
-        <IconBadge icon="book-outline" size={72} isSquare />
-        <View style={styles.text}>
-          <AppText weight="semiBold">{title}</AppText>
-          <AppText variant="small" color="textMuted">
-            {t('format.memories', { count: memoryCount })}
-          </AppText>
-          <AppText variant="small" color="textMuted">
-            {t('deletedChildren.deadline', { purgeAt })}
-          </AppText>
-        </View>
-      </View>
+    <Card>
+      <RowContent icon="book-outline" title={title} subtitle={subtitleLines.join('\n')} />
       <Button
         variant="secondary"
         isCompact
@@ -43,7 +35,5 @@ export default function DeletedChildCard({ child }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1 },
-  button: { alignSelf: 'flex-end' },
+  button: { alignSelf: 'flex-end', margin: SPACING.lg, marginTop: 0 },
 });

@@ -13,7 +13,7 @@ import RadioField from '../common/forms/RadioField.js';
 import TextField from '../common/forms/TextField.js';
 import Notice from '../common/status/Notice.js';
 
-/** Reports the memory or, with `commentId`, one of its comments. `label` stands for that content. */
+/** Reports the memory or, with `commentId`, one of its comments. `label` is the heading that identifies it. */
 export default function ReportForm({ memoryId, commentId, label, hasThumbnail = false }) {
   const { t } = useTranslation();
   const account = useAccount();

@@ -7,7 +7,7 @@ import { FONT_FAMILIES, getTint } from '../../utils/theme.js';
 
 /**
  * The content of an `AppText`: `text`, or during a search its matching passage with the words marked.
- * `visibleLength` is the number of characters that surely fit before the text is truncated.
+ * `visibleLength` is the number of characters that always fit before the text is truncated.
  */
 export default function MarkedText({ text, visibleLength = 40 }) {
   const palette = usePalette();

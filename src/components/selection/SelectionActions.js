@@ -10,7 +10,7 @@ import Card from '../common/cards/Card.js';
 import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
 import BottomSheet from '../common/overlays/BottomSheet.js';
-import DateChangeForm from './DateChangeForm.js';
+import MemoryDateForm from '../memories/MemoryDateForm.js';
 import MoveForm from './MoveForm.js';
 
 export default function SelectionActions({ child, selectedCount, onChange, onMove }) {
@@ -40,7 +40,12 @@ export default function SelectionActions({ child, selectedCount, onChange, onMov
       )}
       <ActionButton action="changeDate" onPress={() => dateSheetRef.current.openSheet()} />
       <BottomSheet ref={dateSheetRef} title={t('selection.changeDate.label')}>
-        <DateChangeForm child={child} selectedCount={selectedCount} onSubmit={changeDate} />
+        <MemoryDateForm
+          label={t('selection.changeDate.field')}
+          submitLabel={t('selection.changeDate.submit', { count: selectedCount })}
+          birthDate={child.birthDate}
+          onSubmit={changeDate}
+        />
       </BottomSheet>
       {siblings.length > 0 && (
         <>
@@ -61,7 +66,7 @@ function ActionButton({ action, color = 'text', onPress }) {
   return (
     <AppPressable label={t(`selection.${action}.label`)} onPress={onPress} style={styles.button}>
       <Icon name={BULK_ACTION_ICONS[action]} size={22} color={color} />
-      <AppText variant="caption" weight="semiBold" color={color}>
+      <AppText variant="caption" weight="semiBold" color={color} maxSize="compact">
         {t(`selection.${action}.button`)}
       </AppText>
     </AppPressable>
@@ -69,12 +74,6 @@ function ActionButton({ action, color = 'text', onPress }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.xs },
-  button: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.md,
-  },
+  actions: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
+  button: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.md },
 });

@@ -36,9 +36,9 @@ export default function SelectionBar({ child, children }) {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.lg,
-    left: SPACING.lg,
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    left: SPACING.sm,
     borderRadius: CORNER_RADII.card,
     boxShadow: '0 6px 16px rgba(0,0,0,0.24)',
   },

@@ -12,7 +12,7 @@ export default function SelectionTitle({ selectedCount }) {
   return (
     <>
       <IconButton icon="close" label={t('selection.clear')} onPress={clearSelection} />
-      <AppText aria-live="polite" variant="heading" style={styles.title}>
+      <AppText aria-live="polite" variant="heading" maxSize="barTitle" style={styles.title}>
         {t('selection.count', { count: selectedCount })}
       </AppText>
     </>

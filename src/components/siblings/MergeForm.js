@@ -5,6 +5,7 @@ import Button from '../common/controls/Button.js';
 import Field from '../common/forms/Field.js';
 import FormScreen from '../common/forms/FormScreen.js';
 import ListSection from '../common/lists/ListSection.js';
+import FooterWarning from '../common/status/FooterWarning.js';
 import Notice from '../common/status/Notice.js';
 import ProgressPanel from '../common/status/ProgressPanel.js';
 import JournalRow from './JournalRow.js';
@@ -18,7 +19,20 @@ export default function MergeForm({ child }) {
   const footer = mutation.isPending ? (
     <ProgressPanel label={t('merge.progress')} mutation={mutation} />
   ) : (
-    <Button label={t('merge.submit')} disabled={!otherChild} onPress={form.startMerge} />
+    <>
+      {destination && (
+        <FooterWarning
+          message={t('merge.result', { name: destination.name, date: destination.birthDate })}
+        />
+      )}
+      {source?.sharedCloud && (
+        <FooterWarning
+          icon="people-outline"
+          message={t('merge.membersLoseAccess', { date: source.createdAt })}
+        />
+      )}
+      <Button label={t('merge.submit')} disabled={!otherChild} onPress={form.startMerge} />
+    </>
   );
 
   return (
@@ -40,18 +54,6 @@ export default function MergeForm({ child }) {
           ))}
         </ListSection>
       </Field>
-      {destination && (
-        <Notice
-          message={t('merge.result', { name: destination.name, date: destination.birthDate })}
-        />
-      )}
-      {source?.sharedCloud && (
-        <Notice
-          icon="people-outline"
-          color="warning"
-          message={t('merge.membersLoseAccess', { date: source.createdAt })}
-        />
-      )}
       {destination?.sharedCloud && (
         <VisibilityField
           child={destination}

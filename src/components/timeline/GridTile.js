@@ -2,15 +2,13 @@ import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/common/usePalette.js';
 import { useHidingState } from '../../hooks/family/useHidings.js';
 import { useMemorySelection } from '../../hooks/selection/useSelection.js';
 import { formatDuration, getMemoryLabel, getPrivateBadge } from '../../utils/formatters.js';
 import { getHidingBadge } from '../../utils/syncFormatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
-import AppText from '../common/AppText.js';
 import AppPressable from '../common/controls/AppPressable.js';
-import Icon from '../common/Icon.js';
+import MediaBadge from '../media/MediaBadge.js';
 import SquareThumbnail from '../media/SquareThumbnail.js';
 import SelectionMark from '../selection/SelectionMark.js';
 import { GRID_COLUMN_COUNT } from './timelineRows.js';
@@ -41,26 +39,13 @@ function GridTile({ memory, item, isSelectable, onPress }) {
     >
       <SquareThumbnail item={item} style={isSelected && styles.selected} />
       <View style={styles.badges}>
-        {privacyBadge && <TileBadge icon={privacyBadge.icon} />}
-        {item.type === 'video' && <TileBadge icon="play" text={formatDuration(item.durationSec)} />}
+        {privacyBadge && <MediaBadge isCompact icon={privacyBadge.icon} />}
+        {item.type === 'video' && (
+          <MediaBadge isCompact icon="play" text={formatDuration(item.durationSec)} />
+        )}
       </View>
       {isSelecting && <SelectionMark isSelected={isSelected} inset={6} />}
     </AppPressable>
-  );
-}
-
-function TileBadge({ icon, text }) {
-  const palette = usePalette();
-
-  return (
-    <View style={[styles.badge, { backgroundColor: palette.scrim }]}>
-      <Icon name={icon} size={12} color="onStrong" />
-      {text && (
-        <AppText variant="caption" weight="semiBold" color="onStrong" maxFontSizeMultiplier={1.5}>
-          {text}
-        </AppText>
-      )}
-    </View>
   );
 }
 
@@ -68,15 +53,7 @@ export default memo(GridTile);
 
 const styles = StyleSheet.create({
   tile: { width: `${100 / GRID_COLUMN_COUNT}%`, padding: 1 },
-  // A transform keeps the layout size, and so the decoded image.
+  // A transform does not change the layout size, so the image is not decoded again.
   selected: { borderRadius: CORNER_RADII.input, transform: [{ scale: 0.86 }] },
   badges: { position: 'absolute', bottom: 6, left: 6, flexDirection: 'row', gap: SPACING.xs },
-  badge: {
-    minHeight: 24,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 6,
-    borderRadius: CORNER_RADII.pill,
-  },
 });

@@ -20,7 +20,7 @@ export default function MonthHeading({ monthStart, query, isSelectable, onPress 
         onLongPress={isSelectable ? toggleMonth : undefined}
         style={styles.month}
       >
-        <AppText role="heading" variant="heading" style={styles.title}>
+        <AppText role="heading" variant="heading" maxSize="barTitle" style={styles.title}>
           {month}
         </AppText>
         <Icon name="chevron-down" size={16} color="accent" />

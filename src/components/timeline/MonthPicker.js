@@ -2,7 +2,8 @@ import { addMonths } from '@minnebo/domain/calendarDate.js';
 import { sumBy } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { useTimelineMonths } from '../../hooks/timeline/useTimeline.js';
 import { groupByKey } from '../../utils/collections.js';
@@ -11,7 +12,6 @@ import AppText from '../common/AppText.js';
 import AppPressable from '../common/controls/AppPressable.js';
 import QueryView from '../common/status/QueryView.js';
 
-const LARGE_FONT_SCALE = 1.15;
 const CELL_PADDING = 3;
 
 /** The years and months that have matches of `query`, opened at the year of `initialDate`. */
@@ -19,7 +19,7 @@ export default function MonthPicker({ query, initialDate, onSelect }) {
   const { t } = useTranslation();
   const monthsQuery = useTimelineMonths(query);
   const [selectedYear, setSelectedYear] = useState(getYear(initialDate));
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
 
   function renderYears(months) {
     const monthsByYear = groupByKey(months, ({ start }) => getYear(start));
@@ -66,6 +66,7 @@ export default function MonthPicker({ query, initialDate, onSelect }) {
 function CountCell({ title, memoryCount, columnCount, isHighlighted = false, ...pressableProps }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const titleColor = isHighlighted ? 'background' : 'text';
 
   return (
     <View style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
@@ -75,7 +76,7 @@ function CountCell({ title, memoryCount, columnCount, isHighlighted = false, ...
         style={[styles.button, { backgroundColor: palette[isHighlighted ? 'text' : 'surface'] }]}
         {...pressableProps}
       >
-        <AppText variant="small" weight="semiBold" color={isHighlighted ? 'background' : 'text'}>
+        <AppText variant="small" weight="semiBold" color={titleColor} maxSize="control">
           {title}
         </AppText>
         <AppText variant="caption" color={isHighlighted ? 'background' : 'textMuted'}>

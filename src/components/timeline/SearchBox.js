@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useActiveColorScheme, usePalette } from '../../hooks/common/usePalette.js';
-import { CONTROL_SIZES, CORNER_RADII, SPACING, TEXT_VARIANTS } from '../../utils/theme.js';
+import {
+  CONTROL_SIZES,
+  CORNER_RADII,
+  MAX_FONT_SIZES,
+  SPACING,
+  TEXT_VARIANTS,
+} from '../../utils/theme.js';
 import IconButton from '../common/controls/IconButton.js';
 import Icon from '../common/Icon.js';
 
@@ -14,11 +20,12 @@ export default function SearchBox({ value, onChange }) {
     <View style={[styles.box, { backgroundColor: palette.surface, borderColor: palette.outline }]}>
       <Icon name="search-outline" color="textMuted" />
       <TextInput
-        // The box mounts again, with its text, when a selection ends.
+        // The end of a selection remounts the box with its value, which must not open the keyboard.
         autoFocus={value === ''}
         role="searchbox"
         aria-label={t('timeline.search')}
         placeholder={t('timeline.search')}
+        maxFontSizeMultiplier={MAX_FONT_SIZES.control / TEXT_VARIANTS.body.fontSize}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -22,7 +22,7 @@ import TimelineListHeader from './TimelineListHeader.js';
 import TimelineRow from './TimelineRow.js';
 import { getUnlabelledDate, listTimelineRows } from './timelineRows.js';
 
-// Row 0 is a heading, and newer memories of its month are inserted below it.
+// Row 0 is a month heading and newer pages insert rows below it, so the scroll anchor is row 1.
 const ANCHOR_POSITION = { minIndexForVisible: 1 };
 const PREFETCH_SCREEN_COUNT = 2;
 

@@ -10,7 +10,7 @@ const FILTERS = ['all', 'photos', 'quotes', 'voice', 'milestones', 'favorites'];
 export default function TimelineListHeader({ child, isAtNewest }) {
   const { t } = useTranslation();
   const query = useTimelineQueryStore();
-  // A search, a year or a jump shows its results first. A chip hides nothing, so the chips stay put.
+  // query.filter is ignored: hiding the prompt would move the chips while the user taps them.
   const hasPrompts = query.searchText === null && query.ageInYears === null && isAtNewest;
 
   return (

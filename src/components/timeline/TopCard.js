@@ -24,8 +24,8 @@ import WaitingVideoNotice from '../storage/WaitingVideoNotice.js';
 import { useSharingNotice } from './useSharingNotice.js';
 
 /**
- * The one card above the Timeline: the first that is due, with every status before any prompt. An
- * entry must be falsy unless its card has content, because it hides all entries after it.
+ * The one card above the Timeline: the first truthy element of the status cards, then of the prompt
+ * cards. An element must be falsy unless its card has content, because it hides all later ones.
  */
 export default function TopCard({ child, hasPrompts }) {
   const statusCards = useStatusCards(child);
@@ -50,7 +50,7 @@ function useStatusCards(child) {
   ];
 }
 
-/** Rare cards precede On This Day, which a full journal has every day. A question can wait a day. */
+/** On This Day can be due every day, so it follows all cards except the weekly question. */
 function usePromptCards(child) {
   const today = useToday();
   const warnedMemory = useMemoryWithUnreadWarning(child.id);

@@ -1,7 +1,7 @@
 import { getBirthday } from '@minnebo/domain/age.js';
 import { getAgeYearRange } from '@minnebo/domain/recaps/recapPeriod.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { updateTimelineQuery, useTimelineQueryStore } from '../../store/timelineQuery.js';
 import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
@@ -24,12 +24,14 @@ export default function YearFilter({ child: { birthDate } }) {
       onPress={() => updateTimelineQuery({ ageInYears: null })}
       style={[styles.pill, { backgroundColor: getTint(palette.accent) }]}
     >
-      <AppText variant="small" style={styles.text}>
-        <AppText variant="small" weight="bold">
+      <View style={styles.text}>
+        <AppText variant="small" maxSize="compact" weight="bold">
           {yearName}
         </AppText>
-        {` · ${t('timeline.yearRange', range)}`}
-      </AppText>
+        <AppText variant="small" maxSize="compact">
+          {t('timeline.yearRange', range)}
+        </AppText>
+      </View>
       <Icon name="close-circle" color="accent" />
     </AppPressable>
   );
@@ -47,5 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: CORNER_RADII.pill,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

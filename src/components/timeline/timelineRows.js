@@ -23,7 +23,7 @@ export function getUnlabelledDate(visibleRows) {
   return row.kind === 'tiles' ? row.tiles[0].memory.date : row.date;
 }
 
-// A row's ID is its position, so that a deletion keeps the rows that the list has measured.
+// id contains rowIndex, not a media ID, so the list's cached row heights stay valid after a deletion.
 function listTileRows(monthStart, memories) {
   const tiles = memories.flatMap((memory) =>
     filterVisualMedia(memory.media).map((item) => ({ memory, item })),

@@ -6,7 +6,7 @@ import Icon from '../Icon.js';
 import AppPressable from './AppPressable.js';
 
 /** With `isSegment`, the icon is above the label, so that six fit in a row of 288 points. */
-export default function Chip({ label, icon, isSelected, isSegment = false, onPress }) {
+export default function Chip({ label, icon, isSelected, isSegment = false, style, onPress }) {
   const palette = usePalette();
   const contentColor = isSelected ? 'background' : 'text';
   const shapeStyle = isSegment ? styles.segment : [styles.chip, icon && styles.chipWithIcon];
@@ -21,7 +21,7 @@ export default function Chip({ label, icon, isSelected, isSegment = false, onPre
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[shapeStyle, colors]}
+      style={[shapeStyle, colors, style]}
     >
       {icon && <Icon name={icon} size={isSegment ? 18 : 16} color={contentColor} />}
       <AppText

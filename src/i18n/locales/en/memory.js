@@ -55,7 +55,6 @@ export default {
     visibleTo: 'Visible to',
     family: 'Family',
     onlyYou: 'Only you',
-    onlyYou_private: 'Only you',
     emptyMedia_chooseFromLibrary: 'Add a photo or video',
     emptyMedia_recordVoice: 'Tap to start recording',
     chooseFromLibrary: 'Choose from library',

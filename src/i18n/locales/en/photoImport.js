@@ -50,7 +50,7 @@ export default {
     setAllDates: 'Same date for all',
     changeDate: 'Change date',
     dateSheetTitle_one: 'When was it taken?',
-    dateSheetTitle_other: 'When were these {{count}} taken?',
+    dateSheetTitle_other: 'When were they taken?',
     submit_zero: 'No photos selected',
     submit_one: 'Import {{items}}',
     submit_other: 'Import {{items}}',

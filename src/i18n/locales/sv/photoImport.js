@@ -51,7 +51,7 @@ export default {
     setAllDates: 'Samma datum för alla',
     changeDate: 'Ändra datum',
     dateSheetTitle_one: 'Vilken dag var det?',
-    dateSheetTitle_other: 'Vilken dag är de här {{count}} från?',
+    dateSheetTitle_other: 'Vilken dag är de från?',
     submit_zero: 'Inga foton valda',
     submit_one: 'Importera {{items}}',
     submit_other: 'Importera {{items}}',

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { SPACING } from '../../utils/theme.js';
-import AppText from '../common/AppText.js';
-import Icon from '../common/Icon.js';
+import { SPACING } from '../../../utils/theme.js';
+import AppText from '../AppText.js';
+import Icon from '../Icon.js';
 
 /** A warning that is small enough to stay above the keyboard. */
 export default function FooterWarning({ message, icon = 'warning-outline', color = 'warning' }) {
@@ -18,6 +18,7 @@ export default function FooterWarning({ message, icon = 'warning-outline', color
         variant="caption"
         weight="semiBold"
         color={color}
+        maxSize="compact"
         style={styles.message}
       >
         {message}

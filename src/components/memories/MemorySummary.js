@@ -1,22 +1,24 @@
 import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { getMemoryLabel } from '../../utils/formatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import IconBadge from '../common/IconBadge.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
-import { KIND_ICONS } from '../memories/kindIcons.js';
+import { KIND_ICONS } from './kindIcons.js';
 
 const THUMBNAIL_SIZE = 56;
 
-/** Shows which memory a comment belongs to. */
-export default function MemorySummary({ memory }) {
+/** Identifies `memory` by its thumbnail, label and date. `childName` is optional. */
+export default function MemorySummary({ memory, childName }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [item] = filterVisualMedia(memory.media);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.summary, !hasLargeText && styles.row]}>
       {item ? (
         <MediaThumbnail item={item} hasPlayBadge={false} style={styles.thumbnail} />
       ) : (
@@ -27,7 +29,7 @@ export default function MemorySummary({ memory }) {
           {getMemoryLabel(t, memory)}
         </AppText>
         <AppText variant="small" color="textMuted">
-          {t('format.shortDate', { date: memory.date })}
+          {[childName, t('format.shortDate', { date: memory.date })].filter(Boolean).join(' · ')}
         </AppText>
       </View>
     </View>
@@ -35,7 +37,8 @@ export default function MemorySummary({ memory }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  summary: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: CORNER_RADII.icon },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });
