@@ -1,10 +1,11 @@
+import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { generateDueRecaps } from '../../../src/services/recaps/generation.js';
 import { getRecapPage } from '../../../src/services/recaps/recaps.js';
 import { startApiServer } from '../apiServer.js';
 import { createDevice } from '../device.js';
 import { addChild, addMemory } from '../fixtures.js';
 import { joinFamily } from '../sync.js';
-import { addOwnerPhone, editMemory } from '../syncScenario.js';
+import { addOwnerPhone, editMemory, listRows } from '../syncScenario.js';
 
 // 8 to 14 June 2026 is the last week that has ended on the device's clock.
 const WEEK_MEMORIES = [
@@ -51,4 +52,12 @@ export async function startRecapScenario(fieldLists) {
   const journal = await addWeekRecap(phone, fieldLists);
   const viewer = await joinFamily({ server, owner: phone, child: journal.child, role: 'viewer' });
   return { server, phone, viewer, ...journal };
+}
+
+export async function addEditedRecap(device, child, story) {
+  await addMemories(device, child);
+  await generateDueRecaps(device.context);
+  const [recap] = await listRecaps(device, child, 'week');
+  await saveRecapStory(device.context, { id: recap.id, story, baseStory: recap.story });
+  return (await listRows(device, 'recap')).find(({ id }) => id === recap.id);
 }

@@ -10,6 +10,8 @@ import { joinFamily, syncDevice } from '../sync.js';
 import { listRows, startOwnerScenario } from '../syncScenario.js';
 
 const SIBLING_FIELDS = { name: 'Leo', birthDate: '2026-02-01' };
+/** Makes `sibling` a second journal for Mira. */
+export const DUPLICATE_FIELDS = { name: 'Mira', birthDate: '2025-03-14' };
 
 /** Returns `{ phone, child, sibling }` without a server. Mira, the `child`, is selected. */
 export async function createDeviceWithSiblings(siblingFields = SIBLING_FIELDS) {
