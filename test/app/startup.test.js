@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createDevice } from '../support/device.js';
-import { addChild } from '../support/fixtures.js';
+import { createDevice, createDeviceWithChild } from '../support/device.js';
 import { renderApp } from '../support/renderApp.js';
 import { listRoutePaths } from '../support/routes.js';
 import { pressButton } from '../support/userActions.js';
@@ -15,8 +14,7 @@ test.each(listRoutePaths())(
 );
 
 test('Retry reopens the app after a render error', async () => {
-  const device = await createDevice();
-  await addChild(device);
+  const { device } = await createDeviceWithChild({ plan: 'free' });
   // React reports the error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const getNow = jest.spyOn(device.adapters.clock, 'getNow').mockImplementation(() => {

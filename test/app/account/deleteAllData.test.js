@@ -181,8 +181,7 @@ describe('the screen', () => {
   });
 
   test('asks for the word in the language of the app', async () => {
-    const device = await createDevice();
-    await addChild(device);
+    const { device } = await createDeviceWithChild({ plan: 'free' });
     await updateSettings(device.context, { language: 'sv' });
     await renderApp(device, { initialUrl: '/delete-all-data' });
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { commitDraft, openDraft, saveDraft } from '../../../src/services/composer/drafts.js';
 import { deleteMemory, saveMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import {
   listSavedMemories,
   openComposer,
@@ -10,7 +10,7 @@ import {
   submitComposer,
 } from '../../support/features/composer.js';
 import { setMembership } from '../../support/features/membership.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
+import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { listStoredFiles } from '../../support/storage.js';
 import { typeText } from '../../support/userActions.js';
@@ -19,8 +19,7 @@ let device;
 let child;
 
 beforeEach(async () => {
-  device = await createDevice();
-  child = await addChild(device);
+  ({ device, child } = await createDeviceWithChild({ plan: 'free' }));
 });
 
 async function storeDraft(target, changes) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { openComposerOnNewDevice, pickFromLibrary } from '../../support/features/composer.js';
-import { addChild, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
+import { createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { waitForAssetDeletion } from '../../support/temporaryFiles.js';
 import { pressButton } from '../../support/userActions.js';
@@ -20,8 +20,7 @@ test.each([
 });
 
 test('deletes the temporary copy of a saved avatar', async () => {
-  const device = await createDevice();
-  const child = await addChild(device);
+  const { device, child } = await createDeviceWithChild({ plan: 'free' });
   const asset = createPhotoAsset(device);
   device.adapters.mediaPicker.queueAssets([asset]);
   await renderApp(device, { initialUrl: `/child/form?childId=${child.id}` });

@@ -3,15 +3,11 @@ import {
   addSiblingMembers,
   listSiblingMembers,
 } from '../../../src/services/family/siblingMembers.js';
+import { startViewerScenario } from '../../support/features/viewerScenario.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { joinFamily, syncDevice } from '../../support/sync.js';
-import {
-  findMemory,
-  listTitles,
-  OWNER_EMAIL,
-  startOwnerScenario,
-} from '../../support/syncScenario.js';
+import { findMemory, listTitles, OWNER_EMAIL } from '../../support/syncScenario.js';
 import { pressButton, pressControl, selectOption } from '../../support/userActions.js';
 
 let server;
@@ -22,8 +18,7 @@ let sibling;
 let memory;
 
 beforeEach(async () => {
-  ({ server, phone, child } = await startOwnerScenario());
-  viewer = await joinFamily({ server, owner: phone, child, role: 'viewer' });
+  ({ server, phone, child, viewer } = await startViewerScenario());
   sibling = await addChild(phone, { name: 'Elias' });
   memory = await addMemory(phone, sibling, { title: 'Home at last' });
 });

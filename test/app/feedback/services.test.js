@@ -1,7 +1,6 @@
 import { deleteComment, getFeedback } from '../../../src/services/feedback.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { purgeDeletedMemories } from '../../../src/services/recentlyDeleted.js';
-import { getTimelinePage } from '../../../src/services/timeline.js';
 import { createDeviceWithChild } from '../../support/device.js';
 import {
   addReaction,
@@ -11,15 +10,13 @@ import {
   startFeedbackScenario,
   writeComment,
 } from '../../support/features/feedback.js';
+import { listTimelineTitles } from '../../support/features/timeline.js';
 import { addMemory } from '../../support/fixtures.js';
 import { dumpDatabase } from '../../support/storage.js';
 import { syncDevices } from '../../support/sync.js';
 import { findMemory, listRows } from '../../support/syncScenario.js';
 
-async function listFavoriteTitles({ context }, child) {
-  const { memories } = await getTimelinePage(context, { childId: child.id, filter: 'favorites' });
-  return memories.map((memory) => memory.title);
-}
+const FAVORITES_QUERY = { filter: 'favorites' };
 
 describe('without an account', () => {
   let device;
@@ -64,7 +61,7 @@ describe('without an account', () => {
 
     await removeReaction(device, otherMemory);
 
-    expect(await listFavoriteTitles(device, child)).toEqual(['First snow']);
+    expect(await listTimelineTitles(device, child, FAVORITES_QUERY)).toEqual(['First snow']);
   });
 
   test('purging a memory deletes its attachments', async () => {
@@ -87,8 +84,8 @@ test("another member's reaction is counted, but makes no favorite", async () => 
     commentCount: 1,
     hasOwnReaction: false,
   });
-  expect(await listFavoriteTitles(owner, child)).toEqual([]);
-  expect(await listFavoriteTitles(member, child)).toEqual(['First snow']);
+  expect(await listTimelineTitles(owner, child, FAVORITES_QUERY)).toEqual([]);
+  expect(await listTimelineTitles(member, child, FAVORITES_QUERY)).toEqual(['First snow']);
 });
 
 test('a viewer can neither comment nor react', async () => {

@@ -10,17 +10,16 @@ import { deleteReleasedFiles } from '../../../src/services/media/files.js';
 import { importAsset } from '../../../src/services/media/importing.js';
 import { deleteMemory } from '../../../src/services/memories.js';
 import { LOCATION, readSampleVideo } from '../../fakes/media/sampleVideos.js';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { listSavedMemories } from '../../support/features/composer.js';
-import { addChild, addMemory, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
+import { addMemory, createPhotoAsset, createVideoAsset } from '../../support/fixtures.js';
 import { listStoredFiles } from '../../support/storage.js';
 
 let device;
 let child;
 
 beforeEach(async () => {
-  device = await createDevice();
-  child = await addChild(device);
+  ({ device, child } = await createDeviceWithChild({ plan: 'free' }));
 });
 
 async function openEditDraft(memory, changes) {

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { listSavedMemories, submitComposer } from '../../support/features/composer.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
+import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, typeText } from '../../support/userActions.js';
 
 async function openMemoryDetail(fields) {
-  const device = await createDevice();
-  const child = await addChild(device);
+  const { device, child } = await createDeviceWithChild({ plan: 'free' });
   await addMemory(device, child, { title: 'First snow', ...fields });
   await renderApp(device);
   await pressButton(/^First snow/);
@@ -78,8 +77,7 @@ test('undeletes a memory on Undo', async () => {
 });
 
 test('explains a link to a memory that does not exist', async () => {
-  const device = await createDevice();
-  await addChild(device);
+  const { device } = await createDeviceWithChild({ plan: 'free' });
 
   await renderApp(device, { initialUrl: '/memory/unknown' });
 

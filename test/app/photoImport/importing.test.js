@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { getErrorCode } from '../../../src/utils/errors.js';
 import { createDeviceWithChild } from '../../support/device.js';
+import { createCancellingTask } from '../../support/features/backup.js';
 import { listSavedMemories } from '../../support/features/composer.js';
 import { createDatedAssets, importAssets } from '../../support/features/photoImport.js';
 import { createUnreadableAsset } from '../../support/fixtures.js';
@@ -12,12 +13,6 @@ let child;
 beforeEach(async () => {
   ({ device, child } = await createDeviceWithChild());
 });
-
-/** Returns the options that cancel an import when its first photo is done. */
-function createCancellingOptions() {
-  const controller = new AbortController();
-  return { signal: controller.signal, onProgress: () => controller.abort() };
-}
 
 test('an occasion is saved without its unreadable photo', async () => {
   const unreadableAsset = { ...createUnreadableAsset(device), fileName: '2025-09-03.jpg' };
@@ -44,7 +39,7 @@ test('a cancel keeps the finished memory and only its files', async () => {
     device,
     child,
     createDatedAssets(device, 5),
-    createCancellingOptions(),
+    createCancellingTask(0),
   );
 
   expect(stopError.code).toBe('cancelled');
@@ -55,7 +50,7 @@ test('a cancel keeps the finished memory and only its files', async () => {
 test('a cancel inside an occasion leaves no memory and no file', async () => {
   await importAssets(device, child, createDatedAssets(device, 3), {
     isGrouped: true,
-    ...createCancellingOptions(),
+    ...createCancellingTask(0),
   });
 
   expect(await listSavedMemories(device, child)).toEqual([]);

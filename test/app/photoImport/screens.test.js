@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDeferred } from '../../fakes/deferred.js';
 import { startApiServer } from '../../support/apiServer.js';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { listSavedMemories } from '../../support/features/composer.js';
 import {
   choosePhotos,
@@ -26,8 +26,7 @@ describe('on the free plan', () => {
   let child;
 
   beforeEach(async () => {
-    device = await createDevice();
-    child = await addChild(device);
+    ({ device, child } = await createDeviceWithChild({ plan: 'free' }));
   });
 
   test("the Timeline's header opens the import", async () => {

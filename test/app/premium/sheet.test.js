@@ -4,10 +4,10 @@ import { billing as releaseBilling } from '../../../src/adapters/billing.js';
 import { purchasePremium, refreshEntitlement } from '../../../src/services/premium/premium.js';
 import { listPreviewPhotos } from '../../../src/services/premium/previewPhotos.js';
 import { startApiServer } from '../../support/apiServer.js';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { openComposerOnNewDevice } from '../../support/features/composer.js';
 import { startFamilyScenario } from '../../support/features/family.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
+import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { completeSignIn } from '../../support/signIn.js';
 import { OWNER_EMAIL } from '../../support/syncScenario.js';
@@ -53,8 +53,7 @@ test.each([
 });
 
 test('leaves private photos out of the preview', async () => {
-  const device = await createDevice();
-  const child = await addChild(device);
+  const { device, child } = await createDeviceWithChild({ plan: 'free' });
   const { media } = await addMemory(device, child, { kind: 'photo' });
   await addMemory(device, child, { kind: 'photo', isPrivate: true });
 

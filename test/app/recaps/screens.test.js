@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { saveRecapStory } from '../../../src/services/recaps/editing.js';
 import { sendRecap } from '../../../src/services/recaps/sending.js';
 import { setAppState } from '../../support/appState.js';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import {
   addMemories,
   createDeviceWithRecap,
@@ -69,8 +69,7 @@ describe('the list', () => {
   });
 
   test('offers Premium on the free plan', async () => {
-    const device = await createDevice();
-    await addChild(device);
+    const { device } = await createDeviceWithChild({ plan: 'free' });
     await renderApp(device, { initialUrl: '/recap' });
 
     await pressButton('See Premium');

@@ -5,6 +5,7 @@ import { outboxTable } from '../../../src/database/sync/outbox.js';
 import { maintainMediaFiles } from '../../../src/services/storage/maintenance.js';
 import { createDevice } from '../../support/device.js';
 import { restoreArchive } from '../../support/features/backup.js';
+import { findFirstItem } from '../../support/features/originals.js';
 import { hasStoredLocation } from '../../support/features/storedVideos.js';
 import { calculateHash, FILE_DAMAGES } from '../../support/fileDamage.js';
 import { EXPECTED, readFixture, RELEASED_NOW } from '../../support/releasedFixtures.js';
@@ -17,10 +18,6 @@ import { openReleasedDevice, startReleasedServer } from './scenario.js';
 
 const { accounts, syncedMemories } = EXPECTED;
 const { video, voice } = syncedMemories;
-
-async function findItem(device, memory) {
-  return (await findMemory(device, memory)).media[0];
-}
 
 function addNewPhone(server) {
   return createSyncedDevice(server, accounts.owner.email, { now: RELEASED_NOW });
@@ -68,22 +65,24 @@ describe('with the released server', () => {
 
     const newPhone = await addNewPhone(server);
 
-    const { localPath } = await findItem(newPhone, video);
-    expect(await getFileHash(newPhone, localPath)).toBe((await findItem(owner, video)).checksum);
+    const { localPath } = await findFirstItem(newPhone, video);
+    expect(await getFileHash(newPhone, localPath)).toBe(
+      (await findFirstItem(owner, video)).checksum,
+    );
   });
 
   test('a file that the released app stored in part is downloaded again', async () => {
-    FILE_DAMAGES.truncated(getDeviceFilePath(owner, (await findItem(owner, voice)).localPath));
+    FILE_DAMAGES.truncated(getDeviceFilePath(owner, (await findFirstItem(owner, voice)).localPath));
 
     await maintainMediaFiles(owner.context);
     await syncDevice(owner);
 
-    const { localPath } = await findItem(owner, voice);
+    const { localPath } = await findFirstItem(owner, voice);
     expect(await getFileHash(owner, localPath)).toBe(voice.media[0].originalHash);
   });
 
   test('two copies that disagree are both kept, and sync converges', async () => {
-    const { localPath, remoteKey } = await findItem(owner, voice);
+    const { localPath, remoteKey } = await findFirstItem(owner, voice);
     FILE_DAMAGES.altered(getDeviceFilePath(owner, localPath));
     const deviceHash = await getFileHash(owner, localPath);
     const newPhone = await addNewPhone(server);

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { listChildren } from '../../../src/services/children/children.js';
 import { deleteMemory } from '../../../src/services/memories.js';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addChild, addMemory, createPhotoAsset } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { chooseDate, pressButton, typeText } from '../../support/userActions.js';
 
 async function openChildForm() {
-  const device = await createDevice();
-  const child = await addChild(device);
+  const { device, child } = await createDeviceWithChild({ plan: 'free' });
   await renderApp(device, { initialUrl: '/settings' });
   await pressButton(/^Mira, Born/);
   return { device, child };
@@ -35,8 +34,7 @@ test('previews the typed name and birth date in onboarding', async () => {
 });
 
 test('adds and selects a second child with Premium', async () => {
-  const device = await createDevice({ plan: 'premium' });
-  await addChild(device);
+  const { device } = await createDeviceWithChild();
   await renderApp(device);
   await pressButton('Mira, switch child');
   await pressButton('Add child');

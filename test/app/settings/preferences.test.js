@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createDevice } from '../../support/device.js';
-import { addChild } from '../../support/fixtures.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, selectOption } from '../../support/userActions.js';
 
@@ -30,8 +29,7 @@ test('keeps the language chosen in onboarding after a restart', async () => {
 });
 
 test('applies the dark theme', async () => {
-  const device = await createDevice();
-  await addChild(device);
+  const { device } = await createDeviceWithChild({ plan: 'free' });
   await renderApp(device, { initialUrl: '/settings' });
 
   await pressButton(/^Theme/);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createDevice } from '../../support/device.js';
+import { createDevice, createDeviceWithChild } from '../../support/device.js';
 import { addDailyMemories, scrollToText } from '../../support/features/timeline.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -14,8 +14,7 @@ function failPageQueries({ context: { database } }) {
 }
 
 test('shows one heading per month, newest first', async () => {
-  const device = await createDevice();
-  const child = await addChild(device);
+  const { device, child } = await createDeviceWithChild({ plan: 'free' });
   for (const date of ['2025-06-02', '2026-06-01', '2026-06-16', '2026-05-31']) {
     await addMemory(device, child, { date });
   }
@@ -56,8 +55,7 @@ test('loads the next page when the user scrolls down', async () => {
 });
 
 test('shows an error, and not the empty prompt, when the page fails to load', async () => {
-  const device = await createDevice();
-  await addChild(device);
+  const { device } = await createDeviceWithChild({ plan: 'free' });
   failPageQueries(device);
 
   await renderApp(device);

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { getListScrollView, listTimelineTitles } from '../../support/features/timeline.js';
-import { addChild, addMemory } from '../../support/fixtures.js';
+import { addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { pressButton, selectOption, typeText } from '../../support/userActions.js';
 
@@ -9,8 +9,7 @@ let device;
 let child;
 
 beforeEach(async () => {
-  device = await createDevice();
-  child = await addChild(device);
+  ({ device, child } = await createDeviceWithChild({ plan: 'free' }));
   await addMemory(device, child, {
     title: 'Åsa',
     body: 'Vi åt födelsedagstårta.',

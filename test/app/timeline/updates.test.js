@@ -6,7 +6,7 @@ import { refreshMembers } from '../../../src/services/sync/pull/members.js';
 import * as timelineService from '../../../src/services/timeline.js';
 import { startApiServer } from '../../support/apiServer.js';
 import { registerCleanup } from '../../support/cleanup.js';
-import { createDevice } from '../../support/device.js';
+import { createDeviceWithChild } from '../../support/device.js';
 import { addDailyMemories, scrollToText } from '../../support/features/timeline.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -44,8 +44,7 @@ describe('without sync', () => {
   let getRenderReport;
 
   beforeEach(async () => {
-    device = await createDevice();
-    child = await addChild(device);
+    ({ device, child } = await createDeviceWithChild({ plan: 'free' }));
     memories = await addDailyMemories(device, child, 35);
     getRenderReport = await renderObservedTimeline(device);
   });
