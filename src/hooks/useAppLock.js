@@ -32,7 +32,6 @@ export function useUnlockApp(onUnlock) {
         icon: 'lock-open-outline',
         title: t('appLock.disabledTitle'),
         message: t('appLock.disabledMessage'),
-        confirmLabel: t('common.ok'),
       });
     },
   });

@@ -6,7 +6,7 @@ import {
   getFeedback,
   setReaction,
 } from '../services/feedback.js';
-import { requireConfirmation } from '../store/dialog.js';
+import { requireDeletionConfirmation } from '../store/dialog.js';
 import { useChildren } from './children/useChildren.js';
 import { useLocalQuery } from './common/useLocalQuery.js';
 import { useServiceMutation } from './common/useServiceMutation.js';
@@ -45,13 +45,10 @@ export function useAddComment() {
 export function useDeleteComment() {
   const { t } = useTranslation();
   return useServiceMutation(async (context, id) => {
-    await requireConfirmation({
-      icon: 'trash-outline',
+    await requireDeletionConfirmation({
       title: t('comments.deleteTitle'),
       message: t('comments.deleteMessage'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     await deleteComment(context, id);
   });

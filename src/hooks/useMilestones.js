@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import {
   countRecordedMilestones,
   deleteCustomMilestone,
@@ -5,6 +6,7 @@ import {
   listMilestones,
   saveCustomMilestone,
 } from '../services/milestones.js';
+import { requireDeletionConfirmation } from '../store/dialog.js';
 import { useLocalQuery } from './common/useLocalQuery.js';
 import { useServiceMutation } from './common/useServiceMutation.js';
 
@@ -38,5 +40,13 @@ export function useSaveCustomMilestone() {
 }
 
 export function useDeleteCustomMilestone() {
-  return useServiceMutation(deleteCustomMilestone);
+  const { t } = useTranslation();
+  return useServiceMutation(async (context, id) => {
+    await requireDeletionConfirmation({
+      title: t('milestones.deleteTitle'),
+      message: t('milestones.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    await deleteCustomMilestone(context, id);
+  });
 }

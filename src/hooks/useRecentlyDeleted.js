@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import {
   listDeletedMemories,
   purgeDeletedMemories,
   purgeExpiredMemories,
 } from '../services/recentlyDeleted.js';
+import { requireDeletionConfirmation } from '../store/dialog.js';
 import { useForegroundEffect } from './common/useForegroundEffect.js';
 import { useLocalQuery } from './common/useLocalQuery.js';
 import { NO_ERROR_DIALOG, useServiceMutation } from './common/useServiceMutation.js';
@@ -18,7 +20,15 @@ export function useDeletedMemories() {
 }
 
 export function usePurgeMemories() {
-  return useServiceMutation(purgeDeletedMemories);
+  const { t } = useTranslation();
+  return useServiceMutation(async (context, ids) => {
+    await requireDeletionConfirmation({
+      title: t('recentlyDeleted.purgeTitle', { count: ids.length }),
+      message: t('recentlyDeleted.purgeMessage'),
+      confirmLabel: t('deletion.submit'),
+    });
+    await purgeDeletedMemories(context, ids);
+  });
 }
 
 export function useExpiredMemoryPurge() {

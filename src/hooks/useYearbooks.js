@@ -17,12 +17,11 @@ import {
   setCaptions,
   setPrivateMemories,
 } from '../services/yearbooks/yearbooks.js';
-import { showDialog } from '../store/dialog.js';
+import { requireDeletionConfirmation, withConfirmation } from '../store/dialog.js';
 import { getErrorMessage } from '../utils/errors.js';
 import { navigateBack } from '../utils/navigation.js';
 import { useDirectorySaving } from './backup/useDirectorySaving.js';
 import { useCancellableMutation } from './common/useCancellableMutation.js';
-import { useErrorPresenter } from './common/useErrorPresenter.js';
 import { useLocalQuery } from './common/useLocalQuery.js';
 import { useServiceMutation } from './common/useServiceMutation.js';
 import { useStartupTask } from './common/useStartupTask.js';
@@ -119,49 +118,29 @@ export function useCreateYearbook() {
   });
 }
 
-/** Returns `confirmDeletion()`, which asks, deletes the yearbook and leaves its screen. */
-export function useDeleteYearbook(id) {
+export function useDeleteYearbook() {
   const { t } = useTranslation();
-  const mutation = useServiceMutation(deleteYearbook, { onSuccess: navigateBack });
-
-  return async function confirmDeletion() {
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
+  return useServiceMutation(async (context, id) => {
+    await requireDeletionConfirmation({
       title: t('yearbook.deleteTitle'),
       message: t('yearbook.deleteMessage'),
       confirmLabel: t('yearbook.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
-    if (isConfirmed) mutation.mutate(id);
-  };
+    await deleteYearbook(context, id);
+    navigateBack();
+  });
 }
 
-/** `mutate({ id })` exports the yearbook, and first asks if it has private content. */
 export function useExportYearbook() {
   const { t } = useTranslation();
-  const presentError = useErrorPresenter();
   const { showSavedFileName } = useDirectorySaving();
-  const mutation = useCancellableMutation(exportYearbook, {
-    onSuccess: showSavedFileName,
-    onError(error, variables) {
-      if (error.code === 'private_content') confirmPrivateContent(error, variables);
-      else if (!error.details?.field) presentError(error);
-    },
-  });
-
-  async function confirmPrivateContent(error, variables) {
-    const isConfirmed = await showDialog({
-      icon: 'lock-closed-outline',
-      title: t('yearbook.privateTitle'),
-      message: getErrorMessage(t, error),
-      confirmLabel: t('yearbook.includeAndExport'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) mutation.mutate({ ...variables, isPrivateContentConfirmed: true });
-  }
-
-  return mutation;
+  const confirmAndExport = withConfirmation(exportYearbook, (error) => ({
+    icon: 'lock-closed-outline',
+    title: t('yearbook.privateTitle'),
+    message: getErrorMessage(t, error),
+    confirmLabel: t('yearbook.includeAndExport'),
+  }));
+  return useCancellableMutation(confirmAndExport, { onSuccess: showSavedFileName });
 }
 
 export function usePaperSize() {

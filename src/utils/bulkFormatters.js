@@ -23,7 +23,6 @@ export function getBulkConfirmation(t, action, { changedCount, authorLossCount, 
     title: t(`selection.${action}.question`, { count: changedCount }),
     message: warnings.join(' '),
     confirmLabel: t(`selection.${action}.confirm`),
-    cancelLabel: t('common.cancel'),
     isDestructive: action === 'delete' || authorLossCount > 0,
   };
 }

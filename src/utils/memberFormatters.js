@@ -6,13 +6,12 @@ export function formatOwnerName(t, { owners }, userId) {
   return formatMemberName(t, owners?.find((owner) => owner.userId === userId) ?? {});
 }
 
-/** Returns the options of `showDialog`. `change` is promotion, demotion or transfer. */
+/** Returns the options of `requireConfirmation`. `change` is promotion, demotion or transfer. */
 export function buildOwnerDialog(t, change, values) {
   return {
     icon: 'key-outline',
     title: t(`owners.${change}.title`, values),
     message: t(`owners.${change}.message`, values),
     confirmLabel: t(`owners.${change}.confirm`),
-    cancelLabel: t('common.cancel'),
   };
 }

@@ -39,7 +39,7 @@ export function addOwnerPhone(server) {
 
 export async function switchAccount(device, server, email) {
   await signInWithCode(device, server, email);
-  await enableSync(device.context, { isAccountChangeConfirmed: true });
+  await enableSync(device.context, { isConfirmed: true });
   await syncDevice(device);
 }
 

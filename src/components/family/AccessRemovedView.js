@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDeleteRemovedChild, useOwnMemoryCounts } from '../../hooks/family/useMembers.js';
 import { useOwnTexts } from '../../hooks/family/useOwnTexts.js';
 import { useLetters } from '../../hooks/letters/useLetters.js';
-import { showDialog } from '../../store/dialog.js';
 import { SPACING } from '../../utils/theme.js';
 import Button from '../common/controls/Button.js';
 import MessageView from '../common/status/MessageView.js';
@@ -20,19 +19,11 @@ export default function AccessRemovedView({ child }) {
   const textCount = useOwnTexts(id).data?.length ?? 0;
   const deleteMutation = useDeleteRemovedChild();
 
-  async function confirmDeletion(count) {
+  function confirmDeletion(count) {
     const warnings = [t('accessRemoved.deleteMessage', { count })];
     if (letterCount > 0) warnings.push(t('accessRemoved.deleteLetters', { count: letterCount }));
     if (textCount > 0) warnings.push(t('ownTexts.deleteWarning'));
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
-      title: t('accessRemoved.deleteTitle', { name }),
-      message: warnings.join('\n\n'),
-      confirmLabel: t('accessRemoved.deleteConfirm'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate(id);
+    deleteMutation.mutate({ child, warnings });
   }
 
   return (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { useServiceMutation } from '../../hooks/common/useServiceMutation.js';
 import { useFamilyRefresh, useLeaveFamily } from '../../hooks/family/useMembers.js';
-import { showDialog } from '../../store/dialog.js';
 import ChildSwitcher from '../children/ChildSwitcher.js';
 import ListRow from '../common/lists/ListRow.js';
 import ListSection from '../common/lists/ListSection.js';
@@ -19,18 +18,6 @@ export default function FamilyOverview({ child }) {
   const pullMutation = useServiceMutation(() => refresh.refreshList?.());
   const leaveMutation = useLeaveFamily();
   const { name } = child;
-
-  async function confirmLeave() {
-    const isConfirmed = await showDialog({
-      icon: 'exit-outline',
-      title: t('family.leaveTitle', { name }),
-      message: t('family.leaveMessage'),
-      confirmLabel: t('family.leaveConfirm'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) leaveMutation.mutate({ childId: child.id });
-  }
 
   return (
     <TabScreen
@@ -60,7 +47,7 @@ export default function FamilyOverview({ child }) {
                 color="danger"
                 title={t('family.leave', { name })}
                 disabled={leaveMutation.isPending}
-                onPress={confirmLeave}
+                onPress={() => leaveMutation.mutate(child)}
               />
             )}
           </ListSection>

@@ -51,7 +51,6 @@ export default function MemberRow({ child, member, transferMutation }) {
           title: t('family.removeTitle', { memberName }),
           message: t('family.removeMessage', { memberName, name: child.name }),
           confirmLabel: t('family.remove'),
-          cancelLabel: t('common.cancel'),
         }}
       >
         <ListSection>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NO_ERROR_DIALOG } from '../../hooks/common/useServiceMutation.js';
 import { useChangeMemberRole, useRemoveMember } from '../../hooks/family/useMembers.js';
-import { showDialog } from '../../store/dialog.js';
 import { getErrorMessage } from '../../utils/errors.js';
 import ListRow from '../common/lists/ListRow.js';
 import ListSection from '../common/lists/ListSection.js';
@@ -36,13 +35,13 @@ export default function MemberSheet({
       return;
     }
     await sheetRef.current.closeSheet();
-    if (await showDialog(dialogOptions)) confirmedRoleMutation.mutate({ member, role });
+    confirmedRoleMutation.mutate({ member, role, dialogOptions });
   }
 
   async function confirmRemoval() {
     await sheetRef.current.closeSheet();
-    const options = { icon: 'person-remove-outline', isDestructive: true, ...removalDialog };
-    if (await showDialog(options)) removeMutation.mutate(member);
+    const dialogOptions = { icon: 'person-remove-outline', isDestructive: true, ...removalDialog };
+    removeMutation.mutate({ member, dialogOptions });
   }
 
   return (

@@ -7,7 +7,6 @@ import {
   useMarkLetterRead,
   useShareText,
 } from '../../hooks/letters/useLetters.js';
-import { showDialog } from '../../store/dialog.js';
 import { formatAge } from '../../utils/formatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
@@ -21,23 +20,11 @@ import LetterSheet from './LetterSheet.js';
 import MissingKeyNotice from './MissingKeyNotice.js';
 
 export default function LetterDetail({ child, letter }) {
-  const { t } = useTranslation();
   const deleteMutation = useDeleteLetter();
-
-  async function confirmDeletion() {
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
-      title: t('letters.deleteTitle'),
-      message: t('letters.deleteMessage'),
-      confirmLabel: t('letters.deleteConfirm'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate(letter.id);
-  }
-
   const Content = letter.status === 'open' ? OpenLetter : ClosedLetter;
-  return <Content child={child} letter={letter} onDelete={confirmDeletion} />;
+  return (
+    <Content child={child} letter={letter} onDelete={() => deleteMutation.mutate(letter.id)} />
+  );
 }
 
 function OpenLetter({ child, letter, onDelete }) {

@@ -1,55 +1,24 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLetterEditor } from '../../hooks/letters/useLetterDraft.js';
-import { showDialog } from '../../store/dialog.js';
-import { showSnackbar } from '../../store/snackbar.js';
-import { navigateBack } from '../../utils/navigation.js';
 import Button from '../common/controls/Button.js';
 import IconButton from '../common/controls/IconButton.js';
 import FormScreen from '../common/forms/FormScreen.js';
 import TextField from '../common/forms/TextField.js';
 import Notice from '../common/status/Notice.js';
-import { confirmDraftDiscard } from './confirmDraftDiscard.js';
 import UnlockDateField from './UnlockDateField.js';
 
 export default function LetterForm({ child, initialDraft }) {
   const { t } = useTranslation();
   const editor = useLetterEditor(initialDraft);
-  const { draft, updateDraft, getFieldError, lockMutation } = editor;
-
-  function closeAfterLock({ isCodeConfirmed }) {
-    if (isCodeConfirmed) {
-      showSnackbar(t('letters.lockedUntil', { date: draft.unlockDate }));
-      navigateBack();
-    } else {
-      router.replace('/letter/recovery-code?reason=locked');
-    }
-  }
-
-  async function confirmLock() {
-    Keyboard.dismiss();
-    const isConfirmed = await showDialog({
-      icon: 'lock-closed-outline',
-      title: t('letters.lockTitle', { date: draft.unlockDate }),
-      message: t('letters.lockMessage'),
-      confirmLabel: t('letters.lockConfirm'),
-      cancelLabel: t('letters.continueDraft'),
-    });
-    if (isConfirmed) lockMutation.mutate(undefined, { onSuccess: closeAfterLock });
-  }
-
-  async function confirmDiscard() {
-    const isConfirmed = await confirmDraftDiscard(t, t('letters.continueDraft'));
-    if (isConfirmed) editor.discardMutation.mutate(undefined, { onSuccess: navigateBack });
-  }
+  const { draft, updateDraft, getFieldError } = editor;
 
   const discardButton = (
     <IconButton
       icon="trash-outline"
       variant="plain"
       label={t('common.discard')}
-      onPress={confirmDiscard}
+      onPress={editor.discardAndClose}
     />
   );
 
@@ -61,8 +30,8 @@ export default function LetterForm({ child, initialDraft }) {
         <Button
           icon="lock-closed-outline"
           label={t('letters.lock')}
-          isLoading={lockMutation.isSubmitted}
-          onPress={() => editor.validateMutation.mutate(undefined, { onSuccess: confirmLock })}
+          isLoading={editor.isLocking}
+          onPress={editor.lockAndClose}
         />
       }
     >

@@ -3,17 +3,11 @@ import { useDiscardLetterDraft } from '../../hooks/letters/useLetterDraft.js';
 import Button from '../common/controls/Button.js';
 import ScrollScreen from '../common/screens/ScrollScreen.js';
 import MessageView from '../common/status/MessageView.js';
-import { confirmDraftDiscard } from './confirmDraftDiscard.js';
 
 /** Calls `onReload` for a retry, and after the draft is discarded. */
 export default function UnreadableDraftScreen({ childId, onReload }) {
   const { t } = useTranslation();
   const discardMutation = useDiscardLetterDraft();
-
-  async function confirmDiscard() {
-    const isConfirmed = await confirmDraftDiscard(t, t('common.cancel'));
-    if (isConfirmed) discardMutation.mutate({ childId }, { onSuccess: () => onReload() });
-  }
 
   return (
     <ScrollScreen title={t('letters.formTitle')}>
@@ -28,7 +22,7 @@ export default function UnreadableDraftScreen({ childId, onReload }) {
           variant="text"
           label={t('letters.startOver')}
           isLoading={discardMutation.isPending}
-          onPress={confirmDiscard}
+          onPress={() => discardMutation.mutate({ childId }, { onSuccess: () => onReload() })}
         />
       </MessageView>
     </ScrollScreen>

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
 import { useDeleteCustomMilestone, useSaveCustomMilestone } from '../../hooks/useMilestones.js';
-import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import Button from '../common/controls/Button.js';
 import FormScreen from '../common/forms/FormScreen.js';
@@ -45,16 +44,7 @@ export default function MilestoneForm({ child, milestone }) {
     router.dismissTo('/milestone?filter=all');
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
-      title: t('milestones.deleteTitle'),
-      message: t('milestones.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function confirmDeletion() {
     deleteMutation.mutate(milestone.id, { onSuccess: () => closeForm(t('milestones.deleted')) });
   }
 

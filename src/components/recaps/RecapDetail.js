@@ -8,7 +8,6 @@ import {
   useRecapMemories,
   useWithdrawRecap,
 } from '../../hooks/recaps/useRecaps.js';
-import { showDialog } from '../../store/dialog.js';
 import { formatOwnerName } from '../../utils/memberFormatters.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
@@ -49,17 +48,6 @@ export default function RecapDetail({ child, recap }) {
   function startReview() {
     if (recap.hiddenMemoryCount > 0 && recap.canRegenerate) updateSheetRef.current.openSheet();
     else router.navigate(`/recap/form?id=${recap.id}&intent=review`);
-  }
-
-  async function confirmWithdrawal() {
-    const isConfirmed = await showDialog({
-      icon: 'eye-off-outline',
-      title: t('recaps.withdrawTitle'),
-      message: t('recaps.withdrawMessage'),
-      confirmLabel: t('recaps.withdrawConfirm'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) withdrawMutation.mutate(recap.id);
   }
 
   const header = (
@@ -137,7 +125,7 @@ export default function RecapDetail({ child, recap }) {
                 icon="eye-off-outline"
                 size="regular"
                 label={t('recaps.withdraw')}
-                onPress={confirmWithdrawal}
+                onPress={() => withdrawMutation.mutate(recap.id)}
               />
             )}
             <Button

@@ -7,7 +7,6 @@ import {
   useSaveRecapStory,
   useSuggestRecapStory,
 } from '../../hooks/recaps/useRecaps.js';
-import { showDialog } from '../../store/dialog.js';
 import Button from '../common/controls/Button.js';
 import FormScreen from '../common/forms/FormScreen.js';
 import TextField from '../common/forms/TextField.js';
@@ -47,20 +46,9 @@ export default function RecapStoryForm({ child, recap, isReview }) {
     setStory(text);
   }
 
-  function confirmReplacement() {
-    return showDialog({
-      icon: 'sparkles-outline',
-      title: t('recaps.replaceTitle'),
-      message: t('common.unsavedMessage'),
-      confirmLabel: t('recaps.replaceConfirm'),
-      cancelLabel: t('common.keepEditing'),
-    });
-  }
-
-  async function suggestStory() {
+  function suggestStory() {
     const hasTypedText = hasChanges && story !== suggestion?.story;
-    if (hasTypedText && !(await confirmReplacement())) return;
-    suggestMutation.mutate(recap.id, { onSuccess: showSuggestion });
+    suggestMutation.mutate({ id: recap.id, hasTypedText }, { onSuccess: showSuggestion });
   }
 
   return (

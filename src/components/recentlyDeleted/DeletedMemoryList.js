@@ -5,7 +5,6 @@ import { useDeletedChildren } from '../../hooks/children/useChildDeletion.js';
 import { useChildren } from '../../hooks/children/useChildren.js';
 import { useUndeleteMemory } from '../../hooks/memories/useMemories.js';
 import { usePurgeMemories } from '../../hooks/useRecentlyDeleted.js';
-import { showDialog } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { listIds } from '../../utils/collections.js';
 import { SPACING } from '../../utils/theme.js';
@@ -33,18 +32,6 @@ export default function DeletedMemoryList({ memories }) {
     });
   }
 
-  async function confirmPurge(ids) {
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
-      title: t('recentlyDeleted.purgeTitle', { count: ids.length }),
-      message: t('recentlyDeleted.purgeMessage'),
-      confirmLabel: t('deletion.submit'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) purgeMutation.mutate(ids);
-  }
-
   function renderEmptyState() {
     if (memories.length > 0 || childrenQuery.data?.length > 0) return null;
     if (childrenQuery.isLoading) return <LoadingView />;
@@ -62,7 +49,7 @@ export default function DeletedMemoryList({ memories }) {
           <DeletedMemoryCard
             memory={item}
             onUndelete={() => undeleteMemory(item)}
-            onPurge={() => confirmPurge([item.id])}
+            onPurge={() => purgeMutation.mutate([item.id])}
           />
         )}
         contentContainerStyle={styles.content}
@@ -90,7 +77,7 @@ export default function DeletedMemoryList({ memories }) {
             icon="trash-outline"
             label={t('recentlyDeleted.purgeAll')}
             isLoading={purgeMutation.isPending}
-            onPress={() => confirmPurge(listIds(memories))}
+            onPress={() => purgeMutation.mutate(listIds(memories))}
           />
         </FooterBar>
       )}

@@ -25,7 +25,7 @@ export default function YearbookDetail({ yearbook }) {
   const { t } = useTranslation();
   const exportMutation = useExportYearbook();
   const { canSaveToDirectory } = useDirectorySaving();
-  const confirmDeletion = useDeleteYearbook(id);
+  const deleteMutation = useDeleteYearbook();
   const openRoute = (pathname) => router.navigate({ pathname, params: { id } });
 
   const footer = exportMutation.isPending ? (
@@ -39,7 +39,7 @@ export default function YearbookDetail({ yearbook }) {
         label: t('yearbook.exportPdf'),
         onPress: () => exportMutation.mutate({ id }),
       }}
-      onDelete={confirmDeletion}
+      onDelete={() => deleteMutation.mutate(id)}
     />
   );
 

@@ -2,26 +2,26 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { deleteAllData } from '../../services/account/deleteAllData.js';
 import { getDeviceLanguage } from '../../services/settings.js';
-import { showDialog } from '../../store/dialog.js';
+import { showDialog, withConfirmation } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { resetTimelineQuery } from '../../store/timelineQuery.js';
-import { useConfirmedMutation } from '../common/useConfirmedMutation.js';
 import { useServiceContext } from '../common/useServiceContext.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
 
 /** Deletes everything, and returns to onboarding. */
 export function useDeleteAllData() {
   const { t, i18n } = useTranslation();
   const context = useServiceContext();
 
-  return useConfirmedMutation(deleteAllData, {
-    getDialogOptions: ({ reason, email }) => ({
-      icon: 'cloud-outline',
-      title: t('deleteAllData.remainingTitle'),
-      message: t(`deleteAllData.remainingMessages.${reason}`, { email }),
-      confirmLabel: t('deleteAllData.remainingConfirm'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    }),
+  const confirmAndDelete = withConfirmation(deleteAllData, ({ details: { reason, email } }) => ({
+    icon: 'cloud-outline',
+    title: t('deleteAllData.remainingTitle'),
+    message: t(`deleteAllData.remainingMessages.${reason}`, { email }),
+    confirmLabel: t('deleteAllData.remainingConfirm'),
+    isDestructive: true,
+  }));
+
+  return useServiceMutation(confirmAndDelete, {
     onSuccess(result) {
       resetTimelineQuery();
       router.dismissTo('/');

@@ -23,7 +23,6 @@ export function useSignOutDevice() {
       title: t('devices.signOutTitle', { name }),
       message: t('devices.signOutMessage'),
       confirmLabel: t('account.signOut'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     await signOutDevice(context, { id });

@@ -8,7 +8,7 @@ import {
 import { listDeletedChildren } from '../../services/children/childDeletion.js';
 import { listChildren } from '../../services/children/children.js';
 import { pullRecords } from '../../services/sync/index.js';
-import { showDialog } from '../../store/dialog.js';
+import { requireConfirmation, showDialog } from '../../store/dialog.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { NO_ERROR_DIALOG, useServiceMutation } from '../common/useServiceMutation.js';
 import { useSyncActivation } from '../sync/useSync.js';
@@ -26,7 +26,7 @@ export function useCodeVerification({ email, shouldEnableSync }) {
   const verifyMutation = useServiceMutation(verifySignInCode, NO_ERROR_DIALOG);
 
   function confirmNewBackup() {
-    return showDialog({
+    return requireConfirmation({
       icon: 'phone-portrait-outline',
       title: t('signIn.deletedAccountTitle'),
       message: t('signIn.deletedAccountMessage', { email }),
@@ -37,9 +37,10 @@ export function useCodeVerification({ email, shouldEnableSync }) {
 
   const firstSyncMutation = useServiceMutation(async (context, { isPreviousAccountDeleted }) => {
     const isBackupLost = isPreviousAccountDeleted && (await hasChildren(context));
-    const isSyncRequested = isBackupLost ? await confirmNewBackup() : shouldEnableSync;
-    if (!isSyncRequested) return;
-    if (!(await confirmAndEnableSync()) || (await hasChildren(context))) return;
+    if (!isBackupLost && !shouldEnableSync) return;
+    if (isBackupLost) await confirmNewBackup();
+    await confirmAndEnableSync(context);
+    if (await hasChildren(context)) return;
     await pullRecords(context);
     if (await hasChildren(context)) return;
     if ((await listDeletedChildren(context)).length > 0) return { hasOnlyDeletedChildren: true };
@@ -47,7 +48,6 @@ export function useCodeVerification({ email, shouldEnableSync }) {
       icon: 'cloud-outline',
       title: t('signIn.noJournalTitle'),
       message: t('signIn.noJournalMessage', { email }),
-      confirmLabel: t('common.ok'),
     });
   });
 

@@ -17,7 +17,6 @@ export function useSignOut() {
       title: t('account.signOutTitle'),
       message: addDisconnectionWarnings(t, message, await previewDisconnection(context)),
       confirmLabel: t('account.signOut'),
-      cancelLabel: t('common.cancel'),
     });
     await signOut(context);
   });

@@ -63,7 +63,6 @@ export function useUndeleteChild() {
         title: t('deletedChildren.restoreTitle', { name }),
         message: t('deletedChildren.restoreMessage'),
         confirmLabel: t('deletedChildren.restoreConfirm'),
-        cancelLabel: t('common.cancel'),
       });
     }
     await undeleteChild(context, id);

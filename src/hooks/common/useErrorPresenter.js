@@ -17,18 +17,10 @@ export function useErrorPresenter() {
       if (error.code === 'cancelled') return;
       if (error.code === 'premium_required') openPremiumSheet(error.details.reason);
       else if (error.code === 'permission_denied') offerSystemSettings(t, permissions, error);
-      else showErrorDialog(t, error);
+      else showDialog({ icon: 'alert-circle-outline', message: getErrorMessage(t, error) });
     },
     [permissions, t],
   );
-}
-
-function showErrorDialog(t, error) {
-  showDialog({
-    icon: 'alert-circle-outline',
-    message: getErrorMessage(t, error),
-    confirmLabel: t('common.ok'),
-  });
 }
 
 async function offerSystemSettings(t, permissions, error) {

@@ -1,20 +1,20 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showDialog } from '../../store/dialog.js';
+import { discardDraft } from '../../services/composer/drafts.js';
+import { requireDeletionConfirmation } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { revealInTimeline } from '../../store/timelineQuery.js';
+import { useKeptDraftNotice } from '../common/useAutosave.js';
 import { useDiscardGuard } from '../common/useDiscardGuard.js';
+import { useServiceMutation } from '../common/useServiceMutation.js';
 
-/** The ways out of the Composer: Save, Discard and going back. Each asks before anything is lost. */
+/** Saves, discards or leaves the draft of `editor`, and asks first if content would be lost. */
 export function useComposerExit(editor, { isAddingMedia, hasUnstoredAssets }) {
   const { t } = useTranslation();
-  const { draft, saveMutation, discardMutation } = editor;
-  const isDraftDeletedRef = useRef(false);
-  const hasUnstoredContent = hasUnstoredAssets || editor.hasUnstoredChanges;
+  const { draft, hasChanges, hasWriteFailed, saveMutation } = editor;
 
   /** `action` is `leave` or `save`. */
-  function getLossTexts(action) {
+  function buildLossDialog(action) {
     return {
       icon: 'warning-outline',
       title: t('composer.unstoredTitle', { context: action }),
@@ -22,54 +22,42 @@ export function useComposerExit(editor, { isAddingMedia, hasUnstoredAssets }) {
         hasUnstoredAssets ? 'composer.unstoredFileMessage' : 'composer.unstoredChangeMessage',
       ),
       confirmLabel: t('composer.unstoredConfirm', { context: action }),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
     };
   }
 
   // Leaving now would drop a recording or a file that is not in the draft yet.
   usePreventRemove(isAddingMedia, () => showSnackbar(t('composer.mediaInProgress')));
   const { closeForm } = useDiscardGuard(
-    hasUnstoredContent && !isAddingMedia,
-    getLossTexts('leave'),
+    !isAddingMedia && (hasUnstoredAssets || (hasChanges && hasWriteFailed)),
+    buildLossDialog('leave'),
   );
+  useKeptDraftNotice(editor, hasChanges && !hasUnstoredAssets);
 
-  const announceKeptDraft = useEffectEvent(async () => {
-    if (isDraftDeletedRef.current || saveMutation.isPending) return;
-    if (!editor.hasChanges || hasUnstoredContent) return;
-    if (await editor.waitForLastWrite()) showSnackbar(t('composer.draftKept'));
+  const discardMutation = useServiceMutation(async () => {
+    await requireDeletionConfirmation({
+      title: t('composer.discardTitle'),
+      message: t('composer.discardMessage'),
+      confirmLabel: t('composer.discardDraft'),
+      cancelLabel: t('common.keepEditing'),
+    });
+    await editor.closeDraft(discardDraft);
   });
-  useEffect(() => () => announceKeptDraft(), []);
-
-  function confirmLoss(texts) {
-    return showDialog({ ...texts, cancelLabel: t('common.keepEditing'), isDestructive: true });
-  }
-
-  function closeWithoutDraft() {
-    isDraftDeletedRef.current = true;
-    closeForm();
-  }
 
   function closeAfterSave(memory) {
     if (draft.isNew) revealInTimeline(memory);
     showSnackbar(
       t(draft.isNew ? 'composer.savedOn' : 'composer.changesSaved', { date: memory.date }),
     );
-    closeWithoutDraft();
+    closeForm();
   }
 
-  async function saveAndClose() {
-    if (hasUnstoredAssets && !(await confirmLoss(getLossTexts('save')))) return;
-    saveMutation.mutate(undefined, { onSuccess: closeAfterSave });
-  }
-
-  async function discardAndClose() {
-    const isConfirmed = await confirmLoss({
-      icon: 'trash-outline',
-      title: t('composer.discardTitle'),
-      message: t('composer.discardMessage'),
-      confirmLabel: t('composer.discardDraft'),
-    });
-    if (isConfirmed) discardMutation.mutate(undefined, { onSuccess: closeWithoutDraft });
-  }
-
-  return { saveAndClose, discardAndClose };
+  return {
+    saveAndClose() {
+      const dialogOptions = hasUnstoredAssets ? buildLossDialog('save') : null;
+      saveMutation.mutate(dialogOptions, { onSuccess: closeAfterSave });
+    },
+    discardAndClose: () => discardMutation.mutate(undefined, { onSuccess: closeForm }),
+  };
 }

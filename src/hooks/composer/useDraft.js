@@ -1,9 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getToday } from '../../services/common/time.js';
 import {
   commitDraft,
-  discardDraft,
   discardOrphanedDrafts,
   hasDraftChanges,
   listDrafts,
@@ -17,9 +14,9 @@ import {
   setDraftMedia,
   setDraftSiblings,
 } from '../../services/composer/drafts.js';
-import { showSnackbar } from '../../store/snackbar.js';
-import { getErrorMessage, logUnexpectedError } from '../../utils/errors.js';
+import { requireConfirmation } from '../../store/dialog.js';
 import { useChildren } from '../children/useChildren.js';
+import { useAutosave } from '../common/useAutosave.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
@@ -53,59 +50,26 @@ export function useDraftSiblings(draft) {
   return draft.isNew ? listDraftSiblings(draft, children) : linkedChildren;
 }
 
-/** Holds the draft being edited, and stores it after every change. */
+/** `useAutosave` for a memory. `saveMutation` asks first if its variable is a dialog's options. */
 export function useDraftEditor(initialDraft) {
-  const { t } = useTranslation();
   const context = useServiceContext();
   const confirmAuthorLoss = useAuthorLossConfirmation('hide');
-  const [draft, setDraft] = useState(initialDraft);
-  // Imports and title suggestions finish later, and must change the newest draft.
-  const draftRef = useRef(initialDraft);
-  // False once the draft is saved, discarded or left. A late change would store it again.
-  const isOpenRef = useRef(true);
-  // Resolves to whether the newest draft was stored.
-  const lastWriteRef = useRef(Promise.resolve(true));
-  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const { setDraft, ...autosave } = useAutosave(initialDraft, saveDraft);
+  const { draft, getDraft, closeDraft } = autosave;
 
-  async function closeDraft(service) {
-    isOpenRef.current = false;
-    try {
-      return await service(context, draftRef.current);
-    } catch (error) {
-      isOpenRef.current = true;
-      throw error;
-    }
-  }
-
-  const saveMutation = useServiceMutation(async () => {
-    const { isNew, initialMemory, memory } = draftRef.current;
+  const saveMutation = useServiceMutation(async (_, dialogOptions) => {
+    if (dialogOptions) await requireConfirmation(dialogOptions);
+    const { isNew, initialMemory, memory } = getDraft();
     if (!isNew && memory.isPrivate) await confirmAuthorLoss(initialMemory);
     return closeDraft(commitDraft);
   });
-  const discardMutation = useServiceMutation(() => closeDraft(discardDraft));
-
-  async function storeDraft(nextDraft) {
-    try {
-      await saveDraft(context, nextDraft);
-      setHasWriteFailed(false);
-      return true;
-    } catch (error) {
-      setHasWriteFailed(true);
-      logUnexpectedError(context, error);
-      showSnackbar(getErrorMessage(t, error));
-      return false;
-    }
-  }
 
   function updateDraft(getNextDraft) {
-    if (!isOpenRef.current) return;
     saveMutation.clearError();
-    const nextDraft = getNextDraft(draftRef.current);
-    // A new memory begins with its first content, and again after all of it is erased.
-    const isBeginning = nextDraft.isNew && ![draftRef.current, nextDraft].every(hasDraftChanges);
-    draftRef.current = isBeginning ? restartDraft(nextDraft, getToday(context)) : nextDraft;
-    setDraft(draftRef.current);
-    lastWriteRef.current = storeDraft(draftRef.current);
+    const nextDraft = getNextDraft(getDraft());
+    // The default date of a new memory is the day on which its draft stopped being empty.
+    const isStarting = nextDraft.isNew && ![getDraft(), nextDraft].every(hasDraftChanges);
+    setDraft(isStarting ? restartDraft(nextDraft, getToday(context)) : nextDraft);
   }
 
   function updateMemory(changes) {
@@ -113,24 +77,13 @@ export function useDraftEditor(initialDraft) {
   }
 
   function removeMediaItem(itemId) {
-    const media = draftRef.current.memory.media.filter(({ id }) => id !== itemId);
+    const media = getDraft().memory.media.filter(({ id }) => id !== itemId);
     updateDraft((current) => setDraftMedia(current, media));
   }
 
-  useEffect(() => {
-    isOpenRef.current = true;
-    return () => {
-      isOpenRef.current = false;
-    };
-  }, []);
-
-  const hasChanges = hasDraftChanges(draft);
   return {
-    draft,
-    hasChanges,
-    hasUnstoredChanges: hasChanges && hasWriteFailed,
-    getDraft: () => draftRef.current,
-    waitForLastWrite: () => lastWriteRef.current,
+    ...autosave,
+    hasChanges: hasDraftChanges(draft),
     updateDraft,
     updateMemory,
     removeMediaItem,
@@ -142,7 +95,6 @@ export function useDraftEditor(initialDraft) {
     deferDraft: () => updateDraft((current) => ({ ...current, isDeferred: true })),
     chooseDate: (date) => updateDraft((current) => setDraftDate(current, date)),
     saveMutation,
-    discardMutation,
   };
 }
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { createId } from '../../services/common/ids.js';
 import { assertCanInvite, createInvite, shareInvite } from '../../services/family/invites.js';
 import { acceptInvite, savePendingInviteCode } from '../../services/family/membership.js';
+import { withConfirmation } from '../../store/dialog.js';
 import { resetTimelineQuery } from '../../store/timelineQuery.js';
 import { resetToTimeline } from '../../utils/navigation.js';
 import { addDisconnectionWarnings } from '../../utils/syncFormatters.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
-import { useConfirmedMutation } from '../common/useConfirmedMutation.js';
 import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
@@ -42,18 +42,18 @@ export function useSignInToJoin() {
 /** Joins the family, and opens the child's Timeline. */
 export function useAcceptInvite() {
   const { t } = useTranslation();
-  return useConfirmedMutation(acceptInvite, {
-    getDialogOptions: ({ reason, email, disconnection }) => ({
+  const confirmAndAccept = withConfirmation(acceptInvite, ({ details }) => {
+    const question = t(`join.uploadMessages.${details.reason}`, { email: details.email });
+    return {
       icon: 'cloud-upload-outline',
       title: t('join.uploadTitle'),
-      message: addDisconnectionWarnings(
-        t,
-        t(`join.uploadMessages.${reason}`, { email }),
-        disconnection,
-      ),
+      message: addDisconnectionWarnings(t, question, details.disconnection),
       confirmLabel: t('join.uploadConfirm'),
       cancelLabel: t('common.notNow'),
-    }),
+    };
+  });
+
+  return useServiceMutation(confirmAndAccept, {
     onSuccess() {
       resetTimelineQuery();
       resetToTimeline();

@@ -14,12 +14,15 @@ import {
   refreshFamily,
 } from '../../services/family/membership.js';
 import { requestSync } from '../../services/sync/index.js';
-import { requireConfirmation } from '../../store/dialog.js';
+import {
+  requireConfirmation,
+  requireDeletionConfirmation,
+  withConfirmation,
+} from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { buildOwnerDialog, formatMemberName } from '../../utils/memberFormatters.js';
 import { useAccount } from '../account/useAccount.js';
 import { useMutationAfterDownload } from '../account/useMutationAfterDownload.js';
-import { useConfirmedMutation } from '../common/useConfirmedMutation.js';
 import { useForegroundEffect } from '../common/useForegroundEffect.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
@@ -70,7 +73,7 @@ export function useChangeMemberRole(options) {
 }
 
 export function useRemoveMember() {
-  return useMembershipMutation(removeMember);
+  return useMembershipMutation((context, { member }) => removeMember(context, member));
 }
 
 /**
@@ -89,15 +92,23 @@ export function useTransferChild({ name }) {
 
 export function useLeaveFamily() {
   const { t } = useTranslation();
-  return useConfirmedMutation(leaveFamily, {
-    getDialogOptions: () => ({
-      icon: 'cloud-offline-outline',
-      title: t('family.leaveUnsyncedTitle'),
-      message: t('family.leaveUnsyncedMessage'),
-      confirmLabel: t('family.leaveUnsyncedConfirm'),
-      cancelLabel: t('common.cancel'),
+  const confirmUnsentAndLeave = withConfirmation(leaveFamily, () => ({
+    icon: 'cloud-offline-outline',
+    title: t('family.leaveUnsyncedTitle'),
+    message: t('family.leaveUnsyncedMessage'),
+    confirmLabel: t('family.leaveUnsyncedConfirm'),
+    isDestructive: true,
+  }));
+
+  return useServiceMutation(async (context, { id: childId, name }) => {
+    await requireConfirmation({
+      icon: 'exit-outline',
+      title: t('family.leaveTitle', { name }),
+      message: t('family.leaveMessage'),
+      confirmLabel: t('family.leaveConfirm'),
       isDestructive: true,
-    }),
+    });
+    await confirmUnsentAndLeave(context, { childId });
   });
 }
 
@@ -118,13 +129,23 @@ export function useOwnMemories(childId) {
 }
 
 export function useDeleteRemovedChild() {
-  return useServiceMutation(deleteRemovedChild);
+  const { t } = useTranslation();
+  return useServiceMutation(async (context, { child: { id, name }, warnings }) => {
+    await requireDeletionConfirmation({
+      title: t('accessRemoved.deleteTitle', { name }),
+      message: warnings.join('\n\n'),
+      confirmLabel: t('accessRemoved.deleteConfirm'),
+    });
+    await deleteRemovedChild(context, id);
+  });
 }
 
-/** Syncs afterwards, because the child's owners and its plan come from the sync status. */
+/** Asks first if the variables have `dialogOptions`. */
 function useMembershipMutation(service, options) {
-  return useServiceMutation(async (context, variables) => {
+  return useServiceMutation(async (context, { dialogOptions, ...variables }) => {
+    if (dialogOptions) await requireConfirmation(dialogOptions);
     await service(context, variables);
+    // The child's owners and its plan come from the sync status.
     requestSync(context);
   }, options);
 }

@@ -1,5 +1,4 @@
-import pLimit from 'p-limit';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import {
   discardLetterDraft,
@@ -8,10 +7,11 @@ import {
   saveLetterDraft,
 } from '../../services/letters/drafts.js';
 import { lockLetter, validateLetterDraft } from '../../services/letters/letters.js';
+import { requireConfirmation, requireDeletionConfirmation } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
-import { getErrorMessage, logUnexpectedError } from '../../utils/errors.js';
+import { useAutosave, useKeptDraftNotice } from '../common/useAutosave.js';
+import { useDiscardGuard } from '../common/useDiscardGuard.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
-import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 /** Loads the draft once. The query cache drops it when the form closes. */
@@ -24,65 +24,69 @@ export function useInitialLetterDraft(childId) {
 }
 
 export function useDiscardLetterDraft() {
-  return useServiceMutation(discardLetterDraft);
+  const { t } = useTranslation();
+  return useServiceMutation(async (context, draft) => {
+    await confirmDiscard(t, t('common.cancel'));
+    await discardLetterDraft(context, draft);
+  });
 }
 
-/** Holds the letter being written, and stores it encrypted after every change. */
+/** `useAutosave` for a letter. Locking or discarding it closes the form. */
 export function useLetterEditor(initialDraft) {
-  const context = useServiceContext();
   const { t } = useTranslation();
-  const [draft, setDraft] = useState(initialDraft);
-  // Keeps the writes in order, so that a late save cannot bring back a locked letter's draft.
-  const [enqueueWrite] = useState(() => pLimit(1));
-  const isClosedRef = useRef(false);
-  const latestDraftRef = useRef(initialDraft);
+  const autosave = useAutosave(initialDraft, saveLetterDraft);
+  const { draft, closeDraft } = autosave;
+  const hasText = hasLetterText(draft);
+  const { allowNavigation, closeForm } = useDiscardGuard(hasText && autosave.hasWriteFailed);
+  useKeptDraftNotice(autosave, hasText);
 
-  function closeDraft(service) {
-    return enqueueWrite(async () => {
-      const result = await service(context, draft);
-      isClosedRef.current = true;
-      return result;
+  // The mutation cache keeps variables and results, so neither may contain the letter's text.
+  const lockMutation = useServiceMutation(async (context) => {
+    await validateLetterDraft(context, draft);
+    await requireConfirmation({
+      icon: 'lock-closed-outline',
+      title: t('letters.lockTitle', { date: draft.unlockDate }),
+      message: t('letters.lockMessage'),
+      confirmLabel: t('letters.lockConfirm'),
+      cancelLabel: t('letters.continueDraft'),
     });
-  }
-
-  // The mutation cache holds variables and results, so the text is neither.
-  const validateMutation = useServiceMutation(() =>
-    validateLetterDraft(context, draft).then(() => null),
-  );
-  const lockMutation = useServiceMutation(() => closeDraft(lockLetter));
-  const discardMutation = useServiceMutation(() => closeDraft(discardLetterDraft));
-
-  function updateDraft(changes) {
-    validateMutation.clearError();
-    lockMutation.clearError();
-    const nextDraft = { ...draft, ...changes };
-    setDraft(nextDraft);
-    latestDraftRef.current = nextDraft;
-    enqueueWrite(async () => {
-      // The secure store can be slower than typing, so the queue skips superseded drafts.
-      if (nextDraft === latestDraftRef.current && !isClosedRef.current) {
-        await saveLetterDraft(context, nextDraft);
-      }
-    }).catch((error) => {
-      logUnexpectedError(context, error);
-      showSnackbar(getErrorMessage(t, error));
-    });
-  }
-
-  const announceKeptDraft = useEffectEvent(() => {
-    if (!isClosedRef.current && hasLetterText(draft)) showSnackbar(t('composer.draftKept'));
+    return closeDraft(lockLetter);
   });
-  useEffect(() => () => announceKeptDraft(), []);
+  const discardMutation = useServiceMutation(async () => {
+    await confirmDiscard(t, t('letters.continueDraft'));
+    await closeDraft(discardLetterDraft);
+  });
+
+  function closeAfterLock({ isCodeConfirmed }) {
+    if (isCodeConfirmed) {
+      showSnackbar(t('letters.lockedUntil', { date: draft.unlockDate }));
+      closeForm();
+    } else {
+      allowNavigation();
+      router.replace('/letter/recovery-code?reason=locked');
+    }
+  }
 
   return {
     draft,
-    hasText: hasLetterText(draft),
+    hasText,
     isResumed: hasLetterText(initialDraft),
-    getFieldError: (field) =>
-      validateMutation.getFieldError(field) ?? lockMutation.getFieldError(field),
-    updateDraft,
-    validateMutation,
-    lockMutation,
-    discardMutation,
+    isLocking: lockMutation.isSubmitted,
+    getFieldError: lockMutation.getFieldError,
+    updateDraft(changes) {
+      lockMutation.clearError();
+      autosave.setDraft({ ...draft, ...changes });
+    },
+    lockAndClose: () => lockMutation.mutate(undefined, { onSuccess: closeAfterLock }),
+    discardAndClose: () => discardMutation.mutate(undefined, { onSuccess: closeForm }),
   };
+}
+
+function confirmDiscard(t, cancelLabel) {
+  return requireDeletionConfirmation({
+    title: t('composer.discardTitle'),
+    message: t('letters.discardMessage'),
+    confirmLabel: t('composer.discardDraft'),
+    cancelLabel,
+  });
 }

@@ -1,5 +1,6 @@
 import { isLetterUnread } from '@minnebo/domain/letters/letter.js';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { hasLetterText, openLetterDraft } from '../../services/letters/drafts.js';
 import {
   confirmRecoveryCode,
@@ -14,6 +15,7 @@ import {
   listLetters,
   markLetterRead,
 } from '../../services/letters/letters.js';
+import { requireDeletionConfirmation } from '../../store/dialog.js';
 import { runInBackground } from '../../utils/errors.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
@@ -58,7 +60,16 @@ export function useHasLetterDraft(childId) {
 }
 
 export function useDeleteLetter() {
-  return useServiceMutation(deleteLetter, { onSuccess: navigateBack });
+  const { t } = useTranslation();
+  return useServiceMutation(async (context, id) => {
+    await requireDeletionConfirmation({
+      title: t('letters.deleteTitle'),
+      message: t('letters.deleteMessage'),
+      confirmLabel: t('letters.deleteConfirm'),
+    });
+    await deleteLetter(context, id);
+    navigateBack();
+  });
 }
 
 /** The data is `{ code, keylessLetterCount }`. */

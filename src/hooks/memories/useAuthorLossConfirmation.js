@@ -23,7 +23,6 @@ export function useAuthorLossConfirmation(action) {
       title: t(`authorLoss.${action}.title`),
       message: t(`authorLoss.${action}.message`, { name }),
       confirmLabel: t(`authorLoss.${action}.confirm`),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
   };

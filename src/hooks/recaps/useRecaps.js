@@ -14,6 +14,7 @@ import { resendOutdatedRecaps } from '../../services/recaps/resending.js';
 import { emailRecap, sendRecap, withdrawRecap } from '../../services/recaps/sending.js';
 import { saveRecapSentence } from '../../services/recaps/sentence.js';
 import { listRecapSlides } from '../../services/recaps/slides.js';
+import { requireConfirmation } from '../../store/dialog.js';
 import { logUnexpectedError, runInBackground } from '../../utils/errors.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceContext } from '../common/useServiceContext.js';
@@ -131,7 +132,19 @@ export function useSaveRecapSentence() {
 }
 
 export function useSuggestRecapStory() {
-  return useServiceMutation(suggestRecapStory);
+  const { t } = useTranslation();
+  return useServiceMutation(async (context, { id, hasTypedText }) => {
+    if (hasTypedText) {
+      await requireConfirmation({
+        icon: 'sparkles-outline',
+        title: t('recaps.replaceTitle'),
+        message: t('common.unsavedMessage'),
+        confirmLabel: t('recaps.replaceConfirm'),
+        cancelLabel: t('common.keepEditing'),
+      });
+    }
+    return suggestRecapStory(context, id);
+  });
 }
 
 export function useRegenerateRecap(options) {
@@ -147,7 +160,16 @@ export function useEmailRecap(options) {
 }
 
 export function useWithdrawRecap() {
-  return useServiceMutation(withdrawRecap);
+  const { t } = useTranslation();
+  return useServiceMutation(async (context, id) => {
+    await requireConfirmation({
+      icon: 'eye-off-outline',
+      title: t('recaps.withdrawTitle'),
+      message: t('recaps.withdrawMessage'),
+      confirmLabel: t('recaps.withdrawConfirm'),
+    });
+    await withdrawRecap(context, id);
+  });
 }
 
 /** The data is the items of all loaded pages. `loadNextPage` suits a list's `onEndReached`. */

@@ -9,11 +9,7 @@ export function useSupport() {
   const { emailAddress } = useServiceContext().support;
   const mutation = useServiceMutation(({ support }) => support.composeEmail(), {
     onError() {
-      showDialog({
-        icon: 'mail-outline',
-        message: t('support.noMailApp', { emailAddress }),
-        confirmLabel: t('common.ok'),
-      });
+      showDialog({ icon: 'mail-outline', message: t('support.noMailApp', { emailAddress }) });
     },
   });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getChild } from '../../services/common/access.js';
 import { listLinkedChildren } from '../../services/siblings/links.js';
-import { requireConfirmation } from '../../store/dialog.js';
+import { requireDeletionConfirmation } from '../../store/dialog.js';
 import { formatChildNames } from '../../utils/formatters.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceContext } from '../common/useServiceContext.js';
@@ -26,13 +26,10 @@ export function useLinkedDeletionConfirmation() {
     const linkedChildren = await listLinkedChildren(context, memory);
     if (linkedChildren.length === 0) return;
     const children = [await getChild(context, memory.childId), ...linkedChildren];
-    await requireConfirmation({
-      icon: 'trash-outline',
+    await requireDeletionConfirmation({
       title: t('siblings.deleteTitle', { names: formatChildNames(t, children) }),
       message: t('siblings.deleteMessage'),
       confirmLabel: t('siblings.deleteConfirm'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
   };
 }

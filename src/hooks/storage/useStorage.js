@@ -91,6 +91,5 @@ function confirmEviction(t) {
     title: t('storage.removeTitle'),
     message: t('storage.removeMessage'),
     confirmLabel: t('storage.remove'),
-    cancelLabel: t('common.cancel'),
   });
 }

@@ -15,7 +15,7 @@ import {
 } from '../../services/sync/index.js';
 import { startPolling } from '../../services/sync/polling.js';
 import { startAutomaticSync } from '../../services/sync/triggers.js';
-import { showDialog } from '../../store/dialog.js';
+import { withConfirmation } from '../../store/dialog.js';
 import { showSnackbar } from '../../store/snackbar.js';
 import { awaitWithTimeout } from '../../utils/cancellation.js';
 import { getErrorMessage, runInBackground } from '../../utils/errors.js';
@@ -95,36 +95,21 @@ export function useSyncStatus() {
   };
 }
 
-/**
- * Returns `confirmAndEnableSync()`, which resolves to true if sync is on afterwards. It asks first if
- * the journal has synced with another account.
- */
+/** Returns an `enableSync` that asks first if the journal has synced with another account. */
 export function useSyncActivation() {
   const { t } = useTranslation();
   const context = useServiceContext();
 
-  async function confirmAccountChange({ email }) {
-    const question = t('sync.otherAccountMessage', { email });
-    const isConfirmed = await showDialog({
+  return withConfirmation(enableSync, async ({ details }) => {
+    const question = t('sync.otherAccountMessage', { email: details.email });
+    return {
       icon: 'swap-horizontal-outline',
       title: t('sync.otherAccountTitle'),
       message: addDisconnectionWarnings(t, question, await previewDisconnection(context)),
       confirmLabel: t('sync.otherAccountConfirm'),
       cancelLabel: t('common.notNow'),
-    });
-    if (isConfirmed) await enableSync(context, { isAccountChangeConfirmed: true });
-    return isConfirmed;
-  }
-
-  return async function confirmAndEnableSync() {
-    try {
-      await enableSync(context);
-      return true;
-    } catch (error) {
-      if (error.code !== 'account_change_unconfirmed') throw error;
-      return confirmAccountChange(error.details);
-    }
-  };
+    };
+  });
 }
 
 function useForegroundPolling(context) {

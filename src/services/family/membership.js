@@ -46,7 +46,7 @@ export async function acceptInvite(
   const { childId } = await requestJoin(context, code);
   await updateDisplayName(context, displayName);
   if (digestFrequency) await saveDigestFrequency(context, { childId, frequency: digestFrequency });
-  await enableSync(context, { isAccountChangeConfirmed: isConfirmed });
+  await enableSync(context, { isConfirmed });
   await updateSettings(context, { selectedChildId: childId, pendingInviteCode: null });
   await pullJoinedChild(context, childId);
 }

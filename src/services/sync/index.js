@@ -7,16 +7,19 @@ import { getSetting, updateSettings } from '../settings.js';
 import { getSyncEngine } from './engine.js';
 import { assignJournalToAccount } from './recovery/journalAccount.js';
 
-/** A journal that has synced with another account needs `isAccountChangeConfirmed`. */
-export function enableSync(context, { isAccountChangeConfirmed = false } = {}) {
+/** A journal that has synced with another account needs `isConfirmed`. */
+export function enableSync(context, { isConfirmed = false } = {}) {
   return runInTransaction(context, async (transactionContext) => {
     const account = await getAccount(transactionContext);
     if (!account) throw new AppError('unauthenticated', 'no account is signed in');
     const journalAccountId = await getSetting(transactionContext, 'journalAccountId');
     if (journalAccountId !== account.id) {
-      if (journalAccountId && !isAccountChangeConfirmed) {
+      if (journalAccountId && !isConfirmed) {
         const message = `journalAccountId ${journalAccountId} is not account ${account.id}`;
-        throw new AppError('account_change_unconfirmed', message, { email: account.email });
+        throw new AppError('confirmation_required', message, {
+          reason: 'accountChange',
+          email: account.email,
+        });
       }
       await assignJournalToAccount(transactionContext, account.id);
     }

@@ -31,20 +31,20 @@ export async function getPaperSize(context) {
 /**
  * Prints the yearbook and opens the share sheet or, if `savesToDirectory`, the directory picker.
  * Returns the name of a saved file, and otherwise null. A book with a private photo or text rejects
- * with `private_content` unless `isPrivateContentConfirmed` is true.
+ * with `confirmation_required` unless `isConfirmed` is true.
  *
  * `edition` is `home`, `shopPages` or `shopCover`, which needs the typed `coverSize`.
  */
 export async function exportYearbook(
   context,
-  { id, edition = 'home', coverSize, savesToDirectory = false, isPrivateContentConfirmed = false },
+  { id, edition = 'home', coverSize, savesToDirectory = false, isConfirmed = false },
   task = {},
 ) {
   const t = await getTranslator(context);
   const yearbook = await getYearbook(context, id);
   const book = await buildBook(context, t, yearbook, { edition, coverSize });
   const chapters = edition === 'shopCover' ? [] : yearbook.chapters;
-  if (!isPrivateContentConfirmed) assertNoPrivateContent(t, { cover: yearbook.cover, chapters });
+  if (!isConfirmed) assertNoPrivateContent(t, { cover: yearbook.cover, chapters });
 
   const uri = await enqueueOperation(context, () => writePdf(context, t, book, task));
   throwIfAborted(task.signal);
@@ -68,11 +68,10 @@ function assertNoPrivateContent(t, { cover, chapters }) {
   const parts = [{ ...cover, title: t('yearbook.cover') }, ...chapters];
   const titles = parts.filter((part) => part.isPrivate).map((part) => part.title);
   if (titles.length === 0) return;
-  throw new AppError(
-    'private_content',
-    `${titles.length} parts are private and isPrivateContentConfirmed is false`,
-    { titles: titles.join(', ') },
-  );
+  throw new AppError('confirmation_required', `${titles.length} parts are private`, {
+    reason: 'privateContent',
+    titles: titles.join(', '),
+  });
 }
 
 /** Returns the URI of the PDF. */

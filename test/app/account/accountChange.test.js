@@ -100,7 +100,7 @@ test('a journal whose account still exists needs a confirmation for another acco
   await signInWithCode(owner, server, OTHER_EMAIL);
 
   await expect(enableSync(owner.context)).rejects.toMatchObject({
-    code: 'account_change_unconfirmed',
+    code: 'confirmation_required',
   });
 });
 

@@ -116,7 +116,7 @@ test('requires a confirmation to export a chosen photo that became private', asy
   await makePrivate(memory);
 
   await expect(exportYearbook(device.context, { id })).rejects.toMatchObject({
-    code: 'private_content',
+    code: 'confirmation_required',
     details: { titles: 'Cover, June' },
   });
 });
@@ -145,7 +145,7 @@ describe('after an invite that keeps the earlier memories private', () => {
 
   test('the export requires a confirmation', async () => {
     await expect(exportYearbook(device.context, { id })).rejects.toMatchObject({
-      code: 'private_content',
+      code: 'confirmation_required',
       details: { titles: 'Cover, May, June' },
     });
   });

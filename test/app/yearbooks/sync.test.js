@@ -120,7 +120,7 @@ describe('a quoted memory that its contributor has made private', () => {
 
   test('is named before the export, also on a device that never had it', async () => {
     await expect(exportYearbook(tablet.context, { id })).rejects.toMatchObject({
-      code: 'private_content',
+      code: 'confirmation_required',
       details: { titles: 'June' },
     });
   });

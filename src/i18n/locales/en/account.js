@@ -137,7 +137,7 @@ export default {
     service_unavailable: 'Part of Minnebo is not working right now. Please try again later.',
     invalid_request: 'That did not work. Updating the app may help.',
     unauthenticated: 'Sign in to continue.',
-    account_change_unconfirmed:
+    confirmation_required_accountChange:
       'This journal was last synced with another account. Turn on sync in Settings first.',
     pull_incomplete: 'Some memories have not reached this phone yet. Let sync finish first.',
     playback_failed: 'This file could not be played.',

@@ -144,7 +144,7 @@ export default {
       'For this book, it is between {{minimum, number}} and {{maximum, number}} cm.',
     length_out_of_range_in:
       'For this book, it is between {{minimum, number}} and {{maximum, number}} inches.',
-    private_content:
+    confirmation_required_privateContent:
       'The book has photos or words from private or deleted memories ({{titles}}). Anyone who gets the PDF can see them.',
     photo_unavailable_unreadable:
       'A photo in “{{title}}” from {{date, longDate}} is missing or cannot be read. Choose another photo in its place and try again.',

@@ -139,7 +139,7 @@ export default {
     service_unavailable: 'En del av Minnebo fungerar inte just nu. Försök igen senare.',
     invalid_request: 'Det där gick inte. Det kan hjälpa att uppdatera appen.',
     unauthenticated: 'Logga in för att fortsätta.',
-    account_change_unconfirmed:
+    confirmation_required_accountChange:
       'Dagboken synkades senast med ett annat konto. Slå först på synk under Inställningar.',
     pull_incomplete: 'Några minnen har inte kommit till telefonen än. Låt synken bli klar först.',
     playback_failed: 'Filen gick inte att spela upp.',

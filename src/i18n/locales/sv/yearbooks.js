@@ -143,7 +143,7 @@ export default {
       'För den här boken är måttet mellan {{minimum, number}} och {{maximum, number}} cm.',
     length_out_of_range_in:
       'För den här boken är måttet mellan {{minimum, number}} och {{maximum, number}} tum.',
-    private_content:
+    confirmation_required_privateContent:
       'Boken innehåller foton eller ord ur privata eller raderade minnen ({{titles}}). Alla som får PDF-filen kan se dem.',
     photo_unavailable_unreadable:
       'Ett foto i ”{{title}}” från den {{date, longDate}} saknas eller går inte att läsa. Välj ett annat foto i stället och försök igen.',

@@ -57,7 +57,7 @@ describe('another account', () => {
     await signInWithCode(phone, server, OTHER_EMAIL);
 
     await expect(enableSync(phone.context)).rejects.toMatchObject({
-      code: 'account_change_unconfirmed',
+      code: 'confirmation_required',
     });
 
     expect(await recordRequests(phone, () => syncDevice(phone))).toEqual([]);
