@@ -6,12 +6,18 @@ import { updateSettings } from '../services/settings.js';
 import { resetTimelineQuery } from '../store/timelineQuery.js';
 import { runInBackground } from '../utils/errors.js';
 import { useChildrenQuery } from './children/useChildren.js';
+import { useCommitEffect } from './common/useCommitEffect.js';
 import { useForegroundEffect } from './common/useForegroundEffect.js';
 import { useLocalQuery } from './common/useLocalQuery.js';
 import { useServiceContext } from './common/useServiceContext.js';
 import { useServiceMutation } from './common/useServiceMutation.js';
 import { useStartupTask } from './common/useStartupTask.js';
 import { useIsAppLocked } from './useAppLock.js';
+
+const SCHEDULE_TRIGGERS = {
+  tables: ['children', 'letters'],
+  settingKeys: ['language', 'reminders'],
+};
 
 /** Loads again on foreground, because the permission can change in the system settings. */
 export function useReminderStatus() {
@@ -30,15 +36,10 @@ export function useUpdateReminderSettings() {
 
 export function useReminderSchedule() {
   const context = useServiceContext();
+  const updateSchedule = () => runInBackground(context, updateReminderSchedule);
   useStartupTask(rebuildReminderSchedule);
-  useForegroundEffect(() => runInBackground(context, updateReminderSchedule));
-  useEffect(
-    () =>
-      context.database.addChangeListener((changes) => {
-        if (affectsSchedule(changes)) runInBackground(context, updateReminderSchedule);
-      }),
-    [context],
-  );
+  useForegroundEffect(updateSchedule);
+  useCommitEffect(SCHEDULE_TRIGGERS, updateSchedule);
 }
 
 /** A tap waits for the app lock, because its screen can mark news as seen or decrypt a letter. */
@@ -64,11 +65,4 @@ export function useNotificationTaps() {
     handleTap();
     return context.notifications.addTapListener(handleTap);
   }, [context, isAppLocked]);
-}
-
-function affectsSchedule(changes) {
-  return (
-    ['children', 'letters'].some((tableName) => changes.has(tableName)) ||
-    ['language', 'reminders'].some((key) => changes.get('settings')?.has(key))
-  );
 }

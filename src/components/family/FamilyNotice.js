@@ -18,11 +18,7 @@ export default function FamilyNotice({ refresh }) {
       icon="cloud-offline-outline"
       color="warning"
       message={t('family.outdated', { reason: getErrorMessage(t, refresh.error) })}
-      action={{
-        label: t('common.retry'),
-        isLoading: refresh.isFetching,
-        onPress: refresh.refreshList,
-      }}
+      action={{ label: t('common.retry'), onPress: refresh.refreshList }}
     />
   );
 }

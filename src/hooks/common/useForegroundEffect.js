@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Calls `callback` on mount, and each time the app returns to the foreground. */
-export function useForegroundEffect(callback) {
+/** Calls `callback` on mount, when `key` changes, and each time the app returns to the foreground. */
+export function useForegroundEffect(callback, key) {
   const runCallback = useEffectEvent(callback);
 
   useEffect(() => {
@@ -11,5 +11,5 @@ export function useForegroundEffect(callback) {
       if (appState === 'active') runCallback();
     });
     return () => subscription.remove();
-  }, []);
+  }, [key]);
 }

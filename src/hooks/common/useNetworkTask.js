@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { runInBackground } from '../../utils/errors.js';
+import { useCommitEffect } from './useCommitEffect.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
 import { useServiceContext } from './useServiceContext.js';
 
@@ -13,17 +14,11 @@ export function useNetworkTask(service) {
   const handleTrigger = useEffectEvent(runTask);
 
   useForegroundEffect(runTask);
+  useCommitEffect({ settingKeys: ['account'] }, runTask);
   useEffect(
     () =>
       context.network.addOnlineListener((isOnline) => {
         if (isOnline) handleTrigger();
-      }),
-    [context],
-  );
-  useEffect(
-    () =>
-      context.database.addChangeListener((changes) => {
-        if (changes.get('settings')?.has('account')) handleTrigger();
       }),
     [context],
   );

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import {
@@ -25,7 +26,7 @@ import { useAccount } from '../account/useAccount.js';
 import { useMutationAfterDownload } from '../account/useMutationAfterDownload.js';
 import { useForegroundEffect } from '../common/useForegroundEffect.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
-import { useServiceMutation } from '../common/useServiceMutation.js';
+import { NO_ERROR_DIALOG, useServiceMutation } from '../common/useServiceMutation.js';
 import { MEMORY_TABLES } from '../memories/useMemories.js';
 import { useSetting } from '../settings/useSettings.js';
 
@@ -51,21 +52,16 @@ export function useFamilyRefresh(child) {
     Boolean(account) &&
     account.id === journalAccountId;
 
-  const { error, isFetching, refetch } = useLocalQuery({
-    queryKey: ['familyRefresh', child.id],
-    tables: [],
-    enabled: canRefresh && isFocused,
-    staleTime: 0,
-    async queryFn(context) {
-      // The user's own permissions come from sync, and must match the role that the list shows.
-      requestSync(context);
-      await refreshFamily(context, child.id);
-      return null;
-    },
-  });
-  useForegroundEffect(() => canRefresh && isFocused && refetch({ cancelRefetch: false }));
-
-  return canRefresh ? { error, isFetching, refreshList: refetch } : {};
+  const { error, isIdle, isPending, mutateAsync } = useServiceMutation((context) => {
+    // The user's permissions come from sync, and must match the role that the list shows.
+    requestSync(context);
+    return refreshFamily(context, child.id);
+  }, NO_ERROR_DIALOG);
+  // A failure is returned as `error`.
+  const refreshList = () => mutateAsync().catch(noop);
+  const activeChildId = canRefresh && isFocused ? child.id : null;
+  useForegroundEffect(() => activeChildId && refreshList(), activeChildId);
+  return canRefresh ? { error, isFetching: isIdle || isPending, refreshList } : {};
 }
 
 export function useChangeMemberRole(options) {

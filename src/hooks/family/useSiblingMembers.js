@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   addSiblingMembers,
@@ -6,21 +7,21 @@ import {
   refreshSiblingMembers,
 } from '../../services/family/siblingMembers.js';
 import { showSnackbar } from '../../store/snackbar.js';
+import { runInBackground } from '../../utils/errors.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
+import { useServiceContext } from '../common/useServiceContext.js';
 
-/** Returns the stored list, and fetches the siblings' members, whose Family tab can be unopened. */
+/** Returns the stored members of the child's siblings, and fetches them again on mount. */
 export function useSiblingMembers(childId) {
-  useLocalQuery({
-    queryKey: ['siblingMemberRefresh', childId],
-    tables: [],
-    staleTime: 0,
-    queryFn: (context) => refreshSiblingMembers(context, childId).then(() => null),
-  });
+  const context = useServiceContext();
+  useEffect(() => {
+    runInBackground(context, () => refreshSiblingMembers(context, childId));
+  }, [context, childId]);
   const membersQuery = useLocalQuery({
     queryKey: ['siblingMembers', childId],
     tables: ['members', 'children'],
-    queryFn: (context) => listSiblingMembers(context, childId),
+    queryFn: () => listSiblingMembers(context, childId),
   });
   return membersQuery.data ?? [];
 }

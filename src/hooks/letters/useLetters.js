@@ -8,6 +8,7 @@ import {
   deleteReleasedLetterKeys,
   getRecoveryCode,
   recoverLetterKeys,
+  rewrapLetterKeys,
 } from '../../services/letters/keys.js';
 import {
   deleteLetter,
@@ -18,9 +19,11 @@ import {
 import { requireDeletionConfirmation } from '../../store/dialog.js';
 import { runInBackground } from '../../utils/errors.js';
 import { navigateBack } from '../../utils/navigation.js';
+import { useCommitEffect } from '../common/useCommitEffect.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
+import { useStartupTask } from '../common/useStartupTask.js';
 import { useToday } from '../common/useToday.js';
 
 // Today's date is part of these two keys, so a letter unlocks at midnight on an open screen.
@@ -74,6 +77,8 @@ export function useDeleteLetter() {
 
 /** The data is `{ code, keylessLetterCount }`. */
 export function useRecoveryState() {
+  // The shown code must also open the letters that a backup has added.
+  useStartupTask(rewrapLetterKeys);
   return useLocalQuery({
     queryKey: ['letterRecovery'],
     tables: ['letters', 'children'],
@@ -96,11 +101,11 @@ export function useRecoverLetters() {
   return useServiceMutation(recoverLetterKeys);
 }
 
-/** Deletes the keys of letters that went with their child or by sync. A failure waits for the next run. */
+/** Deletes the keys of letters that sync or a child's deletion has removed. */
 export function useLetterKeyCleanup() {
-  useLocalQuery({
-    queryKey: ['letterKeyCleanup'],
-    tables: ['letters', 'children'],
-    queryFn: (context) => deleteReleasedLetterKeys(context).then(() => null),
-  });
+  const context = useServiceContext();
+  useStartupTask(deleteReleasedLetterKeys);
+  useCommitEffect({ tables: ['letters', 'children'] }, () =>
+    runInBackground(context, deleteReleasedLetterKeys),
+  );
 }

@@ -1,9 +1,9 @@
 import { AppError } from '@minnebo/domain/errors.js';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { maintainMediaFiles } from '../../services/storage/maintenance.js';
 import { shareMediaItem } from '../../services/storage/originalSharing.js';
-import { canStream, getOriginalSource } from '../../services/storage/originalSource.js';
+import { canStream, openOriginalSource } from '../../services/storage/originalSource.js';
 import { pauseBackgroundTransfers } from '../../services/sync/files/transferPriority.js';
 import { requestThumbnail } from '../../services/sync/index.js';
 import { useCancellableMutation } from '../common/useCancellableMutation.js';
@@ -31,18 +31,29 @@ export function useThumbnailUri({ recordId, thumbnailKey, thumbnailPath } = {}) 
   return useMediaUri(thumbnailPath);
 }
 
-/** `source` is that of `getOriginalSource` for an item that the user opened, or null. */
+/** `source` is that of `openOriginalSource` for an item that the user opened, or null. */
 export function useOriginalSource(item) {
   const context = useServiceContext();
   const localUri = useMediaUri(item.localPath);
   const [playbackError, setPlaybackError] = useState(null);
-  const sourceQuery = useQuery({
-    // A stream is not restarted when its file arrives on the device.
-    queryKey: ['originalSource', item.recordId, item.remoteKey, !canStream(item) && item.localPath],
-    queryFn: ({ signal }) => getOriginalSource(context, item, signal),
+  const [retryCount, setRetryCount] = useState(0);
+  // A stream is not restarted when its file arrives on the device.
+  const photoPath = canStream(item) ? null : item.localPath;
+  const requestKey = [item.recordId, item.remoteKey, photoPath, retryCount].join();
+  const { mutate, variables, ...mutation } = useMutation({
+    mutationFn: ({ signal }) => openOriginalSource(context, item, signal),
   });
-  const error = sourceQuery.error ?? playbackError;
-  const source = error ? null : (sourceQuery.data ?? (localUri && { uri: localUri }));
+
+  useEffect(() => {
+    const controller = new AbortController();
+    mutate({ requestKey, signal: controller.signal }, { onSettled: () => setPlaybackError(null) });
+    return () => controller.abort();
+  }, [mutate, requestKey]);
+
+  // Until the effect has run, `mutation` holds the result for the previous requestKey.
+  const result = variables?.requestKey === requestKey ? mutation : {};
+  const error = result.error ?? playbackError;
+  const source = error ? null : (result.data ?? (localUri && { uri: localUri }));
   const isStreamingVideo = source?.isStream && item.type === 'video';
 
   useEffect(() => {
@@ -56,10 +67,7 @@ export function useOriginalSource(item) {
       const reason = source?.isStream ? 'stream' : 'file';
       setPlaybackError(new AppError('playback_failed', message, { reason }));
     },
-    async reloadSource() {
-      await sourceQuery.refetch();
-      setPlaybackError(null);
-    },
+    reloadSource: () => setRetryCount(retryCount + 1),
   };
 }
 

@@ -1,5 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { debounce } from 'es-toolkit/function';
+import pLimit from 'p-limit';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   acceptRecapSuggestion,
@@ -15,7 +17,8 @@ import { emailRecap, sendRecap, withdrawRecap } from '../../services/recaps/send
 import { saveRecapSentence } from '../../services/recaps/sentence.js';
 import { listRecapSlides } from '../../services/recaps/slides.js';
 import { requireConfirmation } from '../../store/dialog.js';
-import { logUnexpectedError, runInBackground } from '../../utils/errors.js';
+import { runInBackground } from '../../utils/errors.js';
+import { useCommitEffect } from '../common/useCommitEffect.js';
 import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
@@ -34,9 +37,9 @@ const RECAP_TABLES = [
 const TASK_DELAY_MS = 2000;
 const GENERATION_TRIGGERS = {
   tables: ['memories', 'children'],
-  settings: ['entitlement', 'language', 'partlyPulledChildIds'],
+  settingKeys: ['entitlement', 'language', 'partlyPulledChildIds'],
 };
-const RESEND_TRIGGERS = { tables: [], settings: ['lastSyncedAt'] };
+const RESEND_TRIGGERS = { tables: [], settingKeys: ['lastSyncedAt'] };
 
 export function useRecapMaintenance() {
   useTriggeredTask(generateDueRecaps, GENERATION_TRIGGERS);
@@ -48,28 +51,18 @@ function useTriggeredTask(service, triggers) {
   const context = useServiceContext();
   const today = useToday();
 
+  const scheduleRun = useMemo(() => {
+    const enqueueRun = pLimit(1);
+    const runService = () => enqueueRun(service, context);
+    return debounce(() => runInBackground(context, runService), TASK_DELAY_MS);
+  }, [context, service]);
+
+  useCommitEffect(triggers, scheduleRun);
   useEffect(() => {
-    let timerId;
-    let runPromise = Promise.resolve();
-    function queueRun() {
-      runPromise = runPromise
-        .then(() => service(context))
-        .catch((error) => logUnexpectedError(context, error));
-    }
-    const removeListener = context.database.addChangeListener((changes) => {
-      const isTriggered =
-        triggers.tables.some((table) => changes.has(table)) ||
-        triggers.settings.some((key) => changes.get('settings')?.has(key));
-      if (!isTriggered) return;
-      clearTimeout(timerId);
-      timerId = setTimeout(queueRun, TASK_DELAY_MS);
-    });
-    queueRun();
-    return () => {
-      clearTimeout(timerId);
-      removeListener();
-    };
-  }, [context, service, triggers, today]);
+    scheduleRun();
+    scheduleRun.flush();
+    return scheduleRun.cancel;
+  }, [scheduleRun, today]);
 }
 
 /** A changed source makes the recap fall back to its template `story`, which starts the refresh. */

@@ -41,24 +41,23 @@ export async function storeLetterKey(context, letterId, key) {
 }
 
 export async function countKeylessLetters(context) {
-  const letters = await letterTable.selectRows(context.database);
-  const keys = await Promise.all(letters.map((letter) => getLetterKey(context, letter)));
-  return keys.filter((key) => key === null).length;
+  return (await listLetterKeys(context)).filter((key) => key === null).length;
 }
 
-/**
- * Returns the formatted current code, or null if this device has no letter's key. It first wraps
- * every known key under every known code, so that each code opens the letters in an export.
- */
+/** Returns the formatted current code, or null if this device has no letter's key. */
 export async function getRecoveryCode(context) {
-  let code = null;
+  const [code] = await listRecoveryCodes(context);
+  return code && (await listLetterKeys(context)).some(Boolean) ? formatCode(code) : null;
+}
+
+/** Wraps every known letter key under every known recovery code, so each code opens all letters. */
+export async function rewrapLetterKeys(context) {
   for (const letter of await letterTable.selectRows(context.database)) {
     const key = await getLetterKey(context, letter);
     if (!key) continue;
-    code ??= await ensureRecoveryCode(context);
+    await ensureRecoveryCode(context);
     await addMissingWrappedKeys(context, letter, key);
   }
-  return code && formatCode(code);
 }
 
 /** True once the user has typed this device's code, or has confirmed saving it. */
@@ -83,7 +82,7 @@ export async function recoverLetterKeys(context, typedCode) {
   const isCurrentCode = (await addRecoveryCodes(context, [code])) === code;
   if (isCurrentCode) await confirmRecoveryCode(context);
   for (const row of rows) await storeRecoveredKey(context, row);
-  await getRecoveryCode(context);
+  await rewrapLetterKeys(context);
 
   // The server can hold these letters without a key, so they are pushed again.
   return context.database.runTransaction(async (transaction) => {
@@ -111,6 +110,11 @@ export async function deleteAllLetterKeys(context) {
   const entries = [...listIds(rows).map(getKeyEntry), CODE_CONFIRMATION_ENTRY];
   for (const entry of entries) await secureStore.deleteValue(entry);
   await deleteRecoveryCodes(context);
+}
+
+async function listLetterKeys(context) {
+  const letters = await letterTable.selectRows(context.database);
+  return Promise.all(letters.map((letter) => getLetterKey(context, letter)));
 }
 
 async function wrapKey({ crypto }, key, code) {

@@ -18,22 +18,22 @@ const BMP_HEADER_BYTES = 54;
 
 /** Returns the URI of a temporary copy on white, or null if the image at `uri` is opaque. */
 export async function flattenImage(context, uri) {
-  if (!(await hasTransparency(context, uri))) return null;
-  const image = await readPixels(context, uri, MAX_BLENDED_DIMENSION);
+  if (!(await detectTransparency(context, uri))) return null;
+  const image = await decodePixels(context, uri, MAX_BLENDED_DIMENSION);
   const outputUri = context.files.getCacheUri(`${createId(context)}.bmp`);
   await context.files.writeBytes(outputUri, 0, encodeBmpOnWhite(image));
   return outputUri;
 }
 
-async function hasTransparency(context, uri) {
+async function detectTransparency(context, uri) {
   const signature = await context.files.readBytes(uri, 0, SIGNATURE_BYTES);
   if (!ALPHA_SIGNATURES.includes(String.fromCharCode(...signature))) return false;
-  const { rgba } = await readPixels(context, uri, PROBE_DIMENSION);
+  const { rgba } = await decodePixels(context, uri, PROBE_DIMENSION);
   return rgba.some((value, index) => index % 4 === 3 && value < OPAQUE);
 }
 
 /** The native decoder reads the user's file, so UPNG only sees an upright PNG of a bounded size. */
-async function readPixels({ files, mediaProcessor }, uri, maxDimension) {
+async function decodePixels({ files, mediaProcessor }, uri, maxDimension) {
   const png = await mediaProcessor.encodePng(uri, { maxDimension });
   const bytes = await files.readBytes(png.uri, 0, await files.getFileSize(png.uri));
   await files.deleteFile(png.uri);

@@ -8,7 +8,7 @@ export function canStream(item) {
 }
 
 /** Returns `{ uri, headers, isStream }`, from which a stored or drafted item is shown at full size. */
-export async function getOriginalSource(context, item, signal) {
+export async function openOriginalSource(context, item, signal) {
   if (canStream(item) && !(await hasLocalOriginal(context, item))) {
     const uri = await fetchOriginalUrl(context, item, signal);
     // With the session's token, the URL also works after its expiry.

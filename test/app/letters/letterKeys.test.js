@@ -7,6 +7,7 @@ import {
   deleteReleasedLetterKeys,
   getRecoveryCode,
   recoverLetterKeys,
+  rewrapLetterKeys,
 } from '../../../src/services/letters/keys.js';
 import { deleteLetter, getLetter } from '../../../src/services/letters/letters.js';
 import { createDevice, createDeviceWithChild } from '../../support/device.js';
@@ -138,15 +139,15 @@ describe('letters under two codes', () => {
     expect(await countKeylessLetters(device.context)).toBe(0);
   });
 
-  test('getRecoveryCode wraps a restored row under the code that it returns', async () => {
-    const { device, oldRows, oldCode } = await createDeviceWithTwoCodes();
+  test('rewrapLetterKeys makes the current code open a row from an older backup', async () => {
+    const { device, oldRows, oldCode, newCode } = await createDeviceWithTwoCodes();
     await recoverLetterKeys(device.context, oldCode);
     await insertLetterRows(device, oldRows);
 
-    const code = await getRecoveryCode(device.context);
+    await rewrapLetterKeys(device.context);
 
     clearSecureStore(device);
-    expect((await recoverLetterKeys(device.context, code)).letterCount).toBe(2);
+    expect((await recoverLetterKeys(device.context, newCode)).letterCount).toBe(2);
   });
 });
 

@@ -103,7 +103,7 @@ describe('the form', () => {
     await waitFor(() => expect(serializeCaches()).not.toContain(BODY));
   });
 
-  test('restores the draft after the app is terminated', async () => {
+  test('resumes the draft after the app is terminated', async () => {
     const { device, child } = await startFirstLetter();
     await waitFor(async () =>
       expect((await openLetterDraft(device.context, child.id)).body).toBe(BODY),
@@ -126,16 +126,26 @@ describe('the form', () => {
     expect(await screen.findByText('Here is the letter you started.')).toBeOnTheScreen();
   });
 
-  test('logs the error of a draft that cannot be stored', async () => {
-    const device = await createDevice({ plan: 'premium' });
-    const { logger, secureStore } = device.adapters;
-    await addChild(device);
-    jest.spyOn(secureStore, 'setValue').mockRejectedValue(new Error('keystore is locked'));
+  describe('with a draft that cannot be stored', () => {
+    let device;
 
-    await openForm(device);
-    await screen.findByText(/Something went wrong/);
+    beforeEach(async () => {
+      ({ device } = await createDeviceWithChild());
+      const { secureStore } = device.adapters;
+      jest.spyOn(secureStore, 'setValue').mockRejectedValue(new Error('keystore is locked'));
+      await openForm(device);
+      await screen.findByText(/Something went wrong/);
+    });
 
-    expect(logger.errors).toEqual([new Error('keystore is locked')]);
+    test('logs the error', () => {
+      expect(device.adapters.logger.errors).toEqual([new Error('keystore is locked')]);
+    });
+
+    test('asks before leaving', async () => {
+      await pressButton('Back');
+
+      expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    });
   });
 
   test('keeps the draft when Premium lapses before the lock', async () => {

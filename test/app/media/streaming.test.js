@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getOriginalSource } from '../../../src/services/storage/originalSource.js';
+import { openOriginalSource } from '../../../src/services/storage/originalSource.js';
 import { downloadOriginal } from '../../../src/services/sync/files/originals.js';
 import { runBackgroundTransfer } from '../../../src/services/sync/files/transferPriority.js';
 import { runSync } from '../../../src/services/sync/index.js';
@@ -55,7 +55,7 @@ test('a recording plays from its signed URL', async () => {
 
 test("a stream goes on after its URL's expiry", async () => {
   const { server, viewer, item } = await startSharedScenario('video');
-  const { uri, headers } = await getOriginalSource(viewer.context, item);
+  const { uri, headers } = await openOriginalSource(viewer.context, item);
 
   server.clock.advanceTime(60 * 60_000);
   const response = await viewer.adapters.network.sendRequest(uri, {
@@ -69,7 +69,7 @@ test('a video that is on the device plays without a request', async () => {
   const { phone, memory } = await startSharedScenario('video');
 
   const requests = await recordRequests(phone, () =>
-    getOriginalSource(phone.context, memory.media[0]),
+    openOriginalSource(phone.context, memory.media[0]),
   );
 
   expect(requests).toEqual([]);

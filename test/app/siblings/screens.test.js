@@ -134,7 +134,7 @@ describe('with a sibling', () => {
     expect(await screen.findByText(/Leo’s family sees them/)).toBeOnTheScreen();
   });
 
-  test('Undo restores a deleted memory for every child', async () => {
+  test('Undo undeletes a memory for every child', async () => {
     const [memory] = await addLinkedMemories(scenario);
     await renderApp(phone, { initialUrl: `/memory/${memory.id}` });
     await pressButton('Delete');

@@ -12,7 +12,7 @@ export const EXPORT_DIRECTORY = 'export';
 const STAGING_DIRECTORY = `${EXPORT_DIRECTORY}/staging`;
 const DOCUMENT_WRITERS = { json: writeManifest, html: writeWebsite };
 
-/** Zips the result of `collectContents`, with its `format` and `exportedAt`. A failure leaves no file. */
+/** Zips the result of `prepareContents`, with its `format` and `exportedAt`. A failure leaves no file. */
 export async function writeArchive(context, contents, archiveUri, task) {
   const { archiver, files } = context;
   const stagingUri = files.getCacheUri(STAGING_DIRECTORY);

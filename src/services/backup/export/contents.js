@@ -18,7 +18,7 @@ const RECORD_OVERHEAD_BYTES = 2048;
  * `file` and `thumbnailFile`: its paths in the archive, or null for a file that is missing or damaged.
  * `options` is `{ format, includesPrivate, includesLetters, childId, memoryIds }`.
  */
-export async function collectContents(context, options, task) {
+export async function prepareContents(context, options, task) {
   const records = await collectRecords(context, options);
   const memoryIds = new Set(options.memoryIds);
   records.memories = records.memories.filter(({ id }) => memoryIds.has(id));

@@ -3,13 +3,13 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { createSubtask, runSteps } from '../../../utils/progress.js';
 import { enqueueOperation } from '../../common/operationQueue.js';
 import { getTimestamp } from '../../common/time.js';
-import { getRecoveryCode } from '../../letters/keys.js';
+import { rewrapLetterKeys } from '../../letters/keys.js';
 import { assertFreeSpace } from '../../media/files.js';
 import { getTranslator, updateSettings } from '../../settings.js';
 import { replaceOriginal } from '../../sync/files/originals.js';
 import { runForegroundTransfer } from '../../sync/files/transferPriority.js';
 import { EXPORT_DIRECTORY, writeArchive } from './archive.js';
-import { collectContents, previewExport, summarizeRecords } from './contents.js';
+import { prepareContents, previewExport, summarizeRecords } from './contents.js';
 import { SPACE_FACTOR } from './parts.js';
 
 /**
@@ -80,11 +80,11 @@ async function createPart(context, plan, partNumber, task) {
   const { options, exportedAt, parts } = plan;
   const { format } = options;
   const partCount = parts.length;
-  // Wraps every letter key under the code that the user is shown, before the rows are read.
-  await getRecoveryCode(context);
+  // The current recovery code must open every exported letter.
+  await rewrapLetterKeys(context);
 
   const partOptions = { ...options, memoryIds: parts[partNumber - 1].memoryIds };
-  const contents = await collectContents(context, partOptions, createSubtask(task, 0, 0.15));
+  const contents = await prepareContents(context, partOptions, createSubtask(task, 0, 0.15));
   assertMissingMediaAccepted(contents, options.acceptedRecordIds);
   await assertFreeSpace(context, SPACE_FACTOR * contents.estimatedBytes);
 

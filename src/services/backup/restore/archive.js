@@ -34,7 +34,7 @@ const MAX_WRAPPER_DEPTH = 3;
  * Extracts the picked `archive` to the cache, and returns `{ manifest, directory }`. In `manifest`,
  * the path of a file that the archive lacks or holds with other bytes is null.
  */
-export async function readArchive(context, archive, task) {
+export async function unpackArchive(context, archive, task) {
   const archiveUri = await cacheArchive(context, archive, createSubtask(task, 0, 0.3));
   await extractArchive(context, archiveUri, createSubtask(task, 0.3, 0.9));
   await context.files.deleteFile(archiveUri);

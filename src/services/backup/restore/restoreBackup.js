@@ -7,7 +7,7 @@ import { releaseMediaPaths, reserveMediaPaths } from '../../media/files.js';
 import { updateSettings } from '../../settings.js';
 import { confirmBackupSaved } from '../backupStatus.js';
 import { summarizeRecords } from '../export/contents.js';
-import { readArchive } from './archive.js';
+import { unpackArchive } from './archive.js';
 import { createTargetPaths, deleteExtractedBackup, moveNeededFiles } from './files.js';
 import { planRestore } from './plan.js';
 import { previewChanges } from './preview.js';
@@ -49,7 +49,7 @@ export function discardBackup(context) {
 async function inspectArchive(context, archive, task) {
   try {
     await deleteExtractedBackup(context);
-    const backup = await readArchive(context, archive, createSubtask(task, 0, 0.95));
+    const backup = await unpackArchive(context, archive, createSubtask(task, 0, 0.95));
     const changes = await previewChanges(context, backup.manifest, createSubtask(task, 0.95, 1));
     return { ...backup, contents: summarizeRecords(backup.manifest), changes };
   } catch (error) {
