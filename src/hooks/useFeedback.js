@@ -13,19 +13,13 @@ import { useServiceMutation } from './common/useServiceMutation.js';
 import { MEMORY_TABLES } from './memories/useMemories.js';
 
 export function useFeedback(memoryId) {
-  return useLocalQuery({
-    queryKey: ['feedback', memoryId],
+  return useLocalQuery(['feedback', memoryId], getFeedback, {
     tables: ['comments', 'reactions', ...MEMORY_TABLES],
-    queryFn: (context) => getFeedback(context, memoryId),
   });
 }
 
 export function useComment(id) {
-  return useLocalQuery({
-    queryKey: ['comment', id],
-    tables: ['comments'],
-    queryFn: (context) => getComment(context, id),
-  });
+  return useLocalQuery(['comment', id], getComment, { tables: ['comments'] });
 }
 
 /** Returns the controls that the user gets. A comment is offered only where a family can read it. */

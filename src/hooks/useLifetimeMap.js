@@ -4,9 +4,7 @@ import { useToday } from './common/useToday.js';
 
 export function useLifetimeMap(childId) {
   const today = useToday();
-  return useLocalQuery({
-    queryKey: ['lifetimeMap', childId, today],
+  return useLocalQuery(['lifetimeMap', { childId, today }], getLifetimeMap, {
     tables: ['memories', 'children'],
-    queryFn: (context) => getLifetimeMap(context, { childId, today }),
   });
 }

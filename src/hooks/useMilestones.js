@@ -11,28 +11,22 @@ import { useLocalQuery } from './common/useLocalQuery.js';
 import { useServiceMutation } from './common/useServiceMutation.js';
 
 export function useMilestones(childId) {
-  return useLocalQuery({
-    queryKey: ['milestones', childId],
+  return useLocalQuery(['milestones', childId], listMilestones, {
     tables: ['milestones', 'memories'],
-    queryFn: (context) => listMilestones(context, childId),
   });
 }
 
 export function useRecordedMilestoneCount(childId) {
-  return useLocalQuery({
-    queryKey: ['recordedMilestoneCount', childId],
+  return useLocalQuery(['recordedMilestoneCount', childId], countRecordedMilestones, {
     tables: ['memories'],
-    queryFn: (context) => countRecordedMilestones(context, childId),
   });
 }
 
 /** Loads once, so that a commit does not replace the form that edits the milestone. */
 export function useCustomMilestone(id) {
-  return useLocalQuery({
-    queryKey: ['customMilestone', id],
-    tables: [],
-    queryFn: (context) => (id ? getCustomMilestone(context, id) : null),
-  });
+  return useLocalQuery(['customMilestone', id], (context) =>
+    id ? getCustomMilestone(context, id) : null,
+  );
 }
 
 export function useSaveCustomMilestone() {

@@ -10,20 +10,18 @@ const NEWS_TABLES = ['news', 'memories', 'recaps', 'comments'];
 
 /** Returns an object from the ID of each child with unseen news to their count. */
 export function useNewsCounts() {
-  return (
-    useLocalQuery({ queryKey: ['newsCounts'], tables: NEWS_TABLES, queryFn: countNews }).data ?? {}
-  );
+  return useLocalQuery(['newsCounts'], countNews, { tables: NEWS_TABLES }).data ?? {};
 }
 
 /** Marks each listed item as seen, and keeps listing it until the caller unmounts. */
 export function useNews(childId) {
   const context = useServiceContext();
   const seenIdsRef = useRef([]);
-  const newsQuery = useLocalQuery({
-    queryKey: ['news', childId],
-    tables: [...NEWS_TABLES, ...MEMORY_TABLES],
-    queryFn: () => listNews(context, { childId, seenIds: seenIdsRef.current }),
-  });
+  const newsQuery = useLocalQuery(
+    ['news', childId],
+    () => listNews(context, { childId, seenIds: seenIdsRef.current }),
+    { tables: [...NEWS_TABLES, ...MEMORY_TABLES] },
+  );
 
   const items = newsQuery.data;
   useEffect(() => {

@@ -8,19 +8,15 @@ import { useServiceMutation } from './common/useServiceMutation.js';
 import { MEMORY_TABLES } from './memories/useMemories.js';
 
 export function useOnThisDayMemories({ id: childId, plan }, today) {
-  return useLocalQuery({
-    // The plan is in the key, so that a purchase replaces the `premium_required` error.
-    queryKey: ['onThisDay', childId, today, plan],
+  // The plan is in the key, so that a purchase replaces the `premium_required` error.
+  return useLocalQuery(['onThisDay', { childId, today }, plan], listOnThisDayMemories, {
     tables: MEMORY_TABLES,
-    queryFn: (context) => listOnThisDayMemories(context, { childId, today }),
   });
 }
 
 export function useOnThisDayOffer(childId, today) {
-  return useLocalQuery({
-    queryKey: ['onThisDayOffer', childId, today],
+  return useLocalQuery(['onThisDayOffer', { childId, today }], getOnThisDayOffer, {
     tables: ['memories', 'settings'],
-    queryFn: (context) => getOnThisDayOffer(context, { childId, today }),
   });
 }
 

@@ -32,9 +32,7 @@ export function useDismissInterview() {
 
 function useQuestionQuery(name, service, childId) {
   const today = useToday();
-  return useLocalQuery({
-    queryKey: [name, childId, today],
+  return useLocalQuery([name, { childId, today }], service, {
     tables: ['children', 'memories', 'settings'],
-    queryFn: (context) => service(context, { childId, today }),
   });
 }

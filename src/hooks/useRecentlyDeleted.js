@@ -12,10 +12,8 @@ import { useToday } from './common/useToday.js';
 
 export function useDeletedMemories() {
   const today = useToday();
-  return useLocalQuery({
-    queryKey: ['deletedMemories', today],
+  return useLocalQuery(['deletedMemories', today], listDeletedMemories, {
     tables: ['memories', 'children', 'outbox'],
-    queryFn: listDeletedMemories,
   });
 }
 

@@ -21,10 +21,8 @@ const SCHEDULE_TRIGGERS = {
 
 /** Loads again on foreground, because the permission can change in the system settings. */
 export function useReminderStatus() {
-  const statusQuery = useLocalQuery({
-    queryKey: ['reminderStatus'],
+  const statusQuery = useLocalQuery(['reminderStatus'], getReminderStatus, {
     tables: ['settings'],
-    queryFn: getReminderStatus,
   });
   useForegroundEffect(() => statusQuery.refetch());
   return statusQuery;

@@ -5,10 +5,8 @@ import { useServiceMutation } from './common/useServiceMutation.js';
 
 /** Returns the user's last report of the content: undefined while it loads, and null without one. */
 export function useLatestReport(memoryId, commentId) {
-  return useLocalQuery({
-    queryKey: ['latestReport', memoryId, commentId],
+  return useLocalQuery(['latestReport', memoryId, commentId], getLatestReport, {
     tables: ['reports'],
-    queryFn: (context) => getLatestReport(context, memoryId, commentId),
   }).data;
 }
 

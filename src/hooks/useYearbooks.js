@@ -33,35 +33,22 @@ export function useYearbookBackfill() {
 }
 
 export function useYearbookCount(childId) {
-  return useLocalQuery({
-    queryKey: ['yearbookCount', childId],
+  return useLocalQuery(['yearbookRecords', childId], listYearbookRecords, {
     tables: ['yearbooks'],
-    queryFn: async (context) => (await listYearbookRecords(context, childId)).length,
+    select: (records) => records.length,
   });
 }
 
 export function useYearbookCovers(childId) {
-  return useLocalQuery({
-    queryKey: ['yearbookCovers', childId],
-    tables: CONTENT_TABLES,
-    queryFn: (context) => listCovers(context, childId),
-  });
+  return useLocalQuery(['yearbookCovers', childId], listCovers, { tables: CONTENT_TABLES });
 }
 
 export function useYearOptions(childId) {
-  return useLocalQuery({
-    queryKey: ['yearOptions', childId],
-    tables: CONTENT_TABLES,
-    queryFn: (context) => listYearOptions(context, childId),
-  });
+  return useLocalQuery(['yearOptions', childId], listYearOptions, { tables: CONTENT_TABLES });
 }
 
 export function useYearbook(id) {
-  return useLocalQuery({
-    queryKey: ['yearbook', id],
-    tables: CONTENT_TABLES,
-    queryFn: (context) => getYearbook(context, id),
-  });
+  return useLocalQuery(['yearbook', id], getYearbook, { tables: CONTENT_TABLES });
 }
 
 /** Returns the `{ pageSize, pages }` that the PDF is printed from. */
@@ -96,19 +83,11 @@ export function useSetPrivateMemories() {
 // A form reads once. If it refreshed, a deletion on another device would close it with its text.
 
 export function useInitialYearbook(id) {
-  return useLocalQuery({
-    queryKey: ['initialYearbook', id],
-    tables: [],
-    queryFn: (context) => getYearbook(context, id),
-  });
+  return useLocalQuery(['initialYearbook', id], getYearbook);
 }
 
 export function useInitialChapter(id, month) {
-  return useLocalQuery({
-    queryKey: ['initialChapter', id, month],
-    tables: [],
-    queryFn: (context) => getChapter(context, { id, month }),
-  });
+  return useLocalQuery(['initialChapter', { id, month }], getChapter);
 }
 
 /** Replaces the form with the yearbook. */
@@ -144,6 +123,5 @@ export function useExportYearbook() {
 }
 
 export function usePaperSize() {
-  return useLocalQuery({ queryKey: ['paperSize'], tables: ['settings'], queryFn: getPaperSize })
-    .data;
+  return useLocalQuery(['paperSize'], getPaperSize, { tables: ['settings'] }).data;
 }

@@ -9,7 +9,7 @@ import { useServiceMutation } from '../common/useServiceMutation.js';
 const QUERY_KEY = ['devices'];
 
 export function useDevices() {
-  return useLocalQuery({ queryKey: QUERY_KEY, tables: [], queryFn: listDevices });
+  return useLocalQuery(QUERY_KEY, listDevices);
 }
 
 /** Asks first. The mutation takes the device's `id` and the `name` that its row shows. */

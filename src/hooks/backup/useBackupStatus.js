@@ -11,15 +11,12 @@ import { useToday } from '../common/useToday.js';
 
 /** Returns `{ method, timestamp }`: undefined while it loads, and null without a backup. */
 export function useLastBackup() {
-  return useLocalQuery({ queryKey: ['lastBackup'], tables: ['settings'], queryFn: getLastBackup })
-    .data;
+  return useLocalQuery(['lastBackup'], getLastBackup, { tables: ['settings'] }).data;
 }
 
 export function useBackupReminder() {
-  return useLocalQuery({
-    queryKey: ['backupReminder', useToday()],
+  return useLocalQuery(['backupReminder', useToday()], getBackupReminder, {
     tables: ['memories', 'children', 'settings'],
-    queryFn: getBackupReminder,
   }).data;
 }
 

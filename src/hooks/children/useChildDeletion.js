@@ -19,15 +19,14 @@ import { useSetting } from '../settings/useSettings.js';
 
 export function useChildDeletionPreview(childId) {
   const account = useAccount();
-  return useLocalQuery({
-    queryKey: ['childDeletionPreview', childId, account?.id],
-    tables: [],
-    enabled: account !== undefined,
-    queryFn: async (context) => ({
+  return useLocalQuery(
+    ['childDeletionPreview', childId, account?.id],
+    async (context) => ({
       ...(await previewChildDeletion(context, childId)),
       unsentMemories: await listNewestUnsentMemories(context, childId),
     }),
-  });
+    { enabled: account !== undefined },
+  );
 }
 
 export function useDeleteChild() {
@@ -44,11 +43,9 @@ export function useCanHaveDeletedChildren() {
 /** Fetches the list again when a child is deleted or undeleted, here or on another device. */
 export function useDeletedChildren() {
   const account = useAccount();
-  return useLocalQuery({
-    queryKey: ['deletedChildren', account?.id],
+  return useLocalQuery(['deletedChildren', account?.id], listDeletedChildren, {
     tables: ['children'],
     enabled: useCanHaveDeletedChildren(),
-    queryFn: listDeletedChildren,
   });
 }
 

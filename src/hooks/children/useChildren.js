@@ -12,10 +12,8 @@ import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 export function useChildrenQuery() {
-  return useLocalQuery({
-    queryKey: ['children'],
+  return useLocalQuery(['children'], listChildren, {
     tables: ['children', 'pending_merges', 'settings'],
-    queryFn: listChildren,
   });
 }
 

@@ -14,10 +14,15 @@ export function createQueryClient(adapters) {
   });
 }
 
-/** Runs `queryFn(context)`, and again after each commit that changes one of `tables`. */
-export function useLocalQuery({ tables, queryFn, ...options }) {
+/**
+ * `queryKey` is `[name, ...parameters]`. Runs `service(context, ...parameters)`, and again after each
+ * commit that changes one of `tables`. A change of a parameter also runs it again, even of one that
+ * `service` ignores, such as today's date. `service` must not write.
+ */
+export function useLocalQuery(queryKey, service, { tables = [], ...options } = {}) {
   const context = useServiceContext();
-  return useQuery({ ...options, meta: { tables }, queryFn: () => queryFn(context) });
+  const queryFn = () => service(context, ...queryKey.slice(1));
+  return useQuery({ ...options, queryKey, queryFn, meta: { tables } });
 }
 
 export async function invalidateChangedQueries(queryClient, changes) {

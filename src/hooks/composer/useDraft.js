@@ -26,20 +26,12 @@ import { useLinkedChildren } from '../siblings/useLinkedMemories.js';
 
 /** Loads the draft once. From then on `useDraftEditor` owns it. */
 export function useInitialDraft(target) {
-  return useLocalQuery({
-    queryKey: ['draft', target],
-    tables: [],
-    queryFn: (context) => openDraft(context, target),
-  });
+  return useLocalQuery(['draft', target], openDraft);
 }
 
 /** Returns the child's drafts other than `draft`. They cannot change while `draft` is open. */
 export function useOtherDrafts({ id, childId }) {
-  const { data: drafts = [] } = useLocalQuery({
-    queryKey: ['otherDrafts', childId, id],
-    tables: [],
-    queryFn: (context) => listDrafts(context, childId),
-  });
+  const { data: drafts = [] } = useLocalQuery(['otherDrafts', childId, id], listDrafts);
   return drafts.filter((draft) => draft.id !== id);
 }
 

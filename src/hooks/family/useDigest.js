@@ -10,12 +10,9 @@ function getQueryKey(childId) {
 
 /** Fetches the choice whenever its screen gets the focus. */
 export function useDigestFrequency(childId) {
-  return useLocalQuery({
-    queryKey: getQueryKey(childId),
-    tables: [],
+  return useLocalQuery(getQueryKey(childId), fetchDigestFrequency, {
     enabled: useIsFocused(),
     staleTime: 0,
-    queryFn: (context) => fetchDigestFrequency(context, childId),
   });
 }
 

@@ -11,10 +11,8 @@ export function useHidingState({ childId, hidingState }) {
 
 /** Returns the child's part of `listSharedChildHidings`, which is empty while it loads. */
 export function useUnconfirmedHidings(childId) {
-  const { data: hidings = [] } = useLocalQuery({
-    queryKey: ['unconfirmedHidings'],
+  const { data: hidings = [] } = useLocalQuery(['unconfirmedHidings'], listSharedChildHidings, {
     tables: ['outbox', 'children'],
-    queryFn: listSharedChildHidings,
   });
   return hidings.filter((hiding) => hiding.childId === childId);
 }

@@ -31,11 +31,7 @@ import { MEMORY_TABLES } from '../memories/useMemories.js';
 import { useSetting } from '../settings/useSettings.js';
 
 export function useFamily(childId) {
-  return useLocalQuery({
-    queryKey: ['family', childId],
-    tables: ['members'],
-    queryFn: (context) => getFamily(context, childId),
-  });
+  return useLocalQuery(['family', childId], getFamily, { tables: ['members'] });
 }
 
 /**
@@ -109,19 +105,11 @@ export function useLeaveFamily() {
 }
 
 export function useOwnMemoryCounts(childId) {
-  return useLocalQuery({
-    queryKey: ['ownMemoryCounts', childId],
-    tables: ['memories'],
-    queryFn: (context) => countOwnMemories(context, childId),
-  });
+  return useLocalQuery(['ownMemoryCounts', childId], countOwnMemories, { tables: ['memories'] });
 }
 
 export function useOwnMemories(childId) {
-  return useLocalQuery({
-    queryKey: ['ownMemories', childId],
-    tables: MEMORY_TABLES,
-    queryFn: (context) => listOwnMemories(context, childId),
-  });
+  return useLocalQuery(['ownMemories', childId], listOwnMemories, { tables: MEMORY_TABLES });
 }
 
 export function useDeleteRemovedChild() {

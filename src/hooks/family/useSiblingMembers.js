@@ -18,10 +18,8 @@ export function useSiblingMembers(childId) {
   useEffect(() => {
     runInBackground(context, () => refreshSiblingMembers(context, childId));
   }, [context, childId]);
-  const membersQuery = useLocalQuery({
-    queryKey: ['siblingMembers', childId],
+  const membersQuery = useLocalQuery(['siblingMembers', childId], listSiblingMembers, {
     tables: ['members', 'children'],
-    queryFn: () => listSiblingMembers(context, childId),
   });
   return membersQuery.data ?? [];
 }

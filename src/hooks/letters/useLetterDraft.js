@@ -16,11 +16,7 @@ import { useServiceMutation } from '../common/useServiceMutation.js';
 
 /** Loads the draft once. The query cache drops it when the form closes. */
 export function useInitialLetterDraft(childId) {
-  return useLocalQuery({
-    queryKey: ['letterDraft', childId],
-    tables: [],
-    queryFn: (context) => openLetterDraft(context, childId),
-  });
+  return useLocalQuery(['letterDraft', childId], openLetterDraft);
 }
 
 export function useDiscardLetterDraft() {

@@ -29,19 +29,11 @@ import { useToday } from '../common/useToday.js';
 // Today's date is part of these two keys, so a letter unlocks at midnight on an open screen.
 
 export function useLetters(childId) {
-  return useLocalQuery({
-    queryKey: ['letters', childId, useToday()],
-    tables: ['letters'],
-    queryFn: (context) => listLetters(context, childId),
-  });
+  return useLocalQuery(['letters', childId, useToday()], listLetters, { tables: ['letters'] });
 }
 
 export function useLetter(id) {
-  return useLocalQuery({
-    queryKey: ['letter', id, useToday()],
-    tables: ['letters', 'children'],
-    queryFn: (context) => getLetter(context, id),
-  });
+  return useLocalQuery(['letter', id, useToday()], getLetter, { tables: ['letters', 'children'] });
 }
 
 export function useUnreadLetters(childId) {
@@ -54,11 +46,11 @@ export function useMarkLetterRead(id) {
 }
 
 export function useHasLetterDraft(childId) {
-  const { data, error } = useLocalQuery({
-    queryKey: ['hasLetterDraft', childId],
-    tables: ['letters', 'letter_drafts'],
-    queryFn: async (context) => hasLetterText(await openLetterDraft(context, childId)),
-  });
+  const { data, error } = useLocalQuery(
+    ['hasLetterDraft', childId],
+    async (context) => hasLetterText(await openLetterDraft(context, childId)),
+    { tables: ['letters', 'letter_drafts'] },
+  );
   return data || error?.code === 'draft_unreadable';
 }
 
@@ -79,14 +71,14 @@ export function useDeleteLetter() {
 export function useRecoveryState() {
   // The shown code must also open the letters that a backup has added.
   useStartupTask(rewrapLetterKeys);
-  return useLocalQuery({
-    queryKey: ['letterRecovery'],
-    tables: ['letters', 'children'],
-    queryFn: async (context) => ({
+  return useLocalQuery(
+    ['letterRecovery'],
+    async (context) => ({
       code: await getRecoveryCode(context),
       keylessLetterCount: await countKeylessLetters(context),
     }),
-  });
+    { tables: ['letters', 'children'] },
+  );
 }
 
 export function useConfirmRecoveryCode() {

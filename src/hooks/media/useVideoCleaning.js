@@ -7,18 +7,16 @@ import { useLocalQuery } from '../common/useLocalQuery.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 export function useHasVideoWarning(memory) {
-  return useLocalQuery({
-    queryKey: ['hasVideoWarning', memory.media.map((item) => item.localPath)],
-    tables: ['settings'],
-    queryFn: (context) => hasVideoWarning(context, memory),
-  }).data;
+  return useLocalQuery(
+    ['hasVideoWarning', memory.media.map((item) => item.localPath)],
+    (context) => hasVideoWarning(context, memory),
+    { tables: ['settings'] },
+  ).data;
 }
 
 export function useMemoryWithUnreadWarning(childId) {
-  return useLocalQuery({
-    queryKey: ['memoryWithUnreadWarning', childId],
+  return useLocalQuery(['memoryWithUnreadWarning', childId], findMemoryWithUnreadWarning, {
     tables: ['settings', 'memories', 'children'],
-    queryFn: (context) => findMemoryWithUnreadWarning(context, childId),
   }).data;
 }
 

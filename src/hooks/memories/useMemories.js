@@ -17,11 +17,7 @@ import { useAuthorLossConfirmation } from './useAuthorLossConfirmation.js';
 export const MEMORY_TABLES = ['memories', 'outbox', 'members', 'children'];
 
 export function useMemory(id) {
-  return useLocalQuery({
-    queryKey: ['memory', id],
-    tables: MEMORY_TABLES,
-    queryFn: (context) => getMemory(context, id),
-  });
+  return useLocalQuery(['memory', id], getMemory, { tables: MEMORY_TABLES });
 }
 
 export function useUndeleteMemory() {

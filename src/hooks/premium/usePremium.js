@@ -12,18 +12,12 @@ import { useNetworkTask } from '../common/useNetworkTask.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
 export function useEntitlement() {
-  return useLocalQuery({
-    queryKey: ['entitlement'],
-    tables: ['settings'],
-    queryFn: getEntitlement,
-  });
+  return useLocalQuery(['entitlement'], getEntitlement, { tables: ['settings'] });
 }
 
 export function usePremiumCoverage() {
-  return useLocalQuery({
-    queryKey: ['premiumCoverage'],
+  return useLocalQuery(['premiumCoverage'], describePremiumCoverage, {
     tables: ['children', 'settings'],
-    queryFn: describePremiumCoverage,
   });
 }
 
@@ -36,7 +30,7 @@ export function usePreviewPhotos(childId) {
 }
 
 export function useProducts() {
-  return useLocalQuery({ queryKey: ['products'], tables: [], queryFn: listProducts });
+  return useLocalQuery(['products'], listProducts);
 }
 
 export function usePurchasePremium(options) {

@@ -74,11 +74,8 @@ export function useModelStoryRefresh({ id, story }) {
 }
 
 export function useRecapCount(childId) {
-  return useLocalQuery({
-    queryKey: ['recapCount', childId, useToday()],
-    tables: PERIOD_TABLES,
-    queryFn: (context) => countRecaps(context, childId),
-  }).data;
+  return useLocalQuery(['recapCount', childId, useToday()], countRecaps, { tables: PERIOD_TABLES })
+    .data;
 }
 
 /** `query` is `{ childId, period }`. */
@@ -91,19 +88,11 @@ export function useRecaps(query) {
 
 export function useRecap(id) {
   const { i18n } = useTranslation();
-  return useLocalQuery({
-    queryKey: ['recap', id, i18n.language],
-    tables: RECAP_TABLES,
-    queryFn: (context) => getRecap(context, id),
-  });
+  return useLocalQuery(['recap', id, i18n.language], getRecap, { tables: RECAP_TABLES });
 }
 
 export function useRecapSlides(id) {
-  return useLocalQuery({
-    queryKey: ['recapSlides', id],
-    tables: RECAP_TABLES,
-    queryFn: (context) => listRecapSlides(context, id),
-  });
+  return useLocalQuery(['recapSlides', id], listRecapSlides, { tables: RECAP_TABLES });
 }
 
 export function useRecapMemories(id) {

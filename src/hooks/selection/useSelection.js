@@ -37,11 +37,9 @@ export function useMemorySelection(memoryId, isSelectable) {
 export function useMonthSelection(query, monthStart) {
   const selectedIds = useSelectedIds();
   const listMemoryIds = (context) => listMonthMemoryIds(context, query, monthStart);
-  const { data: memoryIds } = useLocalQuery({
-    queryKey: ['monthMemoryIds', query, monthStart],
+  const { data: memoryIds } = useLocalQuery(['monthMemoryIds', query, monthStart], listMemoryIds, {
     tables: ['memories'],
     enabled: selectedIds !== null,
-    queryFn: listMemoryIds,
   });
   const toggleMutation = useServiceMutation(listMemoryIds, { onSuccess: toggleSelection });
 

@@ -4,19 +4,15 @@ import { useServiceMutation } from '../common/useServiceMutation.js';
 
 /** Returns undefined while the value loads. */
 export function useSetting(key) {
-  return useLocalQuery({
-    queryKey: ['setting', key],
-    tables: ['settings'],
-    queryFn: (context) => getSetting(context, key),
-  }).data;
+  return useLocalQuery(['setting', key], getSetting, { tables: ['settings'] }).data;
 }
 
 export function useLanguage() {
-  return useLocalQuery({ queryKey: ['language'], tables: ['settings'], queryFn: getLanguage }).data;
+  return useLocalQuery(['language'], getLanguage, { tables: ['settings'] }).data;
 }
 
 export function useLocale() {
-  return useLocalQuery({ queryKey: ['locale'], tables: ['settings'], queryFn: getLocale }).data;
+  return useLocalQuery(['locale'], getLocale, { tables: ['settings'] }).data;
 }
 
 export function useUpdateSettings() {

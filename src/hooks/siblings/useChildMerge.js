@@ -26,11 +26,7 @@ export function useMergeableChildren(child) {
 }
 
 export function useMemoryCount(childId) {
-  return useLocalQuery({
-    queryKey: ['memoryCount', childId],
-    tables: ['memories'],
-    queryFn: (context) => countMemories(context, childId),
-  }).data;
+  return useLocalQuery(['memoryCount', childId], countMemories, { tables: ['memories'] }).data;
 }
 
 /** Holds the choices for merging `child` with `otherChild`, which starts as its duplicate if any. */

@@ -8,12 +8,11 @@ import { useServiceContext } from '../common/useServiceContext.js';
 
 /** Returns the other children that an edit of `memory` changes, each with its `isMemoryShared`. */
 export function useLinkedChildren(memory) {
-  const { data: children = [] } = useLocalQuery({
-    queryKey: ['linkedChildren', memory.id, memory.linkId],
-    tables: ['memories', 'children'],
-    enabled: Boolean(memory.linkId),
-    queryFn: (context) => listLinkedChildren(context, memory),
-  });
+  const { data: children = [] } = useLocalQuery(
+    ['linkedChildren', memory.id, memory.linkId],
+    (context) => listLinkedChildren(context, memory),
+    { tables: ['memories', 'children'], enabled: Boolean(memory.linkId) },
+  );
   return children;
 }
 

@@ -16,11 +16,7 @@ export function useSiblingOptions(childId) {
 
 /** Loads the memory once, because a move deletes it while its screen is still open. */
 export function useTransferSource(id) {
-  return useLocalQuery({
-    queryKey: ['transferSource', id],
-    tables: [],
-    queryFn: (context) => getMemory(context, id),
-  });
+  return useLocalQuery(['transferSource', id], getMemory);
 }
 
 /** Takes `{ action, memoryIds, child, visibility }`, where `action` is `add` or `move`. */

@@ -7,20 +7,20 @@ import { useServiceMutation } from '../common/useServiceMutation.js';
 
 /** Counts the videos that wait for an unmetered network: those of `recordId`, or all without it. */
 export function useWaitingVideoCount(recordId) {
-  const { data: videoCount = 0 } = useLocalQuery({
-    queryKey: ['waitingVideos', useIsMetered()],
-    tables: ['outbox', 'settings'],
-    queryFn: listWaitingVideos,
-    select: (videos) => videos.filter((video) => !recordId || video.recordId === recordId).length,
-  });
+  const { data: videoCount = 0 } = useLocalQuery(
+    ['waitingVideos', useIsMetered()],
+    listWaitingVideos,
+    {
+      tables: ['outbox', 'settings'],
+      select: (videos) => videos.filter((video) => !recordId || video.recordId === recordId).length,
+    },
+  );
   return videoCount;
 }
 
 export function useHasWaitingDownloads() {
-  return useLocalQuery({
-    queryKey: ['hasWaitingDownloads', useIsMetered()],
+  return useLocalQuery(['hasWaitingDownloads', useIsMetered()], hasWaitingDownloads, {
     tables: ['memories', 'settings'],
-    queryFn: hasWaitingDownloads,
   }).data;
 }
 

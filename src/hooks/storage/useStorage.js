@@ -59,20 +59,18 @@ export function useAccountUsage() {
 }
 
 export function useRecordsWithLostFiles() {
-  const { data: records = [] } = useLocalQuery({
-    queryKey: ['recordsWithLostFiles'],
+  const { data: records = [] } = useLocalQuery(['recordsWithLostFiles'], listRecordsWithLostFiles, {
     tables: LOST_FILE_TABLES,
-    queryFn: listRecordsWithLostFiles,
   });
   return records;
 }
 
 export function useUnacknowledgedLostFileCount() {
-  const { data: fileCount = 0 } = useLocalQuery({
-    queryKey: ['unacknowledgedLostFileCount'],
-    tables: LOST_FILE_TABLES,
-    queryFn: countUnacknowledgedLostFiles,
-  });
+  const { data: fileCount = 0 } = useLocalQuery(
+    ['unacknowledgedLostFileCount'],
+    countUnacknowledgedLostFiles,
+    { tables: LOST_FILE_TABLES },
+  );
   return fileCount;
 }
 

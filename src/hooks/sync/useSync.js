@@ -76,11 +76,11 @@ export function useSyncStatus() {
     engine.addActivityListener,
     engine.getActivity,
   );
-  const { data: outbox = { pendingCount: 0, failedCount: 0, errorCode: null } } = useLocalQuery({
-    queryKey: ['outboxSummary'],
-    tables: ['outbox', 'children'],
-    queryFn: getOutboxSummary,
-  });
+  const { data: outbox = { pendingCount: 0, failedCount: 0, errorCode: null } } = useLocalQuery(
+    ['outboxSummary'],
+    getOutboxSummary,
+    { tables: ['outbox', 'children'] },
+  );
 
   return {
     ...outbox,

@@ -88,11 +88,7 @@ export function useTimeline(query, anchor) {
 }
 
 export function useTimelineMonths(query) {
-  return useLocalQuery({
-    queryKey: ['timelineMonths', query],
-    tables: ['memories'],
-    queryFn: (context) => listTimelineMonths(context, query),
-  });
+  return useLocalQuery(['timelineMonths', query], listTimelineMonths, { tables: ['memories'] });
 }
 
 /**
