@@ -29,7 +29,7 @@ export function selectChildren(database) {
   return childTable.selectRows(database, 'ORDER BY created_at, id');
 }
 
-/** Writes only a change, since a write reloads every screen. */
+/** Skips unchanged `fields`, because a write to `children` reloads every screen. */
 export async function updateChild(transaction, child, fields) {
   const updatedChild = { ...child, ...fields };
   if (JSON.stringify(updatedChild) === JSON.stringify(child)) return;

@@ -11,7 +11,7 @@ export async function selectDraft(database, id) {
   return row?.content ?? null;
 }
 
-/** Returns the drafts of the child's new memories, the last begun first. */
+/** Returns the drafts of the child's new memories, newest first. */
 export async function selectNewDrafts(database, childId) {
   const rows = await draftTable.selectRows(
     database,

@@ -31,7 +31,7 @@ export function selectLetterDrafts(database, childId) {
   return letterDraftTable.selectRows(database, 'WHERE child_id = ? ORDER BY id DESC', [childId]);
 }
 
-/** Skips a letter that a restore or a pull has brought back. */
+/** Skips an ID whose letter `restoreBackup` or a pull has inserted again. */
 export function selectReleasedKeys(database) {
   return releasedKeyTable.selectRows(database, 'WHERE id NOT IN (SELECT id FROM letters)');
 }

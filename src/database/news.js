@@ -2,7 +2,7 @@ import { listIds } from '../utils/collections.js';
 import { IN_LIST } from './common/table.js';
 import { IS_SHARED } from './memories/memories.js';
 
-// By type: selects the record of a row of `news` while the family has it.
+// For each record type, selects the record that a row of `news` refers to, if it is shared.
 const SHARED_RECORD_QUERIES = {
   memory: `SELECT 1 FROM memories WHERE memories.id = news.id AND ${IS_SHARED}`,
   recap: 'SELECT 1 FROM recaps WHERE recaps.id = news.id AND sent_at IS NOT NULL',
@@ -19,7 +19,7 @@ export function insertPulledChildren(transaction, childIds) {
   return transaction.runStatement(sql, [JSON.stringify(childIds)]);
 }
 
-/** Deletes the child's news, and makes its next pull a first one. */
+/** Deletes the child's news. Its next pull then counts as the first, which creates no news. */
 export async function deletePulledChild(transaction, childId) {
   await transaction.runStatement('DELETE FROM pulled_children WHERE id = ?', [childId]);
   transaction.markChanged('news', [childId]);

@@ -1,6 +1,6 @@
 import { listSearchTerms } from '../utils/searchTerms.js';
 
-// The null test spares every other memory the lookup.
+// The null test skips the subquery for a memory without milestone_id.
 const HAS_MATCHING_MILESTONE = `milestone_id IS NOT NULL AND milestone_id IN (
   SELECT value FROM json_each(?)
   UNION ALL SELECT id FROM milestones WHERE instr(milestones.search_text, ?)

@@ -26,7 +26,7 @@ const IS_PINNED = `(
  * first. `paths` limits the result unless it is null.
  */
 export function selectEvictableOriginals(database, { userId, includesOwned, paths = null }) {
-  // The first condition spares a device without other people's journals the scan of its own.
+  // The first condition skips the scan if includesOwned is false and the user owns every child.
   return database.getRows(
     `WITH selected_children AS (SELECT id FROM children WHERE ? OR role != 'owner')
      SELECT record_id AS recordId, original.remote_key AS remoteKey, local_path AS path, bytes,

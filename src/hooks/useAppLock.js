@@ -7,7 +7,7 @@ import { runInBackground } from '../utils/errors.js';
 import { useServiceContext } from './common/useServiceContext.js';
 import { NO_ERROR_DIALOG, useServiceMutation } from './common/useServiceMutation.js';
 
-// The app cannot see the user leave from a picker, so a picker postpones the lock only this long.
+// A system picker puts the app in the background without locking it, for at most this long.
 const PICKER_TIMEOUT_MS = 10 * 60_000;
 
 export const IsAppLockedContext = createContext(false);

@@ -22,7 +22,6 @@ export function useComment(id) {
   return useLocalQuery(['comment', id], getComment, { tables: ['comments'] });
 }
 
-/** Returns the controls that the user gets. A comment is offered only where a family can read it. */
 export function useFeedbackControls({ childId }) {
   const child = useChildren().find(({ id }) => id === childId);
   return { canReact: child?.canAddMemory, canComment: child?.canAddMemory && child.sharedCloud };

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { countNews, listNews, markNewsSeen } from '../services/news.js';
 import { listIds } from '../utils/collections.js';
-import { logUnexpectedError } from '../utils/errors.js';
+import { runInBackground } from '../utils/errors.js';
 import { useLocalQuery } from './common/useLocalQuery.js';
 import { useServiceContext } from './common/useServiceContext.js';
 import { MEMORY_TABLES } from './memories/useMemories.js';
@@ -27,7 +27,7 @@ export function useNews(childId) {
   useEffect(() => {
     if (!items) return;
     seenIdsRef.current = listIds(items);
-    markNewsSeen(context, seenIdsRef.current).catch((error) => logUnexpectedError(context, error));
+    runInBackground(context, () => markNewsSeen(context, seenIdsRef.current));
   }, [context, items]);
 
   return newsQuery;

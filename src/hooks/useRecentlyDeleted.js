@@ -11,8 +11,7 @@ import { NO_ERROR_DIALOG, useServiceMutation } from './common/useServiceMutation
 import { useToday } from './common/useToday.js';
 
 export function useDeletedMemories() {
-  const today = useToday();
-  return useLocalQuery(['deletedMemories', today], listDeletedMemories, {
+  return useLocalQuery(['deletedMemories', useToday()], listDeletedMemories, {
     tables: ['memories', 'children', 'outbox'],
   });
 }

@@ -1,4 +1,5 @@
 import { findPassages } from '@minnebo/domain/quotes.js';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveChapter, saveCover } from '../services/yearbooks/yearbooks.js';
@@ -66,7 +67,7 @@ export function useChapterForm(chapter) {
 /** Holds `values` that `saveValues` stores in `baseRecord`, and asks before they are discarded. */
 function useRecordForm(saveValues, baseRecord, initialValues) {
   const [values, setValues] = useState(initialValues);
-  const { closeForm } = useDiscardGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
+  const { closeForm } = useDiscardGuard(!isEqual(values, initialValues));
   const mutation = useServiceMutation(saveValues, { onSuccess: closeForm });
 
   function updateValues(changes) {

@@ -80,7 +80,7 @@ export function useSetPrivateMemories() {
   return useServiceMutation(setPrivateMemories);
 }
 
-// A form reads once. If it refreshed, a deletion on another device would close it with its text.
+// These load once. After a deletion on another device, a reload would unmount the edited form.
 
 export function useInitialYearbook(id) {
   return useLocalQuery(['initialYearbook', id], getYearbook);
@@ -90,7 +90,6 @@ export function useInitialChapter(id, month) {
   return useLocalQuery(['initialChapter', { id, month }], getChapter);
 }
 
-/** Replaces the form with the yearbook. */
 export function useCreateYearbook() {
   return useServiceMutation(createYearbook, {
     onSuccess: (id) => router.replace(`/yearbook/${id}`),

@@ -50,7 +50,6 @@ export function deleteComment(context, id) {
   );
 }
 
-/** Gives the memory the user's reaction, or takes it back. */
 export function setReaction(context, { memoryId, hasOwnReaction }) {
   return runInTransaction(context, async (transactionContext) => {
     const { reactions } = await getFeedback(transactionContext, memoryId);

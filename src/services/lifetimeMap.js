@@ -2,7 +2,7 @@ import { ADULT_AGE_YEARS, getAgeInMonths, includeDatesBeforeBirth } from '@minne
 import { addDays, addMonths } from '@minnebo/domain/calendarDate.js';
 import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { chunk } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { clamp, sumBy } from 'es-toolkit/math';
 import { selectByIds } from '../database/common/table.js';
 import { memoryTable } from '../database/memories/memories.js';
 import { countMemoriesByRange, selectCoverMemoryIds } from '../database/memories/memoryRanges.js';
@@ -40,7 +40,7 @@ export async function getLifetimeMap(context, { childId, today }) {
     start,
     end,
     status: getYearStatus(ageInYears, currentAgeInYears),
-    elapsedMonthCount: Math.min(12, Math.max(0, ageInMonths - ageInYears * 12)),
+    elapsedMonthCount: clamp(ageInMonths - ageInYears * 12, 0, 12),
     months: monthsByYear[ageInYears],
     ...sumCounts(monthsByYear[ageInYears]),
     cover: covers[ageInYears],

@@ -1,6 +1,7 @@
 import { AppError } from '@minnebo/domain/errors.js';
 import { parseCustomMilestone } from '@minnebo/domain/milestones/milestone.js';
 import { STANDARD_MILESTONES } from '@minnebo/domain/milestones/standardMilestones.js';
+import { sortBy } from 'es-toolkit/array';
 import { purgeRecords, saveRecords } from '../database/common/records.js';
 import { selectById } from '../database/common/table.js';
 import {
@@ -15,9 +16,7 @@ import { runInTransaction } from './common/journal.js';
 import { getTimestamp } from './common/time.js';
 import { assertChildHasFeature } from './premium/plans.js';
 
-const STANDARD_MILESTONES_BY_AGE = [...STANDARD_MILESTONES].sort(
-  (first, second) => first.typicalAgeMonthsFrom - second.typicalAgeMonthsFrom,
-);
+const STANDARD_MILESTONES_BY_AGE = sortBy(STANDARD_MILESTONES, ['typicalAgeMonthsFrom']);
 
 /**
  * Returns `{ milestones, memories }`. `milestones` holds the custom and then the standard ones, each

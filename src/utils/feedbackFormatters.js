@@ -1,4 +1,4 @@
-import { groupByKey } from './collections.js';
+import { uniqBy } from 'es-toolkit/array';
 import { formatList } from './formatters.js';
 
 /** An account has a name only once it has invited or joined a family. */
@@ -8,9 +8,9 @@ export function formatAuthorName(t, { authorName, isOwn }) {
 
 /** Names each author once, because two phones of an account can each hold an unsynced reaction. */
 export function formatReactionAuthors(t, reactions) {
-  const groups = [...groupByKey(reactions, (reaction) => reaction.authorId).values()];
+  const authors = uniqBy(reactions, (reaction) => reaction.authorId);
   // The user comes first, because comments.ownName is capitalized.
-  groups.sort(([first], [second]) => Number(second.isOwn) - Number(first.isOwn));
-  const names = groups.map(([reaction]) => formatAuthorName(t, reaction));
+  authors.sort((first, second) => Number(second.isOwn) - Number(first.isOwn));
+  const names = authors.map((author) => formatAuthorName(t, author));
   return formatList(t, names);
 }

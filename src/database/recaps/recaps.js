@@ -74,7 +74,7 @@ export const recapTable = {
   },
 };
 
-/** How far a stored recap has got towards the family. Read-only. */
+/** The sync state of a stored recap. Read-only. */
 export const recapStateTable = defineTable({
   name: 'recaps',
   fields: ['id'],

@@ -39,7 +39,7 @@ export function useSessionMaintenance() {
   const previousEmailRef = useRef(expiredSessionEmail);
 
   useEffect(() => {
-    // A session that had expired before the app started is left to the banner.
+    // The previous value is undefined at startup, when only the banner reports an expired session.
     if (expiredSessionEmail && previousEmailRef.current === null) router.navigate('/sign-in');
     previousEmailRef.current = expiredSessionEmail;
   }, [expiredSessionEmail]);

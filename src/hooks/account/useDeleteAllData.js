@@ -8,7 +8,6 @@ import { resetTimelineQuery } from '../../store/timelineQuery.js';
 import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
-/** Deletes everything, and returns to onboarding. */
 export function useDeleteAllData() {
   const { t, i18n } = useTranslation();
   const context = useServiceContext();
@@ -25,7 +24,7 @@ export function useDeleteAllData() {
     onSuccess(result) {
       resetTimelineQuery();
       router.dismissTo('/');
-      // The chosen language was deleted too.
+      // The setting `language` is deleted, but `t` still uses it.
       showResult(i18n.getFixedT(getDeviceLanguage(context)), result);
     },
   });

@@ -12,7 +12,6 @@ export function useDevices() {
   return useLocalQuery(QUERY_KEY, listDevices);
 }
 
-/** Asks first. The mutation takes the device's `id` and the `name` that its row shows. */
 export function useSignOutDevice() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();

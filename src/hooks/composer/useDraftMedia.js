@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { getToday } from '../../services/common/time.js';
 import {
@@ -20,7 +21,7 @@ const RETRYABLE_ERROR_CODES = ['disk_full', 'timeout'];
 
 /** Adds picked and recorded media to the draft of `editor`. */
 export function useDraftMedia({ getDraft, updateDraft }) {
-  const journalContext = useServiceContext();
+  const serviceContext = useServiceContext();
   // `video` or `audio` while that recorder is open.
   const [recorderType, setRecorderType] = useState(null);
   // A recording exists nowhere else, so an asset is kept while a retry can store it.
@@ -41,8 +42,7 @@ export function useDraftMedia({ getDraft, updateDraft }) {
       onProgress((index + 1) / assets.length);
     }
     setUnstoredAssets((current) => [...current, ...retryableAssets]);
-    const finishedAssets = assets.filter((asset) => !retryableAssets.includes(asset));
-    await deleteAssetFiles(context, finishedAssets);
+    await deleteAssetFiles(context, difference(assets, retryableAssets));
     if (errors.length > 0) throw errors[0];
     await assertPlanAllowsMemory(context, getDraft().memory);
   });
@@ -74,7 +74,7 @@ export function useDraftMedia({ getDraft, updateDraft }) {
       setRecorderType(null);
       if (!asset) return;
       // A voice recording can be about an earlier day, so it proposes no date.
-      const captureDate = asset.type === 'video' ? getToday(journalContext) : null;
+      const captureDate = asset.type === 'video' ? getToday(serviceContext) : null;
       importAssets([{ ...asset, captureDate }]);
     },
     retryImport() {

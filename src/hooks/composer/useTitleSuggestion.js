@@ -38,7 +38,7 @@ export function useTitleSuggestion({ draft, getDraft, updateDraft, updateMemory 
     }));
 }
 
-/** A suggestion is made for a child and a date, and only for a memory with a photo. */
+/** Identifies the inputs of a suggestion. It is empty for a memory without a photo. */
 function getSuggestionKey(memory) {
   return hasPhoto(memory) ? `${memory.childId}:${memory.date}` : '';
 }

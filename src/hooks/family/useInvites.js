@@ -21,9 +21,9 @@ export function useStartInvite() {
 
 /** Every press sends the same `id`, so a retry after a lost response gets the same invite. */
 export function useCreateInvite() {
-  const journal = useServiceContext();
-  const [id] = useState(() => createId(journal));
-  return useCancellableMutation((context, fields, task) =>
+  const context = useServiceContext();
+  const [id] = useState(() => createId(context));
+  return useCancellableMutation((_, fields, task) =>
     createInvite(context, { ...fields, id }, task),
   );
 }
@@ -32,14 +32,12 @@ export function useShareInvite() {
   return useServiceMutation(shareInvite);
 }
 
-/** Keeps the typed code, and opens the sign-in screen. */
 export function useSignInToJoin() {
   return useServiceMutation(savePendingInviteCode, {
     onSuccess: () => router.navigate('/sign-in'),
   });
 }
 
-/** Joins the family, and opens the child's Timeline. */
 export function useAcceptInvite() {
   const { t } = useTranslation();
   const confirmAndAccept = withConfirmation(acceptInvite, ({ details }) => {

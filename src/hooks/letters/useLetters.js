@@ -67,7 +67,6 @@ export function useDeleteLetter() {
   });
 }
 
-/** The data is `{ code, keylessLetterCount }`. */
 export function useRecoveryState() {
   // The shown code must also open the letters that a backup has added.
   useStartupTask(rewrapLetterKeys);

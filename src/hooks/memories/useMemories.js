@@ -24,7 +24,6 @@ export function useUndeleteMemory() {
   return useServiceMutation(undeleteMemory);
 }
 
-/** Deletes the memory, leaves its screen and offers Undo. */
 export function useDeleteMemory() {
   const { t } = useTranslation();
   const undeleteMutation = useServiceMutation(undeleteMemories);

@@ -65,7 +65,7 @@ function useTriggeredTask(service, triggers) {
   }, [scheduleRun, today]);
 }
 
-/** A changed source makes the recap fall back to its template `story`, which starts the refresh. */
+/** When a memory changes, `story` becomes the template story, which runs the effect again. */
 export function useModelStoryRefresh({ id, story }) {
   const context = useServiceContext();
   useEffect(() => {

@@ -8,14 +8,10 @@ export function useSelectedIds() {
   return useTimelineQueryStore((state) => state.selectedIds);
 }
 
-export function useIsSelecting() {
-  return useTimelineQueryStore((state) => state.selectedIds !== null);
-}
-
 /** `pressableProps` override those of the memory's card or tile. */
 export function useMemorySelection(memoryId, isSelectable) {
   const { t } = useTranslation();
-  const isSelecting = useIsSelecting();
+  const isSelecting = useTimelineQueryStore((state) => state.selectedIds !== null);
   const isSelected = useTimelineQueryStore((state) => state.selectedIds?.has(memoryId) ?? false);
   if (!isSelectable) return { isSelecting: false, isSelected: false, pressableProps: {} };
 

@@ -3,7 +3,7 @@ import { showDialog } from '../../store/dialog.js';
 import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 
-/** Returns `{ emailAddress, composeEmail }`. `emailAddress` is null if the build has none. */
+/** `emailAddress` is null if the build has none. */
 export function useSupport() {
   const { t } = useTranslation();
   const { emailAddress } = useServiceContext().support;

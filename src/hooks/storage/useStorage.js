@@ -30,9 +30,7 @@ export function useDeviceStorage() {
   const onSettled = () => usageQuery.refetch();
   const evictionMutation = useCancellableMutation(
     (_, variables, task) => freeUpSpace(context, task),
-    {
-      onSettled,
-    },
+    { onSettled },
   );
   const downloadMutation = useCancellableMutation(
     (_, variables, task) => completeDownloads(context, task),

@@ -28,7 +28,7 @@ import { useServiceContext } from '../common/useServiceContext.js';
 import { useServiceMutation } from '../common/useServiceMutation.js';
 import { useSetting } from '../settings/useSettings.js';
 
-// A run that uploads a video continues after the list's spinner has stopped.
+// Limits how long a list shows its spinner. The sync run continues.
 const REFRESH_TIMEOUT_MS = 10_000;
 
 export function useAutomaticSync() {

@@ -18,7 +18,8 @@ export function useScrollToMemory(listRef, { childId, pages, findRowIndex }) {
   const rowIndex = isActive ? findRowIndex(targetMemory.id) : -1;
   const isDistant = isActive && isBeyondPages(pages, targetMemory);
 
-  // Scrolling there would load and render every newer memory, so the list starts at its date.
+  // Scrolling to an unloaded targetMemory would load every newer one, so the list starts at its
+  // date.
   useEffect(() => {
     if (isDistant) jumpToDate(targetMemory.date);
   }, [isDistant, targetMemory]);

@@ -92,8 +92,8 @@ export function useTimelineMonths(query) {
 }
 
 /**
- * A list reports an end once per content height. A request during another fetch would only join that
- * fetch, so it waits for it, and a repeated request for the same end is dropped.
+ * A list calls `onEndReached` once per content height, and react-query ignores `fetchPage` during
+ * another fetch. `loadPage` therefore queues it, unless it is in `pendingFetches` already.
  */
 function usePageLoader(queryKey) {
   const queryClient = useQueryClient();
@@ -117,8 +117,8 @@ function getInitialPageParam(anchor) {
   return { cursor: anchor && getCursorAbove(anchor.date) };
 }
 
-// A refetch walks down from the first page. Newer pages are longer than older ones, so without
-// `nextPageParam` it would end above the rows that are on the screen.
+// A refetch derives each page from the previous one. A page with `isNewer` can exceed the page
+// size, so `nextPageParam` keeps its bounds. Otherwise the refetch would omit the last rows.
 function getPreviousPageParam({ previousCursor: cursor }, pages, pageParam) {
   return cursor && { cursor, isNewer: true, nextPageParam: { ...pageParam, upperCursor: cursor } };
 }

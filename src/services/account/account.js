@@ -3,6 +3,7 @@ import { MAX_NAME_LENGTH } from '@minnebo/domain/records/fields.js';
 import { emailSchema, SIGN_IN_CODE_LENGTH } from '@minnebo/domain/requestSchemas.js';
 import { normalizeLine } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
+import { isEqual } from 'es-toolkit/predicate';
 import { logUnexpectedError } from '../../utils/errors.js';
 import { sendApiRequest } from '../common/api.js';
 import { runInTransaction } from '../common/journal.js';
@@ -101,14 +102,13 @@ export async function refreshAccount(context) {
   await storeAccount(context, await sendApiRequest(context, { path: '/account' }));
 }
 
-/** Writes only a difference, since a write starts `refreshAccount` again. */
+/** Skips an unchanged `account`, because each write triggers `refreshAccount`. */
 export function storeAccount(context, account) {
   return runInTransaction(context, async (transactionContext) => {
     const storedAccount = await getAccount(transactionContext);
-    // The user can have signed out while the request was in transit.
+    // A sign-out during the request has cleared or replaced storedAccount.
     if (storedAccount?.id !== account.id) return;
-    const isChanged = Object.keys(account).some((field) => account[field] !== storedAccount[field]);
-    if (isChanged) await updateSettings(transactionContext, { account });
+    if (!isEqual(account, storedAccount)) await updateSettings(transactionContext, { account });
   });
 }
 

@@ -55,11 +55,11 @@ async function deleteAccount(context, wasSyncEnabled) {
     await updateSettings(context, { isSyncEnabled: wasSyncEnabled });
     throw new AppError('deletion_failed', error.message, { reason: error.code });
   }
-  // A retry after a local failure must not warn that this account remains.
+  // If deleteLocalData fails, the retry must pass assertNoServerDataRemains.
   await updateSettings(context, { journalAccountId: null, lastAccountId: null });
 }
 
-/** The rows go last, so that after an interruption the app still offers this action. */
+/** Deletes the rows last, so that an interrupted deletion can be repeated from Settings. */
 async function deleteLocalData(context) {
   const { files } = context;
   try {

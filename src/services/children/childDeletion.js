@@ -29,7 +29,6 @@ export async function previewChildDeletion(context, id) {
   return { isSynced, memoryCount: Math.max(memoryCount, totalCount), unsentMemoryCount };
 }
 
-/** Returns as many of the memories that `unsentMemoryCount` counts as a message names. */
 export function listNewestUnsentMemories({ database }, id) {
   return selectUnsentMemories(database, id, MAX_NAMED_MEMORY_COUNT);
 }
@@ -75,7 +74,7 @@ async function fetchOwnedChildren(context) {
   return (await sendOwnerRequest(context, { path: '/children' })).children;
 }
 
-/** Another account would get `not_found`, as if the child were already deleted. */
+/** Requires `journalAccountId` to be signed in: any other gets `not_found`, as for a deleted child. */
 async function sendOwnerRequest(context, request) {
   const account = await getAccount(context);
   const journalAccountId = (await getSetting(context, 'journalAccountId')) ?? account?.id;

@@ -41,7 +41,7 @@ export function isOwnRecord(type, row, userId) {
 export async function getDerivationAccountId(context, child) {
   const userId = await getUserId(context);
   if (isAuthoredBy(child, userId)) return null;
-  // A restored export has no account until the user signs in.
+  // After restoreBackup and before sign-in, only syncedAccountId identifies the account.
   return userId === LOCAL_AUTHOR_ID ? child.syncedAccountId : userId;
 }
 

@@ -15,7 +15,7 @@ export async function saveConflictCopies(context, type, rows) {
   };
   const copies = rows.map((row) => RECORD_TYPES[type].buildCopy(row, fields));
   await saveRecords(context.database, type, copies);
-  // If the server has refused the destination of a move, the source waits for this copy instead.
+  // If a row is the destination of a move, the purge of its source now waits for the copy's ID.
   const newIds = new Map(rows.map((row, index) => [row.id, copies[index].id]));
   await replaceDestinationIds(context.database, newIds);
   return copies;

@@ -27,7 +27,7 @@ export async function moveMemoryDrafts(transaction, draftRows, mapId) {
       ...draft,
       id: mapId(draft.id),
       childId: mapId(draft.childId),
-      // The draft was not written for the new child's family, so it opens as private there.
+      // Makes openDraft set isPrivate if the destination child is shared.
       isChildShared: false,
       initialMemory: mapRow('memory', draft.initialMemory, mapId),
       memory: mapRow('memory', draft.memory, mapId),

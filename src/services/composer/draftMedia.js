@@ -88,7 +88,7 @@ export async function recoverPickedAssets(context) {
 
 async function runSystemPicker(context, draft, { signal, isCapture }, openPicker) {
   await saveDraft(context, draft);
-  // The marker must outlive `signal`, which also aborts when Android destroys the activity.
+  // Android's destruction of the activity aborts `signal`, which must not clear pickerDraftId.
   return runCancellablePick(context, signal, () =>
     runWithPickMarker(context, { draftId: draft.id, isCapture }, openPicker),
   );

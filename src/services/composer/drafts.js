@@ -60,13 +60,13 @@ export function setDraftDate(draft, date) {
   };
 }
 
-/** Makes `today` the day on which a new memory was begun. */
+/** Sets `initialMemory.date`, the default date of a new memory, to `today`. */
 export function restartDraft(draft, today) {
   const initialMemory = { ...draft.initialMemory, date: today };
   return proposeDate({ ...draft, initialMemory, isResumed: false });
 }
 
-/** The kind follows `media`, and returns to `chosenKind` when that can hold it again. */
+/** Sets `memory.kind` to `chosenKind` if that allows `media`, and otherwise to a kind that does. */
 export function setDraftMedia(draft, media) {
   const chosenKind = draft.chosenKind ?? draft.memory.kind;
   const kind = selectKindForMedia(chosenKind, media);
@@ -91,7 +91,7 @@ export function setDraftSiblings(draft, child, siblings) {
   return { ...draft, siblingIds: listIds(siblings), isChildShared: isAnyShared(child, siblings) };
 }
 
-/** Moves the draft of a new memory to another child alone. A private draft stays private. */
+/** Moves the draft of a new memory to another child. Clears `siblingIds`, and keeps `isPrivate`. */
 export function setDraftChild(draft, { id: childId, birthDate, sharedCloud }, today) {
   return proposeDate({
     ...draft,
@@ -194,7 +194,7 @@ function buildDraft(memory, { isNew }) {
 }
 
 /**
- * Until the user chooses a date, it follows the first valid capture date of the media. Each of
+ * Unless `isDateChosen`, sets `memory.date` to the first valid capture date of its media. Each of
  * `draft.captureDates` is `{ itemId, date, isValid }`.
  */
 function proposeDate(draft) {
@@ -210,7 +210,7 @@ function proposeDate(draft) {
   };
 }
 
-/** Applies what changed since the draft was stored. A conflict is left to Save, which keeps both texts. */
+/** Merges `savedMemory` into `draft`, except after a conflict, which `saveMemory` resolves. */
 function rebaseDraft(draft, savedMemory) {
   const { data: memory, conflictCopy } = mergeMemory({
     base: draft.initialMemory,
@@ -220,7 +220,10 @@ function rebaseDraft(draft, savedMemory) {
   return conflictCopy ? draft : { ...draft, initialMemory: savedMemory, memory };
 }
 
-/** The first invite's choice covered only saved memories, and this draft was written for nobody else. */
+/**
+ * For a `draft` stored while `isChildShared` was false, when the Composer had no private toggle.
+ * The first invite's `earlierVisibility` applies only to saved memories.
+ */
 function markPrivate(draft) {
   const memory = { ...draft.memory, isPrivate: true };
   return { ...draft, memory, isChildShared: true, predatesSharing: true };

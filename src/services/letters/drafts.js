@@ -50,7 +50,7 @@ async function decryptDraft(context, row) {
   }
 }
 
-/** A draft from another device stays untouched until the recovery code provides its key. */
+/** Skips a draft whose key is missing, as after a phone transfer, so that it is not overwritten. */
 async function findDraftRow(context, childId) {
   for (const row of await selectLetterDrafts(context.database, childId)) {
     if (!(await isKeyMissing(context, row))) return row;

@@ -135,7 +135,7 @@ function listWrappedKeys({ wrappedKey, otherWrappedKeys }) {
   return [wrappedKey, ...(otherWrappedKeys ?? [])].filter(Boolean);
 }
 
-/** Keeps the stored ones, which can be under saved codes that this device does not know. */
+/** Keeps the existing wrapped keys of `letter`, whose codes may be unknown to this device. */
 async function addMissingWrappedKeys(context, letter, key) {
   const addedKeys = [];
   for (const code of await listRecoveryCodes(context)) {

@@ -50,7 +50,7 @@ export async function lockLetter(context, draft) {
   return { id: row.id, isCodeConfirmed };
 }
 
-/** Ends the letter's announcement, on the user's other devices too. */
+/** Sets `readAt`, which syncs and hides the Timeline's notice of an unlocked letter. */
 export function markLetterRead(context, id) {
   return context.database.runTransaction(async (transaction) => {
     const letter = await selectById(transaction, letterTable, id);

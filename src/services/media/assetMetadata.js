@@ -30,8 +30,8 @@ export async function calculateAssetHashes(context, asset) {
 async function calculateSourceHash({ files, crypto }, { type, uri }) {
   if (type === 'audio') return null;
   if (type === 'photo') return files.getFileHash(uri);
-  // A member has every byte of a video except its metadata, so a hash of the whole picked file
-  // would let them test guesses of the erased location.
+  // Members receive sourceHash and the video without its metadata. A hash of the whole file would
+  // let them find the erased location by brute force.
   const file = await openVideoFile(files, uri);
   const excerpt = await readSampleExcerpt(file);
   return crypto.hashText(`${file.size} ${excerpt.join()}`);

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { getSetting, updateSettings } from '../settings.js';
 import { deleteAssetFiles } from './files.js';
 
@@ -28,8 +29,7 @@ export async function takeInterruptedPick(context) {
   const newPhotos = previousUris ? await listNewPhotos(context, previousUris) : [];
   const pendingAssets = await context.mediaPicker.getPendingAssets();
   const assets = pendingAssets.length > 0 ? pendingAssets : newPhotos.slice(0, 1);
-  const duplicates = newPhotos.filter((photo) => !assets.includes(photo));
-  await deleteAssetFiles(context, duplicates);
+  await deleteAssetFiles(context, difference(newPhotos, assets));
   return { draftId, assets };
 }
 

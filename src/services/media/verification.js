@@ -80,7 +80,7 @@ async function listNextFiles(context) {
   return firstPart;
 }
 
-/** A file that cannot be read delays no other. */
+/** Logs a read error, and continues with the next file. */
 async function verifyEachFile(context, files) {
   for (const file of files) {
     await verifyStoredFile(context, file).catch((error) => logUnexpectedError(context, error));

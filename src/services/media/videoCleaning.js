@@ -25,7 +25,8 @@ export async function cleanMediaFile(context, { path, contentType }) {
 
 /**
  * Cleans the videos of all rows and drafts, once each. Paths sort by creation time, so the setting
- * `lastCleanedVideoPath` lets the next start continue. A failed video delays no other.
+ * `lastCleanedVideoPath` lets the next start continue. After a failure, it cleans the remaining
+ * videos and then rejects.
  */
 export async function cleanAllVideos(context) {
   const { database, files } = context;
@@ -55,7 +56,7 @@ function getState({ files }) {
 
 async function cleanVideoOnce(context, path) {
   const { enqueue, resultsByPath } = getState(context);
-  // A restore waits here inside its transaction, so a queued task must not use the database.
+  // restoreBackup awaits this inside its transaction, so a query in a queued task would deadlock.
   await enqueue(async () => {
     if (!resultsByPath.has(path)) resultsByPath.set(path, await cleanVideoFile(context, path));
   });

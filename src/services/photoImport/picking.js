@@ -83,7 +83,7 @@ async function inspectAsset(context, asset) {
  * second and file name, `deleted` if only Recently deleted has either, and otherwise null.
  */
 async function findMatch({ database }, childId, hashes, pickedHashes) {
-  // Hashing blocks the JavaScript thread. This query lets progress and Cancel through.
+  // Hashing blocks the JavaScript thread. Awaiting this query lets the UI render and handle Cancel.
   const items = await selectMatchingItems(database, childId, hashes);
   const journalHashes = items.filter((item) => !item.deletedAt).map((item) => item.sourceHash);
   const { sourceHash, captureHash } = hashes;

@@ -1,5 +1,5 @@
 import { DURATION_TOLERANCE_SEC, PLAN_LIMITS } from '@minnebo/domain/plans.js';
-import { chunk } from 'es-toolkit/array';
+import { chunk, sortBy } from 'es-toolkit/array';
 import { groupByKey } from '../../utils/collections.js';
 
 const PENDING_STATUSES = ['selected', 'skipped', 'undated'];
@@ -16,7 +16,7 @@ export function applyChosenDate(photo, date) {
   return { ...photo, date, status };
 }
 
-/** Returns a photo that the child's journal has to the review while one of `siblings` lacks it. */
+/** Sets the status `duplicate` only if `childIds` also has each of `siblings` born by its date. */
 export function applySiblings(photos, siblings) {
   return photos.map((photo) => {
     const { childIds, date, status } = photo;
@@ -48,7 +48,7 @@ export function applyDurationLimit(photos, plan) {
  */
 export function listReviewDays(photos, groupedDates) {
   const datedPhotos = photos.filter(({ status }) => status === 'selected' || status === 'skipped');
-  const photosByDate = groupByKey(datedPhotos.sort(compareOldestFirst), (photo) => photo.date);
+  const photosByDate = groupByKey(sortBy(datedPhotos, [getSortKey]), (photo) => photo.date);
 
   return [...photosByDate].map(([date, dayPhotos]) => {
     const isGrouped = groupedDates.has(date);
@@ -101,10 +101,6 @@ function listSelectedPhotos({ photos }) {
 function getOccasionSize(photoCount) {
   const occasionCount = Math.ceil(photoCount / PLAN_LIMITS.premium.photos);
   return Math.ceil(photoCount / occasionCount);
-}
-
-function compareOldestFirst(first, second) {
-  return getSortKey(first) < getSortKey(second) ? -1 : 1;
 }
 
 // IDs ascend in the order of the pick, which decides among photos without a capture time.

@@ -7,8 +7,8 @@ import { getTimestamp } from '../common/time.js';
 import { getSetting } from '../settings.js';
 
 /**
- * Returns the server's last answer. The store's view applies until there is one, and after it has
- * expired on a signed-out device, where no verification would ever end it.
+ * Returns the setting `entitlement`. Falls back to `billing` if that is null, or has expired while
+ * signed out, when the server cannot verify it.
  */
 export async function getEntitlement(context) {
   const entitlement = await getSetting(context, 'entitlement');

@@ -62,7 +62,7 @@ async function verifyNewestReceipt(context) {
   try {
     return await verifyEntitlement(context, purchase);
   } catch (error) {
-    // The store's receipt can be another account's, which says nothing about this account.
+    // If `purchase` belongs to another account, this one can still have a stored receipt or grant.
     if (error.code !== 'invalid_receipt') throw error;
     return verifyEntitlement(context, null);
   }

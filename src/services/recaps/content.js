@@ -26,7 +26,7 @@ export async function loadRecap(context, id) {
   return content;
 }
 
-/** Derives an automatic recap, whatever story an older version or a withdrawal has left in its row. */
+/** For an automatic `header`, derives `story` and `memoryIds`, and ignores the stored ones. */
 export async function loadContent(context, child, header) {
   const { database } = context;
   if (!isRecapAutomatic(header)) {

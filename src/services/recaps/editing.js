@@ -5,6 +5,7 @@ import { MAX_BODY_LENGTH } from '@minnebo/domain/records/fields.js';
 import { mergeStory } from '@minnebo/domain/records/recap.js';
 import { countCodePoints, normalizeParagraphs } from '@minnebo/domain/text.js';
 import { validateRequiredText, validateTextLength } from '@minnebo/domain/validation.js';
+import { uniq } from 'es-toolkit/array';
 import { saveRecords } from '../../database/common/records.js';
 import { selectListedSummaries, selectListedTexts } from '../../database/recaps/recapMemories.js';
 import { listIds } from '../../utils/collections.js';
@@ -51,7 +52,7 @@ export async function suggestRecapStory(context, id) {
   };
 }
 
-/** An unchanged suggestion is no edit, so an unsent recap follows its memories again. */
+/** Stores `suggestion` with `isStoryEdited` false, which makes an unsent recap automatic again. */
 export function acceptRecapSuggestion(context, { id, suggestion, baseStory }) {
   const { story, memoryIds, promptHash } = suggestion;
   return updateRecap(context, id, async (transactionContext, { recap }) => {
@@ -89,7 +90,7 @@ export function updateRecap(context, id, getChanges) {
 export async function saveRecap({ database }, recap) {
   const { story, sentAt } = recap;
   const memories = await selectListedTexts(database, recap);
-  // A memory that has left the device cannot be compared with the story.
+  // If the device lacks one of memoryIds, the stored quotations cannot be recalculated.
   const quotations =
     memories.length === recap.memoryIds.length
       ? { story, sentAt, memories: listQuotedMemories(story, memories) }
@@ -121,7 +122,7 @@ async function relistMemories(context, child, recap, content) {
   await assertFullyPulled(context, child.id);
   const { memories } = await loadStoryInputs(context, child, recap);
   const listedMemories = await selectListedSummaries(context.database, content);
-  const memoryIds = [...new Set(listIds([...memories, ...listedMemories]))];
+  const memoryIds = uniq(listIds([...memories, ...listedMemories]));
   const story = replaceMemoryCount(content.story, content.memoryIds.length, memoryIds.length);
   return { story, memoryIds };
 }

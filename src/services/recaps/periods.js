@@ -6,6 +6,7 @@ import {
   listEndedPeriods,
   MIN_RECAP_MEMORY_COUNT,
 } from '@minnebo/domain/recaps/recap.js';
+import { differenceBy } from 'es-toolkit/array';
 import { selectChildren } from '../../database/children.js';
 import { selectById } from '../../database/common/table.js';
 import {
@@ -64,7 +65,7 @@ async function findUnstoredHeader(context, id) {
   throw createRecapNotFoundError(id);
 }
 
-/** A sent recap stands for its period, then an edited one, then the automatic one. */
+/** For each period, returns the sent recaps, else the edited ones, else the automatic one. */
 async function listVisiblePeriods(context, child) {
   if (!getActiveRole(child)) {
     throw new AppError('forbidden', `access to childId ${child.id} was removed`);
@@ -86,8 +87,7 @@ async function listVisiblePeriods(context, child) {
 }
 
 function appendOtherPeriods(periods, candidates) {
-  const keys = new Set(periods.map(getPeriodKey));
-  return [...periods, ...candidates.filter((candidate) => !keys.has(getPeriodKey(candidate)))];
+  return [...periods, ...differenceBy(candidates, periods, getPeriodKey)];
 }
 
 /** Without Premium, the periods up to the newest stored recap stay available. */

@@ -1,6 +1,7 @@
 import { filterVisualMedia } from '@minnebo/domain/media/media.js';
 import { isRecapAutomatic, MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recaps/recap.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
+import { uniq } from 'es-toolkit/array';
 import { selectById, selectByIds } from '../../database/common/table.js';
 import { hasFamilyMembers } from '../../database/family/family.js';
 import { memoryTable } from '../../database/memories/memories.js';
@@ -81,7 +82,7 @@ async function listCollageItems(database, summaries) {
     findMostLovedMemory(summaries),
     ...sampleEvenly(summaries, COLLAGE_ITEM_COUNT),
   ];
-  const ids = [...new Set(listIds(pickedSummaries.filter(Boolean)))];
+  const ids = uniq(listIds(pickedSummaries.filter(Boolean)));
   const memoriesById = indexById(await selectByIds(database, memoryTable, ids));
   const mediaLists = ids.map((id) => filterVisualMedia(memoriesById.get(id)?.media ?? []));
   return [

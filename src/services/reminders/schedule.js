@@ -1,4 +1,5 @@
 import { parseLocalDateTime } from '@minnebo/domain/calendarDate.js';
+import { difference } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import { selectChildren } from '../../database/children.js';
 import { selectUnlockDates } from '../../database/reminders.js';
@@ -39,14 +40,10 @@ export async function deleteReminders(context) {
 async function applySchedule(context) {
   const { clock, notifications } = context;
   const expectedNotifications = await listExpectedNotifications(context);
-  const expectedIds = listIds(expectedNotifications);
   const scheduledIds = await notifications.listScheduledIds();
-  await cancelNotifications(
-    context,
-    scheduledIds.filter((id) => !expectedIds.includes(id)),
-  );
+  await cancelNotifications(context, difference(scheduledIds, listIds(expectedNotifications)));
 
-  // An unchanged one is left alone, because Android can deliver it well after its time.
+  // Android can deliver a notification after its date, so one in scheduledIds is not replaced.
   const missingNotifications = expectedNotifications.filter(({ id }) => !scheduledIds.includes(id));
   if (missingNotifications.length > 0) await updateChannels(context);
   for (const notification of missingNotifications) {
@@ -59,7 +56,7 @@ async function cancelNotifications({ notifications }, ids) {
   for (const id of ids) await notifications.cancelNotification(id);
 }
 
-/** An ID names everything that its notification depends on, so a change gives a new ID. */
+/** Each `id` contains every input of its notification, so a changed one is scheduled again. */
 async function listExpectedNotifications(context) {
   const settings = await getSetting(context, 'reminders');
   if (!hasEnabledType(settings) || !(await context.notifications.hasPermission())) return [];

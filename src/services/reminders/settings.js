@@ -2,7 +2,7 @@ import { AppError } from '@minnebo/domain/errors.js';
 import { getSetting, getTranslator, updateSettings } from '../settings.js';
 
 /** Each type is also the ID of its Android channel. */
-export const REMINDER_TYPES = ['question', 'letter', 'news'];
+const REMINDER_TYPES = ['question', 'letter', 'news'];
 
 /** Returns `{ settings, isBlocked }`. `isBlocked` is true if a type is on without the permission. */
 export async function getReminderStatus(context) {

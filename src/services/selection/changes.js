@@ -13,7 +13,7 @@ import { loadAccess, runMemoryBatches } from './batches.js';
 // A `change` is `{ action, memoryIds }`, with a `date` for the action `changeDate`.
 
 const FIELD_BUILDERS_BY_ACTION = {
-  // A conflict copy can hold what an owner has hidden, so only its own edit shares it.
+  // A conflict copy can contain text that an owner has hidden, so a bulk change never shares it.
   share: (memory) => ({ isPrivate: memory.isPrivate && memory.isConflictCopy }),
   hide: () => ({ isPrivate: true }),
   delete: (memory, { timestamp }) => ({ deletedAt: timestamp }),
@@ -62,7 +62,7 @@ export function applyBulkChange(context, change, task) {
   });
 }
 
-/** Gives each memory its own earlier values back. A value that has changed again is kept. */
+/** Resets each field in `undoEntries` to `oldValue`, unless it has changed since. */
 export function undoBulkChange(context, undoEntries, task) {
   const entriesById = indexById(undoEntries);
   return runInTransaction(context, async (transactionContext) => {
@@ -132,7 +132,7 @@ function revertMemory(memory, { changes, updatedAt }) {
   for (const { field, oldValue, newValue } of changes) {
     if (memory[field] === newValue) row[field] = oldValue;
   }
-  // What was written while the memory was private has never been shared.
+  // A private memory that was edited after updatedAt can contain text that was never shared.
   if (memory.isPrivate && memory.updatedAt !== updatedAt) row.isPrivate = true;
   return row;
 }

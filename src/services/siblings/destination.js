@@ -22,13 +22,13 @@ export function validateVisibility(child, visibility) {
   });
 }
 
-/** A private memory stays private whatever the answer is. */
+/** A private `memory` stays private for any `visibility`. */
 export function assignMemoryToChild(memory, child, visibility) {
   const isPrivate = memory.isPrivate || (child.sharedCloud && visibility !== 'shared');
   return { ...memory, childId: child.id, isPrivate };
 }
 
-/** A file that the server lacks too blocks nothing, and its item keeps the reference. */
+/** Skips an original that the server lacks. Its item keeps its `remoteKey`. */
 export function downloadOriginals(context, items, task) {
   return runSteps(items, task, (item) =>
     downloadOriginal(context, item, task.signal).catch((error) => {

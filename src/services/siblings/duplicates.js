@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '@minnebo/domain/text.js';
+import { sortBy } from 'es-toolkit/array';
 import { isChildActionAllowed } from '../common/access.js';
 
 /** Returns the other `children` that the user may merge with `child`. */
@@ -20,10 +21,8 @@ export function findDuplicateChild(children, child) {
  * a family is kept, and otherwise the older one, so two phones never delete one each.
  */
 export function selectMergeDirection(child, otherChild) {
-  const [first, second] = [child, otherChild].sort(
-    (left, right) =>
-      right.sharedCloud - left.sharedCloud || (getAgeKey(left) < getAgeKey(right) ? -1 : 1),
-  );
+  const isUnshared = ({ sharedCloud }) => !sharedCloud;
+  const [first, second] = sortBy([child, otherChild], [isUnshared, 'createdAt', 'id']);
   return [
     { source: second, destination: first },
     { source: first, destination: second },
@@ -32,8 +31,4 @@ export function selectMergeDirection(child, otherChild) {
       isChildActionAllowed(source, 'child.delete') &&
       isChildActionAllowed(destination, 'child.write'),
   );
-}
-
-function getAgeKey({ createdAt, id }) {
-  return `${createdAt} ${id}`;
 }

@@ -43,12 +43,13 @@ import {
 // A commit can rewrite most pages of the date indexes, so a fixed batch size would take quadratic time.
 const BATCH_COUNT = 10;
 const DOWNLOAD_PROGRESS_SHARE = 0.5;
-// These are no records, and are the same for every child.
+// Standard milestones are not records. Every child uses the same IDs, so mapId keeps them.
 const STANDARD_MILESTONE_IDS = new Set(listIds(STANDARD_MILESTONES));
 
 /**
  * Moves everything of the source child to the destination, and deletes the source. No plan limit
- * applies. After an interruption each memory is in one of the two, and another call goes on.
+ * applies. After an interruption each memory is in one of the two, and a second call resumes the
+ * merge.
  */
 export async function mergeChildren(context, merge, task) {
   const { database } = context;

@@ -1,5 +1,6 @@
 import { MAX_CACHE_BYTES } from '@minnebo/domain/media/storageLimits.js';
 import { MAX_MEDIA_URL_COUNT } from '@minnebo/domain/requestSchemas.js';
+import { difference } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import {
   clearOriginalPaths,
@@ -28,7 +29,7 @@ export async function sumEvictableBytes(context) {
   return sumFileBytes(await listEvictableFiles(context));
 }
 
-/** Turning it on also lets background downloads fetch the originals that were evicted. */
+/** With `keepsOriginals`, background downloads also fetch the evicted originals again. */
 export function setKeepsOriginals(context, keepsOriginals) {
   return runInTransaction(context, async (transactionContext) => {
     if (keepsOriginals) await deleteEvictedKeys(transactionContext.database);
@@ -57,13 +58,11 @@ export async function trimOriginalCache(context, signal) {
   const includesOwned = await getSetting(context, 'evictsOriginals');
   const files = await listEvictableFiles(context, { includesOwned });
   const cacheableFiles = files.filter((file) => file.wasOpened || !file.isOwned);
-  const [newestFiles] = splitBySize(cacheableFiles, MAX_CACHE_BYTES, (file) => file.bytes);
-  const cachedFiles = new Set(newestFiles);
-  const excessFiles = files.filter((file) => !cachedFiles.has(file));
-  await evictFiles(context, excessFiles, { signal });
+  const [newestFiles = []] = splitBySize(cacheableFiles, MAX_CACHE_BYTES, (file) => file.bytes);
+  await evictFiles(context, difference(files, newestFiles), { signal });
 }
 
-/** Returns one `{ path, bytes, uses }` per file. With sync off, the user's own journal stays whole. */
+/** Returns one `{ path, bytes, uses }` per file. With sync off, ignores `includesOwned`. */
 async function listEvictableFiles(context, { includesOwned = true, paths } = {}) {
   const rows = await selectEvictableOriginals(context.database, {
     userId: await getUserId(context),

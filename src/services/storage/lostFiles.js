@@ -3,9 +3,9 @@ import { selectByIds } from '../../database/common/table.js';
 import { getSetting, updateSettings } from '../settings.js';
 import { listMissingOriginals } from './missingFiles.js';
 
-// An original is lost if neither this device nor the server has it, as after restoring a server
-// backup that is older than an eviction. Its reference stays, so that another device or an export
-// can supply it.
+// An original is lost if neither this device nor the server has it, as after a server rollback to
+// before an evicted file's upload. Its reference stays, so that another device or an export can
+// supply it.
 
 /** Returns the user's own memories and children that have a lost original. */
 export async function listRecordsWithLostFiles(context) {

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { selectByIds } from '../../database/common/table.js';
 import { selectMissingOriginals } from '../../database/media/missingFiles.js';
@@ -19,7 +20,7 @@ import { setKeepsOriginals } from './eviction.js';
 export async function summarizeMissingFiles(context) {
   const files = await listServerOnlyOriginals(context);
   const memoryFiles = files.filter(({ recordId, childId }) => recordId !== childId);
-  const memoryIds = [...new Set(memoryFiles.map((file) => file.recordId))];
+  const memoryIds = uniq(memoryFiles.map((file) => file.recordId));
   const sampleIds = memoryIds.slice(0, MAX_NAMED_MEMORY_COUNT);
   return {
     fileCount: files.length,

@@ -54,7 +54,7 @@ export async function exportYearbook(
   return null;
 }
 
-/** Returns `{ title, edition, pageSize, pages }`. */
+/** Returns the `book` of `printBook`, with its `edition`. */
 async function buildBook(context, t, yearbook, { edition, coverSize }) {
   const formatName = edition === 'home' ? await getPaperSize(context) : 'shop';
   const layout =

@@ -24,7 +24,6 @@ export function formatDateRange(t, { start, end }) {
   return t(isSameYear ? 'yearbook.book.rangeInYear' : 'yearbook.book.range', { start, end });
 }
 
-/** Returns `{ title, subtitle }`. */
 export function getChapterHeading(t, { yearType, year }, range, { birthDate }) {
   const { start, end } = range;
   const dates = formatDateRange(t, range);

@@ -1,4 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { clamp } from 'es-toolkit/math';
 import { getErrorCode } from '../../utils/errors.js';
 import { runSteps } from '../../utils/progress.js';
 import { openOriginal } from '../storage/eviction.js';
@@ -45,7 +46,7 @@ function calculateDpi(remainingFrames, { bytes, pixelCount }) {
   if (bytes === 0) return MAX_DPI;
   const remainingPixelCount = (Math.max(0, MAX_TOTAL_IMAGE_BYTES - bytes) * pixelCount) / bytes;
   const dpi = POINTS_PER_INCH * Math.sqrt(remainingPixelCount / sumAreas(remainingFrames));
-  return Math.max(MIN_DPI, Math.min(MAX_DPI, dpi));
+  return clamp(dpi, MIN_DPI, MAX_DPI);
 }
 
 async function encodeImage(context, t, { photo, width, height }, { dpi, signal }) {

@@ -76,7 +76,7 @@ export async function keepYearbookContents(context, childId, memories) {
   }
 }
 
-/** A missing memory of another author can be private, whereas the owner's own has been purged. */
+/** If `memoryId` is not stored, it was purged if `isOwn`, and can otherwise be private. */
 function isPassageHidden({ memoryId, isOwn }, sourcesById) {
   const source = sourcesById.get(memoryId);
   return source ? source.isPrivate || Boolean(source.deletedAt) : !isOwn;

@@ -3,6 +3,7 @@ import { filterMediaByType } from '@minnebo/domain/media/media.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
 import { countCodePoints } from '@minnebo/domain/text.js';
 import { MAX_CHAPTER_TEXT_LENGTH } from '@minnebo/domain/yearbook.js';
+import { intersection, uniqBy } from 'es-toolkit/array';
 import { groupByKey } from '../../utils/collections.js';
 import { formatExcerpt, hasExcerpt } from './excerpts.js';
 
@@ -32,7 +33,7 @@ export function suggestPhotos(photos) {
   const photosByDate = groupByKey(candidates, ({ memory }) => memory.date);
   const getRank = (photo) => photo.score || -photosByDate.get(photo.memory.date).indexOf(photo);
   const [bestPhoto, ...otherPhotos] = selectByRank(candidates, SUGGESTED_PHOTO_COUNT, getRank);
-  return bestPhoto ? [bestPhoto, ...photos.filter((photo) => otherPhotos.includes(photo))] : [];
+  return bestPhoto ? [bestPhoto, ...intersection(photos, otherPhotos)] : [];
 }
 
 export function sortByScore(photos) {
@@ -50,7 +51,7 @@ export function suggestText(t, { child, range, memories, today }) {
   return getEmptyMonthText(t, { child, range, today });
 }
 
-/** No two chapters get the same sentence, so some get none. */
+/** Returns '' where the sentence would repeat that of another chapter. */
 function getEmptyMonthText(t, { child: { name, birthDate }, range, today }) {
   if (range.end < birthDate) {
     return addMonths(range.start, 2) > birthDate ? t('yearbook.book.beforeBirth', { name }) : '';
@@ -67,7 +68,7 @@ function scoreMemory({ reactionCount, kind }) {
 function omitRepeatedShots(photos) {
   const getShotKey = ({ id, memory, captureMinuteKey }) =>
     `${memory.date} ${captureMinuteKey ?? id}`;
-  return [...groupByKey(photos, getShotKey).values()].map(([firstPhoto]) => firstPhoto);
+  return uniqBy(photos, getShotKey);
 }
 
 /** Returns `count` items, the highest rank first. A rank that does not fit is sampled evenly. */

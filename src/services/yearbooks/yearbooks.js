@@ -161,7 +161,7 @@ export function deleteYearbook(context, id) {
 function saveEdit(context, base, changes) {
   return updateRecord(context, base.id, (remote) => {
     const record = mergeYearbook({ base, local: { ...base, ...changes }, remote });
-    // Saving undoes a deletion in the meantime, which has emptied coverTitle.
+    // If the yearbook was deleted while the form was open, coverTitle is empty. This undeletes it.
     return { ...record, coverTitle: record.coverTitle || base.coverTitle };
   });
 }

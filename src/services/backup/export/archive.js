@@ -1,4 +1,5 @@
 import { AppError } from '@minnebo/domain/errors.js';
+import { uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { throwIfAborted } from '../../../utils/cancellation.js';
 import { createSubtask, runSteps, trackFileWrite } from '../../../utils/progress.js';
@@ -46,7 +47,7 @@ async function stageFiles(context, { format, exportedAt, records, fileCopies }, 
   );
   const documentBytes = await getDirectorySize(files, files.getCacheUri(STAGING_DIRECTORY));
   // Linked memories and conflict copies name the same files, which the archive holds once.
-  const uniqueCopies = [...new Map(fileCopies.map((copy) => [copy.targetPath, copy])).values()];
+  const uniqueCopies = uniqBy(fileCopies, (copy) => copy.targetPath);
   await runSteps(
     uniqueCopies,
     createSubtask(task, 0.2, 1),

@@ -73,7 +73,6 @@ function estimateSizes(records, fileCopies) {
   return { bytesByRecordId, estimatedBytes: sum([...bytesByRecordId.values()]) };
 }
 
-/** Returns what the export screen shows before the export starts. */
 export async function previewExport(context, options, task) {
   const contents = await planFileCopies(context, await collectRecords(context, options), task);
   const downloads = contents.fileCopies.filter((copy) => copy.serverFile);

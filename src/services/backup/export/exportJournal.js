@@ -25,10 +25,7 @@ export function exportJournal(context, options, task) {
     const exportedAt = getTimestamp(context);
     await deletePreviousExport(context);
     const { parts } = await previewExport(context, options, createSubtask(task, 0, 0.02));
-    const maxPartBytes = parts.reduce(
-      (maxBytes, part) => Math.max(maxBytes, part.estimatedBytes),
-      0,
-    );
+    const maxPartBytes = Math.max(...parts.map((part) => part.estimatedBytes));
     await assertFreeSpace(context, SPACE_FACTOR * maxPartBytes);
     return createPart(context, { options, exportedAt, parts }, 1, createSubtask(task, 0.02, 1));
   });

@@ -10,8 +10,8 @@ const PART_SPACE_FACTOR = 3;
 
 /**
  * Returns `{ memoryIds, estimatedBytes }` for each part, oldest memories first. A journal that fits
- * has one. Every part also holds all other records: a recap that is restored before its memories
- * stays as it is, whereas one that comes after them would already have been generated anew.
+ * has one. Every part also holds all records other than memories. Otherwise the app could generate
+ * a recap from restored memories before the exported recap with the same ID is restored.
  */
 export async function planParts(context, { records, estimatedBytes, bytesByRecordId }) {
   const usableBytes = await getUsableBytes(context);
@@ -29,7 +29,7 @@ export async function planParts(context, { records, estimatedBytes, bytesByRecor
     }));
 }
 
-/** A restore would take equal memories from different parts for one. */
+/** `planRestore` matches by content, so it would merge equal memories from different parts. */
 function groupEqualMemories(memories) {
   const { listContentValues } = RECORD_TYPES.memory.export;
   const groups = groupByKey(memories, (memory) => JSON.stringify(listContentValues(memory)));

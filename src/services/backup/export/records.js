@@ -22,19 +22,21 @@ import { listTitles } from '../../yearbooks/headings.js';
 export async function collectRecords(context, options) {
   // One transaction, so that a sync cannot change the journal between two queries.
   const { journals, ...syncState } = await runInTransaction(context, readSnapshot);
-  const wholeJournals = [];
+  const unfilteredJournals = [];
   for (const journal of journals) {
     if (options.childId && journal.children[0].id !== options.childId) continue;
     const recaps = await listExportedRecaps(context, journal, options.format);
-    wholeJournals.push({ ...journal, recaps });
+    unfilteredJournals.push({ ...journal, recaps });
   }
-  const selectedJournals = wholeJournals.map((journal) => omitHiddenContent(journal, options));
+  const selectedJournals = unfilteredJournals.map((journal) => omitHiddenContent(journal, options));
   const isAllSelected = options.includesPrivate && selectedJournals.length === journals.length;
   const isComplete = isAllSelected && !syncState.isPartlyPulled;
   const records = { ...joinJournals(selectedJournals), ...syncState, isComplete };
   const t = await getTranslator(context);
   const listOmittedTitles = (key, formatTitle) =>
-    listOmittedRows(wholeJournals, records, key).map(({ child, row }) => formatTitle(child, row));
+    listOmittedRows(unfilteredJournals, records, key).map(({ child, row }) =>
+      formatTitle(child, row),
+    );
   records.omittedRecapTitles = listOmittedTitles('recaps', (child, recap) =>
     formatRecapTitle(t, child, recap),
   );
@@ -77,16 +79,16 @@ async function listExportableJournals(context) {
   const userId = await getUserId(context);
   const journals = [];
   for (const child of await selectChildren(context.database)) {
-    const isWhole = isAllowed('child.export', child);
+    const canExportAll = isAllowed('child.export', child);
     const rowsByType = await selectRecordsOfChild(context.database, child.id);
     const collections = Object.fromEntries(
       rowsByType.map(([type, rows]) => [
         COLLECTION_KEYS[type],
-        rows.filter((row) => isWhole || isExportableByMember(type, row, userId)),
+        rows.filter((row) => canExportAll || isExportableByMember(type, row, userId)),
       ]),
     );
     const journal = omitOrphanedAttachments(collections);
-    if (isWhole) {
+    if (canExportAll) {
       journals.push(journal);
     } else if (Object.values(journal).some((rows) => rows.some((row) => row.childId))) {
       journals.push({ ...journal, children: [{ ...child, media: [] }] });
@@ -95,7 +97,7 @@ async function listExportableJournals(context) {
   return journals;
 }
 
-/** Another author's record is the user's own only once the server has confirmed its hiding. */
+/** While `hidingState` is set, the server still has `row` as shared, so only its author exports it. */
 function isExportableByMember(type, row, userId) {
   return row.hidingState ? isAuthoredBy(row, userId) : isOwnRecord(type, row, userId);
 }

@@ -117,7 +117,7 @@ function buildChildRow({ manifest, userId, accountId }, restoredChild) {
   };
 }
 
-/** A record that names no author is in the exporting account's private scope, or its own. */
+/** A record without `authorId` counts as written by the manifest's `accountId`. */
 function isByExporter({ accountId }, { authorId = accountId }) {
   return authorId === accountId;
 }
@@ -144,7 +144,10 @@ function listRestoredRecords({ manifest, userId, expiryCutoff }, type, { restore
     }));
 }
 
-/** A record that a shared journal lacks may have been deleted or hidden, so it returns as private. */
+/**
+ * Adds a shared `restored` record as private if it may have been deleted or hidden since the
+ * export.
+ */
 function planAddition({ hasSyncedSinceExport, queuedIds }, storedChild, { type, restored }) {
   const { visibility, getScope } = RECORD_TYPES[type];
   const isMadePrivate =

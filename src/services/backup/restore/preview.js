@@ -1,4 +1,5 @@
 import { RECORD_TYPES } from '@minnebo/domain/records/index.js';
+import { mapValues, pickBy } from 'es-toolkit/object';
 import { selectMemoriesBeforeBirth } from '../../../database/backup.js';
 import { selectChildren } from '../../../database/children.js';
 import { indexById } from '../../../utils/collections.js';
@@ -32,12 +33,12 @@ export async function previewChanges(context, manifest, task) {
 
 /** Counts the undeleted rows of `action`, for each type that has any. */
 function countRowsByType(steps, action) {
-  const entries = Object.entries(RECORD_TYPES).map(([type, definition]) => {
+  const rowCounts = mapValues(RECORD_TYPES, (definition, type) => {
     const typeSteps = steps.filter((step) => step.type === type);
-    const rows = listStepRows(typeSteps, action).filter((row) => !definition.export.isDeleted(row));
-    return [type, rows.length];
+    const rows = listStepRows(typeSteps, action);
+    return rows.filter((row) => !definition.export.isDeleted(row)).length;
   });
-  return Object.fromEntries(entries.filter(([, rowCount]) => rowCount > 0));
+  return pickBy(rowCounts, (rowCount) => rowCount > 0);
 }
 
 /**

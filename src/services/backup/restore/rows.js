@@ -39,8 +39,8 @@ export async function storeRows(context, steps, { serverEpoch }) {
 }
 
 /**
- * Makes the next sync compare each added row with the server's version or tombstone. The other rows
- * keep their bases, without which the server's text would replace their pending edits.
+ * Makes the next sync compare each added row with the server's version or tombstone. Other rows
+ * keep their merge bases, without which a pull would overwrite their pending edits.
  */
 async function resetSyncState({ database }, steps) {
   const additions = steps.filter((step) => step.action === 'add');
@@ -56,8 +56,8 @@ async function resetSyncState({ database }, steps) {
 }
 
 /**
- * Returns the rows that the server's version or tombstone may replace. A row that is added to a
- * stored child is not one of them, because that is how the user gets a purged memory back.
+ * Returns the added rows with `isSynced` whose child is added too. The server's version or
+ * tombstone may replace only these, so a backup can return a purged memory to a stored child.
  */
 function listSyncedRows(steps) {
   const addedRows = listStepRows(steps, 'add');
@@ -65,7 +65,7 @@ function listSyncedRows(steps) {
   return addedRows.filter((row) => row.isSynced && addedIds.has(row.childId ?? row.id));
 }
 
-/** A hidden row that the export had not synced can be a hiding that never reached the server. */
+/** Without `isSynced`, a row that is private in the backup can still be shared on the server. */
 function isPossiblyShared({ action, type, row }) {
   const { visibility, getScope } = RECORD_TYPES[type];
   return action === 'add' && Boolean(visibility) && (getScope(row) === 'shared' || !row.isSynced);

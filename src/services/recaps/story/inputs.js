@@ -1,6 +1,6 @@
 import { countDaysBetween, getWeekdayIndex, splitDate } from '@minnebo/domain/calendarDate.js';
 import { normalizeLine, stripEnclosingQuotes } from '@minnebo/domain/text.js';
-import { groupByKey } from '../../../utils/collections.js';
+import { countBy, groupBy } from 'es-toolkit/array';
 import { formatList } from '../../../utils/formatters.js';
 import { shortenText } from '../../../utils/shortenText.js';
 
@@ -9,6 +9,7 @@ import { shortenText } from '../../../utils/shortenText.js';
 export const MAX_EXCERPT_LENGTH = 280;
 export const MAX_MILESTONE_COUNT = 6;
 const ITEM_TYPES = ['photo', 'video', 'audio', 'quote', 'note'];
+const GROUP_NAMES = { milestone: 'milestones', quote: 'quotes' };
 const FIRST_MONDAY = '1900-01-01';
 
 export function hasWords({ title, body }) {
@@ -21,14 +22,8 @@ export function hasVisualMedia({ mediaTypes }) {
 
 /** Leaves out memories without words. `moments` are those that are neither milestones nor quotes. */
 export function groupMemories(memories) {
-  const groups = groupByKey(memories.filter(hasWords), ({ kind }) =>
-    kind === 'milestone' || kind === 'quote' ? kind : 'moment',
-  );
-  return {
-    milestones: groups.get('milestone') ?? [],
-    quotes: groups.get('quote') ?? [],
-    moments: groups.get('moment') ?? [],
-  };
+  const groups = groupBy(memories.filter(hasWords), ({ kind }) => GROUP_NAMES[kind] ?? 'moments');
+  return { milestones: [], quotes: [], moments: [], ...groups };
 }
 
 /** Returns null unless one memory has more hearts than every other. */
@@ -52,9 +47,9 @@ export function formatContents(t, memories, form) {
     if (mediaTypes.length > 0) return mediaTypes;
     return kind === 'quote' ? 'quote' : 'note';
   });
-  const groups = groupByKey(types, (type) => type);
-  const labels = ITEM_TYPES.filter((type) => groups.has(type)).map((type) =>
-    t(`recapStory.${form}.${type}`, { count: groups.get(type).length }),
+  const counts = countBy(types, (type) => type);
+  const labels = ITEM_TYPES.filter((type) => counts[type]).map((type) =>
+    t(`recapStory.${form}.${type}`, { count: counts[type] }),
   );
   return formatList(t, labels);
 }

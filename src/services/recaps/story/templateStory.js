@@ -1,5 +1,6 @@
 import { stripFullStop } from '@minnebo/domain/quotes.js';
 import { sampleEvenly } from '@minnebo/domain/sampling.js';
+import { intersection, union, uniq, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { i18n, LANGUAGES } from '../../../i18n/index.js';
 import { groupByKey } from '../../../utils/collections.js';
@@ -76,7 +77,7 @@ function formatTitles(t, moments, maxCount) {
 
 /** Returns the `count` of distinct titles and a `list` of some of them, or null without a title. */
 function summarizeMilestones(t, milestones) {
-  const titles = [...new Set(milestones.map(({ title }) => title).filter(Boolean))];
+  const titles = uniq(milestones.map(({ title }) => title).filter(Boolean));
   if (titles.length === 0) return null;
   const labels = sampleEvenly(titles, MAX_MILESTONE_COUNT).map((title) => quoteTitle(t, title));
   return { count: titles.length, list: formatList(t, labels) };
@@ -158,15 +159,11 @@ function describePictures(t, { recap, memories }) {
 
 /** Picks memories with distinct, non-empty values of `field`, in order and spread over the period. */
 function pickDistinct(memories, field, maxCount, isPreferred) {
-  const groups = groupByKey(memories, (memory) => memory[field].toLowerCase());
-  groups.delete('');
-  const candidates = [...groups.values()].map(([firstMemory]) => firstMemory);
-  const rankedMemories = new Set([
-    ...sampleEvenly(candidates.filter(isPreferred), maxCount),
-    ...sampleEvenly(candidates, maxCount),
-  ]);
-  const pickedMemories = [...rankedMemories].slice(0, maxCount);
-  return candidates.filter((memory) => pickedMemories.includes(memory));
+  const getValue = (memory) => memory[field].toLowerCase();
+  const candidates = uniqBy(memories.filter(getValue), getValue);
+  const preferredMemories = sampleEvenly(candidates.filter(isPreferred), maxCount);
+  const rankedMemories = union(preferredMemories, sampleEvenly(candidates, maxCount));
+  return intersection(candidates, rankedMemories.slice(0, maxCount));
 }
 
 function fitsExcerpt({ body }) {

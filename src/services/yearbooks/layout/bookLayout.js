@@ -6,7 +6,8 @@ import { centerVertically, createTextLines } from './elements.js';
 import { FORMATS } from './formats.js';
 import { layOutLines, listLines, paginateLines, sumLineHeights } from './paragraphLayout.js';
 
-// This directory places every line and photo, because WebKit and Chromium break pages differently.
+// This directory calculates the position of every line and photo, because WebKit and Chromium break
+// pages differently.
 
 const MIN_SHOP_PAGE_COUNT = 24;
 const BLANK_PAGE = { elements: [] };
@@ -28,12 +29,12 @@ export function layOutBook(t, yearbook, formatName) {
   };
 }
 
-/** Odd pages lie on the right, and the title and the dedication each get one. */
+/** The title and the dedication each get an odd page number, which is a right-hand page. */
 function layOutShopPages(t, yearbook, design) {
   const dedicationPages = layOutDedication(yearbook.cover, design);
   const pages = [layOutTitlePage(yearbook.cover, design)];
   if (dedicationPages.length > 0) pages.push(BLANK_PAGE, ...dedicationPages);
-  // The closing page can be the last of the minimum.
+  // The closing page counts toward MIN_SHOP_PAGE_COUNT.
   pages.push(...fillChapters(t, yearbook, design, MIN_SHOP_PAGE_COUNT - 1 - pages.length));
   return pages.length % 2 === 0 ? pages : [...pages, layOutClosingPage(design)];
 }

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array';
 import { sum, sumBy } from 'es-toolkit/math';
 
 export const POINTS_PER_INCH = 72;
@@ -28,9 +29,7 @@ export function layOutPhotos(photos, box, captionHeight = 0) {
   const validLayouts = [...rowLayouts, ...columnLayouts].filter((frames) =>
     frames.every(({ width }) => width > 0),
   );
-  return validLayouts.reduce((bestFrames, frames) =>
-    scoreLayout(frames) > scoreLayout(bestFrames) ? frames : bestFrames,
-  );
+  return maxBy(validLayouts, scoreLayout);
 }
 
 /** Returns the rectangle that encloses `frames`. */

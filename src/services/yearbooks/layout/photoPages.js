@@ -29,7 +29,7 @@ export function layOutPhotoGroup(photos, box, singleCaptionBox = box) {
   return null;
 }
 
-/** Returns the photos of each page, in order. The strongest photos are alone on theirs. */
+/** Returns the photos of each page, in order. The highest-scoring photos get a page each. */
 export function groupPhotos(photos, { contentBox, maxPagePhotoCount }) {
   const fullPagePhotos = sortByScore(photos)
     .filter(
