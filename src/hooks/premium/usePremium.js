@@ -22,11 +22,7 @@ export function usePremiumCoverage() {
 }
 
 export function usePreviewPhotos(childId) {
-  return useLocalQuery({
-    queryKey: ['previewPhotos', childId],
-    tables: ['memories'],
-    queryFn: (context) => listPreviewPhotos(context, childId),
-  });
+  return useLocalQuery(['previewPhotos', childId], listPreviewPhotos, { tables: ['memories'] });
 }
 
 export function useProducts() {
