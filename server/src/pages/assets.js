@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { FONT_WEIGHTS, renderFontFace } from '@minnebo/domain/fontFace.js';
+import { FONT_WEIGHTS, renderColorVariables, renderFontFace } from '@minnebo/domain/css.js';
 import { PALETTES } from '@minnebo/domain/palettes.js';
 
 const require = createRequire(import.meta.url);
@@ -34,9 +34,4 @@ function createAsset(extension, contentType, content) {
 
 function readModuleFile(specifier) {
   return readFileSync(require.resolve(specifier));
-}
-
-function renderColorVariables(palette) {
-  const declarations = Object.entries(palette).map(([name, color]) => `--${name}: ${color};`);
-  return `:root { ${declarations.join(' ')} }`;
 }

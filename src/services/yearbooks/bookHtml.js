@@ -1,4 +1,4 @@
-import { FONT_WEIGHTS, renderFontFace } from '@minnebo/domain/fontFace.js';
+import { FONT_WEIGHTS, renderFontFace } from '@minnebo/domain/css.js';
 import { html } from '@minnebo/domain/html.js';
 import { renderArtwork } from '../../utils/yearbookArtwork.js';
 

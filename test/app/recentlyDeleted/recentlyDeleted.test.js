@@ -1,3 +1,4 @@
+import { DAY_MS } from '@minnebo/domain/calendarDate.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteMemory, undeleteMemory } from '../../../src/services/memories.js';
 import {
@@ -12,7 +13,6 @@ import { addChild, addMemory } from '../../support/fixtures.js';
 import { renderApp } from '../../support/renderApp.js';
 import { listStoredFiles } from '../../support/storage.js';
 import { createSyncedDevice, joinFamily, syncDevices } from '../../support/sync.js';
-import { DAY_MS } from '../../support/time.js';
 import { pressButton } from '../../support/userActions.js';
 
 const EMPTY_TITLE = 'Nothing has been deleted lately';

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@minnebo/domain/calendarDate.js';
 import { rewindCursors } from '../../../src/database/sync/syncState.js';
 import { commitDraft, openDraft } from '../../../src/services/composer/drafts.js';
 import { deleteMemory } from '../../../src/services/memories.js';
@@ -14,7 +15,6 @@ import {
   listRows,
   startOwnerScenario,
 } from '../../support/syncScenario.js';
-import { DAY_MS } from '../../support/time.js';
 
 let phone;
 let otherPhone;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { DAY_MS } from '@minnebo/domain/calendarDate.js';
 import {
   addMember,
   createOwner,
@@ -8,7 +9,6 @@ import {
 } from '../../support/server/serverClient.js';
 import { buildChange, buildComment, buildRecap } from '../../support/server/serverFixtures.js';
 import { waitUntil } from '../../support/server/serverInspection.js';
-import { DAY_MS } from '../../support/time.js';
 import { hideMemory, shareMemory } from '../support/attachments.js';
 import { setFrequency, startDigestServer } from '../support/digests.js';
 

@@ -1,7 +1,7 @@
+import { DAY_MS } from '@minnebo/domain/calendarDate.js';
 import { sendDueDigests } from '../../../server/src/services/digests/delivery.js';
 import { addMember, createOwner } from '../../support/server/serverClient.js';
 import { SERVER_NOW } from '../../support/server/serverFixtures.js';
-import { DAY_MS } from '../../support/time.js';
 import { startServerForFile } from './server.js';
 
 export function setFrequency(member, childId, frequency) {

@@ -1,4 +1,4 @@
-import { FONT_WEIGHTS, renderFontFace } from '@minnebo/domain/fontFace.js';
+import { FONT_WEIGHTS, renderColorVariables, renderFontFace } from '@minnebo/domain/css.js';
 import { CORNER_RADII, getTint, PALETTES } from '../../../../utils/theme.js';
 
 const FONT_FACES = Object.keys(FONT_WEIGHTS).map((variant) =>
@@ -9,15 +9,14 @@ export function getFontFileName(variant) {
   return `work-sans-${FONT_WEIGHTS[variant]}.ttf`;
 }
 
-function renderColorVariables(palette) {
-  const colors = Object.entries({ ...palette, tint: getTint(palette.accent) });
-  return `:root { ${colors.map(([name, color]) => `--${name}: ${color};`).join(' ')} }`;
+function renderPalette(palette) {
+  return renderColorVariables({ ...palette, tint: getTint(palette.accent) });
 }
 
 export const STYLESHEET = `/* Work Sans: Copyright The Work Sans Project Authors, SIL Open Font License 1.1. */
 ${FONT_FACES.join('\n')}
-${renderColorVariables(PALETTES.light)}
-@media screen and (prefers-color-scheme: dark) { ${renderColorVariables(PALETTES.dark)} }
+${renderPalette(PALETTES.light)}
+@media screen and (prefers-color-scheme: dark) { ${renderPalette(PALETTES.dark)} }
 
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 html { color-scheme: light dark; scroll-padding-top: 60px; }
