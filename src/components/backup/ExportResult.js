@@ -6,7 +6,6 @@ import { useDirectorySaving } from '../../hooks/backup/useDirectorySaving.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { SPACING } from '../../utils/theme.js';
 import Button from '../common/controls/Button.js';
-import FooterBar from '../common/screens/FooterBar.js';
 import ScrollScreen from '../common/screens/ScrollScreen.js';
 import MessageView from '../common/status/MessageView.js';
 import Notice from '../common/status/Notice.js';
@@ -20,7 +19,7 @@ export default function ExportResult({ archive, onShare, onContinue }) {
   const { format, isBackup, partNumber, partCount } = archive;
   const isLastPart = partNumber === partCount;
 
-  function getFooterAction() {
+  function getFinalAction() {
     if (!isLastPart) return { label: t('export.confirmPartSaved'), onPress: onContinue };
     if (!isBackup) return { label: t('common.done'), onPress: navigateBack };
     return {
@@ -29,15 +28,8 @@ export default function ExportResult({ archive, onShare, onContinue }) {
     };
   }
 
-  const footer = (
-    <FooterBar>
-      {!isLastPart && <Notice message={t('export.nextPartHint')} />}
-      <Button {...getFooterAction()} disabled={saveMutation.isPending} />
-    </FooterBar>
-  );
-
   return (
-    <ScrollScreen title={t('export.title')} footer={footer}>
+    <ScrollScreen title={t('export.title')}>
       <MessageView
         icon="checkmark"
         color="success"
@@ -47,7 +39,6 @@ export default function ExportResult({ archive, onShare, onContinue }) {
         <View style={styles.actions}>
           {canSaveToDirectory && (
             <Button
-              variant="secondary"
               icon="folder-outline"
               label={t(saveMutation.isPending ? 'export.saving' : 'export.saveToDirectory')}
               isLoading={saveMutation.isPending}
@@ -55,7 +46,7 @@ export default function ExportResult({ archive, onShare, onContinue }) {
             />
           )}
           <Button
-            variant="secondary"
+            variant={canSaveToDirectory ? 'secondary' : 'primary'}
             icon="share-outline"
             label={t(canSaveToDirectory ? 'export.share' : 'export.saveOrShare')}
             disabled={saveMutation.isPending}
@@ -64,6 +55,9 @@ export default function ExportResult({ archive, onShare, onContinue }) {
         </View>
       </MessageView>
       {isLastPart && format === 'json' && <RecoveryCodeCard />}
+      {!isLastPart && <Notice message={t('export.nextPartHint')} />}
+      {/* In a footer, this would be the only button visible on a small screen. */}
+      <Button variant="secondary" {...getFinalAction()} disabled={saveMutation.isPending} />
     </ScrollScreen>
   );
 }

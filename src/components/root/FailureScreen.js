@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../utils/errors.js';
 import AppText from '../common/AppText.js';
-import Screen from '../common/screens/Screen.js';
+import ScrollScreen from '../common/screens/ScrollScreen.js';
 import MessageView from '../common/status/MessageView.js';
 
 /** Replaces the whole app. It needs neither the database nor the router. */
@@ -12,7 +12,7 @@ export default function FailureScreen({ titleKey, error, onRetry }) {
   useEffect(() => SplashScreen.hide(), []);
 
   return (
-    <Screen>
+    <ScrollScreen>
       <MessageView
         icon="alert-circle-outline"
         color="danger"
@@ -24,6 +24,6 @@ export default function FailureScreen({ titleKey, error, onRetry }) {
           {error.message}
         </AppText>
       </MessageView>
-    </Screen>
+    </ScrollScreen>
   );
 }

@@ -1,6 +1,6 @@
 export default {
   signIn: {
-    emailHeading: 'Vad har du för e-post?',
+    emailHeading: 'Vad har du för mejl?',
     emailMessage: 'Vi skickar en kod, så du slipper komma ihåg ett lösenord.',
     email: 'E-postadress',
     emailHint: 'Ny i Minnebo? Då skapas ditt konto samtidigt.',

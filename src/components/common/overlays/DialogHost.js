@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../../hooks/common/usePalette.js';
 import { useIsAppLocked } from '../../../hooks/useAppLock.js';
@@ -14,16 +15,18 @@ import DialogWindow from './DialogWindow.js';
 export default function DialogHost() {
   const palette = usePalette();
   const hasLargeText = useHasLargeText();
+  const insets = useSafeAreaInsets();
   const dialog = useDialogStore((state) => state.dialog);
   const isAppLocked = useIsAppLocked();
   if (!dialog || isAppLocked) return null;
   const { icon, title, message, confirmLabel, cancelLabel, isDestructive } = dialog;
+  const paddingVertical = Math.max(insets.top, insets.bottom) + SPACING.lg;
 
   return (
     <DialogWindow onRequestClose={() => closeDialog(false)}>
       <ScrollView
         style={{ backgroundColor: palette.scrim }}
-        contentContainerStyle={styles.backdrop}
+        contentContainerStyle={[styles.backdrop, { paddingVertical }]}
         alwaysBounceVertical={false}
       >
         <Card role="alertdialog" aria-label={title ?? message} style={styles.dialog}>
@@ -65,7 +68,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 64,
   },
   dialog: {
     width: '100%',

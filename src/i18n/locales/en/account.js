@@ -41,7 +41,7 @@ export default {
   },
   emailChange: {
     title: 'Change email address',
-    rowHint: 'Your journal and family stay as they are',
+    rowHint: 'Your journal and family come along',
     emailHeading: 'What is your new address?',
     emailMessage: 'We will send one code there, and one to {{email}}.',
     email: 'New email address',

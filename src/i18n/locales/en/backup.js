@@ -57,7 +57,7 @@ export default {
     empty:
       'There is nothing to export. An export holds your own children, and the memories that you wrote for others.',
     missingMedia:
-      'Some photos, videos or recordings in these are missing or damaged on this phone. Their text still comes along.',
+      'These have missing or damaged files on this phone. Their text still comes along.',
     download: 'Download files',
     downloading: 'Downloading…',
     submit: 'Export',
@@ -70,7 +70,7 @@ export default {
     part: 'Part {{partNumber}} of {{partCount}}',
     partReady: 'Part {{partNumber}} of {{partCount}} is ready',
     unfinishedHint: 'You are done when you have saved every part.',
-    nextPartHint: 'The next part replaces this one on the phone, so save it before you continue.',
+    nextPartHint: 'Save this part first. The next one replaces it.',
     confirmPartSaved: 'I have saved this part',
     confirmAllSaved: 'I have saved all the parts',
     resume: 'Continue the export',
@@ -142,8 +142,7 @@ export default {
     beforeBirth_other:
       'After the restore, {{count}} memories are dated before {{name, possessive}} birth date, {{birthDate, longDate}}. They count toward the first year, and you can correct the dates.',
     noChanges: 'This backup has nothing to add to this phone.',
-    missingMedia:
-      'Some photos, videos or recordings in these are missing or damaged in the backup. Everything else comes back.',
+    missingMedia: 'These have missing or damaged files in the backup. Everything else comes back.',
     submit: 'Restore',
     running: 'Restoring. Keep Minnebo open.',
     done: 'Your journal is restored',

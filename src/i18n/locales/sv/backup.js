@@ -41,7 +41,7 @@ export default {
     title: 'Exportera dagboken',
     format_json: 'Säkerhetskopia (JSON)',
     format_html: 'Sidor att bläddra i (HTML)',
-    formatHint_json: 'Går att återställa i Minnebo på vilken telefon som helst',
+    formatHint_json: 'Går att återställa på vilken telefon som helst',
     formatHint_html: 'Öppnas i en webbläsare, utan Minnebo eller internet',
     includePrivate: 'Ta med privata minnen',
     privateIncluded: 'Alla som får filen kan läsa dem',
@@ -57,7 +57,7 @@ export default {
     empty:
       'Det finns inget att exportera. En export innehåller dina egna barns dagböcker och de minnen som du har skrivit i andras.',
     missingMedia:
-      'Några foton, videor eller inspelningar i de här saknas eller är skadade i telefonen. Texten kommer med ändå.',
+      'De här har filer som saknas eller är skadade i telefonen. Texten kommer med ändå.',
     download: 'Hämta filerna',
     downloading: 'Hämtar…',
     submit: 'Exportera',
@@ -70,7 +70,7 @@ export default {
     part: 'Del {{partNumber}} av {{partCount}}',
     partReady: 'Del {{partNumber}} av {{partCount}} är klar',
     unfinishedHint: 'Du är klar när du har sparat alla delar.',
-    nextPartHint: 'Nästa del ersätter den här i telefonen, så spara den innan du fortsätter.',
+    nextPartHint: 'Spara den här delen först. Nästa del ersätter den.',
     confirmPartSaved: 'Jag har sparat den här delen',
     confirmAllSaved: 'Jag har sparat alla delar',
     resume: 'Fortsätt exportera',
@@ -143,7 +143,7 @@ export default {
       'Efter återställningen är {{count}} minnen daterade före {{name, possessive}} födelsedatum, {{birthDate, longDate}}. De räknas till det första året, och du kan rätta datumen efteråt.',
     noChanges: 'Säkerhetskopian har inget att lägga till i den här telefonen.',
     missingMedia:
-      'Några foton, videor eller inspelningar i de här saknas eller är skadade i säkerhetskopian. Allt annat kommer tillbaka.',
+      'De här har filer som saknas eller är skadade i säkerhetskopian. Allt annat kommer tillbaka.',
     submit: 'Återställ',
     running: 'Återställer. Stanna kvar i appen.',
     done: 'Dagboken är återställd',

@@ -40,7 +40,7 @@ export default {
   metered: {
     section: 'Mobildata',
     waitForWifi: 'Vänta på wifi',
-    waitForWifiHint: 'Innan Minnebo skickar videor eller hämtar original som du inte har öppnat',
+    waitForWifiHint: 'Innan videor skickas och oöppnade original hämtas',
     waiting: 'Väntar på wifi',
     videoOnItsWay: 'Videon är på väg',
     videos_one: '{{count}} video väntar på wifi.',
