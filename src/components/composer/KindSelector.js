@@ -65,5 +65,6 @@ export default function KindSelector({ child, editor, isLocked }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: CORNER_RADII.input },
-  threeColumns: { minWidth: '30%' },
+  // Just over a quarter, which leaves the rest of a row for the longest label.
+  threeColumns: { minWidth: '26%' },
 });
