@@ -46,6 +46,8 @@ class PositionKeepingList extends Component {
 
   // FlatList repeats `onStartReached` before it receives the scroll event of a `scrollTop` change.
   handleStartReached = () => {
+    // react-native-web reports the end of a scroll from a timer, which outlives the list.
+    if (!this.listRef.current) return;
     const { scrollTop, clientHeight } = this.listRef.current.getScrollableNode();
     if (scrollTop <= clientHeight * this.props.onStartReachedThreshold) this.props.onStartReached();
   };

@@ -20,10 +20,14 @@ export async function captureScreen(page, name) {
   }
 }
 
-/** `captureScreen`, once `text` is on the page and scrolled into view. */
-export async function captureText(page, text, name) {
-  await page.getByText(text).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
+/** `captureScreen`, once `locator` is on the page and scrolled into view. */
+export async function captureElement(locator, name) {
+  await locator.scrollIntoViewIfNeeded();
+  await captureScreen(locator.page(), name);
+}
+
+export function captureText(page, text, name) {
+  return captureElement(page.getByText(text).filter({ visible: true }).last(), name);
 }
 
 function areVisibleImagesLoaded() {

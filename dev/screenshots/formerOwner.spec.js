@@ -5,7 +5,7 @@ import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { buildMemory, buildRecap } from '../../test/support/server/serverFixtures.js';
 import { createAccountClient } from '../server/devClient.js';
-import { captureScreen } from './captureScreen.js';
+import { captureText } from './captureScreen.js';
 
 const TEXTS = {
   en: { title: 'Pancakes with Jonas', story: 'The week when you learned to jump with both feet.' },
@@ -36,10 +36,6 @@ async function changeSecondOwner(emails, childId, method, json) {
 test('an owner who is demoted and removed', async ({ page, t, language }) => {
   const clickButton = (name) => page.getByRole('button', { name }).last().click();
   const openTab = (key) => page.getByRole('tab', { name: t(`tabs.${key}`) }).click();
-  async function captureText(text, name) {
-    await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
-    await captureScreen(page, name);
-  }
   const emails = await createDemoFamily(language);
   const childId = await addRecords(emails, TEXTS[language]);
   await page.route(`${API_URL}/media/urls`, (route) => route.abort());
@@ -49,23 +45,23 @@ test('an owner who is demoted and removed', async ({ page, t, language }) => {
 
   await openTab('settings');
   await page.getByRole('switch', { name: t('sync.title'), exact: true }).click();
-  await captureText(t('missingFiles.offerTitle'), 'download-offer');
+  await captureText(page, t('missingFiles.offerTitle'), 'download-offer');
   await clickButton(t('missingFiles.skip'));
   await openTab('timeline');
-  await captureText(t('family.syncDisabled'), 'sync-off');
+  await captureText(page, t('family.syncDisabled'), 'sync-off');
   await page.unrouteAll();
 
   await changeSecondOwner(emails, childId, 'PATCH', { role: 'contributor' });
   await clickButton(TEXTS[language].title);
   await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
-  await captureText(t('authorLoss.delete.title'), 'author-warning');
+  await captureText(page, t('authorLoss.delete.title'), 'author-warning');
   await clickButton(t('authorLoss.delete.confirm'));
-  await captureText(t('hiding.acknowledge'), 'hiding-refused');
+  await captureText(page, t('hiding.acknowledge'), 'hiding-refused');
   await clickButton(t('hiding.acknowledge'));
 
   await changeSecondOwner(emails, childId, 'DELETE');
   await clickButton(t('family.enableSync'));
-  await captureText(t('ownTexts.open'), 'owner-removed');
+  await captureText(page, t('ownTexts.open'), 'owner-removed');
   await clickButton(t('ownTexts.open'));
-  await captureText(TEXTS[language].story, 'own-texts');
+  await captureText(page, TEXTS[language].story, 'own-texts');
 });

@@ -3,7 +3,7 @@ import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { buildDemoJournal } from '../demo/journal.js';
-import { captureScreen } from './captureScreen.js';
+import { captureElement } from './captureScreen.js';
 
 // One step waits for the whole demo journal to sync.
 test.use({ actionTimeout: 90_000 });
@@ -25,33 +25,30 @@ test('unconfirmed hiding and deleted child', async ({ page, t, language }) => {
     .first()
     .click();
   await getButton(t('common.save')).click();
-  await page.getByText(t('hiding.explanations.pending')).waitFor();
-  await captureScreen(page, 'hiding-detail');
+  await captureElement(page.getByText(t('hiding.explanations.pending')), 'hiding-detail');
   await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
-  await page.getByText(t('hiding.deleted')).waitFor();
-  await captureScreen(page, 'hiding-timeline');
+  await captureElement(page.getByText(t('hiding.deleted')), 'hiding-timeline');
 
   await page.getByRole('tab', { name: t('tabs.settings') }).click();
   await getButton(t('settings.recentlyDeleted')).click();
-  await getButton(t('recentlyDeleted.purge')).waitFor();
-  await captureScreen(page, 'hiding-recently-deleted');
+  await captureElement(getButton(t('recentlyDeleted.purge')), 'hiding-recently-deleted');
   await getButton(t('common.back')).click();
 
   await getButton(owner).click();
   await getButton(t('account.signOut')).click();
-  await page.getByText(t('account.signOutTitle')).waitFor();
-  await captureScreen(page, 'hiding-sign-out');
+  await captureElement(page.getByText(t('account.signOutTitle')), 'hiding-sign-out');
   await getButton(t('common.cancel')).click();
   await getButton(t('common.back')).click();
 
   await getButton(/^Mira/).click();
   await getButton(t('child.deleteJournal', { name: 'Mira' })).click();
-  await getButton(t('childDeletion.submit')).waitFor();
-  await captureScreen(page, 'child-deletion');
+  await captureElement(getButton(t('childDeletion.submit')), 'child-deletion');
   await page.getByRole('textbox').fill('Mira');
   await getButton(t('childDeletion.submit')).click();
-  await getButton(t('childDeletion.submit')).waitFor({ state: 'hidden' });
-  await openPreview(page, { path: '/recently-deleted' });
-  await page.getByText(t('deletedChildren.title', { name: 'Mira' })).waitFor();
-  await captureScreen(page, 'child-deleted');
+  await page.getByText(t('onboarding.title')).waitFor();
+  await getButton(t('settings.recentlyDeleted')).click();
+  await captureElement(
+    page.getByText(t('deletedChildren.title', { name: 'Mira' })),
+    'child-deleted',
+  );
 });

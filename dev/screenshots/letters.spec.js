@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureElement, captureScreen } from './captureScreen.js';
 
 const LETTER_TEXTS = {
   en: {
@@ -16,10 +16,6 @@ const LETTER_TEXTS = {
 
 test('letters', async ({ page, t, language }) => {
   const getButton = (key) => page.getByRole('button', { name: t(key), exact: true });
-  async function captureWhenVisible(locator, name) {
-    await locator.waitFor();
-    await captureScreen(page, name);
-  }
   async function fillForm(shortcutKey) {
     await getButton('letters.write').click();
     await page
@@ -30,17 +26,17 @@ test('letters', async ({ page, t, language }) => {
   }
 
   await openPreview(page, { path: '/letter', plan: 'premium', demo: true });
-  await captureWhenVisible(getButton('letters.write'), 'letters-empty');
+  await captureElement(getButton('letters.write'), 'letters-empty');
   await fillForm('letters.adultBirthday');
   await captureScreen(page, 'letter-form');
   await getButton('letters.lock').click();
-  await captureWhenVisible(getButton('letters.lockConfirm'), 'letter-confirmation');
+  await captureElement(getButton('letters.lockConfirm'), 'letter-confirmation');
   await getButton('letters.lockConfirm').click();
-  await captureWhenVisible(getButton('recoveryCode.share'), 'letter-recovery-code');
+  await captureElement(getButton('recoveryCode.confirm'), 'letter-recovery-code');
   await getButton('recoveryCode.confirm').click();
 
   await page.getByRole('button', { name: `${t('letters.locked')} ·` }).click();
-  await captureWhenVisible(getButton('common.delete'), 'letter-locked');
+  await captureElement(getButton('common.delete'), 'letter-locked');
   await getButton('common.back').click();
   await fillForm('letters.nextBirthday');
   await getButton('letters.lock').click();
@@ -49,24 +45,26 @@ test('letters', async ({ page, t, language }) => {
 
   await page.clock.setSystemTime(dayjs().add(7, 'month').toDate());
   await openPreview(page, { path: '/', plan: 'premium' });
-  await captureWhenVisible(page.getByText(t('letters.announcementOverline')), 'letter-unread');
+  await captureElement(page.getByText(t('letters.announcementOverline')), 'letter-unread');
   await page.getByText(t('tabs.collections')).click();
-  await page.getByText(t('letters.unreadCount', { count: 1 })).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'letter-unread-tile');
+  await captureElement(
+    page.getByText(t('letters.unreadCount', { count: 1 })),
+    'letter-unread-tile',
+  );
   await openPreview(page, { path: '/letter', plan: 'premium' });
   const openLetterRow = page.getByRole('button', { name: LETTER_TEXTS[language].title });
-  await captureWhenVisible(openLetterRow, 'letters');
+  await captureElement(openLetterRow, 'letters');
   await openLetterRow.click();
-  await captureWhenVisible(getButton('letters.share'), 'letter-open');
+  await captureElement(getButton('letters.share'), 'letter-open');
 
   // The preview's secure store is localStorage, so this is a phone transfer.
   await page.evaluate(() => localStorage.clear());
   await openPreview(page, { path: '/letter', plan: 'premium' });
-  await captureWhenVisible(getButton('recoveryCode.enter'), 'letters-keyless');
+  await captureElement(getButton('recoveryCode.enter'), 'letters-keyless');
   await getButton('recoveryCode.enter').click();
   await page.getByRole('textbox').fill('7K2M-9QXD');
   await getButton('recoveryCode.submit').click();
-  await captureWhenVisible(page.getByRole('alert'), 'letter-recover');
+  await captureElement(page.getByRole('alert'), 'letter-recover');
 });
 
 test('unreadable letter draft', async ({ page, t }) => {
@@ -80,8 +78,7 @@ test('unreadable letter draft', async ({ page, t }) => {
   await page.evaluate(damageLetterKeys);
   await openPreview(page, { path: '/letter', plan: 'premium' });
   await getButton('letters.continueDraft').click();
-  await getButton('letters.startOver').waitFor();
-  await captureScreen(page, 'letter-draft-unreadable');
+  await captureElement(getButton('letters.startOver'), 'letter-draft-unreadable');
 });
 
 function damageLetterKeys() {

@@ -11,11 +11,7 @@ async function openLifetimeMap(page, t) {
 test('Collections and the Lifetime Map', async ({ page, t }) => {
   await openPreview(page, { path: '/collections', demo: true });
   await page.getByText(t('milestones.recordedCount', { count: 5 })).waitFor();
-  await page
-    .getByRole('button', { name: t('lifetimeMap.title') })
-    .locator('img')
-    .last()
-    .waitFor();
+  await page.getByText(t('lifetimeMap.cardSubtitle', { count: 0 })).waitFor({ state: 'hidden' });
   await captureScreen(page, 'collections');
   await openLifetimeMap(page, t);
   await captureScreen(page, 'lifetime-map');

@@ -1,14 +1,16 @@
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureElement, captureScreen } from './captureScreen.js';
 
 test('milestones', async ({ page, t }) => {
   const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
   const selectFilter = (filter) =>
     page.getByRole('radio', { name: t(`milestones.filters.${filter}`) }).click();
   await openPreview(page, { path: '/milestone', plan: 'premium', demo: true });
-  await page.getByText(t('standardMilestones.runs.title'), { exact: true }).waitFor();
-  await captureScreen(page, 'milestones-suggested');
+  await captureElement(
+    page.getByText(t('standardMilestones.runs.title'), { exact: true }),
+    'milestones-suggested',
+  );
   await selectFilter('recorded');
   await captureScreen(page, 'milestones-recorded');
 
@@ -20,11 +22,12 @@ test('milestones', async ({ page, t }) => {
   const ageToInput = page.getByRole('textbox', { name: t('milestones.ageTo'), exact: true });
   await ageToInput.fill('2');
   await clickButton(t('common.save'));
-  await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'milestone-form');
+  await captureElement(page.getByRole('alert'), 'milestone-form');
 
   await ageToInput.fill('6');
   await clickButton(t('common.save'));
-  await page.getByRole('heading', { name: t('milestones.sections.custom'), exact: true }).waitFor();
-  await captureScreen(page, 'milestones-all');
+  await captureElement(
+    page.getByRole('heading', { name: t('milestones.sections.custom'), exact: true }),
+    'milestones-all',
+  );
 });

@@ -1,6 +1,6 @@
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureElement, captureScreen } from './captureScreen.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -27,12 +27,10 @@ test('search, questions and reminders', async ({ page, t }) => {
 
   await openPreview(page, { path: '/reminders' });
   await page.getByRole('switch', { name: t('reminders.question.name') }).click();
-  await page.getByText(t('reminders.time'), { exact: true }).waitFor();
-  await captureScreen(page, 'reminders');
+  await captureElement(page.getByText(t('reminders.time'), { exact: true }), 'reminders');
 
   await openPreview(page, { path: '/question' });
-  await page.getByRole('button', { name: t('questions.swap') }).waitFor();
-  await captureScreen(page, 'weekly-question');
+  await captureElement(page.getByRole('button', { name: t('questions.swap') }), 'weekly-question');
 
   await openAfterDays(190, '/interview');
   await answerInterviewQuestion('Ketchup');

@@ -1,7 +1,7 @@
 import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureElement, captureScreen } from './captureScreen.js';
 
 // The owner's first sync pulls the journal and downloads its files.
 const FIRST_SYNC_TIMEOUT_MS = 90_000;
@@ -18,8 +18,7 @@ async function openSecondYear(page, t) {
 
 test('recaps on the free plan', async ({ page, t }) => {
   await openPreview(page, { path: '/recap', demo: true });
-  await page.getByText(t('recaps.seePremium')).waitFor();
-  await captureScreen(page, 'recaps-free');
+  await captureElement(page.getByText(t('recaps.seePremium')), 'recaps-free');
 });
 
 test('recaps without family', async ({ page, t }) => {
@@ -52,8 +51,7 @@ test('recaps without family', async ({ page, t }) => {
     .first()
     .click();
   await getButton(page, t('common.delete')).click();
-  await getButton(page, t('recaps.update')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'recap-hidden-memory');
+  await captureElement(getButton(page, t('recaps.update')), 'recap-hidden-memory');
   await getButton(page, t('recaps.update')).click();
   await getButton(page, t('recaps.regenerate')).hover();
   await captureScreen(page, 'recap-regenerate');
@@ -65,24 +63,21 @@ test('recaps without family', async ({ page, t }) => {
 
   const id = new URL(page.url()).pathname.split('/').at(-1);
   await openPreview(page, { path: `/recap/form?id=${id}&intent=sentence`, plan: 'premium' });
-  await page.getByRole('textbox').waitFor();
-  await captureScreen(page, 'recap-sentence');
+  await captureElement(page.getByRole('textbox'), 'recap-sentence');
 });
 
 test('a slideshow with a video', async ({ page, t, language }) => {
   const videoTitle = { en: 'Higher!', sv: 'Högre!' }[language];
   await openPreview(page, { path: '/recap', plan: 'premium', demo: true });
   await page.getByText(videoTitle).filter({ visible: true }).first().click();
-  await getButton(page, t('recaps.slideshow.start')).waitFor();
-  await captureScreen(page, 'recap-recent');
+  await captureElement(getButton(page, t('recaps.slideshow.start')), 'recap-recent');
   await getButton(page, t('recaps.slideshow.start')).click();
   await getButton(page, t('recaps.slideshow.pause')).click();
   const slideshow = page.getByRole('dialog');
   while ((await slideshow.getByText(videoTitle, { exact: true }).count()) === 0) {
     await getButton(page, t('recaps.slideshow.next')).click();
   }
-  await slideshow.locator('video').waitFor();
-  await captureScreen(page, 'recap-slide-video');
+  await captureElement(slideshow.locator('video'), 'recap-slide-video');
 });
 
 function refuseNextEmail(page) {
@@ -105,9 +100,7 @@ test('sending a recap', async ({ page, t, language }) => {
   await captureScreen(page, 'recap-send');
   await refuseNextEmail(page);
   await getButton(page, t('recaps.send')).click();
-  await page.getByText(t('errors.recap_email_missed')).waitFor();
-  await captureScreen(page, 'recap-email-missed');
+  await captureElement(page.getByText(t('errors.recap_email_missed')), 'recap-email-missed');
   await getButton(page, t('recaps.send')).click();
-  await page.getByText(t('recaps.emailed', { count: 3 })).waitFor();
-  await captureScreen(page, 'recap-sent');
+  await captureElement(page.getByText(t('recaps.emailed', { count: 3 })), 'recap-sent');
 });

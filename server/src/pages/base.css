@@ -32,12 +32,13 @@ h2 {
   letter-spacing: -0.015em;
 }
 
+/* Large sizes follow the viewport's width, so that an enlarged root font does not break a word. */
 h1 {
-  font-size: clamp(1.5rem, 8.5vw, 2.2rem);
+  font-size: clamp(1.2rem, 9vw, 2.2rem);
 }
 
 h2 {
-  font-size: 1.3rem;
+  font-size: clamp(1.05rem, 7.5vw, 1.3rem);
   font-weight: 600;
 }
 
@@ -231,7 +232,7 @@ textarea {
   padding: 16px 8px;
   border-radius: 16px;
   background: var(--surfaceMuted);
-  font-size: 1.5rem;
+  font-size: min(9vw, 1.5rem);
   font-weight: 700;
   letter-spacing: 3px;
   text-align: center;

@@ -1,6 +1,6 @@
 .avatar {
-  width: 4.4rem;
-  height: 4.4rem;
+  width: 88px;
+  height: 88px;
   border-radius: 50%;
   object-fit: cover;
 }
@@ -60,7 +60,7 @@ audio {
 
 blockquote {
   color: var(--accent);
-  font-size: 1.5rem;
+  font-size: clamp(1.1rem, 8.5vw, 1.5rem);
   font-weight: 600;
   line-height: 1.25;
 }
@@ -95,6 +95,10 @@ blockquote {
   padding: 14px 16px;
   border-radius: 16px;
   background: var(--background);
+}
+
+.comment .muted {
+  display: inline-block;
 }
 
 .comment summary {

@@ -37,41 +37,16 @@ export default function AccessRemovedView({ child }) {
             message={t('accessRemoved.message', { name, count: memoryCount })}
           >
             <View style={styles.actions}>
-              {memoryCount > 0 && (
-                <Button
-                  label={t('ownMemories.open')}
-                  onPress={() => router.navigate(`/memory?childId=${id}`)}
-                />
+              {listLinks(id, { memoryCount, letterCount, textCount }).map(
+                ([labelKey, href], index) => (
+                  <Button
+                    key={href}
+                    variant={index === 0 ? 'primary' : 'secondary'}
+                    label={t(labelKey)}
+                    onPress={() => router.navigate(href)}
+                  />
+                ),
               )}
-              {letterCount > 0 && (
-                <Button
-                  label={t('accessRemoved.letters')}
-                  onPress={() => router.navigate('/letter')}
-                />
-              )}
-              {textCount > 0 && (
-                <Button
-                  variant={memoryCount + letterCount > 0 ? 'secondary' : 'primary'}
-                  label={t('ownTexts.open')}
-                  onPress={() => router.navigate(`/own-texts?childId=${id}`)}
-                />
-              )}
-              {memoryCount + letterCount + textCount > 0 && (
-                <Button
-                  variant="secondary"
-                  label={t(
-                    letterCount + textCount > 0
-                      ? 'accessRemoved.exportAll'
-                      : 'accessRemoved.export',
-                  )}
-                  onPress={() => router.navigate(`/export?childId=${id}`)}
-                />
-              )}
-              <Button
-                variant="secondary"
-                label={t('family.join')}
-                onPress={() => router.navigate('/join')}
-              />
               <Button
                 variant="text"
                 label={t('accessRemoved.delete')}
@@ -83,6 +58,19 @@ export default function AccessRemovedView({ child }) {
       </QueryView>
     </ScrollView>
   );
+}
+
+/** Returns a `[labelKey, href]` for each button. */
+function listLinks(childId, { memoryCount, letterCount, textCount }) {
+  const exportKey =
+    letterCount + textCount > 0 ? 'accessRemoved.exportAll' : 'accessRemoved.export';
+  return [
+    memoryCount > 0 && ['ownMemories.open', `/memory?childId=${childId}`],
+    letterCount > 0 && ['accessRemoved.letters', '/letter'],
+    textCount > 0 && ['ownTexts.open', `/own-texts?childId=${childId}`],
+    memoryCount + letterCount + textCount > 0 && [exportKey, `/export?childId=${childId}`],
+    ['family.join', '/join'],
+  ].filter(Boolean);
 }
 
 const styles = StyleSheet.create({

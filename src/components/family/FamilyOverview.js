@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { useServiceMutation } from '../../hooks/common/useServiceMutation.js';
@@ -39,7 +38,7 @@ export default function FamilyOverview({ child }) {
               icon="key-outline"
               title={t('family.join')}
               subtitle={t('family.joinHint')}
-              onPress={() => router.navigate('/join')}
+              href="/join"
             />
             {child.canLeave && (
               <ListRow

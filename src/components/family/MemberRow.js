@@ -1,7 +1,7 @@
 import { INVITE_ROLES, ROLES } from '@minnebo/domain/permissions.js';
-import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { buildOwnerDialog, formatMemberName } from '../../utils/memberFormatters.js';
 import Avatar from '../common/Avatar.js';
 import ListRow from '../common/lists/ListRow.js';
@@ -12,11 +12,12 @@ import MemberSheet from './MemberSheet.js';
 /** The user's own row opens their account, where they can change their name. */
 export default function MemberRow({ child, member, transferMutation }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const sheetRef = useRef(null);
   const memberName = formatMemberName(t, member);
   const isPrimaryAmongOwners = child.owners?.length > 1 && member.userId === child.ownerId;
   const content = {
-    leading: <Avatar name={memberName} />,
+    leading: !hasLargeText && <Avatar name={memberName} />,
     title: member.isCurrentUser ? t('family.you', { memberName }) : memberName,
     subtitle: t(isPrimaryAmongOwners ? 'owners.primary' : `family.roles.${member.role}`),
   };
@@ -32,9 +33,7 @@ export default function MemberRow({ child, member, transferMutation }) {
     transferMutation.mutate(member);
   }
 
-  if (member.isCurrentUser) {
-    return <ListRow {...content} onPress={() => router.navigate('/account')} />;
-  }
+  if (member.isCurrentUser) return <ListRow {...content} href="/account" />;
   const canManageMember = member.role === 'owner' ? child.canManageOwners : child.canManage;
   if (!canManageMember) return <RowContent {...content} />;
 

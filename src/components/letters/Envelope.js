@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '../../hooks/common/usePalette.js';
-import { CONTROL_SIZES, CORNER_RADII } from '../../utils/theme.js';
-import Icon from '../common/Icon.js';
+import { CORNER_RADII } from '../../utils/theme.js';
+import Seal from './Seal.js';
 
 /** The picture of a locked letter. */
 export default function Envelope() {
@@ -16,9 +16,7 @@ export default function Envelope() {
         <Path d="M0 200 118 88M300 200 182 88" stroke={palette.onStrongFaint} strokeWidth={1.5} />
         <Path d="M0 0h300L150 112Z" fill={palette.onStrongFaint} />
       </Svg>
-      <View style={[styles.lockBadge, { backgroundColor: palette.highlight }]}>
-        <Icon name="lock-closed" size={28} color="gradientStart" />
-      </View>
+      <Seal icon="lock-closed" color="gradientStart" size={64} />
     </LinearGradient>
   );
 }
@@ -30,12 +28,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: CORNER_RADII.card,
     overflow: 'hidden',
-  },
-  lockBadge: {
-    width: CONTROL_SIZES.floating,
-    height: CONTROL_SIZES.floating,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: CORNER_RADII.pill,
   },
 });

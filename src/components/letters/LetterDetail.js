@@ -16,7 +16,7 @@ import ScrollScreen from '../common/screens/ScrollScreen.js';
 import Notice from '../common/status/Notice.js';
 import Envelope from './Envelope.js';
 import { formatTimeRemaining } from './formatTimeRemaining.js';
-import LetterSheet from './LetterSheet.js';
+import LetterPaper from './LetterPaper.js';
 import MissingKeyNotice from './MissingKeyNotice.js';
 
 export default function LetterDetail({ child, letter }) {
@@ -47,7 +47,7 @@ function OpenLetter({ child, letter, onDelete }) {
       title={t('letters.detailTitle')}
       footer={<EditDeleteBar action={shareAction} onDelete={onDelete} />}
     >
-      <LetterSheet child={child} title={title} body={letter.body} writtenDate={writtenDate} />
+      <LetterPaper child={child} title={title} body={letter.body} writtenDate={writtenDate} />
     </ScrollScreen>
   );
 }

@@ -22,7 +22,7 @@ export default function LettersTile({ child }) {
 }
 
 function getCountText(t, letters) {
-  // After a phone transfer, the code is easiest to find while the old phone is still at hand.
+  // Shown before any unlockDate, while the old device with the recovery code may still exist.
   if (letters.some(({ hasKey }) => !hasKey)) return t('letters.codeNeeded');
   return t('letters.count', { count: letters.length });
 }

@@ -1,5 +1,7 @@
+import { chunk } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { useRecoveryState, useShareText } from '../../hooks/letters/useLetters.js';
 import { CORNER_RADII, getTint, SPACING } from '../../utils/theme.js';
@@ -12,6 +14,7 @@ import MissingKeyNotice from './MissingKeyNotice.js';
 export default function RecoveryCodeCard() {
   const { t } = useTranslation();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const { code, keylessLetterCount } = useRecoveryState().data ?? {};
   const shareMutation = useShareText();
 
@@ -19,12 +22,12 @@ export default function RecoveryCodeCard() {
     <>
       {code && (
         <Card isPadded>
-          <AppText role="heading" weight="semiBold">
+          <AppText role="heading" variant="small" weight="bold">
             {t('recoveryCode.rowTitle')}
           </AppText>
           <View style={[styles.frame, { backgroundColor: getTint(palette.accent) }]}>
             <AppText selectable variant="heading" align="center" style={styles.code}>
-              {splitIntoTwoLines(code)}
+              {splitIntoLines(code, hasLargeText ? 2 : 3)}
             </AppText>
           </View>
           <AppText variant="small" color="textMuted">
@@ -46,13 +49,12 @@ export default function RecoveryCodeCard() {
   );
 }
 
-function splitIntoTwoLines(code) {
-  const groups = code.split('-');
-  const middleIndex = groups.length / 2;
-  return `${groups.slice(0, middleIndex).join('-')}\n${groups.slice(middleIndex).join('-')}`;
+function splitIntoLines(code, groupsPerLine) {
+  const lines = chunk(code.split('-'), groupsPerLine).map((groups) => groups.join('-'));
+  return lines.join('\n');
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: SPACING.lg, borderRadius: CORNER_RADII.input },
+  frame: { paddingVertical: SPACING.lg, borderRadius: CORNER_RADII.input },
   code: { letterSpacing: 1.5 },
 });

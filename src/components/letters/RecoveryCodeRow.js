@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecoveryState } from '../../hooks/letters/useLetters.js';
 import ListRow from '../common/lists/ListRow.js';
@@ -15,7 +14,7 @@ export default function RecoveryCodeRow() {
       color={keylessLetterCount > 0 ? 'warning' : 'accent'}
       title={t('recoveryCode.rowTitle')}
       subtitle={t(keylessLetterCount > 0 ? 'recoveryCode.rowMissing' : 'recoveryCode.rowHint')}
-      onPress={() => router.navigate(code ? '/letter/recovery-code' : '/letter/recover')}
+      href={code ? '/letter/recovery-code' : '/letter/recover'}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { formatYearRange } from '../../utils/formatters.js';
 import { CORNER_RADII, SPACING } from '../../utils/theme.js';
@@ -22,6 +23,7 @@ import YearCover from './YearCover.js';
 export default function ExpandedYear({ year, arc, scale, maxMonthCount, onPress }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const isCurrent = year.status === 'current';
   const title = t('lifetimeMap.age', { count: year.ageInYears });
   const periodText = isCurrent ? t('lifetimeMap.today') : formatYearRange(year);
@@ -68,7 +70,7 @@ export default function ExpandedYear({ year, arc, scale, maxMonthCount, onPress 
           <AppText {...textProps} variant="small" color="textMuted" style={styles.count}>
             {countText}
           </AppText>
-          <Icon name="chevron-forward" size={12} color="textMuted" />
+          {!hasLargeText && <Icon name="chevron-forward" size={12} color="textMuted" />}
         </View>
       </View>
     </AppPressable>

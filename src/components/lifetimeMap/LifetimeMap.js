@@ -17,7 +17,7 @@ import TrackStart from './TrackStart.js';
 import YearSlider from './YearSlider.js';
 
 const MAX_WIDTH = 480;
-// While today is this near the top, the map opens at its heading.
+// While the current year's index is below this count, the map opens at scroll offset 0.
 const UNSCROLLED_YEAR_COUNT = 3;
 
 export default function LifetimeMap({ child, map }) {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../hooks/common/usePalette.js';
 import { useLifetimeMap } from '../../hooks/useLifetimeMap.js';
 import { CORNER_RADII } from '../../utils/theme.js';
@@ -14,6 +15,7 @@ const COVER_OVERLAP = 9;
 export default function LifetimeMapCard({ child }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const { years = [], memoryCount = 0 } = useLifetimeMap(child.id).data ?? {};
   const coverYears = years.filter((year) => year.cover).slice(-MAX_COVER_COUNT);
 
@@ -33,7 +35,7 @@ export default function LifetimeMapCard({ child }) {
   return (
     <GradientCard
       icon="map-outline"
-      accessory={covers.length > 0 ? <View>{covers}</View> : null}
+      accessory={covers.length > 0 && !hasLargeText && <View>{covers}</View>}
       overline={t('lifetimeMap.title')}
       title={t('lifetimeMap.childhood', { name: child.name })}
       subtitle={t('lifetimeMap.cardSubtitle', { count: memoryCount })}

@@ -6,7 +6,7 @@ import AppText from '../common/AppText.js';
 import Button from '../common/controls/Button.js';
 import StatusPill from '../common/status/StatusPill.js';
 
-/** The totals double as the legend: each pill has the symbol that the track uses. */
+/** The totals are also the legend: each pill has the symbol that the track uses. */
 export default function MapHeader({ child, map }) {
   const { t } = useTranslation();
   const isEmpty = map.memoryCount === 0;

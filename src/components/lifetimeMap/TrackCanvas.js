@@ -35,7 +35,6 @@ export default function TrackCanvas({ year, arc, scale, children }) {
             {...strokeProps}
             d={buildTrackPath(arc, ARC_END)}
             stroke={palette.outline}
-            strokeOpacity={0.6}
             strokeWidth={2.5}
             strokeDasharray={[DASH_LENGTH, dashPeriod - DASH_LENGTH]}
             strokeDashoffset={dashPeriod / 2}

@@ -5,7 +5,7 @@ import ChildAvatar from '../children/ChildAvatar.js';
 import AppText from '../common/AppText.js';
 import { MAX_FONT_SCALE } from './geometry.js';
 
-const HEIGHT = 88;
+const AVATAR_SIZE = 40;
 
 /** The birth. Its avatar touches the start of the first year's track. */
 export default function TrackStart({ child }) {
@@ -13,7 +13,7 @@ export default function TrackStart({ child }) {
 
   return (
     <View accessible style={styles.start}>
-      <ChildAvatar child={child} size={40} />
+      <ChildAvatar child={child} size={AVATAR_SIZE} />
       <View style={styles.text}>
         <AppText variant="overline" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('lifetimeMap.born')}
@@ -28,13 +28,13 @@ export default function TrackStart({ child }) {
 
 const styles = StyleSheet.create({
   start: {
-    height: HEIGHT,
-    marginTop: SPACING.sm,
-    marginBottom: -HEIGHT / 2,
+    marginTop: SPACING.xxl,
+    marginBottom: -AVATAR_SIZE / 2,
     marginLeft: '50%',
     flexDirection: 'row',
-    alignItems: 'center',
+    // Large text grows upwards, away from the first year's label.
+    alignItems: 'flex-end',
     gap: SPACING.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minHeight: AVATAR_SIZE, justifyContent: 'center' },
 });

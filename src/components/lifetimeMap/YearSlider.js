@@ -80,7 +80,7 @@ export default function YearSlider({ years, yearOffsets, scrollRef, scrollOffset
       onAccessibilityAction={scrollToAdjacentYear}
       style={[styles.row, styles.slider]}
     >
-      <AppText variant="small" weight="semiBold">
+      <AppText variant="small" weight="semiBold" maxSize="control">
         {t('lifetimeMap.slider')}
       </AppText>
       <GestureDetector gesture={panGesture}>
@@ -94,7 +94,9 @@ export default function YearSlider({ years, yearOffsets, scrollRef, scrollOffset
               {ageInYears}
             </AppText>
           </View>
-          <View style={[styles.track, styles.fill, { backgroundColor: palette.outline }]} />
+          <View
+            style={[styles.track, styles.remainingTrack, { backgroundColor: palette.outline }]}
+          />
         </View>
       </GestureDetector>
     </View>
@@ -106,7 +108,7 @@ const styles = StyleSheet.create({
   slider: { gap: SPACING.md, paddingLeft: SPACING.xs },
   touchArea: { flex: 1, height: CONTROL_SIZES.minimum },
   track: { height: TRACK_HEIGHT, borderRadius: CORNER_RADII.pill },
-  fill: { flex: 1 },
+  remainingTrack: { flex: 1 },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

@@ -1,4 +1,4 @@
-// The track winds down the page in half circles, one per year, to the left and right in turn.
+// The track is a column of half circles, one per year, that alternate between left and right.
 // Lengths are design units, which the map scales from MAP_WIDTH to the screen. In a segment, x is
 // measured from the page's centre line and y from the segment's top.
 
@@ -7,7 +7,7 @@ export const COVER_RADIUS = 68;
 /** How far a month's dots reach beyond the track. */
 export const DOT_MARGIN = 53;
 
-/** Beyond this, a word no longer fits beside the cover. */
+/** Above this `fontScale`, a word of a year's label does not fit beside its cover. */
 export const MAX_FONT_SCALE = 1.6;
 
 const EXPANDED_ARC = { radius: 88, centerOffset: 46 };

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../utils/theme.js';
-import ChipGroup from '../common/controls/ChipGroup.js';
-import Field from '../common/forms/Field.js';
+import ChipField from '../common/forms/ChipField.js';
 import TextField from '../common/forms/TextField.js';
 
 const AGE_UNITS = ['years', 'months'];
@@ -13,13 +12,13 @@ export default function AgeRangeField({ ageUnit, onUnitChange, getInputProps }) 
   const { t } = useTranslation();
 
   return (
-    <Field label={t('milestones.ageLabel')} hint={t('milestones.ageHint')}>
-      <ChipGroup
-        label={t('milestones.ageLabel')}
-        options={AGE_UNITS.map((value) => ({ value, label: t(`milestones.units.${value}`) }))}
-        value={ageUnit}
-        onChange={onUnitChange}
-      />
+    <ChipField
+      label={t('milestones.ageLabel')}
+      hint={t('milestones.ageHint')}
+      options={AGE_UNITS.map((value) => ({ value, label: t(`milestones.units.${value}`) }))}
+      value={ageUnit}
+      onChange={onUnitChange}
+    >
       <View style={styles.row}>
         {AGE_FIELDS.map((field) => (
           <View key={field} style={styles.column}>
@@ -31,7 +30,7 @@ export default function AgeRangeField({ ageUnit, onUnitChange, getInputProps }) 
           </View>
         ))}
       </View>
-    </Field>
+    </ChipField>
   );
 }
 

@@ -6,7 +6,7 @@ import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/cards/Card.js';
 import Button from '../common/controls/Button.js';
-import IconBadge from '../common/IconBadge.js';
+import RowThumbnail from '../media/RowThumbnail.js';
 import { describeMilestone } from './describeMilestone.js';
 import EditMilestoneButton from './EditMilestoneButton.js';
 
@@ -18,7 +18,7 @@ export default function MilestoneCard({ child, milestone, ageInMonths }) {
   return (
     <Card isPadded>
       <View style={styles.header}>
-        <IconBadge icon={icon} size={48} isSquare />
+        <RowThumbnail icon={icon} />
         <View style={styles.title}>
           <AppText role="heading" weight="semiBold">
             {title}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToday } from '../../hooks/common/useToday.js';
 import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import AppList from '../common/lists/AppList.js';
+import CardList from '../common/lists/CardList.js';
 import ListRow from '../common/lists/ListRow.js';
 import ListSection from '../common/lists/ListSection.js';
 import MessageView from '../common/status/MessageView.js';
@@ -21,7 +21,7 @@ export default function MilestoneList({ child, collection, filter, onShowAll, on
   const items = buildListItems(collection, { filter, ageInMonths });
   const hasItems = items.length > 0;
 
-  function renderContent({ type, key, milestone, memory }) {
+  function renderCard({ type, key, milestone, memory }) {
     if (type === 'recorded') {
       return <RecordedMilestoneCard child={child} milestone={milestone} memory={memory} />;
     }
@@ -36,14 +36,11 @@ export default function MilestoneList({ child, collection, filter, onShowAll, on
   }
 
   return (
-    <AppList
-      data={items}
-      renderItem={({ item }) => <View style={styles.item}>{renderContent(item)}</View>}
-      contentContainerStyle={{
-        paddingHorizontal: SPACING.lg,
-        paddingBottom: insets.bottom + SPACING.lg,
-      }}
-      ListHeaderComponent={
+    <CardList
+      items={items}
+      renderCard={renderCard}
+      bottomInset={insets.bottom + SPACING.lg}
+      header={
         hasItems ? (
           <AppText variant="small" color="textMuted" style={styles.introduction}>
             {t(`milestones.introductions.${filter}`, { name: child.name })}
@@ -58,16 +55,18 @@ export default function MilestoneList({ child, collection, filter, onShowAll, on
           action={{ label: t('milestones.showAll'), onPress: onShowAll }}
         />
       }
-      ListFooterComponent={
+      footer={
         hasItems && child.canManage ? (
-          <ListSection>
-            <ListRow
-              icon="add"
-              title={t('milestones.add')}
-              subtitle={t('milestones.addHint')}
-              onPress={onAdd}
-            />
-          </ListSection>
+          <View style={styles.footer}>
+            <ListSection>
+              <ListRow
+                icon="add"
+                title={t('milestones.add')}
+                subtitle={t('milestones.addHint')}
+                onPress={onAdd}
+              />
+            </ListSection>
+          </View>
         ) : null
       }
     />
@@ -75,7 +74,7 @@ export default function MilestoneList({ child, collection, filter, onShowAll, on
 }
 
 const styles = StyleSheet.create({
-  introduction: { padding: SPACING.xs, paddingBottom: SPACING.lg },
+  introduction: { padding: SPACING.xs },
   section: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
-  item: { paddingBottom: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg },
 });

@@ -34,7 +34,6 @@ export default function MilestonesScreen({ child }) {
     >
       <View style={styles.filters}>
         <ChipGroup
-          isScrollable
           label={t('milestones.filterLabel')}
           options={FILTERS.map((value) => ({ value, label: t(`milestones.filters.${value}`) }))}
           value={filter}

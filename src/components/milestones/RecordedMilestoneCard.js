@@ -3,17 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatAge, getMemoryLabel } from '../../utils/formatters.js';
 import { openMemory } from '../../utils/navigation.js';
-import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import { SPACING } from '../../utils/theme.js';
 import Card from '../common/cards/Card.js';
 import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
-import IconBadge from '../common/IconBadge.js';
 import RowContent from '../common/lists/RowContent.js';
-import MediaThumbnail from '../media/MediaThumbnail.js';
+import RowThumbnail from '../media/RowThumbnail.js';
 import { describeMilestone } from './describeMilestone.js';
 import EditMilestoneButton from './EditMilestoneButton.js';
-
-const THUMBNAIL_SIZE = 48;
 
 /** Links to `memory`. `milestone` is undefined if this device does not have it. */
 export default function RecordedMilestoneCard({ child, milestone, memory }) {
@@ -37,13 +34,7 @@ export default function RecordedMilestoneCard({ child, milestone, memory }) {
         <RowContent
           title={title}
           subtitle={t('milestones.recordedAt', { date, age })}
-          leading={
-            mediaItem ? (
-              <MediaThumbnail item={mediaItem} hasPlayBadge={false} style={styles.thumbnail} />
-            ) : (
-              <IconBadge icon={icon} size={THUMBNAIL_SIZE} isSquare />
-            )
-          }
+          leading={<RowThumbnail item={mediaItem} icon={icon} />}
         >
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </RowContent>
@@ -61,5 +52,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   link: { flex: 1 },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: CORNER_RADII.icon },
 });

@@ -8,8 +8,8 @@ import IconButton from '../common/controls/IconButton.js';
 export default function PromptCard({ overline, title, dismissAction, children }) {
   return (
     <Card isPadded>
-      <View style={[styles.text, dismissAction && styles.dismissibleText]}>
-        <AppText variant="overline" color="accent">
+      <View style={styles.text}>
+        <AppText variant="overline" color="accent" style={dismissAction && styles.buttonInset}>
           {overline}
         </AppText>
         <AppText variant="heading" aria-live="polite">
@@ -26,7 +26,7 @@ export default function PromptCard({ overline, title, dismissAction, children })
 
 const styles = StyleSheet.create({
   text: { gap: SPACING.xs },
-  dismissibleText: { paddingRight: SPACING.xl },
+  buttonInset: { paddingRight: SPACING.xl },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   dismissButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

@@ -25,7 +25,7 @@ function RecapCard({ child, recap }) {
   return (
     <Card>
       <AppPressable label={labels.join(', ')} onPress={() => router.navigate(`/recap/${recap.id}`)}>
-        {recap.collageItems.length > 0 && <RecapCollage items={recap.collageItems} />}
+        <RecapCollage items={recap.collageItems} />
         <View style={styles.text}>
           <RecapHeading child={child} recap={recap} variant="heading" />
           <AppText variant="small" color="textMuted" numberOfLines={3}>

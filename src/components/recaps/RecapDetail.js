@@ -52,11 +52,7 @@ export default function RecapDetail({ child, recap }) {
 
   const header = (
     <>
-      {recap.collageItems.length > 0 && (
-        <Card aria-hidden>
-          <RecapCollage items={recap.collageItems} />
-        </Card>
-      )}
+      <RecapCollage items={recap.collageItems} isRounded />
       <RecapHeading child={child} recap={recap} role="heading" variant="title" />
       <Button
         variant="secondary"

@@ -2,6 +2,7 @@ import { MIN_RECAP_MEMORY_COUNT } from '@minnebo/domain/recaps/recap.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { useRecapCount, useRecaps } from '../../hooks/recaps/useRecaps.js';
 import { usePullToRefresh } from '../../hooks/sync/useSync.js';
 import { openPremiumSheet } from '../../store/premiumSheet.js';
@@ -19,6 +20,7 @@ const FILTERS = ['all', 'week', 'month', 'year'];
 export default function RecapList({ child }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const [filter, setFilter] = useState('all');
   const recapsQuery = useRecaps({ childId: child.id, period: filter === 'all' ? null : filter });
   const recapCount = useRecapCount(child.id);
@@ -39,7 +41,7 @@ export default function RecapList({ child }) {
     return (
       <MessageView
         icon="sparkles-outline"
-        title={t('recaps.count', { count: 0 })}
+        title={t('recaps.emptyTitle')}
         message={t(needsPremium ? 'recaps.empty.free' : messageKey, {
           minimum: MIN_RECAP_MEMORY_COUNT,
         })}
@@ -52,7 +54,7 @@ export default function RecapList({ child }) {
     <>
       {recapCount > 0 && (
         <ChipGroup
-          isScrollable
+          isScrollable={!hasLargeText}
           label={t('recaps.filterLabel')}
           options={FILTERS.map((value) => ({ value, label: t(`recaps.filters.${value}`) }))}
           value={filter}

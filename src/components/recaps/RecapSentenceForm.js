@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
 import { useSaveRecapSentence } from '../../hooks/recaps/useRecaps.js';
-import Card from '../common/cards/Card.js';
 import Button from '../common/controls/Button.js';
 import FormScreen from '../common/forms/FormScreen.js';
 import TextField from '../common/forms/TextField.js';
@@ -41,11 +40,7 @@ export default function RecapSentenceForm({ child, recap }) {
         error={saveMutation.getFieldError('sentence')}
         onChangeText={updateSentence}
       />
-      {recap.collageItems.length > 0 && (
-        <Card aria-hidden>
-          <RecapCollage items={recap.collageItems} />
-        </Card>
-      )}
+      <RecapCollage items={recap.collageItems} isRounded />
     </FormScreen>
   );
 }

@@ -13,11 +13,11 @@ export default function RecapSlide({ slide: { text, isQuote, item }, heading, is
   const { VideoPlayer } = useServiceContext();
   const caption = (
     <View style={styles.caption}>
-      <AppText variant="overline" color="highlight" align="center">
+      <AppText variant="overline" color="highlight" align="center" maxFontSizeMultiplier={1.5}>
         {heading}
       </AppText>
       {text !== '' && (
-        <AppText variant="heading" color="onStrong" align="center">
+        <AppText variant="heading" color="onStrong" maxSize="barTitle" align="center">
           {isQuote ? formatQuote(t, text) : text}
         </AppText>
       )}

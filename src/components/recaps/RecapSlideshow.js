@@ -18,7 +18,7 @@ export default function RecapSlideshow({ child, recap, onClose }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  // The story is at hand while the memories load.
+  // The story's first paragraph is the only slide until the query resolves.
   const slides = useRecapSlides(recap.id).data ?? [{ text: recap.story.split('\n\n')[0] }];
   const { index, isLastSlide, isPaused, setIndex, setIsPaused } = useSlideshow(slides);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

@@ -11,7 +11,7 @@ import SheetError from './SheetError.js';
 /** A sheet's content for a recap that lists a private or deleted memory. */
 export default function RegenerationQuestion({ recap: currentRecap, closeSheet }) {
   const { t } = useTranslation();
-  // The question keeps its text while the sheet closes over the regenerated recap.
+  // Regeneration resets hiddenMemoryCount, which would change the title while the sheet closes.
   const [recap] = useState(currentRecap);
   const regenerateMutation = useRegenerateRecap({
     ...NO_ERROR_DIALOG,

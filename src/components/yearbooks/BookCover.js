@@ -10,7 +10,7 @@ import MediaThumbnail from '../media/MediaThumbnail.js';
 const PAPER_ASPECT_RATIO = 0.74;
 const MAX_SMALL_COVER_WIDTH = 160;
 
-/** A likeness of the printed cover, `width` points wide. It grows in height with a long title. */
+/** A preview of the printed cover, `width` points wide. It grows in height with a long title. */
 export default function BookCover({ title, photo, theme, width }) {
   const palette = usePalette();
   const size = { width, minHeight: width / PAPER_ASPECT_RATIO };

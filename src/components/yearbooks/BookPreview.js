@@ -27,9 +27,7 @@ export default function BookPreview({ yearbook, startsWithShopFormat }) {
   function openForm(chapter) {
     const { id } = yearbook.record;
     router.navigate(
-      chapter
-        ? { pathname: '/yearbook/chapter', params: { id, month: chapter.month } }
-        : { pathname: '/yearbook/cover', params: { id } },
+      chapter ? `/yearbook/chapter?id=${id}&month=${chapter.month}` : `/yearbook/cover?id=${id}`,
     );
   }
 

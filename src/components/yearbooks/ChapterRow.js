@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CORNER_RADII, SPACING } from '../../utils/theme.js';
+import { SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
 import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
-import IconBadge from '../common/IconBadge.js';
 import StatusPill from '../common/status/StatusPill.js';
-import MediaThumbnail from '../media/MediaThumbnail.js';
+import RowThumbnail from '../media/RowThumbnail.js';
 import PrivatePill from './PrivatePill.js';
-
-const PICTURE_SIZE = 72;
 
 export default function ChapterRow({ yearbookId, chapter }) {
   const { t } = useTranslation();
@@ -25,16 +22,10 @@ export default function ChapterRow({ yearbookId, chapter }) {
       label={[chapterLabel, title, photoCountText, outOfRangeText, isPrivate && t('memory.private')]
         .filter(Boolean)
         .join(', ')}
-      onPress={() =>
-        router.navigate({ pathname: '/yearbook/chapter', params: { id: yearbookId, month } })
-      }
+      onPress={() => router.navigate(`/yearbook/chapter?id=${yearbookId}&month=${month}`)}
       style={styles.row}
     >
-      {photos.length > 0 ? (
-        <MediaThumbnail item={photos[0]} style={styles.picture} />
-      ) : (
-        <IconBadge icon="leaf-outline" size={PICTURE_SIZE} isSquare />
-      )}
+      <RowThumbnail item={photos[0]} icon="leaf-outline" size={72} />
       <View style={styles.text}>
         <AppText variant="caption" weight="semiBold" color="accent">
           {[chapterLabel, photoCountText].filter(Boolean).join(' · ')}
@@ -52,7 +43,12 @@ export default function ChapterRow({ yearbookId, chapter }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: CORNER_RADII.icon },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   text: { flex: 1, gap: 2 },
 });

@@ -7,7 +7,6 @@ import AppPressable from '../common/controls/AppPressable.js';
 import Icon from '../common/Icon.js';
 import MediaThumbnail from '../media/MediaThumbnail.js';
 import PickerModal from './PickerModal.js';
-import PrivatePill from './PrivatePill.js';
 
 const COLUMN_COUNT = 3;
 
@@ -51,8 +50,8 @@ export default function PhotoPicker({
           </View>
         )}
         {memory.isPrivate && (
-          <View style={[badgeStyle, styles.privatePill]}>
-            <PrivatePill />
+          <View style={[badgeStyle, styles.lock]}>
+            <Icon name="lock-closed" size={16} color="accent" />
           </View>
         )}
       </AppPressable>
@@ -67,14 +66,14 @@ export default function PhotoPicker({
 const styles = StyleSheet.create({
   cell: { width: `${100 / COLUMN_COUNT}%`, padding: SPACING.xs },
   photo: { aspectRatio: 1, borderRadius: CORNER_RADII.input },
-  badge: { position: 'absolute', borderRadius: CORNER_RADII.pill },
-  checkmark: {
-    top: SPACING.md,
-    right: SPACING.md,
+  badge: {
+    position: 'absolute',
     width: 28,
     height: 28,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: CORNER_RADII.pill,
   },
-  privatePill: { bottom: SPACING.md, left: SPACING.md },
+  checkmark: { top: SPACING.md, right: SPACING.md },
+  lock: { bottom: SPACING.md, left: SPACING.md },
 });

@@ -20,12 +20,12 @@ export default function PickerModal({ title, subtitle, onClose, ...listProps }) 
     >
       <Screen>
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" align="center">
+          <AppText role="heading" variant="heading" maxSize="barTitle" align="center">
             {title}
           </AppText>
           {subtitle && (
             <View aria-live="polite" collapsable={false}>
-              <AppText variant="small" color="textMuted" align="center">
+              <AppText variant="small" color="textMuted" maxSize="control" align="center">
                 {subtitle}
               </AppText>
             </View>

@@ -12,7 +12,7 @@ import {
 import AppText from '../common/AppText.js';
 import Button from '../common/controls/Button.js';
 import ChipGroup from '../common/controls/ChipGroup.js';
-import Field from '../common/forms/Field.js';
+import ChipField from '../common/forms/ChipField.js';
 import FormScreen from '../common/forms/FormScreen.js';
 import TextField from '../common/forms/TextField.js';
 import ProgressPanel from '../common/status/ProgressPanel.js';
@@ -58,9 +58,7 @@ export default function PrintShopForm({ yearbook }) {
         variant="secondary"
         icon="book-outline"
         label={t('yearbook.previewPages')}
-        onPress={() =>
-          router.navigate({ pathname: '/yearbook/preview', params: { id, format: 'shop' } })
-        }
+        onPress={() => router.navigate(`/yearbook/preview?id=${id}&format=shop`)}
       />
     </>
   );
@@ -75,14 +73,12 @@ export default function PrintShopForm({ yearbook }) {
         />
       </View>
       <AppText>{t('yearbook.shop.coverMessage')}</AppText>
-      <Field label={t('yearbook.shop.unit')}>
-        <ChipGroup
-          label={t('yearbook.shop.unit')}
-          options={UNITS.map((value) => ({ value, label: t(`yearbook.shop.units.${value}`) }))}
-          value={coverSize.unit}
-          onChange={(unit) => updateValues({ unit })}
-        />
-      </Field>
+      <ChipField
+        label={t('yearbook.shop.unit')}
+        options={UNITS.map((value) => ({ value, label: t(`yearbook.shop.units.${value}`) }))}
+        value={coverSize.unit}
+        onChange={(unit) => updateValues({ unit })}
+      />
       {Object.keys(EMPTY_LENGTHS).map((field) => (
         <TextField
           key={field}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { CONTROL_SIZES, CORNER_RADII, SPACING } from '../../utils/theme.js';
 import { THEMES } from '../../utils/yearbookThemes.js';
 import AppText from '../common/AppText.js';
@@ -9,6 +10,7 @@ import Icon from '../common/Icon.js';
 
 export default function ThemeField({ value, onChange }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Field label={t('yearbook.theme')}>
@@ -20,7 +22,7 @@ export default function ThemeField({ value, onChange }) {
             label={t(`yearbook.themes.${name}`)}
             aria-checked={name === value}
             onPress={() => onChange(name)}
-            style={styles.option}
+            style={[styles.option, hasLargeText && styles.halfWidth]}
           >
             <View style={[styles.swatch, { backgroundColor: cover }]}>
               {name === value && <Icon name="checkmark" color="onStrong" />}
@@ -36,6 +38,7 @@ export default function ThemeField({ value, onChange }) {
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: { flexGrow: 1, minWidth: 64, alignItems: 'center', gap: SPACING.xs },
+  halfWidth: { flexBasis: '45%' },
   swatch: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -58,6 +58,7 @@ export default function YearbookDetail({ yearbook }) {
           isCompact
           icon="book-outline"
           label={t('yearbook.previewPages')}
+          style={styles.action}
           onPress={() => openRoute('/yearbook/preview')}
         />
         <Button
@@ -65,6 +66,7 @@ export default function YearbookDetail({ yearbook }) {
           isCompact
           icon="create-outline"
           label={t('yearbook.editCover')}
+          style={styles.action}
           onPress={() => openRoute('/yearbook/cover')}
         />
       </View>
@@ -100,5 +102,6 @@ export default function YearbookDetail({ yearbook }) {
 
 const styles = StyleSheet.create({
   cover: { alignItems: 'center', gap: SPACING.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
 });

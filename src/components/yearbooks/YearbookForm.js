@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useChildren } from '../../hooks/children/useChildren.js';
 import { useCreateYearbook, useYearOptions } from '../../hooks/useYearbooks.js';
 import Button from '../common/controls/Button.js';
-import ChipGroup from '../common/controls/ChipGroup.js';
+import ChipField from '../common/forms/ChipField.js';
 import Field from '../common/forms/Field.js';
 import FormScreen from '../common/forms/FormScreen.js';
 import RadioRow from '../common/forms/RadioRow.js';
@@ -54,23 +54,19 @@ export default function YearbookForm({ child }) {
       }
     >
       {ownedChildren.length > 1 && (
-        <Field label={t('yearbook.child')}>
-          <ChipGroup
-            label={t('yearbook.child')}
-            options={ownedChildren.map(({ id, name }) => ({ value: id, label: name }))}
-            value={childId}
-            onChange={setChildId}
-          />
-        </Field>
-      )}
-      <Field label={t('yearbook.yearType')}>
-        <ChipGroup
-          label={t('yearbook.yearType')}
-          options={YEAR_TYPES.map((value) => ({ value, label: t(`yearbook.yearTypes.${value}`) }))}
-          value={yearType}
-          onChange={setYearType}
+        <ChipField
+          label={t('yearbook.child')}
+          options={ownedChildren.map(({ id, name }) => ({ value: id, label: name }))}
+          value={childId}
+          onChange={setChildId}
         />
-      </Field>
+      )}
+      <ChipField
+        label={t('yearbook.yearType')}
+        options={YEAR_TYPES.map((value) => ({ value, label: t(`yearbook.yearTypes.${value}`) }))}
+        value={yearType}
+        onChange={setYearType}
+      />
       <Field label={t('yearbook.year')}>
         <QueryView query={optionsQuery}>
           {() => <ListSection>{options.map(renderOption)}</ListSection>}

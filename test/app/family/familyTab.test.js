@@ -37,7 +37,7 @@ describe('the owner', () => {
     await selectOption('Contributor');
     await selectOption('Share them');
     await typeText('Your name', 'Elin');
-    await pressButton('Sync and create invite');
+    await pressButton('Sync and invite');
     await pressButton('Share invite');
 
     const { invites } = await getFamily(owner.context, child.id);
@@ -53,7 +53,7 @@ describe('the owner', () => {
     const { owner } = await startFamilyScenario();
     await renderApp(owner, { initialUrl: '/invite' });
 
-    await pressButton('Sync and create invite');
+    await pressButton('Sync and invite');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/your earlier memories/);
   });
@@ -64,7 +64,7 @@ describe('the owner', () => {
     await renderApp(owner, { initialUrl: '/invite' });
     await selectOption('Share them');
     await typeText('Your name', 'Elin');
-    await pressButton('Sync and create invite');
+    await pressButton('Sync and invite');
     await screen.findByText('Getting the journal ready');
 
     await selectOption('Keep them private');

@@ -52,7 +52,7 @@ test('pressing again after a lost response shows the same invite', async () => {
   await renderApp(owner, { initialUrl: `/invite?childId=${child.id}` });
   await selectOption(/^Share them/);
   await typeText('Your name', 'Elin');
-  await pressButton('Sync and create invite');
+  await pressButton('Sync and invite');
   await pressButton('OK');
 
   await pressButton('Create invite');

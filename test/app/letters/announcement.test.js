@@ -40,7 +40,7 @@ test('the tile announces an unlocked letter until it is read', async () => {
   await openWithUnlockedLetter('/collections');
 
   await pressButton('Letters, 1 letter, 1 to read');
-  await pressButton('For your birthday, Unlocked, and not read yet');
+  await pressButton('For your birthday, Not read yet');
   await screen.findByText('Written when Mira was 15 months old');
   await pressButton('Back');
   await pressButton('Back');

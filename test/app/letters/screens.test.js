@@ -186,7 +186,7 @@ describe('a letter', () => {
     device.adapters.clock.setNow(UNLOCK_TIME);
     await renderApp(device, { initialUrl: '/letter' });
 
-    await pressButton('For your birthday, Unlocked, and not read yet');
+    await pressButton('For your birthday, Not read yet');
     await pressButton('Share letter');
 
     await waitFor(() =>

@@ -5,7 +5,7 @@ export default {
   join: {
     heading: 'Follow along',
     message: 'With an invite you see the memories that the family shares.',
-    namePlaceholder: 'Such as Grandma or Jonas',
+    namePlaceholder: 'Such as Gran',
     accountHint: 'You join as {{email}}. The journal’s owners see this address.',
     submit: 'Join',
   },

@@ -1,6 +1,6 @@
 export default {
   digest: {
-    title: 'Mejl om det som är nytt',
+    title: 'Mejl om nyheter',
     hint: 'Vi mejlar bara när något är nytt, och aldrig med foton eller text ur dagboken.',
     frequencies: { daily: 'Varje dag', weekly: 'Varje vecka', none: 'Inga mejl' },
   },

@@ -5,7 +5,7 @@ export default {
   join: {
     heading: 'Följ med i vardagen',
     message: 'Med en inbjudan ser du de minnen som familjen delar.',
-    namePlaceholder: 'Till exempel Mormor',
+    namePlaceholder: 'T.ex. Mormor',
     accountHint: 'Du går med som {{email}}. Dagbokens ägare ser adressen.',
     submit: 'Gå med',
   },

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../../hooks/common/usePalette.js';
 import { CONTROL_SIZES, CORNER_RADII, SPACING } from '../../../utils/theme.js';
 import AppText from '../AppText.js';
@@ -24,6 +25,7 @@ export default function Button({
   onPress,
 }) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const { background, border, content } = VARIANT_COLORS[variant];
 
   return (
@@ -44,7 +46,7 @@ export default function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={palette[content]} />}
-      {icon && !isLoading && <Icon name={icon} color={content} />}
+      {icon && !isLoading && !hasLargeText && <Icon name={icon} color={content} />}
       <AppText
         variant={isCompact ? 'small' : 'body'}
         weight="semiBold"

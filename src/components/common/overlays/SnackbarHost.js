@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../../hooks/common/usePalette.js';
 import { hideSnackbar, useSnackbarStore } from '../../../store/snackbar.js';
 import { CORNER_RADII, SPACING } from '../../../utils/theme.js';
@@ -15,6 +16,7 @@ const BOTTOM_OFFSET = 152;
 /** Renders the message of `showSnackbar`. */
 export default function SnackbarHost() {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const snackbar = useSnackbarStore((state) => state.snackbar);
 
@@ -40,7 +42,15 @@ export default function SnackbarHost() {
 
   return (
     <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <View role="status" style={[styles.snackbar, colors, !action && styles.noPointerEvents]}>
+      <View
+        role="status"
+        style={[
+          styles.snackbar,
+          colors,
+          hasLargeText && styles.flexWrap,
+          !action && styles.noPointerEvents,
+        ]}
+      >
         <AppText variant="small" color="background" maxSize="control" style={styles.message}>
           {message}
         </AppText>
@@ -68,11 +78,12 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.lg,
+    columnGap: SPACING.lg,
     paddingHorizontal: 20,
     borderWidth: 1,
     borderRadius: CORNER_RADII.card,
   },
+  flexWrap: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   noPointerEvents: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
   action: { alignItems: 'center', justifyContent: 'center' },

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DisplayNameField from '../../account/DisplayNameField.js';
-import { changeChoice } from '../changeChoice.js';
 import RoleField from '../RoleField.js';
 import EarlierMemoriesField from './EarlierMemoriesField.js';
 import SharingFormScreen from './SharingFormScreen.js';
 import SiblingMembersOffer from './SiblingMembersOffer.js';
+import { updateField } from './updateField.js';
 
 /** `mutation` is `useCreateInvite`. */
 export default function InviteForm({ child, account, mutation }) {
@@ -27,19 +27,19 @@ export default function InviteForm({ child, account, mutation }) {
   return (
     <SharingFormScreen textKey="invite" account={account} mutation={mutation} onSubmit={submitForm}>
       <SiblingMembersOffer child={child} disabled={mutation.isPending} />
-      <RoleField value={role} onChange={(value) => changeChoice(mutation, setRole, value)} />
+      <RoleField value={role} onChange={(value) => updateField(mutation, setRole, value)} />
       {isFirstInvite && (
         <EarlierMemoriesField
           error={mutation.getFieldError('earlierVisibility')}
           value={earlierVisibility}
-          onChange={(value) => changeChoice(mutation, setEarlierVisibility, value)}
+          onChange={(value) => updateField(mutation, setEarlierVisibility, value)}
         />
       )}
       <DisplayNameField
         placeholder={t('invite.namePlaceholder')}
         error={mutation.getFieldError('displayName')}
         value={displayName}
-        onChangeText={(text) => changeChoice(mutation, setDisplayName, text)}
+        onChangeText={(text) => updateField(mutation, setDisplayName, text)}
       />
     </SharingFormScreen>
   );

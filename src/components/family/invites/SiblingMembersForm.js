@@ -11,9 +11,9 @@ import Field from '../../common/forms/Field.js';
 import ListSection from '../../common/lists/ListSection.js';
 import RowContent from '../../common/lists/RowContent.js';
 import SwitchRow from '../../common/lists/SwitchRow.js';
-import { changeChoice } from '../changeChoice.js';
 import EarlierMemoriesField from './EarlierMemoriesField.js';
 import SharingFormScreen from './SharingFormScreen.js';
+import { updateField } from './updateField.js';
 
 export default function SiblingMembersForm({ child, account }) {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ export default function SiblingMembersForm({ child, account }) {
               subtitle={t(`family.roles.${getSiblingRole(member.role)}`)}
               value={Boolean(selection[member.id])}
               onChange={(value) =>
-                changeChoice(mutation, setSelection, { ...selection, [member.id]: value })
+                updateField(mutation, setSelection, { ...selection, [member.id]: value })
               }
             />
           ))}
@@ -62,7 +62,7 @@ export default function SiblingMembersForm({ child, account }) {
         <EarlierMemoriesField
           error={mutation.getFieldError('earlierVisibility')}
           value={earlierVisibility}
-          onChange={(value) => changeChoice(mutation, setEarlierVisibility, value)}
+          onChange={(value) => updateField(mutation, setEarlierVisibility, value)}
         />
       )}
     </SharingFormScreen>

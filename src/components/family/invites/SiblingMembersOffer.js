@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSiblingMembers } from '../../../hooks/family/useSiblingMembers.js';
 import ListRow from '../../common/lists/ListRow.js';
@@ -16,7 +15,7 @@ export default function SiblingMembersOffer({ child, disabled }) {
         title={t('siblingMembers.title')}
         subtitle={t('siblingMembers.hint')}
         disabled={disabled}
-        onPress={() => router.navigate(`/sibling-members?childId=${child.id}`)}
+        href={`/sibling-members?childId=${child.id}`}
       />
     </ListSection>
   );

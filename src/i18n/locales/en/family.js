@@ -20,9 +20,9 @@ export default {
     remove: 'Remove access',
     removeTitle: 'Remove {{memberName}}?',
     removeMessage:
-      '{{memberName}} loses access to {{name, possessive}} journal at once. The memories they have shared stay with you.',
+      '{{memberName}} can no longer open {{name, possessive}} journal, starting now. The memories they have shared stay with you.',
     join: 'Join with a code',
-    joinHint: 'If someone has invited you',
+    joinHint: 'If you have an invite',
     leave: 'Leave {{name, possessive}} journal',
     leaveTitle: 'Leave {{name, possessive}} journal?',
     leaveMessage:
@@ -97,9 +97,9 @@ export default {
       private: 'You can share them one by one later. Until then, new recaps leave them out.',
     },
     newMemoriesHint: 'New memories are shared unless you mark them Private.',
-    namePlaceholder: 'Such as Mum or Elin',
+    namePlaceholder: 'Such as Mum',
     submit: 'Create invite',
-    syncAndSubmit: 'Sync and create invite',
+    syncAndSubmit: 'Sync and invite',
     preparing: 'Getting the journal ready',
     readyTitle: 'Your invite is ready',
     readyMessage: 'Send it to one person. Whoever uses the link or the code first gets in.',

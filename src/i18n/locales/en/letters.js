@@ -1,7 +1,7 @@
 export default {
   letters: {
     title: 'Letters',
-    count_zero: 'No letters yet',
+    count_zero: 'None yet',
     count_one: '{{count}} letter',
     count_other: '{{count}} letters',
     write: 'Write a letter',
@@ -37,7 +37,7 @@ export default {
     detailTitle: 'Letter',
     writtenAtAge: 'Written when {{name}} was {{age}} old',
     writtenToNewborn: 'Written when {{name}} was a newborn',
-    unread: 'Unlocked, and not read yet',
+    unread: 'Not read yet',
     unreadCount_one: '{{count}} to read',
     unreadCount_other: '{{count}} to read',
     announcement_one: 'A letter to {{name}} has unlocked',
@@ -85,7 +85,7 @@ export default {
     missing_one: 'One letter needs the recovery code from the phone it came from.',
     missing_other: '{{count}} letters need the recovery code from the phone they came from.',
     enter: 'Enter code',
-    enterTitle: 'Enter recovery code',
+    enterTitle: 'Enter your code',
     enterIntroduction:
       'Your letters are here, but their keys stayed on the old phone. Enter the code you got when you locked your first letter or made the backup.',
     enterHint: 'Capitals, spaces and hyphens do not matter.',

@@ -46,7 +46,7 @@ export default {
     titleLabel: 'Title',
     titlePlaceholder: 'First night in a tent',
     infoLabel: 'Note (optional)',
-    infoPlaceholder: 'What would you like to remember when it happens?',
+    infoPlaceholder: 'Anything to remember?',
     ageLabel: 'Age (optional)',
     ageHint: 'We suggest the milestone around this age. Leave it empty for any age.',
     units: { months: 'Months', years: 'Years' },

@@ -2,11 +2,12 @@ export default {
   recaps: {
     title: 'Recaps',
     detailTitle: 'Recap',
-    count_zero: 'No recaps yet',
+    count_zero: 'None yet',
     count_one: '{{count}} recap',
     count_other: '{{count}} recaps',
     filterLabel: 'Period',
     filters: { all: 'All', week: 'Weeks', month: 'Months', year: 'Years' },
+    emptyTitle: 'No recaps yet',
     empty: {
       all: 'Save {{minimum}} memories or more in a week, month or year, and its story turns up here when it ends. Private memories are left out.',
       week: 'A week with at least {{minimum}} memories gets its recap on Monday.',

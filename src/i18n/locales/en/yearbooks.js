@@ -2,7 +2,7 @@ export default {
   yearbook: {
     title: 'Yearbook',
     listTitle: 'Yearbooks',
-    count_zero: 'No books yet',
+    count_zero: 'None yet',
     count_one: '{{count}} book',
     count_other: '{{count}} books',
     emptyTitle: 'Turn a year into a book',
@@ -41,7 +41,7 @@ export default {
     suggestedTextHint: 'This text follows the journal until you change it.',
     editedTextHint: 'A line in quotation marks is printed as a large quote.',
     addFromJournal: 'Add from the journal',
-    addFromJournalHint: 'Tap a memory to add it to the end of the text.',
+    addFromJournalHint: 'Tap one to add it.',
     inChapter: 'In the chapter',
     useSuggestedText: 'Use the suggested text',
     replaceTextTitle: 'Replace your text?',

@@ -22,7 +22,7 @@ export default {
     removeMessage:
       '{{memberName}} kan från och med nu inte se {{name, possessive}} dagbok. Minnen som personen har delat finns kvar hos dig.',
     join: 'Gå med via kod',
-    joinHint: 'Om någon har bjudit in dig',
+    joinHint: 'Om du är inbjuden',
     leave: 'Lämna {{name, possessive}} dagbok',
     leaveTitle: 'Lämna {{name, possessive}} dagbok?',
     leaveMessage:
@@ -87,7 +87,7 @@ export default {
     title: 'Bjud in familjen',
     signInTitle: 'Logga in för att bjuda in',
     signInMessage:
-      'Allt som behövs är din e-postadress. Bara de du bjuder in får se {{name, possessive}} dagbok.',
+      'Allt som behövs är din mejladress. Bara de du bjuder in får se {{name, possessive}} dagbok.',
     syncNotice:
       'När du bjuder in slår vi på synk och sparar hela din dagbok på kontot {{email}}. Familjen ser bara det du delar.',
     earlierMemories: 'Minnen du redan har sparat',
@@ -97,9 +97,9 @@ export default {
       private: 'Du kan dela dem ett i taget senare. Tills dess tas de inte med i nya återblickar.',
     },
     newMemoriesHint: 'Nya minnen delas om du inte gör dem privata.',
-    namePlaceholder: 'Till exempel Mamma',
+    namePlaceholder: 'T.ex. Mamma',
     submit: 'Skapa inbjudan',
-    syncAndSubmit: 'Synka och skapa inbjudan',
+    syncAndSubmit: 'Synka och bjud in',
     preparing: 'Gör i ordning dagboken',
     readyTitle: 'Din inbjudan är klar',
     readyMessage:

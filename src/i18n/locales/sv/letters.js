@@ -1,7 +1,7 @@
 export default {
   letters: {
     title: 'Brev',
-    count_zero: 'Inga brev än',
+    count_zero: 'Inga än',
     count_one: '{{count}} brev',
     count_other: '{{count}} brev',
     write: 'Skriv ett brev',
@@ -37,7 +37,7 @@ export default {
     detailTitle: 'Brev',
     writtenAtAge: 'Skrivet när {{name}} var {{age}}',
     writtenToNewborn: 'Skrivet när {{name}} var nyfödd',
-    unread: 'Upplåst, men inte läst än',
+    unread: 'Inte läst än',
     unreadCount_one: '{{count}} oläst',
     unreadCount_other: '{{count}} olästa',
     announcement_one: 'Ett brev till {{name}} har låsts upp',
@@ -65,7 +65,7 @@ export default {
     deleteConfirm: 'Radera brevet',
   },
   recoveryCode: {
-    title: 'Återställningskod',
+    title: 'Din kod',
     rowTitle: 'Återställningskod för brev',
     rowHint: 'Öppnar dina brev på en ny telefon',
     rowMissing: 'Ange den så att dina brev går att läsa',

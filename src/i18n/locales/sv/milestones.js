@@ -46,7 +46,7 @@ export default {
     titleLabel: 'Rubrik',
     titlePlaceholder: 'Första natten i tält',
     infoLabel: 'Anteckning (valfritt)',
-    infoPlaceholder: 'Vad vill du minnas när det händer?',
+    infoPlaceholder: 'Vad vill du minnas?',
     ageLabel: 'Ålder (valfritt)',
     ageHint:
       'Vi föreslår milstolpen runt den här åldern. Lämna tomt om åldern inte spelar någon roll.',

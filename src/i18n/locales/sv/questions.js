@@ -12,7 +12,7 @@ export default {
     emptyMessage: 'Frågorna handlar om dina egna barn. Du kan lägga till ett barn i Inställningar.',
   },
   interview: {
-    title: 'Födelsedagsintervju',
+    title: 'Årets intervju',
     heading: 'Fem frågor till {{name}}, {{ageInYears}}\u00a0år',
     introduction: 'Samma frågor kommer tillbaka varje födelsedag. Spara svaren ordagrant.',
     start: 'Börja intervjun',

@@ -2,11 +2,12 @@ export default {
   recaps: {
     title: 'Återblickar',
     detailTitle: 'Återblick',
-    count_zero: 'Inga återblickar än',
+    count_zero: 'Inga än',
     count_one: '{{count}} återblick',
     count_other: '{{count}} återblickar',
     filterLabel: 'Period',
     filters: { all: 'Alla', week: 'Veckor', month: 'Månader', year: 'År' },
+    emptyTitle: 'Inga återblickar än',
     empty: {
       all: 'Spara minst {{minimum}} minnen under en vecka, en månad eller ett år, så dyker berättelsen upp här efteråt. Privata minnen tas inte med.',
       week: 'En vecka med minst {{minimum}} minnen får sin återblick på måndagen.',

@@ -2,7 +2,7 @@ export default {
   yearbook: {
     title: 'Årsbok',
     listTitle: 'Årsböcker',
-    count_zero: 'Inga böcker än',
+    count_zero: 'Inga än',
     count_one: '{{count}} bok',
     count_other: '{{count}} böcker',
     emptyTitle: 'Gör en bok av ett år',
@@ -41,7 +41,7 @@ export default {
     suggestedTextHint: 'Texten följer dagboken tills du ändrar den.',
     editedTextHint: 'En rad inom citattecken skrivs ut som ett stort citat.',
     addFromJournal: 'Hämta ur dagboken',
-    addFromJournalHint: 'Tryck på ett minne för att lägga till det sist i texten.',
+    addFromJournalHint: 'Tryck på det du vill ha med.',
     inChapter: 'Med i kapitlet',
     useSuggestedText: 'Använd den föreslagna texten',
     replaceTextTitle: 'Vill du ersätta din text?',

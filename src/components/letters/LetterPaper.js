@@ -1,34 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useHasLargeText } from '../../hooks/common/useHasLargeText.js';
 import { usePalette } from '../../hooks/common/usePalette.js';
-import { CONTROL_SIZES, CORNER_RADII, SPACING } from '../../utils/theme.js';
+import { CORNER_RADII, SPACING } from '../../utils/theme.js';
 import AppText from '../common/AppText.js';
-import Icon from '../common/Icon.js';
 import { formatWritingAge } from './formatWritingAge.js';
+import Seal from './Seal.js';
 
 const ENVELOPE_HEIGHT = 132;
 
-/** An unlocked letter: a sheet of paper that stands in its opened envelope. */
-export default function LetterSheet({ child, title, body, writtenDate }) {
+/** An unlocked letter's text, drawn as paper above an open envelope. */
+export default function LetterPaper({ child, title, body, writtenDate }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
+  const colors = { backgroundColor: palette.surface, borderColor: palette.outlineSubtle };
 
   return (
     <View>
-      <View
-        style={[
-          styles.paper,
-          { backgroundColor: palette.surface, borderColor: palette.outlineSubtle },
-        ]}
-      >
+      <View style={[styles.paper, colors, hasLargeText && styles.narrowMargins]}>
         <AppText variant="small" color="textMuted" align="right">
           {t('format.date', { date: writtenDate })}
         </AppText>
         <AppText selectable role="heading" variant="heading" color="accent">
           {title}
         </AppText>
-        <AppText selectable style={styles.body}>
+        <AppText selectable style={!hasLargeText && styles.body}>
           {body}
         </AppText>
         <AppText variant="small" color="textMuted" align="right">
@@ -46,9 +44,7 @@ export default function LetterSheet({ child, title, body, writtenDate }) {
           <Path d="M0 0 150 50 300 0V100H0Z" fill={palette.gradientEnd} />
           <Path d="M0 100 150 50 300 100Z" fill={palette.onStrongFaint} />
         </Svg>
-        <View style={[styles.seal, { backgroundColor: palette.highlight }]}>
-          <Icon name="heart" size={22} color="gradientEnd" />
-        </View>
+        <Seal icon="heart" color="gradientEnd" size={44} />
       </View>
     </View>
   );
@@ -62,6 +58,7 @@ const styles = StyleSheet.create({
     paddingBottom: ENVELOPE_HEIGHT / 2 + SPACING.lg,
     borderWidth: StyleSheet.hairlineWidth,
   },
+  narrowMargins: { marginHorizontal: 0, paddingHorizontal: SPACING.lg },
   body: { lineHeight: 28 },
   envelope: {
     height: ENVELOPE_HEIGHT,
@@ -71,12 +68,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: CORNER_RADII.card,
     borderBottomRightRadius: CORNER_RADII.card,
     overflow: 'hidden',
-  },
-  seal: {
-    width: CONTROL_SIZES.minimum,
-    height: CONTROL_SIZES.minimum,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: CORNER_RADII.pill,
   },
 });
