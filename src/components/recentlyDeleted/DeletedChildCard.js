@@ -24,8 +24,8 @@ export default function DeletedChildCard({ child }) {
         variant="secondary"
         isCompact
         icon="arrow-undo-outline"
-        label={t('recentlyDeleted.restore')}
-        accessibleLabel={`${t('recentlyDeleted.restore')}: ${title}`}
+        label={t('recentlyDeleted.undelete')}
+        accessibleLabel={`${t('recentlyDeleted.undelete')}: ${title}`}
         isLoading={undeleteMutation.isPending}
         style={styles.button}
         onPress={() => undeleteMutation.mutate(child)}

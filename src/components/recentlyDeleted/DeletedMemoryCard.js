@@ -42,8 +42,8 @@ export default function DeletedMemoryCard({ memory, onUndelete, onPurge }) {
           variant="secondary"
           isCompact
           icon="arrow-undo-outline"
-          label={t('recentlyDeleted.restore')}
-          accessibleLabel={`${t('recentlyDeleted.restore')}: ${label}`}
+          label={t('recentlyDeleted.undelete')}
+          accessibleLabel={`${t('recentlyDeleted.undelete')}: ${label}`}
           onPress={onUndelete}
         />
       </View>

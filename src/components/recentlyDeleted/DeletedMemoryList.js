@@ -28,7 +28,7 @@ export default function DeletedMemoryList({ memories }) {
 
   function undeleteMemory({ id, date }) {
     undeleteMutation.mutate(id, {
-      onSuccess: () => showSnackbar(t('recentlyDeleted.restored', { date })),
+      onSuccess: () => showSnackbar(t('recentlyDeleted.undeleted', { date })),
     });
   }
 

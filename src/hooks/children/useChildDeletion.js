@@ -57,9 +57,9 @@ export function useUndeleteChild() {
     if (!(await getSetting(context, 'isSyncEnabled'))) {
       await requireConfirmation({
         icon: 'cloud-outline',
-        title: t('deletedChildren.restoreTitle', { name }),
-        message: t('deletedChildren.restoreMessage'),
-        confirmLabel: t('deletedChildren.restoreConfirm'),
+        title: t('deletedChildren.undeleteTitle', { name }),
+        message: t('deletedChildren.undeleteMessage'),
+        confirmLabel: t('deletedChildren.undeleteConfirm'),
       });
     }
     await undeleteChild(context, id);
@@ -69,7 +69,7 @@ export function useUndeleteChild() {
     onSuccess(result, { name }) {
       resetTimelineQuery();
       resetToTimeline();
-      showSnackbar(t('deletedChildren.restored', { name }));
+      showSnackbar(t('deletedChildren.undeleted', { name }));
     },
   });
 }

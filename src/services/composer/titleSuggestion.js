@@ -13,7 +13,7 @@ const MAX_PROMPT_BODY_LENGTH = 500;
 export async function generateTitle(context, { childId, date, body }) {
   const t = await getTranslator(context);
   const { name, birthDate } = await getChild(context, childId);
-  const heading = t('titlePrompt.facts', { name, age: formatAge(t, birthDate, date), date });
+  const heading = t('titlePrompt.heading', { name, age: formatAge(t, birthDate, date), date });
   const title = await generateText(
     context,
     {

@@ -112,7 +112,7 @@ export default {
   titlePrompt: {
     instructions:
       'Write one warm title of at most eight words, in English, for a photo in a child’s journal. You cannot see the photo. Use only the facts and the parent’s note below, and invent no places, people or events. Answer with the title only.',
-    facts: 'Child: {{name}}. Age: {{age}}. Date: {{date, longDate}}.',
+    heading: 'Child: {{name}}. Age: {{age}}. Date: {{date, longDate}}.',
   },
   errors: {
     camera_failed:

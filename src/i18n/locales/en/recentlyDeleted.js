@@ -7,8 +7,8 @@ export default {
     noMemoriesTitle: 'No deleted memories',
     daysLeft_one: '1 day left',
     daysLeft_other: '{{count}} days left',
-    restore: 'Restore',
-    restored: 'The memory from {{date, longDate}} is back',
+    undelete: 'Restore',
+    undeleted: 'The memory from {{date, longDate}} is back',
     purge: 'Delete now',
     purgeAll: 'Delete all now',
     purgeTitle_one: 'Delete this memory for good?',
@@ -19,10 +19,10 @@ export default {
     title: '{{name, possessive}} journal',
     deadline: 'You can get it back until {{purgeAt, longDate}}. The family will need new invites.',
     unavailable: 'Could not check for deleted journals. {{reason}}',
-    restoreTitle: 'Restore {{name, possessive}} journal?',
-    restoreMessage:
+    undeleteTitle: 'Restore {{name, possessive}} journal?',
+    undeleteMessage:
       'This turns on sync, which saves every journal on this phone to your account, private memories and letters included.',
-    restoreConfirm: 'Sync and restore',
-    restored: '{{name, possessive}} journal is back',
+    undeleteConfirm: 'Sync and restore',
+    undeleted: '{{name, possessive}} journal is back',
   },
 };

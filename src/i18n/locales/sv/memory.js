@@ -116,7 +116,7 @@ export default {
   titlePrompt: {
     instructions:
       'Skriv en varm rubrik på högst åtta ord, på svenska, till ett foto i ett barns dagbok. Du kan inte se fotot. Använd bara uppgifterna och förälderns anteckning nedan, och hitta inte på platser, personer eller händelser. Svara bara med rubriken.',
-    facts: 'Barn: {{name}}. Ålder: {{age}}. Datum: {{date, longDate}}.',
+    heading: 'Barn: {{name}}. Ålder: {{age}}. Datum: {{date, longDate}}.',
   },
   errors: {
     camera_failed:

@@ -6,8 +6,8 @@ export default {
     noMemoriesTitle: 'Inga raderade minnen',
     daysLeft_one: '1 dag kvar',
     daysLeft_other: '{{count}} dagar kvar',
-    restore: 'Återställ',
-    restored: 'Minnet från {{date, longDate}} är tillbaka',
+    undelete: 'Återställ',
+    undeleted: 'Minnet från {{date, longDate}} är tillbaka',
     purge: 'Radera nu',
     purgeAll: 'Radera alla nu',
     purgeTitle_one: 'Vill du radera minnet för gott?',
@@ -19,10 +19,10 @@ export default {
     deadline:
       'Du kan få tillbaka den fram till den {{purgeAt, longDate}}. Familjen behöver bjudas in igen.',
     unavailable: 'Det gick inte att söka efter raderade dagböcker. {{reason}}',
-    restoreTitle: 'Vill du återställa {{name, possessive}} dagbok?',
-    restoreMessage:
+    undeleteTitle: 'Vill du återställa {{name, possessive}} dagbok?',
+    undeleteMessage:
       'Då slås synk på, och alla dagböcker på telefonen sparas på ditt konto, även privata minnen och brev.',
-    restoreConfirm: 'Synka och återställ',
-    restored: '{{name, possessive}} dagbok är tillbaka',
+    undeleteConfirm: 'Synka och återställ',
+    undeleted: '{{name, possessive}} dagbok är tillbaka',
   },
 };

@@ -54,7 +54,7 @@ function buildPrompt(t, { child, recap, memories }) {
     ...sampleEvenly(quotes, MAX_QUOTE_COUNT),
     ...sampleEvenly(moments, MAX_MOMENT_COUNT),
   ]);
-  const heading = t('recapStory.facts', {
+  const heading = t('recapStory.promptHeading', {
     name: child.name,
     age: formatAge(t, child.birthDate, recap.end),
     start: recap.start,
