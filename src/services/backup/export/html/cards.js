@@ -11,7 +11,7 @@ import {
 export function renderMemoryCard(t, child, memory) {
   const { kind, date, title, body, isPrivate, isConflictCopy } = memory;
   const media = memory.media.filter((item) => item.file);
-  const facts = [
+  const subtitleParts = [
     t('format.date', { date }),
     formatAge(t, child.birthDate, date),
     formatAuthor(t, memory),
@@ -34,7 +34,7 @@ export function renderMemoryCard(t, child, memory) {
         missingCount > 0 &&
         html`<p class="missing">${t('htmlExport.missingFiles', { count: missingCount })}</p>`
       }
-      <p class="muted">${facts.filter(Boolean).join(' · ')}</p>
+      <p class="muted">${subtitleParts.filter(Boolean).join(' · ')}</p>
       ${renderReactions(t, memory.reactions)}
       ${memory.comments.map((comment) => renderComment(t, comment))}
     </div>
