@@ -19,6 +19,7 @@ const zones = [
   ...forbidUpwardImports(SERVER_LAYERS),
   { target: ['app', 'src/components'], from: ['src/services', 'src/database'] },
   { target: 'src/hooks', from: 'src/database' },
+  { target: 'src/services/sync', from: ['src/services/account', 'src/services/family'] },
   { target: ['src/utils', 'src/i18n', 'src/store'], from: APP_LAYERS },
   { target: 'server/src/routes', from: 'server/src/repositories' },
   {
