@@ -73,9 +73,9 @@ const DEFAULT_EXPORT_RULES = {
 export function defineRecordType(rules) {
   const parentRules = rules.parent && buildParentRules(rules.parent);
   const definition = { ...DEFAULT_RULES, ...parentRules, ...rules };
-  /** Decides whether a partial export holds the record. By default, a hidden one counts as private. */
+  /** Decides whether a partial export holds the record. The default follows its scope. */
   const isIncluded = (row, { includesPrivate }) =>
-    includesPrivate || !definition.visibility || definition.getScope(row) === 'shared';
+    includesPrivate || definition.getScope(row) === 'shared';
   return { ...definition, export: { ...DEFAULT_EXPORT_RULES, isIncluded, ...rules.export } };
 }
 

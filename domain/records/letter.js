@@ -27,5 +27,7 @@ export default defineRecordType({
       otherWrappedKeys: z.array(z.base64()).nullish(),
     }),
     listContentValues: (letter) => [letter.childId, letter.ciphertext],
+    // Only the author's recovery code opens an exported letter.
+    isIncluded: () => true,
   },
 });

@@ -24,5 +24,7 @@ export default defineRecordType({
     key: 'milestones',
     schema,
     listContentValues: (milestone) => [milestone.childId, milestone.title, milestone.infoText],
+    isIncluded: ({ id }, { omittedMemories }) =>
+      omittedMemories.every(({ milestoneId }) => milestoneId !== id),
   },
 });

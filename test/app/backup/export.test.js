@@ -13,6 +13,7 @@ import {
   readExportedText,
 } from '../../support/features/backup.js';
 import { addLetter } from '../../support/features/letters.js';
+import { addCustomMilestone } from '../../support/features/milestones.js';
 import { addYearbook, editCover } from '../../support/features/yearbooks.js';
 import { addChild, addMemory } from '../../support/fixtures.js';
 import { deleteOriginal, listCachedNames } from '../../support/storage.js';
@@ -56,6 +57,15 @@ describe.each(['json', 'html'])('%s', (format) => {
     const files = await readExportedFiles(phone, { format, includesPrivate: false });
 
     expect(Object.entries(files).join()).not.toMatch(/A hard night|full of sun|Our year|\.jpg/);
+  });
+
+  test('omits the custom milestone of a private memory without includesPrivate', async () => {
+    const { id: milestoneId } = await addCustomMilestone(phone, child, { title: 'The diagnosis' });
+    await addMemory(phone, child, { kind: 'milestone', milestoneId, isPrivate: true });
+
+    const text = await readExportedText(phone, { format, includesPrivate: false });
+
+    expect(text).not.toContain('The diagnosis');
   });
 
   test('holds only the child with childId', async () => {
@@ -190,4 +200,12 @@ describe('the HTML export', () => {
 
     expect(files['pages/child-1-2026.html']).toMatch(/Miras dagbok.*17 juni 2026 · 15 månader/s);
   });
+});
+
+test('keeps a custom milestone without a memory in a JSON export without includesPrivate', async () => {
+  await addCustomMilestone(phone, child);
+
+  const text = await readExportedText(phone, { format: 'json', includesPrivate: false });
+
+  expect(text).toContain('Night in a tent');
 });
