@@ -33,6 +33,8 @@ const DEFAULT_RULES = {
   visibility: null,
   /** If true, a hidden record goes to its author's private scope, whoever hides it. */
   returnsToAuthor: false,
+  /** Returns the date by which the server lists the record, or null. */
+  getDate: (_data) => null,
   /** Returns a key that only one of a child's shared records of this type can have, or null. */
   getUniqueKey: (_data) => null,
   /** Throws unless the shared scope can hold `data`. Takes `{ previousData, birthDate, today }`. */

@@ -51,6 +51,7 @@ export default defineRecordType({
     schema: schema.pick({ isPrivate: true, deletedAt: true }),
     hiddenFields: { isPrivate: true },
   },
+  getDate: (memory) => memory.date,
   validateSharedData({ date }, { previousData, birthDate, today }) {
     if (date !== previousData?.date) validateMemoryDate(date, { birthDate, today });
   },

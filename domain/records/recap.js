@@ -37,6 +37,7 @@ export default defineRecordType({
   },
   // The sender's devices derive its ID, which no other account could give back to them.
   returnsToAuthor: true,
+  getDate: (recap) => recap.end,
   getUniqueKey: getPeriodKey,
   listSourceIds: (recap) => recap.memoryIds,
   quotation: {

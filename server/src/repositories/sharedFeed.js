@@ -14,8 +14,6 @@ const NEW_OR_COMMENTED_RECORDS = `
   (SELECT DISTINCT coalesce(parent_id, id) AS id ${FROM_NEW_RECORDS})
   CROSS JOIN shared_records USING (id)`;
 
-// The indexes shared_memories_by_year and shared_recaps_by_year hold the year of these.
-const DATE_EXPRESSIONS = { memory: "data ->> 'date'", recap: "data ->> 'end'" };
 const FIRST_PAGE_CURSOR = { date: '9999-12-31', id: '' };
 
 /** Returns the count by type, without the types that have no new record. */
@@ -29,15 +27,13 @@ export function countNewRecords(database, { childId, accountId, since }) {
  * only those that are new or have a new comment.
  */
 export function listFeedRecords(database, type, { cursor = FIRST_PAGE_CURSOR, ...query }) {
-  const date = DATE_EXPRESSIONS[type];
-  const year = `substr(${date}, 1, 4)`;
   const source = query.since === undefined ? 'shared_records' : NEW_OR_COMMENTED_RECORDS;
   const sql = `
-    SELECT ${RECORD_COLUMNS}, ${date} AS date FROM ${source}
-    WHERE partition_id = :childId AND type = '${type}' AND data IS NOT NULL
-      AND ${year} <= substr(:date, 1, 4) AND (${date}, id) < (:date, :id)
-    ORDER BY ${year} DESC, ${date} DESC, id DESC LIMIT :limit`;
-  const rows = database.getStatement(sql).all({ ...query, ...cursor });
+    SELECT ${RECORD_COLUMNS}, date FROM ${source}
+    WHERE partition_id = :childId AND type = :type AND date IS NOT NULL
+      AND substr(date, 1, 4) <= substr(:date, 1, 4) AND (date, id) < (:date, :id)
+    ORDER BY substr(date, 1, 4) DESC, date DESC, id DESC LIMIT :limit`;
+  const rows = database.getStatement(sql).all({ ...query, ...cursor, type });
   return rows.map(parseRecord);
 }
 

@@ -59,6 +59,14 @@ function defineContentTests() {
     assertRecordsMatch(await readPartition(owner, child.id), SHARED_RECORDS);
   });
 
+  test('lists the shared memories by date', async () => {
+    const { sharedRecords } = await owner.fetchBody('GET', `/sync/newest?childId=${child.id}`);
+
+    const dates = sharedRecords.map(({ data }) => data.date);
+    assert.equal(dates.length, Object.keys(sharedMemories).length);
+    assert.deepEqual(dates, dates.toSorted().reverse());
+  });
+
   test("serves the owner's private records and files", async () => {
     const records = await readPartition(owner, null);
 

@@ -82,7 +82,7 @@ for (const scope of ['shared', 'private']) {
 
     listNewestMemories(explainingDatabase, scope, { accountId: 'a', childId: 'b', limit: 30 });
 
-    assert.match(planSteps[0].detail, new RegExp(`USING INDEX ${scope}_memories_by_year`));
+    assert.match(planSteps[0].detail, new RegExp(`USING INDEX ${scope}_records_by_year`));
     assert.deepEqual(
       planSteps.slice(1).map((step) => step.detail),
       ['USE TEMP B-TREE FOR LAST 2 TERMS OF ORDER BY'],

@@ -71,22 +71,23 @@ export function findBirthDate(database, childId) {
 }
 
 /** Creates or replaces the record. Returns the bytes of a new row, which no trigger counts, or 0. */
-export function saveRecord(database, partition, { type, id, revision, authorId, parentId, data }) {
+export function saveRecord(database, partition, row) {
+  const { type, id, revision, authorId, parentId, date, data } = row;
   // An upsert would include the update triggers, for which SQLite copies each page that it changes.
   const insertSql = `
-    INSERT INTO {scope}_records (id, partition_id, revision, type, author_id, parent_id, data)
-    VALUES (?, ?, ?, ?, ?, ?, CAST(? AS TEXT)) ON CONFLICT DO NOTHING`;
+    INSERT INTO {scope}_records (id, partition_id, revision, type, author_id, parent_id, date, data)
+    VALUES (?, ?, ?, ?, ?, ?, ?, CAST(? AS TEXT)) ON CONFLICT DO NOTHING`;
   const updateSql = `
-    UPDATE {scope}_records SET revision = ?, parent_id = ?, data = CAST(? AS TEXT)
+    UPDATE {scope}_records SET revision = ?, parent_id = ?, date = ?, data = CAST(? AS TEXT)
     WHERE id = ? AND partition_id = ?`;
   const dataJson = data && serializeData(data);
   const { changes } = database
     .getScopedStatement(partition.scope, insertSql)
-    .run(id, partition.id, revision, type, authorId, parentId, dataJson);
+    .run(id, partition.id, revision, type, authorId, parentId, date, dataJson);
   if (changes > 0) return RECORD_ROW_BYTES + (dataJson?.length ?? 0);
   database
     .getScopedStatement(partition.scope, updateSql)
-    .run(revision, parentId, dataJson, id, partition.id);
+    .run(revision, parentId, date, dataJson, id, partition.id);
   return 0;
 }
 
@@ -124,12 +125,12 @@ export function readRecordsJson(database, { partition, accountId, since }, limit
     .get({ partitionId: partition.id, accountId, since, limit });
 }
 
-/** Lists undeleted memories in the Timeline's order, from the index `{scope}_memories_by_year`. */
+/** Lists undeleted memories in the Timeline's order, from the index `{scope}_records_by_year`. */
 export function listNewestMemories(database, scope, { accountId, childId, limit }) {
   const sql = `
     SELECT ${RECORD_COLUMNS} FROM {scope}_records
-    WHERE ${CHILD_CONDITIONS[scope]} AND type = 'memory' AND data IS NOT NULL
-    ORDER BY substr(data ->> 'date', 1, 4) DESC, data ->> 'date' DESC, id DESC LIMIT :limit`;
+    WHERE ${CHILD_CONDITIONS[scope]} AND type = 'memory' AND date IS NOT NULL
+    ORDER BY substr(date, 1, 4) DESC, date DESC, id DESC LIMIT :limit`;
   const rows = database.getScopedStatement(scope, sql).all({ accountId, childId, limit });
   return rows.map(parseRecord);
 }

@@ -38,7 +38,8 @@ export function writeRecord(transaction, partition, record, data) {
 
   const revision = partitionCounters.incrementRevision(partition);
   const parentId = getParentId(type, data);
-  const row = { type, id, revision, authorId, parentId, data };
+  const date = data && RECORD_TYPES[type].getDate(data);
+  const row = { type, id, revision, authorId, parentId, date, data };
   partitionCounters.addRecordBytes(partition, saveRecord(database, partition, row));
   if (partition.scope === 'shared') updateUniqueKey(database, partition, record, data);
   if (data?.deletedAt || previousData?.deletedAt) {
