@@ -1,17 +1,14 @@
 import { addRemoteChild, createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
 import { test } from '../../test/browser/support/fixtures.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureElement } from './captureScreen.js';
 
 test.use({ actionTimeout: 60_000 });
 
 test('promotion, sibling members and transfer', async ({ page, t, language }) => {
-  const clickButton = (name) => page.getByRole('button', { name }).last().click();
+  const getButton = (name) => page.getByRole('button', { name }).last();
+  const clickButton = (name) => getButton(name).click();
   const openTab = (key) => page.getByLabel(t(`tabs.${key}`), { exact: true }).click();
-  async function captureWithButton(buttonName, name) {
-    await page.getByRole('button', { name: buttonName }).last().waitFor();
-    await captureScreen(page, name);
-  }
   const { owner } = await createDemoFamily(language);
   await addRemoteChild(owner, 'Elias');
   await openPreview(page, { path: '/sign-in?intent=sync' });
@@ -19,36 +16,36 @@ test('promotion, sibling members and transfer', async ({ page, t, language }) =>
 
   await openTab('family');
   await clickButton('Oskar');
-  await captureWithButton(t('owners.makePrimary'), 'owners-sheet');
+  await captureElement(getButton(t('owners.makePrimary')), 'owners-sheet');
   await clickButton(t('common.close'));
   await clickButton('Jonas');
   await page.getByRole('radio', { name: t('family.roles.owner') }).click();
-  await captureWithButton(t('owners.promotion.confirm'), 'owners-promotion');
+  await captureElement(getButton(t('owners.promotion.confirm')), 'owners-promotion');
   await clickButton(t('common.cancel'));
 
   await clickButton(/^Mira,/);
   await page.getByText('Elias').last().click();
   await page.getByText(t('family.emptyTitle')).waitFor();
   await clickButton(t('invite.title'));
-  await captureWithButton(t('siblingMembers.title'), 'owners-sibling-offer');
+  await captureElement(getButton(t('siblingMembers.title')), 'owners-sibling-offer');
   await clickButton(t('siblingMembers.title'));
   await page.getByRole('switch', { name: 'Oskar' }).click();
-  await captureWithButton(t('siblingMembers.submit'), 'owners-sibling-form');
+  await captureElement(getButton(t('siblingMembers.submit')), 'owners-sibling-form');
   await page.getByRole('radio', { name: t('invite.earlierOptions.shared') }).click();
   await clickButton(t('siblingMembers.submit'));
 
   await openTab('settings');
-  await captureWithButton('Mira', 'owners-premium');
+  await captureElement(getButton('Mira'), 'owners-premium');
   await clickButton('Mira');
   await clickButton(t('child.deleteJournal', { name: 'Mira' }));
-  await captureWithButton('Oskar', 'owners-offer');
+  await captureElement(getButton('Oskar'), 'owners-offer');
   await clickButton('Oskar');
-  await captureWithButton(t('common.cancel'), 'owners-transfer');
+  await captureElement(getButton(t('common.cancel')), 'owners-transfer');
   await page
     .getByRole('alertdialog')
     .getByRole('button', { name: t('owners.transfer.confirm') })
     .click();
-  await captureWithButton(t('owners.openFamily'), 'owners-transferred');
+  await captureElement(getButton(t('owners.openFamily')), 'owners-transferred');
   await clickButton(t('owners.openFamily'));
-  await captureWithButton(t('family.leave', { name: 'Mira' }), 'owners-family');
+  await captureElement(getButton(t('family.leave', { name: 'Mira' })), 'owners-family');
 });

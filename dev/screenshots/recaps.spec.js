@@ -58,7 +58,7 @@ test('recaps without family', async ({ page, t }) => {
   await getButton(page, t('recaps.regenerate')).click();
   await page.getByText(t('recaps.regenerated')).waitFor();
   await getButton(page, t('recaps.sendToFamily')).click();
-  await getButton(page, t('recaps.invite')).hover();
+  await getButton(page, t('invite.title')).hover();
   await captureScreen(page, 'recap-invite');
 
   const id = new URL(page.url()).pathname.split('/').at(-1);

@@ -26,7 +26,13 @@ export default function RecoveryCodeCard() {
             {t('recoveryCode.rowTitle')}
           </AppText>
           <View style={[styles.frame, { backgroundColor: getTint(palette.accent) }]}>
-            <AppText selectable variant="heading" align="center" style={styles.code}>
+            <AppText
+              selectable
+              variant={hasLargeText ? 'body' : 'heading'}
+              weight="semiBold"
+              align="center"
+              style={styles.code}
+            >
               {splitIntoLines(code, hasLargeText ? 2 : 3)}
             </AppText>
           </View>

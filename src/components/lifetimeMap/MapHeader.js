@@ -35,7 +35,7 @@ export default function MapHeader({ child, map }) {
         <Button
           isCompact
           icon="add"
-          label={t('lifetimeMap.addMemory')}
+          label={t('collections.addMemory')}
           style={styles.addButton}
           onPress={() => openComposer({ childId: child.id })}
         />

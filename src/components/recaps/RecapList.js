@@ -34,7 +34,7 @@ export default function RecapList({ child }) {
 
   function renderEmptyView() {
     const addAction = {
-      label: t('recaps.addMemory'),
+      label: t('collections.addMemory'),
       onPress: () => openComposer({ childId: child.id }),
     };
     const messageKey = child.canManage ? `recaps.empty.${filter}` : 'recaps.empty.family';

@@ -44,7 +44,7 @@ export default function SendRecapForm({ child, recap, closeSheet }) {
           title={t('recaps.noFamilyTitle')}
           text={t('recaps.noFamilyMessage', { name: child.name })}
         />
-        <Button icon="person-add-outline" label={t('recaps.invite')} onPress={openInvite} />
+        <Button icon="person-add-outline" label={t('invite.title')} onPress={openInvite} />
       </>
     );
   }

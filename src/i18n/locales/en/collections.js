@@ -1,4 +1,5 @@
 export default {
+  collections: { addMemory: 'Add a memory' },
   lifetimeMap: {
     title: 'Lifetime Map',
     childhood: '{{name, possessive}} childhood',
@@ -11,7 +12,6 @@ export default {
     milestones_one: '{{count, number}} milestone',
     milestones_other: '{{count, number}} milestones',
     empty: 'Every memory becomes a dot on the path.',
-    addMemory: 'Add a memory',
     born: 'Born',
     today: 'Today',
     age_zero: 'First year',

@@ -6,7 +6,7 @@ export default {
     inviteHint: 'Let those closest to {{name}} follow along.',
     emptyTitle: 'Nobody is invited yet',
     emptyMessage:
-      'You choose who can look and who can add memories. Anything you mark Private stays with you.',
+      'You choose who can look and who can add memories. Anything you mark Private is never shared.',
     members: 'Members',
     pendingInvites: 'Waiting to join',
     you: '{{memberName}} (you)',
@@ -87,7 +87,7 @@ export default {
     title: 'Invite family',
     signInTitle: 'Sign in to invite',
     signInMessage:
-      'All it takes is your email. Only those you invite will see {{name, possessive}} journal.',
+      'All it takes is your email. Nothing in {{name, possessive}} journal is shared until you invite someone.',
     syncNotice:
       'To invite, we turn on sync and save your whole journal to {{email}}. The family sees only what you share.',
     earlierMemories: 'Memories you have already saved',

@@ -27,7 +27,7 @@ export default {
       month: 'In {{count}} months',
       year: 'In {{count}} years',
     },
-    lockedMessage: '{{name}} will be {{age}} old. Until then, nobody can read it.',
+    lockedMessage: '{{name}} will be {{age}} old. Until then, the letter stays locked.',
     keyless: 'Needs the recovery code',
     keylessMessage:
       'The key to this letter is not on this phone. Your recovery code brings it back.',

@@ -1,4 +1,5 @@
 export default {
+  collections: { addMemory: 'Lägg till ett minne' },
   lifetimeMap: {
     title: 'Livskarta',
     childhood: '{{name, possessive}} barndom',
@@ -11,7 +12,6 @@ export default {
     milestones_one: '{{count, number}} milstolpe',
     milestones_other: '{{count, number}} milstolpar',
     empty: 'Varje minne blir en prick på vägen.',
-    addMemory: 'Lägg till ett minne',
     born: 'Född',
     today: 'I dag',
     age_zero: 'Första året',

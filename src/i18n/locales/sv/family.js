@@ -6,7 +6,7 @@ export default {
     inviteHint: 'Låt {{name, possessive}} närmaste följa med.',
     emptyTitle: 'Ingen är inbjuden än',
     emptyMessage:
-      'Du väljer vem som får titta och vem som får lägga till minnen. Det du gör privat stannar hos dig.',
+      'Du väljer vem som får titta och vem som får lägga till minnen. Det du gör privat delas aldrig.',
     members: 'Medlemmar',
     pendingInvites: 'Har inte gått med än',
     you: '{{memberName}} (du)',
@@ -87,7 +87,7 @@ export default {
     title: 'Bjud in familjen',
     signInTitle: 'Logga in för att bjuda in',
     signInMessage:
-      'Allt som behövs är din mejladress. Bara de du bjuder in får se {{name, possessive}} dagbok.',
+      'Allt som behövs är din mejladress. Inget i {{name, possessive}} dagbok delas förrän du bjuder in någon.',
     syncNotice:
       'När du bjuder in slår vi på synk och sparar hela din dagbok på kontot {{email}}. Familjen ser bara det du delar.',
     earlierMemories: 'Minnen du redan har sparat',

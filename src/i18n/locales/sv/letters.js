@@ -27,7 +27,7 @@ export default {
       month: 'Om {{count}} månader',
       year: 'Om {{count}} år',
     },
-    lockedMessage: 'Då är {{name}} {{age}}. Fram till dess kan ingen läsa brevet.',
+    lockedMessage: 'Då är {{name}} {{age}}. Fram till dess är brevet låst.',
     keyless: 'Behöver din kod',
     keylessMessage:
       'Nyckeln till brevet finns inte på den här telefonen. Med återställningskoden får du tillbaka den.',
