@@ -19,8 +19,8 @@ export function showDialog(options) {
  * confirms, it rejects with code `cancelled`, which ends the mutation without a message.
  */
 export async function requireConfirmation(options) {
-  if (await showDialog({ cancelLabel: i18n.t('common.cancel'), ...options })) return;
-  throw new AppError('cancelled', 'confirmation was declined');
+  const dialog = { cancelLabel: i18n.t('common.cancel'), ...options, blocksMutation: true };
+  if (!(await showDialog(dialog))) throw new AppError('cancelled', 'confirmation was declined');
 }
 
 export function requireDeletionConfirmation(options) {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDialogStore } from '../../store/dialog.js';
 import { getErrorMessage } from '../../utils/errors.js';
 import { useErrorPresenter } from './useErrorPresenter.js';
 import { useServiceContext } from './useServiceContext.js';
@@ -33,10 +34,14 @@ export function useServiceMutation(service, options) {
     ...options,
   });
 
+  // False during `requireConfirmation`, so that no progress shows for work that is not confirmed.
+  const isPending = useDialogStore(({ dialog }) => mutation.isPending && !dialog?.blocksMutation);
+
   return {
     ...mutation,
+    isPending,
     // Stays true after a success, so that a second tap on a closing form cannot save twice.
-    isSubmitted: mutation.isPending || mutation.isSuccess,
+    isSubmitted: isPending || mutation.isSuccess,
     mutate(variables, callbacks) {
       if (isRunningRef.current) return;
       isRunningRef.current = true;

@@ -63,6 +63,16 @@ describe('the form', () => {
     expect(await listLetters(device.context, child.id)).toEqual([]);
   });
 
+  test('shows no spinner while it asks', async () => {
+    await startFirstLetter();
+
+    await selectOption('18th birthday');
+    await pressButton('Lock letter');
+
+    expect(await screen.findByText('Lock it')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Lock letter', hidden: true })).not.toBeBusy();
+  });
+
   test('shows the recovery code after the first lock', async () => {
     await startFirstLetter();
 

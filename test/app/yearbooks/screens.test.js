@@ -183,6 +183,17 @@ test('exports a private photo after the owner confirms', async () => {
   expect(device.adapters.printer.printJobs[0].html).toContain('<img');
 });
 
+test('shows no export progress while it asks about a private photo', async () => {
+  const { photoIds } = await addPhotos(device, child, { isPrivate: true });
+  await editChapter(device, id, { photoIds });
+  await openYearbook();
+
+  await pressButton('Export PDF');
+
+  expect(await screen.findByText('Include and export')).toBeOnTheScreen();
+  expect(screen.queryByText('Making your book…', { hidden: true })).not.toBeOnTheScreen();
+});
+
 test('names a missing photo in the export error', async () => {
   await deleteOriginal(device, await addPhotos(device, child, { title: 'First snow' }));
   await openYearbook();
