@@ -114,7 +114,7 @@ export function decodeChapter(chapter) {
   return { text: chapter.isTextEdited ? chapter.text : null, photoIds: decodePhotoIds(chapter) };
 }
 
-/** Returns everything that the owner has typed or inserted. */
+/** Joins the edited `coverTitle`, the `dedication` and the edited texts of `chapters`. */
 export function joinEditedTexts({ coverTitle, isCoverTitleEdited, dedication, chapters }) {
   return [isCoverTitleEdited && coverTitle, dedication, ...chapters.map(({ text }) => text)]
     .filter(Boolean)

@@ -42,7 +42,7 @@ export async function selectMemoryIds(database, childId) {
   return listIds(rows);
 }
 
-/** Covers the child's memories and avatar. */
+/** Returns the media items without `localPath` of the child's memories and avatar. */
 export function selectItemsWithoutOriginal(database, childId) {
   return mediaItemTable.selectRows(
     database,

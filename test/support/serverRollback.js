@@ -1,6 +1,6 @@
 import { getAccount, startSession } from '../../src/services/common/session.js';
 
-/** Restores the backup, which revokes every token, and gives each of `devices` a new session. */
+/** Rolls the server back, which revokes every token, and gives each of `devices` a new session. */
 export async function rollBackServer(server, backupDirectory, devices) {
   await server.restoreBackup(backupDirectory);
   for (const { context } of devices) {

@@ -25,20 +25,18 @@ export function useCodeVerification({ email, shouldEnableSync }) {
   const confirmAndEnableSync = useSyncActivation();
   const verifyMutation = useServiceMutation(verifySignInCode, NO_ERROR_DIALOG);
 
-  function confirmNewBackup() {
-    return requireConfirmation({
-      icon: 'phone-portrait-outline',
-      title: t('signIn.deletedAccountTitle'),
-      message: t('signIn.deletedAccountMessage', { email }),
-      confirmLabel: t('family.enableSync'),
-      cancelLabel: t('common.notNow'),
-    });
-  }
-
   const firstSyncMutation = useServiceMutation(async (context, { isPreviousAccountDeleted }) => {
     const isBackupLost = isPreviousAccountDeleted && (await hasChildren(context));
     if (!isBackupLost && !shouldEnableSync) return;
-    if (isBackupLost) await confirmNewBackup();
+    if (isBackupLost) {
+      await requireConfirmation({
+        icon: 'phone-portrait-outline',
+        title: t('signIn.deletedAccountTitle'),
+        message: t('signIn.deletedAccountMessage', { email }),
+        confirmLabel: t('family.enableSync'),
+        cancelLabel: t('common.notNow'),
+      });
+    }
     await confirmAndEnableSync(context);
     if (await hasChildren(context)) return;
     await pullRecords(context);

@@ -71,7 +71,7 @@ export function useLetterEditor(initialDraft) {
     getFieldError: lockMutation.getFieldError,
     updateDraft(changes) {
       lockMutation.clearError();
-      autosave.setDraft({ ...draft, ...changes });
+      autosave.setDraft({ ...autosave.getDraft(), ...changes });
     },
     lockAndClose: () => lockMutation.mutate(undefined, { onSuccess: closeAfterLock }),
     discardAndClose: () => discardMutation.mutate(undefined, { onSuccess: closeForm }),

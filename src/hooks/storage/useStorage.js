@@ -22,7 +22,7 @@ const LOST_FILE_TABLES = ['settings', 'memories', 'children'];
 export function useDeviceStorage() {
   const { t } = useTranslation();
   const context = useServiceContext();
-  // It reads the size of every thumbnail, which is too slow to repeat after each commit.
+  // `getDeviceUsage` reads every thumbnail's size, which is too slow to repeat after each commit.
   const usageQuery = useQuery({
     queryKey: ['deviceUsage'],
     queryFn: ({ signal }) => getDeviceUsage(context, { signal }),

@@ -61,8 +61,7 @@ export function useEnableSync() {
 
 /** False while the setting loads, so that a warning does not flash at startup. */
 export function useIsSyncDisabled() {
-  const isEnabled = useSetting('isSyncEnabled');
-  return isEnabled !== undefined && !isEnabled;
+  return useSetting('isSyncEnabled') === false;
 }
 
 export function useStopSync() {

@@ -60,7 +60,7 @@ export async function verifyStoredFile(context, file) {
   return checksum;
 }
 
-/** Verifies the next part of the journal's files, and then every file that has no checksum yet. */
+/** Verifies a batch of files after `lastVerifiedPath`, then every file without a checksum. */
 export async function verifyNextFiles(context) {
   const { database } = context;
   const files = await listNextFiles(context);

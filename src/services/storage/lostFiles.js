@@ -9,7 +9,8 @@ import { listMissingOriginals } from './missingFiles.js';
 
 /** Returns the user's own memories and children that have a lost original. */
 export async function listRecordsWithLostFiles(context) {
-  const recordIds = (await listLostOriginals(context)).map((file) => file.recordId);
+  const files = await listMissingOriginals(context, { isLost: true });
+  const recordIds = files.map((file) => file.recordId);
   const rowLists = await Promise.all(
     Object.values(RECORD_TABLES).map((table) => selectByIds(context.database, table, recordIds)),
   );
@@ -18,18 +19,11 @@ export async function listRecordsWithLostFiles(context) {
 
 export async function countUnacknowledgedLostFiles(context) {
   const acknowledgedKeys = new Set(await getSetting(context, 'acknowledgedLostKeys'));
-  const files = await listLostOriginals(context);
+  const files = await listMissingOriginals(context, { isLost: true });
   return files.filter(({ remoteKey }) => !acknowledgedKeys.has(remoteKey)).length;
 }
 
 export async function acknowledgeLostFiles(context) {
   const acknowledgedLostKeys = await getSetting(context, 'serverMissingKeys');
   await updateSettings(context, { acknowledgedLostKeys });
-}
-
-async function listLostOriginals(context) {
-  const serverMissingKeys = new Set(await getSetting(context, 'serverMissingKeys'));
-  if (serverMissingKeys.size === 0) return [];
-  const files = await listMissingOriginals(context);
-  return files.filter(({ remoteKey }) => serverMissingKeys.has(remoteKey));
 }

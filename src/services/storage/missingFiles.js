@@ -45,7 +45,7 @@ export async function completeDownloads(context, { signal, onProgress }) {
     runInBackground(context, reportProgress),
   );
   try {
-    // The engine's task goes first, or both would fetch the files that it may download.
+    // Run concurrently, these two would download the same files twice.
     await awaitWithSignal(downloadMissingFiles(context), signal);
     await downloadAllFiles(context, signal);
   } finally {
@@ -57,13 +57,14 @@ async function sumMissingBytes(context) {
   return sumBy(await listServerOnlyOriginals(context), (file) => file.bytes);
 }
 
-/** Leaves out the originals that the server has reported missing too. */
-export async function listServerOnlyOriginals(context) {
-  const serverMissingKeys = new Set(await getSetting(context, 'serverMissingKeys'));
-  const files = await listMissingOriginals(context);
-  return files.filter(({ remoteKey }) => !serverMissingKeys.has(remoteKey));
+export function listServerOnlyOriginals(context) {
+  return listMissingOriginals(context, { isLost: false });
 }
 
-export async function listMissingOriginals(context) {
-  return selectMissingOriginals(context.database, await getUserId(context));
+/** Returns the originals that this device lacks. `isLost` selects whether the server lacks them too. */
+export async function listMissingOriginals(context, { isLost }) {
+  const serverMissingKeys = new Set(await getSetting(context, 'serverMissingKeys'));
+  if (isLost && serverMissingKeys.size === 0) return [];
+  const files = await selectMissingOriginals(context.database, await getUserId(context));
+  return files.filter(({ remoteKey }) => serverMissingKeys.has(remoteKey) === isLost);
 }

@@ -19,7 +19,7 @@ export function applyRemoteFirstInvites(context, status) {
 }
 
 /**
- * Applies the first invite's choice to the memories that the server lacks, in the context's
+ * Applies `earlierVisibility` to the memories that the server lacks, in the context's
  * transaction. From here on, the Composer shows the private toggle.
  */
 export async function markChildShared(context, childId, earlierVisibility) {

@@ -56,7 +56,7 @@ async function isAcknowledged({ database }, { id, destinationId }) {
   );
 }
 
-/** Covers what the merge leaves in the source: the child's own record, recaps and yearbooks. */
+/** Joins `id` and `updatedAt` of the child, its recaps and its yearbooks, which a merge leaves. */
 async function calculateFingerprint({ database }, childId) {
   const localRows = (await selectStandaloneRecords(database, childId)).flatMap(
     ([, typeRows]) => typeRows,

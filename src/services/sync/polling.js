@@ -22,7 +22,7 @@ export function startPolling(context) {
   };
 }
 
-/** Syncs if the status differs from the last pulled one. A failed check is no sync failure. */
+/** Syncs if `status` differs from the last pulled one. A failed request starts no backoff. */
 export async function syncIfChanged(context, signal) {
   const engine = getSyncEngine(context);
   const { records } = engine.getActivity();

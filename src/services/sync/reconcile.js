@@ -102,7 +102,7 @@ function hasLaterFormerBase({ baseVersion, outboxEntry: { formerBase } }) {
   return !baseVersion && formerBase && !formerBase.isRevisionUnknown;
 }
 
-/** Keeps the purge queued unless `record` has an edit that the user has not seen, which is hidden. */
+/** Keeps the purge queued. If `record` has an edit that the user has not seen, hides it instead. */
 function reconcileQueuedPurge(localRecord, record, isRolledBack) {
   const { type, baseVersion, outboxEntry } = localRecord;
   const isCovered = isRolledBack

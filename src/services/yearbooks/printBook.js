@@ -44,7 +44,7 @@ async function readFonts({ files, fonts }) {
   return { regular: await files.readBase64(regular), semiBold: await files.readBase64(semiBold) };
 }
 
-/** Returns the pages of each print job. It reads no image, because a file's size gives its base64's. */
+/** Returns the pages of each print job. The base64 sizes are calculated from `imageFiles`. */
 function splitIntoParts(t, source) {
   const { pages, imageFiles } = source;
   const getImageBytes = (frame) => 4 * Math.ceil(imageFiles.get(frame).bytes / 3);

@@ -76,7 +76,7 @@ export async function keepYearbookContents(context, childId, memories) {
   }
 }
 
-/** If `memoryId` is not stored, it was purged if `isOwn`, and can otherwise be private. */
+/** A `memoryId` missing from `sourcesById` is purged if `isOwn`. Another author's may be private. */
 function isPassageHidden({ memoryId, isOwn }, sourcesById) {
   const source = sourcesById.get(memoryId);
   return source ? source.isPrivate || Boolean(source.deletedAt) : !isOwn;

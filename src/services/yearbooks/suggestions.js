@@ -71,7 +71,7 @@ function omitRepeatedShots(photos) {
   return uniqBy(photos, getShotKey);
 }
 
-/** Returns `count` items, the highest rank first. A rank that does not fit is sampled evenly. */
+/** Returns `count` items, highest `getRank` first. Items of the last rank are sampled evenly. */
 function selectByRank(items, count, getRank) {
   const groups = [...groupByKey(items, getRank)].sort(([first], [second]) => second - first);
   const selectedItems = [];

@@ -28,7 +28,7 @@ import { getTranslator } from '../settings.js';
 import { formatDateRange, listTitles, suggestCoverTitle } from './headings.js';
 import { listQuotedPassages } from './privacy.js';
 
-/** Returns `{ record, child }` if the user owns the child. The record can be cleared. */
+/** Returns `{ record, child }` if the user owns the child, also for a deleted yearbook. */
 export async function getYearbookRecord(context, id) {
   const record = await selectById(context.database, yearbookTable, id);
   if (!record) throw new AppError('not_found', `yearbookId ${id} does not exist`);

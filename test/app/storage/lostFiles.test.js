@@ -47,7 +47,7 @@ test('after freeing up space and a server rollback, names what is missing and re
   await expectNoFurtherChange(phone);
 });
 
-test('freeing up space keeps an original that a restore has lost since the last sync', async () => {
+test('freeing up space keeps an original that a rollback has lost since the last sync', async () => {
   await rollBackServer(server, backupDirectory, [phone]);
 
   await freeUpSpace(phone.context);

@@ -123,7 +123,7 @@ describe('hide', () => {
 });
 
 describe('still_shared', () => {
-  // A device has no base for a version that a server restore has lost.
+  // A device has no baseVersion for a version that a server rollback has lost.
   const CHANGE_BUILDERS = {
     hide: (memory) => buildHiding(memory),
     'private put': (memory) => buildChange('put', { ...memory, revision: 0 }, PRIVATE),
