@@ -1,17 +1,14 @@
 import { createEmail, signIn } from '../../test/browser/support/accounts.js';
 import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { fetchLatestCode } from '../server/devClient.js';
 import { captureScreen, captureText } from './captureScreen.js';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 async function openAccount(page, t, email) {
   await openPreview(page, { path: '/account' });
-  await pressButton(page, t('signIn.title'));
+  await getButton(page, t('signIn.title')).click();
   await signIn(page, t, email);
 }
 
@@ -22,14 +19,14 @@ test('devices', async ({ browser, page, t }) => {
   await openAccount(page, t, email);
   await captureText(page, t('devices.rowHint'), 'account-rows');
 
-  await pressButton(page, t('devices.title'));
+  await getButton(page, t('devices.title')).click();
   await captureText(page, t('devices.lostTitle'), 'devices');
-  await pressButton(page, 'Browser preview');
+  await getButton(page, 'Browser preview').click();
   await captureText(page, t('devices.signOutMessage'), 'devices-sign-out');
-  await pressButton(page, t('account.signOut'));
+  await getButton(page, t('account.signOut')).click();
   await page.getByText(t('devices.signedOut', { name: 'Browser preview' })).waitFor();
 
-  await pressButton(lostPhone, t('devices.title'));
+  await getButton(lostPhone, t('devices.title')).click();
   await lostPhone.getByText(t('signIn.expiredMessage')).waitFor();
   await lostPhone.close();
 });
@@ -38,17 +35,17 @@ test('change of address', async ({ page, t }) => {
   const emails = [createEmail('elin'), createEmail('elin.berg')];
   await openAccount(page, t, emails[0]);
 
-  await pressButton(page, t('emailChange.title'));
+  await getButton(page, t('emailChange.title')).click();
   await page.getByRole('textbox', { name: t('emailChange.email') }).fill(emails[1]);
   await captureScreen(page, 'change-email');
-  await pressButton(page, t('emailChange.sendCodes'));
+  await getButton(page, t('emailChange.sendCodes')).click();
   await page.getByText(t('emailChange.codesHeading')).waitFor();
   for (const email of emails) {
     const codeField = page.getByRole('textbox', { name: t('emailChange.code', { email }) });
     await codeField.fill(await fetchLatestCode(API_URL, email));
   }
   await captureScreen(page, 'change-email-codes');
-  await pressButton(page, t('emailChange.submit'));
+  await getButton(page, t('emailChange.submit')).click();
   await page.getByText(t('emailChange.changed')).waitFor();
 });
 

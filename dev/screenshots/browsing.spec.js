@@ -1,5 +1,6 @@
 import { addMonths, getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { expect, test } from '../../test/browser/support/fixtures.js';
+import { getButton, getExactButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
 
@@ -18,9 +19,15 @@ async function openMonthPicker(page, t) {
 async function chooseTargetMonth(page, t) {
   const getHeading = (date) => page.getByRole('heading', { name: t('format.month', { date }) });
   const monthName = t('browsing.monthName', { date: TARGET_DATE });
-  await page.getByRole('button', { name: new RegExp(`^${monthName}, `) }).click();
+  await getButton(page, new RegExp(`^${monthName}, `)).click();
   await getHeading(addMonths(TARGET_DATE, 1)).waitFor();
   await expect(getHeading(TARGET_DATE)).toBeInViewport();
+}
+
+/** The tiles or cards whose title holds a date in the target month. */
+function getTargetMemories(page, t, role = 'button') {
+  const month = t('format.month', { date: TARGET_DATE });
+  return page.getByRole(role, { name: new RegExp(`\\d ${month}`, 'i') });
 }
 
 function scrollToNextPage(viewer) {
@@ -30,7 +37,7 @@ function scrollToNextPage(viewer) {
 
 test('the grid of 2,000 photos', async ({ page, t }) => {
   await openPreview(page, { plan: 'premium', demo: 'large' });
-  await page.getByRole('button', { name: t('backup.dismissReminder') }).click();
+  await getButton(page, t('backup.dismissReminder')).click();
   await page.getByRole('radio', { name: t('timeline.filters.photos') }).click();
   await captureScreen(page, 'browsing-grid');
 
@@ -39,14 +46,15 @@ test('the grid of 2,000 photos', async ({ page, t }) => {
   await chooseTargetMonth(page, t);
   await captureScreen(page, 'browsing-jump');
 
-  await page.mouse.click(160, 380, { delay: LONG_PRESS_MS });
-  await page.mouse.click(50, 380);
+  await getTargetMemories(page, t).first().click({ delay: LONG_PRESS_MS });
+  const unchecked = page.getByRole('checkbox', { checked: false });
+  await getTargetMemories(page, t, 'checkbox').and(unchecked).first().click();
   await page.getByText(t('selection.count', { count: 2 })).waitFor();
   await captureScreen(page, 'browsing-selection');
-  await page.getByRole('button', { name: t('selection.clear') }).click();
+  await getButton(page, t('selection.clear')).click();
 
-  await page.mouse.click(160, 380);
-  await page.getByRole('button', { name: t('common.close') }).waitFor();
+  await getTargetMemories(page, t).first().click();
+  await getButton(page, t('common.close')).waitFor();
   const caption = page.getByRole('dialog').getByRole('button', { name: /\d{4}/ });
   const firstCaptionText = await caption.textContent();
   await expect(async () => {
@@ -54,10 +62,10 @@ test('the grid of 2,000 photos', async ({ page, t }) => {
     expect(await caption.textContent()).not.toBe(firstCaptionText);
   }).toPass({ intervals: [500], timeout: 10_000 });
   await captureScreen(page, 'browsing-viewer');
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await getButton(page, t('common.close')).click();
 
   const laterMonth = t('format.month', { date: addMonths(TARGET_DATE, 3) });
-  await page.mouse.move(160, 380);
+  await getTargetMemories(page, t).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
     expect(await page.getByRole('heading', { name: laterMonth }).count()).toBe(1);
@@ -74,10 +82,10 @@ test('a deletion after a jump', async ({ page, t }) => {
     page.getByText(t('format.month', { date: TARGET_DATE }), { exact: true }),
   ).toBeInViewport();
 
-  await page.mouse.click(160, 330);
-  await page.getByRole('button', { name: t('browsing.moreActions'), exact: true }).waitFor();
+  await getTargetMemories(page, t).first().click();
+  await getExactButton(page, t('browsing.moreActions')).waitFor();
   await captureScreen(page, 'browsing-detail');
-  await page.getByRole('button', { name: t('common.delete') }).click();
-  await page.getByRole('button', { name: t('common.undo') }).waitFor();
+  await getButton(page, t('common.delete')).click();
+  await getButton(page, t('common.undo')).waitFor();
   await captureScreen(page, 'browsing-deleted');
 });

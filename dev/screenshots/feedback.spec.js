@@ -3,11 +3,12 @@ import { addRemoteChild, createDemoFamily, signIn } from '../../test/browser/sup
 import { downloadExport, unzipWebsite } from '../../test/browser/support/backup.js';
 import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { buildComment, buildMemory } from '../../test/support/server/serverFixtures.js';
 import { buildDemoJournal } from '../demo/journal.js';
 import { createAccountClient } from '../server/devClient.js';
-import { captureScreen } from './captureScreen.js';
+import { captureElement, captureScreen, captureText } from './captureScreen.js';
 
 const NEWS_TEXTS = {
   en: { comment: 'Save the blocks for my visit!', title: 'At the library', body: 'Seven books.' },
@@ -33,48 +34,43 @@ async function pushNews(email, { comment, title, body }) {
 }
 
 test('hearts, comments and news', async ({ page, t, language }) => {
-  const getButton = (name) => page.getByRole('button', { name }).last();
   const { owner, contributor } = await createDemoFamily(language);
   await openPreview(page, { path: '/sign-in?intent=sync' });
   await signIn(page, t, owner);
   const { memories } = buildDemoJournal({ today: getLocalDate(new Date()), language });
-  await getButton(memories.at(-1).title).click();
-  await getButton(t('comments.authorTitle', { name: 'Oskar' })).waitFor();
-  await getButton(t('comments.write')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'feedback-detail');
-  await getButton(t('comments.write')).click();
-  await getButton(t('comments.send')).waitFor();
+  await getButton(page, memories.at(-1).title).click();
+  await getButton(page, t('comments.authorTitle', { name: 'Oskar' })).waitFor();
+  await captureElement(getButton(page, t('comments.write')), 'feedback-detail');
+  await getButton(page, t('comments.write')).click();
+  await getButton(page, t('comments.send')).waitFor();
   await captureScreen(page, 'feedback-comments');
-  await getButton(t('common.back')).click();
+  await getButton(page, t('common.back')).click();
 
   await pushNews(contributor, NEWS_TEXTS[language]);
   await addRemoteChild(owner, 'Elias');
   // A write starts a sync.
-  await getButton(t('reactions.remove')).click();
-  await getButton(t('common.back')).click();
-  const pill = getButton(t('news.count', { count: 2 }));
+  await getButton(page, t('reactions.remove')).click();
+  await getButton(page, t('common.back')).click();
+  const pill = getButton(page, t('news.count', { count: 2 }));
   await pill.waitFor();
-  await getButton(t('comments.count', { count: 4 })).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'feedback-timeline');
+  await captureElement(getButton(page, t('comments.count', { count: 4 })), 'feedback-timeline');
 
-  await getButton(t('child.switchLabel', { name: 'Mira' })).click();
+  await getButton(page, t('child.switchLabel', { name: 'Mira' })).click();
   await page.getByRole('radio', { name: 'Elias' }).click();
-  await getButton(t('news.otherChild')).click();
+  await getButton(page, t('news.otherChild')).click();
   await captureScreen(page, 'news-switcher');
   await page.getByRole('radio', { name: 'Mira' }).click();
   await pill.click();
-  await page.getByText(NEWS_TEXTS[language].comment).waitFor();
-  await captureScreen(page, 'news');
+  await captureText(page, NEWS_TEXTS[language].comment, 'news');
 });
 
 test('the demo journal has favorites and comments', async ({ page, t, language }) => {
-  const getButton = (name) => page.getByRole('button', { name }).last();
   await openPreview(page, { plan: 'premium', demo: true });
   await page.getByRole('radio', { name: t('timeline.filters.favorites') }).click();
   await captureScreen(page, 'feedback-favorites');
-  await getButton(t('comments.count', { count: 3 })).click();
+  await getButton(page, t('comments.count', { count: 3 })).click();
   await captureScreen(page, 'feedback-unshared');
-  await getButton(t('comments.authorTitle', { name: 'Jonas' })).click();
+  await getButton(page, t('comments.authorTitle', { name: 'Jonas' })).click();
   await captureScreen(page, 'feedback-menu');
 
   await openPreview(page, { path: '/export', plan: 'premium' });
@@ -84,6 +80,5 @@ test('the demo journal has favorites and comments', async ({ page, t, language }
     .getByRole('link', { name: memories.at(-1).date.slice(0, 4) })
     .last()
     .click();
-  await page.locator('.comment').last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'feedback-html');
+  await captureElement(page.locator('.comment').last(), 'feedback-html');
 });

@@ -2,6 +2,7 @@ import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
 import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton, getExactButton, openTab } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { buildMemory, buildRecap } from '../../test/support/server/serverFixtures.js';
 import { createAccountClient } from '../server/devClient.js';
@@ -34,8 +35,6 @@ async function changeSecondOwner(emails, childId, method, json) {
 }
 
 test('an owner who is demoted and removed', async ({ page, t, language }) => {
-  const clickButton = (name) => page.getByRole('button', { name }).last().click();
-  const openTab = (key) => page.getByRole('tab', { name: t(`tabs.${key}`) }).click();
   const emails = await createDemoFamily(language);
   const childId = await addRecords(emails, TEXTS[language]);
   await page.route(`${API_URL}/media/urls`, (route) => route.abort());
@@ -43,25 +42,25 @@ test('an owner who is demoted and removed', async ({ page, t, language }) => {
   await signIn(page, t, emails.secondOwner);
   await page.getByText(TEXTS[language].title).waitFor();
 
-  await openTab('settings');
+  await openTab(page, t('tabs.settings'));
   await page.getByRole('switch', { name: t('sync.title'), exact: true }).click();
   await captureText(page, t('missingFiles.offerTitle'), 'download-offer');
-  await clickButton(t('missingFiles.skip'));
-  await openTab('timeline');
+  await getButton(page, t('missingFiles.skip')).click();
+  await openTab(page, t('tabs.timeline'));
   await captureText(page, t('family.syncDisabled'), 'sync-off');
   await page.unrouteAll();
 
   await changeSecondOwner(emails, childId, 'PATCH', { role: 'contributor' });
-  await clickButton(TEXTS[language].title);
-  await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
+  await getButton(page, TEXTS[language].title).click();
+  await getExactButton(page, t('common.delete')).click();
   await captureText(page, t('authorLoss.delete.title'), 'author-warning');
-  await clickButton(t('authorLoss.delete.confirm'));
+  await getButton(page, t('authorLoss.delete.confirm')).click();
   await captureText(page, t('hiding.acknowledge'), 'hiding-refused');
-  await clickButton(t('hiding.acknowledge'));
+  await getButton(page, t('hiding.acknowledge')).click();
 
   await changeSecondOwner(emails, childId, 'DELETE');
-  await clickButton(t('family.enableSync'));
+  await getButton(page, t('family.enableSync')).click();
   await captureText(page, t('ownTexts.open'), 'owner-removed');
-  await clickButton(t('ownTexts.open'));
+  await getButton(page, t('ownTexts.open')).click();
   await captureText(page, TEXTS[language].story, 'own-texts');
 });

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton, getExactButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureElement, captureScreen } from './captureScreen.js';
 
@@ -15,9 +16,8 @@ const LETTER_TEXTS = {
 };
 
 test('letters', async ({ page, t, language }) => {
-  const getButton = (key) => page.getByRole('button', { name: t(key), exact: true });
   async function fillForm(shortcutKey) {
-    await getButton('letters.write').click();
+    await getExactButton(page, t('letters.write')).click();
     await page
       .getByLabel(t('letters.titleLabel'), { exact: true })
       .fill(LETTER_TEXTS[language].title);
@@ -26,22 +26,22 @@ test('letters', async ({ page, t, language }) => {
   }
 
   await openPreview(page, { path: '/letter', plan: 'premium', demo: true });
-  await captureElement(getButton('letters.write'), 'letters-empty');
+  await captureElement(getExactButton(page, t('letters.write')), 'letters-empty');
   await fillForm('letters.adultBirthday');
   await captureScreen(page, 'letter-form');
-  await getButton('letters.lock').click();
-  await captureElement(getButton('letters.lockConfirm'), 'letter-confirmation');
-  await getButton('letters.lockConfirm').click();
-  await captureElement(getButton('recoveryCode.confirm'), 'letter-recovery-code');
-  await getButton('recoveryCode.confirm').click();
+  await getExactButton(page, t('letters.lock')).click();
+  await captureElement(getExactButton(page, t('letters.lockConfirm')), 'letter-confirmation');
+  await getExactButton(page, t('letters.lockConfirm')).click();
+  await captureElement(getExactButton(page, t('recoveryCode.confirm')), 'letter-recovery-code');
+  await getExactButton(page, t('recoveryCode.confirm')).click();
 
-  await page.getByRole('button', { name: `${t('letters.locked')} ·` }).click();
-  await captureElement(getButton('common.delete'), 'letter-locked');
-  await getButton('common.back').click();
+  await getButton(page, `${t('letters.locked')} ·`).click();
+  await captureElement(getExactButton(page, t('common.delete')), 'letter-locked');
+  await getExactButton(page, t('common.back')).click();
   await fillForm('letters.nextBirthday');
-  await getButton('letters.lock').click();
-  await getButton('letters.lockConfirm').click();
-  await getButton('letters.write').waitFor();
+  await getExactButton(page, t('letters.lock')).click();
+  await getExactButton(page, t('letters.lockConfirm')).click();
+  await getExactButton(page, t('letters.write')).waitFor();
 
   await page.clock.setSystemTime(dayjs().add(7, 'month').toDate());
   await openPreview(page, { path: '/', plan: 'premium' });
@@ -52,33 +52,32 @@ test('letters', async ({ page, t, language }) => {
     'letter-unread-tile',
   );
   await openPreview(page, { path: '/letter', plan: 'premium' });
-  const openLetterRow = page.getByRole('button', { name: LETTER_TEXTS[language].title });
+  const openLetterRow = getButton(page, LETTER_TEXTS[language].title);
   await captureElement(openLetterRow, 'letters');
   await openLetterRow.click();
-  await captureElement(getButton('letters.share'), 'letter-open');
+  await captureElement(getExactButton(page, t('letters.share')), 'letter-open');
 
   // The preview's secure store is localStorage, so this is a phone transfer.
   await page.evaluate(() => localStorage.clear());
   await openPreview(page, { path: '/letter', plan: 'premium' });
-  await captureElement(getButton('recoveryCode.enter'), 'letters-keyless');
-  await getButton('recoveryCode.enter').click();
+  await captureElement(getExactButton(page, t('recoveryCode.enter')), 'letters-keyless');
+  await getExactButton(page, t('recoveryCode.enter')).click();
   await page.getByRole('textbox').fill('7K2M-9QXD');
-  await getButton('recoveryCode.submit').click();
+  await getExactButton(page, t('recoveryCode.submit')).click();
   await captureElement(page.getByRole('alert'), 'letter-recover');
 });
 
 test('unreadable letter draft', async ({ page, t }) => {
-  const getButton = (key) => page.getByRole('button', { name: t(key), exact: true });
   await openPreview(page, { path: '/letter', plan: 'premium', demo: true });
-  await getButton('letters.write').click();
+  await getExactButton(page, t('letters.write')).click();
   await page.getByLabel(t('letters.bodyLabel')).fill('Mira');
   await page.goBack();
   await page.getByText(t('letters.draftWaiting')).waitFor();
 
   await page.evaluate(damageLetterKeys);
   await openPreview(page, { path: '/letter', plan: 'premium' });
-  await getButton('letters.continueDraft').click();
-  await captureElement(getButton('letters.startOver'), 'letter-draft-unreadable');
+  await getExactButton(page, t('letters.continueDraft')).click();
+  await captureElement(getExactButton(page, t('letters.startOver')), 'letter-draft-unreadable');
 });
 
 function damageLetterKeys() {

@@ -1,10 +1,11 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton, openTab } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
 
 async function openLifetimeMap(page, t) {
-  await page.getByRole('button', { name: t('lifetimeMap.title') }).click();
+  await getButton(page, t('lifetimeMap.title')).click();
   await page.getByRole('slider').waitFor();
 }
 
@@ -24,10 +25,10 @@ test('Collections and the Lifetime Map', async ({ page, t }) => {
 test('the Lifetime Map of a newborn', async ({ page, t }) => {
   await openPreview(page);
   await page.getByLabel(t('child.name')).fill('Elias');
-  await page.getByRole('button', { name: t('child.birthDate') }).click();
+  await getButton(page, t('child.birthDate')).click();
   await page.getByText(t('common.useDate', { date: getLocalDate(new Date()) })).click();
-  await page.getByRole('button', { name: t('onboarding.start') }).click();
-  await page.getByRole('tab', { name: t('tabs.collections') }).click();
+  await getButton(page, t('onboarding.start')).click();
+  await openTab(page, t('tabs.collections'));
   await openLifetimeMap(page, t);
   await captureScreen(page, 'lifetime-map-newborn');
 });

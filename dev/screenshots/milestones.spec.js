@@ -1,9 +1,9 @@
 import { test } from '../../test/browser/support/fixtures.js';
+import { getExactButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureElement, captureScreen } from './captureScreen.js';
 
 test('milestones', async ({ page, t }) => {
-  const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
   const selectFilter = (filter) =>
     page.getByRole('radio', { name: t(`milestones.filters.${filter}`) }).click();
   await openPreview(page, { path: '/milestone', plan: 'premium', demo: true });
@@ -14,18 +14,18 @@ test('milestones', async ({ page, t }) => {
   await selectFilter('recorded');
   await captureScreen(page, 'milestones-recorded');
 
-  await clickButton(t('milestones.add'));
+  await getExactButton(page, t('milestones.add')).click();
   await page
     .getByRole('textbox', { name: t('milestones.titleLabel') })
     .fill(t('milestones.titlePlaceholder'));
   await page.getByRole('textbox', { name: t('milestones.ageFrom'), exact: true }).fill('3');
   const ageToInput = page.getByRole('textbox', { name: t('milestones.ageTo'), exact: true });
   await ageToInput.fill('2');
-  await clickButton(t('common.save'));
+  await getExactButton(page, t('common.save')).click();
   await captureElement(page.getByRole('alert'), 'milestone-form');
 
   await ageToInput.fill('6');
-  await clickButton(t('common.save'));
+  await getExactButton(page, t('common.save')).click();
   await captureElement(
     page.getByRole('heading', { name: t('milestones.sections.custom'), exact: true }),
     'milestones-all',

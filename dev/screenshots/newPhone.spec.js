@@ -4,6 +4,7 @@ import { expect } from '@playwright/test';
 import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
 import { API_URL } from '../../test/browser/support/environment.js';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { buildMemory } from '../../test/support/server/serverFixtures.js';
 import { buildDemoJournal } from '../demo/journal.js';
@@ -27,7 +28,6 @@ async function addEarlierMemories(email) {
 }
 
 test('first pull and streaming', async ({ page, t, language }) => {
-  const getButton = (name) => page.getByRole('button', { name }).last();
   const { memories } = buildDemoJournal({ today: getLocalDate(new Date()), language });
   const { title } = memories.findLast((memory) => memory.kind === 'video');
   const { owner, viewer } = await createDemoFamily(language);
@@ -39,16 +39,16 @@ test('first pull and streaming', async ({ page, t, language }) => {
   await page.getByRole('progressbar', { name: /[1-9]/ }).waitFor();
   await captureScreen(page, 'first-pull');
 
-  await getButton(t('timeline.search')).click();
+  await getButton(page, t('timeline.search')).click();
   await page.getByRole('searchbox').fill(title);
-  await getButton(title).click();
+  await getButton(page, title).click();
   await captureScreen(page, 'stream-detail');
   await page.route('**/media/urls', (route) => route.abort());
-  await getButton(t('media.open_video', { number: 1, total: 1 })).click();
-  await getButton(t('common.retry')).waitFor();
+  await getButton(page, t('media.open_video', { number: 1, total: 1 })).click();
+  await getButton(page, t('common.retry')).waitFor();
   await captureScreen(page, 'stream-failed');
   await page.unroute('**/media/urls');
-  await getButton(t('common.retry')).click();
+  await getButton(page, t('common.retry')).click();
   await expect
     .poll(() => page.locator('video').evaluate((video) => video.currentTime))
     .toBeGreaterThan(0);

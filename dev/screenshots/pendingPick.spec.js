@@ -1,13 +1,11 @@
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
 
 /** The pick stays pending, because the file chooser gets no answer. */
 function startPick(page, name) {
-  return Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name }).click(),
-  ]);
+  return Promise.all([page.waitForEvent('filechooser'), getButton(page, name).click()]);
 }
 
 test('pending avatar pick', async ({ page, t }) => {
@@ -18,7 +16,7 @@ test('pending avatar pick', async ({ page, t }) => {
 
 test('pending Composer pick', async ({ page, t }) => {
   await openPreview(page, { demo: true });
-  await page.getByRole('button', { name: t('timeline.addMemory') }).click();
+  await getButton(page, t('timeline.addMemory')).click();
   await startPick(page, t('composer.chooseFromLibrary'));
   await captureScreen(page, 'pending-pick-composer');
 });

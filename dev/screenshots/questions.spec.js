@@ -1,18 +1,17 @@
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton, getExactButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureElement, captureScreen } from './captureScreen.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 test('search, questions and reminders', async ({ page, t }) => {
-  const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
-
   async function answerInterviewQuestion(answer) {
-    await page.getByRole('button', { name: t('questionTexts.interview.food') }).click();
+    await getButton(page, t('questionTexts.interview.food')).click();
     await page.getByRole('textbox', { name: t('composer.body_quote') }).fill(answer);
     await captureScreen(page, 'question-composer');
-    await clickButton(t('common.save'));
-    await page.getByRole('button', { name: answer }).waitFor();
+    await getExactButton(page, t('common.save')).click();
+    await getButton(page, answer).waitFor();
   }
 
   async function openAfterDays(dayCount, path) {
@@ -21,7 +20,7 @@ test('search, questions and reminders', async ({ page, t }) => {
   }
 
   await openPreview(page, { plan: 'premium', demo: true });
-  await clickButton(t('timeline.search'));
+  await getExactButton(page, t('timeline.search')).click();
   await page.getByRole('searchbox').fill(t('standardMilestones.firstSteps.title').split(' ')[0]);
   await captureScreen(page, 'search-passages');
 
@@ -30,7 +29,7 @@ test('search, questions and reminders', async ({ page, t }) => {
   await captureElement(page.getByText(t('reminders.time'), { exact: true }), 'reminders');
 
   await openPreview(page, { path: '/question' });
-  await captureElement(page.getByRole('button', { name: t('questions.swap') }), 'weekly-question');
+  await captureElement(getButton(page, t('questions.swap')), 'weekly-question');
 
   await openAfterDays(190, '/interview');
   await answerInterviewQuestion('Ketchup');

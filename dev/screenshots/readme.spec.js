@@ -1,5 +1,6 @@
 import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton, openTab } from '../../test/browser/support/locators.js';
 import { getDemoMediaPath, openPreview, pickFiles } from '../../test/browser/support/preview.js';
 import { captureScreen } from './captureScreen.js';
 
@@ -7,35 +8,33 @@ import { captureScreen } from './captureScreen.js';
 test.use({ actionTimeout: 90_000 });
 
 test('the five screens of docs/screenshots.png', async ({ page, t, language }) => {
-  const getButton = (key) => page.getByRole('button', { name: t(key) }).last();
-  const openTab = (key) => page.getByRole('tab', { name: t(key) }).click();
   const { owner } = await createDemoFamily(language);
   await openPreview(page, { path: '/sign-in?intent=sync' });
   await signIn(page, t, owner);
 
-  await getButton('onThisDay.title').locator('img').last().waitFor();
-  await openTab('tabs.family');
+  await getButton(page, t('onThisDay.title')).locator('img').last().waitFor();
+  await openTab(page, t('tabs.family'));
   await page.getByText('Birgitta').last().waitFor();
   await captureScreen(page, 'readme-5-family');
 
-  await openTab('tabs.collections');
-  await getButton('lifetimeMap.title').click();
+  await openTab(page, t('tabs.collections'));
+  await getButton(page, t('lifetimeMap.title')).click();
   await page.getByRole('slider').last().waitFor();
   await captureScreen(page, 'readme-3-lifetime-map');
-  await getButton('common.back').click();
+  await getButton(page, t('common.back')).click();
 
-  await openTab('tabs.timeline');
+  await openTab(page, t('tabs.timeline'));
   await captureScreen(page, 'readme-1-timeline');
-  await getButton('timeline.addMemory').click();
-  await pickFiles(getButton('composer.chooseFromLibrary'), getDemoMediaPath('snow.jpg'));
+  await getButton(page, t('timeline.addMemory')).click();
+  await pickFiles(getButton(page, t('composer.chooseFromLibrary')), getDemoMediaPath('snow.jpg'));
   await page.getByText(t('composer.suggestedTitleHint')).waitFor();
-  await getButton('composer.takePhoto').waitFor();
+  await getButton(page, t('composer.takePhoto')).waitFor();
   await captureScreen(page, 'readme-2-composer');
 
   await openPreview(page, { path: '/yearbook' });
-  await getButton('yearbook.create').click();
+  await getButton(page, t('yearbook.create')).click();
   await page.getByRole('radio', { name: t('yearbook.book.ordinals.1') }).click();
-  await getButton('yearbook.create').click();
-  await getButton('yearbook.editCover').waitFor();
+  await getButton(page, t('yearbook.create')).click();
+  await getButton(page, t('yearbook.editCover')).waitFor();
   await captureScreen(page, 'readme-4-yearbook');
 });

@@ -1,19 +1,16 @@
 import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton, getExactButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
 import { captureElement, captureScreen } from './captureScreen.js';
 
 // The owner's first sync pulls the journal and downloads its files.
 const FIRST_SYNC_TIMEOUT_MS = 90_000;
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function openSecondYear(page, t) {
   await page.getByRole('radio', { name: t('recaps.filters.year'), exact: true }).click();
   await page.getByText(t('recaps.titles.ageYear', { name: 'Mira', count: 1 })).click();
-  await getButton(page, t('recaps.editStory')).waitFor();
+  await getExactButton(page, t('recaps.editStory')).waitFor();
 }
 
 test('recaps on the free plan', async ({ page, t }) => {
@@ -31,34 +28,34 @@ test('recaps without family', async ({ page, t }) => {
   await openSecondYear(page, t);
   await captureScreen(page, 'recap');
 
-  await getButton(page, t('recaps.slideshow.start')).click();
-  await getButton(page, t('recaps.slideshow.pause')).click();
+  await getExactButton(page, t('recaps.slideshow.start')).click();
+  await getExactButton(page, t('recaps.slideshow.pause')).click();
   await captureScreen(page, 'recap-slide-story');
   while ((await page.getByRole('dialog').locator('img').count()) === 0) {
-    await getButton(page, t('recaps.slideshow.next')).click();
+    await getExactButton(page, t('recaps.slideshow.next')).click();
   }
   await captureScreen(page, 'recap-slide-photo');
-  await getButton(page, t('common.close')).click();
+  await getExactButton(page, t('common.close')).click();
 
-  await getButton(page, t('recaps.editStory')).click();
+  await getExactButton(page, t('recaps.editStory')).click();
   const storyField = page.getByRole('textbox');
   await storyField.fill(`${await storyField.inputValue()} ♥`);
   await captureScreen(page, 'recap-form');
-  await getButton(page, t('common.save')).click();
+  await getExactButton(page, t('common.save')).click();
 
   await page
     .getByRole('button', { name: t('format.months', { count: 12 }) })
     .first()
     .click();
-  await getButton(page, t('common.delete')).click();
-  await captureElement(getButton(page, t('recaps.update')), 'recap-hidden-memory');
-  await getButton(page, t('recaps.update')).click();
-  await getButton(page, t('recaps.regenerate')).hover();
+  await getExactButton(page, t('common.delete')).click();
+  await captureElement(getExactButton(page, t('recaps.update')), 'recap-hidden-memory');
+  await getExactButton(page, t('recaps.update')).click();
+  await getExactButton(page, t('recaps.regenerate')).hover();
   await captureScreen(page, 'recap-regenerate');
-  await getButton(page, t('recaps.regenerate')).click();
+  await getExactButton(page, t('recaps.regenerate')).click();
   await page.getByText(t('recaps.regenerated')).waitFor();
-  await getButton(page, t('recaps.sendToFamily')).click();
-  await getButton(page, t('invite.title')).hover();
+  await getExactButton(page, t('recaps.sendToFamily')).click();
+  await getExactButton(page, t('invite.title')).hover();
   await captureScreen(page, 'recap-invite');
 
   const id = new URL(page.url()).pathname.split('/').at(-1);
@@ -70,12 +67,12 @@ test('a slideshow with a video', async ({ page, t, language }) => {
   const videoTitle = { en: 'Higher!', sv: 'Högre!' }[language];
   await openPreview(page, { path: '/recap', plan: 'premium', demo: true });
   await page.getByText(videoTitle).filter({ visible: true }).first().click();
-  await captureElement(getButton(page, t('recaps.slideshow.start')), 'recap-recent');
-  await getButton(page, t('recaps.slideshow.start')).click();
-  await getButton(page, t('recaps.slideshow.pause')).click();
+  await captureElement(getExactButton(page, t('recaps.slideshow.start')), 'recap-recent');
+  await getExactButton(page, t('recaps.slideshow.start')).click();
+  await getExactButton(page, t('recaps.slideshow.pause')).click();
   const slideshow = page.getByRole('dialog');
   while ((await slideshow.getByText(videoTitle, { exact: true }).count()) === 0) {
-    await getButton(page, t('recaps.slideshow.next')).click();
+    await getExactButton(page, t('recaps.slideshow.next')).click();
   }
   await captureElement(slideshow.locator('video'), 'recap-slide-video');
 });
@@ -92,15 +89,15 @@ test('sending a recap', async ({ page, t, language }) => {
   await openPreview(page, { path: '/sign-in?intent=sync', plan: 'premium' });
   await signIn(page, t, owner);
   await page.getByText(t('tabs.collections')).click();
-  await page.getByRole('button', { name: t('recaps.title') }).click();
+  await getButton(page, t('recaps.title')).click();
   await openSecondYear(page, t);
 
-  await getButton(page, t('recaps.sendToFamily')).click();
+  await getExactButton(page, t('recaps.sendToFamily')).click();
   await page.getByRole('switch', { name: t('recaps.emailSwitch') }).click();
   await captureScreen(page, 'recap-send');
   await refuseNextEmail(page);
-  await getButton(page, t('recaps.send')).click();
+  await getExactButton(page, t('recaps.send')).click();
   await captureElement(page.getByText(t('errors.recap_email_missed')), 'recap-email-missed');
-  await getButton(page, t('recaps.send')).click();
+  await getExactButton(page, t('recaps.send')).click();
   await captureElement(page.getByText(t('recaps.emailed', { count: 3 })), 'recap-sent');
 });

@@ -1,7 +1,8 @@
 import { createEmail, signIn } from '../../test/browser/support/accounts.js';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton, openTab } from '../../test/browser/support/locators.js';
 import { openPreview, receiveSharedFile } from '../../test/browser/support/preview.js';
-import { captureScreen, captureText } from './captureScreen.js';
+import { captureElement, captureScreen, captureText } from './captureScreen.js';
 
 /** The preview takes its free space from the browser's quota. */
 function setAvailableBytes(page, byteCount) {
@@ -11,9 +12,6 @@ function setAvailableBytes(page, byteCount) {
 }
 
 test('storage', async ({ page, t }) => {
-  const getButton = (key) => page.getByRole('button', { name: t(key) }).last();
-  const openTab = (key) => page.getByRole('tab', { name: t(key) }).click();
-
   // In a browser, NetInfo reports saveData as isConnectionExpensive.
   await page.addInitScript(() =>
     Object.defineProperty(navigator.connection, 'saveData', { value: true }),
@@ -23,25 +21,24 @@ test('storage', async ({ page, t }) => {
   await page.getByRole('switch', { name: t('sync.title') }).click();
   await signIn(page, t, createEmail('elin'));
   await captureText(page, t('metered.waiting'), 'metered-settings');
-  await openTab('tabs.timeline');
-  await getButton('metered.uploadNow').waitFor();
+  await openTab(page, t('tabs.timeline'));
+  await getButton(page, t('metered.uploadNow')).waitFor();
   await captureScreen(page, 'metered-banner');
-  await getButton('metered.uploadNow').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'metered-card');
+  await captureElement(getButton(page, t('metered.uploadNow')), 'metered-card');
 
-  await openTab('tabs.settings');
-  await getButton('storage.title').click();
+  await openTab(page, t('tabs.settings'));
+  await getButton(page, t('storage.title')).click();
   await captureText(page, t('storage.originalsHint'), 'storage');
-  await getButton('storage.freeUp').click();
+  await getButton(page, t('storage.freeUp')).click();
   await captureText(page, t('storage.removeTitle'), 'storage-confirmation');
-  await getButton('storage.remove').click();
-  await getButton('storage.download').waitFor();
+  await getButton(page, t('storage.remove')).click();
+  await getButton(page, t('storage.download')).waitFor();
   await captureText(page, t('metered.waitForWifiHint'), 'storage-freed');
 
-  await getButton('common.back').click();
+  await getButton(page, t('common.back')).click();
   await setAvailableBytes(page, 21.9e6);
-  await getButton('export.title').click();
+  await getButton(page, t('export.title')).click();
   await captureText(page, t('export.downloadHint'), 'export-parts');
-  await receiveSharedFile(getButton('export.submit'));
+  await receiveSharedFile(getButton(page, t('export.submit')));
   await captureText(page, t('export.nextPartHint'), 'export-part-ready');
 });

@@ -1,32 +1,32 @@
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton, openTab } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureScreen, captureText } from './captureScreen.js';
 
 test('Timeline, search, On This Day and a year of life', async ({ page, t }) => {
   await openPreview(page, { plan: 'premium', demo: true });
-  await page.getByRole('button', { name: t('backup.dismissReminder') }).click();
-  const onThisDayCard = page.getByRole('button', { name: t('onThisDay.title') });
+  await getButton(page, t('backup.dismissReminder')).click();
+  const onThisDayCard = getButton(page, t('onThisDay.title'));
   await onThisDayCard.waitFor();
   await captureScreen(page, 'timeline');
 
-  await page.getByRole('button', { name: t('timeline.search') }).click();
+  await getButton(page, t('timeline.search')).click();
   await page.getByRole('searchbox').fill('mids');
-  await page.getByRole('button', { name: /^Mids/ }).waitFor();
+  await getButton(page, /^Mids/).waitFor();
   await captureScreen(page, 'search');
   await page.getByRole('radio', { name: t('timeline.filters.voice') }).click();
-  await page.getByText(t('timeline.noMatchTitle')).waitFor();
-  await captureScreen(page, 'search-empty');
-  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await captureText(page, t('timeline.noMatchTitle'), 'search-empty');
+  await getButton(page, t('common.cancel')).click();
 
   await onThisDayCard.click();
   await page.getByRole('heading', { name: t('onThisDay.yearsAgo', { count: 1 }) }).waitFor();
   await captureScreen(page, 'on-this-day');
 
-  await page.getByRole('button', { name: t('common.back') }).click();
-  await page.getByRole('tab', { name: t('tabs.collections') }).click();
-  await page.getByRole('button', { name: t('lifetimeMap.title') }).click();
+  await getButton(page, t('common.back')).click();
+  await openTab(page, t('tabs.collections'));
+  await getButton(page, t('lifetimeMap.title')).click();
   const yearName = t('lifetimeMap.age', { count: 0 });
-  await page.getByRole('button', { name: `${yearName},` }).click();
+  await getButton(page, `${yearName},`).click();
   await page
     .getByRole('button', { name: `, ${t('format.months', { count: 11 })}` })
     .first()
@@ -36,11 +36,10 @@ test('Timeline, search, On This Day and a year of life', async ({ page, t }) => 
 
 test('On This Day on the free plan', async ({ page, t }) => {
   await openPreview(page, { demo: true });
-  await page.getByRole('button', { name: t('backup.dismissReminder') }).click();
-  await page.getByRole('button', { name: t('onThisDay.dismissOffer') }).waitFor();
+  await getButton(page, t('backup.dismissReminder')).click();
+  await getButton(page, t('onThisDay.dismissOffer')).waitFor();
   await captureScreen(page, 'on-this-day-offer');
 
   await openPreview(page, { path: '/on-this-day' });
-  await page.getByText(t('onThisDay.lockedTitle')).waitFor();
-  await captureScreen(page, 'on-this-day-locked');
+  await captureText(page, t('onThisDay.lockedTitle'), 'on-this-day-locked');
 });

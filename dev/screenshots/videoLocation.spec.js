@@ -1,7 +1,8 @@
 import { downloadExport } from '../../test/browser/support/backup.js';
 import { test } from '../../test/browser/support/fixtures.js';
+import { getButton } from '../../test/browser/support/locators.js';
 import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { captureElement, captureScreen } from './captureScreen.js';
 
 /** Runs in the page. */
 async function corruptStoredVideos() {
@@ -19,10 +20,9 @@ test('a stored video that cannot be cleaned', async ({ page, t }) => {
   await downloadExport(page, t, 'json');
 
   await openPreview(page, { plan: 'premium' });
-  const showButton = page.getByRole('button', { name: t('videoLocation.showMemory') });
+  const showButton = getButton(page, t('videoLocation.showMemory'));
   await showButton.waitFor();
   await captureScreen(page, 'video-location-banner');
   await showButton.click();
-  await page.getByText(t('videoLocation.notice')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'video-location-notice');
+  await captureElement(page.getByText(t('videoLocation.notice')), 'video-location-notice');
 });

@@ -1,5 +1,6 @@
 import { createDemoFamily, signIn } from './support/accounts.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getExactButton } from './support/locators.js';
 import { openPreview } from './support/preview.js';
 
 /** A new browser context is another device. */
@@ -10,10 +11,6 @@ async function openFamilyTab(browser, t, email) {
   await page.getByLabel('Family', { exact: true }).click();
   await page.getByText('Primary owner').waitFor();
   return page;
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('promotes, transfers and signs out a device across browser contexts', async ({
@@ -27,39 +24,39 @@ test('promotes, transfers and signs out a device across browser contexts', async
   const jonas = await openFamilyTab(browser, t, emails.contributor);
 
   await test.step('the primary owner promotes the contributor', async () => {
-    await getButton(elin, 'Jonas, Contributor').click();
+    await getExactButton(elin, 'Jonas, Contributor').click();
     await elin.getByRole('radio', { name: 'Owner' }).click();
     await expect(elin.getByRole('alertdialog')).toContainText(emails.contributor);
-    await getButton(elin, 'Make owner').click();
-    await getButton(elin, 'Jonas, Owner').waitFor();
+    await getExactButton(elin, 'Make owner').click();
+    await getExactButton(elin, 'Jonas, Owner').waitFor();
     await jonas.reload();
-    await expect(getButton(jonas, /Invite family/)).toBeVisible();
+    await expect(getButton(jonas, 'Invite family')).toBeVisible();
   });
 
   await test.step('she hands the child over, and can then leave', async () => {
-    await getButton(elin, 'Jonas, Owner').click();
-    await getButton(elin, 'Make primary owner').click();
-    await getButton(elin, 'Hand over').click();
-    await expect(getButton(elin, 'Leave Mira’s journal')).toBeVisible();
+    await getExactButton(elin, 'Jonas, Owner').click();
+    await getExactButton(elin, 'Make primary owner').click();
+    await getExactButton(elin, 'Hand over').click();
+    await expect(getExactButton(elin, 'Leave Mira’s journal')).toBeVisible();
   });
 
   await test.step('the new primary owner demotes the third owner', async () => {
     await jonas.reload();
-    await getButton(jonas, 'Oskar, Owner').click();
+    await getExactButton(jonas, 'Oskar, Owner').click();
     await jonas.getByRole('radio', { name: 'Viewer' }).click();
-    await getButton(jonas, 'Change role').click();
-    await getButton(jonas, 'Oskar, Viewer').waitFor();
+    await getExactButton(jonas, 'Change role').click();
+    await getExactButton(jonas, 'Oskar, Viewer').waitFor();
     await oskar.reload();
-    await expect(getButton(oskar, 'Oskar (you), Viewer')).toBeVisible();
-    await expect(getButton(oskar, /Invite family/)).toBeHidden();
+    await expect(getExactButton(oskar, 'Oskar (you), Viewer')).toBeVisible();
+    await expect(getButton(oskar, 'Invite family')).toBeHidden();
   });
 
   await test.step('he signs out his lost phone from a new one', async () => {
     const newPhone = await openFamilyTab(browser, t, emails.contributor);
-    await getButton(newPhone, 'Jonas (you), Primary owner').click();
-    await getButton(newPhone, /^Devices/).click();
-    await getButton(newPhone, /^Browser preview/).click();
-    await getButton(newPhone.getByRole('alertdialog'), 'Sign out').click();
+    await getExactButton(newPhone, 'Jonas (you), Primary owner').click();
+    await getExactButton(newPhone, /^Devices/).click();
+    await getExactButton(newPhone, /^Browser preview/).click();
+    await getExactButton(newPhone.getByRole('alertdialog'), 'Sign out').click();
     await newPhone.getByText(t('devices.signedOut', { name: 'Browser preview' })).waitFor();
     await newPhone.context().close();
     await jonas.reload();
