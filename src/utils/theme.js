@@ -15,10 +15,11 @@ export const FONT_FAMILIES = {
 
 /**
  * The sizes at which large system text stops growing. At `content`, a long word still fits on one
- * line. `barTitle` and `control` are smaller, because bars and footers do not scroll away.
+ * line, and at `message` it does so in a row, card or dialog.
+ * `barTitle` and `control` are smaller, because bars and footers do not scroll away.
  * `compact` is for several labels in one row of a bar, and for badges on thumbnails.
  */
-export const MAX_FONT_SIZES = { content: 36, barTitle: 26, control: 24, compact: 18 };
+export const MAX_FONT_SIZES = { content: 36, message: 28, barTitle: 26, control: 24, compact: 18 };
 
 export const TEXT_VARIANTS = {
   overline: {

@@ -13,7 +13,7 @@ export default function RecapSlide({ slide: { text, isQuote, item }, heading, is
   const { VideoPlayer } = useServiceContext();
   const caption = (
     <View style={styles.caption}>
-      <AppText variant="overline" color="highlight" align="center" maxFontSizeMultiplier={1.5}>
+      <AppText variant="overline" color="highlight" align="center" maxSize="compact">
         {heading}
       </AppText>
       {text !== '' && (

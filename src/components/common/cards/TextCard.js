@@ -17,7 +17,7 @@ export default function TextCard({ icon, color, title, text }) {
           {title}
         </AppText>
       </View>
-      <AppText variant={hasLargeText ? 'small' : 'body'} color="textMuted">
+      <AppText maxSize="message" color="textMuted">
         {text}
       </AppText>
     </Card>

@@ -13,7 +13,7 @@ export default function FormIntroduction({ icon, title, message }) {
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
-      <AppText variant={hasLargeText ? 'small' : 'body'} color="textMuted">
+      <AppText maxSize="message" color="textMuted">
         {message}
       </AppText>
     </View>

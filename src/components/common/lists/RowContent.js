@@ -8,7 +8,7 @@ import IconBadge from '../IconBadge.js';
 export default function RowContent({ icon, color = 'accent', leading, title, subtitle, children }) {
   const hasLargeText = useHasLargeText();
   const subtitleText = Boolean(subtitle) && (
-    <AppText variant={hasLargeText ? 'caption' : 'small'} color="textMuted">
+    <AppText variant="small" color="textMuted" maxSize="control">
       {subtitle}
     </AppText>
   );
@@ -19,7 +19,7 @@ export default function RowContent({ icon, color = 'accent', leading, title, sub
         {leading ?? (icon && !hasLargeText && <IconBadge icon={icon} color={color} />)}
         <View style={styles.text}>
           <AppText
-            variant={hasLargeText ? 'small' : 'body'}
+            maxSize="message"
             weight="semiBold"
             color={color === 'danger' ? 'danger' : 'text'}
           >

@@ -39,7 +39,7 @@ export default function DialogHost() {
             </AppText>
           )}
           <AppText
-            variant={hasLargeText ? 'small' : 'body'}
+            maxSize="message"
             color={title ? 'textMuted' : 'text'}
             align="center"
             style={styles.text}

@@ -17,7 +17,7 @@ export default function MessageView({ icon, color, title, message, action, child
           {title}
         </AppText>
         {message && (
-          <AppText variant={hasLargeText ? 'small' : 'body'} color="textMuted" align="center">
+          <AppText maxSize="message" color="textMuted" align="center">
             {message}
           </AppText>
         )}
