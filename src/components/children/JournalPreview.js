@@ -37,7 +37,7 @@ export default function JournalPreview({ form }) {
             <AppText variant="heading" color="onStrong" maxSize="barTitle" numberOfLines={1}>
               {name || t('child.unnamed')}
             </AppText>
-            <AppText variant="small" color="highlight" maxSize="control">
+            <AppText variant="small" color="highlight" maxSize="compact">
               {photoLabel}
             </AppText>
           </View>

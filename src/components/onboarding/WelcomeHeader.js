@@ -26,7 +26,7 @@ export default function WelcomeHeader() {
       <AppText role="heading" variant="title">
         {t('onboarding.title')}
       </AppText>
-      <AppText variant="small" color="textMuted">
+      <AppText variant="small" color="textMuted" maxSize="control">
         {t('onboarding.subtitle')}
       </AppText>
     </View>

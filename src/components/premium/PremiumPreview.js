@@ -39,6 +39,7 @@ export default function PremiumPreview({ child, reason }) {
         photo={photos[0]}
         theme="plum"
         width={120}
+        numberOfLines={2}
       />
     ),
     card: (

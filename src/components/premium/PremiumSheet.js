@@ -52,17 +52,17 @@ export default function PremiumSheet() {
     <BottomSheet ref={sheetRef} title={t('premium.title')} onClose={clearPremiumSheetRequest}>
       {child?.canManage && <PremiumPreview child={child} reason={reason} />}
       <View style={styles.heading}>
-        <AppText role="heading" variant="heading" align="center">
+        <AppText role="heading" variant="heading" maxSize="message" align="center">
           {t('premium.headline', { context: reason })}
         </AppText>
-        <AppText variant="small" color="textMuted" align="center">
+        <AppText variant="small" color="textMuted" maxSize="control" align="center">
           {reason ? t(`premium.reasons.${reason}`, PLAN_LIMITS) : t('premium.summary')}
         </AppText>
       </View>
       <PremiumCoverageNotice />
       <PurchaseOptions closeSheet={closeSheet} onSignIn={signInAndReopen} />
-      <PolicyLinks onOpen={showPolicyAndReopen} />
       <PremiumBenefits />
+      <PolicyLinks onOpen={showPolicyAndReopen} />
     </BottomSheet>
   );
 }

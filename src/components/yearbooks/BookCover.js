@@ -10,8 +10,8 @@ import MediaThumbnail from '../media/MediaThumbnail.js';
 const PAPER_ASPECT_RATIO = 0.74;
 const MAX_SMALL_COVER_WIDTH = 160;
 
-/** A preview of the printed cover, `width` points wide. It grows in height with a long title. */
-export default function BookCover({ title, photo, theme, width }) {
+/** A preview of the printed cover, `width` points wide. `titleProps` go to the title's text. */
+export default function BookCover({ title, photo, theme, width, ...titleProps }) {
   const palette = usePalette();
   const size = { width, minHeight: width / PAPER_ASPECT_RATIO };
 
@@ -32,6 +32,7 @@ export default function BookCover({ title, photo, theme, width }) {
         color="onStrong"
         align="center"
         allowFontScaling={false}
+        {...titleProps}
       >
         {title}
       </AppText>
