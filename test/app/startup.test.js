@@ -28,3 +28,13 @@ test('Retry reopens the app after a render error', async () => {
 
   expect(await screen.findByText('Save your first moment')).toBeOnTheScreen();
 });
+
+test('warns against deleting the app when the database does not open', async () => {
+  const device = await createDevice();
+  const sqlite = { openDatabase: () => Promise.reject(new Error('file is not a database')) };
+  const logger = { logError: jest.fn() };
+
+  await renderApp({ ...device, adapters: { ...device.adapters, sqlite, logger } });
+
+  expect(await screen.findByText(/Do not delete the app/)).toBeOnTheScreen();
+});

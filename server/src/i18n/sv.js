@@ -3,7 +3,7 @@ export default {
     title: 'Du är inbjuden',
     subtitle: 'Någon som står dig nära vill dela ett barns minnen med dig.',
     browserTitle: 'Utan app',
-    browserMessage: 'Se foton och videor direkt här. Allt du behöver är en mejladress.',
+    browserMessage: 'Se foton och videor direkt här. Allt du behöver är en e-postadress.',
     continue: 'Fortsätt i webbläsaren',
     appTitle: 'Med appen',
     openApp: 'Öppna i Minnebo',
@@ -20,7 +20,7 @@ export default {
     sections: { memories: 'Minnen', recaps: 'Återblickar', email: 'Mejl' },
     noJournalTitle: 'Ingen dagbok här än',
     noJournalMessage:
-      'Öppna länken i din inbjudan för att gå med i en dagbok. Gick du med under en annan mejladress? Logga ut och använd den.',
+      'Öppna länken i din inbjudan för att gå med i en dagbok. Gick du med under en annan e-postadress? Logga ut och använd den.',
     empty: {
       memories: 'Inget har delats än. Nya minnen dyker upp här.',
       recaps: 'Inga återblickar än. De du får dyker upp här.',
@@ -96,7 +96,7 @@ export default {
   },
   accountDeletion: {
     title: 'Radera konto',
-    message: 'Skriv in mejladressen till ditt Minnebo-konto, så skickar vi en kod.',
+    message: 'Skriv in e-postadressen till ditt Minnebo-konto, så skickar vi en kod.',
     warning:
       'Kontot raderas med sina hjärtan, sina kommentarer och de dagböcker det äger, och medlemmarna kan inte längre se dem. Ska en annan ägare behålla en dagbok lämnar du först över den i appen.\n\nMinnen du har delat i någon annans dagbok finns kvar där. Dina telefoner behåller sin egen kopia.',
     subscription:

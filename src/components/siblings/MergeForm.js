@@ -28,7 +28,7 @@ export default function MergeForm({ child }) {
       {source?.sharedCloud && (
         <FooterWarning
           icon="people-outline"
-          message={t('merge.membersLoseAccess', { date: source.createdAt })}
+          message={t('merge.membersLoseAccess', { name: source.name, date: source.createdAt })}
         />
       )}
       <Button label={t('merge.submit')} disabled={!otherChild} onPress={form.startMerge} />

@@ -240,7 +240,7 @@ describe('after a phone transfer', () => {
 
     await submitCode(device, '/letter', '0000-1111-2222-3333-4444-5555');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/^This code does not fit/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^This code does not open/);
   });
 
   test('a phone with a newer code shows that code', async () => {

@@ -96,7 +96,7 @@ describe('on the free plan', () => {
       '2 photos imported',
       '1 duplicate skipped',
       '1 photo you left out',
-      '1 photo had no date',
+      '1 photo without a date skipped',
       '1 photo could not be read',
       '2025-04-01.jpg',
     ]);

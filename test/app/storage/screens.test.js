@@ -70,7 +70,7 @@ describe('with a synced photo', () => {
     await freeUpSpace(phone.context);
     await rollBackServer(server, backupDirectory, [phone]);
     await renderApp(phone);
-    await screen.findByText('1 original is missing both on this phone and online.');
+    await screen.findByText('1 original is missing both on this phone and in your account.');
 
     await pressButton('Show');
 

@@ -34,7 +34,7 @@ export default {
     },
     reports: {
       title: 'Anmälningar',
-      text: 'När du anmäler skickas anledningen, din kommentar, minnets rubrik och text och en liten kopia av den första bilden till dem som driver Minnebo, även om minnet är privat. Anmäler du en kommentar skickas den i stället för minnet. Är du inloggad ser de också din e-postadress. Anmälan raderas efter 90 dagar, eller tidigare om minnet raderas permanent från servern.',
+      text: 'När du anmäler skickas anledningen, ditt meddelande, minnets rubrik och text och en liten kopia av den första bilden till dem som driver Minnebo, även om minnet är privat. Anmäler du en kommentar skickas den i stället för minnet. Är du inloggad ser de också din e-postadress. Anmälan raderas efter 90 dagar, eller tidigare om minnet raderas permanent från servern.',
     },
     deletion: {
       title: 'Radera din data',

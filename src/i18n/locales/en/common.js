@@ -21,6 +21,7 @@ export default {
     unavailable: 'Not available',
     goToTimeline: 'Go to the Timeline',
     crashTitle: 'Something went wrong',
+    failureHint: 'Try again, or restart the phone. Do not delete the app: your journal is in it.',
     startupFailed: 'Minnebo could not open your journal',
     openSettings: 'Open settings',
     notNow: 'Not now',

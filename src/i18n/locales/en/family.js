@@ -28,12 +28,12 @@ export default {
     leaveMessage:
       'The family’s memories are removed from this phone, and you need a new invite to come back. Any memories you have shared stay in the journal.',
     leaveConfirm: 'Leave',
-    leaveUnsyncedTitle: 'The family has not got your change',
+    leaveUnsyncedTitle: 'Your change has not reached the family',
     leaveUnsyncedMessage:
       'The family still has a memory that you deleted or made private. Sync first, or it stays in their journal.',
     leaveUnsyncedConfirm: 'Leave anyway',
     signedOut:
-      'While you are signed out, nothing reaches the family, not even that you made a memory private.',
+      'While you are signed out, your changes do not reach the family. If you make a memory private, they still see it.',
     signInAndSync: 'Sign in and sync',
     syncDisabled: 'Sync is off, so you and the family do not get each other’s new memories.',
     enableSync: 'Turn on sync',

@@ -104,6 +104,6 @@ export default {
     recovery_code_length:
       'A recovery code has {{expectedLength}} characters. You have entered {{length}}.',
     recovery_code_rejected:
-      'This code does not fit your letters. Check it and try again. The letters are just as they were.',
+      'This code does not open your letters. Check it and try again. The letters are just as they were.',
   },
 };

@@ -68,7 +68,7 @@ export default {
       duplicate_one: '1 duplicate skipped',
       duplicate_other: '{{count}} duplicates skipped',
       skipped: '{{items}} you left out',
-      undated: '{{items}} had no date',
+      undated: '{{items}} without a date skipped',
       unreadable: '{{items}} could not be read',
     },
   },

@@ -36,7 +36,7 @@ export default {
     headline_recaps: 'Every week has a story',
     headline_yearbooks: 'A year to hold in your hands',
     headline_letters: 'Write now, open later',
-    summary: 'Yearbooks, recaps, letters and room for everyone.',
+    summary: 'Yearbooks, recaps, letters and longer videos.',
     recapTitle: '{{name, possessive}} week',
     letterTitle: 'To {{name}}',
     reasons: {
@@ -53,7 +53,7 @@ export default {
       customMilestones: 'Add the firsts that are on nobody’s list but yours.',
       recaps: 'Recaps turn a week, a month or a year into a short story for the family.',
       yearbooks: 'Twelve chapters in a PDF to print or share.',
-      letters: 'A letter stays sealed until the day you choose.',
+      letters: 'A letter stays locked until the day you choose.',
     },
     benefits: {
       title: 'All this is in Premium',

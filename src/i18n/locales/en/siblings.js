@@ -48,7 +48,7 @@ export default {
     startedOn: 'Started {{date, longDate}}',
     result: 'You get one journal for {{name}}, born {{date, longDate}}. This cannot be undone.',
     membersLoseAccess:
-      'Anyone who is only in the journal started {{date, longDate}} needs a new invite.',
+      'Anyone who is only in {{name, possessive}} journal from {{date, longDate}} loses access and needs a new invite.',
     visibilityHint: 'Private memories stay private.',
     submit: 'Merge journals',
     progress: 'Merging…',

@@ -32,10 +32,10 @@ export default {
     freeing: 'Freeing up space',
     freed: '{{size}} freed',
     nothingFreed: 'Nothing was removed, because your account has no copy of these files.',
-    lostBanner_one: '{{count}} original is missing both on this phone and online.',
-    lostBanner_other: '{{count}} originals are missing both on this phone and online.',
+    lostBanner_one: '{{count}} original is missing both on this phone and in your account.',
+    lostBanner_other: '{{count}} originals are missing both on this phone and in your account.',
     showLost: 'Show',
-    lost: 'These have originals that are missing both on this phone and online. Their text and previews are kept. To get them back, sync a phone that has them, or restore a backup file.',
+    lost: 'These have originals that are missing both on this phone and in your account. Their text and previews are kept. To get them back, sync a phone that has them, or restore a backup file.',
   },
   metered: {
     section: 'Mobile data',

@@ -84,7 +84,7 @@ export default {
     pulling: 'Hämtar minnen, {{percentage}}\u00a0%',
     uploading: 'Laddar upp, {{percentage}}\u00a0%',
     downloading: 'Hämtar foton',
-    downloadFailed: 'Några filer har inte hämtats',
+    downloadFailed: 'En del filer har inte hämtats',
     offline: 'Ingen anslutning',
     failed: 'Det gick inte att synka',
     rejected_one: '{{count}} ändring är inte synkad',
@@ -141,7 +141,7 @@ export default {
     unauthenticated: 'Logga in för att fortsätta.',
     confirmation_required_accountChange:
       'Dagboken synkades senast med ett annat konto. Slå först på synk under Inställningar.',
-    pull_incomplete: 'Några minnen har inte kommit till telefonen än. Låt synken bli klar först.',
+    pull_incomplete: 'En del minnen har inte kommit till telefonen än. Låt synken bli klar först.',
     playback_failed: 'Filen gick inte att spela upp.',
     playback_failed_stream: 'Uppspelningen avbröts. Kontrollera anslutningen och försök igen.',
     not_found_media: 'Filen finns inte på den här telefonen och går inte längre att hämta.',

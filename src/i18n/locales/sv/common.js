@@ -21,6 +21,7 @@ export default {
     unavailable: 'Går inte att visa',
     goToTimeline: 'Gå till tidslinjen',
     crashTitle: 'Något gick fel',
+    failureHint: 'Försök igen eller starta om telefonen. Radera inte appen: dagboken ligger i den.',
     startupFailed: 'Minnebo kunde inte öppna din dagbok',
     openSettings: 'Öppna inställningar',
     notNow: 'Inte nu',

@@ -33,7 +33,7 @@ export default {
       'Familjen har fortfarande ett minne som du har raderat eller gjort privat. Synka först, annars blir det kvar i deras dagbok.',
     leaveUnsyncedConfirm: 'Lämna ändå',
     signedOut:
-      'Så länge du är utloggad når inget fram till familjen, inte ens att du har gjort ett minne privat.',
+      'Så länge du är utloggad når dina ändringar inte fram. Gör du ett minne privat ser familjen det ändå.',
     signInAndSync: 'Logga in och synka',
     syncDisabled: 'Synken är avstängd, så du och familjen får inte varandras nya minnen.',
     enableSync: 'Slå på synk',
@@ -87,7 +87,7 @@ export default {
     title: 'Bjud in familjen',
     signInTitle: 'Logga in för att bjuda in',
     signInMessage:
-      'Allt som behövs är din mejladress. Inget i {{name, possessive}} dagbok delas förrän du bjuder in någon.',
+      'Allt som behövs är din e-postadress. Inget i {{name, possessive}} dagbok delas förrän du bjuder in någon.',
     syncNotice:
       'När du bjuder in slår vi på synk och sparar hela din dagbok på kontot {{email}}. Familjen ser bara det du delar.',
     earlierMemories: 'Minnen du redan har sparat',
@@ -163,9 +163,9 @@ export default {
     title: 'Anmäl minne',
     disclosureTitle: 'Det här lämnar telefonen',
     content:
-      'Anledningen, din kommentar och minnets rubrik och text skickas till dem som driver Minnebo.',
+      'Anledningen, ditt meddelande och minnets rubrik och text skickas till dem som driver Minnebo.',
     contentWithImage:
-      'Anledningen, din kommentar, minnets rubrik och text och en liten kopia av den första bilden skickas till dem som driver Minnebo.',
+      'Anledningen, ditt meddelande, minnets rubrik och text och en liten kopia av den första bilden skickas till dem som driver Minnebo.',
     withEmail: 'De ser också din adress, {{email}}.',
     withoutEmail:
       'Varken namn eller e-postadress följer med, om du inte loggar in innan anmälan skickas.',
@@ -175,7 +175,7 @@ export default {
       wrong: 'Felaktiga uppgifter',
       other: 'Något annat',
     },
-    note: 'Kommentar',
+    note: 'Meddelande',
     notePlaceholder: 'Valfritt',
     submit: 'Skicka anmälan',
     sent: 'Anmälan har skickats',

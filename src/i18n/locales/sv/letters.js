@@ -28,12 +28,12 @@ export default {
       year: 'Om {{count}} år',
     },
     lockedMessage: 'Då är {{name}} {{age}}. Fram till dess är brevet låst.',
-    keyless: 'Behöver din kod',
+    keyless: 'Återställningskod behövs',
     keylessMessage:
       'Nyckeln till brevet finns inte på den här telefonen. Med återställningskoden får du tillbaka den.',
     damaged: 'Brevet går inte att läsa',
     damagedMessage:
-      'Den här kopian av brevet är skadad. Det kan finnas en hel i en säkerhetskopia eller på en annan av dina telefoner.',
+      'Den här kopian av brevet är skadad. Brevet kan finnas oskadat i en säkerhetskopia eller på en annan av dina telefoner.',
     detailTitle: 'Brev',
     writtenAtAge: 'Skrivet när {{name}} var {{age}}',
     writtenToNewborn: 'Skrivet när {{name}} var nyfödd',
@@ -65,7 +65,7 @@ export default {
     deleteConfirm: 'Radera brevet',
   },
   recoveryCode: {
-    title: 'Din kod',
+    title: 'Återställningskod',
     rowTitle: 'Återställningskod för brev',
     rowHint: 'Öppnar dina brev på en ny telefon',
     rowMissing: 'Ange den så att dina brev går att läsa',

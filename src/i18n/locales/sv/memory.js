@@ -35,7 +35,7 @@ export default {
     bannerUntitled: 'En video från {{date, longDate}} kan fortfarande avslöja var den spelades in.',
     showMemory: 'Visa minnet',
     notice:
-      'Minnebo kunde inte kontrollera om en video här innehåller en plats, så den är oförändrad. Den som får videon kan kanske se var den spelades in.',
+      'Minnebo kunde inte kontrollera om en video här innehåller platsuppgifter, så den är oförändrad. Den som får videon kan kanske se var den spelades in.',
   },
   composer: {
     newTitle: 'Nytt minne',

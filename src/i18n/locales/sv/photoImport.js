@@ -56,7 +56,7 @@ export default {
     submit_one: 'Importera {{items}}',
     submit_other: 'Importera {{items}}',
     progressTitle: 'Importerar {{items}}',
-    progressMessage: 'Håll appen öppen. Om du avbryter finns de minnen som hunnit sparas kvar.',
+    progressMessage: 'Stanna kvar i appen. Avbryter du behåller du de minnen som redan är sparade.',
     progress: '{{percentage}} % klart',
     doneTitle: 'Nu finns minnena på tidslinjen',
     nothingNewTitle: 'Inget nytt importerades',

@@ -35,7 +35,7 @@ export default {
     headline_recaps: 'Veckan blir en berättelse',
     headline_yearbooks: 'Ett helt år att bläddra i',
     headline_letters: 'Skriv nu, öppna sen',
-    summary: 'Årsböcker, återblickar, brev och plats för hela familjen.',
+    summary: 'Årsböcker, återblickar, brev och längre videor.',
     recapTitle: '{{name, possessive}} vecka',
     letterTitle: 'Till {{name}}',
     reasons: {
@@ -49,8 +49,8 @@ export default {
       onThisDay: 'Se vad ni har gjort på just det här datumet.',
       customMilestones: 'Spara det som var stort för just er.',
       recaps: 'Återblickar gör veckan, månaden och året till något att skicka till familjen.',
-      yearbooks: 'Omslag och tolv kapitel, som pdf att skriva ut eller dela.',
-      letters: 'Brevet är förseglat fram till den dag du väljer.',
+      yearbooks: 'Omslag och tolv kapitel, som PDF att skriva ut eller dela.',
+      letters: 'Brevet är låst fram till den dag du väljer.',
     },
     benefits: {
       title: 'Allt det här ingår',
@@ -70,7 +70,7 @@ export default {
     activated: 'Premium är aktivt',
     storeUnavailable: 'Det går inte att köpa Premium i den här versionen av Minnebo.',
     terms:
-      'Premium förnyas automatiskt tills du säger upp det i appbutiken. Allt du sparar finns kvar även efteråt.',
+      'Premium förnyas automatiskt tills du avslutar det i appbutiken. Allt du sparar finns kvar även efteråt.',
   },
   errors: {
     store_failed: 'Något gick fel i appbutiken. Försök igen.',

@@ -48,7 +48,7 @@ export default {
     startedOn: 'Startad {{date, longDate}}',
     result: 'Du får en enda dagbok för {{name}}, född {{date, longDate}}. Det går inte att ångra.',
     membersLoseAccess:
-      'De som bara är med i dagboken från {{date, longDate}} behöver en ny inbjudan.',
+      'De som bara är med i {{name, possessive}} dagbok från {{date, longDate}} följer inte med och behöver en ny inbjudan.',
     visibilityHint: 'Privata minnen förblir privata.',
     submit: 'Slå ihop dagböckerna',
     progress: 'Slår ihop…',

@@ -32,10 +32,10 @@ export default {
     freeing: 'Frigör utrymme',
     freed: '{{size}} har frigjorts',
     nothingFreed: 'Inget togs bort, eftersom filerna inte finns på ditt konto.',
-    lostBanner_one: '{{count}} original saknas både i telefonen och i molnet.',
-    lostBanner_other: '{{count}} original saknas både i telefonen och i molnet.',
+    lostBanner_one: '{{count}} original saknas både i telefonen och på ditt konto.',
+    lostBanner_other: '{{count}} original saknas både i telefonen och på ditt konto.',
     showLost: 'Visa',
-    lost: 'De här har original som saknas både i telefonen och i molnet. Text och miniatyrer finns kvar. Du får tillbaka originalen om du synkar en telefon som har dem eller återställer en säkerhetskopia.',
+    lost: 'De här har original som saknas både i telefonen och på ditt konto. Text och miniatyrer finns kvar. Du får tillbaka originalen om du synkar en telefon som har dem eller återställer en säkerhetskopia.',
   },
   metered: {
     section: 'Mobildata',

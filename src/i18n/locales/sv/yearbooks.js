@@ -15,7 +15,7 @@ export default {
     yearType: 'Boken handlar om',
     yearTypes: { age: 'Ett levnadsår', calendar: 'Ett kalenderår' },
     year: 'År',
-    alreadyCreated: 'Redan en bok',
+    alreadyCreated: 'Finns redan',
     cover: 'Omslag',
     editCover: 'Ändra omslaget',
     coverTitle: 'Titel',
