@@ -28,8 +28,8 @@ export default function RecoveryCodeCard() {
           <View style={[styles.frame, { backgroundColor: getTint(palette.accent) }]}>
             <AppText
               selectable
-              variant={hasLargeText ? 'body' : 'heading'}
-              weight="semiBold"
+              variant="heading"
+              maxSize="message"
               align="center"
               style={styles.code}
             >
