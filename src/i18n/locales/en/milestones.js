@@ -4,7 +4,7 @@ export default {
   standardMilestones,
   milestones: {
     title: 'Milestones',
-    recordedCount_zero: 'None yet',
+    recordedCount_zero: 'None recorded',
     recordedCount_one: '{{count}} recorded',
     recordedCount_other: '{{count}} recorded',
     filterLabel: 'Milestones to show',

@@ -4,7 +4,7 @@ export default {
   standardMilestones,
   milestones: {
     title: 'Milstolpar',
-    recordedCount_zero: 'Inga än',
+    recordedCount_zero: 'Inga sparade',
     recordedCount_one: '{{count}} sparad',
     recordedCount_other: '{{count}} sparade',
     filterLabel: 'Milstolpar att visa',
