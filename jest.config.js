@@ -26,5 +26,8 @@ function createProject(platform, testDirectories) {
 export default {
   // The first render of a run transforms most of React Native.
   testTimeout: 120_000,
+  // A worker's heap grows with each test file. Above about 2 GB, it takes longer to exit than the
+  // 500 ms that Jest allows, and Jest reports that as a leak.
+  workerIdleMemoryLimit: '800MB',
   projects: [createProject('ios', ['app', 'acceptance']), createProject('android', ['acceptance'])],
 };
