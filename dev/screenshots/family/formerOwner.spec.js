@@ -1,12 +1,12 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
-import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
-import { API_URL } from '../../test/browser/support/environment.js';
-import { test } from '../../test/browser/support/fixtures.js';
-import { getButton, getExactButton, openTab } from '../../test/browser/support/locators.js';
-import { openPreview } from '../../test/browser/support/preview.js';
-import { buildMemory, buildRecap } from '../../test/support/server/serverFixtures.js';
-import { createAccountClient } from '../server/devClient.js';
-import { captureText } from './captureScreen.js';
+import { createDemoFamily, signIn } from '../../../test/browser/support/accounts.js';
+import { API_URL } from '../../../test/browser/support/environment.js';
+import { test } from '../../../test/browser/support/fixtures.js';
+import { getButton, getExactButton, openTab } from '../../../test/browser/support/locators.js';
+import { openPreview } from '../../../test/browser/support/preview.js';
+import { buildMemory, buildRecap } from '../../../test/support/server/serverFixtures.js';
+import { createAccountClient } from '../../server/devClient.js';
+import { captureText } from '../captureScreen.js';
 
 const TEXTS = {
   en: { title: 'Pancakes with Jonas', story: 'The week when you learned to jump with both feet.' },

@@ -1,10 +1,10 @@
 import { getLocalDate } from '@minnebo/domain/calendarDate.js';
-import { createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
-import { test } from '../../test/browser/support/fixtures.js';
-import { getButton, getExactButton, openTab } from '../../test/browser/support/locators.js';
-import { openPreview } from '../../test/browser/support/preview.js';
-import { buildDemoJournal } from '../demo/journal.js';
-import { captureElement } from './captureScreen.js';
+import { createDemoFamily, signIn } from '../../../test/browser/support/accounts.js';
+import { test } from '../../../test/browser/support/fixtures.js';
+import { getButton, getExactButton, openTab } from '../../../test/browser/support/locators.js';
+import { openPreview } from '../../../test/browser/support/preview.js';
+import { buildDemoJournal } from '../../demo/journal.js';
+import { captureElement } from '../captureScreen.js';
 
 // One step waits for the whole demo journal to sync.
 test.use({ actionTimeout: 90_000 });

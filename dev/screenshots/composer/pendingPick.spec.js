@@ -1,7 +1,7 @@
-import { test } from '../../test/browser/support/fixtures.js';
-import { getButton } from '../../test/browser/support/locators.js';
-import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { test } from '../../../test/browser/support/fixtures.js';
+import { getButton } from '../../../test/browser/support/locators.js';
+import { openPreview } from '../../../test/browser/support/preview.js';
+import { captureScreen } from '../captureScreen.js';
 
 /** The pick stays pending, because the file chooser gets no answer. */
 function startPick(page, name) {

@@ -1,10 +1,10 @@
-import { createEmail, signIn } from '../../test/browser/support/accounts.js';
-import { API_URL } from '../../test/browser/support/environment.js';
-import { test } from '../../test/browser/support/fixtures.js';
-import { getButton } from '../../test/browser/support/locators.js';
-import { openPreview } from '../../test/browser/support/preview.js';
-import { fetchLatestCode } from '../server/devClient.js';
-import { captureScreen, captureText } from './captureScreen.js';
+import { createEmail, signIn } from '../../../test/browser/support/accounts.js';
+import { API_URL } from '../../../test/browser/support/environment.js';
+import { test } from '../../../test/browser/support/fixtures.js';
+import { getButton } from '../../../test/browser/support/locators.js';
+import { openPreview } from '../../../test/browser/support/preview.js';
+import { fetchLatestCode } from '../../server/devClient.js';
+import { captureScreen, captureText } from '../captureScreen.js';
 
 async function openAccount(page, t, email) {
   await openPreview(page, { path: '/account' });

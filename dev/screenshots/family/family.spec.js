@@ -1,8 +1,8 @@
-import { createDemoFamily, createEmail, signIn } from '../../test/browser/support/accounts.js';
-import { test } from '../../test/browser/support/fixtures.js';
-import { getButton } from '../../test/browser/support/locators.js';
-import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen, captureText } from './captureScreen.js';
+import { createDemoFamily, createEmail, signIn } from '../../../test/browser/support/accounts.js';
+import { test } from '../../../test/browser/support/fixtures.js';
+import { getButton } from '../../../test/browser/support/locators.js';
+import { openPreview } from '../../../test/browser/support/preview.js';
+import { captureScreen, captureText } from '../captureScreen.js';
 
 // One step waits for the whole demo journal to sync.
 test.use({ actionTimeout: 90_000 });

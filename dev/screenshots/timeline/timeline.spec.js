@@ -1,7 +1,7 @@
-import { test } from '../../test/browser/support/fixtures.js';
-import { getButton, openTab } from '../../test/browser/support/locators.js';
-import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen, captureText } from './captureScreen.js';
+import { test } from '../../../test/browser/support/fixtures.js';
+import { getButton, openTab } from '../../../test/browser/support/locators.js';
+import { openPreview } from '../../../test/browser/support/preview.js';
+import { captureScreen, captureText } from '../captureScreen.js';
 
 test('Timeline, search, On This Day and a year of life', async ({ page, t }) => {
   await openPreview(page, { plan: 'premium', demo: true });

@@ -1,7 +1,7 @@
-import { openSharedComposer, pickPhotoTakenOn } from '../../test/browser/support/composer.js';
-import { test } from '../../test/browser/support/fixtures.js';
-import { getExactButton } from '../../test/browser/support/locators.js';
-import { captureScreen } from './captureScreen.js';
+import { openSharedComposer, pickPhotoTakenOn } from '../../../test/browser/support/composer.js';
+import { test } from '../../../test/browser/support/fixtures.js';
+import { getExactButton } from '../../../test/browser/support/locators.js';
+import { captureScreen } from '../captureScreen.js';
 
 test('summary bar and drafts', async ({ page, t, language }) => {
   await openSharedComposer(page, t, language);

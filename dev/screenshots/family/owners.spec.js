@@ -1,8 +1,12 @@
-import { addRemoteChild, createDemoFamily, signIn } from '../../test/browser/support/accounts.js';
-import { test } from '../../test/browser/support/fixtures.js';
-import { getButton, openTab } from '../../test/browser/support/locators.js';
-import { openPreview } from '../../test/browser/support/preview.js';
-import { captureElement } from './captureScreen.js';
+import {
+  addRemoteChild,
+  createDemoFamily,
+  signIn,
+} from '../../../test/browser/support/accounts.js';
+import { test } from '../../../test/browser/support/fixtures.js';
+import { getButton, openTab } from '../../../test/browser/support/locators.js';
+import { openPreview } from '../../../test/browser/support/preview.js';
+import { captureElement } from '../captureScreen.js';
 
 test.use({ actionTimeout: 60_000 });
 

@@ -1,8 +1,8 @@
 import { addMonths, getLocalDate } from '@minnebo/domain/calendarDate.js';
-import { expect, test } from '../../test/browser/support/fixtures.js';
-import { getButton, getExactButton } from '../../test/browser/support/locators.js';
-import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen } from './captureScreen.js';
+import { expect, test } from '../../../test/browser/support/fixtures.js';
+import { getButton, getExactButton } from '../../../test/browser/support/locators.js';
+import { openPreview } from '../../../test/browser/support/preview.js';
+import { captureScreen } from '../captureScreen.js';
 
 const LONG_PRESS_MS = 900;
 const TARGET_DATE = addMonths(getLocalDate(new Date()), -24);

@@ -1,8 +1,8 @@
-import { createEmail, requestSignInCode, signIn } from '../../test/browser/support/accounts.js';
-import { test } from '../../test/browser/support/fixtures.js';
-import { getButton, openTab } from '../../test/browser/support/locators.js';
-import { openPreview } from '../../test/browser/support/preview.js';
-import { captureScreen, captureText } from './captureScreen.js';
+import { createEmail, requestSignInCode, signIn } from '../../../test/browser/support/accounts.js';
+import { test } from '../../../test/browser/support/fixtures.js';
+import { getButton, openTab } from '../../../test/browser/support/locators.js';
+import { openPreview } from '../../../test/browser/support/preview.js';
+import { captureScreen, captureText } from '../captureScreen.js';
 
 function answerWithError(page, urlPattern, status, code) {
   const response = {
