@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { closeSync, existsSync, openSync, readSync } from 'node:fs';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { parentPort } from 'node:worker_threads';
@@ -8,21 +7,23 @@ const POLL_INTERVAL_MS = 10;
 const buffer = Buffer.alloc(1024 ** 2);
 
 parentPort.on('message', ({ filePath, port }) => {
-  const completion = once(port, 'message').then(() => true);
-  hashGrowingFile(filePath, completion).then(
+  const completion = new AbortController();
+  port.once('message', () => completion.abort());
+  hashGrowingFile(filePath, completion.signal).then(
     (checksum) => port.postMessage({ checksum }),
     // A cloned Error has no `code`.
     (error) => port.postMessage({ error, code: error.code }),
   );
 });
 
-async function hashGrowingFile(filePath, completion) {
+async function hashGrowingFile(filePath, completionSignal) {
   const hash = createHash('md5');
   let descriptor;
   let isComplete = false;
   try {
     while (!isComplete) {
-      isComplete = await Promise.race([completion, setTimeout(POLL_INTERVAL_MS, false)]);
+      await setTimeout(POLL_INTERVAL_MS, null, { signal: completionSignal }).catch(() => {});
+      isComplete = completionSignal.aborted;
       if (!isComplete && !existsSync(filePath)) continue;
       descriptor ??= openSync(filePath, 'r');
       await hashRemainingBytes(descriptor, hash);
