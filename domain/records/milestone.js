@@ -24,7 +24,9 @@ export default defineRecordType({
     key: 'milestones',
     schema,
     listContentValues: (milestone) => [milestone.childId, milestone.title, milestone.infoText],
-    isIncluded: ({ id }, { omittedMemories }) =>
-      omittedMemories.every(({ milestoneId }) => milestoneId !== id),
+    isIncluded({ id }, { includedMemories, omittedMemories }) {
+      const hasMilestone = (memory) => memory.milestoneId === id;
+      return includedMemories.some(hasMilestone) || !omittedMemories.some(hasMilestone);
+    },
   },
 });

@@ -209,3 +209,14 @@ test('keeps a custom milestone without a memory in a JSON export without include
 
   expect(text).toContain('Night in a tent');
 });
+
+test('keeps the custom milestone of a shared memory, although a private one also has it', async () => {
+  const { id: milestoneId } = await addCustomMilestone(phone, child);
+  const fields = { kind: 'milestone', milestoneId, title: 'Camping' };
+  await addMemory(phone, child, { ...fields, isPrivate: true });
+  await addMemory(phone, child, fields);
+
+  const text = await readExportedText(phone, { format: 'json', includesPrivate: false });
+
+  expect(text).toContain('Night in a tent');
+});

@@ -106,9 +106,11 @@ function omitHiddenContent(journal, { format, includesPrivate }) {
   if (format === 'json' && includesPrivate) return journal;
 
   const isIncluded = (memory) => !memory.deletedAt && (includesPrivate || !memory.isPrivate);
+  const includedMemories = journal.memories.filter(isIncluded);
   const selection = {
     includesPrivate,
-    memoryIds: new Set(listIds(journal.memories.filter(isIncluded))),
+    includedMemories,
+    memoryIds: new Set(listIds(includedMemories)),
     omittedMemories: journal.memories.filter((memory) => !isIncluded(memory)),
   };
   return Object.fromEntries(
