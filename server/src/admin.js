@@ -1,5 +1,5 @@
 import { getDirectories, getStorageQuotaBytes, resolveOperatorPath } from './config.js';
-import { vacuumDatabases, withDatabase } from './repositories/database.js';
+import { assertNoOlderServer, vacuumDatabases, withDatabase } from './repositories/database.js';
 import { iterateReports } from './repositories/reports.js';
 import { changeEmailAsOperator } from './services/account/emailChange.js';
 import { createBackup } from './services/backups/createBackup.js';
@@ -162,6 +162,7 @@ if (command?.parameters.length !== commandArguments.length) {
 }
 
 try {
+  assertNoOlderServer(dataDirectory);
   await command.runCommand(...commandArguments);
 } catch (error) {
   console.error(`${commandName} failed: ${error.message}`);

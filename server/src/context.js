@@ -1,4 +1,8 @@
-import { assertDatabaseExists, openDatabase } from './repositories/database.js';
+import {
+  assertDatabaseExists,
+  openDatabase,
+  restrictDatabaseAccess,
+} from './repositories/database.js';
 import { loadSigningSecret, lockDataDirectory } from './repositories/dataDirectory.js';
 import { hasMediaStore } from './repositories/media/mediaMarker.js';
 import { createMailer } from './services/mailer.js';
@@ -13,6 +17,7 @@ export async function openContext({ config, receiptVerifiers, getNow, log }) {
     // A mistyped DATA_DIRECTORY must not get a new, empty database.
     if (hasMediaStore(config.mediaDirectory)) assertDatabaseExists(config.dataDirectory);
     database = openDatabase(config.dataDirectory);
+    restrictDatabaseAccess(config.dataDirectory);
     await openMediaStore({ database, config });
     return {
       config,

@@ -1,7 +1,8 @@
-import { existsSync } from 'node:fs';
+import { chmodSync, existsSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { MIGRATIONS } from '../migrations/index.js';
+import { isServerRunning } from './dataDirectory.js';
 import { createStatementCache } from './statementCache.js';
 import { createTransactionScheduler } from './transactions.js';
 
@@ -48,6 +49,22 @@ export function assertDatabaseExists(dataDirectory) {
       throw new Error(`DATA_DIRECTORY ${dataDirectory} holds no ${fileName}`);
     }
   }
+}
+
+/** `openDatabase` would otherwise migrate the schema that an older server is using. */
+export function assertNoOlderServer(dataDirectory) {
+  const [sharedPath] = listDatabasePaths(dataDirectory);
+  if (!existsSync(sharedPath) || !isServerRunning(dataDirectory)) return;
+  const connection = new Database(sharedPath, { timeout: BUSY_TIMEOUT_MS });
+  const version = connection.pragma('user_version', { simple: true });
+  connection.close();
+  if (version >= MIGRATIONS.length) return;
+  throw new Error(`the running server has schema version ${version}: restart it first`);
+}
+
+/** SQLite creates its files readable by every user, and DATA_DIRECTORY can be too. */
+export function restrictDatabaseAccess(dataDirectory) {
+  for (const filePath of listDatabasePaths(dataDirectory)) chmodSync(filePath, 0o600);
 }
 
 /** Runs `task` on an existing database, and closes it afterwards. */
