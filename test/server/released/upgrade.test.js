@@ -5,8 +5,8 @@ import { test } from 'node:test';
 import { listDatabasePaths } from '../../../server/src/repositories/database.js';
 import { lockDataDirectory } from '../../../server/src/repositories/dataDirectory.js';
 import { copyFixture, loadReleasedServerData } from '../../support/releasedFixtures.js';
+import { startServerForTest } from '../../support/server/server.js';
 import { runAdminCommand } from '../../support/server/serverProcess.js';
-import { startServerForTest } from '../support/server.js';
 import { writeTemporaryFile } from '../support/temporaryFile.js';
 
 test('a command does not migrate the databases of a running older server', async (testContext) => {
