@@ -15,7 +15,7 @@ import attachments from './014-attachments.js';
 import fileCounts from './015-file-counts.js';
 import recoveryCodes from './016-recovery-codes.js';
 import digests from './017-digests.js';
-import recordsByYear from './018-records-by-year.js';
+import recordDates from './018-record-dates.js';
 
 // Append only: `PRAGMA user_version` of shared.db counts the applied migrations. Each is SQL or a
 // function of the connection, and can change both files. Timestamps are Unix milliseconds.
@@ -37,5 +37,5 @@ export const MIGRATIONS = [
   fileCounts,
   recoveryCodes,
   digests,
-  recordsByYear,
+  recordDates,
 ];

@@ -24,15 +24,14 @@ export function countNewRecords(database, { childId, accountId, since }) {
 
 /**
  * Lists memories or recaps after `cursor`, newest first, each with its `date`. With `since`, lists
- * only those that are new or have a new comment.
+ * only those that are new or have a new comment. `date IS NOT NULL` selects `shared_record_dates`.
  */
 export function listFeedRecords(database, type, { cursor = FIRST_PAGE_CURSOR, ...query }) {
   const source = query.since === undefined ? 'shared_records' : NEW_OR_COMMENTED_RECORDS;
   const sql = `
     SELECT ${RECORD_COLUMNS}, date FROM ${source}
-    WHERE partition_id = :childId AND type = :type AND date IS NOT NULL
-      AND substr(date, 1, 4) <= substr(:date, 1, 4) AND (date, id) < (:date, :id)
-    ORDER BY substr(date, 1, 4) DESC, date DESC, id DESC LIMIT :limit`;
+    WHERE partition_id = :childId AND type = :type AND date IS NOT NULL AND (date, id) < (:date, :id)
+    ORDER BY date DESC, id DESC LIMIT :limit`;
   const rows = database.getStatement(sql).all({ ...query, ...cursor, type });
   return rows.map(parseRecord);
 }

@@ -125,12 +125,12 @@ export function readRecordsJson(database, { partition, accountId, since }, limit
     .get({ partitionId: partition.id, accountId, since, limit });
 }
 
-/** Lists undeleted memories in the Timeline's order, from the index `{scope}_records_by_year`. */
+/** Lists undeleted memories in the Timeline's order, from the index `{scope}_record_dates`. */
 export function listNewestMemories(database, scope, { accountId, childId, limit }) {
   const sql = `
     SELECT ${RECORD_COLUMNS} FROM {scope}_records
     WHERE ${CHILD_CONDITIONS[scope]} AND type = 'memory' AND date IS NOT NULL
-    ORDER BY substr(date, 1, 4) DESC, date DESC, id DESC LIMIT :limit`;
+    ORDER BY date DESC, id DESC LIMIT :limit`;
   const rows = database.getScopedStatement(scope, sql).all({ accountId, childId, limit });
   return rows.map(parseRecord);
 }

@@ -7,15 +7,15 @@ function buildDateColumn(schema, scope) {
   `;
 }
 
-// With the whole date as its key, a push of memories from many dates rewrites most of an index,
-// which doubles its cost. With the year, it appends to a few pages, and a query sorts one year.
+// A push of memories from many dates rewrites most of an index that is ordered by date, which
+// doubles its cost. These are ordered by UUIDv7 instead, and a query scans one child's entries.
 export default `
   ${buildDateColumn('main', 'shared')}
   ${buildDateColumn('private', 'private')}
   DROP INDEX shared_recaps_by_date;
-  CREATE INDEX shared_records_by_year ON shared_records (partition_id, type, substr(date, 1, 4))
+  CREATE INDEX shared_record_dates ON shared_records (partition_id, type, id DESC, date)
     WHERE date IS NOT NULL;
-  CREATE INDEX private.private_records_by_year
-    ON private_records (partition_id, type, data ->> 'childId', substr(date, 1, 4))
+  CREATE INDEX private.private_record_dates
+    ON private_records (partition_id, type, data ->> 'childId', id DESC, date)
     WHERE date IS NOT NULL AND deleted_at IS NULL;
 `;
