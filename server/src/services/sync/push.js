@@ -48,7 +48,7 @@ function loadTarget(transaction, { accountId, partition, role, isPrimary }, shar
     isStored: hasPartition(database, partition),
     isActive: getAccess(database, accountId, partition).role !== null,
     sharedLimits: loadSharedLimits(transaction, partition, sharedCloud),
-    quota: createPushQuota(transaction, { accountId, partition }),
+    quota: createPushQuota(transaction, { accountId, partition, isPrimary }),
     insertAppliedChange: createAppliedChangeWriter(database, accountId, transaction.getNowMs()),
   };
 }
