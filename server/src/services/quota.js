@@ -75,8 +75,7 @@ export function createPushQuota(transaction, access) {
   return { reserveBytes };
 }
 
-/** The caller owns a child that the push is about to create. */
-function getOwnerId(database, { accountId, partition }) {
-  if (partition.scope === 'private') return partition.id;
-  return findChild(database, partition.id)?.ownerId ?? accountId;
+function getOwnerId(database, { accountId, partition, isPrimary }) {
+  if (isPrimary) return accountId;
+  return partition.scope === 'private' ? partition.id : findChild(database, partition.id).ownerId;
 }
