@@ -16,9 +16,9 @@ import { countMediaRows, waitForFileCount } from '../support/server/serverInspec
 
 const DISK_FULL_BODY = { error: { code: 'internal_error', message: 'server storage is full' } };
 
-/** Makes SQLite fail with SQLITE_FULL when the file would grow, as it does on a full disk. */
+/** Makes SQLite fail with SQLITE_FULL when it needs another page, as it does on a full disk. */
 function limitDatabaseSize(server, schema) {
-  server.getDatabase().connection.pragma(`${schema}.max_page_count = 1`);
+  server.getDatabase().connection.exec(`VACUUM ${schema}; PRAGMA ${schema}.max_page_count = 1`);
 }
 
 function failFileWrites(testContext) {
