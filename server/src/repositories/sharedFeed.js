@@ -1,4 +1,4 @@
-import { parseRecord, RECORD_COLUMNS } from './sync/records.js';
+import { buildNewestSql, parseRecord, RECORD_COLUMNS } from './sync/records.js';
 
 // What the family page and the digests read. No query here touches the private scope.
 
@@ -28,11 +28,12 @@ export function countNewRecords(database, { childId, accountId, since }) {
  */
 export function listFeedRecords(database, type, { cursor = FIRST_PAGE_CURSOR, ...query }) {
   const source = query.since === undefined ? 'shared_records' : NEW_OR_COMMENTED_RECORDS;
-  const sql = `
-    SELECT ${RECORD_COLUMNS}, date FROM ${source}
-    WHERE partition_id = :childId AND type = :type AND date IS NOT NULL AND (date, id) < (:date, :id)
-    ORDER BY date DESC, id DESC LIMIT :limit`;
-  const rows = database.getStatement(sql).all({ ...query, ...cursor, type });
+  const sql = buildNewestSql(
+    `${RECORD_COLUMNS}, date`,
+    `${source} WHERE partition_id = :childId AND type = :type
+      AND date IS NOT NULL AND (date, id) < (:date, :id)`,
+  );
+  const rows = database.getScopedStatement('shared', sql).all({ ...query, ...cursor, type });
   return rows.map(parseRecord);
 }
 

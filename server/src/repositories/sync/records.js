@@ -127,12 +127,23 @@ export function readRecordsJson(database, { partition, accountId, since }, limit
 
 /** Lists undeleted memories in the Timeline's order, from the index `{scope}_record_dates`. */
 export function listNewestMemories(database, scope, { accountId, childId, limit }) {
-  const sql = `
-    SELECT ${RECORD_COLUMNS} FROM {scope}_records
-    WHERE ${CHILD_CONDITIONS[scope]} AND type = 'memory' AND date IS NOT NULL
-    ORDER BY date DESC, id DESC LIMIT :limit`;
+  const sql = buildNewestSql(
+    RECORD_COLUMNS,
+    `{scope}_records WHERE ${CHILD_CONDITIONS[scope]} AND type = 'memory' AND date IS NOT NULL`,
+  );
   const rows = database.getScopedStatement(scope, sql).all({ accountId, childId, limit });
   return rows.map(parseRecord);
+}
+
+/**
+ * Selects `columns` of the newest `:limit` records of `source`, a FROM and WHERE clause. The
+ * subquery sorts only rowids, because sorting whole rows can read the data of every record.
+ */
+export function buildNewestSql(columns, source) {
+  return `
+    SELECT ${columns} FROM {scope}_records WHERE rowid IN (
+      SELECT {scope}_records.rowid FROM ${source} ORDER BY date DESC, id DESC LIMIT :limit
+    ) ORDER BY date DESC, id DESC`;
 }
 
 export function listRecordIds(database, partition) {
