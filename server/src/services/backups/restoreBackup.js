@@ -5,6 +5,7 @@ import {
   assertIntegrity,
   DATABASE_FILES,
   PENDING_RESTORE_NAME,
+  restrictDatabaseAccess,
   withDatabase,
 } from '../../repositories/database.js';
 import { lockBackups, lockDataDirectory } from '../../repositories/dataDirectory.js';
@@ -54,12 +55,14 @@ export async function restoreBackup(config, backupDirectory) {
 
 async function stageDatabases(sourceDirectory, stagingDirectory) {
   await rm(stagingDirectory, { recursive: true, force: true });
+  await mkdir(stagingDirectory, { mode: 0o700 });
   for (const { fileName } of DATABASE_FILES) {
     await copyFileAtomically(
       path.join(sourceDirectory, fileName),
       path.join(stagingDirectory, fileName),
     );
   }
+  restrictDatabaseAccess(stagingDirectory);
 }
 
 /** An interruption here leaves the current data usable. */
@@ -110,7 +113,7 @@ async function installBackup(config, stagingDirectory, { mediaStoreId, stagedPat
 }
 
 async function moveCurrentDatabases(dataDirectory, replacedDirectory) {
-  await mkdir(replacedDirectory, { recursive: true });
+  await mkdir(replacedDirectory, { recursive: true, mode: 0o700 });
   // SQLite would roll the journal of a crashed server back into the restored file.
   for (const name of DATABASE_FILES.flatMap(({ fileName }) => [fileName, `${fileName}-journal`])) {
     const replacedPath = path.join(replacedDirectory, name);
