@@ -1,6 +1,13 @@
 import path from 'node:path';
 import Database from 'better-sqlite3';
 
+// The defaults of expo-sqlite's build, where better-sqlite3 is built with others.
+const EXPO_DEFAULT_PRAGMAS = `
+  PRAGMA foreign_keys = OFF;
+  PRAGMA cache_size = -2000;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA synchronous = FULL`;
+
 export function createFakeSqlite(directory) {
   const openDatabases = new Set();
   const terminatedDatabases = new WeakSet();
@@ -51,8 +58,7 @@ export function createFakeSqlite(directory) {
   return {
     async openDatabase(fileName) {
       const database = new Database(getDatabasePath(fileName), { timeout: 0 });
-      // better-sqlite3 enables foreign keys by default, and expo-sqlite does not.
-      database.pragma('foreign_keys = OFF');
+      database.exec(EXPO_DEFAULT_PRAGMAS);
       openDatabases.add(database);
       return createConnection(database);
     },
