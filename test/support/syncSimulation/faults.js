@@ -42,9 +42,15 @@ export const FAULTY_SYNCS = {
     device.adapters.network.failRequests('PUT /media', { status: 500 });
     return attemptSync(device, COMPLETED);
   },
-  fullQuota(device) {
+  async fullQuota(device) {
     device.adapters.network.failRequests('PUT /media', { status: 413, code: 'quota_exceeded' });
-    return syncWithoutFault(device);
+    try {
+      await syncDevice(device);
+    } catch (error) {
+      // A refused repair has no outbox entry to hold its error, so the completed run throws it.
+      if (error.code !== 'quota_exceeded' || !error.isRecordError) throw error;
+    }
+    return COMPLETED;
   },
   async syncOff(device) {
     await stopSync(device.context);

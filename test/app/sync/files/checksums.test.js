@@ -167,6 +167,30 @@ describe('while the server lacks a file', () => {
     expect(await readOriginalHash(tablet)).toBe(item.checksum);
   });
 
+  describe('and the quota refuses its repair', () => {
+    beforeEach(() => {
+      const failure = { status: 413, code: 'quota_exceeded', times: 1 };
+      phone.adapters.network.failRequests(`PUT /media/${item.remoteKey}`, failure);
+    });
+
+    test('an edit is still pushed', async () => {
+      await editMemory(phone, memory, { title: 'First snow' });
+
+      await expect(syncDevice(phone)).rejects.toMatchObject({ code: 'quota_exceeded' });
+
+      await getSyncEngine(tablet.context).records.requestRun();
+      expect((await findMemory(tablet, memory)).title).toBe('First snow');
+    });
+
+    test('the next sync repeats the repair', async () => {
+      await expect(syncDevice(phone)).rejects.toMatchObject({ code: 'quota_exceeded' });
+
+      await syncDevice(phone);
+
+      expect(readServerHash()).toBe(item.checksum);
+    });
+  });
+
   test('a phone keeps its damaged copy, and does not upload it', async () => {
     FILE_DAMAGES.altered(getDeviceFilePath(phone, item.localPath));
 
